@@ -1,0 +1,31 @@
+import { addSuffix } from '../text/stress';
+import type { PersonOrVos } from '../types';
+
+export const REFLEXIVE_PRONOUNS: Record<PersonOrVos, string> = {
+  '1s': 'me',
+  '2s': 'te',
+  '3s': 'se',
+  '1p': 'nos',
+  '2p': 'os',
+  '3p': 'se',
+  vos: 'te',
+};
+
+/** In the order in which they combine: se me, te lo. */
+export const OBJECT_PRONOUNS = ['se', 'te', 'os', 'me', 'nos', 'le', 'les', 'lo', 'la', 'los', 'las'];
+
+/** Whether pronoun may directly precede nextPronoun. Le and les become se before another third person. */
+export function canPrecedePronoun(pronoun: string, nextPronoun: string | undefined): boolean {
+  if (nextPronoun === undefined) return true;
+  return !pronoun.startsWith('l') && OBJECT_PRONOUNS.indexOf(pronoun) < OBJECT_PRONOUNS.indexOf(nextPronoun);
+}
+
+/** Attaches pronouns to an infinitive, a gerund or the affirmative imperative of person. */
+export function attachPronouns(form: string, pronouns: string[], person?: PersonOrVos): string {
+  const [firstPronoun] = pronouns;
+  if (firstPronoun === undefined) return form;
+
+  const dropsFinalS = person === '1p' && (firstPronoun === 'nos' || firstPronoun === 'se'); // vámonos, démoselo
+  const dropsFinalD = person === '2p' && firstPronoun === 'os' && form !== 'id'; // levantaos, but idos
+  return addSuffix(form, pronouns.join(''), dropsFinalS || dropsFinalD ? 1 : 0);
+}

@@ -1,0 +1,70 @@
+import { removeAccents } from '../text/normalize';
+import type { VerbGroup } from './endings';
+
+export interface SpellingChange {
+  from: string;
+  to: string;
+}
+
+const CHANGES_BEFORE_E: SpellingChange[] = [
+  { from: 'c', to: 'qu' }, // busqué
+  { from: 'g', to: 'gu' }, // llegué
+  { from: 'z', to: 'c' }, // crucé
+  { from: 'gu', to: 'gü' }, // averigüé
+];
+
+const CHANGES_BEFORE_A_OR_O: SpellingChange[] = [
+  { from: 'c', to: 'z' }, // venzo
+  { from: 'g', to: 'j' }, // cojo
+  { from: 'gu', to: 'g' }, // sigo
+  { from: 'qu', to: 'c' }, // delinco
+];
+
+/** The changes that keep the sound of a stem's last consonant before a vowel unlike that of the infinitive. */
+export const CONSONANT_CHANGES: Record<VerbGroup, SpellingChange[]> = {
+  ar: CHANGES_BEFORE_E,
+  er: CHANGES_BEFORE_A_OR_O,
+  ir: CHANGES_BEFORE_A_OR_O,
+};
+
+const NON_SYLLABIC_STEM_PATTERN = /^(gu|[^aeiouáéíóú]+)[iu]?$/;
+const ACCENTED_MONOSYLLABLE_PATTERN = /^(gu|[^aeiouáéíóú]+)[iu]?[áéíó]i?s?$/;
+
+export function respellStem(stem: string, group: VerbGroup): string {
+  const change = CONSONANT_CHANGES[group].find(({ from }) => stem.endsWith(from));
+  return change ? stem.slice(0, -change.from.length) + change.to : stem;
+}
+
+/** The inverse of respellStem for a stem without diacritics: returns stem and each stem that it may derive from. */
+export function listSourceStems(stem: string, group: VerbGroup): string[] {
+  const sourceStems = [stem];
+  for (const { from, to } of CONSONANT_CHANGES[group]) {
+    if (stem.endsWith(to)) sourceStems.push(stem.slice(0, -to.length) + from);
+  }
+  return sourceStems;
+}
+
+/** Joins a stem and an ending, respelling an initial i of the ending as the last sound of the stem requires. */
+export function joinEnding(stem: string, ending: string): string {
+  if (ending[0] !== 'i') return stem + ending;
+
+  const isGlide = /^i[eéó]/.test(ending);
+  if (isGlide && /(ñ|ll|[iy])$/.test(stem)) return stem + ending.slice(1); // gruñó, riendo, huyó
+  if (/[aeo]$/.test(stem)) return stem + (isGlide ? 'y' : 'í') + ending.slice(1); // leyó, leíste
+  return stem + ending;
+}
+
+/** An irregular preterite stem in j or u absorbs the i of -ieron and -iera: dijeron, fuera. */
+export function joinStrongEnding(stem: string, ending: string): string {
+  return /[ju]$/.test(stem) && /^i[eé]/.test(ending) ? stem + ending.slice(1) : stem + ending;
+}
+
+/** Whether stem adds no syllable to a stressed ending: d-, v-, gui-, hu-. */
+export function isNonSyllabicStem(stem: string): boolean {
+  return NON_SYLLABIC_STEM_PATTERN.test(stem);
+}
+
+/** A monosyllable takes no written accent: vio, dais, guie, hui. */
+export function removeMonosyllableAccent(form: string): string {
+  return ACCENTED_MONOSYLLABLE_PATTERN.test(form) ? removeAccents(form) : form;
+}

@@ -1,0 +1,105 @@
+import { removeDuplicates } from '../collections';
+import { AUXILIARIES, isCompoundTense } from '../conjugation/auxiliaries';
+import { conjugateCell } from '../conjugation/conjugate';
+import { ROW_PERSONS } from '../conjugation/endings';
+import { REFLEXIVE_PRONOUNS } from '../conjugation/pronouns';
+import { normalizeWords, removeAccents } from '../text/normalize';
+import { PERSONS, TENSES, type VerbReading } from '../types';
+import { getVerb } from '../verbs/lexicon';
+import { analyzeWord, takesAttachedPronouns, type VerbMatch } from './analyzeWord';
+import { formatVerbPhrase, parseVerbPhrase, type VerbPhrase } from './phrase';
+
+export interface AnalyzeOptions {
+  /** Off by default, because a rare verb would make a verb form of words such as pero and mía. */
+  includeRare?: boolean;
+}
+
+const TENSE_ORDER: VerbReading['tense'][] = ['infinitive', 'gerund', 'pastParticiple', ...TENSES];
+
+function matchSimpleTense({ isNegated, leadingPronouns, mainWord }: VerbPhrase): VerbMatch[] {
+  return analyzeWord(mainWord).flatMap((match) => {
+    const { entry, tense, person } = match;
+    if (leadingPronouns.length > 0 && (takesAttachedPronouns(tense) || tense === 'pastParticiple')) return [];
+    if (!isNegated) return [match];
+    if (tense === 'imperativeAffirmative') return [];
+
+    const isAlsoImperative =
+      tense === 'presentSubjunctive' &&
+      conjugateCell({ entry, isReflexive: false }, 'imperativeNegative', person).length > 0;
+    return isAlsoImperative ? [match, { ...match, tense: 'imperativeNegative' }] : [match];
+  });
+}
+
+function matchCompoundTense({ auxiliary, mainWord }: VerbPhrase): VerbMatch[] {
+  const typedAuxiliary = removeAccents(auxiliary);
+  const typedForm = `${typedAuxiliary} ${removeAccents(mainWord)}`;
+  const cells = TENSES.filter(isCompoundTense).flatMap((tense) =>
+    PERSONS.filter((_, cellIndex) => AUXILIARIES[tense][cellIndex]?.map(removeAccents).includes(typedAuxiliary)).map(
+      (person) => ({ tense, person }),
+    ),
+  );
+
+  const participles = analyzeWord(mainWord).filter((match) => match.tense === 'pastParticiple');
+  return participles.flatMap(({ entry }) =>
+    cells.flatMap(({ tense, person }) =>
+      conjugateCell({ entry, isReflexive: false }, tense, person)
+        .filter((form) => removeAccents(form) === typedForm)
+        .map((form) => ({ entry, form, tense, person, pronouns: [] })),
+    ),
+  );
+}
+
+function compareMatches(first: VerbMatch, second: VerbMatch): number {
+  return (
+    first.entry.rank - second.entry.rank ||
+    TENSE_ORDER.indexOf(first.tense) - TENSE_ORDER.indexOf(second.tense) ||
+    ROW_PERSONS.indexOf(first.person ?? '1s') - ROW_PERSONS.indexOf(second.person ?? '1s')
+  );
+}
+
+/** Returns every reading of a verb form: those whose accents match first, then by the frequency of the verb. */
+export function analyzeVerbForm(form: string, { includeRare = false }: AnalyzeOptions = {}): VerbReading[] {
+  const phrase = parseVerbPhrase(form);
+  const typedForm = formatVerbPhrase(phrase);
+  const matches = phrase.auxiliary === '' ? matchSimpleTense(phrase) : matchCompoundTense(phrase);
+
+  const readings = matches
+    .filter((match) => includeRare || !match.entry.verb.isRare)
+    .sort(compareMatches)
+    .map((match): VerbReading => {
+      const correctForm = formatVerbPhrase({ ...phrase, auxiliary: '', mainWord: match.form });
+      return {
+        infinitive: match.entry.verb.infinitive,
+        form: correctForm,
+        tense: match.tense,
+        person: match.person,
+        pronouns: [...phrase.leadingPronouns, ...match.pronouns],
+        isExact: correctForm === typedForm,
+      };
+    });
+  return [...readings.filter((reading) => reading.isExact), ...readings.filter((reading) => !reading.isExact)];
+}
+
+/** Like analyzeVerbForm, but a query with no reading is tried again with ñ in place of each n (enseno). */
+export function analyzeSearchQuery(query: string, options?: AnalyzeOptions): VerbReading[] {
+  const readings = analyzeVerbForm(query, options);
+  if (readings.length > 0) return readings;
+
+  const text = normalizeWords(query);
+  return [...text.matchAll(/n(?=\S{1,20}$)/g)]
+    .flatMap(({ index }) => analyzeVerbForm(`${text.slice(0, index)}ñ${text.slice(index + 1)}`, options))
+    .map((reading) => ({ ...reading, isExact: false }));
+}
+
+function isReflexiveReading({ infinitive, person, pronouns }: VerbReading): boolean {
+  const reflexivePronouns = person ? [REFLEXIVE_PRONOUNS[person]] : Object.values(REFLEXIVE_PRONOUNS);
+  return pronouns.some((pronoun) => reflexivePronouns.includes(pronoun)) || getVerb(infinitive)?.isPronominal === true;
+}
+
+/** Returns the infinitives that form may belong to. A reflexive form gives both levantar and levantarse. */
+export function findInfinitives(form: string): string[] {
+  const infinitives = analyzeSearchQuery(form, { includeRare: true }).flatMap((reading) =>
+    isReflexiveReading(reading) ? [reading.infinitive, `${reading.infinitive}se`] : [reading.infinitive],
+  );
+  return removeDuplicates(infinitives);
+}
