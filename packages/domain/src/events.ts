@@ -1,0 +1,92 @@
+import * as v from 'valibot';
+import { GOALS, LEVELS, UI_LANGS } from './learner';
+import { localDateSchema } from './localDate';
+import { MISTAKE_PATTERNS } from './mistakePatterns';
+import { GRADES } from './scheduler';
+
+export const MAX_EVENT_TEXT_LENGTH = 2000;
+
+const ACTIVITY_KINDS = ['lesson', 'review', 'drill', 'story', 'dialogue', 'arcade', 'skill'] as const;
+
+const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+const text = v.pipe(v.string(), v.maxLength(MAX_EVENT_TEXT_LENGTH));
+const eventId = v.pipe(v.string(), v.uuid());
+const contentId = v.pipe(v.string(), v.regex(/^[a-z0-9-]{1,80}$/));
+const cardId = v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_EVENT_TEXT_LENGTH + 20));
+const grade = v.picklist(GRADES);
+const pattern = v.picklist(MISTAKE_PATTERNS);
+
+const profileSchema = v.strictObject({
+  uiLang: v.picklist(UI_LANGS),
+  goal: v.picklist(GOALS),
+  level: v.picklist(LEVELS),
+  examDate: v.nullable(localDateSchema),
+  showsVos: v.boolean(),
+});
+
+const ownCardSchema = v.strictObject({
+  source: v.picklist(['correction', 'word']),
+  /** The front: the sentence as the learner wrote it, or the meaning of a word. */
+  prompt: text,
+  es: text,
+  note: v.optional(text),
+});
+
+const envelope = {
+  id: eventId,
+  /** Milliseconds since the epoch on the phone that made the event. */
+  occurredAt: count,
+  localDate: localDateSchema,
+};
+
+// Objects are strict so that a server rejects, and the phone keeps, an event with a field that it would otherwise drop.
+export const eventSchema = v.variant('type', [
+  v.strictObject({ ...envelope, type: v.literal('profileUpdated'), changes: v.partial(profileSchema) }),
+  v.strictObject({ ...envelope, type: v.literal('cardAdded'), cardId, ownCard: v.optional(ownCardSchema) }),
+  v.strictObject({ ...envelope, type: v.literal('cardGraded'), cardId, grade }),
+  v.strictObject({
+    ...envelope,
+    type: v.literal('gradeUndone'),
+    cardId,
+    gradeEventId: eventId,
+    grade,
+    gradeDate: localDateSchema,
+  }),
+  v.strictObject({
+    ...envelope,
+    type: v.literal('activityFinished'),
+    kind: v.picklist(ACTIVITY_KINDS),
+    contentId: v.optional(contentId),
+    score: v.optional(v.pipe(count, v.maxValue(100))),
+    points: v.optional(count),
+  }),
+  v.strictObject({ ...envelope, type: v.literal('lessonSkipped'), contentId }),
+  v.strictObject({ ...envelope, type: v.literal('mistakeMade'), pattern, text, correctedText: text }),
+  v.strictObject({ ...envelope, type: v.literal('patternAnsweredCorrectly'), pattern }),
+  v.strictObject({ ...envelope, type: v.literal('contentReported'), contentId, comment: text }),
+]);
+
+export type Profile = v.InferOutput<typeof profileSchema>;
+export type OwnCard = v.InferOutput<typeof ownCardSchema>;
+export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
+export type LearnerEvent = v.InferOutput<typeof eventSchema>;
+export type EventOfType<Type extends LearnerEvent['type']> = Extract<LearnerEvent, { type: Type }>;
+export type EventStamp = Pick<LearnerEvent, keyof typeof envelope>;
+
+/** An event before the store gives it its id and time. */
+export type EventDraft = {
+  [Type in LearnerEvent['type']]: Omit<EventOfType<Type>, keyof EventStamp>;
+}[LearnerEvent['type']];
+
+export function getEventStamp({ id, occurredAt, localDate }: EventStamp): EventStamp {
+  return { id, occurredAt, localDate };
+}
+
+/** A total order: the id decides between equal times. */
+export function compareEventStamps(a: EventStamp, b: EventStamp): number {
+  return a.occurredAt - b.occurredAt || Number(a.id > b.id) - Number(a.id < b.id);
+}
+
+export function insertInEventOrder<Entry extends EventStamp>(entries: Entry[], entry: Entry): Entry[] {
+  return [...entries, entry].sort(compareEventStamps);
+}

@@ -1,0 +1,49 @@
+import { expect, it } from 'vitest';
+import { createEvent } from '../test/events';
+import { applyMistakeEvent, getWeeklyMistakeCounts, isMistakeResolved, listPriorityPatterns } from './mistakes';
+
+const createMistakes = (count, date, pattern = 'ser_estar') =>
+  Array.from({ length: count }, () =>
+    createEvent(date, { type: 'mistakeMade', pattern, text: 'Soy bien.', correctedText: 'Estoy bien.' }),
+  );
+const createAnswers = (count, date) =>
+  Array.from({ length: count }, () => createEvent(date, { type: 'patternAnsweredCorrectly', pattern: 'ser_estar' }));
+const applyEvents = (...events) => events.flat().reduce(applyMistakeEvent, {});
+
+it('gives priority to a pattern from its third occurrence', () => {
+  const mistakes = applyEvents(createMistakes(3, '2027-03-01', 'gustar'), createMistakes(2, '2027-03-02', 'accent'));
+
+  expect(listPriorityPatterns(mistakes)).toEqual(['gustar']);
+});
+
+it.each([
+  [4, 1, true],
+  [1, 9, true],
+  [3, 1, false],
+  [9, 0, false],
+])('after %i correct answers and %i the next day, resolved is %s', (firstCount, secondCount, expected) => {
+  const mistakes = applyEvents(
+    createMistakes(1, '2027-03-01'),
+    createAnswers(firstCount, '2027-03-01'),
+    createAnswers(secondCount, '2027-03-02'),
+  );
+
+  expect(isMistakeResolved(mistakes.ser_estar)).toBe(expected);
+});
+
+it('activates a resolved pattern when it is seen again', () => {
+  const mistakes = applyEvents(
+    createMistakes(3, '2027-03-01'),
+    createAnswers(3, '2027-03-02'),
+    createAnswers(3, '2027-03-03'),
+    createMistakes(1, '2027-03-04'),
+  );
+
+  expect(listPriorityPatterns(mistakes)).toEqual(['ser_estar']);
+});
+
+it('counts occurrences by week', () => {
+  const mistakes = applyEvents(createMistakes(3, '2027-03-01'), createMistakes(1, '2027-03-22'));
+
+  expect(getWeeklyMistakeCounts(mistakes.ser_estar, '2027-03-28')).toEqual([3, 0, 0, 1]);
+});

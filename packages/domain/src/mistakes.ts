@@ -1,0 +1,94 @@
+import { addDailyCount, sumDailyCounts, type DailyCounts } from './dailyCounts';
+import { compareEventStamps, getEventStamp, insertInEventOrder, type EventStamp, type LearnerEvent } from './events';
+import { addLocalDays, type LocalDate } from './localDate';
+import type { MistakePattern } from './mistakePatterns';
+
+const PRIORITY_MISTAKE_COUNT = 3;
+export const RESOLUTION_ANSWER_COUNT = 5;
+const RESOLUTION_DATE_COUNT = 2;
+const MAX_EXAMPLE_COUNT = 5;
+
+export interface MistakeRecord {
+  pattern: MistakePattern;
+  count: number;
+  dailyCounts: DailyCounts;
+  /** The latest occurrences, oldest first. */
+  examples: (EventStamp & { text: string; correctedText: string })[];
+  /** The correct answers that can decide resolution, oldest first. */
+  correctAnswers: EventStamp[];
+}
+
+export type Mistakes = Partial<Record<MistakePattern, MistakeRecord>>;
+
+/** Keeps the latest five answers, and the latest one whose date differs from that of the last. */
+function insertCorrectAnswer(answers: EventStamp[], answer: EventStamp): EventStamp[] {
+  const allAnswers = insertInEventOrder(answers, answer);
+  const lastDate = allAnswers.at(-1)?.localDate;
+  const lastOnOtherDate = allAnswers.findLast(({ localDate }) => localDate !== lastDate);
+  return allAnswers.filter(
+    (candidate, index) => index >= allAnswers.length - RESOLUTION_ANSWER_COUNT || candidate === lastOnOtherDate,
+  );
+}
+
+export function applyMistakeEvent(mistakes: Mistakes, event: LearnerEvent): Mistakes {
+  if (event.type !== 'mistakeMade' && event.type !== 'patternAnsweredCorrectly') return mistakes;
+
+  const { pattern } = event;
+  const stamp = getEventStamp(event);
+  const record = mistakes[pattern] ?? { pattern, count: 0, dailyCounts: {}, examples: [], correctAnswers: [] };
+  if (event.type === 'patternAnsweredCorrectly') {
+    return { ...mistakes, [pattern]: { ...record, correctAnswers: insertCorrectAnswer(record.correctAnswers, stamp) } };
+  }
+
+  const example = { ...stamp, text: event.text, correctedText: event.correctedText };
+  return {
+    ...mistakes,
+    [pattern]: {
+      ...record,
+      count: record.count + 1,
+      dailyCounts: addDailyCount(record.dailyCounts, event.localDate, 1),
+      examples: insertInEventOrder(record.examples, example).slice(-MAX_EXAMPLE_COUNT),
+    },
+  };
+}
+
+export function listAnswersSinceMistake({ examples, correctAnswers }: MistakeRecord): EventStamp[] {
+  const lastMistake = examples.at(-1);
+  return correctAnswers.filter((answer) => !lastMistake || compareEventStamps(answer, lastMistake) > 0);
+}
+
+export function isMistakeResolved(record: MistakeRecord): boolean {
+  const answers = listAnswersSinceMistake(record);
+  const dates = new Set(answers.map(({ localDate }) => localDate));
+  return answers.length >= RESOLUTION_ANSWER_COUNT && dates.size >= RESOLUTION_DATE_COUNT;
+}
+
+function getLastSeenTime(record: MistakeRecord): number {
+  return record.examples.at(-1)?.occurredAt ?? 0;
+}
+
+/** Every pattern that has been seen: the most frequent first, then the most recent. */
+export function listMistakes(mistakes: Mistakes): MistakeRecord[] {
+  return Object.values(mistakes)
+    .filter(({ count }) => count > 0)
+    .sort((a, b) => b.count - a.count || getLastSeenTime(b) - getLastSeenTime(a));
+}
+
+export function listActiveMistakes(mistakes: Mistakes): MistakeRecord[] {
+  return listMistakes(mistakes).filter((record) => !isMistakeResolved(record));
+}
+
+/** The patterns that go first in prompts, quizzes and lessons. */
+export function listPriorityPatterns(mistakes: Mistakes): MistakePattern[] {
+  return listActiveMistakes(mistakes)
+    .filter(({ count }) => count >= PRIORITY_MISTAKE_COUNT)
+    .map(({ pattern }) => pattern);
+}
+
+/** Occurrences in each of the last four weeks, oldest first. */
+export function getWeeklyMistakeCounts({ dailyCounts }: MistakeRecord, today: LocalDate): number[] {
+  return [3, 2, 1, 0].map((weeksAgo) => {
+    const endDate = addLocalDays(today, -7 * weeksAgo);
+    return sumDailyCounts(dailyCounts, addLocalDays(endDate, -6), endDate);
+  });
+}

@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
+import { addLocalDays, GRADES, LEVELS, type EventDraft, type LearnerEvent } from '../src';
+
+let eventCount = 0;
+
+/** Events on the same date are ordered as they were created. */
+export function createEvent<Draft extends EventDraft>(localDate: string, draft: Draft) {
+  return { ...draft, id: randomUUID(), localDate, occurredAt: Date.parse(localDate) + eventCount++ };
+}
+
+const cardId = fc.constantFrom('perro', 'casa');
+const pattern = fc.constantFrom('ser_estar', 'accent');
+const contentId = fc.constantFrom('one', 'two');
+const plainRecord = (model) => fc.record(model, { noNullPrototype: true });
+
+export const eventDraftArbitrary = fc.oneof(
+  plainRecord({ type: fc.constant('cardAdded'), cardId }),
+  plainRecord({ type: fc.constant('cardGraded'), cardId, grade: fc.constantFrom(...GRADES) }),
+  plainRecord({ type: fc.constant('profileUpdated'), changes: plainRecord({ level: fc.constantFrom(...LEVELS) }) }),
+  plainRecord({
+    type: fc.constant('activityFinished'),
+    kind: fc.constantFrom('lesson', 'skill', 'arcade'),
+    contentId,
+    score: fc.constantFrom(0, 40, 100),
+  }),
+  plainRecord({ type: fc.constant('lessonSkipped'), contentId }),
+  plainRecord({ type: fc.constant('mistakeMade'), pattern, text: fc.string(), correctedText: fc.string() }),
+  { weight: 2, arbitrary: plainRecord({ type: fc.constant('patternAnsweredCorrectly'), pattern }) },
+) as fc.Arbitrary<EventDraft>;
+
+// Times collide often, and dates are independent of times, as on phones with wrong clocks.
+const stampArbitrary = fc.record({
+  id: fc.uuid(),
+  occurredAt: fc.nat(30),
+  localDate: fc.oneof(fc.nat(2), fc.nat(200)).map((dayCount) => addLocalDays('2027-01-01', dayCount)),
+});
+
+export const eventsArbitrary = fc.uniqueArray(
+  fc.tuple(eventDraftArbitrary, stampArbitrary).map(([draft, stamp]): LearnerEvent => ({ ...draft, ...stamp })),
+  { selector: ({ id }) => id, maxLength: 200, size: 'max' },
+);
