@@ -49,7 +49,6 @@ export const VERB_MODELS: Record<string, VerbModel> = {
   'e-i': { stemChange: E_I }, // pedir
   'e-í': { stemChange: E_ACCENTED_I }, // reír
   'e-ye': { stemChange: { from: 'e', stressed: 'ye' } }, // errar
-  'e-ye-i': { stemChange: { from: 'e', stressed: 'ye', raised: 'i' } }, // erguir
   'i-ie': { stemChange: { from: 'i', stressed: 'ie' } }, // adquirir
   'o-ue': { stemChange: O_UE }, // contar
   'o-ue-u': { stemChange: O_UE_U }, // dormir
@@ -140,6 +139,14 @@ export const VERB_MODELS: Record<string, VerbModel> = {
   },
 
   // Irregular forms
+  erguir: {
+    root: 'erg',
+    stemChange: { from: 'e', stressed: 'ye', raised: 'i' },
+    forms: {
+      presentSubjunctive: '- - - irgamos/yergamos irgáis/yergáis',
+      imperativeAffirmative: '- - - irgamos/yergamos',
+    },
+  },
   dar: {
     root: 'd',
     preteriteStem: 'd',
@@ -198,13 +205,6 @@ export const VERB_MODELS: Record<string, VerbModel> = {
   // Defective verbs
   soler: {
     stemChange: O_UE,
-    missingTenses: [
-      'future',
-      'conditional',
-      'imperativeAffirmative',
-      'imperativeNegative',
-      'futurePerfect',
-      'conditionalPerfect',
-    ],
+    missingTenses: ['future', 'conditional', 'imperativeAffirmative', 'imperativeNegative'],
   },
 };
