@@ -1,7 +1,13 @@
 export { conjugateVerb, getVerbForms } from './conjugation/conjugate';
+export { findIrregularSpans, type Span } from './conjugation/irregularSpans';
 export { attachPronouns, REFLEXIVE_PRONOUNS } from './conjugation/pronouns';
 export { checkAnswer, explainAnswer, type AnswerExplanation, type AnswerResult } from './feedback/checkAnswer';
+export { diagnoseConjugation, type ConjugationDiagnosis, type ConjugationPrompt } from './feedback/diagnose';
+export type { Irregularity } from './feedback/irregularity';
+export { findRegularizedForms, type RegularizedForm } from './feedback/regularized';
 export { analyzeVerbForm, findInfinitives, type AnalyzeOptions } from './lookup/analyze';
+export { searchVerbs, type VerbSearchResult } from './lookup/search';
+export { suggestVerbs } from './lookup/suggest';
 export { getFeminine, getPlural, listInflections } from './nouns/inflect';
 export { findLemmaCandidates } from './nouns/lemmas';
 export { normalizeForSearch, removeAccents } from './text/normalize';

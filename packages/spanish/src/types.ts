@@ -43,6 +43,8 @@ export interface Verb {
   isIrregular: boolean;
   /** Vulgar or sexual in its main sense. */
   isVulgar: boolean;
+  /** About self-harm or cruelty, so that a drill prompt such as its imperative could distress. */
+  isSensitive: boolean;
   /** Normally used with "se". */
   isPronominal: boolean;
   /** Normally used in the third person only (llover, ocurrir), or defective. */

@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../collections';
 import { addPrefix } from '../text/stress';
 import type { VerbEntry } from '../verbs/lexicon';
 import type { VerbModel } from '../verbs/models';
@@ -77,6 +78,14 @@ export function createParadigms({ verb, models }: VerbEntry): Paradigm[] {
 /** The paradigm with no change of any kind, spelling included: teno, buscé, leió. */
 export function createRegularizedParadigm(infinitive: string): Paradigm {
   return { ...createParadigm(infinitive, {}, (stem) => stem), join: (stem, ending) => stem + ending };
+}
+
+/** Includes the stressed stem as a future stem, which no verb has but learners write (piensaré). */
+export function listStems({ group, baseStem, stressedStem, raisedStem, stems }: Paradigm): string[] {
+  const presentStems = [baseStem, stressedStem, raisedStem];
+  return removeDuplicates(
+    presentStems.concat(stems.presentSubjunctive, stems.preterite, stems.future, stressedStem + group),
+  );
 }
 
 /** Returns the forms of tense that the model lists because no rule derives them. */

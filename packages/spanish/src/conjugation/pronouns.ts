@@ -20,6 +20,16 @@ export function canPrecedePronoun(pronoun: string, nextPronoun: string | undefin
   return !pronoun.startsWith('l') && OBJECT_PRONOUNS.indexOf(pronoun) < OBJECT_PRONOUNS.indexOf(nextPronoun);
 }
 
+/** Whether the imperative of person can take pronouns: dios is not di + os, nor hablase habla + se. */
+export function canAttachPronouns(person: PersonOrVos, pronouns: string[]): boolean {
+  const reflexivePronoun = REFLEXIVE_PRONOUNS[person];
+  if (pronouns.length === 1 && pronouns[0] === 'se') return reflexivePronoun === 'se';
+  return (
+    person === '1p' ||
+    pronouns.every((pronoun) => (pronoun !== 'te' && pronoun !== 'os') || pronoun === reflexivePronoun)
+  );
+}
+
 /** Attaches pronouns to an infinitive, a gerund or the affirmative imperative of person. */
 export function attachPronouns(form: string, pronouns: string[], person?: PersonOrVos): string {
   const [firstPronoun] = pronouns;

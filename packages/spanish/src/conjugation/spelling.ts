@@ -27,6 +27,8 @@ export const CONSONANT_CHANGES: Record<VerbGroup, SpellingChange[]> = {
   ir: CHANGES_BEFORE_A_OR_O,
 };
 
+/** An ending that starts with an unstressed i before a vowel. */
+const GLIDE_ENDING_PATTERN = /^i[eéó]/;
 const NON_SYLLABIC_STEM_PATTERN = /^(gu|[^aeiouáéíóú]+)[iu]?$/;
 const ACCENTED_MONOSYLLABLE_PATTERN = /^(gu|[^aeiouáéíóú]+)[iu]?[áéíó]i?s?$/;
 
@@ -48,7 +50,7 @@ export function listSourceStems(stem: string, group: VerbGroup): string[] {
 export function joinEnding(stem: string, ending: string): string {
   if (ending[0] !== 'i') return stem + ending;
 
-  const isGlide = /^i[eéó]/.test(ending);
+  const isGlide = GLIDE_ENDING_PATTERN.test(ending);
   if (isGlide && /(ñ|ll|[iy])$/.test(stem)) return stem + ending.slice(1); // gruñó, riendo, huyó
   if (/[aeo]$/.test(stem)) return stem + (isGlide ? 'y' : 'í') + ending.slice(1); // leyó, leíste
   return stem + ending;
@@ -56,7 +58,12 @@ export function joinEnding(stem: string, ending: string): string {
 
 /** An irregular preterite stem in j or u absorbs the i of -ieron and -iera: dijeron, fuera. */
 export function joinStrongEnding(stem: string, ending: string): string {
-  return /[ju]$/.test(stem) && /^i[eé]/.test(ending) ? stem + ending.slice(1) : stem + ending;
+  return /[ju]$/.test(stem) && GLIDE_ENDING_PATTERN.test(ending) ? stem + ending.slice(1) : stem + ending;
+}
+
+/** Lists the spellings, accents aside, that ending can have once joined to a stem: -ió, -ó, -yó. */
+export function listEndingSpellings(ending: string): string[] {
+  return GLIDE_ENDING_PATTERN.test(ending) ? [ending, ending.slice(1), `y${ending.slice(1)}`] : [ending];
 }
 
 /** Whether stem adds no syllable to a stressed ending: d-, v-, gui-, hu-. */

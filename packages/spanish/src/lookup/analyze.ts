@@ -49,6 +49,18 @@ function matchCompoundTense({ auxiliary, mainWord }: VerbPhrase): VerbMatch[] {
   );
 }
 
+/** Reads "haberlo dicho" and "habiendo dicho" as the infinitive and the gerund of decir. */
+function matchPerfectNonFinite({ leadingPronouns, auxiliary, mainWord }: VerbPhrase): VerbMatch[] {
+  const auxiliaryMatch = analyzeWord(auxiliary).find(
+    ({ entry, tense }) => entry.verb.infinitive === 'haber' && (tense === 'infinitive' || tense === 'gerund'),
+  );
+  if (!auxiliaryMatch || leadingPronouns.length > 0) return [];
+
+  return analyzeWord(mainWord)
+    .filter(({ tense, form }) => tense === 'pastParticiple' && form.endsWith('o'))
+    .map(({ entry, form }) => ({ ...auxiliaryMatch, entry, form: `${auxiliaryMatch.form} ${form}` }));
+}
+
 function compareMatches(first: VerbMatch, second: VerbMatch): number {
   return (
     first.entry.rank - second.entry.rank ||
@@ -61,7 +73,10 @@ function compareMatches(first: VerbMatch, second: VerbMatch): number {
 export function analyzeVerbForm(form: string, { includeRare = false }: AnalyzeOptions = {}): VerbReading[] {
   const phrase = parseVerbPhrase(form);
   const typedForm = formatVerbPhrase(phrase);
-  const matches = phrase.auxiliary === '' ? matchSimpleTense(phrase) : matchCompoundTense(phrase);
+  const matches =
+    phrase.auxiliary === ''
+      ? matchSimpleTense(phrase)
+      : [...matchCompoundTense(phrase), ...matchPerfectNonFinite(phrase)];
 
   const readings = matches
     .filter((match) => includeRare || !match.entry.verb.isRare)

@@ -1,5 +1,5 @@
 import { conjugateCell } from '../conjugation/conjugate';
-import { attachPronouns } from '../conjugation/pronouns';
+import { attachPronouns, canAttachPronouns } from '../conjugation/pronouns';
 import { removeAccents } from '../text/normalize';
 import type { VerbReading } from '../types';
 import type { VerbEntry } from '../verbs/lexicon';
@@ -26,6 +26,7 @@ function matchCandidates(word: string, verbWord: string, pronouns: string[]): Ve
   for (const candidate of findCandidates(verbWord)) {
     const { entry, tense, person } = candidate;
     if (pronouns.length > 0 && !takesAttachedPronouns(tense)) continue;
+    if (person && !canAttachPronouns(person, pronouns)) continue;
     if (matches.some((match) => match.entry === entry && match.tense === tense && match.person === person)) continue;
 
     const form = conjugateCandidate(candidate)

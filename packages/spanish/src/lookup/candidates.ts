@@ -15,9 +15,10 @@ import {
   deriveAllParticiples,
   deriveGerund,
   getListedRow,
+  listStems,
   type Paradigm,
 } from '../conjugation/paradigm';
-import { listSourceStems } from '../conjugation/spelling';
+import { listEndingSpellings, listSourceStems } from '../conjugation/spelling';
 import { removeAccents } from '../text/normalize';
 import type { NonFiniteForm, PersonOrVos } from '../types';
 import { getEntry, hasModel, listEntries, type VerbEntry } from '../verbs/lexicon';
@@ -38,6 +39,15 @@ export interface Candidate {
   ending: string;
 }
 
+interface WordSplit {
+  stem: string;
+  group: VerbGroup;
+  /** The endings of group that differ only in their accents or their cell. */
+  endings: CellText[];
+}
+
+const MAX_ENDING_LENGTH = 'iéramos'.length;
+
 function listRowTexts(row: Row | undefined, tense: SimpleTense): CellText[] {
   return (row ?? []).flatMap((texts, cellIndex) =>
     texts.map((text) => ({ text, tense, person: ROW_PERSONS[cellIndex] })),
@@ -53,7 +63,12 @@ function indexEndings(group: VerbGroup): Map<string, CellText[]> {
     ...SIMPLE_TENSES.flatMap((tense) => listRowTexts(STRONG_ENDINGS[tense], tense)),
   ];
   const endingIndex = new Map<string, CellText[]>();
-  for (const ending of endings) addToMultimap(endingIndex, removeAccents(ending.text), ending);
+  // Most strong endings repeat a regular -er ending.
+  const uniqueEndings = new Map(endings.map((ending) => [`${ending.text} ${ending.tense} ${ending.person}`, ending]));
+  for (const ending of uniqueEndings.values()) {
+    for (const text of listEndingSpellings(ending.text))
+      addToMultimap(endingIndex, removeAccents(text), { ...ending, text });
+  }
   return endingIndex;
 }
 
@@ -77,11 +92,7 @@ const getIrregularIndex = createLazyGetter(() => {
   const candidatesByForm = new Map<string, Candidate[]>();
   for (const entry of listEntries().filter(hasModel)) {
     for (const paradigm of createParadigms(entry)) {
-      const { presentSubjunctive, imperfectSubjunctive, future } = paradigm.stems;
-      const stems = new Set(
-        [paradigm.stressedStem, paradigm.raisedStem].concat(presentSubjunctive, imperfectSubjunctive, future),
-      );
-      stems.forEach((stem) => addToMultimap(entriesByStem, removeAccents(stem), entry));
+      for (const stem of listStems(paradigm)) addToMultimap(entriesByStem, removeAccents(stem), entry);
       for (const { text, tense, person } of listWholeForms(paradigm)) {
         addToMultimap(candidatesByForm, removeAccents(text), { entry, tense, person, ending: '' });
       }
@@ -102,19 +113,25 @@ function findEntriesByStem(stem: string, group: VerbGroup): VerbEntry[] {
   );
 }
 
-const MAX_ENDING_LENGTH = 'iéramos'.length;
-
-/** Splits a word without accents into every known stem and ending. */
-export function findCandidates(word: string): Candidate[] {
-  const candidates = [...(getIrregularIndex().candidatesByForm.get(word) ?? [])];
+/** Lists each way to split a word without accents into a stem and a verb ending. */
+export function listWordSplits(word: string): WordSplit[] {
+  const splits: WordSplit[] = [];
   for (let stemLength = Math.max(word.length - MAX_ENDING_LENGTH, 0); stemLength < word.length; stemLength++) {
     const typedEnding = word.slice(stemLength);
     for (const { group, endingIndex } of getEndingIndexes()) {
       const endings = endingIndex.get(typedEnding);
-      if (!endings) continue;
-      for (const entry of findEntriesByStem(word.slice(0, stemLength), group)) {
-        for (const { text, tense, person } of endings) candidates.push({ entry, tense, person, ending: text });
-      }
+      if (endings) splits.push({ stem: word.slice(0, stemLength), group, endings });
+    }
+  }
+  return splits;
+}
+
+/** word is in lower case and has no accents. */
+export function findCandidates(word: string): Candidate[] {
+  const candidates = [...(getIrregularIndex().candidatesByForm.get(word) ?? [])];
+  for (const { stem, group, endings } of listWordSplits(word)) {
+    for (const entry of findEntriesByStem(stem, group)) {
+      for (const { text, tense, person } of endings) candidates.push({ entry, tense, person, ending: text });
     }
   }
   return candidates;

@@ -58,6 +58,6 @@ export const IRREGULAR_FEMININES = new Map(
   }),
 );
 
-/** Words with one form for both genders, although their ending normally has a feminine. */
-export const COMMON_GENDER_PATTERN =
-  /^(mejor|peor|mayor|menor|.+erior|.+color|júnior|sénior|marrón|afín|(des)?cortés|modelo|(co)?piloto|testigo|miembro)$/;
+/** Words that have no feminine, although their ending normally forms one. */
+export const GENDER_INVARIANT_PATTERN =
+  /^(mejor|peor|mayor|menor|.+erior|.+color|.+[csx]ión|júnior|sénior|marrón|afín|(des)?cortés|modelo|(co)?piloto|testigo|miembro)$/;

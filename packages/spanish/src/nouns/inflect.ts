@@ -1,7 +1,7 @@
 import { removeDuplicates } from '../collections';
 import { composeAccents } from '../text/normalize';
 import { addSuffix, hasFinalStress } from '../text/stress';
-import { COMMON_GENDER_PATTERN, IRREGULAR_FEMININES, IRREGULAR_PLURALS } from './exceptions';
+import { GENDER_INVARIANT_PATTERN, IRREGULAR_FEMININES, IRREGULAR_PLURALS } from './exceptions';
 
 const PREPOSITION_PATTERN = / (de|del|a|al|en|con|sin|para|por) /;
 
@@ -30,7 +30,7 @@ function listWordPlurals(word: string): string[] {
 function getWordFeminine(word: string): string {
   const irregularFeminine = IRREGULAR_FEMININES.get(word);
   if (irregularFeminine) return irregularFeminine;
-  if (COMMON_GENDER_PATTERN.test(word)) return word;
+  if (GENDER_INVARIANT_PATTERN.test(word)) return word;
   if (word.endsWith('o')) return `${word.slice(0, -1)}a`;
   return /(or|[áíó]n|és)$/.test(word) ? addSuffix(word, 'a') : word;
 }

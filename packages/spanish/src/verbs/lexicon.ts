@@ -4,7 +4,7 @@ import type { Verb } from '../types';
 import { VERB_MODELS, type VerbModel } from './models';
 import verbRows from './verbs.json';
 
-export const USAGE_TAGS = ['vulgar', 'pronominal', 'impersonal', 'rare'];
+export const USAGE_TAGS = ['vulgar', 'sensitive', 'pronominal', 'impersonal', 'rare'];
 
 export interface VerbEntry {
   verb: Verb;
@@ -34,6 +34,7 @@ function parseVerbRow(row: string[], rank: number): VerbEntry {
     pt: row[2] ?? '',
     isIrregular: models.length > 0 && tags[0] !== 'regular',
     isVulgar: tags.includes('vulgar'),
+    isSensitive: tags.includes('sensitive'),
     isPronominal: tags.includes('pronominal'),
     isImpersonal: tags.includes('impersonal') || isDefective,
     isDefective,
@@ -77,5 +78,5 @@ export function getDictionaryForm(verb: Verb): string {
 }
 
 export function isDrillable(verb: Verb): boolean {
-  return !verb.isVulgar && !verb.isImpersonal && !verb.isRare;
+  return !verb.isVulgar && !verb.isSensitive && !verb.isImpersonal && !verb.isRare;
 }

@@ -140,7 +140,7 @@ export const VERB_MODELS: Record<string, VerbModel> = {
 
   // Irregular forms
   erguir: {
-    root: 'erg',
+    root: 'ergu',
     stemChange: { from: 'e', stressed: 'ye', raised: 'i' },
     forms: {
       presentSubjunctive: '- - - irgamos/yergamos irgáis/yergáis',

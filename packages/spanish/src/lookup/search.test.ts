@@ -1,0 +1,35 @@
+import { describe, expect, it } from 'vitest';
+import { searchVerbs } from './search';
+
+describe('searchVerbs', () => {
+  it.each([
+    ['habl', 'hablar'],
+    ['levantars', 'levantar'],
+    ['SONREI', 'sonreír'],
+    ['to speak', 'hablar'],
+    ['swim', 'nadar'],
+    ['esquecer', 'olvidar'],
+    ['almocar', 'almorzar'],
+    ['ojalar', 'ojalar'],
+  ])('ranks first for "%s" the verb %s', (query, expected) => {
+    expect(searchVerbs(query, 5)[0]?.verb.infinitive).toBe(expected);
+  });
+
+  it('gives the readings of a form', () => {
+    expect(searchVerbs('supiste', 5)).toMatchObject([
+      { verb: { infinitive: 'saber' }, readings: [{ tense: 'preterite', person: '2s' }] },
+    ]);
+  });
+
+  it('returns at most limit verbs', () => {
+    expect(searchVerbs('a', 7)).toHaveLength(7);
+  });
+
+  it('does not complete a prefix to a vulgar verb', () => {
+    expect(searchVerbs('jod', 5)).toEqual([]);
+  });
+
+  it('returns nothing for a query without letters', () => {
+    expect(searchVerbs(' ¿? ', 5)).toEqual([]);
+  });
+});

@@ -1,0 +1,34 @@
+import { distance } from 'fastest-levenshtein';
+import { removeDuplicates } from '../collections';
+import { findRegularizedForms } from '../feedback/regularized';
+import { normalizeForSearch } from '../text/normalize';
+import type { Verb } from '../types';
+import { getVerb } from '../verbs/lexicon';
+import { listWordSplits } from './candidates';
+import { listSearchEntries } from './search';
+
+const MAX_EDIT_DISTANCE = 2;
+/** A shorter word is two edits away from too many verbs. */
+const MIN_LENGTH_FOR_MAX_DISTANCE = 5;
+
+/** Lists the verbs that a misspelled infinitive or form may belong to, the closest and most frequent first. */
+export function suggestVerbs(word: string, limit: number): Verb[] {
+  const text = normalizeForSearch(word).replace(/rse$/, 'r');
+  if (text === '') return [];
+
+  const maxDistance = text.length < MIN_LENGTH_FOR_MAX_DISTANCE ? 1 : MAX_EDIT_DISTANCE;
+  const possibleInfinitives = removeDuplicates([text, ...listWordSplits(text).map(({ stem, group }) => stem + group)]);
+  const nearVerbs = listSearchEntries()
+    .map(({ verb, infinitive }) => ({
+      verb,
+      editDistance: Math.min(...possibleInfinitives.map((possible) => distance(possible, infinitive))),
+    }))
+    .filter(({ editDistance }) => editDistance <= maxDistance)
+    .sort((first, second) => first.editDistance - second.editDistance)
+    .map(({ verb }) => verb);
+
+  const regularizedVerbs = findRegularizedForms(word).flatMap(({ infinitive }) => getVerb(infinitive) ?? []);
+  return removeDuplicates([...regularizedVerbs, ...nearVerbs])
+    .filter((verb) => !verb.isVulgar)
+    .slice(0, limit);
+}

@@ -1,0 +1,21 @@
+import { describe, expect, it } from 'vitest';
+import { findLemmaCandidates } from './lemmas';
+
+describe('findLemmaCandidates', () => {
+  it.each([
+    ['luces', 'luz'],
+    ['jóvenes', 'joven'],
+    ['CANCIONES', 'canción'],
+    ['inglesas', 'inglés'],
+    ['bonitas', 'bonito'],
+    ['caracteres', 'carácter'],
+    ['actrices', 'actor'],
+    ['lunes', 'lunes'],
+  ])('traces %s back to %s', (form, expected) => {
+    expect(findLemmaCandidates(form)).toContain(expected);
+  });
+
+  it('leaves out a word that does not inflect to the form', () => {
+    expect(findLemmaCandidates('sala')).not.toContain('sal');
+  });
+});
