@@ -67,7 +67,7 @@ function createParadigm(infinitive: string, model: VerbModel, respell = respellS
     imperfectSubjunctive: repeatStem(strong ?? raised),
     imperativeAffirmative: [base, stressed, subjunctive, unstressedSubjunctive, base, subjunctive, base],
   };
-  const join = isNonSyllabicStem(raised) ? joinToNonSyllabicStem : joinEnding;
+  const join = isNonSyllabicStem(base) || isNonSyllabicStem(raised) ? joinToNonSyllabicStem : joinEnding;
   return { model, group, prefix, baseStem: base, stressedStem: stressed, raisedStem: raised, stems, join };
 }
 

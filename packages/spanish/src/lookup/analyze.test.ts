@@ -34,7 +34,7 @@ describe('findInfinitives', () => {
       }),
       { seed: SEED, numRuns: 250 },
     );
-  }, 30_000);
+  });
 
   it.each([
     ['fui', ['ser', 'ir']],
@@ -91,6 +91,10 @@ describe('analyzeVerbForm', () => {
       { form: 'habló', tense: 'preterite', isExact: true },
       { form: 'hablo', tense: 'present', isExact: false },
     ]);
+  });
+
+  it.each(['evacuo', 'evacúo'])('reads %s, one of two accepted accentuations, as exact', (form) => {
+    expect(analyzeVerbForm(form)[0]).toMatchObject({ form, tense: 'present', isExact: true });
   });
 
   it('reads a negated subjunctive as an imperative too', () => {

@@ -29,10 +29,10 @@ function matchCandidates(word: string, verbWord: string, pronouns: string[]): Ve
     if (person && !canAttachPronouns(person, pronouns)) continue;
     if (matches.some((match) => match.entry === entry && match.tense === tense && match.person === person)) continue;
 
-    const form = conjugateCandidate(candidate)
-      .map((bareForm) => attachPronouns(bareForm, pronouns, person))
-      .find((completeForm) => completeForm.length === word.length && removeAccents(completeForm) === word);
-    if (form !== undefined) matches.push({ entry, form, tense, person, pronouns });
+    for (const bareForm of conjugateCandidate(candidate)) {
+      const form = attachPronouns(bareForm, pronouns, person);
+      if (removeAccents(form) === word) matches.push({ entry, form, tense, person, pronouns });
+    }
   }
   return matches;
 }
