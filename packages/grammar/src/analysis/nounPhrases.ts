@@ -1,0 +1,107 @@
+import {
+  DEFINITE_ARTICLES,
+  DEGREE_ADVERBS,
+  DEMONSTRATIVES,
+  INDEFINITE_ARTICLES,
+  POSSESSIVES,
+} from '../lexicon/functionWords';
+import { createWordSet } from '../text/wordLists';
+import { findAfter, findBefore, getLemma, type Token } from './token';
+
+export interface NounPhrase {
+  first: Token;
+  /** A noun, a pronoun or a name. */
+  head: Token;
+}
+
+/** Adjectives that commonly precede a noun with no determiner. */
+const PRENOMINAL_ADJECTIVES = createWordSet(
+  'bueno malo grande nuevo mejor peor diferente pequeño hermoso largo suficiente distinto cierto querido estimado',
+);
+const COORDINATORS = createWordSet('y e o u ni pero');
+const MAX_MODIFIER_COUNT = 5;
+
+export function isCoordinator(token: Token): boolean {
+  return COORDINATORS.has(token.word);
+}
+
+/** Whether token is a determiner that only todo may precede. */
+export function isCentralDeterminer({ word }: Token): boolean {
+  return (
+    DEFINITE_ARTICLES.has(word) || INDEFINITE_ARTICLES.has(word) || POSSESSIVES.has(word) || DEMONSTRATIVES.has(word)
+  );
+}
+
+/** Whether token modifies the same noun as the token after it. */
+function attachesToNext(token: Token): boolean {
+  const { tag, previous, next } = token;
+  if (tag === 'determiner') {
+    if (next.tag !== 'determiner') return true;
+    return isCentralDeterminer(next)
+      ? getLemma(token) === 'todo' && !/^(al|del)$/.test(next.word)
+      : !/^(cada|tod)/.test(next.word);
+  }
+  if (next.tag === 'determiner') return tag === 'numeral' && getLemma(next) === 'otro';
+  if (tag !== 'adjective') return tag === 'numeral';
+  if (previous.tag === 'determiner' || previous.tag === 'numeral') return true;
+  return (
+    next.tag === 'noun' &&
+    previous.tag !== 'noun' &&
+    previous.word !== 'lo' &&
+    PRENOMINAL_ADJECTIVES.has(getLemma(token))
+  );
+}
+
+/** Returns the noun that token is or stands before as a modifier. */
+export function findHeadNoun(token: Token): Token | undefined {
+  if (token.tag === 'noun') return token;
+  if (!attachesToNext(token)) return undefined;
+  const head = findAfter(token, (candidate) => !attachesToNext(candidate), MAX_MODIFIER_COUNT);
+  return head.tag === 'noun' ? head : undefined;
+}
+
+/** Returns the first of the modifiers before head, or head when it has none. */
+export function findPhraseStart(head: Token): Token {
+  let first = head;
+  for (let count = 0; count < MAX_MODIFIER_COUNT && attachesToNext(first.previous); count++) first = first.previous;
+  return first;
+}
+
+function isInsideAdjectivePhrase(token: Token): boolean {
+  const { tag, word, previous, next } = token;
+  if (tag === 'adjective') return true;
+  const precedesAdjective = next.tag === 'adjective' || DEGREE_ADVERBS.has(next.word);
+  return precedesAdjective && (DEGREE_ADVERBS.has(word) || (isCoordinator(token) && previous.tag === 'adjective'));
+}
+
+/** Returns the noun phrase whose last token, adjectives included, is last. */
+export function findPhraseEndingAt(last: Token): NounPhrase | undefined {
+  const head = last.tag === 'adjective' ? findBefore(last, (token) => !isInsideAdjectivePhrase(token)) : last;
+  if (head.tag === 'noun') return { head, first: findPhraseStart(head) };
+  if (head.tag === 'pronoun') return { head, first: head.entry.determiner ? findPhraseStart(head) : head };
+  if (head.tag !== 'name') return undefined;
+
+  const firstName = head.previous.tag === 'name' ? findBefore(head, (token) => token.previous.tag !== 'name') : head;
+  const title = firstName.previous;
+  return title.tag === 'noun' && title.entry.noun?.isPerson
+    ? { head: title, first: findPhraseStart(title) }
+    : { head, first: findPhraseStart(firstName) };
+}
+
+/** Returns the token that holds the preposition of phrase: its first token in the case of al and del. */
+export function findPreposition({ first }: NounPhrase): Token | undefined {
+  if (first.word === 'al' || first.word === 'del') return first;
+  return first.previous.tag === 'preposition' ? first.previous : undefined;
+}
+
+/** Lists phrase and the phrases that it may complement, nearest first: madera, then la casa, in "la casa de madera". */
+export function listPhraseChain(phrase: NounPhrase): NounPhrase[] {
+  const chain: NounPhrase[] = [];
+  let current: NounPhrase | undefined = phrase;
+  while (current && chain.length < MAX_MODIFIER_COUNT) {
+    chain.push(current);
+    const preposition = findPreposition(current);
+    current = preposition && findPhraseEndingAt(preposition.previous);
+  }
+  return chain;
+}

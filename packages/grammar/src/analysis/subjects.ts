@@ -1,0 +1,133 @@
+import type { PersonOrVos } from '@coach/spanish';
+import { ACCUSATIVE_CLITICS } from '../lexicon/functionWords';
+import type { Features } from '../lexicon/inflection';
+import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
+import { PARTITIVE_NOUNS, TIME_NOUNS } from '../lexicon/wordClasses';
+import { createWordSet } from '../text/wordLists';
+import { findPhraseEndingAt, findPreposition, listPhraseChain, type NounPhrase } from './nounPhrases';
+import {
+  existsBefore,
+  findBefore,
+  getLemma,
+  getNominal,
+  isDelimiter,
+  isPersonNoun,
+  skipAdverbsBefore,
+  type Token,
+} from './token';
+import { findBeforeVerbGroup, isFormOf } from './verbs';
+
+export interface Subject extends NounPhrase, Features {
+  person: PersonOrVos;
+  isHuman: boolean;
+  isCoordinated: boolean;
+  /** The phrase follows "y" or a comma, and may be only the last part of a plural subject. */
+  mayBeCoordinated: boolean;
+}
+
+const SUBORDINATORS = createWordSet('que porque cuando si aunque mientras donde pero pues');
+const COMPARATIVES = createWordSet('más menos mejor peor mayor menor igual mismo misma mayores menores antes después');
+const NEUTER_PRONOUNS = createWordSet('esto eso aquello');
+const PERSON_PRONOUNS = createWordSet('nadie alguien');
+const NON_SUBJECT_DETERMINERS = createWordSet('cuánto cuanto tanto cuyo');
+
+function isComparativeQue(token: Token): boolean {
+  if (token.word !== 'que') return false;
+  const anchor = findBefore(token, (other) => COMPARATIVES.has(other.word) || other.tag === 'verb', 5);
+  return COMPARATIVES.has(anchor.word);
+}
+
+function opensClause(token: Token): boolean {
+  return isDelimiter(token) || (SUBORDINATORS.has(token.word) && !isComparativeQue(token));
+}
+
+/** Whether only adverbs or an introductory phrase (en verano, cada día) separate first from the start of a clause. */
+export function startsClause(first: Token): boolean {
+  const before = skipAdverbsBefore(first);
+  if (opensClause(before)) return true;
+
+  const nearest = findPhraseEndingAt(before);
+  const introduction = nearest && listPhraseChain(nearest).at(-1);
+  if (!introduction || first.tag === 'noun' || first.tag === 'name') return false;
+  const preposition = findPreposition(introduction);
+  const isAdverbial = preposition !== undefined || TIME_NOUNS.has(getLemma(introduction.head));
+  return isAdverbial && opensClause(skipAdverbsBefore(preposition ?? introduction.first));
+}
+
+/** Returns the phrase that governs the one ending at last, unless a preposition introduces it too. */
+function findTopPhrase(last: Token): NounPhrase | undefined {
+  const nearest = findPhraseEndingAt(last);
+  const top = nearest && listPhraseChain(nearest).at(-1);
+  return top && !findPreposition(top) ? top : undefined;
+}
+
+export function describePhrase(phrase: NounPhrase): Subject | undefined {
+  const { head, first } = phrase;
+  const defaults = { ...phrase, isHuman: false, isCoordinated: false, mayBeCoordinated: false };
+  const pronoun = SUBJECT_PRONOUNS.get(head.word);
+  if (pronoun) return { ...defaults, ...pronoun, isHuman: true };
+  if (NEUTER_PRONOUNS.has(head.word)) return { ...defaults, person: '3s', number: 'singular', gender: 'masculine' };
+  if (PERSON_PRONOUNS.has(head.word)) return { ...defaults, person: '3s', number: 'singular', isHuman: true };
+  if (head.tag === 'name') return { ...defaults, person: '3s' };
+
+  const nominal = getNominal(head);
+  if (!nominal || NON_SUBJECT_DETERMINERS.has(getLemma(first))) return undefined;
+  const determiner = first.tag === 'determiner' ? getNominal(first) : undefined;
+  const number = nominal.number ?? determiner?.number;
+  const gender = nominal.gender ?? determiner?.gender;
+  return { ...defaults, gender, number, person: number === 'plural' ? '3p' : '3s', isHuman: isPersonNoun(head) };
+}
+
+function coordinateSubjects(left: Subject, right: Subject): Subject {
+  const persons = [left.person, right.person];
+  const genders = [left.gender, right.gender];
+  return {
+    ...right,
+    first: left.first,
+    person: persons.some((person) => person.startsWith('1')) ? '1p' : '3p',
+    number: 'plural',
+    gender: genders.includes('masculine') ? 'masculine' : left.gender && right.gender,
+    isCoordinated: true,
+  };
+}
+
+function resolveCoordination(subject: Subject): Subject | undefined {
+  const conjunction = subject.first.previous;
+  const leftEnd = conjunction.previous.word === ',' ? conjunction.previous.previous : conjunction.previous;
+  const leftPhrase = findTopPhrase(leftEnd);
+  const left = leftPhrase && describePhrase(leftPhrase);
+  const mayEndObjectList =
+    left?.first.previous.word === ',' && existsBefore(left.first, (token) => token.tag === 'verb');
+  if (left && startsClause(left.first) && !mayEndObjectList && !TIME_NOUNS.has(getLemma(left.head))) {
+    return coordinateSubjects(left, subject);
+  }
+  const followsClause = existsBefore(conjunction, (token) => token.tag === 'verb');
+  const followsPredicate = ['adjective', 'verb', 'adverb'].includes(leftEnd.tag) && !findPhraseEndingAt(leftEnd);
+  return followsClause ? { ...subject, mayBeCoordinated: !followsPredicate } : undefined;
+}
+
+/** Returns the phrase before verb in subject position, even when the grammar gives it another role. */
+export function findPreverbalPhrase(verb: Token): Subject | undefined {
+  const phrase = findTopPhrase(findBeforeVerbGroup(verb));
+  const subject = phrase && describePhrase(phrase);
+  if (!subject) return undefined;
+
+  const { previous } = subject.first;
+  if (previous.word === 'y' || previous.word === 'e') return resolveCoordination(subject);
+  if (!startsClause(subject.first)) return undefined;
+  const mayEndList = previous.word === ',' && findTopPhrase(previous.previous) !== undefined;
+  return { ...subject, mayBeCoordinated: mayEndList };
+}
+
+/** Returns the explicit subject before verb, when the sentence leaves little doubt about it. */
+export function findSubject(verb: Token): Subject | undefined {
+  const subject = findPreverbalPhrase(verb);
+  if (!subject || SUBJECT_PRONOUNS.has(subject.head.word)) return subject;
+
+  const lemma = getLemma(subject.head);
+  const mayBeFrontedObject =
+    !subject.isHuman && verb.previous.tag === 'clitic' && ACCUSATIVE_CLITICS.has(verb.previous.word);
+  const mayBeAdverbial = TIME_NOUNS.has(lemma) && !isFormOf(verb, 'ser');
+  const isPartitive = PARTITIVE_NOUNS.has(lemma) && subject.number === 'singular' && lemma !== 'clase';
+  return mayBeFrontedObject || mayBeAdverbial || isPartitive ? undefined : subject;
+}

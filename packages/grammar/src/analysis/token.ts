@@ -1,0 +1,109 @@
+import type { Nominal } from '../lexicon/inflection';
+import { UNKNOWN_ENTRY, type LexiconEntry } from '../lexicon/lexicon';
+import type { RawToken } from '../text/tokenizer';
+import type { PartOfSpeech } from '../types';
+
+export type Tag = PartOfSpeech | 'punctuation' | 'boundary';
+
+/** A correction of one word rewrites text, word and entry, so that later rules see the corrected sentence. */
+export interface Token extends RawToken {
+  /** text in lower case. */
+  word: string;
+  entry: LexiconEntry;
+  tag: Tag;
+  /** Beyond either end of the sentence these are BOUNDARY, so rules can chain them without checks. */
+  previous: Token;
+  next: Token;
+}
+
+/** Bounds every scan, which keeps checking time linear in the length of a sentence. */
+const MAX_SCAN_DISTANCE = 15;
+
+export function createToken({ kind, text, start, end }: RawToken, entry: LexiconEntry, tag: Tag): Token {
+  return { kind, text, start, end, word: text.toLowerCase(), entry, tag, previous: BOUNDARY, next: BOUNDARY };
+}
+
+function createBoundary(): Token {
+  const fields = { kind: 'symbol', text: '', start: 0, end: 0, word: '', entry: UNKNOWN_ENTRY, tag: 'boundary' };
+  const boundary = { ...fields } as Token;
+  boundary.previous = boundary;
+  boundary.next = boundary;
+  return boundary;
+}
+
+export const BOUNDARY: Token = createBoundary();
+
+export function linkTokens(tokens: Token[]): void {
+  tokens.forEach((token, index) => {
+    token.previous = tokens[index - 1] ?? BOUNDARY;
+    token.next = tokens[index + 1] ?? BOUNDARY;
+  });
+}
+
+export type TokenPredicate = (token: Token) => boolean;
+
+/** Returns the nearest token before origin that satisfies predicate, or BOUNDARY. */
+export function findBefore(origin: Token, predicate: TokenPredicate, maxDistance = MAX_SCAN_DISTANCE): Token {
+  let token = origin.previous;
+  for (let distance = 0; distance < maxDistance && token !== BOUNDARY; distance++, token = token.previous) {
+    if (predicate(token)) return token;
+  }
+  return BOUNDARY;
+}
+
+/** Returns the nearest token after origin that satisfies predicate, or BOUNDARY. */
+export function findAfter(origin: Token, predicate: TokenPredicate, maxDistance = MAX_SCAN_DISTANCE): Token {
+  let token = origin.next;
+  for (let distance = 0; distance < maxDistance && token !== BOUNDARY; distance++, token = token.next) {
+    if (predicate(token)) return token;
+  }
+  return BOUNDARY;
+}
+
+export function existsBefore(origin: Token, predicate: TokenPredicate, maxDistance?: number): boolean {
+  return findBefore(origin, predicate, maxDistance) !== BOUNDARY;
+}
+
+export function existsAfter(origin: Token, predicate: TokenPredicate, maxDistance?: number): boolean {
+  return findAfter(origin, predicate, maxDistance) !== BOUNDARY;
+}
+
+/** Lists the tokens from first to last, both included. */
+export function listTokens(first: Token, last: Token): Token[] {
+  const tokens = [first];
+  for (let token = first; token !== last && token.next !== BOUNDARY; token = token.next) tokens.push(token.next);
+  return tokens;
+}
+
+export function skipAdverbsAfter(origin: Token): Token {
+  return findAfter(origin, (token) => token.tag !== 'adverb');
+}
+
+export function skipAdverbsBefore(origin: Token): Token {
+  return findBefore(origin, (token) => token.tag !== 'adverb');
+}
+
+/** Whether token is punctuation or lies beyond the sentence. */
+export function isDelimiter(token: Token): boolean {
+  return token.kind === 'symbol';
+}
+
+/** Whether a capital letter on token is explained by its position. */
+export function isSentenceInitial({ previous }: Token): boolean {
+  return isDelimiter(previous) && !/[,;(/&]/.test(previous.word);
+}
+
+/** Returns the reading that carries the gender and number of token under its tag. */
+export function getNominal({ tag, entry }: Token): Nominal | undefined {
+  if (tag === 'noun') return entry.noun ?? entry.adjective;
+  if (tag === 'adjective') return entry.adjective;
+  return tag === 'determiner' || tag === 'pronoun' ? entry.determiner : undefined;
+}
+
+export function getLemma(token: Token): string {
+  return (token.tag === 'verb' ? token.entry.verbs[0]?.infinitive : getNominal(token)?.lemma) ?? token.word;
+}
+
+export function isPersonNoun(token: Token): boolean {
+  return token.tag === 'noun' && token.entry.noun?.isPerson === true;
+}

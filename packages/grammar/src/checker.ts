@@ -1,0 +1,51 @@
+import type { MistakePattern, UiLang } from '@coach/domain';
+import { parseSentences } from './analysis/sentences';
+import { summarizeSentences } from './analysis/summary';
+import { findCorrections, preparePassage, type Correction } from './engine';
+import { createLexicon } from './lexicon/lexicon';
+import { createSpeller } from './spelling/speller';
+import type { CheckOptions, GrammarChecker, GrammarMatch, TextAnalysis } from './types';
+
+const WRITING_ONLY_PATTERNS = new Set<MistakePattern>(['spelling', 'accent', 'capitalization', 'punctuation']);
+
+const MESSAGE_FORMATS: Record<UiLang, (original: string, replacement: string, reason: string) => string> = {
+  en: (original, replacement, reason) => `Use “${replacement}” instead of “${original}”: ${reason}.`,
+  es: (original, replacement, reason) => `Usa “${replacement}” en lugar de “${original}”: ${reason}.`,
+  pt: (original, replacement, reason) => `Use “${replacement}” em vez de “${original}”: ${reason}.`,
+};
+
+function createMatch(
+  text: string,
+  { start, end, replacements, pattern, reason }: Correction,
+  uiLang: UiLang,
+): GrammarMatch {
+  const message = MESSAGE_FORMATS[uiLang](text.slice(start, end), replacements[0], reason[uiLang]);
+  return { message, offset: start, length: end - start, replacements, pattern };
+}
+
+/** Loads the dictionaries and builds the spelling index. Create one checker and share it. */
+export async function createGrammarChecker(): Promise<GrammarChecker> {
+  const lexicon = createLexicon();
+  const speller = createSpeller(lexicon);
+
+  async function checkText(text: string, { uiLang, mode }: CheckOptions): Promise<{ matches: GrammarMatch[] }> {
+    const matches = parseSentences(text, lexicon)
+      .flatMap((sentence) => sentence.passages)
+      .flatMap((passage) => findCorrections({ lexicon, speller, passage, mode }))
+      .filter(({ pattern }) => mode === 'writing' || !WRITING_ONLY_PATTERNS.has(pattern))
+      // A later rule may have undone an earlier one.
+      .filter(({ start, end, replacements }) => text.slice(start, end).normalize('NFC') !== replacements[0])
+      .map((correction) => createMatch(text, correction, uiLang));
+    return { matches };
+  }
+
+  function analyzeText(text: string): TextAnalysis {
+    const sentences = parseSentences(text, lexicon);
+    for (const passage of sentences.flatMap((sentence) => sentence.passages)) {
+      preparePassage({ lexicon, speller, passage, mode: 'writing' });
+    }
+    return summarizeSentences(text, sentences);
+  }
+
+  return { checkText, analyzeText };
+}

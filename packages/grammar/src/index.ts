@@ -1,0 +1,2 @@
+export { createGrammarChecker } from './checker';
+export type * from './types';

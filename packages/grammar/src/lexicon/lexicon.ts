@@ -1,0 +1,112 @@
+import { analyzeVerbForm, listVerbs, type VerbReading } from '@coach/spanish';
+import englishFiles from 'dictionary-en';
+import spanishFiles from 'dictionary-es';
+import { memoize } from '../memoize';
+import { parseDictionary } from '../spelling/hunspell';
+import { deriveReadings, guessReadings, isConjugatedForm } from './guessing';
+import { createNominal, createParadigm } from './inflection';
+import { loadListedWords, readWordList, type Readings } from './listedWords';
+
+/** Core lemmas are in core-words.txt, common ones in the other data files, and rare ones only in the dictionary. */
+export type Frequency = 'core' | 'common' | 'rare' | 'unknown';
+
+export interface LexiconEntry extends Readings {
+  /** The most likely reading is first. */
+  verbs: VerbReading[];
+  /** A conjugated form of a verb that only the dictionary knows, so it has no reading in verbs. */
+  isUnanalyzedVerb: boolean;
+  /** An indicative form of a core verb. */
+  hasCoreVerb: boolean;
+  /** Whether the readings come from a data file; otherwise they are guesses. */
+  isListed: boolean;
+  frequency: Frequency;
+}
+
+export interface Lexicon {
+  /** word must be in lower case. */
+  getEntry(word: string): LexiconEntry;
+  isEnglishWord(word: string): boolean;
+  /** Whether either dictionary lists text with its capital letter. */
+  isProperName(text: string): boolean;
+  /** Lists the words that spelling may suggest, apart from conjugated forms. */
+  listHeadwords(): string[];
+  commonVerbs: ReadonlySet<string>;
+}
+
+export const UNKNOWN_ENTRY: LexiconEntry = {
+  noun: undefined,
+  adjective: undefined,
+  determiner: undefined,
+  wordClass: undefined,
+  verbs: [],
+  isUnanalyzedVerb: false,
+  hasCoreVerb: false,
+  isListed: false,
+  frequency: 'unknown',
+};
+
+const COMMON_VERB_COUNT = 1100;
+const MAX_WORD_LENGTH = 30;
+
+export function createLexicon(): Lexicon {
+  const spanish = parseDictionary(spanishFiles);
+  const english = parseDictionary(englishFiles);
+  const listedWords = loadListedWords();
+  const coreLemmas = new Set(readWordList('core-words'));
+  const acceptedWords = new Set(readWordList('accepted-words'));
+  const infinitives = listVerbs().map((verb) => verb.infinitive);
+  const commonVerbs = new Set(infinitives.filter((verb, rank) => rank < COMMON_VERB_COUNT || coreLemmas.has(verb)));
+
+  function rankReading({ infinitive, tense, person }: VerbReading): number {
+    const moodRank = tense === 'imperativeAffirmative' || person === 'vos' ? 2 : Number(tense === 'presentSubjunctive');
+    return (coreLemmas.has(infinitive) ? 0 : 3) + moodRank;
+  }
+
+  function findReadings(word: string): Readings {
+    return listedWords.get(word) ?? guessReadings(word, spanish.findDerivations(word));
+  }
+
+  function getListedFrequency(listed: Readings | undefined, verbs: VerbReading[]): Frequency | undefined {
+    const verbLemmas = verbs.filter((verb) => verb.person !== 'vos').map((verb) => verb.infinitive);
+    const lemmas = [listed?.noun?.lemma ?? '', listed?.adjective?.lemma ?? '', ...verbLemmas];
+    if (listed?.wordClass || listed?.determiner || lemmas.some((lemma) => coreLemmas.has(lemma))) return 'core';
+    return listed || verbLemmas.some((lemma) => commonVerbs.has(lemma)) ? 'common' : undefined;
+  }
+
+  function createEntry(word: string): LexiconEntry {
+    const listed = listedWords.get(word);
+    if (!listed && acceptedWords.has(word)) return { ...UNKNOWN_ENTRY, frequency: 'common' };
+
+    const verbs = analyzeVerbForm(word)
+      .filter((reading) => reading.form === word)
+      .sort((first, second) => rankReading(first) - rankReading(second));
+    const derivations = listed ? [] : spanish.findDerivations(word);
+    const isInDictionary = verbs.length > 0 || derivations.length > 0;
+    const mayBeDerived = !listed && verbs.length === 0 && (!isInDictionary || word.endsWith('mente'));
+    const derived = mayBeDerived ? deriveReadings(word, findReadings) : undefined;
+    const { noun, adjective, determiner, wordClass } = listed ?? derived ?? guessReadings(word, derivations);
+    const isParticiple = !listed?.noun && verbs.some((verb) => verb.tense === 'pastParticiple');
+
+    return {
+      // The article before an invariant adjective may refer to an omitted noun of either gender: el azul, la azul.
+      noun: noun && adjective && !adjective.gender ? { ...noun, gender: undefined } : noun,
+      adjective: isParticiple ? createNominal(word, createParadigm(word.replace(/[oa]s?$/, 'o'))) : adjective,
+      determiner,
+      wordClass,
+      verbs,
+      isUnanalyzedVerb: verbs.length === 0 && derivations.some(isConjugatedForm),
+      hasCoreVerb: verbs.some((verb) => verb.person !== undefined && rankReading(verb) === 0),
+      isListed: listed !== undefined,
+      frequency: getListedFrequency(listed, verbs) ?? (isInDictionary || derived ? 'rare' : 'unknown'),
+    };
+  }
+
+  const getCachedEntry = memoize(createEntry);
+  return {
+    getEntry: (word) => (word.length > MAX_WORD_LENGTH ? UNKNOWN_ENTRY : getCachedEntry(word)),
+    isEnglishWord: (word) => english.findDerivations(word.replace('’', "'")).length > 0,
+    isProperName: (text) => spanish.flagsByStem.has(text) || english.flagsByStem.has(text),
+    listHeadwords: () => [...listedWords.keys(), ...spanish.flagsByStem.keys()],
+    commonVerbs,
+  };
+}

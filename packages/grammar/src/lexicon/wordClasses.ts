@@ -1,0 +1,36 @@
+import { createWordSet } from '../text/wordLists';
+
+export const WEEKDAYS = createWordSet('lunes martes miércoles jueves viernes sábado domingo sábados domingos');
+
+export const MONTHS = createWordSet(
+  'enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre',
+);
+
+/** Nouns that form an adverbial with no preposition (esta noche, los lunes), and so may not be subject or object. */
+export const TIME_NOUNS: ReadonlySet<string> = new Set([
+  ...WEEKDAYS,
+  ...MONTHS,
+  ...createWordSet(`
+    año día mes semana noche mañana tarde madrugada mediodía hora minuto segundo momento instante rato tiempo vez fin
+    verano otoño invierno primavera semestre trimestre siglo década época temporada navidad`),
+]);
+
+/** Singular nouns that may pass on the number and gender of their complement (la mayoría de las casas son caras). */
+export const PARTITIVE_NOUNS = createWordSet(`
+  mayoría minoría mitad parte resto grupo montón par cantidad número multitud serie conjunto tercio cuarto porcentaje
+  docena decena centenar millón tipo clase variedad infinidad puñado totalidad especie total poco poquito`);
+
+/** Verbs whose subject is the thing that causes the feeling. */
+export const GUSTAR_VERBS = createWordSet('gustar encantar fascinar interesar importar molestar doler apetecer');
+
+export const MODAL_VERBS = createWordSet(
+  'poder querer deber necesitar preferir soler desear intentar decidir lograr planear',
+);
+
+export const LANGUAGES = createWordSet(
+  'español inglés portugués francés alemán italiano chino japonés coreano ruso árabe mandarín vietnamita cantonés',
+);
+
+export const COLORS = createWordSet(
+  'rojo azul verde amarillo blanco negro gris marrón morado rosado anaranjado castaño rubio moreno dorado café',
+);

@@ -1,0 +1,130 @@
+import { getVerbForms } from '@coach/spanish';
+import { existsBefore, isDelimiter, isSentenceInitial, type Token } from '../analysis/token';
+import { isFiniteReading } from '../analysis/verbs';
+import { ACCUSATIVE_CLITICS, DEGREE_ADVERBS, DEMONSTRATIVES } from '../lexicon/functionWords';
+import type { LexiconEntry } from '../lexicon/lexicon';
+import type { FuzzyMatch } from '../spelling/fuzzyIndex';
+import { isCapitalized, removeDiacritics } from '../text/orthography';
+import { createWordMap, createWordSet } from '../text/wordLists';
+import type { Finding, Reason, Rule, RuleContext } from './rule';
+import { getContextPenalty, isMisspelled } from './spelling';
+
+const MAX_RIVAL_COST = 8;
+
+const NOMINAL_INTRODUCERS = createWordSet(
+  'al del un mis tus su sus cada muy a de en con sin por para es soy son eres era',
+);
+
+const PLACE_NAMES = createWordMap(`
+  Mexico:México Espana:España Peru:Perú Panama:Panamá Japon:Japón Canada:Canadá Africa:África Bogota:Bogotá
+  Cancun:Cancún Sudamerica:Sudamérica Latinoamerica:Latinoamérica Centroamerica:Centroamérica Belgica:Bélgica`);
+
+function explainDiacritics(replacement: string): Reason {
+  const letters = [...replacement.toLowerCase()].filter((letter) => /[áéíóúüñ]/.test(letter)).join('”, “');
+  if (letters === '') {
+    return {
+      en: 'this word has no accent mark',
+      es: 'esta palabra no lleva tilde',
+      pt: 'esta palavra não leva acento',
+    };
+  }
+  return {
+    en: `this word is written with “${letters}”`,
+    es: `esta palabra se escribe con “${letters}”`,
+    pt: `esta palavra se escreve com “${letters}”`,
+  };
+}
+
+function createAccentFinding(token: Token, replacement: string, alternatives: string[] = []): Finding {
+  const changesTilde = replacement.includes('ñ') !== token.word.includes('ñ');
+  const pattern = changesTilde ? 'spelling' : 'accent';
+  return { pattern, first: token, replacement, alternatives, reason: explainDiacritics(replacement) };
+}
+
+function isOnlyVoseo({ verbs, isListed }: LexiconEntry): boolean {
+  return !isListed && verbs.length > 0 && verbs.every((reading) => reading.person === 'vos');
+}
+
+/** cancion, tambíen */
+function checkUnknownWord(token: Token, { speller, lexicon }: RuleContext): Finding | undefined {
+  if (!isMisspelled(token)) return undefined;
+
+  const getPenalty = (word: string): number => getContextPenalty(token, lexicon.getEntry(word));
+  const [replacement, ...alternatives] = speller
+    .findAccentVariants(token.word)
+    .filter((word) => !isOnlyVoseo(lexicon.getEntry(word)))
+    .sort((first, second) => getPenalty(first) - getPenalty(second));
+  if (!replacement) return undefined;
+
+  // A rare word is less likely than a name, or than a near misspelling of a frequent word.
+  const isRival = ({ word, cost }: FuzzyMatch): boolean => word !== replacement && cost <= MAX_RIVAL_COST;
+  const isRare = lexicon.getEntry(replacement).frequency === 'rare';
+  const hasRival = isRare && (isCapitalized(token.text) || speller.findSuggestions(token.word).some(isRival));
+  return hasRival ? undefined : createAccentFinding(token, replacement, alternatives);
+}
+
+/** Whether no conjugated verb can follow the word before token. */
+function requiresNominal({ previous }: Token): boolean {
+  const { word } = previous;
+  if (ACCUSATIVE_CLITICS.has(word)) return previous.previous.entry.wordClass === 'preposition';
+  return NOMINAL_INTRODUCERS.has(word);
+}
+
+/** A noun or adjective that becomes a verb form without its accent: mi musica, el ultimo día. */
+function checkVerbHomograph(token: Token, { speller, lexicon }: RuleContext): Finding | undefined {
+  const { entry, word, previous } = token;
+  const isPlainWord = token.tag === 'unknown' && !entry.isListed && word.length > 3 && word === removeDiacritics(word);
+  if (!isPlainWord || !(entry.isUnanalyzedVerb || entry.verbs.some(isFiniteReading))) return undefined;
+
+  const followsModifier = previous.entry.determiner !== undefined || DEGREE_ADVERBS.has(previous.word);
+  const isLikelyVerb = previous.entry.wordClass === 'clitic' || previous.word === 'yo';
+  const isNominalPosition =
+    entry.frequency === 'rare'
+      ? !isLikelyVerb || previous.word === 'lo'
+      : requiresNominal(token) || (followsModifier && !entry.hasCoreVerb && !DEMONSTRATIVES.has(previous.word));
+  if (!isNominalPosition) return undefined;
+
+  const replacement = speller.findAccentVariants(word).find((variant) => lexicon.getEntry(variant).isListed);
+  const isSafe =
+    entry.isUnanalyzedVerb ||
+    followsModifier ||
+    requiresNominal(token) ||
+    (previous.entry.noun && isDelimiter(token.next));
+  return replacement && isSafe ? createAccentFinding(token, replacement) : undefined;
+}
+
+/** A vos command in the middle of a statement is a misplaced accent or ending: yo comé, ella hablá. */
+function checkFalseVoseo(token: Token): Finding | undefined {
+  const [reading] = token.entry.verbs;
+  if (token.tag !== 'unknown' || !isOnlyVoseo(token.entry) || reading?.tense !== 'imperativeAffirmative')
+    return undefined;
+  const followsSubject =
+    existsBefore(token, ({ word }) => /^(yo|él|ella)$/.test(word), 2) &&
+    !isSentenceInitial(token) &&
+    token.previous.word !== ',';
+  const followsVerbMarker =
+    token.previous.entry.wordClass === 'clitic' || /^(no|que|cuando|porque)$/.test(token.previous.word);
+  if (reading.pronouns.length > 0 || !(followsSubject || followsVerbMarker)) return undefined;
+
+  const isThirdPerson = existsBefore(token, ({ word }) => /^(él|ella|se)$/.test(word), 2);
+  if (isThirdPerson || !token.word.endsWith('é'))
+    return createAccentFinding(token, getVerbForms(reading.infinitive, 'present', '3s')[0] ?? '');
+  return {
+    pattern: 'verb.ending',
+    first: token,
+    replacement: getVerbForms(reading.infinitive, 'preterite', '1s')[0],
+    reason: {
+      en: `the past ending -é belongs to -ar verbs, not to “${reading.infinitive}”`,
+      es: `la terminación de pasado -é es de los verbos en -ar, no de “${reading.infinitive}”`,
+      pt: `a terminação de passado -é é dos verbos em -ar, não de “${reading.infinitive}”`,
+    },
+  };
+}
+
+function checkPlaceName(token: Token): Finding | undefined {
+  const replacement = PLACE_NAMES.get(token.text);
+  const isPartOfLongerName = token.previous.tag === 'name' || token.next.tag === 'name';
+  return replacement && !isPartOfLongerName ? createAccentFinding(token, replacement) : undefined;
+}
+
+export const accentRules: Rule[] = [checkUnknownWord, checkVerbHomograph, checkFalseVoseo, checkPlaceName];

@@ -1,0 +1,37 @@
+import { getInlineText, type Finding, type Reason } from './rule';
+import type { Token } from '../analysis/token';
+import { differsInGender, type Features, type Gender, type GrammaticalNumber } from '../lexicon/inflection';
+
+const FEATURE_NAMES: Record<Gender | GrammaticalNumber, Reason> = {
+  masculine: { en: 'masculine', es: 'masculino', pt: 'masculino' },
+  feminine: { en: 'feminine', es: 'femenino', pt: 'feminino' },
+  singular: { en: 'singular', es: 'singular', pt: 'singular' },
+  plural: { en: 'plural', es: 'plural', pt: 'plural' },
+};
+
+/** The word that another one must agree with, and its features. */
+export interface Controller extends Features {
+  head: Token;
+}
+
+/** Reports that token, whose features are actual, must take those of controller. */
+export function createAgreementFinding(
+  token: Token,
+  actual: Features,
+  controller: Controller,
+  replacement: string,
+): Finding {
+  const isGenderError = differsInGender(actual, controller);
+  const feature = FEATURE_NAMES[(isGenderError ? controller.gender : controller.number) ?? 'singular'];
+  const word = getInlineText(controller.head);
+  return {
+    pattern: isGenderError ? 'agreement.gender' : 'agreement.number',
+    first: token,
+    replacement,
+    reason: {
+      en: `it goes with “${word}”, so it must be ${feature.en}`,
+      es: `va con “${word}”, así que debe ir en ${feature.es}`,
+      pt: `acompanha “${word}”, então deve ficar no ${feature.pt}`,
+    },
+  };
+}

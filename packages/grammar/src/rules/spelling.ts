@@ -1,0 +1,98 @@
+import { isSentenceInitial, type Token } from '../analysis/token';
+import { isFiniteReading } from '../analysis/verbs';
+import { DEGREE_ADVERBS } from '../lexicon/functionWords';
+import { agreesWith } from '../lexicon/inflection';
+import type { LexiconEntry } from '../lexicon/lexicon';
+import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
+import { isCapitalized } from '../text/orthography';
+import { createWordMap } from '../text/wordLists';
+import type { Finding, Rule, RuleContext } from './rule';
+
+const MAX_REPLACEMENT_COUNT = 3;
+const MAX_COST = 22;
+/** A word that may be a name or a deliberate English word is corrected only to a very close Spanish one. */
+const MAX_NAME_COST = 8;
+const MAX_ENGLISH_COST = 14;
+const MIN_DOUBTFUL_WORD_LENGTH = 5;
+const WRONG_CLASS_PENALTY = 6;
+const DISAGREEMENT_PENALTY = 2;
+
+const FUSED_WORDS = createWordMap(`
+  aveces:a_veces porfavor:por_favor derrepente:de_repente derepente:de_repente osea:o_sea enserio:en_serio
+  sinembargo:sin_embargo apesar:a_pesar atraves:a_través atravez:a_través almenos:al_menos talves:tal_vez
+  amenudo:a_menudo porsupuesto:por_supuesto deacuerdo:de_acuerdo porfin:por_fin poreso:por_eso dehecho:de_hecho
+  denuevo:de_nuevo deverdad:de_verdad enfin:en_fin envez:en_vez apartir:a_partir alomejor:a_lo_mejor`);
+
+/** Penalizes a candidate whose part of speech or agreement does not suit the word before it. */
+export function getContextPenalty({ previous }: Token, candidate: LexiconEntry): number {
+  const nominal = candidate.noun ?? candidate.adjective;
+  const person = SUBJECT_PRONOUNS.get(previous.word)?.person;
+  const finiteReadings = candidate.verbs.filter(isFiniteReading);
+  if (previous.entry.wordClass === 'clitic') return finiteReadings.length > 0 ? 0 : WRONG_CLASS_PENALTY;
+  if (candidate.wordClass || candidate.determiner) return 0;
+  if (person) return finiteReadings.some((reading) => reading.person === person) ? 0 : WRONG_CLASS_PENALTY;
+  if (DEGREE_ADVERBS.has(previous.word)) return candidate.adjective ? 0 : WRONG_CLASS_PENALTY;
+  if (previous.entry.determiner) {
+    if (!nominal) return WRONG_CLASS_PENALTY;
+    return agreesWith(previous.entry.determiner, nominal) ? 0 : DISAGREEMENT_PENALTY;
+  }
+  if (previous.entry.noun && candidate.adjective) {
+    return agreesWith(previous.entry.noun, candidate.adjective) ? 0 : DISAGREEMENT_PENALTY;
+  }
+  const forbidsVerb =
+    previous.entry.wordClass === 'preposition' || (previous.entry.hasCoreVerb && !previous.entry.isListed);
+  return forbidsVerb && !nominal && finiteReadings.length > 0 ? WRONG_CLASS_PENALTY : 0;
+}
+
+function getMaxCost(token: Token, { lexicon }: RuleContext): number {
+  const mayBeName = isCapitalized(token.text) && isSentenceInitial(token);
+  if (!mayBeName && !lexicon.isEnglishWord(token.word)) return MAX_COST;
+  if (token.word.length < MIN_DOUBTFUL_WORD_LENGTH) return 0;
+  return mayBeName ? MAX_NAME_COST : MAX_ENGLISH_COST;
+}
+
+export function isMisspelled({ kind, tag, entry, word }: Token): boolean {
+  return kind === 'word' && tag === 'unknown' && entry.frequency === 'unknown' && /^\p{Script=Latin}{2,}$/u.test(word);
+}
+
+function checkFusedWords(token: Token): Finding | undefined {
+  if (!FUSED_WORDS.has(token.word) || token.tag === 'name') return undefined;
+  return {
+    pattern: 'spelling',
+    first: token,
+    replacement: FUSED_WORDS.get(token.word),
+    reason: {
+      en: 'it is written as separate words',
+      es: 'se escribe en palabras separadas',
+      pt: 'escreve-se em palavras separadas',
+    },
+  };
+}
+
+function checkSpelling(token: Token, context: RuleContext): Finding | undefined {
+  if (context.mode === 'speech' || !isMisspelled(token)) return undefined;
+
+  const maxCost = getMaxCost(token, context);
+  const suggestions = context.speller
+    .findSuggestions(token.word)
+    .filter(({ cost }) => cost <= maxCost)
+    .map(({ word, cost }) => ({ word, cost: cost + getContextPenalty(token, context.lexicon.getEntry(word)) }))
+    .sort((first, second) => first.cost - second.cost);
+  const [replacement, ...alternatives] = [...new Set(suggestions.map(({ word }) => word))].slice(
+    0,
+    MAX_REPLACEMENT_COUNT,
+  );
+  return {
+    pattern: 'spelling',
+    first: token,
+    replacement,
+    alternatives,
+    reason: {
+      en: 'that spelling is not in the Spanish dictionary',
+      es: 'esa grafía no está en el diccionario',
+      pt: 'essa grafia não está no dicionário de espanhol',
+    },
+  };
+}
+
+export const spellingRules: Rule[] = [checkFusedWords, checkSpelling];

@@ -1,0 +1,150 @@
+import { removeDiacritics } from '../text/orthography';
+
+export interface FuzzyMatch {
+  word: string;
+  /** The weighted edit distance, where an arbitrary edit costs EDIT_COST and diacritics are free. */
+  cost: number;
+}
+
+export interface FuzzyIndex {
+  findMatches(word: string, maxCost: number): FuzzyMatch[];
+}
+
+export const EDIT_COST = 10;
+const TRANSPOSITION_COST = 7;
+const DOUBLED_LETTER_COST = 3;
+const SILENT_H_COST = 4;
+const VOWEL_GAP_COST = 7;
+const FIRST_LETTER_PENALTY = 3;
+const MAX_WORD_LENGTH = 24;
+const ROW_SIZE = MAX_WORD_LENGTH + 1;
+const ASCII_SIZE = 128;
+
+/** Letters that learners swap because they sound alike, or differ in the English or Portuguese cognate. */
+const CONFUSED_PAIRS: [cost: number, pairs: string[]][] = [
+  [5, ['bv', 'cs', 'cz', 'sz', 'gj', 'iy', 'cq', 'ck', 'mn', 'ei']],
+  [6, ['ae', 'ou', 'ct', 'jx', 'hj', 'sx']],
+  [7, ['ao', 'eo', 'ai', 'dt']],
+  [8, ['au', 'eu', 'io', 'iu', 'cg', 'fp']],
+];
+
+function createSubstitutionCosts(): Uint8Array {
+  const costs = new Uint8Array(ASCII_SIZE * ASCII_SIZE).fill(EDIT_COST);
+  for (let code = 0; code < ASCII_SIZE; code++) costs[code * ASCII_SIZE + code] = 0;
+  for (const [cost, pairs] of CONFUSED_PAIRS) {
+    for (const pair of pairs) {
+      costs[pair.charCodeAt(0) * ASCII_SIZE + pair.charCodeAt(1)] = cost;
+      costs[pair.charCodeAt(1) * ASCII_SIZE + pair.charCodeAt(0)] = cost;
+    }
+  }
+  return costs;
+}
+
+const SUBSTITUTION_COSTS = createSubstitutionCosts();
+
+/** The cost of the letter at index when the other word lacks it. */
+function getGapCost(word: string, index: number): number {
+  const letter = word.charAt(index);
+  if (letter === word.charAt(index - 1)) return DOUBLED_LETTER_COST;
+  if (letter === 'h') return SILENT_H_COST;
+  if ('aeiou'.includes(letter)) return VOWEL_GAP_COST;
+  return index === 0 ? EDIT_COST + FIRST_LETTER_PENALTY : EDIT_COST;
+}
+
+/** A trie in preorder: the descendants of a node follow it, up to its entry in subtreeEnds. */
+interface Trie {
+  letters: Uint8Array;
+  depths: Uint8Array;
+  gapCosts: Uint8Array;
+  subtreeEnds: Uint32Array;
+  /** The words that end at a node are words[wordStarts[node]] up to words[wordStarts[node + 1]]. */
+  wordStarts: Uint32Array;
+  words: string[];
+}
+
+function buildTrie(vocabulary: Iterable<string>): Trie {
+  const entries = Array.from(vocabulary, (word) => ({ word, key: removeDiacritics(word) }))
+    .filter(({ key }) => key.length <= MAX_WORD_LENGTH && /^[a-z]+$/.test(key))
+    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)));
+  const capacity = entries.reduce((sum, { key }) => sum + key.length, 1);
+  const [letters, depths, gapCosts] = [new Uint8Array(capacity), new Uint8Array(capacity), new Uint8Array(capacity)];
+  const [subtreeEnds, wordStarts] = [new Uint32Array(capacity), new Uint32Array(capacity)];
+  const openNodes: number[] = [];
+  let nodeCount = 0;
+  let previousKey = '';
+
+  entries.forEach(({ key }, wordIndex) => {
+    let sharedLength = 0;
+    while (sharedLength < key.length && key[sharedLength] === previousKey[sharedLength]) sharedLength++;
+    while (openNodes.length > sharedLength) subtreeEnds[openNodes.pop() ?? 0] = nodeCount;
+    for (let index = sharedLength; index < key.length; index++) {
+      letters[nodeCount] = key.charCodeAt(index);
+      depths[nodeCount] = index + 1;
+      gapCosts[nodeCount] = getGapCost(key, index);
+      wordStarts[nodeCount] = wordIndex;
+      openNodes.push(nodeCount++);
+    }
+    previousKey = key;
+  });
+  for (const node of openNodes) subtreeEnds[node] = nodeCount;
+  wordStarts[nodeCount] = entries.length;
+
+  const words = entries.map(({ word }) => word);
+  return { letters: letters.subarray(0, nodeCount), depths, gapCosts, subtreeEnds, wordStarts, words };
+}
+
+/** Walks the trie with one row of the edit distance table for each depth, and skips subtrees beyond maxCost. */
+function searchTrie(trie: Trie, key: string, maxCost: number): FuzzyMatch[] {
+  const { letters, depths, gapCosts, subtreeEnds, wordStarts, words } = trie;
+  const keyLetters = Uint8Array.from(key, (letter) => letter.charCodeAt(0));
+  const keyGapCosts = keyLetters.map((_, index) => getGapCost(key, index));
+  const table = new Uint16Array(ROW_SIZE * ROW_SIZE);
+  const path = new Uint8Array(ROW_SIZE);
+  keyGapCosts.forEach((cost, index) => (table[index + 1] = (table[index] ?? 0) + cost));
+
+  const matches: FuzzyMatch[] = [];
+  let node = 0;
+  while (node < letters.length) {
+    const letter = letters[node] ?? 0;
+    const depth = depths[node] ?? 0;
+    const gapCost = gapCosts[node] ?? 0;
+    const row = depth * ROW_SIZE;
+    const parentRow = row - ROW_SIZE;
+    path[depth] = letter;
+
+    let cost = (table[parentRow] ?? 0) + gapCost;
+    let rowMinimum = cost;
+    table[row] = cost;
+    for (let column = 1; column <= keyLetters.length; column++) {
+      const keyLetter = keyLetters[column - 1] ?? 0;
+      let substitutionCost = SUBSTITUTION_COSTS[letter * ASCII_SIZE + keyLetter] ?? 0;
+      if (depth === 1 && substitutionCost === EDIT_COST) substitutionCost += FIRST_LETTER_PENALTY;
+      cost = Math.min(
+        cost + (keyGapCosts[column - 1] ?? 0),
+        (table[parentRow + column] ?? 0) + gapCost,
+        (table[parentRow + column - 1] ?? 0) + substitutionCost,
+      );
+      if (column > 1 && keyLetter === path[depth - 1] && letter === keyLetters[column - 2]) {
+        cost = Math.min(cost, (table[parentRow - ROW_SIZE + column - 2] ?? 0) + TRANSPOSITION_COST);
+      }
+      table[row + column] = cost;
+      rowMinimum = Math.min(rowMinimum, cost);
+    }
+
+    if (cost <= maxCost) {
+      for (const word of words.slice(wordStarts[node], wordStarts[node + 1])) matches.push({ word, cost });
+    }
+    node = rowMinimum > maxCost ? (subtreeEnds[node] ?? letters.length) : node + 1;
+  }
+  return matches;
+}
+
+export function createFuzzyIndex(vocabulary: Iterable<string>): FuzzyIndex {
+  const trie = buildTrie(vocabulary);
+  return {
+    findMatches(word, maxCost) {
+      const key = removeDiacritics(word);
+      return key.length <= MAX_WORD_LENGTH && /^[a-z]+$/.test(key) ? searchTrie(trie, key, maxCost) : [];
+    },
+  };
+}

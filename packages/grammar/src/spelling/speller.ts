@@ -1,0 +1,124 @@
+import { conjugateVerb, getVerb, type Tense } from '@coach/spanish';
+import type { Frequency, Lexicon } from '../lexicon/lexicon';
+import { memoize } from '../memoize';
+import { addAccent, removeDiacritics } from '../text/orthography';
+import { createFuzzyIndex, EDIT_COST, type FuzzyMatch } from './fuzzyIndex';
+
+export interface Speller {
+  /** Returns the known words that differ from word only in diacritics, the most likely first. */
+  findAccentVariants(word: string): string[];
+  /** Returns known words close to word, the most likely first. Each cost includes a penalty for rare words. */
+  findSuggestions(word: string): FuzzyMatch[];
+}
+
+const FREQUENCY_PENALTIES: Record<Frequency, number> = { core: 0, common: 3, rare: 8, unknown: Infinity };
+const UNUSUAL_VERB_FORM_PENALTY = 3;
+const COGNATE_COST = 2;
+const NEAR_COST = EDIT_COST;
+const FAR_COST = 17;
+const MIN_FAR_WORD_LENGTH = 6;
+const MAX_WORD_LENGTH = 24;
+
+const SUGGESTED_TENSES: Tense[] = ['present', 'preterite', 'imperfect', 'future', 'conditional', 'presentSubjunctive'];
+
+/** Regular correspondences from English and Portuguese spelling, and plurals formed by adding a bare -s. */
+const COGNATE_REWRITES: [RegExp, string][] = [
+  [/(ti[oó]ne?s|ções)$/, 'ciones'],
+  [/(ti[oó]n|ção)$/, 'ción'],
+  [/ssão$|são$/, 'sión'],
+  [/(ty|dade)$/, 'dad'],
+  [/ties$/, 'dades'],
+  [/ous$/, 'oso'],
+  [/ll?y$/, 'lmente'],
+  [/agem?$/, 'aje'],
+  [/vel$/, 'ble'],
+  [/([ae])nc[ey]$/, '$1ncia'],
+  [/(ic|ism)$/, '$1o'],
+  [/ive$/, 'ivo'],
+  [/ist$/, 'ista'],
+  [/ze?s$/, 'ces'],
+  [/^s(?=[cptk])/, 'es'],
+  [/ph/g, 'f'],
+  [/th/g, 't'],
+  [/nh/g, 'ñ'],
+  [/lh/g, 'j'],
+  [/ç/g, 'z'],
+  [/qu(?=[ao])/g, 'cu'],
+  [/z(?=[eéií])/g, 'c'],
+  [/^imm/, 'inm'],
+  [/([bdfgmpst])\1/g, '$1'],
+];
+
+function listVerbForms(infinitive: string): string[] {
+  const table = getVerb(infinitive)?.isVulgar ? undefined : conjugateVerb(infinitive);
+  if (!table) return [];
+  const finiteForms = SUGGESTED_TENSES.flatMap((tense) =>
+    Object.entries(table.tenses[tense]).flatMap(([person, forms]) => (person === '2p' ? [] : forms)),
+  );
+  return [...finiteForms, ...table.gerund, ...table.pastParticiple];
+}
+
+/** Lists the spellings of word with at most one acute accent and at most one ñ or ü. */
+function listDiacriticSpellings(word: string): string[] {
+  const plainWord = removeDiacritics(word);
+  const bases = [...plainWord.matchAll(/n(?=[aeiou])|(?<=g)u(?=[ei])/g)].map(
+    ({ 0: letter, index }) => plainWord.slice(0, index) + (letter === 'n' ? 'ñ' : 'ü') + plainWord.slice(index + 1),
+  );
+  return [plainWord, ...bases].flatMap((base) => [
+    base,
+    ...[...base].flatMap((_, index) => addAccent(base, index) ?? []),
+  ]);
+}
+
+export function createSpeller(lexicon: Lexicon): Speller {
+  const verbForms = [...lexicon.commonVerbs].flatMap(listVerbForms);
+  const index = createFuzzyIndex(new Set([...lexicon.listHeadwords(), ...verbForms]));
+
+  function getPenalty(word: string): number {
+    const { frequency, isListed, verbs } = lexicon.getEntry(word);
+    const [reading] = verbs;
+    const isUnusualForm =
+      !isListed && reading && (/ubjunctive|imperative/.test(reading.tense) || reading.person === '2s');
+    return FREQUENCY_PENALTIES[frequency] + (isUnusualForm ? UNUSUAL_VERB_FORM_PENALTY : 0);
+  }
+
+  function rankMatches(word: string, matches: FuzzyMatch[]): FuzzyMatch[] {
+    // Among equals, prefer the word that keeps the learner's ending, which carries tense and agreement.
+    const getTieBreaker = (match: FuzzyMatch): number => (match.word.at(-1) === word.at(-1) ? 0 : 0.5);
+    return matches
+      .map((match) => ({ word: match.word, cost: match.cost + getPenalty(match.word) + getTieBreaker(match) }))
+      .filter((match) => match.word !== word && match.cost < Infinity)
+      .sort((first, second) => first.cost - second.cost);
+  }
+
+  const findAccentVariants = memoize((word) => {
+    const spellings = listDiacriticSpellings(word).map((spelling) => ({ word: spelling, cost: 0 }));
+    return rankMatches(word, spellings).map((match) => match.word);
+  });
+
+  /** Corrects the verb in an infinitive with an attached pronoun, a form that the index does not hold. */
+  function findInfinitiveMatches(word: string): FuzzyMatch[] {
+    const [, verb, pronoun] = /^(.{3,}r)(me|te|se|nos|l[aeo]s?)$/.exec(word) ?? [];
+    const matches = verb ? index.findMatches(verb, NEAR_COST) : [];
+    return matches.map((match) => ({ word: match.word + pronoun, cost: match.cost }));
+  }
+
+  const findSuggestions = memoize((word) => {
+    const cognate = COGNATE_REWRITES.reduce((result, [pattern, text]) => result.replace(pattern, text), word);
+    const cognateMatches =
+      cognate === word ? [] : [{ word: cognate, cost: 0 }, ...index.findMatches(cognate, NEAR_COST)];
+    const extraMatches = [
+      ...cognateMatches.map((match) => ({ word: match.word, cost: match.cost + COGNATE_COST })),
+      ...findInfinitiveMatches(word),
+    ];
+    const nearMatches = rankMatches(word, [...extraMatches, ...index.findMatches(word, NEAR_COST)]);
+    const isSettled = (nearMatches[0]?.cost ?? Infinity) <= NEAR_COST + FREQUENCY_PENALTIES.common + 1;
+    if (isSettled || word.length < MIN_FAR_WORD_LENGTH) return nearMatches;
+    return rankMatches(word, [...extraMatches, ...index.findMatches(word, FAR_COST)]);
+  });
+
+  return {
+    findAccentVariants: (word) => (word.length > MAX_WORD_LENGTH ? [] : findAccentVariants(word)),
+    findSuggestions: (word) => (word.length > MAX_WORD_LENGTH ? [] : findSuggestions(word)),
+  };
+}
