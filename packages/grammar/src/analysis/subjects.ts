@@ -131,3 +131,11 @@ export function findSubject(verb: Token): Subject | undefined {
   const isPartitive = PARTITIVE_NOUNS.has(lemma) && subject.number === 'singular' && lemma !== 'clase';
   return mayBeFrontedObject || mayBeAdverbial || isPartitive ? undefined : subject;
 }
+
+export function hasHumanSubject(verb: Token): boolean {
+  const readings = verb.entry.verbs.filter(({ person }) => person !== undefined);
+  return (
+    (readings.length > 0 && readings.every(({ person }) => !person?.startsWith('3'))) ||
+    findSubject(verb)?.isHuman === true
+  );
+}

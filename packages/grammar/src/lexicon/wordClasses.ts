@@ -34,3 +34,11 @@ export const LANGUAGES = createWordSet(
 export const COLORS = createWordSet(
   'rojo azul verde amarillo blanco negro gris marrón morado rosado anaranjado castaño rubio moreno dorado café',
 );
+
+/** Places that take an article after a and en, unlike casa and clase. */
+export const PLACE_NOUNS = createWordSet(`
+  playa escuela universidad biblioteca iglesia tienda parque cine gimnasio piscina oficina colegio supermercado museo
+  aeropuerto hospital océano ciudad mundo futuro montañas`);
+
+/** The verbs of GUSTAR_VERBS that have no everyday transitive use. */
+export const LIKING_VERBS = createWordSet('gustar encantar');

@@ -23,11 +23,6 @@ const isNoun = ({ entry }: Token): boolean =>
 const followsPreverbalWord = ({ previous }: Token): boolean => PREVERBAL_WORDS.has(previous.word);
 const endsPhrase = ({ next }: Token): boolean => /^([.,;:!?)…]|)$/.test(next.word);
 const isArticle = ({ word }: Token): boolean => /^(el|la|los|las|un|una|mis?|sus?)$/.test(word);
-const opensObject = (token: Token): boolean =>
-  token.word === 'que' ||
-  token.entry.determiner !== undefined ||
-  token.entry.wordClass === 'numeral' ||
-  token.kind === 'number';
 
 /** Whether the word after token cannot continue a noun phrase. */
 function lacksNoun(token: Token): boolean {

@@ -1,0 +1,67 @@
+import { findHeadNoun } from '../analysis/nounPhrases';
+import { getNominal, isDelimiter, type Token } from '../analysis/token';
+import { SHORT_FORMS } from '../lexicon/functionWords';
+import { createWordMap } from '../text/wordLists';
+import type { Finding, Rule } from './rule';
+
+const FULL_FORMS = createWordMap('buen:bueno gran:grande primer:primero tercer:tercero');
+
+function findShortForm(token: Token): string | undefined {
+  const { word, previous, next } = token;
+  if (word === 'tanto')
+    return next.tag === 'adjective' && next.next.word === 'como' && next.next.next.tag !== 'adjective'
+      ? 'tan'
+      : undefined;
+  if (word === 'ciento')
+    return (next.tag === 'noun' || next.word === 'mil') && previous.word !== 'por' ? 'cien' : undefined;
+  if (word === 'cualquiera')
+    return next.tag === 'noun' && previous.tag !== 'noun' && !next.entry.hasCoreVerb ? 'cualquier' : undefined;
+
+  const head = SHORT_FORMS.has(word) ? findHeadNoun(token) : undefined;
+  const noun = head !== token && head?.entry.isListed && !head.entry.adjective ? getNominal(head) : undefined;
+  if (noun?.number !== 'singular' || (word !== 'grande' && noun.gender === 'feminine')) return undefined;
+  const isIndependent = /^(cada|más|número)$/.test(previous.word) || (word === 'bueno' && isDelimiter(previous));
+  return isIndependent ? undefined : SHORT_FORMS.get(word);
+}
+
+/** un bueno amigo, el primero día, ciento personas */
+function checkFullFormBeforeNoun(token: Token): Finding | undefined {
+  const replacement = findShortForm(token);
+  if (!replacement) return undefined;
+  const { word } = token.next;
+  return {
+    pattern: 'apocope',
+    first: token,
+    replacement,
+    reason: {
+      en: `it is shortened before “${word}”`,
+      es: `se acorta delante de “${word}”`,
+      pt: `a forma é reduzida antes de “${word}”`,
+    },
+  };
+}
+
+/** el libro es buen */
+function checkShortFormWithoutNoun(token: Token): Finding | undefined {
+  const { next } = token;
+  const endsPhrase = /^[.,!?]$/.test(next.word) || next.tag === 'preposition' || /^(porque|pero)$/.test(next.word);
+  if (
+    !FULL_FORMS.has(token.word) ||
+    token.tag === 'name' ||
+    !endsPhrase ||
+    (next.word === ',' && token.word.endsWith('er'))
+  )
+    return undefined;
+  return {
+    pattern: 'apocope',
+    first: token,
+    replacement: FULL_FORMS.get(token.word),
+    reason: {
+      en: 'the short form is used only before a noun',
+      es: 'la forma corta solo se usa delante de un sustantivo',
+      pt: 'a forma curta só se usa antes de um substantivo',
+    },
+  };
+}
+
+export const apocopeRules: Rule[] = [checkFullFormBeforeNoun, checkShortFormWithoutNoun];

@@ -1,0 +1,63 @@
+import { existsAfter, findAfter, findBefore, isSentenceInitial, type Token } from '../analysis/token';
+import { isFiniteVerb, isFormOf } from '../analysis/verbs';
+import type { Finding, Rule } from './rule';
+
+/** Words in hie- and hia- begin with a consonant sound: agua y hielo. */
+const I_SOUND = /^h?[ií](?![aeoáéó])/;
+const O_SOUND = /^h?[oó]/;
+
+/** padres y hijos, siete o ocho */
+function checkEuphony(token: Token): Finding | undefined {
+  const { word, next } = token;
+  const clashes = (word === 'y' && I_SOUND.test(next.word)) || (word === 'o' && O_SOUND.test(next.word));
+  // The sound of a foreign word is not known, and a question keeps its y: ¿Y Inés?
+  const hasSpanishSound =
+    next.tag === 'name'
+      ? /^[IO]\p{Ll}/u.test(next.text)
+      : next.entry.frequency !== 'unknown' && !/^(hip|hobb)/.test(next.word);
+  if (!clashes || !hasSpanishSound || token.tag === 'name' || isSentenceInitial(token)) return undefined;
+  const sound = word === 'y' ? 'i' : 'o';
+  return {
+    pattern: 'conjunction',
+    first: token,
+    replacement: word === 'y' ? 'e' : 'u',
+    reason: {
+      en: `“${next.text}” begins with the sound “${sound}”`,
+      es: `“${next.text}” empieza por el sonido “${sound}”`,
+      pt: `“${next.text}” começa com o som “${sound}”`,
+    },
+  };
+}
+
+/** no es médico pero profesor, no solo canta pero también baila */
+function checkPeroForSino(token: Token): Finding | undefined {
+  const { next } = token;
+  if (token.word !== 'pero') return undefined;
+  const isCorrelative =
+    next.word === 'también' &&
+    findBefore(token, ({ word }) => /^(s[oó]lo|solamente)$/.test(word)).previous.word === 'no';
+  const verb = findBefore(token, isFiniteVerb, 5);
+  const hasVerbAfter = existsAfter(token, (other) => other.tag === 'verb' || other.entry.hasCoreVerb);
+  const isNounContrast =
+    verb.previous.word === 'no' &&
+    isFormOf(verb, 'ser') &&
+    verb.next.tag === next.tag &&
+    ['noun', 'determiner', 'preposition'].includes(next.tag) &&
+    !hasVerbAfter;
+  if (!isCorrelative && !isNounContrast) return undefined;
+  const opensClause = isFiniteVerb(
+    findAfter(token, (other) => other.tag !== 'adverb' && other.tag !== 'clitic' && other.tag !== 'pronoun'),
+  );
+  return {
+    pattern: 'conjunction',
+    first: token,
+    replacement: opensClause ? 'sino que' : 'sino',
+    reason: {
+      en: '“sino” introduces what replaces or adds to something denied with “no”',
+      es: '“sino” introduce lo que sustituye o amplía algo negado con “no”',
+      pt: '“sino” introduz o que substitui ou amplia algo negado com “no”',
+    },
+  };
+}
+
+export const conjunctionRules: Rule[] = [checkEuphony, checkPeroForSino];

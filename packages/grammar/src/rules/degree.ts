@@ -1,0 +1,79 @@
+import { existsBefore, type Token } from '../analysis/token';
+import { isFormOf } from '../analysis/verbs';
+import { createWordSet } from '../text/wordLists';
+import type { Finding, Rule } from './rule';
+
+const COMPARATIVES = createWordSet('más menos mejor mejores peor peores mayor mayores menor menores antes después');
+const GRADABLE_ADVERBS = createWordSet('bien mal cerca lejos tarde temprano despacio');
+const SENSATION_NOUNS = createWordSet('frío calor sol viento hambre sed miedo sueño');
+
+/** mucho bonito, mucho bien */
+function checkMuchoBeforeAdjective(token: Token): Finding | undefined {
+  const { word, previous, next } = token;
+  if (
+    !/^much[oa]s?$/.test(word) ||
+    COMPARATIVES.has(next.word) ||
+    /^(superior|inferior|junt|sol[oa]|debido)/.test(next.word)
+  )
+    return undefined;
+  const followsCopula = ['ser', 'estar', 'sentir', 'parecer'].some((verb) => isFormOf(previous, verb));
+  const isAdjective =
+    next.entry.adjective !== undefined &&
+    next.tag !== 'name' &&
+    next.tag !== 'verb' &&
+    next.next.tag !== 'noun' &&
+    (word === 'mucho' || !next.entry.noun);
+  const isAdverb =
+    word === 'mucho' && GRADABLE_ADVERBS.has(next.word) && !existsBefore(token, (other) => isFormOf(other, 'hacer'), 3);
+  if (
+    !isAdverb &&
+    !(isAdjective && (followsCopula || (previous.tag === 'noun' && word === 'mucho' && next.tag === 'adjective')))
+  )
+    return undefined;
+  return {
+    pattern: 'muy_mucho',
+    first: token,
+    replacement: 'muy',
+    reason: {
+      en: `an adjective or adverb such as “${next.word}” takes “muy”`,
+      es: `un adjetivo o adverbio como “${next.word}” lleva “muy”`,
+      pt: `um adjetivo ou advérbio como “${next.word}” pede “muy”`,
+    },
+  };
+}
+
+/** tengo muy hambre, me gusta muy, muy mejor, muy mucho */
+function checkMuyWithoutAdjective(token: Token): Finding | undefined {
+  const { previous, next } = token;
+  if (token.word !== 'muy') return undefined;
+  const isSensation =
+    SENSATION_NOUNS.has(next.word) &&
+    (isFormOf(previous, 'tener') || isFormOf(previous, 'hacer')) &&
+    next.next.tag !== 'determiner';
+  const isNoun =
+    isSensation ||
+    (next.tag === 'noun' &&
+      next.entry.isListed &&
+      !next.entry.adjective &&
+      next.entry.verbs.every(({ tense }) => tense !== 'pastParticiple') &&
+      (isFormOf(previous, 'tener') || isFormOf(previous, 'haber')));
+  const isDoubled = /^much[oa]s?$/.test(next.word);
+  const standsAlone = previous.tag === 'verb' && (/^[.!?]?$/.test(next.word) || /^(el|la|los|las)$/.test(next.word));
+  if (!isNoun && !isDoubled && !standsAlone && !/^(más|menos|mejor|peor)$/.test(next.word)) return undefined;
+
+  const { gender, number } = (isNoun && next.entry.noun) || {};
+  const form = `much${gender === 'feminine' ? 'a' : 'o'}${number === 'plural' ? 's' : ''}`;
+  return {
+    pattern: 'muy_mucho',
+    first: token,
+    last: isDoubled ? next : token,
+    replacement: isDoubled ? next.word : form,
+    reason: {
+      en: 'nouns, verbs and comparatives take “mucho”, not “muy”',
+      es: 'los sustantivos, los verbos y los comparativos llevan “mucho”, no “muy”',
+      pt: 'substantivos, verbos e comparativos pedem “mucho”, não “muy”',
+    },
+  };
+}
+
+export const degreeRules: Rule[] = [checkMuchoBeforeAdjective, checkMuyWithoutAdjective];

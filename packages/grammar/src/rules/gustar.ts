@@ -1,0 +1,165 @@
+import { findHeadNoun, findPhraseEndingAt, findPreposition } from '../analysis/nounPhrases';
+import { findPreverbalPhrase } from '../analysis/subjects';
+import {
+  findAfter,
+  getLemma,
+  getNominal,
+  isDelimiter,
+  isPersonNoun,
+  listTokens,
+  skipAdverbsAfter,
+  skipAdverbsBefore,
+  type Token,
+} from '../analysis/token';
+import {
+  findBeforeVerbGroup,
+  getFiniteReading,
+  isFormOfAny,
+  isInfinitive,
+  reconjugateVerb,
+  type FiniteReading,
+} from '../analysis/verbs';
+import { DATIVE_CLITICS } from '../lexicon/functionWords';
+import type { GrammaticalNumber } from '../lexicon/inflection';
+import { DATIVE_PRONOUNS } from '../lexicon/pronouns';
+import { GUSTAR_VERBS, LIKING_VERBS, TIME_NOUNS } from '../lexicon/wordClasses';
+import { createWordMap } from '../text/wordLists';
+import { getDefiniteArticle } from './articles';
+import { getInlineText, prependPreposition, type Finding, type Reason, type Rule } from './rule';
+
+const STRESSED_PRONOUNS = createWordMap('yo:mí tú:ti');
+const CLITICS_BY_PRONOUN = createWordMap(
+  'mí:me ti:te él:le ella:le usted:le nosotros:nos nosotras:nos ellos:les ellas:les ustedes:les',
+);
+
+interface Theme {
+  head: Token;
+  number: GrammaticalNumber;
+}
+
+/** Returns the thing that is liked, when it begins at first. */
+function findTheme(first: Token): Theme | undefined {
+  if (isInfinitive(first)) return { head: first, number: 'singular' };
+  const head = /^(al|del)$/.test(first.word) ? undefined : findHeadNoun(first);
+  const number =
+    head && !TIME_NOUNS.has(getLemma(head)) && head.word !== 'montón' ? getNominal(head)?.number : undefined;
+  return head && number && { head, number };
+}
+
+function conjugateForTheme(reading: FiniteReading, theme: Theme | undefined): string | undefined {
+  return reconjugateVerb(reading, { person: theme?.number === 'plural' ? '3p' : '3s' });
+}
+
+function explainConstruction({ infinitive }: FiniteReading): Reason {
+  return {
+    en: `with “${infinitive}” the thing is the subject and the person is an indirect object`,
+    es: `con “${infinitive}” la cosa es el sujeto y la persona es el complemento indirecto`,
+    pt: `com “${infinitive}” a coisa é o sujeito e a pessoa é o objeto indireto`,
+  };
+}
+
+/** me gusta los perros, me gustan bailar, me gusto el café */
+function checkThemeAgreement(token: Token): Finding | undefined {
+  const reading =
+    isFormOfAny(token, GUSTAR_VERBS) && DATIVE_CLITICS.has(token.previous.word) ? getFiniteReading(token) : undefined;
+  const theme = reading && findTheme(skipAdverbsAfter(token));
+  const replacement = reading && conjugateForTheme(reading, theme);
+  if (!reading || !theme || replacement === token.word) return undefined;
+
+  const mayBeCoordinated =
+    !isInfinitive(theme.head) &&
+    /^[y,e]$/.test(findAfter(theme.head, (other) => isDelimiter(other) || other.tag === 'conjunction').word);
+  const before = findBeforeVerbGroup(token);
+  const preverbal = findPreverbalPhrase(token);
+  const mayHaveEarlierSubject =
+    (before.word === 'que' && before.previous.tag !== 'verb') ||
+    (preverbal && !preverbal.isHuman && preverbal.person === reading.person);
+  const isMeasure = /^un$/.test(token.next.word) && reading.infinitive === 'importar';
+  const isTransitiveUse = !reading.person.startsWith('3') && !LIKING_VERBS.has(reading.infinitive);
+  if ((reading.person === '3p' && mayBeCoordinated) || mayHaveEarlierSubject || isMeasure || isTransitiveUse)
+    return undefined;
+  return {
+    pattern: 'gustar',
+    first: token,
+    replacement,
+    reason: {
+      en: `“${reading.infinitive}” agrees with “${theme.head.word}”, not with the person`,
+      es: `“${reading.infinitive}” concuerda con “${theme.head.word}”, no con la persona`,
+      pt: `“${reading.infinitive}” concorda com “${theme.head.word}”, não com a pessoa`,
+    },
+  };
+}
+
+/** yo gusto el café, gusto de bailar, ella gusta leer */
+function checkPersonalConstruction(token: Token): Finding | undefined {
+  const reading =
+    isFormOfAny(token, LIKING_VERBS) && token.previous.tag !== 'clitic' ? getFiniteReading(token) : undefined;
+  if (!reading) return undefined;
+
+  const afterVerb = skipAdverbsAfter(token);
+  const subject = findPreverbalPhrase(token);
+  const person = subject?.isHuman ? subject.person : reading.person;
+  // "Gustar de" is correct but literary; in the first person it is a transfer from Portuguese.
+  const hasDe = afterVerb.word === 'de' && person.startsWith('1');
+  const theme = findTheme(hasDe ? afterVerb.next : afterVerb);
+  if (!theme || (person.startsWith('3') && !subject?.isHuman)) return undefined;
+
+  const first = subject?.isHuman && subject.first === subject.head ? subject.head : token;
+  const last = hasDe ? afterVerb : token;
+  const words = listTokens(first, last).map((word) => {
+    if (word === token) return `${DATIVE_PRONOUNS[person]} ${conjugateForTheme(reading, theme)}`;
+    if (word === first) return `a ${STRESSED_PRONOUNS.get(word.word) ?? getInlineText(word)}`;
+    return word === afterVerb ? (afterVerb.next === theme.head ? getDefiniteArticle(theme.head) : '') : word.word;
+  });
+  return { pattern: 'gustar', first, last, replacement: words.join(' ').trim(), reason: explainConstruction(reading) };
+}
+
+/** yo me gusta, mi hermano le gusta */
+function checkExperiencerPreposition(token: Token): Finding | undefined {
+  const reading = isFormOfAny(token, GUSTAR_VERBS) ? getFiniteReading(token) : undefined;
+  const phrase = reading && findPreverbalPhrase(token);
+  if (!reading || !phrase || phrase.isCoordinated || !(phrase.isHuman || phrase.head.tag === 'name')) return undefined;
+
+  const hasTheme = findTheme(skipAdverbsAfter(token)) !== undefined;
+  const matchesClitic = token.previous.word === DATIVE_PRONOUNS[phrase.person] && reading.person.startsWith('3');
+  const lacksClitic = token.previous.tag !== 'clitic' && LIKING_VERBS.has(reading.infinitive) && phrase.isHuman;
+  const isWrong = matchesClitic ? hasTheme || !phrase.person.startsWith('3') : lacksClitic && hasTheme;
+  const maySharePreposition = phrase.mayBeCoordinated && phrase.head.tag !== 'pronoun';
+  if (!isWrong || maySharePreposition) return undefined;
+
+  const stressedPronoun = STRESSED_PRONOUNS.get(phrase.first.word);
+  const replacement = stressedPronoun ? `a ${stressedPronoun}` : prependPreposition('a', phrase.first);
+  return { pattern: 'gustar', first: phrase.first, replacement, reason: explainConstruction(reading) };
+}
+
+function findExpectedClitic(verb: Token): string | undefined {
+  const phrase = findPhraseEndingAt(findBeforeVerbGroup(verb));
+  const preposition = phrase && findPreposition(phrase);
+  if (!phrase || !preposition || !/^al?$/.test(preposition.word) || !isDelimiter(skipAdverbsBefore(preposition)))
+    return undefined;
+  if (phrase.head.tag === 'pronoun') return CLITICS_BY_PRONOUN.get(phrase.head.word);
+  return isPersonNoun(phrase.head) ? (getNominal(phrase.head)?.number === 'plural' ? 'les' : 'le') : undefined;
+}
+
+/** a mis padres le gusta, se gusta bailar */
+function checkExperiencerClitic(token: Token): Finding | undefined {
+  const reading =
+    token.tag === 'clitic' && isFormOfAny(token.next, LIKING_VERBS) ? getFiniteReading(token.next) : undefined;
+  if (!reading) return undefined;
+
+  const isNeverDative =
+    token.word === 'se' ? findTheme(skipAdverbsAfter(token.next)) !== undefined : !DATIVE_CLITICS.has(token.word);
+  const defaultClitic =
+    isNeverDative && token.previous.tag !== 'clitic' ? (token.word.endsWith('s') ? 'les' : 'le') : undefined;
+  const replacement = findExpectedClitic(token.next) ?? defaultClitic;
+  return replacement === token.word
+    ? undefined
+    : { pattern: 'gustar', first: token, replacement, reason: explainConstruction(reading) };
+}
+
+export const gustarRules: Rule[] = [
+  checkExperiencerClitic,
+  checkThemeAgreement,
+  checkPersonalConstruction,
+  checkExperiencerPreposition,
+];

@@ -1,0 +1,76 @@
+import { findHeadNoun } from '../analysis/nounPhrases';
+import { findSubject } from '../analysis/subjects';
+import { existsBefore, findAfter, getNominal, isPersonNoun, type Token } from '../analysis/token';
+import { getFiniteReading, isFiniteVerb, isFormOfAny, isPerfectParticiple } from '../analysis/verbs';
+import { DEMONSTRATIVES, POSSESSIVES } from '../lexicon/functionWords';
+import { createWordSet } from '../text/wordLists';
+import { prependPreposition, type Finding, type Rule } from './rule';
+
+const TRANSITIVE_VERBS = createWordSet(`
+  ver visitar conocer amar ayudar llamar invitar extrañar admirar abrazar besar saludar escuchar mirar esperar buscar
+  cuidar respetar apoyar querer odiar acompañar proteger matar salvar recoger encontrar llevar inspirar`);
+/** Verbs whose object, when it is a name, is a person and not a place or a title. */
+const PERSON_ONLY_VERBS = createWordSet('ayudar invitar abrazar besar saludar acompañar');
+
+const GIVEN_NAMES = createWordSet(`
+  maría maria juan ana pedro carlos luis josé jose laura marta pablo miguel lucía elena diego javier sara isabel jorge
+  antonio manuel david daniel paula julia andrés pepe roberto teresa raúl john mary tom joão`);
+
+/** Whether the noun phrase after verb may be its subject: ayer llamó mi madre, al ver mi padre la carta. */
+function mayPrecedeSubject(verb: Token, head: Token): boolean {
+  const conjugatedVerb = isPerfectParticiple(verb) ? verb.previous : verb;
+  if (!getFiniteReading(conjugatedVerb)) {
+    return (
+      verb.previous.word === 'al' ||
+      existsBefore(
+        verb,
+        ({ word, tag }) =>
+          tag === 'clitic' ? !/^(gust|encant)/.test(verb.previous.word) : /^(qué|cuándo|cómo|dónde|¿)$/.test(word),
+        4,
+      ) ||
+      (verb.previous.previous.word === 'que' && verb.previous.entry.verbs.some(({ person }) => person?.startsWith('3')))
+    );
+  }
+  const headPerson = getNominal(head)?.number === 'plural' ? '3p' : '3s';
+  return (
+    conjugatedVerb.entry.verbs.some(({ person }) => person === headPerson) && !findSubject(conjugatedVerb)?.isHuman
+  );
+}
+
+function findPersonObject(verb: Token, first: Token): Token | undefined {
+  if (first.tag === 'name')
+    return isFormOfAny(verb, PERSON_ONLY_VERBS) || GIVEN_NAMES.has(first.word) ? first : undefined;
+  const isSpecific =
+    POSSESSIVES.has(first.word) || DEMONSTRATIVES.has(first.word) || /^(el|la|los|las)$/.test(first.word);
+  const head = isSpecific ? findHeadNoun(first) : undefined;
+  const isFamily = head?.word === 'familia' && POSSESSIVES.has(first.word);
+  return head &&
+    (isFamily ||
+      (isPersonNoun(head) &&
+        !/^(personaje|modelo|guía|policía|miembro|genio|bebé)s?$/.test(head.word) &&
+        !head.entry.adjective))
+    ? head
+    : undefined;
+}
+
+/** visito mi abuela */
+function checkMissingA(token: Token): Finding | undefined {
+  if (!isFormOfAny(token, TRANSITIVE_VERBS) || token.previous.tag === 'clitic' || token.entry.verbs[0]?.pronouns.length)
+    return undefined;
+  const first = token.next.word === 'mucho' ? token.next.next : token.next;
+  const head = findPersonObject(token, first);
+  if (!head || mayPrecedeSubject(token, head)) return undefined;
+  if (isFiniteVerb(findAfter(head, (other) => other.tag !== 'clitic' && other.word !== 'no'))) return undefined;
+  return {
+    pattern: 'personal_a',
+    first,
+    replacement: prependPreposition('a', first),
+    reason: {
+      en: `the object of “${token.word}” is a specific person, so it takes “a”`,
+      es: `el complemento de “${token.word}” es una persona concreta, así que lleva “a”`,
+      pt: `o objeto de “${token.word}” é uma pessoa específica, então leva “a”`,
+    },
+  };
+}
+
+export const personalARules: Rule[] = [checkMissingA];

@@ -1,0 +1,168 @@
+import { findHeadNoun } from '../analysis/nounPhrases';
+import { existsBefore, getLemma, skipAdverbsBefore, type Token } from '../analysis/token';
+import { findSubject, hasHumanSubject } from '../analysis/subjects';
+import { isFiniteVerb, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
+import { PLACE_NOUNS, TIME_NOUNS } from '../lexicon/wordClasses';
+import { createWordMap, createWordSet } from '../text/wordLists';
+import { deleteToken, prependPreposition, replacePreposition, type Finding, type Reason, type Rule } from './rule';
+
+const PREPOSITIONS_BEFORE_INFINITIVE = createWordMap(`
+  ir:a empezar:a comenzar:a aprender:a enseñar:a ayudar:a invitar:a atrever:a volver:a obligar:a acostumbrar:a
+  tratar:de acabar:de terminar:de parar:de insistir:en tardar:en`);
+const BARE_INFINITIVE_VERBS = createWordSet(
+  'querer poder necesitar preferir decidir intentar desear soler gustar encantar deber planear lograr',
+);
+/** Keys are a verb and the preposition that learners put after it. */
+const WRONG_PREPOSITIONS = createWordMap(`
+  depender+en:de depender+sobre:de soñar+de:con soñar+sobre:con enamorar+con:de consistir+de:en
+  confiar+de:en insistir+de:en preocupar+sobre:por quejar+sobre:de`);
+const TRANSPORT_NOUNS = createWordSet('avión tren autobús coche carro bicicleta barco taxi metro bus');
+const RELATIONAL_ADVERBS = createWordSet('cerca lejos dentro debajo encima detrás delante enfrente alrededor');
+const IMPERSONAL_ADJECTIVES = createWordSet(
+  'importante necesario difícil fácil posible imposible divertido bueno mejor',
+);
+
+function explainGovernment(word: string, preposition: string): Reason {
+  return {
+    en: `here “${word}” is followed by “${preposition}”`,
+    es: `aquí “${word}” va seguido de “${preposition}”`,
+    pt: `aqui “${word}” é seguido de “${preposition}”`,
+  };
+}
+
+/** voy comer, trato estudiar */
+function checkMissingPreposition(token: Token): Finding | undefined {
+  const infinitive =
+    token.tag === 'verb' && isInfinitive(token.next)
+      ? token.entry.verbs.find((reading) => PREPOSITIONS_BEFORE_INFINITIVE.has(reading.infinitive))?.infinitive
+      : undefined;
+  const preposition = infinitive && PREPOSITIONS_BEFORE_INFINITIVE.get(infinitive);
+  // The infinitive may be the subject or the predicate: mi error fue salir, me ayuda dormir bien.
+  if (!preposition || /^(fue|fuera|fuese|fueron|ve|ayuda|ayudaría)$/.test(token.word)) return undefined;
+  return {
+    pattern: 'preposition',
+    first: token,
+    replacement: `${token.word} ${preposition}`,
+    reason: explainGovernment(infinitive, preposition),
+  };
+}
+
+/** quiero a comer, es importante a estudiar */
+function checkExtraPreposition(token: Token): Finding | undefined {
+  const { word, previous, next } = token;
+  if (
+    (word !== 'a' && word !== 'de') ||
+    !isInfinitive(next) ||
+    (/^(partir|pesar|ver|decir)$/.test(next.word) && /^(de|si|verdad)/.test(next.next.word))
+  )
+    return undefined;
+  const takesDe = isFormOf(previous, 'deber') || isFormOf(previous, 'gustar');
+  const isPronominal =
+    (isFormOf(previous, 'decidir') || isFormOf(previous, 'deber')) &&
+    (existsBefore(previous, ({ tag }) => tag === 'clitic', 2) || previous.entry.verbs[0]?.pronouns.length);
+  const followsVerb = isFormOfAny(previous, BARE_INFINITIVE_VERBS) && !isPronominal && !(word === 'de' && takesDe);
+  const followsAdjective =
+    word === 'a' &&
+    IMPERSONAL_ADJECTIVES.has(previous.word) &&
+    existsBefore(previous, (other) => isFormOf(other, 'ser'), 2) &&
+    previous.previous.tag !== 'pronoun';
+  if (!followsVerb && !followsAdjective) return undefined;
+  return {
+    pattern: 'preposition',
+    ...deleteToken(token),
+    reason: {
+      en: `“${next.word}” follows “${previous.word}” with no preposition`,
+      es: `“${next.word}” sigue a “${previous.word}” sin preposición`,
+      pt: `“${next.word}” vem depois de “${previous.word}” sem preposição`,
+    },
+  };
+}
+
+/** depende en, soñé de, voy de tren */
+function checkWrongPreposition(token: Token): Finding | undefined {
+  const { previous, next } = token;
+  if (previous.tag !== 'verb' || (token.tag !== 'preposition' && !/^(al|del)$/.test(token.word))) return undefined;
+  const head = findHeadNoun(next);
+  if (
+    (head && TIME_NOUNS.has(getLemma(head))) ||
+    /^(gran|parte|nuevo|verdad|niñ[oa]|pequeñ[oa]|joven|buena)$/.test(next.word)
+  )
+    return undefined;
+
+  const infinitive = isFormOf(previous, 'ir') ? 'ir' : getLemma(previous);
+  const isTransport = token.word === 'de' && TRANSPORT_NOUNS.has(next.word) && /^(ir|viajar|venir)$/.test(infinitive);
+  const preposition = isTransport ? 'en' : WRONG_PREPOSITIONS.get(`${infinitive}+${token.word.replace(/l$/, '')}`);
+  if (!preposition) return undefined;
+  return {
+    pattern: 'preposition',
+    ...replacePreposition(token, preposition),
+    reason: explainGovernment(infinitive, preposition),
+  };
+}
+
+/** busco por mis llaves */
+function checkPrepositionBeforeObject(token: Token): Finding | undefined {
+  const { word, previous, next } = token;
+  const isSought =
+    word === 'para' || word === 'por' ? isFormOf(previous, 'buscar') && previous.previous.tag !== 'clitic' : false;
+  const head = isSought && /^(una?|mis?|sus?)$/.test(next.word) ? findHeadNoun(next) : undefined;
+  if (
+    !head ||
+    !/^(trabajo|llave|libro|apartamento|regalo|lugar|teléfono|perro|hotel|restaurante)$/.test(getLemma(head)) ||
+    existsBefore(previous, (other) => /^qu[eé]$/.test(other.word), 3)
+  )
+    return undefined;
+  return {
+    pattern: 'preposition',
+    ...deleteToken(token),
+    reason: {
+      en: `“buscar” takes “${head.word}” with no preposition`,
+      es: `“buscar” lleva “${head.word}” sin preposición`,
+      pt: `“buscar” leva “${head.word}” sem preposição`,
+    },
+  };
+}
+
+function insertPreposition(token: Token, preposition: string): Finding {
+  const replacement = prependPreposition(preposition, token.next);
+  return { pattern: 'preposition', first: token.next, replacement, reason: explainGovernment(token.word, preposition) };
+}
+
+function findDefiniteComplement({ next }: Token): Token | undefined {
+  const head = /^(el|la|los|las|mis?|sus?|tus?)$/.test(next.word) ? findHeadNoun(next) : undefined;
+  return head && !TIME_NOUNS.has(getLemma(head)) && !isFiniteVerb(head.next) ? head : undefined;
+}
+
+/** vivo cerca la playa */
+function checkPlaceAdverb(token: Token): Finding | undefined {
+  if (!RELATIONAL_ADVERBS.has(token.word) || !findDefiniteComplement(token)) return undefined;
+  const verb = skipAdverbsBefore(token);
+  const isIntransitive = isFormOf(verb, 'estar') || isFormOf(verb, 'vivir');
+  return isIntransitive && (hasHumanSubject(verb) || findSubject(verb)) ? insertPreposition(token, 'de') : undefined;
+}
+
+/** después comer */
+function checkTimeAdverb(token: Token): Finding | undefined {
+  if ((token.word !== 'antes' && token.word !== 'después') || !isInfinitive(token.next)) return undefined;
+  const mayContinueInfinitive =
+    existsBefore(token, isInfinitive) || ['preposition', 'verb'].includes(token.previous.tag);
+  return mayContinueInfinitive ? undefined : insertPreposition(token, 'de');
+}
+
+/** asisto la clase, voy la playa */
+function checkDestination(token: Token): Finding | undefined {
+  if (!isFormOf(token, 'asistir') && !/^(voy|vamos|fui|fuimos|ir)$/.test(token.word)) return undefined;
+  const head = findDefiniteComplement(token);
+  const isDestination = head && (PLACE_NOUNS.has(head.word) || (getLemma(head) === 'clase' && token.word !== 'fuimos'));
+  return isDestination ? insertPreposition(token, 'a') : undefined;
+}
+
+export const prepositionRules: Rule[] = [
+  checkMissingPreposition,
+  checkExtraPreposition,
+  checkWrongPreposition,
+  checkPrepositionBeforeObject,
+  checkPlaceAdverb,
+  checkTimeAdverb,
+  checkDestination,
+];

@@ -1,0 +1,174 @@
+import type { Tense } from '@coach/spanish';
+import { createPhraseList } from '../analysis/phraseIndex';
+import {
+  existsAfter,
+  existsBefore,
+  findAfter,
+  findBefore,
+  isDelimiter,
+  listTokens,
+  skipAdverbsBefore,
+  type Token,
+} from '../analysis/token';
+import {
+  findClauseVerb,
+  getFiniteReading,
+  isFiniteVerb,
+  isFormOf,
+  isFormOfAny,
+  reconjugateVerb,
+  type FiniteReading,
+} from '../analysis/verbs';
+import { createWordSet } from '../text/wordLists';
+import type { Finding, Rule } from './rule';
+
+const TRIGGER_VERBS = createWordSet(`
+  querer esperar desear preferir necesitar recomendar pedir aconsejar exigir permitir prohibir dudar gustar encantar`);
+const BELIEF_VERBS = createWordSet('creo pienso creemos pensamos');
+const TRIGGER_ADJECTIVES = createWordSet('importante necesario posible imposible probable mejor esencial raro urgente');
+const matchTriggerConjunction = createPhraseList(
+  'para que, antes de que, sin que, a menos que, con tal de que, en caso de que, a fin de que, ojalá, ojalá que',
+);
+
+interface Trigger {
+  first: Token;
+  last: Token;
+  /** The verb whose tense decides that of the subjunctive. */
+  mainVerb: Token;
+}
+
+function findTrigger(token: Token): Trigger | undefined {
+  const conjunction = matchTriggerConjunction(token);
+  // "Para que" may be the question "para qué" without its accent.
+  const mayBeQuestion = token.word === 'para' && (isDelimiter(token.previous) || isFormOf(token.previous, 'saber'));
+  if (conjunction && !mayBeQuestion)
+    return { first: token, last: conjunction.last, mainVerb: findBefore(token, isFiniteVerb) };
+  if (token.next.word !== 'que') return undefined;
+
+  const isTriggerVerb =
+    isFormOfAny(token, TRIGGER_VERBS) &&
+    !(isFormOf(token, 'dudar') && token.previous.word === 'no') &&
+    token.word !== 'espera';
+  if (isTriggerVerb) return { first: token, last: token.next, mainVerb: token };
+  if (BELIEF_VERBS.has(token.word) && token.previous.word === 'no')
+    return { first: token.previous, last: token.next, mainVerb: token };
+  const copula = TRIGGER_ADJECTIVES.has(token.word) ? skipAdverbsBefore(token) : undefined;
+  const isComparison =
+    /^(más|menos)$/.test(token.previous.word) || (token.word === 'mejor' && token.next.next.tag === 'determiner');
+  return copula && isFormOf(copula, 'ser') && !isComparison
+    ? { first: copula, last: token.next, mainVerb: copula }
+    : undefined;
+}
+
+function getIndicativeReading(verb: Token | undefined): FiniteReading | undefined {
+  const isSubjunctive = verb?.entry.verbs.some(({ tense }) => tense.endsWith('Subjunctive'));
+  return verb && !isSubjunctive ? getFiniteReading(verb) : undefined;
+}
+
+const PAST_TENSES: (Tense | undefined)[] = ['preterite', 'imperfect', 'conditional', 'imperfectSubjunctive'];
+
+/** quiero que vienes, para que puedo */
+function checkTrigger(token: Token): Finding | undefined {
+  const trigger = findTrigger(token);
+  const verb = trigger && findClauseVerb(trigger.last);
+  const reading = getIndicativeReading(verb);
+  if (!trigger || !verb || !reading) return undefined;
+  // Esperar in the sense of "expect" takes the future or the conditional.
+  if (isFormOf(token, 'esperar') && reading.tense === 'conditional') return undefined;
+
+  const isPast = [reading.tense, getFiniteReading(trigger.mainVerb)?.tense].some((tense) =>
+    PAST_TENSES.includes(tense),
+  );
+  const words = listTokens(trigger.first, trigger.last)
+    .map(({ word }) => word)
+    .join(' ');
+  return {
+    pattern: 'subjunctive',
+    first: verb,
+    replacement: reconjugateVerb(reading, { tense: isPast ? 'imperfectSubjunctive' : 'presentSubjunctive' }),
+    reason: {
+      en: `“${words}” is followed by the subjunctive`,
+      es: `después de “${words}” va el subjuntivo`,
+      pt: `depois de “${words}” vem o subjuntivo`,
+    },
+  };
+}
+
+/** Returns the verb of the clause that the one from conjunction to verb depends on. */
+function findMainVerb(conjunction: Token, verb: Token): Token {
+  const opensSentence = isDelimiter(conjunction.previous) || conjunction.previous.tag === 'conjunction';
+  const isVerbOrLink = (token: Token): boolean => isFiniteVerb(token) || /^(que|porque|pero|y)$/.test(token.word);
+  return opensSentence ? findAfter(verb, isVerbOrLink) : findBefore(conjunction, isVerbOrLink);
+}
+
+const QUESTION_VERBS = createWordSet(
+  'saber preguntar decir ver decidir dudar averiguar comprobar recordar pensar imaginar',
+);
+
+/** Whether conjunction may open an indirect question, which takes any tense: no sé si vendrá. */
+function mayOpenQuestion(conjunction: Token): boolean {
+  return (
+    existsBefore(
+      conjunction,
+      (token) =>
+        isFormOfAny(token, QUESTION_VERBS) || /^(segur[oa]s?|claro|duda|idea|pregunta|cuestión|¿|de)$/.test(token.word),
+      4,
+    ) || existsAfter(conjunction, ({ word }) => word === '?')
+  );
+}
+
+/** cuando llegaré, cuando tengo tiempo viajaré */
+function checkFutureTimeClause(token: Token): Finding | undefined {
+  const verb =
+    token.word === 'cuando' && !mayOpenQuestion(token) && !isFormOf(token.previous, 'ser')
+      ? findClauseVerb(token)
+      : undefined;
+  const reading = getIndicativeReading(verb);
+  if (!verb || !reading || (reading.tense !== 'future' && reading.tense !== 'present')) return undefined;
+  if (getFiniteReading(findMainVerb(token, verb))?.tense !== 'future') return undefined;
+  return {
+    pattern: 'subjunctive',
+    first: verb,
+    replacement: reconjugateVerb(reading, { tense: 'presentSubjunctive' }),
+    reason: {
+      en: '“cuando” takes the present subjunctive when it refers to the future',
+      es: '“cuando” lleva presente de subjuntivo si se refiere al futuro',
+      pt: '“cuando” pede o presente do subjuntivo ao se referir ao futuro',
+    },
+  };
+}
+
+function chooseConditionTense(conjunction: Token, verb: Token, { tense }: FiniteReading): Tense | undefined {
+  if (conjunction.previous.word === 'como' && !existsBefore(conjunction, ({ word }) => word === 'tanto')) {
+    return tense === 'imperfectSubjunctive' ? undefined : 'imperfectSubjunctive';
+  }
+  const mainVerb = findMainVerb(conjunction, verb);
+  const mainTense = getFiniteReading(mainVerb)?.tense;
+  if (mayOpenQuestion(conjunction) || !mainTense) return undefined;
+  if (tense === 'conditional') return mainTense === 'conditional' ? 'imperfectSubjunctive' : undefined;
+  if (tense !== 'future' && tense !== 'presentSubjunctive') return undefined;
+  return mainTense === 'conditional' ? 'imperfectSubjunctive' : 'present';
+}
+
+/** si tendría dinero, si tendré tiempo, como si es */
+function checkCondition(token: Token): Finding | undefined {
+  const verb = token.word === 'si' && token.next.word !== 'bien' ? findClauseVerb(token) : undefined;
+  const reading = verb && getFiniteReading(verb);
+  const tense = verb && reading && chooseConditionTense(token, verb, reading);
+  if (!verb || !reading || !tense) return undefined;
+  const reason =
+    tense === 'present'
+      ? {
+          en: 'a real condition after “si” takes the present indicative',
+          es: 'una condición real con “si” va en presente de indicativo',
+          pt: 'uma condição real com “si” fica no presente do indicativo',
+        }
+      : {
+          en: 'an unreal condition after “si” takes the imperfect subjunctive',
+          es: 'una condición irreal con “si” va en imperfecto de subjuntivo',
+          pt: 'uma condição irreal com “si” fica no imperfeito do subjuntivo',
+        };
+  return { pattern: 'si_clause', first: verb, replacement: reconjugateVerb(reading, { tense }), reason };
+}
+
+export const subjunctiveRules: Rule[] = [checkTrigger, checkFutureTimeClause, checkCondition];

@@ -1,0 +1,64 @@
+import { createPhraseList } from '../analysis/phraseIndex';
+import { findAfter, findBefore, isDelimiter, type Token } from '../analysis/token';
+import { getFiniteReading, hasTense, isFiniteVerb, isFormOf, isInfinitive, reconjugateVerb } from '../analysis/verbs';
+import type { Finding, Rule } from './rule';
+
+const matchPastPhrase = createPhraseList(`
+  ayer, anoche, anteayer, la semana pasada, el año pasado, el mes pasado, el verano pasado, el invierno pasado,
+  el fin de semana pasado, el semestre pasado, el trimestre pasado, el lunes pasado, el martes pasado,
+  el miércoles pasado, el jueves pasado, el viernes pasado, el sábado pasado, el domingo pasado`);
+const matchFuturePhrase = createPhraseList(`
+  mañana, pasado mañana, la próxima semana, el próximo año, el próximo mes, la semana que viene, el año que viene,
+  el mes que viene`);
+
+function endsSearch(token: Token): boolean {
+  return token.tag === 'verb' || token.tag === 'conjunction' || token.word === 'hoy' || token.word === 'ahora';
+}
+
+/** Returns the verb that a time phrase at the start or the end of a clause modifies. */
+function findModifiedVerb(first: Token, last: Token): Token | undefined {
+  const { previous } = first;
+  if (previous.tag === 'boundary' || previous.word === 'pero') {
+    return findAfter(last.next.word === ',' ? last.next : last, (token) => endsSearch(token) || isDelimiter(token), 7);
+  }
+  if (!/^[.!?]?$/.test(last.next.word) || ['preposition', 'conjunction', 'determiner'].includes(previous.tag))
+    return undefined;
+  const verb = findBefore(first, (token) => endsSearch(token) || isDelimiter(token) || /^del?$/.test(token.word), 6);
+  return isFormOf(verb, 'ser') || isFormOf(verb, 'parecer') || isFormOf(verb, 'recordar') || isFormOf(verb, 'decir')
+    ? undefined
+    : verb;
+}
+
+/** ayer voy al cine, mañana fui al cine */
+function checkTimePhrase(token: Token): Finding | undefined {
+  const pastPhrase = matchPastPhrase(token);
+  const phrase = pastPhrase ?? matchFuturePhrase(token);
+  const verb = phrase && findModifiedVerb(token, phrase.last);
+  const reading = verb && isFiniteVerb(verb) ? getFiniteReading(verb) : undefined;
+  if (!phrase || !verb || !reading || (isFormOf(verb, 'haber') && verb.word !== 'hay')) return undefined;
+
+  const contradictsPast =
+    (reading.tense === 'present' || reading.tense === 'future') &&
+    !hasTense(verb, 'preterite') &&
+    !(isInfinitive(verb.next) && verb.next.word === 'haber');
+  const contradictsFuture =
+    reading.tense === 'preterite' && !hasTense(verb, 'present') && !phrase.phrase.includes('próxim');
+  if (!(pastPhrase ? contradictsPast : contradictsFuture)) return undefined;
+
+  const words = phrase.phrase;
+  const reason = pastPhrase
+    ? {
+        en: `“${words}” places the action in the past`,
+        es: `“${words}” sitúa la acción en el pasado`,
+        pt: `“${words}” situa a ação no passado`,
+      }
+    : {
+        en: `“${words}” places the action in the future`,
+        es: `“${words}” sitúa la acción en el futuro`,
+        pt: `“${words}” situa a ação no futuro`,
+      };
+  const replacement = reconjugateVerb(reading, { tense: pastPhrase ? 'preterite' : 'future' });
+  return { pattern: 'tense.choice', first: verb, replacement, reason };
+}
+
+export const tenseRules: Rule[] = [checkTimePhrase];

@@ -1,0 +1,112 @@
+import { conjugateVerb, findRegularizedForms, type RegularizedForm } from '@coach/spanish';
+import type { Token } from '../analysis/token';
+import { getFiniteReading, hasTense, isFormOf, isInfinitive, isOnlyFinite } from '../analysis/verbs';
+import { isCapitalized } from '../text/orthography';
+import type { Finding, Reason, Rule, RuleContext } from './rule';
+import { getContextPenalty, isMisspelled } from './spelling';
+
+function explainIrregularity(form: RegularizedForm): Reason {
+  const verb = `“${form.infinitive}”`;
+  switch (form.kind) {
+    case 'irregularForm':
+      return {
+        en: `${verb} is irregular in this form`,
+        es: `${verb} es irregular en esta forma`,
+        pt: `${verb} é irregular nesta forma`,
+      };
+    case 'misappliedStemChange':
+      return {
+        en: `the stem of ${verb} does not change that way in this form`,
+        es: `la raíz de ${verb} no cambia así en esta forma`,
+        pt: `o radical de ${verb} não muda assim nesta forma`,
+      };
+    default:
+      return {
+        en: `${verb} changes “${form.from}” to “${form.to}” in this form`,
+        es: `${verb} cambia “${form.from}” por “${form.to}” en esta forma`,
+        pt: `${verb} troca “${form.from}” por “${form.to}” nesta forma`,
+      };
+  }
+}
+
+/** sabo, tení, buscé */
+function checkRegularizedForm(token: Token, { lexicon, speller, mode }: RuleContext): Finding | undefined {
+  const { word, entry, previous } = token;
+  const isNounAfterYo =
+    previous.word === 'yo' && token.tag === 'unknown' && entry.verbs.length === 0 && entry.noun !== undefined;
+  if (!isMisspelled(token) && !isNounAfterYo) return undefined;
+  if (speller.findAccentVariants(word).some((variant) => lexicon.getEntry(variant).frequency !== 'rare'))
+    return undefined;
+
+  const mayBeName = isCapitalized(token.text) || mode === 'speech' || lexicon.isEnglishWord(word);
+  const form = findRegularizedForms(word).find(({ correctForm, tense }) => {
+    const correctEntry = lexicon.getEntry(correctForm);
+    const isLikely = mayBeName
+      ? correctEntry.frequency === 'core' && !/^(imperative|presentS)/.test(tense)
+      : correctEntry.frequency !== 'rare';
+    return (
+      isLikely &&
+      (getContextPenalty(token, correctEntry) === 0 ||
+        (/^l[oa]s?$/.test(previous.word) && previous.previous.word === 'no'))
+    );
+  });
+  return (
+    form && { pattern: form.pattern, first: token, replacement: form.correctForm, reason: explainIrregularity(form) }
+  );
+}
+
+/** he comer, han llegados */
+function checkPerfectParticiple(token: Token): Finding | undefined {
+  const { previous, entry } = token;
+  const [reading] = entry.verbs;
+  if (
+    !reading ||
+    reading.pronouns.length > 0 ||
+    !isFormOf(previous, 'haber') ||
+    previous.word === 'hay' ||
+    token.tag === 'name'
+  )
+    return undefined;
+
+  const isOnlyAuxiliary = /^(he|has|ha|hemos|habéis|han|habíamos|habías)$/.test(previous.word);
+  const isInflectedParticiple = hasTense(token, 'pastParticiple') && !token.word.endsWith('o') && isOnlyAuxiliary;
+  const isOtherForm =
+    isInfinitive(token) ||
+    hasTense(token, 'gerund') ||
+    (isOnlyAuxiliary && isOnlyFinite(token) && getFiniteReading(token));
+  if (!isInflectedParticiple && (!isOtherForm || entry.isListed)) return undefined;
+  return {
+    pattern: 'tense.compound',
+    first: token,
+    replacement: conjugateVerb(reading.infinitive)?.pastParticiple[0],
+    reason: {
+      en: `“${previous.word}” is followed by the past participle, which ends in -o`,
+      es: `después de “${previous.word}” va el participio, que termina en -o`,
+      pt: `depois de “${previous.word}” vem o particípio, que termina em -o`,
+    },
+  };
+}
+
+/** me a dicho, e comido */
+function checkAuxiliarySpelling(token: Token): Finding | undefined {
+  const { word, previous, next } = token;
+  const precedesParticiple = hasTense(next, 'pastParticiple') && next.word.endsWith('o') && next.tag !== 'name';
+  if ((word !== 'a' && word !== 'e') || !precedesParticiple) return undefined;
+  const followsVerbMarker =
+    previous.entry.wordClass === 'clitic' || /^(no|nunca|siempre|ya|yo|él|ella|que)$/.test(previous.word);
+  if (!followsVerbMarker && !/^(sido|tenido|podido|habido)$/.test(next.word)) return undefined;
+  return {
+    pattern: 'spelling',
+    first: token,
+    replacement: `h${word}`,
+    reason: {
+      en: `before “${next.word}” it is a form of “haber”`,
+      es: `delante de “${next.word}” es una forma de “haber”`,
+      pt: `antes de “${next.word}” é uma forma de “haber”`,
+    },
+  };
+}
+
+export const verbSpellingRules: Rule[] = [checkRegularizedForm, checkAuxiliarySpelling];
+
+export const compoundTenseRules: Rule[] = [checkPerfectParticiple];
