@@ -78,6 +78,24 @@ export type EventDraft = {
   [Type in LearnerEvent['type']]: Omit<EventOfType<Type>, keyof EventStamp>;
 }[LearnerEvent['type']];
 
+export interface StampContext {
+  now: Date;
+  localDate: string;
+  latestEventTime: number;
+  createId: () => string;
+}
+
+/** A new event is always later than every known event, even when the clock was set back. */
+export function stampEvents(drafts: EventDraft[], context: StampContext): LearnerEvent[] {
+  const startTime = Math.max(context.now.getTime(), context.latestEventTime + 1);
+  return drafts.map((draft, index) => ({
+    ...draft,
+    id: context.createId(),
+    occurredAt: startTime + index,
+    localDate: context.localDate,
+  }));
+}
+
 export function getEventStamp({ id, occurredAt, localDate }: EventStamp): EventStamp {
   return { id, occurredAt, localDate };
 }

@@ -4,6 +4,9 @@ import { applyMistakeEvent, type Mistakes } from './mistakes';
 import { applyProfileEvent, type ProfileState } from './profile';
 import { applyGradeCountEvent, applyScoreEvent, type GradeCounts, type RecentScores } from './score';
 
+/** Increase when a reducer changes or an event type is added: stored state is then rebuilt from the events. */
+export const DERIVED_STATE_VERSION = 1;
+
 /** Everything derived from a learner's events except the cards. */
 export interface Progress {
   profile: ProfileState;

@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { buildPath } from '@coach/content';
+import { applyCardEvents, formatLocalDate, getDueDate, isCardEvent, stampEvents } from '@coach/domain';
+import type { Card, EventDraft, Grade, LearnerEvent, LocalDate } from '@coach/domain';
+import { addDays } from 'date-fns/addDays';
+
+const GRADE_CYCLE: Grade[] = ['good', 'good', 'easy', 'good', 'hard', 'good', 'again'];
+
+const MISTAKES: EventDraft[] = [
+  { type: 'mistakeMade', pattern: 'ser_estar', text: 'Hoy soy en casa.', correctedText: 'Hoy estoy en casa.' },
+  { type: 'mistakeMade', pattern: 'agreement.gender', text: 'Es una problema.', correctedText: 'Es un problema.' },
+  { type: 'mistakeMade', pattern: 'ser_estar', text: 'Mi tía está médica.', correctedText: 'Mi tía es médica.' },
+  { type: 'mistakeMade', pattern: 'gustar', text: 'Me gusta los gatos.', correctedText: 'Me gustan los gatos.' },
+];
+
+function simulateDay(dayIndex: number, date: LocalDate, cards: Card[]): EventDraft[] {
+  const lesson = buildPath('A1', 'travel')[dayIndex];
+  const mistake = dayIndex % 4 === 0 ? MISTAKES[(dayIndex / 4) % MISTAKES.length] : undefined;
+  const grades = cards
+    .filter((card) => (getDueDate(card) ?? date) <= date)
+    .map(({ id }, cardIndex): EventDraft => {
+      const grade = GRADE_CYCLE[(dayIndex + cardIndex) % GRADE_CYCLE.length] ?? 'good';
+      return { type: 'cardGraded', cardId: id, grade };
+    });
+  return [
+    ...grades,
+    { type: 'activityFinished', kind: 'review' },
+    ...(lesson?.itemIds ?? []).map((cardId): EventDraft => ({ type: 'cardAdded', cardId })),
+    { type: 'activityFinished', kind: 'lesson', contentId: lesson?.id },
+    ...(mistake ? [mistake] : []),
+  ];
+}
+
+/** The events of a learner who reviews the due cards and takes one lesson every day. */
+export function simulateHistory(startTime: Date, dayCount: number): LearnerEvent[] {
+  const events: LearnerEvent[] = [];
+  let cards: Card[] = [];
+  for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
+    const now = addDays(startTime, dayIndex);
+    const localDate = formatLocalDate(now);
+    const drafts = simulateDay(dayIndex, localDate, cards);
+    if (dayIndex === 0)
+      drafts.unshift({ type: 'profileUpdated', changes: { uiLang: 'en', goal: 'travel', level: 'A1' } });
+
+    const dayEvents = stampEvents(drafts, { now, localDate, latestEventTime: 0, createId: randomUUID });
+    cards = applyCardEvents(cards, dayEvents.filter(isCardEvent));
+    events.push(...dayEvents);
+  }
+  return events;
+}

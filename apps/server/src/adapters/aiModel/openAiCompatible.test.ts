@@ -1,0 +1,72 @@
+import { expect, it } from 'vitest';
+import { startHttpStub } from '../../../test/httpStub';
+import { generateText } from './aiModel';
+import { createOpenAiCompatibleModel } from './openAiCompatible';
+
+const request = {
+  task: 'chat',
+  instructions: 'You are a coach.',
+  facts: { level: 'A2' },
+  messages: [{ role: 'user', content: 'Hola' }],
+  maxTokens: 50,
+};
+
+function writeChunk(response, content, finishReason = null) {
+  if (!response.headersSent) response.writeHead(200, { 'content-type': 'text/event-stream' });
+  response.write(`data: ${JSON.stringify({ choices: [{ delta: { content }, finish_reason: finishReason }] })}\n\n`);
+  return response;
+}
+
+const respondWithText =
+  (content, finishReason = 'stop') =>
+  (response) =>
+    writeChunk(response, content, finishReason).end('data: [DONE]\n\n');
+
+async function createModel(...responders) {
+  const { url, requests } = await startHttpStub(...responders);
+  return { requests, model: createOpenAiCompatibleModel({ url: `${url}/v1`, modelName: 'small', timeoutMs: 1000 }) };
+}
+
+it('sends the instructions and facts as the system prompt', async () => {
+  const { model, requests } = await createModel(respondWithText('Hola'));
+
+  await generateText(model, request);
+
+  expect(requests[0].url).toBe('/v1/chat/completions');
+  expect(JSON.parse(requests[0].body).messages).toEqual([
+    { role: 'system', content: expect.stringMatching(/^You are a coach\..*\{"level":"A2"\}$/s) },
+    { role: 'user', content: 'Hola' },
+  ]);
+});
+
+it('accepts a reply that reached the token limit', async () => {
+  const { model } = await createModel(respondWithText('Hola, ¿qué', 'length'));
+
+  expect(await generateText(model, request)).toBe('Hola, ¿qué');
+});
+
+it.each([
+  ['status 429', (response) => response.writeHead(429).end()],
+  ['status 500', (response) => response.writeHead(500).end()],
+  ['a stalled stream', (response) => writeChunk(response, '')],
+  ['invalid JSON', (response) => writeChunk(response, '').end('data: {"choices\n\n')],
+  ['an empty reply', respondWithText(' ')],
+])('retries after %s', async (_, respondWithFailure) => {
+  const { model } = await createModel(respondWithFailure, respondWithText('Hola'));
+
+  expect(await generateText(model, request)).toBe('Hola');
+});
+
+it('fails after one retry', async () => {
+  const { model, requests } = await createModel((response) => response.writeHead(500).end());
+
+  await expect(generateText(model, request)).rejects.toThrow('coach_unavailable');
+  expect(requests).toHaveLength(2);
+});
+
+it('fails without a retry when a stream is cut after its first text', async () => {
+  const { model, requests } = await createModel((response) => writeChunk(response, 'Hola, ¿').end());
+
+  await expect(generateText(model, request)).rejects.toThrow('coach_unavailable');
+  expect(requests).toHaveLength(1);
+});

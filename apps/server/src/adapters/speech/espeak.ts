@@ -1,0 +1,13 @@
+import { Piscina } from 'piscina';
+import { removeUnspeakableText, type Speech } from './speech';
+
+/** eSpeak NG blocks its thread, so it runs in workers. */
+export function createEspeakSpeech(): Speech {
+  const pool = new Piscina<string, Uint8Array>({
+    filename: new URL('espeakWorker.js', import.meta.url).href,
+    minThreads: 1,
+    maxThreads: 2,
+    idleTimeout: 60_000,
+  });
+  return { synthesizeSpeech: (text, signal) => pool.run(removeUnspeakableText(text), { signal }) };
+}

@@ -1,0 +1,13 @@
+export interface Speech {
+  /** Returns Spanish speech as MP3. */
+  synthesizeSpeech(text: string, signal?: AbortSignal): Promise<Uint8Array>;
+}
+
+/** A synthesizer reads markup characters and emoji aloud by name. */
+export function removeUnspeakableText(text: string): string {
+  return text
+    .replace(/<[^<>]*>/g, ' ')
+    .replace(/[*_#`~<>[\]|]|\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|\u200d|\ufe0f/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}

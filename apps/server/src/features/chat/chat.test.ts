@@ -1,0 +1,85 @@
+import { expect, it } from 'vitest';
+import { countOutcomes, createChatMessage, signIn } from '../../../test/client';
+import { createTestServer } from '../../../test/createTestServer';
+import { createFailingModel } from '../../../test/fakes';
+import { insertCharge, insertSubscription } from '../../../test/fixtures';
+
+const getUsedInteractions = async (client) => (await client.getEntitlements()).quotas.interactions.used;
+
+it("sends the checker's corrections first, with UTF-16 offsets", async () => {
+  const client = await signIn(await createTestServer());
+
+  const [firstChunk] = await client.sendChatMessage(createChatMessage('😀 la casa es bonito'));
+
+  expect(firstChunk.corrections).toMatchObject([{ start: 14, end: 20, fix: 'bonita', pattern: 'agreement.gender' }]);
+});
+
+it('records a correction as a mistake event', async () => {
+  const client = await signIn(await createTestServer());
+
+  await client.sendChatMessage(createChatMessage('Hola. Tengo un bicicleta.'));
+
+  expect((await client.sync({ cursor: 0, events: [] })).events).toMatchObject([
+    { type: 'mistakeMade', text: 'Tengo un bicicleta.', correctedText: 'Tengo una bicicleta.' },
+  ]);
+});
+
+it('answers and charges one of 50 parallel messages when one interaction is left', async () => {
+  const server = await createTestServer();
+  const client = await signIn(server);
+  await insertCharge(server, client.userId, 'interactions', 29);
+
+  const outcomes = await countOutcomes(50, () => client.sendChatMessage(createChatMessage('Hola')));
+
+  expect(outcomes).toEqual({ ok: 1, quota_exceeded: 49 });
+  expect(await getUsedInteractions(client)).toBe(30);
+});
+
+it('charges a message that is sent 20 times at once only once', async () => {
+  const client = await signIn(await createTestServer());
+  const message = createChatMessage('Hola');
+
+  await countOutcomes(20, () => client.sendChatMessage(message));
+
+  expect(await getUsedInteractions(client)).toBe(1);
+});
+
+it('returns the stored reply to a repeated message after the quota is used up', async () => {
+  const server = await createTestServer();
+  const client = await signIn(server);
+  await insertCharge(server, client.userId, 'interactions', 29);
+  const message = createChatMessage('Hola');
+  const firstChunks = await client.sendChatMessage(message);
+
+  expect(await client.sendChatMessage(message)).toEqual([firstChunks.at(-1)]);
+});
+
+it('does not charge when the model fails', async () => {
+  const client = await signIn(await createTestServer({ aiModel: createFailingModel() }));
+
+  const chunks = await client.sendChatMessage(createChatMessage('Hola'));
+
+  expect(chunks.at(-1).error.code).toBe('coach_unavailable');
+  expect(await getUsedInteractions(client)).toBe(0);
+});
+
+it('pages the history without repeating an exchange', async () => {
+  const server = await createTestServer();
+  const client = await signIn(server);
+  await insertSubscription(server, client.userId);
+  await client.sendChatMessage(createChatMessage('El primero'));
+  await countOutcomes(30, () => client.sendChatMessage(createChatMessage('Hola')));
+
+  const firstPage = await client.listChatExchanges();
+  const secondPage = await client.listChatExchanges({ beforeId: firstPage.exchanges.at(-1).id });
+
+  expect(secondPage).toMatchObject({ exchanges: [{ text: 'El primero' }], hasMore: false });
+});
+
+it('logs no message text', async () => {
+  const server = await createTestServer({ aiModel: createFailingModel() });
+
+  await (await signIn(server)).sendChatMessage(createChatMessage('Tengo un secreto'));
+
+  expect(server.logLines.join()).not.toContain('secreto');
+});

@@ -1,0 +1,96 @@
+import { ApiError } from '@coach/contract';
+import type { LocalDate, QuotaKind } from '@coach/domain';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../../database/schema';
+
+export interface ChargeKey {
+  userId: string;
+  kind: QuotaKind;
+  idempotencyKey: string;
+}
+
+function isEffectiveAt(now: Date): RawBuilder<boolean> {
+  return sql`(reserved_until is null or reserved_until > ${now})`;
+}
+
+export async function lockUser(transaction: Database, userId: string): Promise<void> {
+  await transaction.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
+}
+
+export function getPlanSources(
+  database: Database,
+  userId: string,
+  now: Date,
+): Promise<{ createdAt: Date; hasSubscription: boolean }> {
+  return database
+    .selectFrom('users')
+    .select([
+      'createdAt',
+      sql<boolean>`exists (
+        select from subscriptions where user_id = users.id and status <> 'expired' and renews_at > ${now}
+      )`.as('hasSubscription'),
+    ])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(() => new ApiError('unauthenticated'));
+}
+
+export function listDailyUsage(
+  database: Database,
+  userId: string,
+  startDate: LocalDate,
+  now: Date,
+): Promise<{ kind: QuotaKind; date: LocalDate; amount: number }[]> {
+  return database
+    .selectFrom('quotaCharges')
+    .select([
+      'kind',
+      sql<LocalDate>`(created_at at time zone 'UTC')::date`.as('date'),
+      sql<number>`sum(amount)::integer`.as('amount'),
+    ])
+    .where('userId', '=', userId)
+    .where('createdAt', '>=', new Date(startDate))
+    .where(isEffectiveAt(now))
+    .groupBy(['kind', 'date'])
+    .execute();
+}
+
+export async function hasEffectiveCharge(database: Database, key: ChargeKey, now: Date): Promise<boolean> {
+  const charge = await database
+    .selectFrom('quotaCharges')
+    .select('amount')
+    .where((where) => where.and(key))
+    .where(isEffectiveAt(now))
+    .executeTakeFirst();
+  return charge !== undefined;
+}
+
+export async function upsertReservation(
+  database: Database,
+  key: ChargeKey,
+  createdAt: Date,
+  reservedUntil: Date,
+): Promise<void> {
+  await database
+    .insertInto('quotaCharges')
+    .values({ ...key, amount: 1, createdAt, reservedUntil })
+    .onConflict((conflict) =>
+      conflict.columns(['userId', 'kind', 'idempotencyKey']).doUpdateSet({ createdAt, reservedUntil }),
+    )
+    .execute();
+}
+
+export async function confirmReservation(database: Database, key: ChargeKey): Promise<void> {
+  await database
+    .updateTable('quotaCharges')
+    .set({ reservedUntil: null })
+    .where((where) => where.and(key))
+    .execute();
+}
+
+export async function releaseReservation(database: Database, key: ChargeKey): Promise<void> {
+  await database
+    .deleteFrom('quotaCharges')
+    .where((where) => where.and(key))
+    .where('reservedUntil', 'is not', null)
+    .execute();
+}

@@ -1,0 +1,31 @@
+import { ApiError, getRemainingQuota, type Entitlements } from '@coach/contract';
+import { addSeconds } from 'date-fns/addSeconds';
+import type { Dependencies } from '../../dependencies';
+import { getEntitlements } from './entitlements';
+import { hasEffectiveCharge, lockUser, upsertReservation, type ChargeKey } from './queries';
+
+/** Longer than a model call with its retry. */
+const DEFAULT_RESERVATION_SECONDS = 60;
+
+/**
+ * Reserves one unit. The caller then calls confirmReservation in the transaction that stores the result, and
+ * releaseReservation on failure. When the process dies first, the reservation expires and nothing is charged.
+ */
+export function reserveQuota(
+  { database, clock }: Dependencies,
+  key: ChargeKey,
+  reservationSeconds: number = DEFAULT_RESERVATION_SECONDS,
+): Promise<Entitlements> {
+  const now = clock.now();
+  return database.transaction().execute(async (transaction) => {
+    await lockUser(transaction, key.userId);
+    if (await hasEffectiveCharge(transaction, key, now)) throw new ApiError('request_in_progress');
+
+    const entitlements = await getEntitlements(transaction, key.userId, now);
+    if (getRemainingQuota(entitlements.quotas[key.kind]) === 0) {
+      throw new ApiError('quota_exceeded', `The ${key.kind} quota is used up`);
+    }
+    await upsertReservation(transaction, key, now, addSeconds(now, reservationSeconds));
+    return entitlements;
+  });
+}

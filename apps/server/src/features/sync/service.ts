@@ -1,0 +1,34 @@
+import type { endpoints, Output, ParsedInput } from '@coach/contract';
+import { eventSchema, type LearnerEvent } from '@coach/domain';
+import * as v from 'valibot';
+import type { Dependencies } from '../../dependencies';
+import { appendEvents, listEventsAfter } from './queries';
+
+const PAGE_SIZE = 2000;
+
+export async function syncEvents(
+  { database }: Dependencies,
+  userId: string,
+  { cursor, events }: ParsedInput<typeof endpoints.sync>,
+): Promise<Output<typeof endpoints.sync>> {
+  const validEvents: LearnerEvent[] = [];
+  const rejectedIndexes: number[] = [];
+  events.forEach((event, index) => (v.is(eventSchema, event) ? validEvents.push(event) : rejectedIndexes.push(index)));
+
+  const latestSequence = await appendEvents(database, userId, validEvents);
+  const previousSequence = latestSequence - validEvents.length;
+  const hasLostEvents = cursor > previousSequence;
+  const startSequence = hasLostEvents ? 0 : cursor;
+  const rows =
+    startSequence === previousSequence
+      ? []
+      : await listEventsAfter(database, userId, startSequence, { maxSequence: previousSequence, limit: PAGE_SIZE });
+
+  return {
+    rejectedIndexes,
+    events: rows.map(({ payload }) => payload),
+    cursor: rows[PAGE_SIZE - 1]?.sequence ?? latestSequence,
+    latestSequence,
+    hasLostEvents,
+  };
+}

@@ -1,0 +1,74 @@
+import { expect, it } from 'vitest';
+import { createEvent } from '../../../../../packages/domain/test/events';
+import { signIn } from '../../../test/client';
+import { createTestServer } from '../../../test/createTestServer';
+
+const createGrade = () => createEvent('2027-03-01', { type: 'cardGraded', cardId: 'perro', grade: 'good' });
+const createGrades = (count) => Array.from({ length: count }, createGrade);
+
+/** Follows the cursor while uploads are in flight, and then until nothing remains. */
+async function downloadEvents(client, uploads = []) {
+  let isUploading = true;
+  void Promise.all(uploads).then(() => (isUploading = false));
+  const events = [];
+  for (let cursor = 0, isComplete = false; !isComplete;) {
+    const wasUploading = isUploading;
+    const response = await client.sync({ cursor, events: [] });
+    events.push(...response.events);
+    cursor = response.cursor;
+    isComplete = !wasUploading && cursor === response.latestSequence;
+  }
+  return events;
+}
+
+it('stores a repeated event once', async () => {
+  const client = await signIn(await createTestServer());
+  const event = createGrade();
+
+  await client.sync({ cursor: 0, events: [event, event] });
+  await client.sync({ cursor: 0, events: [event] });
+
+  expect(await downloadEvents(client)).toEqual([event]);
+});
+
+it('rejects an invalid event and stores the one behind it', async () => {
+  const client = await signIn(await createTestServer());
+  const validEvent = createGrade();
+
+  const response = await client.sync({ cursor: 0, events: [{ ...createGrade(), grade: 'perfect' }, null, validEvent] });
+
+  expect(response.rejectedIndexes).toEqual([0, 1]);
+  expect(await downloadEvents(client)).toEqual([validEvent]);
+});
+
+it('returns text with U+0000 and an unpaired surrogate unchanged', async () => {
+  const client = await signIn(await createTestServer());
+  const event = createEvent('2027-03-01', { type: 'contentReported', contentId: 'perro', comment: 'a\0b\ud83d"\\' });
+
+  await client.sync({ cursor: 0, events: [event] });
+
+  expect(await downloadEvents(client)).toEqual([event]);
+});
+
+it('skips no event while other requests commit', async () => {
+  const client = await signIn(await createTestServer());
+
+  const uploads = Array.from({ length: 40 }, () => client.sync({ cursor: 0, events: createGrades(5) }));
+
+  expect(await downloadEvents(client, uploads)).toHaveLength(200);
+});
+
+it('returns a long history in pages', async () => {
+  const client = await signIn(await createTestServer());
+
+  await Promise.all([1000, 1000, 500].map((count) => client.sync({ cursor: 0, events: createGrades(count) })));
+
+  expect(await downloadEvents(client)).toHaveLength(2500);
+});
+
+it("returns none of another learner's events", async () => {
+  const server = await createTestServer();
+  await (await signIn(server, 'first@example.com')).sync({ cursor: 0, events: [createGrade()] });
+
+  expect(await downloadEvents(await signIn(server, 'second@example.com'))).toEqual([]);
+});

@@ -1,0 +1,87 @@
+import { Readable } from 'node:stream';
+import { ApiError } from '@coach/contract';
+import type { Chunk, Endpoint, FileEndpoint, JsonEndpoint, Output, ParsedInput, StreamEndpoint } from '@coach/contract';
+import type { FastifyBaseLogger, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import * as v from 'valibot';
+import type { Dependencies } from '../dependencies';
+import { authenticateToken, type Caller } from '../features/session/tokens';
+import { reportError } from './errors';
+
+type Handler<E extends Endpoint, Result> = (input: ParsedInput<E>, caller: Caller) => Result;
+
+/** Binds contract endpoints to handlers. Every method but addPublicRoute requires a session token. */
+export interface Router {
+  addPublicRoute<E extends JsonEndpoint>(
+    endpoint: E,
+    handler: (input: ParsedInput<E>, request: FastifyRequest) => Promise<Output<E>>,
+  ): void;
+  addRoute<E extends JsonEndpoint>(endpoint: E, handler: Handler<E, Promise<Output<E>>>): void;
+  addStreamRoute<E extends StreamEndpoint>(endpoint: E, handler: Handler<E, AsyncGenerator<Chunk<E>>>): void;
+  addFileRoute<E extends FileEndpoint>(endpoint: E, handler: Handler<E, Promise<Uint8Array>>): void;
+}
+
+function parseInput<E extends Endpoint>(endpoint: E, request: FastifyRequest): ParsedInput<E> {
+  const input = endpoint.method === 'GET' ? request.query : request.body;
+  const result = v.safeParse(endpoint.input, input, { abortEarly: true });
+  if (result.success) return result.output;
+  const [issue] = result.issues;
+  throw new ApiError('invalid_request', `${v.getDotPath(issue) ?? 'input'} failed the ${issue.type} check`);
+}
+
+/** Drains chunks even when the client has left, so that a charged reply is stored. */
+async function writeChunks(output: Readable, chunks: AsyncIterable<unknown>, logger: FastifyBaseLogger): Promise<void> {
+  try {
+    for await (const chunk of chunks) output.push(`${JSON.stringify(chunk)}\n`);
+  } catch (error) {
+    output.push(`${JSON.stringify(reportError(error, logger))}\n`);
+  }
+  output.push(null);
+}
+
+export function createRouter(server: FastifyInstance, dependencies: Dependencies): Router {
+  server.decorateRequest('caller', null);
+
+  function addAuthenticatedRoute<E extends Endpoint>(
+    endpoint: E,
+    respond: (input: ParsedInput<E>, caller: Caller, reply: FastifyReply) => Promise<unknown>,
+  ): void {
+    server.route({
+      method: endpoint.method,
+      url: endpoint.path,
+      // Authentication precedes body parsing.
+      onRequest: async (request) => {
+        const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+        request.setDecorator('caller', await authenticateToken(dependencies, token));
+      },
+      handler: (request, reply) => respond(parseInput(endpoint, request), request.getDecorator('caller'), reply),
+    });
+  }
+
+  return {
+    addPublicRoute(endpoint, handler) {
+      server.route({
+        method: endpoint.method,
+        url: endpoint.path,
+        handler: (request) => handler(parseInput(endpoint, request), request),
+      });
+    },
+    addRoute: addAuthenticatedRoute,
+    addStreamRoute(endpoint, handler) {
+      addAuthenticatedRoute(endpoint, async (input, caller, reply) => {
+        const chunks = handler(input, caller);
+        // A failure before the first chunk still gets its HTTP status.
+        const { value: firstChunk } = await chunks.next();
+        const output = new Readable({ read: () => undefined });
+        output.push(`${JSON.stringify(firstChunk)}\n`);
+        void writeChunks(output, chunks, reply.log);
+        return reply.type('application/x-ndjson').header('X-Accel-Buffering', 'no').send(output);
+      });
+    },
+    addFileRoute(endpoint, handler) {
+      addAuthenticatedRoute(endpoint, async (input, caller, reply) => {
+        const bytes = await handler(input, caller);
+        return reply.type(endpoint.contentType).header('X-Content-Type-Options', 'nosniff').send(bytes);
+      });
+    },
+  };
+}

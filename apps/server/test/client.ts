@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import { ApiError, endpoints } from '@coach/contract';
+import * as v from 'valibot';
+
+async function callEndpoint(url: string, token: string | undefined, endpoint, input) {
+  const isGet = endpoint.method === 'GET';
+  const response = await fetch(`${url}${endpoint.path}${isGet ? `?${new URLSearchParams(input)}` : ''}`, {
+    method: endpoint.method,
+    headers: { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }) },
+    body: isGet ? undefined : JSON.stringify(input),
+  });
+  if (!response.ok) throw new ApiError((await response.json()).error.code);
+  if (endpoint.contentType) return Buffer.from(await response.arrayBuffer());
+  if (endpoint.output) return v.parse(endpoint.output, await response.json());
+  const lines = (await response.text()).trim().split('\n');
+  return lines.map((line) => JSON.parse(line));
+}
+
+/** One method for each endpoint. A stream resolves to its chunks, and an error status rejects with its code. */
+export function createClient({ url }, token?: string) {
+  return Object.fromEntries(
+    Object.entries(endpoints).map(([name, endpoint]) => [
+      name,
+      (input = {}) => callEndpoint(url, token, endpoint, input),
+    ]),
+  );
+}
+
+export async function signIn(server, email = 'learner@example.com') {
+  await createClient(server).requestSignInCode({ email });
+  const session = await createClient(server).verifySignInCode({ email, code: server.mailer.getLastCode(email) });
+  return { ...createClient(server, session.token), ...session };
+}
+
+/** Runs request in parallel and counts the outcomes by error code, with "ok" for success. */
+export async function countOutcomes(requestCount: number, request: (index: number) => Promise<unknown>) {
+  const counts = {};
+  for (const result of await Promise.allSettled(Array.from({ length: requestCount }, (_, index) => request(index)))) {
+    const outcome = result.status === 'fulfilled' ? 'ok' : result.reason.code;
+    counts[outcome] = (counts[outcome] ?? 0) + 1;
+  }
+  return counts;
+}
+
+export function createChatMessage(text: string) {
+  return { id: randomUUID(), text, uiLang: 'en', localDate: '2027-03-01' };
+}

@@ -1,0 +1,41 @@
+import { ApiError } from '@coach/contract';
+
+/** With no startTime it follows the system clock, offset by what was advanced. */
+export function createFakeClock(startTime?: string) {
+  let offsetMs = 0;
+  return {
+    now: () => new Date((startTime ? Date.parse(startTime) : Date.now()) + offsetMs),
+    advanceMinutes: (minuteCount: number) => (offsetMs += minuteCount * 60_000),
+    advanceDays: (dayCount: number) => (offsetMs += dayCount * 86_400_000),
+  };
+}
+
+export function createFakeMailer() {
+  const sentMessages = [];
+  return {
+    sentMessages,
+    sendMail: async (message) => void sentMessages.push(message),
+    getLastCode: (email: string) => sentMessages.findLast(({ to }) => to === email)?.text.match(/\d{6}/)[0],
+  };
+}
+
+export function createFakeModel(reply = '¡Muy bien! ¿Y tú?') {
+  const model = {
+    requests: [],
+    isFailing: false,
+    async *streamText(request) {
+      model.requests.push(request);
+      if (model.isFailing) throw new ApiError('coach_unavailable');
+      yield* reply.split(/(?= )/);
+    },
+  };
+  return model;
+}
+
+export function createFailingModel() {
+  return Object.assign(createFakeModel(), { isFailing: true });
+}
+
+export function createFakeSpeech() {
+  return { synthesizeSpeech: async (text: string) => Buffer.from(`audio of ${text}`) };
+}

@@ -1,0 +1,52 @@
+import { randomBytes } from 'node:crypto';
+import { createGrammarChecker } from '@coach/grammar';
+import { createDatabase, dropDatabase, getDatabaseUrl } from '../dev/databases';
+import { buildServer } from '../src/buildServer';
+import { connectDatabase } from '../src/database/connect';
+import { migrateDatabase } from '../src/database/migrate';
+import { createLogger } from '../src/logger';
+import { createFakeClock, createFakeMailer, createFakeModel, createFakeSpeech } from './fakes';
+
+const createDatabaseName = () => `spanish_coach_test_${randomBytes(6).toString('hex')}`;
+
+let sharedGrammarChecker;
+
+export async function createMigratedDatabase() {
+  const databaseName = createDatabaseName();
+  await createDatabase(databaseName);
+  const database = connectDatabase(getDatabaseUrl(databaseName), createLogger('silent'));
+  await migrateDatabase(database);
+  await database.destroy();
+  return databaseName;
+}
+
+/** Starts the real server on loopback, with a clone of the template database and fakes for outside services. */
+export async function startTestServer(templateName: string, overrides = {}) {
+  const databaseName = createDatabaseName();
+  await createDatabase(databaseName, templateName);
+
+  const logLines = [];
+  const logger = createLogger('info', { write: (line) => logLines.push(line) });
+  const dependencies = {
+    database: connectDatabase(getDatabaseUrl(databaseName), logger),
+    logger,
+    clock: createFakeClock('2027-03-01T10:00:00Z'),
+    settings: { secret: 'test-secret' },
+    mailer: createFakeMailer(),
+    aiModel: createFakeModel(),
+    grammarChecker: await (sharedGrammarChecker ??= createGrammarChecker()),
+    speech: createFakeSpeech(),
+    ...overrides,
+  };
+  const server = await buildServer(dependencies);
+  const url = await server.listen({ host: '127.0.0.1', port: 0 });
+
+  async function stop() {
+    server.server.closeAllConnections();
+    await server.close();
+    await dependencies.database.destroy();
+    await dropDatabase(databaseName);
+  }
+
+  return { ...dependencies, url, logLines, stop, inject: server.inject.bind(server) };
+}

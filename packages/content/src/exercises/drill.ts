@@ -1,0 +1,110 @@
+import type { MistakePattern } from '@coach/domain';
+import {
+  findIrregularSpans,
+  getDictionaryForm,
+  getVerb,
+  getVerbForms,
+  isDrillable,
+  listVerbs,
+  PERSONS,
+} from '@coach/spanish';
+import type { ConjugationPrompt, PersonOrVos, Tense } from '@coach/spanish';
+import { shuffleList } from '../random';
+import type { TypedExercise } from './exercise';
+import type { ExerciseContext } from './itemExercises';
+
+export const VERB_SETS = ['frequent', 'regular', 'irregular'] as const;
+export type VerbSet = (typeof VERB_SETS)[number];
+
+const VERB_SET_SIZE = 100;
+/** Their tables have an imperative, but nobody uses it. */
+const VERBS_WITHOUT_COMMANDS = [
+  'haber',
+  'poder',
+  'deber',
+  'caber',
+  'parecer',
+  'necesitar',
+  'significar',
+  'valer',
+  'existir',
+];
+
+const SUBJECTS = {
+  '1s': 'yo',
+  '2s': 'tú',
+  vos: 'vos',
+  '3s': 'él/ella/usted',
+  '1p': 'nosotros',
+  '2p': 'vosotros',
+  '3p': 'ellos/ustedes',
+};
+const COMMAND_SUBJECTS = { ...SUBJECTS, '3s': 'usted', '3p': 'ustedes' };
+
+export interface DrillOptions {
+  infinitives: string[];
+  tenses: readonly Tense[];
+  showsVos: boolean;
+  exerciseCount: number;
+}
+
+export function getSubject(person: PersonOrVos, tense: string): string {
+  return (tense.startsWith('imperative') ? COMMAND_SUBJECTS : SUBJECTS)[person];
+}
+
+export function listVerbSet(verbSet: VerbSet): string[] {
+  return listVerbs()
+    .filter((verb) => isDrillable(verb) && verb.infinitive !== 'haber')
+    .filter((verb) => verbSet === 'frequent' || verb.isIrregular === (verbSet === 'irregular'))
+    .slice(0, VERB_SET_SIZE)
+    .map(getDictionaryForm);
+}
+
+/** The pattern that a correct answer counts toward. An incorrect one counts toward that of its diagnosis. */
+function getTrainedPattern({ infinitive, tense, person }: ConjugationPrompt, form: string): MistakePattern {
+  if (/Perfect|pluperfect/.test(tense)) return 'tense.compound';
+  if (tense.startsWith('imperative')) return 'imperative';
+  if (tense.endsWith('Subjunctive')) return 'subjunctive';
+  if (infinitive.endsWith('se')) return 'verb.reflexive';
+  return findIrregularSpans(infinitive, tense, person, form).length > 0 ? 'verb.irregular' : 'verb.ending';
+}
+
+function listPrompts(infinitive: string, { tenses, showsVos }: DrillOptions): ConjugationPrompt[] {
+  const persons: readonly PersonOrVos[] = showsVos ? [...PERSONS, 'vos'] : PERSONS;
+  return tenses
+    .filter((tense) => !(tense.startsWith('imperative') && VERBS_WITHOUT_COMMANDS.includes(infinitive)))
+    .flatMap((tense) => persons.map((person) => ({ infinitive, tense, person })))
+    .filter(({ tense, person }) => getVerbForms(infinitive, tense, person).length > 0);
+}
+
+function createConjugationExercise(conjugation: ConjugationPrompt, { lang }: ExerciseContext): TypedExercise {
+  const { infinitive, tense, person } = conjugation;
+  const acceptedAnswers = getVerbForms(infinitive, tense, person);
+  const [form = ''] = acceptedAnswers;
+  return {
+    kind: 'typed',
+    instruction: 'conjugate',
+    spanishPrompt: infinitive,
+    translatedPrompt: getVerb(infinitive)?.[lang],
+    conjugation,
+    acceptedAnswers,
+    solution: { es: form },
+    pattern: getTrainedPattern(conjugation, form),
+  };
+}
+
+/** Spreads the exercises evenly over the verbs and repeats no cell. Verbs that must not be drilled are left out. */
+export function buildDrill(options: DrillOptions, context: ExerciseContext): TypedExercise[] {
+  const drillableInfinitives = options.infinitives.filter((infinitive) => {
+    const verb = getVerb(infinitive);
+    return verb && isDrillable(verb);
+  });
+  const infinitives = shuffleList(drillableInfinitives, context.random).slice(0, 2 * options.exerciseCount);
+  const countPerVerb = Math.ceil(options.exerciseCount / infinitives.length);
+  const prompts = infinitives.flatMap((infinitive) =>
+    shuffleList(listPrompts(infinitive, options), context.random).slice(0, countPerVerb),
+  );
+  return shuffleList(prompts, context.random)
+    .slice(0, options.exerciseCount)
+    .map((prompt) => createConjugationExercise(prompt, context));
+}

@@ -1,0 +1,43 @@
+import type { Exercise } from './exercise';
+
+export type Step = (Exercise & { isRepeat?: boolean }) | { kind: 'item'; itemId: string };
+
+/** A learner's way through a list of steps. It is plain data, so it can be saved and resumed. */
+export interface Run {
+  steps: Step[];
+  stepIndex: number;
+  /** First attempts only. */
+  answerCount: number;
+  correctCount: number;
+}
+
+/** An exercise that was answered incorrectly returns after this many other steps, or last. */
+const REPEAT_DISTANCE = 3;
+
+export function startRun(steps: Step[]): Run {
+  return { steps, stepIndex: 0, answerCount: 0, correctCount: 0 };
+}
+
+export function isExercise(step: Step): step is Exercise & { isRepeat?: boolean } {
+  return 'solution' in step;
+}
+
+export function advanceRun(run: Run, isCorrect: boolean): Run {
+  const step = run.steps[run.stepIndex];
+  const stepIndex = run.stepIndex + 1;
+  if (!step || !isExercise(step)) return { ...run, stepIndex };
+
+  const steps = [...run.steps];
+  if (!isCorrect) steps.splice(stepIndex + REPEAT_DISTANCE, 0, { ...step, isRepeat: true });
+  if (step.isRepeat) return { ...run, steps, stepIndex };
+  return { steps, stepIndex, answerCount: run.answerCount + 1, correctCount: run.correctCount + Number(isCorrect) };
+}
+
+export function isRunFinished({ steps, stepIndex }: Run): boolean {
+  return stepIndex >= steps.length;
+}
+
+/** The percentage of first attempts that were correct. */
+export function getRunScore({ answerCount, correctCount }: Run): number {
+  return answerCount === 0 ? 100 : Math.round((100 * correctCount) / answerCount);
+}

@@ -1,0 +1,15 @@
+export * from './exercises/drill';
+export * from './exercises/exercise';
+export * from './exercises/itemExercises';
+export * from './exercises/judge';
+export * from './exercises/lessonSteps';
+export * from './exercises/run';
+export * from './items';
+export * from './lessons';
+export * from './meanings';
+export * from './placement';
+export * from './random';
+export type * from './schemas';
+export * from './search';
+export * from './tenseNotes';
+export * from './topics';

@@ -1,0 +1,29 @@
+import { LEVELS, type Level } from '@coach/domain';
+
+export interface LevelData<Entry> {
+  listByLevel: (level: Level) => Entry[];
+  listAll: () => Entry[];
+  findById: (id: string) => Entry | undefined;
+}
+
+/**
+ * Metro evaluates an import where it is first used, so a level's file loads when its loader is first called.
+ * The content check validates the files against their schemas; nothing is validated at run time.
+ */
+export function createLevelData<Entry extends { id: string }>(loaders: Record<Level, () => unknown>): LevelData<Entry> {
+  const listByLevel = (level: Level): Entry[] => loaders[level]() as Entry[];
+  const indexes: Partial<Record<Level, Map<string, Entry>>> = {};
+  let allEntries: Entry[] | undefined;
+
+  return {
+    listByLevel,
+    listAll: () => (allEntries ??= LEVELS.flatMap(listByLevel)),
+    findById(id) {
+      for (const level of LEVELS) {
+        const index = (indexes[level] ??= new Map(listByLevel(level).map((entry) => [entry.id, entry])));
+        if (index.has(id)) return index.get(id);
+      }
+      return undefined;
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import type { UiLang } from '@coach/domain';
+import { getFeminine, normalizeForSearch } from '@coach/spanish';
+import { listAllItems } from './items';
+import type { Item } from './schemas';
+
+export type MeaningLang = 'en' | 'pt';
+
+const MEANING_LANGS: MeaningLang[] = ['en', 'pt'];
+const ARTICLE_PATTERN = /^(el|la|los|las) /;
+
+/** Spanish cannot translate itself, so the Spanish interface shows English meanings. */
+export function getMeaningLang(uiLang: UiLang): MeaningLang {
+  return uiLang === 'pt' ? 'pt' : 'en';
+}
+
+/** "to be (state); to stay" gives "to be" and "to stay". */
+export function listSenses(meaning: string): string[] {
+  return meaning
+    .replace(/\([^)]*\)/g, '')
+    .split(';')
+    .map(normalizeForSearch);
+}
+
+function listEquivalents(item: Item): string[] {
+  return [item.es, ...(item.variants ?? []), ...(item.synonyms ?? [])];
+}
+
+/** True when either item could be taken as a translation of the other's meaning. */
+export function hasSharedMeaning(a: Item, b: Item): boolean {
+  const listKeys = (item: Item): string[] => [
+    ...listEquivalents(item).map((word) => `es:${word.replace(ARTICLE_PATTERN, '')}`),
+    ...MEANING_LANGS.flatMap((lang) => listSenses(item[lang]).map((sense) => `${lang}:${sense}`)),
+  ];
+  const keys = listKeys(a);
+  return listKeys(b).some((key) => keys.includes(key));
+}
+
+function listSpellings(item: Item): string[] {
+  return listEquivalents(item).flatMap((word) => {
+    if (item.partOfSpeech === 'adjective') return [word, getFeminine(word)];
+    if (item.partOfSpeech !== 'noun') return [word];
+    if (ARTICLE_PATTERN.test(word)) return [word, word.replace(ARTICLE_PATTERN, '')];
+    const articles = item.article?.split('/') ?? [];
+    return [...articles.map((article) => `${article} ${word}`), word];
+  });
+}
+
+/** Every correct way to type the item's meaning in Spanish, its own headword first. */
+export function listAcceptedAnswers(item: Item, lang: MeaningLang): string[] {
+  const [mainSense = ''] = item[lang].split('; ');
+  const equivalents = listEquivalents(item);
+  const synonymItems = listAllItems().filter(
+    (other) =>
+      other.partOfSpeech === item.partOfSpeech &&
+      (equivalents.includes(other.es) ||
+        (other[lang].includes(mainSense) && other[lang].split('; ').includes(mainSense))),
+  );
+  return [...new Set([item, ...synonymItems].flatMap(listSpellings))];
+}
