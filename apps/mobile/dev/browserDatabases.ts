@@ -1,0 +1,39 @@
+import { entries, set } from 'idb-keyval';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
+import type { Device } from '@/device/device';
+import type { SqlValue } from '@/device/database';
+
+/** SQLite in memory, copied to IndexedDB after each write so that it survives a reload. */
+export async function loadBrowserDatabases(): Promise<Device['openDatabase']> {
+  const sqlite = await initSqlJs();
+  const files = new Map(await entries<string, Uint8Array>());
+
+  return (fileName) => {
+    const database = new sqlite.Database(files.get(fileName));
+    let isSaveQueued = false;
+
+    function saveFile(): void {
+      isSaveQueued = false;
+      files.set(fileName, database.export());
+      void set(fileName, files.get(fileName));
+    }
+
+    return {
+      run(statement, parameters) {
+        database.run(statement, parameters);
+        if (!isSaveQueued) queueMicrotask(saveFile);
+        isSaveQueued = true;
+      },
+      query<Row>(statement: string, parameters?: SqlValue[]): Row[] {
+        const rows: Row[] = [];
+        database.each(
+          statement,
+          parameters ?? [],
+          (row) => rows.push(row as Row),
+          () => undefined,
+        );
+        return rows;
+      },
+    };
+  };
+}

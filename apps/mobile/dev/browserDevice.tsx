@@ -1,0 +1,52 @@
+import type { Device } from '@/device/device';
+import type { Player } from '@/device/player';
+import { loadBrowserDatabases } from './browserDatabases';
+
+/** Reports no Spanish voice, so the preview plays the server's speech. */
+const browserPlayer: Player = {
+  findSpanishVoice: async () => undefined,
+  speakText: () => Promise.reject(new Error('The preview has no voice')),
+  playClip: (bytes, { rate, signal }) =>
+    new Promise((resolve, reject) => {
+      const audio = new Audio(URL.createObjectURL(new Blob([bytes.slice()])));
+      audio.playbackRate = rate;
+      audio.onpause = () => resolve();
+      signal.addEventListener('abort', () => audio.pause());
+      audio.play().catch(reject);
+    }),
+};
+
+export async function createBrowserDevice(): Promise<Device> {
+  return {
+    apiUrl: `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT}`,
+    fetch: fetch.bind(window),
+    clock: { now: () => new Date(), getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone },
+    createId: () => crypto.randomUUID(),
+    listLanguageCodes: () => navigator.languages.map((languageTag) => languageTag.slice(0, 2)),
+    keychain: {
+      getItem: (key) => localStorage.getItem(key),
+      setItem: async (key, value) => localStorage.setItem(key, value),
+      deleteItem: async (key) => localStorage.removeItem(key),
+    },
+    openDatabase: await loadBrowserDatabases(),
+    subscribeToNetwork(listener) {
+      window.ononline = window.onoffline = () => listener(navigator.onLine);
+      listener(navigator.onLine);
+      return () => (window.ononline = window.onoffline = null);
+    },
+    playHaptic: () => undefined,
+    player: browserPlayer,
+    DatePicker: ({ label, value, minimumDate, onChange }) => (
+      <input
+        type="date"
+        aria-label={label}
+        defaultValue={value}
+        min={minimumDate}
+        max="2999-12-31"
+        required
+        onChange={({ target }) => target.validity.valid && onChange(target.value)}
+        style={{ fontSize: 18, padding: 12 }}
+      />
+    ),
+  };
+}

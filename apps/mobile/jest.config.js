@@ -1,0 +1,24 @@
+const ESM_PACKAGES = ['react-native', '@react-native', 'expo', '@expo', 'standard-navigation', 'tinybase', 'ofetch'];
+
+function createProject(platform, testMatch) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    testEnvironment: '<rootDir>/test/environment.js',
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
+  };
+}
+
+// The acceptance checks run for both platforms. The other tests have no platform branch and run once.
+module.exports = {
+  projects: [
+    createProject('ios', ['<rootDir>/(src|test)/**/*.test.ts?(x)']),
+    createProject('android', ['<rootDir>/test/acceptance/*.test.tsx']),
+  ],
+  testTimeout: 120_000,
+};

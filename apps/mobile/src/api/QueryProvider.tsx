@@ -1,0 +1,34 @@
+import { focusManager, onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { AppState } from 'react-native';
+import { useDevice } from '@/device/useDevice';
+import { NetworkError } from './client';
+
+const MAX_RETRY_COUNT = 2;
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { retry: (failureCount, error) => error instanceof NetworkError && failureCount < MAX_RETRY_COUNT },
+      // By default a mutation waits in silence for a connection; here it fails, and the screen says why.
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+/** Tells TanStack Query when the phone goes online and when the app comes to the front. Mount it once. */
+export function useQueryEventSources(): void {
+  const device = useDevice();
+  useEffect(() => device.subscribeToNetwork((isOnline) => onlineManager.setOnline(isOnline)), [device]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+    return () => subscription.remove();
+  }, []);
+}
+
+/** The cache lives as long as this component, so one account never sees another's responses. */
+export function QueryProvider({ children }: PropsWithChildren): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+}

@@ -1,0 +1,3 @@
+export { LearnerLayout as default } from '@/features/navigation/LearnerLayout';
+
+export const unstable_settings = { anchor: '(tabs)' };

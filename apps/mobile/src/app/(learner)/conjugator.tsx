@@ -1,0 +1,1 @@
+export { ConjugatorScreen as default } from '@/features/conjugator/ConjugatorScreen';

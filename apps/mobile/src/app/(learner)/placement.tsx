@@ -1,0 +1,1 @@
+export { RetakePlacementScreen as default } from '@/features/onboarding/RetakePlacementScreen';

@@ -1,0 +1,1 @@
+export { VerbScreen as default } from '@/features/conjugator/VerbScreen';

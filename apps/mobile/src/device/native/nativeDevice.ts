@@ -1,0 +1,59 @@
+import { randomUUID } from 'expo-crypto';
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import * as SecureStore from 'expo-secure-store';
+import { openDatabaseSync } from 'expo-sqlite';
+import { getLocales, getTimeZone } from 'react-native-localize';
+import type { SqlDatabase } from '../database';
+import type { Device, HapticKind, Keychain } from '../device';
+import { NativeDatePicker } from './NativeDatePicker';
+import { createNativePlayer } from './nativePlayer';
+
+// iOS can launch the app while the phone is locked, when the default accessibility makes a read fail.
+const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+const keychain: Keychain = {
+  getItem: (key) => SecureStore.getItem(key, KEYCHAIN_OPTIONS),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN_OPTIONS),
+  deleteItem: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN_OPTIONS),
+};
+
+function openDatabase(fileName: string): SqlDatabase {
+  const database = openDatabaseSync(fileName);
+  return {
+    run: (statement, parameters = []) => void database.runSync(statement, parameters),
+    query: (statement, parameters = []) => database.getAllSync(statement, parameters),
+  };
+}
+
+function subscribeToNetwork(listener: (isOnline: boolean) => void): () => void {
+  // isInternetReachable is false on a school network that blocks Android's connectivity check.
+  const reportState = ({ isConnected }: NetworkState): void => listener(isConnected ?? true);
+  getNetworkStateAsync().then(reportState, () => listener(true));
+  const subscription = addNetworkStateListener(reportState);
+  return () => subscription.remove();
+}
+
+function playHaptic(kind: HapticKind): void {
+  if (kind === 'selection') void selectionAsync();
+  else void notificationAsync(kind === 'success' ? NotificationFeedbackType.Success : NotificationFeedbackType.Error);
+}
+
+export function createNativeDevice(): Device {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled');
+
+  return {
+    apiUrl,
+    fetch,
+    clock: { now: () => new Date(), getTimeZone },
+    createId: randomUUID,
+    listLanguageCodes: () => getLocales().map(({ languageCode }) => languageCode),
+    keychain,
+    openDatabase,
+    subscribeToNetwork,
+    playHaptic,
+    player: createNativePlayer(),
+    DatePicker: NativeDatePicker,
+  };
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/ui/Button';
+import { Inline } from '@/ui/Layout';
+import { SpanishText } from '@/ui/Text';
+import { PlayButtons } from './PlayButtons';
+import { useListeningPause } from './useListeningPause';
+
+/** Plays text without showing it, unless the learner cannot listen now. */
+export function ListeningPrompt({ text }: { text: string }): ReactElement {
+  const { t } = useTranslation();
+  const { isListeningPaused, pauseListening } = useListeningPause();
+  if (isListeningPaused) return <SpanishText variant="heading">{text}</SpanishText>;
+  return (
+    <Inline gap="xl">
+      <PlayButtons text={text} playsOnMount />
+      <Button variant="link" label={t('audio.cannotListen')} onPress={pauseListening} />
+    </Inline>
+  );
+}

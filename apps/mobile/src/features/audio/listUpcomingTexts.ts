@@ -1,0 +1,25 @@
+import { findItem, findItems, getSpokenHeadword, listNextLessons, type Item } from '@coach/content';
+import { addLocalDays, getProfile, type LocalDate } from '@coach/domain';
+import { listDueCards } from '@/store/cards';
+import type { LocalStore } from '@/store/localStore';
+import { readProgress } from '@/store/progress';
+
+const LESSON_COUNT = 3;
+const MAX_CARD_COUNT = 500;
+const CARD_HORIZON_DAYS = 30;
+
+function listItemTexts(item: Item): string[] {
+  return [getSpokenHeadword(item), item.example.es];
+}
+
+/** The Spanish that the learner is likely to play next, the most urgent first. */
+export function listUpcomingTexts(store: LocalStore, today: LocalDate): string[] {
+  const { profile, completions } = readProgress(store);
+  const { level, goal } = getProfile(profile);
+  const lessons = listNextLessons(level, goal, completions, LESSON_COUNT);
+  const cardTexts = listDueCards(store, addLocalDays(today, CARD_HORIZON_DAYS), MAX_CARD_COUNT).flatMap((card) => {
+    const item = findItem(card.id);
+    return item ? listItemTexts(item) : (card.added?.ownCard?.es ?? []);
+  });
+  return [...findItems(lessons.flatMap(({ itemIds }) => itemIds)).flatMap(listItemTexts), ...cardTexts];
+}

@@ -1,0 +1,87 @@
+import { endpoints, hasErrorCode, type ChatExchange } from '@coach/contract';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { NetworkError } from '@/api/client';
+import { useApi } from '@/api/useApi';
+import { useInvalidateQuery } from '@/api/useApiQuery';
+import { useDevice } from '@/device/useDevice';
+import { useToday } from '@/device/useToday';
+import { useUiLang } from '@/i18n/LanguageProvider';
+import { readDocument, type StoredDocument } from '@/store/documents';
+import { useLearnerDocument, useLearnerStore } from '@/store/useDocument';
+import { useRequestSync } from '@/store/useSync';
+
+export interface UnsentMessage {
+  id: string;
+  text: string;
+}
+
+/** Newest first. A message keeps its id, so sending it again is never charged twice. */
+const unsentMessagesDocument: StoredDocument<UnsentMessage[]> = { key: 'unsentChatMessages', defaultValue: [] };
+
+export interface ChatOutbox {
+  unsentMessages: UnsentMessage[];
+  /** The message in flight, with as much of its reply as has arrived. */
+  partialExchange: ChatExchange | undefined;
+  failure: { messageId: string; error: Error } | undefined;
+  sendText: (text: string) => void;
+  resendMessage: (message: UnsentMessage) => void;
+  removeMessage: (message: UnsentMessage) => void;
+}
+
+export function useChatOutbox(): ChatOutbox {
+  const api = useApi();
+  const device = useDevice();
+  const store = useLearnerStore();
+  const uiLang = useUiLang();
+  const localDate = useToday();
+  const invalidateQuery = useInvalidateQuery();
+  const requestSync = useRequestSync();
+  const [unsentMessages, setUnsentMessages] = useLearnerDocument(unsentMessagesDocument);
+  const [partialExchange, setPartialExchange] = useState<ChatExchange>();
+
+  function removeMessage(message: UnsentMessage): void {
+    setUnsentMessages(readDocument(store, unsentMessagesDocument).filter(({ id }) => id !== message.id));
+  }
+
+  async function streamReply(message: UnsentMessage): Promise<void> {
+    let exchange: ChatExchange = { ...message, corrections: [], reply: '' };
+    let isComplete = false;
+    setPartialExchange(exchange);
+    await api.stream(endpoints.sendChatMessage, { ...message, uiLang, localDate }, (chunk) => {
+      if (chunk.type === 'corrections') exchange = { ...exchange, corrections: chunk.corrections };
+      if (chunk.type === 'delta') exchange = { ...exchange, reply: exchange.reply + chunk.text };
+      if (chunk.type === 'exchange') exchange = chunk.exchange;
+      isComplete = chunk.type === 'exchange';
+      setPartialExchange(exchange);
+    });
+    if (!isComplete) throw new NetworkError('The reply stream ended before its last chunk');
+  }
+
+  const mutation = useMutation({
+    mutationFn: streamReply,
+    async onSuccess(_result, message) {
+      requestSync();
+      await invalidateQuery(endpoints.listChatExchanges);
+      removeMessage(message);
+    },
+    onError(error) {
+      if (hasErrorCode(error, 'quota_exceeded')) router.push('/plans');
+    },
+    onSettled: () => void invalidateQuery(endpoints.getEntitlements),
+  });
+
+  return {
+    unsentMessages,
+    partialExchange: mutation.isPending ? partialExchange : undefined,
+    failure: mutation.isError ? { messageId: mutation.variables.id, error: mutation.error } : undefined,
+    sendText(text) {
+      const message = { id: device.createId(), text };
+      setUnsentMessages([message, ...unsentMessages]);
+      mutation.mutate(message);
+    },
+    resendMessage: mutation.mutate,
+    removeMessage,
+  };
+}

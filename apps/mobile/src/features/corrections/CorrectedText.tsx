@@ -1,0 +1,30 @@
+import { applyFixes, splitBySpans, type TextSpan } from '@coach/domain';
+import type { ReactElement } from 'react';
+import { Text as NativeText } from 'react-native';
+import { SpanishText } from '@/ui/Text';
+import { useColors, type TextVariant } from '@/ui/theme';
+
+interface CorrectedTextProps {
+  text: string;
+  fixes: (TextSpan & { fix: string })[];
+  variant?: TextVariant;
+}
+
+/** The learner's text as a teacher marks it: each error struck out, with its fix beside it. */
+export function CorrectedText({ text, fixes, variant }: CorrectedTextProps): ReactElement {
+  const colors = useColors();
+  return (
+    <SpanishText variant={variant} aria-label={applyFixes(text, fixes)}>
+      {splitBySpans(text, fixes).map((segment, index) =>
+        segment.span ? (
+          <NativeText key={index}>
+            <NativeText style={{ color: colors.error, textDecorationLine: 'line-through' }}>{segment.text}</NativeText>{' '}
+            <NativeText style={{ color: colors.success }}>{segment.span.fix}</NativeText>
+          </NativeText>
+        ) : (
+          segment.text
+        ),
+      )}
+    </SpanishText>
+  );
+}

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '@/device/useToday';
+import { formatDate } from '@/i18n/formatDate';
+import { Button } from '@/ui/Button';
+import { Block, SectionHeader } from '@/ui/Layout';
+import { Notice } from '@/ui/Notice';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { SpanishText } from '@/ui/Text';
+import { ExamCountdown } from './ExamCountdown';
+import { ProgressFigures } from './ProgressFigures';
+import { useDailyPlan } from './useDailyPlan';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const plan = useDailyPlan();
+  const nextPart = plan.find(({ isDone }) => !isDone);
+
+  return (
+    <Screen
+      isTab
+      title={t('navigation.today')}
+      footer={
+        nextPart ? (
+          <Button label={t(`home.${nextPart.kind}Action`)} onPress={() => router.push(nextPart.href)} />
+        ) : (
+          <Button variant="secondary" label={t('home.practiseMore')} onPress={() => router.navigate('/practice')} />
+        )
+      }
+    >
+      <Block hasRule>
+        <SpanishText color="muted">
+          {formatDate(today, 'es', { weekday: 'long', day: 'numeric', month: 'long' })}
+        </SpanishText>
+      </Block>
+      <ProgressFigures />
+      <ExamCountdown />
+      <SectionHeader title={t('home.plan')} />
+      {plan.map(({ kind, isDone, subtitle, href }) => (
+        <Row
+          key={kind}
+          icon={isDone ? 'check-bold' : 'checkbox-blank-outline'}
+          iconColor={isDone ? 'success' : 'border'}
+          title={t(`home.${kind}`)}
+          subtitle={subtitle}
+          detail={isDone ? t('common.done') : undefined}
+          onPress={() => router.push(href)}
+        />
+      ))}
+      {!nextPart && <Notice tone="success" icon="star-outline" title={t('home.planDone')} />}
+      <SectionHeader title={t('home.shortcuts')} />
+      <Row icon="map-marker-path" title={t('lesson.path')} onPress={() => router.push('/path')} />
+    </Screen>
+  );
+}

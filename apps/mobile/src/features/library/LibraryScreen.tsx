@@ -1,0 +1,59 @@
+import { loadSearchIndex, searchItems } from '@coach/content';
+import { router } from 'expo-router';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/ui/EmptyState';
+import { Icon } from '@/ui/Icon';
+import { Block } from '@/ui/Layout';
+import { Row } from '@/ui/Row';
+import { List, Screen } from '@/ui/Screen';
+import { SearchField } from '@/ui/TextField';
+import { ItemRow } from './ItemRow';
+import { TopicList } from './TopicList';
+
+const MAX_RESULT_COUNT = 50;
+
+function ReferenceLinks(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Row icon="table" title={t('conjugator.title')} onPress={() => router.push('/conjugator')} />
+    </>
+  );
+}
+
+function SearchResults({ query }: { query: string }): ReactElement {
+  const { t } = useTranslation();
+  const items = useMemo(() => searchItems(query, MAX_RESULT_COUNT), [query]);
+  return (
+    <List
+      data={items}
+      renderItem={({ item }) => <ItemRow item={item} />}
+      ListEmptyComponent={
+        <EmptyState
+          icon="text-search"
+          title={t('common.noResults')}
+          body={t('library.noResultsBody')}
+          action={{
+            label: t('library.searchVerbs'),
+            onPress: () => router.push({ pathname: '/conjugator', params: { query } }),
+          }}
+        />
+      }
+    />
+  );
+}
+
+export function LibraryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query).trim();
+  return (
+    <Screen isTab title={t('navigation.library')} isScrollable={false}>
+      <Block hasRule margin={<Icon name="magnify" />}>
+        <SearchField label={t('library.search')} value={query} onChangeText={setQuery} onFocus={loadSearchIndex} />
+      </Block>
+      {deferredQuery ? <SearchResults query={deferredQuery} /> : <TopicList header={<ReferenceLinks />} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import { findTopic, listAllItems } from '@coach/content';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
+import { useUiLang } from '@/i18n/LanguageProvider';
+import { List, Screen } from '@/ui/Screen';
+import { ItemRow } from './ItemRow';
+
+export function TopicScreen(): ReactElement {
+  const uiLang = useUiLang();
+  const { id, kind } = useLocalSearchParams<{ id: string; kind?: string }>();
+  const topic = findTopic(id);
+  if (!topic) return <NotFoundScreen />;
+
+  const items = listAllItems().filter((item) => item.topic === id && (!kind || item.kind === kind));
+  return (
+    <Screen title={topic.title[uiLang]} isScrollable={false}>
+      <List data={items} renderItem={({ item }) => <ItemRow item={item} />} />
+    </Screen>
+  );
+}

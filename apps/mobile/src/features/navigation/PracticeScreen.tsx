@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDueCardCount } from '@/store/useProgress';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+
+export function PracticeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dueCount = useDueCardCount();
+  return (
+    <Screen isTab title={t('navigation.practice')}>
+      <Row
+        icon="cards-outline"
+        title={t('review.title')}
+        subtitle={t('review.due', { count: dueCount })}
+        onPress={() => router.push('/review')}
+      />
+      <Row
+        icon="timer-sand"
+        title={t('drill.title')}
+        subtitle={t('drill.summary')}
+        onPress={() => router.push('/drill')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/ui/Icon';
+import { useColors } from '@/ui/theme';
+
+const TAB_BAR_HEIGHT = 56;
+
+const TABS = [
+  { name: 'index', title: 'navigation.today', icon: 'notebook-outline' },
+  { name: 'library', title: 'navigation.library', icon: 'bookshelf' },
+  { name: 'practice', title: 'navigation.practice', icon: 'pencil-outline' },
+  { name: 'chat', title: 'navigation.coach', icon: 'message-text-outline' },
+  { name: 'profile', title: 'navigation.profile', icon: 'account-outline' },
+] as const;
+
+export function TabLayout(): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontSize: 11, fontWeight: '600' },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, backgroundColor: colors.surface, borderTopWidth: 0 },
+      }}
+    >
+      {TABS.map(({ name, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title: t(title),
+            tabBarAccessibilityLabel: t(title),
+            tabBarIcon: ({ focused }) => <Icon name={icon} color={focused ? 'accent' : 'muted'} />,
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,68 @@
+import { estimateLevel, PLACEMENT_QUESTION_COUNT, type Level } from '@coach/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '@/device/useDevice';
+import { Button } from '@/ui/Button';
+import { Choice } from '@/ui/Choice';
+import { Figure } from '@/ui/Figure';
+import { Block } from '@/ui/Layout';
+import { Screen } from '@/ui/Screen';
+import { SpanishText, Text } from '@/ui/Text';
+import { answerPlacement, type PlacementState } from './placementState';
+
+interface PlacementQuizProps {
+  state: PlacementState;
+  onChange: (state: PlacementState) => void;
+  onAcceptLevel: (level: Level) => void;
+  onBack?: () => void;
+}
+
+export function PlacementQuiz({ state, onChange, onAcceptLevel, onBack }: PlacementQuizProps): ReactElement {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const { exercise, results, startLevel } = state;
+
+  function submitAnswer(answer?: string): void {
+    device.playHaptic('selection');
+    onChange(answerPlacement(state, answer));
+  }
+
+  if (!exercise) {
+    const level = estimateLevel(startLevel, results);
+    return (
+      <Screen
+        title={t('onboarding.resultTitle')}
+        onBack={onBack}
+        footer={<Button label={t('onboarding.startAt', { level })} onPress={() => onAcceptLevel(level)} />}
+      >
+        <Block hasRule>
+          <Figure value={level} label={t(`learner.level${level}`)} />
+        </Block>
+        <Block>
+          <Text color="muted">{t('onboarding.resultBody')}</Text>
+        </Block>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('onboarding.quizTitle')}
+      progress={results.length / PLACEMENT_QUESTION_COUNT}
+      onBack={onBack}
+      footer={<Button variant="secondary" label={t('exercises.dontKnow')} onPress={submitAnswer} />}
+    >
+      <Block gap="sm">
+        <Text variant="caption" color="muted">
+          {t('onboarding.questionNumber', { number: results.length + 1, total: PLACEMENT_QUESTION_COUNT })}
+        </Text>
+        <SpanishText variant="heading">{exercise.spanishPrompt}</SpanishText>
+      </Block>
+      <Block gap="sm">
+        {exercise.options.map((option) => (
+          <Choice key={option} isSpanish label={option} onPress={() => submitAnswer(option)} />
+        ))}
+      </Block>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CorrectedText } from '@/features/corrections/CorrectedText';
+import { LanguageOptions } from '@/features/settings/ProfileOptions';
+import { useDeviceUiLang, useSetDeviceUiLang } from '@/features/settings/useDeviceUiLang';
+import { Button } from '@/ui/Button';
+import { Icon } from '@/ui/Icon';
+import { Block, SectionHeader } from '@/ui/Layout';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+
+const ILLUSTRATION = { text: 'Hoy es una buen día para empezar.', fixes: [{ start: 7, end: 10, fix: 'un' }] };
+
+export function WelcomeStep({ onStart, onSignIn }: { onStart: () => void; onSignIn: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const uiLang = useDeviceUiLang();
+  const setUiLang = useSetDeviceUiLang();
+  return (
+    <Screen
+      title={t('common.appName')}
+      onBack={null}
+      footer={
+        <>
+          <Button label={t('onboarding.start')} onPress={onStart} />
+          <Button variant="secondary" label={t('onboarding.haveAccount')} onPress={onSignIn} />
+        </>
+      }
+    >
+      <Block hasRule gap="lg" margin={<Icon name="fountain-pen-tip" color="error" size={32} />}>
+        <CorrectedText variant="display" {...ILLUSTRATION} />
+        <Text color="muted">{t('onboarding.pitch')}</Text>
+      </Block>
+      <SectionHeader title={t('settings.language')} />
+      <LanguageOptions selectedValue={uiLang} onSelect={setUiLang} />
+    </Screen>
+  );
+}

@@ -1,0 +1,139 @@
+import { act, screen, waitFor } from 'expo-router/testing-library';
+import {
+  createAccount,
+  createEmail,
+  openRoute,
+  pressControl,
+  renderApp,
+  renderSignedInApp,
+  restartApp,
+  typeText,
+} from '../../../test/app';
+import { createTestDevice } from '../../../test/createTestDevice';
+import {
+  answerProfileSteps,
+  enterCode,
+  requestCode,
+  signInWithCode,
+  skipPlacementQuestions,
+} from '../../../test/flows';
+import { server, setUpServer } from '../../../test/server';
+
+setUpServer();
+
+async function addCardOfflineAndSignOut(session) {
+  const device = await renderSignedInApp(session);
+  act(() => device.setOnline(false));
+  await openRoute('/item/perro');
+  await pressControl('Add to review');
+  await openRoute('/settings');
+  await pressControl('Sign out');
+  await pressControl('I already have an account');
+  act(() => device.setOnline(true));
+}
+
+it("starts in the first of the phone's languages that the app has", async () => {
+  renderApp(createTestDevice({ listLanguageCodes: () => ['ga', 'pt', 'en'] }));
+
+  expect(await screen.findByText('Já tenho uma conta')).toBeOnTheScreen();
+});
+
+it('resumes the placement quiz after a restart', async () => {
+  const device = createTestDevice();
+  renderApp(device);
+  await pressControl('Get started');
+  await pressControl(/Travel/);
+  await pressControl(/B1/);
+  await skipPlacementQuestions(3);
+
+  restartApp(device);
+
+  expect(await screen.findByText('Question 4 of 10')).toBeOnTheScreen();
+});
+
+it('restores progress with a code that was requested before a restart', async () => {
+  const { email } = await createAccount([{ type: 'cardAdded', cardId: 'perro' }]);
+  const device = createTestDevice();
+  renderApp(device);
+  await pressControl('I already have an account');
+  await requestCode(email);
+
+  restartApp(device);
+  await enterCode(email);
+
+  expect(await screen.findByText('1 card due')).toBeOnTheScreen();
+});
+
+it("keeps a returning learner's level when they repeat onboarding", async () => {
+  const { email } = await createAccount([{ type: 'profileUpdated', changes: { level: 'B2' } }]);
+  renderApp(createTestDevice());
+
+  await pressControl('Get started');
+  await answerProfileSteps();
+  await signInWithCode(email);
+
+  expect(await screen.findByLabelText('Level: B2')).toBeOnTheScreen();
+});
+
+it('asks a new account that signed in first for its goal and level', async () => {
+  renderApp(createTestDevice());
+
+  await pressControl('I already have an account');
+  await signInWithCode(createEmail());
+  await answerProfileSteps();
+
+  expect(await screen.findByLabelText('Level: A1')).toBeOnTheScreen();
+});
+
+it('stays on the code step after an incorrect code', async () => {
+  const email = createEmail();
+  renderApp(createTestDevice());
+  await pressControl('I already have an account');
+  await requestCode(email);
+  const code = await server.runCommand('getSignInCode', email);
+
+  await typeText('6-digit code', String(999_999 - Number(code)).padStart(6, '0'));
+  await pressControl('Sign in');
+
+  expect(await screen.findByText(/That code isn't right/)).toBeOnTheScreen();
+});
+
+it('offers "Try again" when the server is unreachable', async () => {
+  const device = createTestDevice();
+  device.setOnline(false);
+  renderApp(device);
+  await pressControl('I already have an account');
+
+  await typeText('Email address', createEmail());
+  await pressControl('Send code');
+
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+it('syncs an event from before sign-out when the account signs in again', async () => {
+  const session = await createAccount();
+  await addCardOfflineAndSignOut(session);
+
+  await signInWithCode(session.email);
+
+  await waitFor(async () => expect(await server.runCommand('listCards', session.userId)).toHaveLength(1));
+});
+
+it("shows another account none of the first account's cards", async () => {
+  const otherSession = await createAccount();
+  await addCardOfflineAndSignOut(await createAccount());
+
+  await signInWithCode(otherSession.email);
+
+  expect(await screen.findByText('No cards due')).toBeOnTheScreen();
+});
+
+it('revokes the token of an offline sign-out on reconnecting', async () => {
+  const session = await createAccount();
+
+  await addCardOfflineAndSignOut(session);
+
+  await waitFor(() =>
+    expect(server.runCommand('callEndpoint', session.token, 'getEntitlements', {})).rejects.toThrow('unauthenticated'),
+  );
+});

@@ -1,0 +1,39 @@
+import type { CardSource } from '@coach/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '@/device/useDevice';
+import { findCards } from '@/store/cards';
+import { useRecordEvents, useStoreValue } from '@/store/useProgress';
+import { Button, type ButtonProps } from '@/ui/Button';
+import { Icon } from '@/ui/Icon';
+import { Inline } from '@/ui/Layout';
+import { Text } from '@/ui/Text';
+import { MIN_TARGET_SIZE } from '@/ui/theme';
+
+export function AddToReviewButton({
+  sources,
+  variant,
+}: {
+  sources: CardSource[];
+  variant?: ButtonProps['variant'];
+}): ReactElement {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const recordEvents = useRecordEvents();
+  const cardIds = [...new Set(sources.map(({ cardId }) => cardId))];
+  const isAdded = useStoreValue((store) => findCards(store, cardIds).length === cardIds.length);
+
+  function addCards(): void {
+    if (recordEvents(sources.map((source) => ({ type: 'cardAdded', ...source })))) device.playHaptic('success');
+  }
+
+  if (!isAdded) return <Button variant={variant} icon="plus" label={t('review.add')} onPress={addCards} />;
+  return (
+    <Inline gap="xs" style={{ minHeight: MIN_TARGET_SIZE }}>
+      <Icon name="check" color="success" size={20} />
+      <Text variant="label" color="success">
+        {t('review.added')}
+      </Text>
+    </Inline>
+  );
+}

@@ -1,0 +1,68 @@
+import { findItem, getHeadword, getSpokenHeadword, type Item } from '@coach/content';
+import type { Card, OwnCard } from '@coach/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListeningPrompt } from '@/features/audio/ListeningPrompt';
+import { PlayButtons } from '@/features/audio/PlayButtons';
+import { ItemDetails } from '@/features/library/ItemDetails';
+import { useMeaningLang } from '@/i18n/LanguageProvider';
+import { Icon } from '@/ui/Icon';
+import { Block } from '@/ui/Layout';
+import { Notice } from '@/ui/Notice';
+import { SpanishText, Text } from '@/ui/Text';
+
+/** Successive reviews of an item test it in each of these ways. */
+const DIRECTIONS = ['recallMeaning', 'recallSpanish', 'recallHeard'] as const;
+
+function ItemFront({ item, reviewCount }: { item: Item; reviewCount: number }): ReactElement {
+  const { t } = useTranslation();
+  const lang = useMeaningLang();
+  const direction = DIRECTIONS[reviewCount % DIRECTIONS.length] ?? 'recallMeaning';
+  return (
+    <Block gap="sm">
+      <Text variant="label" color="accent">
+        {t(`review.${direction}`)}
+      </Text>
+      {direction === 'recallMeaning' && <SpanishText variant="display">{getHeadword(item)}</SpanishText>}
+      {direction === 'recallSpanish' && <Text variant="heading">{item[lang]}</Text>}
+      {direction === 'recallHeard' && <ListeningPrompt text={getSpokenHeadword(item)} />}
+    </Block>
+  );
+}
+
+function OwnFlashcard({ ownCard, isRevealed }: { ownCard: OwnCard; isRevealed: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const isCorrection = ownCard.source === 'correction';
+  const Prompt = isCorrection ? SpanishText : Text;
+  return (
+    <>
+      <Block hasRule={isRevealed} gap="sm">
+        <Text variant="label" color="accent">
+          {t(isCorrection ? 'review.recallFix' : 'review.recallSpanish')}
+        </Text>
+        <Prompt variant="heading">{ownCard.prompt}</Prompt>
+      </Block>
+      {isRevealed && (
+        <Block gap="sm" margin={<Icon name="check-bold" color="success" />}>
+          <SpanishText variant="heading">{ownCard.es}</SpanishText>
+          {ownCard.note && <Text color="muted">{ownCard.note}</Text>}
+          <PlayButtons text={ownCard.es} playsOnMount />
+        </Block>
+      )}
+    </>
+  );
+}
+
+export function Flashcard({ card, isRevealed }: { card: Card; isRevealed: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const ownCard = card.added?.ownCard;
+  if (ownCard) return <OwnFlashcard ownCard={ownCard} isRevealed={isRevealed} />;
+
+  const item = findItem(card.id);
+  if (!item) return <Notice tone="accent" title={t('review.needsUpdate')} />;
+  return isRevealed ? (
+    <ItemDetails item={item} playsOnMount />
+  ) : (
+    <ItemFront item={item} reviewCount={card.grades.length} />
+  );
+}

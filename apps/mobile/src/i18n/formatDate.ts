@@ -1,0 +1,11 @@
+import type { LocalDate, UiLang } from '@coach/domain';
+
+const LOCALES: Record<UiLang, string> = { en: 'en-IE', es: 'es-ES', pt: 'pt-BR' };
+
+export function formatDate(
+  date: LocalDate,
+  uiLang: UiLang,
+  options: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'long' },
+): string {
+  return new Date(date).toLocaleDateString(LOCALES[uiLang], { ...options, timeZone: 'UTC' });
+}

@@ -1,0 +1,14 @@
+import type { MessageGroup } from '../messageGroup';
+
+export const chat = {
+  emptyTitle: { en: 'Write to your coach', es: 'Escribe a tu tutor', pt: 'Escreva para o seu tutor' },
+  emptyBody: {
+    en: 'Tell the coach about your day in Spanish, or ask about a word or a rule. Mistakes are welcome: they become your practice.',
+    es: 'Cuéntale tu día en español o pregunta por una palabra o una regla. Los errores son bienvenidos: se convierten en tu práctica.',
+    pt: 'Conte o seu dia em espanhol ou pergunte sobre uma palavra ou regra. Erros são bem-vindos: eles viram a sua prática.',
+  },
+  messageLabel: { en: 'Your message', es: 'Tu mensaje', pt: 'Sua mensagem' },
+  writing: { en: 'The coach is writing…', es: 'El tutor está escribiendo…', pt: 'O tutor está escrevendo…' },
+  notSent: { en: 'Not sent', es: 'No enviado', pt: 'Não enviada' },
+  sendAgain: { en: 'Send again', es: 'Volver a enviar', pt: 'Enviar de novo' },
+} satisfies MessageGroup;

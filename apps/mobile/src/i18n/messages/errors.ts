@@ -1,0 +1,74 @@
+import type { MessageGroup } from '../messageGroup';
+
+export const errors = {
+  unreachable: {
+    en: "We couldn't reach the server. Check your connection and try again.",
+    es: 'No hemos podido conectar con el servidor. Comprueba la conexión y vuelve a intentarlo.',
+    pt: 'Não foi possível conectar ao servidor. Verifique a conexão e tente de novo.',
+  },
+  save_failed: {
+    en: "That wasn't saved. Free some space on your phone and try again.",
+    es: 'No se ha guardado. Libera espacio en el móvil y vuelve a intentarlo.',
+    pt: 'Não foi salvo. Libere espaço no celular e tente de novo.',
+  },
+  invalid_request: {
+    en: "The server didn't accept that. Update the app and try again.",
+    es: 'El servidor no lo ha aceptado. Actualiza la aplicación y vuelve a intentarlo.',
+    pt: 'O servidor não aceitou. Atualize o aplicativo e tente de novo.',
+  },
+  code_incorrect: {
+    en: "That code isn't right. Check the latest email.",
+    es: 'El código no es correcto. Mira el último correo.',
+    pt: 'O código não está certo. Confira o último e-mail.',
+  },
+  code_expired: {
+    en: 'That code has expired. Ask for a new one.',
+    es: 'El código ha caducado. Pide uno nuevo.',
+    pt: 'O código expirou. Peça um novo.',
+  },
+  unauthenticated: {
+    en: 'Please sign in again. Your progress is safe.',
+    es: 'Vuelve a iniciar sesión. Tu progreso está a salvo.',
+    pt: 'Entre de novo. Seu progresso está salvo.',
+  },
+  quota_exceeded: {
+    en: "You've used your plan's allowance for this.",
+    es: 'Has agotado el límite de tu plan para esto.',
+    pt: 'Você usou todo o limite do seu plano para isto.',
+  },
+  not_found: {
+    en: "That isn't available any more.",
+    es: 'Ya no está disponible.',
+    pt: 'Isso não está mais disponível.',
+  },
+  request_in_progress: {
+    en: "We're still working on that. Try again in a moment.",
+    es: 'Aún estamos en ello. Inténtalo en un momento.',
+    pt: 'Ainda estamos processando. Tente de novo em instantes.',
+  },
+  payload_too_large: {
+    en: "That's too large to send.",
+    es: 'Es demasiado grande para enviarlo.',
+    pt: 'É grande demais para enviar.',
+  },
+  rate_limited: {
+    en: 'Too many tries. Wait a while and try again.',
+    es: 'Demasiados intentos. Espera un rato y vuelve a intentarlo.',
+    pt: 'Muitas tentativas. Espere um pouco e tente de novo.',
+  },
+  internal_error: {
+    en: 'Something went wrong on our side. Try again.',
+    es: 'Algo ha fallado por nuestra parte. Vuelve a intentarlo.',
+    pt: 'Algo deu errado do nosso lado. Tente de novo.',
+  },
+  coach_unavailable: {
+    en: "Coach unavailable. You weren't charged.",
+    es: 'Tutor no disponible. No se te ha descontado nada.',
+    pt: 'Tutor indisponível. Nada foi descontado.',
+  },
+  mail_unavailable: {
+    en: "We couldn't send the email. Check the address and try again.",
+    es: 'No hemos podido enviar el correo. Revisa la dirección y vuelve a intentarlo.',
+    pt: 'Não foi possível enviar o e-mail. Confira o endereço e tente de novo.',
+  },
+} satisfies MessageGroup;

@@ -1,0 +1,24 @@
+import type { MessageGroup } from '../messageGroup';
+
+export const exercises = {
+  chooseMeaning: { en: 'What does this mean?', es: '¿Qué significa?', pt: 'O que significa?' },
+  chooseSpanish: { en: 'Choose the Spanish', es: 'Elige la traducción', pt: 'Escolha em espanhol' },
+  chooseAnswer: { en: 'Choose the answer', es: 'Elige la respuesta', pt: 'Escolha a resposta' },
+  chooseHeard: { en: 'Listen. What does it mean?', es: 'Escucha. ¿Qué significa?', pt: 'Ouça. O que significa?' },
+  fillGap: { en: 'Fill the gap', es: 'Completa el hueco', pt: 'Complete a lacuna' },
+  typeSpanish: { en: 'Write it in Spanish', es: 'Escríbelo en español', pt: 'Escreva em espanhol' },
+  buildSentence: { en: 'Rebuild the example', es: 'Reconstruye el ejemplo', pt: 'Remonte o exemplo' },
+  conjugate: { en: 'Conjugate the verb', es: 'Conjuga el verbo', pt: 'Conjugue o verbo' },
+  tapTiles: { en: 'Tap the words in order.', es: 'Toca las palabras en orden.', pt: 'Toque nas palavras em ordem.' },
+  answerLabel: { en: 'Your answer', es: 'Tu respuesta', pt: 'Sua resposta' },
+  check: { en: 'Check', es: 'Comprobar', pt: 'Verificar' },
+  dontKnow: { en: "I don't know", es: 'No lo sé', pt: 'Não sei' },
+  correct: { en: 'Correct', es: 'Correcto', pt: 'Certo' },
+  accentError: {
+    en: 'Correct, but mind the accent',
+    es: 'Correcto, pero ojo con la tilde',
+    pt: 'Certo, mas atenção ao acento',
+  },
+  incorrect: { en: 'The answer is', es: 'La respuesta es', pt: 'A resposta é' },
+  rightFirstTime: { en: 'Right first time', es: 'Aciertos a la primera', pt: 'Acertos de primeira' },
+} satisfies MessageGroup;

@@ -1,0 +1,32 @@
+import type { MessageGroup } from '../messageGroup';
+
+export const home = {
+  streak: { en: 'Day streak', es: 'Días de racha', pt: 'Dias seguidos' },
+  score: { en: 'Score', es: 'Puntuación', pt: 'Pontuação' },
+  plan: { en: "Today's plan", es: 'El plan de hoy', pt: 'Plano de hoje' },
+  review: { en: 'Review', es: 'Repaso', pt: 'Revisão' },
+  lesson: { en: 'New lesson', es: 'Lección nueva', pt: 'Lição nova' },
+  story: { en: 'Story', es: 'Historia', pt: 'História' },
+  reviewAction: { en: 'Start review', es: 'Empezar el repaso', pt: 'Começar a revisão' },
+  lessonAction: { en: 'Start lesson', es: 'Empezar la lección', pt: 'Começar a lição' },
+  storyAction: { en: "Read today's chapter", es: 'Leer el capítulo de hoy', pt: 'Ler o capítulo de hoje' },
+  planDone: {
+    en: "That's today done. ¡Hasta mañana!",
+    es: 'Ya está por hoy. ¡Hasta mañana!',
+    pt: 'Por hoje é só. ¡Hasta mañana!',
+  },
+  practiseMore: { en: 'Practise some more', es: 'Practicar un poco más', pt: 'Praticar mais um pouco' },
+  shortcuts: { en: 'More', es: 'Más', pt: 'Mais' },
+  setExamDate: { en: 'Set your exam date', es: 'Pon la fecha de tu examen', pt: 'Defina a data do seu exame' },
+  examCountdown_zero: {
+    en: 'Your exam is today. ¡Suerte!',
+    es: 'Tu examen es hoy. ¡Suerte!',
+    pt: 'Seu exame é hoje. ¡Suerte!',
+  },
+  examCountdown_one: { en: 'Your exam is tomorrow', es: 'Tu examen es mañana', pt: 'Seu exame é amanhã' },
+  examCountdown_other: {
+    en: '{{count}} days to your exam',
+    es: 'Faltan {{count}} días para tu examen',
+    pt: 'Faltam {{count}} dias para o seu exame',
+  },
+} satisfies MessageGroup;

@@ -1,0 +1,49 @@
+import type { MessageGroup } from '../messageGroup';
+
+export const learner = {
+  level: { en: 'Level', es: 'Nivel', pt: 'Nível' },
+  travel: { en: 'Travel', es: 'Viajes', pt: 'Viagens' },
+  travelDetail: {
+    en: 'Order, book and find your way',
+    es: 'Pedir, reservar y orientarte',
+    pt: 'Pedir, reservar e se localizar',
+  },
+  work: { en: 'Work', es: 'Trabajo', pt: 'Trabalho' },
+  workDetail: {
+    en: 'Meetings, emails and interviews',
+    es: 'Reuniones, correos y entrevistas',
+    pt: 'Reuniões, e-mails e entrevistas',
+  },
+  exam: { en: 'An exam', es: 'Un examen', pt: 'Um exame' },
+  examDetail: {
+    en: 'School Spanish and the Leaving Cert oral',
+    es: 'El español de clase y el oral del Leaving Cert',
+    pt: 'O espanhol da escola e a prova oral do Leaving Cert',
+  },
+  general: { en: 'General interest', es: 'Interés general', pt: 'Interesse geral' },
+  generalDetail: { en: 'A bit of everything', es: 'Un poco de todo', pt: 'Um pouco de tudo' },
+  levelA1: { en: 'Beginner', es: 'Principiante', pt: 'Iniciante' },
+  levelA1Detail: {
+    en: 'I know a few words, or none',
+    es: 'Sé unas pocas palabras, o ninguna',
+    pt: 'Sei poucas palavras, ou nenhuma',
+  },
+  levelA2: { en: 'Elementary', es: 'Básico', pt: 'Básico' },
+  levelA2Detail: {
+    en: 'I can manage simple, everyday situations',
+    es: 'Me defiendo en situaciones sencillas',
+    pt: 'Eu me viro em situações simples',
+  },
+  levelB1: { en: 'Intermediate', es: 'Intermedio', pt: 'Intermediário' },
+  levelB1Detail: {
+    en: 'I can tell a story and give my opinion',
+    es: 'Puedo contar una historia y dar mi opinión',
+    pt: 'Consigo contar uma história e dar minha opinião',
+  },
+  levelB2: { en: 'Upper intermediate', es: 'Intermedio alto', pt: 'Intermediário superior' },
+  levelB2Detail: {
+    en: 'I can discuss most things with ease',
+    es: 'Hablo con soltura de casi todo',
+    pt: 'Converso com facilidade sobre quase tudo',
+  },
+} satisfies MessageGroup;

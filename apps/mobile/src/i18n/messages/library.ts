@@ -1,0 +1,24 @@
+import type { MessageGroup } from '../messageGroup';
+
+export const library = {
+  search: { en: 'Search in any language', es: 'Busca en cualquier idioma', pt: 'Busque em qualquer idioma' },
+  word: { en: 'Words', es: 'Palabras', pt: 'Palavras' },
+  verb: { en: 'Verbs', es: 'Verbos', pt: 'Verbos' },
+  phrase: { en: 'Phrases', es: 'Frases', pt: 'Frases' },
+  noResultsBody: {
+    en: 'Try fewer letters, or the English or Portuguese word.',
+    es: 'Prueba con menos letras, o con la palabra en inglés o portugués.',
+    pt: 'Tente com menos letras, ou com a palavra em português ou inglês.',
+  },
+  searchVerbs: { en: 'Look in the conjugator', es: 'Buscar en el conjugador', pt: 'Buscar no conjugador' },
+  latinAmerica: { en: 'In Latin America', es: 'En Latinoamérica', pt: 'Na América Latina' },
+  falseFriend: { en: 'False friend', es: 'Falso amigo', pt: 'Falso amigo' },
+  conjugate: { en: 'See every form', es: 'Ver todas las formas', pt: 'Ver todas as formas' },
+  report: { en: 'Report a mistake', es: 'Avisar de un error', pt: 'Informar um erro' },
+  reportLabel: { en: 'What looks wrong?', es: '¿Qué está mal?', pt: 'O que parece errado?' },
+  reportSaved: {
+    en: 'Thank you. Your report goes out with your next sync.',
+    es: 'Gracias. Tu aviso se enviará en la próxima sincronización.',
+    pt: 'Obrigado. Seu aviso será enviado na próxima sincronização.',
+  },
+} satisfies MessageGroup;

@@ -1,0 +1,123 @@
+import { endpoints } from '@coach/contract';
+import { computeStreak } from '@coach/domain';
+import fc from 'fast-check';
+import { createApiClient } from '@/api/client';
+import { eventDraftArbitrary } from '../../../../packages/domain/test/events';
+import { createTestDevice } from '../../test/createTestDevice';
+import { server, setUpServer } from '../../test/server';
+import { findCards } from './cards';
+import { writeDocument } from './documents';
+import { derivedStateVersionDocument, listEvents, recordEvents } from './events';
+import { openLearnerStore } from './openStores';
+import { readProgress } from './progress';
+import { syncStore } from './sync';
+
+setUpServer();
+
+const createSession = () => server.runCommand('signIn', `${createTestDevice().createId()}@example.com`);
+const readState = ({ store }) => ({
+  progress: readProgress(store),
+  cards: new Set(findCards(store, ['perro', 'casa'])),
+});
+
+function createPhone({ userId, token }, device = createTestDevice()) {
+  const store = openLearnerStore(device, userId);
+  const sendRequest = (input) => createApiClient({ ...device, token }).call(endpoints.sync, input);
+  const loseResponse = (input) => sendRequest(input).then(() => Promise.reject(new Error('response lost')));
+  return {
+    device,
+    store,
+    record: (drafts) => recordEvents(store, device, drafts),
+    sync: () => syncStore(store, sendRequest),
+    syncWithLostResponse: () => syncStore(store, loseResponse).catch(() => undefined),
+  };
+}
+
+async function syncInOrder(...phones) {
+  for (const phone of phones) await phone.sync();
+}
+
+async function runOperations(phones, operations) {
+  for (const { phoneIndex, day, drafts, syncMethod } of operations) {
+    phones[phoneIndex].device.setTime(`2027-03-0${day}T10:00:00Z`);
+    phones[phoneIndex].record(drafts);
+    await phones[phoneIndex][syncMethod]?.();
+  }
+}
+
+it("gives one state for any order, duplication or batching of two phones' events", async () => {
+  const operation = fc.record({
+    phoneIndex: fc.nat(1),
+    day: fc.integer({ min: 1, max: 4 }),
+    drafts: fc.array(eventDraftArbitrary),
+    syncMethod: fc.constantFrom('sync', 'syncWithLostResponse', 'none'),
+  });
+  const property = fc.asyncProperty(fc.array(operation), async (operations) => {
+    const session = await createSession();
+    const [first, second, newPhone] = [createPhone(session), createPhone(session), createPhone(session)];
+
+    await runOperations([first, second], operations);
+    await syncInOrder(first, second, first, newPhone);
+
+    expect([readState(first), readState(second)]).toEqual([readState(newPhone), readState(newPhone)]);
+    expect(listEvents(newPhone.store)).toHaveLength(operations.flatMap(({ drafts }) => drafts).length);
+  });
+
+  await fc.assert(property, { seed: 1, numRuns: 30 });
+});
+
+it('counts a streak over two phones', async () => {
+  const session = await createSession();
+  const [first, second] = [createPhone(session), createPhone(session)];
+  second.device.setTime('2027-03-02T10:00:00Z');
+  first.record([{ type: 'activityFinished', kind: 'review' }]);
+  second.record([{ type: 'activityFinished', kind: 'review' }]);
+
+  await syncInOrder(second, first);
+
+  expect(computeStreak(readProgress(first.store).activityLog, '2027-03-02')).toBe(2);
+});
+
+it('keeps a rejected event and sends the one behind it', async () => {
+  const session = await createSession();
+  const phone = createPhone(session);
+  const [rejectedEvent, validEvent] = phone.record([{ type: 'unknownType' }, { type: 'cardAdded', cardId: 'perro' }]);
+
+  await phone.sync();
+
+  expect(phone.store.tables.getRowIds('rejectedEvents')).toEqual([rejectedEvent.id]);
+  expect(await server.runCommand('listEvents', session.userId)).toEqual([validEvent]);
+});
+
+it('splits an outbox that exceeds the request size limit', async () => {
+  const session = await createSession();
+  const phone = createPhone(session);
+  phone.record(Array(500).fill({ type: 'contentReported', contentId: 'perro', comment: '€'.repeat(2000) }));
+
+  await phone.sync();
+
+  expect(await server.runCommand('listEvents', session.userId)).toHaveLength(500);
+});
+
+it('resends its log to a server that has lost events', async () => {
+  const session = await createSession();
+  const phone = createPhone(session);
+  const events = phone.record([{ type: 'cardAdded', cardId: 'perro' }]);
+  await phone.sync();
+  const emptyAccount = await createSession();
+
+  await createPhone({ ...session, token: emptyAccount.token }, phone.device).sync();
+
+  expect(await server.runCommand('listEvents', emptyAccount.userId)).toEqual(events);
+});
+
+it('rebuilds the same state from the log after an upgrade', async () => {
+  const session = await createSession();
+  const phone = createPhone(session);
+  phone.record(fc.sample(eventDraftArbitrary, { seed: 1, numRuns: 100 }));
+  const expected = readState(phone);
+
+  writeDocument(phone.store, derivedStateVersionDocument, 0);
+
+  expect(readState(createPhone(session, phone.device))).toEqual(expected);
+});

@@ -1,0 +1,60 @@
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShowToast } from '@/ui/Toast';
+import { createRequiredContext } from '../createRequiredContext';
+import { writeDocument, type StoredDocument } from './documents';
+import { readRowJson, type LocalStore } from './localStore';
+
+export const [DeviceStoreContext, useDeviceStore] = createRequiredContext<LocalStore>('DeviceStoreContext');
+export const [LearnerStoreContext, useLearnerStore] = createRequiredContext<LocalStore>('LearnerStoreContext');
+
+/** Returns a function that runs a write, and on failure tells the learner and returns undefined. */
+export function useTrySave(): <Result>(save: () => Result) => Result | undefined {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  return useCallback(
+    (save) => {
+      try {
+        return save();
+      } catch (error) {
+        console.warn('Saving to the local store failed', error);
+        showToast(t('errors.save_failed'));
+        return undefined;
+      }
+    },
+    [showToast, t],
+  );
+}
+
+export function useDocumentValue<Value>(store: LocalStore, { key, defaultValue }: StoredDocument<Value>): Value {
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const listenerId = store.tables.addRowListener('documents', key, listener);
+      return () => void store.tables.delListener(listenerId);
+    },
+    [store, key],
+  );
+  const json = useSyncExternalStore(subscribe, () => readRowJson(store, 'documents', key));
+  return useMemo(() => (json === undefined ? defaultValue : JSON.parse(json)), [json, defaultValue]);
+}
+
+function useDocument<Value>(store: LocalStore, document: StoredDocument<Value>): [Value, (value: Value) => void] {
+  const { key, defaultValue } = document;
+  const trySave = useTrySave();
+  const value = useDocumentValue(store, document);
+  const setValue = useCallback(
+    (newValue: Value) => trySave(() => writeDocument(store, { key, defaultValue }, newValue)),
+    [trySave, store, key, defaultValue],
+  );
+  return [value, setValue];
+}
+
+/** Like useState, saved in the signed-in learner's store on this phone. */
+export function useLearnerDocument<Value>(document: StoredDocument<Value>): [Value, (value: Value) => void] {
+  return useDocument(useLearnerStore(), document);
+}
+
+/** Like useState, saved on this phone for no account in particular. */
+export function useDeviceDocument<Value>(document: StoredDocument<Value>): [Value, (value: Value) => void] {
+  return useDocument(useDeviceStore(), document);
+}

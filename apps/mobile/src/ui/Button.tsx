@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { CORNER_RADIUS, MIN_TARGET_SIZE, spacing, useColors, type ColorName } from './theme';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a role, a 44-point target and a pressed state. */
+export function Touchable({ style, ...props }: TouchableProps): ReactElement {
+  return (
+    <Pressable role="button" style={({ pressed }) => [styles.target, style, pressed && styles.pressed]} {...props} />
+  );
+}
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: 'primary' | 'secondary' | 'link';
+  icon?: IconName;
+  isDisabled?: boolean;
+  isBusy?: boolean;
+}
+
+export function Button({ label, onPress, variant = 'primary', icon, isDisabled, isBusy }: ButtonProps): ReactElement {
+  const colors = useColors();
+  const contentColor = variant === 'primary' ? 'page' : 'accent';
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        variant === 'link' ? styles.link : [styles.box, { borderColor: colors.accent }],
+        variant === 'primary' && { backgroundColor: colors.accent },
+        isDisabled && styles.disabled,
+      ]}
+    >
+      {isBusy && <ActivityIndicator color={colors[contentColor]} />}
+      {icon && !isBusy && <Icon name={icon} color={contentColor} size={20} />}
+      <Text variant="label" color={contentColor} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  color?: ColorName;
+  isDisabled?: boolean;
+}
+
+export function IconButton({ icon, label, onPress, color, isDisabled }: IconButtonProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.iconButton, isDisabled && styles.disabled]}
+    >
+      <Icon name={icon} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },
+  pressed: { opacity: 0.55 },
+  disabled: { opacity: 0.4 },
+  button: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
+  box: {
+    minHeight: 50,
+    borderWidth: 1.5,
+    borderRadius: CORNER_RADIUS,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  link: { alignSelf: 'flex-start', justifyContent: 'flex-start', gap: spacing.xs },
+  label: { flexShrink: 1 },
+  iconButton: { alignItems: 'center' },
+});

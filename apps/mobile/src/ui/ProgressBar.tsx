@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors, type ColorName } from './theme';
+
+interface ProgressBarProps {
+  label: string;
+  /** From 0 to 1. */
+  fraction: number;
+  color?: ColorName;
+}
+
+export function ProgressBar({ label, fraction, color = 'accent' }: ProgressBarProps): ReactElement {
+  const colors = useColors();
+  const percent = Math.round(100 * Math.min(Math.max(fraction, 0), 1));
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.bar, { backgroundColor: colors.rule }]}
+    >
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { height: 6, borderRadius: 3 } });

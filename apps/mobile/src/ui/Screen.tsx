@@ -1,0 +1,124 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useRef, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, FlatList, KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import type { FlatListProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './Button';
+import { BlankLines, MarginLine } from './PageLines';
+import { ProgressBar } from './ProgressBar';
+import { Text } from './Text';
+import { MARGIN_WIDTH, spacing, useColors } from './theme';
+
+export interface ScreenProps extends PropsWithChildren {
+  title: string;
+  /** From 0 to 1. A bar replaces the title, which becomes its label. */
+  progress?: number;
+  /** A tab has no back arrow, and the tab bar keeps it clear of the home indicator. */
+  isTab?: boolean;
+  /** null hides the back arrow. */
+  onBack?: (() => void) | null;
+  headerAction?: ReactNode;
+  /** The main action. It stays above the keyboard. */
+  footer?: ReactNode;
+  /** False when children scroll by themselves, as List does. */
+  isScrollable?: boolean;
+  /** The result of an answer, kept in view at the bottom of the page. */
+  feedback?: ReactNode;
+}
+
+/** Leaves the current screen. One that a link opened has no history, and leaves to Home. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** Makes Android's back button do what the back arrow does. */
+function HardwareBackHandler({ onBack }: { onBack: () => void }): null {
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack]),
+  );
+  return null;
+}
+
+export function Screen({
+  title,
+  progress,
+  isTab,
+  onBack = goBack,
+  headerAction,
+  footer,
+  isScrollable = true,
+  feedback,
+  children,
+}: ScreenProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.page, paddingBottom: isTab ? 0 : insets.bottom }]}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
+        <View style={[styles.header, { borderColor: colors.rule }]}>
+          <View style={styles.back}>
+            {!isTab && onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
+          </View>
+          <View style={styles.title}>
+            {progress === undefined ? (
+              <Text role="heading" variant="title" numberOfLines={2}>
+                {title}
+              </Text>
+            ) : (
+              <ProgressBar label={title} fraction={progress} />
+            )}
+          </View>
+          {headerAction}
+        </View>
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollViewRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+            onContentSizeChange={() => feedback && scrollViewRef.current?.scrollToEnd()}
+          >
+            {children}
+            <BlankLines />
+            {feedback}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer && <View style={[styles.footer, { borderColor: colors.rule }]}>{footer}</View>}
+      </KeyboardAvoidingView>
+      <MarginLine />
+      {Platform.OS === 'android' && onBack && onBack !== goBack && <HardwareBackHandler onBack={onBack} />}
+    </View>
+  );
+}
+
+/** A virtualized list, for a Screen with isScrollable false. */
+export function List<Entry>(props: FlatListProps<Entry>): ReactElement {
+  return <FlatList keyboardShouldPersistTaps="handled" initialNumToRender={14} windowSize={7} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm, borderBottomWidth: 2 },
+  back: { width: MARGIN_WIDTH, alignItems: 'center' },
+  title: { flex: 1, paddingLeft: spacing.md, paddingRight: spacing.sm, paddingVertical: spacing.sm },
+  content: { flexGrow: 1 },
+  footer: {
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    paddingLeft: MARGIN_WIDTH + spacing.md,
+    paddingRight: spacing.lg,
+    borderTopWidth: 1,
+  },
+});

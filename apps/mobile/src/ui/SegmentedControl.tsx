@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Touchable } from './Button';
+import { Text } from './Text';
+import { MARGIN_WIDTH, spacing, useColors } from './theme';
+
+interface SegmentedControlProps<Value extends string> {
+  values: readonly Value[];
+  selectedValue: Value;
+  getLabel: (value: Value) => string;
+  onSelect: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  values,
+  selectedValue,
+  getLabel,
+  onSelect,
+}: SegmentedControlProps<Value>): ReactElement {
+  const colors = useColors();
+  return (
+    <View role="tablist" style={[styles.list, { borderColor: colors.rule }]}>
+      {values.map((value) => (
+        <Touchable
+          key={value}
+          role="tab"
+          aria-selected={value === selectedValue}
+          onPress={() => onSelect(value)}
+          style={[styles.tab, { borderColor: value === selectedValue ? colors.accent : 'transparent' }]}
+        >
+          <Text variant="label" color={value === selectedValue ? 'accent' : 'muted'}>
+            {getLabel(value)}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexDirection: 'row', flexWrap: 'wrap', paddingLeft: MARGIN_WIDTH, borderBottomWidth: 1 },
+  tab: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.sm, minHeight: 48, borderBottomWidth: 3 },
+});

@@ -1,0 +1,48 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './Button';
+import { Block, Split } from './Layout';
+import { MarginLine } from './PageLines';
+import { Text } from './Text';
+import { spacing, useColors } from './theme';
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+}
+
+/** A short page over the bottom of the screen. It is open while it is rendered. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
+        <Pressable
+          accessible={false}
+          onPress={onClose}
+          style={[styles.backdrop, { minHeight: insets.top + spacing.xxl }]}
+        />
+        <View style={[styles.sheet, { backgroundColor: colors.page, paddingBottom: insets.bottom + spacing.sm }]}>
+          <Block hasRule>
+            <Split trailing={<IconButton icon="close" label={t('common.close')} onPress={onClose} />}>
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+            </Split>
+          </Block>
+          <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+          <MarginLine />
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1 },
+  sheet: { flexShrink: 1, width: '100%', maxWidth: 480, alignSelf: 'center' },
+});

@@ -1,0 +1,47 @@
+import { splitBySpans, type TextSpan } from '@coach/domain';
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { typography, useColors, type ColorName, type TextVariant } from './theme';
+
+/** Large text is already readable, and at 200% a long word in it would not fit the page. */
+const MAX_SCALED_FONT_SIZE = 38;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps): ReactElement {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / typography[variant].fontSize}
+      style={[typography[variant], { color: colors[color] }, style]}
+      {...props}
+    />
+  );
+}
+
+/** Spanish is set in the serif, and a screen reader pronounces it as Spanish. */
+export function SpanishText({ variant = 'reading', ...props }: TextProps): ReactElement {
+  return <Text accessibilityLanguage="es-ES" variant={variant} {...props} />;
+}
+
+interface HighlightedTextProps extends TextProps {
+  text: string;
+  spans: TextSpan[];
+}
+
+/** Spanish text with a highlighter over spans. */
+export function HighlightedText({ text, spans, ...props }: HighlightedTextProps): ReactElement {
+  const colors = useColors();
+  return (
+    <SpanishText {...props}>
+      {splitBySpans(text, spans).map((segment, index) => (
+        <NativeText key={index} style={segment.span && { backgroundColor: colors.highlight }}>
+          {segment.text}
+        </NativeText>
+      ))}
+    </SpanishText>
+  );
+}

@@ -1,0 +1,62 @@
+import { useColorScheme, type TextStyle } from 'react-native';
+
+const LIGHT_COLORS = {
+  page: '#FDFBF6',
+  surface: '#F2EFE6',
+  text: '#1E2433',
+  muted: '#5A6173',
+  rule: '#D3DEEC',
+  border: '#8590A5',
+  margin: '#E9A59C',
+  accent: '#22449C',
+  accentSurface: '#E7EDFA',
+  error: '#B3261E',
+  errorSurface: '#FBEAE7',
+  success: '#1C6B43',
+  successSurface: '#E4F2E8',
+  highlight: '#FCEBA4',
+  backdrop: '#1E243380',
+};
+
+export type ColorName = keyof typeof LIGHT_COLORS;
+export type Colors = Record<ColorName, string>;
+
+const DARK_COLORS: Colors = {
+  page: '#181B22',
+  surface: '#242934',
+  text: '#EFEBE1',
+  muted: '#A6ADBD',
+  rule: '#303849',
+  border: '#6C768C',
+  margin: '#74423F',
+  accent: '#9DB8FA',
+  accentSurface: '#222D49',
+  error: '#FF9D92',
+  errorSurface: '#3A2323',
+  success: '#7ED3A2',
+  successSurface: '#1B3228',
+  highlight: '#50461C',
+  backdrop: '#000000A0',
+};
+
+export function useColors(): Colors {
+  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+}
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const MARGIN_WIDTH = 52;
+export const CORNER_RADIUS = 6;
+export const MIN_TARGET_SIZE = 44;
+
+export const typography = {
+  display: { fontFamily: 'Literata_600SemiBold', fontSize: 34, lineHeight: 44 },
+  title: { fontFamily: 'Literata_600SemiBold', fontSize: 24, lineHeight: 32 },
+  heading: { fontFamily: 'Literata_400Regular', fontSize: 22, lineHeight: 31 },
+  reading: { fontFamily: 'Literata_400Regular', fontSize: 18, lineHeight: 28 },
+  body: { fontSize: 16, lineHeight: 23 },
+  label: { fontSize: 16, lineHeight: 23, fontWeight: '600' },
+  caption: { fontSize: 14, lineHeight: 20 },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;

@@ -1,0 +1,9 @@
+const ReactNativeEnvironment = require(require('jest-expo/jest-preset').testEnvironment);
+
+/** jest-expo replaces the network globals with native stubs. Tests reach the real server through Node's own. */
+module.exports = class extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.nodeFetch = fetch;
+  }
+};
