@@ -1,12 +1,10 @@
-import type { MistakePattern, UiLang } from '@coach/domain';
+import type { UiLang } from '@coach/domain';
 import { parseSentences } from './analysis/sentences';
 import { summarizeSentences } from './analysis/summary';
 import { findCorrections, preparePassage, type Correction } from './engine';
 import { createLexicon } from './lexicon/lexicon';
 import { createSpeller } from './spelling/speller';
 import type { CheckOptions, GrammarChecker, GrammarMatch, TextAnalysis } from './types';
-
-const WRITING_ONLY_PATTERNS = new Set<MistakePattern>(['spelling', 'accent', 'capitalization', 'punctuation']);
 
 const MESSAGE_FORMATS: Record<UiLang, (original: string, replacement: string, reason: string) => string> = {
   en: (original, replacement, reason) => `Use “${replacement}” instead of “${original}”: ${reason}.`,
@@ -32,7 +30,7 @@ export async function createGrammarChecker(): Promise<GrammarChecker> {
     const matches = parseSentences(text, lexicon)
       .flatMap((sentence) => sentence.passages)
       .flatMap((passage) => findCorrections({ lexicon, speller, passage, mode }))
-      .filter(({ pattern }) => mode === 'writing' || !WRITING_ONLY_PATTERNS.has(pattern))
+
       // A later rule may have undone an earlier one.
       .filter(({ start, end, replacements }) => text.slice(start, end).normalize('NFC') !== replacements[0])
       .map((correction) => createMatch(text, correction, uiLang));

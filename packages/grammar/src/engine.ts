@@ -3,7 +3,7 @@ import { chooseTag, tagTokens } from './analysis/tagger';
 import { isSentenceInitial, listTokens, type Token } from './analysis/token';
 import { GRAMMAR_RULES, WORD_RULES } from './rules';
 import type { Finding, Reason, Rule, RuleContext } from './rules/rule';
-import { copyCase } from './text/orthography';
+import { copyCase, isCapitalized } from './text/orthography';
 
 export interface Correction {
   tokens: Token[];
@@ -12,11 +12,13 @@ export interface Correction {
   replacements: [string, ...string[]];
   pattern: MistakePattern;
   reason: Reason;
-  /** Whether the correction was written into its token, so that a later one may build on it. */
-  isApplied: boolean;
+  /** Whether one word replaces one word, so that a later correction may build on this one. */
+  isSingleWord: boolean;
 }
 
 type CorrectionsByToken = Map<Token, Correction>;
+
+const WRITING_ONLY_PATTERNS = new Set<MistakePattern>(['spelling', 'accent', 'capitalization', 'punctuation']);
 
 function createCorrection(finding: Finding, replacement: string): Correction {
   const { pattern, reason, first, last = first, alternatives = [] } = finding;
@@ -29,28 +31,50 @@ function createCorrection(finding: Finding, replacement: string): Correction {
     replacements: [applyCase(replacement), ...alternatives.map(applyCase)],
     pattern,
     reason,
-    isApplied: first === last && /^\p{L}+$/u.test(replacement),
+    isSingleWord: first === last && /^\p{L}+$/u.test(replacement),
   };
 }
 
-function rewriteToken(token: Token, text: string, { lexicon }: RuleContext): void {
-  token.text = text;
-  token.word = text.toLowerCase();
-  token.entry = lexicon.getEntry(token.word);
-  if (token.tag !== 'unknown' && token.tag !== 'name') token.tag = chooseTag(token);
+/** Writes a word-for-word replacement into its tokens, so that later rules see the corrected sentence. */
+function applyCorrection({ tokens, pattern, replacements: [replacement] }: Correction, { lexicon }: RuleContext): void {
+  const words = replacement.split(' ');
+  if (words.length !== tokens.length || !/^[\p{L} ]+$/u.test(replacement)) return;
+
+  tokens.forEach((token, index) => {
+    token.text = words[index] ?? token.text;
+    token.word = token.text.toLowerCase();
+    token.entry = lexicon.getEntry(token.word);
+  });
+  for (const token of tokens) {
+    if (pattern === 'capitalization' && !isSentenceInitial(token))
+      token.tag = isCapitalized(token.text) ? 'name' : 'unknown';
+    if (token.tag !== 'unknown' && token.tag !== 'name') token.tag = chooseTag(token);
+  }
 }
 
-/** A correction replaces applied ones inside its span, since it includes them. Any other overlap discards it. */
+/** Merges a punctuation or capitalization fix into a more instructive correction of the same word. */
+function keepExplanation(correction: Correction, earlier: Correction | undefined): Correction {
+  const isMechanical = correction.pattern === 'punctuation' || correction.pattern === 'capitalization';
+  return earlier && isMechanical ? { ...correction, pattern: earlier.pattern, reason: earlier.reason } : correction;
+}
+
+/** A correction replaces the single-word ones inside its span, since it includes them. Any other overlap discards it. */
 function runRules(rules: Rule[], context: RuleContext, corrections: CorrectionsByToken): void {
-  for (const rule of rules) {
+  for (const { check, tags } of rules) {
     for (const token of context.passage.tokens) {
-      const finding = token.tag === 'foreign' ? undefined : rule(token, context);
+      if (tags ? !tags.includes(token.tag) : token.tag === 'foreign') continue;
+      const finding = check(token, context);
       if (!finding?.replacement) continue;
 
-      const correction = createCorrection(finding, finding.replacement);
-      if (correction.tokens.some((spanToken) => corrections.get(spanToken)?.isApplied === false)) continue;
-      correction.tokens.forEach((spanToken) => corrections.set(spanToken, correction));
-      if (correction.isApplied) rewriteToken(finding.first, correction.replacements[0], context);
+      const correction = keepExplanation(
+        createCorrection(finding, finding.replacement),
+        corrections.get(finding.first),
+      );
+      if (correction.tokens.some((spanToken) => corrections.get(spanToken)?.isSingleWord === false)) continue;
+      // Speech mode still applies an accent correction, because a transcript may lack the accent.
+      const isReported = context.mode === 'writing' || !WRITING_ONLY_PATTERNS.has(finding.pattern);
+      if (isReported) correction.tokens.forEach((spanToken) => corrections.set(spanToken, correction));
+      applyCorrection(correction, context);
     }
   }
 }

@@ -40,8 +40,10 @@ function isEnglish(words: Token[], lexicon: Lexicon): boolean {
   const englishCount = countWords(words, isEnglishOnly);
   if (englishCount === 0) return false;
 
-  const spanishCount = countWords(words, ({ word }) => SPANISH_MARKERS.has(word) || !lexicon.isEnglishWord(word));
   const markerCount = countWords(words, isMarker);
+  if (markerCount === 0 && words.some(({ word }) => SPANISH_MARKERS.has(word))) return false;
+
+  const spanishCount = countWords(words, ({ word }) => SPANISH_MARKERS.has(word) || !lexicon.isEnglishWord(word));
   if (markerCount === 0) return englishCount > 2 * spanishCount;
   return englishCount + markerCount > spanishCount || isFramedBy(words, isMarker);
 }
@@ -61,7 +63,7 @@ function isPortuguese(words: Token[]): boolean {
     .join(' ');
   if (/^(o que (é|significa|quer)|como se (diz|fala|escreve)|qual |quais |quando (usar|se usa|uso))/.test(opening))
     return true;
-  return portugueseCount > spanishCount || (portugueseCount >= 3 && 2 * portugueseCount > spanishCount);
+  return portugueseCount > 2 * spanishCount || (portugueseCount >= 3 && 2 * portugueseCount > spanishCount);
 }
 
 /** Whether tokens read as English or Portuguese, or hold no Spanish word at all. */

@@ -5,8 +5,9 @@ import {
   INDEFINITE_ARTICLES,
   POSSESSIVES,
 } from '../lexicon/functionWords';
+import { type Features, type Gender } from '../lexicon/inflection';
 import { createWordSet } from '../text/wordLists';
-import { findAfter, findBefore, getLemma, type Token } from './token';
+import { findAfter, findBefore, getLemma, getNominal, type Token } from './token';
 
 export interface NounPhrase {
   first: Token;
@@ -16,7 +17,7 @@ export interface NounPhrase {
 
 /** Adjectives that commonly precede a noun with no determiner. */
 const PRENOMINAL_ADJECTIVES = createWordSet(
-  'bueno malo grande nuevo mejor peor diferente pequeño hermoso largo suficiente distinto cierto querido estimado',
+  'bueno malo grande nuevo mejor peor diferente pequeño hermoso largo suficiente distinto bonito feliz cierto querido estimado',
 );
 const COORDINATORS = createWordSet('y e o u ni pero');
 const MAX_MODIFIER_COUNT = 5;
@@ -32,18 +33,24 @@ export function isCentralDeterminer({ word }: Token): boolean {
   );
 }
 
+/** una muy buena idea, muchas más cosas */
+function isInnerDegreeAdverb({ word, previous }: Token): boolean {
+  return (word === 'muy' || word === 'más') && previous.tag === 'determiner';
+}
+
 /** Whether token modifies the same noun as the token after it. */
 function attachesToNext(token: Token): boolean {
-  const { tag, previous, next } = token;
+  const { tag, word, previous, next } = token;
   if (tag === 'determiner') {
     if (next.tag !== 'determiner') return true;
     return isCentralDeterminer(next)
       ? getLemma(token) === 'todo' && !/^(al|del)$/.test(next.word)
       : !/^(cada|tod)/.test(next.word);
   }
+  if (word === 'muy' || word === 'más') return isInnerDegreeAdverb(token);
   if (next.tag === 'determiner') return tag === 'numeral' && getLemma(next) === 'otro';
   if (tag !== 'adjective') return tag === 'numeral';
-  if (previous.tag === 'determiner' || previous.tag === 'numeral') return true;
+  if (previous.tag === 'determiner' || previous.tag === 'numeral' || isInnerDegreeAdverb(previous)) return true;
   return (
     next.tag === 'noun' &&
     previous.tag !== 'noun' &&
@@ -78,7 +85,16 @@ function isInsideAdjectivePhrase(token: Token): boolean {
 export function findPhraseEndingAt(last: Token): NounPhrase | undefined {
   const head = last.tag === 'adjective' ? findBefore(last, (token) => !isInsideAdjectivePhrase(token)) : last;
   if (head.tag === 'noun') return { head, first: findPhraseStart(head) };
-  if (head.tag === 'pronoun') return { head, first: head.entry.determiner ? findPhraseStart(head) : head };
+  if (head.tag === 'pronoun')
+    return {
+      head,
+      first:
+        head.previous.entry.determiner?.lemma === 'todo'
+          ? head.previous
+          : head.entry.determiner
+            ? findPhraseStart(head)
+            : head,
+    };
   if (head.tag !== 'name') return undefined;
 
   const firstName = head.previous.tag === 'name' ? findBefore(head, (token) => token.previous.tag !== 'name') : head;
@@ -104,4 +120,20 @@ export function listPhraseChain(phrase: NounPhrase): NounPhrase[] {
     current = preposition && findPhraseEndingAt(preposition.previous);
   }
   return chain;
+}
+
+/** Parte is masculine only as a report, and arte is masculine in the singular. */
+function getUsualGender({ word, next }: Token): Gender | undefined {
+  if (/^partes?$/.test(word))
+    return /^(médico|meteorológico|policial|oficial|del?$)/.test(next.word) && next.next.tag !== 'determiner'
+      ? undefined
+      : 'feminine';
+  return word === 'arte' && next.word !== 'poética' ? 'masculine' : undefined;
+}
+
+/** The features of a noun phrase. Where the noun has either gender or number, the modifier next to it decides. */
+export function getPhraseFeatures(head: Token): Features {
+  const noun = getNominal(head);
+  const modifier = findPhraseStart(head) === head || head.word === 'azúcar' ? undefined : getNominal(head.previous);
+  return { gender: noun?.gender ?? getUsualGender(head) ?? modifier?.gender, number: noun?.number ?? modifier?.number };
 }

@@ -1,4 +1,5 @@
 import { UNKNOWN_ENTRY, type Lexicon } from '../lexicon/lexicon';
+import { getGivenNameGender } from '../lexicon/names';
 import { isCapitalized, isUpperCase } from '../text/orthography';
 import { tokenizeSentences, type RawToken } from '../text/tokenizer';
 import { createWordMap } from '../text/wordLists';
@@ -10,6 +11,8 @@ export interface Passage {
   tokens: Token[];
   /** A Spanish quotation inside a sentence in another language. */
   isQuotation: boolean;
+  /** Whether the passage opens the text or follows a full stop that ends no abbreviation. */
+  followsFullStop: boolean;
 }
 
 export interface Sentence {
@@ -18,9 +21,10 @@ export interface Sentence {
   passages: Passage[];
 }
 
-const CLOSING_QUOTES = createWordMap(`":" “:” «:» ‘:’ ':'`);
+const CLOSING_QUOTES = createWordMap(`":" “:” «:» ‘:’ ':' *:*`);
 /** A shorter quotation mentions words and does not use them. */
 const MIN_QUOTATION_WORD_COUNT = 3;
+const MAX_ABBREVIATION_LENGTH = 3;
 
 function lookUpToken(rawToken: RawToken, lexicon: Lexicon): Token {
   if (rawToken.kind === 'word') return createToken(rawToken, lexicon.getEntry(rawToken.text.toLowerCase()), 'unknown');
@@ -62,7 +66,11 @@ function isName(token: Token, lexicon: Lexicon): boolean {
 
   const { frequency } = token.entry;
   const isPartOfName = frequency === 'unknown' && (isCapitalized(token.next.text) || isUpperCase(token.text));
-  return isPartOfName || (frequency !== 'core' && lexicon.isProperName(token.text));
+  return (
+    isPartOfName ||
+    getGivenNameGender(token.word) !== undefined ||
+    (frequency !== 'core' && lexicon.isProperName(token.text))
+  );
 }
 
 function markNames(words: Token[], lexicon: Lexicon): void {
@@ -84,15 +92,15 @@ function markEnglishPhrases(words: Token[], lexicon: Lexicon): void {
     .forEach(markForeign);
 }
 
-function createPassage(tokens: Token[], isQuotation: boolean, lexicon: Lexicon): Passage {
+function createPassage(tokens: Token[], position: Omit<Passage, 'tokens'>, lexicon: Lexicon): Passage {
   const words = tokens.filter(isWord);
   linkTokens(tokens);
   markNames(words, lexicon);
   markEnglishPhrases(words, lexicon);
-  return { tokens, isQuotation };
+  return { tokens, ...position };
 }
 
-function createSentence(tokens: Token[], lexicon: Lexicon): Sentence {
+function createSentence(tokens: Token[], followsFullStop: boolean, lexicon: Lexicon): Sentence {
   const { frame, quotations } = splitQuotations(tokens);
   const hasFrame = frame.some(isWord);
   const isSpanish = !isForeignText(hasFrame ? frame : tokens, lexicon);
@@ -103,18 +111,28 @@ function createSentence(tokens: Token[], lexicon: Lexicon): Sentence {
     if (isMention || isForeignText(words, lexicon)) words.forEach(markForeign);
     else spanishQuotations.push(quotation);
   }
-  if (isSpanish) return { tokens, isSpanish, passages: [createPassage(tokens, false, lexicon)] };
+  if (isSpanish)
+    return { tokens, isSpanish, passages: [createPassage(tokens, { isQuotation: false, followsFullStop }, lexicon)] };
 
   frame.filter(isWord).forEach(markForeign);
-  return { tokens, isSpanish, passages: spanishQuotations.map((quotation) => createPassage(quotation, true, lexicon)) };
+  return {
+    tokens,
+    isSpanish,
+    passages: spanishQuotations.map((quotation) =>
+      createPassage(quotation, { isQuotation: true, followsFullStop: false }, lexicon),
+    ),
+  };
+}
+
+function endsWithFullStop(rawTokens: RawToken[]): boolean {
+  return rawTokens.at(-1)?.text === '.' && (rawTokens.at(-2)?.text.length ?? 0) > MAX_ABBREVIATION_LENGTH;
 }
 
 /** Splits text into sentences and tags their punctuation, numbers, names and foreign words. */
 export function parseSentences(text: string, lexicon: Lexicon): Sentence[] {
-  return tokenizeSentences(text).map((rawTokens) =>
-    createSentence(
-      rawTokens.map((rawToken) => lookUpToken(rawToken, lexicon)),
-      lexicon,
-    ),
-  );
+  return tokenizeSentences(text).map((rawTokens, index, sentences) => {
+    const previousSentence = sentences[index - 1];
+    const tokens = rawTokens.map((rawToken) => lookUpToken(rawToken, lexicon));
+    return createSentence(tokens, !previousSentence || endsWithFullStop(previousSentence), lexicon);
+  });
 }

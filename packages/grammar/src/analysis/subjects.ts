@@ -1,10 +1,17 @@
 import type { PersonOrVos } from '@coach/spanish';
 import { ACCUSATIVE_CLITICS } from '../lexicon/functionWords';
 import type { Features } from '../lexicon/inflection';
+import { getGivenNameGender } from '../lexicon/names';
 import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
 import { PARTITIVE_NOUNS, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
-import { findPhraseEndingAt, findPreposition, listPhraseChain, type NounPhrase } from './nounPhrases';
+import {
+  findPhraseEndingAt,
+  findPreposition,
+  getPhraseFeatures,
+  listPhraseChain,
+  type NounPhrase,
+} from './nounPhrases';
 import {
   existsBefore,
   findBefore,
@@ -15,7 +22,7 @@ import {
   skipAdverbsBefore,
   type Token,
 } from './token';
-import { findBeforeVerbGroup, isFormOf } from './verbs';
+import { findBeforeVerbGroup, findConjugatedVerb, isFiniteVerb, isFormOf } from './verbs';
 
 export interface Subject extends NounPhrase, Features {
   person: PersonOrVos;
@@ -27,6 +34,10 @@ export interface Subject extends NounPhrase, Features {
 
 const SUBORDINATORS = createWordSet('que porque cuando si aunque mientras donde pero pues');
 const COMPARATIVES = createWordSet('más menos mejor peor mayor menor igual mismo misma mayores menores antes después');
+/** Nouns that take a clause with its own subject: es una pena que estén cansados. */
+const CLAUSE_NOUNS = createWordSet(
+  'pena lástima verdad cuenta hecho idea suerte razón manera forma modo sorpresa milagro',
+);
 const NEUTER_PRONOUNS = createWordSet('esto eso aquello');
 const PERSON_PRONOUNS = createWordSet('nadie alguien');
 const NON_SUBJECT_DETERMINERS = createWordSet('cuánto cuanto tanto cuyo');
@@ -61,21 +72,24 @@ function findTopPhrase(last: Token): NounPhrase | undefined {
   return top && !findPreposition(top) ? top : undefined;
 }
 
+function createSubject({ first, head }: NounPhrase, { gender, number }: Features, isHuman: boolean): Subject {
+  const person = SUBJECT_PRONOUNS.get(head.word)?.person ?? (number === 'plural' ? '3p' : '3s');
+  return { first, head, gender, number, person, isHuman, isCoordinated: false, mayBeCoordinated: false };
+}
+
+/** Returns the features that phrase would have as a subject. */
 export function describePhrase(phrase: NounPhrase): Subject | undefined {
   const { head, first } = phrase;
-  const defaults = { ...phrase, isHuman: false, isCoordinated: false, mayBeCoordinated: false };
   const pronoun = SUBJECT_PRONOUNS.get(head.word);
-  if (pronoun) return { ...defaults, ...pronoun, isHuman: true };
-  if (NEUTER_PRONOUNS.has(head.word)) return { ...defaults, person: '3s', number: 'singular', gender: 'masculine' };
-  if (PERSON_PRONOUNS.has(head.word)) return { ...defaults, person: '3s', number: 'singular', isHuman: true };
-  if (head.tag === 'name') return { ...defaults, person: '3s' };
-
-  const nominal = getNominal(head);
-  if (!nominal || NON_SUBJECT_DETERMINERS.has(getLemma(first))) return undefined;
-  const determiner = first.tag === 'determiner' ? getNominal(first) : undefined;
-  const number = nominal.number ?? determiner?.number;
-  const gender = nominal.gender ?? determiner?.gender;
-  return { ...defaults, gender, number, person: number === 'plural' ? '3p' : '3s', isHuman: isPersonNoun(head) };
+  if (pronoun) return createSubject(phrase, pronoun, true);
+  if (NEUTER_PRONOUNS.has(head.word)) return createSubject(phrase, { gender: 'masculine', number: 'singular' }, false);
+  if (PERSON_PRONOUNS.has(head.word)) return createSubject(phrase, { number: 'singular' }, true);
+  if (head.tag === 'name') {
+    const gender = first === head ? getGivenNameGender(head.word) : undefined;
+    return createSubject(phrase, { gender, number: gender && 'singular' }, gender !== undefined);
+  }
+  if (!getNominal(head) || NON_SUBJECT_DETERMINERS.has(getLemma(first))) return undefined;
+  return createSubject(phrase, getPhraseFeatures(head), isPersonNoun(head));
 }
 
 function coordinateSubjects(left: Subject, right: Subject): Subject {
@@ -99,9 +113,11 @@ function resolveCoordination(subject: Subject): Subject | undefined {
   const mayEndObjectList =
     left?.first.previous.word === ',' && existsBefore(left.first, (token) => token.tag === 'verb');
   if (left && startsClause(left.first) && !mayEndObjectList && !TIME_NOUNS.has(getLemma(left.head))) {
-    return coordinateSubjects(left, subject);
+    // The conjunction may join two complements instead: el comercio entre Irlanda y España.
+    const mayJoinComplements = findPhraseEndingAt(leftEnd)?.head !== left.head && subject.head.tag !== 'pronoun';
+    return mayJoinComplements ? undefined : coordinateSubjects(left, subject);
   }
-  const followsClause = existsBefore(conjunction, (token) => token.tag === 'verb');
+  const followsClause = subject.first.tag !== 'noun' && existsBefore(conjunction, isFiniteVerb);
   const followsPredicate = ['adjective', 'verb', 'adverb'].includes(leftEnd.tag) && !findPhraseEndingAt(leftEnd);
   return followsClause ? { ...subject, mayBeCoordinated: !followsPredicate } : undefined;
 }
@@ -132,10 +148,21 @@ export function findSubject(verb: Token): Subject | undefined {
   return mayBeFrontedObject || mayBeAdverbial || isPartitive ? undefined : subject;
 }
 
-export function hasHumanSubject(verb: Token): boolean {
+export function hasHumanSubject(verbForm: Token): boolean {
+  const verb = findConjugatedVerb(verbForm);
+  if (!verb) return false;
   const readings = verb.entry.verbs.filter(({ person }) => person !== undefined);
   return (
     (readings.length > 0 && readings.every(({ person }) => !person?.startsWith('3'))) ||
     findSubject(verb)?.isHuman === true
   );
+}
+
+/** Returns the noun that a relative clause describes: las personas que son famosas. */
+export function findAntecedent(verb: Token): Subject | undefined {
+  const relative = findBeforeVerbGroup(verb);
+  const phrase = relative.word === 'que' ? findPhraseEndingAt(relative.previous) : undefined;
+  if (phrase?.head.tag !== 'noun' || findPreposition(phrase)) return undefined;
+  const lemma = getLemma(phrase.head);
+  return CLAUSE_NOUNS.has(lemma) || TIME_NOUNS.has(lemma) ? undefined : describePhrase(phrase);
 }

@@ -56,18 +56,31 @@ function isObjectClitic(token: Token, article: Nominal): boolean {
   if (!next.entry.isListed && next.entry.frequency !== 'rare' && !agreesWithNominal(article, next)) return true;
   if (previous.tag === 'verb') return false;
   if (previous.word === 'no' || followsSubjectPronoun(token)) return true;
-  if (!next.entry.hasCoreVerb)
-    return previous.word === 'que' && hasTense(next, 'presentSubjunctive') && !agreesWithNominal(article, next);
+  if (!next.entry.hasCoreVerb) {
+    const fitsClause = /^(cuando|si)$/.test(previous.word)
+      ? hasTense(next, 'present')
+      : previous.word === 'que' && hasTense(next, 'presentSubjunctive');
+    return fitsClause && !agreesWithNominal(article, next);
+  }
   return PREVERBAL_ADVERBS.has(previous.word) || !agreesWithNominal(article, next);
 }
 
 function tagDeterminer(token: Token, determiner: Nominal): Tag {
   const { word, next } = token;
   if (ARTICLES_OR_CLITICS.has(word)) return isObjectClitic(token, determiner) ? 'clitic' : 'determiner';
-  if (word === 'un' && /^poc?(o|quito)$/.test(next.word) && next.next.word !== 'de') return 'adverb';
+  if (word === 'un' && /^(poco|poquito|tanto)$/.test(next.word) && next.next.word !== 'de') return 'adverb';
   if (BOUND_DETERMINERS.has(word)) return 'determiner';
+  if (next.entry.adjective?.lemma === 'junto') return ADVERBIAL_QUANTIFIERS.has(word) ? 'adverb' : 'pronoun';
+  const precedesModifiedNoun =
+    /^(más|buen[oa]?s?|nuev[oa]s?|diferentes)$/.test(next.word) &&
+    isLikelyNoun(next.next) &&
+    !next.next.entry.adjective &&
+    !ADVERB_HOMOGRAPHS.has(next.next.word);
+  if (determiner.lemma === 'mucho' && precedesModifiedNoun && !followsCopula(token)) return 'determiner';
   if (ADVERBIAL_QUANTIFIERS.has(word)) {
-    const modifiesAdjective = next.entry.adjective !== undefined && !(word === 'mucho' && isLikelyNoun(next));
+    const modifiesAdjective =
+      next.entry.adjective !== undefined &&
+      !(word === 'mucho' && isLikelyNoun(next) && !/^(mayor|menor)/.test(next.word));
     if (token.previous.word === 'un') return token.previous.tag === 'adverb' ? 'adverb' : 'pronoun';
     if (!isLikelyNoun(next) || modifiesAdjective || ADVERB_HOMOGRAPHS.has(next.word)) return 'adverb';
   }
@@ -75,7 +88,8 @@ function tagDeterminer(token: Token, determiner: Nominal): Tag {
   if (next.tag === 'name' || (next.kind === 'word' && next.entry.frequency === 'unknown')) return 'determiner';
   if (!canBeNominal(next) || (next.entry.wordClass && !next.entry.adjective)) return 'pronoun';
 
-  const mayBeVerb = next.entry.hasCoreVerb || (!next.entry.isListed && canBeFinite(next));
+  const mayBeVerb =
+    next.entry.hasCoreVerb || ((!next.entry.isListed || word === 'todo' || word === 'uno') && canBeFinite(next));
   const isGoverned = token.previous.tag === 'preposition' || token.previous.tag === 'verb';
   return mayBeVerb && !(isGoverned && next.entry.isListed) && !agreesWithNominal(determiner, next)
     ? 'pronoun'
@@ -136,11 +150,20 @@ function awaitsHead(token: Token): boolean {
 function tagNominal(token: Token): Tag {
   const { entry, previous, next } = token;
   if (!entry.adjective) return 'noun';
+  const isQuantifiedNoun =
+    /^(más|menos)$/.test(previous.word) && entry.noun?.isPerson && entry.noun.number === 'plural';
+  if (isQuantifiedNoun && isDelimiter(previous.previous)) return 'noun';
   if (awaitsHead(token)) {
-    const isNextVerb = next.entry.hasCoreVerb && (isLikelyNoun(token) || next.next.entry.determiner !== undefined);
+    const isNextVerb =
+      next.entry.hasCoreVerb &&
+      (isLikelyNoun(token) || !agreesWithNominal(entry.adjective, next) || next.next.entry.determiner !== undefined);
     const isNextHead = next.entry.adjective ? !isLikelyNoun(token) && isLikelyNoun(next) : isLikelyNoun(next);
     const precedesNumeral = !entry.noun && (next.entry.wordClass === 'numeral' || next.tag === 'numeral');
-    return (isNextHead && !isNextVerb) || precedesNumeral ? 'adjective' : 'noun';
+    const isKnownAdjective =
+      entry.isListed ||
+      hasTense(token, 'pastParticiple') ||
+      agreesWithNominal(getNominal(previous) ?? entry.adjective, next);
+    return (isNextHead && !isNextVerb && isKnownAdjective) || precedesNumeral ? 'adjective' : 'noun';
   }
   if (!entry.noun || DEGREE_ADVERBS.has(previous.word) || followsCopula(token)) return 'adjective';
   if (previous.tag === 'noun' || previous.word === 'lo') return 'adjective';
@@ -158,7 +181,8 @@ export function chooseTag(token: Token): Tag {
   if (entry.wordClass) return tagFunctionWord(token, entry.wordClass);
   if (isPerfectParticiple(token)) return 'verb';
   if (word === 'super' || (word === 'poquito' && previous.tag === 'adverb')) return 'adverb';
-  if (word === 'bajo' && token.next.entry.determiner && previous.tag !== 'clitic') return 'preposition';
+  if ((word === 'bajo' || word === 'salvo') && token.next.entry.determiner && previous.tag !== 'clitic')
+    return 'preposition';
   if (ADVERB_HOMOGRAPHS.has(word) && !awaitsHead(token)) {
     const isPredicate = entry.adjective && followsCopula(token) && isDelimiter(token.next);
     return isPredicate ? 'adjective' : 'adverb';

@@ -90,7 +90,8 @@ export function isDelimiter(token: Token): boolean {
 
 /** Whether a capital letter on token is explained by its position. */
 export function isSentenceInitial({ previous }: Token): boolean {
-  return isDelimiter(previous) && !/[,;(/&]/.test(previous.word);
+  if (previous.word === '(') return previous.previous === BOUNDARY;
+  return isDelimiter(previous) && !/[,;/&]/.test(previous.word);
 }
 
 /** Returns the reading that carries the gender and number of token under its tag. */

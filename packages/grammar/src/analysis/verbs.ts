@@ -1,4 +1,5 @@
 import { getVerbForms, type PersonOrVos, type Tense, type VerbReading } from '@coach/spanish';
+import { MODAL_VERBS } from '../lexicon/wordClasses';
 import { findAfter, findBefore, type Token } from './token';
 
 export interface FiniteReading extends VerbReading {
@@ -27,7 +28,12 @@ export function hasTense({ entry }: Token, tense: VerbReading['tense']): boolean
 
 /** Returns the most likely reading of a token tagged as a conjugated verb. */
 export function getFiniteReading(token: Token): FiniteReading | undefined {
-  return token.tag === 'verb' && !isPerfectParticiple(token) ? token.entry.verbs.find(isFiniteReading) : undefined;
+  if (token.tag !== 'verb' || isPerfectParticiple(token)) return undefined;
+  // Ser and ir share their preterite, and only ir is followed by "a".
+  const isIr = (token.next.word === 'a' || token.next.word === 'al') && isFormOf(token, 'ir');
+  return token.entry.verbs.find(
+    (reading): reading is FiniteReading => isFiniteReading(reading) && (!isIr || reading.infinitive === 'ir'),
+  );
 }
 
 export function isFiniteVerb(token: Token): boolean {
@@ -105,4 +111,14 @@ export function findClauseVerb(origin: Token): Token | undefined {
       candidate.word.startsWith('quien'),
   );
   return isFiniteVerb(token) ? token : undefined;
+}
+
+/** Returns the conjugated verb of the group that ends in verb: han sido, pueden ser, van a estar. */
+export function findConjugatedVerb(verb: Token): Token | undefined {
+  const { previous } = verb;
+  if (isPerfectParticiple(verb)) return previous;
+  if (!isInfinitive(verb)) return verb;
+  if (isFormOfAny(previous, MODAL_VERBS)) return previous;
+  const auxiliary = previous.word === 'a' ? 'ir' : previous.word === 'que' ? 'tener' : '';
+  return isFormOf(previous.previous, auxiliary) ? previous.previous : undefined;
 }

@@ -8,7 +8,7 @@ const FEMININE_FLAG = 'G';
 const NOUN_DERIVATION_FLAGS = /[ABCFHJKLMNOPQU]/;
 const CONJUGATION_FLAGS = /[REIX]/;
 
-const UNCERTAIN_GENDER_SUFFIX = /(ma|ista|[aeio]ta|uta|cida|arca|[ií]cola|atra|aca|ita)$/;
+const UNCERTAIN_GENDER_SUFFIX = /(ma|ista|[aeio]ta|uta|cida|arca|[ií]cola|atra|[aen]ca|ita)$/;
 const FEMININE_SUFFIX = /(a|[csx]ión|dad|tad|tud|umbre|triz|itis)$/;
 const MASCULINE_SUFFIX = /(o|aje|or)$/;
 const INVARIANT_ADJECTIVE_SUFFIX = /(ble|al|ar|il|nte|ense|ista|az|oz|í)$/;
@@ -17,6 +17,14 @@ function guessGender(lemma: string): Gender | undefined {
   if (UNCERTAIN_GENDER_SUFFIX.test(lemma)) return undefined;
   if (FEMININE_SUFFIX.test(lemma)) return 'feminine';
   return MASCULINE_SUFFIX.test(lemma) ? 'masculine' : undefined;
+}
+
+const AR_VERB_ENDING =
+  /(o|[ae][sn]?|[ae]mos|[éó]|aste|aron|[aá][br]a(s|n|mos)?|ar(é|á[sn]?|emos|ía(s|n|mos)?)|ad[oa]s?|(ar|[aá]ndo)(me|te|se|nos|l[aeo]s?)?)$/;
+
+/** Returns the infinitive that word would have as a form of a regular -ar verb. */
+export function guessArInfinitive(word: string): string {
+  return word.replace(AR_VERB_ENDING, 'ar');
 }
 
 export function isConjugatedForm({ suffixFlag }: Derivation): boolean {
@@ -61,7 +69,7 @@ export function deriveReadings(word: string, findReadings: (base: string) => Rea
     return adjective?.paradigm[1] === adverbBase ? { wordClass: 'adverb' } : undefined;
   }
 
-  const [, prefixBase] = /^(?:super|mini|ex|mega|hiper|ultra|multi)(.{4,})$/.exec(word) ?? [];
+  const [, prefixBase] = /^(?:super|mini|ex|mega|hiper|ultra|multi|eco|bio|micro|ciber|neuro)(.{4,})$/.exec(word) ?? [];
   const { noun, adjective } = prefixBase ? findReadings(prefixBase) : ({} as Readings);
   if (word.startsWith('ex') ? noun?.isPerson : (noun ?? adjective)) return { noun, adjective };
 

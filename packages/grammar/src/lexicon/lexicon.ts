@@ -3,7 +3,7 @@ import englishFiles from 'dictionary-en';
 import spanishFiles from 'dictionary-es';
 import { memoize } from '../memoize';
 import { parseDictionary } from '../spelling/hunspell';
-import { deriveReadings, guessReadings, isConjugatedForm } from './guessing';
+import { deriveReadings, guessArInfinitive, guessReadings, isConjugatedForm } from './guessing';
 import { createNominal, createParadigm } from './inflection';
 import { loadListedWords, readWordList, type Readings } from './listedWords';
 
@@ -28,6 +28,7 @@ export interface Lexicon {
   isEnglishWord(word: string): boolean;
   /** Whether either dictionary lists text with its capital letter. */
   isProperName(text: string): boolean;
+  isSpanishName(text: string): boolean;
   /** Lists the words that spelling may suggest, apart from conjugated forms. */
   listHeadwords(): string[];
   commonVerbs: ReadonlySet<string>;
@@ -54,12 +55,18 @@ export function createLexicon(): Lexicon {
   const listedWords = loadListedWords();
   const coreLemmas = new Set(readWordList('core-words'));
   const acceptedWords = new Set(readWordList('accepted-words'));
+  const regionalVerbs = new Set(readWordList('regional-verbs'));
   const infinitives = listVerbs().map((verb) => verb.infinitive);
   const commonVerbs = new Set(infinitives.filter((verb, rank) => rank < COMMON_VERB_COUNT || coreLemmas.has(verb)));
 
   function rankReading({ infinitive, tense, person }: VerbReading): number {
     const moodRank = tense === 'imperativeAffirmative' || person === 'vos' ? 2 : Number(tense === 'presentSubjunctive');
-    return (coreLemmas.has(infinitive) ? 0 : 3) + moodRank;
+    // Where the first and third person share a form (era, tenga), the third comes first.
+    return (
+      (coreLemmas.has(infinitive) ? 0 : 3) +
+      moodRank +
+      (person === '1s' && tense !== 'present' && tense !== 'preterite' ? 0.5 : 0)
+    );
   }
 
   function findReadings(word: string): Readings {
@@ -81,7 +88,7 @@ export function createLexicon(): Lexicon {
       .filter((reading) => reading.form === word)
       .sort((first, second) => rankReading(first) - rankReading(second));
     const derivations = listed ? [] : spanish.findDerivations(word);
-    const isInDictionary = verbs.length > 0 || derivations.length > 0;
+    const isInDictionary = verbs.length > 0 || derivations.length > 0 || regionalVerbs.has(guessArInfinitive(word));
     const mayBeDerived = !listed && verbs.length === 0 && (!isInDictionary || word.endsWith('mente'));
     const derived = mayBeDerived ? deriveReadings(word, findReadings) : undefined;
     const { noun, adjective, determiner, wordClass } = listed ?? derived ?? guessReadings(word, derivations);
@@ -106,6 +113,7 @@ export function createLexicon(): Lexicon {
     getEntry: (word) => (word.length > MAX_WORD_LENGTH ? UNKNOWN_ENTRY : getCachedEntry(word)),
     isEnglishWord: (word) => english.findDerivations(word.replace('’', "'")).length > 0,
     isProperName: (text) => spanish.flagsByStem.has(text) || english.flagsByStem.has(text),
+    isSpanishName: (text) => spanish.flagsByStem.has(text),
     listHeadwords: () => [...listedWords.keys(), ...spanish.flagsByStem.keys()],
     commonVerbs,
   };

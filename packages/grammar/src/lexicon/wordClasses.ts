@@ -42,3 +42,12 @@ export const PLACE_NOUNS = createWordSet(`
 
 /** The verbs of GUSTAR_VERBS that have no everyday transitive use. */
 export const LIKING_VERBS = createWordSet('gustar encantar');
+
+export const NATIONALITIES = createWordSet(
+  'mexicano americano latino hispano europeo brasileño colombiano argentino estadounidense asiático',
+);
+
+/** Words after which a subjunctive may be right. */
+export const SUBJUNCTIVE_LICENSORS = createWordSet(`
+  que qué cuando aunque ojalá quizá quizás donde como mientras quien quienes vez cuanto según acaso porque apenas
+  posiblemente probablemente seguramente`);

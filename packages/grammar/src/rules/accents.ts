@@ -3,9 +3,10 @@ import { existsBefore, isDelimiter, isSentenceInitial, type Token } from '../ana
 import { isFiniteReading } from '../analysis/verbs';
 import { ACCUSATIVE_CLITICS, DEGREE_ADVERBS, DEMONSTRATIVES } from '../lexicon/functionWords';
 import type { LexiconEntry } from '../lexicon/lexicon';
+import { PLACE_NAMES } from '../lexicon/names';
 import type { FuzzyMatch } from '../spelling/fuzzyIndex';
-import { isCapitalized, removeDiacritics } from '../text/orthography';
-import { createWordMap, createWordSet } from '../text/wordLists';
+import { capitalize, isCapitalized, removeDiacritics } from '../text/orthography';
+import { createWordSet } from '../text/wordLists';
 import type { Finding, Reason, Rule, RuleContext } from './rule';
 import { getContextPenalty, isMisspelled } from './spelling';
 
@@ -15,9 +16,7 @@ const NOMINAL_INTRODUCERS = createWordSet(
   'al del un mis tus su sus cada muy a de en con sin por para es soy son eres era',
 );
 
-const PLACE_NAMES = createWordMap(`
-  Mexico:México Espana:España Peru:Perú Panama:Panamá Japon:Japón Canada:Canadá Africa:África Bogota:Bogotá
-  Cancun:Cancún Sudamerica:Sudamérica Latinoamerica:Latinoamérica Centroamerica:Centroamérica Belgica:Bélgica`);
+const PLACE_NAMES_BY_PLAIN_FORM = new Map([...PLACE_NAMES].map((name) => [removeDiacritics(name), name]));
 
 function explainDiacritics(replacement: string): Reason {
   const letters = [...replacement.toLowerCase()].filter((letter) => /[áéíóúüñ]/.test(letter)).join('”, “');
@@ -59,7 +58,9 @@ function checkUnknownWord(token: Token, { speller, lexicon }: RuleContext): Find
   // A rare word is less likely than a name, or than a near misspelling of a frequent word.
   const isRival = ({ word, cost }: FuzzyMatch): boolean => word !== replacement && cost <= MAX_RIVAL_COST;
   const isRare = lexicon.getEntry(replacement).frequency === 'rare';
-  const hasRival = isRare && (isCapitalized(token.text) || speller.findSuggestions(token.word).some(isRival));
+  const isDiminutive = /it[oa]s?$/.test(replacement);
+  const hasRival =
+    isRare && (isDiminutive || isCapitalized(token.text) || speller.findSuggestions(token.word).some(isRival));
   return hasRival ? undefined : createAccentFinding(token, replacement, alternatives);
 }
 
@@ -78,6 +79,12 @@ function checkVerbHomograph(token: Token, { speller, lexicon }: RuleContext): Fi
 
   const followsModifier = previous.entry.determiner !== undefined || DEGREE_ADVERBS.has(previous.word);
   const isLikelyVerb = previous.entry.wordClass === 'clitic' || previous.word === 'yo';
+  if (
+    ACCUSATIVE_CLITICS.has(previous.word) &&
+    entry.frequency !== 'rare' &&
+    /^(yo|no|él|ella|se|me|te)$/.test(previous.previous.word)
+  )
+    return undefined;
   const isNominalPosition =
     entry.frequency === 'rare'
       ? !isLikelyVerb || previous.word === 'lo'
@@ -86,6 +93,7 @@ function checkVerbHomograph(token: Token, { speller, lexicon }: RuleContext): Fi
 
   const replacement = speller.findAccentVariants(word).find((variant) => lexicon.getEntry(variant).isListed);
   const isSafe =
+    (entry.frequency === 'rare' && (previous.entry.verbs.length > 0 || previous.entry.adjective)) ||
     entry.isUnanalyzedVerb ||
     followsModifier ||
     requiresNominal(token) ||
@@ -121,10 +129,32 @@ function checkFalseVoseo(token: Token): Finding | undefined {
   };
 }
 
+/** Mexico, Espana. Other names are left as the learner wrote them. */
 function checkPlaceName(token: Token): Finding | undefined {
-  const replacement = PLACE_NAMES.get(token.text);
-  const isPartOfLongerName = token.previous.tag === 'name' || token.next.tag === 'name';
-  return replacement && !isPartOfLongerName ? createAccentFinding(token, replacement) : undefined;
+  const name =
+    token.tag === 'name' && token.previous.entry.wordClass === 'preposition'
+      ? PLACE_NAMES_BY_PLAIN_FORM.get(token.word)
+      : undefined;
+  return name && name !== token.word && token.next.tag !== 'name'
+    ? createAccentFinding(token, capitalize(name))
+    : undefined;
 }
 
-export const accentRules: Rule[] = [checkUnknownWord, checkVerbHomograph, checkFalseVoseo, checkPlaceName];
+/** A rare word that is an everyday one without its diacritics: sera, ensenar, pagare. */
+function checkRareHomograph(token: Token, { speller, lexicon }: RuleContext): Finding | undefined {
+  const { word, entry, previous } = token;
+  if (token.tag !== 'unknown' || entry.frequency !== 'rare' || word !== removeDiacritics(word)) return undefined;
+  const replacement = speller
+    .findAccentVariants(word)
+    .find((variant) => lexicon.getEntry(variant).frequency === 'core');
+  const isRareNoun = previous.entry.determiner && entry.noun && !lexicon.getEntry(replacement ?? '').noun;
+  return replacement && !isRareNoun ? createAccentFinding(token, replacement) : undefined;
+}
+
+export const accentRules: Rule[] = [
+  { check: checkUnknownWord },
+  { check: checkVerbHomograph },
+  { check: checkFalseVoseo },
+  { check: checkPlaceName, tags: ['name'] },
+  { check: checkRareHomograph },
+];

@@ -1,6 +1,14 @@
-import { getInlineText, type Finding, type Reason } from './rule';
 import type { Token } from '../analysis/token';
-import { differsInGender, type Features, type Gender, type GrammaticalNumber } from '../lexicon/inflection';
+import {
+  agreesWith,
+  differsInGender,
+  inflectNominal,
+  type Features,
+  type Gender,
+  type GrammaticalNumber,
+  type Nominal,
+} from '../lexicon/inflection';
+import { getInlineText, type Finding, type Reason } from './rule';
 
 const FEATURE_NAMES: Record<Gender | GrammaticalNumber, Reason> = {
   masculine: { en: 'masculine', es: 'masculino', pt: 'masculino' },
@@ -34,4 +42,10 @@ export function createAgreementFinding(
       pt: `acompanha “${word}”, então deve ficar no ${feature.pt}`,
     },
   };
+}
+
+/** Reports token, whose reading is nominal, unless it agrees with controller. */
+export function inflectToAgree(token: Token, nominal: Nominal, controller: Controller): Finding | undefined {
+  if (agreesWith(nominal, controller)) return undefined;
+  return createAgreementFinding(token, nominal, controller, inflectNominal(nominal, controller));
 }

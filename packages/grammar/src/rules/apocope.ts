@@ -12,6 +12,8 @@ function findShortForm(token: Token): string | undefined {
     return next.tag === 'adjective' && next.next.word === 'como' && next.next.next.tag !== 'adjective'
       ? 'tan'
       : undefined;
+  if (word === 'veintiuno')
+    return next.tag === 'noun' && getNominal(next)?.gender === 'masculine' ? 'veintiún' : undefined;
   if (word === 'ciento')
     return (next.tag === 'noun' || next.word === 'mil') && previous.word !== 'por' ? 'cien' : undefined;
   if (word === 'cualquiera')
@@ -64,4 +66,7 @@ function checkShortFormWithoutNoun(token: Token): Finding | undefined {
   };
 }
 
-export const apocopeRules: Rule[] = [checkFullFormBeforeNoun, checkShortFormWithoutNoun];
+export const apocopeRules: Rule[] = [
+  { check: checkFullFormBeforeNoun },
+  { check: checkShortFormWithoutNoun, tags: ['adjective', 'noun'] },
+];

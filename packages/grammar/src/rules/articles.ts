@@ -144,10 +144,10 @@ function checkRedundantArticle(token: Token): Finding | undefined {
 }
 
 export const articleRules: Rule[] = [
-  checkRedundantArticle,
-  checkArticleAfterGustar,
-  checkBareSubject,
-  checkArticleAfterTodos,
-  checkArticleBeforePlace,
-  checkWeekday,
+  { check: checkRedundantArticle, tags: ['determiner'] },
+  { check: checkArticleAfterGustar, tags: ['noun'] },
+  { check: checkBareSubject, tags: ['noun'] },
+  { check: checkArticleAfterTodos, tags: ['noun'] },
+  { check: checkArticleBeforePlace, tags: ['noun'] },
+  { check: checkWeekday, tags: ['preposition'] },
 ];

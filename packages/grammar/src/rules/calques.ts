@@ -68,16 +68,14 @@ function matchCalque(first: Token, calque: CompiledCalque): Finding | undefined 
   const words = splitWords(calque.replacement).map((word) =>
     word.startsWith('*') ? substituteVerb(first, word.slice(1)) : word,
   );
-  const replacement = words.includes(undefined) ? undefined : words.join(' ');
-  return { pattern: calque.pattern, first, last, replacement, reason: calque.reason };
+  if (words.includes(undefined)) return undefined;
+  return { pattern: calque.pattern, first, last, replacement: words.join(' '), reason: calque.reason };
 }
 
 function checkCalque(token: Token): Finding | undefined {
-  const keys = token.tag === 'verb' ? [token.word, `*${getLemma(token)}`] : [token.word];
-  return keys
-    .flatMap((key) => CALQUES_BY_KEY.get(key) ?? [])
-    .map((calque) => matchCalque(token, calque))
-    .find((finding) => finding !== undefined);
+  const verbCalques = token.tag === 'verb' ? CALQUES_BY_KEY.get(`*${getLemma(token)}`) : undefined;
+  const calques = CALQUES_BY_KEY.get(token.word) ?? verbCalques;
+  return calques?.map((calque) => matchCalque(token, calque)).find((finding) => finding !== undefined);
 }
 
-export const calqueRules: Rule[] = [checkCalque];
+export const calqueRules: Rule[] = [{ check: checkCalque }];

@@ -1,12 +1,12 @@
 import { isSentenceInitial, type Token } from '../analysis/token';
-import { LANGUAGES, MONTHS, WEEKDAYS } from '../lexicon/wordClasses';
-import { isCapitalized, isUpperCase } from '../text/orthography';
-import { createWordMap, createWordSet } from '../text/wordLists';
-import type { Finding, Rule } from './rule';
+import { isFiniteVerb } from '../analysis/verbs';
+import { LANGUAGES, MONTHS, NATIONALITIES, WEEKDAYS } from '../lexicon/wordClasses';
+import { listDiacriticSpellings } from '../spelling/speller';
+import { capitalize, isCapitalized, isUpperCase } from '../text/orthography';
+import { createWordMap } from '../text/wordLists';
+import type { Finding, Rule, RuleContext } from './rule';
+import { isMisspelled } from './spelling';
 
-const NATIONALITIES = createWordSet(
-  'mexicano americano latino hispano europeo brasileño colombiano argentino estadounidense asiático',
-);
 const UNACCENTED_LANGUAGES = createWordMap(
   'espanol:español ingles:inglés frances:francés portugues:portugués japones:japonés',
 );
@@ -16,13 +16,13 @@ function isCommonWordInContext({ word, entry, previous }: Token): boolean {
   if (WEEKDAYS.has(word)) return /^(el|los|cada|este|próximo)$/.test(previous.word);
   if (MONTHS.has(word))
     return (
-      previous.word === 'en' ||
+      (previous.word === 'en' && !/^(pens|piens|conf)/.test(previous.previous.word)) ||
       (previous.word === 'de' && previous.previous.kind === 'number' && word !== 'mayo' && word !== 'julio')
     );
   const lemma = UNACCENTED_LANGUAGES.get(word) ?? entry.adjective?.lemma ?? '';
   const followsTrigger =
-    previous.word === 'en' ||
-    previous.entry.noun !== undefined ||
+    (previous.word === 'en' && entry.adjective?.gender !== 'feminine') ||
+    (previous.entry.noun !== undefined && previous.text === previous.word && !/^(china|argentina)$/.test(word)) ||
     previous.entry.verbs.some(({ infinitive }) => /^(hablar|aprender|ser)$/.test(infinitive));
   return (LANGUAGES.has(lemma) || NATIONALITIES.has(lemma)) && followsTrigger;
 }
@@ -46,4 +46,44 @@ function checkCommonWordCapital(token: Token): Finding | undefined {
   };
 }
 
-export const capitalizationRules: Rule[] = [checkCommonWordCapital];
+/** A message with no full stop is informal, and its lower-case start is left alone. */
+function checkSentenceCapital(token: Token, { passage }: RuleContext): Finding | undefined {
+  if (token.previous.tag !== 'boundary' || token.kind !== 'word' || token.text !== token.word) return undefined;
+  const last = passage.tokens.at(-1);
+  const isFullSentence = last?.word === '.' && last.previous.word !== '.' && passage.tokens.some(isFiniteVerb);
+  if (!passage.followsFullStop || !isFullSentence) return undefined;
+  return {
+    pattern: 'capitalization',
+    first: token,
+    replacement: capitalize(token.word),
+    reason: {
+      en: 'a sentence starts with a capital letter',
+      es: 'la oración empieza con mayúscula',
+      pt: 'a frase começa com letra maiúscula',
+    },
+  };
+}
+
+/** vivo en españa */
+function checkLowerCaseName(token: Token, { lexicon, speller }: RuleContext): Finding | undefined {
+  if (!isMisspelled(token) || token.text !== token.word || speller.findAccentVariants(token.word).length > 0)
+    return undefined;
+  const replacement = listDiacriticSpellings(token.word).map(capitalize).find(lexicon.isSpanishName);
+  return {
+    pattern: 'capitalization',
+    first: token,
+    replacement,
+    reason: {
+      en: 'a name starts with a capital letter',
+      es: 'los nombres propios empiezan con mayúscula',
+      pt: 'nomes próprios começam com letra maiúscula',
+    },
+  };
+}
+
+export const capitalizationRules: Rule[] = [
+  { check: checkCommonWordCapital, tags: ['name'] },
+  { check: checkLowerCaseName },
+];
+
+export const sentenceCapitalRules: Rule[] = [{ check: checkSentenceCapital }];

@@ -63,4 +63,8 @@ function checkComparisonWithNumber(token: Token): Finding | undefined {
   };
 }
 
-export const comparisonRules: Rule[] = [checkDoubleComparative, checkComparisonLink, checkComparisonWithNumber];
+export const comparisonRules: Rule[] = [
+  { check: checkDoubleComparative, tags: ['adverb'] },
+  { check: checkComparisonLink, tags: ['conjunction', 'preposition'] },
+  { check: checkComparisonWithNumber, tags: ['conjunction'] },
+];

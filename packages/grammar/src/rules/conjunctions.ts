@@ -1,4 +1,4 @@
-import { existsAfter, findAfter, findBefore, isSentenceInitial, type Token } from '../analysis/token';
+import { existsAfter, findAfter, findBefore, isDelimiter, isSentenceInitial, type Token } from '../analysis/token';
 import { isFiniteVerb, isFormOf } from '../analysis/verbs';
 import type { Finding, Rule } from './rule';
 
@@ -10,12 +10,13 @@ const O_SOUND = /^h?[oó]/;
 function checkEuphony(token: Token): Finding | undefined {
   const { word, next } = token;
   const clashes = (word === 'y' && I_SOUND.test(next.word)) || (word === 'o' && O_SOUND.test(next.word));
+  if (!clashes) return undefined;
   // The sound of a foreign word is not known, and a question keeps its y: ¿Y Inés?
   const hasSpanishSound =
     next.tag === 'name'
       ? /^[IO]\p{Ll}/u.test(next.text)
       : next.entry.frequency !== 'unknown' && !/^(hip|hobb)/.test(next.word);
-  if (!clashes || !hasSpanishSound || token.tag === 'name' || isSentenceInitial(token)) return undefined;
+  if (!hasSpanishSound || token.tag === 'name' || isSentenceInitial(token)) return undefined;
   const sound = word === 'y' ? 'i' : 'o';
   return {
     pattern: 'conjunction',
@@ -60,4 +61,58 @@ function checkPeroForSino(token: Token): Finding | undefined {
   };
 }
 
-export const conjunctionRules: Rule[] = [checkEuphony, checkPeroForSino];
+/** desde era niño, creo es verdad */
+function checkMissingQue(token: Token): Finding | undefined {
+  const { word, previous } = token;
+  const opensStatement =
+    /^(creo|pienso)$/.test(word) &&
+    (previous.tag === 'boundary' || (previous.word === 'yo' && previous.previous.tag === 'boundary'));
+  if (word !== 'desde' && !opensStatement) return undefined;
+  const verb = findAfter(token, (other) => other.tag !== 'clitic' && other.word !== 'no' && other.word !== 'yo');
+  if (!isFiniteVerb(verb) || isFormOf(verb, 'hacer')) return undefined;
+  return {
+    pattern: 'conjunction',
+    first: token,
+    replacement: `${word} que`,
+    reason: {
+      en: `“que” is needed to introduce the clause with “${verb.word}”`,
+      es: `hace falta “que” para introducir la oración de “${verb.word}”`,
+      pt: `é preciso “que” para introduzir a oração de “${verb.word}”`,
+    },
+  };
+}
+
+/** pan e queso, as in Portuguese */
+function checkNeedlessE(token: Token): Finding | undefined {
+  const { previous, next } = token;
+  if (
+    token.word !== 'e' ||
+    token.tag !== 'conjunction' ||
+    next.entry.frequency === 'unknown' ||
+    /^h?[iíy]/.test(next.word)
+  )
+    return undefined;
+  const isLetterName =
+    previous.entry.determiner !== undefined ||
+    isDelimiter(previous) ||
+    previous.tag === 'preposition' ||
+    /^(letra|vocal|y|o)$/.test(previous.word);
+  if (isLetterName || next.tag === 'unknown') return undefined;
+  return {
+    pattern: 'conjunction',
+    first: token,
+    replacement: 'y',
+    reason: {
+      en: `“${next.text}” does not begin with the sound “i”`,
+      es: `“${next.text}” no empieza por el sonido “i”`,
+      pt: `“${next.text}” não começa com o som “i”`,
+    },
+  };
+}
+
+export const conjunctionRules: Rule[] = [
+  { check: checkEuphony, tags: ['conjunction'] },
+  { check: checkPeroForSino, tags: ['conjunction'] },
+  { check: checkMissingQue, tags: ['preposition', 'verb'] },
+  { check: checkNeedlessE, tags: ['conjunction'] },
+];

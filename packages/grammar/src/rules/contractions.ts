@@ -23,4 +23,4 @@ function checkContraction(token: Token, { mode }: RuleContext): Finding | undefi
   };
 }
 
-export const contractionRules: Rule[] = [checkContraction];
+export const contractionRules: Rule[] = [{ check: checkContraction, tags: ['preposition'] }];

@@ -1,10 +1,11 @@
-import { existsBefore, type Token } from '../analysis/token';
-import { isFormOf } from '../analysis/verbs';
+import { existsBefore, isDelimiter, type Token } from '../analysis/token';
+import { getFiniteReading, isFormOf, isFormOfAny } from '../analysis/verbs';
 import { createWordSet } from '../text/wordLists';
 import type { Finding, Rule } from './rule';
 
 const COMPARATIVES = createWordSet('más menos mejor mejores peor peores mayor mayores menor menores antes después');
 const GRADABLE_ADVERBS = createWordSet('bien mal cerca lejos tarde temprano despacio');
+const INTENSITY_VERBS = createWordSet('gustar encantar amar llorar trabajar viajar dormir reír extrañar divertir');
 const SENSATION_NOUNS = createWordSet('frío calor sol viento hambre sed miedo sueño');
 
 /** mucho bonito, mucho bien */
@@ -76,4 +77,48 @@ function checkMuyWithoutAdjective(token: Token): Finding | undefined {
   };
 }
 
-export const degreeRules: Rule[] = [checkMuchoBeforeAdjective, checkMuyWithoutAdjective];
+/** está demasiada cansada, son bastantes caros */
+function checkInflectedAdverb(token: Token): Finding | undefined {
+  const { previous, next } = token;
+  if (
+    !/^(demasiad(a|os|as)|bastantes)$/.test(token.word) ||
+    !(isFormOf(previous, 'ser') || isFormOf(previous, 'estar'))
+  )
+    return undefined;
+  if (!next.entry.adjective || (next.entry.isListed && next.entry.noun) || next.next.tag === 'noun') return undefined;
+  return {
+    pattern: 'muy_mucho',
+    first: token,
+    replacement: token.entry.determiner?.lemma,
+    reason: {
+      en: `before an adjective such as “${next.word}” it never changes`,
+      es: `delante de un adjetivo como “${next.word}” es invariable`,
+      pt: `antes de um adjetivo como “${next.word}” é invariável`,
+    },
+  };
+}
+
+/** me gusta mucha. After a plural verb, muchos may be the subject. */
+function checkInflectedMucho(token: Token): Finding | undefined {
+  const { word, previous, next } = token;
+  const endsClause = isDelimiter(next) || next.tag === 'conjunction';
+  if (!/^much(a|os|as)$/.test(word) || !endsClause || !isFormOfAny(previous, INTENSITY_VERBS)) return undefined;
+  if (word !== 'mucha' && getFiniteReading(previous)?.person.endsWith('p')) return undefined;
+  return {
+    pattern: 'muy_mucho',
+    first: token,
+    replacement: 'mucho',
+    reason: {
+      en: `it never changes when it modifies a verb such as “${previous.word}”`,
+      es: `es invariable cuando modifica a un verbo como “${previous.word}”`,
+      pt: `é invariável quando modifica um verbo como “${previous.word}”`,
+    },
+  };
+}
+
+export const degreeRules: Rule[] = [
+  { check: checkMuchoBeforeAdjective, tags: ['adverb', 'determiner', 'pronoun'] },
+  { check: checkMuyWithoutAdjective, tags: ['adverb'] },
+  { check: checkInflectedAdverb, tags: ['determiner'] },
+  { check: checkInflectedMucho, tags: ['pronoun'] },
+];

@@ -19,4 +19,4 @@ function checkForeignWord(token: Token): Finding | undefined {
   return mayBePartOfTitle ? undefined : { pattern: 'word_choice', first: token, replacement, reason };
 }
 
-export const foreignWordRules: Rule[] = [checkForeignWord];
+export const foreignWordRules: Rule[] = [{ check: checkForeignWord }];

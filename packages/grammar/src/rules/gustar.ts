@@ -37,12 +37,17 @@ interface Theme {
   number: GrammaticalNumber;
 }
 
+/** me duele todos los días, me gusta un montón */
+function mayBeAdverbial(first: Token, head: Token): boolean {
+  const isLikedPeriod = isFormOfAny(first.previous, LIKING_VERBS) && /^(los|las)$/.test(first.word);
+  return head.word === 'montón' || (TIME_NOUNS.has(getLemma(head)) && !isLikedPeriod);
+}
+
 /** Returns the thing that is liked, when it begins at first. */
 function findTheme(first: Token): Theme | undefined {
   if (isInfinitive(first)) return { head: first, number: 'singular' };
   const head = /^(al|del)$/.test(first.word) ? undefined : findHeadNoun(first);
-  const number =
-    head && !TIME_NOUNS.has(getLemma(head)) && head.word !== 'montón' ? getNominal(head)?.number : undefined;
+  const number = head && !mayBeAdverbial(first, head) ? getNominal(head)?.number : undefined;
   return head && number && { head, number };
 }
 
@@ -158,8 +163,8 @@ function checkExperiencerClitic(token: Token): Finding | undefined {
 }
 
 export const gustarRules: Rule[] = [
-  checkExperiencerClitic,
-  checkThemeAgreement,
-  checkPersonalConstruction,
-  checkExperiencerPreposition,
+  { check: checkExperiencerClitic, tags: ['clitic'] },
+  { check: checkThemeAgreement, tags: ['verb'] },
+  { check: checkPersonalConstruction, tags: ['verb'] },
+  { check: checkExperiencerPreposition, tags: ['verb'] },
 ];

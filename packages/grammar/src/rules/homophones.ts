@@ -1,4 +1,4 @@
-import { existsAfter, existsBefore, isDelimiter, isSentenceInitial, type Token } from '../analysis/token';
+import { existsBefore, findAfter, isDelimiter, isSentenceInitial, type Token } from '../analysis/token';
 import { hasTense, isOnlyFinite } from '../analysis/verbs';
 import { DEGREE_ADVERBS, POSSESSIVES } from '../lexicon/functionWords';
 import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
@@ -38,33 +38,46 @@ function lacksNoun(token: Token): boolean {
   );
 }
 
+/** Whether the adjective after token is its predicate, and not the start of a noun phrase: esta lista, esta vieja casa. */
+function precedesPredicate(token: Token): boolean {
+  const { previous, next } = token;
+  if (isNoun(next.next) || next.next.tag === 'name') return false;
+  const followsSubject = followsPreverbalWord(token) || previous.tag === 'name' || isNoun(previous);
+  return followsSubject || !isNoun(next) || next.word.endsWith('o');
+}
+
 function isEstarMeant(token: Token): boolean {
   const { previous, next } = token;
   if (isPreposition(previous) || /^todas?$/.test(previous.word)) return false;
   if (/^(dónde|cómo)$/.test(previous.word) && (!isNoun(next) || next.tag === 'name')) return true;
-  if (next.tag === 'name' || (isOnlyFinite(previous) && !isClitic(previous))) return false;
+  if (next.tag === 'name' || isOnlyFinite(previous) || hasTense(previous, 'infinitive')) return false;
   if (isClitic(previous) || hasTense(next, 'gerund')) return true;
 
-  const hasOwnVerb =
-    existsAfter(token, isOnlyFinite, 3) &&
-    !existsAfter(token, (other) => isDelimiter(other) || other.entry.wordClass === 'conjunction', 3);
-  if (hasOwnVerb || (isNoun(next) && !next.entry.adjective)) return false;
-  if (next.entry.adjective)
-    return !isNoun(next.next) && next.next.entry.frequency !== 'unknown'
-      ? !isNoun(next) || next.word.endsWith('o') || followsPreverbalWord(token)
-      : isDelimiter(next.next) && !(isNoun(next) && /as?$/.test(next.word));
-  if (
+  const clauseEnd = findAfter(
+    token,
+    (other) => isOnlyFinite(other) || isDelimiter(other) || other.entry.wordClass === 'conjunction',
+    3,
+  );
+  if (isOnlyFinite(clauseEnd) || previous.word === 'como') return false;
+  if (next.entry.adjective) return precedesPredicate(token);
+  if (isNoun(next)) return false;
+  const opensComplement =
     PLACE_WORDS.has(next.word) ||
     DEGREE_ADVERBS.has(next.word) ||
-    /^(a|al|con|un|una|el|la|mi|su|tu)$/.test(next.word)
-  )
-    return true;
-  return followsPreverbalWord(token) && next.entry.frequency !== 'unknown' && !isOnlyFinite(next);
+    isArticle(next) ||
+    /^(a|al|con|.+mente)$/.test(next.word);
+  return (
+    opensComplement ||
+    (followsPreverbalWord(token) &&
+      (isDelimiter(next) || next.entry.frequency !== 'unknown') &&
+      !/^(también|no)$/.test(previous.word))
+  );
 }
 
 function isElPronoun(token: Token): boolean {
   const { previous, next } = token;
   if (lacksNoun(token)) return next.word !== 'te' || isOnlyFinite(next.next);
+  if (next.word === 'esta' || next.word === 'bebe') return next.word === 'esta' || isNoun(next.next);
   if (/^(no|ya|todavía)$/.test(next.word)) return isOnlyFinite(next.next) || isClitic(next.next);
   const isThirdPerson = next.entry.verbs.some(
     ({ person, tense }) => person === '3s' && !/^(presentS|imperative)/.test(tense),
@@ -137,6 +150,12 @@ const YES: Reason = {
   pt: 'a palavra para “sim” ou “si”',
 };
 const YEAR: Reason = { en: 'the word for “year”', es: 'el periodo de doce meses', pt: 'a palavra para “ano”' };
+const COLD: Reason = {
+  en: 'the word for “cold”',
+  es: 'lo contrario de “calor” o “caliente”',
+  pt: 'a palavra para “frio”',
+};
+const STILL: Reason = { en: 'the word for “still”', es: 'lo mismo que “todavía”', pt: 'a palavra para “ainda”' };
 const ENGLISH: Reason = {
   en: 'the word for “English”',
   es: 'el idioma o la nacionalidad',
@@ -257,6 +276,17 @@ const HOMOPHONES: [word: string, replacement: string, meaning: Reason, isMeant: 
     NOUN,
     (token) => followsMasculineDeterminer(token) || /^(el|tengo|tiene)$/.test(token.previous.word),
   ],
+  ['frio', 'frío', COLD, (token) => !isArticle(token.next) && !isNoun(token.next) && !isClitic(token.previous)],
+  [
+    'aun',
+    'aún',
+    STILL,
+    ({ next }) =>
+      (next.word === 'no' && !hasTense(next.next, 'gerund')) ||
+      isOnlyFinite(next) ||
+      isClitic(next) ||
+      /^m[aá]s$/.test(next.word),
+  ],
   ['ano', 'año', YEAR, () => true],
   ['anos', 'años', YEAR, () => true],
   ['ingles', 'inglés', ENGLISH, (token) => token.previous.word !== 'las'],
@@ -296,7 +326,8 @@ const HOMOPHONES_BY_WORD = new Map<string, Homophone>(
 
 function checkHomophone(token: Token): Finding | undefined {
   const homophone = HOMOPHONES_BY_WORD.get(token.word);
-  if (token.tag === 'name' || !homophone?.isMeant(token)) return undefined;
+  const isMention = isDelimiter(token.previous) && isDelimiter(token.next) && token.word !== 'si';
+  if (token.tag === 'name' || isMention || !homophone?.isMeant(token)) return undefined;
   const { replacement, meaning } = homophone;
   return {
     pattern: replacement.includes('ñ') ? 'spelling' : 'accent',
@@ -306,4 +337,4 @@ function checkHomophone(token: Token): Finding | undefined {
   };
 }
 
-export const homophoneRules: Rule[] = [checkHomophone];
+export const homophoneRules: Rule[] = [{ check: checkHomophone }];

@@ -1,8 +1,11 @@
 import { accentRules } from './accents';
+import { adjectiveAgreementRules } from './adjectiveAgreement';
 import { apocopeRules } from './apocope';
 import { articleRules } from './articles';
 import { calqueRules } from './calques';
-import { capitalizationRules } from './capitalization';
+import { capitalizationRules, sentenceCapitalRules } from './capitalization';
+import { clockTimeRules } from './clockTime';
+import { commaRules } from './commas';
 import { comparisonRules } from './comparisons';
 import { conjunctionRules } from './conjunctions';
 import { contractionRules } from './contractions';
@@ -18,8 +21,12 @@ import { personalARules } from './personalA';
 import { porParaRules } from './porPara';
 import { predicateAdjectiveRules, predicateNounRules } from './predicateAgreement';
 import { prepositionRules } from './prepositions';
+import { preteriteAccentRules } from './preteriteAccents';
+import { pronounAgreementRules } from './pronounAgreement';
 import { pronounRules, pronounSpellingRules } from './pronouns';
 import { punctuationRules } from './punctuation';
+import { reflexiveRules } from './reflexives';
+import type { Rule } from './rule';
 import { serEstarRules } from './serEstar';
 import { spellingRules } from './spelling';
 import { subjectVerbRules } from './subjectVerb';
@@ -27,15 +34,16 @@ import { subjunctiveRules } from './subjunctive';
 import { tenerHacerHayRules } from './tenerHacerHay';
 import { tenseRules } from './tenses';
 import { compoundTenseRules, verbSpellingRules } from './verbForms';
-import type { Rule } from './rule';
+import { wordOrderRules } from './wordOrder';
 
 /** These run before tagging, and correct single words so that the tagger can read them. */
 export const WORD_RULES: Rule[] = [
   ...foreignWordRules,
+  ...capitalizationRules,
   ...verbSpellingRules,
   ...accentRules,
   ...spellingRules,
-  ...capitalizationRules,
+
   ...interrogativeRules,
   ...homophoneRules,
   ...pronounSpellingRules,
@@ -46,14 +54,18 @@ export const WORD_RULES: Rule[] = [
  * inflection, and last the rules that add, move or delete words, whose spans no later rule may change.
  */
 export const GRAMMAR_RULES: Rule[] = [
+  ...preteriteAccentRules,
   ...calqueRules,
   ...tenerHacerHayRules,
+  ...clockTimeRules,
   ...degreeRules,
   ...porParaRules,
   ...compoundTenseRules,
   ...infinitiveRules,
   ...predicateNounRules,
   ...nounPhraseAgreementRules,
+  ...adjectiveAgreementRules,
+  ...pronounAgreementRules,
   ...apocopeRules,
   ...gustarRules,
   ...subjectVerbRules,
@@ -63,11 +75,15 @@ export const GRAMMAR_RULES: Rule[] = [
   ...predicateAdjectiveRules,
   ...comparisonRules,
   ...conjunctionRules,
+  ...wordOrderRules,
   ...pronounRules,
+  ...reflexiveRules,
   ...prepositionRules,
   ...contractionRules,
   ...articleRules,
   ...personalARules,
   ...negationRules,
+  ...sentenceCapitalRules,
   ...punctuationRules,
+  ...commaRules,
 ];

@@ -1,5 +1,13 @@
-import { attachPronouns, conjugateVerb } from '@coach/spanish';
-import { existsBefore, findAfter, isDelimiter, isSentenceInitial, type Token } from '../analysis/token';
+import { attachPronouns, conjugateVerb, getVerbForms } from '@coach/spanish';
+import {
+  existsAfter,
+  existsBefore,
+  findAfter,
+  findBefore,
+  isDelimiter,
+  isSentenceInitial,
+  type Token,
+} from '../analysis/token';
 import {
   getFiniteReading,
   isFiniteVerb,
@@ -8,14 +16,20 @@ import {
   isGerund,
   isInfinitive,
   isOnlyFinite,
+  substituteVerb,
 } from '../analysis/verbs';
-import { MODAL_VERBS } from '../lexicon/wordClasses';
+import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
+import { LIKING_VERBS, MODAL_VERBS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
-import type { Finding, Rule } from './rule';
+import { deleteToken, type Finding, type Rule } from './rule';
 
 /** Según and hasta are absent because they are also adverbs: según dice, hasta lloró. */
 const PREPOSITIONS = createWordSet('a de en para por sin con sobre');
-const LIKING_VERBS = createWordSet('gustar encantar');
+
+/** Verbs that never take an infinitive as their object. */
+const ACTIVITY_VERBS = createWordSet(
+  'comer cenar desayunar hablar jugar trabajar estudiar visitar llamar levantar caminar cocinar leer bailar cantar nadar correr viajar dormir comprar beber',
+);
 
 function createInfinitiveFinding(verb: Token, trigger: string): Finding {
   const [reading] = verb.entry.verbs;
@@ -102,9 +116,69 @@ function checkProgressive(token: Token): Finding | undefined {
   };
 }
 
+/** quiero que aprender, es necesario que trabajar */
+function checkQueBeforeInfinitive(token: Token): Finding | undefined {
+  const { previous, next } = token;
+  if (
+    token.word !== 'que' ||
+    !isInfinitive(next) ||
+    existsBefore(token, ({ word }) => /^(más|menos|antes)$/.test(word))
+  )
+    return undefined;
+  const isImpersonal =
+    /^(necesario|importante|difícil|fácil)$/.test(previous.word) && isFormOf(previous.previous, 'ser');
+  const hasOwnVerb = findAfter(next, isFiniteVerb).entry.verbs.some(({ tense }) => tense.endsWith('Subjunctive'));
+  if (!(isImpersonal || (isFormOfAny(previous, MODAL_VERBS) && !isFormOf(previous, 'decidir'))) || hasOwnVerb)
+    return undefined;
+  return { ...createInfinitiveFinding(next, previous.word), ...deleteToken(token) };
+}
+
+/** Yo estudiando español. */
+function checkMissingAuxiliary(token: Token): Finding | undefined {
+  const { previous } = token;
+  const person =
+    isGerund(token) && previous.previous.tag === 'boundary' ? SUBJECT_PRONOUNS.get(previous.word)?.person : undefined;
+  if (!person || existsAfter(token, (other) => isFiniteVerb(other) || isGerund(other) || other.word === '!'))
+    return undefined;
+  return {
+    pattern: 'gerund',
+    first: token,
+    replacement: `${getVerbForms('estar', 'present', person)[0]} ${token.word}`,
+    reason: {
+      en: 'a gerund needs “estar” to be the main verb',
+      es: 'el gerundio necesita “estar” para ser el verbo principal',
+      pt: 'o gerúndio precisa de “estar” para ser o verbo principal',
+    },
+  };
+}
+
+/** cenamos juntos y hablar mucho */
+function checkCoordinatedInfinitive(token: Token): Finding | undefined {
+  const [reading] = token.entry.verbs;
+  if (token.previous.word !== 'y' || !isInfinitive(token) || reading?.pronouns.length !== 0) return undefined;
+  const verb = findBefore(token, (other) => other.tag === 'verb');
+  const isOnlyVerb = !existsBefore(verb, (other) => other.tag === 'verb') && !existsAfter(token, isFiniteVerb);
+  if (!isFiniteVerb(verb) || !isFormOfAny(verb, ACTIVITY_VERBS) || !isOnlyVerb) return undefined;
+  if (existsBefore(token, (other) => /^(para|sin|por|de|entre|:)$/.test(other.word) || other.tag === 'unknown'))
+    return undefined;
+  return {
+    pattern: 'verb.ending',
+    first: token,
+    replacement: substituteVerb(verb, reading.infinitive),
+    reason: {
+      en: `it is joined to “${verb.word}”, so it is conjugated in the same way`,
+      es: `va unido a “${verb.word}”, así que se conjuga igual`,
+      pt: `está ligado a “${verb.word}”, então se conjuga da mesma forma`,
+    },
+  };
+}
+
 export const infinitiveRules: Rule[] = [
-  checkVerbAfterPreposition,
-  checkVerbAfterModal,
-  checkGerundSubject,
-  checkProgressive,
+  { check: checkVerbAfterPreposition, tags: ['verb'] },
+  { check: checkVerbAfterModal, tags: ['verb'] },
+  { check: checkGerundSubject, tags: ['verb'] },
+  { check: checkProgressive, tags: ['verb'] },
+  { check: checkQueBeforeInfinitive, tags: ['conjunction'] },
+  { check: checkMissingAuxiliary, tags: ['verb'] },
+  { check: checkCoordinatedInfinitive, tags: ['verb'] },
 ];

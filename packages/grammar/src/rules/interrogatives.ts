@@ -8,47 +8,66 @@ const INTERROGATIVES = createWordMap(`
   cuanto:cuánto cuanta:cuánta cuantos:cuántos cuantas:cuántas porque:por_qué`);
 const KNOWLEDGE_VERBS = createWordSet('saber preguntar entender aprender explicar decidir enseñar descubrir averiguar');
 
+/** An echo question or a comparison keeps the plain word: ¿Que no vienes?, ¿Como este? */
+function isFollowedAsInterrogative({ word, next }: Token): boolean {
+  const precedesVerb = (canBeFinite(next) && !next.entry.determiner) || next.entry.wordClass === 'clitic';
+  if (word === 'que')
+    return (
+      (precedesVerb ||
+        /^(tal|estas?|más)$/.test(next.word) ||
+        (next.entry.noun !== undefined && next.word !== 'mañana')) &&
+      next.tag !== 'name'
+    );
+  return word === 'como' || word === 'cuando' ? precedesVerb || (/^estas?$/.test(next.word) && word === 'como') : true;
+}
+
 function opensDirectQuestion(token: Token): boolean {
   const { word, previous, next } = token;
-  const opener = previous.entry.wordClass === 'preposition' || previous.word === 'y' ? previous.previous : previous;
+  const followsPreposition = previous.entry.wordClass === 'preposition';
+  const opener = followsPreposition || previous.word === 'y' ? previous.previous : previous;
   const end = findAfter(token, isDelimiter);
-  if (word === 'que' && /^¡?$/.test(opener.word) && end.word === '!')
-    return !canBeFinite(next)
-      ? (next.entry.adjective ?? next.entry.noun) !== undefined && next.tag !== 'name' && !next.entry.determiner
-      : false;
+  if (word === 'que' && /^¡?$/.test(opener.word) && end.word === '!') {
+    return (
+      next.entry.isListed &&
+      !next.entry.hasCoreVerb &&
+      (next.entry.adjective !== undefined ||
+        next.word === 'bien' ||
+        (next.entry.noun !== undefined && !canBeFinite(next))) &&
+      next.tag !== 'name' &&
+      !/^viva/.test(next.word)
+    );
+  }
   const isQuestion =
     end.word === '?' && (/^¿?$/.test(opener.word) || (opener.word === ',' && opener.previous.word === 'hola'));
-  // An echo question or a wish keeps the plain word: ¿Que no vienes?, ¿Como este?, ¿Porque es caro?
-  if (word === 'que' && opener === previous)
-    return (
-      isQuestion &&
-      !/^(no|si|yo|qué|cómo|por|dónde)$/.test(next.word) &&
-      next.tag !== 'name' &&
-      !next.entry.determiner?.lemma.match(/^(el|mi|tu)$/)
-    );
-  if (word === 'como' || word === 'cuando')
-    return (
-      isQuestion &&
-      ((canBeFinite(next) && !/^un/.test(next.word)) ||
-        next.entry.wordClass === 'clitic' ||
-        (/^estas?$/.test(next.word) && word === 'como'))
-    );
-  return isQuestion;
+  return isQuestion && (followsPreposition || isFollowedAsInterrogative(token));
 }
 
 function opensIndirectQuestion(token: Token): boolean {
   const { word, previous, next } = token;
   const verb =
     previous.entry.wordClass === 'preposition' || previous.word === 'exactamente' ? previous.previous : previous;
-  const infinitive = verb.entry.verbs.find((reading) => KNOWLEDGE_VERBS.has(reading.infinitive))?.infinitive;
+  const infinitive =
+    verb.word === 'se'
+      ? 'saber'
+      : verb.entry.verbs.find((reading) => KNOWLEDGE_VERBS.has(reading.infinitive))?.infinitive;
+  if (previous.word === 'sobre' && /^(como|donde)$/.test(word)) return previous.previous.entry.determiner === undefined;
   if (!infinitive || verb.previous.entry.determiner) return false;
   if (hasTense(next, 'infinitive')) return word !== 'porque' && (word !== 'que' || !existsAfter(next, isOnlyFinite));
 
   const asksQuestion = infinitive === 'saber' || infinitive === 'preguntar';
-  if (word === 'que') return previous.word === 'por';
+  // "No sé que" cannot introduce a statement, since the speaker would know it.
+  if (word === 'que')
+    return (
+      previous.word === 'por' ||
+      (/^s[eé]$/.test(verb.word) && verb.previous.word === 'no' && verb.previous.previous.word !== 'que')
+    );
   const hasObject = verb.previous.word === 'lo' || verb.entry.verbs[0]?.pronouns.includes('lo');
-  if (word === 'porque' || word === 'cuando') return verb.word === 'sé' && verb.previous.word === 'no';
-  return asksQuestion && !hasObject && (word !== 'como' || isOnlyFinite(next) || next.entry.wordClass === 'clitic');
+  if (word === 'porque' || word === 'cuando') return /^s[eé]$/.test(verb.word) && verb.previous.word === 'no';
+  return (
+    asksQuestion &&
+    !hasObject &&
+    (word !== 'como' || isDelimiter(next) || isOnlyFinite(next) || next.entry.wordClass === 'clitic')
+  );
 }
 
 /** ¿Donde vives?, no sé que hacer */
@@ -92,4 +111,4 @@ function checkSplitPorque(token: Token): Finding | undefined {
   };
 }
 
-export const interrogativeRules: Rule[] = [checkInterrogativeAccent, checkSplitPorque];
+export const interrogativeRules: Rule[] = [{ check: checkInterrogativeAccent }, { check: checkSplitPorque }];

@@ -91,4 +91,9 @@ function checkNoPosition(token: Token): Finding | undefined {
   };
 }
 
-export const negationRules: Rule[] = [checkMissingNo, checkExtraNo, checkTambienNo, checkNoPosition];
+export const negationRules: Rule[] = [
+  { check: checkMissingNo, tags: ['adverb', 'determiner', 'pronoun'] },
+  { check: checkExtraNo, tags: ['adverb'] },
+  { check: checkTambienNo, tags: ['adverb'] },
+  { check: checkNoPosition, tags: ['adverb'] },
+];

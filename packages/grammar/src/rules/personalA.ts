@@ -1,20 +1,17 @@
 import { findHeadNoun } from '../analysis/nounPhrases';
 import { findSubject } from '../analysis/subjects';
 import { existsBefore, findAfter, getNominal, isPersonNoun, type Token } from '../analysis/token';
-import { getFiniteReading, isFiniteVerb, isFormOfAny, isPerfectParticiple } from '../analysis/verbs';
+import { getFiniteReading, isFiniteVerb, isFormOf, isFormOfAny, isPerfectParticiple } from '../analysis/verbs';
 import { DEMONSTRATIVES, POSSESSIVES } from '../lexicon/functionWords';
+import { getGivenNameGender } from '../lexicon/names';
 import { createWordSet } from '../text/wordLists';
 import { prependPreposition, type Finding, type Rule } from './rule';
 
 const TRANSITIVE_VERBS = createWordSet(`
   ver visitar conocer amar ayudar llamar invitar extrañar admirar abrazar besar saludar escuchar mirar esperar buscar
-  cuidar respetar apoyar querer odiar acompañar proteger matar salvar recoger encontrar llevar inspirar`);
+  cuidar respetar apoyar querer odiar acompañar proteger matar salvar recoger encontrar llevar inspirar preguntar abandonar describir olvidar recordar convencer atacar rescatar`);
 /** Verbs whose object, when it is a name, is a person and not a place or a title. */
 const PERSON_ONLY_VERBS = createWordSet('ayudar invitar abrazar besar saludar acompañar');
-
-const GIVEN_NAMES = createWordSet(`
-  maría maria juan ana pedro carlos luis josé jose laura marta pablo miguel lucía elena diego javier sara isabel jorge
-  antonio manuel david daniel paula julia andrés pepe roberto teresa raúl john mary tom joão`);
 
 /** Whether the noun phrase after verb may be its subject: ayer llamó mi madre, al ver mi padre la carta. */
 function mayPrecedeSubject(verb: Token, head: Token): boolean {
@@ -38,8 +35,13 @@ function mayPrecedeSubject(verb: Token, head: Token): boolean {
 }
 
 function findPersonObject(verb: Token, first: Token): Token | undefined {
+  if (
+    first.word === 'nadie' ||
+    (first.word === 'alguien' && !isFormOf(verb, 'buscar') && !isFormOf(verb, 'querer') && !isFormOf(verb, 'encontrar'))
+  )
+    return first;
   if (first.tag === 'name')
-    return isFormOfAny(verb, PERSON_ONLY_VERBS) || GIVEN_NAMES.has(first.word) ? first : undefined;
+    return isFormOfAny(verb, PERSON_ONLY_VERBS) || getGivenNameGender(first.word) ? first : undefined;
   const isSpecific =
     POSSESSIVES.has(first.word) || DEMONSTRATIVES.has(first.word) || /^(el|la|los|las)$/.test(first.word);
   const head = isSpecific ? findHeadNoun(first) : undefined;
@@ -47,7 +49,7 @@ function findPersonObject(verb: Token, first: Token): Token | undefined {
   return head &&
     (isFamily ||
       (isPersonNoun(head) &&
-        !/^(personaje|modelo|guía|policía|miembro|genio|bebé)s?$/.test(head.word) &&
+        !/^(personaje|modelo|guía|policía|miembro|genio)s?$/.test(head.word) &&
         !head.entry.adjective))
     ? head
     : undefined;
@@ -73,4 +75,4 @@ function checkMissingA(token: Token): Finding | undefined {
   };
 }
 
-export const personalARules: Rule[] = [checkMissingA];
+export const personalARules: Rule[] = [{ check: checkMissingA, tags: ['verb'] }];

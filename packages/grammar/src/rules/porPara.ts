@@ -1,6 +1,6 @@
+import { createPhraseList } from '../analysis/phraseIndex';
 import { findAfter, findBefore, getLemma, isDelimiter, type Token } from '../analysis/token';
 import { isFormOfAny, isInfinitive } from '../analysis/verbs';
-import { createPhraseList } from '../analysis/phraseIndex';
 import { createWordSet } from '../text/wordLists';
 import type { Finding, Reason, Rule } from './rule';
 
@@ -82,4 +82,7 @@ function checkPor(token: Token): Finding | undefined {
   return { pattern: 'por_para', first: token, replacement: 'para', reason: explainUse('para', use) };
 }
 
-export const porParaRules: Rule[] = [checkPara, checkPor];
+export const porParaRules: Rule[] = [
+  { check: checkPara, tags: ['preposition'] },
+  { check: checkPor, tags: ['preposition'] },
+];

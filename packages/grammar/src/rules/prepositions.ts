@@ -1,7 +1,10 @@
+import { REFLEXIVE_PRONOUNS } from '@coach/spanish';
 import { findHeadNoun } from '../analysis/nounPhrases';
-import { existsBefore, getLemma, skipAdverbsBefore, type Token } from '../analysis/token';
 import { findSubject, hasHumanSubject } from '../analysis/subjects';
-import { isFiniteVerb, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
+import { existsBefore, getLemma, isPersonNoun, skipAdverbsBefore, type Token } from '../analysis/token';
+import { getFiniteReading, isFiniteVerb, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
+import { POSSESSIVES } from '../lexicon/functionWords';
+import { PLACE_NAMES } from '../lexicon/names';
 import { PLACE_NOUNS, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordMap, createWordSet } from '../text/wordLists';
 import { deleteToken, prependPreposition, replacePreposition, type Finding, type Reason, type Rule } from './rule';
@@ -15,7 +18,7 @@ const BARE_INFINITIVE_VERBS = createWordSet(
 /** Keys are a verb and the preposition that learners put after it. */
 const WRONG_PREPOSITIONS = createWordMap(`
   depender+en:de depender+sobre:de soñar+de:con soñar+sobre:con enamorar+con:de consistir+de:en
-  confiar+de:en insistir+de:en preocupar+sobre:por quejar+sobre:de`);
+  confiar+de:en insistir+de:en preocupar+sobre:por quejar+sobre:de pensar+de:en casarse+a:con`);
 const TRANSPORT_NOUNS = createWordSet('avión tren autobús coche carro bicicleta barco taxi metro bus');
 const RELATIONAL_ADVERBS = createWordSet('cerca lejos dentro debajo encima detrás delante enfrente alrededor');
 const IMPERSONAL_ADJECTIVES = createWordSet(
@@ -38,7 +41,9 @@ function checkMissingPreposition(token: Token): Finding | undefined {
       : undefined;
   const preposition = infinitive && PREPOSITIONS_BEFORE_INFINITIVE.get(infinitive);
   // The infinitive may be the subject or the predicate: mi error fue salir, me ayuda dormir bien.
-  if (!preposition || /^(fue|fuera|fuese|fueron|ve|ayuda|ayudaría)$/.test(token.word)) return undefined;
+  const mayBeSubject =
+    infinitive === 'ayudar' && !/^[12]|3p/.test(token.entry.verbs[0]?.person ?? '') && !findSubject(token);
+  if (!preposition || mayBeSubject || /^(fue|fuera|fuese|fueron|ve)$/.test(token.word)) return undefined;
   return {
     pattern: 'preposition',
     first: token,
@@ -78,20 +83,49 @@ function checkExtraPreposition(token: Token): Finding | undefined {
   };
 }
 
-/** depende en, soñé de, voy de tren */
+function findPlacePreposition(infinitive: string, token: Token): string | undefined {
+  const { word, next } = token;
+  if (word === 'de') return TRANSPORT_NOUNS.has(next.word) && /^(ir|viajar|venir)$/.test(infinitive) ? 'en' : undefined;
+  const isPlace =
+    next.word === 'casa' ||
+    PLACE_NAMES.has(next.word) ||
+    (PLACE_NOUNS.has(findHeadNoun(next)?.word ?? '') && findHeadNoun(next)?.word !== 'futuro');
+  if (!isPlace) return undefined;
+  if (word === 'en')
+    return infinitive === 'llegar' ||
+      (infinitive === 'ir' &&
+        !token.previous.word.startsWith('fu') &&
+        token.previous.previous.tag !== 'clitic' &&
+        token.previous.previous.word !== 'cómo')
+      ? 'a'
+      : undefined;
+  return word === 'a' && infinitive === 'estar' ? 'en' : undefined;
+}
+
+/** depende en, soñé de, voy de tren, llegué en casa */
 function checkWrongPreposition(token: Token): Finding | undefined {
   const { previous, next } = token;
   if (previous.tag !== 'verb' || (token.tag !== 'preposition' && !/^(al|del)$/.test(token.word))) return undefined;
-  const head = findHeadNoun(next);
+  const opensAdverbial =
+    /^(gran|buena|parte|nuevo|verdad|niñ[oa]|pequeñ[oa]|joven|noche|día|todo|cierta|cada|realidad|vez)$/.test(
+      next.word,
+    );
+  if (opensAdverbial) return undefined;
+
+  const infinitive = isFormOf(previous, 'ir') ? 'ir' : getLemma(previous);
+  const isPronominal = previous.previous.word === REFLEXIVE_PRONOUNS[getFiniteReading(previous)?.person ?? '3s'];
+  const asksOpinion = existsBefore(previous, ({ word }) => /^(qu[eé]|eso|esto|lo|c[oó]mo|así)$/.test(word));
   if (
-    (head && TIME_NOUNS.has(getLemma(head))) ||
-    /^(gran|parte|nuevo|verdad|niñ[oa]|pequeñ[oa]|joven|buena)$/.test(next.word)
+    infinitive === 'pensar' &&
+    (asksOpinion || (!['pronoun', 'name'].includes(next.tag) && !POSSESSIVES.has(next.word)))
   )
     return undefined;
 
-  const infinitive = isFormOf(previous, 'ir') ? 'ir' : getLemma(previous);
-  const isTransport = token.word === 'de' && TRANSPORT_NOUNS.has(next.word) && /^(ir|viajar|venir)$/.test(infinitive);
-  const preposition = isTransport ? 'en' : WRONG_PREPOSITIONS.get(`${infinitive}+${token.word.replace(/l$/, '')}`);
+  const wrongPreposition = token.word.replace(/l$/, '');
+  const preposition =
+    findPlacePreposition(infinitive, token) ??
+    WRONG_PREPOSITIONS.get(`${infinitive}+${wrongPreposition}`) ??
+    (isPronominal ? WRONG_PREPOSITIONS.get(`${infinitive}se+${wrongPreposition}`) : undefined);
   if (!preposition) return undefined;
   return {
     pattern: 'preposition',
@@ -143,7 +177,15 @@ function checkPlaceAdverb(token: Token): Finding | undefined {
 
 /** después comer */
 function checkTimeAdverb(token: Token): Finding | undefined {
-  if ((token.word !== 'antes' && token.word !== 'después') || !isInfinitive(token.next)) return undefined;
+  if (token.word !== 'antes' && token.word !== 'después') return undefined;
+  const head = /^(el|la|mis?|sus?|est[ea])$/.test(token.next.word) ? findHeadNoun(token.next) : undefined;
+  const isOpeningPhrase =
+    token.previous.tag === 'boundary' &&
+    head?.next.word === ',' &&
+    !isPersonNoun(head) &&
+    /^(verb|clitic|pronoun)$/.test(head.next.next.tag);
+  if (isOpeningPhrase) return insertPreposition(token, 'de');
+  if (!isInfinitive(token.next)) return undefined;
   const mayContinueInfinitive =
     existsBefore(token, isInfinitive) || ['preposition', 'verb'].includes(token.previous.tag);
   return mayContinueInfinitive ? undefined : insertPreposition(token, 'de');
@@ -157,12 +199,35 @@ function checkDestination(token: Token): Finding | undefined {
   return isDestination ? insertPreposition(token, 'a') : undefined;
 }
 
+/** enamorado con ella, lleno con agua */
+function checkAdjectivePreposition(token: Token): Finding | undefined {
+  const { previous } = token;
+  if (token.word !== 'con' || previous.tag !== 'adjective' || !/^(enamorado|lleno)$/.test(getLemma(previous)))
+    return undefined;
+  return { pattern: 'preposition', ...replacePreposition(token, 'de'), reason: explainGovernment(previous.word, 'de') };
+}
+
+/** me di cuenta que, un poco miedo */
+function checkMissingDe(token: Token): Finding | undefined {
+  const { word, previous, next } = token;
+  const isRealization = word === 'cuenta' && next.word === 'que' && isFormOf(previous, 'dar');
+  const isQuantity =
+    word === 'poco' &&
+    previous.word === 'un' &&
+    next.tag === 'noun' &&
+    !next.entry.adjective &&
+    !['ser', 'estar', 'sentir', 'parecer'].some((verb) => isFormOf(previous.previous, verb));
+  return isRealization || (isQuantity && next.entry.isListed) ? insertPreposition(token, 'de') : undefined;
+}
+
 export const prepositionRules: Rule[] = [
-  checkMissingPreposition,
-  checkExtraPreposition,
-  checkWrongPreposition,
-  checkPrepositionBeforeObject,
-  checkPlaceAdverb,
-  checkTimeAdverb,
-  checkDestination,
+  { check: checkMissingPreposition, tags: ['verb'] },
+  { check: checkExtraPreposition, tags: ['preposition'] },
+  { check: checkWrongPreposition, tags: ['preposition', 'determiner'] },
+  { check: checkPrepositionBeforeObject, tags: ['preposition'] },
+  { check: checkPlaceAdverb, tags: ['adverb'] },
+  { check: checkTimeAdverb, tags: ['adverb'] },
+  { check: checkDestination, tags: ['verb'] },
+  { check: checkAdjectivePreposition, tags: ['preposition'] },
+  { check: checkMissingDe },
 ];

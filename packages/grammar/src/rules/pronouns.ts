@@ -136,6 +136,7 @@ function checkPronounAfterPreposition(token: Token): Finding | undefined {
 /** mi gusta, me hermano. Runs before tagging, which either word would mislead. */
 function checkMiAndMe(token: Token): Finding | undefined {
   const { word, previous, next } = token;
+  if (token.tag === 'name' || (word !== 'me' && word !== 'mi' && word !== 'mí')) return undefined;
   const precedesVerb =
     isOnlyFinite(next) &&
     next.entry.hasCoreVerb &&
@@ -147,7 +148,7 @@ function checkMiAndMe(token: Token): Finding | undefined {
     !next.entry.wordClass &&
     next.entry.verbs.length === 0 &&
     next.tag !== 'name';
-  if (token.tag === 'name' || !(word === 'me' ? precedesNoun : /^m[ií]$/.test(word) && precedesVerb)) return undefined;
+  if (!(word === 'me' ? precedesNoun : precedesVerb)) return undefined;
   return {
     pattern: 'pronoun.choice',
     first: token,
@@ -160,11 +161,11 @@ function checkMiAndMe(token: Token): Finding | undefined {
   };
 }
 
-export const pronounSpellingRules: Rule[] = [checkMiAndMe];
+export const pronounSpellingRules: Rule[] = [{ check: checkMiAndMe }];
 
 export const pronounRules: Rule[] = [
-  checkPronounPair,
-  checkPronounAfterPreposition,
-  checkPronounBeforeInfinitive,
-  checkPronounAfterConjugatedVerb,
+  { check: checkPronounPair, tags: ['clitic', 'determiner', 'pronoun'] },
+  { check: checkPronounAfterPreposition, tags: ['clitic', 'determiner', 'pronoun'] },
+  { check: checkPronounBeforeInfinitive, tags: ['clitic', 'determiner', 'pronoun'] },
+  { check: checkPronounAfterConjugatedVerb, tags: ['clitic', 'determiner', 'pronoun'] },
 ];

@@ -1,15 +1,9 @@
-import { createPhraseList } from '../analysis/phraseIndex';
 import type { Token } from '../analysis/token';
 import { createWordMap } from '../text/wordLists';
 import type { Finding, Rule, RuleContext } from './rule';
 
 const OPENING_MARKS = createWordMap('?:¿ !:¡');
 const QUESTION_WORD = /^(qué|cómo|cuándo|dónde|adónde|quién(es)?|cuál(es)?|cuánt[oa]s?)$/;
-
-/** Connectors that the standard orthography always sets off with a comma at the start of a sentence. */
-const matchOpeningConnector = createPhraseList(`
-  sin embargo, no obstante, por ejemplo, además, por lo tanto, en conclusión, en resumen, por otro lado,
-  por otra parte, en primer lugar, en segundo lugar, por último, es decir, de hecho, en cambio, en mi opinión`);
 
 /** A question starts after a comma when it is a tag, or a question word follows: Hola, ¿cómo estás? */
 function opensQuestion(token: Token): boolean {
@@ -48,19 +42,30 @@ function checkOpeningMark(token: Token, { passage }: RuleContext): Finding | und
   );
 }
 
-function checkConnectorComma(token: Token): Finding | undefined {
-  const match = token.previous.tag === 'boundary' ? matchOpeningConnector(token) : undefined;
-  if (!match || match.last.next.kind === 'symbol' || /^(de|del|que)$/.test(match.last.next.word)) return undefined;
+/** ¿Dónde vives. */
+function checkClosingMark(token: Token, { passage }: RuleContext): Finding | undefined {
+  if (
+    token.word !== '.' ||
+    token.next.tag !== 'boundary' ||
+    token.previous.kind !== 'word' ||
+    passage.tokens[0]?.word !== '¿'
+  )
+    return undefined;
+  if (passage.tokens.some(({ word }) => OPENING_MARKS.has(word))) return undefined;
   return {
     pattern: 'punctuation',
-    first: match.last,
-    replacement: `${match.last.word},`,
+    first: token.previous,
+    last: token,
+    replacement: `${token.previous.text}?`,
     reason: {
-      en: `“${match.phrase}” is followed by a comma when it opens a sentence`,
-      es: `“${match.phrase}” lleva coma detrás cuando abre la oración`,
-      pt: `“${match.phrase}” é seguido de vírgula quando abre a frase`,
+      en: 'what opens with “¿” ends with “?”',
+      es: 'lo que se abre con “¿” se cierra con “?”',
+      pt: 'o que começa com “¿” termina com “?”',
     },
   };
 }
 
-export const punctuationRules: Rule[] = [checkOpeningMark, checkConnectorComma];
+export const punctuationRules: Rule[] = [
+  { check: checkOpeningMark },
+  { check: checkClosingMark, tags: ['punctuation'] },
+];

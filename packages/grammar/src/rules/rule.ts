@@ -1,6 +1,6 @@
 import type { MistakePattern, UiLang } from '@coach/domain';
 import type { Passage } from '../analysis/sentences';
-import type { Token } from '../analysis/token';
+import type { Tag, Token } from '../analysis/token';
 import type { Lexicon } from '../lexicon/lexicon';
 import type { Speller } from '../spelling/speller';
 import type { CheckOptions } from '../types';
@@ -26,12 +26,15 @@ export interface RuleContext {
   mode: CheckOptions['mode'];
 }
 
-/** Is called once for each token of a passage. */
-export type Rule = (token: Token, context: RuleContext) => Finding | undefined;
+export interface Rule {
+  check(token: Token, context: RuleContext): Finding | undefined;
+  /** The tags of the tokens that check is called for. Without them it is called for every token. */
+  tags?: Tag[];
+}
 
 /** Returns token as it is written inside a sentence: only a name keeps its capital letter. */
 export function getInlineText(token: Token): string {
-  return token.tag === 'name' ? token.text : token.word;
+  return token.tag === 'name' || token.tag === 'foreign' ? token.text : token.word;
 }
 
 /** Returns token preceded by preposition, contracted to al or del where Spanish requires it. */

@@ -9,17 +9,10 @@ import {
   isPersonNoun,
   type Token,
 } from '../analysis/token';
-import {
-  getFiniteReading,
-  isFormOf,
-  isGerund,
-  isInfinitive,
-  isUnambiguousSer,
-  substituteVerb,
-} from '../analysis/verbs';
+import { hasTense, isFormOf, isGerund, isUnambiguousSer, substituteVerb } from '../analysis/verbs';
 import { DEGREE_ADVERBS } from '../lexicon/functionWords';
 import { TIME_NOUNS } from '../lexicon/wordClasses';
-import { createWordSet } from '../text/wordLists';
+import { createWordMap, createWordSet } from '../text/wordLists';
 import type { Finding, Reason, Rule } from './rule';
 
 const STATE_ADJECTIVES = createWordSet(`
@@ -30,6 +23,13 @@ const PERSONAL_STATE_ADJECTIVES = createWordSet('cansado ocupado muerto agotado 
 const QUALITY_ADJECTIVES = createWordSet(
   'inteligente importante necesario posible famoso popular talentoso responsable honesto',
 );
+const STATE_PREPOSITIONS = createWordMap('interesado:en orgulloso:de seguro:de listo:para agradecido:por');
+const RESULT_ADJECTIVES = createWordSet('abierto cerrado roto vacío sucio');
+const OBJECT_NOUNS = createWordSet(
+  'puerta ventana tienda banco museo restaurante vaso botella teléfono coche ropa camisa plato',
+);
+const EVENT_NOUNS = createWordSet('fiesta concierto reunión boda conferencia ceremonia');
+const DISTANCE_NOUNS = createWordSet('paso piso metro tanto poquito montón nivel punto kilómetro cuadra calle');
 const PLACE_ADVERBS = createWordSet('aquí allí ahí allá cerca lejos');
 /** Things that have a location. An event takes ser: la fiesta es en mi casa. */
 const LOCATED_NOUNS = createWordSet(`
@@ -38,6 +38,14 @@ const LOCATED_NOUNS = createWordSet(`
 
 function replaceVerb(verb: Token, infinitive: string, reason: Reason): Finding {
   return { pattern: 'ser_estar', first: verb, replacement: substituteVerb(verb, infinitive), reason };
+}
+
+function explainLocation(word: string): Reason {
+  return {
+    en: `“${word}” is about where someone or something is, which takes “estar”`,
+    es: `“${word}” se refiere al lugar de alguien o algo, y eso va con “estar”`,
+    pt: `“${word}” se refere a onde alguém ou algo fica, e isso pede “estar”`,
+  };
 }
 
 function findComplement(verb: Token): Token {
@@ -53,23 +61,43 @@ function mayBeCleft(verb: Token): boolean {
   return existsAfter(verb, ({ word }) => /^(donde|cuando|como|que)$/.test(word), 8);
 }
 
-/** soy cansado, es contenta */
+function isStateAdjective(verb: Token, adjective: Token): boolean {
+  const lemma = getLemma(adjective);
+  const { next } = adjective;
+  if (
+    adjective.tag !== 'adjective' ||
+    (next.word === 'por' && hasTense(adjective, 'pastParticiple') && !hasTense(verb, 'present'))
+  )
+    return false;
+  if (STATE_ADJECTIVES.has(lemma)) return true;
+  if (RESULT_ADJECTIVES.has(lemma))
+    return (
+      hasTense(verb, 'present') && isDelimiter(next) && OBJECT_NOUNS.has(getLemma(findSubject(verb)?.head ?? verb))
+    );
+  const hasStateComplement =
+    STATE_PREPOSITIONS.get(lemma) === next.word && !(lemma === 'seguro' && /^[smt][íi]$/.test(next.next.word));
+  return (
+    (PERSONAL_STATE_ADJECTIVES.has(lemma) || hasStateComplement) &&
+    (hasHumanSubject(verb) || (hasStateComplement && lemma !== 'seguro'))
+  );
+}
+
+/** soy cansado, es contenta, somos bien */
 function checkSerWithState(token: Token): Finding | undefined {
-  if (!isUnambiguousSer(token)) return undefined;
+  if (!isFormOf(token, 'ser') || token.word === 'sé') return undefined;
   const complement = findComplement(token);
-  const lemma = complement.tag === 'adjective' ? getLemma(complement) : '';
-  const isState =
-    STATE_ADJECTIVES.has(lemma) ||
-    (PERSONAL_STATE_ADJECTIVES.has(lemma) && hasHumanSubject(token)) ||
-    (lemma === 'interesado' && complement.next.word === 'en') ||
-    (/^(orgulloso|seguro)$/.test(lemma) &&
-      complement.next.word === 'de' &&
-      hasHumanSubject(token) &&
-      !/^[smt][íi]$/.test(complement.next.next.word));
-  const isCondition =
-    /^(bien|mal)$/.test(complement.word) && (isDelimiter(complement.next) || complement.next.tag === 'conjunction');
+  const endsClause = isDelimiter(complement.next) || complement.next.tag === 'conjunction';
+  // Fue may be ir (todo fue bien, fue contento a casa) or open a passive (fue situado).
+  const isGraded =
+    complement.previous.word === 'muy' &&
+    complement.tag === 'adjective' &&
+    !/^(a|al|hacia|hasta)$/.test(complement.next.word);
+  if (!isUnambiguousSer(token) && !isGraded) return undefined;
+
+  const isCondition = /^(bien|mal)$/.test(complement.word) && endsClause && hasHumanSubject(token);
   const isAgreement = complement.word === 'de' && complement.next.word === 'acuerdo' && hasHumanSubject(token);
-  if (!(isState && complement.next.word !== 'por') && !isCondition && !isAgreement) return undefined;
+  const isWell = complement.word === 'bien' && endsClause;
+  if (!isStateAdjective(token, complement) && !isCondition && !isAgreement && !isWell) return undefined;
   const state = isAgreement ? 'de acuerdo' : complement.word;
   return replaceVerb(token, 'estar', {
     en: `“${state}” describes a state, which takes “estar”`,
@@ -78,9 +106,9 @@ function checkSerWithState(token: Token): Finding | undefined {
   });
 }
 
-/** soy en casa, el banco es cerca, ¿dónde es el baño? */
+/** soy en casa, el banco es cerca */
 function checkSerWithLocation(token: Token): Finding | undefined {
-  if (!isUnambiguousSer(token) || isInfinitive(token) || mayBeCleft(token)) return undefined;
+  if (!isUnambiguousSer(token) || mayBeCleft(token)) return undefined;
   const complement = findComplement(token);
   const isFixedPhrase = /^(realidad|general|parte|verdad|efecto|serio|cambio|extremo|sí|cierto|gran)$/.test(
     complement.next.word,
@@ -95,11 +123,7 @@ function checkSerWithLocation(token: Token): Finding | undefined {
   const isLocated =
     hasHumanSubject(token) || isPlaceInPlace || (subject !== undefined && LOCATED_NOUNS.has(getLemma(subject.head)));
   if (!isLocated || hasLaterPredicate || complement.next.next.tag === 'numeral') return undefined;
-  return replaceVerb(token, 'estar', {
-    en: `“${complement.word}” says where someone or something is, which takes “estar”`,
-    es: `“${complement.word}” indica dónde se encuentra alguien o algo, y eso va con “estar”`,
-    pt: `“${complement.word}” indica onde alguém ou algo fica, e isso pede “estar”`,
-  });
+  return replaceVerb(token, 'estar', explainLocation(complement.word));
 }
 
 /** soy estudiando */
@@ -115,28 +139,34 @@ function checkSerWithGerund(token: Token): Finding | undefined {
   });
 }
 
-/** estoy estudiante, ella está una buena amiga, está importante */
-function checkEstarWithIdentity(token: Token): Finding | undefined {
-  if (!isFormOf(token, 'estar') || !getFiniteReading(token)) return undefined;
-  const complement = findComplement(token);
-  const isProfession =
-    isPersonNoun(complement) &&
-    !complement.entry.adjective &&
-    !/[ai]d[oa]s?$|^pres/.test(complement.word.replace(/^abogad.*/, ''));
-  const isQuality = complement.tag === 'adjective' && QUALITY_ADJECTIVES.has(getLemma(complement));
-  const category = /^una?$/.test(complement.word) ? findHeadNoun(complement) : undefined;
-  const isCategory =
-    category &&
-    !TIME_NOUNS.has(getLemma(category)) &&
-    !/^(paso|piso|metro|tanto|poquito|montón|nivel|punto|kilómetro)$/.test(category.word) &&
-    (hasHumanSubject(token) || findSubject(token));
-  const isOrigin =
-    complement.word === 'de' &&
-    complement.next.tag === 'name' &&
-    !existsBefore(token, ({ word }) => /^(lejos|cerca|distancia|cuánto)$/.test(word));
-  if (!isProfession && !isQuality && !isCategory && !isOrigin) return undefined;
+/** Returns the noun of a phrase that classifies the subject of verb: ella está una amiga, Ana está mi jefa. */
+function findCategoryNoun(verb: Token, first: Token): Token | undefined {
+  const head = /^(una?|mis?|sus?|tus?)$/.test(first.word) ? findHeadNoun(first) : undefined;
+  if (!head || TIME_NOUNS.has(getLemma(head)) || DISTANCE_NOUNS.has(head.word)) return undefined;
+  return hasHumanSubject(verb) || findSubject(verb) ? head : undefined;
+}
 
-  const identity = isOrigin ? `de ${complement.next.text}` : (category ?? complement).word;
+/** Returns the words from complement on that say what the subject of verb is. */
+function findIdentity(verb: Token, complement: Token): string | undefined {
+  if (complement.tag === 'adjective') return QUALITY_ADJECTIVES.has(getLemma(complement)) ? complement.word : undefined;
+  if (isPersonNoun(complement)) {
+    const mayBeState =
+      complement.entry.adjective ||
+      (hasTense(complement, 'pastParticiple') && getLemma(complement) !== 'abogado') ||
+      getLemma(complement) === 'preso';
+    return mayBeState ? undefined : complement.word;
+  }
+  if (complement.word === 'de' && complement.next.tag === 'name') {
+    const isDistance = existsBefore(verb, ({ word }) => /^(lejos|cerca|distancia|cuánto|kilómetros)$/.test(word));
+    return isDistance || complement.next.word === 'erasmus' ? undefined : `de ${complement.next.text}`;
+  }
+  return findCategoryNoun(verb, complement)?.word;
+}
+
+/** estoy estudiante, está importante, estoy de Irlanda */
+function checkEstarWithIdentity(token: Token): Finding | undefined {
+  const identity = isFormOf(token, 'estar') ? findIdentity(token, findComplement(token)) : undefined;
+  if (!identity) return undefined;
   return replaceVerb(token, 'ser', {
     en: `“${identity}” says what someone or something is, which takes “ser”`,
     es: `“${identity}” define a alguien o algo, y eso va con “ser”`,
@@ -144,9 +174,36 @@ function checkEstarWithIdentity(token: Token): Finding | undefined {
   });
 }
 
+/** ¿dónde es mi libro? */
+function checkSerInWhereQuestion(token: Token): Finding | undefined {
+  if (token.previous.word !== 'dónde' || token.previous.previous.tag === 'preposition' || !isUnambiguousSer(token))
+    return undefined;
+  const head = findHeadNoun(token.next);
+  if (!hasHumanSubject(token) && !(head && (isPersonNoun(head) || LOCATED_NOUNS.has(getLemma(head))))) return undefined;
+  return replaceVerb(token, 'estar', explainLocation('dónde'));
+}
+
+/** la fiesta está en mi casa */
+function checkEstarWithEvent(token: Token): Finding | undefined {
+  const { next } = token;
+  if (!isFormOf(token, 'estar')) return undefined;
+  const isPlace =
+    next.word === 'en' && (next.next.tag === 'name' || LOCATED_NOUNS.has(findHeadNoun(next.next)?.word ?? ''));
+  const isTime = next.word === 'a' && next.next.word === 'las' && next.next.next.tag === 'numeral';
+  const event = isPlace || isTime ? findSubject(token)?.head : undefined;
+  if (!event || !EVENT_NOUNS.has(getLemma(event))) return undefined;
+  return replaceVerb(token, 'ser', {
+    en: `an event such as “${event.word}” takes place with “ser”`,
+    es: `el lugar y la hora de un evento como “${event.word}” van con “ser”`,
+    pt: `o lugar e a hora de um evento como “${event.word}” pedem “ser”`,
+  });
+}
+
 export const serEstarRules: Rule[] = [
-  checkSerWithState,
-  checkSerWithLocation,
-  checkSerWithGerund,
-  checkEstarWithIdentity,
+  { check: checkSerWithState, tags: ['verb'] },
+  { check: checkSerWithLocation, tags: ['verb'] },
+  { check: checkSerWithGerund, tags: ['verb'] },
+  { check: checkEstarWithIdentity, tags: ['verb'] },
+  { check: checkSerInWhereQuestion, tags: ['verb'] },
+  { check: checkEstarWithEvent, tags: ['verb'] },
 ];

@@ -4,12 +4,14 @@ import { DEGREE_ADVERBS } from '../lexicon/functionWords';
 import { agreesWith } from '../lexicon/inflection';
 import type { LexiconEntry } from '../lexicon/lexicon';
 import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
-import { isCapitalized } from '../text/orthography';
+import { capitalize, isCapitalized } from '../text/orthography';
 import { createWordMap } from '../text/wordLists';
 import type { Finding, Rule, RuleContext } from './rule';
 
 const MAX_REPLACEMENT_COUNT = 3;
-const MAX_COST = 22;
+/** A word farther from every known one is more likely a regional word or a loanword than a misspelling. */
+const MAX_COST = 17.5;
+const MAX_SHORT_WORD_COST = 11;
 /** A word that may be a name or a deliberate English word is corrected only to a very close Spanish one. */
 const MAX_NAME_COST = 8;
 const MAX_ENGLISH_COST = 14;
@@ -46,13 +48,21 @@ export function getContextPenalty({ previous }: Token, candidate: LexiconEntry):
 
 function getMaxCost(token: Token, { lexicon }: RuleContext): number {
   const mayBeName = isCapitalized(token.text) && isSentenceInitial(token);
-  if (!mayBeName && !lexicon.isEnglishWord(token.word)) return MAX_COST;
+  if (!mayBeName && !lexicon.isEnglishWord(token.word))
+    return token.word.length < MIN_DOUBTFUL_WORD_LENGTH ? MAX_SHORT_WORD_COST : MAX_COST;
   if (token.word.length < MIN_DOUBTFUL_WORD_LENGTH) return 0;
   return mayBeName ? MAX_NAME_COST : MAX_ENGLISH_COST;
 }
 
-export function isMisspelled({ kind, tag, entry, word }: Token): boolean {
-  return kind === 'word' && tag === 'unknown' && entry.frequency === 'unknown' && /^\p{Script=Latin}{2,}$/u.test(word);
+export function isMisspelled({ kind, tag, entry, word, start, end, previous, next }: Token): boolean {
+  const isWordPart = (previous.word === '-' && previous.end === start) || (next.word === '-' && next.start === end);
+  return (
+    !isWordPart &&
+    kind === 'word' &&
+    tag === 'unknown' &&
+    entry.frequency === 'unknown' &&
+    /^\p{Script=Latin}{2,24}$/u.test(word)
+  );
 }
 
 function checkFusedWords(token: Token): Finding | undefined {
@@ -71,6 +81,12 @@ function checkFusedWords(token: Token): Finding | undefined {
 
 function checkSpelling(token: Token, context: RuleContext): Finding | undefined {
   if (context.mode === 'speech' || !isMisspelled(token)) return undefined;
+  const isInclusiveSpelling = /[^aeiou]xs?$/.test(token.word);
+  if (
+    isInclusiveSpelling ||
+    (context.lexicon.isProperName(capitalize(token.word)) && !context.lexicon.isEnglishWord(token.word))
+  )
+    return undefined;
 
   const maxCost = getMaxCost(token, context);
   const suggestions = context.speller
@@ -95,4 +111,4 @@ function checkSpelling(token: Token, context: RuleContext): Finding | undefined 
   };
 }
 
-export const spellingRules: Rule[] = [checkFusedWords, checkSpelling];
+export const spellingRules: Rule[] = [{ check: checkFusedWords }, { check: checkSpelling }];

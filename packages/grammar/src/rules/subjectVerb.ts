@@ -1,6 +1,15 @@
 import { REFLEXIVE_PRONOUNS } from '@coach/spanish';
-import { findSubject, type Subject } from '../analysis/subjects';
-import { existsAfter, existsBefore, getNominal, listTokens, skipAdverbsAfter, type Token } from '../analysis/token';
+import { findAntecedent, findSubject, type Subject } from '../analysis/subjects';
+import {
+  existsAfter,
+  existsBefore,
+  getLemma,
+  getNominal,
+  isDelimiter,
+  listTokens,
+  skipAdverbsAfter,
+  type Token,
+} from '../analysis/token';
 import {
   getFiniteReading,
   isFiniteVerb,
@@ -11,9 +20,12 @@ import {
   type FiniteReading,
 } from '../analysis/verbs';
 import { isPluralPerson, SUBJECT_PRONOUNS } from '../lexicon/pronouns';
-import { GUSTAR_VERBS } from '../lexicon/wordClasses';
+import { GUSTAR_VERBS, LIKING_VERBS, TIME_NOUNS } from '../lexicon/wordClasses';
 import { removeDiacritics } from '../text/orthography';
+import { createWordSet } from '../text/wordLists';
 import { getInlineText, type Finding, type Reason, type Rule } from './rule';
+
+const INTRANSITIVE_VERBS = createWordSet('ser estar venir llegar existir ocurrir vivir');
 
 function explainAgreement(subject: Subject): Reason {
   const words = listTokens(subject.first, subject.head).map(getInlineText).join(' ');
@@ -29,7 +41,7 @@ function mayAgreeWithPredicate(verb: Token, reading: FiniteReading, subject: Sub
   const copula = isFormOf(verb.next, 'ser') ? verb.next : verb;
   if (!isFormOf(copula, 'ser') || SUBJECT_PRONOUNS.has(subject.head.word)) return false;
   const predicate = skipAdverbsAfter(copula);
-  if (subject.number === 'plural') return subject.isCoordinated && !subject.isHuman;
+  if (subject.number === 'plural') return !subject.isHuman && (subject.isCoordinated || predicate.word === 'lo');
   const isSingularPredicate =
     predicate.tag === 'determiner' &&
     getNominal(predicate)?.number === 'singular' &&
@@ -41,13 +53,18 @@ function mayAgreeWithPredicate(verb: Token, reading: FiniteReading, subject: Sub
 /** Whether a phrase that is not a personal pronoun may be something other than the subject of verb. */
 function mayHaveOtherSubject(verb: Token, { person, tense }: FiniteReading, subject: Subject): boolean {
   if (subject.person === '1p') return false;
-  if (subject.head.tag === 'name' && !subject.isCoordinated)
-    return person !== '1s' || subject.first.previous.tag !== 'boundary';
+  // A name before the first or second person may be a vocative with no comma: Ana tienes razón.
+  if (subject.head.tag === 'name' && !subject.isCoordinated) return !subject.isHuman || person !== '3p';
+  const isAmount = subject.first.tag === 'numeral' && !subject.isHuman;
+  if (isAmount) return true;
   const isBareNoun = subject.first.tag === 'noun' || subject.first.tag === 'adjective';
   if (isBareNoun && !(subject.isHuman && subject.number === 'plural' && person === '3s')) return true;
   // A plural noun may include the speaker or the listener: los estudiantes somos.
   if (person === '1p' || person === '2p' || tense === 'imperativeAffirmative') return true;
-  if (!person.startsWith('3')) return !subject.isHuman || verb.previous.word.startsWith('l');
+  if (!person.startsWith('3'))
+    return subject.isHuman
+      ? verb.previous.word.startsWith('l')
+      : !isFormOfAny(verb, INTRANSITIVE_VERBS) || subject.head.tag !== 'noun' || TIME_NOUNS.has(getLemma(subject.head));
   return subject.isCoordinated
     ? !subject.isHuman && subject.head.tag !== 'name'
     : subject.head.tag === 'pronoun' && !subject.isHuman && subject.number === 'singular';
@@ -80,7 +97,7 @@ function checkSubjectVerb(token: Token): Finding | undefined {
   if ((!isPronoun && mayHaveOtherSubject(token, reading, subject)) || mayAgreeWithPredicate(token, reading, subject))
     return undefined;
 
-  // An ending that fits the subject once it has an accent shows which tense was meant: ella hablo, ella habló.
+  // The learner may also have left out an accent: ella hablo, ella habló.
   const preterite = reconjugateVerb(reading, { tense: 'preterite', person: subject.person });
   const agreeingForm = reconjugateVerb(reading, {
     person: subject.person,
@@ -119,4 +136,26 @@ function checkUnconjugatedVerb(token: Token): Finding | undefined {
   };
 }
 
-export const subjectVerbRules: Rule[] = [checkUnconjugatedVerb, checkSubjectVerb];
+/** las personas que vive aquí, los libros que me gusta. These verbs take no object, so the antecedent is their subject. */
+function checkRelativeVerb(token: Token): Finding | undefined {
+  const isLiking = isFormOfAny(token, LIKING_VERBS);
+  const reading = isLiking || isFormOfAny(token, INTRANSITIVE_VERBS) ? getFiniteReading(token) : undefined;
+  const antecedent = reading?.person === '3s' ? findAntecedent(token) : undefined;
+  if (!reading || antecedent?.number !== 'plural') return undefined;
+
+  const complement = skipAdverbsAfter(token);
+  const lacksOwnSubject = isLiking
+    ? isDelimiter(complement) || isFiniteVerb(complement)
+    : ['preposition', 'adjective'].includes(complement.tag) &&
+      !isInfinitive(skipAdverbsAfter(complement)) &&
+      complement.next.word !== 'que';
+  if (!lacksOwnSubject || (isFormOf(token, 'vivir') && !antecedent.isHuman)) return undefined;
+  const replacement = reconjugateVerb(reading, { person: '3p' });
+  return { pattern: 'agreement.subject_verb', first: token, replacement, reason: explainAgreement(antecedent) };
+}
+
+export const subjectVerbRules: Rule[] = [
+  { check: checkUnconjugatedVerb, tags: ['verb'] },
+  { check: checkSubjectVerb, tags: ['verb'] },
+  { check: checkRelativeVerb, tags: ['verb'] },
+];

@@ -1,5 +1,6 @@
 import type { Tense } from '@coach/spanish';
 import { createPhraseList } from '../analysis/phraseIndex';
+import { findSubject } from '../analysis/subjects';
 import {
   existsAfter,
   existsBefore,
@@ -13,17 +14,19 @@ import {
 import {
   findClauseVerb,
   getFiniteReading,
+  hasTense,
   isFiniteVerb,
   isFormOf,
   isFormOfAny,
   reconjugateVerb,
   type FiniteReading,
 } from '../analysis/verbs';
+import { SUBJUNCTIVE_LICENSORS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import type { Finding, Rule } from './rule';
 
 const TRIGGER_VERBS = createWordSet(`
-  querer esperar desear preferir necesitar recomendar pedir aconsejar exigir permitir prohibir dudar gustar encantar`);
+  querer esperar desear preferir necesitar recomendar pedir aconsejar exigir permitir prohibir dudar gustar encantar alegrar`);
 const BELIEF_VERBS = createWordSet('creo pienso creemos pensamos');
 const TRIGGER_ADJECTIVES = createWordSet('importante necesario posible imposible probable mejor esencial raro urgente');
 const matchTriggerConjunction = createPhraseList(
@@ -43,6 +46,8 @@ function findTrigger(token: Token): Trigger | undefined {
   const mayBeQuestion = token.word === 'para' && (isDelimiter(token.previous) || isFormOf(token.previous, 'saber'));
   if (conjunction && !mayBeQuestion)
     return { first: token, last: conjunction.last, mainVerb: findBefore(token, isFiniteVerb) };
+  if (isFormOf(token, 'alegrar') && token.next.word === 'de' && token.next.next.word === 'que')
+    return { first: token, last: token.next.next, mainVerb: token };
   if (token.next.word !== 'que') return undefined;
 
   const isTriggerVerb =
@@ -101,8 +106,9 @@ function findMainVerb(conjunction: Token, verb: Token): Token {
   return opensSentence ? findAfter(verb, isVerbOrLink) : findBefore(conjunction, isVerbOrLink);
 }
 
+const POLITE_VERBS = createWordSet('gustar encantar deber poder querer preferir tener ser decir agradecer');
 const QUESTION_VERBS = createWordSet(
-  'saber preguntar decir ver decidir dudar averiguar comprobar recordar pensar imaginar',
+  'saber debatir discutir entender contar explicar confirmar mirar consultar importar ignorar preguntar decir ver decidir dudar averiguar comprobar recordar pensar imaginar',
 );
 
 /** Whether conjunction may open an indirect question, which takes any tense: no sé si vendrá. */
@@ -145,6 +151,13 @@ function chooseConditionTense(conjunction: Token, verb: Token, { tense }: Finite
   const mainVerb = findMainVerb(conjunction, verb);
   const mainTense = getFiniteReading(mainVerb)?.tense;
   if (mayOpenQuestion(conjunction) || !mainTense) return undefined;
+  // A conditional of advice or politeness may follow a real condition: si tienes tiempo, deberías ir.
+  const isHypothesis =
+    mainTense === 'conditional' &&
+    !isFormOfAny(mainVerb, POLITE_VERBS) &&
+    verb.entry.verbs[0]?.person === '1s' &&
+    conjunction.previous.tag === 'boundary';
+  if (tense === 'present' && isHypothesis) return 'imperfectSubjunctive';
   if (tense === 'conditional') return mainTense === 'conditional' ? 'imperfectSubjunctive' : undefined;
   if (tense !== 'future' && tense !== 'presentSubjunctive') return undefined;
   return mainTense === 'conditional' ? 'imperfectSubjunctive' : 'present';
@@ -171,4 +184,35 @@ function checkCondition(token: Token): Finding | undefined {
   return { pattern: 'si_clause', first: verb, replacement: reconjugateVerb(reading, { tense }), reason };
 }
 
-export const subjunctiveRules: Rule[] = [checkTrigger, checkFutureTimeClause, checkCondition];
+/** Mi madre trabaje mucho: a statement with a subject, and nothing that calls for the subjunctive. */
+function checkMainClauseSubjunctive(token: Token): Finding | undefined {
+  const reading = getFiniteReading(token);
+  if (reading?.tense !== 'presentSubjunctive' || hasTense(token, 'present')) return undefined;
+  const subject = findSubject(token);
+  if (
+    !subject?.isHuman ||
+    subject.first.tag === 'noun' ||
+    subject.head.tag === 'name' ||
+    /^(usted|ustedes|nadie|alguien|tú|vos|nosotr.s|vosotr.s)$/.test(subject.head.word)
+  )
+    return undefined;
+  const opener = findBefore(subject.first, (other) => other.tag !== 'adverb' && other.word !== ',');
+  if (opener.tag !== 'boundary' || existsBefore(token, ({ word }) => SUBJUNCTIVE_LICENSORS.has(word))) return undefined;
+  return {
+    pattern: 'verb.ending',
+    first: token,
+    replacement: reconjugateVerb(reading, { tense: 'present', person: subject.person }),
+    reason: {
+      en: 'a plain statement takes the indicative, not the subjunctive',
+      es: 'una afirmación simple va en indicativo, no en subjuntivo',
+      pt: 'uma afirmação simples fica no indicativo, não no subjuntivo',
+    },
+  };
+}
+
+export const subjunctiveRules: Rule[] = [
+  { check: checkTrigger },
+  { check: checkFutureTimeClause, tags: ['conjunction'] },
+  { check: checkCondition, tags: ['conjunction'] },
+  { check: checkMainClauseSubjunctive, tags: ['verb'] },
+];

@@ -1,9 +1,19 @@
 import { findHeadNoun, findPhraseEndingAt } from '../analysis/nounPhrases';
 import { findSubject, hasHumanSubject } from '../analysis/subjects';
-import { existsAfter, findAfter, getLemma, getNominal, isDelimiter, isPersonNoun, type Token } from '../analysis/token';
+import {
+  existsAfter,
+  existsBefore,
+  findAfter,
+  getLemma,
+  getNominal,
+  isDelimiter,
+  isPersonNoun,
+  type Token,
+} from '../analysis/token';
 import {
   findBeforeVerbGroup,
   getFiniteReading,
+  hasTense,
   isFormOf,
   isUnambiguousSer,
   reconjugateVerb,
@@ -86,7 +96,8 @@ function checkWeather(token: Token): Finding | undefined {
   const noun = skipQuantifier(token);
   const isCold =
     noun.word === 'frío' &&
-    (noun.previous.word === 'mucho' || (isUnambiguousSer(token) && /^(hoy|afuera)$/.test(token.previous.word)));
+    (noun.previous.word === 'mucho' ||
+      (isUnambiguousSer(token) && [token.previous, noun.next].some(({ word }) => /^(hoy|afuera)$/.test(word))));
   if (!(WEATHER_NOUNS.has(noun.word) || isCold) || noun.tag === 'name' || findSubject(token)) return undefined;
   return {
     pattern: 'tener_hacer',
@@ -150,10 +161,37 @@ function checkEstarWithIndefinite(token: Token): Finding | undefined {
   };
 }
 
+/** habían muchas personas */
+function checkPluralHaber(token: Token): Finding | undefined {
+  const reading = /^(habían|hubieron|habrán|hayan)$/.test(token.word) ? getFiniteReading(token) : undefined;
+  const head = reading && findHeadNoun(token.next);
+  if (
+    !reading ||
+    !head ||
+    getNominal(head)?.number !== 'plural' ||
+    (hasTense(head.next, 'pastParticiple') && head.next.word.endsWith('o'))
+  )
+    return undefined;
+  return {
+    pattern: 'hay_estar',
+    first: token,
+    replacement:
+      token.word === 'hayan' && !existsBefore(token, ({ word }) => word === 'que')
+        ? 'hay'
+        : reconjugateVerb(reading, { person: '3s' }),
+    reason: {
+      en: `“haber” stays singular, even before a plural such as “${head.word}”`,
+      es: `“haber” va en singular, incluso ante un plural como “${head.word}”`,
+      pt: `“haber” fica no singular, mesmo antes de um plural como “${head.word}”`,
+    },
+  };
+}
+
 export const tenerHacerHayRules: Rule[] = [
-  checkAge,
-  checkSensation,
-  checkWeather,
-  checkHayWithDefinite,
-  checkEstarWithIndefinite,
+  { check: checkAge, tags: ['verb'] },
+  { check: checkSensation, tags: ['verb'] },
+  { check: checkWeather, tags: ['verb'] },
+  { check: checkHayWithDefinite, tags: ['verb'] },
+  { check: checkEstarWithIndefinite, tags: ['verb'] },
+  { check: checkPluralHaber, tags: ['verb'] },
 ];

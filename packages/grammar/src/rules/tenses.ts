@@ -61,4 +61,4 @@ function checkTimePhrase(token: Token): Finding | undefined {
   return { pattern: 'tense.choice', first: verb, replacement, reason };
 }
 
-export const tenseRules: Rule[] = [checkTimePhrase];
+export const tenseRules: Rule[] = [{ check: checkTimePhrase }];

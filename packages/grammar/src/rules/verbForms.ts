@@ -1,5 +1,6 @@
 import { conjugateVerb, findRegularizedForms, type RegularizedForm } from '@coach/spanish';
 import type { Token } from '../analysis/token';
+import { isSentenceInitial } from '../analysis/token';
 import { getFiniteReading, hasTense, isFormOf, isInfinitive, isOnlyFinite } from '../analysis/verbs';
 import { isCapitalized } from '../text/orthography';
 import type { Finding, Reason, Rule, RuleContext } from './rule';
@@ -33,26 +34,24 @@ function explainIrregularity(form: RegularizedForm): Reason {
 function checkRegularizedForm(token: Token, { lexicon, speller, mode }: RuleContext): Finding | undefined {
   const { word, entry, previous } = token;
   const isNounAfterYo =
-    previous.word === 'yo' && token.tag === 'unknown' && entry.verbs.length === 0 && entry.noun !== undefined;
-  if (!isMisspelled(token) && !isNounAfterYo) return undefined;
-  if (speller.findAccentVariants(word).some((variant) => lexicon.getEntry(variant).frequency !== 'rare'))
-    return undefined;
+    previous.word === 'yo' && isSentenceInitial(previous) && entry.verbs.length === 0 && entry.noun !== undefined;
+  if (token.tag === 'name' || !(isMisspelled(token) || isNounAfterYo)) return undefined;
 
+  const fitsContext = (candidate: string): boolean => getContextPenalty(token, lexicon.getEntry(candidate)) === 0;
+  const isCore = (candidate: string): boolean => lexicon.getEntry(candidate).frequency === 'core';
   const mayBeName = isCapitalized(token.text) || mode === 'speech' || lexicon.isEnglishWord(word);
   const form = findRegularizedForms(word).find(({ correctForm, tense }) => {
-    const correctEntry = lexicon.getEntry(correctForm);
     const isLikely = mayBeName
-      ? correctEntry.frequency === 'core' && !/^(imperative|presentS)/.test(tense)
-      : correctEntry.frequency !== 'rare';
-    return (
-      isLikely &&
-      (getContextPenalty(token, correctEntry) === 0 ||
-        (/^l[oa]s?$/.test(previous.word) && previous.previous.word === 'no'))
-    );
+      ? isCore(correctForm) && !/^(imperative|presentS)/.test(tense)
+      : lexicon.getEntry(correctForm).frequency !== 'rare';
+    return isLikely && (fitsContext(correctForm) || previous.previous.word === 'no');
   });
-  return (
-    form && { pattern: form.pattern, first: token, replacement: form.correctForm, reason: explainIrregularity(form) }
-  );
+  if (!form) return undefined;
+
+  // A missing accent is the simpler explanation: encontro for encontró, not for encuentro.
+  const isRival = (variant: string): boolean => fitsContext(variant) && (isCore(variant) || !isCore(form.correctForm));
+  if (speller.findAccentVariants(word).some(isRival)) return undefined;
+  return { pattern: form.pattern, first: token, replacement: form.correctForm, reason: explainIrregularity(form) };
 }
 
 /** he comer, han llegados */
@@ -90,8 +89,8 @@ function checkPerfectParticiple(token: Token): Finding | undefined {
 /** me a dicho, e comido */
 function checkAuxiliarySpelling(token: Token): Finding | undefined {
   const { word, previous, next } = token;
-  const precedesParticiple = hasTense(next, 'pastParticiple') && next.word.endsWith('o') && next.tag !== 'name';
-  if ((word !== 'a' && word !== 'e') || !precedesParticiple) return undefined;
+  if (word !== 'a' && word !== 'e') return undefined;
+  if (!hasTense(next, 'pastParticiple') || !next.word.endsWith('o') || next.tag === 'name') return undefined;
   const followsVerbMarker =
     previous.entry.wordClass === 'clitic' || /^(no|nunca|siempre|ya|yo|él|ella|que)$/.test(previous.word);
   if (!followsVerbMarker && !/^(sido|tenido|podido|habido)$/.test(next.word)) return undefined;
@@ -107,6 +106,6 @@ function checkAuxiliarySpelling(token: Token): Finding | undefined {
   };
 }
 
-export const verbSpellingRules: Rule[] = [checkRegularizedForm, checkAuxiliarySpelling];
+export const verbSpellingRules: Rule[] = [{ check: checkRegularizedForm }, { check: checkAuxiliarySpelling }];
 
-export const compoundTenseRules: Rule[] = [checkPerfectParticiple];
+export const compoundTenseRules: Rule[] = [{ check: checkPerfectParticiple }];

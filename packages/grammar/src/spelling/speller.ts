@@ -1,5 +1,6 @@
 import { conjugateVerb, getVerb, type Tense } from '@coach/spanish';
 import type { Frequency, Lexicon } from '../lexicon/lexicon';
+import { readWordList } from '../lexicon/listedWords';
 import { memoize } from '../memoize';
 import { addAccent, removeDiacritics } from '../text/orthography';
 import { createFuzzyIndex, EDIT_COST, type FuzzyMatch } from './fuzzyIndex';
@@ -59,7 +60,7 @@ function listVerbForms(infinitive: string): string[] {
 }
 
 /** Lists the spellings of word with at most one acute accent and at most one ñ or ü. */
-function listDiacriticSpellings(word: string): string[] {
+export function listDiacriticSpellings(word: string): string[] {
   const plainWord = removeDiacritics(word);
   const bases = [...plainWord.matchAll(/n(?=[aeiou])|(?<=g)u(?=[ei])/g)].map(
     ({ 0: letter, index }) => plainWord.slice(0, index) + (letter === 'n' ? 'ñ' : 'ü') + plainWord.slice(index + 1),
@@ -71,11 +72,13 @@ function listDiacriticSpellings(word: string): string[] {
 }
 
 export function createSpeller(lexicon: Lexicon): Speller {
+  const unsuggestedWords = new Set(readWordList('unsuggested-words'));
   const verbForms = [...lexicon.commonVerbs].flatMap(listVerbForms);
   const index = createFuzzyIndex(new Set([...lexicon.listHeadwords(), ...verbForms]));
 
   function getPenalty(word: string): number {
-    const { frequency, isListed, verbs } = lexicon.getEntry(word);
+    const { frequency, isListed, verbs, noun } = lexicon.getEntry(word);
+    if (unsuggestedWords.has(noun?.lemma ?? word)) return Infinity;
     const [reading] = verbs;
     const isUnusualForm =
       !isListed && reading && (/ubjunctive|imperative/.test(reading.tense) || reading.person === '2s');

@@ -1,0 +1,126 @@
+import {
+  findHeadNoun,
+  findPhraseEndingAt,
+  findPreposition,
+  getPhraseFeatures,
+  isCoordinator,
+  listPhraseChain,
+  type NounPhrase,
+} from '../analysis/nounPhrases';
+import {
+  existsBefore,
+  findBefore,
+  getLemma,
+  getNominal,
+  isDelimiter,
+  skipAdverbsBefore,
+  type Token,
+} from '../analysis/token';
+import { hasTense, isFormOfAny } from '../analysis/verbs';
+import { agreesWith, differsInGender, type Features, type Nominal } from '../lexicon/inflection';
+import { COLORS, TIME_NOUNS } from '../lexicon/wordClasses';
+import { createWordSet } from '../text/wordLists';
+import { inflectToAgree } from './agreement';
+import type { Finding, Rule } from './rule';
+
+/** Forms that also serve as adverbs: habla español rápido. */
+const ADVERBIAL_FORMS = createWordSet(`
+  rápido lento claro duro alto bajo fuerte debido seguido derecho directo igual mejor peor seguro incluido dado puesto
+  visto relativo acorde previo contrario fácil barato caro regular diferente suficiente`);
+/** Adjectives that often belong to something other than the noun before them. */
+const FLOATING_ADJECTIVES = createWordSet('junto solo primero mismo medio posible mínimo máximo');
+/** These, like most participles, may describe the subject from after the object: llegó a casa contento. */
+const STATE_ADJECTIVES = createWordSet(`
+  contento feliz triste tranquilo nervioso borracho enfermo desnudo descalzo vivo sano listo lleno furioso orgulloso
+  ansioso alegre sonriente libre quieto joven inconsciente ileso atento despierto`);
+/** Participles that name a quality of the noun before them, and never a state of the subject. */
+const QUALITY_PARTICIPLES = createWordSet(`
+  complicado divertido pasado apropiado adecuado variado preferido avanzado privado pesado rizado morado rosado dorado
+  frito poblado contaminado limitado desconocido soleado salado detallado ondulado`);
+/** Verbs whose subject takes no secondary predicate. */
+const STATIVE_VERBS = createWordSet('ser tener haber gustar encantar mantener');
+const DURATION_VERBS = createWordSet('llevar estar pasar quedar seguir permanecer vivir tener');
+const MEASURE_NOUNS = createWordSet(
+  'año mes semana día hora minuto segundo vez metro centímetro kilo talla grado euro dólar',
+);
+
+/** Whether adjective may belong to the verb or its subject, and not to the noun phrase that starts with top. */
+function mayModifyClause(adjective: Token, top: NounPhrase, isNested: boolean): boolean {
+  const lemma = getLemma(adjective);
+  const verb = findBefore(top.first, (token) => token.tag === 'verb' || isDelimiter(token));
+  if (FLOATING_ADJECTIVES.has(lemma) || (TIME_NOUNS.has(getLemma(top.head)) && isFormOfAny(verb, DURATION_VERBS)))
+    return true;
+
+  const hasPreposition = findPreposition(top) !== undefined;
+  const isStativeComplement = !hasPreposition && isFormOfAny(skipAdverbsBefore(top.first), STATIVE_VERBS);
+  if (ADVERBIAL_FORMS.has(adjective.word))
+    return isNested || !isStativeComplement || /^(a|al|que|de)$/.test(adjective.next.word);
+
+  const isState =
+    STATE_ADJECTIVES.has(lemma) || (hasTense(adjective, 'pastParticiple') && !QUALITY_PARTICIPLES.has(lemma));
+  return isState && !isStativeComplement && (verb.tag === 'verb' || hasPreposition);
+}
+
+/** una casa de madera bonita, un café con leche frío */
+function mayModifyOuterNoun(token: Token, adjective: Nominal, [phrase, ...outerPhrases]: NounPhrase[]): boolean {
+  if (!phrase) return false;
+  const isTightComplement =
+    findPreposition(phrase)?.word.startsWith('de') ||
+    (phrase.first === phrase.head && getNominal(phrase.head)?.number === 'singular');
+  const isHeavyAdjective =
+    token.previous !== phrase.head || hasTense(token, 'pastParticiple') || token.next.tag === 'preposition';
+  const isLooseComplement =
+    /^(en|sobre)$/.test(findPreposition(phrase)?.word ?? '') && !isTightComplement && !isHeavyAdjective;
+  return !isLooseComplement && outerPhrases.some(({ head }) => agreesWith(adjective, getNominal(head) ?? {}));
+}
+
+function isCoordinatedPhrase({ first }: NounPhrase): boolean {
+  const before = first.previous.tag === 'preposition' ? first.previous.previous : first.previous;
+  return isCoordinator(before) && findPhraseEndingAt(before.previous) !== undefined;
+}
+
+/** las lenguas inglesa y francesa */
+function isDistributive(token: Token, adjective: Nominal, features: Features): boolean {
+  const { previous, next } = token;
+  const partner = isCoordinator(previous) ? previous.previous : next.word === 'y' ? next.next : undefined;
+  const areBothSingular =
+    adjective.number === 'singular' && partner?.tag === 'adjective' && getNominal(partner)?.number === 'singular';
+  return areBothSingular && !differsInGender(adjective, features) && previous.tag !== 'adverb';
+}
+
+/** ojos azul claro, dos años mayor, cada vez más caro, cara a cara */
+function isIndependentOfNoun({ word, previous, next }: Token, { head }: NounPhrase): boolean {
+  const isCompoundColor = COLORS.has(previous.word) || (COLORS.has(word) && ['adjective', 'noun'].includes(next.tag));
+  const isComparative = /^(mayor|menor)/.test(word) || previous.word === 'más' || previous.word === 'menos';
+  const isMeasured = isComparative && MEASURE_NOUNS.has(getLemma(head));
+  const opensAbsoluteClause = head.word === 'vez' && head.previous.word === 'una';
+  return isCompoundColor || isMeasured || opensAbsoluteClause || (next.word === 'a' && next.next.word === word);
+}
+
+/** una casa bonito, los ojos verde */
+function checkAdjectiveAfterNoun(token: Token): Finding | undefined {
+  const adjective = token.tag === 'adjective' ? token.entry.adjective : undefined;
+  const phrase = adjective && !findHeadNoun(token) ? findPhraseEndingAt(token) : undefined;
+  if (!adjective || phrase?.head.tag !== 'noun') return undefined;
+
+  const features = getPhraseFeatures(phrase.head);
+  if (
+    agreesWith(adjective, features) ||
+    isIndependentOfNoun(token, phrase) ||
+    isDistributive(token, adjective, features)
+  )
+    return undefined;
+
+  const chain = listPhraseChain(phrase);
+  const mayModifyNextNoun = token.next.tag === 'noun' && agreesWith(adjective, getNominal(token.next) ?? {});
+  const isFeminineAfterMasculine = adjective.gender === 'feminine' && features.gender === 'masculine';
+  const mayCoverCoordination =
+    adjective.number === 'plural' && !isFeminineAfterMasculine && chain.some(isCoordinatedPhrase);
+  const mayContinuePredicate = existsBefore(token, isCoordinator, 2) && findPreposition(phrase) !== undefined;
+  if (mayModifyNextNoun || mayCoverCoordination || mayContinuePredicate) return undefined;
+  if (mayModifyOuterNoun(token, adjective, chain) || mayModifyClause(token, chain.at(-1) ?? phrase, chain.length > 1))
+    return undefined;
+  return inflectToAgree(token, adjective, { ...features, head: phrase.head });
+}
+
+export const adjectiveAgreementRules: Rule[] = [{ check: checkAdjectiveAfterNoun, tags: ['adjective'] }];

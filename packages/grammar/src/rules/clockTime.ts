@@ -1,0 +1,36 @@
+import { isDelimiter, type Token } from '../analysis/token';
+import { getFiniteReading, isFormOf, isUnambiguousSer, reconjugateVerb } from '../analysis/verbs';
+import type { Finding, Rule } from './rule';
+
+/** es las tres, son la una, están las dos y media */
+function checkClockTime(token: Token): Finding | undefined {
+  const article = token.next;
+  const hour = article.next;
+  if (!/^las?$/.test(article.word) || (hour.tag !== 'numeral' && hour.word !== 'una')) return undefined;
+
+  const reading = getFiniteReading(token);
+  const hasMinutes =
+    /^(y|menos|en|de)$/.test(hour.next.word) && /^(media|cuarto|punto|cinco|diez|veinte)$/.test(hour.next.next.word);
+  // Without minutes, "están las dos" may say that two people are present.
+  const isTime = isUnambiguousSer(token)
+    ? hasMinutes || (isDelimiter(hour.next) && (article.word === 'las' || hour.word === 'una'))
+    : hasMinutes && isFormOf(token, 'estar');
+  if (!reading?.person.startsWith('3') || !isTime || !(isDelimiter(token.previous) || token.previous.tag === 'adverb'))
+    return undefined;
+
+  const isOne = hour.word === 'una' || /^1(:|$)/.test(hour.word);
+  const verb = reconjugateVerb(reading, { infinitive: 'ser', person: isOne ? '3s' : '3p' });
+  return {
+    pattern: isUnambiguousSer(token) ? 'agreement.subject_verb' : 'ser_estar',
+    first: token,
+    last: article,
+    replacement: `${verb} ${isOne ? 'la' : 'las'}`,
+    reason: {
+      en: 'the time is told with “es la” for one o’clock and “son las” for the other hours',
+      es: 'la hora se dice con “es la” para la una y con “son las” para las demás',
+      pt: 'as horas se dizem com “es la” para a uma e com “son las” para as outras',
+    },
+  };
+}
+
+export const clockTimeRules: Rule[] = [{ check: checkClockTime, tags: ['verb'] }];

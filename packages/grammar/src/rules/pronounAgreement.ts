@@ -1,0 +1,128 @@
+import { findHeadNoun, findPhraseEndingAt, listPhraseChain } from '../analysis/nounPhrases';
+import { existsBefore, getNominal, isDelimiter, isPersonNoun, skipAdverbsAfter, type Token } from '../analysis/token';
+import { isFiniteVerb, isFormOf, isFormOfAny } from '../analysis/verbs';
+import { DEMONSTRATIVES } from '../lexicon/functionWords';
+import { agreesWith, differsInGender, inflectNominal, type Features } from '../lexicon/inflection';
+import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
+import { createWordMap, createWordSet } from '../text/wordLists';
+import { createAgreementFinding, inflectToAgree } from './agreement';
+import type { Finding, Rule, RuleContext } from './rule';
+
+const DETERMINERS_BY_NEUTER = createWordMap('esto:este eso:ese aquello:aquel lo:el');
+const PARTITIVE_PRONOUNS = createWordSet('uno alguno ninguno mucho varios');
+const DATIVE_VERBS = createWordSet('dar decir preguntar contar pedir enseñar mostrar explicar regalar escribir enviar');
+
+/** esto libro, por eso razón, lo problemas */
+function checkNeuterBeforeNoun(token: Token, { lexicon }: RuleContext): Finding | undefined {
+  const { previous, next } = token;
+  const masculine = DETERMINERS_BY_NEUTER.get(token.word);
+  const noun =
+    masculine && next.tag === 'noun' && next.entry.isListed && !next.entry.adjective ? next.entry.noun : undefined;
+  const determiner = masculine && lexicon.getEntry(masculine).determiner;
+  if (!noun?.gender || !determiner || next.entry.hasCoreVerb) return undefined;
+
+  // The neuter may stand alone before a noun: ¿es eso verdad?, llaman a eso amor, lo hombre que es.
+  const isPredicate =
+    previous.word === 'a' || isFormOf(previous, 'ser') || existsBefore(token, ({ word }) => word === '¿', 3);
+  if (
+    isPredicate ||
+    (token.word === 'lo' && (next.entry.verbs.length > 0 || (noun.isPerson && next.next.word === 'que')))
+  )
+    return undefined;
+  return {
+    pattern: 'agreement.gender',
+    first: token,
+    replacement: inflectNominal(determiner, noun),
+    reason: {
+      en: `a neuter word cannot go with a noun such as “${next.word}”`,
+      es: `una palabra neutra no acompaña a un sustantivo como “${next.word}”`,
+      pt: `uma palavra neutra não acompanha um substantivo como “${next.word}”`,
+    },
+  };
+}
+
+/** The number that the pronoun of a partitive must have, where the clause shows it: es unos de, mucho de mis amigos son. */
+function findPartitiveNumber({ word, previous }: Token): Features['number'] {
+  if (word.startsWith('much')) return 'plural';
+  return /^un[oa]s$/.test(word) && /^(es|era|fue)$/.test(previous.word) ? 'singular' : undefined;
+}
+
+/** uno de las casas, mucho de mis amigos */
+function checkPartitive(token: Token): Finding | undefined {
+  const { previous, next } = token;
+  const pronoun = next.word === 'de' && next.next.tag === 'determiner' ? token.entry.determiner : undefined;
+  const head = pronoun && PARTITIVE_PRONOUNS.has(pronoun.lemma) ? findHeadNoun(next.next) : undefined;
+  const noun = head && getNominal(head);
+  if (!pronoun || !head || noun?.number !== 'plural' || previous.tag === 'noun') return undefined;
+
+  // Mucho may be an adverb or a neuter: hablo mucho de mis clases.
+  const mayBeAdverb = token.word === 'mucho' && !isDelimiter(previous) && previous.tag !== 'conjunction';
+  // A woman may be one of a mixed group: una de mis hijos.
+  const gender =
+    pronoun.gender === 'feminine' && pronoun.number === 'singular' && isPersonNoun(head) ? undefined : noun.gender;
+  const number = findPartitiveNumber(token);
+  return mayBeAdverb
+    ? undefined
+    : inflectToAgree(token, pronoun, {
+        head: number === 'singular' && !differsInGender(pronoun, noun) ? previous : head,
+        gender,
+        number,
+      });
+}
+
+/** este es mi casa */
+function checkDemonstrativeSubject(token: Token): Finding | undefined {
+  const pronoun = DEMONSTRATIVES.has(token.word) && token.tag === 'pronoun' ? token.entry.determiner : undefined;
+  if (!pronoun || !(isDelimiter(token.previous) || token.previous.tag === 'conjunction')) return undefined;
+
+  const verb = skipAdverbsAfter(token);
+  const predicate = skipAdverbsAfter(verb);
+  const head =
+    isFormOf(verb, 'ser') && predicate.tag === 'determiner' && !/^(al|del)$/.test(predicate.word)
+      ? findHeadNoun(predicate)
+      : undefined;
+  const hasAntecedent = existsBefore(
+    token,
+    (other) => other.tag === 'name' || (other.tag === 'noun' && agreesWith(pronoun, getNominal(other) ?? {})),
+  );
+  if (!head || hasAntecedent) return undefined;
+  const { gender, number } = getNominal(head) ?? ({} as Features);
+  return inflectToAgree(token, pronoun, { head, gender, number });
+}
+
+/** la casa en el que vivo */
+function checkRelativeArticle(token: Token): Finding | undefined {
+  const { previous, next } = token;
+  const article = /^(que|cual|cuales)$/.test(next.word) && previous.word === 'en' ? token.entry.determiner : undefined;
+  const phrase = article?.lemma === 'el' ? findPhraseEndingAt(previous.previous) : undefined;
+  if (!article || phrase?.head.tag !== 'noun' || listPhraseChain(phrase).length > 1) return undefined;
+  if (existsBefore(phrase.head, (other) => other.tag === 'noun' && agreesWith(article, getNominal(other) ?? {})))
+    return undefined;
+  return inflectToAgree(token, article, { head: phrase.head, gender: getNominal(phrase.head)?.gender });
+}
+
+/** ella mismo, nosotros mismo */
+function checkMismo(token: Token): Finding | undefined {
+  const { entry, previous } = token;
+  const pronoun = entry.adjective?.lemma === 'mismo' ? SUBJECT_PRONOUNS.get(previous.word) : undefined;
+  return pronoun && entry.adjective && inflectToAgree(token, entry.adjective, { ...pronoun, head: previous });
+}
+
+/** le dije a mis padres, decirle a mis padres */
+function checkDativeNumber(token: Token): Finding | undefined {
+  if (!isFormOfAny(token, DATIVE_VERBS) || token.next.word !== 'a') return undefined;
+  const holder = token.previous.word === 'le' && isFiniteVerb(token) ? token.previous : token;
+  const head = token.next.next.tag === 'determiner' ? findHeadNoun(token.next.next) : undefined;
+  const hasSingularDative = holder.word === 'le' || token.entry.verbs[0]?.pronouns.at(-1) === 'le';
+  if (!hasSingularDative || !head || !isPersonNoun(head) || getNominal(head)?.number !== 'plural') return undefined;
+  return createAgreementFinding(holder, {}, { head, number: 'plural' }, `${holder.word}s`);
+}
+
+export const pronounAgreementRules: Rule[] = [
+  { check: checkNeuterBeforeNoun, tags: ['pronoun'] },
+  { check: checkPartitive, tags: ['pronoun', 'adverb'] },
+  { check: checkDemonstrativeSubject, tags: ['pronoun'] },
+  { check: checkRelativeArticle, tags: ['determiner'] },
+  { check: checkMismo, tags: ['adjective', 'noun'] },
+  { check: checkDativeNumber, tags: ['verb'] },
+];
