@@ -22,6 +22,7 @@ import {
   getFiniteReading,
   isFormOf,
   isFormOfAny,
+  isInfinitive,
   isUnambiguousSer,
 } from '../analysis/verbs';
 import { SHORT_FORMS } from '../lexicon/functionWords';
