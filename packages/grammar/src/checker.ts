@@ -5,6 +5,7 @@ import { findCorrections, preparePassage, type Correction } from './engine';
 import { createLexicon } from './lexicon/lexicon';
 import { createSpeller } from './spelling/speller';
 import type { CheckOptions, GrammarChecker, GrammarMatch, TextAnalysis } from './types';
+import { warmUpChecker } from './warmUp';
 
 const MESSAGE_FORMATS: Record<UiLang, (original: string, replacement: string, reason: string) => string> = {
   en: (original, replacement, reason) => `Use “${replacement}” instead of “${original}”: ${reason}.`,
@@ -45,5 +46,7 @@ export async function createGrammarChecker(): Promise<GrammarChecker> {
     return summarizeSentences(text, sentences);
   }
 
-  return { checkText, analyzeText };
+  const checker = { checkText, analyzeText };
+  await warmUpChecker(checker);
+  return checker;
 }

@@ -1,6 +1,6 @@
 import type { MistakePattern } from '@coach/domain';
 import { chooseTag, tagTokens } from './analysis/tagger';
-import { isSentenceInitial, listTokens, type Token } from './analysis/token';
+import { isSentenceInitial, listTokens, type Tag, type Token } from './analysis/token';
 import { GRAMMAR_RULES, WORD_RULES } from './rules';
 import type { Finding, Reason, Rule, RuleContext } from './rules/rule';
 import { copyCase, isCapitalized } from './text/orthography';
@@ -59,23 +59,40 @@ function keepExplanation(correction: Correction, earlier: Correction | undefined
 }
 
 /** A correction replaces the single-word ones inside its span, since it includes them. Any other overlap discards it. */
-function runRules(rules: Rule[], context: RuleContext, corrections: CorrectionsByToken): void {
-  for (const { check, tags } of rules) {
-    for (const token of context.passage.tokens) {
-      if (tags ? !tags.includes(token.tag) : token.tag === 'foreign') continue;
-      const finding = check(token, context);
-      if (!finding?.replacement) continue;
+function recordFinding(finding: Finding, context: RuleContext, corrections: CorrectionsByToken): void {
+  if (!finding.replacement) return;
+  const correction = keepExplanation(createCorrection(finding, finding.replacement), corrections.get(finding.first));
+  if (correction.tokens.some((token) => corrections.get(token)?.isSingleWord === false)) return;
 
-      const correction = keepExplanation(
-        createCorrection(finding, finding.replacement),
-        corrections.get(finding.first),
-      );
-      if (correction.tokens.some((spanToken) => corrections.get(spanToken)?.isSingleWord === false)) continue;
-      // Speech mode still applies an accent correction, because a transcript may lack the accent.
-      const isReported = context.mode === 'writing' || !WRITING_ONLY_PATTERNS.has(finding.pattern);
-      if (isReported) correction.tokens.forEach((spanToken) => corrections.set(spanToken, correction));
-      applyCorrection(correction, context);
-    }
+  // Speech mode still applies an accent correction, because a transcript may lack the accent.
+  const isReported = context.mode === 'writing' || !WRITING_ONLY_PATTERNS.has(finding.pattern);
+  if (isReported) correction.tokens.forEach((token) => corrections.set(token, correction));
+  applyCorrection(correction, context);
+}
+
+function groupByTag(tokens: Token[]): Map<Tag, Token[]> {
+  const tokensByTag = new Map<Tag, Token[]>();
+  for (const token of tokens) {
+    const group = tokensByTag.get(token.tag);
+    if (group) group.push(token);
+    else tokensByTag.set(token.tag, [token]);
+  }
+  return tokensByTag;
+}
+
+function runCheck(check: Rule['check'], tokens: Token[], context: RuleContext, corrections: CorrectionsByToken): void {
+  for (const token of tokens) {
+    const finding = check(token, context);
+    if (finding) recordFinding(finding, context, corrections);
+  }
+}
+
+function runRules(rules: Rule[], context: RuleContext, corrections: CorrectionsByToken): void {
+  const tokens = context.passage.tokens.filter((token) => token.tag !== 'foreign');
+  const tokensByTag = groupByTag(tokens);
+  for (const { check, tags } of rules) {
+    if (!tags) runCheck(check, tokens, context, corrections);
+    else for (const tag of tags) runCheck(check, tokensByTag.get(tag) ?? [], context, corrections);
   }
 }
 

@@ -1,11 +1,12 @@
 import { findHeadNoun } from '../analysis/nounPhrases';
 import { findAfter, getLemma, getNominal, isSentenceInitial, type Token } from '../analysis/token';
 import { getFiniteReading, isFormOf, isFormOfAny } from '../analysis/verbs';
-import { STRESSED_A_NOUNS } from '../lexicon/functionWords';
+import { INDEFINITE_ARTICLES, STRESSED_A_NOUNS } from '../lexicon/functionWords';
 import { LANGUAGES, LIKING_VERBS, MONTHS, PLACE_NOUNS, WEEKDAYS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
-import type { Finding, Reason, Rule, RuleContext } from './rule';
+import { deleteToken, type Finding, type Reason, type Rule, type RuleContext } from './rule';
 
+const GENERIC_VERBS = createWordSet('ser estar poder deber');
 const MOTION_VERBS = createWordSet('ir llegar volver regresar asistir caminar viajar venir');
 const BARE_SUBJECT_NOUNS = createWordSet(
   'mamá papá mami papi abuela abuelo abuelita abuelito dios don tía tío gracias parte',
@@ -50,21 +51,26 @@ function checkArticleAfterGustar(token: Token): Finding | undefined {
   return insertArticle(token, explainSubjectArticle(token, verb));
 }
 
-/** Escuela es importante. */
+/** Escuela es importante. Headlines and literature allow a bare subject before most other verbs. */
 function checkBareSubject(token: Token, { mode }: RuleContext): Finding | undefined {
-  const { previous } = token;
-  const opensClause =
-    (isSentenceInitial(token) && mode === 'writing') ||
-    previous.word === 'porque' ||
-    (previous.word === 'que' && previous.previous.tag === 'verb');
-  if (token.tag !== 'noun' || !opensClause || (token.entry.adjective && !LANGUAGES.has(token.word))) return undefined;
-  if (BARE_SUBJECT_NOUNS.has(token.word) || MONTHS.has(token.word) || token.entry.hasCoreVerb) return undefined;
+  const { word, entry, previous } = token;
+  const followsConjunction =
+    /^(porque|aunque|cuando)$/.test(previous.word) || (previous.word === 'que' && previous.previous.tag === 'verb');
+  if (!followsConjunction && !(isSentenceInitial(token) && mode === 'writing')) return undefined;
+  if (
+    BARE_SUBJECT_NOUNS.has(word) ||
+    MONTHS.has(word) ||
+    entry.hasCoreVerb ||
+    (entry.adjective && !LANGUAGES.has(word))
+  )
+    return undefined;
 
   const verb = findAfter(token, (other) => other.tag !== 'adjective' && other.word !== 'no');
-  const expectedPerson = getNominal(token)?.number === 'plural' ? '3p' : '3s';
-  const isSubject =
-    (isFormOf(verb, 'ser') || isFormOf(verb, 'poder')) && getFiniteReading(verb)?.person === expectedPerson;
-  return isSubject && !/^(lo|una?|el|la)$/.test(verb.next.word)
+  if (getFiniteReading(verb)?.person !== (getNominal(token)?.number === 'plural' ? '3p' : '3s')) return undefined;
+  const isGenericPeople =
+    (word === 'gente' || word === 'personas') && token.next.tag !== 'adjective' && verb.word !== 'hay';
+  const isPredicate = /^(lo|el|la)$/.test(verb.next.word);
+  return isGenericPeople || (isFormOfAny(verb, GENERIC_VERBS) && !isPredicate)
     ? insertArticle(token, explainSubjectArticle(token, verb))
     : undefined;
 }
@@ -104,7 +110,11 @@ function checkArticleBeforePlace(token: Token): Finding | undefined {
 function checkWeekday(token: Token): Finding | undefined {
   const hasArticle = /^(el|los)$/.test(token.next.word);
   const weekday = hasArticle ? token.next.next : token.next;
-  if (token.word !== 'en' || !WEEKDAYS.has(weekday.word)) return undefined;
+  if (
+    !(token.word === 'en' || (token.word === 'a' && !hasArticle && isSentenceInitial(token))) ||
+    !WEEKDAYS.has(weekday.word)
+  )
+    return undefined;
   if (['pensar', 'caer', 'convertir', 'nacer', 'estar'].some((verb) => isFormOf(token.previous, verb)))
     return undefined;
   // A bare "en domingo" is correct in the generic sense of "on a Sunday", so only a sentence opener is flagged.
@@ -122,25 +132,42 @@ function checkWeekday(token: Token): Finding | undefined {
   };
 }
 
-/** un otro libro, la mi casa, un mil euros */
+function excludesNextWord({ word, previous, next }: Token): boolean {
+  if (INDEFINITE_ARTICLES.has(word) && getLemma(next) === 'otro') return previous.word !== 'cada';
+  if (word === 'un') return next.word === 'cien' && next.next.word !== 'por';
+  const isArticle = /^(el|la|los|las)$/.test(word);
+  return (
+    isArticle && (getLemma(next) === 'ambos' || (/^(mi|tu|su)s?$/.test(next.word) && findHeadNoun(next) !== undefined))
+  );
+}
+
+function explainExclusion(first: Token): Reason {
+  const words = `“${first.word}” + “${first.next.word}”`;
+  return {
+    en: `${words} is not a possible combination`,
+    es: `${words} no es una combinación posible`,
+    pt: `${words} não é uma combinação possível`,
+  };
+}
+
+/** un otro libro, la mi casa, los ambos */
 function checkRedundantArticle(token: Token): Finding | undefined {
-  const { word, next } = token;
-  const precedesOtro = /^(un|una|unos|unas)$/.test(word) && getLemma(next) === 'otro' && token.previous.word !== 'cada';
-  const precedesNumber = word === 'un' && next.word === 'cien' && next.next.word !== 'por';
-  const precedesPossessive =
-    /^(el|la|los|las)$/.test(word) && /^(mis?|tus?|sus?)$/.test(next.word) && findHeadNoun(next) !== undefined;
-  if (!precedesOtro && !precedesNumber && !precedesPossessive) return undefined;
+  if (!excludesNextWord(token)) return undefined;
   return {
     pattern: 'article',
     first: token,
-    last: next,
-    replacement: next.word,
-    reason: {
-      en: `“${word}” is not used before “${next.word}”`,
-      es: `no se pone “${word}” delante de “${next.word}”`,
-      pt: `não se usa “${word}” antes de “${next.word}”`,
-    },
+    last: token.next,
+    replacement: token.next.word,
+    reason: explainExclusion(token),
   };
+}
+
+/** mi el libro, del el parque */
+function checkSecondArticle(token: Token): Finding | undefined {
+  const { previous } = token;
+  if (!/^(el|la|los|las)$/.test(token.word) || previous.tag !== 'determiner') return undefined;
+  if (!/^(al|del|mis|tus|sus?)$/.test(previous.word) && previous.word !== token.word) return undefined;
+  return { pattern: 'article', ...deleteToken(token), reason: explainExclusion(previous) };
 }
 
 export const articleRules: Rule[] = [
@@ -150,4 +177,5 @@ export const articleRules: Rule[] = [
   { check: checkArticleAfterTodos, tags: ['noun'] },
   { check: checkArticleBeforePlace, tags: ['noun'] },
   { check: checkWeekday, tags: ['preposition'] },
+  { check: checkSecondArticle, tags: ['determiner'] },
 ];

@@ -9,17 +9,18 @@ import {
   skipAdverbsAfter,
   type Token,
 } from '../analysis/token';
-import { isFiniteVerb } from '../analysis/verbs';
+import { isFiniteVerb, isInfinitive } from '../analysis/verbs';
 import { deleteToken, getInlineText, type Finding, type Rule } from './rule';
 
 /** Connectors that the standard orthography always sets off with a comma at the start of a sentence. */
 const matchOpeningConnector = createPhraseList(`
   sin embargo, no obstante, por ejemplo, además, por lo tanto, en conclusión, en resumen, por otro lado,
-  por otra parte, en primer lugar, en segundo lugar, por último, es decir, en cambio`);
+  por otra parte, en primer lugar, en segundo lugar, por último, es decir, en cambio, de hecho, en mi opinión,
+  afortunadamente, desafortunadamente`);
 
 /** Writers commonly omit the comma after a shorter clause. */
 const MIN_CLAUSE_WORD_COUNT = 5;
-const MAX_LIST_ITEM_WORD_COUNT = 3;
+const MAX_LIST_ITEM_WORD_COUNT = 4;
 
 function checkCommaAfterConnector(token: Token): Finding | undefined {
   const match = token.previous.tag === 'boundary' ? matchOpeningConnector(token) : undefined;
@@ -59,24 +60,36 @@ function checkCommaBeforePero(token: Token): Finding | undefined {
   };
 }
 
+function isNominalToken({ tag }: Token): boolean {
+  return tag === 'noun' || tag === 'adjective' || tag === 'unknown';
+}
+
 /** pan, queso, y vino */
 function checkSerialComma(token: Token): Finding | undefined {
-  if (token.word !== ',' || !/^[yeou]$/.test(token.next.word) || isDelimiter(token.previous)) return undefined;
+  const { previous, next } = token;
+  if (token.word !== ',' || !/^[yeou]$/.test(next.word)) return undefined;
   const earlierComma = findBefore(token, endsListItem, MAX_LIST_ITEM_WORD_COUNT + 1);
-  const listEnd = findAfter(token.next, endsListItem);
-  const { tag } = token.previous;
-  const isList = earlierComma.word === ',' && earlierComma.previous.tag === tag && /^[.!?]$/.test(listEnd.word);
+  const itemEnds = [earlierComma.previous, previous];
+  const isList = earlierComma.word === ',' && (itemEnds.every(isNominalToken) || isInfinitive(earlierComma.next));
+  if (!isList || !/^[.!?]$/.test(findAfter(next, endsListItem).word)) return undefined;
+
   // The comma may close an apposition or an aside: mi amigo, el médico, y su mujer.
-  const mayCloseAside =
-    isPersonNoun(token.previous) || (['preposition', 'adverb'].includes(earlierComma.next.tag) && tag !== 'adjective');
-  if (!isList || mayCloseAside || tag === 'name') return undefined;
+  const opensAside =
+    earlierComma.next.tag === 'preposition' || (earlierComma.next.tag === 'adverb' && previous.tag !== 'adjective');
+  const isDescription =
+    earlierComma.previous.tag === 'noun' &&
+    previous.tag === 'adjective' &&
+    earlierComma.next.tag !== 'noun' &&
+    earlierComma.next.tag !== 'determiner' &&
+    !isInfinitive(earlierComma.next);
+  if (isPersonNoun(previous) || opensAside || isDescription) return undefined;
   return {
     pattern: 'punctuation',
     ...deleteToken(token),
     reason: {
-      en: `Spanish puts no comma before the “${token.next.word}” that ends a list`,
-      es: `no se escribe coma delante de la “${token.next.word}” que cierra una enumeración`,
-      pt: `não se usa vírgula antes do “${token.next.word}” que fecha uma enumeração`,
+      en: `Spanish puts no comma before the “${next.word}” that ends a list`,
+      es: `no se escribe coma delante de la “${next.word}” que cierra una enumeración`,
+      pt: `não se usa vírgula antes do “${next.word}” que fecha uma enumeração`,
     },
   };
 }

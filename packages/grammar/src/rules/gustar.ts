@@ -1,6 +1,7 @@
 import { findHeadNoun, findPhraseEndingAt, findPreposition } from '../analysis/nounPhrases';
 import { findPreverbalPhrase } from '../analysis/subjects';
 import {
+  existsBefore,
   findAfter,
   getLemma,
   getNominal,
@@ -123,13 +124,22 @@ function checkPersonalConstruction(token: Token): Finding | undefined {
 function checkExperiencerPreposition(token: Token): Finding | undefined {
   const reading = isFormOfAny(token, GUSTAR_VERBS) ? getFiniteReading(token) : undefined;
   const phrase = reading && findPreverbalPhrase(token);
-  if (!reading || !phrase || phrase.isCoordinated || !(phrase.isHuman || phrase.head.tag === 'name')) return undefined;
+  if (
+    !reading ||
+    !phrase ||
+    (phrase.isCoordinated && phrase.head.tag === 'pronoun') ||
+    !(phrase.isHuman || phrase.head.tag === 'name')
+  )
+    return undefined;
 
   const hasTheme = findTheme(skipAdverbsAfter(token)) !== undefined;
   const matchesClitic = token.previous.word === DATIVE_PRONOUNS[phrase.person] && reading.person.startsWith('3');
   const lacksClitic = token.previous.tag !== 'clitic' && LIKING_VERBS.has(reading.infinitive) && phrase.isHuman;
   const isWrong = matchesClitic ? hasTheme || !phrase.person.startsWith('3') : lacksClitic && hasTheme;
-  const maySharePreposition = phrase.mayBeCoordinated && phrase.head.tag !== 'pronoun';
+  const maySharePreposition =
+    phrase.mayBeCoordinated &&
+    phrase.head.tag !== 'pronoun' &&
+    existsBefore(phrase.first, ({ word }) => word === 'a' || word === 'al', 6);
   if (!isWrong || maySharePreposition) return undefined;
 
   const stressedPronoun = STRESSED_PRONOUNS.get(phrase.first.word);

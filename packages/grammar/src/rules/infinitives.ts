@@ -65,7 +65,6 @@ function mayEndClause(verb: Token): boolean {
 /** puedo hablo, me gusta leyendo, tengo que estudio */
 function checkVerbAfterModal(token: Token): Finding | undefined {
   const { previous } = token;
-  if (token.tag !== 'verb') return undefined;
   const isObligation =
     previous.word === 'que' && (isFormOf(previous.previous, 'tener') || previous.previous.word === 'hay');
   if (isObligation && isPlainConjugatedVerb(token))
@@ -173,6 +172,22 @@ function checkCoordinatedInfinitive(token: Token): Finding | undefined {
   };
 }
 
+/** voy a me ducho, después de se levantó */
+function checkPronounAndVerbAfterPreposition(token: Token): Finding | undefined {
+  const pronoun = token.previous;
+  const { previous } = pronoun;
+  const reading = pronoun.tag === 'clitic' && isPlainConjugatedVerb(token) ? getFiniteReading(token) : undefined;
+  const isGoverned =
+    previous.word === 'de'
+      ? /^(antes|después)$/.test(previous.previous.word)
+      : previous.word === 'a'
+        ? isFormOf(previous.previous, 'ir')
+        : previous.word === 'sin';
+  if (!reading || !isGoverned) return undefined;
+  const replacement = attachPronouns(reading.infinitive, [pronoun.word]);
+  return { ...createInfinitiveFinding(token, previous.word), first: pronoun, last: token, replacement };
+}
+
 export const infinitiveRules: Rule[] = [
   { check: checkVerbAfterPreposition, tags: ['verb'] },
   { check: checkVerbAfterModal, tags: ['verb'] },
@@ -181,4 +196,5 @@ export const infinitiveRules: Rule[] = [
   { check: checkQueBeforeInfinitive, tags: ['conjunction'] },
   { check: checkMissingAuxiliary, tags: ['verb'] },
   { check: checkCoordinatedInfinitive, tags: ['verb'] },
+  { check: checkPronounAndVerbAfterPreposition, tags: ['verb'] },
 ];

@@ -46,6 +46,8 @@ function opensIndirectQuestion(token: Token): boolean {
   const { word, previous, next } = token;
   const verb =
     previous.entry.wordClass === 'preposition' || previous.word === 'exactamente' ? previous.previous : previous;
+  if (word === 'como' && previous.word === 'y' && hasTense(next, 'infinitive'))
+    return existsBefore(token, (other) => other.entry.verbs.some((reading) => KNOWLEDGE_VERBS.has(reading.infinitive)));
   const infinitive =
     verb.word === 'se'
       ? 'saber'

@@ -9,7 +9,7 @@ import { prependPreposition, type Finding, type Rule } from './rule';
 
 const TRANSITIVE_VERBS = createWordSet(`
   ver visitar conocer amar ayudar llamar invitar extrañar admirar abrazar besar saludar escuchar mirar esperar buscar
-  cuidar respetar apoyar querer odiar acompañar proteger matar salvar recoger encontrar llevar inspirar preguntar abandonar describir olvidar recordar convencer atacar rescatar`);
+  cuidar respetar apoyar querer odiar acompañar proteger matar salvar recoger encontrar llevar inspirar preguntar decir presentar calmar abandonar describir olvidar recordar convencer atacar rescatar`);
 /** Verbs whose object, when it is a name, is a person and not a place or a title. */
 const PERSON_ONLY_VERBS = createWordSet('ayudar invitar abrazar besar saludar acompañar');
 
@@ -40,6 +40,8 @@ function findPersonObject(verb: Token, first: Token): Token | undefined {
     (first.word === 'alguien' && !isFormOf(verb, 'buscar') && !isFormOf(verb, 'querer') && !isFormOf(verb, 'encontrar'))
   )
     return first;
+  if (/^(él|ella|ellos|ellas)$/.test(first.word))
+    return verb.entry.verbs.every(({ person }) => person?.startsWith('1')) ? first : undefined;
   if (first.tag === 'name')
     return isFormOfAny(verb, PERSON_ONLY_VERBS) || getGivenNameGender(first.word) ? first : undefined;
   const isSpecific =

@@ -5,7 +5,7 @@ import { existsBefore, getLemma, isPersonNoun, skipAdverbsBefore, type Token } f
 import { getFiniteReading, isFiniteVerb, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
 import { POSSESSIVES } from '../lexicon/functionWords';
 import { PLACE_NAMES } from '../lexicon/names';
-import { PLACE_NOUNS, TIME_NOUNS } from '../lexicon/wordClasses';
+import { PARTITIVE_NOUNS, PLACE_NOUNS, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordMap, createWordSet } from '../text/wordLists';
 import { deleteToken, prependPreposition, replacePreposition, type Finding, type Reason, type Rule } from './rule';
 
@@ -195,7 +195,16 @@ function checkTimeAdverb(token: Token): Finding | undefined {
 function checkDestination(token: Token): Finding | undefined {
   if (!isFormOf(token, 'asistir') && !/^(voy|vamos|fui|fuimos|ir)$/.test(token.word)) return undefined;
   const head = findDefiniteComplement(token);
-  const isDestination = head && (PLACE_NOUNS.has(head.word) || (getLemma(head) === 'clase' && token.word !== 'fuimos'));
+  const isDestination =
+    head &&
+    (PLACE_NOUNS.has(head.word) ||
+      (!token.word.startsWith('fu') &&
+        head.entry.isListed &&
+        !isPersonNoun(head) &&
+        !head.entry.adjective &&
+        !PARTITIVE_NOUNS.has(head.word) &&
+        head.word !== 'familia') ||
+      (getLemma(head) === 'clase' && token.word !== 'fuimos'));
   return isDestination ? insertPreposition(token, 'a') : undefined;
 }
 

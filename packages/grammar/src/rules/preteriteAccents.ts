@@ -52,7 +52,7 @@ function isFirstPersonMeant(verb: Token): boolean {
     !existsAfter(verb, ({ word }) => word === 'que');
   if (isNarrativeCuando) return true;
   if (
-    existsBefore(verb, ({ word }) => SUBJUNCTIVE_LICENSORS.has(word), 8) ||
+    existsBefore(verb, ({ word, previous }) => SUBJUNCTIVE_LICENSORS.has(word) && previous.word !== 'así', 8) ||
     /^(lo|o|quien|donde|como|usted)$/.test(verb.next.word)
   )
     return false;

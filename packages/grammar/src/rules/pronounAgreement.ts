@@ -8,14 +8,14 @@ import { createWordMap, createWordSet } from '../text/wordLists';
 import { createAgreementFinding, inflectToAgree } from './agreement';
 import type { Finding, Rule, RuleContext } from './rule';
 
-const DETERMINERS_BY_NEUTER = createWordMap('esto:este eso:ese aquello:aquel lo:el');
+const DETERMINERS_BY_PRONOUN = createWordMap('esto:este eso:ese aquello:aquel lo:el le:el les:el');
 const PARTITIVE_PRONOUNS = createWordSet('uno alguno ninguno mucho varios');
 const DATIVE_VERBS = createWordSet('dar decir preguntar contar pedir enseñar mostrar explicar regalar escribir enviar');
 
 /** esto libro, por eso razón, lo problemas */
-function checkNeuterBeforeNoun(token: Token, { lexicon }: RuleContext): Finding | undefined {
+function checkPronounBeforeNoun(token: Token, { lexicon }: RuleContext): Finding | undefined {
   const { previous, next } = token;
-  const masculine = DETERMINERS_BY_NEUTER.get(token.word);
+  const masculine = DETERMINERS_BY_PRONOUN.get(token.word);
   const noun =
     masculine && next.tag === 'noun' && next.entry.isListed && !next.entry.adjective ? next.entry.noun : undefined;
   const determiner = masculine && lexicon.getEntry(masculine).determiner;
@@ -26,7 +26,7 @@ function checkNeuterBeforeNoun(token: Token, { lexicon }: RuleContext): Finding 
     previous.word === 'a' || isFormOf(previous, 'ser') || existsBefore(token, ({ word }) => word === '¿', 3);
   if (
     isPredicate ||
-    (token.word === 'lo' && (next.entry.verbs.length > 0 || (noun.isPerson && next.next.word === 'que')))
+    (token.word.startsWith('l') && (next.entry.verbs.length > 0 || (noun.isPerson && next.next.word === 'que')))
   )
     return undefined;
   return {
@@ -34,9 +34,9 @@ function checkNeuterBeforeNoun(token: Token, { lexicon }: RuleContext): Finding 
     first: token,
     replacement: inflectNominal(determiner, noun),
     reason: {
-      en: `a neuter word cannot go with a noun such as “${next.word}”`,
-      es: `una palabra neutra no acompaña a un sustantivo como “${next.word}”`,
-      pt: `uma palavra neutra não acompanha um substantivo como “${next.word}”`,
+      en: `that pronoun cannot go with a noun such as “${next.word}”`,
+      es: `ese pronombre no acompaña a un sustantivo como “${next.word}”`,
+      pt: `esse pronome não acompanha um substantivo como “${next.word}”`,
     },
   };
 }
@@ -119,7 +119,7 @@ function checkDativeNumber(token: Token): Finding | undefined {
 }
 
 export const pronounAgreementRules: Rule[] = [
-  { check: checkNeuterBeforeNoun, tags: ['pronoun'] },
+  { check: checkPronounBeforeNoun, tags: ['pronoun', 'clitic'] },
   { check: checkPartitive, tags: ['pronoun', 'adverb'] },
   { check: checkDemonstrativeSubject, tags: ['pronoun'] },
   { check: checkRelativeArticle, tags: ['determiner'] },

@@ -161,11 +161,32 @@ function checkMiAndMe(token: Token): Finding | undefined {
   };
 }
 
+/** más alto que mí, como ti */
+function checkPronounAfterConjunction(token: Token): Finding | undefined {
+  const { word, previous, next } = token;
+  const isObjectForm = word === 'mí' || word === 'ti' || (word === 'mi' && /^[.,!?]$/.test(next.word));
+  if (!isObjectForm || (previous.word !== 'que' && previous.word !== 'como')) return undefined;
+  return {
+    pattern: 'pronoun.choice',
+    first: token,
+    replacement: word === 'ti' ? 'tú' : 'yo',
+    reason: {
+      en: `“${previous.word}” is followed by the subject pronoun`,
+      es: `después de “${previous.word}” va el pronombre de sujeto`,
+      pt: `depois de “${previous.word}” vem o pronome de sujeito`,
+    },
+  };
+}
+
 export const pronounSpellingRules: Rule[] = [{ check: checkMiAndMe }];
 
 export const pronounRules: Rule[] = [
-  { check: checkPronounPair, tags: ['clitic', 'determiner', 'pronoun'] },
+  {
+    check: checkPronounPair,
+    tags: ['clitic', 'determiner', 'pronoun'],
+  },
   { check: checkPronounAfterPreposition, tags: ['clitic', 'determiner', 'pronoun'] },
   { check: checkPronounBeforeInfinitive, tags: ['clitic', 'determiner', 'pronoun'] },
   { check: checkPronounAfterConjugatedVerb, tags: ['clitic', 'determiner', 'pronoun'] },
+  { check: checkPronounAfterConjunction, tags: ['pronoun', 'determiner'] },
 ];

@@ -1,4 +1,5 @@
 import { attachPronouns, REFLEXIVE_PRONOUNS } from '@coach/spanish';
+import { hasHumanSubject } from '../analysis/subjects';
 import { existsBefore, findAfter, isDelimiter, type Token } from '../analysis/token';
 import { findConjugatedVerb, getFiniteReading, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
 import { DEGREE_ADVERBS } from '../lexicon/functionWords';
@@ -7,7 +8,9 @@ import { createWordMap, createWordSet } from '../text/wordLists';
 import type { Finding, Reason, Rule } from './rule';
 
 /** Verbs that are always pronominal before this preposition. */
-const PRONOMINAL_PREPOSITIONS = createWordMap('enamorar:de quejar:de preocupar:por mudar:a graduar:de arrepentir:de');
+const PRONOMINAL_PREPOSITIONS = createWordMap(
+  'enamorar:de quejar:de preocupar:por mudar:a graduar:de arrepentir:de enojar:con  casar:con',
+);
 /** Verbs that are pronominal when they have no object. */
 const ROUTINE_VERBS = createWordSet('levantar acostar duchar divertir');
 
@@ -27,10 +30,19 @@ function requiresPronoun(verb: Token, infinitive: string): boolean {
   }
   if (infinitive === 'llamar')
     return verb.word === 'llamo' && complement.tag === 'name' && isDelimiter(complement.next);
-  if (!ROUTINE_VERBS.has(infinitive)) return PRONOMINAL_PREPOSITIONS.get(infinitive) === complement.word;
+  if (!ROUTINE_VERBS.has(infinitive)) {
+    const mayHaveObject = infinitive === 'casar' || infinitive === 'preocupar';
+    return PRONOMINAL_PREPOSITIONS.get(infinitive) === complement.word && (!mayHaveObject || hasHumanSubject(verb));
+  }
   const isClockTime =
     complement.word === 'a' && complement.next.next.tag === 'numeral' && complement.next.next.next.tag !== 'noun';
-  return verb.entry.verbs[0]?.person?.startsWith('1') === true && (isClockTime || isDelimiter(complement));
+  return (
+    verb.entry.verbs[0]?.person?.startsWith('1') === true &&
+    (isClockTime ||
+      isDelimiter(complement) ||
+      (complement.word === 'y' && infinitive !== 'levantar') ||
+      (complement.word === 'temprano' && isDelimiter(complement.next)))
+  );
 }
 
 /** siento triste, levanto a las siete */

@@ -17,7 +17,7 @@ import type { Finding, Reason, Rule } from './rule';
 
 const STATE_ADJECTIVES = createWordSet(`
   contento enfermo enojado enfadado emocionado preocupado estresado embarazado enamorado harto sentado acostumbrado
-  resfriado deprimido entusiasmado asustado ubicado situado lleno dispuesto satisfecho avergonzado`);
+  resfriado deprimido entusiasmado asustado ubicado situado lleno dispuesto satisfecho avergonzado devastado decepcionado frustrado`);
 /** States when said of a person, but qualities or passives when said of a thing: el viaje es cansado. */
 const PERSONAL_STATE_ADJECTIVES = createWordSet('cansado ocupado muerto agotado confundido dormido');
 const QUALITY_ADJECTIVES = createWordSet(
@@ -26,7 +26,7 @@ const QUALITY_ADJECTIVES = createWordSet(
 const STATE_PREPOSITIONS = createWordMap('interesado:en orgulloso:de seguro:de listo:para agradecido:por');
 const RESULT_ADJECTIVES = createWordSet('abierto cerrado roto vacío sucio');
 const OBJECT_NOUNS = createWordSet(
-  'puerta ventana tienda banco museo restaurante vaso botella teléfono coche ropa camisa plato',
+  'puerta ventana tienda banco museo restaurante vaso botella teléfono coche ropa camisa plato casa cuarto habitación cocina baño',
 );
 const EVENT_NOUNS = createWordSet('fiesta concierto reunión boda conferencia ceremonia');
 const DISTANCE_NOUNS = createWordSet('paso piso metro tanto poquito montón nivel punto kilómetro cuadra calle');
@@ -72,7 +72,9 @@ function isStateAdjective(verb: Token, adjective: Token): boolean {
   if (STATE_ADJECTIVES.has(lemma)) return true;
   if (RESULT_ADJECTIVES.has(lemma))
     return (
-      hasTense(verb, 'present') && isDelimiter(next) && OBJECT_NOUNS.has(getLemma(findSubject(verb)?.head ?? verb))
+      hasTense(verb, 'present') &&
+      (isDelimiter(next) || next.tag === 'conjunction') &&
+      OBJECT_NOUNS.has(getLemma(findSubject(verb)?.head ?? verb))
     );
   const hasStateComplement =
     STATE_PREPOSITIONS.get(lemma) === next.word && !(lemma === 'seguro' && /^[smt][íi]$/.test(next.next.word));
@@ -130,7 +132,9 @@ function checkSerWithLocation(token: Token): Finding | undefined {
 function checkSerWithGerund(token: Token): Finding | undefined {
   const { next } = token;
   if (!isUnambiguousSer(token) || !isGerund(next)) return undefined;
-  const mayDescribeMeans = !hasHumanSubject(token) && (token.previous.tag !== 'boundary' || mayBeCleft(token));
+  const mayDescribeMeans =
+    !hasHumanSubject(token) &&
+    ((token.previous.tag !== 'boundary' && token.previous.word !== 'y') || mayBeCleft(token));
   if (mayDescribeMeans) return undefined;
   return replaceVerb(token, 'estar', {
     en: `an action in progress such as “${next.word}” takes “estar”`,

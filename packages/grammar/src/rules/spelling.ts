@@ -1,5 +1,5 @@
 import { isSentenceInitial, type Token } from '../analysis/token';
-import { isFiniteReading } from '../analysis/verbs';
+import { canBeFinite, isFiniteReading } from '../analysis/verbs';
 import { DEGREE_ADVERBS } from '../lexicon/functionWords';
 import { agreesWith } from '../lexicon/inflection';
 import type { LexiconEntry } from '../lexicon/lexicon';
@@ -13,8 +13,8 @@ const MAX_REPLACEMENT_COUNT = 3;
 const MAX_COST = 17.5;
 const MAX_SHORT_WORD_COST = 11;
 /** A word that may be a name or a deliberate English word is corrected only to a very close Spanish one. */
-const MAX_NAME_COST = 8;
-const MAX_ENGLISH_COST = 14;
+const MAX_NAME_COST = 10;
+const MAX_ENGLISH_COST = 15;
 const MIN_DOUBTFUL_WORD_LENGTH = 5;
 const WRONG_CLASS_PENALTY = 6;
 const DISAGREEMENT_PENALTY = 2;
@@ -51,11 +51,17 @@ function getMaxCost(token: Token, { lexicon }: RuleContext): number {
   if (!mayBeName && !lexicon.isEnglishWord(token.word))
     return token.word.length < MIN_DOUBTFUL_WORD_LENGTH ? MAX_SHORT_WORD_COST : MAX_COST;
   if (token.word.length < MIN_DOUBTFUL_WORD_LENGTH) return 0;
-  return mayBeName ? MAX_NAME_COST : MAX_ENGLISH_COST;
+  // A name that opens a sentence is usually its subject or a vocative.
+  const { next } = token;
+  const isNamePosition =
+    next.word === 'y' || (next.entry.verbs.some(({ person }) => person === '3s') && !next.entry.isListed);
+  if (!mayBeName) return MAX_ENGLISH_COST;
+  return isNamePosition || token.word.length === MIN_DOUBTFUL_WORD_LENGTH ? MAX_NAME_COST / 2 : MAX_NAME_COST;
 }
 
 export function isMisspelled({ kind, tag, entry, word, start, end, previous, next }: Token): boolean {
-  const isWordPart = (previous.word === '-' && previous.end === start) || (next.word === '-' && next.start === end);
+  const isWordPart =
+    (previous.word === '-' && previous.end === start) || (next.word === '-' && next.next.start === end + 1);
   return (
     !isWordPart &&
     kind === 'word' &&
@@ -111,4 +117,35 @@ function checkSpelling(token: Token, context: RuleContext): Finding | undefined 
   };
 }
 
-export const spellingRules: Rule[] = [{ check: checkFusedWords }, { check: checkSpelling }];
+/** A misspelled noun that happens to be a verb form: mi cuidad, un trabaje. */
+function checkVerbAfterDeterminer(token: Token, { lexicon, speller, mode }: RuleContext): Finding | undefined {
+  const { entry, previous } = token;
+  const { determiner } = previous.entry;
+  if (!determiner || mode === 'speech' || entry.isListed || entry.noun || entry.adjective || !canBeFinite(token))
+    return undefined;
+  const isGovernedArticle =
+    previous.previous.entry.wordClass === 'preposition' && /^(el|la|los|las|mi)$/.test(previous.word);
+  const needsNoun = /^(un|del|al|mis|tus|sus?)$/.test(previous.word) || (isGovernedArticle && !entry.hasCoreVerb);
+  if (!needsNoun) return undefined;
+
+  const suggestion = speller.findSuggestions(token.word).find(({ word, cost }) => {
+    const { noun, isListed } = lexicon.getEntry(word);
+    return cost <= MAX_COST && isListed && noun && agreesWith(determiner, noun);
+  });
+  return {
+    pattern: 'spelling',
+    first: token,
+    replacement: suggestion?.word,
+    reason: {
+      en: `“${previous.word}” is followed by a noun, not a verb`,
+      es: `después de “${previous.word}” va un sustantivo, no un verbo`,
+      pt: `depois de “${previous.word}” vem um substantivo, não um verbo`,
+    },
+  };
+}
+
+export const spellingRules: Rule[] = [
+  { check: checkFusedWords },
+  { check: checkSpelling },
+  { check: checkVerbAfterDeterminer },
+];
