@@ -21,6 +21,7 @@ const SPANISH_MARKERS = createWordSet(`
   el la los las y es un una yo mi mis muy en con del al pero su sus lo le les soy estoy tengo tiene hay qué cómo cuando
   más también él ella son fue voy quiero gusta mucho hoy ayer hola gracias bien`);
 
+const MIN_JUDGED_WORD_COUNT = 3;
 const PORTUGUESE_SPELLING = /[ãõçêâôà]|[aeiou][nl]h[aeio]/;
 
 function countWords(words: Token[], predicate: (token: Token, index: number) => boolean): number {
@@ -66,12 +67,14 @@ function isPortuguese(words: Token[]): boolean {
   return portugueseCount > 2 * spanishCount || (portugueseCount >= 3 && 2 * portugueseCount > spanishCount);
 }
 
-/** Whether tokens read as English or Portuguese, or hold no Spanish word at all. */
+/** Whether tokens read as English or Portuguese, or hold hardly any Spanish word. */
 export function isForeignText(tokens: Token[], lexicon: Lexicon): boolean {
   const allWords = tokens.filter((token) => token.kind === 'word');
   const words = allWords.filter((token, index) => index === 0 || token.text === 'I' || !isCapitalized(token.text));
   const hasLatinWord = allWords.some((token) => /\p{Script=Latin}/u.test(token.word));
-  return !hasLatinWord || isEnglish(words, lexicon) || isPortuguese(words);
+  const knownCount = countWords(words, ({ entry }) => entry.frequency !== 'unknown');
+  const isMostlyUnknown = words.length >= MIN_JUDGED_WORD_COUNT && knownCount < words.length / 3;
+  return !hasLatinWord || isMostlyUnknown || isEnglish(words, lexicon) || isPortuguese(words);
 }
 
 export function isEnglishMarker(word: string): boolean {

@@ -45,7 +45,7 @@ function attachesToNext(token: Token): boolean {
     if (next.tag !== 'determiner') return true;
     return isCentralDeterminer(next)
       ? getLemma(token) === 'todo' && !/^(al|del)$/.test(next.word)
-      : !/^(cada|tod)/.test(next.word);
+      : !/^(cada|tod|cuy)/.test(next.word);
   }
   if (word === 'muy' || word === 'más') return isInnerDegreeAdverb(token);
   if (next.tag === 'determiner') return tag === 'numeral' && getLemma(next) === 'otro';
@@ -135,5 +135,10 @@ function getUsualGender({ word, next }: Token): Gender | undefined {
 export function getPhraseFeatures(head: Token): Features {
   const noun = getNominal(head);
   const modifier = findPhraseStart(head) === head || head.word === 'azúcar' ? undefined : getNominal(head.previous);
+  // El mañana is the future.
+  const isFuture =
+    head.word === 'mañana' &&
+    (head.previous.word === 'del' || (head.previous.word === 'el' && head.previous.previous.word !== 'por'));
+  if (isFuture) return { number: 'singular' };
   return { gender: noun?.gender ?? getUsualGender(head) ?? modifier?.gender, number: noun?.number ?? modifier?.number };
 }

@@ -107,6 +107,8 @@ function coordinateSubjects(left: Subject, right: Subject): Subject {
 
 function resolveCoordination(subject: Subject): Subject | undefined {
   const conjunction = subject.first.previous;
+  if (existsBefore(conjunction, ({ word }) => word === 'entre', 5)) return undefined;
+
   const leftEnd = conjunction.previous.word === ',' ? conjunction.previous.previous : conjunction.previous;
   const leftPhrase = findTopPhrase(leftEnd);
   const left = leftPhrase && describePhrase(leftPhrase);
@@ -117,6 +119,7 @@ function resolveCoordination(subject: Subject): Subject | undefined {
     const mayJoinComplements = findPhraseEndingAt(leftEnd)?.head !== left.head && subject.head.tag !== 'pronoun';
     return mayJoinComplements ? undefined : coordinateSubjects(left, subject);
   }
+
   const followsClause = subject.first.tag !== 'noun' && existsBefore(conjunction, isFiniteVerb);
   const followsPredicate = ['adjective', 'verb', 'adverb'].includes(leftEnd.tag) && !findPhraseEndingAt(leftEnd);
   return followsClause ? { ...subject, mayBeCoordinated: !followsPredicate } : undefined;
@@ -143,7 +146,9 @@ export function findSubject(verb: Token): Subject | undefined {
   const lemma = getLemma(subject.head);
   const mayBeFrontedObject =
     !subject.isHuman && verb.previous.tag === 'clitic' && ACCUSATIVE_CLITICS.has(verb.previous.word);
-  const mayBeAdverbial = TIME_NOUNS.has(lemma) && !isFormOf(verb, 'ser');
+  const mayBeAdverbial =
+    TIME_NOUNS.has(lemma) &&
+    !(isFormOf(verb, 'ser') && lemma !== 'vez' && verb.entry.verbs.some(({ person }) => person === subject.person));
   const isPartitive = PARTITIVE_NOUNS.has(lemma) && subject.number === 'singular' && lemma !== 'clase';
   return mayBeFrontedObject || mayBeAdverbial || isPartitive ? undefined : subject;
 }

@@ -37,7 +37,14 @@ function describeWord(text: string, token: Token): AnalyzedWord[] {
   const { kind, tag, entry, start, end } = token;
   if (kind !== 'word' || tag === 'punctuation' || tag === 'boundary') return [];
   const isSpanish = tag !== 'name' && entry.frequency !== 'unknown';
-  return [{ text: text.slice(start, end), lemma: getLemma(token), partOfSpeech: tag, isSpanish }];
+  return [
+    {
+      text: text.slice(start, end),
+      lemma: getFiniteReading(token)?.infinitive ?? getLemma(token),
+      partOfSpeech: tag,
+      isSpanish,
+    },
+  ];
 }
 
 /** sentences must be tagged. */

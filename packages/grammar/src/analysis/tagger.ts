@@ -57,9 +57,8 @@ function isObjectClitic(token: Token, article: Nominal): boolean {
   if (previous.tag === 'verb') return false;
   if (previous.word === 'no' || followsSubjectPronoun(token)) return true;
   if (!next.entry.hasCoreVerb) {
-    const fitsClause = /^(cuando|si)$/.test(previous.word)
-      ? hasTense(next, 'present')
-      : previous.word === 'que' && hasTense(next, 'presentSubjunctive');
+    const isShortClause = previous.word === 'que' && (isDelimiter(next.next) || hasTense(next, 'presentSubjunctive'));
+    const fitsClause = isShortClause || /^(cuando|si|donde)$/.test(previous.word);
     return fitsClause && !agreesWithNominal(article, next);
   }
   return PREVERBAL_ADVERBS.has(previous.word) || !agreesWithNominal(article, next);
@@ -70,6 +69,7 @@ function tagDeterminer(token: Token, determiner: Nominal): Tag {
   if (ARTICLES_OR_CLITICS.has(word)) return isObjectClitic(token, determiner) ? 'clitic' : 'determiner';
   if (word === 'un' && /^(poco|poquito|tanto)$/.test(next.word) && next.next.word !== 'de') return 'adverb';
   if (BOUND_DETERMINERS.has(word)) return 'determiner';
+  if (word === 'cuanto' || (word === 'uno' && next.entry.adjective)) return 'pronoun';
   if (next.entry.adjective?.lemma === 'junto') return ADVERBIAL_QUANTIFIERS.has(word) ? 'adverb' : 'pronoun';
   const precedesModifiedNoun =
     /^(más|buen[oa]?s?|nuev[oa]s?|diferentes)$/.test(next.word) &&
@@ -86,7 +86,7 @@ function tagDeterminer(token: Token, determiner: Nominal): Tag {
   }
   if (next.entry.determiner || next.entry.wordClass === 'numeral' || next.tag === 'numeral') return 'determiner';
   if (next.tag === 'name' || (next.kind === 'word' && next.entry.frequency === 'unknown')) return 'determiner';
-  if (!canBeNominal(next) || (next.entry.wordClass && !next.entry.adjective)) return 'pronoun';
+  if (!canBeNominal(next) || isOnlyFinite(next) || (next.entry.wordClass && !next.entry.adjective)) return 'pronoun';
 
   const mayBeVerb =
     next.entry.hasCoreVerb || ((!next.entry.isListed || word === 'todo' || word === 'uno') && canBeFinite(next));
@@ -106,6 +106,8 @@ function tagFunctionWord(token: Token, wordClass: Tag): Tag {
     const isAdverb = /^del?$/.test(next.word) || isDelimiter(next) || ['verb', 'preposition'].includes(previous.tag);
     return isAdverb ? 'adverb' : 'verb';
   }
+  const modifiesParticiple = hasTense(next, 'pastParticiple') && (!isLikelyNoun(next) || next.word.endsWith('s'));
+  if (modifiesParticiple) return wordClass;
   if (entry.adjective && isLikelyNoun(next) && !next.entry.adjective) return 'adjective';
   return entry.noun && previous.tag === 'determiner' ? 'noun' : wordClass;
 }
@@ -135,7 +137,9 @@ function isVerbInContext(token: Token): boolean {
   if (previous.tag === 'noun' || previous.tag === 'name')
     return entry.hasCoreVerb || !entry.isListed || !entry.adjective;
   if (!entry.hasCoreVerb) return !entry.isListed && entry.frequency !== 'rare';
-  const isListItem = /^[,yo]$/.test(previous.word) && ['noun', 'adjective'].includes(previous.previous.tag);
+  const isListItem =
+    /^[,yo]$/.test(previous.word) &&
+    ['noun', 'adjective'].includes(findBefore(previous, ({ word }) => word !== ',').tag);
   return previous.word !== 'qué' && !(isListItem && (isDelimiter(next) || /^(y|o|de)$/.test(next.word)));
 }
 
@@ -180,8 +184,13 @@ export function chooseTag(token: Token): Tag {
   if (entry.determiner) return tagDeterminer(token, entry.determiner);
   if (entry.wordClass) return tagFunctionWord(token, entry.wordClass);
   if (isPerfectParticiple(token)) return 'verb';
-  if (word === 'super' || (word === 'poquito' && previous.tag === 'adverb')) return 'adverb';
-  if ((word === 'bajo' || word === 'salvo') && token.next.entry.determiner && previous.tag !== 'clitic')
+  const isHalf = word === 'medio' && token.next.entry.adjective !== undefined && previous.tag !== 'determiner';
+  if (isHalf || word === 'super' || (word === 'poquito' && previous.tag === 'adverb')) return 'adverb';
+  if (
+    (word === 'bajo' || word === 'salvo') &&
+    (token.next.entry.determiner || token.next.entry.wordClass === 'pronoun') &&
+    previous.tag !== 'clitic'
+  )
     return 'preposition';
   if (ADVERB_HOMOGRAPHS.has(word) && !awaitsHead(token)) {
     const isPredicate = entry.adjective && followsCopula(token) && isDelimiter(token.next);

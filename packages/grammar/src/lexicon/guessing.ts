@@ -6,7 +6,7 @@ import type { Readings } from './listedWords';
 const PLURAL_FLAG = 'S';
 const FEMININE_FLAG = 'G';
 const NOUN_DERIVATION_FLAGS = /[ABCFHJKLMNOPQU]/;
-const CONJUGATION_FLAGS = /[REIX]/;
+export const CONJUGATION_FLAGS = /[REIX]/;
 
 const UNCERTAIN_GENDER_SUFFIX = /(ma|ista|[aeio]ta|uta|cida|arca|[ií]cola|atra|[aen]ca|ita)$/;
 const FEMININE_SUFFIX = /(a|[csx]ión|dad|tad|tud|umbre|triz|itis)$/;

@@ -3,7 +3,7 @@ import englishFiles from 'dictionary-en';
 import spanishFiles from 'dictionary-es';
 import { memoize } from '../memoize';
 import { parseDictionary } from '../spelling/hunspell';
-import { deriveReadings, guessArInfinitive, guessReadings, isConjugatedForm } from './guessing';
+import { CONJUGATION_FLAGS, deriveReadings, guessArInfinitive, guessReadings, isConjugatedForm } from './guessing';
 import { createNominal, createParadigm } from './inflection';
 import { loadListedWords, readWordList, type Readings } from './listedWords';
 
@@ -55,6 +55,7 @@ export function createLexicon(): Lexicon {
   const listedWords = loadListedWords();
   const coreLemmas = new Set(readWordList('core-words'));
   const acceptedWords = new Set(readWordList('accepted-words'));
+  const regionalWords = new Set(readWordList('regional-words').flatMap((lemma) => createParadigm(lemma)));
   const regionalVerbs = new Set(readWordList('regional-verbs'));
   const infinitives = listVerbs().map((verb) => verb.infinitive);
   const commonVerbs = new Set(infinitives.filter((verb, rank) => rank < COMMON_VERB_COUNT || coreLemmas.has(verb)));
@@ -80,6 +81,16 @@ export function createLexicon(): Lexicon {
     return listed || verbLemmas.some((lemma) => commonVerbs.has(lemma)) ? 'common' : undefined;
   }
 
+  /** Whether word is correct although the dictionary lacks it. */
+  function isAcceptedForm(word: string): boolean {
+    const [, infinitive = ''] = /^(.+r)(?:me|te|se|nos|os|l[aeo]s?)$/.exec(word) ?? [];
+    const isVerbalAdjective = word.includes('able') && commonVerbs.has(word.replace(/ables?$/, 'ar'));
+    const hasAttachedPronoun = CONJUGATION_FLAGS.test(spanish.flagsByStem.get(infinitive) ?? '');
+    return (
+      isVerbalAdjective || hasAttachedPronoun || regionalWords.has(word) || regionalVerbs.has(guessArInfinitive(word))
+    );
+  }
+
   function createEntry(word: string): LexiconEntry {
     const listed = listedWords.get(word);
     if (!listed && acceptedWords.has(word)) return { ...UNKNOWN_ENTRY, frequency: 'common' };
@@ -88,7 +99,7 @@ export function createLexicon(): Lexicon {
       .filter((reading) => reading.form === word)
       .sort((first, second) => rankReading(first) - rankReading(second));
     const derivations = listed ? [] : spanish.findDerivations(word);
-    const isInDictionary = verbs.length > 0 || derivations.length > 0 || regionalVerbs.has(guessArInfinitive(word));
+    const isInDictionary = verbs.length > 0 || derivations.length > 0 || isAcceptedForm(word);
     const mayBeDerived = !listed && verbs.length === 0 && (!isInDictionary || word.endsWith('mente'));
     const derived = mayBeDerived ? deriveReadings(word, findReadings) : undefined;
     const { noun, adjective, determiner, wordClass } = listed ?? derived ?? guessReadings(word, derivations);

@@ -93,7 +93,7 @@ function isIndependentOfNoun({ word, previous, next }: Token, { head }: NounPhra
   const isCompoundColor = COLORS.has(previous.word) || (COLORS.has(word) && ['adjective', 'noun'].includes(next.tag));
   const isComparative = /^(mayor|menor)/.test(word) || previous.word === 'más' || previous.word === 'menos';
   const isMeasured = isComparative && MEASURE_NOUNS.has(getLemma(head));
-  const opensAbsoluteClause = head.word === 'vez' && head.previous.word === 'una';
+  const opensAbsoluteClause = getLemma(head) === 'vez' && head.previous.word !== 'la';
   return isCompoundColor || isMeasured || opensAbsoluteClause || (next.word === 'a' && next.next.word === word);
 }
 

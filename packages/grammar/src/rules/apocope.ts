@@ -1,10 +1,18 @@
 import { findHeadNoun } from '../analysis/nounPhrases';
+import { hasHumanSubject } from '../analysis/subjects';
 import { getNominal, isDelimiter, type Token } from '../analysis/token';
+import { isUnambiguousSer } from '../analysis/verbs';
 import { SHORT_FORMS } from '../lexicon/functionWords';
 import { createWordMap } from '../text/wordLists';
-import type { Finding, Rule } from './rule';
+import type { Finding, Reason, Rule } from './rule';
 
 const FULL_FORMS = createWordMap('buen:bueno gran:grande primer:primero tercer:tercero');
+
+const SHORT_FORM_REASON: Reason = {
+  en: 'the short form is used only before a noun',
+  es: 'la forma corta solo se usa delante de un sustantivo',
+  pt: 'a forma curta só se usa antes de um substantivo',
+};
 
 function findShortForm(token: Token): string | undefined {
   const { word, previous, next } = token;
@@ -58,15 +66,21 @@ function checkShortFormWithoutNoun(token: Token): Finding | undefined {
     pattern: 'apocope',
     first: token,
     replacement: FULL_FORMS.get(token.word),
-    reason: {
-      en: 'the short form is used only before a noun',
-      es: 'la forma corta solo se usa delante de un sustantivo',
-      pt: 'a forma curta só se usa antes de um substantivo',
-    },
+    reason: SHORT_FORM_REASON,
   };
+}
+
+/** el plan es mal */
+function checkMalAfterSer(token: Token): Finding | undefined {
+  const { word, previous, next } = token;
+  if (word !== 'mal' || !(isDelimiter(next) || next.tag === 'conjunction' || next.word === 'para')) return undefined;
+  const verb = previous.word === 'muy' ? previous.previous : previous;
+  if (!isUnambiguousSer(verb) || hasHumanSubject(verb)) return undefined;
+  return { pattern: 'apocope', first: token, replacement: 'malo', reason: SHORT_FORM_REASON };
 }
 
 export const apocopeRules: Rule[] = [
   { check: checkFullFormBeforeNoun },
   { check: checkShortFormWithoutNoun, tags: ['adjective', 'noun'] },
+  { check: checkMalAfterSer, tags: ['adverb'] },
 ];

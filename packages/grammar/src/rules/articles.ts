@@ -69,15 +69,19 @@ function checkBareSubject(token: Token, { mode }: RuleContext): Finding | undefi
   if (getFiniteReading(verb)?.person !== (getNominal(token)?.number === 'plural' ? '3p' : '3s')) return undefined;
   const isGenericPeople =
     (word === 'gente' || word === 'personas') && token.next.tag !== 'adjective' && verb.word !== 'hay';
-  const isPredicate = /^(lo|el|la)$/.test(verb.next.word);
-  return isGenericPeople || (isFormOfAny(verb, GENERIC_VERBS) && !isPredicate)
+  // A definition takes no article: felicidad es tener amigos.
+  const isDefinition =
+    isFormOf(verb, 'ser') &&
+    !['adjective', 'adverb'].includes(verb.next.tag) &&
+    !/^(una?|mis?|sus?)$/.test(verb.next.word);
+  return isGenericPeople || (isFormOfAny(verb, GENERIC_VERBS) && !isDefinition)
     ? insertArticle(token, explainSubjectArticle(token, verb))
     : undefined;
 }
 
 /** todos días */
 function checkArticleAfterTodos(token: Token): Finding | undefined {
-  const isFixedPhrase = /^(partes|lados|modos|formas|maneras|horas|luces|direcciones)$/.test(token.word);
+  const isFixedPhrase = /^(partes|lados|modos|formas|maneras|horas|luces|clases|direcciones)$/.test(token.word);
   const isFloating = isFormOf(token.previous.previous, 'ser');
   if (!/^tod[oa]s$/.test(token.previous.word) || token.previous.tag !== 'determiner' || isFixedPhrase || isFloating)
     return undefined;

@@ -9,7 +9,7 @@ const PORTUGUESE_WORDS = createWordMap(readDataFile('words-portuguese'));
 function checkForeignWord(token: Token): Finding | undefined {
   const { word, tag, entry, previous, next } = token;
   const replacement = ENGLISH_WORDS.get(word) ?? PORTUGUESE_WORDS.get(word);
-  if (!replacement || tag !== 'unknown' || entry.isListed) return undefined;
+  if (!replacement || tag !== 'unknown' || (entry.frequency !== 'unknown' && previous.word !== 'yo')) return undefined;
 
   const isEnglish = ENGLISH_WORDS.has(word);
   const mayBePartOfTitle = isEnglish && (next.tag === 'name' || (previous.tag === 'name' && word !== 'is'));

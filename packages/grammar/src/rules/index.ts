@@ -26,6 +26,7 @@ import { pronounAgreementRules } from './pronounAgreement';
 import { pronounRules, pronounSpellingRules } from './pronouns';
 import { punctuationRules } from './punctuation';
 import { reflexiveRules } from './reflexives';
+import { relativeRules } from './relatives';
 import type { Rule } from './rule';
 import { serEstarRules } from './serEstar';
 import { spellingRules } from './spelling';
@@ -77,6 +78,7 @@ export const GRAMMAR_RULES: Rule[] = [
   ...conjunctionRules,
   ...wordOrderRules,
   ...pronounRules,
+  ...relativeRules,
   ...reflexiveRules,
   ...prepositionRules,
   ...contractionRules,

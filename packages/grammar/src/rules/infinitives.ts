@@ -79,7 +79,10 @@ function checkVerbAfterModal(token: Token): Finding | undefined {
 function checkGerundSubject(token: Token): Finding | undefined {
   if (!isGerund(token) || !(isSentenceInitial(token) || /^(que|porque|pero)$/.test(token.previous.word)))
     return undefined;
-  const verb = findAfter(token, (other) => isFiniteVerb(other) || isDelimiter(other) || other.word === 'que');
+  const verb = findAfter(
+    token,
+    (other) => isFiniteVerb(other) || isDelimiter(other) || other.word === 'que' || other.word === 'como',
+  );
   const hasOtherSubject =
     isInfinitive(findAfter(verb, (other) => other.tag !== 'adverb' && other.tag !== 'adjective')) ||
     /^(como|cuando|que)$/.test(verb.next.word);

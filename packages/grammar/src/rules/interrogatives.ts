@@ -1,5 +1,6 @@
 import { existsAfter, existsBefore, findAfter, isDelimiter, type Token } from '../analysis/token';
 import { canBeFinite, hasTense, isOnlyFinite } from '../analysis/verbs';
+import { removeDiacritics } from '../text/orthography';
 import { createWordMap, createWordSet } from '../text/wordLists';
 import type { Finding, Rule } from './rule';
 
@@ -7,6 +8,10 @@ const INTERROGATIVES = createWordMap(`
   que:qué como:cómo cuando:cuándo donde:dónde adonde:adónde quien:quién quienes:quiénes cual:cuál cuales:cuáles
   cuanto:cuánto cuanta:cuánta cuantos:cuántos cuantas:cuántas porque:por_qué`);
 const KNOWLEDGE_VERBS = createWordSet('saber preguntar entender aprender explicar decidir enseñar descubrir averiguar');
+
+function isKnowledgeVerb({ entry }: Token): boolean {
+  return entry.verbs.some((reading) => KNOWLEDGE_VERBS.has(reading.infinitive));
+}
 
 /** An echo question or a comparison keeps the plain word: ¿Que no vienes?, ¿Como este? */
 function isFollowedAsInterrogative({ word, next }: Token): boolean {
@@ -47,7 +52,7 @@ function opensIndirectQuestion(token: Token): boolean {
   const verb =
     previous.entry.wordClass === 'preposition' || previous.word === 'exactamente' ? previous.previous : previous;
   if (word === 'como' && previous.word === 'y' && hasTense(next, 'infinitive'))
-    return existsBefore(token, (other) => other.entry.verbs.some((reading) => KNOWLEDGE_VERBS.has(reading.infinitive)));
+    return existsBefore(token, isKnowledgeVerb);
   const infinitive =
     verb.word === 'se'
       ? 'saber'
@@ -113,4 +118,37 @@ function checkSplitPorque(token: Token): Finding | undefined {
   };
 }
 
-export const interrogativeRules: Rule[] = [{ check: checkInterrogativeAccent }, { check: checkSplitPorque }];
+/** Es alto cómo su padre. No fui porqué llovía. */
+function checkNeedlessAccent(token: Token): Finding | undefined {
+  const { word, previous, next } = token;
+  if (word !== 'cómo' && word !== 'porqué') return undefined;
+  const isComparison =
+    word === 'cómo' &&
+    /^(el|un|una|mis?|sus?|tus?)$/.test(next.word) &&
+    (previous.entry.adjective ?? previous.entry.noun) !== undefined &&
+    !existsAfter(token, isOnlyFinite, 4);
+  const isCause = word === 'porqué' && !previous.entry.determiner && !previous.entry.adjective && !isDelimiter(next);
+  if (!isComparison && !isCause) return undefined;
+  if (
+    existsAfter(token, (other) => other.word === '?') ||
+    existsBefore(token, isKnowledgeVerb) ||
+    (previous.entry.hasCoreVerb && word === 'cómo')
+  )
+    return undefined;
+  return {
+    pattern: 'accent',
+    first: token,
+    replacement: removeDiacritics(word),
+    reason: {
+      en: 'it asks nothing here, so it has no accent',
+      es: 'aquí no pregunta nada, así que no lleva tilde',
+      pt: 'aqui não é pergunta, então não leva acento',
+    },
+  };
+}
+
+export const interrogativeRules: Rule[] = [
+  { check: checkInterrogativeAccent },
+  { check: checkSplitPorque },
+  { check: checkNeedlessAccent },
+];

@@ -91,23 +91,6 @@ function checkNoPosition(token: Token): Finding | undefined {
   };
 }
 
-/** me no gusta */
-function checkNoAfterPronoun(token: Token): Finding | undefined {
-  const { next } = token;
-  if (next.word !== 'no' || !isFiniteVerb(next.next) || token.word === 'se') return undefined;
-  return {
-    pattern: 'negation',
-    first: token,
-    last: next,
-    replacement: `no ${token.word}`,
-    reason: {
-      en: `“no” goes before “${token.word}”`,
-      es: `“no” va delante de “${token.word}”`,
-      pt: `“no” vem antes de “${token.word}”`,
-    },
-  };
-}
-
 export const negationRules: Rule[] = [
   {
     check: checkMissingNo,
@@ -116,5 +99,4 @@ export const negationRules: Rule[] = [
   { check: checkExtraNo, tags: ['adverb'] },
   { check: checkTambienNo, tags: ['adverb'] },
   { check: checkNoPosition, tags: ['adverb'] },
-  { check: checkNoAfterPronoun, tags: ['clitic'] },
 ];

@@ -74,7 +74,8 @@ function isIndependentQuantifier(token: Token, head: Token): boolean {
   if (word === 'tanto')
     return existsAfter(head, (other) => other.word === 'como') || /^(lo|por|mientras)$/.test(previous.word);
   if (word === 'mucho') return isFormOfAny(previous, GUSTAR_VERBS);
-  if (word === 'cuanto' || word === 'uno') return word === 'cuanto' || previous.word === 'cada';
+  const endsNumber = previous.word === 'y' && previous.previous.tag === 'numeral';
+  if (getLemma(token) === 'uno') return endsNumber || previous.word === 'cada';
   if (getLemma(token) !== 'todo') return false;
   if (word === 'todo')
     return (

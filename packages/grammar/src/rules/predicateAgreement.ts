@@ -76,7 +76,7 @@ function findController(copula: Token): Controller | undefined {
   const subject = findSubject(verb);
   // An infinitive after the adjective is the subject: una cosa que es necesario hacer.
   const hasClauseSubject = isInfinitive(findAfter(copula, (token) => !isInsidePredicate(token)));
-  const controller = subject ?? (hasClauseSubject ? undefined : findAntecedent(verb)) ?? findImpliedSubject(verb);
+  const controller = hasClauseSubject ? undefined : (subject ?? findAntecedent(verb) ?? findImpliedSubject(verb));
   const hasPerson = verb.entry.verbs.some(
     (reading) => reading.person === (subject?.person ?? (number === 'plural' ? '3p' : '3s')),
   );
@@ -116,7 +116,14 @@ function checkPredicateAdjective(token: Token): Finding | undefined {
   const isCompoundColor = COLORS.has(token.word) && ['adjective', 'noun'].includes(token.next.tag);
   const isProfession = token.entry.noun?.isPerson && !token.entry.noun.gender && adjective.number === controller.number;
   const isDoublet = token.next.next.entry.adjective?.lemma === adjective.lemma;
-  if (mayBeAdverb || isCompoundColor || isProfession || isDoublet || token.next.word === '/') return undefined;
+  const isFeminineNoun =
+    token.entry.isListed &&
+    token.entry.noun?.lemma === token.word &&
+    adjective.gender === 'feminine' &&
+    token.previous === copula &&
+    isUnambiguousSer(copula);
+  if (isFeminineNoun || mayBeAdverb || isCompoundColor || isProfession || isDoublet || token.next.word === '/')
+    return undefined;
 
   const sibling = controller.gender ? undefined : findFeminineSibling(copula);
   return inflectToAgree(

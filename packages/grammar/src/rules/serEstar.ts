@@ -157,7 +157,7 @@ function findIdentity(verb: Token, complement: Token): string | undefined {
     const mayBeState =
       complement.entry.adjective ||
       (hasTense(complement, 'pastParticiple') && getLemma(complement) !== 'abogado') ||
-      getLemma(complement) === 'preso';
+      /^(preso|prisionero|dios|mamá|papá)$/.test(getLemma(complement));
     return mayBeState ? undefined : complement.word;
   }
   if (complement.word === 'de' && complement.next.tag === 'name') {

@@ -52,7 +52,10 @@ function findTrigger(token: Token): Trigger | undefined {
 
   const isTriggerVerb =
     isFormOfAny(token, TRIGGER_VERBS) &&
-    !(isFormOf(token, 'dudar') && token.previous.word === 'no') &&
+    !(
+      isFormOf(token, 'dudar') &&
+      existsBefore(token, ({ word }) => /^(no|nunca|nadie|ningún|jamás|quién)$/.test(word), 5)
+    ) &&
     token.word !== 'espera';
   if (isTriggerVerb) return { first: token, last: token.next, mainVerb: token };
   if (BELIEF_VERBS.has(token.word) && token.previous.word === 'no')

@@ -1,4 +1,6 @@
-import { getLemma, getNominal, type Token } from '../analysis/token';
+import { getLemma, getNominal, isDelimiter, type Token } from '../analysis/token';
+import { isFiniteVerb, isFormOf } from '../analysis/verbs';
+import { POSSESSIVES } from '../lexicon/functionWords';
 import { inflectNominal } from '../lexicon/inflection';
 import { COLORS, LANGUAGES, NATIONALITIES } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
@@ -38,4 +40,50 @@ function checkAdjectivePosition(token: Token): Finding | undefined {
   };
 }
 
-export const wordOrderRules: Rule[] = [{ check: checkAdjectivePosition, tags: ['adjective', 'noun'] }];
+/** mi amigo mejor */
+function checkMejorPosition(token: Token): Finding | undefined {
+  const { previous, next } = token;
+  if (!/^mejor(es)?$/.test(token.word) || getLemma(previous) !== 'amigo' || !POSSESSIVES.has(previous.previous.word))
+    return undefined;
+  const opener = previous.previous.previous;
+  const mayBeAdverb =
+    next.word === 'que' ||
+    next.tag === 'adjective' ||
+    !(isDelimiter(opener) || isFormOf(opener, 'ser') || opener.word === 'de');
+  if (mayBeAdverb) return undefined;
+  return {
+    pattern: 'word_order',
+    first: previous,
+    last: token,
+    replacement: `${token.word} ${previous.word}`,
+    reason: {
+      en: `“${token.word}” goes before the noun when it means “best”`,
+      es: `“${token.word}” va delante del sustantivo cuando es superlativo`,
+      pt: `“${token.word}” vem antes do substantivo quando é superlativo`,
+    },
+  };
+}
+
+/** me mucho gusta, me siempre ayuda */
+function checkAdverbAfterPronoun(token: Token): Finding | undefined {
+  const { word, previous, next } = token;
+  if (previous.tag !== 'clitic' || previous.word === 'se' || previous.previous.tag === 'clitic' || !isFiniteVerb(next))
+    return undefined;
+  return {
+    pattern: word === 'no' ? 'negation' : 'word_order',
+    first: previous,
+    last: next,
+    replacement: word === 'mucho' ? `${previous.word} ${next.word} ${word}` : `${word} ${previous.word} ${next.word}`,
+    reason: {
+      en: `nothing comes between “${previous.word}” and its verb`,
+      es: `no se pone nada entre “${previous.word}” y su verbo`,
+      pt: `nada fica entre “${previous.word}” e seu verbo`,
+    },
+  };
+}
+
+export const wordOrderRules: Rule[] = [
+  { check: checkAdjectivePosition, tags: ['adjective', 'noun'] },
+  { check: checkMejorPosition, tags: ['adjective'] },
+  { check: checkAdverbAfterPronoun, tags: ['adverb'] },
+];

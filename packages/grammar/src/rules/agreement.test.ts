@@ -1,0 +1,153 @@
+import { describe, expect, it } from 'vitest';
+import { correctText, findMatches } from '../../test/correctText';
+
+describe('gender in the noun phrase', () => {
+  it.each([
+    ['La problema no tiene solución.', 'El problema no tiene solución.'],
+    ['Vivo en un ciudad pequeña.', 'Vivo en una ciudad pequeña.'],
+    ['Llevo una bufanda rojo.', 'Llevo una bufanda roja.'],
+    ['Voy al farmacia.', 'Voy a la farmacia.'],
+    ['La agua del pozo está fría.', 'El agua del pozo está fría.'],
+    ['Este aula tiene pizarra.', 'Esta aula tiene pizarra.'],
+    ['Es un muy buena idea.', 'Es una muy buena idea.'],
+    ['No entiendo esto ejercicio.', 'No entiendo este ejercicio.'],
+    ['Es uno de las calles principales.', 'Es una de las calles principales.'],
+    ['Este es mi bicicleta.', 'Esta es mi bicicleta.'],
+    ['Mi tía es un pianista.', 'Mi tía es una pianista.'],
+    ['Ella mismo lo pintó.', 'Ella misma lo pintó.'],
+    ['Busco la caja en el que guardé las fotos.', 'Busco la caja en la que guardé las fotos.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.gender'] });
+  });
+
+  it.each([
+    'El agua fría me despierta.',
+    'Las águilas negras vuelan alto.',
+    'Compré una mesa de pino preciosa.',
+    'Pedro salió de la reunión cansado.',
+    'Llevan pantalones azul marino.',
+    'Los compro en el mercado.',
+    'Tengo treinta y un libros.',
+    'Los incas construyeron caminos.',
+    'Una vez terminado el curso, viajaré.',
+    'Mi hermano es una persona tranquila.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('number in the noun phrase', () => {
+  it.each([
+    ['Tengo tres gato.', 'Tengo tres gatos.'],
+    ['Mi primos viven lejos.', 'Mis primos viven lejos.'],
+    ['Tiene los ojos verde.', 'Tiene los ojos verdes.'],
+    ['Corro todos los día.', 'Corro todos los días.'],
+    ['Cada semanas leo un libro.', 'Cada semana leo un libro.'],
+    ['Cerré los libro.', 'Cerré los libros.'],
+    ['Le escribí a mis abuelos.', 'Les escribí a mis abuelos.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.number'] });
+  });
+
+  it.each([
+    'Soy dos años mayor que tú.',
+    'Estudia las lenguas inglesa y francesa.',
+    'Nací el 3 de mayo.',
+    'Los demás son míos.',
+    'Tiene un perro y una gata negros.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('gender across a copula', () => {
+  it.each([
+    ['La sopa está muy salado.', 'La sopa está muy salada.'],
+    ['María es simpático.', 'María es simpática.'],
+    ['El precio de las casas es alta.', 'El precio de las casas es alto.'],
+    ['Soy alta y moreno.', 'Soy alta y morena.'],
+    ['Mi hermana es enfermero.', 'Mi hermana es enfermera.'],
+    ['La película ha sido largo.', 'La película ha sido larga.'],
+    ['Esta canción es mi favorito.', 'Esta canción es mi favorita.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.gender'] });
+  });
+
+  it.each([
+    'Estoy cansado.',
+    'Estoy cansada.',
+    'Comer fruta es sano.',
+    'Su hija es médico.',
+    'Ana está medio dormida.',
+    'Es una tarea que es necesario terminar.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('number across a copula', () => {
+  it.each([
+    ['Estamos muy contento.', 'Estamos muy contentos.'],
+    ['Mis vecinos son amable.', 'Mis vecinos son amables.'],
+    ['Ellos son estudiante.', 'Ellos son estudiantes.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.number'] });
+  });
+
+  it.each(['Ellos fueron rápido a casa.', 'Los dos están mejor.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('subject and verb', () => {
+  it.each([
+    ['Los niños come pan.', 'Los niños comen pan.'],
+    ['Tú tiene razón.', 'Tú tienes razón.'],
+    ['Mi hermana y yo vive en Cork.', 'Mi hermana y yo vivimos en Cork.'],
+    ['La gente hablan mucho.', 'La gente habla mucho.'],
+    ['Yo querer un té.', 'Yo quiero un té.'],
+    ['Juan tienen un loro.', 'Juan tiene un loro.'],
+    ['Tengo amigos que vive en Lima.', 'Tengo amigos que viven en Lima.'],
+    ['Es las cuatro y media.', 'Son las cuatro y media.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.subject_verb'] });
+  });
+
+  it.each([
+    'Los lunes trabajo en casa.',
+    'Las llaves las tiene Ana.',
+    'Mi pasión son los libros.',
+    'Los alumnos queremos más tiempo.',
+    'La mayoría de los vecinos están fuera.',
+    'Diez euros es mucho.',
+    'El tren entre Lugo y Vigo tarda dos horas.',
+    'La diferencia entre tú y yo es pequeña.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('gustar', () => {
+  it.each([
+    ['Me gusta los trenes.', 'Me gustan los trenes.'],
+    ['Nos encantan cocinar.', 'Nos encanta cocinar.'],
+    ['Me duele las rodillas.', 'Me duelen las rodillas.'],
+    ['Yo gusto el queso.', 'A mí me gusta el queso.'],
+    ['Gusto de nadar.', 'Me gusta nadar.'],
+    ['Yo me gusta el cine.', 'A mí me gusta el cine.'],
+    ['Mi padre le gusta pescar.', 'A mi padre le gusta pescar.'],
+    ['A mis tíos le gusta viajar.', 'A mis tíos les gusta viajar.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['gustar'] });
+  });
+
+  it.each([
+    'Me gustas tú.',
+    'Me gustan el té y el café.',
+    'Me duele todos los días.',
+    'Ella me gusta mucho.',
+    'Le gusto a tu prima.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});

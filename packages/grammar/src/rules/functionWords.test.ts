@@ -1,0 +1,210 @@
+import { describe, expect, it } from 'vitest';
+import { correctText, findMatches } from '../../test/correctText';
+
+describe('personal a', () => {
+  it.each([
+    ['Llamo mi madre cada día.', 'Llamo a mi madre cada día.'],
+    ['Conocí el director.', 'Conocí al director.'],
+    ['Veo Laura en clase.', 'Veo a Laura en clase.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['personal_a'] });
+  });
+
+  it.each(['Ayer llamó mi madre.', 'Tengo dos hermanos.', 'Visité Granada.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('contractions', () => {
+  it.each([
+    ['Vamos a el teatro.', 'Vamos al teatro.'],
+    ['Salgo de el trabajo.', 'Salgo del trabajo.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['contraction'] });
+  });
+
+  it.each(['Viene de El Salvador.', 'El abrigo es de él.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('prepositions', () => {
+  it.each([
+    ['Voy comprar pan.', 'Voy a comprar pan.'],
+    ['Depende en ti.', 'Depende de ti.'],
+    ['Sueño de vivir allí.', 'Sueño con vivir allí.'],
+    ['Necesito a dormir.', 'Necesito dormir.'],
+    ['Vamos de tren.', 'Vamos en tren.'],
+    ['Llegué en casa tarde.', 'Llegué a casa tarde.'],
+    ['Vivo cerca la estación.', 'Vivo cerca de la estación.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['preposition'] });
+  });
+
+  it.each([
+    'Mi error fue esperar.',
+    'Se decidió a hablar.',
+    'Debe de ser tarde.',
+    '¿Qué piensas de mi plan?',
+    'Me ayudó saber la verdad.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('por and para', () => {
+  it.each([
+    ['Gracias para la cena.', 'Gracias por la cena.'],
+    ['Viví allí para tres años.', 'Viví allí por tres años.'],
+    ['Ahorro por comprar una moto.', 'Ahorro para comprar una moto.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['por_para'] });
+  });
+
+  it.each(['Reservé la sala para dos horas.', 'Lo multaron por correr.', 'Lo hago por ti.'])(
+    'accepts %s',
+    async (text) => {
+      expect(await findMatches(text)).toEqual([]);
+    },
+  );
+});
+
+describe('articles', () => {
+  it.each([
+    ['Dame una otra servilleta.', 'Dame otra servilleta.'],
+    ['Me encanta chocolate.', 'Me encanta el chocolate.'],
+    ['Voy a biblioteca.', 'Voy a la biblioteca.'],
+    ['Nado en los martes.', 'Nado los martes.'],
+    ['Salud es importante.', 'La salud es importante.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['article'] });
+  });
+
+  it.each(['Voy a clase.', 'Hay gente por todas partes.', 'Libertad es poder elegir.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('muy and mucho', () => {
+  it.each([
+    ['El hotel es mucho caro.', 'El hotel es muy caro.'],
+    ['Tengo muy sed.', 'Tengo mucha sed.'],
+    ['Me gusta muy.', 'Me gusta mucho.'],
+    ['Está demasiada cansada.', 'Está demasiado cansada.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['muy_mucho'] });
+  });
+
+  it.each(['Es mucho mejor así.', 'Tiene muy buena memoria.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('shortened forms', () => {
+  it.each([
+    ['Es un bueno libro.', 'Es un buen libro.'],
+    ['Vivo en el tercero piso.', 'Vivo en el tercer piso.'],
+    ['Es una grande actriz.', 'Es una gran actriz.'],
+    ['El plan es mal.', 'El plan es malo.'],
+    ['El vino es buen.', 'El vino es bueno.'],
+    ['Cuesta ciento euros.', 'Cuesta cien euros.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['apocope'] });
+  });
+
+  it.each(['Primero desayuno.', 'Bueno, amigo, adiós.', 'Cada uno paga lo suyo.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('comparisons', () => {
+  it.each([
+    ['Este es más mejor.', 'Este es mejor.'],
+    ['Eres tan alto que yo.', 'Eres tan alto como yo.'],
+    ['Tengo más que veinte primos.', 'Tengo más de veinte primos.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['comparison'] });
+  });
+
+  it.each(['Es tan alto que toca el techo.', 'No tengo más que dos euros.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('conjunctions', () => {
+  it.each([
+    ['Estudio arte y historia.', 'Estudio arte e historia.'],
+    ['Elige uno o otro.', 'Elige uno u otro.'],
+    ['Quiero pan e queso.', 'Quiero pan y queso.'],
+    ['No es un lobo pero un perro.', 'No es un lobo sino un perro.'],
+    ['Creo tienes razón.', 'Creo que tienes razón.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['conjunction'] });
+  });
+
+  it.each(['Quiero agua y hielo.', '¿Y Inés?', 'No es rico, pero vive bien.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('pronoun position', () => {
+  it.each([
+    ['Voy a lo leer.', 'Voy a leerlo.'],
+    ['Yo llamo me Rita.', 'Yo me llamo Rita.'],
+    ['Me se cayó el vaso.', 'Se me cayó el vaso.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['pronoun.position'] });
+  });
+
+  it.each(['Lo voy a leer.', 'Si puedo te llamo.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('pronoun choice', () => {
+  it.each([
+    ['Le lo presté.', 'Se lo presté.'],
+    ['Ven con mí.', 'Ven conmigo.'],
+    ['Es para yo.', 'Es para mí.'],
+    ['Mi encanta leer.', 'Me encanta leer.'],
+    ['Corres más que mí.', 'Corres más que yo.'],
+    ['Tengo un vecino quien toca el violín.', 'Tengo un vecino que toca el violín.'],
+    ['Perdí el tren, cual fue una pena.', 'Perdí el tren, lo cual fue una pena.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['pronoun.choice'] });
+  });
+
+  it.each(['A Luis le vi ayer.', 'Trátame de tú.', 'Fue mi madre quien llamó.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('negation', () => {
+  it.each([
+    ['Entiendo nada.', 'No entiendo nada.'],
+    ['Nunca no fumo.', 'Nunca fumo.'],
+    ['Yo también no conduzco.', 'Yo tampoco conduzco.'],
+    ['Estoy no listo.', 'No estoy listo.'],
+    ['Me no importa.', 'No me importa.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['negation'] });
+  });
+
+  it.each(['Salió sin decir nada.', 'Mi hija nada muy bien.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('word order', () => {
+  it.each([
+    ['Es mi favorita película.', 'Es mi película favorita.'],
+    ['Luis es mi amigo mejor.', 'Luis es mi mejor amigo.'],
+    ['Me mucho gusta leer.', 'Me gusta mucho leer.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['word_order'] });
+  });
+
+  it.each(['Cayó la blanca nieve.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});

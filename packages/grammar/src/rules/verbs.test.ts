@@ -1,0 +1,218 @@
+import { describe, expect, it } from 'vitest';
+import { correctText, findMatches } from '../../test/correctText';
+
+describe('ser and estar', () => {
+  it.each([
+    ['Hoy soy muy cansado.', 'Hoy estoy muy cansado.'],
+    ['Mi padre es enfermo.', 'Mi padre está enfermo.'],
+    ['Sevilla es en Andalucía.', 'Sevilla está en Andalucía.'],
+    ['¿Dónde es mi mochila?', '¿Dónde está mi mochila?'],
+    ['Soy leyendo una novela.', 'Estoy leyendo una novela.'],
+    ['Mi tío está dentista.', 'Mi tío es dentista.'],
+    ['Estoy de Brasil.', 'Soy de Brasil.'],
+    ['La boda está en Toledo.', 'La boda es en Toledo.'],
+    ['La ventana es abierta.', 'La ventana está abierta.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['ser_estar'] });
+  });
+
+  it.each([
+    'La cena es en mi casa.',
+    'El viaje es cansado.',
+    'Es aquí donde vivo.',
+    'Estoy un poco nervioso.',
+    'Estuve una semana en Quito.',
+    'Todo fue bien.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('tener and hacer', () => {
+  it.each([
+    ['Soy 30 años.', 'Tengo 30 años.'],
+    ['Mi sobrino es cinco años.', 'Mi sobrino tiene cinco años.'],
+    ['Estamos hambre.', 'Tenemos hambre.'],
+    ['Hoy es calor.', 'Hoy hace calor.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['tener_hacer'] });
+  });
+
+  it.each(['Es dos años menor.', 'Estuve tres años en Lyon.', 'El café está frío.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('hay', () => {
+  it.each([
+    ['Hay mi abrigo en la silla.', 'Está mi abrigo en la silla.'],
+    ['Habían muchos turistas.', 'Había muchos turistas.'],
+    ['En mi barrio están muchos bares.', 'En mi barrio hay muchos bares.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['hay_estar'] });
+  });
+
+  it.each(['Habían llegado muchos turistas.', 'Hay un abrigo en la silla.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('irregular forms', () => {
+  it.each([
+    ['No sabo nadar.', 'No sé nadar.'],
+    ['Anoche tení fiebre.', 'Anoche tuve fiebre.'],
+    ['He escribido un poema.', 'He escrito un poema.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['verb.irregular'] });
+  });
+
+  it.each(['Ayer teñí la camisa.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('stem changes', () => {
+  it.each([
+    ['Yo penso en ti.', 'Yo pienso en ti.'],
+    ['Nosotros puedemos esperar.', 'Nosotros podemos esperar.'],
+    ['Yo jugo al tenis.', 'Yo juego al tenis.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['verb.stem_change'] });
+  });
+
+  it.each(['Quiero un jugo de piña.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('spelling changes', () => {
+  it.each([['Ayer buscé las gafas.', 'Ayer busqué las gafas.']])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['verb.spelling_change'] });
+  });
+});
+
+describe('infinitives', () => {
+  it.each([
+    ['Como fruta antes de saliendo.', 'Como fruta antes de salir.'],
+    ['No puedo duermo.', 'No puedo dormir.'],
+    ['Tengo que escribo un correo.', 'Tengo que escribir un correo.'],
+    ['Quiero que aprender ruso.', 'Quiero aprender ruso.'],
+    ['Voy a me ducho.', 'Voy a ducharme.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['infinitive'] });
+  });
+
+  it.each(['Si quieres podemos salir.', 'Es una foto de hace años.', 'Según dicen, lloverá.'])(
+    'accepts %s',
+    async (text) => {
+      expect(await findMatches(text)).toEqual([]);
+    },
+  );
+});
+
+describe('gerunds', () => {
+  it.each([
+    ['Corriendo es sano.', 'Correr es sano.'],
+    ['Estoy cocinar arroz.', 'Estoy cocinando arroz.'],
+    ['Yo aprendiendo alemán.', 'Yo estoy aprendiendo alemán.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['gerund'] });
+  });
+
+  it.each(['Practicando es como se aprende.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('compound tenses', () => {
+  it.each([
+    ['Hemos comer ya.', 'Hemos comido ya.'],
+    ['Ellas han llegadas tarde.', 'Ellas han llegado tarde.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['tense.compound'] });
+  });
+
+  it.each(['Había comida para todos.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('verb endings', () => {
+  it.each([
+    ['Ayer yo comé paella.', 'Ayer yo comí paella.'],
+    ['Mi madre trabaje en un banco.', 'Mi madre trabaja en un banco.'],
+    ['Cenamos juntos y hablar mucho.', 'Cenamos juntos y hablamos mucho.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['verb.ending'] });
+  });
+
+  it.each(['Quizá mi madre trabaje hoy.', 'Quiero paz y dormir bien.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('reflexive verbs', () => {
+  it.each([
+    ['Hoy siento muy triste.', 'Hoy me siento muy triste.'],
+    ['Yo se levanto temprano.', 'Yo me levanto temprano.'],
+    ['Quiero relajarse un rato.', 'Quiero relajarme un rato.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['verb.reflexive'] });
+  });
+
+  it.each(['Siento mucho el retraso.', 'Levanto pesas.', 'Se lo dije ayer.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('subjunctive triggers', () => {
+  it.each([
+    ['Quiero que vienes pronto.', 'Quiero que vengas pronto.'],
+    ['Es necesario que descansas.', 'Es necesario que descanses.'],
+    ['No creo que llueve.', 'No creo que llueva.'],
+    ['Te llamé para que lo sabes.', 'Te llamé para que lo supieras.'],
+    ['Cuando termino, te llamaré.', 'Cuando termine, te llamaré.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['subjunctive'] });
+  });
+
+  it.each(['Creo que llueve.', 'No dudo que tienes razón.', 'Cuando termino, me voy a casa.'])(
+    'accepts %s',
+    async (text) => {
+      expect(await findMatches(text)).toEqual([]);
+    },
+  );
+});
+
+describe('si clauses', () => {
+  it.each([
+    ['Si tendría tiempo, leería más.', 'Si tuviera tiempo, leería más.'],
+    ['Si podré, iré contigo.', 'Si puedo, iré contigo.'],
+    ['Habla como si es el jefe.', 'Habla como si fuera el jefe.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['si_clause'] });
+  });
+
+  it.each(['No sé si vendrá.', 'Me preguntó si tendría tiempo.', 'Si tienes fiebre, deberías descansar.'])(
+    'accepts %s',
+    async (text) => {
+      expect(await findMatches(text)).toEqual([]);
+    },
+  );
+});
+
+describe('time phrases', () => {
+  it.each([
+    ['Anoche ceno con mis tíos.', 'Anoche cené con mis tíos.'],
+    ['Mañana fui al dentista.', 'Mañana iré al dentista.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['tense.choice'] });
+  });
+
+  it.each(['El periódico de ayer trae la noticia.', 'Ayer hablamos mucho.', 'Mañana tenía una cita.'])(
+    'accepts %s',
+    async (text) => {
+      expect(await findMatches(text)).toEqual([]);
+    },
+  );
+});

@@ -1,0 +1,45 @@
+import { describe, expect, it } from 'vitest';
+import { correctText, findMatches } from '../../test/correctText';
+
+describe('calques', () => {
+  it.each([
+    ['Ayer hice una decisión.', 'Ayer tomé una decisión.'],
+    ['Eso no hace sentido.', 'Eso no tiene sentido.'],
+    ['Mi hija juega el piano.', 'Mi hija toca el piano.'],
+    ['Vivo aquí desde dos años.', 'Vivo aquí desde hace dos años.'],
+    ['Me llamo es Rita.', 'Me llamo Rita.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['calque'] });
+  });
+
+  it.each(['Mi hija juega al tenis.', 'Vivo aquí desde 2020.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('false friends', () => {
+  it.each([
+    ['Realicé que era tarde.', 'Comprendí que era tarde.'],
+    ['Anoche asistí una película.', 'Anoche vi una película.'],
+    ['Siempre pego el autobús.', 'Siempre tomo el autobús.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['false_friend'] });
+  });
+
+  it.each(['Realicé un experimento.', 'Asistí a una conferencia.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('foreign words', () => {
+  it.each([
+    ['Tengo muito trabajo.', 'Tengo mucho trabajo.'],
+    ['Voy a la beach con mi perro.', 'Voy a la playa con mi perro.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['word_choice'] });
+  });
+
+  it.each(['Me gusta el jazz.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
