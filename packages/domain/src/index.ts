@@ -1,4 +1,5 @@
 export * from './activity';
+export * from './arcade';
 export * from './cards';
 export * from './dailyPlan';
 export * from './events';
@@ -14,3 +15,4 @@ export * from './scheduler';
 export * from './score';
 export * from './streak';
 export * from './textSpans';
+export * from './writingScore';

@@ -1,4 +1,6 @@
+import { listPriorityPatterns, type Goal, type Mistakes } from '@coach/domain';
 import { findItems } from '../items';
+import { findLessonNote } from '../notes';
 import { shuffleList } from '../random';
 import type { Item, Lesson } from '../schemas';
 import type { Exercise } from './exercise';
@@ -11,9 +13,13 @@ import {
   createTypedExercise,
   type ExerciseContext,
 } from './itemExercises';
+import { buildNoteExercises, buildPatternExercises } from './noteExercises';
 import type { Step } from './run';
 
 const INTRODUCTION_GROUP_COUNT = 3;
+const MAX_PATTERN_COUNT = 3;
+const EXERCISES_PER_PATTERN = 2;
+const EXERCISES_PER_NOTE = 3;
 
 function createRecognitionExercise(item: Item, index: number, context: ExerciseContext): Exercise {
   if (index % 3 === 0) return createMeaningChoice(item, context);
@@ -26,7 +32,7 @@ function createProductionExercise(item: Item, index: number, context: ExerciseCo
 }
 
 /** Items are introduced and recognized in small groups, and then each is produced once. */
-export function buildLessonSteps(lesson: Lesson, context: ExerciseContext): Step[] {
+function buildItemSteps(lesson: Lesson, context: ExerciseContext): Step[] {
   const items = findItems(lesson.itemIds);
   const groupSize = Math.ceil(items.length / INTRODUCTION_GROUP_COUNT);
   const steps: Step[] = [];
@@ -39,4 +45,20 @@ export function buildLessonSteps(lesson: Lesson, context: ExerciseContext): Step
   }
   const productionExercises = items.map((item, index) => createProductionExercise(item, index, context));
   return [...steps, ...shuffleList(productionExercises, context.random)];
+}
+
+/** The learner's priority patterns come first, then the items, then the lesson's grammar note when it has one. */
+export function buildLessonSteps(
+  lesson: Lesson,
+  learner: { goal: Goal; mistakes: Mistakes },
+  context: ExerciseContext,
+): Step[] {
+  const mistakeSteps = listPriorityPatterns(learner.mistakes)
+    .slice(0, MAX_PATTERN_COUNT)
+    .flatMap((pattern) => buildPatternExercises(pattern, lesson.level, EXERCISES_PER_PATTERN, context));
+  const note = findLessonNote(lesson, learner.goal);
+  const noteSteps: Step[] = note
+    ? [{ kind: 'note', noteId: note.id }, ...buildNoteExercises([note], EXERCISES_PER_NOTE, context)]
+    : [];
+  return [...mistakeSteps, ...buildItemSteps(lesson, context), ...noteSteps];
 }

@@ -1,6 +1,7 @@
 import type { Exercise } from './exercise';
 
-export type Step = (Exercise & { isRepeat?: boolean }) | { kind: 'item'; itemId: string };
+export type Step =
+  (Exercise & { isRepeat?: boolean }) | { kind: 'item'; itemId: string } | { kind: 'note'; noteId: string };
 
 /** A learner's way through a list of steps. It is plain data, so it can be saved and resumed. */
 export interface Run {

@@ -1,0 +1,34 @@
+import type { Level, MistakePattern } from '@coach/domain';
+import { listPatternNotes } from '../notes';
+import { shuffleList } from '../random';
+import type { GrammarNote } from '../schemas';
+import { createQuestionExercise, type ChoiceExercise } from './exercise';
+import type { ExerciseContext } from './itemExercises';
+
+export function buildNoteExercises(
+  notes: GrammarNote[],
+  count: number,
+  { lang, random }: ExerciseContext,
+): ChoiceExercise[] {
+  const questions = notes.flatMap((note) =>
+    note.exercises.map((question) => ({ question, pattern: note.patterns[0] })),
+  );
+  return shuffleList(questions, random)
+    .slice(0, count)
+    .map(({ question, pattern }) => ({
+      ...createQuestionExercise(question, random),
+      translatedPrompt: question[lang],
+      pattern,
+    }));
+}
+
+/** Draws on the pattern's general note, and on its other notes up to level. */
+export function buildPatternExercises(
+  pattern: MistakePattern,
+  level: Level,
+  count: number,
+  context: ExerciseContext,
+): ChoiceExercise[] {
+  const notes = listPatternNotes(pattern).filter((note, index) => index === 0 || note.level <= level);
+  return buildNoteExercises(notes, count, context);
+}
