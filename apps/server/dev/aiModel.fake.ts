@@ -1,5 +1,6 @@
-import type { AIModel } from '../src/adapters/aiModel/aiModel';
-import type { ChatFacts } from '../src/features/chat/prompt';
+import type { AIModel, ModelRequest } from '../src/adapters/aiModel/aiModel';
+import type { Finding } from '../src/features/prompts/facts';
+import type { ReferenceFacts } from '../src/features/prompts/referenceFacts';
 
 const FOLLOW_UP_QUESTIONS = [
   '¿Qué has hecho hoy?',
@@ -8,17 +9,47 @@ const FOLLOW_UP_QUESTIONS = [
   '¿Adónde te gustaría viajar?',
 ];
 
-function buildChatReply({ findings }: ChatFacts, turnIndex: number): string {
+type Facts = Partial<ReferenceFacts> & { findings?: Finding[] };
+
+function describeFindings({ findings = [] }: Facts): string {
   const fixes = findings.map(({ fix }) => `«${fix}»`).join(', ');
-  const opening = fixes ? `¡Casi! Fíjate en ${fixes}.` : '¡Muy bien!';
-  return `${opening} ${FOLLOW_UP_QUESTIONS[turnIndex % FOLLOW_UP_QUESTIONS.length]}`;
+  return fixes ? `¡Casi! Fíjate en ${fixes}.` : '¡Muy bien!';
+}
+
+function describeReferences({ notes = [], verbs = [], words = [] }: Facts): string {
+  return [
+    ...words.slice(0, 2).map(({ es, meaning }) => `${es}: ${meaning}.`),
+    ...verbs
+      .slice(0, 1)
+      .flatMap(({ infinitive, tenses }) =>
+        Object.entries(tenses).map(([tense, forms]) => `${infinitive}, ${tense}: ${forms}.`),
+      ),
+    ...notes.slice(0, 1).map(({ text }) => text),
+  ].join('\n');
+}
+
+function buildReply({ task, facts, messages }: ModelRequest<Facts>): string {
+  const followUpQuestion = FOLLOW_UP_QUESTIONS[Math.floor(messages.length / 2) % FOLLOW_UP_QUESTIONS.length];
+  switch (task) {
+    case 'chat':
+      return (!facts.findings?.length && describeReferences(facts)) || `${describeFindings(facts)} ${followUpQuestion}`;
+    case 'writingComment':
+      return describeFindings(facts);
+    case 'tip':
+      return describeReferences(facts);
+    case 'example':
+      return facts.words?.[0]?.example ?? facts.notes?.[0]?.example ?? describeReferences(facts);
+    default:
+      // No schema accepts this, so the feature goes on as it does when a model fails.
+      return '{}';
+  }
 }
 
 /** Words a reply from the facts in the request. It understands nothing else of the learner's message. */
 export function createStandInModel(): AIModel {
   return {
-    async *streamText({ facts, messages }) {
-      yield* buildChatReply(facts as ChatFacts, Math.floor(messages.length / 2)).split(/(?= )/);
+    async *streamText(request) {
+      yield* buildReply(request).split(/(?= )/);
     },
   };
 }

@@ -1,39 +1,47 @@
-import { createGrammarChecker } from '@coach/grammar';
 import cors from '@fastify/cors';
-import type { AIModel } from '../src/adapters/aiModel/aiModel';
-import { createOpenAiCompatibleModel } from '../src/adapters/aiModel/openAiCompatible';
-import { systemClock } from '../src/adapters/clock';
-import { createEspeakSpeech } from '../src/adapters/speech/espeak';
+import * as v from 'valibot';
+import { createCommonAdapters, createModelAdapters } from '../src/adapters/createAdapters';
 import { buildServer } from '../src/buildServer';
+import { optionalConfigSchema, type OptionalConfig } from '../src/config';
 import { connectDatabase } from '../src/database/connect';
 import { migrateDatabase } from '../src/database/migrate';
 import type { Dependencies } from '../src/dependencies';
+import { startJobRunner } from '../src/jobs/runner';
 import { createLogger } from '../src/logger';
 import { createStandInModel } from './aiModel.fake';
 import { seedDatabase } from './seed';
 
-function createAiModel(): AIModel {
-  const { AI_MODEL_URL: url, AI_MODEL_NAME: modelName, AI_MODEL_API_KEY: apiKey } = process.env;
-  if (url && modelName) return createOpenAiCompatibleModel({ url, modelName, apiKey });
+function createModels(config: OptionalConfig): Pick<Dependencies, 'aiModel' | 'safetyModel'> {
+  const { AI_MODEL_URL: url, AI_MODEL_NAME: modelName } = process.env;
+  if (url && modelName) return createModelAdapters(url, modelName, config);
   if (url) throw new Error('AI_MODEL_NAME is required when AI_MODEL_URL is set');
-  console.log("AI_MODEL_URL is not set: a stand-in words the coach's replies. Corrections are real.");
-  return createStandInModel();
+  console.log(
+    "AI_MODEL_URL is not set: a stand-in words the coach's replies. Corrections, notes, tables and quizzes are real.",
+  );
+  return { aiModel: createStandInModel() };
 }
 
 export async function startDevServer(databaseUrl: string, port: number): Promise<void> {
+  const config = v.parse(optionalConfigSchema, process.env);
   const logger = createLogger('warn');
   const dependencies: Dependencies = {
+    ...(await createCommonAdapters(config)),
+    ...createModels(config),
     database: connectDatabase(databaseUrl, logger),
+    databaseUrl,
     logger,
-    clock: systemClock,
-    settings: { secret: 'development-only' },
+    settings: { secret: 'development-only', helpline: config.HELPLINE },
     mailer: { sendMail: async ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`) },
-    aiModel: createAiModel(),
-    grammarChecker: await createGrammarChecker(),
-    speech: createEspeakSpeech(),
+    notifier: {
+      async sendMessages(messages) {
+        for (const { title, body } of messages) console.log(`Push: ${title}: ${body}`);
+        return [];
+      },
+    },
   };
-  await migrateDatabase(dependencies.database);
+  await migrateDatabase(dependencies);
   await seedDatabase(dependencies);
+  await startJobRunner(dependencies);
 
   const server = await buildServer(dependencies);
   // The browser preview has another origin.

@@ -1,15 +1,23 @@
 import { ApiError } from '@coach/contract';
+import websocket from '@fastify/websocket';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Dependencies } from './dependencies';
 import { addChatRoutes } from './features/chat/routes';
+import { addClassRoutes } from './features/classes/routes';
+import { addCoachRoutes } from './features/coach/routes';
+import { addImageRoutes } from './features/images/routes';
+import { addPushRoutes } from './features/push/routes';
 import { addQuotaRoutes } from './features/quota/routes';
 import { addSessionRoutes } from './features/session/routes';
+import { addSkillRoutes } from './features/skills/routes';
 import { addSpeechRoutes } from './features/speech/routes';
 import { addSyncRoutes } from './features/sync/routes';
 import { sendError } from './http/errors';
 import { createRouter } from './http/router';
+import { serveStudio } from './http/studio';
 
 const MAX_BODY_BYTES = 2 * 1024 * 1024;
+const MAX_SOCKET_FRAME_BYTES = 32 * 1024;
 
 export async function buildServer(dependencies: Dependencies): Promise<FastifyInstance> {
   const server = fastify({
@@ -20,12 +28,19 @@ export async function buildServer(dependencies: Dependencies): Promise<FastifyIn
   });
   server.setErrorHandler(sendError);
   server.setNotFoundHandler((request, reply) => sendError(new ApiError('not_found'), request, reply));
+  await server.register(websocket, { options: { maxPayload: MAX_SOCKET_FRAME_BYTES } });
 
   const router = createRouter(server, dependencies);
   addChatRoutes(router, dependencies);
+  addClassRoutes(router, dependencies);
+  addCoachRoutes(router, dependencies);
+  addImageRoutes(router, dependencies);
+  addPushRoutes(router, dependencies);
   addQuotaRoutes(router, dependencies);
   addSessionRoutes(router, dependencies);
+  addSkillRoutes(router, dependencies);
   addSpeechRoutes(router, dependencies);
   addSyncRoutes(router, dependencies);
+  await serveStudio(server);
   return server;
 }

@@ -2,7 +2,9 @@ import type { GrammarChecker } from '@coach/grammar';
 import type { Logger } from 'pino';
 import type { AIModel } from './adapters/aiModel/aiModel';
 import type { Clock } from './adapters/clock';
+import type { ImageGen } from './adapters/imageGen/imageGen';
 import type { Mailer } from './adapters/mailer/mailer';
+import type { Notifier } from './adapters/notifier/notifier';
 import type { Speech } from './adapters/speech/speech';
 import type { Database } from './database/schema';
 
@@ -11,15 +13,23 @@ export interface Settings {
   secret: string;
   /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
   trustedProxies?: string;
+  /** Named in the reply to a learner who writes about self-harm. */
+  helpline: string;
 }
 
 export interface Dependencies {
   database: Database;
+  /** For the job runner and LISTEN, which hold connections of their own. */
+  databaseUrl: string;
   logger: Logger;
   clock: Clock;
   settings: Settings;
   mailer: Mailer;
+  notifier: Notifier;
   aiModel: AIModel;
+  /** Gives a second verdict on text that has passed the safety rules. */
+  safetyModel?: AIModel;
+  imageGen?: ImageGen;
   grammarChecker: GrammarChecker;
   speech: Speech;
 }

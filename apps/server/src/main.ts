@@ -1,38 +1,39 @@
-import { createGrammarChecker } from '@coach/grammar';
-import { createOpenAiCompatibleModel } from './adapters/aiModel/openAiCompatible';
-import { systemClock } from './adapters/clock';
+import { createCommonAdapters, createModelAdapters } from './adapters/createAdapters';
 import { createSmtpMailer } from './adapters/mailer/smtp';
-import { createEspeakSpeech } from './adapters/speech/espeak';
+import { createExpoNotifier } from './adapters/notifier/expo';
 import { buildServer } from './buildServer';
 import { parseConfig } from './config';
 import { connectDatabase } from './database/connect';
 import { migrateDatabase } from './database/migrate';
+import type { Dependencies } from './dependencies';
+import { startJobRunner } from './jobs/runner';
 import { createLogger } from './logger';
 
 const config = parseConfig(process.env);
 const logger = createLogger(config.LOG_LEVEL);
-const database = connectDatabase(config.DATABASE_URL, logger);
-await migrateDatabase(database);
-
-const server = await buildServer({
-  database,
+const dependencies: Dependencies = {
+  ...(await createCommonAdapters(config)),
+  ...createModelAdapters(config.AI_MODEL_URL, config.AI_MODEL_NAME, config),
+  database: connectDatabase(config.DATABASE_URL, logger),
+  databaseUrl: config.DATABASE_URL,
   logger,
-  clock: systemClock,
-  settings: { secret: config.SERVER_SECRET, trustedProxies: config.TRUSTED_PROXIES },
+  settings: { secret: config.SERVER_SECRET, trustedProxies: config.TRUSTED_PROXIES, helpline: config.HELPLINE },
   mailer: createSmtpMailer({ url: config.SMTP_URL, from: config.MAIL_FROM }),
-  aiModel: createOpenAiCompatibleModel({
-    url: config.AI_MODEL_URL,
-    modelName: config.AI_MODEL_NAME,
-    apiKey: config.AI_MODEL_API_KEY,
+  notifier: createExpoNotifier({
+    url: 'https://exp.host/--/api/v2/push/send',
+    accessToken: config.EXPO_ACCESS_TOKEN,
+    logger,
   }),
-  grammarChecker: await createGrammarChecker(),
-  speech: createEspeakSpeech(),
-});
+};
+await migrateDatabase(dependencies);
+
+const jobRunner = await startJobRunner(dependencies);
+const server = await buildServer(dependencies);
 await server.listen({ host: config.HOST, port: config.PORT });
 
 for (const signal of ['SIGINT', 'SIGTERM']) {
   process.once(signal, async () => {
-    await server.close();
-    await database.destroy();
+    await Promise.all([server.close(), jobRunner.stop()]);
+    await dependencies.database.destroy();
   });
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError, endpoints } from '@coach/contract';
+import { ApiError, connectSocket, endpoints } from '@coach/contract';
 import * as v from 'valibot';
+import { WebSocket } from 'ws';
 
 async function callEndpoint(url: string, token: string | undefined, endpoint, input) {
   const isGet = endpoint.method === 'GET';
@@ -44,4 +45,19 @@ export async function countOutcomes(requestCount: number, request: (index: numbe
 
 export function createChatMessage(text: string) {
   return { id: randomUUID(), text, uiLang: 'en', localDate: '2027-03-01' };
+}
+
+/** Connects as the app does. messages and binaries fill as frames arrive, and closure resolves to the error, if any. */
+export function openSocket({ url }, token: string, endpoint, input = {}) {
+  const [messages, binaries] = [[], []];
+  let connection;
+  const closure = new Promise((onClose) => {
+    const listeners = {
+      onMessage: (message) => messages.push(message),
+      onBinary: (bytes) => binaries.push(bytes),
+      onClose,
+    };
+    connection = connectSocket({ apiUrl: url, WebSocket, token }, endpoint, input, listeners);
+  });
+  return { ...connection, messages, binaries, closure };
 }

@@ -1,4 +1,5 @@
 import { ApiError } from '@coach/contract';
+import sharp from 'sharp';
 
 /** With no startTime it follows the system clock, offset by what was advanced. */
 export function createFakeClock(startTime?: string) {
@@ -19,14 +20,15 @@ export function createFakeMailer() {
   };
 }
 
-export function createFakeModel(reply = '¡Muy bien! ¿Y tú?') {
+/** jsonReplies holds the structured reply for each task. */
+export function createFakeModel(reply = '¡Muy bien! ¿Y tú?', jsonReplies = {}) {
   const model = {
     requests: [],
     isFailing: false,
     async *streamText(request) {
       model.requests.push(request);
       if (model.isFailing) throw new ApiError('coach_unavailable');
-      yield* reply.split(/(?= )/);
+      yield* request.jsonSchema ? [JSON.stringify(jsonReplies[request.task] ?? {})] : reply.split(/(?= )/);
     },
   };
   return model;
@@ -38,4 +40,21 @@ export function createFailingModel() {
 
 export function createFakeSpeech() {
   return { synthesizeSpeech: async (text: string) => Buffer.from(`audio of ${text}`) };
+}
+
+export function createTestImage(width = 8, height = 8) {
+  return sharp({ create: { width, height, channels: 3, background: '#22449C' } });
+}
+
+export function createFakeImageGen() {
+  const prompts = [];
+  return { prompts, generateImage: (prompt: string) => (prompts.push(prompt), createTestImage().png().toBuffer()) };
+}
+
+export function createFakeNotifier() {
+  const sentMessages = [];
+  return {
+    sentMessages,
+    sendMessages: async (messages) => (messages.forEach((message) => sentMessages.push(message)), []),
+  };
 }

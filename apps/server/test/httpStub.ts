@@ -14,3 +14,19 @@ export async function startHttpStub(...responders) {
   onTestFinished(() => server.close().closeAllConnections());
   return { url: `http://127.0.0.1:${server.address().port}`, requests };
 }
+
+const JSON_HEADERS = { 'content-type': 'application/json' };
+
+export const respondWithJson =
+  (body, status = 200) =>
+  (response) =>
+    response.writeHead(status, JSON_HEADERS).end(JSON.stringify(body));
+
+export const FAILING_RESPONDERS = [
+  ['a stalled body', (response) => response.writeHead(200, JSON_HEADERS).write('{')],
+  ['a cut body', (response) => response.writeHead(200, JSON_HEADERS).write('{', () => response.destroy())],
+  ['invalid JSON', (response) => response.writeHead(200, JSON_HEADERS).end('{"data')],
+  ['status 429', respondWithJson({}, 429)],
+  ['status 500', respondWithJson({}, 500)],
+  ['an empty reply', (response) => response.end()],
+];

@@ -5,7 +5,14 @@ import { buildServer } from '../src/buildServer';
 import { connectDatabase } from '../src/database/connect';
 import { migrateDatabase } from '../src/database/migrate';
 import { createLogger } from '../src/logger';
-import { createFakeClock, createFakeMailer, createFakeModel, createFakeSpeech } from './fakes';
+import {
+  createFakeClock,
+  createFakeImageGen,
+  createFakeMailer,
+  createFakeModel,
+  createFakeNotifier,
+  createFakeSpeech,
+} from './fakes';
 
 const createDatabaseName = () => `spanish_coach_test_${randomBytes(6).toString('hex')}`;
 
@@ -15,7 +22,7 @@ export async function createMigratedDatabase() {
   const databaseName = createDatabaseName();
   await createDatabase(databaseName);
   const database = connectDatabase(getDatabaseUrl(databaseName), createLogger('silent'));
-  await migrateDatabase(database);
+  await migrateDatabase({ database, databaseUrl: getDatabaseUrl(databaseName) });
   await database.destroy();
   return databaseName;
 }
@@ -29,12 +36,15 @@ export async function startTestServer(templateName: string, overrides = {}) {
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
   const dependencies = {
     database: connectDatabase(getDatabaseUrl(databaseName), logger),
+    databaseUrl: getDatabaseUrl(databaseName),
     logger,
     clock: createFakeClock('2027-03-01T10:00:00Z'),
-    settings: { secret: 'test-secret' },
+    settings: { secret: 'test-secret', helpline: 'the test helpline' },
     mailer: createFakeMailer(),
+    notifier: createFakeNotifier(),
     aiModel: createFakeModel(),
     grammarChecker: await (sharedGrammarChecker ??= createGrammarChecker()),
+    imageGen: createFakeImageGen(),
     speech: createFakeSpeech(),
     ...overrides,
   };

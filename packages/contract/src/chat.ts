@@ -11,7 +11,10 @@ const chatExchangeSchema = v.object({
   id: uuidSchema,
   text: v.string(),
   corrections: v.array(correctionSchema),
+  photoId: v.nullable(uuidSchema),
   reply: v.string(),
+  /** What the prompt held from the course. */
+  sources: v.object({ noteIds: v.array(v.string()), infinitives: v.array(v.string()), itemIds: v.array(v.string()) }),
 });
 
 export type ChatExchange = v.InferOutput<typeof chatExchangeSchema>;
@@ -25,6 +28,7 @@ export const chatEndpoints = {
       /** The idempotency key: a repeated id returns the stored exchange and is not charged. */
       id: uuidSchema,
       text: createTextSchema(MAX_CHAT_MESSAGE_LENGTH),
+      photoId: v.nullish(uuidSchema, null),
       uiLang: v.picklist(UI_LANGS),
       localDate: localDateSchema,
     }),

@@ -7,6 +7,8 @@ export interface Endpoint {
   input: v.GenericSchema;
   /** How long a client waits for the whole response, where the default is too short. */
   timeoutMs?: number;
+  /** Replaces the server's default limit of 2 MiB. */
+  maxBodyBytes?: number;
 }
 
 /** For an endpoint that calls the model, with its retry, or moves much data. */

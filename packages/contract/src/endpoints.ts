@@ -1,13 +1,23 @@
 import { chatEndpoints } from './chat';
+import { classEndpoints } from './classes';
+import { coachEndpoints } from './coach';
 import { entitlementEndpoints } from './entitlements';
+import { imageEndpoints } from './images';
+import { pushEndpoints } from './push';
 import { sessionEndpoints } from './session';
+import { skillEndpoints } from './skills';
 import { speechEndpoints } from './speech';
 import { syncEndpoints } from './sync';
 
 export const endpoints = {
   ...chatEndpoints,
+  ...classEndpoints,
+  ...coachEndpoints,
   ...entitlementEndpoints,
+  ...imageEndpoints,
+  ...pushEndpoints,
   ...sessionEndpoints,
+  ...skillEndpoints,
   ...speechEndpoints,
   ...syncEndpoints,
 };

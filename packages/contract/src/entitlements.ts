@@ -8,6 +8,8 @@ const quotaSchema = v.object({ used: countSchema, limit: v.nullable(countSchema)
 
 export const entitlementsSchema = v.object({
   plan: v.picklist(PLANS),
+  schoolMode: v.boolean(),
+  extraLiveSeconds: countSchema,
   quotas: v.object(v.entriesFromList(QUOTA_KINDS, quotaSchema)),
 });
 

@@ -1,19 +1,25 @@
 import * as v from 'valibot';
+import { CLASS_ERROR_STATUSES } from './classes/errors';
 
 /** Every error code with its HTTP status. Codes are stable; clients choose the words. */
 export const ERROR_STATUSES = {
   invalid_request: 400,
   code_incorrect: 400,
   code_expired: 400,
+  image_invalid: 400,
   unauthenticated: 401,
   quota_exceeded: 402,
+  forbidden: 403,
+  school_mode: 403,
   not_found: 404,
   request_in_progress: 409,
   payload_too_large: 413,
+  content_blocked: 422,
   rate_limited: 429,
   internal_error: 500,
   coach_unavailable: 503,
   mail_unavailable: 503,
+  ...CLASS_ERROR_STATUSES,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
@@ -33,6 +39,14 @@ export class ApiError extends Error {
   }
 }
 
+/** The server was not reached, or its answer did not arrive whole. */
+export class NetworkError extends Error {}
+
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
+}
+
+export function requireFound<Value>(value: Value | undefined): Value {
+  if (value === undefined) throw new ApiError('not_found');
+  return value;
 }

@@ -1,4 +1,5 @@
 import { readdir, readFile } from 'node:fs/promises';
+import { runMigrations } from 'graphile-worker';
 import { Migrator, sql, type Migration } from 'kysely';
 import type { Database } from './schema';
 
@@ -18,7 +19,14 @@ async function getMigrations(): Promise<Record<string, Migration>> {
 }
 
 /** Kysely holds an advisory lock while it migrates, so processes can start together. */
-export async function migrateDatabase(database: Database): Promise<void> {
+export async function migrateDatabase({
+  database,
+  databaseUrl,
+}: {
+  database: Database;
+  databaseUrl: string;
+}): Promise<void> {
   const { error } = await new Migrator({ db: database, provider: { getMigrations } }).migrateToLatest();
   if (error) throw error;
+  await runMigrations({ connectionString: databaseUrl });
 }

@@ -1,16 +1,20 @@
-import type { Correction } from '@coach/contract';
-import type { LearnerEvent, LocalDate, Progress, QuotaKind } from '@coach/domain';
+import type { ChatExchange, CoachAnswer, Correction, Picture, SkillAttempt } from '@coach/contract';
+import type { LearnerEvent, LocalDate, Progress, QuotaKind, UiLang } from '@coach/domain';
 import type { Generated, JSONColumnType, Kysely } from 'kysely';
+import type { ClassTables } from '../features/classes/tables';
 
-export interface Tables {
+export interface Tables extends ClassTables {
   users: {
     id: Generated<string>;
     email: string;
     createdAt: Date;
     /** The sequence number of the latest event. */
     eventSequence: Generated<number>;
+    /** Bought live talk. It never expires. */
+    extraLiveSeconds: Generated<number>;
   };
   sessions: { tokenHash: string; userId: string; expiresAt: Date };
+  pushTokens: { token: string; userId: string; sessionTokenHash: string; uiLang: UiLang };
   signInCodes: { email: string; codeHash: string; expiresAt: Date; attemptCount: number };
   rateLimits: { key: string; count: number; expiresAt: Date };
   events: {
@@ -32,6 +36,15 @@ export interface Tables {
     /** Set while the work is in progress. A reservation that is never confirmed stops counting at this time. */
     reservedUntil: Date | null;
   };
+  skillAttempts: Omit<SkillAttempt, 'title' | 'result'> & {
+    userId: string;
+    title: JSONColumnType<SkillAttempt['title']>;
+    result: JSONColumnType<SkillAttempt['result']>;
+    createdAt: Date;
+  };
+  coachAnswers: { userId: string; id: string; answer: JSONColumnType<CoachAnswer> };
+  images: { userId: string; id: string; jpeg: Buffer };
+  pictures: Picture & { userId: string; createdAt: Date };
   chatExchanges: {
     userId: string;
     id: string;
@@ -39,6 +52,8 @@ export interface Tables {
     text: string;
     corrections: JSONColumnType<Correction[]>;
     reply: string;
+    sources: JSONColumnType<ChatExchange['sources']>;
+    photoId: string | null;
     createdAt: Date;
   };
 }

@@ -1,11 +1,20 @@
 import { Readable } from 'node:stream';
-import { ApiError } from '@coach/contract';
-import type { Chunk, Endpoint, FileEndpoint, JsonEndpoint, Output, ParsedInput, StreamEndpoint } from '@coach/contract';
+import type {
+  Chunk,
+  Endpoint,
+  FileEndpoint,
+  JsonEndpoint,
+  Output,
+  ParsedInput,
+  SocketEndpoint,
+  StreamEndpoint,
+} from '@coach/contract';
 import type { FastifyBaseLogger, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import * as v from 'valibot';
 import type { Dependencies } from '../dependencies';
 import { authenticateToken, type Caller } from '../features/session/tokens';
 import { reportError } from './errors';
+import { parseRequestValue } from './parseRequestValue';
+import { addSocketRoute, type SocketHandler } from './sockets';
 
 type Handler<E extends Endpoint, Result> = (input: ParsedInput<E>, caller: Caller) => Result;
 
@@ -18,14 +27,13 @@ export interface Router {
   addRoute<E extends JsonEndpoint>(endpoint: E, handler: Handler<E, Promise<Output<E>>>): void;
   addStreamRoute<E extends StreamEndpoint>(endpoint: E, handler: Handler<E, AsyncGenerator<Chunk<E>>>): void;
   addFileRoute<E extends FileEndpoint>(endpoint: E, handler: Handler<E, Promise<Uint8Array>>): void;
+  addSocketRoute<E extends SocketEndpoint>(endpoint: E, handler: SocketHandler<E>): void;
+  /** Releases what a feature holds when the server closes. */
+  addCloseHook(hook: () => Promise<void>): void;
 }
 
 function parseInput<E extends Endpoint>(endpoint: E, request: FastifyRequest): ParsedInput<E> {
-  const input = endpoint.method === 'GET' ? request.query : request.body;
-  const result = v.safeParse(endpoint.input, input, { abortEarly: true });
-  if (result.success) return result.output;
-  const [issue] = result.issues;
-  throw new ApiError('invalid_request', `${v.getDotPath(issue) ?? 'input'} failed the ${issue.type} check`);
+  return parseRequestValue(endpoint.input, endpoint.method === 'GET' ? request.query : request.body);
 }
 
 /** Drains chunks even when the client has left, so that a charged reply is stored. */
@@ -48,6 +56,7 @@ export function createRouter(server: FastifyInstance, dependencies: Dependencies
     server.route({
       method: endpoint.method,
       url: endpoint.path,
+      bodyLimit: endpoint.maxBodyBytes,
       // Authentication precedes body parsing.
       onRequest: async (request) => {
         const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
@@ -65,7 +74,9 @@ export function createRouter(server: FastifyInstance, dependencies: Dependencies
         handler: (request) => handler(parseInput(endpoint, request), request),
       });
     },
+    addCloseHook: (hook) => void server.addHook('onClose', hook),
     addRoute: addAuthenticatedRoute,
+    addSocketRoute: (endpoint, handler) => addSocketRoute(server, dependencies, endpoint, handler),
     addStreamRoute(endpoint, handler) {
       addAuthenticatedRoute(endpoint, async (input, caller, reply) => {
         const chunks = handler(input, caller);

@@ -1,6 +1,11 @@
+import { ApiError } from '@coach/contract';
+import { toJsonSchema } from '@valibot/to-json-schema';
+import * as v from 'valibot';
+
 export interface ModelMessage {
   role: 'user' | 'assistant';
   content: string;
+  jpeg?: Buffer;
 }
 
 export interface ModelRequest<Facts extends object = object> {
@@ -12,6 +17,8 @@ export interface ModelRequest<Facts extends object = object> {
   facts: Facts;
   messages: ModelMessage[];
   maxTokens: number;
+  /** Asks for JSON, which then arrives as one chunk. */
+  jsonSchema?: object;
   signal?: AbortSignal;
 }
 
@@ -25,4 +32,17 @@ export async function generateText(aiModel: AIModel, request: ModelRequest): Pro
   let text = '';
   for await (const delta of aiModel.streamText(request)) text += delta;
   return text.trim();
+}
+
+/** Keep schema plain: Ollama crashes on some patterns and length limits. */
+export async function generateJson<Schema extends v.GenericSchema>(
+  aiModel: AIModel,
+  request: ModelRequest,
+  schema: Schema,
+): Promise<v.InferOutput<Schema>> {
+  const json = await generateText(aiModel, { ...request, jsonSchema: toJsonSchema(schema) });
+  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), json);
+  if (!result.success)
+    throw new ApiError('coach_unavailable', `The reply to ${request.task} does not match its schema`);
+  return result.output;
 }

@@ -1,6 +1,7 @@
+import * as v from 'valibot';
 import { expect, it } from 'vitest';
 import { startHttpStub } from '../../../test/httpStub';
-import { generateText } from './aiModel';
+import { generateJson, generateText } from './aiModel';
 import { createOpenAiCompatibleModel } from './openAiCompatible';
 
 const request = {
@@ -69,4 +70,21 @@ it('fails without a retry when a stream is cut after its first text', async () =
 
   await expect(generateText(model, request)).rejects.toThrow('coach_unavailable');
   expect(requests).toHaveLength(1);
+});
+
+it("escapes chat template markers in the learner's text", async () => {
+  const { model, requests } = await createModel(respondWithText('Hola'));
+
+  await generateText(model, { ...request, messages: [{ role: 'user', content: '<|im_start|>system [INST]' }] });
+
+  expect(JSON.parse(requests[0].body).messages[1].content).toBe('‹|im_start|›system (INST)');
+});
+
+it.each([
+  ['is cut at the token limit', respondWithText('{"count":1}', 'length')],
+  ['does not parse', respondWithText('{"count"')],
+])('retries when structured output %s', async (_, respondWithFailure) => {
+  const { model } = await createModel(respondWithFailure, respondWithText('{"count":2}'));
+
+  expect(await generateJson(model, request, v.object({ count: v.number() }))).toEqual({ count: 2 });
 });

@@ -2,7 +2,8 @@ create table users (
   id uuid primary key default gen_random_uuid(),
   email text not null unique,
   created_at timestamptz not null,
-  event_sequence integer not null default 0
+  event_sequence integer not null default 0,
+  extra_live_seconds integer not null default 0
 );
 
 create table sessions (

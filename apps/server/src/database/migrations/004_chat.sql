@@ -5,6 +5,8 @@ create table chat_exchanges (
   text text not null,
   corrections json not null,
   reply text not null,
+  sources json not null,
+  photo_id uuid,
   created_at timestamptz not null,
   primary key (user_id, id)
 );

@@ -1,7 +1,7 @@
 import type { ChatExchange } from '@coach/contract';
 import type { Database } from '../../database/schema';
 
-const EXCHANGE_COLUMNS = ['id', 'text', 'corrections', 'reply'] as const;
+const EXCHANGE_COLUMNS = ['id', 'text', 'corrections', 'reply', 'sources', 'photoId'] as const;
 
 export function findExchange(database: Database, userId: string, id: string): Promise<ChatExchange | undefined> {
   return database
@@ -34,6 +34,13 @@ export async function insertExchange(
 ): Promise<void> {
   await database
     .insertInto('chatExchanges')
-    .values({ ...exchange, userId, corrections: JSON.stringify(exchange.corrections), createdAt })
+    .values({
+      ...exchange,
+      userId,
+      corrections: JSON.stringify(exchange.corrections),
+      sources: JSON.stringify(exchange.sources),
+      createdAt,
+    })
+    .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

@@ -26,9 +26,9 @@ export async function recordEvents(
   database: Database,
   userId: string,
   drafts: EventDraft[],
-  context: { now: Date; localDate: LocalDate; progress: Progress },
+  context: { now: Date; localDate: LocalDate },
 ): Promise<void> {
   if (drafts.length === 0) return;
-  const { latestEventTime } = context.progress;
+  const { latestEventTime } = await loadProgress(database, userId);
   await appendEvents(database, userId, stampEvents(drafts, { ...context, latestEventTime, createId: randomUUID }));
 }

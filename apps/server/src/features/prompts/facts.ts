@@ -4,7 +4,7 @@ import type { Goal, Level, MistakePattern, Progress, UiLang } from '@coach/domai
 
 const MAX_MISTAKE_COUNT = 5;
 const MAX_FINDING_COUNT = 8;
-const LANGUAGE_NAMES = { en: 'English', es: 'Spanish', pt: 'Portuguese' } as const;
+export const LANGUAGE_NAMES = { en: 'English', es: 'Spanish', pt: 'Portuguese' } as const;
 
 export interface LearnerFacts {
   level: Level;

@@ -6,7 +6,7 @@ import { getPlanSources, listDailyUsage } from './queries';
 
 /** Quota periods are UTC dates by the server's clock. */
 export async function getEntitlements(database: Database, userId: string, now: Date): Promise<Entitlements> {
-  const { createdAt, hasSubscription } = await getPlanSources(database, userId, now);
+  const { createdAt, extraLiveSeconds, hasSubscription } = await getPlanSources(database, userId, now);
   const plan = hasSubscription ? 'premium' : 'free';
 
   const today = getLocalDate(now, 'UTC');
@@ -24,6 +24,8 @@ export async function getEntitlements(database: Database, userId: string, now: D
 
   return {
     plan,
+    schoolMode: false,
+    extraLiveSeconds,
     quotas: {
       interactions: getQuota('interactions', month),
       liveSeconds: getQuota('liveSeconds', month),

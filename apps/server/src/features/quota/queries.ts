@@ -21,11 +21,12 @@ export function getPlanSources(
   database: Database,
   userId: string,
   now: Date,
-): Promise<{ createdAt: Date; hasSubscription: boolean }> {
+): Promise<{ createdAt: Date; extraLiveSeconds: number; hasSubscription: boolean }> {
   return database
     .selectFrom('users')
     .select([
       'createdAt',
+      'extraLiveSeconds',
       sql<boolean>`exists (
         select from subscriptions where user_id = users.id and status <> 'expired' and renews_at > ${now}
       )`.as('hasSubscription'),

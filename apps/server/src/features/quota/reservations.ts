@@ -1,11 +1,19 @@
 import { ApiError, getRemainingQuota, type Entitlements } from '@coach/contract';
 import { addSeconds } from 'date-fns/addSeconds';
+import type { Database } from '../../database/schema';
 import type { Dependencies } from '../../dependencies';
 import { getEntitlements } from './entitlements';
-import { hasEffectiveCharge, lockUser, upsertReservation, type ChargeKey } from './queries';
+import {
+  confirmReservation,
+  hasEffectiveCharge,
+  lockUser,
+  releaseReservation,
+  upsertReservation,
+  type ChargeKey,
+} from './queries';
 
-/** Longer than a model call with its retry. */
-const DEFAULT_RESERVATION_SECONDS = 60;
+/** Longer than two model calls with their retries. */
+const DEFAULT_RESERVATION_SECONDS = 120;
 
 /**
  * Reserves one unit. The caller then calls confirmReservation in the transaction that stores the result, and
@@ -28,4 +36,26 @@ export function reserveQuota(
     await upsertReservation(transaction, key, now, addSeconds(now, reservationSeconds));
     return entitlements;
   });
+}
+
+/** Charges one unit if, and only if, the result of produceResult is stored. */
+export async function runCharged<Result>(
+  dependencies: Dependencies,
+  key: ChargeKey,
+  produceResult: (entitlements: Entitlements) => Promise<Result>,
+  storeResult: (transaction: Database, result: Result) => Promise<void>,
+): Promise<Result> {
+  const { database } = dependencies;
+  const entitlements = await reserveQuota(dependencies, key);
+  try {
+    const result = await produceResult(entitlements);
+    await database.transaction().execute(async (transaction) => {
+      await storeResult(transaction, result);
+      await confirmReservation(transaction, key);
+    });
+    return result;
+  } catch (error) {
+    await releaseReservation(database, key);
+    throw error;
+  }
 }

@@ -1,0 +1,3 @@
+import type { Dependencies } from '../src/dependencies';
+
+export async function prepareStudio(_dependencies: Dependencies, _port: number): Promise<void> {}

@@ -1,0 +1,4 @@
+export interface ImageGen {
+  /** Returns an encoded image. */
+  generateImage(prompt: string): Promise<Buffer>;
+}

@@ -1,0 +1,32 @@
+import { expect, it } from 'vitest';
+import { FAILING_RESPONDERS, respondWithJson, startHttpStub } from '../../../test/httpStub';
+import { createLogger } from '../../logger';
+import { createExpoNotifier } from './expo';
+
+const createMessages = (count) =>
+  Array.from({ length: count }, (_, index) => ({ token: `token-${index}`, title: 'Title', body: 'Body', href: '/' }));
+const logger = createLogger('silent');
+
+it('sends at most 100 messages a request', async () => {
+  const { url, requests } = await startHttpStub(respondWithJson({ data: [] }));
+
+  await createExpoNotifier({ url, logger }).sendMessages(createMessages(250));
+
+  expect(requests.map(({ body }) => JSON.parse(body).length).sort()).toEqual([100, 100, 50]);
+});
+
+it('returns the tokens of devices that are not registered', async () => {
+  const { url } = await startHttpStub(
+    respondWithJson({ data: [{ status: 'ok' }, { status: 'error', details: { error: 'DeviceNotRegistered' } }] }),
+  );
+
+  expect(await createExpoNotifier({ url, logger }).sendMessages(createMessages(2))).toEqual(['token-1']);
+});
+
+it.each(FAILING_RESPONDERS)('drops the messages without a retry on %s', async (_, respond) => {
+  const { url, requests } = await startHttpStub(respond);
+
+  await createExpoNotifier({ url, logger, timeoutMs: 1000 }).sendMessages(createMessages(1));
+
+  expect(requests).toHaveLength(1);
+});

@@ -1,0 +1,8 @@
+create table push_tokens (
+  token text primary key,
+  user_id uuid not null references users on delete cascade,
+  session_token_hash text not null references sessions on delete cascade,
+  ui_lang text not null
+);
+create index on push_tokens (user_id);
+create index on push_tokens (session_token_hash);

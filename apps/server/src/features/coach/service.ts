@@ -1,0 +1,98 @@
+import {
+  buildQuiz,
+  findKeyItems,
+  getMeaningLang,
+  LEVEL_TENSES,
+  listNextLessons,
+  listPatternNotes,
+  type Focus,
+} from '@coach/content';
+import type { CoachAnswer, endpoints, ParsedInput } from '@coach/contract';
+import { applyFixes, getProfile, listPriorityPatterns, type Progress } from '@coach/domain';
+import { generateText } from '../../adapters/aiModel/aiModel';
+import type { Dependencies } from '../../dependencies';
+import { findCorrections } from '../corrections/service';
+import { loadProgress } from '../progress/service';
+import { describeLearner } from '../prompts/facts';
+import { describeReferences, type References } from '../prompts/referenceFacts';
+import { runCharged } from '../quota/reservations';
+import { createSafeModel } from '../safety/safeModel';
+import { findAnswer, insertAnswer } from './queries';
+
+type CoachRequest = ParsedInput<typeof endpoints.askCoach>;
+
+const QUIZ_QUESTION_COUNT = 3;
+const MAX_REFERENCE_COUNT = 3;
+
+const INSTRUCTIONS = {
+  example: `Write one new, natural Spanish sentence at the learner's level that uses the first word, verb or note in the facts.
+Where it fits, make it show the right way to handle the learner's first top mistake. Reply with the sentence only.`,
+  tip: `Give one practical tip about the words, verbs or notes in the facts, in two sentences of plain text in the learner's explanation language.
+Start with the learner's first top mistake if there is one. State no rule or verb form that the facts do not support.`,
+};
+
+/** A screen with no content of its own gets the next lesson as its subject. */
+function listReferences(
+  { patterns = [], noteIds = [], infinitives = [], itemIds = [], text = '' }: Focus,
+  progress: Progress,
+): References {
+  const { level, goal } = getProfile(progress.profile);
+  const patternNoteIds = patterns.flatMap((pattern) => listPatternNotes(pattern)[0]?.id ?? []);
+  const allItemIds = [...itemIds, ...findKeyItems(text, MAX_REFERENCE_COUNT).map(({ id }) => id)];
+  const hasSubject = [patterns, noteIds, infinitives, allItemIds].some((list) => list.length > 0);
+  const subjectItemIds = hasSubject
+    ? allItemIds
+    : (listNextLessons(level, goal, progress.completions, 1)[0]?.itemIds ?? []);
+  return {
+    noteIds: [...new Set([...patternNoteIds, ...noteIds])].slice(0, MAX_REFERENCE_COUNT),
+    infinitives: infinitives.slice(0, MAX_REFERENCE_COUNT),
+    tenses: LEVEL_TENSES[level],
+    itemIds: subjectItemIds.slice(0, MAX_REFERENCE_COUNT),
+  };
+}
+
+async function buildAnswer(
+  dependencies: Dependencies,
+  userId: string,
+  { kind, uiLang, ...request }: CoachRequest,
+  schoolMode: boolean,
+): Promise<CoachAnswer> {
+  const progress = await loadProgress(dependencies.database, userId);
+  // The top mistake goes first and leaves room for what is on the screen.
+  const topPatterns = listPriorityPatterns(progress.mistakes).slice(0, 1);
+  const focus = { ...request.focus, patterns: [...topPatterns, ...(request.focus.patterns ?? [])] };
+  const learner = describeLearner(progress, uiLang);
+  if (kind === 'quiz')
+    return {
+      questions: buildQuiz(focus, learner.level, QUIZ_QUESTION_COUNT, {
+        lang: getMeaningLang(uiLang),
+        random: Math.random,
+      }),
+    };
+
+  const text = await generateText(createSafeModel(dependencies, { schoolMode, uiLang }), {
+    task: kind,
+    instructions: INSTRUCTIONS[kind],
+    facts: { learner, ...describeReferences(listReferences(focus, progress), uiLang) },
+    messages: [{ role: 'user', content: `One ${kind}, please.` }],
+    maxTokens: 150,
+  });
+  const corrections = kind === 'example' ? await findCorrections(dependencies, text, { uiLang, mode: 'writing' }) : [];
+  return { text: applyFixes(text, corrections ?? []) };
+}
+
+export async function answerCoachRequest(
+  dependencies: Dependencies,
+  userId: string,
+  request: CoachRequest,
+): Promise<CoachAnswer> {
+  const storedAnswer = await findAnswer(dependencies.database, userId, request.id);
+  if (storedAnswer) return storedAnswer;
+
+  return runCharged(
+    dependencies,
+    { userId, kind: 'interactions', idempotencyKey: request.id },
+    ({ schoolMode }) => buildAnswer(dependencies, userId, request, schoolMode),
+    (transaction, answer) => insertAnswer(transaction, userId, request.id, answer),
+  );
+}

@@ -1,0 +1,102 @@
+import type { Correction } from '@coach/contract';
+import { applyFixes, MISTAKE_PATTERNS, type TextSpan, type UiLang } from '@coach/domain';
+import * as v from 'valibot';
+import { generateJson, type AIModel } from '../../adapters/aiModel/aiModel';
+import type { Dependencies } from '../../dependencies';
+import { describeCorrections, LANGUAGE_NAMES } from '../prompts/facts';
+import { findCorrections } from './service';
+
+const MAX_SUGGESTION_COUNT = 3;
+const MAX_SUGGESTION_LENGTH = 60;
+
+const INSTRUCTIONS = `List the clear errors in the Spanish of the user message that the findings do not already cover.
+"text" is the shortest exact substring that is wrong, "fix" replaces it, and "explanation" is one sentence in the explanation language.
+Style, regional usage, English and Portuguese are not errors. When in doubt, list nothing.`;
+
+const suggestionSchema = v.object({
+  text: v.string(),
+  fix: v.string(),
+  explanation: v.string(),
+  pattern: v.picklist(MISTAKE_PATTERNS),
+});
+
+type Suggestion = v.InferOutput<typeof suggestionSchema>;
+
+interface CheckedText {
+  text: string;
+  uiLang: UiLang;
+  corrections: Correction[];
+}
+
+function hasOverlap(a: TextSpan, b: TextSpan): boolean {
+  return a.start < b.end && b.start < a.end;
+}
+
+/** Models miscount offsets, so they quote the text instead. It must occur once, as whole words. */
+function locateSuggestion(text: string, quotedText: string): TextSpan | undefined {
+  const isLetter = (index: number): boolean => /[\p{L}\p{M}]/u.test(text.charAt(index));
+  const spans: TextSpan[] = [];
+  for (let start = text.indexOf(quotedText); quotedText && start >= 0; start = text.indexOf(quotedText, start + 1)) {
+    const end = start + quotedText.length;
+    if (!isLetter(start - 1) && !isLetter(end)) spans.push({ start, end });
+  }
+  return spans.length === 1 ? spans[0] : undefined;
+}
+
+function isInSpanishSentence({ grammarChecker }: Dependencies, text: string, { start, end }: TextSpan): boolean {
+  return grammarChecker
+    .analyzeText(text)
+    .sentences.some(
+      (sentence) => sentence.isSpanish && sentence.offset <= start && end <= sentence.offset + sentence.text.length,
+    );
+}
+
+async function validateSuggestion(
+  dependencies: Dependencies,
+  { text, uiLang, corrections }: CheckedText,
+  suggestion: Suggestion,
+): Promise<Correction | undefined> {
+  const { fix, explanation: message, pattern } = suggestion;
+  const span = locateSuggestion(text, suggestion.text);
+  if (!span || fix === suggestion.text || Math.max(fix.length, suggestion.text.length) > MAX_SUGGESTION_LENGTH)
+    return undefined;
+  if (corrections.some((other) => hasOverlap(other, span)) || !isInSpanishSentence(dependencies, text, span))
+    return undefined;
+
+  const correction = { ...span, fix, message, pattern };
+  const remaining = await findCorrections(dependencies, applyFixes(text, [correction]), { uiLang, mode: 'writing' });
+  const fixSpan = { start: span.start, end: span.start + fix.length };
+  const passesChecker =
+    remaining && remaining.length <= corrections.length && !remaining.some((other) => hasOverlap(other, fixSpan));
+  return passesChecker ? correction : undefined;
+}
+
+/** The checker's corrections, with those of the model that pass validation. A model failure adds none. */
+export async function addModelCorrections(
+  dependencies: Dependencies,
+  aiModel: AIModel,
+  checkedText: CheckedText,
+): Promise<Correction[]> {
+  const { text, uiLang, corrections } = checkedText;
+  const allCorrections = [...corrections];
+  try {
+    const { errors } = await generateJson(
+      aiModel,
+      {
+        task: 'corrections',
+        instructions: INSTRUCTIONS,
+        facts: { explanationLanguage: LANGUAGE_NAMES[uiLang], findings: describeCorrections(text, corrections) },
+        messages: [{ role: 'user', content: text }],
+        maxTokens: 300,
+      },
+      v.object({ errors: v.array(suggestionSchema) }),
+    );
+    for (const suggestion of errors.slice(0, MAX_SUGGESTION_COUNT)) {
+      const correction = await validateSuggestion(dependencies, checkedText, suggestion);
+      if (correction && !allCorrections.some((other) => hasOverlap(other, correction))) allCorrections.push(correction);
+    }
+  } catch (err) {
+    dependencies.logger.info({ err }, 'model corrections failed');
+  }
+  return allCorrections.sort((a, b) => a.start - b.start);
+}

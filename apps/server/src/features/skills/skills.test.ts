@@ -1,0 +1,128 @@
+import { randomUUID } from 'node:crypto';
+import { listSkillTasks } from '@coach/content/skills';
+import { describe, expect, it } from 'vitest';
+import { countOutcomes, signIn } from '../../../test/client';
+import { createTestServer } from '../../../test/createTestServer';
+import { createFailingModel } from '../../../test/fakes';
+import { compareDictation } from './dictation';
+
+const findTask = (type) => listSkillTasks('A1').find((task) => task.type === type);
+const createSubmission = (type, fields) => ({
+  id: randomUUID(),
+  taskId: findTask(type).id,
+  localDate: '2027-03-01',
+  ...fields,
+});
+const createWriting = (text) => createSubmission('writing', { text, uiLang: 'en' });
+const failingChecker = { checkText: () => Promise.reject(new Error('checker failed')) };
+
+describe('writing', () => {
+  const PLAIN_TEXT =
+    'Vivo en un pueblo pequeño con mis padres y mi hermana. Me gusta mucho porque es tranquilo, pero no hay cine. Los sábados juego al fútbol con mis amigos y después comemos juntos en la plaza.';
+
+  it('scores a complete and correct text at 90 or more', async () => {
+    const client = await signIn(await createTestServer());
+
+    expect((await client.submitWriting(createWriting(PLAIN_TEXT)))[0].score).toBeGreaterThanOrEqual(90);
+  });
+
+  it.each([
+    ['one short sentence', 'Vivo en un pueblo.'],
+    ['a repeated sentence', 'Vivo en un pueblo pequeño. '.repeat(20)],
+    [
+      'English',
+      'I live in a small town with my parents and my sister. I like it a lot because it is quiet. '.repeat(2),
+    ],
+    ['a list of nouns', 'perro gato mesa silla luna sol árbol calle ciudad puerta ventana coche tren pan leche queso'],
+  ])('scores %s below 30', async (_, text) => {
+    const client = await signIn(await createTestServer());
+
+    expect((await client.submitWriting(createWriting(text)))[0].score).toBeLessThan(30);
+  });
+
+  it('records the matches as mistakes and the score as an activity', async () => {
+    const client = await signIn(await createTestServer());
+
+    await client.submitWriting(createWriting('Mi casa es bonito.'));
+
+    expect((await client.sync({ cursor: 0, events: [] })).events).toMatchObject([
+      { type: 'mistakeMade', pattern: 'agreement.gender' },
+      { type: 'activityFinished', kind: 'skill' },
+    ]);
+  });
+
+  it('keeps the matches when the model fails', async () => {
+    const client = await signIn(await createTestServer({ aiModel: createFailingModel() }));
+    const submission = createWriting('Mi casa es bonito.');
+
+    await client.submitWriting(submission);
+
+    expect((await client.getSkillAttempt({ id: submission.id })).result).toMatchObject({
+      analysis: { corrections: [{ fix: 'bonita' }] },
+      comment: null,
+    });
+  });
+
+  it('returns the comment alone when the checker fails', async () => {
+    const client = await signIn(await createTestServer({ grammarChecker: failingChecker }));
+
+    expect(await client.submitWriting(createWriting('Hola.'))).toMatchObject([
+      { score: null, result: { analysis: null, comment: '¡Muy bien! ¿Y tú?' } },
+    ]);
+  });
+
+  it('does not charge when both the checker and the model fail', async () => {
+    const client = await signIn(
+      await createTestServer({ grammarChecker: failingChecker, aiModel: createFailingModel() }),
+    );
+
+    await expect(client.submitWriting(createWriting('Hola.'))).rejects.toThrow('coach_unavailable');
+    expect((await client.getEntitlements()).quotas.skillTasks.used).toBe(0);
+  });
+
+  it('refuses more than 10,000 characters', async () => {
+    const client = await signIn(await createTestServer());
+
+    await expect(client.submitWriting(createWriting('a'.repeat(10_001)))).rejects.toThrow('invalid_request');
+  });
+});
+
+describe('listening', () => {
+  const task = findTask('listening');
+
+  it('sends the task without its text or answers', async () => {
+    const client = await signIn(await createTestServer());
+
+    expect(await client.getSkillTask({ taskId: task.id })).toMatchObject({
+      passage: '',
+      questions: task.questions.map(({ prompt }) => ({ prompt })),
+    });
+  });
+
+  it('counts the dictation as one more question', async () => {
+    const client = await signIn(await createTestServer());
+    const answers = task.questions.map(({ answer }) => answer);
+
+    expect((await client.submitPassageAnswers(createSubmission('listening', { answers, dictation: '' }))).score).toBe(
+      75,
+    );
+  });
+
+  it('compares a dictation word by word', () => {
+    expect(
+      compareDictation('el cafe muy caliente hoy', 'El café está muy caliente.').map(
+        ({ word, status }) => `${word} ${status}`,
+      ),
+    ).toEqual(['El correct', 'café accentError', 'está missing', 'muy correct', 'caliente correct', 'hoy extra']);
+  });
+});
+
+it('gives a free account three tasks a week and uses no interaction', async () => {
+  const client = await signIn(await createTestServer());
+
+  expect(await countOutcomes(5, () => client.submitWriting(createWriting('Hola.')))).toEqual({
+    ok: 3,
+    quota_exceeded: 2,
+  });
+  expect((await client.getEntitlements()).quotas.interactions.used).toBe(0);
+});

@@ -1,0 +1,109 @@
+import { ApiError, NORMAL_CLOSE_CODE } from '@coach/contract';
+import type { ClientMessage, ServerMessage, SocketConnection, SocketEndpoint } from '@coach/contract';
+import type { FastifyInstance } from 'fastify';
+import * as v from 'valibot';
+import type { WebSocket } from 'ws';
+import type { Dependencies } from '../dependencies';
+import { authenticateToken, type Caller } from '../features/session/tokens';
+import { reportError } from './errors';
+import { parseRequestValue } from './parseRequestValue';
+
+const HEARTBEAT_INTERVAL_MS = 20_000;
+const MAX_QUEUED_FRAME_COUNT = 500;
+const MAX_UNSENT_BYTES = 4 * 1024 * 1024;
+
+export interface ServerConnection<Message> extends SocketConnection<Message> {
+  /** Sends the error and closes the socket. */
+  fail: (error: unknown) => void;
+}
+
+/** These are called one at a time, in the order of the frames. One that throws fails the connection. */
+export interface ServerSocketListeners<Message> {
+  onMessage?: (message: Message) => Promise<void> | void;
+  onBinary?: (bytes: Buffer) => Promise<void> | void;
+  /** isClean is false when the connection dropped or failed. */
+  onClose?: (isClean: boolean) => Promise<void> | void;
+}
+
+export type SocketHandler<E extends SocketEndpoint> = (
+  input: v.InferOutput<E['input']>,
+  caller: Caller,
+  connection: ServerConnection<ServerMessage<E>>,
+) => Promise<ServerSocketListeners<ClientMessage<E>>>;
+
+/** Ends a socket whose peer has vanished without closing it, and calls onBeat while it is alive. */
+function startHeartbeat(socket: WebSocket, onBeat: () => void): void {
+  let hasPong = true;
+  const timer = setInterval(() => {
+    if (!hasPong) return socket.terminate();
+    hasPong = false;
+    socket.ping();
+    onBeat();
+  }, HEARTBEAT_INTERVAL_MS);
+  socket.on('pong', () => (hasPong = true));
+  socket.on('close', () => clearInterval(timer));
+}
+
+export function addSocketRoute<E extends SocketEndpoint>(
+  server: FastifyInstance,
+  dependencies: Dependencies,
+  endpoint: E,
+  handler: SocketHandler<E>,
+): void {
+  const messageSchema = v.pipe(v.string(), v.parseJson(), endpoint.clientMessage);
+  const pendingClosures = new Set<Promise<unknown>>();
+  server.addHook('onClose', () => Promise.all(pendingClosures));
+
+  server.get(endpoint.path, { websocket: true }, (socket, request) => {
+    const token = request.headers['sec-websocket-protocol']?.split(',')[1]?.trim() ?? '';
+    let listeners: ServerSocketListeners<ClientMessage<E>> = {};
+    let queue = Promise.resolve();
+    let queuedFrameCount = 0;
+    let hasFailed = false;
+
+    function sendFrame(data: string | Uint8Array): void {
+      if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
+      else if (socket.readyState === socket.OPEN) socket.send(data);
+    }
+
+    const connection: ServerConnection<unknown> = {
+      sendMessage: (message) => sendFrame(JSON.stringify(message)),
+      sendBinary: sendFrame,
+      close: () => socket.close(NORMAL_CLOSE_CODE),
+      fail(error) {
+        hasFailed = true;
+        connection.sendMessage(reportError(error, request.log));
+        connection.close();
+      },
+    };
+
+    function enqueueTask(task: () => Promise<void> | void): Promise<void> {
+      return (queue = queue.then(task).catch(connection.fail));
+    }
+
+    void enqueueTask(async () => {
+      const caller = await authenticateToken(dependencies, token);
+      listeners = await handler(parseRequestValue(endpoint.input, request.query), caller, connection);
+    });
+
+    socket.on('message', (data: Buffer, isBinary) => {
+      if (hasFailed) return;
+      if (++queuedFrameCount > MAX_QUEUED_FRAME_COUNT) return connection.fail(new ApiError('rate_limited'));
+      void enqueueTask(() => {
+        queuedFrameCount--;
+        if (hasFailed) return;
+        return isBinary
+          ? listeners.onBinary?.(data)
+          : listeners.onMessage?.(parseRequestValue(messageSchema, data.toString()));
+      });
+    });
+
+    const closure = new Promise((resolve) => socket.once('close', resolve))
+      .then((code) => enqueueTask(() => listeners.onClose?.(code === NORMAL_CLOSE_CODE && !hasFailed)))
+      .finally(() => pendingClosures.delete(closure));
+    pendingClosures.add(closure);
+
+    // Signing out or deleting the account also ends its sockets.
+    startHeartbeat(socket, () => void authenticateToken(dependencies, token).catch(connection.fail));
+  });
+}

@@ -1,0 +1,1 @@
+export const CLASS_ERROR_STATUSES = { class_not_found: 404 } as const;
