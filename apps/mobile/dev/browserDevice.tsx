@@ -1,4 +1,5 @@
 import type { Device } from '@/device/device';
+import { pickPhoto } from '@/device/native/nativePhotos';
 import type { Player } from '@/device/player';
 import { loadBrowserDatabases } from './browserDatabases';
 
@@ -20,6 +21,7 @@ export async function createBrowserDevice(): Promise<Device> {
   return {
     apiUrl: `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT}`,
     fetch: fetch.bind(window),
+    WebSocket,
     clock: { now: () => new Date(), getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone },
     createId: () => crypto.randomUUID(),
     listLanguageCodes: () => navigator.languages.map((languageTag) => languageTag.slice(0, 2)),
@@ -36,6 +38,7 @@ export async function createBrowserDevice(): Promise<Device> {
     },
     playHaptic: () => undefined,
     player: browserPlayer,
+    pickPhoto,
     DatePicker: ({ label, value, minimumDate, onChange }) => (
       <input
         type="date"

@@ -30,6 +30,7 @@ export function createTestDevice(overrides = {}) {
     apiUrl: server.url,
     fetch: (...parameters) =>
       isOnline ? globalThis.nodeFetch(...parameters) : Promise.reject(new TypeError('Network request failed')),
+    WebSocket: globalThis.NodeWebSocket,
     clock: { now: () => new Date(time), getTimeZone: () => 'Europe/Dublin' },
     createId: randomUUID,
     listLanguageCodes: () => ['en'],

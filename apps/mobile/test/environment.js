@@ -5,5 +5,6 @@ module.exports = class extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
     this.global.nodeFetch = fetch;
+    this.global.NodeWebSocket = require('ws');
   }
 };

@@ -1,8 +1,8 @@
+import { NetworkError } from '@coach/contract';
 import { focusManager, onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { useDevice } from '@/device/useDevice';
-import { NetworkError } from './client';
 
 const MAX_RETRY_COUNT = 2;
 

@@ -1,15 +1,22 @@
-import { ApiError } from '@coach/contract';
+import { ApiError, NetworkError } from '@coach/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, LoadingState } from '@/ui/EmptyState';
-import { NetworkError } from './client';
+import { Notice } from '@/ui/Notice';
 import { useIsOnline } from './useApi';
 
 export function describeError(error: unknown, t: TFunction): string {
   if (error instanceof ApiError) return t(`errors.${error.code}`);
   return t(error instanceof NetworkError ? 'errors.unreachable' : 'errors.internal_error');
+}
+
+/** Why a request that the learner started has failed. */
+export function RequestError({ error }: { error: Error }): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  return <Notice tone="error" title={isOnline ? describeError(error, t) : t('common.needsConnection')} />;
 }
 
 export function OfflineState(): ReactElement {

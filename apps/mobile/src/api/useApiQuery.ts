@@ -2,28 +2,36 @@ import type { JsonEndpoint, Output, RequestInput } from '@coach/contract';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import * as v from 'valibot';
-import { readDocument, writeDocument, type StoredDocument } from '@/store/documents';
+import { useDevice } from '@/device/useDevice';
+import { findResponse, saveResponse } from '@/store/responses';
 import { useLearnerStore } from '@/store/useDocument';
 import { useApi } from './useApi';
 
+export function getQueryKey<E extends JsonEndpoint>(endpoint: E, input: RequestInput<E>): [string, RequestInput<E>] {
+  return [endpoint.path, input];
+}
+
 /** Server data that shows at once, and offline, from its last response, and refreshes in the background. */
-export function useApiQuery<E extends JsonEndpoint>(endpoint: E, input: RequestInput<E>): UseQueryResult<Output<E>> {
+export function useApiQuery<E extends JsonEndpoint>(
+  endpoint: E,
+  input: RequestInput<E>,
+  options: { enabled?: boolean; refetchInterval?: number | false; staleTime?: number } = {},
+): UseQueryResult<Output<E>> {
   const api = useApi();
+  const { clock } = useDevice();
   const store = useLearnerStore();
-  const document: StoredDocument<unknown> = {
-    key: `response.${endpoint.path}.${JSON.stringify(input)}`,
-    defaultValue: undefined,
-  };
+  const queryKey = getQueryKey(endpoint, input);
 
   return useQuery<Output<E>>({
-    queryKey: [endpoint.path, input],
+    ...options,
+    queryKey,
     queryFn: async () => {
-      const output = await api.call(endpoint, input);
-      writeDocument(store, document, output);
-      return output;
+      const body = await api.call(endpoint, input);
+      saveResponse(store, JSON.stringify(queryKey), { body, receivedAt: clock.now().getTime() });
+      return body;
     },
     initialData: () => {
-      const result = v.safeParse(endpoint.output, readDocument(store, document));
+      const result = v.safeParse(endpoint.output, findResponse(store, JSON.stringify(queryKey))?.body);
       return result.success ? result.output : undefined;
     },
     initialDataUpdatedAt: 0,

@@ -2,6 +2,7 @@ import type { LocalDate } from '@coach/domain';
 import type { ComponentType } from 'react';
 import type { Clock } from './clock';
 import type { SqlDatabase } from './database';
+import type { PhotoSource, PickedPhoto } from './photos';
 import type { Player } from './player';
 
 export interface Keychain {
@@ -25,6 +26,7 @@ export interface DatePickerProps {
 export interface Device {
   apiUrl: string;
   fetch: typeof fetch;
+  WebSocket: typeof WebSocket;
   clock: Clock;
   createId: () => string;
   /** The phone's languages, the preferred one first. */
@@ -35,5 +37,6 @@ export interface Device {
   subscribeToNetwork(listener: (isOnline: boolean) => void): () => void;
   playHaptic(kind: HapticKind): void;
   player: Player;
+  pickPhoto(source: PhotoSource): Promise<PickedPhoto>;
   DatePicker: ComponentType<DatePickerProps>;
 }

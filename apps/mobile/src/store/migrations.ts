@@ -16,6 +16,7 @@ export const LEARNER_MIGRATIONS: Migrations = [
     'create table cards (id text primary key, due text, interval_days integer, ease_percent integer, json text not null)',
     'create index cards_by_due on cards (due)',
     'create index cards_by_strength on cards (ease_percent, interval_days)',
+    'create table responses (key text primary key, json text not null)',
     'create table audio_clips (text text primary key, audio blob not null)',
   ],
 ];

@@ -1,7 +1,6 @@
-import { endpoints } from '@coach/contract';
+import { endpoints, createApiClient } from '@coach/contract';
 import { computeStreak } from '@coach/domain';
 import fc from 'fast-check';
-import { createApiClient } from '@/api/client';
 import { eventDraftArbitrary } from '../../../../packages/domain/test/events';
 import { createTestDevice } from '../../test/createTestDevice';
 import { server, setUpServer } from '../../test/server';

@@ -1,5 +1,7 @@
+import type { Focus } from '@coach/content';
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useRef, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { createContext, useCallback, useContext, useRef } from 'react';
+import type { ComponentType, PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, FlatList, KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import type { FlatListProps } from 'react-native';
@@ -10,8 +12,13 @@ import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
 import { MARGIN_WIDTH, spacing, useColors } from './theme';
 
+/** The coach button. The signed-in layout provides it, and every Screen below that shows it. */
+export const CoachButtonContext = createContext<ComponentType<{ focus?: Focus }> | undefined>(undefined);
+
 export interface ScreenProps extends PropsWithChildren {
   title: string;
+  /** What the screen shows, for the coach. */
+  focus?: Focus;
   /** From 0 to 1. A bar replaces the title, which becomes its label. */
   progress?: number;
   /** A tab has no back arrow, and the tab bar keeps it clear of the home indicator. */
@@ -49,6 +56,7 @@ function HardwareBackHandler({ onBack }: { onBack: () => void }): null {
 
 export function Screen({
   title,
+  focus,
   progress,
   isTab,
   onBack = goBack,
@@ -62,6 +70,7 @@ export function Screen({
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const CoachButton = useContext(CoachButtonContext);
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.page, paddingBottom: isTab ? 0 : insets.bottom }]}>
@@ -98,6 +107,7 @@ export function Screen({
         {footer && <View style={[styles.footer, { borderColor: colors.rule }]}>{footer}</View>}
       </KeyboardAvoidingView>
       <MarginLine />
+      {CoachButton && <CoachButton focus={focus} />}
       {Platform.OS === 'android' && onBack && onBack !== goBack && <HardwareBackHandler onBack={onBack} />}
     </View>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { Split } from './Layout';
+import { Block, Split } from './Layout';
 import { Text } from './Text';
 import { CORNER_RADIUS, spacing, typography, useColors } from './theme';
 
@@ -38,15 +38,18 @@ export function TextField({ label, isLabelHidden, error, trailing, style, ...pro
 
 export function SearchField(props: TextFieldProps): ReactElement {
   return (
-    <TextField
-      isLabelHidden
-      autoCapitalize="none"
-      autoCorrect={false}
-      clearButtonMode="while-editing"
-      enterKeyHint="search"
-      maxLength={100}
-      {...props}
-    />
+    <Block hasRule>
+      {' '}
+      <TextField
+        isLabelHidden
+        autoCapitalize="none"
+        autoCorrect={false}
+        clearButtonMode="while-editing"
+        enterKeyHint="search"
+        maxLength={100}
+        {...props}
+      />
+    </Block>
   );
 }
 

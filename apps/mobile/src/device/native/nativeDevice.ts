@@ -7,6 +7,7 @@ import { getLocales, getTimeZone } from 'react-native-localize';
 import type { SqlDatabase } from '../database';
 import type { Device, HapticKind, Keychain } from '../device';
 import { NativeDatePicker } from './NativeDatePicker';
+import { pickPhoto } from './nativePhotos';
 import { createNativePlayer } from './nativePlayer';
 
 // iOS can launch the app while the phone is locked, when the default accessibility makes a read fail.
@@ -46,6 +47,7 @@ export function createNativeDevice(): Device {
   return {
     apiUrl,
     fetch,
+    WebSocket,
     clock: { now: () => new Date(), getTimeZone },
     createId: randomUUID,
     listLanguageCodes: () => getLocales().map(({ languageCode }) => languageCode),
@@ -54,6 +56,7 @@ export function createNativeDevice(): Device {
     subscribeToNetwork,
     playHaptic,
     player: createNativePlayer(),
+    pickPhoto,
     DatePicker: NativeDatePicker,
   };
 }

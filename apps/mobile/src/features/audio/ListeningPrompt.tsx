@@ -13,7 +13,7 @@ export function ListeningPrompt({ text }: { text: string }): ReactElement {
   if (isListeningPaused) return <SpanishText variant="heading">{text}</SpanishText>;
   return (
     <Inline gap="xl">
-      <PlayButtons text={text} playsOnMount />
+      <PlayButtons source={text} playsOnMount />
       <Button variant="link" label={t('audio.cannotListen')} onPress={pauseListening} />
     </Inline>
   );

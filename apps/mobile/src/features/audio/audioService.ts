@@ -1,12 +1,14 @@
-import { endpoints } from '@coach/contract';
-import type { ApiClient } from '@/api/client';
+import { endpoints, type ApiClient } from '@coach/contract';
 import type { PlaybackOptions, Player } from '@/device/player';
 import { findClip, listUncachedTexts, saveClip } from '@/store/audioClips';
 import type { LocalStore } from '@/store/localStore';
 
+/** Spanish text, whose lines are spoken one after another, or a function that loads encoded audio. */
+export type AudioSource = string | (() => Promise<Uint8Array>);
+
 export interface AudioService {
-  /** Stops whatever is playing, and plays texts in order until controller aborts. */
-  playTexts(texts: string[], rate: number, controller: AbortController): Promise<void>;
+  /** Stops whatever is playing, and plays source until controller aborts. */
+  playSource(source: AudioSource, rate: number, controller: AbortController): Promise<void>;
   /** On a phone with no Spanish voice, downloads clips so that they play offline later. */
   prefetchClips(listTexts: () => string[], signal: AbortSignal): Promise<void>;
 }
@@ -22,6 +24,10 @@ export function createAudioService(player: Player, store: LocalStore, api: ApiCl
     return clip;
   }
 
+  async function playClip(clip: Uint8Array, options: PlaybackOptions): Promise<void> {
+    if (!options.signal.aborted) await player.playClip(clip, options);
+  }
+
   async function playText(text: string, options: PlaybackOptions): Promise<void> {
     const voiceId = await player.findSpanishVoice();
     if (options.signal.aborted) return;
@@ -32,15 +38,16 @@ export function createAudioService(player: Player, store: LocalStore, api: ApiCl
       );
       if (!hasVoiceFailed) return;
     }
-    const clip = findClip(store, text) ?? (await downloadClip(text));
-    if (!options.signal.aborted) await player.playClip(clip, options);
+    await playClip(findClip(store, text) ?? (await downloadClip(text)), options);
   }
 
   return {
-    async playTexts(texts, rate, controller) {
+    async playSource(source, rate, controller) {
       activeController?.abort();
       activeController = controller;
-      for (const text of texts) await playText(text, { rate, signal: controller.signal });
+      const options = { rate, signal: controller.signal };
+      if (typeof source !== 'string') return playClip(await source(), options);
+      for (const line of source.split('\n')) if (line.trim()) await playText(line, options);
     },
     async prefetchClips(listTexts, signal) {
       if (!hasVoiceFailed && (await player.findSpanishVoice())) return;

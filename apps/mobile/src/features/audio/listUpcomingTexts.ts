@@ -1,4 +1,13 @@
-import { findItem, findItems, getSpokenHeadword, listNextLessons, type Item } from '@coach/content';
+import {
+  findItem,
+  findItems,
+  getSpokenHeadword,
+  getStory,
+  getStoryProgress,
+  listDialogues,
+  listNextLessons,
+  type Item,
+} from '@coach/content';
 import { addLocalDays, getProfile, type LocalDate } from '@coach/domain';
 import { listDueCards } from '@/store/cards';
 import type { LocalStore } from '@/store/localStore';
@@ -21,5 +30,13 @@ export function listUpcomingTexts(store: LocalStore, today: LocalDate): string[]
     const item = findItem(card.id);
     return item ? listItemTexts(item) : (card.added?.ownCard?.es ?? []);
   });
-  return [...findItems(lessons.flatMap(({ itemIds }) => itemIds)).flatMap(listItemTexts), ...cardTexts];
+  const emergencyTexts = listDialogues('emergencies').flatMap(({ lines }) => lines.map(({ es }) => es));
+  const story = getStory(level);
+  const nextChapter = story.chapters[getStoryProgress(story, completions, today).finishedCount];
+  return [
+    ...emergencyTexts,
+    ...(nextChapter?.paragraphs.map(({ es }) => es) ?? []),
+    ...findItems(lessons.flatMap(({ itemIds }) => itemIds)).flatMap(listItemTexts),
+    ...cardTexts,
+  ];
 }

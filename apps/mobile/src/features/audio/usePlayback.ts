@@ -3,6 +3,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowToast } from '@/ui/Toast';
 import { useAudioService } from './AudioProvider';
+import type { AudioSource } from './audioService';
 
 const PLAYBACK_RATES = { normal: 1, slow: 0.7 };
 
@@ -12,7 +13,7 @@ export interface Playback {
   /** The speed of this component's audio while it plays. */
   activeSpeed: PlaybackSpeed | undefined;
   /** Audio that the learner did not ask for (isAutomatic) fails without a message. */
-  playTexts: (texts: string[], options?: { speed?: PlaybackSpeed; isAutomatic?: boolean }) => void;
+  playSource: (source: AudioSource, options?: { speed?: PlaybackSpeed; isAutomatic?: boolean }) => void;
   stopPlayback: () => void;
 }
 
@@ -27,13 +28,13 @@ export function usePlayback(): Playback {
   const stopPlayback = useCallback(() => controllerRef.current?.abort(), []);
   useFocusEffect(useCallback(() => stopPlayback, [stopPlayback]));
 
-  const playTexts = useCallback<Playback['playTexts']>(
-    (texts, { speed = 'normal', isAutomatic = false } = {}) => {
+  const playSource = useCallback<Playback['playSource']>(
+    (source, { speed = 'normal', isAutomatic = false } = {}) => {
       const controller = new AbortController();
       controllerRef.current = controller;
       setActiveSpeed(speed);
       service
-        .playTexts(texts, PLAYBACK_RATES[speed], controller)
+        .playSource(source, PLAYBACK_RATES[speed], controller)
         .catch(() => {
           if (!isAutomatic && !controller.signal.aborted) showToast(t('audio.failed'));
         })
@@ -44,5 +45,5 @@ export function usePlayback(): Playback {
     [service, showToast, t],
   );
 
-  return { activeSpeed, playTexts, stopPlayback };
+  return { activeSpeed, playSource, stopPlayback };
 }

@@ -1,43 +1,75 @@
 import { MAX_CHAT_MESSAGE_LENGTH } from '@coach/contract';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { PhotoPicker } from '@/features/images/PhotoPicker';
+import { useEntitlements } from '@/features/plans/useEntitlements';
 import type { StoredDocument } from '@/store/documents';
 import { useLearnerDocument } from '@/store/useDocument';
-import { IconButton } from '@/ui/Button';
+import { Button, IconButton } from '@/ui/Button';
 import { SpanishField } from '@/ui/SpanishField';
+import type { MessageContent } from './useChatOutbox';
 
-const draftDocument: StoredDocument<string> = { key: 'chatDraft', defaultValue: '' };
+const draftDocument: StoredDocument<MessageContent> = { key: 'chatDraft', defaultValue: { text: '', photoId: null } };
 
-export function ChatComposer({ canSend, onSend }: { canSend: boolean; onSend: (text: string) => void }): ReactElement {
+export function ChatComposer({
+  canSend,
+  onSend,
+}: {
+  canSend: boolean;
+  onSend: (content: MessageContent) => void;
+}): ReactElement {
   const { t } = useTranslation();
   const [draft, setDraft] = useLearnerDocument(draftDocument);
-  const text = draft.trim();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const canAddPhoto = useEntitlements().data?.schoolMode === false && !draft.photoId;
+  const text = draft.text.trim();
   const isTooLong = text.length > MAX_CHAT_MESSAGE_LENGTH;
 
   function sendDraft(): void {
-    onSend(text);
-    setDraft('');
+    onSend({ ...draft, text });
+    setDraft(draftDocument.defaultValue);
+  }
+
+  function setPhotoId(photoId: string | null): void {
+    setIsPickerOpen(false);
+    setDraft({ ...draft, photoId });
   }
 
   return (
-    <SpanishField
-      label={t('chat.messageLabel')}
-      isLabelHidden
-      multiline
-      value={draft}
-      onChangeText={setDraft}
-      error={isTooLong ? t('common.tooLong', { length: text.length, limit: MAX_CHAT_MESSAGE_LENGTH }) : undefined}
-      style={styles.field}
-      trailing={
-        <IconButton
-          icon="send"
-          label={t('common.send')}
-          isDisabled={!canSend || !text || isTooLong}
-          onPress={sendDraft}
-        />
-      }
-    />
+    <>
+      {draft.photoId && (
+        <Button variant="link" icon="image-remove" label={t('images.removePhoto')} onPress={() => setPhotoId(null)} />
+      )}
+      <SpanishField
+        label={t('chat.messageLabel')}
+        isLabelHidden
+        multiline
+        value={draft.text}
+        onChangeText={(newText) => setDraft({ ...draft, text: newText })}
+        error={isTooLong ? t('common.tooLong', { length: text.length, limit: MAX_CHAT_MESSAGE_LENGTH }) : undefined}
+        style={styles.field}
+        trailing={
+          <>
+            {canAddPhoto && (
+              <IconButton
+                icon="camera-outline"
+                label={t('images.addPhoto')}
+                isDisabled={!canSend}
+                onPress={() => setIsPickerOpen(true)}
+              />
+            )}
+            <IconButton
+              icon="send"
+              label={t('common.send')}
+              isDisabled={!canSend || !text || isTooLong}
+              onPress={sendDraft}
+            />
+          </>
+        }
+      />
+      {isPickerOpen && <PhotoPicker onUploaded={setPhotoId} onClose={() => setIsPickerOpen(false)} />}
+    </>
   );
 }
 

@@ -7,6 +7,7 @@ import { Notice } from '@/ui/Notice';
 import { List, Screen } from '@/ui/Screen';
 import { ChatComposer } from './ChatComposer';
 import { ExchangeView } from './ExchangeView';
+import { getExchangeFocus } from './ReplyActions';
 import { UnsentMessageView } from './UnsentMessageView';
 import { useChatHistory } from './useChatHistory';
 import { useChatOutbox } from './useChatOutbox';
@@ -21,7 +22,7 @@ export function ChatScreen(): ReactElement {
     ...unansweredMessages.map((message) => ({ id: message.id, message })),
     ...exchanges.map((exchange) => ({ id: exchange.id, exchange })),
   ];
-  const composer = <ChatComposer canSend={isOnline && !outbox.partialExchange} onSend={outbox.sendText} />;
+  const composer = <ChatComposer canSend={isOnline && !outbox.partialExchange} onSend={outbox.sendMessage} />;
 
   if (entries.length === 0) {
     return (
@@ -36,7 +37,13 @@ export function ChatScreen(): ReactElement {
   }
 
   return (
-    <Screen isTab title={t('navigation.coach')} footer={composer} isScrollable={false}>
+    <Screen
+      isTab
+      title={t('navigation.coach')}
+      footer={composer}
+      focus={exchanges[0] && getExchangeFocus(exchanges[0])}
+      isScrollable={false}
+    >
       {!isOnline && <Notice tone="accent" icon="wifi-off" title={t('common.needsConnection')} />}
       <List
         inverted

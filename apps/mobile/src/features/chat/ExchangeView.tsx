@@ -3,19 +3,26 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CorrectedText } from '@/features/corrections/CorrectedText';
-import { getCorrectionCardSource } from '@/features/corrections/correctionCards';
-import { AddToReviewButton } from '@/features/review/AddToReviewButton';
+import { GlossedText } from '@/features/glosses/GlossedText';
+import { StoredImage } from '@/features/images/StoredImage';
 import { Icon } from '@/ui/Icon';
 import { Block } from '@/ui/Layout';
-import { SpanishText, Text } from '@/ui/Text';
+import { Text } from '@/ui/Text';
+import { ReplyActions } from './ReplyActions';
 
-export const ExchangeView = memo(function ExchangeView({ exchange }: { exchange: ChatExchange }): ReactElement {
+export const ExchangeView = memo(function ExchangeView({
+  exchange,
+  isStreaming,
+}: {
+  exchange: ChatExchange;
+  isStreaming?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
-  const { text, corrections, reply } = exchange;
-  const cardSources = corrections.map((correction) => getCorrectionCardSource(text, corrections, correction));
+  const { text, corrections, reply, photoId } = exchange;
   return (
     <View>
       <Block gap="xs" margin={<Icon name="account-outline" color="muted" />}>
+        {photoId && <StoredImage id={photoId} label={t('images.yourPhoto')} />}
         <CorrectedText text={text} fixes={corrections} />
         {corrections.map(({ start, message }) => (
           <Text key={start} variant="caption" color="muted">
@@ -24,8 +31,8 @@ export const ExchangeView = memo(function ExchangeView({ exchange }: { exchange:
         ))}
       </Block>
       <Block hasRule gap="xs" background="accentSurface" margin={<Icon name="fountain-pen-tip" />}>
-        {reply ? <SpanishText selectable>{reply}</SpanishText> : <Text color="muted">{t('chat.writing')}</Text>}
-        {cardSources.length > 0 && <AddToReviewButton variant="link" sources={cardSources} />}
+        {reply ? <GlossedText text={reply} /> : <Text color="muted">{t('chat.writing')}</Text>}
+        {!isStreaming && <ReplyActions exchange={exchange} />}
       </Block>
     </View>
   );

@@ -11,7 +11,7 @@ import type { ChatOutbox, UnsentMessage } from './useChatOutbox';
 export function UnsentMessageView({ message, outbox }: { message: UnsentMessage; outbox: ChatOutbox }): ReactElement {
   const { t } = useTranslation();
   const { partialExchange, failure, resendMessage, removeMessage } = outbox;
-  if (partialExchange?.id === message.id) return <ExchangeView exchange={partialExchange} />;
+  if (partialExchange?.id === message.id) return <ExchangeView exchange={partialExchange} isStreaming />;
 
   return (
     <Block hasRule gap="xs" margin={<Icon name="alert-circle-outline" color="error" />}>

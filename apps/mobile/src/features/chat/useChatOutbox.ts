@@ -1,21 +1,16 @@
-import { endpoints, hasErrorCode, type ChatExchange } from '@coach/contract';
-import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { endpoints, type ChatExchange, NetworkError } from '@coach/contract';
 import { useState } from 'react';
-import { NetworkError } from '@/api/client';
 import { useApi } from '@/api/useApi';
 import { useInvalidateQuery } from '@/api/useApiQuery';
 import { useDevice } from '@/device/useDevice';
 import { useToday } from '@/device/useToday';
+import { useChargedMutation } from '@/features/plans/useChargedMutation';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { readDocument, type StoredDocument } from '@/store/documents';
 import { useLearnerDocument, useLearnerStore } from '@/store/useDocument';
-import { useRequestSync } from '@/store/useSync';
 
-export interface UnsentMessage {
-  id: string;
-  text: string;
-}
+export type MessageContent = Pick<ChatExchange, 'text' | 'photoId'>;
+export type UnsentMessage = MessageContent & { id: string };
 
 /** Newest first. A message keeps its id, so sending it again is never charged twice. */
 const unsentMessagesDocument: StoredDocument<UnsentMessage[]> = { key: 'unsentChatMessages', defaultValue: [] };
@@ -25,7 +20,7 @@ export interface ChatOutbox {
   /** The message in flight, with as much of its reply as has arrived. */
   partialExchange: ChatExchange | undefined;
   failure: { messageId: string; error: Error } | undefined;
-  sendText: (text: string) => void;
+  sendMessage: (content: MessageContent) => void;
   resendMessage: (message: UnsentMessage) => void;
   removeMessage: (message: UnsentMessage) => void;
 }
@@ -37,7 +32,6 @@ export function useChatOutbox(): ChatOutbox {
   const uiLang = useUiLang();
   const localDate = useToday();
   const invalidateQuery = useInvalidateQuery();
-  const requestSync = useRequestSync();
   const [unsentMessages, setUnsentMessages] = useLearnerDocument(unsentMessagesDocument);
   const [partialExchange, setPartialExchange] = useState<ChatExchange>();
 
@@ -46,7 +40,12 @@ export function useChatOutbox(): ChatOutbox {
   }
 
   async function streamReply(message: UnsentMessage): Promise<void> {
-    let exchange: ChatExchange = { ...message, corrections: [], reply: '' };
+    let exchange: ChatExchange = {
+      ...message,
+      corrections: [],
+      reply: '',
+      sources: { noteIds: [], infinitives: [], itemIds: [] },
+    };
     let isComplete = false;
     setPartialExchange(exchange);
     await api.stream(endpoints.sendChatMessage, { ...message, uiLang, localDate }, (chunk) => {
@@ -57,27 +56,18 @@ export function useChatOutbox(): ChatOutbox {
       setPartialExchange(exchange);
     });
     if (!isComplete) throw new NetworkError('The reply stream ended before its last chunk');
+    await invalidateQuery(endpoints.listChatExchanges);
+    removeMessage(message);
   }
 
-  const mutation = useMutation({
-    mutationFn: streamReply,
-    async onSuccess(_result, message) {
-      requestSync();
-      await invalidateQuery(endpoints.listChatExchanges);
-      removeMessage(message);
-    },
-    onError(error) {
-      if (hasErrorCode(error, 'quota_exceeded')) router.push('/plans');
-    },
-    onSettled: () => void invalidateQuery(endpoints.getEntitlements),
-  });
+  const mutation = useChargedMutation(streamReply);
 
   return {
     unsentMessages,
     partialExchange: mutation.isPending ? partialExchange : undefined,
     failure: mutation.isError ? { messageId: mutation.variables.id, error: mutation.error } : undefined,
-    sendText(text) {
-      const message = { id: device.createId(), text };
+    sendMessage(content) {
+      const message = { id: device.createId(), ...content };
       setUnsentMessages([message, ...unsentMessages]);
       mutation.mutate(message);
     },

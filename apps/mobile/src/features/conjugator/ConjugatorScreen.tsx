@@ -7,8 +7,7 @@ import { describeReading } from '@/features/exercises/describeDiagnosis';
 import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { useLearnerDocument } from '@/store/useDocument';
 import { EmptyState } from '@/ui/EmptyState';
-import { Icon } from '@/ui/Icon';
-import { Block, SectionHeader } from '@/ui/Layout';
+import { SectionHeader } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { SearchField } from '@/ui/TextField';
@@ -73,9 +72,8 @@ export function ConjugatorScreen(): ReactElement {
   const [recentVerbs] = useLearnerDocument(recentVerbsDocument);
   return (
     <Screen title={t('conjugator.title')}>
-      <Block hasRule margin={<Icon name="magnify" />}>
-        <SearchField label={t('conjugator.search')} value={query} onChangeText={setQuery} autoFocus />
-      </Block>
+      <SearchField label={t('conjugator.search')} value={query} onChangeText={setQuery} autoFocus />
+
       {deferredQuery ? (
         <SearchResults query={deferredQuery} />
       ) : (

@@ -54,7 +54,7 @@ export function TenseTable({
 
   return (
     <Block hasRule gap="sm">
-      <Split trailing={rows.length > 0 && <PlayButtons text={rows.map(({ forms }) => forms[0]).join(', ')} />}>
+      <Split trailing={rows.length > 0 && <PlayButtons source={rows.map(({ forms }) => forms[0]).join(', ')} />}>
         <Text role="heading" variant="label" color="accent">
           {t(`tenses.${tense}`)}
         </Text>

@@ -51,6 +51,7 @@ export function VerbScreen(): ReactElement {
   );
   return (
     <Screen
+      focus={{ infinitives: [infinitive] }}
       title={infinitive}
       isScrollable={false}
       footer={

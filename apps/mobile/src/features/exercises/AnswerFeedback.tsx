@@ -35,7 +35,7 @@ export function AnswerFeedback({ exercise, judgement }: { exercise: Exercise; ju
       icon={judgement.isCorrect ? 'check-bold' : 'close-thick'}
       title={describeResult(judgement, t)}
     >
-      <Split trailing={<PlayButtons text={solution} />}>
+      <Split trailing={<PlayButtons source={solution} />}>
         <HighlightedText text={solution} spans={accentIndexes.map((index) => ({ start: index, end: index + 1 }))} />
       </Split>
       {exercise.solution.translation && <Text variant="caption">{exercise.solution.translation}</Text>}

@@ -1,4 +1,4 @@
-import { buildAnswerDrafts, judgeAnswer, type Exercise, type Judgement } from '@coach/content';
+import { buildAnswerDrafts, getStepFocus, judgeAnswer, type Exercise, type Judgement } from '@coach/content';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -44,6 +44,7 @@ export function ExerciseStep({ exercise, screenProps, onContinue }: ExerciseStep
 
   return (
     <Screen
+      focus={getStepFocus(exercise)}
       {...screenProps}
       footer={renderAction()}
       feedback={judgement && <AnswerFeedback exercise={exercise} judgement={judgement} />}

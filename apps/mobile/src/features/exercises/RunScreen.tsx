@@ -1,7 +1,8 @@
-import { advanceRun, findItem, getRunScore, isExercise, type Run } from '@coach/content';
+import { advanceRun, findItem, findNote, getRunScore, getStepFocus, isExercise, type Run } from '@coach/content';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ItemDetails } from '@/features/library/ItemDetails';
+import { NoteDetails } from '@/features/notes/NoteDetails';
 import { Button } from '@/ui/Button';
 import { Figure } from '@/ui/Figure';
 import { Icon } from '@/ui/Icon';
@@ -43,14 +44,17 @@ export function RunScreen({ title, run, onChange, summary, onLeave = goBack }: R
   if (isExercise(step))
     return <ExerciseStep key={run.stepIndex} exercise={step} screenProps={screenProps} onContinue={continueRun} />;
 
-  const item = findItem(step.itemId);
+  const item = step.kind === 'item' && findItem(step.itemId);
+  const note = step.kind === 'note' && findNote(step.noteId);
   return (
     <Screen
+      focus={getStepFocus(step)}
       key={run.stepIndex}
       {...screenProps}
       footer={<Button label={t('common.continue')} onPress={() => continueRun(true)} />}
     >
       {item && <ItemDetails item={item} playsOnMount />}
+      {note && <NoteDetails note={note} />}
     </Screen>
   );
 }

@@ -1,15 +1,26 @@
 import { getRunScore, isRunFinished, type Run } from '@coach/content';
+import type { ActivityKind } from '@coach/domain';
 import { useState } from 'react';
 import { useRecordEvents } from '@/store/useProgress';
 
-/** Holds a run of practice exercises. Finishing it is an activity for the streak. */
-export function useDrillRun(createInitialRun?: () => Run): [Run | undefined, (run: Run | undefined) => void] {
+interface DrillRunOptions {
+  kind?: ActivityKind;
+  contentId?: string;
+  createInitialRun?: () => Run;
+}
+
+/** Holds a run of exercises. Finishing it is an activity for the streak. */
+export function useDrillRun({ kind = 'drill', contentId, createInitialRun }: DrillRunOptions = {}): [
+  Run | undefined,
+  (run: Run | undefined) => void,
+] {
   const recordEvents = useRecordEvents();
   const [run, setRun] = useState(createInitialRun);
 
   function changeRun(newRun: Run | undefined): void {
     const isFinished = newRun && isRunFinished(newRun);
-    if (isFinished && !recordEvents([{ type: 'activityFinished', kind: 'drill', score: getRunScore(newRun) }])) return;
+    if (isFinished && !recordEvents([{ type: 'activityFinished', kind, contentId, score: getRunScore(newRun) }]))
+      return;
     setRun(newRun);
   }
 

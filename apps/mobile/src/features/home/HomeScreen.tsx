@@ -25,7 +25,7 @@ export function HomeScreen(): ReactElement {
       title={t('navigation.today')}
       footer={
         nextPart ? (
-          <Button label={t(`home.${nextPart.kind}Action`)} onPress={() => router.push(nextPart.href)} />
+          <Button label={nextPart.actionLabel} onPress={() => router.push(nextPart.href)} />
         ) : (
           <Button variant="secondary" label={t('home.practiseMore')} onPress={() => router.navigate('/practice')} />
         )
@@ -39,12 +39,12 @@ export function HomeScreen(): ReactElement {
       <ProgressFigures />
       <ExamCountdown />
       <SectionHeader title={t('home.plan')} />
-      {plan.map(({ kind, isDone, subtitle, href }) => (
+      {plan.map(({ title, isDone, subtitle, href }) => (
         <Row
-          key={kind}
+          key={title}
           icon={isDone ? 'check-bold' : 'checkbox-blank-outline'}
           iconColor={isDone ? 'success' : 'border'}
-          title={t(`home.${kind}`)}
+          title={title}
           subtitle={subtitle}
           detail={isDone ? t('common.done') : undefined}
           onPress={() => router.push(href)}
@@ -53,6 +53,12 @@ export function HomeScreen(): ReactElement {
       {!nextPart && <Notice tone="success" icon="star-outline" title={t('home.planDone')} />}
       <SectionHeader title={t('home.shortcuts')} />
       <Row icon="map-marker-path" title={t('lesson.path')} onPress={() => router.push('/path')} />
+      <Row
+        icon="alarm-light-outline"
+        iconColor="error"
+        title={t('dialogues.emergencies')}
+        onPress={() => router.push('/on-the-go/emergencies')}
+      />
     </Screen>
   );
 }

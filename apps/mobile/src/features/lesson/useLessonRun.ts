@@ -3,17 +3,21 @@ import type { EventDraft } from '@coach/domain';
 import { useState } from 'react';
 import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { useLearnerDocument } from '@/store/useDocument';
+import { useProfile, useProgress } from '@/store/useProgress';
 import { useCloseLesson } from './useCloseLesson';
 
 /** The run is saved after every step, so a lesson that was left, or an app that was closed, resumes there. */
 export function useLessonRun(lesson: Lesson): [Run, (run: Run) => void] {
   const lang = useMeaningLang();
+  const learner = { goal: useProfile().goal, mistakes: useProgress('mistakes') };
   const closeLesson = useCloseLesson();
   const [savedRun, saveRun] = useLearnerDocument<Run | null>({
     key: `lessonRun.${lesson.id}.${lang}`,
     defaultValue: null,
   });
-  const [run, setRun] = useState(() => savedRun ?? startRun(buildLessonSteps(lesson, { lang, random: Math.random })));
+  const [run, setRun] = useState(
+    () => savedRun ?? startRun(buildLessonSteps(lesson, learner, { lang, random: Math.random })),
+  );
 
   function changeRun(newRun: Run): void {
     if (isRunFinished(newRun)) {

@@ -2,6 +2,7 @@ import { findExampleFormIndex, getHeadword, getSpokenHeadword, type Item } from 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlayButtons } from '@/features/audio/PlayButtons';
+import { ItemPicture } from '@/features/images/ItemPicture';
 import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { Icon } from '@/ui/Icon';
 import { Block, Split } from '@/ui/Layout';
@@ -20,7 +21,7 @@ export function ItemDetails({ item, playsOnMount }: { item: Item; playsOnMount?:
     <>
       <Block hasRule gap="xs">
         <SpanishText variant={item.kind === 'phrase' ? 'title' : 'display'}>{getHeadword(item)}</SpanishText>
-        <Split trailing={<PlayButtons text={getSpokenHeadword(item)} playsOnMount={playsOnMount} />}>
+        <Split trailing={<PlayButtons source={getSpokenHeadword(item)} playsOnMount={playsOnMount} />}>
           <Text variant="label">{item[lang]}</Text>
           <Text variant="caption" color="muted">
             {grammarLabels.join(', ')}
@@ -32,7 +33,7 @@ export function ItemDetails({ item, playsOnMount }: { item: Item; playsOnMount?:
           text={item.example.es}
           spans={[{ start: formIndex, end: formIndex + item.exampleForm.length }]}
         />
-        <Split trailing={<PlayButtons text={item.example.es} />}>
+        <Split trailing={<PlayButtons source={item.example.es} />}>
           <Text color="muted">{item.example[lang]}</Text>
         </Split>
       </Block>
@@ -42,6 +43,7 @@ export function ItemDetails({ item, playsOnMount }: { item: Item; playsOnMount?:
       {falseFriendNote && (
         <Row icon="alert-outline" iconColor="error" title={t('library.falseFriend')} subtitle={falseFriendNote} />
       )}
+      <ItemPicture key={item.id} itemId={item.id} />
       <ReportButton contentId={item.id} />
     </>
   );

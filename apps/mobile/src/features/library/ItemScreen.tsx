@@ -25,7 +25,11 @@ export function ItemScreen(): ReactElement {
     </>
   );
   return (
-    <Screen title={findTopic(item.topic)?.title[uiLang] ?? t('navigation.library')} footer={footer}>
+    <Screen
+      focus={{ itemIds: [item.id] }}
+      title={findTopic(item.topic)?.title[uiLang] ?? t('navigation.library')}
+      footer={footer}
+    >
       <ItemDetails item={item} />
     </Screen>
   );

@@ -3,8 +3,6 @@ import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/ui/EmptyState';
-import { Icon } from '@/ui/Icon';
-import { Block } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
 import { List, Screen } from '@/ui/Screen';
 import { SearchField } from '@/ui/TextField';
@@ -18,6 +16,8 @@ function ReferenceLinks(): ReactElement {
   return (
     <>
       <Row icon="table" title={t('conjugator.title')} onPress={() => router.push('/conjugator')} />
+      <Row icon="book-open-outline" title={t('notes.title')} onPress={() => router.push('/notes')} />
+      <Row icon="bag-suitcase-outline" title={t('dialogues.title')} onPress={() => router.push('/on-the-go')} />
     </>
   );
 }
@@ -50,9 +50,8 @@ export function LibraryScreen(): ReactElement {
   const deferredQuery = useDeferredValue(query).trim();
   return (
     <Screen isTab title={t('navigation.library')} isScrollable={false}>
-      <Block hasRule margin={<Icon name="magnify" />}>
-        <SearchField label={t('library.search')} value={query} onChangeText={setQuery} onFocus={loadSearchIndex} />
-      </Block>
+      <SearchField label={t('library.search')} value={query} onChangeText={setQuery} onFocus={loadSearchIndex} />
+
       {deferredQuery ? <SearchResults query={deferredQuery} /> : <TopicList header={<ReferenceLinks />} />}
     </Screen>
   );

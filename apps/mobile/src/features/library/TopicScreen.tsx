@@ -14,7 +14,11 @@ export function TopicScreen(): ReactElement {
 
   const items = listAllItems().filter((item) => item.topic === id && (!kind || item.kind === kind));
   return (
-    <Screen title={topic.title[uiLang]} isScrollable={false}>
+    <Screen
+      focus={{ itemIds: items.slice(0, 10).map((item) => item.id) }}
+      title={topic.title[uiLang]}
+      isScrollable={false}
+    >
       <List data={items} renderItem={({ item }) => <ItemRow item={item} />} />
     </Screen>
   );

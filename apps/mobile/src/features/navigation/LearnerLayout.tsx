@@ -3,6 +3,8 @@ import { useMemo, type ReactElement } from 'react';
 import { QueryProvider } from '@/api/QueryProvider';
 import { useDevice } from '@/device/useDevice';
 import { AudioProvider } from '@/features/audio/AudioProvider';
+import { CoachButton } from '@/features/coach/CoachButton';
+import { ResolutionAnnouncer } from '@/features/mistakes/ResolutionAnnouncer';
 import { AccountSetupGate } from '@/features/onboarding/AccountSetupGate';
 import { useSessionControl } from '@/features/session/SessionProvider';
 import { LanguageProvider, useUiLang } from '@/i18n/LanguageProvider';
@@ -10,6 +12,7 @@ import { openLearnerStore } from '@/store/openStores';
 import { LearnerStoreContext } from '@/store/useDocument';
 import { useProgress } from '@/store/useProgress';
 import { useBackgroundSync } from '@/store/useSync';
+import { CoachButtonContext } from '@/ui/Screen';
 
 function LearnerStack(): ReactElement {
   const syncQuery = useBackgroundSync();
@@ -20,7 +23,10 @@ function LearnerStack(): ReactElement {
     <LanguageProvider uiLang={profileState.values.uiLang ?? deviceUiLang}>
       <AccountSetupGate syncQuery={syncQuery}>
         <AudioProvider>
-          <Stack screenOptions={{ headerShown: false }} />
+          <CoachButtonContext value={CoachButton}>
+            <Stack screenOptions={{ headerShown: false }} />
+          </CoachButtonContext>
+          <ResolutionAnnouncer />
         </AudioProvider>
       </AccountSetupGate>
     </LanguageProvider>

@@ -17,10 +17,28 @@ export function PracticeScreen(): ReactElement {
         onPress={() => router.push('/review')}
       />
       <Row
+        icon="eraser"
+        title={t('mistakes.title')}
+        subtitle={t('mistakes.summary')}
+        onPress={() => router.push('/mistakes')}
+      />
+      <Row
         icon="timer-sand"
         title={t('drill.title')}
         subtitle={t('drill.summary')}
         onPress={() => router.push('/drill')}
+      />
+      <Row
+        icon="gamepad-variant-outline"
+        title={t('arcade.title')}
+        subtitle={t('arcade.summary')}
+        onPress={() => router.push('/arcade')}
+      />
+      <Row
+        icon="pencil-outline"
+        title={t('skills.title')}
+        subtitle={t('skills.summary')}
+        onPress={() => router.push('/skills')}
       />
     </Screen>
   );

@@ -46,7 +46,7 @@ function OwnFlashcard({ ownCard, isRevealed }: { ownCard: OwnCard; isRevealed: b
         <Block gap="sm" margin={<Icon name="check-bold" color="success" />}>
           <SpanishText variant="heading">{ownCard.es}</SpanishText>
           {ownCard.note && <Text color="muted">{ownCard.note}</Text>}
-          <PlayButtons text={ownCard.es} playsOnMount />
+          <PlayButtons source={ownCard.es} playsOnMount />
         </Block>
       )}
     </>

@@ -1,3 +1,4 @@
+import { getCardFocus } from '@coach/content';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDueCardCount } from '@/store/useProgress';
@@ -43,6 +44,7 @@ export function ReviewScreen(): ReactElement {
   const isRevealed = revealedEntry === currentEntry;
   return (
     <Screen
+      focus={getCardFocus(currentEntry.card)}
       title={t('review.title')}
       progress={entryIndex / entryCount}
       headerAction={undoButton}

@@ -1,9 +1,8 @@
-import { endpoints, signInCodeSchema } from '@coach/contract';
+import { endpoints, signInCodeSchema, NetworkError } from '@coach/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { NetworkError } from '@/api/client';
 import { describeError } from '@/api/RequestStatus';
 import { useApi } from '@/api/useApi';
 import { Button } from '@/ui/Button';

@@ -1,6 +1,5 @@
-import { endpoints, hasErrorCode, type Session } from '@coach/contract';
+import { endpoints, hasErrorCode, type Session, createApiClient } from '@coach/contract';
 import { useCallback, useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { createApiClient } from '@/api/client';
 import { ApiContext, useIsOnline } from '@/api/useApi';
 import { createRequiredContext } from '@/createRequiredContext';
 import type { Device } from '@/device/device';
@@ -24,10 +23,11 @@ function readSession({ keychain }: Device): Session | undefined {
   return json ? JSON.parse(json) : undefined;
 }
 
-async function revokeSignedOutToken({ keychain, apiUrl, fetch }: Device): Promise<void> {
+async function revokeSignedOutToken(device: Device): Promise<void> {
+  const { keychain } = device;
   const token = keychain.getItem(SIGNED_OUT_TOKEN_KEY);
   if (!token) return;
-  const isRevoked = await createApiClient({ apiUrl, fetch, token })
+  const isRevoked = await createApiClient({ ...device, token })
     .call(endpoints.revokeSession, {})
     .then(
       () => true,
@@ -63,7 +63,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement {
   }, [device, isOnline, token]);
 
   const api = useMemo(
-    () => createApiClient({ apiUrl: device.apiUrl, fetch: device.fetch, token, onUnauthenticated: signOut }),
+    () => createApiClient({ ...device, token, onUnauthenticated: signOut }),
     [device, token, signOut],
   );
   const control = useMemo(() => ({ session, signIn, signOut }), [session, signIn, signOut]);

@@ -31,4 +31,9 @@ export const common = {
   },
   days_one: { en: '{{count}} day', es: '{{count}} día', pt: '{{count}} dia' },
   days_other: { en: '{{count}} days', es: '{{count}} días', pt: '{{count}} dias' },
+  history: { en: 'History', es: 'Historial', pt: 'Histórico' },
+  nothingYet: { en: 'Nothing here yet', es: 'Aún no hay nada', pt: 'Ainda não há nada aqui' },
+  outOf100: { en: 'Out of 100', es: 'Sobre 100', pt: 'De 100' },
+  showTranslation: { en: 'Show translation', es: 'Mostrar la traducción', pt: 'Mostrar a tradução' },
+  openSettings: { en: 'Open settings', es: 'Abrir los ajustes', pt: 'Abrir as configurações' },
 } satisfies MessageGroup;

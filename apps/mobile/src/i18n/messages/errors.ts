@@ -1,3 +1,4 @@
+import { classErrorMessages } from '../classErrorMessages';
 import type { MessageGroup } from '../messageGroup';
 
 export const errors = {
@@ -71,4 +72,21 @@ export const errors = {
     es: 'No hemos podido enviar el correo. Revisa la dirección y vuelve a intentarlo.',
     pt: 'Não foi possível enviar o e-mail. Confira o endereço e tente de novo.',
   },
+  image_invalid: {
+    en: "That image can't be read. Use a JPEG or PNG photo.",
+    es: 'No se puede leer esa imagen. Usa una foto JPEG o PNG.',
+    pt: 'Não foi possível ler a imagem. Use uma foto JPEG ou PNG.',
+  },
+  forbidden: { en: "You don't have access to that.", es: 'No tienes acceso a eso.', pt: 'Você não tem acesso a isso.' },
+  school_mode: {
+    en: "That's switched off in school mode.",
+    es: 'Eso está desactivado en el modo escolar.',
+    pt: 'Isso fica desativado no modo escolar.',
+  },
+  content_blocked: {
+    en: "The coach can't answer that. You weren't charged.",
+    es: 'El tutor no puede responder a eso. No se te ha descontado nada.',
+    pt: 'O tutor não pode responder a isso. Nada foi descontado.',
+  },
+  ...classErrorMessages,
 } satisfies MessageGroup;

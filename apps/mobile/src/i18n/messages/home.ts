@@ -29,4 +29,5 @@ export const home = {
     es: 'Faltan {{count}} días para tu examen',
     pt: 'Faltam {{count}} dias para o seu exame',
   },
+  next: { en: 'Next: {{title}}', es: 'Siguiente: {{title}}', pt: 'Próxima: {{title}}' },
 } satisfies MessageGroup;

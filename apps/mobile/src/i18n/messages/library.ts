@@ -21,4 +21,9 @@ export const library = {
     es: 'Gracias. Tu aviso se enviará en la próxima sincronización.',
     pt: 'Obrigado. Seu aviso será enviado na próxima sincronização.',
   },
+  noGloss: {
+    en: "That word isn't in our dictionary. You can ask the coach about it.",
+    es: 'Esa palabra no está en nuestro diccionario. Puedes preguntarle al tutor.',
+    pt: 'Essa palavra não está no nosso dicionário. Você pode perguntar ao tutor.',
+  },
 } satisfies MessageGroup;

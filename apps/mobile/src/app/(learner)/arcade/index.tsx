@@ -1,0 +1,1 @@
+export { ArcadeScreen as default } from '@/features/arcade/ArcadeScreen';

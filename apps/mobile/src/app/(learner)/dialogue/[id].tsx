@@ -1,0 +1,1 @@
+export { DialogueScreen as default } from '@/features/dialogues/DialogueScreen';

@@ -1,0 +1,1 @@
+export { MistakeScreen as default } from '@/features/mistakes/MistakeScreen';

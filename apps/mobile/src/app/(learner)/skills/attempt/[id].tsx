@@ -1,0 +1,1 @@
+export { AttemptScreen as default } from '@/features/skills/AttemptScreen';

@@ -1,0 +1,3 @@
+export function AdCard(): null {
+  return null;
+}

@@ -1,0 +1,63 @@
+import type { Exercise, Game } from '@coach/content';
+import {
+  applyArcadeAnswer,
+  ARCADE_ROUND_SECONDS,
+  computeArcadeScore,
+  EMPTY_TALLY,
+  type ArcadeTally,
+} from '@coach/domain';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
+import { useDevice } from '@/device/useDevice';
+import { useProgress, useRecordEvents } from '@/store/useProgress';
+
+export type AnswerHandler = (isCorrect: boolean, solution: Exercise['solution']) => void;
+
+export interface ArcadeRound {
+  secondsLeft: number;
+  tally: ArcadeTally;
+  missedSolutions: Exercise['solution'][];
+  previousBestPoints: number;
+  recordAnswer: AnswerHandler;
+}
+
+export function useArcadeRound(game: Game): ArcadeRound {
+  const device = useDevice();
+  const recordEvents = useRecordEvents();
+  const completions = useProgress('completions');
+  const [previousBestPoints] = useState(completions[`arcade:${game}`]?.bestPoints ?? 0);
+  const [secondsLeft, setSecondsLeft] = useState(ARCADE_ROUND_SECONDS);
+  const [tally, setTally] = useState(EMPTY_TALLY);
+  const [missedSolutions, setMissedSolutions] = useState<Exercise['solution'][]>([]);
+  const isOver = secondsLeft <= 0;
+
+  const saveResult = useEffectEvent(() => {
+    if (tally === EMPTY_TALLY) return;
+    recordEvents([
+      {
+        type: 'activityFinished',
+        kind: 'arcade',
+        contentId: game,
+        score: computeArcadeScore(tally),
+        points: tally.points,
+      },
+    ]);
+  });
+
+  useEffect(() => {
+    if (isOver) return saveResult();
+    const timer = setInterval(() => {
+      if (AppState.currentState !== 'background') setSecondsLeft((seconds) => seconds - 1);
+    }, 1000);
+    return () => clearInterval(timer);
+  }, [isOver]);
+
+  const recordAnswer: AnswerHandler = (isCorrect, solution) => {
+    device.playHaptic(isCorrect ? 'success' : 'error');
+    setTally(applyArcadeAnswer(tally, isCorrect));
+    if (!isCorrect && !missedSolutions.some(({ es }) => es === solution.es))
+      setMissedSolutions([...missedSolutions, solution]);
+  };
+
+  return { secondsLeft, tally, missedSolutions, previousBestPoints, recordAnswer };
+}

@@ -1,0 +1,3 @@
+export function ClassLink(): null {
+  return null;
+}

@@ -1,0 +1,27 @@
+import { buildQuiz, type Exercise, type Focus } from '@coach/content';
+import { router } from 'expo-router';
+import { useMeaningLang } from '@/i18n/LanguageProvider';
+import { writeDocument, type StoredDocument } from '@/store/documents';
+import { useLearnerStore, useTrySave } from '@/store/useDocument';
+import { useProfile } from '@/store/useProgress';
+
+/** The questions that QuizScreen asks. */
+export const quizDocument: StoredDocument<Exercise[]> = { key: 'quiz', defaultValue: [] };
+
+export function useOpenQuiz(): (questions: Exercise[]) => void {
+  const store = useLearnerStore();
+  const trySave = useTrySave();
+  return (questions) =>
+    trySave(() => {
+      writeDocument(store, quizDocument, questions);
+      router.push('/quiz');
+    });
+}
+
+/** Builds a quiz on the phone, so it is free and works offline. */
+export function useStartQuiz(): (focus: Focus, questionCount: number) => void {
+  const openQuiz = useOpenQuiz();
+  const lang = useMeaningLang();
+  const { level } = useProfile();
+  return (focus, questionCount) => openQuiz(buildQuiz(focus, level, questionCount, { lang, random: Math.random }));
+}

@@ -1,0 +1,72 @@
+import { listLessons } from '@coach/content';
+import { act, screen } from 'expo-router/testing-library';
+import { createAccount, openRoute, pressControl, renderSignedInApp, restartApp, typeText } from '../../../test/app';
+import { setUpServer } from '../../../test/server';
+
+setUpServer();
+
+function readSavedStep(device, { userId }) {
+  const [row] = device
+    .openDatabase(`learner-${userId}.db`)
+    .query("select json from store_rows where row_id like 'lessonRun.%'");
+  const run = JSON.parse(row.json);
+  return run?.steps[run.stepIndex];
+}
+
+async function answerStep(step) {
+  if (step.kind === 'choice') await pressControl(step.answer);
+  if (step.kind === 'typed') await typeText('Your answer', step.acceptedAnswers[0]);
+  if (step.kind === 'build') {
+    for (let rest = `${step.answer} `; rest;) {
+      const tile = step.tiles.find((candidate) => rest.startsWith(`${candidate} `));
+      await pressControl(tile);
+      rest = rest.slice(tile.length + 1);
+    }
+  }
+  if (step.kind === 'typed' || step.kind === 'build') await pressControl('Check');
+  await pressControl('Continue');
+}
+
+async function finishLesson(device, session) {
+  await pressControl('Continue');
+  for (let step; (step = readSavedStep(device, session));) await answerStep(step);
+  await pressControl('Finish');
+}
+
+it('turns the items of a lesson taken offline into cards and starts the streak', async () => {
+  const session = await createAccount();
+  const device = await renderSignedInApp(session);
+  act(() => device.setOnline(false));
+
+  await pressControl('Start lesson');
+  await finishLesson(device, session);
+
+  expect(screen.getByText('10 cards due')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Day streak: 1')).toBeOnTheScreen();
+});
+
+it('resumes a lesson after a restart', async () => {
+  const device = await renderSignedInApp(await createAccount());
+  await pressControl('Start lesson');
+  await pressControl('Continue');
+  const expected = screen.getByRole('progressbar').props['aria-valuenow'];
+
+  restartApp(device);
+  await pressControl('Start lesson');
+
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: expected });
+});
+
+it('moves up a level when its last lesson is skipped', async () => {
+  const skipEvents = listLessons('A1')
+    .slice(1)
+    .map(({ id }) => ({ type: 'lessonSkipped', contentId: id }));
+  await renderSignedInApp(await createAccount(skipEvents));
+  await openRoute('/path');
+
+  await pressControl('Next lesson');
+  await pressControl('I know these, skip it');
+  await pressControl('Back');
+
+  expect(screen.getByLabelText('Level: A2')).toBeOnTheScreen();
+});

@@ -1,0 +1,77 @@
+import {
+  getWeeklyMistakeCounts,
+  isMistakeResolved,
+  listAnswersSinceMistake,
+  listMistakes,
+  RESOLUTION_ANSWER_COUNT,
+  type MistakeRecord,
+} from '@coach/domain';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '@/device/useToday';
+import { useStartQuiz } from '@/features/exercises/useStartQuiz';
+import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
+import { NoteLink } from '@/features/notes/NoteLink';
+import { useProgress } from '@/store/useProgress';
+import { BarChart } from '@/ui/BarChart';
+import { Button } from '@/ui/Button';
+import { Block, SectionHeader } from '@/ui/Layout';
+import { Notice } from '@/ui/Notice';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { Screen } from '@/ui/Screen';
+import { SpanishText, Text } from '@/ui/Text';
+
+function ResolutionProgress({ record }: { record: MistakeRecord }): ReactElement {
+  const { t } = useTranslation();
+  if (isMistakeResolved(record)) return <Notice tone="success" title={t('mistakes.resolved')} />;
+
+  const answerCount = listAnswersSinceMistake(record).length;
+  const label =
+    answerCount >= RESOLUTION_ANSWER_COUNT
+      ? t('mistakes.oneMoreDay')
+      : t('mistakes.progress', { done: answerCount, total: RESOLUTION_ANSWER_COUNT });
+  return (
+    <Block hasRule gap="sm">
+      <Text>{label}</Text>
+      <ProgressBar label={label} fraction={answerCount / (RESOLUTION_ANSWER_COUNT + 1)} />
+    </Block>
+  );
+}
+
+export function MistakeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const startQuiz = useStartQuiz();
+  const params = useLocalSearchParams<{ pattern: string }>();
+  const record = listMistakes(useProgress('mistakes')).find(({ pattern }) => pattern === params.pattern);
+  if (!record) return <NotFoundScreen />;
+
+  const focus = { patterns: [record.pattern] };
+  const bars = getWeeklyMistakeCounts(record, today).map((value, index, counts) => ({
+    value,
+    label: t('mistakes.weeksAgo', { count: counts.length - 1 - index }),
+  }));
+  return (
+    <Screen
+      title={t(`patterns.${record.pattern}`)}
+      focus={focus}
+      footer={<Button label={t('notes.practise')} onPress={() => startQuiz(focus, RESOLUTION_ANSWER_COUNT)} />}
+    >
+      <ResolutionProgress record={record} />
+      <Block hasRule>
+        <BarChart title={t('mistakes.trend')} bars={bars} />
+        <NoteLink pattern={record.pattern} />
+      </Block>
+      <SectionHeader title={t('mistakes.yourSentences')} />
+      {[...record.examples].reverse().map(({ id, text, correctedText }) => (
+        <Block key={id} hasRule gap="xs">
+          <SpanishText color="error" style={{ textDecorationLine: 'line-through' }}>
+            {text}
+          </SpanishText>
+          <SpanishText color="success">{correctedText}</SpanishText>
+        </Block>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { buildNoteExercises, findNote, startRun } from '@coach/content';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RunScreen } from '@/features/exercises/RunScreen';
+import { useDrillRun } from '@/features/exercises/useDrillRun';
+import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
+import { useMeaningLang } from '@/i18n/LanguageProvider';
+import { Button } from '@/ui/Button';
+import { Screen } from '@/ui/Screen';
+import { NoteDetails } from './NoteDetails';
+
+const EXERCISE_COUNT = 8;
+
+export function NoteScreen(): ReactElement {
+  const { t } = useTranslation();
+  const lang = useMeaningLang();
+  const note = findNote(useLocalSearchParams<{ id: string }>().id);
+  const [run, setRun] = useDrillRun();
+  if (!note) return <NotFoundScreen />;
+  if (run) return <RunScreen title={t('notes.title')} run={run} onChange={setRun} onLeave={() => setRun(undefined)} />;
+
+  const startPractice = (): void =>
+    setRun(startRun(buildNoteExercises([note], EXERCISE_COUNT, { lang, random: Math.random })));
+  return (
+    <Screen
+      focus={{ noteIds: [note.id] }}
+      title={t('notes.title')}
+      footer={<Button label={t('notes.practise')} onPress={startPractice} />}
+    >
+      <NoteDetails note={note} />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { SkillAttempt } from '@coach/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReportButton } from '@/features/library/ReportButton';
+import { useUiLang } from '@/i18n/LanguageProvider';
+import { Button } from '@/ui/Button';
+import { Figure } from '@/ui/Figure';
+import { Block } from '@/ui/Layout';
+import { goBack, Screen } from '@/ui/Screen';
+import { PassageFeedback } from './PassageFeedback';
+import { WritingFeedback } from './WritingFeedback';
+
+export function AttemptView({
+  attempt: { title, score, result, taskId },
+  isCommentPending,
+}: {
+  attempt: SkillAttempt;
+  isCommentPending?: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const uiLang = useUiLang();
+  return (
+    <Screen
+      focus={{ text: result.type === 'writing' ? result.text : result.passage }}
+      title={title[uiLang]}
+      footer={<Button label={t('common.finish')} onPress={goBack} />}
+    >
+      {score !== null && (
+        <Block hasRule>
+          <Figure value={score} label={t('common.outOf100')} />
+        </Block>
+      )}
+      {result.type === 'writing' ? (
+        <WritingFeedback result={result} isCommentPending={isCommentPending} />
+      ) : (
+        <PassageFeedback result={result} />
+      )}
+      <ReportButton contentId={taskId} />
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import type { WritingResult } from '@coach/contract';
+import { LEVELS } from '@coach/domain';
+import { TENSES } from '@coach/spanish';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { UnderlinedText } from '@/features/corrections/UnderlinedText';
+import { Icon } from '@/ui/Icon';
+import { Block, SectionHeader } from '@/ui/Layout';
+import { Row } from '@/ui/Row';
+import { Text } from '@/ui/Text';
+
+export function WritingFeedback({
+  result: { text, analysis, comment },
+  isCommentPending,
+}: {
+  result: WritingResult;
+  isCommentPending?: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const formatList = (values: string[]): string => values.join(', ') || t('skills.noneUsed');
+  return (
+    <>
+      <Block hasRule>
+        <UnderlinedText text={text} corrections={analysis?.corrections ?? []} />
+        <Text variant="caption" color="muted">
+          {analysis ? t('skills.correctionCount', { count: analysis.corrections.length }) : t('skills.checkerFailed')}
+        </Text>
+      </Block>
+      <Block hasRule background="accentSurface" margin={<Icon name="fountain-pen-tip" />}>
+        <Text color={comment ? 'text' : 'muted'}>
+          {comment ?? t(isCommentPending ? 'chat.writing' : 'skills.commentFailed')}
+        </Text>
+      </Block>
+      {analysis && (
+        <>
+          <SectionHeader title={t('skills.range')} />
+          <Row
+            title={t('skills.tenses')}
+            subtitle={formatList(
+              TENSES.filter((tense) => analysis.tenses.includes(tense)).map((tense) => t(`tenses.${tense}`)),
+            )}
+          />
+          <Row title={t('skills.connectors')} subtitle={formatList(analysis.connectors)} />
+          <Row
+            title={t('skills.vocabulary')}
+            subtitle={formatList(LEVELS.map((level) => `${level}: ${analysis.lemmaCountsByLevel[level]}`))}
+          />
+        </>
+      )}
+    </>
+  );
+}

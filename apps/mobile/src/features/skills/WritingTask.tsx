@@ -1,0 +1,79 @@
+import { findWordSpans } from '@coach/content';
+import { endpoints, MAX_WRITING_LENGTH, type SkillAttempt, type SkillPrompt } from '@coach/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { RequestError } from '@/api/RequestStatus';
+import { useApi } from '@/api/useApi';
+import { useToday } from '@/device/useToday';
+import { useChargedMutation } from '@/features/plans/useChargedMutation';
+import { useMeaningLang, useUiLang } from '@/i18n/LanguageProvider';
+import { Button } from '@/ui/Button';
+import { Block, SectionHeader } from '@/ui/Layout';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { SpanishField } from '@/ui/SpanishField';
+import { Text } from '@/ui/Text';
+import { AttemptView } from './AttemptView';
+import { useTaskDraft } from './useTaskDraft';
+
+export function WritingTask({ task }: { task: Extract<SkillPrompt, { type: 'writing' }> }): ReactElement {
+  const { t } = useTranslation();
+  const api = useApi();
+  const uiLang = useUiLang();
+  const lang = useMeaningLang();
+  const localDate = useToday();
+  const { draft, updateDraft, clearDraft } = useTaskDraft(task.id);
+  const [attempt, setAttempt] = useState<SkillAttempt>();
+  const submission = useChargedMutation(() =>
+    api.stream(
+      endpoints.submitWriting,
+      { id: draft.attemptId, taskId: task.id, text: draft.text, uiLang, localDate },
+      (storedAttempt) => {
+        setAttempt(storedAttempt);
+        clearDraft();
+      },
+    ),
+  );
+  if (attempt) return <AttemptView attempt={attempt} isCommentPending={submission.isPending} />;
+
+  const isTooLong = draft.text.length > MAX_WRITING_LENGTH;
+  return (
+    <Screen
+      focus={{ text: task.usefulPhrases.map(({ es }) => es).join(' ') }}
+      title={task.title[uiLang]}
+      feedback={submission.error && <RequestError error={submission.error} />}
+      footer={
+        <Button
+          label={t('skills.submitWriting')}
+          isDisabled={!draft.text.trim() || isTooLong}
+          isBusy={submission.isPending}
+          onPress={submission.mutate}
+        />
+      }
+    >
+      <Block>
+        <Text>{task.instructions[uiLang]}</Text>
+        <SpanishField
+          label={t('skills.textLabel')}
+          isLabelHidden
+          multiline
+          value={draft.text}
+          onChangeText={(text) => updateDraft({ text })}
+          readOnly={submission.isPending}
+          error={isTooLong ? t('common.tooLong', { length: draft.text.length, limit: MAX_WRITING_LENGTH }) : undefined}
+          style={styles.field}
+        />
+        <Text variant="caption" color="muted">
+          {t('skills.wordCount', { written: findWordSpans(draft.text).length, target: task.targetWordCount })}
+        </Text>
+      </Block>
+      <SectionHeader title={t('skills.usefulPhrases')} />
+      {task.usefulPhrases.map((phrase) => (
+        <Row key={phrase.es} isSpanish title={phrase.es} subtitle={phrase[lang]} />
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ field: { minHeight: 170, maxHeight: 260, textAlignVertical: 'top' } });

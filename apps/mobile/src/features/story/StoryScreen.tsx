@@ -1,0 +1,61 @@
+import { getStory, getStoryProgress, type Chapter } from '@coach/content';
+import { LEVELS } from '@coach/domain';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '@/device/useToday';
+import { useProfile, useProgress } from '@/store/useProgress';
+import { Block } from '@/ui/Layout';
+import { Row } from '@/ui/Row';
+import { List, Screen } from '@/ui/Screen';
+import { SegmentedControl } from '@/ui/SegmentedControl';
+import { SpanishText, Text } from '@/ui/Text';
+
+export function StoryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const [level, setLevel] = useState(profile.level);
+  const story = getStory(level);
+  const { finishedCount, unlockedCount } = getStoryProgress(story, useProgress('completions'), useToday());
+
+  function renderChapter({ item: chapter, index }: { item: Chapter; index: number }): ReactElement {
+    const chapterLabel = t('story.chapter', { number: index + 1 });
+    if (index >= unlockedCount) {
+      return (
+        <Row
+          icon="lock-outline"
+          iconColor="muted"
+          title={chapterLabel}
+          subtitle={index === finishedCount ? t('story.unlocksTomorrow') : undefined}
+        />
+      );
+    }
+    return (
+      <Row
+        isSpanish
+        icon={index < finishedCount ? 'check-bold' : 'arrow-right-bold'}
+        iconColor={index < finishedCount ? 'success' : 'accent'}
+        title={chapter.title.es}
+        subtitle={chapterLabel}
+        onPress={() => router.push(`/story/${level}/${index + 1}`)}
+      />
+    );
+  }
+
+  return (
+    <Screen title={t('home.story')} isScrollable={false}>
+      <SegmentedControl values={LEVELS} selectedValue={level} getLabel={String} onSelect={setLevel} />
+      <List
+        key={level}
+        data={story.chapters}
+        renderItem={renderChapter}
+        ListHeaderComponent={
+          <Block hasRule gap="sm">
+            <SpanishText variant="title">{story.title.es}</SpanishText>
+            <Text color="muted">{story.synopsis[profile.uiLang]}</Text>
+          </Block>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import type { MessageGroup } from '../messageGroup';
+
+export const coach = {
+  title: { en: 'Ask the coach', es: 'Pregunta al tutor', pt: 'Pergunte ao tutor' },
+  example: { en: 'Give me an example', es: 'Dame un ejemplo', pt: 'Quero um exemplo' },
+  quiz: { en: 'Quiz me', es: 'Hazme tres preguntas', pt: 'Quero três perguntas' },
+  tip: { en: 'Give me a tip', es: 'Dame un consejo', pt: 'Quero uma dica' },
+  cost: { en: '1 interaction', es: '1 interacción', pt: '1 interação' },
+} satisfies MessageGroup;

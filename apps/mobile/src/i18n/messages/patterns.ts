@@ -1,0 +1,1 @@
+export { PATTERN_TITLES as patterns } from '@coach/content';

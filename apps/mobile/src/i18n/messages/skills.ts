@@ -1,0 +1,65 @@
+import type { MessageGroup } from '../messageGroup';
+
+export const skills = {
+  title: { en: 'Skills', es: 'Destrezas', pt: 'Habilidades' },
+  summary: {
+    en: 'Writing, reading and listening',
+    es: 'Escritura, lectura y escucha',
+    pt: 'Escrita, leitura e escuta',
+  },
+  writing: { en: 'Writing', es: 'Escritura', pt: 'Escrita' },
+  reading: { en: 'Reading', es: 'Lectura', pt: 'Leitura' },
+  listening: { en: 'Listening', es: 'Escucha', pt: 'Escuta' },
+  textLabel: { en: 'Your text', es: 'Tu texto', pt: 'Seu texto' },
+  wordCount: {
+    en: '{{written}} of about {{target}} words · your draft is saved',
+    es: '{{written}} de unas {{target}} palabras · tu borrador está guardado',
+    pt: '{{written}} de cerca de {{target}} palavras · seu rascunho está salvo',
+  },
+  usefulPhrases: { en: 'Useful phrases', es: 'Frases útiles', pt: 'Frases úteis' },
+  submitWriting: { en: 'Check my writing', es: 'Corregir mi texto', pt: 'Corrigir meu texto' },
+  applyFix: { en: 'Apply the fix', es: 'Aplicar la corrección', pt: 'Aplicar a correção' },
+  correctionCount_zero: {
+    en: 'The checker found no mistakes.',
+    es: 'El corrector no ha encontrado errores.',
+    pt: 'O corretor não encontrou erros.',
+  },
+  correctionCount_one: {
+    en: 'One thing to look at. Tap the underlined words.',
+    es: 'Hay una cosa que revisar. Toca lo subrayado.',
+    pt: 'Há um ponto para revisar. Toque no trecho sublinhado.',
+  },
+  correctionCount_other: {
+    en: '{{count}} things to look at. Tap the underlined words.',
+    es: 'Hay {{count}} cosas que revisar. Toca lo subrayado.',
+    pt: 'Há {{count}} pontos para revisar. Toque nos trechos sublinhados.',
+  },
+  checkerFailed: {
+    en: "The grammar check didn't run, so there's no score this time.",
+    es: 'El corrector no ha funcionado, así que esta vez no hay nota.',
+    pt: 'O corretor não funcionou, então desta vez não há nota.',
+  },
+  commentFailed: {
+    en: "The coach couldn't add a comment this time.",
+    es: 'Esta vez el tutor no ha podido añadir un comentario.',
+    pt: 'Desta vez o tutor não conseguiu comentar.',
+  },
+  range: { en: 'What you used', es: 'Lo que has usado', pt: 'O que você usou' },
+  tenses: { en: 'Tenses', es: 'Tiempos verbales', pt: 'Tempos verbais' },
+  connectors: { en: 'Connectors', es: 'Conectores', pt: 'Conectores' },
+  vocabulary: { en: 'Words by level', es: 'Palabras por nivel', pt: 'Palavras por nível' },
+  noneUsed: { en: 'None yet', es: 'Ninguno todavía', pt: 'Nenhum ainda' },
+  passage: { en: 'The passage', es: 'El texto', pt: 'O texto' },
+  dictation: { en: 'Dictation', es: 'Dictado', pt: 'Ditado' },
+  dictationLabel: { en: 'Write what you hear', es: 'Escribe lo que oyes', pt: 'Escreva o que você ouve' },
+  youChose: { en: 'You chose: {{answer}}', es: 'Has elegido: {{answer}}', pt: 'Você escolheu: {{answer}}' },
+  correct: { en: 'right', es: 'bien', pt: 'certo' },
+  accentError: { en: 'check the accent', es: 'revisa la tilde', pt: 'confira o acento' },
+  missing: { en: 'missed', es: 'falta', pt: 'faltou' },
+  extra: { en: 'not said', es: 'sobra', pt: 'não foi dito' },
+  emptyHistory: {
+    en: "Finish a writing, reading or listening task and it's kept here.",
+    es: 'Cuando termines una tarea de escritura, lectura o escucha, se guardará aquí.',
+    pt: 'Conclua uma tarefa de escrita, leitura ou escuta e ela fica guardada aqui.',
+  },
+} satisfies MessageGroup;

@@ -1,0 +1,21 @@
+import type { MessageGroup } from '../messageGroup';
+
+export const story = {
+  chapter: { en: 'Chapter {{number}}', es: 'Capítulo {{number}}', pt: 'Capítulo {{number}}' },
+  unlocksTomorrow: {
+    en: 'The next chapter unlocks tomorrow',
+    es: 'El próximo capítulo se abre mañana',
+    pt: 'O próximo capítulo abre amanhã',
+  },
+  allFinished: {
+    en: "You've finished this story",
+    es: 'Has terminado esta historia',
+    pt: 'Você terminou esta história',
+  },
+  tapHint: {
+    en: 'Tap any word for its meaning.',
+    es: 'Toca una palabra para ver qué significa.',
+    pt: 'Toque em uma palavra para ver o significado.',
+  },
+  answerQuestions: { en: 'Answer two questions', es: 'Responder dos preguntas', pt: 'Responder a duas perguntas' },
+} satisfies MessageGroup;
