@@ -78,6 +78,8 @@ describe('speech mode', () => {
     'donde esta la estacion',
     'me llamo siobhan y vivo en galway',
     'mi professor es de españa',
+    'hoy no puedo tengo un examen',
+    'muchas gracias es usted muy simpático',
     'tengo una gata mi hermano tiene dos perros son muy grandes',
   ])('finds nothing in %s', async (text) => {
     expect(await findMatches(text, { mode: 'speech' })).toEqual([]);

@@ -18,7 +18,7 @@ function createMatch(
   { start, end, replacements, pattern, reason }: Correction,
   uiLang: UiLang,
 ): GrammarMatch {
-  const message = MESSAGE_FORMATS[uiLang](text.slice(start, end), replacements[0], reason[uiLang]);
+  const message = MESSAGE_FORMATS[uiLang](text.slice(start, end), replacements[0].trim(), reason[uiLang]);
   return { message, offset: start, length: end - start, replacements, pattern };
 }
 

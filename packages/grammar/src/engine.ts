@@ -20,6 +20,10 @@ type CorrectionsByToken = Map<Token, Correction>;
 
 const WRITING_ONLY_PATTERNS = new Set<MistakePattern>(['spelling', 'accent', 'capitalization', 'punctuation']);
 
+function isWord(text: string): boolean {
+  return /^\p{L}+$/u.test(text);
+}
+
 function createCorrection(finding: Finding, replacement: string): Correction {
   const { pattern, reason, first, last = first, alternatives = [] } = finding;
   const keepsCase = pattern === 'capitalization' || (first.tag === 'name' && !isSentenceInitial(first));
@@ -31,14 +35,14 @@ function createCorrection(finding: Finding, replacement: string): Correction {
     replacements: [applyCase(replacement), ...alternatives.map(applyCase)],
     pattern,
     reason,
-    isSingleWord: first === last && /^\p{L}+$/u.test(replacement),
+    isSingleWord: first === last && isWord(replacement),
   };
 }
 
 /** Writes a word-for-word replacement into its tokens, so that later rules see the corrected sentence. */
 function applyCorrection({ tokens, pattern, replacements: [replacement] }: Correction, { lexicon }: RuleContext): void {
   const words = replacement.split(' ');
-  if (words.length !== tokens.length || !/^[\p{L} ]+$/u.test(replacement)) return;
+  if (words.length !== tokens.length || !words.every(isWord)) return;
 
   tokens.forEach((token, index) => {
     token.text = words[index] ?? token.text;
@@ -46,8 +50,9 @@ function applyCorrection({ tokens, pattern, replacements: [replacement] }: Corre
     token.entry = lexicon.getEntry(token.word);
   });
   for (const token of tokens) {
-    if (pattern === 'capitalization' && !isSentenceInitial(token))
+    if (pattern === 'capitalization' && !isSentenceInitial(token)) {
       token.tag = isCapitalized(token.text) ? 'name' : 'unknown';
+    }
     if (token.tag !== 'unknown' && token.tag !== 'name') token.tag = chooseTag(token);
   }
 }

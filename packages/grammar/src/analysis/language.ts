@@ -62,8 +62,9 @@ function isPortuguese(words: Token[]): boolean {
     .slice(0, 3)
     .map(({ word }) => word)
     .join(' ');
-  if (/^(o que (é|significa|quer)|como se (diz|fala|escreve)|qual |quais |quando (usar|se usa|uso))/.test(opening))
+  if (/^(o que (é|significa|quer)|como se (diz|fala|escreve)|qual |quais |quando (usar|se usa|uso))/.test(opening)) {
     return true;
+  }
   return portugueseCount > 2 * spanishCount || (portugueseCount >= 3 && 2 * portugueseCount > spanishCount);
 }
 

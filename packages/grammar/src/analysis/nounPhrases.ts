@@ -42,7 +42,7 @@ function isInnerDegreeAdverb({ word, previous }: Token): boolean {
 function attachesToNext(token: Token): boolean {
   const { tag, word, previous, next } = token;
   if (tag === 'determiner') {
-    if (next.tag !== 'determiner') return true;
+    if (next.tag !== 'determiner') return word !== 'todo' || next.tag !== 'numeral';
     return isCentralDeterminer(next)
       ? getLemma(token) === 'todo' && !/^(al|del)$/.test(next.word)
       : !/^(cada|tod|cuy)/.test(next.word);
@@ -85,7 +85,7 @@ function isInsideAdjectivePhrase(token: Token): boolean {
 export function findPhraseEndingAt(last: Token): NounPhrase | undefined {
   const head = last.tag === 'adjective' ? findBefore(last, (token) => !isInsideAdjectivePhrase(token)) : last;
   if (head.tag === 'noun') return { head, first: findPhraseStart(head) };
-  if (head.tag === 'pronoun')
+  if (head.tag === 'pronoun') {
     return {
       head,
       first:
@@ -95,6 +95,7 @@ export function findPhraseEndingAt(last: Token): NounPhrase | undefined {
             ? findPhraseStart(head)
             : head,
     };
+  }
   if (head.tag !== 'name') return undefined;
 
   const firstName = head.previous.tag === 'name' ? findBefore(head, (token) => token.previous.tag !== 'name') : head;
@@ -124,10 +125,11 @@ export function listPhraseChain(phrase: NounPhrase): NounPhrase[] {
 
 /** Parte is masculine only as a report, and arte is masculine in the singular. */
 function getUsualGender({ word, next }: Token): Gender | undefined {
-  if (/^partes?$/.test(word))
+  if (/^partes?$/.test(word)) {
     return /^(médico|meteorológico|policial|oficial|del?$)/.test(next.word) && next.next.tag !== 'determiner'
       ? undefined
       : 'feminine';
+  }
   return word === 'arte' && next.word !== 'poética' ? 'masculine' : undefined;
 }
 

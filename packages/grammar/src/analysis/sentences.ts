@@ -60,7 +60,12 @@ function markForeign(token: Token): void {
 }
 
 function isName(token: Token, lexicon: Lexicon): boolean {
-  if (!isCapitalized(token.text)) return false;
+  if (!isCapitalized(token.text)) {
+    return (
+      getGivenNameGender(token.word) !== undefined &&
+      (token.entry.frequency === 'unknown' || token.previous.entry.wordClass === 'preposition')
+    );
+  }
   const followsAbbreviation = token.previous.word === '.' && isWord(token.previous.previous);
   if (!isSentenceInitial(token) || followsAbbreviation) return true;
 
@@ -111,8 +116,9 @@ function createSentence(tokens: Token[], followsFullStop: boolean, lexicon: Lexi
     if (isMention || isForeignText(words, lexicon)) words.forEach(markForeign);
     else spanishQuotations.push(quotation);
   }
-  if (isSpanish)
+  if (isSpanish) {
     return { tokens, isSpanish, passages: [createPassage(tokens, { isQuotation: false, followsFullStop }, lexicon)] };
+  }
 
   frame.filter(isWord).forEach(markForeign);
   return {

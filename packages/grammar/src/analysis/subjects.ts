@@ -19,6 +19,7 @@ import {
   getNominal,
   isDelimiter,
   isPersonNoun,
+  skipAdverbsAfter,
   skipAdverbsBefore,
   type Token,
 } from './token';
@@ -44,6 +45,7 @@ const NON_SUBJECT_DETERMINERS = createWordSet('cuánto cuanto tanto cuyo');
 
 function isComparativeQue(token: Token): boolean {
   if (token.word !== 'que') return false;
+  if (token.previous.word === 'yo') return true;
   const anchor = findBefore(token, (other) => COMPARATIVES.has(other.word) || other.tag === 'verb', 5);
   return COMPARATIVES.has(anchor.word);
 }
@@ -67,7 +69,7 @@ export function startsClause(first: Token): boolean {
 
 /** Returns the phrase that governs the one ending at last, unless a preposition introduces it too. */
 function findTopPhrase(last: Token): NounPhrase | undefined {
-  const nearest = findPhraseEndingAt(last);
+  const nearest = /^(quien|cual)/.test(last.word) ? undefined : findPhraseEndingAt(last);
   const top = nearest && listPhraseChain(nearest).at(-1);
   return top && !findPreposition(top) ? top : undefined;
 }
@@ -138,6 +140,17 @@ export function findPreverbalPhrase(verb: Token): Subject | undefined {
   return { ...subject, mayBeCoordinated: mayEndList };
 }
 
+/** A time noun is the subject of ser when the verb or its adjective agrees with it: los días es largos. */
+function isDescribedPeriod(subject: Subject, verb: Token): boolean {
+  if (!isFormOf(verb, 'ser') || getLemma(subject.head) === 'vez') return false;
+  const predicate = skipAdverbsAfter(verb);
+  const hasAgreeingAdjective =
+    predicate.tag === 'adjective' &&
+    getNominal(predicate)?.number === subject.number &&
+    verb.entry.verbs[0]?.person?.startsWith('3');
+  return hasAgreeingAdjective || verb.entry.verbs.some(({ person }) => person === subject.person);
+}
+
 /** Returns the explicit subject before verb, when the sentence leaves little doubt about it. */
 export function findSubject(verb: Token): Subject | undefined {
   const subject = findPreverbalPhrase(verb);
@@ -147,8 +160,7 @@ export function findSubject(verb: Token): Subject | undefined {
   const mayBeFrontedObject =
     !subject.isHuman && verb.previous.tag === 'clitic' && ACCUSATIVE_CLITICS.has(verb.previous.word);
   const mayBeAdverbial =
-    TIME_NOUNS.has(lemma) &&
-    !(isFormOf(verb, 'ser') && lemma !== 'vez' && verb.entry.verbs.some(({ person }) => person === subject.person));
+    subject.head.word === 'gracias' || (TIME_NOUNS.has(lemma) && !isDescribedPeriod(subject, verb));
   const isPartitive = PARTITIVE_NOUNS.has(lemma) && subject.number === 'singular' && lemma !== 'clase';
   return mayBeFrontedObject || mayBeAdverbial || isPartitive ? undefined : subject;
 }

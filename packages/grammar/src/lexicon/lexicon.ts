@@ -86,8 +86,13 @@ export function createLexicon(): Lexicon {
     const [, infinitive = ''] = /^(.+r)(?:me|te|se|nos|os|l[aeo]s?)$/.exec(word) ?? [];
     const isVerbalAdjective = word.includes('able') && commonVerbs.has(word.replace(/ables?$/, 'ar'));
     const hasAttachedPronoun = CONJUGATION_FLAGS.test(spanish.flagsByStem.get(infinitive) ?? '');
+    const isSpecialist = word.includes('ólog') && spanish.flagsByStem.has(word.replace(/ólog[oa]s?$/, 'ología'));
     return (
-      isVerbalAdjective || hasAttachedPronoun || regionalWords.has(word) || regionalVerbs.has(guessArInfinitive(word))
+      isSpecialist ||
+      isVerbalAdjective ||
+      hasAttachedPronoun ||
+      regionalWords.has(word) ||
+      regionalVerbs.has(guessArInfinitive(word))
     );
   }
 

@@ -83,8 +83,9 @@ function checkVerbHomograph(token: Token, { speller, lexicon }: RuleContext): Fi
     ACCUSATIVE_CLITICS.has(previous.word) &&
     entry.frequency !== 'rare' &&
     /^(yo|no|él|ella|se|me|te)$/.test(previous.previous.word)
-  )
+  ) {
     return undefined;
+  }
   const isNominalPosition =
     entry.frequency === 'rare'
       ? !isLikelyVerb || previous.word === 'lo'
@@ -104,8 +105,9 @@ function checkVerbHomograph(token: Token, { speller, lexicon }: RuleContext): Fi
 /** A vos command in the middle of a statement is a misplaced accent or ending: yo comé, ella hablá. */
 function checkFalseVoseo(token: Token): Finding | undefined {
   const [reading] = token.entry.verbs;
-  if (token.tag !== 'unknown' || !isOnlyVoseo(token.entry) || reading?.tense !== 'imperativeAffirmative')
+  if (token.tag !== 'unknown' || !isOnlyVoseo(token.entry) || reading?.tense !== 'imperativeAffirmative') {
     return undefined;
+  }
   const followsSubject =
     existsBefore(token, ({ word }) => /^(yo|él|ella)$/.test(word), 2) &&
     !isSentenceInitial(token) &&
@@ -115,8 +117,9 @@ function checkFalseVoseo(token: Token): Finding | undefined {
   if (reading.pronouns.length > 0 || !(followsSubject || followsVerbMarker)) return undefined;
 
   const isThirdPerson = existsBefore(token, ({ word }) => /^(él|ella|se)$/.test(word), 2);
-  if (isThirdPerson || !token.word.endsWith('é'))
+  if (isThirdPerson || !token.word.endsWith('é')) {
     return createAccentFinding(token, getVerbForms(reading.infinitive, 'present', '3s')[0] ?? '');
+  }
   return {
     pattern: 'verb.ending',
     first: token,
@@ -144,9 +147,13 @@ function checkPlaceName(token: Token): Finding | undefined {
 function checkRareHomograph(token: Token, { speller, lexicon }: RuleContext): Finding | undefined {
   const { word, entry, previous } = token;
   if (token.tag !== 'unknown' || entry.frequency !== 'rare' || word !== removeDiacritics(word)) return undefined;
-  const replacement = speller
-    .findAccentVariants(word)
-    .find((variant) => lexicon.getEntry(variant).frequency === 'core');
+  const replacement = speller.findAccentVariants(word).find((variant) => {
+    const { frequency, isListed, adjective } = lexicon.getEntry(variant);
+    return (
+      frequency === 'core' ||
+      (isListed && adjective !== undefined && entry.adjective !== undefined && !/^(h[ae]|hab|hub)/.test(previous.word))
+    );
+  });
   const isRareNoun = previous.entry.determiner && entry.noun && !lexicon.getEntry(replacement ?? '').noun;
   return replacement && !isRareNoun ? createAccentFinding(token, replacement) : undefined;
 }

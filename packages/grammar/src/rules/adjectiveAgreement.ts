@@ -16,12 +16,12 @@ import {
   skipAdverbsBefore,
   type Token,
 } from '../analysis/token';
-import { hasTense, isFormOfAny } from '../analysis/verbs';
+import { canBeFinite, hasTense, isFormOfAny } from '../analysis/verbs';
 import { agreesWith, differsInGender, type Features, type Nominal } from '../lexicon/inflection';
 import { COLORS, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { inflectToAgree } from './agreement';
-import type { Finding, Rule } from './rule';
+import type { Finding, Rule, RuleContext } from './rule';
 
 /** Forms that also serve as adverbs: habla español rápido. */
 const ADVERBIAL_FORMS = createWordSet(`
@@ -48,13 +48,22 @@ const MEASURE_NOUNS = createWordSet(
 function mayModifyClause(adjective: Token, top: NounPhrase, isNested: boolean): boolean {
   const lemma = getLemma(adjective);
   const verb = findBefore(top.first, (token) => token.tag === 'verb' || isDelimiter(token));
-  if (FLOATING_ADJECTIVES.has(lemma) || (TIME_NOUNS.has(getLemma(top.head)) && isFormOfAny(verb, DURATION_VERBS)))
+  if (
+    FLOATING_ADJECTIVES.has(lemma) ||
+    (TIME_NOUNS.has(getLemma(top.head)) && (isFormOfAny(verb, DURATION_VERBS) || top.first.tag === 'numeral'))
+  ) {
     return true;
+  }
 
   const hasPreposition = findPreposition(top) !== undefined;
   const isStativeComplement = !hasPreposition && isFormOfAny(skipAdverbsBefore(top.first), STATIVE_VERBS);
-  if (ADVERBIAL_FORMS.has(adjective.word))
+  const isPreverbal =
+    top.first.previous.tag === 'boundary' &&
+    !hasPreposition &&
+    /^(derecho|alto|bajo|caro|barato|duro|lento)$/.test(adjective.word);
+  if (ADVERBIAL_FORMS.has(adjective.word) && !isPreverbal) {
     return isNested || !isStativeComplement || /^(a|al|que|de)$/.test(adjective.next.word);
+  }
 
   const isState =
     STATE_ADJECTIVES.has(lemma) || (hasTense(adjective, 'pastParticiple') && !QUALITY_PARTICIPLES.has(lemma));
@@ -92,24 +101,30 @@ function isDistributive(token: Token, adjective: Nominal, features: Features): b
 function isIndependentOfNoun({ word, previous, next }: Token, { head }: NounPhrase): boolean {
   const isCompoundColor = COLORS.has(previous.word) || (COLORS.has(word) && ['adjective', 'noun'].includes(next.tag));
   const isComparative = /^(mayor|menor)/.test(word) || previous.word === 'más' || previous.word === 'menos';
-  const isMeasured = isComparative && MEASURE_NOUNS.has(getLemma(head));
+  const isMeasured = (isComparative || head.previous.previous.word === 'y') && MEASURE_NOUNS.has(getLemma(head));
   const opensAbsoluteClause = getLemma(head) === 'vez' && head.previous.word !== 'la';
   return isCompoundColor || isMeasured || opensAbsoluteClause || (next.word === 'a' && next.next.word === word);
 }
 
 /** una casa bonito, los ojos verde */
-function checkAdjectiveAfterNoun(token: Token): Finding | undefined {
+function checkAdjectiveAfterNoun(token: Token, { mode }: RuleContext): Finding | undefined {
   const adjective = token.tag === 'adjective' ? token.entry.adjective : undefined;
   const phrase = adjective && !findHeadNoun(token) ? findPhraseEndingAt(token) : undefined;
   if (!adjective || phrase?.head.tag !== 'noun') return undefined;
+
+  // With no capitals or punctuation, the word may be a name or the verb of another sentence.
+  const isPlainAdjective =
+    token.entry.isListed && (token.entry.frequency === 'core' || !canBeFinite(token)) && !token.entry.hasCoreVerb;
+  if (mode === 'speech' && !isPlainAdjective) return undefined;
 
   const features = getPhraseFeatures(phrase.head);
   if (
     agreesWith(adjective, features) ||
     isIndependentOfNoun(token, phrase) ||
     isDistributive(token, adjective, features)
-  )
+  ) {
     return undefined;
+  }
 
   const chain = listPhraseChain(phrase);
   const mayModifyNextNoun = token.next.tag === 'noun' && agreesWith(adjective, getNominal(token.next) ?? {});
@@ -118,8 +133,9 @@ function checkAdjectiveAfterNoun(token: Token): Finding | undefined {
     adjective.number === 'plural' && !isFeminineAfterMasculine && chain.some(isCoordinatedPhrase);
   const mayContinuePredicate = existsBefore(token, isCoordinator, 2) && findPreposition(phrase) !== undefined;
   if (mayModifyNextNoun || mayCoverCoordination || mayContinuePredicate) return undefined;
-  if (mayModifyOuterNoun(token, adjective, chain) || mayModifyClause(token, chain.at(-1) ?? phrase, chain.length > 1))
+  if (mayModifyOuterNoun(token, adjective, chain) || mayModifyClause(token, chain.at(-1) ?? phrase, chain.length > 1)) {
     return undefined;
+  }
   return inflectToAgree(token, adjective, { ...features, head: phrase.head });
 }
 

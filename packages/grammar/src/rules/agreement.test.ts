@@ -7,6 +7,7 @@ describe('gender in the noun phrase', () => {
     ['Vivo en un ciudad pequeña.', 'Vivo en una ciudad pequeña.'],
     ['Llevo una bufanda rojo.', 'Llevo una bufanda roja.'],
     ['Voy al farmacia.', 'Voy a la farmacia.'],
+    ['La mano derecho me duele.', 'La mano derecha me duele.'],
     ['La agua del pozo está fría.', 'El agua del pozo está fría.'],
     ['Este aula tiene pizarra.', 'Esta aula tiene pizarra.'],
     ['Es un muy buena idea.', 'Es una muy buena idea.'],
@@ -28,6 +29,9 @@ describe('gender in the noun phrase', () => {
     'Llevan pantalones azul marino.',
     'Los compro en el mercado.',
     'Tengo treinta y un libros.',
+    'El urgente tarda dos días.',
+    'Dime cuánto dura el viaje.',
+    'Soy toda oídos.',
     'Los incas construyeron caminos.',
     'Una vez terminado el curso, viajaré.',
     'Mi hermano es una persona tranquila.',
@@ -38,7 +42,7 @@ describe('gender in the noun phrase', () => {
 
 describe('number in the noun phrase', () => {
   it.each([
-    ['Tengo tres gato.', 'Tengo tres gatos.'],
+    ['Compré tres melón.', 'Compré tres melones.'],
     ['Mi primos viven lejos.', 'Mis primos viven lejos.'],
     ['Tiene los ojos verde.', 'Tiene los ojos verdes.'],
     ['Corro todos los día.', 'Corro todos los días.'],
@@ -106,6 +110,7 @@ describe('subject and verb', () => {
     ['Mi hermana y yo vive en Cork.', 'Mi hermana y yo vivimos en Cork.'],
     ['La gente hablan mucho.', 'La gente habla mucho.'],
     ['Yo querer un té.', 'Yo quiero un té.'],
+    ['Los días es largos.', 'Los días son largos.'],
     ['Juan tienen un loro.', 'Juan tiene un loro.'],
     ['Tengo amigos que vive en Lima.', 'Tengo amigos que viven en Lima.'],
     ['Es las cuatro y media.', 'Son las cuatro y media.'],
@@ -120,6 +125,8 @@ describe('subject and verb', () => {
     'Los alumnos queremos más tiempo.',
     'La mayoría de los vecinos están fuera.',
     'Diez euros es mucho.',
+    'Yo que tú no iría.',
+    'Es alguien a quien admiro.',
     'El tren entre Lugo y Vigo tarda dos horas.',
     'La diferencia entre tú y yo es pequeña.',
   ])('accepts %s', async (text) => {

@@ -16,16 +16,20 @@ const SHORT_FORM_REASON: Reason = {
 
 function findShortForm(token: Token): string | undefined {
   const { word, previous, next } = token;
-  if (word === 'tanto')
+  if (word === 'tanto') {
     return next.tag === 'adjective' && next.next.word === 'como' && next.next.next.tag !== 'adjective'
       ? 'tan'
       : undefined;
-  if (word === 'veintiuno')
+  }
+  if (word === 'veintiuno') {
     return next.tag === 'noun' && getNominal(next)?.gender === 'masculine' ? 'veintiún' : undefined;
-  if (word === 'ciento')
+  }
+  if (word === 'ciento') {
     return (next.tag === 'noun' || next.word === 'mil') && previous.word !== 'por' ? 'cien' : undefined;
-  if (word === 'cualquiera')
+  }
+  if (word === 'cualquiera') {
     return next.tag === 'noun' && previous.tag !== 'noun' && !next.entry.hasCoreVerb ? 'cualquier' : undefined;
+  }
 
   const head = SHORT_FORMS.has(word) ? findHeadNoun(token) : undefined;
   const noun = head !== token && head?.entry.isListed && !head.entry.adjective ? getNominal(head) : undefined;
@@ -59,9 +63,11 @@ function checkShortFormWithoutNoun(token: Token): Finding | undefined {
     !FULL_FORMS.has(token.word) ||
     token.tag === 'name' ||
     !endsPhrase ||
+    isDelimiter(token.previous) ||
     (next.word === ',' && token.word.endsWith('er'))
-  )
+  ) {
     return undefined;
+  }
   return {
     pattern: 'apocope',
     first: token,

@@ -62,8 +62,9 @@ function checkBareSubject(token: Token, { mode }: RuleContext): Finding | undefi
     MONTHS.has(word) ||
     entry.hasCoreVerb ||
     (entry.adjective && !LANGUAGES.has(word))
-  )
+  ) {
     return undefined;
+  }
 
   const verb = findAfter(token, (other) => other.tag !== 'adjective' && other.word !== 'no');
   if (getFiniteReading(verb)?.person !== (getNominal(token)?.number === 'plural' ? '3p' : '3s')) return undefined;
@@ -83,8 +84,9 @@ function checkBareSubject(token: Token, { mode }: RuleContext): Finding | undefi
 function checkArticleAfterTodos(token: Token): Finding | undefined {
   const isFixedPhrase = /^(partes|lados|modos|formas|maneras|horas|luces|clases|direcciones)$/.test(token.word);
   const isFloating = isFormOf(token.previous.previous, 'ser');
-  if (!/^tod[oa]s$/.test(token.previous.word) || token.previous.tag !== 'determiner' || isFixedPhrase || isFloating)
+  if (!/^tod[oa]s$/.test(token.previous.word) || token.previous.tag !== 'determiner' || isFixedPhrase || isFloating) {
     return undefined;
+  }
   return getNominal(token)?.number === 'plural' && !token.entry.adjective
     ? insertArticle(token, explainRequiredArticle(token))
     : undefined;
@@ -98,8 +100,9 @@ function checkArticleBeforePlace(token: Token): Finding | undefined {
     !PLACE_NOUNS.has(token.word) ||
     next.tag === 'name' ||
     (next.next.tag === 'name' && next.word.startsWith('de'))
-  )
+  ) {
     return undefined;
+  }
   const isRepeated = previous.previous.word === token.word;
   const needsArticle =
     previous.word === 'a'
@@ -117,10 +120,12 @@ function checkWeekday(token: Token): Finding | undefined {
   if (
     !(token.word === 'en' || (token.word === 'a' && !hasArticle && isSentenceInitial(token))) ||
     !WEEKDAYS.has(weekday.word)
-  )
+  ) {
     return undefined;
-  if (['pensar', 'caer', 'convertir', 'nacer', 'estar'].some((verb) => isFormOf(token.previous, verb)))
+  }
+  if (['pensar', 'caer', 'convertir', 'nacer', 'estar'].some((verb) => isFormOf(token.previous, verb))) {
     return undefined;
+  }
   // A bare "en domingo" is correct in the generic sense of "on a Sunday", so only a sentence opener is flagged.
   if (!hasArticle && !isSentenceInitial(token) && !weekday.word.endsWith('os')) return undefined;
   return {

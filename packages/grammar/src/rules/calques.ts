@@ -62,8 +62,9 @@ function matchCalque(first: Token, calque: CompiledCalque): Finding | undefined 
     !last ||
     !matchSequence(first.previous, calque.before, 'previous') ||
     !matchSequence(last.next, calque.after, 'next')
-  )
+  ) {
     return undefined;
+  }
 
   const words = splitWords(calque.replacement).map((word) =>
     word.startsWith('*') ? substituteVerb(first, word.slice(1)) : word,

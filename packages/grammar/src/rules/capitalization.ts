@@ -14,11 +14,12 @@ const UNACCENTED_LANGUAGES = createWordMap(
 function isCommonWordInContext({ word, entry, previous }: Token): boolean {
   // Domingo, Julio and Abril are also given names, and a language that names a school subject keeps its capital.
   if (WEEKDAYS.has(word)) return /^(el|los|cada|este|próximo)$/.test(previous.word);
-  if (MONTHS.has(word))
+  if (MONTHS.has(word)) {
     return (
       (previous.word === 'en' && !/^(pens|piens|conf)/.test(previous.previous.word)) ||
       (previous.word === 'de' && previous.previous.kind === 'number' && word !== 'mayo' && word !== 'julio')
     );
+  }
   const lemma = UNACCENTED_LANGUAGES.get(word) ?? entry.adjective?.lemma ?? '';
   const followsTrigger =
     (previous.word === 'en' && entry.adjective?.gender !== 'feminine') ||
@@ -66,8 +67,9 @@ function checkSentenceCapital(token: Token, { passage }: RuleContext): Finding |
 
 /** vivo en españa */
 function checkLowerCaseName(token: Token, { lexicon, speller }: RuleContext): Finding | undefined {
-  if (!isMisspelled(token) || token.text !== token.word || speller.findAccentVariants(token.word).length > 0)
+  if (!isMisspelled(token) || token.text !== token.word || speller.findAccentVariants(token.word).length > 0) {
     return undefined;
+  }
   const replacement = listDiacriticSpellings(token.word).map(capitalize).find(lexicon.isSpanishName);
   return {
     pattern: 'capitalization',

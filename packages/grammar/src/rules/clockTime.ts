@@ -15,8 +15,13 @@ function checkClockTime(token: Token): Finding | undefined {
   const isTime = isUnambiguousSer(token)
     ? hasMinutes || (isDelimiter(hour.next) && (article.word === 'las' || hour.word === 'una'))
     : hasMinutes && isFormOf(token, 'estar');
-  if (!reading?.person.startsWith('3') || !isTime || !(isDelimiter(token.previous) || token.previous.tag === 'adverb'))
+  if (
+    !reading?.person.startsWith('3') ||
+    !isTime ||
+    !(isDelimiter(token.previous) || token.previous.tag === 'adverb')
+  ) {
     return undefined;
+  }
 
   const isOne = hour.word === 'una' || /^1(:|$)/.test(hour.word);
   const verb = reconjugateVerb(reading, { infinitive: 'ser', person: isOne ? '3s' : '3p' });

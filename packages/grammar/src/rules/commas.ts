@@ -85,7 +85,9 @@ function checkSerialComma(token: Token): Finding | undefined {
   if (isPersonNoun(previous) || opensAside || isDescription) return undefined;
   return {
     pattern: 'punctuation',
-    ...deleteToken(token),
+    first: token,
+    last: next,
+    replacement: ` ${next.word}`,
     reason: {
       en: `Spanish puts no comma before the “${next.word}” that ends a list`,
       es: `no se escribe coma delante de la “${next.word}” que cierra una enumeración`,

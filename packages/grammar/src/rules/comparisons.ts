@@ -28,8 +28,9 @@ function checkComparisonLink(token: Token): Finding | undefined {
   const isWrongInequality =
     /^(más|menos)$/.test(degree) && /^(de|como)$/.test(word) && /^(yo|tú)$/.test(next.word) && isDelimiter(next.next);
   if (!isWrongEquality && !isWrongInequality) return undefined;
-  if (existsAfter(token, (other) => isFiniteVerb(other) || other.entry.hasCoreVerb || other.tag === 'unknown'))
+  if (existsAfter(token, (other) => isFiniteVerb(other) || other.entry.hasCoreVerb || other.tag === 'unknown')) {
     return undefined;
+  }
   const link = isWrongEquality ? 'como' : 'que';
   return {
     pattern: 'comparison',

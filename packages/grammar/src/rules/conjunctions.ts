@@ -90,8 +90,9 @@ function checkNeedlessE(token: Token): Finding | undefined {
     token.tag !== 'conjunction' ||
     next.entry.frequency === 'unknown' ||
     /^h?[iíy]/.test(next.word)
-  )
+  ) {
     return undefined;
+  }
   const isLetterName =
     previous.entry.determiner !== undefined ||
     isDelimiter(previous) ||

@@ -15,8 +15,9 @@ function checkMuchoBeforeAdjective(token: Token): Finding | undefined {
     !/^much[oa]s?$/.test(word) ||
     COMPARATIVES.has(next.word) ||
     /^(superior|inferior|junt|sol[oa]|debido)/.test(next.word)
-  )
+  ) {
     return undefined;
+  }
   const followsCopula = ['ser', 'estar', 'sentir', 'parecer'].some((verb) => isFormOf(previous, verb));
   const isAdjective =
     next.entry.adjective !== undefined &&
@@ -29,8 +30,9 @@ function checkMuchoBeforeAdjective(token: Token): Finding | undefined {
   if (
     !isAdverb &&
     !(isAdjective && (followsCopula || (previous.tag === 'noun' && word === 'mucho' && next.tag === 'adjective')))
-  )
+  ) {
     return undefined;
+  }
   return {
     pattern: 'muy_mucho',
     first: token,
@@ -83,8 +85,9 @@ function checkInflectedAdverb(token: Token): Finding | undefined {
   if (
     !/^(demasiad(a|os|as)|bastantes)$/.test(token.word) ||
     !(isFormOf(previous, 'ser') || isFormOf(previous, 'estar'))
-  )
+  ) {
     return undefined;
+  }
   if (!next.entry.adjective || (next.entry.isListed && next.entry.noun) || next.next.tag === 'noun') return undefined;
   return {
     pattern: 'muy_mucho',

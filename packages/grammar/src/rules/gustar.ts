@@ -82,8 +82,9 @@ function checkThemeAgreement(token: Token): Finding | undefined {
     (preverbal && !preverbal.isHuman && preverbal.person === reading.person);
   const isMeasure = /^un$/.test(token.next.word) && reading.infinitive === 'importar';
   const isTransitiveUse = !reading.person.startsWith('3') && !LIKING_VERBS.has(reading.infinitive);
-  if ((reading.person === '3p' && mayBeCoordinated) || mayHaveEarlierSubject || isMeasure || isTransitiveUse)
+  if ((reading.person === '3p' && mayBeCoordinated) || mayHaveEarlierSubject || isMeasure || isTransitiveUse) {
     return undefined;
+  }
   return {
     pattern: 'gustar',
     first: token,
@@ -129,8 +130,9 @@ function checkExperiencerPreposition(token: Token): Finding | undefined {
     !phrase ||
     (phrase.isCoordinated && phrase.head.tag === 'pronoun') ||
     !(phrase.isHuman || phrase.head.tag === 'name')
-  )
+  ) {
     return undefined;
+  }
 
   const hasTheme = findTheme(skipAdverbsAfter(token)) !== undefined;
   const matchesClitic = token.previous.word === DATIVE_PRONOUNS[phrase.person] && reading.person.startsWith('3');
@@ -150,8 +152,9 @@ function checkExperiencerPreposition(token: Token): Finding | undefined {
 function findExpectedClitic(verb: Token): string | undefined {
   const phrase = findPhraseEndingAt(findBeforeVerbGroup(verb));
   const preposition = phrase && findPreposition(phrase);
-  if (!phrase || !preposition || !/^al?$/.test(preposition.word) || !isDelimiter(skipAdverbsBefore(preposition)))
+  if (!phrase || !preposition || !/^al?$/.test(preposition.word) || !isDelimiter(skipAdverbsBefore(preposition))) {
     return undefined;
+  }
   if (phrase.head.tag === 'pronoun') return CLITICS_BY_PRONOUN.get(phrase.head.word);
   return isPersonNoun(phrase.head) ? (getNominal(phrase.head)?.number === 'plural' ? 'les' : 'le') : undefined;
 }

@@ -94,11 +94,17 @@ export function isElPronoun(token: Token): boolean {
   if (next.word === 'bebe') return isNoun(next.next);
   if (lacksNoun(token) || next.word === 'esta') return true;
   if (/^(no|ya|todavía)$/.test(next.word)) return opensVerbGroup(next.next);
-  if (isPreposition(previous) || next.tag === 'name' || (STRESSED_A_NOUNS.has(next.word) && opensVerbGroup(next.next)))
+  if (
+    isPreposition(previous) ||
+    next.tag === 'name' ||
+    (STRESSED_A_NOUNS.has(next.word) && opensVerbGroup(next.next))
+  ) {
     return false;
+  }
   if (!hasIndicativePerson(next, '3s')) return false;
-  if (isOnlyFinite(next))
+  if (isOnlyFinite(next)) {
     return next.entry.frequency !== 'rare' && !(next.word === 'habla' && /^del?$/.test(next.next.word));
+  }
 
   const mayHeadSubject = isOnlyFinite(next.next) || next.next.word === 'de' || next.next.entry.adjective !== undefined;
   return (

@@ -7,6 +7,7 @@ import { capitalizationRules, sentenceCapitalRules } from './capitalization';
 import { clockTimeRules } from './clockTime';
 import { commaRules } from './commas';
 import { comparisonRules } from './comparisons';
+import { conditionRules } from './conditions';
 import { conjunctionRules } from './conjunctions';
 import { contractionRules } from './contractions';
 import { degreeRules } from './degree';
@@ -15,6 +16,7 @@ import { gustarRules } from './gustar';
 import { homophoneRules } from './homophones';
 import { infinitiveRules } from './infinitives';
 import { interrogativeRules } from './interrogatives';
+import { missingPrepositionRules } from './missingPrepositions';
 import { negationRules } from './negation';
 import { nounPhraseAgreementRules } from './nounPhraseAgreement';
 import { personalARules } from './personalA';
@@ -73,6 +75,7 @@ export const GRAMMAR_RULES: Rule[] = [
   ...serEstarRules,
   ...tenseRules,
   ...subjunctiveRules,
+  ...conditionRules,
   ...predicateAdjectiveRules,
   ...comparisonRules,
   ...conjunctionRules,
@@ -81,6 +84,7 @@ export const GRAMMAR_RULES: Rule[] = [
   ...relativeRules,
   ...reflexiveRules,
   ...prepositionRules,
+  ...missingPrepositionRules,
   ...contractionRules,
   ...articleRules,
   ...personalARules,

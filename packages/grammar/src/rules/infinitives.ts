@@ -21,10 +21,10 @@ import {
 import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
 import { LIKING_VERBS, MODAL_VERBS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
-import { deleteToken, type Finding, type Rule } from './rule';
+import { deleteToken, type Finding, type Rule, type RuleContext } from './rule';
 
 /** Según and hasta are absent because they are also adverbs: según dice, hasta lloró. */
-const PREPOSITIONS = createWordSet('a de en para por sin con sobre');
+const PREPOSITIONS = createWordSet('a de en para por sin con');
 
 /** Verbs that never take an infinitive as their object. */
 const ACTIVITY_VERBS = createWordSet(
@@ -52,8 +52,9 @@ function isPlainConjugatedVerb(token: Token): boolean {
 /** para comiendo, voy a duermo */
 function checkVerbAfterPreposition(token: Token): Finding | undefined {
   const { previous } = token;
-  if (previous.tag !== 'preposition' || !PREPOSITIONS.has(previous.word) || /^hac(e|ía)$/.test(token.word))
+  if (previous.tag !== 'preposition' || !PREPOSITIONS.has(previous.word) || /^hac(e|ía)$/.test(token.word)) {
     return undefined;
+  }
   return isGerund(token) || isPlainConjugatedVerb(token) ? createInfinitiveFinding(token, previous.word) : undefined;
 }
 
@@ -63,22 +64,25 @@ function mayEndClause(verb: Token): boolean {
 }
 
 /** puedo hablo, me gusta leyendo, tengo que estudio */
-function checkVerbAfterModal(token: Token): Finding | undefined {
+function checkVerbAfterModal(token: Token, { mode }: RuleContext): Finding | undefined {
   const { previous } = token;
   const isObligation =
     previous.word === 'que' && (isFormOf(previous.previous, 'tener') || previous.previous.word === 'hay');
-  if (isObligation && isPlainConjugatedVerb(token))
+  if (isObligation && isPlainConjugatedVerb(token)) {
     return createInfinitiveFinding(token, `${previous.previous.word} que`);
+  }
 
   const isModal = isFiniteVerb(previous) && (isFormOfAny(previous, MODAL_VERBS) || isFormOfAny(previous, LIKING_VERBS));
-  const isWrongForm = isGerund(token) || (isPlainConjugatedVerb(token) && !mayEndClause(previous));
+  const mayEndSentence = mode === 'speech' && /^(no|sí)$/.test(previous.previous.word);
+  const isWrongForm = isGerund(token) || (isPlainConjugatedVerb(token) && !mayEndClause(previous) && !mayEndSentence);
   return isModal && isWrongForm ? createInfinitiveFinding(token, previous.word) : undefined;
 }
 
 /** Nadando es divertido. */
 function checkGerundSubject(token: Token): Finding | undefined {
-  if (!isGerund(token) || !(isSentenceInitial(token) || /^(que|porque|pero)$/.test(token.previous.word)))
+  if (!isGerund(token) || !(isSentenceInitial(token) || /^(que|porque|pero)$/.test(token.previous.word))) {
     return undefined;
+  }
   const verb = findAfter(
     token,
     (other) => isFiniteVerb(other) || isDelimiter(other) || other.word === 'que' || other.word === 'como',
@@ -103,8 +107,9 @@ function checkProgressive(token: Token): Finding | undefined {
     (isFormOf(previous, 'estar') || isFormOf(previous, 'seguir')) &&
     getFiniteReading(previous) &&
     previous.word !== 'sigue';
-  if (!reading || !isAuxiliary || !isInfinitive(token) || existsBefore(previous, ({ word }) => word === 'entre'))
+  if (!reading || !isAuxiliary || !isInfinitive(token) || existsBefore(previous, ({ word }) => word === 'entre')) {
     return undefined;
+  }
   const gerund = conjugateVerb(reading.infinitive)?.gerund[0];
   return {
     pattern: 'gerund',
@@ -125,13 +130,15 @@ function checkQueBeforeInfinitive(token: Token): Finding | undefined {
     token.word !== 'que' ||
     !isInfinitive(next) ||
     existsBefore(token, ({ word }) => /^(más|menos|antes)$/.test(word))
-  )
+  ) {
     return undefined;
+  }
   const isImpersonal =
     /^(necesario|importante|difícil|fácil)$/.test(previous.word) && isFormOf(previous.previous, 'ser');
   const hasOwnVerb = findAfter(next, isFiniteVerb).entry.verbs.some(({ tense }) => tense.endsWith('Subjunctive'));
-  if (!(isImpersonal || (isFormOfAny(previous, MODAL_VERBS) && !isFormOf(previous, 'decidir'))) || hasOwnVerb)
+  if (!(isImpersonal || (isFormOfAny(previous, MODAL_VERBS) && !isFormOf(previous, 'decidir'))) || hasOwnVerb) {
     return undefined;
+  }
   return { ...createInfinitiveFinding(next, previous.word), ...deleteToken(token) };
 }
 
@@ -140,8 +147,9 @@ function checkMissingAuxiliary(token: Token): Finding | undefined {
   const { previous } = token;
   const person =
     isGerund(token) && previous.previous.tag === 'boundary' ? SUBJECT_PRONOUNS.get(previous.word)?.person : undefined;
-  if (!person || existsAfter(token, (other) => isFiniteVerb(other) || isGerund(other) || other.word === '!'))
+  if (!person || existsAfter(token, (other) => isFiniteVerb(other) || isGerund(other) || other.word === '!')) {
     return undefined;
+  }
   return {
     pattern: 'gerund',
     first: token,
@@ -161,8 +169,9 @@ function checkCoordinatedInfinitive(token: Token): Finding | undefined {
   const verb = findBefore(token, (other) => other.tag === 'verb');
   const isOnlyVerb = !existsBefore(verb, (other) => other.tag === 'verb') && !existsAfter(token, isFiniteVerb);
   if (!isFiniteVerb(verb) || !isFormOfAny(verb, ACTIVITY_VERBS) || !isOnlyVerb) return undefined;
-  if (existsBefore(token, (other) => /^(para|sin|por|de|entre|:)$/.test(other.word) || other.tag === 'unknown'))
+  if (existsBefore(token, (other) => /^(para|sin|por|de|entre|:)$/.test(other.word) || other.tag === 'unknown')) {
     return undefined;
+  }
   return {
     pattern: 'verb.ending',
     first: token,

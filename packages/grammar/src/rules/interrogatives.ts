@@ -16,13 +16,14 @@ function isKnowledgeVerb({ entry }: Token): boolean {
 /** An echo question or a comparison keeps the plain word: ¿Que no vienes?, ¿Como este? */
 function isFollowedAsInterrogative({ word, next }: Token): boolean {
   const precedesVerb = (canBeFinite(next) && !next.entry.determiner) || next.entry.wordClass === 'clitic';
-  if (word === 'que')
+  if (word === 'que') {
     return (
       (precedesVerb ||
         /^(tal|estas?|más)$/.test(next.word) ||
         (next.entry.noun !== undefined && next.word !== 'mañana')) &&
       next.tag !== 'name'
     );
+  }
   return word === 'como' || word === 'cuando' ? precedesVerb || (/^estas?$/.test(next.word) && word === 'como') : true;
 }
 
@@ -30,6 +31,13 @@ function opensDirectQuestion(token: Token): boolean {
   const { word, previous, next } = token;
   const followsPreposition = previous.entry.wordClass === 'preposition';
   const opener = followsPreposition || previous.word === 'y' ? previous.previous : previous;
+  const isGreeting =
+    word === 'como' &&
+    (previous.word === 'hola' || previous.previous.word === 'hola') &&
+    /^est[aá]s$/.test(next.word) &&
+    isDelimiter(next.next);
+  if (isGreeting) return true;
+
   const end = findAfter(token, isDelimiter);
   if (word === 'que' && /^¡?$/.test(opener.word) && end.word === '!') {
     return (
@@ -51,8 +59,9 @@ function opensIndirectQuestion(token: Token): boolean {
   const { word, previous, next } = token;
   const verb =
     previous.entry.wordClass === 'preposition' || previous.word === 'exactamente' ? previous.previous : previous;
-  if (word === 'como' && previous.word === 'y' && hasTense(next, 'infinitive'))
+  if (word === 'como' && previous.word === 'y' && hasTense(next, 'infinitive')) {
     return existsBefore(token, isKnowledgeVerb);
+  }
   const infinitive =
     verb.word === 'se'
       ? 'saber'
@@ -63,11 +72,12 @@ function opensIndirectQuestion(token: Token): boolean {
 
   const asksQuestion = infinitive === 'saber' || infinitive === 'preguntar';
   // "No sé que" cannot introduce a statement, since the speaker would know it.
-  if (word === 'que')
+  if (word === 'que') {
     return (
       previous.word === 'por' ||
       (/^s[eé]$/.test(verb.word) && verb.previous.word === 'no' && verb.previous.previous.word !== 'que')
     );
+  }
   const hasObject = verb.previous.word === 'lo' || verb.entry.verbs[0]?.pronouns.includes('lo');
   if (word === 'porque' || word === 'cuando') return /^s[eé]$/.test(verb.word) && verb.previous.word === 'no';
   return (
@@ -133,8 +143,9 @@ function checkNeedlessAccent(token: Token): Finding | undefined {
     existsAfter(token, (other) => other.word === '?') ||
     existsBefore(token, isKnowledgeVerb) ||
     (previous.entry.hasCoreVerb && word === 'cómo')
-  )
+  ) {
     return undefined;
+  }
   return {
     pattern: 'accent',
     first: token,

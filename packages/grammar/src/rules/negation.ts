@@ -11,14 +11,17 @@ const LICENSORS = createWordSet(
 
 /** tengo nada, veo a nadie */
 function checkMissingNo(token: Token): Finding | undefined {
-  if (!NEGATIVE_WORDS.has(token.word) || token.tag === 'verb' || /^(más|menos)$/.test(token.next.word))
+  if (!NEGATIVE_WORDS.has(token.word) || token.tag === 'verb' || /^(más|menos)$/.test(token.next.word)) {
     return undefined;
+  }
   const mainVerb = token.previous.word === 'a' ? token.previous.previous : token.previous;
   const verb = isPerfectParticiple(mainVerb) ? mainVerb.previous : mainVerb;
-  if (!getFiniteReading(verb) || isFormOf(verb, 'ser') || isFiniteVerb(token.next) || token.next.tag === 'clitic')
+  if (!getFiniteReading(verb) || isFormOf(verb, 'ser') || isFiniteVerb(token.next) || token.next.tag === 'clitic') {
     return undefined;
-  if (existsBefore(verb, ({ word }) => LICENSORS.has(word)) || existsAfter(token, ({ word }) => word === '?'))
+  }
+  if (existsBefore(verb, ({ word }) => LICENSORS.has(word)) || existsAfter(token, ({ word }) => word === '?')) {
     return undefined;
+  }
 
   const first = verb.previous.tag === 'clitic' ? findBefore(verb, (other) => other.previous.tag !== 'clitic') : verb;
   return {
@@ -36,8 +39,9 @@ function checkMissingNo(token: Token): Finding | undefined {
 /** nadie no viene, nunca no como */
 function checkExtraNo(token: Token): Finding | undefined {
   const { previous, next } = token;
-  if (token.word !== 'no' || !/^(nadie|nunca|tampoco|jamás)$/.test(previous.word) || isDelimiter(next))
+  if (token.word !== 'no' || !/^(nadie|nunca|tampoco|jamás)$/.test(previous.word) || isDelimiter(next)) {
     return undefined;
+  }
   if (['verb', 'preposition'].includes(previous.previous.tag) || previous.previous.word === 'que') return undefined;
   return {
     pattern: 'negation',
@@ -58,8 +62,9 @@ function checkTambienNo(token: Token): Finding | undefined {
     next.word !== 'no' ||
     hasTense(next.next, 'infinitive') ||
     token.previous.tag === 'verb'
-  )
+  ) {
     return undefined;
+  }
   return {
     pattern: 'negation',
     first: token,

@@ -34,8 +34,9 @@ function findPluralEvidence(head: Token): Token | undefined {
   const modifiers = listTokens(findPhraseStart(head), head).slice(0, -1);
   const pluralModifiers = modifiers.filter((token) => isPluralNumeral(token) || getNominal(token)?.number === 'plural');
   const [first] = pluralModifiers;
-  if (!first || pluralModifiers.length < modifiers.length || (MASS_NOUNS.has(head.word) && first.tag !== 'numeral'))
+  if (!first || pluralModifiers.length < modifiers.length || (MASS_NOUNS.has(head.word) && first.tag !== 'numeral')) {
     return undefined;
+  }
 
   const person = getFiniteReading(head.next)?.person;
   const isConfirmedAfter =
@@ -71,18 +72,23 @@ function checkNounNumber(token: Token): Finding | undefined {
 /** Whether token only seems to modify head: me gusta mucho gente así, tanto hombres como mujeres, es todo mentira. */
 function isIndependentQuantifier(token: Token, head: Token): boolean {
   const { word, previous, next } = token;
-  if (word === 'tanto')
+  if (head.word === 'gracias' && getLemma(token) !== 'mucho') return true;
+  if (word === 'tanto') {
     return existsAfter(head, (other) => other.word === 'como') || /^(lo|por|mientras)$/.test(previous.word);
+  }
   if (word === 'mucho') return isFormOfAny(previous, GUSTAR_VERBS);
   const endsNumber = previous.word === 'y' && previous.previous.tag === 'numeral';
   if (getLemma(token) === 'uno') return endsNumber || previous.word === 'cada';
   if (getLemma(token) !== 'todo') return false;
-  if (word === 'todo')
+  // Soy toda oídos.
+  if (word === 'toda' && next === head && (previous.word === ',' || isFormOf(previous, 'ser'))) return true;
+  if (word === 'todo') {
     return (
       /^(sobre|ante|del)$/.test(previous.word) ||
       isFormOf(previous, 'ser') ||
       /^(pesar|después)$/.test(previous.previous.word)
     );
+  }
   return (
     /^una?$/.test(next.word) ||
     (getNominal(head)?.number === 'singular' &&
@@ -102,8 +108,8 @@ function offerNounChange(finding: Finding, modifier: Nominal, head: Token): Find
 
   const modifierChange = `${replacement} ${head.word}`;
   const nounChange = `${first.word} ${inflectNominal(noun, modifier)}`;
-  // Los and estos are not a singular plus a stray -s, so the plural was intended.
-  if (!/^(los|estos|esos|otros|unos)$/.test(first.word) || differsInGender(modifier, noun)) {
+  // After these plurals it is usually the noun that lacks its -s.
+  if (!/^(los|mis|estos|esos|otros|unos|diferentes)$/.test(first.word) || differsInGender(modifier, noun)) {
     return { ...finding, last: head, replacement: modifierChange, alternatives: [nounChange] };
   }
   const nounFinding = createAgreementFinding(first, noun, { head: first, number: 'plural' }, nounChange);
@@ -132,8 +138,9 @@ function checkModifierBeforeNoun(token: Token): Finding | undefined {
   if (isBeforeNumber || coversCoordination || isIndependentQuantifier(token, head)) return undefined;
 
   const finding = createAgreementFinding(token, modifier, { ...features, head }, replacement);
-  if (!isArticleBeforeStressedA || features.gender === 'masculine')
+  if (!isArticleBeforeStressedA || features.gender === 'masculine') {
     return replacement ? offerNounChange(finding, modifier, head) : undefined;
+  }
   const reason = {
     en: `“${head.word}” is feminine, but takes “el” because it begins with a stressed “a”`,
     es: `“${head.word}” es femenino, pero lleva “el” porque empieza por “a” tónica`,

@@ -9,7 +9,7 @@ describe('accents', () => {
     ['Mi abuelo esta en casa.', 'Mi abuelo está en casa.'],
     ['Tu sabes mucho.', 'Tú sabes mucho.'],
     ['Es para mi.', 'Es para mí.'],
-    ['No lo se.', 'No lo sé.'],
+    ['Todavía no se nadar.', 'Todavía no sé nadar.'],
     ['Quiero mas pan.', 'Quiero más pan.'],
     ['¿Donde trabajas?', '¿Dónde trabajas?'],
     ['No sé que decir.', 'No sé qué decir.'],

@@ -38,12 +38,15 @@ function findPersonObject(verb: Token, first: Token): Token | undefined {
   if (
     first.word === 'nadie' ||
     (first.word === 'alguien' && !isFormOf(verb, 'buscar') && !isFormOf(verb, 'querer') && !isFormOf(verb, 'encontrar'))
-  )
+  ) {
     return first;
-  if (/^(él|ella|ellos|ellas)$/.test(first.word))
+  }
+  if (/^(él|ella|ellos|ellas)$/.test(first.word)) {
     return verb.entry.verbs.every(({ person }) => person?.startsWith('1')) ? first : undefined;
-  if (first.tag === 'name')
+  }
+  if (first.tag === 'name') {
     return isFormOfAny(verb, PERSON_ONLY_VERBS) || getGivenNameGender(first.word) ? first : undefined;
+  }
   const isSpecific =
     POSSESSIVES.has(first.word) || DEMONSTRATIVES.has(first.word) || /^(el|la|los|las)$/.test(first.word);
   const head = isSpecific ? findHeadNoun(first) : undefined;
@@ -59,8 +62,13 @@ function findPersonObject(verb: Token, first: Token): Token | undefined {
 
 /** visito mi abuela */
 function checkMissingA(token: Token): Finding | undefined {
-  if (!isFormOfAny(token, TRANSITIVE_VERBS) || token.previous.tag === 'clitic' || token.entry.verbs[0]?.pronouns.length)
+  if (
+    !isFormOfAny(token, TRANSITIVE_VERBS) ||
+    token.previous.tag === 'clitic' ||
+    token.entry.verbs[0]?.pronouns.length
+  ) {
     return undefined;
+  }
   const first = token.next.word === 'mucho' ? token.next.next : token.next;
   const head = findPersonObject(token, first);
   if (!head || mayPrecedeSubject(token, head)) return undefined;

@@ -72,8 +72,9 @@ const PURPOSE_WORDS = createWordSet(
 function checkPor(token: Token): Finding | undefined {
   const { previous, next } = token;
   if (token.word !== 'por' || !isInfinitive(next) || /^(haber|tener|estar)$/.test(next.word)) return undefined;
-  if (!PURPOSE_WORDS.has(getLemma(previous)) || getLemma(previous) === next.word || previous.previous.word === 'se')
+  if (!PURPOSE_WORDS.has(getLemma(previous)) || getLemma(previous) === next.word || previous.previous.word === 'se') {
     return undefined;
+  }
   const use = {
     en: `a purpose such as “${next.word}”`,
     es: `una finalidad como “${next.word}”`,

@@ -81,8 +81,9 @@ function findController(copula: Token): Controller | undefined {
     (reading) => reading.person === (subject?.person ?? (number === 'plural' ? '3p' : '3s')),
   );
   const isReliable = controller?.number === number && hasPerson && !(subject?.mayBeCoordinated && number === 'plural');
-  if (!isReliable || /^(majestad|alteza|excelencia|señoría|santidad)$/.test(controller.head.word))
+  if (!isReliable || /^(majestad|alteza|excelencia|señoría|santidad)$/.test(controller.head.word)) {
     return { head: verb, number };
+  }
   return subject?.isCoordinated ? { ...controller, head: verb } : controller;
 }
 
@@ -102,8 +103,9 @@ function findFeminineSibling(copula: Token): Token | undefined {
 /** la casa es bonito, estamos cansado */
 function checkPredicateAdjective(token: Token): Finding | undefined {
   const adjective = token.tag === 'adjective' ? token.entry.adjective : undefined;
-  if (!adjective || ADVERBIAL_PREDICATES.has(token.word) || findHeadNoun(token) || token.previous.tag === 'adjective')
+  if (!adjective || ADVERBIAL_PREDICATES.has(token.word) || findHeadNoun(token) || token.previous.tag === 'adjective') {
     return undefined;
+  }
 
   const copula = findBefore(token, (other) => !isInsidePredicate(other));
   const takesPredicate = isCopula(copula) || (isFormOf(copula, 'vivir') && /^(feliz|contento)$/.test(adjective.lemma));
@@ -122,8 +124,9 @@ function checkPredicateAdjective(token: Token): Finding | undefined {
     adjective.gender === 'feminine' &&
     token.previous === copula &&
     isUnambiguousSer(copula);
-  if (isFeminineNoun || mayBeAdverb || isCompoundColor || isProfession || isDoublet || token.next.word === '/')
+  if (isFeminineNoun || mayBeAdverb || isCompoundColor || isProfession || isDoublet || token.next.word === '/') {
     return undefined;
+  }
 
   const sibling = controller.gender ? undefined : findFeminineSibling(copula);
   return inflectToAgree(
@@ -166,8 +169,9 @@ function checkPredicateNoun(token: Token): Finding | undefined {
 function checkPredicateModifier(token: Token): Finding | undefined {
   const modifier = token.tag === 'noun' ? undefined : getNominal(token);
   const head = modifier && findHeadNoun(token);
-  if (!modifier || !head || !isPersonNoun(head) || getNominal(head)?.gender || EPICENE_NOUNS.has(getLemma(head)))
+  if (!modifier || !head || !isPersonNoun(head) || getNominal(head)?.gender || EPICENE_NOUNS.has(getLemma(head))) {
     return undefined;
+  }
   const controller = findPersonController(head);
   const finding = controller && inflectToAgree(token, modifier, { head: controller.head, gender: controller.gender });
   return finding && { ...finding, replacement: SHORT_FORMS.get(finding.replacement ?? '') ?? finding.replacement };
@@ -176,8 +180,9 @@ function checkPredicateModifier(token: Token): Finding | undefined {
 /** esta canción es mi favorito */
 function checkPredicateFavorito(token: Token): Finding | undefined {
   const { entry, previous } = token;
-  if (entry.adjective?.lemma !== 'favorito' || token.tag !== 'noun' || !/^(mi|tu|su)s?$/.test(previous.word))
+  if (entry.adjective?.lemma !== 'favorito' || token.tag !== 'noun' || !/^(mi|tu|su)s?$/.test(previous.word)) {
     return undefined;
+  }
   const controller = isFormOf(previous.previous, 'ser') ? findController(previous.previous) : undefined;
   return controller && inflectToAgree(token, entry.adjective, controller);
 }

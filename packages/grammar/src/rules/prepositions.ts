@@ -1,17 +1,13 @@
 import { REFLEXIVE_PRONOUNS } from '@coach/spanish';
 import { findHeadNoun } from '../analysis/nounPhrases';
-import { findSubject, hasHumanSubject } from '../analysis/subjects';
-import { existsBefore, getLemma, isPersonNoun, skipAdverbsBefore, type Token } from '../analysis/token';
-import { getFiniteReading, isFiniteVerb, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
+import { existsBefore, getLemma, type Token } from '../analysis/token';
+import { getFiniteReading, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
 import { POSSESSIVES } from '../lexicon/functionWords';
 import { PLACE_NAMES } from '../lexicon/names';
-import { PARTITIVE_NOUNS, PLACE_NOUNS, TIME_NOUNS } from '../lexicon/wordClasses';
+import { PLACE_NOUNS } from '../lexicon/wordClasses';
 import { createWordMap, createWordSet } from '../text/wordLists';
-import { deleteToken, prependPreposition, replacePreposition, type Finding, type Reason, type Rule } from './rule';
+import { deleteToken, replacePreposition, type Finding, type Reason, type Rule } from './rule';
 
-const PREPOSITIONS_BEFORE_INFINITIVE = createWordMap(`
-  ir:a empezar:a comenzar:a aprender:a enseñar:a ayudar:a invitar:a atrever:a volver:a obligar:a acostumbrar:a
-  tratar:de acabar:de terminar:de parar:de insistir:en tardar:en`);
 const BARE_INFINITIVE_VERBS = createWordSet(
   'querer poder necesitar preferir decidir intentar desear soler gustar encantar deber planear lograr',
 );
@@ -20,35 +16,15 @@ const WRONG_PREPOSITIONS = createWordMap(`
   depender+en:de depender+sobre:de soñar+de:con soñar+sobre:con enamorar+con:de consistir+de:en
   confiar+de:en insistir+de:en preocupar+sobre:por quejar+sobre:de pensar+de:en casarse+a:con`);
 const TRANSPORT_NOUNS = createWordSet('avión tren autobús coche carro bicicleta barco taxi metro bus');
-const RELATIONAL_ADVERBS = createWordSet('cerca lejos dentro debajo encima detrás delante enfrente alrededor');
 const IMPERSONAL_ADJECTIVES = createWordSet(
   'importante necesario difícil fácil posible imposible divertido bueno mejor',
 );
 
-function explainGovernment(word: string, preposition: string): Reason {
+export function explainGovernment(word: string, preposition: string): Reason {
   return {
     en: `here “${word}” is followed by “${preposition}”`,
     es: `aquí “${word}” va seguido de “${preposition}”`,
     pt: `aqui “${word}” é seguido de “${preposition}”`,
-  };
-}
-
-/** voy comer, trato estudiar */
-function checkMissingPreposition(token: Token): Finding | undefined {
-  const infinitive =
-    token.tag === 'verb' && isInfinitive(token.next)
-      ? token.entry.verbs.find((reading) => PREPOSITIONS_BEFORE_INFINITIVE.has(reading.infinitive))?.infinitive
-      : undefined;
-  const preposition = infinitive && PREPOSITIONS_BEFORE_INFINITIVE.get(infinitive);
-  // The infinitive may be the subject or the predicate: mi error fue salir, me ayuda dormir bien.
-  const mayBeSubject =
-    infinitive === 'ayudar' && !/^[12]|3p/.test(token.entry.verbs[0]?.person ?? '') && !findSubject(token);
-  if (!preposition || mayBeSubject || /^(fue|fuera|fuese|fueron|ve)$/.test(token.word)) return undefined;
-  return {
-    pattern: 'preposition',
-    first: token,
-    replacement: `${token.word} ${preposition}`,
-    reason: explainGovernment(infinitive, preposition),
   };
 }
 
@@ -59,8 +35,9 @@ function checkExtraPreposition(token: Token): Finding | undefined {
     (word !== 'a' && word !== 'de') ||
     !isInfinitive(next) ||
     (/^(partir|pesar|ver|decir)$/.test(next.word) && /^(de|si|verdad)/.test(next.next.word))
-  )
+  ) {
     return undefined;
+  }
   const takesDe = isFormOf(previous, 'deber') || isFormOf(previous, 'gustar');
   const isPronominal =
     (isFormOf(previous, 'decidir') || isFormOf(previous, 'deber')) &&
@@ -91,7 +68,7 @@ function findPlacePreposition(infinitive: string, token: Token): string | undefi
     PLACE_NAMES.has(next.word) ||
     (PLACE_NOUNS.has(findHeadNoun(next)?.word ?? '') && findHeadNoun(next)?.word !== 'futuro');
   if (!isPlace) return undefined;
-  if (word === 'en')
+  if (word === 'en') {
     return infinitive === 'llegar' ||
       (infinitive === 'ir' &&
         !token.previous.word.startsWith('fu') &&
@@ -99,6 +76,7 @@ function findPlacePreposition(infinitive: string, token: Token): string | undefi
         token.previous.previous.word !== 'cómo')
       ? 'a'
       : undefined;
+  }
   return word === 'a' && infinitive === 'estar' ? 'en' : undefined;
 }
 
@@ -118,8 +96,9 @@ function checkWrongPreposition(token: Token): Finding | undefined {
   if (
     infinitive === 'pensar' &&
     (asksOpinion || (!['pronoun', 'name'].includes(next.tag) && !POSSESSIVES.has(next.word)))
-  )
+  ) {
     return undefined;
+  }
 
   const wrongPreposition = token.word.replace(/l$/, '');
   const preposition =
@@ -144,8 +123,9 @@ function checkPrepositionBeforeObject(token: Token): Finding | undefined {
     !head ||
     !/^(trabajo|llave|libro|apartamento|regalo|lugar|teléfono|perro|hotel|restaurante)$/.test(getLemma(head)) ||
     existsBefore(previous, (other) => /^qu[eé]$/.test(other.word), 3)
-  )
+  ) {
     return undefined;
+  }
   return {
     pattern: 'preposition',
     ...deleteToken(token),
@@ -157,86 +137,19 @@ function checkPrepositionBeforeObject(token: Token): Finding | undefined {
   };
 }
 
-function insertPreposition(token: Token, preposition: string): Finding {
-  const replacement = prependPreposition(preposition, token.next);
-  return { pattern: 'preposition', first: token.next, replacement, reason: explainGovernment(token.word, preposition) };
-}
-
-function findDefiniteComplement({ next }: Token): Token | undefined {
-  const head = /^(el|la|los|las|mis?|sus?|tus?)$/.test(next.word) ? findHeadNoun(next) : undefined;
-  return head && !TIME_NOUNS.has(getLemma(head)) && !isFiniteVerb(head.next) ? head : undefined;
-}
-
-/** vivo cerca la playa */
-function checkPlaceAdverb(token: Token): Finding | undefined {
-  if (!RELATIONAL_ADVERBS.has(token.word) || !findDefiniteComplement(token)) return undefined;
-  const verb = skipAdverbsBefore(token);
-  const isIntransitive = isFormOf(verb, 'estar') || isFormOf(verb, 'vivir');
-  return isIntransitive && (hasHumanSubject(verb) || findSubject(verb)) ? insertPreposition(token, 'de') : undefined;
-}
-
-/** después comer */
-function checkTimeAdverb(token: Token): Finding | undefined {
-  if (token.word !== 'antes' && token.word !== 'después') return undefined;
-  const head = /^(el|la|mis?|sus?|est[ea])$/.test(token.next.word) ? findHeadNoun(token.next) : undefined;
-  const isOpeningPhrase =
-    token.previous.tag === 'boundary' &&
-    head?.next.word === ',' &&
-    !isPersonNoun(head) &&
-    /^(verb|clitic|pronoun)$/.test(head.next.next.tag);
-  if (isOpeningPhrase) return insertPreposition(token, 'de');
-  if (!isInfinitive(token.next)) return undefined;
-  const mayContinueInfinitive =
-    existsBefore(token, isInfinitive) || ['preposition', 'verb'].includes(token.previous.tag);
-  return mayContinueInfinitive ? undefined : insertPreposition(token, 'de');
-}
-
-/** asisto la clase, voy la playa */
-function checkDestination(token: Token): Finding | undefined {
-  if (!isFormOf(token, 'asistir') && !/^(voy|vamos|fui|fuimos|ir)$/.test(token.word)) return undefined;
-  const head = findDefiniteComplement(token);
-  const isDestination =
-    head &&
-    (PLACE_NOUNS.has(head.word) ||
-      (!token.word.startsWith('fu') &&
-        head.entry.isListed &&
-        !isPersonNoun(head) &&
-        !head.entry.adjective &&
-        !PARTITIVE_NOUNS.has(head.word) &&
-        head.word !== 'familia') ||
-      (getLemma(head) === 'clase' && token.word !== 'fuimos'));
-  return isDestination ? insertPreposition(token, 'a') : undefined;
-}
-
 /** enamorado con ella, lleno con agua */
 function checkAdjectivePreposition(token: Token): Finding | undefined {
   const { previous } = token;
-  if (token.word !== 'con' || previous.tag !== 'adjective' || !/^(enamorado|lleno)$/.test(getLemma(previous)))
+  if (token.word !== 'con' || previous.tag !== 'adjective' || !/^(enamorado|lleno)$/.test(getLemma(previous))) {
     return undefined;
+  }
   return { pattern: 'preposition', ...replacePreposition(token, 'de'), reason: explainGovernment(previous.word, 'de') };
 }
 
-/** me di cuenta que, un poco miedo */
-function checkMissingDe(token: Token): Finding | undefined {
-  const { word, previous, next } = token;
-  const isRealization = word === 'cuenta' && next.word === 'que' && isFormOf(previous, 'dar');
-  const isQuantity =
-    word === 'poco' &&
-    previous.word === 'un' &&
-    next.tag === 'noun' &&
-    !next.entry.adjective &&
-    !['ser', 'estar', 'sentir', 'parecer'].some((verb) => isFormOf(previous.previous, verb));
-  return isRealization || (isQuantity && next.entry.isListed) ? insertPreposition(token, 'de') : undefined;
-}
-
 export const prepositionRules: Rule[] = [
-  { check: checkMissingPreposition, tags: ['verb'] },
   { check: checkExtraPreposition, tags: ['preposition'] },
   { check: checkWrongPreposition, tags: ['preposition', 'determiner'] },
   { check: checkPrepositionBeforeObject, tags: ['preposition'] },
-  { check: checkPlaceAdverb, tags: ['adverb'] },
-  { check: checkTimeAdverb, tags: ['adverb'] },
-  { check: checkDestination, tags: ['verb'] },
+
   { check: checkAdjectivePreposition, tags: ['preposition'] },
-  { check: checkMissingDe },
 ];

@@ -54,8 +54,9 @@ function isFirstPersonMeant(verb: Token): boolean {
   if (
     existsBefore(verb, ({ word, previous }) => SUBJUNCTIVE_LICENSORS.has(word) && previous.word !== 'así', 8) ||
     /^(lo|o|quien|donde|como|usted)$/.test(verb.next.word)
-  )
+  ) {
     return false;
+  }
   if (before.word === 'yo' || existsBefore(verb, ({ word }) => word === 'ayer' || word === 'anoche', 4)) return true;
   const mayBeCoordinated = existsBefore(verb, (other) => getFiniteReading(other)?.tense === 'presentSubjunctive');
   return (
@@ -69,8 +70,9 @@ function isFirstPersonMeant(verb: Token): boolean {
 function findPreterite(verb: Token, reading: FiniteReading): string | undefined {
   const isPresent = reading.tense === 'present' && reading.person === '1s';
   if (!isPresent && reading.tense !== 'presentSubjunctive') return undefined;
-  if (!reading.infinitive.endsWith('ar') || !(isPresent ? isThirdPersonMeant(verb) : isFirstPersonMeant(verb)))
+  if (!reading.infinitive.endsWith('ar') || !(isPresent ? isThirdPersonMeant(verb) : isFirstPersonMeant(verb))) {
     return undefined;
+  }
   const preterite = reconjugateVerb(reading, { tense: 'preterite', person: isPresent ? '3s' : '1s' });
   return preterite && removeDiacritics(preterite) === removeDiacritics(verb.word) ? preterite : undefined;
 }

@@ -13,13 +13,13 @@ const PARTITIVE_PRONOUNS = createWordSet('uno alguno ninguno mucho varios');
 const DATIVE_VERBS = createWordSet('dar decir preguntar contar pedir enseñar mostrar explicar regalar escribir enviar');
 
 /** esto libro, por eso razón, lo problemas */
-function checkPronounBeforeNoun(token: Token, { lexicon }: RuleContext): Finding | undefined {
+function checkPronounBeforeNoun(token: Token, { lexicon, mode }: RuleContext): Finding | undefined {
   const { previous, next } = token;
   const masculine = DETERMINERS_BY_PRONOUN.get(token.word);
   const noun =
     masculine && next.tag === 'noun' && next.entry.isListed && !next.entry.adjective ? next.entry.noun : undefined;
   const determiner = masculine && lexicon.getEntry(masculine).determiner;
-  if (!noun?.gender || !determiner || next.entry.hasCoreVerb) return undefined;
+  if (mode === 'speech' || !noun?.gender || !determiner || next.entry.hasCoreVerb) return undefined;
 
   // The neuter may stand alone before a noun: ¿es eso verdad?, llaman a eso amor, lo hombre que es.
   const isPredicate =
@@ -27,8 +27,9 @@ function checkPronounBeforeNoun(token: Token, { lexicon }: RuleContext): Finding
   if (
     isPredicate ||
     (token.word.startsWith('l') && (next.entry.verbs.length > 0 || (noun.isPerson && next.next.word === 'que')))
-  )
+  ) {
     return undefined;
+  }
   return {
     pattern: 'agreement.gender',
     first: token,
@@ -96,8 +97,9 @@ function checkRelativeArticle(token: Token): Finding | undefined {
   const article = /^(que|cual|cuales)$/.test(next.word) && previous.word === 'en' ? token.entry.determiner : undefined;
   const phrase = article?.lemma === 'el' ? findPhraseEndingAt(previous.previous) : undefined;
   if (!article || phrase?.head.tag !== 'noun' || listPhraseChain(phrase).length > 1) return undefined;
-  if (existsBefore(phrase.head, (other) => other.tag === 'noun' && agreesWith(article, getNominal(other) ?? {})))
+  if (existsBefore(phrase.head, (other) => other.tag === 'noun' && agreesWith(article, getNominal(other) ?? {}))) {
     return undefined;
+  }
   return inflectToAgree(token, article, { head: phrase.head, gender: getNominal(phrase.head)?.gender });
 }
 

@@ -61,8 +61,9 @@ function checkPronounAfterConjugatedVerb(token: Token): Finding | undefined {
     !getFiniteReading(verb) ||
     isPerfectParticiple(verb) ||
     verb.previous.tag === 'clitic'
-  )
+  ) {
     return undefined;
+  }
   return {
     pattern: 'pronoun.position',
     first: verb,
@@ -106,15 +107,17 @@ function checkPronounAfterPreposition(token: Token): Finding | undefined {
   const pronoun =
     PREPOSITIONS.has(previous.word) && token.tag !== 'name' ? PREPOSITIONAL_PRONOUNS.get(word) : undefined;
   const isFormOfAddress = word === 'tú' && /^(de|a)$/.test(previous.word);
-  if (!pronoun || isFormOfAddress || (/^mism[oa]$/.test(next.word) && word === pronoun && previous.word !== 'con'))
+  if (!pronoun || isFormOfAddress || (/^mism[oa]$/.test(next.word) && word === pronoun && previous.word !== 'con')) {
     return undefined;
+  }
   if (
     word !== pronoun &&
     (isInfinitive(next) ||
       next.word === 'y' ||
       (token.tag === 'clitic' && !isDelimiter(next) && next.tag !== 'conjunction'))
-  )
+  ) {
     return undefined;
+  }
 
   const reason = {
     en: `the pronoun has a special form after “${previous.word}”`,

@@ -49,8 +49,9 @@ function checkClosingMark(token: Token, { passage }: RuleContext): Finding | und
     token.next.tag !== 'boundary' ||
     token.previous.kind !== 'word' ||
     passage.tokens[0]?.word !== '¿'
-  )
+  ) {
     return undefined;
+  }
   if (passage.tokens.some(({ word }) => OPENING_MARKS.has(word))) return undefined;
   return {
     pattern: 'punctuation',

@@ -28,8 +28,9 @@ function requiresPronoun(verb: Token, infinitive: string): boolean {
       /^(bien|mal)$/.test(complement.word);
     return isState && !['noun', 'determiner', 'verb'].includes(complement.next.tag) && !/^sienta/.test(verb.word);
   }
-  if (infinitive === 'llamar')
+  if (infinitive === 'llamar') {
     return verb.word === 'llamo' && complement.tag === 'name' && isDelimiter(complement.next);
+  }
   if (!ROUTINE_VERBS.has(infinitive)) {
     const mayHaveObject = infinitive === 'casar' || infinitive === 'preocupar';
     return PRONOMINAL_PREPOSITIONS.get(infinitive) === complement.word && (!mayHaveObject || hasHumanSubject(verb));

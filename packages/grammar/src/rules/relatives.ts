@@ -32,10 +32,12 @@ function checkRestrictiveQuien(token: Token): Finding | undefined {
 
 /** llovió, cual fue una pena */
 function checkBareCual(token: Token): Finding | undefined {
-  if (token.word !== 'cual' || token.previous.word !== ',' || existsAfter(token, ({ word }) => word === '?'))
+  if (token.word !== 'cual' || token.previous.word !== ',' || existsAfter(token, ({ word }) => word === '?')) {
     return undefined;
-  if (!isFiniteVerb(findAfter(token, (other) => other.tag !== 'clitic')) || !existsBefore(token, isFiniteVerb))
+  }
+  if (!isFiniteVerb(findAfter(token, (other) => other.tag !== 'clitic')) || !existsBefore(token, isFiniteVerb)) {
     return undefined;
+  }
   return {
     pattern: 'pronoun.choice',
     first: token,

@@ -67,15 +67,17 @@ function isStateAdjective(verb: Token, adjective: Token): boolean {
   if (
     adjective.tag !== 'adjective' ||
     (next.word === 'por' && hasTense(adjective, 'pastParticiple') && !hasTense(verb, 'present'))
-  )
+  ) {
     return false;
+  }
   if (STATE_ADJECTIVES.has(lemma)) return true;
-  if (RESULT_ADJECTIVES.has(lemma))
+  if (RESULT_ADJECTIVES.has(lemma)) {
     return (
       hasTense(verb, 'present') &&
       (isDelimiter(next) || next.tag === 'conjunction') &&
       OBJECT_NOUNS.has(getLemma(findSubject(verb)?.head ?? verb))
     );
+  }
   const hasStateComplement =
     STATE_PREPOSITIONS.get(lemma) === next.word && !(lemma === 'seguro' && /^[smt][íi]$/.test(next.next.word));
   return (
@@ -180,8 +182,9 @@ function checkEstarWithIdentity(token: Token): Finding | undefined {
 
 /** ¿dónde es mi libro? */
 function checkSerInWhereQuestion(token: Token): Finding | undefined {
-  if (token.previous.word !== 'dónde' || token.previous.previous.tag === 'preposition' || !isUnambiguousSer(token))
+  if (token.previous.word !== 'dónde' || token.previous.previous.tag === 'preposition' || !isUnambiguousSer(token)) {
     return undefined;
+  }
   const head = findHeadNoun(token.next);
   if (!hasHumanSubject(token) && !(head && (isPersonNoun(head) || LOCATED_NOUNS.has(getLemma(head))))) return undefined;
   return replaceVerb(token, 'estar', explainLocation('dónde'));

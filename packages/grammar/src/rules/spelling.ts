@@ -11,7 +11,8 @@ import type { Finding, Rule, RuleContext } from './rule';
 const MAX_REPLACEMENT_COUNT = 3;
 /** A word farther from every known one is more likely a regional word or a loanword than a misspelling. */
 const MAX_COST = 17.5;
-const MAX_SHORT_WORD_COST = 11;
+/** The limit for a word is this plus its length, up to MAX_COST. */
+const BASE_COST = 8.5;
 /** A word that may be a name or a deliberate English word is corrected only to a very close Spanish one. */
 const MAX_NAME_COST = 10;
 const MAX_ENGLISH_COST = 15;
@@ -48,13 +49,13 @@ export function getContextPenalty({ previous }: Token, candidate: LexiconEntry):
 
 function getMaxCost(token: Token, { lexicon }: RuleContext): number {
   const mayBeName = isCapitalized(token.text) && isSentenceInitial(token);
-  if (!mayBeName && !lexicon.isEnglishWord(token.word))
-    return token.word.length < MIN_DOUBTFUL_WORD_LENGTH ? MAX_SHORT_WORD_COST : MAX_COST;
+  if (!mayBeName && !lexicon.isEnglishWord(token.word)) return Math.min(MAX_COST, BASE_COST + token.word.length);
   if (token.word.length < MIN_DOUBTFUL_WORD_LENGTH) return 0;
   // A name that opens a sentence is usually its subject or a vocative.
   const { next } = token;
   const isNamePosition =
-    next.word === 'y' || (next.entry.verbs.some(({ person }) => person === '3s') && !next.entry.isListed);
+    /^(y|no|se|le|lo)$/.test(next.word) ||
+    (next.entry.verbs.some(({ person }) => person === '3s') && !next.entry.isListed);
   if (!mayBeName) return MAX_ENGLISH_COST;
   return isNamePosition || token.word.length === MIN_DOUBTFUL_WORD_LENGTH ? MAX_NAME_COST / 2 : MAX_NAME_COST;
 }
@@ -91,8 +92,9 @@ function checkSpelling(token: Token, context: RuleContext): Finding | undefined 
   if (
     isInclusiveSpelling ||
     (context.lexicon.isProperName(capitalize(token.word)) && !context.lexicon.isEnglishWord(token.word))
-  )
+  ) {
     return undefined;
+  }
 
   const maxCost = getMaxCost(token, context);
   const suggestions = context.speller
@@ -121,12 +123,15 @@ function checkSpelling(token: Token, context: RuleContext): Finding | undefined 
 function checkVerbAfterDeterminer(token: Token, { lexicon, speller, mode }: RuleContext): Finding | undefined {
   const { entry, previous } = token;
   const { determiner } = previous.entry;
-  if (!determiner || mode === 'speech' || entry.isListed || entry.noun || entry.adjective || !canBeFinite(token))
+  if (!determiner || mode === 'speech' || entry.isListed || entry.noun || entry.adjective || !canBeFinite(token)) {
     return undefined;
+  }
   const isGovernedArticle =
     previous.previous.entry.wordClass === 'preposition' && /^(el|la|los|las|mi)$/.test(previous.word);
   const needsNoun = /^(un|del|al|mis|tus|sus?)$/.test(previous.word) || (isGovernedArticle && !entry.hasCoreVerb);
-  if (!needsNoun) return undefined;
+  // The dictionary leaves out some nouns that are spelled like a verb form.
+  const mayBeUnlistedNoun = token.word.endsWith('o') && !entry.hasCoreVerb;
+  if (!needsNoun || mayBeUnlistedNoun) return undefined;
 
   const suggestion = speller.findSuggestions(token.word).find(({ word, cost }) => {
     const { noun, isListed } = lexicon.getEntry(word);

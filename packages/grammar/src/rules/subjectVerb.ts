@@ -3,7 +3,6 @@ import { findAntecedent, findSubject, type Subject } from '../analysis/subjects'
 import {
   existsAfter,
   existsBefore,
-  getLemma,
   getNominal,
   isDelimiter,
   listTokens,
@@ -11,6 +10,7 @@ import {
   type Token,
 } from '../analysis/token';
 import {
+  findBeforeVerbGroup,
   getFiniteReading,
   isFiniteVerb,
   isFormOf,
@@ -20,10 +20,10 @@ import {
   type FiniteReading,
 } from '../analysis/verbs';
 import { isPluralPerson, SUBJECT_PRONOUNS } from '../lexicon/pronouns';
-import { GUSTAR_VERBS, LIKING_VERBS, TIME_NOUNS } from '../lexicon/wordClasses';
+import { GUSTAR_VERBS, LIKING_VERBS } from '../lexicon/wordClasses';
 import { removeDiacritics } from '../text/orthography';
 import { createWordSet } from '../text/wordLists';
-import { getInlineText, type Finding, type Reason, type Rule } from './rule';
+import { getInlineText, type Finding, type Reason, type Rule, type RuleContext } from './rule';
 
 const INTRANSITIVE_VERBS = createWordSet('ser estar venir llegar existir ocurrir vivir');
 
@@ -52,79 +52,88 @@ function mayAgreeWithPredicate(verb: Token, reading: FiniteReading, subject: Sub
 
 /** Whether a phrase that is not a personal pronoun may be something other than the subject of verb. */
 function mayHaveOtherSubject(verb: Token, { person, tense }: FiniteReading, subject: Subject): boolean {
-  if (subject.person === '1p') return false;
+  const { head, first, isHuman } = subject;
+  if (subject.person === '1p' || SUBJECT_PRONOUNS.has(head.word)) return false;
   // A name before the first or second person may be a vocative with no comma: Ana tienes razón.
-  if (subject.head.tag === 'name' && !subject.isCoordinated) return !subject.isHuman || person !== '3p';
-  const isAmount = subject.first.tag === 'numeral' && !subject.isHuman;
-  if (isAmount) return true;
-  const isBareNoun = subject.first.tag === 'noun' || subject.first.tag === 'adjective';
-  if (isBareNoun && !(subject.isHuman && subject.number === 'plural' && person === '3s')) return true;
+  if (head.tag === 'name' && !subject.isCoordinated) return !isHuman || person !== '3p';
+  // An amount takes a singular verb: diez euros es mucho.
+  if (first.tag === 'numeral' && !isHuman) return true;
+  if (first.tag === 'noun' || first.tag === 'adjective') {
+    return !(isHuman && subject.number === 'plural' && person === '3s');
+  }
   // A plural noun may include the speaker or the listener: los estudiantes somos.
   if (person === '1p' || person === '2p' || tense === 'imperativeAffirmative') return true;
-  if (!person.startsWith('3'))
-    return subject.isHuman
-      ? verb.previous.word.startsWith('l')
-      : !isFormOfAny(verb, INTRANSITIVE_VERBS) || subject.head.tag !== 'noun' || TIME_NOUNS.has(getLemma(subject.head));
-  return subject.isCoordinated
-    ? !subject.isHuman && subject.head.tag !== 'name'
-    : subject.head.tag === 'pronoun' && !subject.isHuman && subject.number === 'singular';
+
+  if (!person.startsWith('3')) {
+    const mayBeObject = isHuman ? verb.previous.word.startsWith('l') : !isFormOfAny(verb, INTRANSITIVE_VERBS);
+    return mayBeObject || (!isHuman && head.tag !== 'noun');
+  }
+  if (isHuman) return false;
+  return subject.isCoordinated ? head.tag !== 'name' : head.tag === 'pronoun' && subject.number === 'singular';
 }
 
-function checkSubjectVerb(token: Token): Finding | undefined {
+function agreesWithSubject(verb: Token, reading: FiniteReading, subject: Subject): boolean {
+  const allowsCommand = verb.previous.tag === 'pronoun';
+  const hasPerson = verb.entry.verbs.some(
+    ({ person, tense }) => person === subject.person && (allowsCommand || tense !== 'imperativeAffirmative'),
+  );
+  const mixesTuAndVos = [subject.person, reading.person].every((person) => person === 'vos' || person === '2s');
+  const includesListener = subject.isCoordinated && reading.person === '2p';
+  const mayEndList =
+    subject.mayBeCoordinated && (isPluralPerson(reading.person) || subject.first.previous.word === ',');
+  return hasPerson || mixesTuAndVos || includesListener || mayEndList;
+}
+
+function conjugateForSubject(verb: Token, reading: FiniteReading, subject: Subject): Finding {
+  const { person } = subject;
+  const replacement = reconjugateVerb(reading, {
+    person,
+    tense: reading.tense === 'imperativeAffirmative' ? 'present' : reading.tense,
+  });
+  const finding: Finding = {
+    pattern: 'agreement.subject_verb',
+    first: verb,
+    replacement,
+    reason: explainAgreement(subject),
+  };
+  if (replacement && verb.previous.word === 'se' && !person.startsWith('3')) {
+    return {
+      ...finding,
+      first: verb.previous,
+      last: verb,
+      replacement: `${REFLEXIVE_PRONOUNS[person]} ${replacement}`,
+    };
+  }
+
+  // The learner may instead have left out an accent: ella hablo, ella habló.
+  const preterite = reconjugateVerb(reading, { tense: 'preterite', person });
+  const isHomograph =
+    preterite && preterite !== replacement && removeDiacritics(preterite) === removeDiacritics(verb.word);
+  return isHomograph ? { ...finding, alternatives: [preterite] } : finding;
+}
+
+/** los niños come, tú tiene */
+function checkSubjectVerb(token: Token, { mode }: RuleContext): Finding | undefined {
   const reading = getFiniteReading(token);
   if (!reading || token.word === 'hay' || reading.pronouns.length > 0) return undefined;
   const subject = findSubject(token);
-  if (
-    !subject ||
-    token.entry.verbs.some(
-      ({ person, tense }) =>
-        person === subject.person && (tense !== 'imperativeAffirmative' || token.previous.tag === 'pronoun'),
-    )
-  )
-    return undefined;
+  if (!subject || agreesWithSubject(token, reading, subject)) return undefined;
 
   const isPronoun = SUBJECT_PRONOUNS.has(subject.head.word);
-  const isVoseo = [subject.person, reading.person].every((person) => person === 'vos' || person === '2s');
+  const mayEndEarlierSentence = mode === 'speech' && isPronoun && findBeforeVerbGroup(token) !== subject.head;
   const isExperiencer = isFormOfAny(token, GUSTAR_VERBS) && (subject.isHuman || subject.head.tag === 'name');
-  const includesListener = subject.isCoordinated && reading.person === '2p';
-  if (
-    isVoseo ||
-    isExperiencer ||
-    includesListener ||
-    (subject.mayBeCoordinated && (isPluralPerson(reading.person) || subject.first.previous.word === ','))
-  )
-    return undefined;
-  if ((!isPronoun && mayHaveOtherSubject(token, reading, subject)) || mayAgreeWithPredicate(token, reading, subject))
-    return undefined;
-
-  // The learner may also have left out an accent: ella hablo, ella habló.
-  const preterite = reconjugateVerb(reading, { tense: 'preterite', person: subject.person });
-  const agreeingForm = reconjugateVerb(reading, {
-    person: subject.person,
-    tense: reading.tense === 'imperativeAffirmative' ? 'present' : reading.tense,
-  });
-  const reason = explainAgreement(subject);
-  if (preterite && agreeingForm && removeDiacritics(preterite) === removeDiacritics(token.word)) {
-    return {
-      pattern: 'agreement.subject_verb',
-      first: token,
-      replacement: agreeingForm,
-      alternatives: [preterite],
-      reason,
-    };
-  }
-  const hasReflexive = agreeingForm && token.previous.word === 'se' && !subject.person.startsWith('3');
-  if (!hasReflexive) return { pattern: 'agreement.subject_verb', first: token, replacement: agreeingForm, reason };
-  const replacement = `${REFLEXIVE_PRONOUNS[subject.person]} ${agreeingForm}`;
-  return { pattern: 'agreement.subject_verb', first: token.previous, last: token, replacement, reason };
+  if (mayEndEarlierSentence || isExperiencer) return undefined;
+  if (mayHaveOtherSubject(token, reading, subject) || mayAgreeWithPredicate(token, reading, subject)) return undefined;
+  return conjugateForSubject(token, reading, subject);
 }
 
 /** yo trabajar, mi madre cocinar */
 function checkUnconjugatedVerb(token: Token): Finding | undefined {
   const [reading] = token.entry.verbs;
   const subject = isInfinitive(token) && reading?.pronouns.length === 0 ? findSubject(token) : undefined;
-  if (!reading || !subject?.isHuman || subject.first.tag === 'noun' || /[¿¡]/.test(subject.first.previous.word))
+  if (!reading || !subject?.isHuman || subject.first.tag === 'noun' || /[¿¡]/.test(subject.first.previous.word)) {
     return undefined;
+  }
   const isElliptical =
     subject.mayBeCoordinated || (/^(y|pero|,)$/.test(subject.first.previous.word) && !subject.isCoordinated);
   if ((isElliptical && existsBefore(subject.first, isInfinitive)) || isFiniteVerb(token.next)) return undefined;

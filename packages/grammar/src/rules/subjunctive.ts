@@ -1,16 +1,8 @@
 import type { Tense } from '@coach/spanish';
+import { findMainVerb, mayOpenQuestion } from '../analysis/clauses';
 import { createPhraseList } from '../analysis/phraseIndex';
 import { findSubject } from '../analysis/subjects';
-import {
-  existsAfter,
-  existsBefore,
-  findAfter,
-  findBefore,
-  isDelimiter,
-  listTokens,
-  skipAdverbsBefore,
-  type Token,
-} from '../analysis/token';
+import { existsBefore, findBefore, isDelimiter, listTokens, skipAdverbsBefore, type Token } from '../analysis/token';
 import {
   findClauseVerb,
   getFiniteReading,
@@ -44,10 +36,12 @@ function findTrigger(token: Token): Trigger | undefined {
   const conjunction = matchTriggerConjunction(token);
   // "Para que" may be the question "para qué" without its accent.
   const mayBeQuestion = token.word === 'para' && (isDelimiter(token.previous) || isFormOf(token.previous, 'saber'));
-  if (conjunction && !mayBeQuestion)
+  if (conjunction && !mayBeQuestion) {
     return { first: token, last: conjunction.last, mainVerb: findBefore(token, isFiniteVerb) };
-  if (isFormOf(token, 'alegrar') && token.next.word === 'de' && token.next.next.word === 'que')
+  }
+  if (isFormOf(token, 'alegrar') && token.next.word === 'de' && token.next.next.word === 'que') {
     return { first: token, last: token.next.next, mainVerb: token };
+  }
   if (token.next.word !== 'que') return undefined;
 
   const isTriggerVerb =
@@ -58,11 +52,13 @@ function findTrigger(token: Token): Trigger | undefined {
     ) &&
     token.word !== 'espera';
   if (isTriggerVerb) return { first: token, last: token.next, mainVerb: token };
-  if (BELIEF_VERBS.has(token.word) && token.previous.word === 'no')
+  if (BELIEF_VERBS.has(token.word) && token.previous.word === 'no') {
     return { first: token.previous, last: token.next, mainVerb: token };
+  }
   const copula = TRIGGER_ADJECTIVES.has(token.word) ? skipAdverbsBefore(token) : undefined;
   const isComparison =
-    /^(más|menos)$/.test(token.previous.word) || (token.word === 'mejor' && token.next.next.tag === 'determiner');
+    /^(más|menos)$/.test(token.previous.word) ||
+    (token.word === 'mejor' && (token.next.next.tag === 'determiner' || findSubject(token.previous) !== undefined));
   return copula && isFormOf(copula, 'ser') && !isComparison
     ? { first: copula, last: token.next, mainVerb: copula }
     : undefined;
@@ -102,30 +98,6 @@ function checkTrigger(token: Token): Finding | undefined {
   };
 }
 
-/** Returns the verb of the clause that the one from conjunction to verb depends on. */
-function findMainVerb(conjunction: Token, verb: Token): Token {
-  const opensSentence = isDelimiter(conjunction.previous) || conjunction.previous.tag === 'conjunction';
-  const isVerbOrLink = (token: Token): boolean => isFiniteVerb(token) || /^(que|porque|pero|y)$/.test(token.word);
-  return opensSentence ? findAfter(verb, isVerbOrLink) : findBefore(conjunction, isVerbOrLink);
-}
-
-const POLITE_VERBS = createWordSet('gustar encantar deber poder querer preferir tener ser decir agradecer');
-const QUESTION_VERBS = createWordSet(
-  'saber debatir discutir entender contar explicar confirmar mirar consultar importar ignorar preguntar decir ver decidir dudar averiguar comprobar recordar pensar imaginar',
-);
-
-/** Whether conjunction may open an indirect question, which takes any tense: no sé si vendrá. */
-function mayOpenQuestion(conjunction: Token): boolean {
-  return (
-    existsBefore(
-      conjunction,
-      (token) =>
-        isFormOfAny(token, QUESTION_VERBS) || /^(segur[oa]s?|claro|duda|idea|pregunta|cuestión|¿|de)$/.test(token.word),
-      4,
-    ) || existsAfter(conjunction, ({ word }) => word === '?')
-  );
-}
-
 /** cuando llegaré, cuando tengo tiempo viajaré */
 function checkFutureTimeClause(token: Token): Finding | undefined {
   const verb =
@@ -147,46 +119,6 @@ function checkFutureTimeClause(token: Token): Finding | undefined {
   };
 }
 
-function chooseConditionTense(conjunction: Token, verb: Token, { tense }: FiniteReading): Tense | undefined {
-  if (conjunction.previous.word === 'como' && !existsBefore(conjunction, ({ word }) => word === 'tanto')) {
-    return tense === 'imperfectSubjunctive' ? undefined : 'imperfectSubjunctive';
-  }
-  const mainVerb = findMainVerb(conjunction, verb);
-  const mainTense = getFiniteReading(mainVerb)?.tense;
-  if (mayOpenQuestion(conjunction) || !mainTense) return undefined;
-  // A conditional of advice or politeness may follow a real condition: si tienes tiempo, deberías ir.
-  const isHypothesis =
-    mainTense === 'conditional' &&
-    !isFormOfAny(mainVerb, POLITE_VERBS) &&
-    verb.entry.verbs[0]?.person === '1s' &&
-    conjunction.previous.tag === 'boundary';
-  if (tense === 'present' && isHypothesis) return 'imperfectSubjunctive';
-  if (tense === 'conditional') return mainTense === 'conditional' ? 'imperfectSubjunctive' : undefined;
-  if (tense !== 'future' && tense !== 'presentSubjunctive') return undefined;
-  return mainTense === 'conditional' ? 'imperfectSubjunctive' : 'present';
-}
-
-/** si tendría dinero, si tendré tiempo, como si es */
-function checkCondition(token: Token): Finding | undefined {
-  const verb = token.word === 'si' && token.next.word !== 'bien' ? findClauseVerb(token) : undefined;
-  const reading = verb && getFiniteReading(verb);
-  const tense = verb && reading && chooseConditionTense(token, verb, reading);
-  if (!verb || !reading || !tense) return undefined;
-  const reason =
-    tense === 'present'
-      ? {
-          en: 'a real condition after “si” takes the present indicative',
-          es: 'una condición real con “si” va en presente de indicativo',
-          pt: 'uma condição real com “si” fica no presente do indicativo',
-        }
-      : {
-          en: 'an unreal condition after “si” takes the imperfect subjunctive',
-          es: 'una condición irreal con “si” va en imperfecto de subjuntivo',
-          pt: 'uma condição irreal com “si” fica no imperfeito do subjuntivo',
-        };
-  return { pattern: 'si_clause', first: verb, replacement: reconjugateVerb(reading, { tense }), reason };
-}
-
 /** Mi madre trabaje mucho: a statement with a subject, and nothing that calls for the subjunctive. */
 function checkMainClauseSubjunctive(token: Token): Finding | undefined {
   const reading = getFiniteReading(token);
@@ -197,8 +129,9 @@ function checkMainClauseSubjunctive(token: Token): Finding | undefined {
     subject.first.tag === 'noun' ||
     subject.head.tag === 'name' ||
     /^(usted|ustedes|nadie|alguien|tú|vos|nosotr.s|vosotr.s)$/.test(subject.head.word)
-  )
+  ) {
     return undefined;
+  }
   const opener = findBefore(subject.first, (other) => other.tag !== 'adverb' && other.word !== ',');
   if (opener.tag !== 'boundary' || existsBefore(token, ({ word }) => SUBJUNCTIVE_LICENSORS.has(word))) return undefined;
   return {
@@ -216,6 +149,6 @@ function checkMainClauseSubjunctive(token: Token): Finding | undefined {
 export const subjunctiveRules: Rule[] = [
   { check: checkTrigger },
   { check: checkFutureTimeClause, tags: ['conjunction'] },
-  { check: checkCondition, tags: ['conjunction'] },
+
   { check: checkMainClauseSubjunctive, tags: ['verb'] },
 ];

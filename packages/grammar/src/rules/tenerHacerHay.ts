@@ -55,8 +55,9 @@ function checkAge(token: Token): Finding | undefined {
     isDuration ||
     !isAboutPerson ||
     /^(mayor|menor|más)/.test(unit.next.word)
-  )
+  ) {
     return undefined;
+  }
   return {
     pattern: 'tener_hacer',
     first: token,
@@ -98,7 +99,14 @@ function checkWeather(token: Token): Finding | undefined {
     noun.word === 'frío' &&
     (noun.previous.word === 'mucho' ||
       (isUnambiguousSer(token) && [token.previous, noun.next].some(({ word }) => /^(hoy|afuera)$/.test(word))));
-  if (!(WEATHER_NOUNS.has(noun.word) || isCold) || noun.tag === 'name' || findSubject(token)) return undefined;
+  if (
+    !(WEATHER_NOUNS.has(noun.word) || isCold) ||
+    noun.tag === 'name' ||
+    noun.next.tag === 'adjective' ||
+    findSubject(token)
+  ) {
+    return undefined;
+  }
   return {
     pattern: 'tener_hacer',
     first: token,
@@ -118,8 +126,9 @@ function checkHayWithDefinite(token: Token): Finding | undefined {
     token.word === 'hay' && (/^(el|la|los|las)$/.test(next.word) || POSSESSIVES.has(next.word))
       ? findHeadNoun(next)
       : undefined;
-  if (!head || head.previous !== next || TIME_NOUNS.has(getLemma(head)) || /^qu[eé]$/.test(token.previous.word))
+  if (!head || head.previous !== next || TIME_NOUNS.has(getLemma(head)) || /^qu[eé]$/.test(token.previous.word)) {
     return undefined;
+  }
   if (token.previous.word !== 'dónde' && !/^(en|aquí|allí|cerca|sobre|[.?]?)$/.test(head.next.word)) return undefined;
   return {
     pattern: 'hay_estar',
@@ -138,17 +147,20 @@ function checkEstarWithIndefinite(token: Token): Finding | undefined {
   const reading =
     isSerOrEstar(token) && /^(much[oa]s?|una?)$/.test(token.next.word) ? getFiniteReading(token) : undefined;
   const head = reading && findHeadNoun(token.next);
-  if (!reading || !head || reading.tense !== 'present' || hasHumanSubject(token) || TIME_NOUNS.has(getLemma(head)))
+  if (!reading || !head || reading.tense !== 'present' || hasHumanSubject(token) || TIME_NOUNS.has(getLemma(head))) {
     return undefined;
+  }
   if (
     (isUnambiguousSer(token) && token.next.word.startsWith('un')) ||
     existsAfter(head, ({ word }) => word === 'que' || word === 'más', 3)
-  )
+  ) {
     return undefined;
+  }
 
   const place = findPhraseEndingAt(findBeforeVerbGroup(token));
-  if (place?.first.previous.word !== 'en' || !isDelimiter(place.first.previous.previous) || isPersonNoun(head))
+  if (place?.first.previous.word !== 'en' || !isDelimiter(place.first.previous.previous) || isPersonNoun(head)) {
     return undefined;
+  }
   return {
     pattern: 'hay_estar',
     first: token,
@@ -170,8 +182,9 @@ function checkPluralHaber(token: Token): Finding | undefined {
     !head ||
     getNominal(head)?.number !== 'plural' ||
     (hasTense(head.next, 'pastParticiple') && head.next.word.endsWith('o'))
-  )
+  ) {
     return undefined;
+  }
   return {
     pattern: 'hay_estar',
     first: token,

@@ -21,8 +21,9 @@ function findModifiedVerb(first: Token, last: Token): Token | undefined {
   if (previous.tag === 'boundary' || previous.word === 'pero') {
     return findAfter(last.next.word === ',' ? last.next : last, (token) => endsSearch(token) || isDelimiter(token), 7);
   }
-  if (!/^[.!?]?$/.test(last.next.word) || ['preposition', 'conjunction', 'determiner'].includes(previous.tag))
+  if (!/^[.!?]?$/.test(last.next.word) || ['preposition', 'conjunction', 'determiner'].includes(previous.tag)) {
     return undefined;
+  }
   const verb = findBefore(first, (token) => endsSearch(token) || isDelimiter(token) || /^del?$/.test(token.word), 6);
   return isFormOf(verb, 'ser') || isFormOf(verb, 'parecer') || isFormOf(verb, 'recordar') || isFormOf(verb, 'decir')
     ? undefined

@@ -2,7 +2,7 @@ import { conjugateVerb, findRegularizedForms, type RegularizedForm } from '@coac
 import type { Token } from '../analysis/token';
 import { isSentenceInitial } from '../analysis/token';
 import { getFiniteReading, hasTense, isFormOf, isInfinitive, isOnlyFinite } from '../analysis/verbs';
-import { isCapitalized } from '../text/orthography';
+import { isCapitalized, removeDiacritics } from '../text/orthography';
 import type { Finding, Reason, Rule, RuleContext } from './rule';
 import { getContextPenalty, isMisspelled } from './spelling';
 
@@ -49,7 +49,8 @@ function checkRegularizedForm(token: Token, { lexicon, speller, mode }: RuleCont
   if (!form) return undefined;
 
   // A missing accent is the simpler explanation: encontro for encontró, not for encuentro.
-  const isRival = (variant: string): boolean => fitsContext(variant) && (isCore(variant) || !isCore(form.correctForm));
+  const isRival = (variant: string): boolean =>
+    variant !== removeDiacritics(word) && fitsContext(variant) && (isCore(variant) || !isCore(form.correctForm));
   if (speller.findAccentVariants(word).some(isRival)) return undefined;
   return { pattern: form.pattern, first: token, replacement: form.correctForm, reason: explainIrregularity(form) };
 }
@@ -64,8 +65,9 @@ function checkPerfectParticiple(token: Token): Finding | undefined {
     !isFormOf(previous, 'haber') ||
     previous.word === 'hay' ||
     token.tag === 'name'
-  )
+  ) {
     return undefined;
+  }
 
   const isOnlyAuxiliary = /^(he|has|ha|hemos|habéis|han|habíamos|habías)$/.test(previous.word);
   const isInflectedParticiple = hasTense(token, 'pastParticiple') && !token.word.endsWith('o') && isOnlyAuxiliary;

@@ -61,6 +61,7 @@ describe('irregular forms', () => {
   it.each([
     ['No sabo nadar.', 'No sé nadar.'],
     ['Anoche tení fiebre.', 'Anoche tuve fiebre.'],
+    ['Ayer andé mucho.', 'Ayer anduve mucho.'],
     ['He escribido un poema.', 'He escrito un poema.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['verb.irregular'] });
@@ -187,6 +188,7 @@ describe('subjunctive triggers', () => {
 describe('si clauses', () => {
   it.each([
     ['Si tendría tiempo, leería más.', 'Si tuviera tiempo, leería más.'],
+    ['Si yo tenía coche, viajaría.', 'Si yo tuviera coche, viajaría.'],
     ['Si podré, iré contigo.', 'Si puedo, iré contigo.'],
     ['Habla como si es el jefe.', 'Habla como si fuera el jefe.'],
   ])('corrects %s', async (text, expected) => {

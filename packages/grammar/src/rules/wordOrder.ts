@@ -43,8 +43,9 @@ function checkAdjectivePosition(token: Token): Finding | undefined {
 /** mi amigo mejor */
 function checkMejorPosition(token: Token): Finding | undefined {
   const { previous, next } = token;
-  if (!/^mejor(es)?$/.test(token.word) || getLemma(previous) !== 'amigo' || !POSSESSIVES.has(previous.previous.word))
+  if (!/^mejor(es)?$/.test(token.word) || getLemma(previous) !== 'amigo' || !POSSESSIVES.has(previous.previous.word)) {
     return undefined;
+  }
   const opener = previous.previous.previous;
   const mayBeAdverb =
     next.word === 'que' ||
@@ -67,8 +68,14 @@ function checkMejorPosition(token: Token): Finding | undefined {
 /** me mucho gusta, me siempre ayuda */
 function checkAdverbAfterPronoun(token: Token): Finding | undefined {
   const { word, previous, next } = token;
-  if (previous.tag !== 'clitic' || previous.word === 'se' || previous.previous.tag === 'clitic' || !isFiniteVerb(next))
+  if (
+    previous.tag !== 'clitic' ||
+    previous.word === 'se' ||
+    previous.previous.tag === 'clitic' ||
+    !isFiniteVerb(next)
+  ) {
     return undefined;
+  }
   return {
     pattern: word === 'no' ? 'negation' : 'word_order',
     first: previous,

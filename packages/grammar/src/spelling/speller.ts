@@ -96,8 +96,9 @@ export function createSpeller(lexicon: Lexicon): Speller {
 
   const findAccentVariants = memoize((word) => {
     const indexedMatches = rankMatches(word, index.findMatches(word, 0));
-    if (indexedMatches.length > 0 || lexicon.getEntry(word).frequency !== 'unknown')
+    if (indexedMatches.length > 0 || lexicon.getEntry(word).frequency !== 'unknown') {
       return indexedMatches.map((match) => match.word);
+    }
 
     // The index lacks rare inflections and attached pronouns, so each spelling is looked up.
     const spellings = listDiacriticSpellings(word).map((spelling) => ({ word: spelling, cost: 0 }));

@@ -1,0 +1,26 @@
+import { createWordSet } from '../text/wordLists';
+import { existsAfter, existsBefore, findAfter, findBefore, isDelimiter, type Token } from './token';
+import { isFiniteVerb, isFormOfAny } from './verbs';
+
+const QUESTION_VERBS = createWordSet(
+  'saber debatir discutir entender contar explicar confirmar mirar consultar importar ignorar preguntar decir ver decidir dudar averiguar comprobar recordar pensar imaginar',
+);
+
+/** Returns the verb of the clause that the one from conjunction to verb depends on. */
+export function findMainVerb(conjunction: Token, verb: Token): Token {
+  const opensSentence = isDelimiter(conjunction.previous) || conjunction.previous.tag === 'conjunction';
+  const isVerbOrLink = (token: Token): boolean => isFiniteVerb(token) || /^(que|porque|pero|y)$/.test(token.word);
+  return opensSentence ? findAfter(verb, isVerbOrLink) : findBefore(conjunction, isVerbOrLink);
+}
+
+/** Whether conjunction may open an indirect question, which takes any tense: no sé si vendrá. */
+export function mayOpenQuestion(conjunction: Token): boolean {
+  return (
+    existsBefore(
+      conjunction,
+      (token) =>
+        isFormOfAny(token, QUESTION_VERBS) || /^(segur[oa]s?|claro|duda|idea|pregunta|cuestión|¿|de)$/.test(token.word),
+      4,
+    ) || existsAfter(conjunction, ({ word }) => word === '?')
+  );
+}

@@ -1,0 +1,34 @@
+import { agreesWith, type Nominal } from '../lexicon/inflection';
+import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
+import { createWordSet } from '../text/wordLists';
+import { skipAdverbsBefore, type Token } from './token';
+import { canBeFinite } from './verbs';
+
+/** Adjectives and nouns that are adverbs unless a determiner precedes them. */
+export const ADVERB_HOMOGRAPHS = createWordSet('solo tarde mañana justo');
+export const PREVERBAL_ADVERBS = createWordSet('no nunca siempre también tampoco ya');
+const COPULAS = createWordSet('ser estar sentir quedar parecer');
+
+export function canBeNominal({ entry, tag }: Token): boolean {
+  return tag !== 'name' && !entry.determiner && (entry.noun ?? entry.adjective) !== undefined;
+}
+
+export function isLikelyNoun(token: Token): boolean {
+  const { noun, isListed, wordClass, adjective } = token.entry;
+  return canBeNominal(token) && noun !== undefined && !wordClass && (isListed || (!adjective && !canBeFinite(token)));
+}
+
+export function agreesWithNominal(modifier: Nominal, { entry }: Token): boolean {
+  return [entry.noun, entry.adjective].some((nominal) => nominal && agreesWith(modifier, nominal));
+}
+
+export function followsCopula(token: Token): boolean {
+  const { tag, entry } = skipAdverbsBefore(token);
+  return tag === 'verb' && entry.verbs.some((reading) => COPULAS.has(reading.infinitive));
+}
+
+export function followsSubjectPronoun({ previous }: Token): boolean {
+  return (
+    SUBJECT_PRONOUNS.has(previous.word) && previous.previous.tag !== 'preposition' && previous.previous.tag !== 'verb'
+  );
+}

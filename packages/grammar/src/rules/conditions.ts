@@ -1,0 +1,50 @@
+import type { Tense } from '@coach/spanish';
+import { findMainVerb, mayOpenQuestion } from '../analysis/clauses';
+import { existsBefore, type Token } from '../analysis/token';
+import { findClauseVerb, getFiniteReading, isFormOfAny, reconjugateVerb, type FiniteReading } from '../analysis/verbs';
+import { createWordSet } from '../text/wordLists';
+import type { Finding, Rule } from './rule';
+
+const POLITE_VERBS = createWordSet('gustar encantar deber poder querer preferir tener ser decir agradecer');
+
+function chooseConditionTense(conjunction: Token, verb: Token, { tense }: FiniteReading): Tense | undefined {
+  if (conjunction.previous.word === 'como' && !existsBefore(conjunction, ({ word }) => word === 'tanto')) {
+    return tense === 'imperfectSubjunctive' ? undefined : 'imperfectSubjunctive';
+  }
+  const mainVerb = findMainVerb(conjunction, verb);
+  const mainTense = getFiniteReading(mainVerb)?.tense;
+  if (mayOpenQuestion(conjunction) || !mainTense) return undefined;
+  // A conditional of advice or politeness may follow a real condition: si tienes tiempo, deberías ir.
+  const isHypothesis =
+    mainTense === 'conditional' &&
+    !isFormOfAny(mainVerb, POLITE_VERBS) &&
+    (verb.entry.verbs[0]?.person === '1s' || verb.previous.word === 'yo') &&
+    conjunction.previous.tag === 'boundary';
+  if ((tense === 'present' || tense === 'imperfect') && isHypothesis) return 'imperfectSubjunctive';
+  if (tense === 'conditional') return mainTense === 'conditional' ? 'imperfectSubjunctive' : undefined;
+  if (tense !== 'future' && tense !== 'presentSubjunctive') return undefined;
+  return mainTense === 'conditional' ? 'imperfectSubjunctive' : 'present';
+}
+
+/** si tendría dinero, si tendré tiempo, como si es */
+function checkCondition(token: Token): Finding | undefined {
+  const verb = token.word === 'si' && token.next.word !== 'bien' ? findClauseVerb(token) : undefined;
+  const reading = verb && getFiniteReading(verb);
+  const tense = verb && reading && chooseConditionTense(token, verb, reading);
+  if (!verb || !reading || !tense) return undefined;
+  const reason =
+    tense === 'present'
+      ? {
+          en: 'a real condition after “si” takes the present indicative',
+          es: 'una condición real con “si” va en presente de indicativo',
+          pt: 'uma condição real com “si” fica no presente do indicativo',
+        }
+      : {
+          en: 'an unreal condition after “si” takes the imperfect subjunctive',
+          es: 'una condición irreal con “si” va en imperfecto de subjuntivo',
+          pt: 'uma condição irreal com “si” fica no imperfeito do subjuntivo',
+        };
+  return { pattern: 'si_clause', first: verb, replacement: reconjugateVerb(reading, { tense }), reason };
+}
+
+export const conditionRules: Rule[] = [{ check: checkCondition, tags: ['conjunction'] }];
