@@ -1,21 +1,7 @@
 import type { Device } from '@/device/device';
 import { pickPhoto } from '@/device/native/nativePhotos';
-import type { Player } from '@/device/player';
+import { browserMicrophone, browserPlayer } from './browserAudio';
 import { loadBrowserDatabases } from './browserDatabases';
-
-/** Reports no Spanish voice, so the preview plays the server's speech. */
-const browserPlayer: Player = {
-  findSpanishVoice: async () => undefined,
-  speakText: () => Promise.reject(new Error('The preview has no voice')),
-  playClip: (bytes, { rate, signal }) =>
-    new Promise((resolve, reject) => {
-      const audio = new Audio(URL.createObjectURL(new Blob([bytes.slice()])));
-      audio.playbackRate = rate;
-      audio.onpause = () => resolve();
-      signal.addEventListener('abort', () => audio.pause());
-      audio.play().catch(reject);
-    }),
-};
 
 export async function createBrowserDevice(): Promise<Device> {
   return {
@@ -38,6 +24,7 @@ export async function createBrowserDevice(): Promise<Device> {
     },
     playHaptic: () => undefined,
     player: browserPlayer,
+    microphone: browserMicrophone,
     pickPhoto,
     DatePicker: ({ label, value, minimumDate, onChange }) => (
       <input

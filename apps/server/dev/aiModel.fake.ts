@@ -1,3 +1,4 @@
+import { findGlosses } from '@coach/content';
 import type { AIModel, ModelRequest } from '../src/adapters/aiModel/aiModel';
 import type { Finding } from '../src/features/prompts/facts';
 import type { ReferenceFacts } from '../src/features/prompts/referenceFacts';
@@ -28,11 +29,19 @@ function describeReferences({ notes = [], verbs = [], words = [] }: Facts): stri
   ].join('\n');
 }
 
+function translateWordByWord(text: string): string {
+  return text.replace(/\p{L}+/gu, (word) => findGlosses(word)[0]?.entry.en.split(/[;(]/)[0] ?? word);
+}
+
 function buildReply({ task, facts, messages }: ModelRequest<Facts>): string {
   const followUpQuestion = FOLLOW_UP_QUESTIONS[Math.floor(messages.length / 2) % FOLLOW_UP_QUESTIONS.length];
   switch (task) {
     case 'chat':
       return (!facts.findings?.length && describeReferences(facts)) || `${describeFindings(facts)} ${followUpQuestion}`;
+    case 'liveReply':
+      return `Muy bien. ${followUpQuestion}`;
+    case 'translation':
+      return translateWordByWord(messages.at(-1)?.content ?? '');
     case 'writingComment':
       return describeFindings(facts);
     case 'tip':

@@ -1,6 +1,7 @@
 import cors from '@fastify/cors';
 import * as v from 'valibot';
 import { createCommonAdapters, createModelAdapters } from '../src/adapters/createAdapters';
+import { createVoskTranscriber } from '../src/adapters/transcriber/vosk';
 import { buildServer } from '../src/buildServer';
 import { optionalConfigSchema, type OptionalConfig } from '../src/config';
 import { connectDatabase } from '../src/database/connect';
@@ -10,6 +11,8 @@ import { startJobRunner } from '../src/jobs/runner';
 import { createLogger } from '../src/logger';
 import { createStandInModel } from './aiModel.fake';
 import { seedDatabase } from './seed';
+import { prepareStudio } from './studio';
+import { createScriptedTranscriber } from './transcriber.fake';
 
 function createModels(config: OptionalConfig): Pick<Dependencies, 'aiModel' | 'safetyModel'> {
   const { AI_MODEL_URL: url, AI_MODEL_NAME: modelName } = process.env;
@@ -19,6 +22,12 @@ function createModels(config: OptionalConfig): Pick<Dependencies, 'aiModel' | 's
     "AI_MODEL_URL is not set: a stand-in words the coach's replies. Corrections, notes, tables and quizzes are real.",
   );
   return { aiModel: createStandInModel() };
+}
+
+function createTranscriber(): Dependencies['transcriber'] {
+  if (process.env.TRANSCRIBER_URL) return createVoskTranscriber({ url: process.env.TRANSCRIBER_URL });
+  console.log('TRANSCRIBER_URL is not set: live talk and exam transcripts are scripted, whatever is said.');
+  return createScriptedTranscriber();
 }
 
 export async function startDevServer(databaseUrl: string, port: number): Promise<void> {
@@ -31,6 +40,7 @@ export async function startDevServer(databaseUrl: string, port: number): Promise
     databaseUrl,
     logger,
     settings: { secret: 'development-only', helpline: config.HELPLINE },
+    transcriber: createTranscriber(),
     mailer: { sendMail: async ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`) },
     notifier: {
       async sendMessages(messages) {
@@ -41,6 +51,7 @@ export async function startDevServer(databaseUrl: string, port: number): Promise
   };
   await migrateDatabase(dependencies);
   await seedDatabase(dependencies);
+  await prepareStudio(dependencies, port);
   await startJobRunner(dependencies);
 
   const server = await buildServer(dependencies);

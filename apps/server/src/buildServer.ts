@@ -6,6 +6,7 @@ import { addChatRoutes } from './features/chat/routes';
 import { addClassRoutes } from './features/classes/routes';
 import { addCoachRoutes } from './features/coach/routes';
 import { addImageRoutes } from './features/images/routes';
+import { addLiveRoutes } from './features/live/routes';
 import { addPushRoutes } from './features/push/routes';
 import { addQuotaRoutes } from './features/quota/routes';
 import { addSessionRoutes } from './features/session/routes';
@@ -35,6 +36,7 @@ export async function buildServer(dependencies: Dependencies): Promise<FastifyIn
   addClassRoutes(router, dependencies);
   addCoachRoutes(router, dependencies);
   addImageRoutes(router, dependencies);
+  addLiveRoutes(router, dependencies);
   addPushRoutes(router, dependencies);
   addQuotaRoutes(router, dependencies);
   addSessionRoutes(router, dependencies);

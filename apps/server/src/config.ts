@@ -22,6 +22,7 @@ const configSchema = v.object(
     MAIL_FROM: textSchema,
     AI_MODEL_URL: urlSchema,
     AI_MODEL_NAME: textSchema,
+    TRANSCRIBER_URL: urlSchema,
     EXPO_ACCESS_TOKEN: v.optional(textSchema),
     HOST: v.optional(textSchema, '0.0.0.0'),
     PORT: v.optional(v.pipe(v.string(), v.digits('must be a port number'), v.transform(Number)), '3000'),

@@ -6,6 +6,7 @@ import type { ImageGen } from './adapters/imageGen/imageGen';
 import type { Mailer } from './adapters/mailer/mailer';
 import type { Notifier } from './adapters/notifier/notifier';
 import type { Speech } from './adapters/speech/speech';
+import type { Transcriber } from './adapters/transcriber/transcriber';
 import type { Database } from './database/schema';
 
 export interface Settings {
@@ -32,4 +33,5 @@ export interface Dependencies {
   imageGen?: ImageGen;
   grammarChecker: GrammarChecker;
   speech: Speech;
+  transcriber: Transcriber;
 }

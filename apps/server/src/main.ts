@@ -1,6 +1,7 @@
 import { createCommonAdapters, createModelAdapters } from './adapters/createAdapters';
 import { createSmtpMailer } from './adapters/mailer/smtp';
 import { createExpoNotifier } from './adapters/notifier/expo';
+import { createVoskTranscriber } from './adapters/transcriber/vosk';
 import { buildServer } from './buildServer';
 import { parseConfig } from './config';
 import { connectDatabase } from './database/connect';
@@ -18,6 +19,7 @@ const dependencies: Dependencies = {
   databaseUrl: config.DATABASE_URL,
   logger,
   settings: { secret: config.SERVER_SECRET, trustedProxies: config.TRUSTED_PROXIES, helpline: config.HELPLINE },
+  transcriber: createVoskTranscriber({ url: config.TRANSCRIBER_URL }),
   mailer: createSmtpMailer({ url: config.SMTP_URL, from: config.MAIL_FROM }),
   notifier: createExpoNotifier({
     url: 'https://exp.host/--/api/v2/push/send',

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { createGrammarChecker } from '@coach/grammar';
 import { createDatabase, dropDatabase, getDatabaseUrl } from '../dev/databases';
+import { createScriptedTranscriber } from '../dev/transcriber.fake';
 import { buildServer } from '../src/buildServer';
 import { connectDatabase } from '../src/database/connect';
 import { migrateDatabase } from '../src/database/migrate';
@@ -45,6 +46,7 @@ export async function startTestServer(templateName: string, overrides = {}) {
     aiModel: createFakeModel(),
     grammarChecker: await (sharedGrammarChecker ??= createGrammarChecker()),
     imageGen: createFakeImageGen(),
+    transcriber: createScriptedTranscriber(),
     speech: createFakeSpeech(),
     ...overrides,
   };

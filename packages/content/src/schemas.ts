@@ -1,11 +1,7 @@
-import { GOALS, LEVELS, MISTAKE_PATTERNS } from '@coach/domain';
+import { GOALS, MISTAKE_PATTERNS } from '@coach/domain';
 import * as v from 'valibot';
+import { id, level, localizedEntries, localizedText, text } from './schemaFields';
 
-const text = v.pipe(v.string(), v.nonEmpty());
-const id = v.pipe(v.string(), v.regex(/^[a-z0-9]+(-[a-z0-9]+)*$/), v.maxLength(80));
-const level = v.picklist(LEVELS);
-const localizedEntries = { es: text, en: text, pt: text };
-const localizedText = v.strictObject(localizedEntries);
 const sentenceIndex = v.pipe(v.number(), v.integer(), v.minValue(0));
 
 const wordEntries = {

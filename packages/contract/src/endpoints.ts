@@ -3,6 +3,7 @@ import { classEndpoints } from './classes';
 import { coachEndpoints } from './coach';
 import { entitlementEndpoints } from './entitlements';
 import { imageEndpoints } from './images';
+import { liveEndpoints } from './live';
 import { pushEndpoints } from './push';
 import { sessionEndpoints } from './session';
 import { skillEndpoints } from './skills';
@@ -15,6 +16,7 @@ export const endpoints = {
   ...coachEndpoints,
   ...entitlementEndpoints,
   ...imageEndpoints,
+  ...liveEndpoints,
   ...pushEndpoints,
   ...sessionEndpoints,
   ...skillEndpoints,

@@ -13,6 +13,7 @@ export const ERROR_STATUSES = {
   school_mode: 403,
   not_found: 404,
   request_in_progress: 409,
+  session_ended: 409,
   payload_too_large: 413,
   content_blocked: 422,
   rate_limited: 429,

@@ -6,7 +6,7 @@ import { GRADES } from './scheduler';
 
 export const MAX_EVENT_TEXT_LENGTH = 2000;
 
-const ACTIVITY_KINDS = ['lesson', 'review', 'drill', 'story', 'dialogue', 'arcade', 'skill'] as const;
+const ACTIVITY_KINDS = ['lesson', 'review', 'drill', 'story', 'arcade', 'skill', 'live', 'exam'] as const;
 
 const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const text = v.pipe(v.string(), v.maxLength(MAX_EVENT_TEXT_LENGTH));

@@ -55,6 +55,8 @@ export function applyScoreEvent(scores: RecentScores, event: LearnerEvent): Rece
       return { ...scores, skills: insertInEventOrder(scores.skills, entry).slice(-SKILL_SCORE_COUNT) };
     case 'arcade':
       return { ...scores, arcade: insertArcadeRound(scores.arcade, entry) };
+    case 'live':
+      return { ...scores, fluency: insertInEventOrder(scores.fluency, entry).slice(-1) };
     default:
       return scores;
   }

@@ -2,6 +2,7 @@ import type { LocalDate } from '@coach/domain';
 import type { ComponentType } from 'react';
 import type { Clock } from './clock';
 import type { SqlDatabase } from './database';
+import type { Microphone } from './microphone';
 import type { PhotoSource, PickedPhoto } from './photos';
 import type { Player } from './player';
 
@@ -37,6 +38,7 @@ export interface Device {
   subscribeToNetwork(listener: (isOnline: boolean) => void): () => void;
   playHaptic(kind: HapticKind): void;
   player: Player;
+  microphone: Microphone;
   pickPhoto(source: PhotoSource): Promise<PickedPhoto>;
   DatePicker: ComponentType<DatePickerProps>;
 }

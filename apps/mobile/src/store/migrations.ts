@@ -17,6 +17,7 @@ export const LEARNER_MIGRATIONS: Migrations = [
     'create index cards_by_due on cards (due)',
     'create index cards_by_strength on cards (ease_percent, interval_days)',
     'create table responses (key text primary key, json text not null)',
+    'create table recordings (file_name text primary key, wav blob not null)',
     'create table audio_clips (text text primary key, audio blob not null)',
   ],
 ];

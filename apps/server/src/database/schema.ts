@@ -1,4 +1,4 @@
-import type { ChatExchange, CoachAnswer, Correction, Picture, SkillAttempt } from '@coach/contract';
+import type { ChatExchange, CoachAnswer, Correction, LiveSession, Picture, SkillAttempt } from '@coach/contract';
 import type { LearnerEvent, LocalDate, Progress, QuotaKind, UiLang } from '@coach/domain';
 import type { Generated, JSONColumnType, Kysely } from 'kysely';
 import type { ClassTables } from '../features/classes/tables';
@@ -41,6 +41,17 @@ export interface Tables extends ClassTables {
     title: JSONColumnType<SkillAttempt['title']>;
     result: JSONColumnType<SkillAttempt['result']>;
     createdAt: Date;
+  };
+  liveSessions: Pick<LiveSession, 'id' | 'scenarioId' | 'state' | 'localDate'> & {
+    userId: string;
+    seconds: Generated<number>;
+    turns: JSONColumnType<LiveSession['turns'], string | undefined>;
+    report: JSONColumnType<LiveSession['report'], undefined, string | null>;
+    fluencyScore: number | null;
+    /** The one connection that may write the session. */
+    connectionId: string | null;
+    startedAt: Date;
+    updatedAt: Date;
   };
   coachAnswers: { userId: string; id: string; answer: JSONColumnType<CoachAnswer> };
   images: { userId: string; id: string; jpeg: Buffer };

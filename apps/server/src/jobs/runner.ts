@@ -1,9 +1,10 @@
 import { Logger, parseCronItems, run, runOnce, type Runner, type RunnerOptions } from 'graphile-worker';
 import type { Dependencies } from '../dependencies';
 import { drawPictureJob } from '../features/images/pictures';
+import { failAbandonedSessionsJob } from '../features/live/service';
 import type { Job } from './job';
 
-const JOBS: Job[] = [drawPictureJob];
+const JOBS: Job[] = [drawPictureJob, failAbandonedSessionsJob];
 
 function buildRunnerOptions(dependencies: Dependencies): RunnerOptions {
   return {

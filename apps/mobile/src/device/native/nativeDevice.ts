@@ -7,6 +7,7 @@ import { getLocales, getTimeZone } from 'react-native-localize';
 import type { SqlDatabase } from '../database';
 import type { Device, HapticKind, Keychain } from '../device';
 import { NativeDatePicker } from './NativeDatePicker';
+import { createNativeMicrophone } from './nativeMicrophone';
 import { pickPhoto } from './nativePhotos';
 import { createNativePlayer } from './nativePlayer';
 
@@ -56,6 +57,7 @@ export function createNativeDevice(): Device {
     subscribeToNetwork,
     playHaptic,
     player: createNativePlayer(),
+    microphone: createNativeMicrophone(),
     pickPhoto,
     DatePicker: NativeDatePicker,
   };

@@ -1,6 +1,7 @@
 import * as Speech from 'expo-speech';
-import { AudioContext, AudioManager } from 'react-native-audio-api';
+import { AudioContext } from 'react-native-audio-api';
 import type { PlaybackOptions, Player } from '../player';
+import { selectPlaybackSession } from './audioSession';
 
 /** Prefers Spain, then quality. The "eloquence" voices of iOS are robotic. */
 function rankVoice({ identifier, language, quality }: Speech.Voice): number {
@@ -13,15 +14,6 @@ async function findSpanishVoice(): Promise<string | undefined> {
   return voices
     .filter(({ identifier, language }) => /^es\b/.test(language) && !identifier.endsWith('-network'))
     .sort((a, b) => rankVoice(b) - rankVoice(a))[0]?.identifier;
-}
-
-/** With the default category, the silent switch of an iPhone mutes audio that the learner asked for. */
-function selectPlaybackSession(): void {
-  AudioManager.setAudioSessionOptions({
-    iosCategory: 'playback',
-    iosMode: 'spokenAudio',
-    iosOptions: ['mixWithOthers'],
-  });
 }
 
 function speakText(text: string, voice: string, { rate, signal }: PlaybackOptions): Promise<void> {

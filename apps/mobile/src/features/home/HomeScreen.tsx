@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/device/useToday';
+import { AdCard } from '@/features/ads/AdCard';
+import { ClassLink } from '@/features/classes/ClassLink';
 import { formatDate } from '@/i18n/formatDate';
 import { Button } from '@/ui/Button';
 import { Block, SectionHeader } from '@/ui/Layout';
@@ -59,6 +61,8 @@ export function HomeScreen(): ReactElement {
         title={t('dialogues.emergencies')}
         onPress={() => router.push('/on-the-go/emergencies')}
       />
+      <ClassLink />
+      <AdCard />
     </Screen>
   );
 }

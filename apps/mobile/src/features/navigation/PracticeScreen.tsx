@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AdCard } from '@/features/ads/AdCard';
 import { useDueCardCount } from '@/store/useProgress';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
@@ -40,6 +41,7 @@ export function PracticeScreen(): ReactElement {
         subtitle={t('skills.summary')}
         onPress={() => router.push('/skills')}
       />
+      <AdCard />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ClassLink } from '@/features/classes/ClassLink';
 import { ProgressFigures } from '@/features/home/ProgressFigures';
 import { useEntitlements } from '@/features/plans/useEntitlements';
 import { SectionHeader } from '@/ui/Layout';
@@ -13,6 +14,7 @@ export function ProfileScreen(): ReactElement {
   return (
     <Screen isTab title={t('navigation.profile')}>
       <ProgressFigures />
+      <ClassLink />
       <SectionHeader title={t('settings.account')} />
       <Row
         icon="star-outline"

@@ -89,4 +89,9 @@ export const errors = {
     pt: 'O tutor não pode responder a isso. Nada foi descontado.',
   },
   ...classErrorMessages,
+  session_ended: {
+    en: 'This session has ended, or has moved to another phone.',
+    es: 'Esta sesión ha terminado o ha pasado a otro móvil.',
+    pt: 'Esta sessão terminou ou passou para outro celular.',
+  },
 } satisfies MessageGroup;

@@ -2,11 +2,10 @@ import type { ChatExchange, Correction } from '@coach/contract';
 import type { Progress, UiLang } from '@coach/domain';
 import type { ModelMessage, ModelRequest } from '../../adapters/aiModel/aiModel';
 import { describeCorrections, describeLearner, type Finding, type LearnerFacts } from '../prompts/facts';
+import { takeRecentMessages } from '../prompts/history';
 import { describeReferences, type ReferenceFacts, type References } from '../prompts/referenceFacts';
 
 export const MAX_HISTORY_EXCHANGE_COUNT = 10;
-/** Ollama cuts a prompt that exceeds its context without an error, so the history is budgeted here. */
-const MAX_HISTORY_LENGTH = 3000;
 
 const INSTRUCTIONS = `You are a friendly Spanish coach. Many learners are teenagers.
 When the learner writes in Spanish, answer in Spanish at their level, in two or three sentences, and end with a question.
@@ -32,15 +31,11 @@ interface ChatContext {
   history: ChatExchange[];
 }
 
-function buildHistoryMessages(history: ChatExchange[]): ModelMessage[] {
-  const messages: ModelMessage[] = [];
-  let totalLength = 0;
-  for (const { text, reply } of history) {
-    totalLength += text.length + reply.length;
-    if (totalLength > MAX_HISTORY_LENGTH) break;
-    messages.unshift({ role: 'user', content: text }, { role: 'assistant', content: reply });
-  }
-  return messages;
+function listExchangeMessages({ text, reply }: ChatExchange): ModelMessage[] {
+  return [
+    { role: 'user', content: text },
+    { role: 'assistant', content: reply },
+  ];
 }
 
 export function buildChatRequest({
@@ -60,7 +55,10 @@ export function buildChatRequest({
       findings: describeCorrections(text, corrections),
       ...describeReferences(references, uiLang),
     },
-    messages: [...buildHistoryMessages(history), { role: 'user', content: text, jpeg }],
+    messages: takeRecentMessages([
+      ...history.toReversed().flatMap(listExchangeMessages),
+      { role: 'user', content: text, jpeg },
+    ]),
     maxTokens: 400,
   };
 }

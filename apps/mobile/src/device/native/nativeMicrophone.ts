@@ -1,0 +1,44 @@
+import { SAMPLE_RATE } from '@coach/contract';
+import { AudioManager, AudioRecorder } from 'react-native-audio-api';
+import type { CaptureListeners, Microphone } from '../microphone';
+import { endRecordingSession, startRecordingSession } from './audioSession';
+
+/** A preference: the device may give another rate and length. */
+const BUFFER_OPTIONS = { sampleRate: SAMPLE_RATE, bufferLength: SAMPLE_RATE / 20, channelCount: 1 };
+
+async function runCapture({ onSamples, onInterruption }: CaptureListeners, signal: AbortSignal): Promise<void> {
+  if (signal.aborted) return;
+  const abortion = new Promise((resolve) => signal.addEventListener('abort', resolve));
+  const recorder = new AudioRecorder();
+  const subscription = AudioManager.addSystemEventListener(
+    'interruption',
+    ({ type }) => type === 'began' && onInterruption(),
+  );
+  try {
+    await startRecordingSession();
+    recorder.onError(onInterruption);
+    recorder.onAudioReady(BUFFER_OPTIONS, ({ buffer }) => onSamples(buffer.getChannelData(0), buffer.sampleRate));
+    const result = await recorder.start();
+    if (result.status === 'error') throw new Error(`The recorder did not start: ${result.message}`);
+    await abortion;
+    await recorder.stop();
+  } finally {
+    recorder.clearOnAudioReady();
+    recorder.clearOnError();
+    subscription.remove();
+    endRecordingSession();
+  }
+}
+
+export function createNativeMicrophone(): Microphone {
+  let previousCapture = Promise.resolve();
+  return {
+    requestPermission: async () => (await AudioManager.requestRecordingPermissions()) === 'Granted',
+    captureAudio(listeners, signal) {
+      // The previous capture must release the audio session before this one takes it.
+      const capture = previousCapture.then(() => runCapture(listeners, signal));
+      previousCapture = capture.catch(() => undefined);
+      return capture;
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import { GOALS, TIME_FRAMES } from '@coach/domain';
+import * as v from 'valibot';
+import { id, level, localizedEntries, localizedText, text } from './schemaFields';
+
+/** Alternative ways to say something. A cue matches when the learner used each of its words, in any form or order. */
+const cues = v.pipe(v.array(text), v.nonEmpty());
+
+export const scenarioSchema = v.strictObject({
+  id,
+  level,
+  /** The learner goals for which the picker lists the scenario first. */
+  learnerGoals: v.array(v.picklist(GOALS)),
+  title: localizedText,
+  /** The situation, addressed to the learner. */
+  setting: localizedText,
+  /** In English, for the model. */
+  coachRole: text,
+  opening: text,
+  goals: v.pipe(v.array(v.strictObject({ title: localizedText, example: localizedText, cues })), v.length(3)),
+});
+
+export const examTopicSchema = v.strictObject({
+  id,
+  title: localizedText,
+  /** A Material Design Icons name. */
+  icon: text,
+  /** Dictionary forms of words that an answer on the topic is likely to use. */
+  keywords: v.array(text),
+});
+
+export const examQuestionSchema = v.strictObject({
+  id,
+  topic: id,
+  /** A Higher Level candidate is asked questions of both levels. */
+  examLevel: v.picklist(['ordinary', 'higher']),
+  timeFrame: v.picklist(TIME_FRAMES),
+  ...localizedEntries,
+  /** The same question in simpler words. */
+  rephrasing: text,
+  /** Dictionary forms of words that a relevant answer is likely to use. */
+  keywords: v.array(text),
+  /** The first whose cues match the answer is asked. The last has no cues and fits any answer. */
+  followUps: v.pipe(v.array(v.strictObject({ es: text, cues: v.optional(cues) })), v.nonEmpty()),
+  usefulPhrases: v.pipe(v.array(localizedText), v.nonEmpty()),
+  sampleAnswer: text,
+});
+
+export const rolePlaySchema = v.strictObject({
+  id,
+  examYears: v.array(v.number()),
+  title: localizedText,
+  setting: localizedText,
+  turns: v.pipe(
+    v.array(
+      v.strictObject({
+        /** What the examiner says before the turn. */
+        examiner: text,
+        /** What the candidate must get across. */
+        points: v.pipe(v.array(v.strictObject({ instruction: localizedText, cues })), v.nonEmpty()),
+        sampleAnswer: text,
+      }),
+    ),
+    v.length(4),
+  ),
+  unseenQuestions: v.pipe(v.array(text), v.nonEmpty()),
+});
+
+export type Scenario = v.InferOutput<typeof scenarioSchema>;
+export type ExamTopic = v.InferOutput<typeof examTopicSchema>;
+export type ExamQuestion = v.InferOutput<typeof examQuestionSchema>;
+export type RolePlay = v.InferOutput<typeof rolePlaySchema>;

@@ -1,0 +1,49 @@
+import { computeAccuracy, computeAttainment, type TextFeatures } from './writingScore';
+
+/** Measured from voice activity, from the first sound of a turn to its last. */
+export interface SpeechTiming {
+  durationMs: number;
+  pauseCount: number;
+}
+
+const MIN_WORD_COUNT = 15;
+const MIN_WORDS_PER_MINUTE = 30;
+const TARGET_WORDS_PER_MINUTE = 120;
+const TARGET_RUN_LENGTH = 8;
+/** A pause this often scores 0 for pauses. */
+const MIN_WORDS_PER_PAUSE = 3;
+
+export interface Fluency {
+  /** 0–100. */
+  score: number;
+  wordsPerMinute: number;
+  pauseCount: number;
+  /** The mean number of words between pauses. */
+  runLength: number;
+}
+
+/** Returns undefined when there is too little Spanish to judge. Repeated words do not count. */
+export function computeFluency(
+  features: TextFeatures,
+  timings: SpeechTiming[],
+  errorCount: number,
+): Fluency | undefined {
+  const wordCount = features.originalWordCount;
+  const durationMs = timings.reduce((sum, timing) => sum + timing.durationMs, 0);
+  if (wordCount < MIN_WORD_COUNT || durationMs === 0) return undefined;
+
+  const pauseCount = timings.reduce((sum, timing) => sum + timing.pauseCount, 0);
+  const wordsPerMinute = (wordCount * 60_000) / durationMs;
+  const runLength = wordCount / (pauseCount + timings.length);
+  const score =
+    35 * computeAttainment(wordsPerMinute - MIN_WORDS_PER_MINUTE, TARGET_WORDS_PER_MINUTE - MIN_WORDS_PER_MINUTE) +
+    25 * computeAttainment(runLength - 1, TARGET_RUN_LENGTH - 1) +
+    20 * (1 - computeAttainment(pauseCount * MIN_WORDS_PER_PAUSE, wordCount)) +
+    20 * computeAccuracy(features, errorCount);
+  return {
+    score: Math.round(score),
+    wordsPerMinute: Math.round(wordsPerMinute),
+    pauseCount,
+    runLength: Math.round(runLength),
+  };
+}
