@@ -4,7 +4,7 @@ import { shuffleList, type Random } from '../random';
 import type { Item } from '../schemas';
 import { createQuestionExercise, GAP, type BuildExercise, type ChoiceExercise, type TypedExercise } from './exercise';
 
-const OPTION_COUNT = 4;
+export const OPTION_COUNT = 4;
 const MAX_TILE_COUNT = 5;
 
 export interface ExerciseContext {
@@ -12,18 +12,22 @@ export interface ExerciseContext {
   random: Random;
 }
 
+export function areItemsConfusable(a: Item, b: Item): boolean {
+  return hasSharedMeaning(a, b) || a.exampleForm.toLowerCase() === b.exampleForm.toLowerCase();
+}
+
 /** Takes candidates in order, up to count, and skips one that could be confused with an earlier one. */
-export function selectDistinctItems(candidates: Item[], count: number): Item[] {
-  const selectedItems: Item[] = [];
+export function selectDistinctEntries<Entry>(
+  candidates: Entry[],
+  count: number,
+  areConfusable: (a: Entry, b: Entry) => boolean,
+): Entry[] {
+  const selectedEntries: Entry[] = [];
   for (const candidate of candidates) {
-    if (selectedItems.length === count) break;
-    const isAmbiguous = selectedItems.some(
-      (item) =>
-        hasSharedMeaning(item, candidate) || item.exampleForm.toLowerCase() === candidate.exampleForm.toLowerCase(),
-    );
-    if (!isAmbiguous) selectedItems.push(candidate);
+    if (selectedEntries.length === count) break;
+    if (!selectedEntries.some((entry) => areConfusable(entry, candidate))) selectedEntries.push(candidate);
   }
-  return selectedItems;
+  return selectedEntries;
 }
 
 /** The item and its distractors, which are as like it as the level allows. */
@@ -34,7 +38,11 @@ function selectOptionItems(item: Item, random: Random): Item[] {
     random,
   );
   const sameTopic = samePartOfSpeech.filter(({ topic }) => topic === item.topic);
-  return selectDistinctItems([item, ...sameTopic, ...samePartOfSpeech, ...sameKind], OPTION_COUNT);
+  return selectDistinctEntries(
+    [item, ...sameTopic, ...samePartOfSpeech, ...sameKind],
+    OPTION_COUNT,
+    areItemsConfusable,
+  );
 }
 
 function createItemChoice(

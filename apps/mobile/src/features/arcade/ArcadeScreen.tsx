@@ -1,15 +1,13 @@
-import { GAMES, type Game } from '@coach/content';
+import { GAMES } from '@coach/content';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProgress } from '@/store/useProgress';
-import type { IconName } from '@/ui/Icon';
 import { Block } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-
-const GAME_ICONS: Record<Game, IconName> = { match: 'swap-horizontal', sprint: 'run-fast', listening: 'headphones' };
+import { GAME_ICONS } from './ArcadeGame';
 
 export function ArcadeScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,26 +1,24 @@
-import { getHeadword, selectBoardItems, shuffleList, type Item } from '@coach/content';
+import { selectBoardItems, shuffleList, type GameItem } from '@coach/content';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { Choice, type ChoiceState } from '@/ui/Choice';
 import { Block } from '@/ui/Layout';
 import { spacing } from '@/ui/theme';
 import type { AnswerHandler } from './useArcadeRound';
 
 interface Tile {
-  item: Item;
+  item: GameItem;
   isSpanish: boolean;
 }
 
-function createColumns(items: Item[], boardIndex: number): Tile[][] {
+function createColumns(items: GameItem[], boardIndex: number): Tile[][] {
   const boardItems = selectBoardItems(items, boardIndex);
   return [true, false].map((isSpanish) => shuffleList(boardItems, Math.random).map((item) => ({ item, isSpanish })));
 }
 
-export function MatchBoard({ items, onAnswer }: { items: Item[]; onAnswer: AnswerHandler }): ReactElement {
-  const lang = useMeaningLang();
+export function MatchBoard({ items, onAnswer }: { items: GameItem[]; onAnswer: AnswerHandler }): ReactElement {
   const [boardIndex, setBoardIndex] = useState(0);
-  const [matchedItems, setMatchedItems] = useState<Item[]>([]);
+  const [matchedItems, setMatchedItems] = useState<GameItem[]>([]);
   const [selectedTile, setSelectedTile] = useState<Tile>();
   const [mismatchedTile, setMismatchedTile] = useState<Tile>();
   const columns = useMemo(() => createColumns(items, boardIndex), [items, boardIndex]);
@@ -31,7 +29,7 @@ export function MatchBoard({ items, onAnswer }: { items: Item[]; onAnswer: Answe
 
     const { item } = selectedTile;
     setSelectedTile(undefined);
-    onAnswer(item === tile.item, { es: getHeadword(item), translation: item[lang] });
+    onAnswer(item === tile.item, { es: item.es, translation: item.meaning });
     if (item !== tile.item) return setMismatchedTile(tile);
 
     const isBoardCleared = matchedItems.length + 1 === columns[0]?.length;
@@ -52,8 +50,8 @@ export function MatchBoard({ items, onAnswer }: { items: Item[]; onAnswer: Answe
           <View key={columnIndex} style={styles.column}>
             {tiles.map((tile) => (
               <Choice
-                key={tile.item.id}
-                label={tile.isSpanish ? getHeadword(tile.item) : tile.item[lang]}
+                key={tile.item.es}
+                label={tile.isSpanish ? tile.item.es : tile.item.meaning}
                 isSpanish={tile.isSpanish}
                 state={getTileState(tile)}
                 isDisabled={matchedItems.includes(tile.item)}

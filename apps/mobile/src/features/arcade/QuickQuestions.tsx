@@ -1,4 +1,4 @@
-import { createGameQuestion, type Game, type Item } from '@coach/content';
+import { createGameQuestion, type Game, type GameItem } from '@coach/content';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionList } from '@/features/exercises/AnswerInputs';
@@ -16,7 +16,7 @@ export function QuickQuestions({
   onAnswer,
 }: {
   game: Game;
-  items: Item[];
+  items: GameItem[];
   onAnswer: AnswerHandler;
 }): ReactElement | null {
   const { t } = useTranslation();
@@ -25,10 +25,10 @@ export function QuickQuestions({
   const [{ questionIndex, chosenOption }, setState] = useState<{ questionIndex: number; chosenOption?: string }>({
     questionIndex: 0,
   });
-  const exercise = useMemo(() => {
-    const item = items[questionIndex % items.length];
-    return item && createGameQuestion(game, item, level, { lang, random: Math.random });
-  }, [game, items, questionIndex, level, lang]);
+  const exercise = useMemo(
+    () => createGameQuestion(game, items, questionIndex, level, { lang, random: Math.random }),
+    [game, items, questionIndex, level, lang],
+  );
 
   useEffect(() => {
     if (chosenOption === undefined) return undefined;
