@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
+import { makeTeacher } from '../src/features/classes/teaching/service';
+import { upsertUser } from '../src/features/session/queries';
+import { issueToken } from '../src/features/session/tokens';
+import { createClient } from './client';
 
 export async function insertCharge({ database, clock }, userId: string, kind: string, amount: number) {
   await database
@@ -13,4 +17,26 @@ export async function insertSubscription({ database, clock }, userId: string) {
     .insertInto('subscriptions')
     .values({ userId, status: 'active', renewsAt: addDays(clock.now(), 30) })
     .execute();
+}
+
+/** A signed-in account, without the emailed code. */
+export async function createLearner(server, email = `${randomUUID()}@example.com`) {
+  const userId = await upsertUser(server.database, email, server.clock.now());
+  const token = await issueToken(server, userId);
+  return { ...createClient(server, token), token, userId, email };
+}
+
+export async function createSchoolClass(server, memberLimit?: number) {
+  const teacher = await createLearner(server);
+  await makeTeacher(server, teacher.email, memberLimit);
+  const classId = randomUUID();
+  await teacher.createClass({ id: classId, name: 'Fifth year' });
+  const { code } = await teacher.getClass({ classId });
+  return { teacher, classId, code };
+}
+
+export async function createStudent(server, code: string, displayName = 'Student 1') {
+  const student = await createLearner(server);
+  await student.joinClass({ code, displayName });
+  return student;
 }

@@ -2,4 +2,35 @@ import type { MessageGroup } from './messageGroup';
 
 export const classErrorMessages = {
   class_not_found: { en: 'Class not found', es: 'No se ha encontrado la clase', pt: 'Turma não encontrada' },
+  class_inactive: {
+    en: 'This class has closed. Ask your teacher for a new code.',
+    es: 'Esta clase está cerrada. Pide otro código a tu profe.',
+    pt: 'Esta turma foi encerrada. Peça outro código ao professor.',
+  },
+  class_full: {
+    en: 'This class is full. Let your teacher know.',
+    es: 'Esta clase está llena. Díselo a tu profe.',
+    pt: 'Esta turma está lotada. Avise o professor.',
+  },
+  class_removed: {
+    en: 'You were removed from this class. Ask your teacher to let you back in.',
+    es: 'Te han quitado de esta clase. Pide a tu profe que te deje volver.',
+    pt: 'Você não faz mais parte desta turma. Peça ao professor para voltar.',
+  },
+  class_already_joined: {
+    en: "You're already in a class. Leave it before you join another.",
+    es: 'Ya estás en una clase. Sal de ella antes de unirte a otra.',
+    pt: 'Você já está em uma turma. Saia dela antes de entrar em outra.',
+  },
+  class_own: {
+    en: 'You teach this class. To see it as a student, sign in with another address.',
+    es: 'Tú das esta clase. Para verla como estudiante, entra con otro correo.',
+    pt: 'Você dá aula a esta turma. Para vê-la como estudante, entre com outro e-mail.',
+  },
+  question_closed: { en: "Time's up", es: 'Se acabó el tiempo', pt: 'O tempo acabou' },
+  too_few_questions: {
+    en: "There isn't enough material for a quiz.",
+    es: 'No hay material suficiente para un cuestionario.',
+    pt: 'Não há material suficiente para um quiz.',
+  },
 } satisfies MessageGroup;

@@ -1,4 +1,21 @@
 import type { Dependencies } from '../../dependencies';
 import type { Router } from '../../http/router';
+import { addAdRoutes } from '../ads/routes';
+import { addBoardRoutes } from './board/routes';
+import { createClassRouter } from './classRouter';
+import { addGameRoutes } from './games/routes';
+import { addMembershipRoutes } from './membership/routes';
+import { addQuizRoutes } from './quizzes/routes';
+import { addResourceRoutes } from './resources/routes';
+import { addTeachingRoutes } from './teaching/routes';
 
-export function addClassRoutes(_router: Router, _dependencies: Dependencies): void {}
+export function addClassRoutes(router: Router, dependencies: Dependencies): void {
+  const classRouter = createClassRouter(router, dependencies);
+  addAdRoutes(router, dependencies);
+  addBoardRoutes(classRouter, dependencies);
+  addGameRoutes(classRouter, dependencies);
+  addMembershipRoutes(classRouter, dependencies);
+  addQuizRoutes(classRouter, dependencies);
+  addResourceRoutes(classRouter, dependencies);
+  addTeachingRoutes(classRouter, dependencies);
+}

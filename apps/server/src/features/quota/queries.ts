@@ -17,11 +17,16 @@ export async function lockUser(transaction: Database, userId: string): Promise<v
   await transaction.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
 }
 
-export function getPlanSources(
-  database: Database,
-  userId: string,
-  now: Date,
-): Promise<{ createdAt: Date; extraLiveSeconds: number; hasSubscription: boolean }> {
+interface PlanSources {
+  createdAt: Date;
+  extraLiveSeconds: number;
+  hasSubscription: boolean;
+  isClassMember: boolean;
+  /** True from the end of a membership until the next monthly reset. */
+  hasClassPlanExtension: boolean;
+}
+
+export function getPlanSources(database: Database, userId: string, now: Date): Promise<PlanSources> {
   return database
     .selectFrom('users')
     .select([
@@ -30,6 +35,12 @@ export function getPlanSources(
       sql<boolean>`exists (
         select from subscriptions where user_id = users.id and status <> 'expired' and renews_at > ${now}
       )`.as('hasSubscription'),
+      sql<boolean>`exists (
+        select from class_members where user_id = users.id and state = 'active'
+      )`.as('isClassMember'),
+      sql<boolean>`exists (
+        select from class_plan_extensions where user_id = users.id and expires_at > ${now}
+      )`.as('hasClassPlanExtension'),
     ])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow(() => new ApiError('unauthenticated'));

@@ -1,0 +1,34 @@
+import { expect, it } from 'vitest';
+import { createClassWithStudent, setUpSharedServer } from '../../../test/classes';
+import { createTestServer } from '../../../test/createTestServer';
+import { createLearner, insertSubscription } from '../../../test/fixtures';
+import { DEFAULT_ADS } from './defaultAds';
+import { insertAd } from './queries';
+
+const server = setUpSharedServer();
+
+it('promotes Premium to a free learner by default', async () => {
+  expect(await (await createLearner(server)).listAds()).toEqual(DEFAULT_ADS);
+});
+
+it("replaces the defaults with the operator's ads", async () => {
+  const ownServer = await createTestServer();
+  const ad = { ...DEFAULT_ADS[0], url: 'https://example.com/' };
+
+  await insertAd(ownServer.database, ad);
+
+  expect(await (await createLearner(ownServer)).listAds()).toEqual([ad]);
+});
+
+it('gives no ads on Premium', async () => {
+  const learner = await createLearner(server);
+  await insertSubscription(server, learner.userId);
+
+  expect(await learner.listAds()).toEqual([]);
+});
+
+it('gives no ads in a class', async () => {
+  const { student } = await createClassWithStudent(server);
+
+  expect(await student.listAds()).toEqual([]);
+});

@@ -1,0 +1,51 @@
+import { classSocket, MAX_POST_LENGTH } from '@coach/contract';
+import { sql } from 'kysely';
+import { expect, it } from 'vitest';
+import { createClassWithStudent, openReadySocket, setUpSharedServer, waitUntil } from '../../../../test/classes';
+import { createTestImage } from '../../../../test/fakes';
+
+const server = setUpSharedServer();
+
+it.each([
+  ['a post', 'Mañana hay examen.'],
+  ['the post that is longest in JSON', '\u0001'.repeat(MAX_POST_LENGTH)],
+])('sends %s to a connected student', async (_, body) => {
+  const { teacher, student, key } = await createClassWithStudent(server);
+  const socket = await openReadySocket(server, student, classSocket, key);
+
+  await teacher.createPost({ ...key, body });
+
+  await waitUntil(() => expect(socket.messages).toMatchObject([{ type: 'changed' }, { type: 'post', post: { body } }]));
+});
+
+it('stores and alerts once when a post is sent twice', async () => {
+  const { teacher, student, key } = await createClassWithStudent(server);
+  const token = 'ExponentPushToken[student]';
+  await student.registerPushToken({ token, uiLang: 'en' });
+
+  await teacher.createPost({ ...key, body: 'Hola' });
+  await teacher.createPost({ ...key, body: 'Hola' });
+
+  expect((await student.getMyClass()).schoolClass.posts).toHaveLength(1);
+  expect(server.notifier.sentMessages).toEqual([{ token, title: 'Fifth year', body: 'Hola', href: '/class' }]);
+});
+
+it("serves a post's image as a JPEG", async () => {
+  const { teacher, student, key } = await createClassWithStudent(server);
+  const png = await createTestImage().png().toBuffer();
+
+  await teacher.createPost({ ...key, body: 'Mirad', imageBase64: png.toString('base64') });
+
+  expect((await student.getPostImage(key)).dataUrl).toMatch(/^data:image\/jpeg;base64,\/9j\//);
+});
+
+it('closes sockets, so that they catch up, after the LISTEN connection was lost', async () => {
+  const { student, key } = await createClassWithStudent(server);
+  const socket = await openReadySocket(server, student, classSocket, key);
+
+  await sql`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and query like 'LISTEN%'`.execute(server.database);
+
+  expect(await socket.closure).toBeUndefined();
+});

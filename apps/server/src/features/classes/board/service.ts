@@ -1,0 +1,38 @@
+import type { classSocket, endpoints, ParsedInput, ServerMessage } from '@coach/contract';
+import type { Dependencies } from '../../../dependencies';
+import { encodeJpeg } from '../../images/encodeJpeg';
+import type { ClassSocketListeners, Participant } from '../classRouter';
+import { alertStudents } from '../content';
+import { publishClassEvent, type ClassEvent } from '../events';
+import { insertItem } from '../queries';
+import type { ClassRole } from '../access';
+
+const REFETCH_EVENT_TYPES: Record<ClassRole, ClassEvent['type'][]> = {
+  student: ['contentChanged'],
+  teacher: ['contentChanged', 'studentsChanged', 'membershipEnded'],
+};
+
+export async function createPost(
+  dependencies: Dependencies,
+  { classId, id, body, imageBase64 }: ParsedInput<typeof endpoints.createPost>,
+): Promise<void> {
+  const { database, clock } = dependencies;
+  const jpeg = imageBase64 === undefined ? null : await encodeJpeg(Buffer.from(imageBase64, 'base64'));
+  const createdAt = clock.now();
+  const isNew = await insertItem(database, 'post', { classId, id, body, jpeg, createdAt });
+  if (!isNew) return;
+
+  const post = { id, body, hasImage: jpeg !== null, createdAt: createdAt.toISOString() };
+  await publishClassEvent(database, { type: 'postCreated', classId, post });
+  await alertStudents(dependencies, classId, () => body);
+}
+
+export function watchClass({ role, connection }: Participant<ServerMessage<typeof classSocket>>): ClassSocketListeners {
+  return {
+    onOpen: () => connection.sendMessage({ type: 'changed' }),
+    onEvent(event) {
+      if (event.type === 'postCreated') connection.sendMessage({ type: 'post', post: event.post });
+      if (REFETCH_EVENT_TYPES[role].includes(event.type)) connection.sendMessage({ type: 'changed' });
+    },
+  };
+}

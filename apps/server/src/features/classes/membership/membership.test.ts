@@ -1,0 +1,134 @@
+import { describe, expect, it } from 'vitest';
+import { createClassWithStudent, setUpSharedServer } from '../../../../test/classes';
+import { countOutcomes } from '../../../../test/client';
+import {
+  createLearner,
+  createSchoolClass,
+  createStudent,
+  insertCharge,
+  insertSubscription,
+} from '../../../../test/fixtures';
+import { generateClassCode } from '../teaching/service';
+
+const server = setUpSharedServer();
+const displayName = 'Student 2';
+
+it('generates codes without 0, O, 1 or I', () => {
+  expect(Array.from({ length: 500 }, generateClassCode).join('')).toMatch(/^[A-HJ-NP-Z2-9]{3000}$/);
+});
+
+describe('joining', () => {
+  it('gives the Class plan and school mode, and keeps what was used', async () => {
+    const { code } = await createSchoolClass(server);
+    const learner = await createLearner(server);
+    await insertCharge(server, learner.userId, 'interactions', 30);
+
+    await learner.joinClass({ code: ` ${code.toLowerCase()} `, displayName });
+
+    expect(await learner.getEntitlements()).toMatchObject({
+      plan: 'class',
+      schoolMode: true,
+      quotas: { interactions: { used: 30, limit: 800 }, liveSeconds: { limit: 3600 }, skillTasks: { limit: null } },
+    });
+  });
+
+  it('keeps a premium learner on Premium, with the larger allowance of each kind', async () => {
+    const { student } = await createClassWithStudent(server);
+
+    await insertSubscription(server, student.userId);
+
+    expect(await student.getEntitlements()).toMatchObject({
+      plan: 'premium',
+      schoolMode: true,
+      quotas: { interactions: { limit: 800 }, images: { limit: 60 } },
+    });
+  });
+
+  it('limits guessing to 10 wrong codes', async () => {
+    const learner = await createLearner(server);
+
+    const outcomes = await countOutcomes(12, () => learner.joinClass({ code: 'OOOOOO', displayName }));
+
+    expect(outcomes).toEqual({ class_not_found: 10, rate_limited: 2 });
+  });
+
+  it('admits no more than the member limit when learners join together', async () => {
+    const { code } = await createSchoolClass(server, 3);
+
+    expect(await countOutcomes(8, () => createStudent(server, code))).toEqual({ ok: 3, class_full: 5 });
+  });
+
+  it.each([
+    ['closeClass', 'class_inactive'],
+    ['replaceClassCode', 'class_not_found'],
+  ])('after %s fails with %s', async (name, errorCode) => {
+    const { teacher, classId, code } = await createSchoolClass(server);
+
+    await teacher[name]({ classId });
+
+    await expect(createStudent(server, code)).rejects.toMatchObject({ code: errorCode });
+  });
+
+  it('refuses a second class', async () => {
+    const { student } = await createClassWithStudent(server);
+    const { code } = await createSchoolClass(server);
+
+    await expect(student.joinClass({ code, displayName })).rejects.toMatchObject({ code: 'class_already_joined' });
+  });
+
+  it('refuses a removed student until the teacher allows it', async () => {
+    const { teacher, student, classId, code } = await createClassWithStudent(server);
+    await teacher.removeStudent({ classId, userId: student.userId });
+    await expect(student.joinClass({ code, displayName })).rejects.toMatchObject({ code: 'class_removed' });
+
+    await teacher.allowRejoin({ classId, userId: student.userId });
+    await student.joinClass({ code, displayName });
+
+    expect(await student.getMyClass()).toMatchObject({ schoolClass: { id: classId, displayName } });
+  });
+});
+
+describe('the end of a membership', () => {
+  it.each([
+    ['student', 'leaveClass'],
+    ['teacher', 'removeStudent'],
+    ['teacher', 'closeClass'],
+    ['teacher', 'deleteClass'],
+  ])('ends school mode at once and the plan at the reset when the %s calls %s', async (callerName, name) => {
+    const schoolClass = await createClassWithStudent(server);
+    const { student, classId } = schoolClass;
+
+    await schoolClass[callerName][name]({ classId, userId: student.userId });
+
+    expect(await student.getEntitlements()).toMatchObject({ plan: 'class', schoolMode: false });
+    server.clock.advanceDays(31);
+    expect(await student.getEntitlements()).toMatchObject({ plan: 'free' });
+  });
+
+  it('counts against the member limit until the plan ends', async () => {
+    const { student, classId, code } = await createClassWithStudent(server, 1);
+
+    await student.leaveClass({ classId });
+
+    await expect(createStudent(server, code)).rejects.toMatchObject({ code: 'class_full' });
+    server.clock.advanceDays(31);
+    await expect(createStudent(server, code)).resolves.toHaveProperty('userId');
+  });
+
+  it("leaves students on the free plan with no class when the teacher's account is deleted", async () => {
+    const { teacher, student } = await createClassWithStudent(server);
+
+    await server.database.deleteFrom('users').where('id', '=', teacher.userId).execute();
+
+    expect(await student.getMyClass()).toEqual({ schoolClass: null });
+    expect(await student.getEntitlements()).toMatchObject({ plan: 'free', schoolMode: false });
+  });
+});
+
+describe('school mode', () => {
+  it('refuses a photo', async () => {
+    const { student } = await createClassWithStudent(server);
+
+    await expect(student.uploadPhoto({ base64: '' })).rejects.toMatchObject({ code: 'school_mode' });
+  });
+});

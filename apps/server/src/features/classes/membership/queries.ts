@@ -1,0 +1,100 @@
+import type { Student, StudentKey } from '@coach/contract';
+import { sql } from 'kysely';
+import type { Database } from '../../../database/schema';
+import type { MemberState } from '../tables';
+
+/** The lock makes learners who join together take the last places one at a time. */
+export function lockClassByCode(
+  transaction: Database,
+  code: string,
+): Promise<{ id: string; teacherId: string; isActive: boolean; memberLimit: number } | undefined> {
+  return transaction
+    .selectFrom('classes')
+    .innerJoin('teachers', 'teachers.userId', 'classes.userId')
+    .select(['id', 'classes.userId as teacherId', 'isActive', 'memberLimit'])
+    .where('code', '=', code)
+    .forNoKeyUpdate('classes')
+    .executeTakeFirst();
+}
+
+export function findActiveMembership(
+  database: Database,
+  userId: string,
+): Promise<{ id: string; name: string; displayName: string } | undefined> {
+  return database
+    .selectFrom('classMembers')
+    .innerJoin('classes', 'id', 'classId')
+    .select(['id', 'name', 'displayName'])
+    .where('classMembers.userId', '=', userId)
+    .where('state', '=', 'active')
+    .executeTakeFirst();
+}
+
+const nameCollator = new Intl.Collator('es', { numeric: true });
+
+export async function listStudents(
+  database: Database,
+  classId: string,
+  state: MemberState = 'active',
+): Promise<Student[]> {
+  const students = await database
+    .selectFrom('classMembers')
+    .select(['userId', 'displayName'])
+    .where((where) => where.and({ classId, state }))
+    .orderBy('userId')
+    .execute();
+  return students.sort((a, b) => nameCollator.compare(a.displayName, b.displayName));
+}
+
+/** The members, other than userId, who count against the member limit. */
+export async function countOtherMembers(
+  database: Database,
+  { classId, userId }: StudentKey,
+  now: Date,
+): Promise<number> {
+  const { count } = await database
+    .selectFrom('classMembers')
+    .select(sql<number>`count(*)::integer`.as('count'))
+    .where('classId', '=', classId)
+    .where('userId', '<>', userId)
+    .where((where) => where('state', '=', 'active').or('countedUntil', '>', now))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function upsertMembership(
+  database: Database,
+  key: StudentKey,
+  displayName: string,
+  joinedAt: Date,
+): Promise<void> {
+  const changes = { displayName, joinedAt, state: 'active', countedUntil: null } as const;
+  await database
+    .insertInto('classMembers')
+    .values({ ...key, ...changes })
+    .onConflict((conflict) => conflict.columns(['classId', 'userId']).doUpdateSet(changes))
+    .execute();
+}
+
+/** Returns false when the membership is not in expectedState. */
+export async function updateMembership(
+  database: Database,
+  key: StudentKey,
+  expectedState: MemberState,
+  changes: { state: MemberState; countedUntil?: Date },
+): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('classMembers')
+    .set(changes)
+    .where((where) => where.and({ ...key, state: expectedState }))
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
+export async function upsertPlanExtension(database: Database, userId: string, expiresAt: Date): Promise<void> {
+  await database
+    .insertInto('classPlanExtensions')
+    .values({ userId, expiresAt })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ expiresAt }))
+    .execute();
+}

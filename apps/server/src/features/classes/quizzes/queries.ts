@@ -1,0 +1,66 @@
+import type { ClassItemKey, LearnerClass, QuizSummary, StudentKey, TeacherClass } from '@coach/contract';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import type { Database, Tables } from '../../../database/schema';
+
+export type Quiz = Pick<Selectable<Tables['classQuizzes']>, 'title' | 'dueDate' | 'questions'>;
+export type QuizAnswer = Tables['classQuizAnswers'];
+
+function selectQuizSummaries(
+  database: Database,
+  classId: string,
+): SelectQueryBuilder<Tables, 'classQuizzes', QuizSummary> {
+  return database
+    .selectFrom('classQuizzes')
+    .select(['id', 'title', 'dueDate', sql<number>`json_array_length(questions)`.as('questionCount')])
+    .where('classId', '=', classId)
+    .orderBy('sequence', 'desc');
+}
+
+export function listLearnerQuizzes(
+  database: Database,
+  { classId, userId }: StudentKey,
+): Promise<LearnerClass['quizzes']> {
+  return selectQuizSummaries(database, classId)
+    .leftJoin('classQuizAnswers', (join) => join.onRef('quizId', '=', 'id').on('userId', '=', userId))
+    .select([
+      sql<number>`count(quiz_id)::integer`.as('answerCount'),
+      sql<number>`(count(*) filter (where is_correct))::integer`.as('correctCount'),
+    ])
+    .groupBy('id')
+    .execute();
+}
+
+export function listTeacherQuizzes(database: Database, classId: string): Promise<TeacherClass['quizzes']> {
+  const finishedCount = sql<number>`(
+    select count(*)::integer from class_members
+    where class_id = class_quizzes.class_id and state = 'active' and json_array_length(questions) = (
+      select count(*) from class_quiz_answers where quiz_id = class_quizzes.id and user_id = class_members.user_id
+    )
+  )`;
+  return selectQuizSummaries(database, classId).select(finishedCount.as('finishedCount')).execute();
+}
+
+export function findQuiz(database: Database, { classId, id }: ClassItemKey): Promise<Quiz | undefined> {
+  return database
+    .selectFrom('classQuizzes')
+    .select(['title', 'dueDate', 'questions'])
+    .where((where) => where.and({ classId, id }))
+    .executeTakeFirst();
+}
+
+/** The oldest first. */
+export function listQuizAnswers(
+  database: Database,
+  filter: { quizId: string; userId?: string },
+): Promise<QuizAnswer[]> {
+  return database
+    .selectFrom('classQuizAnswers')
+    .selectAll()
+    .where((where) => where.and(filter))
+    .orderBy('answeredAt')
+    .execute();
+}
+
+export async function insertQuizAnswer(database: Database, answer: QuizAnswer): Promise<void> {
+  await database.insertInto('classQuizAnswers').values(answer).execute();
+}

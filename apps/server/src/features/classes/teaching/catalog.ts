@@ -1,0 +1,31 @@
+import { listTopics, PATTERN_TITLES } from '@coach/content';
+import type { CourseCatalog } from '@coach/contract';
+import { MISTAKE_PATTERNS } from '@coach/domain';
+import { TENSES, type Tense } from '@coach/spanish';
+
+/** In Spanish, since one question is shown to students with different interface languages. */
+export const TENSE_NAMES: Record<Tense, string> = {
+  present: 'Presente',
+  preterite: 'Pretérito indefinido',
+  imperfect: 'Pretérito imperfecto',
+  future: 'Futuro',
+  conditional: 'Condicional',
+  presentSubjunctive: 'Presente de subjuntivo',
+  imperfectSubjunctive: 'Imperfecto de subjuntivo',
+  imperativeAffirmative: 'Imperativo afirmativo',
+  imperativeNegative: 'Imperativo negativo',
+  presentPerfect: 'Pretérito perfecto',
+  pluperfect: 'Pluscuamperfecto',
+  futurePerfect: 'Futuro compuesto',
+  conditionalPerfect: 'Condicional compuesto',
+  presentPerfectSubjunctive: 'Perfecto de subjuntivo',
+  pluperfectSubjunctive: 'Pluscuamperfecto de subjuntivo',
+};
+
+export function getCourseCatalog(): CourseCatalog {
+  return {
+    topics: listTopics().map(({ id, title }) => ({ id, title })),
+    tenses: TENSES.map((id) => ({ id, name: TENSE_NAMES[id] })),
+    patterns: MISTAKE_PATTERNS.map((id) => ({ id, title: PATTERN_TITLES[id] })),
+  };
+}

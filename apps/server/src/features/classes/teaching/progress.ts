@@ -1,0 +1,44 @@
+import { PATTERN_TITLES } from '@coach/content';
+import type { ClassProgress, Student } from '@coach/contract';
+import { computeScore, computeStreak, getLocalDate, getProfile, listActiveMistakes } from '@coach/domain';
+import { MISTAKE_PATTERNS, type LocalDate, type Progress } from '@coach/domain';
+import type { Dependencies } from '../../../dependencies';
+import { loadProgress } from '../../progress/service';
+import { listStudents } from '../membership/queries';
+
+type StudentProgress = ClassProgress['students'][number];
+
+/** Gives counts only: the example sentences of a mistake can come from a private chat. */
+function summarizeProgress(student: Student, progress: Progress, serverDate: LocalDate): StudentProgress {
+  const lastActiveDate = Object.keys(progress.activityLog).sort().at(-1) ?? null;
+  // East of UTC, the student's date can be ahead of the server's.
+  const today = lastActiveDate && lastActiveDate > serverDate ? lastActiveDate : serverDate;
+  const mistakes = listActiveMistakes(progress.mistakes);
+  return {
+    ...student,
+    level: getProfile(progress.profile).level,
+    score: computeScore(progress.gradeCounts, progress.recentScores, today).total,
+    streak: computeStreak(progress.activityLog, today),
+    lastActiveDate,
+    mistakeCounts: Object.fromEntries(mistakes.map(({ pattern, count }) => [pattern, count])),
+  };
+}
+
+function rankPatterns(students: StudentProgress[]): ClassProgress['patterns'] {
+  return MISTAKE_PATTERNS.map((pattern) => {
+    const counts = students.flatMap(({ mistakeCounts }) => mistakeCounts[pattern] ?? []);
+    return { pattern, studentCount: counts.length, totalCount: counts.reduce((sum, count) => sum + count, 0) };
+  })
+    .filter(({ studentCount }) => studentCount > 0)
+    .sort((a, b) => b.studentCount - a.studentCount || b.totalCount - a.totalCount)
+    .map(({ pattern, studentCount }) => ({ pattern, studentCount, title: PATTERN_TITLES[pattern] }));
+}
+
+export async function getClassProgress({ database, clock }: Dependencies, classId: string): Promise<ClassProgress> {
+  const serverDate = getLocalDate(clock.now(), 'UTC');
+  const students: StudentProgress[] = [];
+  for (const student of await listStudents(database, classId)) {
+    students.push(summarizeProgress(student, await loadProgress(database, student.userId), serverDate));
+  }
+  return { students, patterns: rankPatterns(students) };
+}

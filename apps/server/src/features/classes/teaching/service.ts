@@ -1,0 +1,72 @@
+import { randomInt } from 'node:crypto';
+import { ApiError, CLASS_CODE_LENGTH, type TeacherClass } from '@coach/contract';
+import type { Database } from '../../../database/schema';
+import type { Dependencies } from '../../../dependencies';
+import { upsertUser } from '../../session/queries';
+import { loadClassContent } from '../content';
+import { finishGames } from '../games/queries';
+import { listStudents } from '../membership/queries';
+import { endMembership } from '../membership/service';
+import { listTeacherQuizzes } from '../quizzes/queries';
+import { getClassSummary, insertClass, isCodeTaken, isTeacher, updateClass, upsertTeacher } from './queries';
+
+export const DEFAULT_MEMBER_LIMIT = 40;
+
+/** Leaves out 0, O, 1 and I, which look alike on a projector. */
+const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
+
+export function generateClassCode(): string {
+  return Array.from({ length: CLASS_CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
+}
+
+async function generateUnusedCode(database: Database): Promise<string> {
+  const code = generateClassCode();
+  return (await isCodeTaken(database, code)) ? generateUnusedCode(database) : code;
+}
+
+/** Creates the account when the address has none, and returns its id. */
+export async function makeTeacher(
+  { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
+  email: string,
+  memberLimit: number = DEFAULT_MEMBER_LIMIT,
+): Promise<string> {
+  const userId = await upsertUser(database, email, clock.now());
+  await upsertTeacher(database, { userId, memberLimit });
+  return userId;
+}
+
+export async function requireTeacher(database: Database, userId: string): Promise<void> {
+  if (!(await isTeacher(database, userId))) throw new ApiError('forbidden', 'The account is not a teacher');
+}
+
+export async function createClass(
+  { database, clock }: Dependencies,
+  userId: string,
+  input: { id: string; name: string },
+): Promise<void> {
+  await requireTeacher(database, userId);
+  await insertClass(database, { ...input, userId, code: await generateUnusedCode(database), createdAt: clock.now() });
+}
+
+export async function replaceClassCode(database: Database, classId: string): Promise<void> {
+  await updateClass(database, classId, { code: await generateUnusedCode(database) });
+}
+
+export function closeClass({ database, clock }: Dependencies, classId: string): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await updateClass(transaction, classId, { isActive: false });
+    await finishGames(transaction, { classId });
+    for (const { userId } of await listStudents(transaction, classId)) {
+      await endMembership(transaction, { classId, userId }, 'left', clock.now());
+    }
+  });
+}
+
+export async function getTeacherClass(database: Database, classId: string): Promise<TeacherClass> {
+  return {
+    ...(await getClassSummary(database, classId)),
+    ...(await loadClassContent(database, classId)),
+    removedStudents: await listStudents(database, classId, 'removed'),
+    quizzes: await listTeacherQuizzes(database, classId),
+  };
+}
