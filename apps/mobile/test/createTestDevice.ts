@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createFakeMicrophone } from './fakeMicrophone';
 import { server } from './server';
 import { openSqliteDatabase } from './sqlite';
 
@@ -50,6 +51,7 @@ export function createTestDevice(overrides = {}) {
     },
     playHaptic: jest.fn(),
     player: createFakePlayer('spanish-voice'),
+    microphone: createFakeMicrophone(),
     DatePicker: () => null,
 
     setOnline(newIsOnline: boolean) {

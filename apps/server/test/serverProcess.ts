@@ -19,6 +19,8 @@ const commands = {
   callEndpoint: (token, name, input) => createClient(server, token)[name](input),
   getSignInCode: (email) => server.mailer.getLastCode(email),
   setModelFailing: (isFailing) => (server.aiModel.isFailing = isFailing),
+  setExtraLiveSeconds: async (userId, extraLiveSeconds) =>
+    void (await server.database.updateTable('users').set({ extraLiveSeconds }).where('id', '=', userId).execute()),
   async listCards(userId) {
     const cards = applyCardEvents([], (await listEvents(userId)).filter(isCardEvent));
     return cards.map((card) => ({ id: card.id, due: getDueDate(card), ...getSchedule(card) }));

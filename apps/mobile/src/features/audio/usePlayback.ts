@@ -5,7 +5,7 @@ import { useShowToast } from '@/ui/Toast';
 import { useAudioService } from './AudioProvider';
 import type { AudioSource } from './audioService';
 
-const PLAYBACK_RATES = { normal: 1, slow: 0.7 };
+export const PLAYBACK_RATES = { normal: 1, slow: 0.7 };
 
 export type PlaybackSpeed = keyof typeof PLAYBACK_RATES;
 

@@ -2,7 +2,7 @@ import type { ChatExchange } from '@coach/contract';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CorrectedText } from '@/features/corrections/CorrectedText';
+import { CorrectionList } from '@/features/corrections/CorrectionList';
 import { GlossedText } from '@/features/glosses/GlossedText';
 import { StoredImage } from '@/features/images/StoredImage';
 import { Icon } from '@/ui/Icon';
@@ -23,12 +23,7 @@ export const ExchangeView = memo(function ExchangeView({
     <View>
       <Block gap="xs" margin={<Icon name="account-outline" color="muted" />}>
         {photoId && <StoredImage id={photoId} label={t('images.yourPhoto')} />}
-        <CorrectedText text={text} fixes={corrections} />
-        {corrections.map(({ start, message }) => (
-          <Text key={start} variant="caption" color="muted">
-            {message}
-          </Text>
-        ))}
+        <CorrectionList text={text} corrections={corrections} />
       </Block>
       <Block hasRule gap="xs" background="accentSurface" margin={<Icon name="fountain-pen-tip" />}>
         {reply ? <GlossedText text={reply} /> : <Text color="muted">{t('chat.writing')}</Text>}

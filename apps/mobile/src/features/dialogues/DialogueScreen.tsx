@@ -1,10 +1,11 @@
 import { findDialogue } from '@coach/content';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReportButton } from '@/features/library/ReportButton';
 import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
 import { useUiLang } from '@/i18n/LanguageProvider';
+import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Block } from '@/ui/Layout';
 import { SelectionRow } from '@/ui/Row';
@@ -21,7 +22,17 @@ export function DialogueScreen(): ReactElement {
   if (!dialogue) return <NotFoundScreen />;
 
   return (
-    <Screen focus={{ text: dialogue.lines.map(({ es }) => es).join(' ') }} title={dialogue.title[uiLang]}>
+    <Screen
+      footer={
+        <Button
+          icon="microphone"
+          label={t('live.practiseDialogue')}
+          onPress={() => router.push(`/live/scenario/${dialogue.id}`)}
+        />
+      }
+      focus={{ text: dialogue.lines.map(({ es }) => es).join(' ') }}
+      title={dialogue.title[uiLang]}
+    >
       <Block hasRule margin={<Icon name={CATEGORY_ICONS[dialogue.category]} />}>
         <Text color="muted">{dialogue.setting[uiLang]}</Text>
       </Block>

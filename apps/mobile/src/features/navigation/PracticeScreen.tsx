@@ -12,6 +12,12 @@ export function PracticeScreen(): ReactElement {
   return (
     <Screen isTab title={t('navigation.practice')}>
       <Row
+        icon="microphone-outline"
+        title={t('live.title')}
+        subtitle={t('live.summary')}
+        onPress={() => router.push('/live')}
+      />
+      <Row
         icon="cards-outline"
         title={t('review.title')}
         subtitle={t('review.due', { count: dueCount })}

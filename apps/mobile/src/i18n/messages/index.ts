@@ -15,6 +15,7 @@ export { images } from './images';
 export { learner } from './learner';
 export { lesson } from './lesson';
 export { library } from './library';
+export { live } from './live';
 export { mistakes } from './mistakes';
 export { navigation } from './navigation';
 export { notes } from './notes';

@@ -1,0 +1,79 @@
+import { findScenario, type LocalizedText } from '@coach/content';
+import { endpoints, type LiveReport } from '@coach/contract';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RequestStatus } from '@/api/RequestStatus';
+import { useApiQuery } from '@/api/useApiQuery';
+import { CorrectionList } from '@/features/corrections/CorrectionList';
+import { useRefreshAccount } from '@/features/plans/useChargedMutation';
+import { PhraseBlock } from '@/features/review/PhraseBlock';
+import { useUiLang } from '@/i18n/LanguageProvider';
+import { Button } from '@/ui/Button';
+import { Figure } from '@/ui/Figure';
+import { Block, Inline, SectionHeader } from '@/ui/Layout';
+import { goBack, Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { GoalList } from './GoalList';
+import { OutOfMinutesNotice } from './session/SessionNotice';
+import { TurnView } from './TurnView';
+
+function FluencySummary({ fluency }: Pick<LiveReport, 'fluency'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Block hasRule>
+      {fluency ? (
+        <Inline gap="xl">
+          <Figure value={fluency.score} label={t('live.fluency')} />
+          <Figure value={fluency.wordsPerMinute} label={t('live.wordsPerMinute')} />
+          <Figure value={fluency.pauseCount} label={t('live.pauses')} />
+        </Inline>
+      ) : (
+        <Text color="muted">{t('live.noScore')}</Text>
+      )}
+    </Block>
+  );
+}
+
+export function ReportScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id, reason } = useLocalSearchParams<{ id: string; reason?: string }>();
+  const refreshAccount = useRefreshAccount();
+  const query = useApiQuery(endpoints.endLiveSession, { id, uiLang: useUiLang() }, { staleTime: Infinity });
+  const { report, scenarioId = '', turns = [] } = query.data ?? {};
+  const scenario = findScenario(scenarioId);
+  const phrases: LocalizedText[] = scenario?.goals.map(({ example }) => example) ?? [];
+  useEffect(refreshAccount, [refreshAccount, report]);
+
+  return (
+    <Screen
+      title={t('live.report')}
+      focus={{ text: phrases.map(({ es }) => es).join(' ') }}
+      footer={<Button label={t('common.finish')} onPress={goBack} />}
+    >
+      {reason === 'quota' && <OutOfMinutesNotice />}
+      {report ? (
+        <>
+          <FluencySummary fluency={report.fluency} />
+          {scenario && <GoalList scenario={scenario} reachedIndexes={report.reachedGoalIndexes} />}
+          {report.errors.length > 0 && <SectionHeader title={t('live.errors')} />}
+          {report.errors.map((error, index) => (
+            <Block key={index} hasRule gap="xs">
+              <CorrectionList {...error} canAddToReview />
+            </Block>
+          ))}
+          <SectionHeader title={t('skills.usefulPhrases')} />
+          {phrases.map((phrase) => (
+            <PhraseBlock key={phrase.es} phrase={phrase} />
+          ))}
+          <SectionHeader title={t('live.transcript')} />
+          {turns.map((turn, index) => (
+            <TurnView key={index} turn={turn} />
+          ))}
+        </>
+      ) : (
+        <RequestStatus query={query} />
+      )}
+    </Screen>
+  );
+}

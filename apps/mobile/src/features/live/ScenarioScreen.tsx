@@ -1,0 +1,62 @@
+import { findScenario } from '@coach/content';
+import { endpoints } from '@coach/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '@/api/useApi';
+import { useDevice } from '@/device/useDevice';
+import { useToday } from '@/device/useToday';
+import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
+import { useUiLang } from '@/i18n/LanguageProvider';
+import { Block, SectionHeader } from '@/ui/Layout';
+import { goBack, Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { GoalList } from './GoalList';
+import { ScenarioTranscript } from './ScenarioTranscript';
+import { SessionScreen } from './session/SessionScreen';
+import { StartSessionButton } from './StartSessionButton';
+
+export function ScenarioScreen(): ReactElement {
+  const { t } = useTranslation();
+  const api = useApi();
+  const device = useDevice();
+  const uiLang = useUiLang();
+  const localDate = useToday();
+  const { id: scenarioId } = useLocalSearchParams<{ id: string }>();
+  const scenario = useMemo(() => findScenario(scenarioId), [scenarioId]);
+  const [sessionId, setSessionId] = useState<string>();
+  const isCreatedRef = useRef(false);
+  if (!scenario) return <NotFoundScreen />;
+
+  if (sessionId) {
+    return (
+      <SessionScreen
+        title={scenario.title[uiLang]}
+        sessionId={sessionId}
+        createSession={async () => {
+          await api.call(endpoints.createLiveSession, { id: sessionId, scenarioId, localDate });
+          isCreatedRef.current = true;
+        }}
+        onEnd={(reason) =>
+          isCreatedRef.current ? router.replace(`/live/report/${sessionId}?reason=${reason}`) : goBack()
+        }
+        renderTurns={(turns, partialTurn) => (
+          <ScenarioTranscript scenario={scenario} sessionId={sessionId} turns={turns} partialTurn={partialTurn} />
+        )}
+      />
+    );
+  }
+  return (
+    <Screen
+      title={scenario.title[uiLang]}
+      focus={{ text: scenario.goals.map(({ example }) => example.es).join(' ') }}
+      footer={<StartSessionButton label={t('live.start')} onPress={() => setSessionId(device.createId())} />}
+    >
+      <Block>
+        <Text variant="heading">{scenario.setting[uiLang]}</Text>
+      </Block>
+      <SectionHeader title={t('live.goals')} />
+      <GoalList scenario={scenario} reachedIndexes={[]} />
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { listDialogues, listScenarios, type Scenario } from '@coach/content';
+import { LEVELS } from '@coach/domain';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '@/api/useApi';
+import { useProfile, useProgress } from '@/store/useProgress';
+import { IconButton } from '@/ui/Button';
+import { SectionHeader } from '@/ui/Layout';
+import { Notice } from '@/ui/Notice';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { SegmentedControl } from '@/ui/SegmentedControl';
+
+function ScenarioSection({
+  title,
+  scenarios,
+}: {
+  title: string;
+  scenarios: Pick<Scenario, 'id' | 'title'>[];
+}): ReactElement | null {
+  const { uiLang } = useProfile();
+  const completions = useProgress('completions');
+  if (scenarios.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={title} />
+      {scenarios.map(({ id, title: scenarioTitle }) => (
+        <Row
+          key={id}
+          icon={completions[`live:${id}`] && 'check-bold'}
+          iconColor="success"
+          title={scenarioTitle[uiLang]}
+          onPress={() => router.push(`/live/scenario/${id}`)}
+        />
+      ))}
+    </>
+  );
+}
+
+export function ScenariosScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const profile = useProfile();
+  const [level, setLevel] = useState(profile.level);
+  const scenarios = listScenarios().filter((scenario) => scenario.level === level);
+  const goalScenarios = scenarios.filter(({ learnerGoals }) => learnerGoals.includes(profile.goal));
+  return (
+    <Screen
+      title={t('live.title')}
+      headerAction={
+        <IconButton icon="history" label={t('common.history')} onPress={() => router.push('/live/history')} />
+      }
+    >
+      {!isOnline && <Notice tone="accent" icon="wifi-off" title={t('common.needsConnection')} />}
+      <SegmentedControl values={LEVELS} selectedValue={level} getLabel={String} onSelect={setLevel} />
+      <ScenarioSection title={t('live.forYourGoal')} scenarios={goalScenarios} />
+      <ScenarioSection
+        title={t('live.moreScenes')}
+        scenarios={scenarios.filter((scenario) => !goalScenarios.includes(scenario))}
+      />
+      <ScenarioSection
+        title={t('dialogues.title')}
+        scenarios={listDialogues().filter((dialogue) => dialogue.level === level)}
+      />
+    </Screen>
+  );
+}

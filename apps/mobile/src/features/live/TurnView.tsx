@@ -1,0 +1,24 @@
+import type { Turn } from '@coach/contract';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Icon } from '@/ui/Icon';
+import { Block } from '@/ui/Layout';
+import { SpanishText } from '@/ui/Text';
+
+export function TurnView({
+  turn,
+  isPartial,
+  children,
+}: PropsWithChildren<{ turn: Turn; isPartial?: boolean }>): ReactElement {
+  const isCoach = turn.speaker === 'coach';
+  return (
+    <Block
+      hasRule
+      gap="xs"
+      background={isCoach ? 'accentSurface' : undefined}
+      margin={<Icon name={isCoach ? 'account-voice' : 'account-outline'} color={isCoach ? 'accent' : 'muted'} />}
+    >
+      <SpanishText color={isPartial && !isCoach ? 'muted' : 'text'}>{turn.text}</SpanishText>
+      {children}
+    </Block>
+  );
+}

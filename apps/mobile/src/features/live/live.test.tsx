@@ -1,0 +1,72 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { createAccount, openRoute, pressControl, renderSignedInApp, typeText } from '../../../test/app';
+import { createTestDevice } from '../../../test/createTestDevice';
+import { setUpServer } from '../../../test/server';
+import { speakTurn, startScenario, takeTurn } from '../../../test/speaking';
+
+setUpServer();
+
+it('shows a settings link when the microphone is denied', async () => {
+  const device = createTestDevice();
+  device.microphone.requestPermission = async () => false;
+
+  await startScenario(await createAccount(), device);
+
+  expect(await screen.findByText('Open settings')).toBeOnTheScreen();
+});
+
+it('shows "Needs connection" offline', async () => {
+  const device = await renderSignedInApp(await createAccount());
+  act(() => device.setOnline(false));
+
+  await openRoute('/live');
+
+  expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+});
+
+it('sends no audio while the coach speaks', async () => {
+  const device = await startScenario(await createAccount());
+  await screen.findByText('The coach is speaking');
+
+  await device.microphone.emitSpeech(20);
+  await speakTurn(device, 2);
+
+  expect(await screen.findByText('2:57 left')).toBeOnTheScreen();
+});
+
+it('sends audio only while the button is held in push-to-talk', async () => {
+  const device = await startScenario(await createAccount());
+  await takeTurn();
+  await pressControl('Push to talk');
+  await device.microphone.emitSpeech(20);
+
+  fireEvent(screen.getByText('Hold to talk'), 'pressIn');
+  await device.microphone.emitSpeech(2);
+  fireEvent(screen.getByText('Hold to talk'), 'pressOut');
+
+  await screen.findByText('¡Muy bien! ¿Y tú?');
+  expect(screen.getByText('2:58 left')).toBeOnTheScreen();
+});
+
+it('pauses on a phone call and resumes the same conversation', async () => {
+  const device = await startScenario(await createAccount());
+  await speakTurn(device, 2);
+  await screen.findByText('¡Muy bien! ¿Y tú?');
+
+  act(() => device.microphone.emitInterruption());
+  await pressControl('Resume');
+  await takeTurn();
+
+  expect(screen.getByText('¡Muy bien! ¿Y tú?')).toBeOnTheScreen();
+});
+
+it('ticks off a goal that a typed turn reaches', async () => {
+  await startScenario(await createAccount());
+  await takeTurn();
+  await pressControl('Type');
+
+  await typeText('Your turn (1 interaction)', 'La cuenta, por favor.');
+  await pressControl('Send');
+
+  expect(await screen.findByText('Done')).toBeOnTheScreen();
+});

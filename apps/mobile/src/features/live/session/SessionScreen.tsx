@@ -1,0 +1,94 @@
+import type { Turn } from '@coach/contract';
+import { useSelector } from '@xstate/react';
+import { useKeepAwake } from 'expo-keep-awake';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, IconButton } from '@/ui/Button';
+import { Inline } from '@/ui/Layout';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { SessionControls } from './SessionControls';
+import { INPUT_MODES, type SessionActor } from './sessionMachine';
+import { SessionNotice } from './SessionNotice';
+import { useSessionActor, type SessionOptions } from './useSessionActor';
+
+const MODE_ICONS = { handsFree: 'account-voice', pushToTalk: 'gesture-tap-hold', typing: 'keyboard-outline' } as const;
+
+export function formatSeconds(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+function SessionToolbar({ actor }: { actor: SessionActor }): ReactElement {
+  const { t } = useTranslation();
+  const inputMode = useSelector(actor, ({ context }) => context.inputMode);
+  const canReplay = useSelector(actor, (snapshot) => snapshot.can({ type: 'replaySlowly' }));
+  // A hands-free learner does not touch the screen, and a lock would pause the session.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return (
+    <Inline gap="xs">
+      <IconButton icon="pause" label={t('live.pause')} onPress={() => actor.send({ type: 'pause' })} />
+      <IconButton
+        icon="tortoise"
+        label={t('live.replaySlowly')}
+        isDisabled={!canReplay}
+        onPress={() => actor.send({ type: 'replaySlowly' })}
+      />
+      {INPUT_MODES.filter((mode) => mode !== inputMode).map((mode) => (
+        <IconButton
+          key={mode}
+          icon={MODE_ICONS[mode]}
+          label={t(`live.${mode}`)}
+          onPress={() => actor.send({ type: 'setInputMode', inputMode: mode })}
+        />
+      ))}
+      <Button variant="link" icon="flag-checkered" label={t('live.end')} onPress={() => actor.send({ type: 'end' })} />
+    </Inline>
+  );
+}
+
+interface SessionScreenProps extends SessionOptions {
+  title: string;
+  /** partialTurn is the turn in progress. */
+  renderTurns: (turns: Turn[], partialTurn: Turn | undefined) => ReactNode;
+}
+
+/** The frame of a spoken session. The feature decides how its turns are shown. */
+export function SessionScreen({ title, renderTurns, ...options }: SessionScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const actor = useSessionActor(options);
+  const turns = useSelector(actor, ({ context }) => context.turns);
+  const partialTurn = useSelector(actor, ({ context }) => context.partialTurn);
+  const remainingSeconds = useSelector(actor, ({ context }) => context.remainingSeconds);
+  const canResume = useSelector(actor, (snapshot) => snapshot.can({ type: 'resume' }));
+  const endSession = (): void => actor.send({ type: 'end' });
+
+  const footer = canResume ? (
+    <>
+      <Button icon="play" label={t('live.resume')} onPress={() => actor.send({ type: 'resume' })} />
+      <Button variant="secondary" label={t('live.end')} onPress={endSession} />
+    </>
+  ) : (
+    <>
+      <SessionControls actor={actor} />
+      <SessionToolbar actor={actor} />
+    </>
+  );
+  return (
+    <Screen
+      title={title}
+      onBack={endSession}
+      focus={{ text: turns.at(-1)?.text }}
+      headerAction={
+        remainingSeconds !== undefined && (
+          <Text variant="caption" color="muted">
+            {t('live.timeLeft', { time: formatSeconds(remainingSeconds) })}
+          </Text>
+        )
+      }
+      feedback={<SessionNotice actor={actor} />}
+      footer={footer}
+    >
+      {renderTurns(turns, partialTurn)}
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { screen } from 'expo-router/testing-library';
+import { createAccount, pressControl } from '../app';
+import { server, setUpServer } from '../server';
+import { startScenario, takeTurn } from '../speaking';
+
+setUpServer();
+
+describe('acceptance check 4: live talk allowance', () => {
+  async function talkFor20Seconds(extraSeconds: number) {
+    const session = await createAccount();
+    await server.runCommand('insertSubscription', session.userId);
+    await server.runCommand('insertCharge', session.userId, 'liveSeconds', 2090);
+    await server.runCommand('setExtraLiveSeconds', session.userId, extraSeconds);
+    const device = await startScenario(session);
+    await takeTurn();
+    await device.microphone.emitSpeech(20);
+    return () => server.runCommand('callEndpoint', session.token, 'getEntitlements', {});
+  }
+
+  it('ends the session at 2,100 s, with its report and Plans', async () => {
+    const getEntitlements = await talkFor20Seconds(0);
+
+    expect(await screen.findByText('Transcript')).toBeOnTheScreen();
+    expect(screen.getByText('See plans')).toBeOnTheScreen();
+    expect(await getEntitlements()).toMatchObject({ quotas: { liveSeconds: { used: 2100 } } });
+  });
+
+  it('goes on with extra seconds', async () => {
+    const getEntitlements = await talkFor20Seconds(600);
+
+    await screen.findByText('9:50 left');
+    await pressControl('End');
+    await screen.findByText('Transcript');
+
+    expect(await getEntitlements()).toMatchObject({ extraLiveSeconds: 590, quotas: { liveSeconds: { used: 2100 } } });
+  });
+});

@@ -1,0 +1,35 @@
+import { liveSocket } from '@coach/contract';
+import { expect, vi } from 'vitest';
+import { FRAME_MS, SILENCE_FRAME, SPEECH_FRAME } from './audio';
+import { openSocket } from './client';
+
+/** Connects to a session and waits for the coach's first turn. */
+export async function connectToSession(server, { token }, sessionId: string) {
+  const socket = openSocket(server, token, liveSocket, { sessionId, uiLang: 'en' });
+  let readCount = 0;
+
+  function sendFrames(frame, durationMs) {
+    for (let sentMs = 0; sentMs < durationMs; sentMs += FRAME_MS) socket.sendBinary(frame);
+  }
+
+  /** Waits for the next message that matches, and returns it. */
+  async function waitForMessage(expected) {
+    const findIndex = () =>
+      socket.messages.findIndex(
+        (message, index) => index >= readCount && expect.objectContaining(expected).asymmetricMatch(message),
+      );
+    await vi.waitUntil(() => findIndex() >= 0, { timeout: 20_000, interval: 2 });
+    readCount = findIndex() + 1;
+    return socket.messages[readCount - 1];
+  }
+
+  const waitForTurns = async () => (await waitForMessage({ type: 'turns', isCoachSpeaking: false })).turns;
+
+  /** Starts a hands-free turn and sends speech and silence in alternation, for these durations. */
+  function sendAudio(...durationsMs: number[]) {
+    socket.sendMessage({ type: 'listen', isHandsFree: true });
+    durationsMs.forEach((durationMs, index) => sendFrames(index % 2 === 0 ? SPEECH_FRAME : SILENCE_FRAME, durationMs));
+  }
+
+  return { ...socket, initialTurns: await waitForTurns(), sendAudio, waitForMessage, waitForTurns };
+}
