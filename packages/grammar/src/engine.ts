@@ -96,8 +96,14 @@ function runRules(rules: Rule[], context: RuleContext, corrections: CorrectionsB
   const tokens = context.passage.tokens.filter((token) => token.tag !== 'foreign');
   const tokensByTag = groupByTag(tokens);
   for (const { check, tags } of rules) {
-    if (!tags) runCheck(check, tokens, context, corrections);
-    else for (const tag of tags) runCheck(check, tokensByTag.get(tag) ?? [], context, corrections);
+    if (!tags) {
+      runCheck(check, tokens, context, corrections);
+      continue;
+    }
+    for (const tag of tags) {
+      const taggedTokens = tokensByTag.get(tag);
+      if (taggedTokens) runCheck(check, taggedTokens, context, corrections);
+    }
   }
 }
 

@@ -32,7 +32,7 @@ function isObjectClitic(token: Token, article: Nominal): boolean {
   if (previous.word === 'no' || followsSubjectPronoun(token)) return true;
   if (!next.entry.hasCoreVerb) {
     const isShortClause = previous.word === 'que' && (isDelimiter(next.next) || hasTense(next, 'presentSubjunctive'));
-    const fitsClause = isShortClause || /^(cuando|si|donde)$/.test(previous.word);
+    const fitsClause = isShortClause || /^(cuando|si|donde|quien)$/.test(previous.word);
     return fitsClause && !agreesWithNominal(article, next);
   }
   return PREVERBAL_ADVERBS.has(previous.word) || !agreesWithNominal(article, next);

@@ -29,8 +29,10 @@ export interface Lexicon {
   /** Whether either dictionary lists text with its capital letter. */
   isProperName(text: string): boolean;
   isSpanishName(text: string): boolean;
-  /** Lists the words that spelling may suggest, apart from conjugated forms. */
-  listHeadwords(): string[];
+  listDictionaryStems(): string[];
+  /** Every form of the words in the data files, apart from verbs. */
+  listedForms: string[];
+  coreVerbs: string[];
   commonVerbs: ReadonlySet<string>;
 }
 
@@ -87,7 +89,9 @@ export function createLexicon(): Lexicon {
     const isVerbalAdjective = word.includes('able') && commonVerbs.has(word.replace(/ables?$/, 'ar'));
     const hasAttachedPronoun = CONJUGATION_FLAGS.test(spanish.flagsByStem.get(infinitive) ?? '');
     const isSpecialist = word.includes('ólog') && spanish.flagsByStem.has(word.replace(/ólog[oa]s?$/, 'ología'));
+    const isShop = word.includes('ería') && spanish.flagsByStem.has(word.replace(/erías?$/, 'ero'));
     return (
+      isShop ||
       isSpecialist ||
       isVerbalAdjective ||
       hasAttachedPronoun ||
@@ -130,7 +134,9 @@ export function createLexicon(): Lexicon {
     isEnglishWord: (word) => english.findDerivations(word.replace('’', "'")).length > 0,
     isProperName: (text) => spanish.flagsByStem.has(text) || english.flagsByStem.has(text),
     isSpanishName: (text) => spanish.flagsByStem.has(text),
-    listHeadwords: () => [...listedWords.keys(), ...spanish.flagsByStem.keys()],
+    listDictionaryStems: () => [...spanish.flagsByStem.keys()],
+    listedForms: [...listedWords.keys()],
+    coreVerbs: infinitives.filter((verb) => coreLemmas.has(verb)),
     commonVerbs,
   };
 }

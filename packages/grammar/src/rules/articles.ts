@@ -1,5 +1,5 @@
-import { findHeadNoun } from '../analysis/nounPhrases';
-import { findAfter, getLemma, getNominal, isSentenceInitial, type Token } from '../analysis/token';
+import { findHeadNoun, findPhraseEndingAt } from '../analysis/nounPhrases';
+import { findAfter, getLemma, getNominal, isDelimiter, isSentenceInitial, type Token } from '../analysis/token';
 import { getFiniteReading, isFormOf, isFormOfAny } from '../analysis/verbs';
 import { INDEFINITE_ARTICLES, STRESSED_A_NOUNS } from '../lexicon/functionWords';
 import { LANGUAGES, LIKING_VERBS, MONTHS, PLACE_NOUNS, WEEKDAYS } from '../lexicon/wordClasses';
@@ -44,10 +44,16 @@ function explainRequiredArticle(noun: Token): Reason {
   };
 }
 
-/** me gusta música */
+/** me gusta música, me gustan el cine y música */
 function checkArticleAfterGustar(token: Token): Finding | undefined {
-  const verb = token.previous.word === 'mucho' ? token.previous.previous : token.previous;
-  if (token.tag !== 'noun' || !isFormOfAny(verb, LIKING_VERBS) || token.entry.hasCoreVerb) return undefined;
+  const { previous, next } = token;
+  const firstItem = previous.word === 'y' && isDelimiter(next) ? findPhraseEndingAt(previous.previous) : undefined;
+  // Two nouns of the same gender and number may share an article.
+  if (firstItem && getDefiniteArticle(token) === firstItem.first.word) return undefined;
+
+  const before = (firstItem?.first ?? token).previous;
+  const verb = before.word === 'mucho' ? before.previous : before;
+  if (!isFormOfAny(verb, LIKING_VERBS) || token.entry.hasCoreVerb) return undefined;
   return insertArticle(token, explainSubjectArticle(token, verb));
 }
 

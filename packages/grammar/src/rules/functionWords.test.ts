@@ -4,6 +4,7 @@ import { correctText, findMatches } from '../../test/correctText';
 describe('personal a', () => {
   it.each([
     ['Llamo mi madre cada día.', 'Llamo a mi madre cada día.'],
+    ['Quiero ayudar otros alumnos.', 'Quiero ayudar a otros alumnos.'],
     ['Conocí el director.', 'Conocí al director.'],
     ['Veo Laura en clase.', 'Veo a Laura en clase.'],
   ])('corrects %s', async (text, expected) => {
@@ -36,6 +37,9 @@ describe('prepositions', () => {
     ['Necesito a dormir.', 'Necesito dormir.'],
     ['Vamos de tren.', 'Vamos en tren.'],
     ['Llegué en casa tarde.', 'Llegué a casa tarde.'],
+    ['Salgo mi casa a las ocho.', 'Salgo de mi casa a las ocho.'],
+    ['Es importante a mí.', 'Es importante para mí.'],
+    ['Me di cuenta que llovía.', 'Me di cuenta de que llovía.'],
     ['Vivo cerca la estación.', 'Vivo cerca de la estación.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['preposition'] });
@@ -56,6 +60,7 @@ describe('por and para', () => {
   it.each([
     ['Gracias para la cena.', 'Gracias por la cena.'],
     ['Viví allí para tres años.', 'Viví allí por tres años.'],
+    ['Estoy feliz para tu éxito.', 'Estoy feliz por tu éxito.'],
     ['Ahorro por comprar una moto.', 'Ahorro para comprar una moto.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['por_para'] });

@@ -50,7 +50,8 @@ function precedesPredicate(token: Token): boolean {
   const { previous, next } = token;
   if (isNoun(next.next) || next.next.tag === 'name') return false;
   const followsSubject = followsPreverbalWord(token) || previous.tag === 'name' || isNoun(previous);
-  return followsSubject || !isNoun(next) || next.word.endsWith('o');
+  const mayBeNominalized = isNoun(next) || (next.next.word === ',' && next.next.next.word === 'que');
+  return followsSubject || !mayBeNominalized || next.word.endsWith('o');
 }
 
 export function isEstarIndicative(token: Token): boolean {

@@ -1,7 +1,8 @@
+import { REFLEXIVE_PRONOUNS } from '@coach/spanish';
 import { findHeadNoun } from '../analysis/nounPhrases';
 import { findSubject, hasHumanSubject } from '../analysis/subjects';
 import { existsBefore, getLemma, isPersonNoun, skipAdverbsBefore, type Token } from '../analysis/token';
-import { isFiniteVerb, isFormOf, isInfinitive } from '../analysis/verbs';
+import { getFiniteReading, isFiniteVerb, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
 import { PARTITIVE_NOUNS, PLACE_NOUNS, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordMap, createWordSet } from '../text/wordLists';
 import { explainGovernment } from './prepositions';
@@ -10,6 +11,9 @@ import { prependPreposition, type Finding, type Rule } from './rule';
 const PREPOSITIONS_BEFORE_INFINITIVE = createWordMap(`
   ir:a empezar:a comenzar:a aprender:a enseñar:a ayudar:a invitar:a atrever:a volver:a obligar:a acostumbrar:a
   tratar:de acabar:de terminar:de parar:de insistir:en tardar:en`);
+const PREPOSITIONS_BEFORE_NOUN = createWordMap('salir:de entrar:en llegar:a regresar:a viajar:a convertir:en');
+const ROOM_NOUNS = createWordSet('casa cuarto sala habitación clase apartamento cocina edificio país');
+const DE_QUE_VERBS = createWordSet('acordar enterar asegurar alegrar');
 const RELATIONAL_ADVERBS = createWordSet('cerca lejos dentro debajo encima detrás delante enfrente alrededor');
 
 function insertPreposition(token: Token, preposition: string): Finding {
@@ -82,17 +86,44 @@ function checkDestination(token: Token): Finding | undefined {
   return isDestination ? insertPreposition(token, 'a') : undefined;
 }
 
+function takesDeQue(token: Token): boolean {
+  const { word, previous } = token;
+  if (word === 'cuenta' || word === 'pesar') {
+    return word === 'cuenta' ? isFormOf(previous, 'dar') : previous.word === 'a';
+  }
+  const person = isFormOfAny(token, DE_QUE_VERBS) ? getFiniteReading(token)?.person : undefined;
+  // Se acordó que is the impersonal of acordar, "it was agreed that".
+  return person !== undefined && previous.word === REFLEXIVE_PRONOUNS[person] && previous.word !== 'se';
+}
+
 /** me di cuenta que, un poco miedo */
 function checkMissingDe(token: Token): Finding | undefined {
   const { word, previous, next } = token;
-  const isRealization = word === 'cuenta' && next.word === 'que' && isFormOf(previous, 'dar');
+  const isClause = next.word === 'que' && takesDeQue(token);
   const isQuantity =
     word === 'poco' &&
     previous.word === 'un' &&
     next.tag === 'noun' &&
     !next.entry.adjective &&
     !['ser', 'estar', 'sentir', 'parecer'].some((verb) => isFormOf(previous.previous, verb));
-  return isRealization || (isQuantity && next.entry.isListed) ? insertPreposition(token, 'de') : undefined;
+  return isClause || (isQuantity && next.entry.isListed) ? insertPreposition(token, 'de') : undefined;
+}
+
+/** salgo mi casa, entramos la tienda, quiero convertirme un médico */
+function checkVerbComplement(token: Token): Finding | undefined {
+  const [reading] = token.entry.verbs;
+  const preposition = reading && PREPOSITIONS_BEFORE_NOUN.get(reading.infinitive);
+  const head =
+    preposition && token.next.tag === 'determiner' && !/^(al|del)$/.test(token.next.word)
+      ? findHeadNoun(token.next)
+      : undefined;
+  if (!reading || !preposition || !head) return undefined;
+
+  const needsPreposition =
+    reading.infinitive === 'convertir'
+      ? reading.pronouns.includes('me') && isPersonNoun(head)
+      : (PLACE_NOUNS.has(head.word) || ROOM_NOUNS.has(head.word)) && hasHumanSubject(token);
+  return needsPreposition ? insertPreposition(token, preposition) : undefined;
 }
 
 export const missingPrepositionRules: Rule[] = [
@@ -101,4 +132,5 @@ export const missingPrepositionRules: Rule[] = [
   { check: checkTimeAdverb, tags: ['adverb'] },
   { check: checkDestination, tags: ['verb'] },
   { check: checkMissingDe },
+  { check: checkVerbComplement, tags: ['verb'] },
 ];

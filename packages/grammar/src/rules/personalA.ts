@@ -1,6 +1,6 @@
 import { findHeadNoun } from '../analysis/nounPhrases';
 import { findSubject } from '../analysis/subjects';
-import { existsBefore, findAfter, getNominal, isPersonNoun, type Token } from '../analysis/token';
+import { existsBefore, findAfter, getLemma, getNominal, isPersonNoun, type Token } from '../analysis/token';
 import { getFiniteReading, isFiniteVerb, isFormOf, isFormOfAny, isPerfectParticiple } from '../analysis/verbs';
 import { DEMONSTRATIVES, POSSESSIVES } from '../lexicon/functionWords';
 import { getGivenNameGender } from '../lexicon/names';
@@ -12,6 +12,11 @@ const TRANSITIVE_VERBS = createWordSet(`
   cuidar respetar apoyar querer odiar acompañar proteger matar salvar recoger encontrar llevar inspirar preguntar decir presentar calmar abandonar describir olvidar recordar convencer atacar rescatar`);
 /** Verbs whose object, when it is a name, is a person and not a place or a title. */
 const PERSON_ONLY_VERBS = createWordSet('ayudar invitar abrazar besar saludar acompañar');
+
+/** The object of these may be someone unknown, who takes no a. */
+const SEARCH_VERBS = createWordSet('buscar querer encontrar');
+/** These also name things. */
+const AMBIGUOUS_PERSON_NOUNS = createWordSet('personaje modelo guía policía miembro genio');
 
 /** Whether the noun phrase after verb may be its subject: ayer llamó mi madre, al ver mi padre la carta. */
 function mayPrecedeSubject(verb: Token, head: Token): boolean {
@@ -34,30 +39,26 @@ function mayPrecedeSubject(verb: Token, head: Token): boolean {
   );
 }
 
+function isPersonPronoun(verb: Token, { word }: Token): boolean {
+  if (word === 'alguien') return !isFormOfAny(verb, SEARCH_VERBS);
+  const isFirstPerson = verb.entry.verbs.every(({ person }) => person?.startsWith('1'));
+  return word === 'nadie' || (isFirstPerson && /^(él|ella|ellos|ellas)$/.test(word));
+}
+
 function findPersonObject(verb: Token, first: Token): Token | undefined {
-  if (
-    first.word === 'nadie' ||
-    (first.word === 'alguien' && !isFormOf(verb, 'buscar') && !isFormOf(verb, 'querer') && !isFormOf(verb, 'encontrar'))
-  ) {
-    return first;
-  }
-  if (/^(él|ella|ellos|ellas)$/.test(first.word)) {
-    return verb.entry.verbs.every(({ person }) => person?.startsWith('1')) ? first : undefined;
-  }
-  if (first.tag === 'name') {
-    return isFormOfAny(verb, PERSON_ONLY_VERBS) || getGivenNameGender(first.word) ? first : undefined;
-  }
+  const takesOnlyPeople = isFormOfAny(verb, PERSON_ONLY_VERBS);
+  if (first.tag === 'pronoun') return isPersonPronoun(verb, first) ? first : undefined;
+  if (first.tag === 'name') return takesOnlyPeople || getGivenNameGender(first.word) ? first : undefined;
+
   const isSpecific =
     POSSESSIVES.has(first.word) || DEMONSTRATIVES.has(first.word) || /^(el|la|los|las)$/.test(first.word);
-  const head = isSpecific ? findHeadNoun(first) : undefined;
-  const isFamily = head?.word === 'familia' && POSSESSIVES.has(first.word);
-  return head &&
-    (isFamily ||
-      (isPersonNoun(head) &&
-        !/^(personaje|modelo|guía|policía|miembro|genio)s?$/.test(head.word) &&
-        !head.entry.adjective))
-    ? head
-    : undefined;
+  const head =
+    (isSpecific || isFormOf(verb, 'ayudar')) && !/^(al|del)$/.test(first.word) ? findHeadNoun(first) : undefined;
+  if (!head) return undefined;
+  if (head.word === 'familia' || head.word === 'gente') {
+    return POSSESSIVES.has(first.word) || takesOnlyPeople ? head : undefined;
+  }
+  return isPersonNoun(head) && !AMBIGUOUS_PERSON_NOUNS.has(getLemma(head)) && !head.entry.adjective ? head : undefined;
 }
 
 /** visito mi abuela */

@@ -1,6 +1,6 @@
 import { createPhraseList } from '../analysis/phraseIndex';
-import { findAfter, findBefore, getLemma, isDelimiter, type Token } from '../analysis/token';
-import { isFormOfAny, isInfinitive } from '../analysis/verbs';
+import { existsBefore, findAfter, findBefore, getLemma, isDelimiter, type Token } from '../analysis/token';
+import { isFiniteVerb, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
 import { createWordSet } from '../text/wordLists';
 import type { Finding, Reason, Rule } from './rule';
 
@@ -12,6 +12,7 @@ const DURATION_UNITS = createWordSet('minuto hora día semana mes año tiempo');
 const DURATIVE_VERBS = createWordSet(
   'vivir estudiar trabajar dormir esperar hablar caminar correr jugar estar nadar bailar viajar llorar manejar',
 );
+const EMOTIONS = createWordSet('feliz contento emocionado agradecido orgulloso');
 const COMMUNICATION_VERBS = createWordSet('hablar llamar');
 
 function explainUse(preposition: string, use: Reason): Reason {
@@ -49,6 +50,17 @@ function findPorUse(token: Token): Reason | undefined {
   }
   if (previous.word === 'gracias' && previous.previous.word !== 'las') {
     return { en: 'what you say “gracias” for', es: 'el motivo de las “gracias”', pt: 'o motivo de dizer “gracias”' };
+  }
+  if (
+    EMOTIONS.has(getLemma(previous)) &&
+    existsBefore(token, (other) => isFormOf(other, 'estar') && isFiniteVerb(other), 3) &&
+    previous.previous.word !== 'demasiado'
+  ) {
+    return {
+      en: `the cause of a feeling such as “${previous.word}”`,
+      es: `la causa de un sentimiento como “${previous.word}”`,
+      pt: `a causa de um sentimento como “${previous.word}”`,
+    };
   }
   if (next.word === 'teléfono' && isFormOfAny(previous, COMMUNICATION_VERBS)) {
     return { en: 'a means such as “teléfono”', es: 'un medio como “teléfono”', pt: 'um meio como “teléfono”' };

@@ -1,6 +1,6 @@
 import { REFLEXIVE_PRONOUNS } from '@coach/spanish';
 import { findHeadNoun } from '../analysis/nounPhrases';
-import { existsBefore, getLemma, type Token } from '../analysis/token';
+import { existsBefore, getLemma, isDelimiter, skipAdverbsBefore, type Token } from '../analysis/token';
 import { getFiniteReading, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
 import { POSSESSIVES } from '../lexicon/functionWords';
 import { PLACE_NAMES } from '../lexicon/names';
@@ -92,7 +92,7 @@ function checkWrongPreposition(token: Token): Finding | undefined {
 
   const infinitive = isFormOf(previous, 'ir') ? 'ir' : getLemma(previous);
   const isPronominal = previous.previous.word === REFLEXIVE_PRONOUNS[getFiniteReading(previous)?.person ?? '3s'];
-  const asksOpinion = existsBefore(previous, ({ word }) => /^(qu[eé]|eso|esto|lo|c[oó]mo|así)$/.test(word));
+  const asksOpinion = existsBefore(previous, ({ word }) => /^(qu[eé]|cuanto|eso|esto|lo|c[oó]mo|así)$/.test(word));
   if (
     infinitive === 'pensar' &&
     (asksOpinion || (!['pronoun', 'name'].includes(next.tag) && !POSSESSIVES.has(next.word)))
@@ -137,13 +137,29 @@ function checkPrepositionBeforeObject(token: Token): Finding | undefined {
   };
 }
 
-/** enamorado con ella, lleno con agua */
-function checkAdjectivePreposition(token: Token): Finding | undefined {
-  const { previous } = token;
-  if (token.word !== 'con' || previous.tag !== 'adjective' || !/^(enamorado|lleno)$/.test(getLemma(previous))) {
-    return undefined;
-  }
-  return { pattern: 'preposition', ...replacePreposition(token, 'de'), reason: explainGovernment(previous.word, 'de') };
+function findComplementPreposition({ word, previous, next }: Token): string | undefined {
+  const lemma = getLemma(previous);
+  if (word === 'con') return previous.tag === 'adjective' && /^(enamorado|lleno)$/.test(lemma) ? 'de' : undefined;
+  if (word !== 'a') return undefined;
+  if (isInfinitive(next)) return /^(oportunidad|capaz|ganas|posibilidad)$/.test(previous.word) ? 'de' : undefined;
+  const isViewpoint =
+    /^(mí|ti|nosotros)$/.test(next.word) && (isDelimiter(next.next) || next.next.tag === 'conjunction');
+  return isViewpoint &&
+    (IMPERSONAL_ADJECTIVES.has(lemma) || lemma === 'especial') &&
+    isFormOf(skipAdverbsBefore(previous), 'ser')
+    ? 'para'
+    : undefined;
+}
+
+/** enamorado con ella, la oportunidad a viajar, es importante a mí */
+function checkComplementPreposition(token: Token): Finding | undefined {
+  const preposition = findComplementPreposition(token);
+  if (!preposition) return undefined;
+  return {
+    pattern: 'preposition',
+    ...replacePreposition(token, preposition),
+    reason: explainGovernment(token.previous.word, preposition),
+  };
 }
 
 export const prepositionRules: Rule[] = [
@@ -151,5 +167,5 @@ export const prepositionRules: Rule[] = [
   { check: checkWrongPreposition, tags: ['preposition', 'determiner'] },
   { check: checkPrepositionBeforeObject, tags: ['preposition'] },
 
-  { check: checkAdjectivePreposition, tags: ['preposition'] },
+  { check: checkComplementPreposition, tags: ['preposition'] },
 ];

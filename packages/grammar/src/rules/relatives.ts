@@ -13,7 +13,7 @@ function checkRestrictiveQuien(token: Token): Finding | undefined {
   const isIndefinite = phrase.first === phrase.head || INDEFINITE_ARTICLES.has(phrase.first.word);
   const mayBeCleft = existsBefore(
     token,
-    (other) => isFormOf(other, 'ser') && (!isIndefinite || other.word.startsWith('fue')),
+    (other) => isFormOf(other, 'ser') && (!isIndefinite || /^(fue|ser)/.test(other.word)),
   );
   const mayBeQuestion = phrase.first.previous.word === 'a' || phrase.first.word === 'al';
   const verb = findAfter(token, (other) => other.tag !== 'clitic' && other.tag !== 'adverb');

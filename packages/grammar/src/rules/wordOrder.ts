@@ -24,7 +24,10 @@ function checkAdjectivePosition(token: Token): Finding | undefined {
 
   const { lemma } = adjective;
   const isNationality =
-    (NATIONALITIES.has(lemma) || LANGUAGES.has(lemma)) && previous.tag === 'determiner' && !next.entry.noun?.isPerson;
+    (NATIONALITIES.has(lemma) || LANGUAGES.has(lemma)) &&
+    previous.tag === 'determiner' &&
+    !next.entry.noun?.isPerson &&
+    next.entry.verbs.length === 0;
   const mustFollow = lemma === 'favorito' || isNationality || (COLORS.has(lemma) && EVERYDAY_NOUNS.has(getLemma(next)));
   if (!mustFollow || (previous.tag !== 'determiner' && previous.tag !== 'verb')) return undefined;
   return {

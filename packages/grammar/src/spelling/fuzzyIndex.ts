@@ -16,6 +16,8 @@ const DOUBLED_LETTER_COST = 3;
 const SILENT_H_COST = 4;
 const VOWEL_GAP_COST = 7;
 const FIRST_LETTER_PENALTY = 3;
+/** The first letters may hold only one edit, which spares the search most of the trie. */
+const PREFIX_LENGTH = 3;
 const MAX_WORD_LENGTH = 24;
 const ROW_SIZE = MAX_WORD_LENGTH + 1;
 const ASCII_SIZE = 128;
@@ -134,7 +136,8 @@ function searchTrie(trie: Trie, key: string, maxCost: number): FuzzyMatch[] {
     if (cost <= maxCost) {
       for (const word of words.slice(wordStarts[node], wordStarts[node + 1])) matches.push({ word, cost });
     }
-    node = rowMinimum > maxCost ? (subtreeEnds[node] ?? letters.length) : node + 1;
+    const costLimit = depth <= PREFIX_LENGTH ? Math.min(maxCost, EDIT_COST) : maxCost;
+    node = rowMinimum > costLimit ? (subtreeEnds[node] ?? letters.length) : node + 1;
   }
   return matches;
 }

@@ -1,4 +1,4 @@
-import { conjugateVerb, getVerb, type Tense } from '@coach/spanish';
+import { analyzeVerbForm, conjugateVerb, getVerb, type Tense } from '@coach/spanish';
 import type { Frequency, Lexicon } from '../lexicon/lexicon';
 import { readWordList } from '../lexicon/listedWords';
 import { memoize } from '../memoize';
@@ -74,7 +74,10 @@ export function listDiacriticSpellings(word: string): string[] {
 export function createSpeller(lexicon: Lexicon): Speller {
   const unsuggestedWords = new Set(readWordList('unsuggested-words'));
   const verbForms = [...lexicon.commonVerbs].flatMap(listVerbForms);
-  const index = createFuzzyIndex(new Set([...lexicon.listHeadwords(), ...verbForms]));
+  const index = createFuzzyIndex(new Set([...lexicon.listedForms, ...lexicon.listDictionaryStems(), ...verbForms]));
+  const frequentIndex = createFuzzyIndex(
+    new Set([...lexicon.listedForms, ...lexicon.coreVerbs.flatMap(listVerbForms)]),
+  );
 
   function getPenalty(word: string): number {
     const { frequency, isListed, verbs, noun } = lexicon.getEntry(word);
@@ -100,8 +103,13 @@ export function createSpeller(lexicon: Lexicon): Speller {
       return indexedMatches.map((match) => match.word);
     }
 
-    // The index lacks rare inflections and attached pronouns, so each spelling is looked up.
-    const spellings = listDiacriticSpellings(word).map((spelling) => ({ word: spelling, cost: 0 }));
+    // The index lacks the less common verb forms, and the inflections of rare words.
+    const unindexedVerbForms = analyzeVerbForm(word).map((reading) => reading.form);
+    const inflections = /(s|a|mente|simo)$/.test(word) ? listDiacriticSpellings(word) : [];
+    const spellings = [...new Set([...unindexedVerbForms, ...inflections])].map((spelling) => ({
+      word: spelling,
+      cost: 0,
+    }));
     return rankMatches(word, spellings).map((match) => match.word);
   });
 
@@ -123,7 +131,9 @@ export function createSpeller(lexicon: Lexicon): Speller {
     const nearMatches = rankMatches(word, [...extraMatches, ...index.findMatches(word, NEAR_COST)]);
     const isSettled = (nearMatches[0]?.cost ?? Infinity) <= NEAR_COST + FREQUENCY_PENALTIES.common + 1;
     if (isSettled || word.length < MIN_FAR_WORD_LENGTH) return nearMatches;
-    return rankMatches(word, [...extraMatches, ...index.findMatches(word, FAR_COST)]);
+    // At this distance only a frequent word is a likely correction.
+    const farMatches = rankMatches(word, frequentIndex.findMatches(word, FAR_COST));
+    return [...nearMatches, ...farMatches].sort((first, second) => first.cost - second.cost);
   });
 
   return {

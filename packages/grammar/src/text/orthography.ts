@@ -13,7 +13,8 @@ export function addAccent(word: string, index: number): string | undefined {
 }
 
 export function isCapitalized(text: string): boolean {
-  return /^\p{Lu}/u.test(text);
+  const first = text.charAt(0);
+  return first !== first.toLowerCase();
 }
 
 export function isUpperCase(text: string): boolean {
