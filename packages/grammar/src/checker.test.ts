@@ -50,6 +50,7 @@ describe('text that is left alone', () => {
   it.each([
     'Vos tenés razón, así que decime qué querés.',
     'Vosotros sois muy amables.',
+    'Ugarte, ven aquí.',
     'Siobhan y Thiago viven en Galway.',
     'Mi canción favorita es "Here comes the sun".',
     'Escribe a ana@correo.com o visita www.ejemplo.com.',

@@ -1,4 +1,4 @@
-import { isSentenceInitial, type Token } from '../analysis/token';
+import { isDelimiter, isSentenceInitial, type Token } from '../analysis/token';
 import { canBeFinite, isFiniteReading } from '../analysis/verbs';
 import { DEGREE_ADVERBS } from '../lexicon/functionWords';
 import { agreesWith } from '../lexicon/inflection';
@@ -54,6 +54,7 @@ function getMaxCost(token: Token, { lexicon }: RuleContext): number {
   // A name that opens a sentence is usually its subject or a vocative.
   const { next } = token;
   const isNamePosition =
+    isDelimiter(next) ||
     /^(y|no|se|le|lo)$/.test(next.word) ||
     (next.entry.verbs.some(({ person }) => person === '3s') && !next.entry.isListed);
   if (!mayBeName) return MAX_ENGLISH_COST;
