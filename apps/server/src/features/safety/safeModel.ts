@@ -34,6 +34,16 @@ export async function assertSafeText({ safetyModel }: Dependencies, text: string
   if (!isSafe) throw new ApiError('content_blocked');
 }
 
+/** The string values of json, decoded, so that an escape sequence hides no word. Invalid JSON is returned whole. */
+export function listJsonStrings(json: string): string[] {
+  const strings: string[] = [];
+  function collectString(_key: string, value: unknown): unknown {
+    if (typeof value === 'string') strings.push(value);
+    return value;
+  }
+  return v.is(v.pipe(v.string(), v.parseJson({ reviver: collectString })), json) ? strings : [json];
+}
+
 /** The model as every feature uses it: its text arrives in whole sentences that have passed the safety filter. */
 export function createSafeModel(
   dependencies: Dependencies,
@@ -47,7 +57,7 @@ export function createSafeModel(
       }
       const deltas = dependencies.aiModel.streamText(request);
       for await (const text of request.jsonSchema ? deltas : splitSentences(deltas)) {
-        await assertSafeText(dependencies, text, schoolMode);
+        await assertSafeText(dependencies, request.jsonSchema ? listJsonStrings(text).join('. ') : text, schoolMode);
         yield text;
       }
     },
