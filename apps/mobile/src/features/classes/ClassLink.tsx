@@ -1,3 +1,28 @@
-export function ClassLink(): null {
-  return null;
+import { endpoints, type LearnerClass } from '@coach/contract';
+import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '@/api/useApiQuery';
+import { Row } from '@/ui/Row';
+import { useResumeJoinLink } from './joinLink';
+
+function describeClass({ game, quizzes }: LearnerClass, t: TFunction): string {
+  if (game) return t('classes.gameIsOpen');
+  const count = quizzes.filter((quiz) => quiz.answerCount < quiz.questionCount).length;
+  return count > 0 ? t('classes.openTasks', { count }) : t('classes.title');
+}
+
+export function ClassLink(): ReactElement {
+  const { t } = useTranslation();
+  const schoolClass = useApiQuery(endpoints.getMyClass, {}).data?.schoolClass;
+  useResumeJoinLink();
+  return (
+    <Row
+      icon="school-outline"
+      title={schoolClass?.name ?? t('classes.title')}
+      subtitle={schoolClass ? describeClass(schoolClass, t) : t('classes.joinWithCode')}
+      onPress={() => router.push('/class')}
+    />
+  );
 }

@@ -1,0 +1,1 @@
+export { LiveGameScreen as default } from '@/features/classes/LiveGameScreen';

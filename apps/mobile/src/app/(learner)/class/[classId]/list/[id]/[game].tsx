@@ -1,0 +1,1 @@
+export { WordListGameScreen as default } from '@/features/classes/WordListGameScreen';

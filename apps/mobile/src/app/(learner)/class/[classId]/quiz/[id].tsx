@@ -1,0 +1,1 @@
+export { ClassQuizScreen as default } from '@/features/classes/ClassQuizScreen';

@@ -1,0 +1,1 @@
+export { MyClassScreen as default } from '@/features/classes/MyClassScreen';

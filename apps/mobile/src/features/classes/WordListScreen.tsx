@@ -1,0 +1,40 @@
+import { getOwnCardSource } from '@coach/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PlayButtons } from '@/features/audio/PlayButtons';
+import { AddToReviewButton } from '@/features/review/AddToReviewButton';
+import { SectionHeader } from '@/ui/Layout';
+import { Row } from '@/ui/Row';
+import { List, Screen } from '@/ui/Screen';
+import { useClassItemKey } from './useClassItemKey';
+import { useWordList } from './useWordList';
+import { WordListGames } from './WordListGames';
+
+export function WordListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const listKey = useClassItemKey();
+  const { query, practiceWords } = useWordList(listKey);
+  const list = query.data;
+  const cardSources = practiceWords.map(({ es, meaning }) => getOwnCardSource({ source: 'word', prompt: meaning, es }));
+
+  return (
+    <Screen
+      title={list?.title ?? t('classes.resources')}
+      isScrollable={false}
+      footer={cardSources.length > 0 && <AddToReviewButton sources={cardSources} />}
+    >
+      <List
+        ListHeaderComponent={
+          <>
+            <WordListGames {...listKey} />
+            {list && <SectionHeader title={t('classes.wordCount', { count: list.words.length })} />}
+          </>
+        }
+        data={list?.words}
+        renderItem={({ item }) => (
+          <Row isSpanish title={item.es} subtitle={item.meaning} trailing={<PlayButtons source={item.es} />} />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { hasErrorCode, subscribeToSocket, type ServerMessage, type SocketEndpoint } from '@coach/contract';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
+import { useApi, useIsOnline } from '@/api/useApi';
+import { useRefreshMembership } from './useRefreshMembership';
+
+/**
+ * Holds a class socket while the app is in front and online, and returns why it is disconnected, if it is.
+ * A locked phone's socket dies without a close event, so coming to the front always opens a new one.
+ */
+export function useSubscription<E extends SocketEndpoint>(
+  endpoint: E,
+  { classId, id }: { classId: string; id?: string },
+  onMessage: (message: ServerMessage<E>) => void,
+): Error | undefined {
+  const api = useApi();
+  const isOnline = useIsOnline();
+  const isInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const refreshMembership = useRefreshMembership();
+  const [error, setError] = useState<Error>();
+  const handleMessage = useEffectEvent(onMessage);
+
+  useEffect(() => {
+    if (!isOnline || !isInFront) return undefined;
+    return subscribeToSocket(api, endpoint, id ? { classId, id } : { classId }, {
+      onMessage(message) {
+        setError(undefined);
+        handleMessage(message);
+      },
+      onDisconnect(cause) {
+        setError(cause);
+        if (hasErrorCode(cause, 'forbidden')) void refreshMembership();
+      },
+    });
+  }, [api, endpoint, classId, id, isOnline, isInFront, refreshMembership]);
+
+  return error;
+}

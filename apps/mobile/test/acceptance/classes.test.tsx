@@ -1,0 +1,168 @@
+import { randomUUID } from 'node:crypto';
+import { act, screen, waitFor } from 'expo-router/testing-library';
+import {
+  createAccount,
+  createEmail,
+  openRoute,
+  pressControl,
+  renderApp,
+  renderSignedInApp,
+  restartApp,
+  typeText,
+} from '../app';
+import { createTestDevice } from '../createTestDevice';
+import { answerProfileSteps, signInWithCode } from '../flows';
+import { server, setUpServer } from '../server';
+
+setUpServer();
+afterEach(() => jest.restoreAllMocks());
+
+const QUESTIONS = [{ prompt: 'Hoy ___ en casa.', options: ['soy', 'estoy'], answerIndex: 1, pattern: 'ser_estar' }];
+const WORDS = Array.from({ length: 8 }, (_, index) => ({ es: `palabra ${index}`, meaning: `word ${index}` }));
+
+async function joinWithCode(code: string) {
+  await openRoute('/class');
+  await typeText('Class code', code);
+  await typeText('Your name in class', 'Student 1');
+  await pressControl('Join class');
+}
+
+/** Opens the page of a new class as its student. callAsTeacher names the same item id in every call. */
+async function openClassPage() {
+  const { teacher, classId, code } = await server.runCommand('createSchoolClass');
+  const session = await createAccount();
+  await server.runCommand('callEndpoint', session.token, 'joinClass', { code, displayName: 'Student 1' });
+  const device = await renderSignedInApp(session);
+  await openRoute('/class');
+  await screen.findByText('Board');
+
+  const key = { classId, id: randomUUID() };
+  const callAsTeacher = (name, input) => server.runCommand('callEndpoint', teacher.token, name, { ...key, ...input });
+  return { session, device, callAsTeacher };
+}
+
+it('acceptance check 6: wrong class code', async () => {
+  await renderSignedInApp(await createAccount());
+
+  await joinWithCode('ZZZZZZ');
+
+  expect(await screen.findByText('Class not found')).toBeOnTheScreen();
+});
+
+it('acceptance check 7: joining a class', async () => {
+  const { code } = await server.runCommand('createSchoolClass');
+  const session = await createAccount();
+  await renderSignedInApp(session);
+  await screen.findByText('Advertisement');
+
+  await joinWithCode(code);
+  await screen.findByText('Board');
+  await pressControl('Back');
+
+  await screen.findByText("Today's plan");
+  await waitFor(() => expect(screen.queryByText('Advertisement')).not.toBeOnTheScreen());
+  expect(await server.runCommand('callEndpoint', session.token, 'getEntitlements', {})).toMatchObject({
+    plan: 'class',
+    schoolMode: true,
+  });
+});
+
+it('opens a join link that arrived before sign-in, once', async () => {
+  jest.spyOn(jest.requireMock('expo-linking'), 'getLinkingURL').mockReturnValue('spanishcoach://class?code=ABC234');
+  renderApp(createTestDevice());
+
+  await pressControl('Get started');
+  await answerProfileSteps();
+  await signInWithCode(createEmail());
+
+  expect(await screen.findByLabelText('Class code')).toHaveDisplayValue('ABC234');
+  await pressControl('Back');
+  expect(screen.getByText("Today's plan")).toBeOnTheScreen();
+});
+
+it('shows a post that was missed offline after the reconnect', async () => {
+  const { device, callAsTeacher } = await openClassPage();
+  act(() => device.setOnline(false));
+  await callAsTeacher('createPost', { body: 'Examen el viernes' });
+
+  act(() => device.setOnline(true));
+
+  expect(await screen.findByText('Examen el viernes')).toBeOnTheScreen();
+});
+
+it('keeps a post that arrived live for reading offline', async () => {
+  const { device, callAsTeacher } = await openClassPage();
+  await callAsTeacher('createPost', { body: 'Examen el viernes' });
+  await screen.findByText('Examen el viernes');
+
+  act(() => device.setOnline(false));
+  restartApp(device);
+  await screen.findByText("Today's plan");
+  await openRoute('/class');
+
+  expect(screen.getByText('Examen el viernes')).toBeOnTheScreen();
+});
+
+describe("a teacher's word list", () => {
+  async function shareWordList() {
+    const { callAsTeacher } = await openClassPage();
+    await callAsTeacher('createResource', { title: 'Week 1', content: { kind: 'wordList', words: WORDS } });
+  }
+
+  it('becomes review cards', async () => {
+    await shareWordList();
+
+    await pressControl('Resources');
+    await pressControl(/Week 1/);
+    await pressControl('Add to review');
+    await openRoute('/review');
+
+    expect(await screen.findByText(/^word \d$/)).toBeOnTheScreen();
+  });
+
+  it('becomes an arcade game', async () => {
+    await shareWordList();
+
+    await pressControl('Games');
+    await pressControl('Word match');
+
+    expect(screen.getAllByText(/^palabra \d$/)).toHaveLength(5);
+  });
+});
+
+it('marks a quiz answer and shows the result', async () => {
+  const { callAsTeacher } = await openClassPage();
+  await callAsTeacher('createQuiz', { title: 'Ser o estar', dueDate: '2027-03-05', questions: QUESTIONS });
+
+  await pressControl('Tasks');
+  await pressControl(/Due 5 March/);
+  await pressControl('soy');
+  await screen.findByText('The answer is “estoy”');
+  await pressControl('Continue');
+
+  expect(await screen.findByLabelText('Handed in: 0/1')).toBeOnTheScreen();
+});
+
+it('keeps the points of a live game across a lost connection', async () => {
+  const { device, callAsTeacher } = await openClassPage();
+  await callAsTeacher('createGame', { title: 'Ser o estar', questions: QUESTIONS, questionSeconds: 20, teamCount: 0 });
+  await pressControl('Join the game');
+  await screen.findByText("You're in, Student 1");
+  await callAsTeacher('advanceGame', { phase: 'lobby', questionIndex: 0 });
+  await pressControl('estoy');
+  await screen.findByText('Answer sent');
+
+  act(() => device.setOnline(false));
+  await callAsTeacher('advanceGame', { phase: 'question', questionIndex: 0 });
+  act(() => device.setOnline(true));
+
+  expect(await screen.findByLabelText('Points: 1000')).toBeOnTheScreen();
+});
+
+it('returns to the join form when the teacher removes the student', async () => {
+  const { session, callAsTeacher } = await openClassPage();
+
+  await callAsTeacher('removeStudent', { userId: session.userId });
+
+  expect(await screen.findByLabelText('Class code')).toBeOnTheScreen();
+});
