@@ -26,6 +26,7 @@ export async function createBrowserDevice(): Promise<Device> {
     player: browserPlayer,
     microphone: browserMicrophone,
     pickPhoto,
+    sharePdf: async (html) => void open(URL.createObjectURL(new Blob([html], { type: 'text/html' }))),
     DatePicker: ({ label, value, minimumDate, onChange }) => (
       <input
         type="date"

@@ -3,12 +3,12 @@ import { createFakeMicrophone } from './fakeMicrophone';
 import { server } from './server';
 import { openSqliteDatabase } from './sqlite';
 
-/** Playback lasts until it is stopped. */
+/** Playback lasts until it is stopped or the test finishes it. */
 export function createFakePlayer(voiceId: string | undefined) {
   const playbacks = [];
   const startPlayback = (playback) =>
     new Promise<void>((resolve) => {
-      playbacks.push(playback);
+      playbacks.push({ ...playback, finish: resolve });
       playback.signal.addEventListener('abort', () => resolve());
     });
   return {
@@ -52,6 +52,7 @@ export function createTestDevice(overrides = {}) {
     playHaptic: jest.fn(),
     player: createFakePlayer('spanish-voice'),
     microphone: createFakeMicrophone(),
+    sharePdf: jest.fn(async () => undefined),
     DatePicker: () => null,
 
     setOnline(newIsOnline: boolean) {

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 import { openRoute, pressControl, renderSignedInApp } from './app';
 
 export async function startScenario(session, testDevice?) {
@@ -8,7 +8,7 @@ export async function startScenario(session, testDevice?) {
   return device;
 }
 
-/** The fake player never reaches the end of a clip, so the learner takes the turn by interrupting. */
+/** The fake player does not end a clip by itself, so the learner takes the turn by interrupting. */
 export async function takeTurn() {
   await pressControl('Interrupt');
   await screen.findByText('Your turn');
@@ -18,4 +18,20 @@ export async function speakTurn(device, seconds: number, silenceSeconds = 1) {
   await takeTurn();
   await device.microphone.emitSpeech(seconds);
   await device.microphone.emitSilence(silenceSeconds);
+}
+
+/** Lets each of the examiner's clips end, and answers each question, until the session is over. */
+export async function answerExaminer(device) {
+  for (;;) {
+    await waitFor(() => {
+      device.player.playbacks.forEach(({ finish }) => finish());
+      expect(screen.queryByLabelText('Pause') && !screen.queryByText('Your turn')).toBeFalsy();
+    });
+    if (!screen.queryByText('Your turn')) return;
+
+    const playbackCount = device.player.playbacks.length;
+    await device.microphone.emitSpeech(3);
+    await pressControl("I've finished");
+    await waitFor(() => expect(device.player.playbacks.length).toBeGreaterThan(playbackCount));
+  }
 }

@@ -5,6 +5,7 @@ import type { Dependencies } from './dependencies';
 import { addChatRoutes } from './features/chat/routes';
 import { addClassRoutes } from './features/classes/routes';
 import { addCoachRoutes } from './features/coach/routes';
+import { addExamRoutes } from './features/exam/routes';
 import { addImageRoutes } from './features/images/routes';
 import { addLiveRoutes } from './features/live/routes';
 import { addPushRoutes } from './features/push/routes';
@@ -35,6 +36,7 @@ export async function buildServer(dependencies: Dependencies): Promise<FastifyIn
   addChatRoutes(router, dependencies);
   addClassRoutes(router, dependencies);
   addCoachRoutes(router, dependencies);
+  addExamRoutes(router, dependencies);
   addImageRoutes(router, dependencies);
   addLiveRoutes(router, dependencies);
   addPushRoutes(router, dependencies);

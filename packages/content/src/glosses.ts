@@ -26,7 +26,7 @@ let entriesByForm: Map<string, Gloss['entry'][]> | undefined;
 function findEntries(form: string): Gloss['entry'][] {
   if (!entriesByForm) {
     entriesByForm = new Map();
-    for (const entry of [...(glossary as GlossaryEntry[]), ...listAllItems()]) {
+    for (const entry of [...listAllItems(), ...(glossary as GlossaryEntry[])]) {
       const forms = [entry.es, ...(('forms' in entry && entry.forms) || [])];
       for (const key of forms) entriesByForm.set(key, [...(entriesByForm.get(key) ?? []), entry]);
     }

@@ -1,5 +1,6 @@
 export * from './cues';
 export * from './dialogues';
+export * from './exam';
 export * from './exercises/arcade';
 export * from './exercises/drill';
 export * from './exercises/exercise';

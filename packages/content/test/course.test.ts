@@ -15,6 +15,7 @@ import placementQuestions from '../data/placement.json';
 import * as course from '../src';
 import * as schemas from '../src/schemas';
 import { listSkillTasks } from '../src/skills';
+import * as speakingSchemas from '../src/speakingSchemas';
 
 const items = course.listAllItems();
 const lessons = LEVELS.flatMap(course.listLessons);
@@ -23,6 +24,9 @@ const stories = LEVELS.map(course.getStory);
 const chapters = stories.flatMap((story) => story.chapters);
 const dialogues = course.listDialogues();
 const skillTasks = LEVELS.flatMap(listSkillTasks);
+const scenarios = course.listScenarios();
+const examQuestions = course.listExamQuestions();
+const rolePlays = course.listRolePlays();
 const passages = skillTasks.filter(({ type }) => type !== 'writing');
 const gapQuestions = [...placementQuestions, ...notes.flatMap(({ exercises }) => exercises)];
 const comprehensionQuestions = [...chapters, ...passages].flatMap(({ questions }) => questions);
@@ -58,13 +62,27 @@ describe('structure', () => {
     ['glossary entries', schemas.glossaryEntrySchema, glossary],
     ['dialogues', schemas.dialogueSchema, dialogues],
     ['skill tasks', schemas.skillTaskSchema, skillTasks],
+    ['scenarios', speakingSchemas.scenarioSchema, [...scenarios, ...listIds(dialogues).map(course.findScenario)]],
+    ['exam topics', speakingSchemas.examTopicSchema, course.listExamTopics()],
+    ['exam questions', speakingSchemas.examQuestionSchema, examQuestions],
+    ['role-plays', speakingSchemas.rolePlaySchema, rolePlays],
   ])('has %s that match their schema', (_, schema, entries) => {
     expect(
       v.safeParse(v.array(schema), entries).issues?.map((issue) => `${v.getDotPath(issue)}: ${issue.message}`),
     ).toBeUndefined();
   });
 
-  const ids = listIds([...items, ...lessons, ...notes, ...chapters, ...dialogues, ...skillTasks]);
+  const ids = listIds([
+    ...items,
+    ...lessons,
+    ...notes,
+    ...chapters,
+    ...dialogues,
+    ...skillTasks,
+    ...scenarios,
+    ...examQuestions,
+    ...rolePlays,
+  ]);
 
   it('has unique ids', () => {
     expect(findDuplicates(ids)).toEqual([]);
@@ -146,6 +164,20 @@ it('has only Spanish that passes the grammar checker', async () => {
     ...listSpanish(chapters.flatMap(({ paragraphs }) => paragraphs)),
     ...listSpanish(dialogues.flatMap(({ setting, lines }) => [setting, ...lines])),
     ...skillTasks.flatMap((task) => task.sentences ?? listSpanish([task.instructions, ...task.usefulPhrases])),
+    ...scenarios.flatMap(({ opening, setting, goals }) => [
+      opening,
+      setting.es,
+      ...goals.map(({ example }) => example.es),
+    ]),
+    ...examQuestions.flatMap((question) => [
+      question.rephrasing,
+      question.sampleAnswer,
+      ...listSpanish([question, ...question.followUps, ...question.usefulPhrases]),
+    ]),
+    ...rolePlays.flatMap(({ turns, unseenQuestions }) => [
+      ...unseenQuestions,
+      ...turns.flatMap(({ examiner, sampleAnswer }) => [examiner, sampleAnswer]),
+    ]),
     ...items.map(course.getSpokenHeadword),
     ...gapQuestions.map(({ prompt, answer }) => course.fillGap(prompt, answer)),
     ...comprehensionQuestions.flatMap(({ prompt, answer, distractors }) => [prompt, answer, ...distractors]),

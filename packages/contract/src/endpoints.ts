@@ -2,6 +2,7 @@ import { chatEndpoints } from './chat';
 import { classEndpoints } from './classes';
 import { coachEndpoints } from './coach';
 import { entitlementEndpoints } from './entitlements';
+import { examEndpoints } from './exam';
 import { imageEndpoints } from './images';
 import { liveEndpoints } from './live';
 import { pushEndpoints } from './push';
@@ -15,6 +16,7 @@ export const endpoints = {
   ...classEndpoints,
   ...coachEndpoints,
   ...entitlementEndpoints,
+  ...examEndpoints,
   ...imageEndpoints,
   ...liveEndpoints,
   ...pushEndpoints,

@@ -7,6 +7,7 @@ export * from './endpoint';
 export * from './endpoints';
 export * from './entitlements';
 export * from './errors';
+export * from './exam';
 export * from './fields';
 export * from './images';
 export * from './live';

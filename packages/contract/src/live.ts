@@ -18,7 +18,7 @@ const turnSchema = v.object({
   timing: v.optional(v.object({ durationMs: countSchema, pauseCount: countSchema })),
   /** In an exam, on the coach's turns: the index of the prompt, and what the turn does with it. */
   prompt: v.optional(
-    v.object({ index: countSchema, kind: v.picklist(['question', 'repetition', 'followUp', 'closing']) }),
+    v.object({ index: countSchema, kind: v.picklist(['question', 'repetition', 'support', 'followUp', 'closing']) }),
   ),
 });
 

@@ -13,7 +13,7 @@ export interface CardSource {
 
 export interface Card {
   id: string;
-  /** The earliest cardAdded event. It is missing while only later events have arrived. */
+  /** The latest cardAdded event, so that an own card can be edited. It is missing until one has arrived. */
   added?: EventStamp & { ownCard?: OwnCard };
   grades: (EventStamp & { grade: Grade })[];
   undoneGradeIds: string[];
@@ -36,7 +36,7 @@ function applyCardEvent(card: Card, event: CardEvent): Card {
   switch (event.type) {
     case 'cardAdded': {
       const addition = { ...getEventStamp(event), ownCard: event.ownCard };
-      return { ...card, added: insertInEventOrder(card.added ? [card.added] : [], addition)[0] };
+      return { ...card, added: insertInEventOrder(card.added ? [card.added] : [], addition).at(-1) };
     }
     case 'cardGraded':
       return { ...card, grades: insertInEventOrder(card.grades, { ...getEventStamp(event), grade: event.grade }) };

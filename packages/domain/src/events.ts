@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { EXAM_LEVELS } from './exam';
 import { GOALS, LEVELS, UI_LANGS } from './learner';
 import { localDateSchema } from './localDate';
 import { MISTAKE_PATTERNS } from './mistakePatterns';
@@ -21,12 +22,13 @@ const profileSchema = v.strictObject({
   goal: v.picklist(GOALS),
   level: v.picklist(LEVELS),
   examDate: v.nullable(localDateSchema),
+  examLevel: v.picklist(EXAM_LEVELS),
   showsVos: v.boolean(),
 });
 
 const ownCardSchema = v.strictObject({
-  source: v.picklist(['correction', 'word']),
-  /** The front: the sentence as the learner wrote it, or the meaning of a word. */
+  source: v.picklist(['correction', 'word', 'answer']),
+  /** The front: the sentence as the learner wrote it, the meaning of a word, or an exam question. */
   prompt: text,
   es: text,
   note: v.optional(text),

@@ -4,6 +4,7 @@ export * from './cards';
 export * from './dailyPlan';
 export * from './events';
 export * from './exam';
+export * from './examScore';
 export * from './fluency';
 export * from './learner';
 export * from './localDate';

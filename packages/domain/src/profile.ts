@@ -6,7 +6,14 @@ export interface ProfileState {
   stamps: Partial<Record<keyof Profile, EventStamp>>;
 }
 
-const DEFAULT_PROFILE: Profile = { uiLang: 'en', goal: 'general', level: 'A1', examDate: null, showsVos: false };
+const DEFAULT_PROFILE: Profile = {
+  uiLang: 'en',
+  goal: 'general',
+  level: 'A1',
+  examDate: null,
+  examLevel: 'higher',
+  showsVos: false,
+};
 
 /** The latest event wins field by field, so two phones can change different settings offline. */
 export function applyProfileEvent(state: ProfileState, event: LearnerEvent): ProfileState {

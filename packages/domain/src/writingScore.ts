@@ -50,12 +50,14 @@ function computeRange({ tenses, connectors, lemmaCountsByLevel }: TextFeatures, 
   return (tenseRange + connectorRange + computeAttainment(levelLemmaCount, TARGET_LEVEL_LEMMA_COUNT)) / 3;
 }
 
-/** 0–100: length × (65 × accuracy + 35 × range). */
+/** 0–100: length² × (65 × accuracy + 35 × range). */
 export function computeWritingScore(
   features: TextFeatures,
   errorCount: number,
   task: { level: Level; targetWordCount: number },
 ): number {
   const length = computeAttainment(countEffectiveWords(features), task.targetWordCount);
-  return Math.round(length * (65 * computeAccuracy(features, errorCount) + 35 * computeRange(features, task.level)));
+  return Math.round(
+    length ** 2 * (65 * computeAccuracy(features, errorCount) + 35 * computeRange(features, task.level)),
+  );
 }

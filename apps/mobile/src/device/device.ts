@@ -40,5 +40,7 @@ export interface Device {
   player: Player;
   microphone: Microphone;
   pickPhoto(source: PhotoSource): Promise<PickedPhoto>;
+  /** Prints html to a PDF and opens the share sheet. */
+  sharePdf(html: string): Promise<void>;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -12,3 +12,7 @@ export function findRecording({ database }: LocalStore, fileName: string): Uint8
 export function listRecordingNames({ database }: LocalStore): string[] {
   return database.query<{ file_name: string }>('select file_name from recordings').map((row) => row.file_name);
 }
+
+export function hasRecording({ database }: LocalStore, fileName: string): boolean {
+  return database.query('select 1 from recordings where file_name = ?', [fileName]).length > 0;
+}

@@ -8,7 +8,7 @@ import { typography } from './theme';
 
 const ACCENT_KEYS = ['á', 'é', 'í', 'ó', 'ú', 'ñ', '¿', '¡', 'ü'];
 
-interface SpanishFieldProps extends Omit<TextFieldProps, 'ref'> {
+export interface SpanishFieldProps extends Omit<TextFieldProps, 'ref'> {
   value: string;
   onChangeText: (text: string) => void;
 }

@@ -1,7 +1,7 @@
-import { screen } from 'expo-router/testing-library';
-import { createAccount, pressControl } from '../app';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { createAccount, openRoute, pressControl, renderSignedInApp } from '../app';
 import { server, setUpServer } from '../server';
-import { startScenario, takeTurn } from '../speaking';
+import { answerExaminer, startScenario, takeTurn } from '../speaking';
 
 setUpServer();
 
@@ -13,6 +13,8 @@ describe('acceptance check 4: live talk allowance', () => {
     await server.runCommand('setExtraLiveSeconds', session.userId, extraSeconds);
     const device = await startScenario(session);
     await takeTurn();
+    await pressControl('Push to talk');
+    fireEvent(screen.getByText('Hold to talk'), 'pressIn');
     await device.microphone.emitSpeech(20);
     return () => server.runCommand('callEndpoint', session.token, 'getEntitlements', {});
   }
@@ -34,4 +36,18 @@ describe('acceptance check 4: live talk allowance', () => {
 
     expect(await getEntitlements()).toMatchObject({ extraLiveSeconds: 590, quotas: { liveSeconds: { used: 2100 } } });
   });
+});
+
+it('acceptance check 10: mock exam', async () => {
+  const device = await renderSignedInApp(await createAccount());
+  await openRoute('/exam/mock');
+  await pressControl('Start the mock');
+  await answerExaminer(device);
+  await screen.findByText('Estimated mark');
+
+  await openRoute('/exam/history');
+  await pressControl(/Full mock/);
+
+  await screen.findByText('Estimated mark');
+  expect(screen.getAllByLabelText(/^(Communication|Fluency|Vocabulary|Accuracy|Range of tenses)$/)).toHaveLength(5);
 });

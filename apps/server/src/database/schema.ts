@@ -1,5 +1,15 @@
-import type { ChatExchange, CoachAnswer, Correction, LiveSession, Picture, SkillAttempt } from '@coach/contract';
-import type { LearnerEvent, LocalDate, Progress, QuotaKind, UiLang } from '@coach/domain';
+import type {
+  ChatExchange,
+  CoachAnswer,
+  Correction,
+  ExamAttemptSummary,
+  ExamPrompt,
+  ExamReport,
+  LiveSession,
+  Picture,
+  SkillAttempt,
+} from '@coach/contract';
+import type { ExamLevel, LearnerEvent, LocalDate, Progress, QuotaKind, UiLang } from '@coach/domain';
 import type { Generated, JSONColumnType, Kysely } from 'kysely';
 import type { ClassTables } from '../features/classes/tables';
 
@@ -52,6 +62,20 @@ export interface Tables extends ClassTables {
     connectionId: string | null;
     startedAt: Date;
     updatedAt: Date;
+  };
+  examAttempts: Omit<ExamAttemptSummary, 'result'> & {
+    userId: string;
+    sequence: Generated<string>;
+    examLevel: ExamLevel;
+    topicId: string | null;
+    homeworkId: string | null;
+    prompts: JSONColumnType<ExamPrompt[]>;
+    report: JSONColumnType<ExamReport | null, string | undefined>;
+    /** The figures of report, for lists. */
+    result: JSONColumnType<ExamAttemptSummary['result'], string | undefined>;
+    /** The length of the transcript when report was made. */
+    reportedTurnCount: Generated<number>;
+    createdAt: Date;
   };
   coachAnswers: { userId: string; id: string; answer: JSONColumnType<CoachAnswer> };
   images: { userId: string; id: string; jpeg: Buffer };

@@ -7,6 +7,7 @@ import { getLocales, getTimeZone } from 'react-native-localize';
 import type { SqlDatabase } from '../database';
 import type { Device, HapticKind, Keychain } from '../device';
 import { NativeDatePicker } from './NativeDatePicker';
+import { sharePdf } from './nativeDocuments';
 import { createNativeMicrophone } from './nativeMicrophone';
 import { pickPhoto } from './nativePhotos';
 import { createNativePlayer } from './nativePlayer';
@@ -59,6 +60,7 @@ export function createNativeDevice(): Device {
     player: createNativePlayer(),
     microphone: createNativeMicrophone(),
     pickPhoto,
+    sharePdf,
     DatePicker: NativeDatePicker,
   };
 }

@@ -1,7 +1,7 @@
 import { buildDrill, listVerbSet, startRun, VERB_SETS, type VerbSet } from '@coach/content';
-import type { Tense } from '@coach/spanish';
+import { TENSES, type Tense } from '@coach/spanish';
 import { useLocalSearchParams } from 'expo-router';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MOODS, TENSE_GROUPS } from '@/features/conjugator/tenseGroups';
 import { RunScreen } from '@/features/exercises/RunScreen';
@@ -28,8 +28,12 @@ export function DrillScreen(): ReactElement {
   const lang = useMeaningLang();
   const showToast = useShowToast();
   const { showsVos } = useProfile();
-  const { infinitive } = useLocalSearchParams<{ infinitive?: string }>();
-  const [{ verbSet, tenses }, setSettings] = useLearnerDocument(drillSettingsDocument);
+  const { infinitive, ...params } = useLocalSearchParams<{ infinitive?: string; tense?: string }>();
+  const [savedSettings, saveSettings] = useLearnerDocument(drillSettingsDocument);
+  const linkedTense = TENSES.find((tense) => tense === params.tense);
+  const [{ verbSet, tenses }, setSettings] = useState(
+    linkedTense ? { ...savedSettings, tenses: [linkedTense] } : savedSettings,
+  );
   const [run, setRun] = useDrillRun();
 
   function toggleTense(tense: Tense): void {
@@ -40,6 +44,7 @@ export function DrillScreen(): ReactElement {
   }
 
   function startDrill(): void {
+    saveSettings({ verbSet, tenses });
     const infinitives = infinitive ? [infinitive] : listVerbSet(verbSet);
     const exercises = buildDrill(
       { infinitives, tenses, showsVos, exerciseCount: EXERCISE_COUNT },

@@ -3,6 +3,7 @@ import { buildDailyPlan, type PlanPart } from '@coach/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/device/useToday';
+import { useExamPlanEntry } from '@/features/exam/useExamPlanEntry';
 import { useDueCardCount, useProfile, useProgress } from '@/store/useProgress';
 
 export interface PlanEntry {
@@ -57,10 +58,12 @@ export function useDailyPlan(): PlanEntry[] {
     story: useStoryDetails(),
   };
   const parts = buildDailyPlan(useProgress('activityLog'), useToday(), details);
-  return parts.map(({ kind, isDone }) => ({
+  const entries = parts.map(({ kind, isDone }) => ({
     ...details[kind],
     isDone,
     title: t(`home.${kind}`),
     actionLabel: t(`home.${kind}Action`),
   }));
+  const examEntry = useExamPlanEntry();
+  return examEntry ? [...entries, examEntry] : entries;
 }

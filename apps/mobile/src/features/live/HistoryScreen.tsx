@@ -5,34 +5,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestStatus } from '@/api/RequestStatus';
 import { useApiQuery } from '@/api/useApiQuery';
-import { formatDate, SHORT_DATE_FORMAT } from '@/i18n/formatDate';
+import { formatDate } from '@/i18n/formatDate';
 import { useUiLang } from '@/i18n/LanguageProvider';
-import { BarChart } from '@/ui/BarChart';
 import { EmptyState } from '@/ui/EmptyState';
-import { Block } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
 import { List, Screen } from '@/ui/Screen';
+import { ScoreHistoryChart } from './ScoreHistoryChart';
 import { formatSeconds } from './session/SessionScreen';
-
-const MAX_BAR_COUNT = 6;
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const uiLang = useUiLang();
   const query = useApiQuery(endpoints.listLiveSessions, {});
-  const bars = (query.data ?? [])
-    .flatMap(({ fluencyScore, localDate }) => (fluencyScore === null ? [] : { value: fluencyScore, localDate }))
-    .slice(0, MAX_BAR_COUNT)
-    .map(({ value, localDate }) => ({ value, label: formatDate(localDate, uiLang, SHORT_DATE_FORMAT) }))
-    .reverse();
+  const entries = query.data?.map(({ localDate, fluencyScore }) => ({ localDate, score: fluencyScore })) ?? [];
 
   return (
     <Screen title={t('common.history')} isScrollable={false}>
-      {bars.length > 0 && (
-        <Block hasRule>
-          <BarChart title={t('live.fluency')} bars={bars} maxValue={100} />
-        </Block>
-      )}
+      <ScoreHistoryChart title={t('live.fluency')} entries={entries} />
       <List
         data={query.data}
         renderItem={({ item: { id, scenarioId, localDate, seconds, fluencyScore } }) => (

@@ -18,6 +18,12 @@ export function PracticeScreen(): ReactElement {
         onPress={() => router.push('/live')}
       />
       <Row
+        icon="school-outline"
+        title={t('exam.title')}
+        subtitle={t('exam.summary')}
+        onPress={() => router.push('/exam')}
+      />
+      <Row
         icon="cards-outline"
         title={t('review.title')}
         subtitle={t('review.due', { count: dueCount })}

@@ -13,6 +13,7 @@ import { SpanishText, Text } from '@/ui/Text';
 
 /** Successive reviews of an item test it in each of these ways. */
 const DIRECTIONS = ['recallMeaning', 'recallSpanish', 'recallHeard'] as const;
+const OWN_CARD_DIRECTIONS = { word: 'recallSpanish', correction: 'recallFix', answer: 'recallAnswer' } as const;
 
 function ItemFront({ item, reviewCount }: { item: Item; reviewCount: number }): ReactElement {
   const { t } = useTranslation();
@@ -32,13 +33,12 @@ function ItemFront({ item, reviewCount }: { item: Item; reviewCount: number }): 
 
 function OwnFlashcard({ ownCard, isRevealed }: { ownCard: OwnCard; isRevealed: boolean }): ReactElement {
   const { t } = useTranslation();
-  const isCorrection = ownCard.source === 'correction';
-  const Prompt = isCorrection ? SpanishText : Text;
+  const Prompt = ownCard.source === 'word' ? Text : SpanishText;
   return (
     <>
       <Block hasRule={isRevealed} gap="sm">
         <Text variant="label" color="accent">
-          {t(isCorrection ? 'review.recallFix' : 'review.recallSpanish')}
+          {t(`review.${OWN_CARD_DIRECTIONS[ownCard.source]}`)}
         </Text>
         <Prompt variant="heading">{ownCard.prompt}</Prompt>
       </Block>

@@ -2,17 +2,16 @@ import { findWordSpans } from '@coach/content';
 import { endpoints, MAX_WRITING_LENGTH, type SkillAttempt, type SkillPrompt } from '@coach/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { RequestError } from '@/api/RequestStatus';
 import { useApi } from '@/api/useApi';
 import { useToday } from '@/device/useToday';
 import { useChargedMutation } from '@/features/plans/useChargedMutation';
 import { useMeaningLang, useUiLang } from '@/i18n/LanguageProvider';
 import { Button } from '@/ui/Button';
+import { EssayField } from '@/ui/EssayField';
 import { Block, SectionHeader } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
-import { SpanishField } from '@/ui/SpanishField';
 import { Text } from '@/ui/Text';
 import { AttemptView } from './AttemptView';
 import { useTaskDraft } from './useTaskDraft';
@@ -54,15 +53,12 @@ export function WritingTask({ task }: { task: Extract<SkillPrompt, { type: 'writ
     >
       <Block>
         <Text>{task.instructions[uiLang]}</Text>
-        <SpanishField
+        <EssayField
           label={t('skills.textLabel')}
-          isLabelHidden
-          multiline
           value={draft.text}
           onChangeText={(text) => updateDraft({ text })}
           readOnly={submission.isPending}
-          error={isTooLong ? t('common.tooLong', { length: draft.text.length, limit: MAX_WRITING_LENGTH }) : undefined}
-          style={styles.field}
+          limit={MAX_WRITING_LENGTH}
         />
         <Text variant="caption" color="muted">
           {t('skills.wordCount', { written: findWordSpans(draft.text).length, target: task.targetWordCount })}
@@ -75,5 +71,3 @@ export function WritingTask({ task }: { task: Extract<SkillPrompt, { type: 'writ
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ field: { minHeight: 170, maxHeight: 260, textAlignVertical: 'top' } });

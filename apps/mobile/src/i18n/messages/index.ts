@@ -9,6 +9,7 @@ export { diagnosis } from './diagnosis';
 export { dialogues } from './dialogues';
 export { drill } from './drill';
 export { errors } from './errors';
+export { exam } from './exam';
 export { exercises } from './exercises';
 export { home } from './home';
 export { images } from './images';

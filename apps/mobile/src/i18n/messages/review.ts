@@ -47,4 +47,9 @@ export const review = {
   },
   add: { en: 'Add to review', es: 'Añadir al repaso', pt: 'Adicionar à revisão' },
   added: { en: 'In your review', es: 'En tu repaso', pt: 'Na sua revisão' },
+  recallAnswer: {
+    en: 'Say your answer aloud',
+    es: 'Di tu respuesta en voz alta',
+    pt: 'Diga a sua resposta em voz alta',
+  },
 } satisfies MessageGroup;

@@ -4,15 +4,14 @@ import type { TextAnalysis } from '@coach/grammar';
 
 const REPETITION_LENGTH = 3;
 
-/** A word is original unless it ends a sequence of REPETITION_LENGTH words that has occurred before. */
-function countOriginalWords(words: string[]): number {
-  const sequences = words.map((_, index) =>
-    words.slice(Math.max(index + 1 - REPETITION_LENGTH, 0), index + 1).join(' '),
-  );
-  return new Set(sequences).size;
+/** For each Spanish word, the REPETITION_LENGTH words that end with it. A word whose sequence recurs is a repetition. */
+export function listWordSequences(analysis: TextAnalysis): string[] {
+  const words = analysis.words.filter(({ isSpanish }) => isSpanish).map(({ text }) => text.toLowerCase());
+  return words.map((_, index) => words.slice(Math.max(index + 1 - REPETITION_LENGTH, 0), index + 1).join(' '));
 }
 
-export function measureText({ words, tenseCounts, connectors }: TextAnalysis): TextFeatures {
+export function measureText(analysis: TextAnalysis): TextFeatures {
+  const { words, tenseCounts, connectors } = analysis;
   const spanishWords = words.filter(({ isSpanish }) => isSpanish);
   const lemmas = new Set(spanishWords.map(({ lemma }) => lemma));
   const lemmaCountsByLevel = { A1: 0, A2: 0, B1: 0, B2: 0 };
@@ -23,7 +22,7 @@ export function measureText({ words, tenseCounts, connectors }: TextAnalysis): T
 
   return {
     wordCount: spanishWords.length,
-    originalWordCount: countOriginalWords(spanishWords.map(({ text }) => text.toLowerCase())),
+    originalWordCount: new Set(listWordSequences(analysis)).size,
     lemmaCount: lemmas.size,
     finiteVerbCount: Object.values(tenseCounts).reduce((sum, count) => sum + count, 0),
     tenses: Object.keys(tenseCounts),

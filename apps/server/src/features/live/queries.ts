@@ -14,6 +14,7 @@ interface ConnectionKey {
   connectionId: string;
 }
 
+/** A session that is resumed on a later day counts for that day. */
 export async function insertSession(
   database: Database,
   userId: string,
@@ -23,7 +24,7 @@ export async function insertSession(
   await database
     .insertInto('liveSessions')
     .values({ ...session, userId, state: 'connecting', startedAt: now, updatedAt: now })
-    .onConflict((conflict) => conflict.doNothing())
+    .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet({ localDate: session.localDate }))
     .execute();
 }
 

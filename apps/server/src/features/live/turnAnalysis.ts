@@ -1,12 +1,17 @@
 import type { Correction, Turn } from '@coach/contract';
 import { computeFluency, type Fluency, type TextFeatures, type UiLang } from '@coach/domain';
+import type { TextAnalysis } from '@coach/grammar';
 import type { Dependencies } from '../../dependencies';
 import { findCorrections } from '../corrections/service';
 import { measureText } from '../corrections/textFeatures';
 
 export type CheckedTurn = Turn & { corrections: Correction[] };
 
-export function checkTurns(dependencies: Dependencies, turns: Turn[], uiLang: UiLang): Promise<CheckedTurn[]> {
+export function checkTurns<T extends Turn>(
+  dependencies: Dependencies,
+  turns: T[],
+  uiLang: UiLang,
+): Promise<(T & CheckedTurn)[]> {
   return Promise.all(
     turns.map(async (turn) => {
       const corrections = await findCorrections(dependencies, turn.text, {
@@ -18,8 +23,12 @@ export function checkTurns(dependencies: Dependencies, turns: Turn[], uiLang: Ui
   );
 }
 
-export function measureTurns({ grammarChecker }: Dependencies, turns: Turn[]): TextFeatures {
-  return measureText(grammarChecker.analyzeText(turns.map(({ text }) => text).join('.\n')));
+export function analyzeTurns({ grammarChecker }: Dependencies, turns: Turn[]): TextAnalysis {
+  return grammarChecker.analyzeText(turns.map(({ text }) => text).join('.\n'));
+}
+
+export function measureTurns(dependencies: Dependencies, turns: Turn[]): TextFeatures {
+  return measureText(analyzeTurns(dependencies, turns));
 }
 
 export function countErrors(turns: CheckedTurn[]): number {

@@ -100,7 +100,12 @@ export const sessionMachine = setup({
               assign({ clips: [], clipIndex: 0, playbackRate: PLAYBACK_RATES.normal, hasAllClips: false }),
             ],
           },
-          { actions: assign(({ event }) => ({ turns: event.turns, partialTurn: undefined, hasAllClips: true })) },
+          {
+            actions: [
+              'keepRecording',
+              assign(({ event }) => ({ turns: event.turns, partialTurn: undefined, hasAllClips: true })),
+            ],
+          },
         ],
         interim: {
           actions: assign(({ event }) => ({
@@ -196,7 +201,7 @@ export const sessionMachine = setup({
             },
           },
         },
-        ending: { on: { turns: {}, disconnected: '#session.ended' } },
+        ending: { on: { turns: { actions: 'keepRecording' }, disconnected: '#session.ended' } },
       },
     },
     /** By the learner, by an interruption, or by context.error. */

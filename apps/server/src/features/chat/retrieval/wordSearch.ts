@@ -33,9 +33,12 @@ export function findMentionedItems(normalizedText: string): Item[] {
     .filter((phraseWords) => phraseWords.some(isSubjectWord))
     .map((phraseWords) => phraseWords.join(' '))
     .sort((a, b) => b.length - a.length);
-  return phrases.flatMap(
-    (phrase) => itemsByTerm.get(phrase) ?? findLemmaCandidates(phrase).flatMap((lemma) => itemsByTerm.get(lemma) ?? []),
-  );
+  return phrases.flatMap((phrase) => {
+    const items =
+      itemsByTerm.get(phrase) ?? findLemmaCandidates(phrase).flatMap((lemma) => itemsByTerm.get(lemma) ?? []);
+    const spanishMatches = items.filter(({ es }) => es === phrase);
+    return spanishMatches.length > 0 ? spanishMatches : items;
+  });
 }
 
 /** The verb forms in text, wrongly regularized ones included. */

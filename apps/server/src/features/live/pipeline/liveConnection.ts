@@ -241,6 +241,7 @@ export class LiveConnection {
 
   private async endSession(reason: 'learner' | 'quota'): Promise<void> {
     await this.stopAndSave('paused');
+    this.socket.sendMessage({ type: 'turns', turns: this.turns, isCoachSpeaking: false });
     this.announceEnd(reason);
   }
 

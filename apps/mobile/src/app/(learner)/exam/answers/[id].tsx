@@ -1,0 +1,1 @@
+export { MyAnswerScreen as default } from '@/features/exam/answers/MyAnswerScreen';

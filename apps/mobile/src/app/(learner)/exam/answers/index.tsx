@@ -1,0 +1,1 @@
+export { MyAnswersScreen as default } from '@/features/exam/answers/MyAnswersScreen';

@@ -1,0 +1,1 @@
+export { ExamHistoryScreen as default } from '@/features/exam/ExamHistoryScreen';

@@ -1,0 +1,1 @@
+export { ExamReportScreen as default } from '@/features/exam/report/ExamReportScreen';

@@ -1,0 +1,1 @@
+export { RolePlayScreen as default } from '@/features/exam/RolePlayScreen';

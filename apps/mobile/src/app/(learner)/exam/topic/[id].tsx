@@ -1,0 +1,1 @@
+export { ExamTopicScreen as default } from '@/features/exam/ExamTopicScreen';

@@ -1,0 +1,94 @@
+import { findRolePlay } from '@coach/content';
+import { endpoints, type ExamPrompt, type RequestInput, type Turn } from '@coach/contract';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '@/api/useApi';
+import { useToday } from '@/device/useToday';
+import { encodeWav } from '@/features/audio/pcm';
+import type { EndReason } from '@/features/live/session/sessionMachine';
+import { SessionScreen } from '@/features/live/session/SessionScreen';
+import { TurnView } from '@/features/live/TurnView';
+import { useUiLang } from '@/i18n/LanguageProvider';
+import { saveRecording } from '@/store/recordings';
+import { useLearnerStore, useTrySave } from '@/store/useDocument';
+import { useProfile } from '@/store/useProgress';
+import { Icon } from '@/ui/Icon';
+import { Block } from '@/ui/Layout';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { Row } from '@/ui/Row';
+import { SpanishText, Text } from '@/ui/Text';
+import { HiddenText } from './HiddenText';
+
+export type AttemptRequest = Pick<RequestInput<typeof endpoints.createExamAttempt>, 'id' | 'mode' | 'contentId'>;
+
+export function getRecordingName(attemptId: string, turnIndex: number): string {
+  return `exam-${attemptId}-${turnIndex}.wav`;
+}
+
+function CurrentPrompt({ prompts, turn }: { prompts: ExamPrompt[]; turn: Turn }): ReactElement {
+  const { t } = useTranslation();
+  const uiLang = useUiLang();
+  const index = Math.min(turn.prompt?.index ?? 0, prompts.length - 1);
+  const { rolePlayId, turnIndex = -1 } = prompts[index] ?? {};
+  const rolePlay = findRolePlay(rolePlayId);
+  const label = t('onboarding.questionNumber', { number: index + 1, total: prompts.length });
+  const text = <SpanishText>{turn.text}</SpanishText>;
+  return (
+    <>
+      <Block hasRule background="accentSurface" margin={<Icon name="account-voice" />}>
+        <Text variant="heading">{label}</Text>
+        <ProgressBar label={label} fraction={index / prompts.length} />
+        {rolePlay && <Text color="muted">{rolePlay.setting[uiLang]}</Text>}
+        {turn.prompt?.kind === 'support' ? text : <HiddenText label={t('exam.showQuestion')}>{text}</HiddenText>}
+      </Block>
+      {rolePlay?.turns[turnIndex]?.points.map(({ instruction }) => (
+        <Row key={instruction.en} icon="arrow-right-bold" title={instruction[uiLang]} />
+      ))}
+    </>
+  );
+}
+
+interface ExamSessionProps {
+  title: string;
+  attempt: AttemptRequest;
+  /** reason is undefined when the attempt never reached the server. */
+  onEnd: (reason: EndReason | undefined) => void;
+}
+
+export function ExamSession({ title, attempt, onEnd }: ExamSessionProps): ReactElement {
+  const api = useApi();
+  const store = useLearnerStore();
+  const trySave = useTrySave();
+  const localDate = useToday();
+  const { examLevel } = useProfile();
+  const { homeworkId } = useLocalSearchParams<{ homeworkId?: string }>();
+  const [prompts, setPrompts] = useState<ExamPrompt[]>();
+
+  function renderTurns(turns: Turn[], partialTurn: Turn | undefined): ReactElement {
+    const examinerTurn = turns.findLast(({ prompt }) => prompt);
+    return (
+      <>
+        {prompts && examinerTurn && <CurrentPrompt key={examinerTurn.text} prompts={prompts} turn={examinerTurn} />}
+        {partialTurn?.speaker === 'learner' && <TurnView turn={partialTurn} isPartial />}
+      </>
+    );
+  }
+
+  return (
+    <SessionScreen
+      title={title}
+      sessionId={attempt.id}
+      createSession={async () =>
+        setPrompts(
+          (await api.call(endpoints.createExamAttempt, { ...attempt, examLevel, homeworkId, localDate })).prompts,
+        )
+      }
+      onTurnRecorded={(turnIndex, pcmChunks) =>
+        trySave(() => saveRecording(store, getRecordingName(attempt.id, turnIndex), encodeWav(pcmChunks)))
+      }
+      onEnd={(reason) => onEnd(prompts && reason)}
+      renderTurns={renderTurns}
+    />
+  );
+}

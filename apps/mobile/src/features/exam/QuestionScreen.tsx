@@ -1,0 +1,113 @@
+import { findExamQuestion, findExamTopic } from '@coach/content';
+import { endpoints } from '@coach/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RequestStatus } from '@/api/RequestStatus';
+import { useApiQuery } from '@/api/useApiQuery';
+import { useDevice } from '@/device/useDevice';
+import { PlayButtons } from '@/features/audio/PlayButtons';
+import { GlossedText } from '@/features/glosses/GlossedText';
+import { StartSessionButton } from '@/features/live/StartSessionButton';
+import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
+import { PhraseBlock } from '@/features/review/PhraseBlock';
+import { useMeaningLang, useUiLang } from '@/i18n/LanguageProvider';
+import { Icon } from '@/ui/Icon';
+import { Block, SectionHeader } from '@/ui/Layout';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { ExamSession } from './ExamSession';
+import { HiddenText } from './HiddenText';
+import { AnswerDetails } from './report/AnswerDetails';
+import { useExamReport } from './report/useExamReport';
+
+function AttemptResult({ id, title }: { id: string; title: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const query = useExamReport(id);
+  if (!query.data) return <RequestStatus query={query} />;
+
+  const [answer] = query.data.answers;
+  if (!answer) return null;
+  return (
+    <>
+      <Row
+        title={title}
+        detail={t('exam.markOutOf100', { mark: query.data.estimatedMark })}
+        onPress={() => router.push(`/exam/report/${id}`)}
+      />
+      <Block hasRule gap="xs">
+        <AnswerDetails attemptId={id} answer={answer} />
+      </Block>
+    </>
+  );
+}
+
+export function QuestionScreen(): ReactElement {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const uiLang = useUiLang();
+  const lang = useMeaningLang();
+  const question = findExamQuestion(useLocalSearchParams<{ id: string }>().id);
+  const savedAttempts = useApiQuery(endpoints.listExamAttempts, {}).data ?? [];
+  const [activeId, setActiveId] = useState<string>();
+  const [newIds, setNewIds] = useState<string[]>([]);
+  if (!question) return <NotFoundScreen />;
+
+  const title = findExamTopic(question.topic)?.title[uiLang] ?? '';
+  if (activeId) {
+    const endAttempt = (reason: string | undefined): void => {
+      if (reason) setNewIds([activeId, ...newIds]);
+      setActiveId(undefined);
+    };
+    return (
+      <ExamSession
+        title={title}
+        attempt={{ id: activeId, mode: 'single', contentId: question.id }}
+        onEnd={endAttempt}
+      />
+    );
+  }
+
+  const savedIds = savedAttempts
+    .filter(({ contentId, result }) => contentId === question.id && result)
+    .map(({ id }) => id);
+  const [latestId, previousId] = new Set([...newIds, ...savedIds]);
+  return (
+    <Screen
+      title={title}
+      focus={{ text: question.sampleAnswer }}
+      footer={
+        <StartSessionButton
+          label={t(latestId ? 'exam.answerAgain' : 'exam.answerAloud')}
+          onPress={() => setActiveId(device.createId())}
+        />
+      }
+    >
+      <Block hasRule gap="xs" background="accentSurface" margin={<Icon name="account-voice" />}>
+        <PlayButtons source={question.es} />
+        <HiddenText label={t('exam.showQuestion')}>
+          <GlossedText text={question.es} />
+          <Text color="muted">{question[lang]}</Text>
+        </HiddenText>
+      </Block>
+      {latestId && <AttemptResult id={latestId} title={t('exam.latestAttempt')} />}
+      {previousId && <AttemptResult id={previousId} title={t('exam.previousAttempt')} />}
+      <Row
+        icon="text-box-edit-outline"
+        title={t('exam.writeMyAnswer')}
+        onPress={() => router.push(`/exam/answers/${question.id}`)}
+      />
+      <SectionHeader title={t('skills.usefulPhrases')} />
+      {question.usefulPhrases.map((phrase) => (
+        <PhraseBlock key={phrase.es} phrase={phrase} />
+      ))}
+      <Block>
+        <HiddenText label={t('exam.showSample')}>
+          <GlossedText text={question.sampleAnswer} />
+          <PlayButtons source={question.sampleAnswer} />
+        </HiddenText>
+      </Block>
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { endpoints } from '@coach/contract';
+import { applyFixes, MAX_EVENT_TEXT_LENGTH } from '@coach/domain';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RequestError } from '@/api/RequestStatus';
+import { useApi } from '@/api/useApi';
+import { CorrectionList } from '@/features/corrections/CorrectionList';
+import { useUiLang } from '@/i18n/LanguageProvider';
+import { Button } from '@/ui/Button';
+import { EssayField } from '@/ui/EssayField';
+import { Block } from '@/ui/Layout';
+import { Notice } from '@/ui/Notice';
+
+export function AnswerEditor({
+  text,
+  isValid,
+  onChange,
+}: {
+  text: string;
+  isValid: boolean;
+  onChange: (text: string) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const api = useApi();
+  const uiLang = useUiLang();
+  const check = useMutation({ mutationFn: () => api.call(endpoints.checkExamAnswer, { text, uiLang }) });
+  const result = check.data?.text === text.trim() ? check.data : undefined;
+  return (
+    <>
+      <Block hasRule>
+        <EssayField
+          label={t('exercises.answerLabel')}
+          value={text}
+          onChangeText={onChange}
+          limit={MAX_EVENT_TEXT_LENGTH}
+        />
+        <Button
+          variant="secondary"
+          label={t('skills.submitWriting')}
+          isDisabled={!isValid}
+          isBusy={check.isPending}
+          onPress={check.mutate}
+        />
+      </Block>
+      {check.error && <RequestError error={check.error} />}
+      {result?.corrections.length === 0 && <Notice tone="success" title={t('skills.correctionCount', { count: 0 })} />}
+      {result && result.corrections.length > 0 && (
+        <Block hasRule gap="xs">
+          <CorrectionList {...result} />
+          <Button
+            variant="link"
+            icon="auto-fix"
+            label={t('exam.applyFixes')}
+            onPress={() => onChange(applyFixes(result.text, result.corrections))}
+          />
+        </Block>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { router, useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLearnerStore } from '@/store/useDocument';
+import { EmptyState } from '@/ui/EmptyState';
+import { Row } from '@/ui/Row';
+import { List, Screen } from '@/ui/Screen';
+import { SharePdfButton, type DocumentBlock } from '../SharePdfButton';
+import { listSavedAnswers } from './savedAnswers';
+
+export function MyAnswersScreen(): ReactElement {
+  const { t } = useTranslation();
+  // Renders again, and so reads the store again, on return from an edit.
+  useIsFocused();
+  const answers = listSavedAnswers(useLearnerStore());
+  const listBlocks = (): DocumentBlock[] => [
+    ['h1', t('exam.myAnswers')],
+    ...answers.flatMap(({ question, text }): DocumentBlock[] => [
+      ['h2', question.es],
+      ['p', text],
+    ]),
+  ];
+  return (
+    <Screen
+      title={t('exam.myAnswers')}
+      isScrollable={false}
+      headerAction={answers.length > 0 && <SharePdfButton listBlocks={listBlocks} />}
+    >
+      <List
+        data={answers}
+        keyExtractor={({ question }) => question.id}
+        renderItem={({ item: { question, text } }) => (
+          <Row
+            isSpanish
+            title={question.es}
+            subtitle={text}
+            onPress={() => router.push(`/exam/answers/${question.id}`)}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState icon="text-box-edit-outline" title={t('common.nothingYet')} body={t('exam.emptyAnswers')} />
+        }
+      />
+    </Screen>
+  );
+}

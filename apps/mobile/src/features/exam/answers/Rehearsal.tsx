@@ -1,0 +1,32 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PlayButtons } from '@/features/audio/PlayButtons';
+import { Block, SectionHeader } from '@/ui/Layout';
+import { SegmentedControl } from '@/ui/SegmentedControl';
+import { SpanishText } from '@/ui/Text';
+
+/** How many of every three words are hidden at each stage is its index. */
+const STAGES = ['100%', '66%', '33%', '0%'] as const;
+
+/** A hidden word keeps its first letter. */
+function hideWords(text: string, hiddenCountInThree: number): string {
+  let wordIndex = 0;
+  return text.replace(/\p{L}+/gu, (word) =>
+    2 - (wordIndex++ % 3) < hiddenCountInThree ? word.charAt(0).padEnd(word.length, '_') : word,
+  );
+}
+
+export function Rehearsal({ text }: { text: string }): ReactElement {
+  const { t } = useTranslation();
+  const [stage, setStage] = useState<(typeof STAGES)[number]>(STAGES[0]);
+  return (
+    <>
+      <SectionHeader title={t('exam.rehearse')} />
+      <SegmentedControl values={STAGES} selectedValue={stage} getLabel={String} onSelect={setStage} />
+      <Block hasRule>
+        <SpanishText>{hideWords(text.normalize(), STAGES.indexOf(stage))}</SpanishText>
+        <PlayButtons source={text} />
+      </Block>
+    </>
+  );
+}

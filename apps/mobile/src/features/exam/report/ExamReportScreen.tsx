@@ -1,0 +1,106 @@
+import type { ExamReport } from '@coach/contract';
+import { ROLE_PLAY_MARKS } from '@coach/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RequestStatus } from '@/api/RequestStatus';
+import { OutOfMinutesNotice } from '@/features/live/session/SessionNotice';
+import { useUiLang } from '@/i18n/LanguageProvider';
+import { EmptyState } from '@/ui/EmptyState';
+import { Figure } from '@/ui/Figure';
+import { Block, Inline, SectionHeader } from '@/ui/Layout';
+import { Notice } from '@/ui/Notice';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { Row } from '@/ui/Row';
+import { goBack, Screen } from '@/ui/Screen';
+import { SpanishText, Text } from '@/ui/Text';
+import { SharePdfButton } from '../SharePdfButton';
+import { AnswerDetails } from './AnswerDetails';
+import { describeTip, listReportBlocks } from './reportText';
+import { useExamReport } from './useExamReport';
+
+/** Leaves a session for its report. An attempt with no endReason never started, and has none. */
+export function showReport(attemptId: string, endReason: string | undefined): void {
+  if (endReason) router.replace(`/exam/report/${attemptId}?reason=${endReason}`);
+  else goBack();
+}
+
+function ReportDetails({ id, report }: { id: string; report: ExamReport }): ReactElement {
+  const { t } = useTranslation();
+  const uiLang = useUiLang();
+  if (report.answers.length === 0)
+    return <EmptyState icon="microphone-outline" title={t('common.nothingYet')} body={t('exam.emptyHistory')} />;
+
+  return (
+    <>
+      {!report.isComplete && <Notice tone="accent" title={t('exam.incomplete')} />}
+      <Block hasRule>
+        <Inline gap="xxl">
+          <Figure value={`${report.estimatedMark}/100`} label={t('exam.estimatedMark')} />
+          {report.rolePlayMark !== null && (
+            <Figure value={`${report.rolePlayMark}/${ROLE_PLAY_MARKS}`} label={t('exam.rolePlay')} />
+          )}
+        </Inline>
+        <Text variant="caption" color="muted">
+          {t('exam.estimateNote')}
+        </Text>
+      </Block>
+      {report.tips.length > 0 && <SectionHeader title={t('exam.tips')} />}
+      {report.tips.map((tip, index) => {
+        const { text, href } = describeTip(tip, t, uiLang);
+        return (
+          <Row
+            key={tip.criterion}
+            marginText={String(index + 1)}
+            title={text}
+            subtitle={t('exam.marksAtStake', { count: tip.marksAtStake })}
+            onPress={() => router.push(href)}
+          />
+        );
+      })}
+      {report.criteria.map(({ name, score, evidence }) => (
+        <Block
+          key={name}
+          hasRule
+          gap="xs"
+          margin={
+            <Text variant="label" color="accent" maxFontSizeMultiplier={1.4}>
+              {score}
+            </Text>
+          }
+        >
+          <Text variant="label">{t(`exam.${name}`)}</Text>
+          <ProgressBar label={t(`exam.${name}`)} fraction={score / 100} />
+          <SpanishText variant="body" color="muted">
+            {evidence.map((quotation) => `«${quotation}»`).join(' ')}
+          </SpanishText>
+        </Block>
+      ))}
+      <SectionHeader title={t('exam.yourAnswers')} />
+      {report.answers.map((answer, index) => (
+        <Block key={index} hasRule gap="xs" margin={<Text color="muted">{index + 1}</Text>}>
+          <SpanishText color="accent">{answer.prompt.text}</SpanishText>
+          <AnswerDetails attemptId={id} answer={answer} />
+        </Block>
+      ))}
+    </>
+  );
+}
+
+export function ExamReportScreen(): ReactElement {
+  const { t } = useTranslation();
+  const uiLang = useUiLang();
+  const { id, reason } = useLocalSearchParams<{ id: string; reason?: string }>();
+  const query = useExamReport(id);
+  const report = query.data;
+  return (
+    <Screen
+      title={t('live.report')}
+      focus={{ patterns: report?.tips.flatMap(({ pattern }) => pattern ?? []) }}
+      headerAction={report && <SharePdfButton listBlocks={() => listReportBlocks(report, t, uiLang)} />}
+    >
+      {reason === 'quota' && <OutOfMinutesNotice />}
+      {report ? <ReportDetails id={id} report={report} /> : <RequestStatus query={query} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { findExamTopic, TIME_FRAME_TENSES } from '@coach/content';
+import type { AnswerReport, ExamReport, ExamTip } from '@coach/contract';
+import { applyFixes, type UiLang } from '@coach/domain';
+import type { TFunction } from 'i18next';
+import type { DocumentBlock } from '../SharePdfButton';
+
+/** What to do about a tip, and the screen on which to do it. */
+export function describeTip(
+  { criterion, topicId, timeFrame, pattern }: ExamTip,
+  t: TFunction,
+  uiLang: UiLang,
+): { text: string; href: string } {
+  if (pattern)
+    return { text: t('exam.patternTip', { pattern: t(`patterns.${pattern}`) }), href: `/mistakes/${pattern}` };
+  if (timeFrame)
+    return {
+      text: t('exam.timeFrameTip', { timeFrame: t(`exam.${timeFrame}`) }),
+      href: `/drill?tense=${TIME_FRAME_TENSES[timeFrame][0]}`,
+    };
+  const text = t(`exam.${criterion}Tip`, { topic: findExamTopic(topicId)?.title[uiLang] });
+  return { text, href: criterion === 'tenses' ? '/drill?tense=presentSubjunctive' : `/exam/topic/${topicId}` };
+}
+
+export function describeAnswer({ wordCount, askedTimeFrame, usedTimeFrames }: AnswerReport, t: TFunction): string {
+  const length = t('exam.words', { count: wordCount });
+  if (!askedTimeFrame) return length;
+  const used = usedTimeFrames.map((timeFrame) => t(`exam.${timeFrame}`)).join(', ') || t('exam.noVerb');
+  return `${length} · ${t('exam.askedAndUsed', { asked: t(`exam.${askedTimeFrame}`), used })}`;
+}
+
+export function listReportBlocks(
+  { estimatedMark, criteria, tips, answers }: ExamReport,
+  t: TFunction,
+  uiLang: UiLang,
+): DocumentBlock[] {
+  return [
+    ['h1', t('exam.title')],
+    ['h2', `${t('exam.estimatedMark')}: ${estimatedMark}/100`],
+    ['small', t('exam.estimateNote')],
+    ...criteria.map(({ name, score }): DocumentBlock => ['p', `${t(`exam.${name}`)}: ${score}/100`]),
+    ['h2', t('exam.tips')],
+    ...tips.map((tip): DocumentBlock => ['p', describeTip(tip, t, uiLang).text]),
+    ...answers.flatMap((answer): DocumentBlock[] => [
+      ['h2', answer.prompt.text],
+      ...answer.turns.flatMap(({ text, corrections }): DocumentBlock[] => [
+        ['p', applyFixes(text, corrections)],
+        ...corrections.map(({ message }): DocumentBlock => ['small', message]),
+      ]),
+      ['small', describeAnswer(answer, t)],
+    ]),
+  ];
+}

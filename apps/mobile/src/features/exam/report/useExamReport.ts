@@ -1,0 +1,19 @@
+import { endpoints, type ExamReport } from '@coach/contract';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useApiQuery, useInvalidateQuery } from '@/api/useApiQuery';
+import { useUiLang } from '@/i18n/LanguageProvider';
+import { useRequestSync } from '@/store/useSync';
+
+export function useExamReport(id: string): UseQueryResult<ExamReport> {
+  const requestSync = useRequestSync();
+  const invalidateQuery = useInvalidateQuery();
+  const query = useApiQuery(endpoints.getExamReport, { id, uiLang: useUiLang() });
+
+  // The server saves a new report as it returns it, which adds events and changes the history.
+  useEffect(() => {
+    requestSync();
+    void invalidateQuery(endpoints.listExamAttempts);
+  }, [query.data, requestSync, invalidateQuery]);
+  return query;
+}

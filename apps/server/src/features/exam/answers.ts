@@ -1,0 +1,91 @@
+import {
+  findExamQuestion,
+  findExamTopic,
+  findRolePlay,
+  listWordForms,
+  matchesAnyCue,
+  TIME_FRAME_TENSES,
+} from '@coach/content';
+import type { AnswerReport, ExamPrompt, Turn } from '@coach/contract';
+import { TIME_FRAMES, type AnswerFeatures, type TimeFrame, type UiLang } from '@coach/domain';
+import { normalizeForSearch } from '@coach/spanish';
+import type { Dependencies } from '../../dependencies';
+import { listWordSequences } from '../corrections/textFeatures';
+import { analyzeTurns, checkTurns, type CheckedTurn } from '../live/turnAnalysis';
+import { mentionsSelfHarm } from '../safety/rules';
+import { findClarificationRequest } from './examiner';
+
+/** "voy a estudiar", "espero viajar" and the like. */
+const FUTURE_PHRASE_PATTERN =
+  /\b((voy|vas|va|vamos|vais|van) a|pienso|pensamos|espero|esperamos|quiero|queremos|intencion de|pensado) \w*(ar|er|ir)(me|nos|se|l[aeo]s?)?\b/;
+/** One word of a topic can turn up by chance. */
+const MIN_TOPIC_KEYWORD_COUNT = 2;
+
+export interface Answer extends AnswerReport, AnswerFeatures {
+  turns: (CheckedTurn & { turnIndex: number })[];
+}
+
+/** A disclosure of self-harm is left out too, since a teacher can read the report. */
+function groupTurnsByPrompt(turns: Turn[]): Map<number, (Turn & { turnIndex: number })[]> {
+  const groups = new Map<number, (Turn & { turnIndex: number })[]>();
+  let promptIndex = 0;
+  turns.forEach((turn, turnIndex) => {
+    promptIndex = turn.prompt?.index ?? promptIndex;
+    if (turn.speaker === 'coach' || findClarificationRequest(turn.text) || mentionsSelfHarm(turn.text)) return;
+    groups.set(promptIndex, [...(groups.get(promptIndex) ?? []), { ...turn, turnIndex }]);
+  });
+  return groups;
+}
+
+function listUsedTimeFrames(text: string, tenses: string[]): TimeFrame[] {
+  return TIME_FRAMES.filter(
+    (timeFrame) =>
+      TIME_FRAME_TENSES[timeFrame].some((tense) => tenses.includes(tense)) ||
+      (timeFrame === 'future' && FUTURE_PHRASE_PATTERN.test(normalizeForSearch(text))),
+  );
+}
+
+function isRelevantAnswer({ questionId }: ExamPrompt, wordForms: Set<string>): boolean {
+  const question = findExamQuestion(questionId);
+  if (!question || matchesAnyCue(wordForms, question.keywords)) return true;
+  const topicKeywords = findExamTopic(question.topic)?.keywords ?? [];
+  return topicKeywords.filter((keyword) => matchesAnyCue(wordForms, [keyword])).length >= MIN_TOPIC_KEYWORD_COUNT;
+}
+
+/** One answer for each prompt that the candidate answered, with its follow-up. */
+export async function analyzeAnswers(
+  dependencies: Dependencies,
+  prompts: ExamPrompt[],
+  transcript: Turn[],
+  uiLang: UiLang,
+): Promise<Answer[]> {
+  const answers: Answer[] = [];
+  const usedSequences = new Set<string>();
+  for (const [promptIndex, turns] of groupTurnsByPrompt(transcript)) {
+    const prompt = prompts[promptIndex];
+    if (!prompt) continue;
+
+    const text = turns.map((turn) => turn.text).join(' ');
+    const wordForms = listWordForms(text);
+    const analysis = analyzeTurns(dependencies, turns);
+    const sequences = listWordSequences(analysis);
+    const previousSequenceCount = usedSequences.size;
+    sequences.forEach((sequence) => usedSequences.add(sequence));
+
+    const askedTimeFrame = findExamQuestion(prompt.questionId)?.timeFrame;
+    const usedTimeFrames = listUsedTimeFrames(text, Object.keys(analysis.tenseCounts));
+    const points = findRolePlay(prompt.rolePlayId)?.turns[prompt.turnIndex ?? -1]?.points ?? [];
+    answers.push({
+      prompt,
+      turns: await checkTurns(dependencies, turns, uiLang),
+      wordCount: sequences.length,
+      newWordCount: usedSequences.size - previousSequenceCount,
+      isRelevant: isRelevantAnswer(prompt, wordForms),
+      askedTimeFrame,
+      usedTimeFrames,
+      usesAskedTimeFrame: usedTimeFrames.some((timeFrame) => timeFrame === askedTimeFrame),
+      points: points.map(({ instruction, cues }) => ({ instruction, isConveyed: matchesAnyCue(wordForms, cues) })),
+    });
+  }
+  return answers;
+}

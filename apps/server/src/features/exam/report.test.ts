@@ -1,0 +1,93 @@
+import { listExamQuestions, listRolePlays, planMock } from '@coach/content';
+import { applyFixes } from '@coach/domain';
+import { createGrammarChecker } from '@coach/grammar';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { createSeededRandom } from '../../../../../packages/content/test/random';
+import { scoreAnswers } from '../../../test/examTranscript';
+
+const dependencies = { grammarChecker: await createGrammarChecker() };
+const questions = planMock('higher', [], createSeededRandom());
+
+const toSpeech = (text) =>
+  text
+    .toLowerCase()
+    .match(/\p{L}+/gu)
+    .join(' ');
+const getPlainAnswer = ({ sampleAnswer }) => toSpeech(sampleAnswer).split(' ', 14).join(' ');
+const scoreMock = (getAnswer) =>
+  scoreAnswers(
+    dependencies,
+    questions.map((question) => ({ questionId: question.id, text: getAnswer(question) })),
+  );
+const getAccuracy = ({ criteria }) => criteria.find(({ name }) => name === 'accuracy').score;
+
+it.each([
+  ['silence', () => ''],
+  [
+    'English',
+    ({ en }) => toSpeech(`well I think that you are asking me ${en} and I do not know what to say about that`),
+  ],
+  ['one-word answers', ({ keywords }) => keywords[0]],
+  ['one sentence repeated', () => 'me gusta mucho jugar al fútbol con mis amigos '.repeat(5).trim()],
+  [
+    'one learned passage for every question',
+    () => toSpeech(`${questions[4].sampleAnswer} ${questions[11].sampleAnswer}`),
+  ],
+])('marks %s below plain relevant answers', async (_, getAnswer) => {
+  expect((await scoreMock(getAnswer)).estimatedMark).toBeLessThan((await scoreMock(getPlainAnswer)).estimatedMark - 15);
+});
+
+it('gives the same report for the same answers', async () => {
+  expect(await scoreMock(getPlainAnswer)).toEqual(await scoreMock(getPlainAnswer));
+});
+
+it('never lowers accuracy when an error is fixed', async () => {
+  const errors = [
+    'tengo un bicicleta',
+    'soy quince años',
+    'me gusta los gatos',
+    'voy a el parque',
+    'quiero un otro café',
+    'tengo que estudio',
+  ];
+  const property = fc.asyncProperty(
+    fc.constantFrom(...listExamQuestions()),
+    fc.subarray(errors, { minLength: 1 }),
+    async (question, addedErrors) => {
+      const text = [getPlainAnswer(question), ...addedErrors].join(' y ');
+      const report = await scoreAnswers(dependencies, [{ questionId: question.id, text }]);
+      const fixedText = applyFixes(text, report.answers[0].turns[0].corrections.slice(-1));
+
+      expect(
+        getAccuracy(await scoreAnswers(dependencies, [{ questionId: question.id, text: fixedText }])),
+      ).toBeGreaterThanOrEqual(getAccuracy(report));
+    },
+  );
+
+  await fc.assert(property, { seed: 1 });
+});
+
+it('names the time frame that was asked for and not used', async () => {
+  const questionId = listExamQuestions().find(({ timeFrame }) => timeFrame === 'past').id;
+
+  const { tips } = await scoreAnswers(dependencies, [{ questionId, text: toSpeech(questions[0].sampleAnswer) }]);
+
+  expect(tips).toContainEqual(expect.objectContaining({ criterion: 'tenses', timeFrame: 'past' }));
+});
+
+it('orders three tips by the marks at stake', async () => {
+  const marks = (await scoreMock(getPlainAnswer)).tips.map(({ marksAtStake }) => marksAtStake);
+
+  expect(marks).toEqual([0, 1, 2].map((index) => marks.toSorted((a, b) => b - a)[index]));
+});
+
+it.each([
+  ['its sample answer', listRolePlays()[0].turns[0].sampleAnswer, 30],
+  ['an unrelated answer', 'me gusta el chocolate', 0],
+])('marks a role-play turn with %s', async (_, answer, expected) => {
+  expect(
+    (await scoreAnswers(dependencies, [{ rolePlayId: listRolePlays()[0].id, turnIndex: 0, text: toSpeech(answer) }]))
+      .rolePlayMark,
+  ).toBe(expected);
+});

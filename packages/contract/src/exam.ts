@@ -1,0 +1,113 @@
+import {
+  EXAM_CRITERIA,
+  EXAM_LEVELS,
+  localDateSchema,
+  MAX_EVENT_TEXT_LENGTH,
+  MISTAKE_PATTERNS,
+  TIME_FRAMES,
+  UI_LANGS,
+} from '@coach/domain';
+import * as v from 'valibot';
+import { correctionSchema } from './corrections';
+import type { Endpoints } from './endpoint';
+import { contentIdSchema, countSchema, createTextSchema, emptySchema, localizedTextSchema, uuidSchema } from './fields';
+
+const criterionSchema = v.picklist(EXAM_CRITERIA);
+const timeFrameSchema = v.picklist(TIME_FRAMES);
+const modeSchema = v.picklist(['single', 'mock', 'rolePlay']);
+const scoresSchema = v.object(v.entriesFromList(EXAM_CRITERIA, countSchema));
+
+/** A question of the bank, a prepared role-play turn, or (with only rolePlayId) the unseen question. */
+const examPromptSchema = v.object({
+  text: v.string(),
+  questionId: v.optional(v.string()),
+  rolePlayId: v.optional(v.string()),
+  turnIndex: v.optional(countSchema),
+});
+
+const answerReportSchema = v.object({
+  prompt: examPromptSchema,
+  /** turnIndex is the index in the session's transcript, which also names the recording on the phone. */
+  turns: v.array(v.object({ turnIndex: countSchema, text: v.string(), corrections: v.array(correctionSchema) })),
+  wordCount: countSchema,
+  askedTimeFrame: v.optional(timeFrameSchema),
+  usedTimeFrames: v.array(timeFrameSchema),
+  points: v.array(v.object({ instruction: localizedTextSchema, isConveyed: v.boolean() })),
+});
+
+const examTipSchema = v.object({
+  criterion: criterionSchema,
+  marksAtStake: countSchema,
+  topicId: v.string(),
+  timeFrame: v.optional(timeFrameSchema),
+  pattern: v.optional(v.picklist(MISTAKE_PATTERNS)),
+});
+
+export const examReportSchema = v.object({
+  /** False when the attempt can be resumed. */
+  isComplete: v.boolean(),
+  /** Out of 100. */
+  estimatedMark: countSchema,
+  /** Out of 30, or null with no role-play. */
+  rolePlayMark: v.nullable(countSchema),
+  /** Empty for a role-play alone. evidence quotes the candidate. */
+  criteria: v.array(v.object({ name: criterionSchema, score: countSchema, evidence: v.array(v.string()) })),
+  answers: v.array(answerReportSchema),
+  tips: v.array(examTipSchema),
+});
+
+const attemptSummarySchema = v.object({
+  id: uuidSchema,
+  mode: modeSchema,
+  /** The question or role-play. */
+  contentId: v.nullable(v.string()),
+  localDate: localDateSchema,
+  /** null until a report has been made. */
+  result: v.nullable(
+    v.object({ isComplete: v.boolean(), estimatedMark: countSchema, scores: v.partial(scoresSchema) }),
+  ),
+});
+
+export type ExamPrompt = v.InferOutput<typeof examPromptSchema>;
+export type AnswerReport = v.InferOutput<typeof answerReportSchema>;
+export type ExamTip = v.InferOutput<typeof examTipSchema>;
+export type ExamReport = v.InferOutput<typeof examReportSchema>;
+export type ExamAttemptSummary = v.InferOutput<typeof attemptSummarySchema>;
+
+export const examEndpoints = {
+  /** id is also the id of the attempt's live session. A repeated id returns the same prompts. */
+  createExamAttempt: {
+    method: 'POST',
+    path: '/exam/attempts',
+    input: v.object({
+      id: uuidSchema,
+      mode: modeSchema,
+      /** The question of a single attempt, or the role-play, which is optional for a mock. */
+      contentId: v.optional(contentIdSchema),
+      examLevel: v.picklist(EXAM_LEVELS),
+      homeworkId: v.optional(uuidSchema),
+      localDate: localDateSchema,
+    }),
+    output: v.object({ prompts: v.array(examPromptSchema) }),
+  },
+  /** Saves and returns the report of the questions answered so far. */
+  getExamReport: {
+    method: 'POST',
+    path: '/exam/report',
+    input: v.object({ id: uuidSchema, uiLang: v.picklist(UI_LANGS) }),
+    output: examReportSchema,
+  },
+  /** Newest first. */
+  listExamAttempts: {
+    method: 'GET',
+    path: '/exam/attempts',
+    input: emptySchema,
+    output: v.array(attemptSummarySchema),
+  },
+  checkExamAnswer: {
+    method: 'POST',
+    path: '/exam/check',
+    input: v.object({ text: createTextSchema(MAX_EVENT_TEXT_LENGTH), uiLang: v.picklist(UI_LANGS) }),
+    output: v.object({ text: v.string(), corrections: v.array(correctionSchema) }),
+  },
+} satisfies Endpoints;

@@ -1,0 +1,103 @@
+import type { ExamLevel } from './exam';
+import { computeAccuracy, computeAttainment, type TextFeatures } from './writingScore';
+
+export const EXAM_CRITERIA = ['communication', 'fluency', 'vocabulary', 'accuracy', 'tenses'] as const;
+export type ExamCriterion = (typeof EXAM_CRITERIA)[number];
+export type CriterionScores = Record<ExamCriterion, number>;
+
+/** Our own estimate: no official weights are published. */
+export const CRITERION_WEIGHTS: CriterionScores = {
+  communication: 0.3,
+  fluency: 0.2,
+  vocabulary: 0.15,
+  accuracy: 0.2,
+  tenses: 0.15,
+};
+export const ROLE_PLAY_MARKS = 30;
+
+/** For a mock of twelve questions, except answerWordCount. */
+const TARGETS: Record<
+  ExamLevel,
+  { answerWordCount: number; lemmaCount: number; advancedLemmaCount: number; tenseCount: number }
+> = {
+  higher: { answerWordCount: 30, lemmaCount: 190, advancedLemmaCount: 30, tenseCount: 7 },
+  ordinary: { answerWordCount: 18, lemmaCount: 110, advancedLemmaCount: 10, tenseCount: 4 },
+};
+const MOCK_QUESTION_COUNT = 12;
+const OFF_TOPIC_CREDIT = 0.3;
+/** With fewer relevant words than this an answer, the language criteria are scaled down. */
+const SUFFICIENT_WORD_COUNT = 10;
+
+export interface AnswerFeatures {
+  /** Spanish words that repeat neither this answer nor an earlier one. */
+  newWordCount: number;
+  isRelevant: boolean;
+  usesAskedTimeFrame: boolean;
+}
+
+export interface ExamFeatures {
+  examLevel: ExamLevel;
+  answers: AnswerFeatures[];
+  /** Of all answers together. */
+  text: TextFeatures;
+  errorCount: number;
+  fluencyScore: number;
+}
+
+function computeMean(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / Math.max(values.length, 1);
+}
+
+export function computeAnswerCommunication({ newWordCount, isRelevant }: AnswerFeatures, examLevel: ExamLevel): number {
+  return computeAttainment(newWordCount, TARGETS[examLevel].answerWordCount) * (isRelevant ? 1 : OFF_TOPIC_CREDIT);
+}
+
+/** Each score is 0–100. */
+export function computeCriterionScores({
+  examLevel,
+  answers,
+  text,
+  errorCount,
+  fluencyScore,
+}: ExamFeatures): CriterionScores {
+  const targets = TARGETS[examLevel];
+  // Vocabulary and tenses grow more slowly than the number of answers.
+  const scale = (answers.length / MOCK_QUESTION_COUNT) ** 0.8;
+  const relevantWordCount = computeMean(
+    answers.map(({ newWordCount, isRelevant }) => newWordCount * (isRelevant ? 1 : OFF_TOPIC_CREDIT)),
+  );
+  const sufficiency = computeAttainment(relevantWordCount, SUFFICIENT_WORD_COUNT);
+
+  const advancedLemmaCount = text.lemmaCountsByLevel.B1 + text.lemmaCountsByLevel.B2;
+  const vocabulary =
+    0.65 * computeAttainment(text.lemmaCount, targets.lemmaCount * scale) +
+    0.35 * computeAttainment(advancedLemmaCount, targets.advancedLemmaCount * scale);
+  const tenses =
+    0.7 * computeMean(answers.map(({ usesAskedTimeFrame }) => Number(usesAskedTimeFrame))) +
+    0.3 * computeAttainment(text.tenses.length, targets.tenseCount * scale);
+  return {
+    communication: Math.round(
+      100 * computeMean(answers.map((answer) => computeAnswerCommunication(answer, examLevel))),
+    ),
+    fluency: Math.round(sufficiency * fluencyScore),
+    vocabulary: Math.round(100 * sufficiency * vocabulary),
+    accuracy: Math.round(100 * sufficiency * computeAccuracy(text, errorCount)),
+    tenses: Math.round(100 * sufficiency * tenses),
+  };
+}
+
+/** Out of 100. rolePlayMark, out of ROLE_PLAY_MARKS, is null when no role-play was taken. */
+export function estimateMark(scores: CriterionScores, rolePlayMark: number | null): number {
+  const conversationMark = EXAM_CRITERIA.reduce(
+    (sum, criterion) => sum + CRITERION_WEIGHTS[criterion] * scores[criterion],
+    0,
+  );
+  return Math.round(
+    rolePlayMark === null ? conversationMark : conversationMark * (1 - ROLE_PLAY_MARKS / 100) + rolePlayMark,
+  );
+}
+
+/** turnResults holds the share of each turn's points that was conveyed. Errors cost up to 30% of the marks. */
+export function computeRolePlayMark(turnResults: number[], text: TextFeatures, errorCount: number): number {
+  return Math.round(ROLE_PLAY_MARKS * computeMean(turnResults) * (0.7 + 0.3 * computeAccuracy(text, errorCount)));
+}
