@@ -1,0 +1,52 @@
+import { endpoints } from '@coach/contract';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../api/requests';
+import { SelectField } from '../../ui/Fields';
+import { Form } from '../../ui/Form';
+import type { QuestionSet } from '../quizzes/useQuestionSources';
+
+const TEAM_COUNTS = [0, 2, 3, 4];
+const QUESTION_SECONDS = [10, 20, 30, 60];
+
+interface NewGameFormProps extends PropsWithChildren {
+  classId: string;
+  title: string;
+  loadQuestions: (formData: FormData) => Promise<QuestionSet>;
+}
+
+export function NewGameForm({ classId, title, loadQuestions, children }: NewGameFormProps): ReactElement {
+  const { t } = useTranslation();
+  const request = useApiMutation(async ({ api, newId }, formData: FormData) => {
+    const questionSet = await loadQuestions(formData);
+    await api.call(endpoints.createGame, {
+      classId,
+      id: newId,
+      title: questionSet.title,
+      questions: questionSet.questions,
+      questionSeconds: Number(formData.get('questionSeconds')),
+      teamCount: Number(formData.get('teamCount')),
+    });
+    location.hash = `/classes/${classId}/play/${newId}`;
+  });
+
+  return (
+    <Form title={title} submitLabel={t('openLobby')} request={request}>
+      {children}
+      <div className="field-pair">
+        <SelectField label={t('teams')} name="teamCount">
+          {TEAM_COUNTS.map((teamCount) => (
+            <option key={teamCount} value={teamCount}>
+              {teamCount || t('noTeams')}
+            </option>
+          ))}
+        </SelectField>
+        <SelectField label={t('questionSeconds')} name="questionSeconds" defaultValue={20}>
+          {QUESTION_SECONDS.map((seconds) => (
+            <option key={seconds}>{seconds}</option>
+          ))}
+        </SelectField>
+      </div>
+    </Form>
+  );
+}

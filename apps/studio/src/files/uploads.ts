@@ -1,0 +1,21 @@
+import { ApiError, MAX_UPLOAD_BYTES } from '@coach/contract';
+
+function requireUploadSize({ size }: File): void {
+  if (size > MAX_UPLOAD_BYTES) throw new ApiError('payload_too_large');
+}
+
+export function readBase64(file: File): Promise<string> {
+  return new Promise((resolve, reject) => {
+    requireUploadSize(file);
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result).split(';base64,')[1] ?? '');
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(file);
+  });
+}
+
+/** Rejects with a TypeError when the file is not UTF-8. */
+export async function readUtf8(file: File): Promise<string> {
+  requireUploadSize(file);
+  return new TextDecoder('utf-8', { fatal: true }).decode(await file.arrayBuffer());
+}

@@ -1,0 +1,47 @@
+import type { ApiClient } from '@coach/contract';
+import { useId, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../api/requests';
+import { Form } from './Form';
+
+interface ConfirmButtonProps {
+  label: string;
+  /** The name of what the action applies to. */
+  subject: string;
+  consequence: string;
+  sendRequest: (api: ApiClient) => Promise<unknown>;
+}
+
+/** For an action that cannot be undone. */
+export function ConfirmButton({ label, subject, consequence, sendRequest }: ConfirmButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const headingId = useId();
+  const dialogRef = useRef<HTMLDialogElement>(null);
+  const closeDialog = (): void => dialogRef.current?.close();
+  const request = useApiMutation<FormData>(({ api }) => sendRequest(api).then(closeDialog));
+
+  return (
+    <>
+      <button className="link" aria-label={`${label}: ${subject}`} onClick={() => dialogRef.current?.showModal()}>
+        {label}
+      </button>
+      <dialog ref={dialogRef} aria-labelledby={headingId}>
+        <Form
+          submitLabel={label}
+          request={request}
+          otherActions={
+            <button type="button" onClick={closeDialog}>
+              {t('cancel')}
+            </button>
+          }
+        >
+          {/* The heading takes the first focus, so a second press of Enter confirms nothing. */}
+          <h2 id={headingId} tabIndex={-1}>
+            {subject}
+          </h2>
+          <p>{consequence}</p>
+        </Form>
+      </dialog>
+    </>
+  );
+}
