@@ -3,9 +3,10 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 
 let serverProcess;
+let exit;
 
 async function readResult() {
-  const [{ result, error }] = await once(serverProcess, 'message');
+  const [{ result, error }] = await Promise.race([once(serverProcess, 'message'), exit]);
   if (error) throw new Error(error);
   return JSON.parse(JSON.stringify(result ?? null));
 }
@@ -23,11 +24,12 @@ export const server = {
 export function setUpServer() {
   beforeAll(async () => {
     serverProcess = fork(join(__dirname, '../../server/test/serverProcess.ts'), { execArgv: ['--import', 'tsx'] });
+    exit = once(serverProcess, 'exit').then(([code]) => [{ error: `The server exited with code ${code}` }]);
     server.url = await readResult();
   });
 
   afterAll(async () => {
-    serverProcess.disconnect();
-    await once(serverProcess, 'exit');
+    if (serverProcess.connected) serverProcess.disconnect();
+    await exit;
   });
 }
