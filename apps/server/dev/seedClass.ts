@@ -5,6 +5,7 @@ import { formatLocalDate } from '@coach/domain';
 import { addDays } from 'date-fns/addDays';
 import type { Dependencies } from '../src/dependencies';
 import { createPost } from '../src/features/classes/board/service';
+import { createHomework } from '../src/features/classes/homework/service';
 import { joinClass } from '../src/features/classes/membership/service';
 import { generateQuestions } from '../src/features/classes/quizzes/generateQuestions';
 import { answerQuizQuestion, createQuiz } from '../src/features/classes/quizzes/service';
@@ -40,6 +41,7 @@ async function seedContent(dependencies: Dependencies, classId: string): Promise
   const key = createKey();
   const dueDate = formatLocalDate(addDays(dependencies.clock.now(), 7));
   await createQuiz(dependencies, { ...key, title: 'El pretérito', dueDate, questions });
+  await createHomework(dependencies, { ...createKey(), topicId: 'family', dueDate });
   return { key, questions };
 }
 

@@ -397,4 +397,26 @@ export const messages = {
     es: 'Aún no hay errores. Aparecerán aquí cuando la clase escriba, hable y haga cuestionarios.',
     pt: 'Ainda não há erros. Eles aparecem aqui conforme a turma escreve, fala e faz quizzes.',
   },
+
+  homework: { en: 'Oral homework', es: 'Deberes orales', pt: 'Tarefa oral' },
+  newHomework: { en: 'New oral homework', es: 'Nuevos deberes orales', pt: 'Nova tarefa oral' },
+  homeworkTopic: { en: 'Topic or mock', es: 'Tema o simulacro', pt: 'Tema ou simulado' },
+  fullMock: { en: 'Full mock', es: 'Simulacro completo', pt: 'Simulado completo' },
+  setHomework: { en: 'Set homework', es: 'Asignar', pt: 'Passar a tarefa' },
+  noHomework: {
+    en: 'Students answer the examiner aloud in the app, and you read their reports here.',
+    es: 'La clase responde en voz alta al examinador en la aplicación y tú lees aquí los informes.',
+    pt: 'Os alunos respondem em voz alta ao examinador no aplicativo, e você lê os relatórios aqui.',
+  },
+  estimateNote: {
+    en: "Marks are estimated from the transcript, and say nothing of pronunciation. Recordings stay on the student's phone.",
+    es: 'Las notas se estiman a partir de la transcripción y no valoran la pronunciación. Las grabaciones se quedan en el móvil.',
+    pt: 'As notas são estimadas pela transcrição e não avaliam a pronúncia. As gravações ficam no celular do aluno.',
+  },
+  estimatedMark: { en: 'About {{mark}}/100', es: 'Aprox. {{mark}}/100', pt: 'Cerca de {{mark}}/100' },
+  communicationCriterion: { en: 'Communication', es: 'Comunicación', pt: 'Comunicação' },
+  fluencyCriterion: { en: 'Fluency', es: 'Fluidez', pt: 'Fluência' },
+  vocabularyCriterion: { en: 'Vocabulary', es: 'Vocabulario', pt: 'Vocabulário' },
+  accuracyCriterion: { en: 'Accuracy', es: 'Corrección', pt: 'Correção' },
+  tensesCriterion: { en: 'Range of tenses', es: 'Variedad de tiempos', pt: 'Variedade de tempos' },
 } satisfies Record<string, Record<UiLang, string>>;

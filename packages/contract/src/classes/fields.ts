@@ -23,5 +23,7 @@ export const classKeySchema = v.object({ classId: idSchema });
 /** Identifies a post, resource, quiz, homework or game. The studio makes the id, so a retry creates nothing twice. */
 export const classItemKeySchema = v.object({ classId: idSchema, id: idSchema });
 
+export const studentSchema = v.object({ userId: uuidSchema, displayName: v.string() });
+
 export type ClassKey = v.InferOutput<typeof classKeySchema>;
 export type ClassItemKey = v.InferOutput<typeof classItemKeySchema>;

@@ -3,6 +3,7 @@ import type { Endpoints } from '../endpoint';
 import { countSchema, createTextSchema, emptySchema, uuidSchema } from '../fields';
 import { boardPostSchema } from './board';
 import { classCodeSchema, classKeySchema } from './fields';
+import { homeworkSchema } from './homework';
 import { quizSummarySchema } from './quizzes';
 import { classResourceSchema } from './resources';
 
@@ -23,6 +24,7 @@ const learnerClassSchema = v.object({
   name: v.string(),
   displayName: v.string(),
   quizzes: v.array(v.object({ ...quizSummarySchema.entries, answerCount: countSchema, correctCount: countSchema })),
+  homework: v.array(v.object({ ...homeworkSchema.entries, isFinished: v.boolean() })),
 });
 
 export type ClassContent = v.InferOutput<typeof classContentSchema>;

@@ -3,7 +3,7 @@ import { TENSES } from '@coach/spanish';
 import * as v from 'valibot';
 import type { Endpoints } from '../endpoint';
 import { contentIdSchema, countSchema, createTextSchema, emptySchema, uuidSchema } from '../fields';
-import { classItemKeySchema, classKeySchema, titleSchema } from './fields';
+import { classItemKeySchema, classKeySchema, studentSchema, titleSchema } from './fields';
 
 export const MAX_QUIZ_QUESTION_COUNT = 50;
 export const MAX_QUIZ_OPTION_COUNT = 4;
@@ -79,8 +79,7 @@ const quizResultsSchema = v.object({
   questions: v.array(classQuestionSchema),
   students: v.array(
     v.object({
-      userId: uuidSchema,
-      displayName: v.string(),
+      ...studentSchema.entries,
       /** One for each question, null where there is no answer. */
       optionIndexes: v.array(v.nullable(countSchema)),
       correctCount: countSchema,

@@ -3,13 +3,14 @@ import { TENSES } from '@coach/spanish';
 import * as v from 'valibot';
 import type { Endpoints } from '../endpoint';
 import { countSchema, emptySchema, localizedTextSchema, uuidSchema } from '../fields';
-import { classItemKeySchema, classKeySchema, titleSchema } from './fields';
+import { classItemKeySchema, classKeySchema, studentSchema, titleSchema } from './fields';
+import { homeworkSchema } from './homework';
 import { classContentSchema } from './membership';
 import { quizSummarySchema } from './quizzes';
 
 const patternSchema = v.picklist(MISTAKE_PATTERNS);
+const topicSchema = v.object({ id: v.string(), title: localizedTextSchema });
 const studentKeySchema = v.object({ ...classKeySchema.entries, userId: uuidSchema });
-const studentSchema = v.object({ userId: uuidSchema, displayName: v.string() });
 
 const classSummarySchema = v.object({
   id: uuidSchema,
@@ -25,6 +26,7 @@ const teacherClassSchema = v.object({
   ...classContentSchema.entries,
   removedStudents: v.array(studentSchema),
   quizzes: v.array(v.object({ ...quizSummarySchema.entries, finishedCount: countSchema })),
+  homework: v.array(v.object({ ...homeworkSchema.entries, finishedCount: countSchema })),
 });
 
 const classProgressSchema = v.object({
@@ -45,7 +47,8 @@ const classProgressSchema = v.object({
 
 /** The names that the studio needs from the course, which is too large to bundle with it. */
 const catalogSchema = v.object({
-  topics: v.array(v.object({ id: v.string(), title: localizedTextSchema })),
+  topics: v.array(topicSchema),
+  examTopics: v.array(topicSchema),
   tenses: v.array(v.object({ id: v.picklist(TENSES), name: v.string() })),
   patterns: v.array(v.object({ id: patternSchema, title: localizedTextSchema })),
 });

@@ -7,9 +7,10 @@ import { useApiQuery } from '@/api/useApiQuery';
 import { Row } from '@/ui/Row';
 import { useResumeJoinLink } from './joinLink';
 
-function describeClass({ game, quizzes }: LearnerClass, t: TFunction): string {
+function describeClass({ game, quizzes, homework }: LearnerClass, t: TFunction): string {
   if (game) return t('classes.gameIsOpen');
-  const count = quizzes.filter((quiz) => quiz.answerCount < quiz.questionCount).length;
+  const openQuizzes = quizzes.filter((quiz) => quiz.answerCount < quiz.questionCount);
+  const count = openQuizzes.length + homework.filter(({ isFinished }) => !isFinished).length;
   return count > 0 ? t('classes.openTasks', { count }) : t('classes.title');
 }
 

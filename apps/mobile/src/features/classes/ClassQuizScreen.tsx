@@ -36,6 +36,7 @@ export function ClassQuizScreen(): ReactElement {
   );
   return (
     <Screen
+      key={questionIndex}
       title={title}
       progress={questionIndex / questions.length}
       feedback={answerNotice ?? (error && <RequestError error={error} />)}

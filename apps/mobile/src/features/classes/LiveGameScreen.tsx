@@ -41,13 +41,14 @@ export function LiveGameScreen(): ReactElement {
 
   return (
     <Screen
+      key={view?.questionIndex}
       title={view?.title ?? t('classes.liveGame')}
       footer={isFinished && <Button label={t('common.finish')} onPress={goBack} />}
     >
       <ConnectionNotice error={error} />
       {!game && !error && <LoadingState />}
       {view?.phase === 'lobby' && <GameLobby view={view} />}
-      {game && <GameQuestion key={game.view.questionIndex} gameKey={gameKey} game={game} />}
+      {game && <GameQuestion gameKey={gameKey} game={game} />}
       {isFinished && <Notice tone="accent" icon="flag-checkered" title={t('classes.gameOver')} />}
       {(view?.phase === 'reveal' || isFinished) && <GameStandings view={view} />}
     </Screen>

@@ -51,6 +51,17 @@ function TaskRow({ task }: { task: Task }): ReactElement {
 
 export function TasksTab({ schoolClass }: { schoolClass: LearnerClass }): ReactElement {
   const { t } = useTranslation();
+  const uiLang = useUiLang();
+  const oralTasks = schoolClass.homework.map(({ id, title, topicId, dueDate, isFinished }): Task => ({
+    id,
+    dueDate,
+    title: title[uiLang],
+    description: t('classes.oralHomework'),
+    icon: 'microphone-outline',
+    isDone: isFinished,
+    result: t('classes.handedIn'),
+    href: `${topicId ? `/exam/topic/${topicId}` : '/exam/mock'}?homeworkId=${id}`,
+  }));
   const quizTasks = schoolClass.quizzes.map((quiz): Task => ({
     ...quiz,
     description: t('classes.questionCount', { count: quiz.questionCount }),
@@ -61,7 +72,7 @@ export function TasksTab({ schoolClass }: { schoolClass: LearnerClass }): ReactE
   }));
   return (
     <List
-      data={[...quizTasks].sort(compareTasks)}
+      data={[...quizTasks, ...oralTasks].sort(compareTasks)}
       renderItem={({ item }) => <TaskRow task={item} />}
       ListEmptyComponent={
         <EmptyState icon="pencil-outline" title={t('common.nothingYet')} body={t('classes.emptyTasks')} />

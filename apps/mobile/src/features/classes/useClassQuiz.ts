@@ -1,7 +1,7 @@
 import { endpoints, type ClassAnswer, type ClassItemKey, type LearnerQuiz } from '@coach/contract';
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '@/api/useApi';
-import { useApiQuery, useInvalidateQuery } from '@/api/useApiQuery';
+import { useApiQuery } from '@/api/useApiQuery';
 import { useToday } from '@/device/useToday';
 import { useRequestSync } from '@/store/useSync';
 import { useReplaceResponse } from './useReplaceResponse';
@@ -20,7 +20,6 @@ interface ClassQuiz {
 export function useClassQuiz(key: ClassItemKey): ClassQuiz {
   const api = useApi();
   const localDate = useToday();
-  const invalidateQuery = useInvalidateQuery();
   const requestSync = useRequestSync();
   const replaceQuiz = useReplaceResponse(endpoints.getQuiz, key);
   const query = useApiQuery(endpoints.getQuiz, key);
@@ -29,7 +28,6 @@ export function useClassQuiz(key: ClassItemKey): ClassQuiz {
     onSuccess(quiz) {
       replaceQuiz(quiz);
       requestSync();
-      if (quiz.questions.every(({ result }) => result)) void invalidateQuery(endpoints.getMyClass);
     },
   });
   const questionIndex =

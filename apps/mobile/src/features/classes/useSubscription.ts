@@ -1,11 +1,12 @@
 import { hasErrorCode, subscribeToSocket, type ServerMessage, type SocketEndpoint } from '@coach/contract';
 import { focusManager } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { useApi, useIsOnline } from '@/api/useApi';
 import { useRefreshMembership } from './useRefreshMembership';
 
 /**
- * Holds a class socket while the app is in front and online, and returns why it is disconnected, if it is.
+ * Holds a class socket while its screen is in view and online, and returns why it is disconnected, if it is.
  * A locked phone's socket dies without a close event, so coming to the front always opens a new one.
  */
 export function useSubscription<E extends SocketEndpoint>(
@@ -16,12 +17,13 @@ export function useSubscription<E extends SocketEndpoint>(
   const api = useApi();
   const isOnline = useIsOnline();
   const isInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isEnabled = useIsFocused() && isInFront && isOnline;
   const refreshMembership = useRefreshMembership();
   const [error, setError] = useState<Error>();
   const handleMessage = useEffectEvent(onMessage);
 
   useEffect(() => {
-    if (!isOnline || !isInFront) return undefined;
+    if (!isEnabled) return undefined;
     return subscribeToSocket(api, endpoint, id ? { classId, id } : { classId }, {
       onMessage(message) {
         setError(undefined);
@@ -32,7 +34,7 @@ export function useSubscription<E extends SocketEndpoint>(
         if (hasErrorCode(cause, 'forbidden')) void refreshMembership();
       },
     });
-  }, [api, endpoint, classId, id, isOnline, isInFront, refreshMembership]);
+  }, [api, endpoint, classId, id, isEnabled, refreshMembership]);
 
   return error;
 }

@@ -71,6 +71,11 @@ export const classes = {
   openTasks_other: { en: '{{count}} tasks to do', es: '{{count}} tareas pendientes', pt: '{{count}} tarefas a fazer' },
   due: { en: 'Due {{date}}', es: 'Para el {{date}}', pt: 'Para {{date}}' },
   wasDue: { en: 'Was due {{date}}', es: 'Era para el {{date}}', pt: 'Era para {{date}}' },
+  oralHomework: {
+    en: 'Oral: your teacher reads the transcript',
+    es: 'Oral: tu profe lee la transcripción',
+    pt: 'Oral: o professor lê a transcrição',
+  },
   handedIn: { en: 'Handed in', es: 'Entregado', pt: 'Entregue' },
   questionCount_one: { en: '{{count}} question', es: '{{count}} pregunta', pt: '{{count}} pergunta' },
   questionCount_other: { en: '{{count}} questions', es: '{{count}} preguntas', pt: '{{count}} perguntas' },

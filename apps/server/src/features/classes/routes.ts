@@ -4,6 +4,7 @@ import { addAdRoutes } from '../ads/routes';
 import { addBoardRoutes } from './board/routes';
 import { createClassRouter } from './classRouter';
 import { addGameRoutes } from './games/routes';
+import { addHomeworkRoutes } from './homework/routes';
 import { addMembershipRoutes } from './membership/routes';
 import { addQuizRoutes } from './quizzes/routes';
 import { addResourceRoutes } from './resources/routes';
@@ -14,6 +15,7 @@ export function addClassRoutes(router: Router, dependencies: Dependencies): void
   addAdRoutes(router, dependencies);
   addBoardRoutes(classRouter, dependencies);
   addGameRoutes(classRouter, dependencies);
+  addHomeworkRoutes(classRouter, dependencies);
   addMembershipRoutes(classRouter, dependencies);
   addQuizRoutes(classRouter, dependencies);
   addResourceRoutes(classRouter, dependencies);

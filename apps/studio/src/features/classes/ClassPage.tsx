@@ -1,12 +1,13 @@
-import { classSocket, endpoints } from '@coach/contract';
+import { classSocket, endpoints, type TeacherClass } from '@coach/contract';
 import { useQueryClient } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { Activity, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/requests';
 import { useSubscription } from '../../api/useSubscription';
 import { Page } from '../../ui/Page';
 import { ConnectionNotice, RequestStatus } from '../../ui/RequestStatus';
 import { GamePage } from '../games/GamePage';
+import { HomeworkReportsPage } from '../homework/HomeworkReportsPage';
 import { QuizResultsPage } from '../quizzes/QuizResultsPage';
 import { ClassTabs } from './ClassTabs';
 import { ClosedClassNotice } from './ClosedClassNotice';
@@ -16,6 +17,14 @@ interface ClassPageProps {
   classId: string;
   section: string | undefined;
   itemId: string | undefined;
+}
+
+function renderSubpage(schoolClass: TeacherClass, section?: string, itemId?: string): ReactElement | undefined {
+  if (section === 'code') return <CodePage schoolClass={schoolClass} />;
+  if (section === 'play' && itemId) return <GamePage key={itemId} schoolClass={schoolClass} itemId={itemId} />;
+  if (section === 'quizzes' && itemId) return <QuizResultsPage schoolClass={schoolClass} itemId={itemId} />;
+  if (section === 'homework' && itemId) return <HomeworkReportsPage schoolClass={schoolClass} itemId={itemId} />;
+  return undefined;
 }
 
 export function ClassPage({ classId, section, itemId }: ClassPageProps): ReactElement {
@@ -32,10 +41,8 @@ export function ClassPage({ classId, section, itemId }: ClassPageProps): ReactEl
       </Page>
     );
   }
-  if (section === 'code') return <CodePage schoolClass={schoolClass} />;
-  if (section === 'play' && itemId) return <GamePage key={itemId} schoolClass={schoolClass} itemId={itemId} />;
-  if (section === 'quizzes' && itemId) return <QuizResultsPage schoolClass={schoolClass} itemId={itemId} />;
 
+  const subpage = renderSubpage(schoolClass, section, itemId);
   const actions = (
     <>
       <a href="#/">{t('allClasses')}</a>
@@ -47,13 +54,18 @@ export function ClassPage({ classId, section, itemId }: ClassPageProps): ReactEl
     </>
   );
   return (
-    <Page title={schoolClass.name} actions={actions}>
-      <ConnectionNotice error={connectionError} />
-      {schoolClass.isActive ? (
-        <ClassTabs schoolClass={schoolClass} section={section} />
-      ) : (
-        <ClosedClassNotice schoolClass={schoolClass} />
-      )}
-    </Page>
+    <>
+      {subpage}
+      <Activity mode={subpage ? 'hidden' : 'visible'}>
+        <Page title={schoolClass.name} actions={actions}>
+          <ConnectionNotice error={connectionError} />
+          {schoolClass.isActive ? (
+            <ClassTabs schoolClass={schoolClass} section={section} />
+          ) : (
+            <ClosedClassNotice schoolClass={schoolClass} />
+          )}
+        </Page>
+      </Activity>
+    </>
   );
 }

@@ -2,6 +2,7 @@ import { Activity, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoardTab } from '../board/BoardTab';
 import { PlayTab } from '../games/PlayTab';
+import { HomeworkTab } from '../homework/HomeworkTab';
 import { QuizzesTab } from '../quizzes/QuizzesTab';
 import { ResourcesTab } from '../resources/ResourcesTab';
 import { MistakesTab } from '../students/MistakesTab';
@@ -13,6 +14,7 @@ const TABS = [
   { name: 'board', Tab: BoardTab },
   { name: 'resources', Tab: ResourcesTab },
   { name: 'quizzes', Tab: QuizzesTab },
+  { name: 'homework', Tab: HomeworkTab },
   { name: 'mistakes', Tab: MistakesTab },
   { name: 'students', Tab: StudentsTab },
 ] as const;

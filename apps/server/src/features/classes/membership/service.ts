@@ -6,6 +6,7 @@ import { lockUser } from '../../quota/queries';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../rateLimit/service';
 import { loadClassContent } from '../content';
 import { publishClassEvent } from '../events';
+import { listLearnerHomework } from '../homework/service';
 import { findClassAccess } from '../queries';
 import { listLearnerQuizzes } from '../quizzes/queries';
 import {
@@ -70,5 +71,6 @@ export async function findLearnerClass(database: Database, userId: string): Prom
     ...membership,
     ...(await loadClassContent(database, membership.id)),
     quizzes: await listLearnerQuizzes(database, { classId: membership.id, userId }),
+    homework: await listLearnerHomework(database, { classId: membership.id, userId }),
   };
 }

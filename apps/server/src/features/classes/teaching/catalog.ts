@@ -1,4 +1,4 @@
-import { listTopics, PATTERN_TITLES } from '@coach/content';
+import { listExamTopics, listTopics, PATTERN_TITLES } from '@coach/content';
 import type { CourseCatalog } from '@coach/contract';
 import { MISTAKE_PATTERNS } from '@coach/domain';
 import { TENSES, type Tense } from '@coach/spanish';
@@ -25,6 +25,7 @@ export const TENSE_NAMES: Record<Tense, string> = {
 export function getCourseCatalog(): CourseCatalog {
   return {
     topics: listTopics().map(({ id, title }) => ({ id, title })),
+    examTopics: listExamTopics().map(({ id, title }) => ({ id, title })),
     tenses: TENSES.map((id) => ({ id, name: TENSE_NAMES[id] })),
     patterns: MISTAKE_PATTERNS.map((id) => ({ id, title: PATTERN_TITLES[id] })),
   };

@@ -5,6 +5,7 @@ import type { Dependencies } from '../../../dependencies';
 import { upsertUser } from '../../session/queries';
 import { loadClassContent } from '../content';
 import { finishGames } from '../games/queries';
+import { listTeacherHomework } from '../homework/service';
 import { listStudents } from '../membership/queries';
 import { endMembership } from '../membership/service';
 import { listTeacherQuizzes } from '../quizzes/queries';
@@ -68,5 +69,6 @@ export async function getTeacherClass(database: Database, classId: string): Prom
     ...(await loadClassContent(database, classId)),
     removedStudents: await listStudents(database, classId, 'removed'),
     quizzes: await listTeacherQuizzes(database, classId),
+    homework: await listTeacherHomework(database, classId),
   };
 }

@@ -1,0 +1,11 @@
+import { endpoints } from '@coach/contract';
+import type { Dependencies } from '../../../dependencies';
+import type { ClassRouter } from '../classRouter';
+import { createHomework, listHomeworkReports } from './service';
+
+export function addHomeworkRoutes(router: ClassRouter, dependencies: Dependencies): void {
+  router.addClassCommand('author', endpoints.createHomework, (input) => createHomework(dependencies, input));
+  router.addClassQuery('teacher', endpoints.listHomeworkReports, (key) =>
+    listHomeworkReports(dependencies.database, key),
+  );
+}
