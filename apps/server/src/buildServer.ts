@@ -15,6 +15,7 @@ import { addSkillRoutes } from './features/skills/routes';
 import { addSpeechRoutes } from './features/speech/routes';
 import { addSyncRoutes } from './features/sync/routes';
 import { sendError } from './http/errors';
+import { addOperationRoutes } from './http/operations';
 import { createRouter } from './http/router';
 import { serveStudio } from './http/studio';
 
@@ -31,6 +32,7 @@ export async function buildServer(dependencies: Dependencies): Promise<FastifyIn
   server.setErrorHandler(sendError);
   server.setNotFoundHandler((request, reply) => sendError(new ApiError('not_found'), request, reply));
   await server.register(websocket, { options: { maxPayload: MAX_SOCKET_FRAME_BYTES } });
+  addOperationRoutes(server, dependencies);
 
   const router = createRouter(server, dependencies);
   addChatRoutes(router, dependencies);

@@ -27,6 +27,7 @@ const configSchema = v.object(
     HOST: v.optional(textSchema, '0.0.0.0'),
     PORT: v.optional(v.pipe(v.string(), v.digits('must be a port number'), v.transform(Number)), '3000'),
     TRUSTED_PROXIES: v.optional(textSchema),
+    METRICS_TOKEN: v.optional(textSchema),
     LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error']), 'info'),
     ...optionalEntries,
   },

@@ -14,6 +14,8 @@ export interface Settings {
   secret: string;
   /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
   trustedProxies?: string;
+  /** The bearer token of /metrics. */
+  metricsToken?: string;
   /** Named in the reply to a learner who writes about self-harm. */
   helpline: string;
 }

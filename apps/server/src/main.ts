@@ -1,3 +1,4 @@
+import { collectDefaultMetrics } from 'prom-client';
 import { createCommonAdapters, createModelAdapters } from './adapters/createAdapters';
 import { createSmtpMailer } from './adapters/mailer/smtp';
 import { createExpoNotifier } from './adapters/notifier/expo';
@@ -18,7 +19,12 @@ const dependencies: Dependencies = {
   database: connectDatabase(config.DATABASE_URL, logger),
   databaseUrl: config.DATABASE_URL,
   logger,
-  settings: { secret: config.SERVER_SECRET, trustedProxies: config.TRUSTED_PROXIES, helpline: config.HELPLINE },
+  settings: {
+    secret: config.SERVER_SECRET,
+    metricsToken: config.METRICS_TOKEN,
+    trustedProxies: config.TRUSTED_PROXIES,
+    helpline: config.HELPLINE,
+  },
   transcriber: createVoskTranscriber({ url: config.TRANSCRIBER_URL }),
   mailer: createSmtpMailer({ url: config.SMTP_URL, from: config.MAIL_FROM }),
   notifier: createExpoNotifier({
@@ -28,6 +34,7 @@ const dependencies: Dependencies = {
   }),
 };
 await migrateDatabase(dependencies);
+collectDefaultMetrics();
 
 const jobRunner = await startJobRunner(dependencies);
 const server = await buildServer(dependencies);

@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   sectionTitle: { fontWeight: '600' },
-  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', alignItems: 'center' },
   split: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   fill: { flex: 1 },
 });

@@ -23,8 +23,17 @@ export function Text({ variant = 'body', color = 'text', style, ...props }: Text
 }
 
 /** Spanish is set in the serif, and a screen reader pronounces it as Spanish. */
-export function SpanishText({ variant = 'reading', ...props }: TextProps): ReactElement {
-  return <Text accessibilityLanguage="es-ES" variant={variant} {...props} />;
+export function SpanishText({ variant = 'reading', style, ...props }: TextProps): ReactElement {
+  const isBold = variant === 'label' || variant === 'title' || variant === 'display';
+  const { fontFamily } = typography[isBold ? 'title' : 'reading'];
+  return (
+    <Text
+      accessibilityLanguage="es-ES"
+      variant={variant}
+      style={[{ fontFamily, fontWeight: 'normal' }, style]}
+      {...props}
+    />
+  );
 }
 
 interface HighlightedTextProps extends TextProps {

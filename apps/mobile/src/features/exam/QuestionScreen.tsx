@@ -13,7 +13,7 @@ import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
 import { PhraseBlock } from '@/features/review/PhraseBlock';
 import { useMeaningLang, useUiLang } from '@/i18n/LanguageProvider';
 import { Icon } from '@/ui/Icon';
-import { Block, SectionHeader } from '@/ui/Layout';
+import { Block, SectionHeader, Split } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -85,7 +85,9 @@ export function QuestionScreen(): ReactElement {
       }
     >
       <Block hasRule gap="xs" background="accentSurface" margin={<Icon name="account-voice" />}>
-        <PlayButtons source={question.es} />
+        <Split trailing={<PlayButtons source={question.es} />}>
+          <Text variant="label">{t('exam.hearQuestion')}</Text>
+        </Split>
         <HiddenText label={t('exam.showQuestion')}>
           <GlossedText text={question.es} />
           <Text color="muted">{question[lang]}</Text>

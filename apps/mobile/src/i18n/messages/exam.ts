@@ -162,4 +162,5 @@ export const exam = {
     es: 'Responde una pregunta en voz alta o haz un simulacro para obtener un informe.',
     pt: 'Responda a uma pergunta em voz alta ou faça um simulado para receber um relatório.',
   },
+  hearQuestion: { en: 'Hear the question', es: 'Escucha la pregunta', pt: 'Ouça a pergunta' },
 } satisfies MessageGroup;
