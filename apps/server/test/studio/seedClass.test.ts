@@ -1,0 +1,10 @@
+import { expect, it } from 'vitest';
+import { seedDemoClass } from '../../dev/seedClass';
+import { createTestServer } from '../createTestServer';
+
+it('seeds the demo class once', async () => {
+  const server = await createTestServer();
+  const { code } = await seedDemoClass(server);
+
+  expect(await seedDemoClass(server)).toMatchObject({ code, memberCount: 6 });
+});
