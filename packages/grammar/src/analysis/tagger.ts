@@ -133,7 +133,9 @@ export function chooseTag(token: Token): Tag {
     return 'preposition';
   }
   if (ADVERB_HOMOGRAPHS.has(word) && !awaitsHead(token)) {
-    const isPredicate = entry.adjective && followsCopula(token) && isDelimiter(token.next);
+    // Before an ellipsis, a colon or a quotation, the word that the adverb modifies is still to come.
+    const endsClause = /^[.,;!?)]?$/.test(token.next.word) && token.next.next.word !== '.';
+    const isPredicate = entry.adjective && followsCopula(token) && endsClause;
     return isPredicate ? 'adjective' : 'adverb';
   }
   if (!canBeNominal(token)) return entry.verbs.length > 0 || entry.isUnanalyzedVerb ? 'verb' : 'unknown';

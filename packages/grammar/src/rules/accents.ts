@@ -16,6 +16,8 @@ const NOMINAL_INTRODUCERS = createWordSet(
   'al del un mis tus su sus cada muy a de en con sin por para es soy son eres era',
 );
 
+const CLITIC_INTRODUCERS = createWordSet('yo tú él ella usted quién quien nadie alguien no nunca se me te nos');
+
 const PLACE_NAMES_BY_PLAIN_FORM = new Map([...PLACE_NAMES].map((name) => [removeDiacritics(name), name]));
 
 function explainDiacritics(replacement: string): Reason {
@@ -79,13 +81,9 @@ function checkVerbHomograph(token: Token, { speller, lexicon }: RuleContext): Fi
 
   const followsModifier = previous.entry.determiner !== undefined || DEGREE_ADVERBS.has(previous.word);
   const isLikelyVerb = previous.entry.wordClass === 'clitic' || previous.word === 'yo';
-  if (
-    ACCUSATIVE_CLITICS.has(previous.word) &&
-    entry.frequency !== 'rare' &&
-    /^(yo|no|él|ella|se|me|te)$/.test(previous.previous.word)
-  ) {
-    return undefined;
-  }
+  const mayFollowClitic =
+    ACCUSATIVE_CLITICS.has(previous.word) && entry.frequency !== 'rare' && !requiresNominal(token);
+  if (mayFollowClitic && CLITIC_INTRODUCERS.has(previous.previous.word)) return undefined;
   const isNominalPosition =
     entry.frequency === 'rare'
       ? !isLikelyVerb || previous.word === 'lo'
@@ -93,6 +91,9 @@ function checkVerbHomograph(token: Token, { speller, lexicon }: RuleContext): Fi
   if (!isNominalPosition) return undefined;
 
   const replacement = speller.findAccentVariants(word).find((variant) => lexicon.getEntry(variant).isListed);
+  // An adjective would need a noun after it: el diario la publica hoy.
+  if (mayFollowClitic && !lexicon.getEntry(replacement ?? '').noun && !token.next.entry.noun) return undefined;
+
   const isSafe =
     (entry.frequency === 'rare' && (previous.entry.verbs.length > 0 || previous.entry.adjective)) ||
     entry.isUnanalyzedVerb ||

@@ -13,12 +13,13 @@ import {
   getLemma,
   getNominal,
   isDelimiter,
+  isPersonNoun,
   skipAdverbsBefore,
   type Token,
 } from '../analysis/token';
 import { canBeFinite, hasTense, isFormOfAny } from '../analysis/verbs';
 import { agreesWith, differsInGender, type Features, type Nominal } from '../lexicon/inflection';
-import { COLORS, TIME_NOUNS } from '../lexicon/wordClasses';
+import { COLORS, LANGUAGES, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { inflectToAgree } from './agreement';
 import type { Finding, Rule, RuleContext } from './rule';
@@ -40,6 +41,7 @@ const QUALITY_PARTICIPLES = createWordSet(`
 /** Verbs whose subject takes no secondary predicate. */
 const STATIVE_VERBS = createWordSet('ser tener haber gustar encantar mantener');
 const DURATION_VERBS = createWordSet('llevar estar pasar quedar seguir permanecer vivir tener');
+const LANGUAGE_VERBS = createWordSet('hablar aprender estudiar saber entender enseñar practicar');
 const MEASURE_NOUNS = createWordSet(
   'año mes semana día hora minuto segundo vez metro centímetro kilo talla grado euro dólar',
 );
@@ -56,6 +58,11 @@ function mayModifyClause(adjective: Token, top: NounPhrase, isNested: boolean): 
   }
 
   const hasPreposition = findPreposition(top) !== undefined;
+  // The language is the object, after the subject or an adverbial: ¿habla tu madre inglés?
+  const isLanguageObject = LANGUAGES.has(adjective.word) && isFormOfAny(verb, LANGUAGE_VERBS);
+  if (isLanguageObject && (hasPreposition || isPersonNoun(top.head) || /^(gente|familia)$/.test(top.head.word)))
+    return true;
+
   const isStativeComplement = !hasPreposition && isFormOfAny(skipAdverbsBefore(top.first), STATIVE_VERBS);
   const isPreverbal =
     top.first.previous.tag === 'boundary' &&

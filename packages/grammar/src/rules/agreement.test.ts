@@ -6,6 +6,8 @@ describe('gender in the noun phrase', () => {
     ['La problema no tiene solución.', 'El problema no tiene solución.'],
     ['Vivo en un ciudad pequeña.', 'Vivo en una ciudad pequeña.'],
     ['Llevo una bufanda rojo.', 'Llevo una bufanda roja.'],
+    ['Bailé todo la noche.', 'Bailé toda la noche.'],
+    ['Estudio literatura francés.', 'Estudio literatura francesa.'],
     ['Voy al farmacia.', 'Voy a la farmacia.'],
     ['La mano derecho me duele.', 'La mano derecha me duele.'],
     ['La agua del pozo está fría.', 'El agua del pozo está fría.'],
@@ -31,6 +33,9 @@ describe('gender in the noun phrase', () => {
     'Tengo treinta y un libros.',
     'El urgente tarda dos días.',
     'Dime cuánto dura el viaje.',
+    '¿Habla tu abuela francés?',
+    'Aprendí en la escuela italiano.',
+    'Terminé todo la semana pasada.',
     'Soy toda oídos.',
     'Los incas construyeron caminos.',
     'Una vez terminado el curso, viajaré.',
@@ -98,9 +103,12 @@ describe('number across a copula', () => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.number'] });
   });
 
-  it.each(['Ellos fueron rápido a casa.', 'Los dos están mejor.'])('accepts %s', async (text) => {
-    expect(await findMatches(text)).toEqual([]);
-  });
+  it.each(['Ellos fueron rápido a casa.', 'Al principio eran solo…', 'Somos solo...', 'Los dos están mejor.'])(
+    'accepts %s',
+    async (text) => {
+      expect(await findMatches(text)).toEqual([]);
+    },
+  );
 });
 
 describe('subject and verb', () => {

@@ -4,13 +4,14 @@ import { getFiniteReading, hasTense, isFormOf, isFormOfAny } from '../analysis/v
 import { SHORT_FORMS, STRESSED_A_NOUNS } from '../lexicon/functionWords';
 import { agreesWith, differsInGender, inflectNominal, type Features, type Nominal } from '../lexicon/inflection';
 import { isPluralPerson } from '../lexicon/pronouns';
-import { GUSTAR_VERBS, MONTHS } from '../lexicon/wordClasses';
+import { GUSTAR_VERBS, MONTHS, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { createAgreementFinding } from './agreement';
 import type { Finding, Rule } from './rule';
 
 const SHORT_BEFORE_STRESSED_A = createWordSet('el al del uno alguno ninguno');
 const PLURAL_QUANTIFIERS = createWordSet('mucho varios ambos poco tanto cuánto alguno todo');
+const DATE_MODIFIERS = createWordSet('esta esa aquella última primera próxima misma pasada anterior siguiente antes');
 const MASS_NOUNS = createWordSet('gente ropa comida dinero tiempo agua música tarea información amor energía familia');
 
 /** Returns the form that a modifier takes before head, where some are shortened: un buen día, el agua. */
@@ -69,6 +70,14 @@ function checkNounNumber(token: Token): Finding | undefined {
   );
 }
 
+/** Whether todo may be the object of a verb, before a phrase that dates it: terminé todo la semana pasada. */
+function precedesDate(todo: Token, head: Token): boolean {
+  const isDate = listTokens(todo, head.next).some(({ word }) => DATE_MODIFIERS.has(word));
+  return (
+    todo.previous.tag === 'verb' && TIME_NOUNS.has(getLemma(head)) && (isDate || todo.previous.previous.word === 'lo')
+  );
+}
+
 /** Whether token only seems to modify head: me gusta mucho gente así, tanto hombres como mujeres, es todo mentira. */
 function isIndependentQuantifier(token: Token, head: Token): boolean {
   const { word, previous, next } = token;
@@ -86,6 +95,7 @@ function isIndependentQuantifier(token: Token, head: Token): boolean {
     return (
       /^(sobre|ante|del)$/.test(previous.word) ||
       isFormOf(previous, 'ser') ||
+      precedesDate(token, head) ||
       /^(pesar|después)$/.test(previous.previous.word)
     );
   }

@@ -30,6 +30,8 @@ describe('accents', () => {
     'Quiso ir, mas no pudo.',
     '¡Que tengas suerte!',
     '¿Que no vienes?',
+    'No sé quién la practica.',
+    'El diario la publica hoy.',
     'No me hable así.',
     'Es una mujer seria.',
   ])('accepts %s', async (text) => {

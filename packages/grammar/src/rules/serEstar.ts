@@ -110,9 +110,18 @@ function checkSerWithState(token: Token): Finding | undefined {
   });
 }
 
+/** ¿cuántos sois en casa?, ¿cómo eres en clase? */
+function hasFrontedPredicate(verb: Token): boolean {
+  return existsBefore(
+    verb,
+    ({ word, previous }) => /^(cuánt[oa]s|cómo|qué|quién(es)?)$/.test(word) && previous.tag !== 'preposition',
+    3,
+  );
+}
+
 /** soy en casa, el banco es cerca */
 function checkSerWithLocation(token: Token): Finding | undefined {
-  if (!isUnambiguousSer(token) || mayBeCleft(token)) return undefined;
+  if (!isUnambiguousSer(token) || mayBeCleft(token) || hasFrontedPredicate(token)) return undefined;
   const complement = findComplement(token);
   const isFixedPhrase = /^(realidad|general|parte|verdad|efecto|serio|cambio|extremo|sí|cierto|gran)$/.test(
     complement.next.word,

@@ -22,6 +22,8 @@ describe('ser and estar', () => {
     'Es aquí donde vivo.',
     'Estoy un poco nervioso.',
     'Estuve una semana en Quito.',
+    '¿Cuántas sois en el equipo?',
+    '¿Cómo eres en el trabajo?',
     'Todo fue bien.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
