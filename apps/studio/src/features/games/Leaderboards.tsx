@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExportButton } from '../../ui/Table';
 
-/** The projector never shows who came last. The export has every player. */
+/** The projector shows only the leaders. The export has every player. */
 const SHOWN_PLAYER_COUNT = 5;
 
 function Leaderboard({ title, standings }: { title: string; standings: Standing[] }): ReactElement | null {

@@ -1,6 +1,7 @@
-import { classSocket, MAX_POST_LENGTH } from '@coach/contract';
+import { classSocket, createApiClient, MAX_POST_LENGTH, subscribeToSocket } from '@coach/contract';
 import { sql } from 'kysely';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { WebSocket } from 'ws';
 import { createClassWithStudent, openReadySocket, setUpSharedServer, waitUntil } from '../../../../test/classes';
 import { createTestImage } from '../../../../test/fakes';
 
@@ -39,13 +40,16 @@ it("serves a post's image as a JPEG", async () => {
   expect((await student.getPostImage(key)).dataUrl).toMatch(/^data:image\/jpeg;base64,\/9j\//);
 });
 
-it('closes sockets, so that they catch up, after the LISTEN connection was lost', async () => {
+it('makes a subscriber reconnect and catch up after the LISTEN connection was lost', async () => {
   const { student, key } = await createClassWithStudent(server);
-  const socket = await openReadySocket(server, student, classSocket, key);
+  const api = createApiClient({ apiUrl: server.url, fetch, WebSocket, token: student.token });
+  const onMessage = vi.fn();
+  onTestFinished(subscribeToSocket(api, classSocket, key, { onMessage, onDisconnect: vi.fn() }));
+  await waitUntil(() => expect(onMessage).toHaveBeenCalledOnce());
 
   await sql`
     select pg_terminate_backend(pid) from pg_stat_activity
     where datname = current_database() and query like 'LISTEN%'`.execute(server.database);
 
-  expect(await socket.closure).toBeUndefined();
+  await waitUntil(() => expect(onMessage).toHaveBeenNthCalledWith(2, { type: 'changed' }));
 });
