@@ -1,4 +1,5 @@
 import { findGlosses } from '@coach/content';
+import { LEVELS, type Level } from '@coach/domain';
 import type { AIModel, ModelRequest } from '../src/adapters/aiModel/aiModel';
 import type { Finding } from '../src/features/prompts/facts';
 import type { ReferenceFacts } from '../src/features/prompts/referenceFacts';
@@ -10,7 +11,7 @@ const FOLLOW_UP_QUESTIONS = [
   '¿Adónde te gustaría viajar?',
 ];
 
-type Facts = Partial<ReferenceFacts> & { findings?: Finding[] };
+type Facts = Partial<ReferenceFacts> & { findings?: Finding[]; level?: Level };
 
 function describeFindings({ findings = [] }: Facts): string {
   const fixes = findings.map(({ fix }) => `«${fix}»`).join(', ');
@@ -33,6 +34,13 @@ function translateWordByWord(text: string): string {
   return text.replace(/\p{L}+/gu, (word) => findGlosses(word)[0]?.entry.en.split(/[;(]/)[0] ?? word);
 }
 
+/** Keeps more of the story's own sentences at each level. */
+function shortenStory(story: string, { level = 'A1' }: Facts): string {
+  const [title, ...sentences] = story.split(/\n+|(?<=\.) /);
+  const paragraphs = [sentences.slice(0, 3), sentences.slice(3, 3 + LEVELS.indexOf(level))];
+  return JSON.stringify({ title, paragraphs: paragraphs.map((paragraph) => paragraph.join(' ')) });
+}
+
 function buildReply({ task, facts, messages }: ModelRequest<Facts>): string {
   const followUpQuestion = FOLLOW_UP_QUESTIONS[Math.floor(messages.length / 2) % FOLLOW_UP_QUESTIONS.length];
   switch (task) {
@@ -42,6 +50,8 @@ function buildReply({ task, facts, messages }: ModelRequest<Facts>): string {
       return `Muy bien. ${followUpQuestion}`;
     case 'translation':
       return translateWordByWord(messages.at(-1)?.content ?? '');
+    case 'newsRetelling':
+      return shortenStory(messages.at(-1)?.content ?? '', facts);
     case 'writingComment':
       return describeFindings(facts);
     case 'tip':

@@ -1,6 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { buildPath } from '@coach/content';
-import { applyCardEvents, formatLocalDate, getDueDate, isCardEvent, stampEvents } from '@coach/domain';
+import {
+  applyCardEvents,
+  applyProgressEvents,
+  EMPTY_PROGRESS,
+  formatLocalDate,
+  getDueDate,
+  getSchedule,
+  isCardEvent,
+  KNOWN_INTERVAL_DAYS,
+  listMilestoneDrafts,
+  stampEvents,
+} from '@coach/domain';
 import type { Card, EventDraft, Grade, LearnerEvent, LocalDate } from '@coach/domain';
 import { addDays } from 'date-fns/addDays';
 
@@ -11,6 +22,11 @@ const MISTAKES: EventDraft[] = [
   { type: 'mistakeMade', pattern: 'agreement.gender', text: 'Es una problema.', correctedText: 'Es un problema.' },
   { type: 'mistakeMade', pattern: 'ser_estar', text: 'Mi tía está médica.', correctedText: 'Mi tía es médica.' },
   { type: 'mistakeMade', pattern: 'gustar', text: 'Me gusta los gatos.', correctedText: 'Me gustan los gatos.' },
+];
+
+const FIRST_DAY_DRAFTS: EventDraft[] = [
+  { type: 'profileUpdated', changes: { uiLang: 'en', goal: 'travel', level: 'A1' } },
+  { type: 'capsuleEntrySaved', score: 0, knownWordCount: 0, text: 'Hola. Yo soy de Irlanda. Me gusta café. Adiós.' },
 ];
 
 function simulateDay(dayIndex: number, date: LocalDate, cards: Card[]): EventDraft[] {
@@ -35,16 +51,28 @@ function simulateDay(dayIndex: number, date: LocalDate, cards: Card[]): EventDra
 export function simulateHistory(startTime: Date, dayCount: number): LearnerEvent[] {
   const events: LearnerEvent[] = [];
   let cards: Card[] = [];
+  let progress = EMPTY_PROGRESS;
+
+  function recordDrafts(drafts: EventDraft[], now: Date): void {
+    const { latestEventTime } = progress;
+    const newEvents = stampEvents(drafts, {
+      now,
+      localDate: formatLocalDate(now),
+      latestEventTime,
+      createId: randomUUID,
+    });
+    cards = applyCardEvents(cards, newEvents.filter(isCardEvent));
+    progress = applyProgressEvents(progress, newEvents);
+    events.push(...newEvents);
+  }
+
   for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
     const now = addDays(startTime, dayIndex);
     const localDate = formatLocalDate(now);
-    const drafts = simulateDay(dayIndex, localDate, cards);
-    if (dayIndex === 0)
-      drafts.unshift({ type: 'profileUpdated', changes: { uiLang: 'en', goal: 'travel', level: 'A1' } });
-
-    const dayEvents = stampEvents(drafts, { now, localDate, latestEventTime: 0, createId: randomUUID });
-    cards = applyCardEvents(cards, dayEvents.filter(isCardEvent));
-    events.push(...dayEvents);
+    if (dayIndex === 0) recordDrafts(FIRST_DAY_DRAFTS, now);
+    recordDrafts(simulateDay(dayIndex, localDate, cards), now);
+    const knownCards = cards.filter((card) => getSchedule(card).intervalDays >= KNOWN_INTERVAL_DAYS);
+    recordDrafts(listMilestoneDrafts(progress, knownCards.length, localDate), now);
   }
   return events;
 }

@@ -1,15 +1,20 @@
 import cors from '@fastify/cors';
 import * as v from 'valibot';
 import { createCommonAdapters, createModelAdapters } from '../src/adapters/createAdapters';
+import { createPaymentProviders } from '../src/adapters/payments/createPaymentProviders';
 import { createVoskTranscriber } from '../src/adapters/transcriber/vosk';
 import { buildServer } from '../src/buildServer';
 import { optionalConfigSchema, type OptionalConfig } from '../src/config';
 import { connectDatabase } from '../src/database/connect';
 import { migrateDatabase } from '../src/database/migrate';
 import type { Dependencies } from '../src/dependencies';
+import { refreshNewsJob } from '../src/features/news/job';
+import { enqueueJob } from '../src/jobs/job';
 import { startJobRunner } from '../src/jobs/runner';
 import { createLogger } from '../src/logger';
 import { createStandInModel } from './aiModel.fake';
+import { sampleNewsFeed } from './newsFeed.fake';
+import { TEST_CARD_STORE, testCardProvider } from './payments.fake';
 import { seedDatabase } from './seed';
 import { prepareStudio } from './studio';
 import { createScriptedTranscriber } from './transcriber.fake';
@@ -41,6 +46,7 @@ export async function startDevServer(databaseUrl: string, port: number): Promise
     logger,
     settings: { secret: 'development-only', helpline: config.HELPLINE },
     transcriber: createTranscriber(),
+    paymentProviders: createPaymentProviders(process.env).set(TEST_CARD_STORE, testCardProvider),
     mailer: { sendMail: async ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`) },
     notifier: {
       async sendMessages(messages) {
@@ -49,10 +55,12 @@ export async function startDevServer(databaseUrl: string, port: number): Promise
       },
     },
   };
+  if (dependencies.newsFeeds.length === 0) dependencies.newsFeeds = [sampleNewsFeed];
   await migrateDatabase(dependencies);
   await seedDatabase(dependencies);
   await prepareStudio(dependencies, port);
   await startJobRunner(dependencies);
+  await enqueueJob(dependencies.database, refreshNewsJob, {});
 
   const server = await buildServer(dependencies);
   // The browser preview has another origin.

@@ -12,6 +12,14 @@ const optionalEntries = {
   SPEECH_MODEL_NAME: v.optional(textSchema, 'tts-1'),
   SPEECH_VOICE: v.optional(textSchema, 'alloy'),
   HELPLINE: v.optional(textSchema, 'Childline: 1800 66 66 66'),
+  NEWS_FEED_URLS: v.optional(
+    v.pipe(
+      v.string(),
+      v.transform((urls) => urls.split(/\s+/).filter(Boolean)),
+      v.array(urlSchema),
+    ),
+    '',
+  ),
 };
 
 const configSchema = v.object(
@@ -24,6 +32,8 @@ const configSchema = v.object(
     AI_MODEL_NAME: textSchema,
     TRANSCRIBER_URL: urlSchema,
     EXPO_ACCESS_TOKEN: v.optional(textSchema),
+    TERMS_URL: v.optional(urlSchema),
+    PRIVACY_URL: v.optional(urlSchema),
     HOST: v.optional(textSchema, '0.0.0.0'),
     PORT: v.optional(v.pipe(v.string(), v.digits('must be a port number'), v.transform(Number)), '3000'),
     TRUSTED_PROXIES: v.optional(textSchema),
@@ -34,14 +44,58 @@ const configSchema = v.object(
   'is required',
 );
 
+const appStoreSchema = v.object(
+  {
+    APP_STORE_BUNDLE_ID: textSchema,
+    APP_STORE_APP_ID: v.pipe(v.string(), v.digits('must be a number'), v.transform(Number)),
+    APP_STORE_ISSUER_ID: textSchema,
+    APP_STORE_KEY_ID: textSchema,
+    APP_STORE_KEY_FILE: textSchema,
+    APP_STORE_ROOT_CERTIFICATE_FILE: textSchema,
+    APP_STORE_ACCEPTS_SANDBOX: v.optional(v.picklist(['true', 'false']), 'true'),
+  },
+  'is required',
+);
+
+const googlePlaySchema = v.object(
+  {
+    GOOGLE_PLAY_PACKAGE_NAME: textSchema,
+    GOOGLE_PLAY_KEY_FILE: textSchema,
+    GOOGLE_PLAY_PUSH_AUDIENCE: textSchema,
+    GOOGLE_PLAY_PUSH_EMAIL: textSchema,
+  },
+  'is required',
+);
+
 export const optionalConfigSchema = v.object(optionalEntries);
 
 export type Config = v.InferOutput<typeof configSchema>;
 export type OptionalConfig = v.InferOutput<typeof optionalConfigSchema>;
+export type AppStoreConfig = v.InferOutput<typeof appStoreSchema>;
+export type GooglePlayConfig = v.InferOutput<typeof googlePlaySchema>;
 
-export function parseConfig(environment: NodeJS.ProcessEnv): Config {
-  const result = v.safeParse(configSchema, environment);
+function parseSettings<Schema extends v.GenericSchema>(
+  schema: Schema,
+  environment: NodeJS.ProcessEnv,
+): v.InferOutput<Schema> {
+  const result = v.safeParse(schema, environment);
   if (result.success) return result.output;
   const problems = result.issues.map((issue) => `${v.getDotPath(issue)} ${issue.message}`);
   throw new Error(`Invalid configuration: ${problems.join('; ')}`);
+}
+
+export function parseConfig(environment: NodeJS.ProcessEnv): Config {
+  return parseSettings(configSchema, environment);
+}
+
+/** A store is off until one of its settings is given, and then it needs them all. */
+export function parseStoreConfigs(environment: NodeJS.ProcessEnv): {
+  appStore?: AppStoreConfig;
+  googlePlay?: GooglePlayConfig;
+} {
+  const hasSetting = (prefix: string): boolean => Object.keys(environment).some((name) => name.startsWith(prefix));
+  return {
+    appStore: hasSetting('APP_STORE_') ? parseSettings(appStoreSchema, environment) : undefined,
+    googlePlay: hasSetting('GOOGLE_PLAY_') ? parseSettings(googlePlaySchema, environment) : undefined,
+  };
 }

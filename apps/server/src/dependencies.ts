@@ -4,7 +4,9 @@ import type { AIModel } from './adapters/aiModel/aiModel';
 import type { Clock } from './adapters/clock';
 import type { ImageGen } from './adapters/imageGen/imageGen';
 import type { Mailer } from './adapters/mailer/mailer';
+import type { NewsFeed } from './adapters/newsFeed/newsFeed';
 import type { Notifier } from './adapters/notifier/notifier';
+import type { PaymentProvider } from './adapters/payments/paymentProvider';
 import type { Speech } from './adapters/speech/speech';
 import type { Transcriber } from './adapters/transcriber/transcriber';
 import type { Database } from './database/schema';
@@ -18,6 +20,9 @@ export interface Settings {
   metricsToken?: string;
   /** Named in the reply to a learner who writes about self-harm. */
   helpline: string;
+  /** Linked beside the prices, as the stores require. */
+  termsUrl?: string;
+  privacyUrl?: string;
 }
 
 export interface Dependencies {
@@ -36,4 +41,7 @@ export interface Dependencies {
   grammarChecker: GrammarChecker;
   speech: Speech;
   transcriber: Transcriber;
+  /** By store name. */
+  paymentProviders: Map<string, PaymentProvider>;
+  newsFeeds: NewsFeed[];
 }

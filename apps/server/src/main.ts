@@ -2,6 +2,7 @@ import { collectDefaultMetrics } from 'prom-client';
 import { createCommonAdapters, createModelAdapters } from './adapters/createAdapters';
 import { createSmtpMailer } from './adapters/mailer/smtp';
 import { createExpoNotifier } from './adapters/notifier/expo';
+import { createPaymentProviders } from './adapters/payments/createPaymentProviders';
 import { createVoskTranscriber } from './adapters/transcriber/vosk';
 import { buildServer } from './buildServer';
 import { parseConfig } from './config';
@@ -24,8 +25,11 @@ const dependencies: Dependencies = {
     metricsToken: config.METRICS_TOKEN,
     trustedProxies: config.TRUSTED_PROXIES,
     helpline: config.HELPLINE,
+    termsUrl: config.TERMS_URL,
+    privacyUrl: config.PRIVACY_URL,
   },
   transcriber: createVoskTranscriber({ url: config.TRANSCRIBER_URL }),
+  paymentProviders: createPaymentProviders(process.env),
   mailer: createSmtpMailer({ url: config.SMTP_URL, from: config.MAIL_FROM }),
   notifier: createExpoNotifier({
     url: 'https://exp.host/--/api/v2/push/send',

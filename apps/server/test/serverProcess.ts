@@ -1,6 +1,10 @@
 // The server that the phone's tests start as a child process. They call the commands below over the IPC channel.
 import { applyCardEvents, getDueDate, getSchedule, isCardEvent } from '@coach/domain';
+import { createStandInModel } from '../dev/aiModel.fake';
 import { dropDatabase } from '../dev/databases';
+import { sampleNewsFeed } from '../dev/newsFeed.fake';
+import { systemClock } from '../src/adapters/clock';
+import { refreshNewsJob } from '../src/features/news/job';
 import { listEventsAfter } from '../src/features/sync/queries';
 import { createClient, signIn } from './client';
 import * as fixtures from './fixtures';
@@ -18,6 +22,9 @@ const commands = {
   signIn: (email) => signIn(server, email),
   callEndpoint: (token, name, input) => createClient(server, token)[name](input),
   getSignInCode: (email) => server.mailer.getLastCode(email),
+  advanceDays: (dayCount) => server.clock.advanceDays(dayCount),
+  publishSampleNews: () =>
+    refreshNewsJob.run({ ...server, clock: systemClock, newsFeeds: [sampleNewsFeed], aiModel: createStandInModel() }),
   setModelFailing: (isFailing) => (server.aiModel.isFailing = isFailing),
   setExtraLiveSeconds: async (userId, extraLiveSeconds) =>
     void (await server.database.updateTable('users').set({ extraLiveSeconds }).where('id', '=', userId).execute()),

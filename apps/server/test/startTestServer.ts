@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { createGrammarChecker } from '@coach/grammar';
 import { createDatabase, dropDatabase, getDatabaseUrl } from '../dev/databases';
+import { TEST_CARD_STORE, testCardProvider } from '../dev/payments.fake';
 import { createScriptedTranscriber } from '../dev/transcriber.fake';
 import { buildServer } from '../src/buildServer';
 import { connectDatabase } from '../src/database/connect';
@@ -48,6 +49,8 @@ export async function startTestServer(templateName: string, overrides = {}) {
     imageGen: createFakeImageGen(),
     transcriber: createScriptedTranscriber(),
     speech: createFakeSpeech(),
+    paymentProviders: new Map([[TEST_CARD_STORE, testCardProvider]]),
+    newsFeeds: [],
     ...overrides,
   };
   const server = await buildServer(dependencies);

@@ -15,6 +15,7 @@ import placementQuestions from '../data/placement.json';
 import * as course from '../src';
 import * as schemas from '../src/schemas';
 import { listSkillTasks } from '../src/skills';
+import { listSongs } from '../src/songs';
 import * as speakingSchemas from '../src/speakingSchemas';
 
 const items = course.listAllItems();
@@ -178,6 +179,7 @@ it('has only Spanish that passes the grammar checker', async () => {
       ...unseenQuestions,
       ...turns.flatMap(({ examiner, sampleAnswer }) => [examiner, sampleAnswer]),
     ]),
+    ...listSpanish(listSongs().map(({ listenFor }) => listenFor)),
     ...items.map(course.getSpokenHeadword),
     ...gapQuestions.map(({ prompt, answer }) => course.fillGap(prompt, answer)),
     ...comprehensionQuestions.flatMap(({ prompt, answer, distractors }) => [prompt, answer, ...distractors]),

@@ -1,3 +1,5 @@
+import { accountEndpoints } from './account';
+import { capsuleEndpoints } from './capsule';
 import { chatEndpoints } from './chat';
 import { classEndpoints } from './classes';
 import { coachEndpoints } from './coach';
@@ -5,13 +7,19 @@ import { entitlementEndpoints } from './entitlements';
 import { examEndpoints } from './exam';
 import { imageEndpoints } from './images';
 import { liveEndpoints } from './live';
+import { musicEndpoints } from './music';
+import { newsEndpoints } from './news';
+import { purchaseEndpoints } from './purchases';
 import { pushEndpoints } from './push';
+import { reminderEndpoints } from './reminders';
 import { sessionEndpoints } from './session';
 import { skillEndpoints } from './skills';
 import { speechEndpoints } from './speech';
 import { syncEndpoints } from './sync';
 
 export const endpoints = {
+  ...accountEndpoints,
+  ...capsuleEndpoints,
   ...chatEndpoints,
   ...classEndpoints,
   ...coachEndpoints,
@@ -19,7 +27,11 @@ export const endpoints = {
   ...examEndpoints,
   ...imageEndpoints,
   ...liveEndpoints,
+  ...musicEndpoints,
+  ...newsEndpoints,
+  ...purchaseEndpoints,
   ...pushEndpoints,
+  ...reminderEndpoints,
   ...sessionEndpoints,
   ...skillEndpoints,
   ...speechEndpoints,

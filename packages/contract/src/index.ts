@@ -1,3 +1,4 @@
+export * from './capsule';
 export * from './chat';
 export * from './classes';
 export * from './client';
@@ -11,6 +12,8 @@ export * from './exam';
 export * from './fields';
 export * from './images';
 export * from './live';
+export * from './news';
+export * from './purchases';
 export * from './session';
 export * from './skills';
 export * from './sockets';

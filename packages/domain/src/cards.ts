@@ -3,6 +3,9 @@ import type { EventDraft, EventOfType, EventStamp, LearnerEvent, OwnCard } from 
 import { addLocalDays, type LocalDate } from './localDate';
 import { applyGrade, NEW_CARD_SCHEDULE, type Grade, type Schedule } from './scheduler';
 
+/** A word counts as known once its card's interval reaches this, which takes two grades of Good. */
+export const KNOWN_INTERVAL_DAYS = 7;
+
 export type CardEvent = EventOfType<'cardAdded' | 'cardGraded' | 'gradeUndone'>;
 
 /** What identifies a card: the id of a library item, or the learner's own text. */

@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 import { EXAM_LEVELS } from './exam';
 import { GOALS, LEVELS, UI_LANGS } from './learner';
-import { localDateSchema } from './localDate';
+import { localDateSchema, localTimeSchema } from './localDate';
 import { MISTAKE_PATTERNS } from './mistakePatterns';
 import { GRADES } from './scheduler';
 
 export const MAX_EVENT_TEXT_LENGTH = 2000;
+export const MAX_CAPSULE_TEXT_LENGTH = 1000;
 
 const ACTIVITY_KINDS = ['lesson', 'review', 'drill', 'story', 'arcade', 'skill', 'live', 'exam'] as const;
 
@@ -24,6 +25,8 @@ const profileSchema = v.strictObject({
   examDate: v.nullable(localDateSchema),
   examLevel: v.picklist(EXAM_LEVELS),
   showsVos: v.boolean(),
+  /** null is off. */
+  reminderTime: v.nullable(localTimeSchema),
 });
 
 const ownCardSchema = v.strictObject({
@@ -33,6 +36,8 @@ const ownCardSchema = v.strictObject({
   es: text,
   note: v.optional(text),
 });
+
+const snapshotEntries = { score: v.pipe(count, v.maxValue(1000)), knownWordCount: count };
 
 const envelope = {
   id: eventId,
@@ -66,6 +71,16 @@ export const eventSchema = v.variant('type', [
   v.strictObject({ ...envelope, type: v.literal('mistakeMade'), pattern, text, correctedText: text }),
   v.strictObject({ ...envelope, type: v.literal('patternAnsweredCorrectly'), pattern }),
   v.strictObject({ ...envelope, type: v.literal('contentReported'), contentId, comment: text }),
+  v.strictObject({ ...envelope, type: v.literal('badgeEarned'), badgeId: contentId }),
+  v.strictObject({ ...envelope, type: v.literal('snapshotTaken'), ...snapshotEntries }),
+  v.strictObject({
+    ...envelope,
+    type: v.literal('capsuleEntrySaved'),
+    ...snapshotEntries,
+    text: v.pipe(v.string(), v.maxLength(MAX_CAPSULE_TEXT_LENGTH)),
+    /** The recording itself stays on the phone that made it. */
+    recordingName: v.optional(v.pipe(v.string(), v.maxLength(80))),
+  }),
 ]);
 
 export type Profile = v.InferOutput<typeof profileSchema>;

@@ -16,6 +16,9 @@ export const localDateSchema = v.pipe(
   v.check((date) => isValid(parseISO(date))),
 );
 
+/** A time of day as HH:MM. */
+export const localTimeSchema = v.pipe(v.string(), v.isoTime());
+
 export function formatLocalDate(date: Date): LocalDate {
   return formatISO(date, { representation: 'date' });
 }

@@ -6,6 +6,8 @@ export interface ProfileState {
   stamps: Partial<Record<keyof Profile, EventStamp>>;
 }
 
+export const DEFAULT_REMINDER_TIME = '19:00';
+
 const DEFAULT_PROFILE: Profile = {
   uiLang: 'en',
   goal: 'general',
@@ -13,6 +15,7 @@ const DEFAULT_PROFILE: Profile = {
   examDate: null,
   examLevel: 'higher',
   showsVos: false,
+  reminderTime: DEFAULT_REMINDER_TIME,
 };
 
 /** The latest event wins field by field, so two phones can change different settings offline. */

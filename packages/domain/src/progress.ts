@@ -1,4 +1,6 @@
 import { applyActivityEvent, applyCompletionEvent, type ActivityLog, type Completions } from './activity';
+import { applyBadgeEvent, type BadgeDates } from './badges';
+import { applyCapsuleEvent, applySnapshotEvent, type CapsuleEntry, type Snapshot } from './capsule';
 import type { LearnerEvent } from './events';
 import { applyMistakeEvent, type Mistakes } from './mistakes';
 import { applyProfileEvent, type ProfileState } from './profile';
@@ -15,6 +17,9 @@ export interface Progress {
   gradeCounts: GradeCounts;
   recentScores: RecentScores;
   mistakes: Mistakes;
+  badgeDates: BadgeDates;
+  snapshots: Snapshot[];
+  capsuleEntries: CapsuleEntry[];
   latestEventTime: number;
 }
 
@@ -25,6 +30,9 @@ export const EMPTY_PROGRESS: Progress = {
   gradeCounts: { recalled: {}, forgotten: {} },
   recentScores: { skills: [], arcade: [], fluency: [] },
   mistakes: {},
+  badgeDates: {},
+  snapshots: [],
+  capsuleEntries: [],
   latestEventTime: 0,
 };
 
@@ -36,6 +44,9 @@ function applyProgressEvent(progress: Progress, event: LearnerEvent): Progress {
     gradeCounts: applyGradeCountEvent(progress.gradeCounts, event),
     recentScores: applyScoreEvent(progress.recentScores, event),
     mistakes: applyMistakeEvent(progress.mistakes, event),
+    badgeDates: applyBadgeEvent(progress.badgeDates, event),
+    snapshots: applySnapshotEvent(progress.snapshots, event),
+    capsuleEntries: applyCapsuleEvent(progress.capsuleEntries, event),
     latestEventTime: Math.max(progress.latestEventTime, event.occurredAt),
   };
 }

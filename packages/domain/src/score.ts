@@ -6,6 +6,9 @@ import type { Grade } from './scheduler';
 const RETENTION_WINDOW_DAYS = 30;
 const SKILL_SCORE_COUNT = 10;
 
+/** The points of the total that one point of each part is worth. */
+export const SCORE_WEIGHTS = { retention: 4, skills: 3, fluency: 3 };
+
 type ScoreEntry = EventStamp & { score: number };
 
 export interface GradeCounts {
@@ -87,7 +90,9 @@ export function computeScore(gradeCounts: GradeCounts, recentScores: RecentScore
   const skills = computeSkills(recentScores);
   const fluency = computeMeanScore(recentScores.fluency);
   return {
-    total: Math.round(4 * retention + 3 * skills + 3 * fluency),
+    total: Math.round(
+      SCORE_WEIGHTS.retention * retention + SCORE_WEIGHTS.skills * skills + SCORE_WEIGHTS.fluency * fluency,
+    ),
     retention: Math.round(retention),
     skills: Math.round(skills),
     fluency: Math.round(fluency),

@@ -4,13 +4,14 @@ import type { Dependencies } from '../dependencies';
 import { createOpenAiCompatibleModel } from './aiModel/openAiCompatible';
 import { systemClock } from './clock';
 import { createStableDiffusionImageGen } from './imageGen/stableDiffusion';
+import { createHttpFeed } from './newsFeed/httpFeed';
 import { createEspeakSpeech } from './speech/espeak';
 import { createOpenAiCompatibleSpeech } from './speech/openAiCompatible';
 
 /** The adapters that need no required setting, and so are real in development too. */
 export async function createCommonAdapters(
   config: OptionalConfig,
-): Promise<Pick<Dependencies, 'clock' | 'grammarChecker' | 'speech' | 'imageGen'>> {
+): Promise<Pick<Dependencies, 'clock' | 'grammarChecker' | 'speech' | 'imageGen' | 'newsFeeds'>> {
   return {
     clock: systemClock,
     grammarChecker: await createGrammarChecker(),
@@ -22,6 +23,7 @@ export async function createCommonAdapters(
         })
       : createEspeakSpeech(),
     imageGen: config.IMAGE_GEN_URL ? createStableDiffusionImageGen({ url: config.IMAGE_GEN_URL }) : undefined,
+    newsFeeds: config.NEWS_FEED_URLS.map((url) => createHttpFeed(url)),
   };
 }
 

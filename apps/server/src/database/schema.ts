@@ -9,9 +9,12 @@ import type {
   Picture,
   SkillAttempt,
 } from '@coach/contract';
-import type { ExamLevel, LearnerEvent, LocalDate, Progress, QuotaKind, UiLang } from '@coach/domain';
+import type { ExamLevel, LearnerEvent, Level, LocalDate, Progress, QuotaKind, UiLang } from '@coach/domain';
 import type { Generated, JSONColumnType, Kysely } from 'kysely';
+import type { FeedStory } from '../adapters/newsFeed/newsFeed';
+import type { SubscriptionState } from '../adapters/payments/paymentProvider';
 import type { ClassTables } from '../features/classes/tables';
+import type { Retelling } from '../features/news/queries';
 
 export interface Tables extends ClassTables {
   users: {
@@ -36,7 +39,37 @@ export interface Tables extends ClassTables {
     payload: JSONColumnType<LearnerEvent>;
   };
   progressCheckpoints: { userId: string; version: number; sequence: number; progress: JSONColumnType<Progress> };
-  subscriptions: { userId: string; status: 'active' | 'cancelled' | 'expired'; renewsAt: Date };
+  subscriptions: SubscriptionState & { userId: string };
+  purchases: {
+    store: string;
+    id: string;
+    userId: string;
+    /** Looks the purchase up in its store. */
+    token: string;
+    productId: string;
+    creditedSeconds: number;
+    /** status and renewsAt are null for a consumable. */
+    status: SubscriptionState['status'] | null;
+    renewsAt: Date | null;
+    /** When the store was asked. The answer to an earlier request never replaces this row. */
+    verifiedAt: Date;
+  };
+  /** localTime and dueAt are null while the reminder is off. */
+  reminders: {
+    userId: string;
+    localTime: string | null;
+    timeZone: string;
+    dueAt: Date | null;
+    lastDueDate: LocalDate | null;
+  };
+  newsStories: FeedStory & { id: Generated<string> };
+  newsRetellings: {
+    storyId: string;
+    level: Level;
+    retelling: JSONColumnType<Retelling | null, undefined>;
+    attemptCount: Generated<number>;
+    nextAttemptAt: Date;
+  };
   quotaCharges: {
     userId: string;
     kind: QuotaKind;
@@ -78,7 +111,7 @@ export interface Tables extends ClassTables {
     createdAt: Date;
   };
   coachAnswers: { userId: string; id: string; answer: JSONColumnType<CoachAnswer> };
-  images: { userId: string; id: string; jpeg: Buffer };
+  images: { userId: string; id: string; jpeg: Buffer; createdAt: Generated<Date> };
   pictures: Picture & { userId: string; createdAt: Date };
   chatExchanges: {
     userId: string;

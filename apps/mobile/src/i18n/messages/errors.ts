@@ -88,6 +88,31 @@ export const errors = {
     es: 'El tutor no puede responder a eso. No se te ha descontado nada.',
     pt: 'O tutor não pode responder a isso. Nada foi descontado.',
   },
+  plan_required: {
+    en: 'That comes with Premium or a class.',
+    es: 'Eso viene con Premium o con una clase.',
+    pt: 'Isso vem com o Premium ou com uma turma.',
+  },
+  payment_declined: {
+    en: "The payment didn't go through.",
+    es: 'El pago no se ha completado.',
+    pt: 'O pagamento não foi concluído.',
+  },
+  payment_pending: {
+    en: "The payment is waiting for approval. You'll get your purchase as soon as it clears.",
+    es: 'El pago está pendiente de aprobación. Tendrás tu compra en cuanto se confirme.',
+    pt: 'O pagamento aguarda aprovação. Você recebe sua compra assim que ele for confirmado.',
+  },
+  purchase_not_owned: {
+    en: 'That purchase belongs to another account. Sign in with the address that bought it.',
+    es: 'Esa compra es de otra cuenta. Inicia sesión con la dirección con la que se hizo.',
+    pt: 'Essa compra é de outra conta. Entre com o endereço usado na compra.',
+  },
+  store_unavailable: {
+    en: "We couldn't check with the store. If you paid, your purchase will be added when you next open the app.",
+    es: 'No hemos podido consultar a la tienda. Si has pagado, la compra se añadirá cuando vuelvas a abrir la aplicación.',
+    pt: 'Não foi possível consultar a loja. Se você pagou, a compra será adicionada quando abrir o aplicativo de novo.',
+  },
   ...classErrorMessages,
   session_ended: {
     en: 'This session has ended, or has moved to another phone.',

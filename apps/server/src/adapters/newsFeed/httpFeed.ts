@@ -1,0 +1,75 @@
+import { parseFeed } from 'feedsmith';
+import { compile } from 'html-to-text';
+import { ofetch } from 'ofetch';
+import * as v from 'valibot';
+import type { FeedStory, NewsFeed } from './newsFeed';
+
+/** Keeps the prompt within a small model's context. */
+const MAX_TEXT_LENGTH = 4000;
+
+const convertHtml = compile({
+  wordwrap: false,
+  selectors: [
+    { selector: 'a', options: { ignoreHref: true } },
+    { selector: 'img', format: 'skip' },
+    { selector: 'figure', format: 'skip' },
+  ],
+});
+
+const plainTextSchema = v.pipe(
+  v.string(),
+  v.transform((html) => convertHtml(html).replaceAll('\0', '').slice(0, MAX_TEXT_LENGTH)),
+  v.trim(),
+  v.nonEmpty(),
+);
+
+const storySchema = v.object({
+  url: v.pipe(v.string(), v.regex(/^https?:/), v.maxLength(2000)),
+  source: plainTextSchema,
+  title: plainTextSchema,
+  summary: plainTextSchema,
+  publishedAt: v.pipe(v.string(), v.toDate()),
+});
+
+function listEntries(xml: string): Partial<Record<keyof FeedStory, string>>[] {
+  const { format, feed } = parseFeed(xml);
+  if (format === 'json') throw new Error('The feed must be RSS or Atom, received JSON Feed');
+  if (format === 'atom') {
+    return (feed.entries ?? []).map((entry) => ({
+      url: entry.links?.find(({ rel = 'alternate' }) => rel === 'alternate')?.href,
+      source: feed.title?.value,
+      title: entry.title?.value,
+      summary: entry.content?.value ?? entry.summary?.value,
+      publishedAt: entry.published ?? entry.updated,
+    }));
+  }
+  return (feed.items ?? []).map((item) => ({
+    url: item.link,
+    source: feed.title,
+    title: item.title,
+    summary: item.content?.encoded ?? item.description,
+    publishedAt: 'pubDate' in item ? item.pubDate : item.dc?.dates?.[0],
+  }));
+}
+
+/** Skips an entry that has no web link, title, text or date. */
+export function parseStories(xml: string, feedUrl: string): FeedStory[] {
+  return listEntries(xml).flatMap((entry) => {
+    const result = v.safeParse(storySchema, { ...entry, url: entry.url && URL.parse(entry.url, feedUrl)?.href });
+    return result.success ? result.output : [];
+  });
+}
+
+export function createHttpFeed(url: string, timeoutMs: number = 20_000): NewsFeed {
+  return {
+    name: new URL(url).host,
+    async fetchStories() {
+      const bytes = await ofetch(url, {
+        responseType: 'arrayBuffer',
+        retry: 0,
+        signal: AbortSignal.timeout(timeoutMs),
+      });
+      return parseStories(new TextDecoder('utf-8', { fatal: true }).decode(bytes), url);
+    },
+  };
+}

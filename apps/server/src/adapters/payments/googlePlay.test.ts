@@ -1,0 +1,87 @@
+import { expect, it } from 'vitest';
+import { signPushToken, startGooglePlayStub } from '../../../test/stores/googlePlayStub';
+
+async function verifyConsumable(purchaseState, refundableQuantity) {
+  const provider = await startGooglePlayStub({
+    'productsv2/tokens/a%2Fb': {
+      purchaseStateContext: { purchaseState },
+      obfuscatedExternalAccountId: 'account',
+      productLineItem: [{ productId: 'live_minutes_10', productOfferDetails: { quantity: 2, refundableQuantity } }],
+    },
+  });
+  return provider.verifyPurchase({ kind: 'consumable', token: 'a/b' });
+}
+
+async function readNotification(notification, claims?) {
+  const body = { message: { data: btoa(JSON.stringify(notification)) } };
+  return (await startGooglePlayStub()).readNotification({
+    body,
+    authorization: `Bearer ${await signPushToken(claims)}`,
+  });
+}
+
+it('reads the product and the owner from the store', async () => {
+  expect(await verifyConsumable('PURCHASED', 2)).toEqual({
+    id: 'a/b',
+    productId: 'live_minutes_10',
+    accountId: 'account',
+    quantity: 2,
+  });
+});
+
+it.each([
+  ['a partial refund', 'PURCHASED', 1, 1],
+  ['a cancellation', 'CANCELLED', undefined, 0],
+])('counts the paid units after %s', async (_, state, refundableQuantity, quantity) => {
+  expect(await verifyConsumable(state, refundableQuantity)).toMatchObject({ quantity });
+});
+
+it('reports a payment that is pending', async () => {
+  await expect(verifyConsumable('PENDING', 2)).rejects.toMatchObject({ code: 'payment_pending' });
+});
+
+it.each([
+  ['ACTIVE', 'active'],
+  ['IN_GRACE_PERIOD', 'active'],
+  ['CANCELED', 'cancelled'],
+  ['ON_HOLD', 'expired'],
+  ['EXPIRED', 'expired'],
+])('reports a subscription in state %s as %s', async (state, status) => {
+  const expiryTime = '2027-04-01T10:00:00.123456789Z';
+  const provider = await startGooglePlayStub({
+    'subscriptionsv2/tokens/a': {
+      subscriptionState: `SUBSCRIPTION_STATE_${state}`,
+      lineItems: [{ productId: 'premium_monthly', expiryTime }],
+    },
+  });
+
+  const { subscription } = await provider.verifyPurchase({ kind: 'subscription', token: 'a' });
+
+  expect(subscription).toEqual({ status, renewsAt: new Date('2027-04-01T10:00:00.123Z') });
+});
+
+it.each([
+  ['declines an unknown token', 404, { code: 'payment_declined' }],
+  ['does not decline during an outage', 503, { status: 503 }],
+])('%s', async (_, status, expected) => {
+  const provider = await startGooglePlayStub({}, status);
+
+  await expect(provider.verifyPurchase({ kind: 'consumable', token: 'a' })).rejects.toMatchObject(expected);
+});
+
+it.each([
+  [{ subscriptionNotification: { purchaseToken: 'a' } }, { kind: 'subscription', token: 'a' }],
+  [{ oneTimeProductNotification: { purchaseToken: 'a' } }, { kind: 'consumable', token: 'a' }],
+  [{ voidedPurchaseNotification: { purchaseToken: 'a', productType: 1 } }, { kind: 'subscription', token: 'a' }],
+  [{ voidedPurchaseNotification: { purchaseToken: 'a', productType: 2 } }, { kind: 'consumable', token: 'a' }],
+  [{ testNotification: {} }, undefined],
+])('reads the notification %j', async (notification, expected) => {
+  expect(await readNotification(notification)).toEqual(expected);
+});
+
+it.each([
+  [{ aud: 'other' }, 'audience'],
+  [{ email: 'other@example.com' }, 'pushEmail'],
+])('rejects a notification with the claims %j', async (claims, message) => {
+  await expect(readNotification({ testNotification: {} }, claims)).rejects.toThrow(message);
+});

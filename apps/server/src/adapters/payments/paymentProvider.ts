@@ -1,0 +1,33 @@
+import type { Receipt, Subscription } from '@coach/contract';
+
+export type PurchaseReference = Pick<Receipt, 'kind' | 'token'>;
+
+export interface SubscriptionState {
+  status: Subscription['status'];
+  renewsAt: Date;
+}
+
+/** A purchase as its store reports it now. */
+export interface VerifiedPurchase {
+  /** Unique in the store. A subscription keeps its id through renewals. */
+  id: string;
+  productId: string;
+  /** The user id that the app attached at checkout. A purchase made outside the app has none. */
+  accountId?: string;
+  /** The units that are paid for and not refunded. */
+  quantity: number;
+  subscription?: SubscriptionState;
+}
+
+export interface StoreNotification {
+  body: unknown;
+  /** The Authorization header. */
+  authorization?: string;
+}
+
+export interface PaymentProvider {
+  /** Throws the ApiError payment_declined or payment_pending. Any other error means that the store gave no answer. */
+  verifyPurchase(reference: PurchaseReference): Promise<VerifiedPurchase>;
+  /** Returns the purchase that has changed, if any. Throws when the notification is not from the store. */
+  readNotification(notification: StoreNotification): Promise<PurchaseReference | undefined>;
+}

@@ -1,0 +1,1 @@
+alter table images add column created_at timestamptz not null default now();

@@ -1,0 +1,132 @@
+import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
+import { sql } from 'kysely';
+import Papa from 'papaparse';
+import { describe, expect, it } from 'vitest';
+import { createChatMessage } from '../../../test/client';
+import { createTestServer } from '../../../test/createTestServer';
+import { createLearner, createSchoolClass, createStudent } from '../../../test/fixtures';
+import { insertImage } from '../images/queries';
+import { buildAnkiText } from './anki';
+
+/** The columns that refer to users or are named like a user id, and whether deleting the user deletes their rows. */
+async function listUserIdColumns({ database }) {
+  const { rows } = await sql`
+    select relname as table_name, attname as column_name, confdeltype is not distinct from 'c' as cascades
+    from pg_class join pg_attribute on attrelid = pg_class.oid
+    left join pg_constraint on conrelid = attrelid and attnum = any(conkey) and confrelid = 'users'::regclass
+    where relkind = 'r' and relnamespace = 'public'::regnamespace
+    and (confrelid is not null or attname ~ '(user|learner|student|teacher|owner|account)_id$')`.execute(database);
+  return rows;
+}
+
+async function listUncoveredTables(server) {
+  const exportedTables = await (await createLearner(server)).exportAccount();
+  return (await listUserIdColumns(server))
+    .filter(
+      ({ tableName, columnName, cascades }) => !cascades || columnName !== 'user_id' || !exportedTables[tableName],
+    )
+    .map(({ tableName }) => tableName);
+}
+
+async function dumpDatabase({ database }) {
+  const { rows } = await sql`select schema_to_xml('public', false, false, '')::text as dump`.execute(database);
+  return rows[0].dump;
+}
+
+async function createActiveStudent(server, text = 'Hola') {
+  const student = await createStudent(server, (await createSchoolClass(server)).code);
+  await student.sendChatMessage(createChatMessage(text));
+  await student.registerPushToken({ token: `ExpoPushToken[${randomUUID()}]`, uiLang: 'en' });
+  await student.setReminder({ time: '19:00', timeZone: 'Europe/Dublin' });
+  await student.requestSignInCode({ email: student.email });
+  await insertImage(server.database, student.userId, randomUUID(), Buffer.from('jpeg'));
+  return student;
+}
+
+describe('a table with a user id', () => {
+  it('is covered by export and by deletion', async () => {
+    expect(await listUncoveredTables(await createTestServer())).toEqual([]);
+  });
+
+  it.each(['user_id uuid', 'author uuid references users on delete cascade'])(
+    'is reported when it has "%s"',
+    async (column) => {
+      const server = await createTestServer();
+      await sql.raw(`create table notes (${column})`).execute(server.database);
+
+      expect(await listUncoveredTables(server)).toEqual(['notes']);
+    },
+  );
+});
+
+describe('export', () => {
+  it("holds the learner's rows and nobody else's", async () => {
+    const server = await createTestServer();
+    const student = await createActiveStudent(server, 'Hola');
+    await createActiveStudent(server, 'Adiós');
+
+    expect(await student.exportAccount()).toMatchObject({
+      users: [{ email: student.email }],
+      chat_exchanges: [{ text: 'Hola' }],
+      class_members: [{ displayName: 'Student 1' }],
+      images: [{ jpeg: btoa('jpeg') }],
+    });
+  });
+
+  it('holds no token or hash', async () => {
+    const student = await createActiveStudent(await createTestServer());
+
+    const { sessions, push_tokens: pushTokens } = await student.exportAccount();
+
+    expect([...sessions, ...pushTokens].map(Object.keys)).toEqual([
+      ['userId', 'expiresAt'],
+      ['userId', 'uiLang'],
+    ]);
+  });
+});
+
+describe('the Anki file', () => {
+  const parseNotes = (text) => Papa.parse(text, { delimiter: '\t', newline: '\n', comments: '#' }).data;
+  const createOwnCard = (prompt, es) => ({ id: es, added: { ownCard: { source: 'word', prompt, es } } });
+
+  it("keeps the learner's text in its field", () => {
+    const text = fc
+      .string({ unit: fc.constantFrom('a', 'ñ', '"', '\t', '\n', '#', '<', ';') })
+      .map((tail) => `#${tail}`);
+
+    fc.assert(
+      fc.property(text, text, (prompt, es) => {
+        expect(parseNotes(buildAnkiText([createOwnCard(prompt, es)], 'en'))).toEqual([[prompt, es, 'word']]);
+      }),
+      { seed: 1 },
+    );
+  });
+
+  it('keeps a formula as text in a spreadsheet', () => {
+    expect(parseNotes(buildAnkiText([createOwnCard('=1+1', 'dos')], 'en'))).toEqual([["'=1+1", 'dos', 'word']]);
+  });
+});
+
+describe('deletion', () => {
+  it("leaves no row with the learner's id or address", async () => {
+    const server = await createTestServer();
+    const student = await createActiveStudent(server);
+    const tracePattern = new RegExp(`${student.userId}|${student.email}`);
+    expect(await dumpDatabase(server)).toMatch(tracePattern);
+
+    await student.deleteAccount();
+
+    expect(await dumpDatabase(server)).not.toMatch(tracePattern);
+  });
+
+  it('signs every phone out', async () => {
+    const server = await createTestServer();
+    const firstPhone = await createLearner(server);
+    const secondPhone = await createLearner(server, firstPhone.email);
+
+    await firstPhone.deleteAccount();
+
+    await expect(secondPhone.getEntitlements()).rejects.toThrow('unauthenticated');
+  });
+});

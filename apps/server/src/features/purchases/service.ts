@@ -1,0 +1,123 @@
+import { ApiError, hasErrorCode, uuidSchema, type endpoints, type Output, type Receipt } from '@coach/contract';
+import { MINUTE_PACK_IDS, MINUTE_PACK_SECONDS, PREMIUM_PRODUCT_ID } from '@coach/domain';
+import * as v from 'valibot';
+import type { StoreNotification, VerifiedPurchase } from '../../adapters/payments/paymentProvider';
+import type { Database } from '../../database/schema';
+import type { Dependencies } from '../../dependencies';
+import { withTimeout } from '../../withTimeout';
+import { lockUser } from '../quota/queries';
+import { consumeRateLimit, type RateLimit } from '../rateLimit/service';
+import {
+  addExtraLiveSeconds,
+  findLongestSubscription,
+  findUserId,
+  lockPurchase,
+  replaceSubscription,
+  upsertPurchase,
+  type PurchaseRow,
+} from './queries';
+
+const STORE_TIMEOUT_MS = 20_000;
+/** Each receipt costs a call from the stores' own quotas. */
+const RECEIPTS_PER_USER: RateLimit = { name: 'receiptsPerUser', maxCount: 60, windowMinutes: 10 };
+
+async function verifyReceipt({ paymentProviders, logger }: Dependencies, receipt: Receipt): Promise<VerifiedPurchase> {
+  const provider = paymentProviders.get(receipt.store);
+  if (!provider) throw new ApiError('store_unavailable', 'store is not configured');
+  try {
+    return await withTimeout(provider.verifyPurchase(receipt), STORE_TIMEOUT_MS);
+  } catch (err) {
+    if (err instanceof ApiError) throw err;
+    logger.error({ err, store: receipt.store }, 'purchase verification failed');
+    throw new ApiError('store_unavailable');
+  }
+}
+
+function getGrant({
+  productId,
+  quantity,
+  subscription,
+}: VerifiedPurchase): Pick<PurchaseRow, 'creditedSeconds' | 'status' | 'renewsAt'> {
+  if (productId === PREMIUM_PRODUCT_ID && subscription) return { creditedSeconds: 0, ...subscription };
+  if (!v.is(v.picklist(MINUTE_PACK_IDS), productId)) throw new ApiError('not_found', `Unknown productId ${productId}`);
+  return { creditedSeconds: quantity * MINUTE_PACK_SECONDS[productId], status: null, renewsAt: null };
+}
+
+/**
+ * The account that the store names owns the purchase. A subscription whose account is missing or deleted goes to the
+ * first claimant. Minutes never do, or deleting the account would let the same receipt be credited again.
+ */
+async function findOwnerId(
+  database: Database,
+  { accountId, subscription }: VerifiedPurchase,
+  claimantId: string | undefined,
+): Promise<string | undefined> {
+  const buyerId = v.is(uuidSchema, accountId) ? await findUserId(database, accountId) : undefined;
+  return buyerId ?? (subscription ? claimantId : undefined);
+}
+
+/** Stores the purchase's current state and grants the difference, so it is safe to repeat. Returns the owner's id. */
+export async function reconcilePurchase(
+  dependencies: Dependencies,
+  receipt: Receipt,
+  claimantId?: string,
+): Promise<string | undefined> {
+  const verifiedAt = dependencies.clock.now();
+  const purchase = await verifyReceipt(dependencies, receipt);
+  const { store, token } = receipt;
+  const row = { store, token, id: purchase.id, productId: purchase.productId, verifiedAt, ...getGrant(purchase) };
+
+  return dependencies.database.transaction().execute(async (transaction) => {
+    const previous = await lockPurchase(transaction, row);
+    if (previous && previous.verifiedAt > verifiedAt) return previous.userId;
+    const ownerId = await findOwnerId(transaction, purchase, previous?.userId ?? claimantId);
+    if (!ownerId) return undefined;
+
+    await upsertPurchase(transaction, { ...row, userId: ownerId });
+    await addExtraLiveSeconds(transaction, ownerId, row.creditedSeconds - (previous?.creditedSeconds ?? 0));
+    // An App Store subscription changes owner when it is bought again from another account.
+    for (const userId of purchase.subscription ? new Set([ownerId, previous?.userId ?? ownerId]) : []) {
+      await lockUser(transaction, userId);
+      await replaceSubscription(transaction, userId, await findLongestSubscription(transaction, userId));
+    }
+    return ownerId;
+  });
+}
+
+export async function recordPurchase(dependencies: Dependencies, userId: string, receipt: Receipt): Promise<void> {
+  await consumeRateLimit(dependencies, RECEIPTS_PER_USER, userId);
+  const ownerId = await reconcilePurchase(dependencies, receipt, userId);
+  if (ownerId !== userId) throw new ApiError('purchase_not_owned');
+}
+
+/** A notification only names a purchase to look up, so late, repeated and reordered ones do no harm. */
+export async function handleNotification(
+  dependencies: Dependencies,
+  store: string,
+  notification: StoreNotification,
+): Promise<void> {
+  const provider = dependencies.paymentProviders.get(store);
+  const reference = await provider?.readNotification(notification).catch(() => {
+    throw new ApiError('forbidden', 'The notification could not be verified');
+  });
+  if (!reference) return;
+  try {
+    await reconcilePurchase(dependencies, { store, ...reference });
+  } catch (error) {
+    // An error status makes the store send the notification again, which helps only after a temporary failure.
+    if (!(error instanceof ApiError) || hasErrorCode(error, 'store_unavailable')) throw error;
+  }
+}
+
+export async function getBillingDetails(
+  { database, paymentProviders, settings }: Dependencies,
+  userId: string,
+): Promise<Output<typeof endpoints.getBillingDetails>> {
+  const subscription = await findLongestSubscription(database, userId);
+  return {
+    subscription: subscription && { ...subscription, renewsAt: subscription.renewsAt.toISOString() },
+    stores: [...paymentProviders.keys()],
+    termsUrl: settings.termsUrl,
+    privacyUrl: settings.privacyUrl,
+  };
+}

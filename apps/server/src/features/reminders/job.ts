@@ -1,0 +1,33 @@
+import type { UiLang } from '@coach/domain';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import type { Job } from '../../jobs/job';
+import { notifyUsers } from '../push/service';
+import { claimDueReminders } from './queries';
+
+const BATCH_SIZE = 5000;
+/** After an outage, a reminder that is later than this is dropped, so that none arrives in the night. */
+const MAX_DELAY_MINUTES = 60;
+
+const REMINDER_TEXTS: Record<UiLang, { title: string; body: string }> = {
+  en: { title: '¿Cinco minutos de español?', body: "Today's plan is ready for you." },
+  es: { title: '¿Cinco minutos de español?', body: 'Tu plan de hoy está listo.' },
+  pt: { title: '¿Cinco minutos de español?', body: 'Seu plano de hoje está pronto.' },
+};
+
+/** A reminder is claimed before it is sent, so a failed send is dropped and none is sent twice. */
+export const sendRemindersJob: Job = {
+  name: 'sendReminders',
+  schedule: '* * * * *',
+  async run(dependencies) {
+    const now = dependencies.clock.now();
+    let hasMore = true;
+    while (hasMore) {
+      const reminders = await claimDueReminders(dependencies.database, now, BATCH_SIZE);
+      const userIds = reminders
+        .filter(({ dueAt, isDayDone }) => !isDayDone && differenceInMinutes(now, dueAt) <= MAX_DELAY_MINUTES)
+        .map(({ userId }) => userId);
+      await notifyUsers(dependencies, userIds, (uiLang) => ({ ...REMINDER_TEXTS[uiLang], href: '/' }));
+      hasMore = reminders.length === BATCH_SIZE;
+    }
+  },
+};

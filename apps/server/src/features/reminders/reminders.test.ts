@@ -1,0 +1,145 @@
+import { fork } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { eachMinuteOfInterval } from 'date-fns/eachMinuteOfInterval';
+import { expect, it, onTestFinished } from 'vitest';
+import { createTestServer } from '../../../test/createTestServer';
+import { createFakeClock } from '../../../test/fakes';
+import { createLearner } from '../../../test/fixtures';
+import { sendRemindersJob } from './job';
+
+const timeZone = 'Europe/Dublin';
+
+async function createRemindedLearner(server, time) {
+  const learner = await createLearner(server);
+  const pushToken = `ExpoPushToken[${learner.userId}]`;
+  await learner.registerPushToken({ token: pushToken, uiLang: 'pt' });
+  await learner.setReminder({ time, timeZone });
+  return { ...learner, pushToken };
+}
+
+/** The clock starts at 10:00 in Dublin, and the reminder is set for 10:30. */
+async function setUpReminder() {
+  const server = await createTestServer();
+  async function runJobAfter(minuteCount) {
+    server.clock.advanceMinutes(minuteCount);
+    await sendRemindersJob.run(server);
+    return server.notifier.sentMessages.splice(0);
+  }
+  return { server, runJobAfter, learner: await createRemindedLearner(server, '10:30') };
+}
+
+async function startJobProcess({ databaseUrl }) {
+  const child = fork(new URL('../../../test/reminderProcess.ts', import.meta.url), [databaseUrl], {
+    execArgv: ['--import', 'tsx'],
+  });
+  onTestFinished(() => child.disconnect());
+  await once(child, 'message');
+  return async (time) => {
+    child.send(time);
+    const [messages] = await once(child, 'message');
+    return messages;
+  };
+}
+
+/** Runs the job in two processes at once, every 30 minutes until end, and returns the UTC send times by push token. */
+async function collectSendTimes(server, end) {
+  const jobProcesses = await Promise.all([startJobProcess(server), startJobProcess(server)]);
+  const timesByToken = {};
+  for (const time of eachMinuteOfInterval({ start: server.clock.now(), end }, { step: 30 })) {
+    const messages = await Promise.all(jobProcesses.map((runJob) => runJob(time)));
+    for (const { token } of messages.flat()) (timesByToken[token] ??= []).push(time.toISOString().slice(5, 16));
+  }
+  return timesByToken;
+}
+
+it.each([
+  {
+    change: 'skips 01:30',
+    start: '2027-03-27T12:00Z',
+    end: '2027-03-29T12:00Z',
+    night: ['03-28T01:30', '03-29T00:30'],
+    evening: ['03-27T19:00', '03-28T18:00'],
+  },
+  {
+    change: 'repeats 01:30',
+    start: '2027-10-30T12:00Z',
+    end: '2027-11-01T12:00Z',
+    night: ['10-31T01:30', '11-01T01:30'],
+    evening: ['10-30T18:00', '10-31T19:00'],
+  },
+])(
+  'sends each reminder once from two processes when daylight saving $change',
+  async ({ start, end, night, evening }) => {
+    const server = await createTestServer({ clock: createFakeClock(start) });
+    const nightLearner = await createRemindedLearner(server, '01:30');
+    const eveningLearner = await createRemindedLearner(server, '19:00');
+
+    expect(await collectSendTimes(server, end)).toEqual({
+      [nightLearner.pushToken]: night,
+      [eveningLearner.pushToken]: evening,
+    });
+  },
+);
+
+it("links to today's plan, in the phone's language", async () => {
+  const { runJobAfter } = await setUpReminder();
+
+  expect(await runJobAfter(30)).toMatchObject([{ body: 'Seu plano de hoje está pronto.', href: '/' }]);
+});
+
+it.each([
+  ['2027-03-01', 0],
+  ['2027-02-28', 1],
+])('on 1 March, after an activity on %s, sends %i', async (localDate, expectedCount) => {
+  const { learner, runJobAfter } = await setUpReminder();
+  const event = { id: randomUUID(), occurredAt: 1, localDate, type: 'activityFinished', kind: 'review' };
+  await learner.sync({ cursor: 0, events: [event] });
+
+  expect(await runJobAfter(30)).toHaveLength(expectedCount);
+});
+
+it.each([
+  ['is turned off', (learner) => learner.setReminder({ time: null, timeZone })],
+  [
+    'moves to a time zone where it is not yet due',
+    (learner) => learner.setReminder({ time: '10:30', timeZone: 'America/Sao_Paulo' }),
+  ],
+  ['belongs to a phone that has signed out', (learner) => learner.revokeSession()],
+])('sends no reminder that %s', async (_, applyChange) => {
+  const { learner, runJobAfter } = await setUpReminder();
+
+  await applyChange(learner);
+
+  expect(await runJobAfter(30)).toEqual([]);
+});
+
+it('sends no second reminder when the time is moved later on the same day', async () => {
+  const { learner, runJobAfter } = await setUpReminder();
+  await runJobAfter(30);
+
+  await learner.setReminder({ time: '11:00', timeZone });
+
+  expect(await runJobAfter(30)).toEqual([]);
+});
+
+it('keeps a due reminder when the phone repeats its setting', async () => {
+  const { server, learner, runJobAfter } = await setUpReminder();
+  server.clock.advanceMinutes(30);
+
+  await learner.setReminder({ time: '10:30', timeZone });
+
+  expect(await runJobAfter(0)).toHaveLength(1);
+});
+
+it('drops a reminder that is over an hour late', async () => {
+  const { runJobAfter } = await setUpReminder();
+
+  expect(await runJobAfter(91)).toEqual([]);
+});
+
+it('rejects an unknown time zone', async () => {
+  const { learner } = await setUpReminder();
+
+  await expect(learner.setReminder({ time: '10:30', timeZone: 'Europe/Nowhere' })).rejects.toThrow('invalid_request');
+});
