@@ -1,14 +1,19 @@
-import { entries, set } from 'idb-keyval';
+import { del, entries, set } from 'idb-keyval';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 import type { Device } from '@/device/device';
-import type { SqlValue } from '@/device/database';
+import type { SqlDatabase, SqlValue } from '@/device/database';
 
 /** SQLite in memory, copied to IndexedDB after each write so that it survives a reload. */
-export async function loadBrowserDatabases(): Promise<Device['openDatabase']> {
+export async function loadBrowserDatabases(): Promise<Pick<Device, 'openDatabase' | 'deleteDatabase'>> {
   const sqlite = await initSqlJs();
   const files = new Map(await entries<string, Uint8Array>());
 
-  return (fileName) => {
+  function deleteDatabase(fileName: string): void {
+    files.delete(fileName);
+    void del(fileName);
+  }
+
+  function openDatabase(fileName: string): SqlDatabase {
     const database = new sqlite.Database(files.get(fileName));
     let isSaveQueued = false;
 
@@ -35,5 +40,7 @@ export async function loadBrowserDatabases(): Promise<Device['openDatabase']> {
         return rows;
       },
     };
-  };
+  }
+
+  return { openDatabase, deleteDatabase };
 }

@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { createElement } from 'react';
+import { View } from 'react-native';
+import { createTestCardBilling } from '../dev/testCardBilling';
 import { createFakeMicrophone } from './fakeMicrophone';
+import { createFakeNotifications } from './fakeNotifications';
 import { server } from './server';
 import { openSqliteDatabase } from './sqlite';
 
@@ -26,13 +30,16 @@ export function createTestDevice(overrides = {}) {
   let networkListener;
   let isOnline = true;
   let time = '2027-03-01T10:00:00Z';
+  const clock = { now: () => new Date(time), getTimeZone: () => 'Europe/Dublin' };
+  const askCardNumber = jest.fn(() => '4242 4242 4242 4242');
+  const sharedFiles = [];
 
   return {
     apiUrl: server.url,
     fetch: (...parameters) =>
       isOnline ? globalThis.nodeFetch(...parameters) : Promise.reject(new TypeError('Network request failed')),
     WebSocket: globalThis.NodeWebSocket,
-    clock: { now: () => new Date(time), getTimeZone: () => 'Europe/Dublin' },
+    clock,
     createId: randomUUID,
     listLanguageCodes: () => ['en'],
     keychain: {
@@ -54,7 +61,19 @@ export function createTestDevice(overrides = {}) {
     microphone: createFakeMicrophone(),
     sharePdf: jest.fn(async () => undefined),
     DatePicker: () => null,
+    TimePicker: (props) => createElement(View, { testID: 'time-picker', ...props }),
+    deleteDatabase: (fileName) => void databases.delete(fileName),
+    billing: createTestCardBilling({ clock, createId: randomUUID, askCardNumber, openSubscriptionSettings: jest.fn() }),
+    notifications: createFakeNotifications(),
+    sharing: {
+      shareFile: async ({ name, chunks }) => void sharedFiles.push({ name, text: [...chunks].join('') }),
+      deleteSharedFiles: () => void sharedFiles.splice(0),
+    },
+    updateWidget: jest.fn(async () => undefined),
 
+    askCardNumber,
+    databases,
+    sharedFiles,
     setOnline(newIsOnline: boolean) {
       isOnline = newIsOnline;
       networkListener?.(isOnline);

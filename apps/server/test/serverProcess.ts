@@ -4,6 +4,7 @@ import { createStandInModel } from '../dev/aiModel.fake';
 import { dropDatabase } from '../dev/databases';
 import { sampleNewsFeed } from '../dev/newsFeed.fake';
 import { systemClock } from '../src/adapters/clock';
+import { exportUserRows } from '../src/features/account/queries';
 import { refreshNewsJob } from '../src/features/news/job';
 import { listEventsAfter } from '../src/features/sync/queries';
 import { createClient, signIn } from './client';
@@ -22,6 +23,7 @@ const commands = {
   signIn: (email) => signIn(server, email),
   callEndpoint: (token, name, input) => createClient(server, token)[name](input),
   getSignInCode: (email) => server.mailer.getLastCode(email),
+  listUserRows: (userId) => exportUserRows(server.database, userId),
   advanceDays: (dayCount) => server.clock.advanceDays(dayCount),
   publishSampleNews: () =>
     refreshNewsJob.run({ ...server, clock: systemClock, newsFeeds: [sampleNewsFeed], aiModel: createStandInModel() }),

@@ -1,10 +1,14 @@
 import type { LocalDate } from '@coach/domain';
 import type { ComponentType } from 'react';
+import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { SqlDatabase } from './database';
 import type { Microphone } from './microphone';
+import type { Notifications } from './notifications';
 import type { PhotoSource, PickedPhoto } from './photos';
 import type { Player } from './player';
+import type { Sharing } from './sharing';
+import type { WidgetEntry } from './widget';
 
 export interface Keychain {
   getItem(key: string): string | null;
@@ -14,13 +18,16 @@ export interface Keychain {
 
 export type HapticKind = 'selection' | 'success' | 'error';
 
-export interface DatePickerProps {
+export interface PickerProps<Value> {
   label: string;
-  value: LocalDate;
-  minimumDate: LocalDate;
-  onChange: (date: LocalDate) => void;
+  value: Value;
+  onChange: (value: Value) => void;
   /** Called when a picker that is a dialog has closed. */
   onClose: () => void;
+}
+
+export interface DatePickerProps extends PickerProps<LocalDate> {
+  minimumDate: LocalDate;
 }
 
 /** Everything that the app needs from outside JavaScript. An entry point hands it to AppRoot. */
@@ -34,6 +41,8 @@ export interface Device {
   listLanguageCodes(): string[];
   keychain: Keychain;
   openDatabase(fileName: string): SqlDatabase;
+  /** Closes the database and removes its file. */
+  deleteDatabase(fileName: string): void;
   /** Reports the current state and each change. Returns the function that unsubscribes. */
   subscribeToNetwork(listener: (isOnline: boolean) => void): () => void;
   playHaptic(kind: HapticKind): void;
@@ -43,4 +52,11 @@ export interface Device {
   /** Prints html to a PDF and opens the share sheet. */
   sharePdf(html: string): Promise<void>;
   DatePicker: ComponentType<DatePickerProps>;
+  /** Its value is HH:MM. */
+  TimePicker: ComponentType<PickerProps<string>>;
+  billing: Billing;
+  notifications: Notifications;
+  sharing: Sharing;
+  /** Replaces what the home-screen widget shows. entries are in date order. */
+  updateWidget(entries: WidgetEntry[]): Promise<void>;
 }

@@ -1,4 +1,12 @@
-import { applyCardEvents, getDueDate, getSchedule, type Card, type CardEvent, type LocalDate } from '@coach/domain';
+import {
+  applyCardEvents,
+  getDueDate,
+  getSchedule,
+  KNOWN_INTERVAL_DAYS,
+  type Card,
+  type CardEvent,
+  type LocalDate,
+} from '@coach/domain';
 import type { SqlValue } from '../device/database';
 import type { LocalStore } from './localStore';
 
@@ -25,6 +33,13 @@ export function countDueCards({ database }: LocalStore, today: LocalDate): numbe
   return (
     database.query<{ count: number }>('select count(*) as count from cards where due <= ?', [today])[0]?.count ?? 0
   );
+}
+
+/** Library items and the learner's own words. The other cards, whose ids have a prefix too, are whole sentences. */
+export function countKnownWords({ database }: LocalStore): number {
+  const statement =
+    "select count(*) as count from cards where interval_days >= ? and (id not like '%:%' or id like 'word:%')";
+  return database.query<{ count: number }>(statement, [KNOWN_INTERVAL_DAYS])[0]?.count ?? 0;
 }
 
 export function updateCards(store: LocalStore, events: CardEvent[]): void {

@@ -15,7 +15,7 @@ export const LEARNER_MIGRATIONS: Migrations = [
     'create table events (id text primary key, json text not null)',
     'create table cards (id text primary key, due text, interval_days integer, ease_percent integer, json text not null)',
     'create index cards_by_due on cards (due)',
-    'create index cards_by_strength on cards (ease_percent, interval_days)',
+    'create index cards_by_strength on cards (ease_percent, interval_days, id)',
     'create table responses (key text primary key, json text not null)',
     'create table recordings (file_name text primary key, wav blob not null)',
     'create table audio_clips (text text primary key, audio blob not null)',

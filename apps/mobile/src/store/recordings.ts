@@ -9,6 +9,10 @@ export function findRecording({ database }: LocalStore, fileName: string): Uint8
   return database.query<{ wav: Uint8Array }>('select wav from recordings where file_name = ?', [fileName])[0]?.wav;
 }
 
+export function deleteRecording({ database }: LocalStore, fileName: string): void {
+  database.run('delete from recordings where file_name = ?', [fileName]);
+}
+
 export function listRecordingNames({ database }: LocalStore): string[] {
   return database.query<{ file_name: string }>('select file_name from recordings').map((row) => row.file_name);
 }

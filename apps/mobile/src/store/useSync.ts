@@ -10,10 +10,11 @@ const SYNC_INTERVAL_MS = 60_000;
 /** Lets the events of a few taps share one request. */
 const OUTBOX_DELAY_MS = 1500;
 
-export function useRequestSync(): () => void {
+/** The returned function resolves when the sync has ended or failed, and at once while offline. */
+export function useRequestSync(): () => Promise<void> {
   const queryClient = useQueryClient();
   return useCallback(
-    () => void queryClient.invalidateQueries({ queryKey: SYNC_QUERY_KEY }, { cancelRefetch: false }),
+    () => queryClient.invalidateQueries({ queryKey: SYNC_QUERY_KEY }, { cancelRefetch: false }),
     [queryClient],
   );
 }

@@ -39,6 +39,8 @@ const DARK_COLORS: Colors = {
   backdrop: '#000000A0',
 };
 
+export const PALETTES = { light: LIGHT_COLORS, dark: DARK_COLORS };
+
 export function useColors(): Colors {
   return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
 }

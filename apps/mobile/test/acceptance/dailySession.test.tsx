@@ -57,6 +57,22 @@ it('acceptance check 3: interaction quota', async () => {
   });
 });
 
+it('acceptance check 5: extra minutes carry over', async () => {
+  const session = await createAccount();
+  await server.runCommand('insertCharge', session.userId, 'liveSeconds', 180);
+  await renderSignedInApp(session);
+  await openRoute('/plans');
+  await pressControl(/^Buy 10 minutes/);
+  await screen.findByText('Extra minutes: 10');
+
+  await server.runCommand('advanceDays', 31);
+
+  expect(await server.runCommand('callEndpoint', session.token, 'getEntitlements', {})).toMatchObject({
+    extraLiveSeconds: 600,
+    quotas: { liveSeconds: { used: 0, resetDate: '2027-05-01' } },
+  });
+});
+
 it('acceptance check 8: offline review', async () => {
   const session = await createAccount([
     { type: 'cardAdded', cardId: 'perro', localDate: '2027-02-27' },

@@ -2,15 +2,19 @@ import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
-import { openDatabaseSync } from 'expo-sqlite';
+import { deleteDatabaseSync, openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
 import { getLocales, getTimeZone } from 'react-native-localize';
 import type { SqlDatabase } from '../database';
 import type { Device, HapticKind, Keychain } from '../device';
-import { NativeDatePicker } from './NativeDatePicker';
+import { nativeBilling } from './nativeBilling';
+import { NativeDatePicker, NativeTimePicker } from './NativeDatePicker';
 import { sharePdf } from './nativeDocuments';
 import { createNativeMicrophone } from './nativeMicrophone';
+import { createNativeNotifications } from './nativeNotifications';
 import { pickPhoto } from './nativePhotos';
 import { createNativePlayer } from './nativePlayer';
+import { nativeSharing } from './nativeSharing';
+import { registerWordWidget } from './widget/wordWidget';
 
 // iOS can launch the app while the phone is locked, when the default accessibility makes a read fail.
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -21,8 +25,23 @@ const keychain: Keychain = {
   deleteItem: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN_OPTIONS),
 };
 
+/** One connection for each file, since a file can be deleted only when every connection to it is closed. */
+const connections = new Map<string, SQLiteDatabase>();
+
+function getConnection(fileName: string): SQLiteDatabase {
+  const connection = connections.get(fileName) ?? openDatabaseSync(fileName);
+  connections.set(fileName, connection);
+  return connection;
+}
+
+function deleteDatabase(fileName: string): void {
+  getConnection(fileName).closeSync();
+  connections.delete(fileName);
+  deleteDatabaseSync(fileName);
+}
+
 function openDatabase(fileName: string): SqlDatabase {
-  const database = openDatabaseSync(fileName);
+  const database = getConnection(fileName);
   return {
     run: (statement, parameters = []) => void database.runSync(statement, parameters),
     query: (statement, parameters = []) => database.getAllSync(statement, parameters),
@@ -55,6 +74,7 @@ export function createNativeDevice(): Device {
     listLanguageCodes: () => getLocales().map(({ languageCode }) => languageCode),
     keychain,
     openDatabase,
+    deleteDatabase,
     subscribeToNetwork,
     playHaptic,
     player: createNativePlayer(),
@@ -62,5 +82,10 @@ export function createNativeDevice(): Device {
     pickPhoto,
     sharePdf,
     DatePicker: NativeDatePicker,
+    TimePicker: NativeTimePicker,
+    billing: nativeBilling,
+    notifications: createNativeNotifications(),
+    sharing: nativeSharing,
+    updateWidget: registerWordWidget(),
   };
 }

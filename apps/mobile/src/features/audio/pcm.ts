@@ -1,6 +1,6 @@
 import { SAMPLE_RATE } from '@coach/contract';
 
-const WAV_HEADER_BYTES = 44;
+export const WAV_HEADER_BYTES = 44;
 const SILENCE_DECIBELS = -55;
 
 /**

@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/device/useToday';
 import { AdCard } from '@/features/ads/AdCard';
+import { CapsuleInvitation } from '@/features/capsule/CapsuleInvitation';
 import { ClassLink } from '@/features/classes/ClassLink';
+import { DayCelebration } from '@/features/rewards/DayCelebration';
+import { MilestoneRecorder } from '@/features/rewards/MilestoneRecorder';
+import { TodaysBadges } from '@/features/rewards/TodaysBadges';
 import { formatDate } from '@/i18n/formatDate';
 import { Button } from '@/ui/Button';
 import { Block, SectionHeader } from '@/ui/Layout';
@@ -53,7 +57,11 @@ export function HomeScreen(): ReactElement {
         />
       ))}
       {!nextPart && <Notice tone="success" icon="star-outline" title={t('home.planDone')} />}
+      {!nextPart && <DayCelebration />}
+      <MilestoneRecorder />
+      <TodaysBadges />
       <SectionHeader title={t('home.shortcuts')} />
+      <CapsuleInvitation />
       <Row icon="map-marker-path" title={t('lesson.path')} onPress={() => router.push('/path')} />
       <Row
         icon="alarm-light-outline"

@@ -1,8 +1,11 @@
-import { computeScore, computeStreak } from '@coach/domain';
+import { computeStreak } from '@coach/domain';
+import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/device/useToday';
+import { useScore } from '@/features/rewards/useScore';
 import { useProfile, useProgress } from '@/store/useProgress';
+import { Touchable } from '@/ui/Button';
 import { Figure } from '@/ui/Figure';
 import { Block, Inline } from '@/ui/Layout';
 import { WeekStrip } from './WeekStrip';
@@ -13,12 +16,16 @@ export function ProgressFigures(): ReactElement {
   const { level } = useProfile();
   const activityLog = useProgress('activityLog');
   const streak = useMemo(() => computeStreak(activityLog, today), [activityLog, today]);
-  const score = computeScore(useProgress('gradeCounts'), useProgress('recentScores'), today);
+  const score = useScore();
   return (
     <Block hasRule>
       <Inline gap="xxl">
-        <Figure value={streak} label={t('home.streak')} />
-        <Figure value={score.total} label={t('home.score')} />
+        <Touchable onPress={() => router.push('/rewards')}>
+          <Figure value={streak} label={t('home.streak')} />
+        </Touchable>
+        <Touchable onPress={() => router.push('/score')}>
+          <Figure value={score.total} label={t('home.score')} />
+        </Touchable>
         <Figure value={level} label={t('learner.level')} />
       </Inline>
       <WeekStrip activityLog={activityLog} today={today} />

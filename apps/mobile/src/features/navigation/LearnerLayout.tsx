@@ -13,6 +13,7 @@ import { LearnerStoreContext } from '@/store/useDocument';
 import { useProgress } from '@/store/useProgress';
 import { useBackgroundSync } from '@/store/useSync';
 import { CoachButtonContext } from '@/ui/Screen';
+import { DeviceEffects } from './DeviceEffects';
 
 function LearnerStack(): ReactElement {
   const syncQuery = useBackgroundSync();
@@ -27,6 +28,7 @@ function LearnerStack(): ReactElement {
             <Stack screenOptions={{ headerShown: false }} />
           </CoachButtonContext>
           <ResolutionAnnouncer />
+          <DeviceEffects />
         </AudioProvider>
       </AccountSetupGate>
     </LanguageProvider>

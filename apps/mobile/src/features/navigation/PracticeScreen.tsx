@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdCard } from '@/features/ads/AdCard';
+import { useEntitlements } from '@/features/plans/useEntitlements';
 import { useDueCardCount } from '@/store/useProgress';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
@@ -9,6 +10,7 @@ import { Screen } from '@/ui/Screen';
 export function PracticeScreen(): ReactElement {
   const { t } = useTranslation();
   const dueCount = useDueCardCount();
+  const schoolMode = useEntitlements().data?.schoolMode;
   return (
     <Screen isTab title={t('navigation.practice')}>
       <Row
@@ -53,6 +55,20 @@ export function PracticeScreen(): ReactElement {
         subtitle={t('skills.summary')}
         onPress={() => router.push('/skills')}
       />
+      <Row
+        icon="music-note-outline"
+        title={t('music.title')}
+        subtitle={t('music.summary')}
+        onPress={() => router.push('/music')}
+      />
+      {schoolMode === false && (
+        <Row
+          icon="newspaper-variant-outline"
+          title={t('news.title')}
+          subtitle={t('news.summary')}
+          onPress={() => router.push('/news')}
+        />
+      )}
       <AdCard />
     </Screen>
   );

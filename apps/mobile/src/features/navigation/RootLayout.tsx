@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { QueryProvider, useQueryEventSources } from '@/api/QueryProvider';
 import { useDevice } from '@/device/useDevice';
 import { SessionProvider, useSessionControl } from '@/features/session/SessionProvider';
+import { DeletedAccountCleanup } from '@/features/settings/DeletedAccountCleanup';
 import { useDeviceUiLang } from '@/features/settings/useDeviceUiLang';
 import { LanguageProvider } from '@/i18n/LanguageProvider';
 import { openDeviceStore } from '@/store/openStores';
@@ -29,6 +30,7 @@ function RootStack(): ReactElement {
           </Stack.Protected>
         </Stack>
       </ThemeProvider>
+      <DeletedAccountCleanup />
     </LanguageProvider>
   );
 }

@@ -4,6 +4,7 @@ import { useSessionControl } from '@/features/session/SessionProvider';
 import { useStoreValue } from '@/store/useProgress';
 import { SectionHeader } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
+import { SchoolModeStatus } from './SchoolModeStatus';
 
 export function AccountSettings(): ReactElement {
   const { t } = useTranslation();
@@ -19,6 +20,7 @@ export function AccountSettings(): ReactElement {
         title={session?.email ?? ''}
         subtitle={t('settings.unsynced', { count: unsyncedCount })}
       />
+      <SchoolModeStatus />
       <Row icon="logout" title={t('settings.signOut')} onPress={signOut} />
     </>
   );

@@ -2,12 +2,15 @@ import type { Profile } from '@coach/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ReminderSetting } from '@/features/reminders/ReminderSetting';
+import { WidgetHelp } from '@/features/widget/WidgetHelp';
 import { LANGUAGE_NAMES } from '@/i18n/LanguageProvider';
 import { useProfile, useRecordEvents } from '@/store/useProgress';
 import { SectionHeader } from '@/ui/Layout';
 import { Row, SelectionRow } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { AccountSettings } from './AccountSettings';
+import { DataSettings } from './DataSettings';
 import { ExamDateSetting } from './ExamDateSetting';
 import { GoalOptions, LanguageOptions, LevelOptions } from './ProfileOptions';
 import { SettingRow } from './SettingRow';
@@ -61,7 +64,16 @@ export function SettingsScreen(): ReactElement {
         isChecked={profile.showsVos}
         onPress={() => updateProfile({ showsVos: !profile.showsVos })}
       />
+      <SectionHeader title={t('settings.habit')} />
+      <ReminderSetting />
+      <SettingRow
+        icon="widgets-outline"
+        title={t('settings.widget')}
+        value={t('settings.wordOfTheDay')}
+        renderEditor={() => <WidgetHelp />}
+      />
       <AccountSettings />
+      <DataSettings />
     </Screen>
   );
 }

@@ -1,28 +1,12 @@
-import { requireFound, type AnswerReport } from '@coach/contract';
-import { Fragment, useCallback, type ReactElement } from 'react';
+import type { AnswerReport } from '@coach/contract';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PlayButtons } from '@/features/audio/PlayButtons';
+import { RecordingPlayer } from '@/features/audio/RecordingPlayer';
 import { CorrectionList } from '@/features/corrections/CorrectionList';
 import { useUiLang } from '@/i18n/LanguageProvider';
-import { findRecording, hasRecording } from '@/store/recordings';
-import { useLearnerStore } from '@/store/useDocument';
-import { Split } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { getRecordingName } from '../ExamSession';
 import { describeAnswer } from './reportText';
-
-/** Shows nothing for a typed turn, or on another phone than the one that recorded it. */
-function RecordingPlayer({ fileName }: { fileName: string }): ReactElement | null {
-  const { t } = useTranslation();
-  const store = useLearnerStore();
-  const loadRecording = useCallback(async () => requireFound(findRecording(store, fileName)), [store, fileName]);
-  if (!hasRecording(store, fileName)) return null;
-  return (
-    <Split trailing={<PlayButtons source={loadRecording} />}>
-      <Text variant="caption">{t('exam.yourRecording')}</Text>
-    </Split>
-  );
-}
 
 export function AnswerDetails({ attemptId, answer }: { attemptId: string; answer: AnswerReport }): ReactElement {
   const { t } = useTranslation();

@@ -1,0 +1,73 @@
+import { MAX_CAPSULE_RECORDING_SECONDS } from '@coach/contract';
+import { MAX_CAPSULE_TEXT_LENGTH } from '@coach/domain';
+import { useKeepAwake } from 'expo-keep-awake';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RecordingPlayer } from '@/features/audio/RecordingPlayer';
+import { MicrophoneDeniedNotice } from '@/features/live/session/SessionNotice';
+import { Button, IconButton } from '@/ui/Button';
+import { EssayField } from '@/ui/EssayField';
+import { Block, Split } from '@/ui/Layout';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { CAPSULE_PROMPT, CapsulePrompt } from './CapsulePrompt';
+import { useCapsuleDraft } from './useCapsuleDraft';
+import { useRecorder } from './useRecorder';
+
+export function NewEntryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const draft = useCapsuleDraft();
+  const { isRecording, isUnavailable, seconds, startRecording, stopRecording } = useRecorder(draft.attachRecording);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  return (
+    <Screen
+      title={t('capsule.title')}
+      focus={{ text: CAPSULE_PROMPT.es }}
+      footer={
+        <Button
+          label={t('capsule.seal')}
+          isDisabled={!draft.canSave || isRecording}
+          isBusy={draft.isTranscribing}
+          onPress={draft.saveEntry}
+        />
+      }
+    >
+      <CapsulePrompt />
+      <Block gap="sm">
+        <Text color="muted">{t('capsule.hint')}</Text>
+        <EssayField
+          label={t('capsule.answer')}
+          limit={MAX_CAPSULE_TEXT_LENGTH}
+          value={draft.text}
+          onChangeText={draft.setText}
+        />
+        {isRecording ? (
+          <Button
+            icon="stop-circle-outline"
+            label={t('capsule.stop', { seconds: MAX_CAPSULE_RECORDING_SECONDS - seconds })}
+            onPress={stopRecording}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            icon="microphone-outline"
+            label={t(draft.recordingName ? 'capsule.recordAgain' : 'capsule.record')}
+            isDisabled={draft.isTranscribing}
+            onPress={startRecording}
+          />
+        )}
+        {draft.recordingName && !isRecording && (
+          <Split
+            trailing={<IconButton icon="delete-outline" label={t('common.delete')} onPress={draft.removeRecording} />}
+          >
+            <RecordingPlayer fileName={draft.recordingName} />
+          </Split>
+        )}
+      </Block>
+      {isUnavailable && <MicrophoneDeniedNotice />}
+      {draft.hasTranscriptFailed && <Notice tone="accent" title={t('capsule.noTranscript')} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { MAX_CAPSULE_RECORDING_SECONDS, PCM_BYTES_PER_MS } from '@coach/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import { useDevice } from '@/device/useDevice';
+import { createPcmConverter } from '@/features/audio/pcm';
+
+export interface Recorder {
+  isRecording: boolean;
+  /** The permission was denied, or capture could not start. */
+  isUnavailable: boolean;
+  seconds: number;
+  startRecording: () => void;
+  stopRecording: () => void;
+}
+
+/** A recording also ends, and is kept, at its time limit, on a phone call and when the screen or the app is left. */
+export function useRecorder(onRecorded: (pcmChunks: Uint8Array[]) => void): Recorder {
+  const { microphone } = useDevice();
+  const controllerRef = useRef<AbortController>(undefined);
+  const [seconds, setSeconds] = useState(0);
+  const stopRecording = useCallback(() => controllerRef.current?.abort(), []);
+  useFocusEffect(useCallback(() => stopRecording, [stopRecording]));
+
+  async function recordAudio(): Promise<void> {
+    controllerRef.current = new AbortController();
+    setSeconds(0);
+    if (!(await microphone.requestPermission())) throw new Error('The microphone permission was denied');
+
+    const convertSamples = createPcmConverter();
+    const chunks: Uint8Array[] = [];
+    let durationMs = 0;
+    function onSamples(samples: Float32Array, sampleRate: number): void {
+      const chunk = convertSamples(samples, sampleRate);
+      chunks.push(chunk);
+      durationMs += chunk.length / PCM_BYTES_PER_MS;
+      setSeconds(Math.floor(durationMs / 1000));
+      if (durationMs >= MAX_CAPSULE_RECORDING_SECONDS * 1000) stopRecording();
+    }
+
+    const subscription = AppState.addEventListener('change', (state) => state === 'background' && stopRecording());
+    await microphone
+      .captureAudio({ onSamples, onInterruption: stopRecording }, controllerRef.current.signal)
+      .finally(() => subscription.remove());
+    if (chunks.length > 0) onRecorded(chunks);
+  }
+
+  const { mutate: startRecording, isPending, isError } = useMutation({ mutationFn: recordAudio });
+  return { isRecording: isPending, isUnavailable: isError, seconds, startRecording, stopRecording };
+}

@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useDevice } from '@/device/useDevice';
+
+/** A route of this app, and not a web address. */
+const ROUTE_PATTERN = /^\/(?!\/)/;
+
+function openRoute(href: string): void {
+  if (!ROUTE_PATTERN.test(href)) return;
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate(href);
+}
+
+export function useNotificationTaps(): void {
+  const { notifications } = useDevice();
+  useEffect(() => notifications.subscribeToTaps(openRoute), [notifications]);
+}

@@ -1,0 +1,7 @@
+import { computeScore, type Score } from '@coach/domain';
+import { useToday } from '@/device/useToday';
+import { useProgress } from '@/store/useProgress';
+
+export function useScore(): Score {
+  return computeScore(useProgress('gradeCounts'), useProgress('recentScores'), useToday());
+}

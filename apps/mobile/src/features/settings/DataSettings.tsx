@@ -1,0 +1,79 @@
+import { endpoints } from '@coach/contract';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RequestError } from '@/api/RequestStatus';
+import { useApi } from '@/api/useApi';
+import type { SharedFile } from '@/device/sharing';
+import { useDevice } from '@/device/useDevice';
+import { useLearnerStore } from '@/store/useDocument';
+import { useRequestSync } from '@/store/useSync';
+import type { IconName } from '@/ui/Icon';
+import { SectionHeader } from '@/ui/Layout';
+import { Row } from '@/ui/Row';
+import { buildExportChunks } from './buildExportChunks';
+
+interface ExportRowProps {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  buildFile: () => Promise<SharedFile>;
+}
+
+function ExportRow({ buildFile, ...props }: ExportRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { sharing } = useDevice();
+  const requestSync = useRequestSync();
+  const {
+    mutate: exportFile,
+    isPending,
+    error,
+  } = useMutation({
+    async mutationFn() {
+      await requestSync();
+      await sharing.shareFile(await buildFile());
+    },
+  });
+  return (
+    <>
+      {isPending ? <Row {...props} detail={t('common.loading')} /> : <Row {...props} onPress={exportFile} />}
+      {error && <RequestError error={error} />}
+    </>
+  );
+}
+
+export function DataSettings(): ReactElement {
+  const { t } = useTranslation();
+  const api = useApi();
+  const store = useLearnerStore();
+
+  async function buildAccountFile(): Promise<SharedFile> {
+    const chunks = buildExportChunks(store, await api.call(endpoints.exportAccount, {}));
+    return { name: 'spanish-coach.json', mimeType: 'application/json', chunks };
+  }
+
+  async function buildCardsFile(): Promise<SharedFile> {
+    const { ankiText } = await api.call(endpoints.exportCards, {});
+    return { name: 'spanish-coach-cards.txt', mimeType: 'text/plain', chunks: [ankiText] };
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('settings.data')} />
+      <ExportRow
+        icon="tray-arrow-up"
+        title={t('settings.exportAll')}
+        subtitle={t('settings.exportAllDetail')}
+        buildFile={buildAccountFile}
+      />
+      <ExportRow
+        icon="cards-outline"
+        title={t('settings.exportCards')}
+        subtitle={t('settings.exportCardsDetail')}
+        buildFile={buildCardsFile}
+      />
+      <Row icon="delete-outline" title={t('settings.deleteAccount')} onPress={() => router.push('/delete-account')} />
+    </>
+  );
+}
