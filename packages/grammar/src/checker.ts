@@ -7,6 +7,8 @@ import { createSpeller } from './spelling/speller';
 import type { CheckOptions, GrammarChecker, GrammarMatch, TextAnalysis } from './types';
 import { warmUpChecker } from './warmUp';
 
+const EARLIER_PASSAGE_COUNT = 10;
+
 const MESSAGE_FORMATS: Record<UiLang, (original: string, replacement: string, reason: string) => string> = {
   en: (original, replacement, reason) => `Use “${replacement}” instead of “${original}”: ${reason}.`,
   es: (original, replacement, reason) => `Usa “${replacement}” en lugar de “${original}”: ${reason}.`,
@@ -30,8 +32,10 @@ export async function createGrammarChecker(): Promise<GrammarChecker> {
   async function checkText(text: string, { uiLang, mode }: CheckOptions): Promise<{ matches: GrammarMatch[] }> {
     const matches = parseSentences(text, lexicon)
       .flatMap((sentence) => sentence.passages)
-      .flatMap((passage) => findCorrections({ lexicon, speller, passage, mode }))
-
+      .flatMap((passage, index, passages) => {
+        const earlierPassages = passages.slice(Math.max(index - EARLIER_PASSAGE_COUNT, 0), index);
+        return findCorrections({ lexicon, speller, passage, earlierPassages, mode });
+      })
       // A later rule may have undone an earlier one.
       .filter(({ start, end, replacements }) => text.slice(start, end).normalize('NFC') !== replacements[0])
       .map((correction) => createMatch(text, correction, uiLang));
@@ -41,7 +45,7 @@ export async function createGrammarChecker(): Promise<GrammarChecker> {
   function analyzeText(text: string): TextAnalysis {
     const sentences = parseSentences(text, lexicon);
     for (const passage of sentences.flatMap((sentence) => sentence.passages)) {
-      preparePassage({ lexicon, speller, passage, mode: 'writing' });
+      preparePassage({ lexicon, speller, passage, earlierPassages: [], mode: 'writing' });
     }
     return summarizeSentences(text, sentences);
   }

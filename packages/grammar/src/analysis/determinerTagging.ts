@@ -63,6 +63,8 @@ function isPronounBeforeModifier({ word, next }: Token): boolean {
 /** The next word is a noun or a verb, and as a noun it would not agree: todo ayuda, este cuenta chistes. */
 function precedesVerbHomograph({ word, previous, next }: Token, determiner: Nominal): boolean {
   if (!canBeFinite(next) || agreesWithNominal(determiner, next)) return false;
+  // A conjugated verb after it shows that it is the noun: este lucha es larga.
+  if (next.entry.isListed && isOnlyFinite(next.next) && previous.tag !== 'conjunction') return false;
   if (!next.entry.isListed || FREQUENT_PRONOUNS.has(word)) return true;
   return next.entry.hasCoreVerb && previous.tag !== 'preposition' && previous.tag !== 'verb';
 }

@@ -19,6 +19,9 @@ export interface NounPhrase {
 const PRENOMINAL_ADJECTIVES = createWordSet(
   'bueno malo grande nuevo mejor peor diferente pequeño hermoso largo suficiente distinto bonito feliz cierto querido estimado',
 );
+const INTENSIFIERS = createWordSet(
+  'realmente totalmente completamente extremadamente increíblemente absolutamente relativamente verdaderamente',
+);
 const COORDINATORS = createWordSet('y e o u ni pero');
 const MAX_MODIFIER_COUNT = 5;
 
@@ -78,7 +81,8 @@ function isInsideAdjectivePhrase(token: Token): boolean {
   const { tag, word, previous, next } = token;
   if (tag === 'adjective') return true;
   const precedesAdjective = next.tag === 'adjective' || DEGREE_ADVERBS.has(next.word);
-  return precedesAdjective && (DEGREE_ADVERBS.has(word) || (isCoordinator(token) && previous.tag === 'adjective'));
+  const isDegree = DEGREE_ADVERBS.has(word) || (tag === 'adverb' && (word === 'un' || INTENSIFIERS.has(word)));
+  return precedesAdjective && (isDegree || (isCoordinator(token) && previous.tag === 'adjective'));
 }
 
 /** Returns the noun phrase whose last token, adjectives included, is last. */
@@ -123,13 +127,14 @@ export function listPhraseChain(phrase: NounPhrase): NounPhrase[] {
   return chain;
 }
 
-/** Parte is masculine only as a report, and arte is masculine in the singular. */
-function getUsualGender({ word, next }: Token): Gender | undefined {
-  if (/^partes?$/.test(word)) {
-    return /^(médico|meteorológico|policial|oficial|del?$)/.test(next.word) && next.next.tag !== 'determiner'
-      ? undefined
-      : 'feminine';
+/** Parte is masculine only as a report, and arte is masculine in the singular and feminine in the plural. */
+function getUsualGender({ word, previous, next }: Token): Gender | undefined {
+  if (word === 'parte' || word === 'partes') {
+    const hasTopic =
+      /^del?$/.test(next.word) && next.next.tag !== 'determiner' && !/^(todos|muchos|otros?)$/.test(previous.word);
+    return hasTopic || /^(médico|meteorológico|policial|oficial)/.test(next.word) ? undefined : 'feminine';
   }
+  if (word === 'artes') return next.word === 'de' ? undefined : 'feminine';
   return word === 'arte' && next.word !== 'poética' ? 'masculine' : undefined;
 }
 

@@ -19,6 +19,7 @@ import {
   getNominal,
   isDelimiter,
   isPersonNoun,
+  listTokens,
   skipAdverbsAfter,
   skipAdverbsBefore,
   type Token,
@@ -42,6 +43,7 @@ const CLAUSE_NOUNS = createWordSet(
 const NEUTER_PRONOUNS = createWordSet('esto eso aquello');
 const PERSON_PRONOUNS = createWordSet('nadie alguien');
 const NON_SUBJECT_DETERMINERS = createWordSet('cuánto cuanto tanto cuyo');
+const MAX_RELATIVE_CLAUSE_LENGTH = 9;
 
 function isComparativeQue(token: Token): boolean {
   if (token.word !== 'que') return false;
@@ -127,9 +129,27 @@ function resolveCoordination(subject: Subject): Subject | undefined {
   return followsClause ? { ...subject, mayBeCoordinated: !followsPredicate } : undefined;
 }
 
+/** Returns the phrase that is described by a relative clause ending at last: la fruta que compré ayer. */
+function findPhraseBeforeRelativeClause(last: Token): NounPhrase | undefined {
+  const endsScan = (token: Token): boolean =>
+    isDelimiter(token) ||
+    token.tag === 'conjunction' ||
+    (/^(qu[ié]|cu[aá]l|cuánto|cómo|dónde)/.test(token.word) && token.tag !== 'verb');
+  const relative = findBefore(last.next, endsScan, MAX_RELATIVE_CLAUSE_LENGTH);
+  if (relative.word !== 'que' || listTokens(relative, last).filter(isFiniteVerb).length !== 1) return undefined;
+  const phrase = findTopPhrase(relative.previous);
+  const isDescribed = phrase?.head.tag === 'noun' && phrase.first.tag === 'determiner';
+  return isDescribed && !CLAUSE_NOUNS.has(getLemma(phrase.head)) && !TIME_NOUNS.has(getLemma(phrase.head))
+    ? phrase
+    : undefined;
+}
+
 /** Returns the phrase before verb in subject position, even when the grammar gives it another role. */
 export function findPreverbalPhrase(verb: Token): Subject | undefined {
-  const phrase = findTopPhrase(findBeforeVerbGroup(verb));
+  const last = findBeforeVerbGroup(verb);
+  // Hace opens a time phrase inside the relative clause: los libros que compré hace un año.
+  const mayBeMainVerb = isFiniteVerb(verb) && !/^hac(e|ía)$/.test(verb.word);
+  const phrase = (mayBeMainVerb && findPhraseBeforeRelativeClause(last)) || findTopPhrase(last);
   const subject = phrase && describePhrase(phrase);
   if (!subject) return undefined;
 

@@ -1,8 +1,9 @@
 import { DEGREE_ADVERBS } from '../lexicon/functionWords';
 import { agreesWith, type Nominal } from '../lexicon/inflection';
 import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
+import { TIME_NOUNS } from '../lexicon/wordClasses';
 import { tagDeterminer } from './determinerTagging';
-import { getPhraseFeatures } from './nounPhrases';
+import { findPhraseStart, findPreposition, getPhraseFeatures } from './nounPhrases';
 import {
   ADVERB_HOMOGRAPHS,
   agreesWithNominal,
@@ -12,7 +13,7 @@ import {
   isLikelyNoun,
   PREVERBAL_ADVERBS,
 } from './taggingCues';
-import { findBefore, getNominal, isDelimiter, type Tag, type Token } from './token';
+import { findBefore, getLemma, getNominal, isDelimiter, type Tag, type Token } from './token';
 import { canBeFinite, hasTense, isFiniteVerb, isOnlyFinite, isPerfectParticiple } from './verbs';
 
 /** Whether the clause of token already has a conjugated verb. */
@@ -39,11 +40,27 @@ function tagFunctionWord(token: Token, wordClass: Tag): Tag {
   return entry.noun && previous.tag === 'determiner' ? 'noun' : wordClass;
 }
 
+/** After a noun, a first or second person with no object is an adjective that fails to agree: los ríos largas. */
+function isDisagreeingAdjective({ entry, previous, next }: Token): boolean {
+  const hasThirdPerson = entry.verbs.some(({ person }) => person?.startsWith('3'));
+  const lacksObject = isDelimiter(next) || /^(de|y|pero|porque)$/.test(next.word);
+  const isPlainAdjective = entry.isListed && entry.adjective !== undefined && !hasThirdPerson;
+  return (
+    previous.tag === 'noun' &&
+    !TIME_NOUNS.has(getLemma(previous)) &&
+    isPlainAdjective &&
+    lacksObject &&
+    !findPreposition({ head: previous, first: findPhraseStart(previous) })
+  );
+}
+
 /** Decides whether a word that is both a conjugated verb and a noun or adjective is the verb. */
 function isVerbInContext(token: Token): boolean {
   const { entry, previous, next } = token;
   if (previous.tag === 'clitic') return true;
   if (previous.tag === 'determiner') return false;
+  if (entry.verbs[0]?.infinitive === 'haber' && hasTense(next, 'pastParticiple') && next.word.endsWith('o'))
+    return true;
   if (!entry.isListed && entry.hasCoreVerb) return previous.tag !== 'preposition';
   if (previous.tag === 'preposition' || previous.tag === 'numeral' || previous.word === 'lo') return false;
   if (DEGREE_ADVERBS.has(previous.word) || followsCopula(token) || previous.tag === 'verb') return false;
@@ -57,7 +74,7 @@ function isVerbInContext(token: Token): boolean {
   if (previous.tag === 'noun' && entry.adjective && agreesWith(entry.adjective, getPhraseFeatures(previous))) {
     return false;
   }
-  if (isOnlyFinite(next) || followsClauseVerb(token)) return false;
+  if (isOnlyFinite(next) || followsClauseVerb(token) || isDisagreeingAdjective(token)) return false;
 
   const opensComplement =
     (next.entry.determiner && next.word !== 'del') ||

@@ -3,6 +3,7 @@ import englishFiles from 'dictionary-en';
 import spanishFiles from 'dictionary-es';
 import { memoize } from '../memoize';
 import { parseDictionary } from '../spelling/hunspell';
+import { removeDiacritics } from '../text/orthography';
 import { CONJUGATION_FLAGS, deriveReadings, guessArInfinitive, guessReadings, isConjugatedForm } from './guessing';
 import { createNominal, createParadigm } from './inflection';
 import { loadListedWords, readWordList, type Readings } from './listedWords';
@@ -28,7 +29,8 @@ export interface Lexicon {
   isEnglishWord(word: string): boolean;
   /** Whether either dictionary lists text with its capital letter. */
   isProperName(text: string): boolean;
-  isSpanishName(text: string): boolean;
+  /** Returns the name that word spells without its capital letter or diacritics. */
+  findSpanishName(word: string): string | undefined;
   listDictionaryStems(): string[];
   /** Every form of the words in the data files, apart from verbs. */
   listedForms: string[];
@@ -54,6 +56,8 @@ const MAX_WORD_LENGTH = 30;
 export function createLexicon(): Lexicon {
   const spanish = parseDictionary(spanishFiles);
   const english = parseDictionary(englishFiles);
+  const names = [...spanish.flagsByStem.keys()].filter((stem) => /^\p{Lu}\p{Ll}+$/u.test(stem));
+  const namesByPlainForm = new Map(names.map((name) => [removeDiacritics(name.toLowerCase()), name]));
   const listedWords = loadListedWords();
   const coreLemmas = new Set(readWordList('core-words'));
   const acceptedWords = new Set(readWordList('accepted-words'));
@@ -109,7 +113,9 @@ export function createLexicon(): Lexicon {
       .sort((first, second) => rankReading(first) - rankReading(second));
     const derivations = listed ? [] : spanish.findDerivations(word);
     const isInDictionary = verbs.length > 0 || derivations.length > 0 || isAcceptedForm(word);
-    const mayBeDerived = !listed && verbs.length === 0 && (!isInDictionary || word.endsWith('mente'));
+    // Biologia is a listed word without its accent, not bio + logia.
+    const lacksAccent = listedWords.has(word.replace(/ia$/, 'ía'));
+    const mayBeDerived = !listed && !lacksAccent && verbs.length === 0 && (!isInDictionary || word.endsWith('mente'));
     const derived = mayBeDerived ? deriveReadings(word, findReadings) : undefined;
     const { noun, adjective, determiner, wordClass } = listed ?? derived ?? guessReadings(word, derivations);
     const isParticiple = !listed?.noun && verbs.some((verb) => verb.tense === 'pastParticiple');
@@ -133,7 +139,7 @@ export function createLexicon(): Lexicon {
     getEntry: (word) => (word.length > MAX_WORD_LENGTH ? UNKNOWN_ENTRY : getCachedEntry(word)),
     isEnglishWord: (word) => english.findDerivations(word.replace('’', "'")).length > 0,
     isProperName: (text) => spanish.flagsByStem.has(text) || english.flagsByStem.has(text),
-    isSpanishName: (text) => spanish.flagsByStem.has(text),
+    findSpanishName: (word) => namesByPlainForm.get(removeDiacritics(word)),
     listDictionaryStems: () => [...spanish.flagsByStem.keys()],
     listedForms: [...listedWords.keys()],
     coreVerbs: infinitives.filter((verb) => coreLemmas.has(verb)),

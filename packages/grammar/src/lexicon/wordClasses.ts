@@ -51,3 +51,8 @@ export const NATIONALITIES = createWordSet(
 export const SUBJUNCTIVE_LICENSORS = createWordSet(`
   que qué cuando aunque ojalá quizá quizás donde como mientras quien quienes vez cuanto según acaso porque apenas
   posiblemente probablemente seguramente`);
+
+/** Nouns that are seldom meant in the plural. */
+export const MASS_NOUNS = createWordSet(
+  'gente ropa comida dinero tiempo agua música tarea información amor energía familia',
+);

@@ -61,8 +61,8 @@ function checkUnknownWord(token: Token, { speller, lexicon }: RuleContext): Find
   const isRival = ({ word, cost }: FuzzyMatch): boolean => word !== replacement && cost <= MAX_RIVAL_COST;
   const isRare = lexicon.getEntry(replacement).frequency === 'rare';
   const isDiminutive = /it[oa]s?$/.test(replacement);
-  const hasRival =
-    isRare && (isDiminutive || isCapitalized(token.text) || speller.findSuggestions(token.word).some(isRival));
+  const mayBeName = isCapitalized(token.text) && !replacement.endsWith('mente');
+  const hasRival = isRare && (isDiminutive || mayBeName || speller.findSuggestions(token.word).some(isRival));
   return hasRival ? undefined : createAccentFinding(token, replacement, alternatives);
 }
 

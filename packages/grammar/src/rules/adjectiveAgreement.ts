@@ -7,6 +7,7 @@ import {
   listPhraseChain,
   type NounPhrase,
 } from '../analysis/nounPhrases';
+import { findController } from '../analysis/predicates';
 import {
   existsBefore,
   findBefore,
@@ -17,7 +18,7 @@ import {
   skipAdverbsBefore,
   type Token,
 } from '../analysis/token';
-import { canBeFinite, hasTense, isFormOfAny } from '../analysis/verbs';
+import { canBeFinite, hasTense, isFormOf, isFormOfAny } from '../analysis/verbs';
 import { agreesWith, differsInGender, type Features, type Nominal } from '../lexicon/inflection';
 import { COLORS, LANGUAGES, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
@@ -45,6 +46,15 @@ const LANGUAGE_VERBS = createWordSet('hablar aprender estudiar saber entender en
 const MEASURE_NOUNS = createWordSet(
   'año mes semana día hora minuto segundo vez metro centímetro kilo talla grado euro dólar',
 );
+
+/** Whether adjective cannot describe the subject of verb, because the two disagree: compré una mesa rotas. */
+function excludesSubject(adjective: Token, verb: Token): boolean {
+  const hasPronoun = existsBefore(verb, ({ tag }) => tag === 'clitic', 3) || verb.entry.verbs[0]?.pronouns.length;
+  const subject = verb.tag === 'verb' && !hasPronoun ? findController(verb) : undefined;
+  // A singular noun may stand for a group: la familia volvió del viaje cansados.
+  const mayBeCollective = subject?.head.tag === 'noun' && !isPersonNoun(subject.head);
+  return subject !== undefined && !mayBeCollective && !agreesWith(getNominal(adjective) ?? {}, subject);
+}
 
 /** Whether adjective may belong to the verb or its subject, and not to the noun phrase that starts with top. */
 function mayModifyClause(adjective: Token, top: NounPhrase, isNested: boolean): boolean {
@@ -74,7 +84,9 @@ function mayModifyClause(adjective: Token, top: NounPhrase, isNested: boolean): 
 
   const isState =
     STATE_ADJECTIVES.has(lemma) || (hasTense(adjective, 'pastParticiple') && !QUALITY_PARTICIPLES.has(lemma));
-  return isState && !isStativeComplement && (verb.tag === 'verb' || hasPreposition);
+  return (
+    isState && !isStativeComplement && (verb.tag === 'verb' || hasPreposition) && !excludesSubject(adjective, verb)
+  );
 }
 
 /** una casa de madera bonita, un café con leche frío */
@@ -138,7 +150,14 @@ function checkAdjectiveAfterNoun(token: Token, { mode }: RuleContext): Finding |
   const isFeminineAfterMasculine = adjective.gender === 'feminine' && features.gender === 'masculine';
   const mayCoverCoordination =
     adjective.number === 'plural' && !isFeminineAfterMasculine && chain.some(isCoordinatedPhrase);
-  const mayContinuePredicate = existsBefore(token, isCoordinator, 2) && findPreposition(phrase) !== undefined;
+  // es alto, de ojos verdes y delgado
+  const mayContinuePredicate =
+    existsBefore(token, isCoordinator, 2) &&
+    findPreposition(phrase) !== undefined &&
+    existsBefore(
+      phrase.first,
+      (other) => other.tag === 'adjective' || isFormOf(other, 'ser') || isFormOf(other, 'estar'),
+    );
   if (mayModifyNextNoun || mayCoverCoordination || mayContinuePredicate) return undefined;
   if (mayModifyOuterNoun(token, adjective, chain) || mayModifyClause(token, chain.at(-1) ?? phrase, chain.length > 1)) {
     return undefined;

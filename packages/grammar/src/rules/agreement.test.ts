@@ -19,6 +19,10 @@ describe('gender in the noun phrase', () => {
     ['Mi tía es un pianista.', 'Mi tía es una pianista.'],
     ['Ella mismo lo pintó.', 'Ella misma lo pintó.'],
     ['Busco la caja en el que guardé las fotos.', 'Busco la caja en la que guardé las fotos.'],
+    ['Leí el primera parte.', 'Leí la primera parte.'],
+    ['Tardaré uno o dos semanas.', 'Tardaré una o dos semanas.'],
+    ['Prefiero los otras.', 'Prefiero las otras.'],
+    ['Es una receta realmente sencillo.', 'Es una receta realmente sencilla.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.gender'] });
   });
@@ -40,6 +44,8 @@ describe('gender in the noun phrase', () => {
     'Los incas construyeron caminos.',
     'Una vez terminado el curso, viajaré.',
     'Mi hermano es una persona tranquila.',
+    'Leí el parte médico.',
+    'Tardaré uno o dos días.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -54,6 +60,9 @@ describe('number in the noun phrase', () => {
     ['Cada semanas leo un libro.', 'Cada semana leo un libro.'],
     ['Cerré los libro.', 'Cerré los libros.'],
     ['Le escribí a mis abuelos.', 'Les escribí a mis abuelos.'],
+    ['Descanso los fines de semanas.', 'Descanso los fines de semana.'],
+    ['Había un montón de turista.', 'Había un montón de turistas.'],
+    ['Son temas sobre los cual leo.', 'Son temas sobre los cuales leo.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.number'] });
   });
@@ -64,6 +73,7 @@ describe('number in the noun phrase', () => {
     'Nací el 3 de mayo.',
     'Los demás son míos.',
     'Tiene un perro y una gata negros.',
+    'Había un montón de gente.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -78,6 +88,11 @@ describe('gender across a copula', () => {
     ['Mi hermana es enfermero.', 'Mi hermana es enfermera.'],
     ['La película ha sido largo.', 'La película ha sido larga.'],
     ['Esta canción es mi favorito.', 'Esta canción es mi favorita.'],
+    ['La fruta que compré ayer está maduro.', 'La fruta que compré ayer está madura.'],
+    ['Es muy bonito tu casa.', 'Es muy bonita tu casa.'],
+    ['Mis tías viven juntos.', 'Mis tías viven juntas.'],
+    ['Soy enfermera. Hoy estoy cansado.', 'Soy enfermera. Hoy estoy cansada.'],
+    ['Ella trata de ser simpático.', 'Ella trata de ser simpática.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.gender'] });
   });
@@ -89,6 +104,9 @@ describe('gender across a copula', () => {
     'Su hija es médico.',
     'Ana está medio dormida.',
     'Es una tarea que es necesario terminar.',
+    'Mis tías guardan los libros juntos.',
+    'Estoy cansada. Luis dijo: estoy listo.',
+    'La jefa está ahora mismo en una reunión.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -152,6 +170,7 @@ describe('gustar', () => {
     ['Yo me gusta el cine.', 'A mí me gusta el cine.'],
     ['Mi padre le gusta pescar.', 'A mi padre le gusta pescar.'],
     ['A mis tíos le gusta viajar.', 'A mis tíos les gusta viajar.'],
+    ['Mi gato le gusta dormir.', 'A mi gato le gusta dormir.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['gustar'] });
   });
@@ -162,6 +181,7 @@ describe('gustar', () => {
     'Me duele todos los días.',
     'Ella me gusta mucho.',
     'Le gusto a tu prima.',
+    'Mi gato le gusta a todo el mundo.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });

@@ -1,3 +1,4 @@
+import type { Controller } from '../analysis/predicates';
 import type { Token } from '../analysis/token';
 import {
   agreesWith,
@@ -16,11 +17,6 @@ const FEATURE_NAMES: Record<Gender | GrammaticalNumber, Reason> = {
   singular: { en: 'singular', es: 'singular', pt: 'singular' },
   plural: { en: 'plural', es: 'plural', pt: 'plural' },
 };
-
-/** The word that another one must agree with, and its features. */
-export interface Controller extends Features {
-  head: Token;
-}
 
 /** Reports that token, whose features are actual, must take those of controller. */
 export function createAgreementFinding(

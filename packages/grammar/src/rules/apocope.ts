@@ -1,7 +1,5 @@
 import { findHeadNoun } from '../analysis/nounPhrases';
-import { hasHumanSubject } from '../analysis/subjects';
 import { getNominal, isDelimiter, type Token } from '../analysis/token';
-import { isUnambiguousSer } from '../analysis/verbs';
 import { SHORT_FORMS } from '../lexicon/functionWords';
 import { createWordMap } from '../text/wordLists';
 import type { Finding, Reason, Rule } from './rule';
@@ -76,17 +74,7 @@ function checkShortFormWithoutNoun(token: Token): Finding | undefined {
   };
 }
 
-/** el plan es mal */
-function checkMalAfterSer(token: Token): Finding | undefined {
-  const { word, previous, next } = token;
-  if (word !== 'mal' || !(isDelimiter(next) || next.tag === 'conjunction' || next.word === 'para')) return undefined;
-  const verb = previous.word === 'muy' ? previous.previous : previous;
-  if (!isUnambiguousSer(verb) || hasHumanSubject(verb)) return undefined;
-  return { pattern: 'apocope', first: token, replacement: 'malo', reason: SHORT_FORM_REASON };
-}
-
 export const apocopeRules: Rule[] = [
   { check: checkFullFormBeforeNoun },
   { check: checkShortFormWithoutNoun, tags: ['adjective', 'noun'] },
-  { check: checkMalAfterSer, tags: ['adverb'] },
 ];

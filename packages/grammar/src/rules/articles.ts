@@ -1,4 +1,5 @@
 import { findHeadNoun, findPhraseEndingAt } from '../analysis/nounPhrases';
+import { findSubject } from '../analysis/subjects';
 import { findAfter, getLemma, getNominal, isDelimiter, isSentenceInitial, type Token } from '../analysis/token';
 import { getFiniteReading, isFormOf, isFormOfAny } from '../analysis/verbs';
 import { INDEFINITE_ARTICLES, STRESSED_A_NOUNS } from '../lexicon/functionWords';
@@ -8,6 +9,12 @@ import { deleteToken, type Finding, type Reason, type Rule, type RuleContext } f
 
 const GENERIC_VERBS = createWordSet('ser estar poder deber');
 const MOTION_VERBS = createWordSet('ir llegar volver regresar asistir caminar viajar venir');
+const CATEGORY_NOUNS = createWordSet(
+  'comida plato postre bebida fruta verdura deporte animal estación flor instrumento',
+);
+const DAILY_EVENTS = createWordSet(
+  'desayuno almuerzo comida cena trabajo colegio escuela universidad examen partido fiesta viaje concierto graduación',
+);
 const BARE_SUBJECT_NOUNS = createWordSet(
   'mamá papá mami papi abuela abuelo abuelita abuelito dios don tía tío gracias parte',
 );
@@ -84,6 +91,26 @@ function checkBareSubject(token: Token, { mode }: RuleContext): Finding | undefi
   return isGenericPeople || (isFormOfAny(verb, GENERIC_VERBS) && !isDefinition)
     ? insertArticle(token, explainSubjectArticle(token, verb))
     : undefined;
+}
+
+/** mi deporte favorito es tenis */
+function checkArticleAfterFavorito(token: Token): Finding | undefined {
+  const { previous, entry } = token;
+  const namesFavorite = isFormOf(previous, 'ser') && /^(favorit|preferid)[oa]s?$/.test(previous.previous.word);
+  // A dish with a longer name often goes without the article: es arroz con pollo.
+  const subject = namesFavorite && isDelimiter(token.next) ? findSubject(previous) : undefined;
+  if (!subject || !CATEGORY_NOUNS.has(getLemma(subject.head)) || entry.adjective) return undefined;
+  return insertArticle(token, explainRequiredArticle(token));
+}
+
+/** después de desayuno */
+function checkArticleBeforeEvent(token: Token): Finding | undefined {
+  const { previous } = token;
+  if (previous.word !== 'de' || !/^(antes|después)$/.test(previous.previous.word) || !DAILY_EVENTS.has(token.word)) {
+    return undefined;
+  }
+  const finding = insertArticle(token, explainRequiredArticle(token));
+  return finding && getDefiniteArticle(token) === 'el' ? { ...finding, first: previous, replacement: 'del' } : finding;
 }
 
 /** todos días */
@@ -189,6 +216,8 @@ export const articleRules: Rule[] = [
   { check: checkRedundantArticle, tags: ['determiner'] },
   { check: checkArticleAfterGustar, tags: ['noun'] },
   { check: checkBareSubject, tags: ['noun'] },
+  { check: checkArticleAfterFavorito, tags: ['noun'] },
+  { check: checkArticleBeforeEvent, tags: ['noun'] },
   { check: checkArticleAfterTodos, tags: ['noun'] },
   { check: checkArticleBeforePlace, tags: ['noun'] },
   { check: checkWeekday, tags: ['preposition'] },

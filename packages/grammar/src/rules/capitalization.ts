@@ -1,7 +1,6 @@
 import { isSentenceInitial, type Token } from '../analysis/token';
 import { isFiniteVerb } from '../analysis/verbs';
 import { LANGUAGES, MONTHS, NATIONALITIES, WEEKDAYS } from '../lexicon/wordClasses';
-import { listDiacriticSpellings } from '../spelling/speller';
 import { capitalize, isCapitalized, isUpperCase } from '../text/orthography';
 import { createWordMap } from '../text/wordLists';
 import type { Finding, Rule, RuleContext } from './rule';
@@ -70,11 +69,10 @@ function checkLowerCaseName(token: Token, { lexicon, speller }: RuleContext): Fi
   if (!isMisspelled(token) || token.text !== token.word || speller.findAccentVariants(token.word).length > 0) {
     return undefined;
   }
-  const replacement = listDiacriticSpellings(token.word).map(capitalize).find(lexicon.isSpanishName);
   return {
     pattern: 'capitalization',
     first: token,
-    replacement,
+    replacement: lexicon.findSpanishName(token.word),
     reason: {
       en: 'a name starts with a capital letter',
       es: 'los nombres propios empiezan con mayúscula',

@@ -18,6 +18,9 @@ const matchOpeningConnector = createPhraseList(`
   por otra parte, en primer lugar, en segundo lugar, por último, es decir, en cambio, de hecho, en mi opinión,
   afortunadamente, desafortunadamente`);
 
+/** Without a comma before these, two clauses run together. */
+const matchClauseConnector = createPhraseList('por eso, por lo tanto, sin embargo, lo cual, por lo cual');
+
 /** Writers commonly omit the comma after a shorter clause. */
 const MIN_CLAUSE_WORD_COUNT = 5;
 const MAX_LIST_ITEM_WORD_COUNT = 4;
@@ -41,6 +44,19 @@ function endsListItem(token: Token): boolean {
   return isDelimiter(token) || isFiniteVerb(token) || token.tag === 'conjunction';
 }
 
+function insertCommaBefore({ previous }: Token, connector: string): Finding {
+  return {
+    pattern: 'punctuation',
+    first: previous,
+    replacement: `${getInlineText(previous)},`,
+    reason: {
+      en: `a comma goes before “${connector}” when it joins two clauses`,
+      es: `se escribe coma delante de “${connector}” cuando une dos oraciones`,
+      pt: `usa-se vírgula antes de “${connector}” quando ele liga duas orações`,
+    },
+  };
+}
+
 function checkCommaBeforePero(token: Token): Finding | undefined {
   if (token.word !== 'pero' || existsBefore(token, isDelimiter, MIN_CLAUSE_WORD_COUNT)) return undefined;
   const isShortClause = existsBefore(token, ({ previous }) => previous.tag === 'boundary', MIN_CLAUSE_WORD_COUNT - 1);
@@ -48,16 +64,26 @@ function checkCommaBeforePero(token: Token): Finding | undefined {
     existsBefore(token, isFiniteVerb) &&
     isFiniteVerb(findAfter(token, (other) => isDelimiter(other) || isFiniteVerb(other)));
   if (isShortClause || !joinsClauses || skipAdverbsAfter(token).tag === 'adjective') return undefined;
-  return {
-    pattern: 'punctuation',
-    first: token.previous,
-    replacement: `${getInlineText(token.previous)},`,
-    reason: {
-      en: 'a comma goes before “pero” when it joins two clauses',
-      es: 'se escribe coma delante de “pero” cuando une dos oraciones',
-      pt: 'usa-se vírgula antes de “pero” quando ele liga duas orações',
-    },
-  };
+  return insertCommaBefore(token, 'pero');
+}
+
+/** llovía por eso no salí */
+function checkCommaBeforeConnector(token: Token): Finding | undefined {
+  const { previous } = token;
+  const match = ['noun', 'adjective', 'name', 'adverb'].includes(previous.tag)
+    ? matchClauseConnector(token)
+    : undefined;
+  if (!match || (previous.tag === 'adverb' && !/^(mucho|bien|mal|tarde)$/.test(previous.word))) return undefined;
+
+  // Each side needs its own verb, outside any subordinate clause: el que sufre por eso lo sabe.
+  const firstVerb = findBefore(token, endsListItem);
+  const isSubordinate = existsBefore(
+    firstVerb,
+    ({ word }) => /^(que|quien|quienes|si|cuando|como|aunque)$/.test(word),
+    5,
+  );
+  if (isSubordinate || !isFiniteVerb(firstVerb) || !isFiniteVerb(findAfter(match.last, endsListItem))) return undefined;
+  return insertCommaBefore(token, match.phrase);
 }
 
 function isNominalToken({ tag }: Token): boolean {
@@ -71,7 +97,11 @@ function checkSerialComma(token: Token): Finding | undefined {
   const earlierComma = findBefore(token, endsListItem, MAX_LIST_ITEM_WORD_COUNT + 1);
   const itemEnds = [earlierComma.previous, previous];
   const isList = earlierComma.word === ',' && (itemEnds.every(isNominalToken) || isInfinitive(earlierComma.next));
-  if (!isList || !/^[.!?]$/.test(findAfter(next, endsListItem).word)) return undefined;
+  const lastItemEnd = findAfter(next, endsListItem);
+  const endsList =
+    /^[.!?]$/.test(lastItemEnd.word) ||
+    (/^(porque|pero|cuando|\))$/.test(lastItemEnd.word) && isNominalToken(lastItemEnd.previous));
+  if (!isList || !endsList) return undefined;
 
   // The comma may close an apposition or an aside: mi amigo, el médico, y su mujer.
   const opensAside =
@@ -114,6 +144,7 @@ function checkCommaAfterPero(token: Token): Finding | undefined {
 export const commaRules: Rule[] = [
   { check: checkCommaAfterConnector },
   { check: checkCommaBeforePero, tags: ['conjunction'] },
+  { check: checkCommaBeforeConnector, tags: ['preposition', 'pronoun'] },
   { check: checkSerialComma, tags: ['punctuation'] },
   { check: checkCommaAfterPero, tags: ['punctuation'] },
 ];

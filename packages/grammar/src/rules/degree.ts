@@ -1,3 +1,4 @@
+import { findPhraseEndingAt, findPreposition } from '../analysis/nounPhrases';
 import { existsBefore, isDelimiter, type Token } from '../analysis/token';
 import { getFiniteReading, isFormOf, isFormOfAny } from '../analysis/verbs';
 import { createWordSet } from '../text/wordLists';
@@ -105,16 +106,20 @@ function checkInflectedAdverb(token: Token): Finding | undefined {
 function checkInflectedMucho(token: Token): Finding | undefined {
   const { word, previous, next } = token;
   const endsClause = isDelimiter(next) || next.tag === 'conjunction';
-  if (!/^much(a|os|as)$/.test(word) || !endsClause || !isFormOfAny(previous, INTENSITY_VERBS)) return undefined;
+  if (!/^much(a|os|as)$/.test(word) || !endsClause) return undefined;
+
+  const phrase = word === 'mucha' ? findPhraseEndingAt(previous) : undefined;
+  const verb = phrase ? (findPreposition(phrase) ?? phrase.first).previous : previous;
+  if (!isFormOfAny(verb, INTENSITY_VERBS)) return undefined;
   if (word !== 'mucha' && getFiniteReading(previous)?.person.endsWith('p')) return undefined;
   return {
     pattern: 'muy_mucho',
     first: token,
     replacement: 'mucho',
     reason: {
-      en: `it never changes when it modifies a verb such as “${previous.word}”`,
-      es: `es invariable cuando modifica a un verbo como “${previous.word}”`,
-      pt: `é invariável quando modifica um verbo como “${previous.word}”`,
+      en: `it never changes when it modifies a verb such as “${verb.word}”`,
+      es: `es invariable cuando modifica a un verbo como “${verb.word}”`,
+      pt: `é invariável quando modifica um verbo como “${verb.word}”`,
     },
   };
 }

@@ -24,7 +24,7 @@ import { DATIVE_CLITICS } from '../lexicon/functionWords';
 import type { GrammaticalNumber } from '../lexicon/inflection';
 import { DATIVE_PRONOUNS } from '../lexicon/pronouns';
 import { GUSTAR_VERBS, LIKING_VERBS, TIME_NOUNS } from '../lexicon/wordClasses';
-import { createWordMap } from '../text/wordLists';
+import { createWordMap, createWordSet } from '../text/wordLists';
 import { getDefiniteArticle } from './articles';
 import { getInlineText, prependPreposition, type Finding, type Reason, type Rule } from './rule';
 
@@ -32,6 +32,8 @@ const STRESSED_PRONOUNS = createWordMap('yo:mí tú:ti');
 const CLITICS_BY_PRONOUN = createWordMap(
   'mí:me ti:te él:le ella:le usted:le nosotros:nos nosotras:nos ellos:les ellas:les ustedes:les',
 );
+/** Groups and animals, which like things as people do. */
+const SENTIENT_NOUNS = createWordSet('familia gente mayoría perro perrito gato gatito mascota animal');
 
 interface Theme {
   head: Token;
@@ -129,7 +131,7 @@ function checkExperiencerPreposition(token: Token): Finding | undefined {
     !reading ||
     !phrase ||
     (phrase.isCoordinated && phrase.head.tag === 'pronoun') ||
-    !(phrase.isHuman || phrase.head.tag === 'name')
+    !(phrase.isHuman || phrase.head.tag === 'name' || SENTIENT_NOUNS.has(getLemma(phrase.head)))
   ) {
     return undefined;
   }

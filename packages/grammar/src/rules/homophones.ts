@@ -24,6 +24,7 @@ const YES: Reason = {
   es: 'la afirmación o el pronombre',
   pt: 'a palavra para “sim” ou “si”',
 };
+const POSSESSIVE: Reason = { en: 'the word for “mine”', es: 'el posesivo', pt: 'a palavra para “meu”' };
 const YEAR: Reason = { en: 'the word for “year”', es: 'el periodo de doce meses', pt: 'a palavra para “ano”' };
 const COLD: Reason = {
   en: 'the word for “cold”',
@@ -66,6 +67,7 @@ const HOMOPHONES: [word: string, replacement: string, meaning: Reason, isMeant: 
   ['frio', 'frío', COLD, contexts.isCold],
   ['tenia', 'tenía', describeVerb('tener'), ({ previous }) => previous.word !== 'la' && previous.word !== 'una'],
   ['ingles', 'inglés', ENGLISH, ({ previous }) => previous.word !== 'las'],
+  ['mio', 'mío', POSSESSIVE, () => true],
   ['ano', 'año', YEAR, () => true],
   ['anos', 'años', YEAR, () => true],
 ];

@@ -1,7 +1,9 @@
 import { accentRules } from './accents';
+import { adjacentVerbRules } from './adjacentVerbs';
 import { adjectiveAgreementRules } from './adjectiveAgreement';
 import { apocopeRules } from './apocope';
 import { articleRules } from './articles';
+import { bienBuenoRules } from './bienBueno';
 import { calqueRules } from './calques';
 import { capitalizationRules, sentenceCapitalRules } from './capitalization';
 import { clockTimeRules } from './clockTime';
@@ -18,7 +20,9 @@ import { infinitiveRules } from './infinitives';
 import { interrogativeRules } from './interrogatives';
 import { missingPrepositionRules } from './missingPrepositions';
 import { negationRules } from './negation';
+import { nounNumberRules } from './nounNumber';
 import { nounPhraseAgreementRules } from './nounPhraseAgreement';
+import { objectPronounRules } from './objectPronouns';
 import { personalARules } from './personalA';
 import { porParaRules } from './porPara';
 import { predicateAdjectiveRules, predicateNounRules } from './predicateAgreement';
@@ -38,6 +42,7 @@ import { tenerHacerHayRules } from './tenerHacerHay';
 import { tenseRules } from './tenses';
 import { compoundTenseRules, verbSpellingRules } from './verbForms';
 import { wordOrderRules } from './wordOrder';
+import { writerGenderRules } from './writerGender';
 
 /** These run before tagging, and correct single words so that the tagger can read them. */
 export const WORD_RULES: Rule[] = [
@@ -65,11 +70,14 @@ export const GRAMMAR_RULES: Rule[] = [
   ...porParaRules,
   ...compoundTenseRules,
   ...infinitiveRules,
+  ...adjacentVerbRules,
   ...predicateNounRules,
+  ...nounNumberRules,
   ...nounPhraseAgreementRules,
   ...adjectiveAgreementRules,
   ...pronounAgreementRules,
   ...apocopeRules,
+  ...bienBuenoRules,
   ...gustarRules,
   ...subjectVerbRules,
   ...serEstarRules,
@@ -77,10 +85,12 @@ export const GRAMMAR_RULES: Rule[] = [
   ...subjunctiveRules,
   ...conditionRules,
   ...predicateAdjectiveRules,
+  ...writerGenderRules,
   ...comparisonRules,
   ...conjunctionRules,
   ...wordOrderRules,
   ...pronounRules,
+  ...objectPronounRules,
   ...relativeRules,
   ...reflexiveRules,
   ...prepositionRules,

@@ -6,6 +6,7 @@ import {
   findBefore,
   isDelimiter,
   isSentenceInitial,
+  skipAdverbsAfter,
   type Token,
 } from '../analysis/token';
 import {
@@ -19,12 +20,13 @@ import {
   substituteVerb,
 } from '../analysis/verbs';
 import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
-import { LIKING_VERBS, MODAL_VERBS } from '../lexicon/wordClasses';
+import { LIKING_VERBS, MODAL_VERBS, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { deleteToken, type Finding, type Rule, type RuleContext } from './rule';
 
 /** Según and hasta are absent because they are also adverbs: según dice, hasta lloró. */
-const PREPOSITIONS = createWordSet('a de en para por sin con');
+const PREPOSITIONS = createWordSet('a de en para por sin con sobre');
+const PROGRESSIVE_VERBS = createWordSet('estar seguir continuar');
 
 /** Verbs that never take an infinitive as their object. */
 const ACTIVITY_VERBS = createWordSet(
@@ -78,6 +80,36 @@ function checkVerbAfterModal(token: Token, { mode }: RuleContext): Finding | und
   return isModal && isWrongForm ? createInfinitiveFinding(token, previous.word) : undefined;
 }
 
+/** voy a compra pan, tengo que estudio la lección. The word is also a noun, but here it has an object. */
+function checkHomographAfterAuxiliary(token: Token): Finding | undefined {
+  const { entry, previous, next } = token;
+  const auxiliary = previous.previous;
+  const isObligation =
+    previous.word === 'que' &&
+    isFormOf(auxiliary, 'tener') &&
+    !existsBefore(auxiliary, ({ word }) => /^(más|menos|que)$/.test(word), 4);
+  const isFuture =
+    previous.word === 'a' &&
+    isFormOf(auxiliary, 'ir') &&
+    next.tag === 'noun' &&
+    !TIME_NOUNS.has(next.word) &&
+    token.word !== 'casa';
+  if (!entry.hasCoreVerb || !(isObligation || isFuture)) return undefined;
+  return createInfinitiveFinding(token, `${auxiliary.word} ${previous.word}`);
+}
+
+/** me gusta leer y escribiendo */
+function checkCoordinatedGerund(token: Token): Finding | undefined {
+  if (!isGerund(token) || !/^[yo]$/.test(token.previous.word) || existsAfter(token, isFiniteVerb)) return undefined;
+  const governor = findBefore(token, (other) => other.tag === 'verb' && !isInfinitive(other));
+  const opensList = isFormOfAny(governor, LIKING_VERBS) && isInfinitive(skipAdverbsAfter(governor));
+  // A gerund of manner may be joined to another adverbial: me gusta viajar despacio y mirando el paisaje.
+  const followsItem =
+    ['verb', 'noun', 'punctuation'].includes(token.previous.previous.tag) &&
+    !existsBefore(token, ({ word }) => /^(a|en|con|sin)$/.test(word), 4);
+  return opensList && followsItem ? createInfinitiveFinding(token, governor.word) : undefined;
+}
+
 /** Nadando es divertido. */
 function checkGerundSubject(token: Token): Finding | undefined {
   if (!isGerund(token) || !(isSentenceInitial(token) || /^(que|porque|pero)$/.test(token.previous.word))) {
@@ -103,10 +135,7 @@ function checkGerundSubject(token: Token): Finding | undefined {
 function checkProgressive(token: Token): Finding | undefined {
   const { previous } = token;
   const [reading] = token.entry.verbs;
-  const isAuxiliary =
-    (isFormOf(previous, 'estar') || isFormOf(previous, 'seguir')) &&
-    getFiniteReading(previous) &&
-    previous.word !== 'sigue';
+  const isAuxiliary = isFormOfAny(previous, PROGRESSIVE_VERBS) && !isGerund(previous) && previous.word !== 'sigue';
   if (!reading || !isAuxiliary || !isInfinitive(token) || existsBefore(previous, ({ word }) => word === 'entre')) {
     return undefined;
   }
@@ -203,6 +232,8 @@ function checkPronounAndVerbAfterPreposition(token: Token): Finding | undefined 
 export const infinitiveRules: Rule[] = [
   { check: checkVerbAfterPreposition, tags: ['verb'] },
   { check: checkVerbAfterModal, tags: ['verb'] },
+  { check: checkHomographAfterAuxiliary, tags: ['verb', 'noun'] },
+  { check: checkCoordinatedGerund, tags: ['verb'] },
   { check: checkGerundSubject, tags: ['verb'] },
   { check: checkProgressive, tags: ['verb'] },
   { check: checkQueBeforeInfinitive, tags: ['conjunction'] },

@@ -2,7 +2,14 @@ import { REFLEXIVE_PRONOUNS } from '@coach/spanish';
 import { findHeadNoun } from '../analysis/nounPhrases';
 import { findSubject, hasHumanSubject } from '../analysis/subjects';
 import { existsBefore, getLemma, isPersonNoun, skipAdverbsBefore, type Token } from '../analysis/token';
-import { getFiniteReading, isFiniteVerb, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
+import {
+  findConjugatedVerb,
+  getFiniteReading,
+  isFiniteVerb,
+  isFormOf,
+  isFormOfAny,
+  isInfinitive,
+} from '../analysis/verbs';
 import { PARTITIVE_NOUNS, PLACE_NOUNS, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordMap, createWordSet } from '../text/wordLists';
 import { explainGovernment } from './prepositions';
@@ -34,8 +41,8 @@ function checkMissingPreposition(token: Token): Finding | undefined {
       : undefined;
   const preposition = infinitive && PREPOSITIONS_BEFORE_INFINITIVE.get(infinitive);
   // The infinitive may be the subject or the predicate: mi error fue salir, me ayuda dormir bien.
-  const mayBeSubject =
-    infinitive === 'ayudar' && !/^[12]|3p/.test(token.entry.verbs[0]?.person ?? '') && !findSubject(token);
+  const verb = findConjugatedVerb(token) ?? token;
+  const mayBeSubject = infinitive === 'ayudar' && getFiniteReading(verb)?.person === '3s' && !findSubject(verb);
   if (!preposition || mayBeSubject || /^(fue|fuera|fuese|fueron|ve)$/.test(token.word)) return undefined;
   return {
     pattern: 'preposition',
@@ -71,7 +78,8 @@ function checkTimeAdverb(token: Token): Finding | undefined {
 
 /** asisto la clase, voy la playa */
 function checkDestination(token: Token): Finding | undefined {
-  if (!isFormOf(token, 'asistir') && !/^(voy|vamos|fui|fuimos|ir)$/.test(token.word)) return undefined;
+  if (!isFormOf(token, 'asistir') && !/^(voy|vas|vamos|fui|fuimos|íbamos|iré|iremos|iríamos|ir)$/.test(token.word))
+    return undefined;
   const head = findDefiniteComplement(token);
   const isDestination =
     head &&
@@ -88,6 +96,7 @@ function checkDestination(token: Token): Finding | undefined {
 
 function takesDeQue(token: Token): boolean {
   const { word, previous } = token;
+  if (word === 'miedo') return isFormOf(previous, 'tener');
   if (word === 'cuenta' || word === 'pesar') {
     return word === 'cuenta' ? isFormOf(previous, 'dar') : previous.word === 'a';
   }

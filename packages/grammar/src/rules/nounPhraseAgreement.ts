@@ -1,18 +1,16 @@
-import { findHeadNoun, findPhraseStart, getPhraseFeatures } from '../analysis/nounPhrases';
+import { findHeadNoun, getPhraseFeatures } from '../analysis/nounPhrases';
 import { existsAfter, getLemma, getNominal, listTokens, type Token } from '../analysis/token';
 import { getFiniteReading, hasTense, isFormOf, isFormOfAny } from '../analysis/verbs';
 import { SHORT_FORMS, STRESSED_A_NOUNS } from '../lexicon/functionWords';
 import { agreesWith, differsInGender, inflectNominal, type Features, type Nominal } from '../lexicon/inflection';
 import { isPluralPerson } from '../lexicon/pronouns';
-import { GUSTAR_VERBS, MONTHS, TIME_NOUNS } from '../lexicon/wordClasses';
+import { GUSTAR_VERBS, MASS_NOUNS, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { createAgreementFinding } from './agreement';
 import type { Finding, Rule } from './rule';
 
 const SHORT_BEFORE_STRESSED_A = createWordSet('el al del uno alguno ninguno');
-const PLURAL_QUANTIFIERS = createWordSet('mucho varios ambos poco tanto cuánto alguno todo');
 const DATE_MODIFIERS = createWordSet('esta esa aquella última primera próxima misma pasada anterior siguiente antes');
-const MASS_NOUNS = createWordSet('gente ropa comida dinero tiempo agua música tarea información amor energía familia');
 
 /** Returns the form that a modifier takes before head, where some are shortened: un buen día, el agua. */
 function inflectBeforeNoun(modifier: Nominal, features: Features, next: Token): string {
@@ -20,54 +18,6 @@ function inflectBeforeNoun(modifier: Nominal, features: Features, next: Token): 
     SHORT_BEFORE_STRESSED_A.has(modifier.lemma) && STRESSED_A_NOUNS.has(next.word) && next.tag === 'noun';
   const form = inflectNominal(modifier, takesMasculineForm ? { ...features, gender: 'masculine' } : features);
   return SHORT_FORMS.get(form) ?? form;
-}
-
-function isPluralNumeral(token: Token): boolean {
-  const isLabel =
-    ['noun', 'name', 'numeral'].includes(token.previous.tag) || /^(las?|el|del|al|y)$/.test(token.previous.word);
-  const isCount =
-    token.kind === 'number' ? /^([2-9]|\d[02-9])$/.test(token.word) : !/^(cero|ciento)$|[uú]n/.test(token.word);
-  return token.tag === 'numeral' && isCount && !isLabel;
-}
-
-/** Whether the modifiers show that the learner means more than one: dos gato, todos los día, mis amigo son. */
-function findPluralEvidence(head: Token): Token | undefined {
-  const modifiers = listTokens(findPhraseStart(head), head).slice(0, -1);
-  const pluralModifiers = modifiers.filter((token) => isPluralNumeral(token) || getNominal(token)?.number === 'plural');
-  const [first] = pluralModifiers;
-  if (!first || pluralModifiers.length < modifiers.length || (MASS_NOUNS.has(head.word) && first.tag !== 'numeral')) {
-    return undefined;
-  }
-
-  const person = getFiniteReading(head.next)?.person;
-  const isConfirmedAfter =
-    (person && isPluralPerson(person)) || (head.next.tag === 'adjective' && getNominal(head.next)?.number === 'plural');
-  const isQuantified = first.tag === 'numeral' || PLURAL_QUANTIFIERS.has(getLemma(first));
-  return isQuantified || isConfirmedAfter || pluralModifiers.length > 1 ? first : undefined;
-}
-
-function checkNounNumber(token: Token): Finding | undefined {
-  const noun = token.tag === 'noun' ? token.entry.noun : undefined;
-  if (!noun || !token.entry.isListed) return undefined;
-  if (noun.number === 'plural' && /^(cada|cualquier)$/.test(token.previous.word)) {
-    return createAgreementFinding(
-      token,
-      noun,
-      { head: token.previous, number: 'singular' },
-      inflectNominal(noun, { number: 'singular' }),
-    );
-  }
-
-  const evidence = noun.number === 'singular' && !MONTHS.has(token.word) ? findPluralEvidence(token) : undefined;
-  return (
-    evidence &&
-    createAgreementFinding(
-      token,
-      noun,
-      { head: evidence, number: 'plural' },
-      inflectNominal(noun, { number: 'plural' }),
-    )
-  );
 }
 
 /** Whether todo may be the object of a verb, before a phrase that dates it: terminé todo la semana pasada. */
@@ -118,11 +68,14 @@ function offerNounChange(finding: Finding, modifier: Nominal, head: Token): Find
 
   const modifierChange = `${replacement} ${head.word}`;
   const nounChange = `${first.word} ${inflectNominal(noun, modifier)}`;
-  // After these plurals it is usually the noun that lacks its -s.
-  if (!/^(los|mis|estos|esos|otros|unos|diferentes)$/.test(first.word) || differsInGender(modifier, noun)) {
+  // Learners use the masculine singular by default, so after these modifiers the noun is usually the wrong word.
+  const isNounWrong = differsInGender(modifier, noun)
+    ? modifier.gender === 'feminine' && modifier.number === 'singular'
+    : /^(los|mis|estos|esos|aquellos|otros|unos|diferentes)$/.test(first.word);
+  if (!isNounWrong) {
     return { ...finding, last: head, replacement: modifierChange, alternatives: [nounChange] };
   }
-  const nounFinding = createAgreementFinding(first, noun, { head: first, number: 'plural' }, nounChange);
+  const nounFinding = createAgreementFinding(first, noun, { ...modifier, head: first }, nounChange);
   return { ...nounFinding, last: head, alternatives: [modifierChange] };
 }
 
@@ -159,7 +112,4 @@ function checkModifierBeforeNoun(token: Token): Finding | undefined {
   return { ...finding, pattern: 'agreement.gender', reason };
 }
 
-export const nounPhraseAgreementRules: Rule[] = [
-  { check: checkNounNumber, tags: ['noun'] },
-  { check: checkModifierBeforeNoun, tags: ['determiner', 'adjective'] },
-];
+export const nounPhraseAgreementRules: Rule[] = [{ check: checkModifierBeforeNoun, tags: ['determiner', 'adjective'] }];

@@ -49,6 +49,8 @@ describe('spelling', () => {
     ['Leo aveces.', 'Leo a veces.'],
     ['Me a gustado.', 'Me ha gustado.'],
     ['No salí por que llovía.', 'No salí porque llovía.'],
+    ['Ven con migo.', 'Ven conmigo.'],
+    ['Vi a mi ex novio.', 'Vi a mi exnovio.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['spelling'] });
   });
@@ -58,6 +60,7 @@ describe('spelling', () => {
     'Obtuvo un puntaje altísimo.',
     'Uso el wifi del hostal.',
     'Respondió cariñosamente.',
+    'Habló el ex jefe de Estado.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -87,11 +90,15 @@ describe('punctuation', () => {
     ['Sin embargo no vino.', 'Sin embargo, no vino.'],
     ['Compré pan, queso, y vino.', 'Compré pan, queso y vino.'],
     ['Quería ir a la playa contigo pero llovía.', 'Quería ir a la playa contigo, pero llovía.'],
+    ['Perdí el tren por eso llegué tarde.', 'Perdí el tren, por eso llegué tarde.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['punctuation'] });
   });
 
-  it.each(['¿Vienes?', 'Es pequeño pero cómodo.', 'Vino Ana, mi prima, y su novio.'])('accepts %s', async (text) => {
-    expect(await findMatches(text)).toEqual([]);
-  });
+  it.each(['¿Vienes?', 'Es pequeño pero cómodo.', 'Vino Ana, mi prima, y su novio.', 'El que sufre por eso lo sabe.'])(
+    'accepts %s',
+    async (text) => {
+      expect(await findMatches(text)).toEqual([]);
+    },
+  );
 });

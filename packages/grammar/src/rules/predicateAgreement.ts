@@ -1,97 +1,30 @@
-import { REFLEXIVE_PRONOUNS } from '@coach/spanish';
+import { findHeadNoun, findPhraseStart, findPreposition, isCoordinator } from '../analysis/nounPhrases';
+import { findController, findCopula, isInsidePredicate, type Controller } from '../analysis/predicates';
 import {
-  findHeadNoun,
-  findPhraseEndingAt,
-  findPhraseStart,
-  findPreposition,
-  isCoordinator,
-} from '../analysis/nounPhrases';
-import { describePhrase, findAntecedent, findSubject } from '../analysis/subjects';
-import {
+  existsBefore,
   findAfter,
   findBefore,
   getLemma,
   getNominal,
+  isDelimiter,
   isPersonNoun,
+  listTokens,
   skipAdverbsBefore,
   type Token,
 } from '../analysis/token';
-import {
-  findBeforeVerbGroup,
-  findConjugatedVerb,
-  getFiniteReading,
-  isFormOf,
-  isFormOfAny,
-  isInfinitive,
-  isUnambiguousSer,
-} from '../analysis/verbs';
+import { getFiniteReading, isFormOf, isUnambiguousSer } from '../analysis/verbs';
 import { SHORT_FORMS } from '../lexicon/functionWords';
-import { isPluralPerson, SUBJECT_PRONOUNS } from '../lexicon/pronouns';
-import { COLORS, LIKING_VERBS } from '../lexicon/wordClasses';
+import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
+import { COLORS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
-import { inflectToAgree, type Controller } from './agreement';
+import { inflectToAgree } from './agreement';
 import type { Finding, Rule } from './rule';
 
-const COPULAS = createWordSet('ser estar parecer quedar resultar permanecer');
-const REFLEXIVE_COPULAS = createWordSet('sentir poner volver ver hacer encontrar mantener');
-const ADVERBIAL_PREDICATES = createWordSet('mejor peor igual junto debido medio primero mal');
+const ADVERBIAL_PREDICATES = createWordSet('mejor peor igual junto debido medio primero mal mismo');
 /** Their grammatical gender says nothing about the person. */
 const EPICENE_NOUNS = createWordSet(
   'persona víctima pareja celebridad criatura personaje individuo genio ángel ídolo héroe bebé miembro modelo',
 );
-
-function isCopula(verb: Token): boolean {
-  if (isFormOfAny(verb, COPULAS) || /^sentir(me|te|se|nos)$/.test(verb.word)) return true;
-  const person = getFiniteReading(verb)?.person;
-  return (
-    isFormOfAny(verb, REFLEXIVE_COPULAS) && person !== undefined && verb.previous.word === REFLEXIVE_PRONOUNS[person]
-  );
-}
-
-/** Returns the subject carried over from the clause before: ella es alta y es simpática, me gusta el té porque es sano. */
-function findImpliedSubject(verb: Token): Controller | undefined {
-  const conjunction = findBeforeVerbGroup(verb);
-  const clauseEnd = conjunction.previous.word === ',' ? conjunction.previous.previous : conjunction.previous;
-  const predicateEnd = findAfter(verb, (token) => !isInsidePredicate(token));
-  if (!/^[.!]?$/.test(predicateEnd.word)) return undefined;
-
-  if (conjunction.word === 'y') {
-    const copula =
-      clauseEnd.tag === 'adjective' ? findBefore(clauseEnd, (token) => !isInsidePredicate(token)) : undefined;
-    return copula && isCopula(copula) ? findSubject(copula) : undefined;
-  }
-  const theme = conjunction.word === 'porque' ? findPhraseEndingAt(clauseEnd) : undefined;
-  const likingVerb = theme && skipAdverbsBefore(theme.first);
-  const isOnlyCandidate =
-    likingVerb && isFormOfAny(likingVerb, LIKING_VERBS) && /^(me|nos|te)$/.test(likingVerb.previous.word);
-  return theme && isOnlyCandidate ? describePhrase(theme) : undefined;
-}
-
-function findController(copula: Token): Controller | undefined {
-  const verb = findConjugatedVerb(copula);
-  const person = verb && getFiniteReading(verb)?.person;
-  if (!verb || !person) return undefined;
-
-  const number = isPluralPerson(person) ? 'plural' : 'singular';
-  const subject = findSubject(verb);
-  // An infinitive after the adjective is the subject: una cosa que es necesario hacer.
-  const hasClauseSubject = isInfinitive(findAfter(copula, (token) => !isInsidePredicate(token)));
-  const controller = hasClauseSubject ? undefined : (subject ?? findAntecedent(verb) ?? findImpliedSubject(verb));
-  const hasPerson = verb.entry.verbs.some(
-    (reading) => reading.person === (subject?.person ?? (number === 'plural' ? '3p' : '3s')),
-  );
-  const isReliable = controller?.number === number && hasPerson && !(subject?.mayBeCoordinated && number === 'plural');
-  if (!isReliable || /^(majestad|alteza|excelencia|señoría|santidad)$/.test(controller.head.word)) {
-    return { head: verb, number };
-  }
-  return subject?.isCoordinated ? { ...controller, head: verb } : controller;
-}
-
-function isInsidePredicate(token: Token): boolean {
-  const isSeparator = token.word === ',' || isCoordinator(token);
-  const followsAdjective = token.previous.tag === 'adjective' || (token.previous.word === ',' && token.word !== ',');
-  return token.tag === 'adverb' || token.tag === 'adjective' || (isSeparator && followsAdjective);
-}
 
 /** With no gender in the subject, one feminine adjective shows it for the rest: soy alta y delgado. */
 function findFeminineSibling(copula: Token): Token | undefined {
@@ -107,10 +40,9 @@ function checkPredicateAdjective(token: Token): Finding | undefined {
     return undefined;
   }
 
-  const copula = findBefore(token, (other) => !isInsidePredicate(other));
-  const takesPredicate = isCopula(copula) || (isFormOf(copula, 'vivir') && /^(feliz|contento)$/.test(adjective.lemma));
-  const controller = takesPredicate ? findController(copula) : undefined;
-  if (!controller) return undefined;
+  const copula = findCopula(token);
+  const controller = copula && findController(copula);
+  if (!copula || !controller) return undefined;
 
   const mayBeAdverb =
     (!isFormOf(copula, 'estar') && !isUnambiguousSer(copula) && /^(rápido|directo|derecho|lento)$/.test(token.word)) ||
@@ -134,6 +66,28 @@ function checkPredicateAdjective(token: Token): Finding | undefined {
     adjective,
     sibling && sibling !== token ? { ...controller, head: sibling, gender: 'feminine' } : controller,
   );
+}
+
+/** ellas viven juntos, queremos viajar junto */
+function checkJuntos(token: Token): Finding | undefined {
+  const { entry, word, next } = token;
+  const isPreposition = word === 'junto' && !isDelimiter(next) && next.tag !== 'conjunction';
+  if (!entry.adjective || !/^juntos?$/.test(word) || isPreposition) return undefined;
+
+  const verb = findBefore(token, (other) => other.tag === 'verb' || other.tag === 'conjunction' || isDelimiter(other));
+  const controller = verb.tag === 'verb' ? findController(verb) : undefined;
+  if (controller?.number !== 'plural') return undefined;
+
+  // It may describe an object instead: guardan los libros juntos, lo pagan todo junto.
+  const mayBeDescribed = (other: Token): boolean =>
+    other.tag === 'name' ||
+    (other.tag === 'pronoun' && (other.word !== 'todo' || word === 'junto')) ||
+    (other.tag === 'noun' && other.word !== 'tiempo' && getNominal(other)?.gender !== 'feminine');
+  const hasObjectPronoun =
+    existsBefore(verb, ({ word, tag }) => tag === 'clitic' && word.startsWith('l'), 3) || /los?$/.test(verb.word);
+  const hasOtherNos = verb.previous.word === 'nos' && getFiniteReading(verb)?.person !== '1p';
+  if (hasObjectPronoun || hasOtherNos || listTokens(verb, token).some(mayBeDescribed)) return undefined;
+  return inflectToAgree(token, entry.adjective, controller);
 }
 
 /** Returns the subject that a noun for a person is said of, with its gender only where that is the person's own. */
@@ -194,4 +148,7 @@ export const predicateNounRules: Rule[] = [
   { check: checkPredicateFavorito, tags: ['noun'] },
 ];
 
-export const predicateAdjectiveRules: Rule[] = [{ check: checkPredicateAdjective, tags: ['adjective'] }];
+export const predicateAdjectiveRules: Rule[] = [
+  { check: checkPredicateAdjective, tags: ['adjective'] },
+  { check: checkJuntos, tags: ['adjective'] },
+];

@@ -141,7 +141,13 @@ function findComplementPreposition({ word, previous, next }: Token): string | un
   const lemma = getLemma(previous);
   if (word === 'con') return previous.tag === 'adjective' && /^(enamorado|lleno)$/.test(lemma) ? 'de' : undefined;
   if (word !== 'a') return undefined;
-  if (isInfinitive(next)) return /^(oportunidad|capaz|ganas|posibilidad)$/.test(previous.word) ? 'de' : undefined;
+  if (isInfinitive(next)) {
+    const isWeary =
+      /^(cansado|harto)$/.test(lemma) &&
+      isFormOf(skipAdverbsBefore(previous), 'estar') &&
+      !/^(pesar|partir)$/.test(next.word);
+    return isWeary || /^(oportunidad|capaz|ganas|posibilidad)$/.test(previous.word) ? 'de' : undefined;
+  }
   const isViewpoint =
     /^(mí|ti|nosotros)$/.test(next.word) && (isDelimiter(next.next) || next.next.tag === 'conjunction');
   return isViewpoint &&

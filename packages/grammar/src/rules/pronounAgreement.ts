@@ -1,8 +1,17 @@
-import { findHeadNoun, findPhraseEndingAt, listPhraseChain } from '../analysis/nounPhrases';
-import { existsBefore, getNominal, isDelimiter, isPersonNoun, skipAdverbsAfter, type Token } from '../analysis/token';
-import { isFiniteVerb, isFormOf, isFormOfAny } from '../analysis/verbs';
+import { findHeadNoun, findPhraseEndingAt, getPhraseFeatures, listPhraseChain } from '../analysis/nounPhrases';
+import { findSubject } from '../analysis/subjects';
+import {
+  existsBefore,
+  findAfter,
+  getNominal,
+  isDelimiter,
+  isPersonNoun,
+  skipAdverbsAfter,
+  type Token,
+} from '../analysis/token';
+import { getFiniteReading, isFiniteVerb, isFormOf, isFormOfAny } from '../analysis/verbs';
 import { DEMONSTRATIVES } from '../lexicon/functionWords';
-import { agreesWith, differsInGender, inflectNominal, type Features } from '../lexicon/inflection';
+import { agreesWith, differsInGender, inflectNominal } from '../lexicon/inflection';
 import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
 import { createWordMap, createWordSet } from '../text/wordLists';
 import { createAgreementFinding, inflectToAgree } from './agreement';
@@ -42,10 +51,13 @@ function checkPronounBeforeNoun(token: Token, { lexicon, mode }: RuleContext): F
   };
 }
 
-/** The number that the pronoun of a partitive must have, where the clause shows it: es unos de, mucho de mis amigos son. */
-function findPartitiveNumber({ word, previous }: Token): Features['number'] {
-  if (word.startsWith('much')) return 'plural';
-  return /^un[oa]s$/.test(word) && /^(es|era|fue)$/.test(previous.word) ? 'singular' : undefined;
+/** Returns the verb that shows unos or unas to mean one: es unos de ellos, unas de mis tías vive aquí. */
+function findSingularVerb(pronoun: Token): Token | undefined {
+  const { word, previous } = pronoun;
+  if (!/^un[oa]s$/.test(word)) return undefined;
+  if (/^(es|era|fue)$/.test(previous.word)) return previous;
+  const verb = findAfter(pronoun, (token) => isFiniteVerb(token) && findSubject(token)?.head === pronoun);
+  return getFiniteReading(verb)?.person === '3s' ? verb : undefined;
 }
 
 /** uno de las casas, mucho de mis amigos */
@@ -61,11 +73,12 @@ function checkPartitive(token: Token): Finding | undefined {
   // A woman may be one of a mixed group: una de mis hijos.
   const gender =
     pronoun.gender === 'feminine' && pronoun.number === 'singular' && isPersonNoun(head) ? undefined : noun.gender;
-  const number = findPartitiveNumber(token);
+  const singularVerb = findSingularVerb(token);
+  const number = pronoun.lemma === 'mucho' ? 'plural' : singularVerb && 'singular';
   return mayBeAdverb
     ? undefined
     : inflectToAgree(token, pronoun, {
-        head: number === 'singular' && !differsInGender(pronoun, noun) ? previous : head,
+        head: singularVerb && !differsInGender(pronoun, noun) ? singularVerb : head,
         gender,
         number,
       });
@@ -78,17 +91,17 @@ function checkDemonstrativeSubject(token: Token): Finding | undefined {
 
   const verb = skipAdverbsAfter(token);
   const predicate = skipAdverbsAfter(verb);
-  const head =
-    isFormOf(verb, 'ser') && predicate.tag === 'determiner' && !/^(al|del)$/.test(predicate.word)
-      ? findHeadNoun(predicate)
-      : undefined;
+  const isNounPhrase =
+    predicate.tag === 'determiner'
+      ? !/^(al|del)$/.test(predicate.word)
+      : getNominal(predicate)?.number === 'plural' && !isPersonNoun(predicate);
+  const head = isFormOf(verb, 'ser') && isNounPhrase ? findHeadNoun(predicate) : undefined;
   const hasAntecedent = existsBefore(
     token,
     (other) => other.tag === 'name' || (other.tag === 'noun' && agreesWith(pronoun, getNominal(other) ?? {})),
   );
   if (!head || hasAntecedent) return undefined;
-  const { gender, number } = getNominal(head) ?? ({} as Features);
-  return inflectToAgree(token, pronoun, { head, gender, number });
+  return inflectToAgree(token, pronoun, { head, ...getPhraseFeatures(head) });
 }
 
 /** la casa en el que vivo */
@@ -101,6 +114,32 @@ function checkRelativeArticle(token: Token): Finding | undefined {
     return undefined;
   }
   return inflectToAgree(token, article, { head: phrase.head, gender: getNominal(phrase.head)?.gender });
+}
+
+/** los cual, la cuales */
+function checkCual(token: Token): Finding | undefined {
+  const { word, previous } = token;
+  const article = /^cual(es)?$/.test(word) ? previous.entry.determiner : undefined;
+  const replacement = article?.number === 'plural' ? 'cuales' : 'cual';
+  if (article?.lemma !== 'el' || replacement === word) return undefined;
+  return createAgreementFinding(token, {}, { head: previous, number: article.number }, replacement);
+}
+
+/** los otras, la otras */
+function checkArticleBeforeOtro(token: Token): Finding | undefined {
+  const { entry, next } = token;
+  const pronoun = next.tag === 'pronoun' ? getNominal(next) : undefined;
+  if (entry.determiner?.lemma !== 'el' || pronoun?.lemma !== 'otro') return undefined;
+  return inflectToAgree(token, entry.determiner, { ...pronoun, head: next });
+}
+
+/** uno o dos semanas */
+function checkUnoInRange(token: Token): Finding | undefined {
+  const { word, next } = token;
+  const head =
+    /^uno?$/.test(word) && next.word === 'o' && next.next.word === 'dos' ? findHeadNoun(next.next) : undefined;
+  if (!head || getNominal(head)?.gender !== 'feminine') return undefined;
+  return createAgreementFinding(token, { gender: 'masculine' }, { head, gender: 'feminine' }, 'una');
 }
 
 /** ella mismo, nosotros mismo */
@@ -125,6 +164,9 @@ export const pronounAgreementRules: Rule[] = [
   { check: checkPartitive, tags: ['pronoun', 'adverb'] },
   { check: checkDemonstrativeSubject, tags: ['pronoun'] },
   { check: checkRelativeArticle, tags: ['determiner'] },
+  { check: checkCual, tags: ['pronoun'] },
+  { check: checkArticleBeforeOtro, tags: ['determiner'] },
+  { check: checkUnoInRange, tags: ['determiner', 'pronoun'] },
   { check: checkMismo, tags: ['adjective', 'noun'] },
   { check: checkDativeNumber, tags: ['verb'] },
 ];

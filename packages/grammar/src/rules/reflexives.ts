@@ -1,5 +1,5 @@
 import { attachPronouns, REFLEXIVE_PRONOUNS } from '@coach/spanish';
-import { hasHumanSubject } from '../analysis/subjects';
+import { findSubject, hasHumanSubject } from '../analysis/subjects';
 import { existsBefore, findAfter, isDelimiter, type Token } from '../analysis/token';
 import { findConjugatedVerb, getFiniteReading, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
 import { DEGREE_ADVERBS } from '../lexicon/functionWords';
@@ -20,6 +20,14 @@ const PERSON_REASON: Reason = {
   pt: 'o pronome reflexivo corresponde à pessoa que faz a ação',
 };
 
+function explainPronominalVerb(infinitive: string): Reason {
+  return {
+    en: `in this sense the verb is “${infinitive}se” and needs its pronoun`,
+    es: `con este sentido el verbo es “${infinitive}se” y necesita su pronombre`,
+    pt: `neste sentido o verbo é “${infinitive}se” e precisa do pronome`,
+  };
+}
+
 function requiresPronoun(verb: Token, infinitive: string): boolean {
   const complement = findAfter(verb, ({ word }) => !DEGREE_ADVERBS.has(word) && word !== 'mucho');
   if (infinitive === 'sentir') {
@@ -31,6 +39,7 @@ function requiresPronoun(verb: Token, infinitive: string): boolean {
   if (infinitive === 'llamar') {
     return verb.word === 'llamo' && complement.tag === 'name' && isDelimiter(complement.next);
   }
+  if (infinitive === 'graduar' && complement.word === 'en') return true;
   if (!ROUTINE_VERBS.has(infinitive)) {
     const mayHaveObject = infinitive === 'casar' || infinitive === 'preocupar';
     return PRONOMINAL_PREPOSITIONS.get(infinitive) === complement.word && (!mayHaveObject || hasHumanSubject(verb));
@@ -56,11 +65,20 @@ function checkMissingPronoun(token: Token): Finding | undefined {
     pattern: 'verb.reflexive',
     first: token,
     replacement: `${REFLEXIVE_PRONOUNS[reading.person]} ${token.word}`,
-    reason: {
-      en: `in this sense the verb is “${infinitive}se” and needs its pronoun`,
-      es: `con este sentido el verbo es “${infinitive}se” y necesita su pronombre`,
-      pt: `neste sentido o verbo é “${infinitive}se” e precisa do pronome`,
-    },
+    reason: explainPronominalVerb(infinitive),
+  };
+}
+
+/** quiero sentir mejor, voy a mudar a Lima */
+function checkBareInfinitive(token: Token): Finding | undefined {
+  const verb = isInfinitive(token) && requiresPronoun(token, token.word) ? findConjugatedVerb(token) : undefined;
+  const person = verb && verb.previous.tag !== 'clitic' ? getFiniteReading(verb)?.person : undefined;
+  if (!verb || !person || verb.previous.word === 'que') return undefined;
+  return {
+    pattern: 'verb.reflexive',
+    first: token,
+    replacement: attachPronouns(token.word, [REFLEXIVE_PRONOUNS[findSubject(verb)?.person ?? person]]),
+    reason: explainPronominalVerb(token.word),
   };
 }
 
@@ -98,6 +116,7 @@ function checkLeadingPronoun(token: Token): Finding | undefined {
 
 export const reflexiveRules: Rule[] = [
   { check: checkMissingPronoun, tags: ['verb'] },
+  { check: checkBareInfinitive, tags: ['verb'] },
   { check: checkAttachedPronoun, tags: ['verb'] },
   { check: checkLeadingPronoun, tags: ['clitic'] },
 ];

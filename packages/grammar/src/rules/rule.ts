@@ -23,6 +23,8 @@ export interface RuleContext {
   lexicon: Lexicon;
   speller: Speller;
   passage: Passage;
+  /** The few passages before passage, as the rules corrected them. */
+  earlierPassages: Passage[];
   mode: CheckOptions['mode'];
 }
 

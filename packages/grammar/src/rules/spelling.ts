@@ -26,6 +26,9 @@ const FUSED_WORDS = createWordMap(`
   amenudo:a_menudo porsupuesto:por_supuesto deacuerdo:de_acuerdo porfin:por_fin poreso:por_eso dehecho:de_hecho
   denuevo:de_nuevo deverdad:de_verdad enfin:en_fin envez:en_vez apartir:a_partir alomejor:a_lo_mejor`);
 
+/** The second half of a word that learners split, and its first half. */
+const SPLIT_WORD_STARTS = createWordMap('rededor:al migo:con tigo:con');
+
 /** Penalizes a candidate whose part of speech or agreement does not suit the word before it. */
 export function getContextPenalty({ previous }: Token, candidate: LexiconEntry): number {
   const nominal = candidate.noun ?? candidate.adjective;
@@ -48,7 +51,7 @@ export function getContextPenalty({ previous }: Token, candidate: LexiconEntry):
 }
 
 function getMaxCost(token: Token, { lexicon }: RuleContext): number {
-  const mayBeName = isCapitalized(token.text) && isSentenceInitial(token);
+  const mayBeName = isCapitalized(token.text) && isSentenceInitial(token) && !token.word.endsWith('mente');
   if (!mayBeName && !lexicon.isEnglishWord(token.word)) return Math.min(MAX_COST, BASE_COST + token.word.length);
   if (token.word.length < MIN_DOUBTFUL_WORD_LENGTH) return 0;
   // A name that opens a sentence is usually its subject or a vocative.
@@ -83,6 +86,25 @@ function checkFusedWords(token: Token): Finding | undefined {
       en: 'it is written as separate words',
       es: 'se escribe en palabras separadas',
       pt: 'escreve-se em palavras separadas',
+    },
+  };
+}
+
+/** ex novio, al rededor */
+function checkSplitWord(token: Token): Finding | undefined {
+  const { word, next } = token;
+  // Ex stays apart from a base of several words: ex primer ministro, ex jefe de Estado.
+  const isPrefix = word === 'ex' && next.entry.noun?.isPerson && next.next.word !== 'de' && !next.next.entry.adjective;
+  if (next.tag === 'name' || !(isPrefix || SPLIT_WORD_STARTS.get(next.word) === word)) return undefined;
+  return {
+    pattern: 'spelling',
+    first: token,
+    last: next,
+    replacement: word + next.word,
+    reason: {
+      en: 'it is written as one word',
+      es: 'se escribe en una sola palabra',
+      pt: 'escreve-se em uma só palavra',
     },
   };
 }
@@ -129,7 +151,13 @@ function checkVerbAfterDeterminer(token: Token, { lexicon, speller, mode }: Rule
   }
   const isGovernedArticle =
     previous.previous.entry.wordClass === 'preposition' && /^(el|la|los|las|mi)$/.test(previous.word);
-  const needsNoun = /^(un|del|al|mis|tus|sus?)$/.test(previous.word) || (isGovernedArticle && !entry.hasCoreVerb);
+  const endsPhrase = previous.word === 'el' && isDelimiter(token.next);
+  // Other determiners may be the subject or the object of the verb, unless that verb is a rare one.
+  const isUnlikelyVerb = entry.frequency === 'rare' && /^(una|cada|mi|el)$/.test(previous.word);
+  const needsNoun =
+    isUnlikelyVerb ||
+    /^(un|del|al|mis|tus|sus?)$/.test(previous.word) ||
+    (isGovernedArticle && (!entry.hasCoreVerb || endsPhrase));
   // The dictionary leaves out some nouns that are spelled like a verb form.
   const mayBeUnlistedNoun = token.word.endsWith('o') && !entry.hasCoreVerb;
   if (!needsNoun || mayBeUnlistedNoun) return undefined;
@@ -152,6 +180,7 @@ function checkVerbAfterDeterminer(token: Token, { lexicon, speller, mode }: Rule
 
 export const spellingRules: Rule[] = [
   { check: checkFusedWords },
+  { check: checkSplitWord },
   { check: checkSpelling },
   { check: checkVerbAfterDeterminer },
 ];

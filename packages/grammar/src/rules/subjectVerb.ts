@@ -149,8 +149,10 @@ function checkUnconjugatedVerb(token: Token): Finding | undefined {
 function checkRelativeVerb(token: Token): Finding | undefined {
   const isLiking = isFormOfAny(token, LIKING_VERBS);
   const reading = isLiking || isFormOfAny(token, INTRANSITIVE_VERBS) ? getFiniteReading(token) : undefined;
-  const antecedent = reading?.person === '3s' ? findAntecedent(token) : undefined;
-  if (!reading || antecedent?.number !== 'plural') return undefined;
+  const antecedent = reading?.person.startsWith('3') ? findAntecedent(token) : undefined;
+  if (!reading || !antecedent || antecedent.person === reading.person) return undefined;
+  const isPeople = antecedent.head.word === 'gente';
+  if (antecedent.number !== 'plural' && !isPeople) return undefined;
 
   const complement = skipAdverbsAfter(token);
   const lacksOwnSubject = isLiking
@@ -158,8 +160,8 @@ function checkRelativeVerb(token: Token): Finding | undefined {
     : ['preposition', 'adjective'].includes(complement.tag) &&
       !isInfinitive(skipAdverbsAfter(complement)) &&
       complement.next.word !== 'que';
-  if (!lacksOwnSubject || (isFormOf(token, 'vivir') && !antecedent.isHuman)) return undefined;
-  const replacement = reconjugateVerb(reading, { person: '3p' });
+  if (!lacksOwnSubject || (isFormOf(token, 'vivir') && !antecedent.isHuman && !isPeople)) return undefined;
+  const replacement = reconjugateVerb(reading, { person: antecedent.person });
   return { pattern: 'agreement.subject_verb', first: token, replacement, reason: explainAgreement(antecedent) };
 }
 

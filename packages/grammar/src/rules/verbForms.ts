@@ -1,6 +1,5 @@
 import { conjugateVerb, findRegularizedForms, type RegularizedForm } from '@coach/spanish';
-import type { Token } from '../analysis/token';
-import { isSentenceInitial } from '../analysis/token';
+import { existsBefore, isSentenceInitial, type Token } from '../analysis/token';
 import { getFiniteReading, hasTense, isFormOf, isInfinitive, isOnlyFinite } from '../analysis/verbs';
 import { isCapitalized, removeDiacritics } from '../text/orthography';
 import type { Finding, Reason, Rule, RuleContext } from './rule';
@@ -95,7 +94,8 @@ function checkAuxiliarySpelling(token: Token): Finding | undefined {
   if (!hasTense(next, 'pastParticiple') || !next.word.endsWith('o') || next.tag === 'name') return undefined;
   const followsVerbMarker =
     previous.entry.wordClass === 'clitic' || /^(no|nunca|siempre|ya|yo|él|ella|que)$/.test(previous.word);
-  if (!followsVerbMarker && !/^(sido|tenido|podido|habido)$/.test(next.word)) return undefined;
+  const continuesPerfect = previous.word === 'y' && existsBefore(token, (other) => other.word === `h${word}`);
+  if (!followsVerbMarker && !continuesPerfect && !/^(sido|tenido|podido|habido)$/.test(next.word)) return undefined;
   return {
     pattern: 'spelling',
     first: token,

@@ -101,16 +101,22 @@ describe('infinitives', () => {
     ['Tengo que escribo un correo.', 'Tengo que escribir un correo.'],
     ['Quiero que aprender ruso.', 'Quiero aprender ruso.'],
     ['Voy a me ducho.', 'Voy a ducharme.'],
+    ['Voy a compra pan.', 'Voy a comprar pan.'],
+    ['Tengo que trabajo mañana.', 'Tengo que trabajar mañana.'],
+    ['Me gusta leer y escribiendo.', 'Me gusta leer y escribir.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['infinitive'] });
   });
 
-  it.each(['Si quieres podemos salir.', 'Es una foto de hace años.', 'Según dicen, lloverá.'])(
-    'accepts %s',
-    async (text) => {
-      expect(await findMatches(text)).toEqual([]);
-    },
-  );
+  it.each([
+    'Si quieres podemos salir.',
+    'Es una foto de hace años.',
+    'Según dicen, lloverá.',
+    'Me gusta viajar despacio y mirando el paisaje.',
+    'Tengo más deudas que trabajo.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
 });
 
 describe('gerunds', () => {
@@ -159,13 +165,17 @@ describe('reflexive verbs', () => {
     ['Hoy siento muy triste.', 'Hoy me siento muy triste.'],
     ['Yo se levanto temprano.', 'Yo me levanto temprano.'],
     ['Quiero relajarse un rato.', 'Quiero relajarme un rato.'],
+    ['Voy a mudar a Lima.', 'Voy a mudarme a Lima.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['verb.reflexive'] });
   });
 
-  it.each(['Siento mucho el retraso.', 'Levanto pesas.', 'Se lo dije ayer.'])('accepts %s', async (text) => {
-    expect(await findMatches(text)).toEqual([]);
-  });
+  it.each(['Siento mucho el retraso.', 'Levanto pesas.', 'Se lo dije ayer.', 'Me voy a mudar a Lima.'])(
+    'accepts %s',
+    async (text) => {
+      expect(await findMatches(text)).toEqual([]);
+    },
+  );
 });
 
 describe('subjunctive triggers', () => {

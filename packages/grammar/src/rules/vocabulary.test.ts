@@ -43,3 +43,20 @@ describe('foreign words', () => {
     expect(await findMatches(text)).toEqual([]);
   });
 });
+
+describe('word choice', () => {
+  it.each([
+    ['El plan es mal.', 'El plan es malo.'],
+    ['La película es muy bien.', 'La película es muy buena.'],
+    ['Soy tengo un perro.', 'Tengo un perro.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['word_choice'] });
+  });
+
+  it.each(['La película está muy bien.', 'Lo que soy depende de mí.', 'Todo el camino es cuesta abajo.'])(
+    'accepts %s',
+    async (text) => {
+      expect(await findMatches(text)).toEqual([]);
+    },
+  );
+});

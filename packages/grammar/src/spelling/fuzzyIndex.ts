@@ -96,13 +96,16 @@ function buildTrie(vocabulary: Iterable<string>): Trie {
 }
 
 /** Walks the trie with one row of the edit distance table for each depth, and skips subtrees beyond maxCost. */
-function searchTrie(trie: Trie, key: string, maxCost: number): FuzzyMatch[] {
+function searchTrie(trie: Trie, table: Uint16Array, key: string, maxCost: number): FuzzyMatch[] {
   const { letters, depths, gapCosts, subtreeEnds, wordStarts, words } = trie;
-  const keyLetters = Uint8Array.from(key, (letter) => letter.charCodeAt(0));
-  const keyGapCosts = keyLetters.map((_, index) => getGapCost(key, index));
-  const table = new Uint16Array(ROW_SIZE * ROW_SIZE);
+  const keyLetters = new Uint8Array(key.length);
+  const keyGapCosts = new Uint8Array(key.length);
   const path = new Uint8Array(ROW_SIZE);
-  keyGapCosts.forEach((cost, index) => (table[index + 1] = (table[index] ?? 0) + cost));
+  for (let index = 0; index < key.length; index++) {
+    keyLetters[index] = key.charCodeAt(index);
+    keyGapCosts[index] = getGapCost(key, index);
+    table[index + 1] = (table[index] ?? 0) + getGapCost(key, index);
+  }
 
   const matches: FuzzyMatch[] = [];
   let node = 0;
@@ -144,10 +147,12 @@ function searchTrie(trie: Trie, key: string, maxCost: number): FuzzyMatch[] {
 
 export function createFuzzyIndex(vocabulary: Iterable<string>): FuzzyIndex {
   const trie = buildTrie(vocabulary);
+  // Searches share one table, because allocating it takes longer than an exact search.
+  const table = new Uint16Array(ROW_SIZE * ROW_SIZE);
   return {
     findMatches(word, maxCost) {
       const key = removeDiacritics(word);
-      return key.length <= MAX_WORD_LENGTH && /^[a-z]+$/.test(key) ? searchTrie(trie, key, maxCost) : [];
+      return key.length <= MAX_WORD_LENGTH && /^[a-z]+$/.test(key) ? searchTrie(trie, table, key, maxCost) : [];
     },
   };
 }

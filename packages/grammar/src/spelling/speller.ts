@@ -20,6 +20,8 @@ const FAR_COST = 17;
 const MIN_FAR_WORD_LENGTH = 6;
 const MAX_WORD_LENGTH = 24;
 
+const ACCENTED_SUFFIX = /(ísim|ólog|erí)[oa]s?$/;
+
 const SUGGESTED_TENSES: Tense[] = ['present', 'preterite', 'imperfect', 'future', 'conditional', 'presentSubjunctive'];
 
 /** Regular correspondences from English and Portuguese spelling, and plurals formed by adding a bare -s. */
@@ -60,7 +62,7 @@ function listVerbForms(infinitive: string): string[] {
 }
 
 /** Lists the spellings of word with at most one acute accent and at most one ñ or ü. */
-export function listDiacriticSpellings(word: string): string[] {
+function listDiacriticSpellings(word: string): string[] {
   const plainWord = removeDiacritics(word);
   const bases = [...plainWord.matchAll(/n(?=[aeiou])|(?<=g)u(?=[ei])/g)].map(
     ({ 0: letter, index }) => plainWord.slice(0, index) + (letter === 'n' ? 'ñ' : 'ü') + plainWord.slice(index + 1),
@@ -97,6 +99,18 @@ export function createSpeller(lexicon: Lexicon): Speller {
       .sort((first, second) => first.cost - second.cost);
   }
 
+  /** Looking up a new word is slow, so an accent is tried only where the lemma or the suffix has one. */
+  function listInflectedSpellings(word: string): string[] {
+    const stem = word.replace(/([aeo]?s|a|a?mente|simo)$/, '');
+    if (stem === word) return [];
+    const lemmas = ['', 'o', 'a', 'e'].flatMap((ending) => index.findMatches(stem + ending, 0));
+    return listDiacriticSpellings(word).filter(
+      (spelling) =>
+        !/[áéíóú]/.test(spelling.replace(ACCENTED_SUFFIX, '')) ||
+        lemmas.some((lemma) => spelling.startsWith(lemma.word.slice(0, stem.length))),
+    );
+  }
+
   const findAccentVariants = memoize((word) => {
     const indexedMatches = rankMatches(word, index.findMatches(word, 0));
     if (indexedMatches.length > 0 || lexicon.getEntry(word).frequency !== 'unknown') {
@@ -105,19 +119,18 @@ export function createSpeller(lexicon: Lexicon): Speller {
 
     // The index lacks the less common verb forms, and the inflections of rare words.
     const unindexedVerbForms = analyzeVerbForm(word).map((reading) => reading.form);
-    const inflections = /(s|a|mente|simo)$/.test(word) ? listDiacriticSpellings(word) : [];
-    const spellings = [...new Set([...unindexedVerbForms, ...inflections])].map((spelling) => ({
+    const spellings = [...new Set([...unindexedVerbForms, ...listInflectedSpellings(word)])].map((spelling) => ({
       word: spelling,
       cost: 0,
     }));
     return rankMatches(word, spellings).map((match) => match.word);
   });
 
-  /** Corrects the verb in an infinitive with an attached pronoun, a form that the index does not hold. */
-  function findInfinitiveMatches(word: string): FuzzyMatch[] {
-    const [, verb, pronoun] = /^(.{3,}r)(me|te|se|nos|l[aeo]s?)$/.exec(word) ?? [];
-    const matches = verb ? index.findMatches(verb, NEAR_COST) : [];
-    return matches.map((match) => ({ word: match.word + pronoun, cost: match.cost }));
+  /** Corrects the base of the forms that the index does not hold: adverbs, and infinitives with a pronoun. */
+  function findBaseMatches(word: string): FuzzyMatch[] {
+    const [, base, suffix] = /^(.{3,})(mente|(?<=r)(?:me|te|se|nos|l[aeo]s?))$/.exec(word) ?? [];
+    const matches = base ? index.findMatches(base, NEAR_COST) : [];
+    return matches.map((match) => ({ word: match.word + suffix, cost: match.cost }));
   }
 
   const findSuggestions = memoize((word) => {
@@ -126,7 +139,7 @@ export function createSpeller(lexicon: Lexicon): Speller {
       cognate === word ? [] : [{ word: cognate, cost: 0 }, ...index.findMatches(cognate, NEAR_COST)];
     const extraMatches = [
       ...cognateMatches.map((match) => ({ word: match.word, cost: match.cost + COGNATE_COST })),
-      ...findInfinitiveMatches(word),
+      ...findBaseMatches(word),
     ];
     const nearMatches = rankMatches(word, [...extraMatches, ...index.findMatches(word, NEAR_COST)]);
     const isSettled = (nearMatches[0]?.cost ?? Infinity) <= NEAR_COST + FREQUENCY_PENALTIES.common + 1;

@@ -1,0 +1,147 @@
+import { REFLEXIVE_PRONOUNS } from '@coach/spanish';
+import type { Features } from '../lexicon/inflection';
+import { isPluralPerson, SUBJECT_PRONOUNS } from '../lexicon/pronouns';
+import { LIKING_VERBS, MODAL_VERBS, PARTITIVE_NOUNS, TIME_NOUNS } from '../lexicon/wordClasses';
+import { createWordMap, createWordSet } from '../text/wordLists';
+import { findHeadNoun, findPhraseEndingAt, isCoordinator } from './nounPhrases';
+import { describePhrase, findAntecedent, findSubject } from './subjects';
+import {
+  findAfter,
+  findBefore,
+  getLemma,
+  isDelimiter,
+  listTokens,
+  skipAdverbsAfter,
+  skipAdverbsBefore,
+  type Token,
+} from './token';
+import {
+  findBeforeVerbGroup,
+  findConjugatedVerb,
+  getFiniteReading,
+  isFiniteVerb,
+  isFormOf,
+  isFormOfAny,
+  isGerund,
+  isInfinitive,
+} from './verbs';
+
+/** The word that another one must agree with, and its features. */
+export interface Controller extends Features {
+  head: Token;
+}
+
+const COPULAS = createWordSet('ser estar parecer quedar resultar permanecer');
+const REFLEXIVE_COPULAS = createWordSet('sentir poner volver ver hacer encontrar mantener');
+/** Verbs that share their subject with an infinitive after this preposition. */
+const INFINITIVE_LINKS = createWordMap('empezar:a comenzar:a llegar:a volver:a aprender:a tratar:de dejar:de');
+/** These have no impersonal use, unlike the adjective in "es divertido". */
+const PERSONAL_ADJECTIVES = createWordSet(`
+  contento enfermo enojado enfadado emocionado preocupado enamorado casado soltero orgulloso nervioso simpático
+  antipático tímido guapo cariñoso trabajador perezoso talentoso`);
+const REFERRING_TAGS = createWordSet('noun name pronoun clitic unknown');
+
+function isCopula(verb: Token): boolean {
+  if (isFormOfAny(verb, COPULAS) || /^sentir(me|te|se|nos)$/.test(verb.word)) return true;
+  const conjugatedVerb = isFormOfAny(verb, REFLEXIVE_COPULAS) ? findConjugatedVerb(verb) : undefined;
+  const person = conjugatedVerb && getFiniteReading(conjugatedVerb)?.person;
+  return person !== undefined && conjugatedVerb?.previous.word === REFLEXIVE_PRONOUNS[person];
+}
+
+export function isInsidePredicate(token: Token): boolean {
+  const isSeparator = token.word === ',' || isCoordinator(token);
+  const followsAdjective = token.previous.tag === 'adjective' || (token.previous.word === ',' && token.word !== ',');
+  return token.tag === 'adverb' || token.tag === 'adjective' || (isSeparator && followsAdjective);
+}
+
+/** Returns the verb that links adjective to a subject. */
+export function findCopula(adjective: Token): Token | undefined {
+  const verb = findBefore(adjective, (token) => !isInsidePredicate(token));
+  const isWayOfLiving = isFormOf(verb, 'vivir') && /^(feliz|contento)$/.test(getLemma(adjective));
+  return isCopula(verb) || isWayOfLiving ? verb : undefined;
+}
+
+function findAfterPredicate(copula: Token): Token {
+  return findAfter(copula, (token) => !isInsidePredicate(token));
+}
+
+/** Returns the conjugated verb that has the same subject as copula: tratan de ser, sigue siendo. */
+function findGoverningVerb(copula: Token): Token | undefined {
+  const { previous } = copula;
+  if (isGerund(copula)) return isFormOf(previous, 'estar') || isFormOf(previous, 'seguir') ? previous : undefined;
+  if (!isInfinitive(copula)) return findConjugatedVerb(copula);
+  if (INFINITIVE_LINKS.get(getLemma(previous.previous)) === previous.word) return findConjugatedVerb(previous.previous);
+  const modal = skipAdverbsBefore(copula);
+  return isFormOfAny(modal, MODAL_VERBS) ? findConjugatedVerb(modal) : findConjugatedVerb(copula);
+}
+
+/** me gusta el té porque es sano */
+function findLikedTheme(clauseEnd: Token): Controller | undefined {
+  const theme = findPhraseEndingAt(clauseEnd);
+  const verb = theme && skipAdverbsBefore(theme.first);
+  const isOnlyCandidate = verb && isFormOfAny(verb, LIKING_VERBS) && /^(me|nos|te)$/.test(verb.previous.word);
+  return theme && isOnlyCandidate ? describePhrase(theme) : undefined;
+}
+
+/** ella trabaja mucho y está contenta: the clause before names no one else. */
+function findOnlyPerson(conjunction: Token): Controller | undefined {
+  const subject = findSubject(findBefore(conjunction, isFiniteVerb));
+  if (!subject || !SUBJECT_PRONOUNS.has(subject.head.word)) return undefined;
+  return listTokens(subject.head.next, conjunction).some(({ tag }) => REFERRING_TAGS.has(tag)) ? undefined : subject;
+}
+
+/** Returns the subject carried over from the clause before: ella es alta y es simpática. */
+function findImpliedSubject(verb: Token): Controller | undefined {
+  const conjunction = findBeforeVerbGroup(verb);
+  if (!/^(y|pero|porque)$/.test(conjunction.word)) return undefined;
+
+  const clauseEnd = conjunction.previous.word === ',' ? conjunction.previous.previous : conjunction.previous;
+  const isPersonal = PERSONAL_ADJECTIVES.has(getLemma(skipAdverbsAfter(verb)));
+  const mayBeImpersonal = !isPersonal && getFiniteReading(verb)?.person !== '3p';
+  const endsSentence = /^[.!]?$/.test(findAfterPredicate(verb).word);
+  if (mayBeImpersonal && (!endsSentence || conjunction.word === 'pero')) return undefined;
+  // Era and estaba may have the writer as their subject.
+  if (isPersonal && verb.entry.verbs.some(({ person }) => person === '1s')) return undefined;
+
+  const earlierCopula = clauseEnd.tag === 'adjective' && conjunction.word !== 'porque' && findCopula(clauseEnd);
+  if (earlierCopula) return findSubject(earlierCopula);
+  const theme = conjunction.word === 'porque' ? findLikedTheme(clauseEnd) : undefined;
+  return theme ?? (isPersonal ? findOnlyPerson(conjunction) : undefined);
+}
+
+/** Es muy bonita tu casa. */
+function findPostposedSubject(verb: Token): Controller | undefined {
+  const first = findAfterPredicate(verb);
+  const before = findBeforeVerbGroup(verb);
+  const opensClause = /^[¿¡]?$/.test(before.word) || (before.word === 'que' && isFiniteVerb(before.previous));
+  const head =
+    opensClause && first.previous.tag === 'adjective' && /^(el|l[ao]s?|[mts][iu]s?)$/.test(first.word)
+      ? findHeadNoun(first)
+      : undefined;
+  if (!head || TIME_NOUNS.has(getLemma(head)) || PARTITIVE_NOUNS.has(head.word) || head.word === 'verdad')
+    return undefined;
+  const endsClause = (isDelimiter(head.next) && head.next.word !== ',') || head.next.word === 'porque';
+  return endsClause ? describePhrase({ first, head }) : undefined;
+}
+
+/** Returns what a predicate of copula agrees with: its subject, or else the verb, which gives only the number. */
+export function findController(copula: Token): Controller | undefined {
+  const verb = findGoverningVerb(copula);
+  const person = verb && getFiniteReading(verb)?.person;
+  if (!verb || !person) return undefined;
+
+  const number = isPluralPerson(person) ? 'plural' : 'singular';
+  const subject = findSubject(verb);
+  // An infinitive after the adjective is the subject: una cosa que es necesario hacer.
+  const controller = isInfinitive(findAfterPredicate(copula))
+    ? undefined
+    : (subject ?? findAntecedent(verb) ?? findImpliedSubject(verb) ?? findPostposedSubject(verb));
+  const hasPerson = verb.entry.verbs.some(
+    (reading) => reading.person === (subject?.person ?? (number === 'plural' ? '3p' : '3s')),
+  );
+  const isReliable = controller?.number === number && hasPerson && !(subject?.mayBeCoordinated && number === 'plural');
+  if (!isReliable || /^(majestad|alteza|excelencia|señoría|santidad)$/.test(controller.head.word)) {
+    return { head: verb, number };
+  }
+  return subject?.isCoordinated ? { ...controller, head: verb } : controller;
+}
