@@ -25,14 +25,20 @@ function listEquivalents(item: Item): string[] {
   return [item.es, ...(item.variants ?? []), ...(item.synonyms ?? [])];
 }
 
-/** True when either item could be taken as a translation of the other's meaning. */
-export function hasSharedMeaning(a: Item, b: Item): boolean {
-  const listKeys = (item: Item): string[] => [
+const meaningKeysByItem = new WeakMap<Item, string[]>();
+
+function listMeaningKeys(item: Item): string[] {
+  const keys = meaningKeysByItem.get(item) ?? [
     ...listEquivalents(item).map((word) => `es:${word.replace(ARTICLE_PATTERN, '')}`),
     ...MEANING_LANGS.flatMap((lang) => listSenses(item[lang]).map((sense) => `${lang}:${sense}`)),
   ];
-  const keys = listKeys(a);
-  return listKeys(b).some((key) => keys.includes(key));
+  meaningKeysByItem.set(item, keys);
+  return keys;
+}
+
+/** True when either item could be taken as a translation of the other's meaning. */
+export function hasSharedMeaning(a: Item, b: Item): boolean {
+  return listMeaningKeys(a).some((key) => listMeaningKeys(b).includes(key));
 }
 
 function listSpellings(item: Item): string[] {

@@ -3,6 +3,11 @@ export type Random = () => number;
 
 export function shuffleList<Element>(elements: readonly Element[], random: Random): Element[] {
   const shuffled: Element[] = [];
-  for (const element of elements) shuffled.splice(Math.floor(random() * (shuffled.length + 1)), 0, element);
+  // The inside-out Fisher–Yates shuffle.
+  for (const element of elements) {
+    const index = Math.floor(random() * (shuffled.length + 1));
+    shuffled.push(shuffled[index] ?? element);
+    shuffled[index] = element;
+  }
   return shuffled;
 }

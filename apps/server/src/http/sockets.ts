@@ -92,9 +92,9 @@ export function addSocketRoute<E extends SocketEndpoint>(
       void enqueueTask(() => {
         queuedFrameCount--;
         if (hasFailed) return;
-        return isBinary
-          ? listeners.onBinary?.(data)
-          : listeners.onMessage?.(parseRequestValue(messageSchema, data.toString()));
+        if (isBinary) return listeners.onBinary?.(data);
+        const message = parseRequestValue(messageSchema, data.toString());
+        return listeners.onMessage?.(message);
       });
     });
 
