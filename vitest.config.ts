@@ -10,7 +10,11 @@ export default defineConfig({
       { extends: true, test: { name: 'packages', include: ['packages/**/*.test.ts'] } },
       {
         extends: true,
-        test: { name: 'server', include: ['apps/server/**/*.test.ts'], globalSetup: 'apps/server/test/globalSetup.ts' },
+        test: {
+          name: 'server',
+          include: ['apps/server/**/*.test.ts', 'test/**/*.test.ts'],
+          globalSetup: 'apps/server/test/globalSetup.ts',
+        },
       },
     ],
   },

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError, connectSocket, endpoints } from '@coach/contract';
+import { getPurchaseKind } from '@coach/domain';
 import * as v from 'valibot';
 import { WebSocket } from 'ws';
+import { TEST_CARD_STORE } from '../dev/payments.fake';
 
 async function callEndpoint(url: string, token: string | undefined, endpoint, input) {
   const isGet = endpoint.method === 'GET';
@@ -45,6 +47,11 @@ export async function countOutcomes(requestCount: number, request: (index: numbe
 
 export function createChatMessage(text: string) {
   return { id: randomUUID(), text, uiLang: 'en', localDate: '2027-03-01' };
+}
+
+export function createTestCardReceipt(accountId: string, productId: string) {
+  const purchase = { id: randomUUID(), productId, accountId, cardNumber: '4242424242424242', paidAt: new Date() };
+  return { store: TEST_CARD_STORE, kind: getPurchaseKind(productId), token: JSON.stringify(purchase) };
 }
 
 /** Connects as the app does. messages and binaries fill as frames arrive, and closure resolves to the error, if any. */

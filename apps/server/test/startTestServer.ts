@@ -29,16 +29,13 @@ export async function createMigratedDatabase() {
   return databaseName;
 }
 
-/** Starts the real server on loopback, with a clone of the template database and fakes for outside services. */
-export async function startTestServer(templateName: string, overrides = {}) {
-  const databaseName = createDatabaseName();
-  await createDatabase(databaseName, templateName);
-
+/** Starts the real server on loopback, with fakes for outside services. */
+export async function startServerOnDatabase(databaseUrl: string, overrides = {}) {
   const logLines = [];
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
   const dependencies = {
-    database: connectDatabase(getDatabaseUrl(databaseName), logger),
-    databaseUrl: getDatabaseUrl(databaseName),
+    database: connectDatabase(databaseUrl, logger),
+    databaseUrl,
     logger,
     clock: createFakeClock('2027-03-01T10:00:00Z'),
     settings: { secret: 'test-secret', helpline: 'the test helpline' },
@@ -60,8 +57,15 @@ export async function startTestServer(templateName: string, overrides = {}) {
     server.server.closeAllConnections();
     await server.close();
     await dependencies.database.destroy();
-    await dropDatabase(databaseName);
   }
 
   return { ...dependencies, url, logLines, stop, inject: server.inject.bind(server) };
+}
+
+/** Starts a server on a clone of the template database. stop drops the clone. */
+export async function startTestServer(templateName: string, overrides = {}) {
+  const databaseName = createDatabaseName();
+  await createDatabase(databaseName, templateName);
+  const server = await startServerOnDatabase(getDatabaseUrl(databaseName), overrides);
+  return { ...server, stop: () => server.stop().then(() => dropDatabase(databaseName)) };
 }

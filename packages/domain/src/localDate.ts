@@ -11,7 +11,8 @@ export type LocalDate = string;
 export const localDateSchema = v.pipe(
   v.string(),
   v.isoDate(),
-  v.minValue('1970-01-01'),
+  // The date of a phone west of Greenwich whose clock was reset to the epoch.
+  v.minValue('1969-12-31'),
   v.maxValue('2999-12-31'),
   v.check((date) => isValid(parseISO(date))),
 );

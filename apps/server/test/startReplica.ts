@@ -1,0 +1,16 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+
+/** Starts one more server, in a process of its own, on an existing database. */
+export async function startReplica(databaseUrl: string) {
+  const child = fork(new URL('replicaProcess.ts', import.meta.url), [databaseUrl], { execArgv: ['--import', 'tsx'] });
+  const exit = once(child, 'exit');
+  const [url] = await once(child, 'message');
+
+  async function kill() {
+    child.kill('SIGKILL');
+    await exit;
+  }
+
+  return { url, kill };
+}
