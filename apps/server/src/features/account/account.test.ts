@@ -74,6 +74,16 @@ describe('export', () => {
     });
   });
 
+  it("holds a class's posts for its teacher and not for a student", async () => {
+    const server = await createTestServer();
+    const { teacher, classId, code } = await createSchoolClass(server);
+    const student = await createStudent(server, code);
+    await teacher.createPost({ classId, id: randomUUID(), body: 'Mañana hay examen.' });
+
+    expect((await teacher.exportAccount()).class_posts).toMatchObject([{ body: 'Mañana hay examen.' }]);
+    expect((await student.exportAccount()).class_posts).toEqual([]);
+  });
+
   it('holds no token or hash', async () => {
     const student = await createActiveStudent(await createTestServer());
 
@@ -118,6 +128,16 @@ describe('deletion', () => {
     await student.deleteAccount();
 
     expect(await dumpDatabase(server)).not.toMatch(tracePattern);
+  });
+
+  it("leaves a teacher's students their Class plan", async () => {
+    const server = await createTestServer();
+    const { teacher, code } = await createSchoolClass(server);
+    const student = await createStudent(server, code);
+
+    await teacher.deleteAccount();
+
+    expect(await student.getEntitlements()).toMatchObject({ plan: 'class', schoolMode: false });
   });
 
   it('signs every phone out', async () => {

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/schema';
 
 /** Session hashes, push tokens and store receipts are credentials, and an export is made to be shared. */
@@ -11,15 +11,22 @@ interface UserTable {
   columnNames: string[];
 }
 
-/** users, and every table that has a user_id, so that a new table is exported with no change here. */
+/** users, and every table that has a user_id or a class_id, so that a new table is exported with no change here. */
 async function listUserTables(database: Database): Promise<UserTable[]> {
   const { rows } = await sql<UserTable>`
     select table_name, array_agg(column_name::text order by ordinal_position) as column_names
     from information_schema.columns
     where table_schema = current_schema() and column_name !~ ${SECRET_COLUMN_PATTERN}
-    group by table_name having table_name = 'users' or bool_or(column_name = 'user_id')
+    group by table_name having table_name = 'users' or bool_or(column_name in ('user_id', 'class_id'))
     order by table_name`.execute(database);
   return rows;
+}
+
+/** A row with a class_id and no user_id is class content, which belongs to the teacher. */
+function buildOwnerCondition({ tableName, columnNames }: UserTable, userId: string): RawBuilder<boolean> {
+  if (tableName === 'users') return sql`id = ${userId}`;
+  if (columnNames.includes('user_id')) return sql`user_id = ${userId}`;
+  return sql`class_id in (select id from classes where user_id = ${userId})`;
 }
 
 function encodeBinaryColumns(row: Row): Row {
@@ -33,7 +40,7 @@ export async function exportUserRows(database: Database, userId: string): Promis
   for (const { tableName, columnNames } of await listUserTables(database)) {
     const { rows } = await sql<Row>`
       select ${sql.join(columnNames.map((name) => sql.id(name)))} from ${sql.id(tableName)}
-      where ${sql.id(tableName === 'users' ? 'id' : 'user_id')} = ${userId}`.execute(database);
+      where ${buildOwnerCondition({ tableName, columnNames }, userId)}`.execute(database);
     rowsByTable[tableName] = rows.map(encodeBinaryColumns);
   }
   return rowsByTable;
