@@ -6,9 +6,12 @@ export interface StoredDocument<Value> {
   defaultValue: Value;
 }
 
+/** Returns the same object until the document changes. Callers must not mutate it. */
 export function readDocument<Value>(store: LocalStore, { key, defaultValue }: StoredDocument<Value>): Value {
   const json = readRowJson(store, 'documents', key);
-  return json === undefined ? defaultValue : JSON.parse(json);
+  if (json === undefined) return defaultValue;
+  if (store.parsedDocuments.get(key)?.json !== json) store.parsedDocuments.set(key, { json, value: JSON.parse(json) });
+  return store.parsedDocuments.get(key)?.value as Value;
 }
 
 export function writeDocument<Value>(store: LocalStore, { key }: StoredDocument<Value>, value: Value): void {

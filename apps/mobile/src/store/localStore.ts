@@ -9,6 +9,8 @@ export type TableId = 'documents' | 'outbox' | 'rejectedEvents';
 export interface LocalStore {
   database: SqlDatabase;
   tables: Store;
+  /** By key, so that a document is parsed once for each change and not once for each read. */
+  parsedDocuments: Map<string, { json: string; value: unknown }>;
 }
 
 export function openLocalStore(database: SqlDatabase, migrations: Migrations): LocalStore {
@@ -24,7 +26,7 @@ export function openLocalStore(database: SqlDatabase, migrations: Migrations): L
   tables.transaction(() => {
     for (const row of rows) tables.setCell(row.table_id, row.row_id, 'json', row.json);
   });
-  return { database, tables };
+  return { database, tables, parsedDocuments: new Map() };
 }
 
 /** Commits to SQLite and then notifies subscribers. When operation or the commit throws, nothing changes. */

@@ -1,9 +1,9 @@
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowToast } from '@/ui/Toast';
 import { createRequiredContext } from '../createRequiredContext';
-import { writeDocument, type StoredDocument } from './documents';
-import { readRowJson, type LocalStore } from './localStore';
+import { readDocument, writeDocument, type StoredDocument } from './documents';
+import type { LocalStore } from './localStore';
 
 export const [DeviceStoreContext, useDeviceStore] = createRequiredContext<LocalStore>('DeviceStoreContext');
 export const [LearnerStoreContext, useLearnerStore] = createRequiredContext<LocalStore>('LearnerStoreContext');
@@ -34,8 +34,11 @@ export function useDocumentValue<Value>(store: LocalStore, { key, defaultValue }
     },
     [store, key],
   );
-  const json = useSyncExternalStore(subscribe, () => readRowJson(store, 'documents', key));
-  return useMemo(() => (json === undefined ? defaultValue : JSON.parse(json)), [json, defaultValue]);
+  // The snapshot leaves out defaultValue, which may be a new object on each render.
+  const value = useSyncExternalStore(subscribe, () =>
+    readDocument<Value | undefined>(store, { key, defaultValue: undefined }),
+  );
+  return value === undefined ? defaultValue : value;
 }
 
 function useDocument<Value>(store: LocalStore, document: StoredDocument<Value>): [Value, (value: Value) => void] {
