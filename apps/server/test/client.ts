@@ -49,8 +49,8 @@ export function createChatMessage(text: string) {
   return { id: randomUUID(), text, uiLang: 'en', localDate: '2027-03-01' };
 }
 
-export function createTestCardReceipt(accountId: string, productId: string) {
-  const purchase = { id: randomUUID(), productId, accountId, cardNumber: '4242424242424242', paidAt: new Date() };
+export function createTestCardReceipt(accountId: string, productId: string, paidAt = new Date()) {
+  const purchase = { id: randomUUID(), productId, accountId, cardNumber: '4242424242424242', paidAt };
   return { store: TEST_CARD_STORE, kind: getPurchaseKind(productId), token: JSON.stringify(purchase) };
 }
 

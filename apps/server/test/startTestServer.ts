@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { createGrammarChecker } from '@coach/grammar';
-import { createDatabase, dropDatabase, getDatabaseUrl } from '../dev/databases';
+import { createDatabase, dropDatabase, getDatabaseUrl, runStatement } from '../dev/databases';
 import { TEST_CARD_STORE, testCardProvider } from '../dev/payments.fake';
 import { createScriptedTranscriber } from '../dev/transcriber.fake';
 import { buildServer } from '../src/buildServer';
@@ -20,9 +20,11 @@ const createDatabaseName = () => `spanish_coach_test_${randomBytes(6).toString('
 
 let sharedGrammarChecker;
 
-export async function createMigratedDatabase() {
+/** dump is the SQL of an earlier release's database, to migrate from. */
+export async function createMigratedDatabase(dump?: string) {
   const databaseName = createDatabaseName();
   await createDatabase(databaseName);
+  if (dump) await runStatement(getDatabaseUrl(databaseName), dump);
   const database = connectDatabase(getDatabaseUrl(databaseName), createLogger('silent'));
   await migrateDatabase({ database, databaseUrl: getDatabaseUrl(databaseName) });
   await database.destroy();

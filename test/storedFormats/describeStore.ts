@@ -1,0 +1,26 @@
+import { computeScore, computeStreak, getDueDate, getProfile, getSchedule } from '@coach/domain';
+import { listWeakestCards } from '../../apps/mobile/src/store/cards';
+import { listEvents } from '../../apps/mobile/src/store/events';
+import { readProgress } from '../../apps/mobile/src/store/progress';
+import { findRecording, listRecordingNames } from '../../apps/mobile/src/store/recordings';
+
+/** The date of the test server's clock. */
+const TODAY = '2027-03-01';
+
+/** What a learner has on the phone, in terms that do not depend on how it is stored. */
+export function describeStore(store) {
+  const progress = readProgress(store);
+  return {
+    eventCount: listEvents(store).length,
+    unsentEventIds: store.tables.getRowIds('outbox'),
+    cards: listWeakestCards(store, 1000).map((card) => ({ id: card.id, due: getDueDate(card), ...getSchedule(card) })),
+    profile: getProfile(progress.profile),
+    streak: computeStreak(progress.activityLog, TODAY),
+    score: computeScore(progress.gradeCounts, progress.recentScores, TODAY),
+    completions: Object.keys(progress.completions).toSorted(),
+    mistakePatterns: Object.keys(progress.mistakes).toSorted(),
+    badgeDates: progress.badgeDates,
+    capsuleTexts: progress.capsuleEntries.map(({ text }) => text),
+    recordings: listRecordingNames(store).map((name) => ({ name, bytes: [...findRecording(store, name)] })),
+  };
+}

@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+import { addDays } from 'date-fns/addDays';
+import { recordEvents } from '../../apps/mobile/src/store/events';
+import { saveRecording } from '../../apps/mobile/src/store/recordings';
+import { syncStore } from '../../apps/mobile/src/store/sync';
+import { simulateHistory } from '../../apps/server/dev/simulateHistory';
+
+const DAY_COUNT = 3;
+
+/** Leaves a synced history, unsent events of the types that it lacks, and a recording. */
+export async function populatePhone(server, learner, store) {
+  await learner.sync({ cursor: 0, events: simulateHistory(addDays(server.clock.now(), -DAY_COUNT), DAY_COUNT) });
+  await syncStore(store, learner.sync);
+
+  const device = { clock: { now: server.clock.now, getTimeZone: () => 'Europe/Dublin' }, createId: randomUUID };
+  const cardId = 'word:ñandú';
+  const [, { id, grade, localDate }] = recordEvents(store, device, [
+    { type: 'cardAdded', cardId, ownCard: { source: 'word', prompt: 'rhea', es: 'el ñandú' } },
+    { type: 'cardGraded', cardId, grade: 'again' },
+  ]);
+  recordEvents(store, device, [
+    { type: 'gradeUndone', cardId, gradeEventId: id, grade, gradeDate: localDate },
+    { type: 'profileUpdated', changes: { uiLang: 'pt', examDate: '2027-04-05', reminderTime: '18:30' } },
+    { type: 'activityFinished', kind: 'arcade', contentId: 'match', score: 90, points: 1200 },
+    { type: 'lessonSkipped', contentId: 'a1-food-1' },
+    { type: 'patternAnsweredCorrectly', pattern: 'ser_estar' },
+    { type: 'capsuleEntrySaved', score: 300, knownWordCount: 12, text: 'Me llamo Ana.', recordingName: 'capsule.wav' },
+  ]);
+  saveRecording(store, 'capsule.wav', Uint8Array.of(82, 73, 70, 70, 0, 255));
+}
