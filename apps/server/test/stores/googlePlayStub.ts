@@ -26,7 +26,8 @@ export function signPushToken(claims = {}) {
 
 /** resources holds the API's answers, by their path under /purchases/. Returns a provider that calls the stub. */
 export async function startGooglePlayStub(resources = {}, missingStatus = 404) {
-  async function findResponder({ url, headers, body }) {
+  const postedPaths = [];
+  async function findResponder(method, { url, headers, body }) {
     if (url === '/oauth2/v1/certs') return respondWithJson({ key: publicKey.export({ type: 'spki', format: 'pem' }) });
     if (url === '/token') {
       const { payload } = await jwtVerify(new URLSearchParams(body).get('assertion'), publicKey);
@@ -34,10 +35,17 @@ export async function startGooglePlayStub(resources = {}, missingStatus = 404) {
     }
     if (headers.authorization !== 'Bearer https://www.googleapis.com/auth/androidpublisher')
       return respondWithJson({}, 401);
-    const resource = resources[url.replace('/androidpublisher/v3/applications/app.example/purchases/', '')];
+    const path = url.replace('/androidpublisher/v3/applications/app.example/purchases/', '');
+    if (method === 'POST') {
+      postedPaths.push(path);
+      return (response) => response.writeHead(204).end();
+    }
+    const resource = resources[path];
     return resource ? respondWithJson(resource) : respondWithJson({}, missingStatus);
   }
-  const stub = await startHttpStub(async (response, request) => (await findResponder(request))(response));
+  const stub = await startHttpStub(async (response, request) =>
+    (await findResponder(response.req.method, request))(response),
+  );
 
   const authClient = new JWT({
     email: 'server@example.com',
@@ -46,10 +54,11 @@ export async function startGooglePlayStub(resources = {}, missingStatus = 404) {
   });
   authClient.transporter.defaults.fetchImplementation = (url, options) =>
     fetch(stub.url + new URL(url).pathname, options);
-  return createGooglePlayProvider({
+  const provider = createGooglePlayProvider({
     packageName: 'app.example',
     authClient,
     pushAudience: PUSH_AUDIENCE,
     pushEmail: PUSH_EMAIL,
   });
+  return { ...provider, postedPaths };
 }

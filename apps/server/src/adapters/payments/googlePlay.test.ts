@@ -12,6 +12,17 @@ async function verifyConsumable(purchaseState, refundableQuantity) {
   return provider.verifyPurchase({ kind: 'consumable', token: 'a/b' });
 }
 
+async function verifySubscription(fields) {
+  const provider = await startGooglePlayStub({
+    'subscriptionsv2/tokens/a': {
+      subscriptionState: 'SUBSCRIPTION_STATE_ACTIVE',
+      lineItems: [{ productId: 'premium_monthly', expiryTime: '2027-04-01T10:00:00.123456789Z' }],
+      ...fields,
+    },
+  });
+  return { provider, purchase: await provider.verifyPurchase({ kind: 'subscription', token: 'a' }) };
+}
+
 async function readNotification(notification, claims?) {
   const body = { message: { data: btoa(JSON.stringify(notification)) } };
   return (await startGooglePlayStub()).readNotification({
@@ -47,17 +58,58 @@ it.each([
   ['ON_HOLD', 'expired'],
   ['EXPIRED', 'expired'],
 ])('reports a subscription in state %s as %s', async (state, status) => {
-  const expiryTime = '2027-04-01T10:00:00.123456789Z';
-  const provider = await startGooglePlayStub({
-    'subscriptionsv2/tokens/a': {
-      subscriptionState: `SUBSCRIPTION_STATE_${state}`,
-      lineItems: [{ productId: 'premium_monthly', expiryTime }],
-    },
+  const { purchase } = await verifySubscription({ subscriptionState: `SUBSCRIPTION_STATE_${state}` });
+
+  expect(purchase.subscription).toEqual({ status, renewsAt: new Date('2027-04-01T10:00:00.123Z') });
+});
+
+it.each([
+  ['ACTIVE', 'earlier'],
+  ['PENDING_PURCHASE_CANCELED', undefined],
+])('gives a linked subscription in state %s the replacedId %s', async (state, expected) => {
+  const { purchase } = await verifySubscription({
+    subscriptionState: `SUBSCRIPTION_STATE_${state}`,
+    linkedPurchaseToken: 'earlier',
   });
 
-  const { subscription } = await provider.verifyPurchase({ kind: 'subscription', token: 'a' });
+  expect(purchase.replacedId).toBe(expected);
+});
 
-  expect(subscription).toEqual({ status, renewsAt: new Date('2027-04-01T10:00:00.123Z') });
+it('reads the owner of a subscription that was bought again in the Play Store app', async () => {
+  const { purchase } = await verifySubscription({
+    outOfAppPurchaseContext: { expiredExternalAccountIdentifiers: { obfuscatedExternalAccountId: 'account' } },
+  });
+
+  expect(purchase.accountId).toBe('account');
+});
+
+it('acknowledges a new subscription', async () => {
+  const { provider, purchase } = await verifySubscription({ acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING' });
+
+  await purchase.acknowledgePurchase();
+
+  expect(provider.postedPaths).toEqual(['subscriptions/premium_monthly/tokens/a:acknowledge']);
+});
+
+it('does not acknowledge a subscription twice', async () => {
+  const { purchase } = await verifySubscription({ acknowledgementState: 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED' });
+
+  expect(purchase.acknowledgePurchase).toBeUndefined();
+});
+
+it('acknowledges minutes by consuming them', async () => {
+  const productOfferDetails = { consumptionState: 'CONSUMPTION_STATE_YET_TO_BE_CONSUMED' };
+  const provider = await startGooglePlayStub({
+    'productsv2/tokens/a': {
+      purchaseStateContext: { purchaseState: 'PURCHASED' },
+      productLineItem: [{ productId: 'live_minutes_10', productOfferDetails }],
+    },
+  });
+  const purchase = await provider.verifyPurchase({ kind: 'consumable', token: 'a' });
+
+  await purchase.acknowledgePurchase();
+
+  expect(provider.postedPaths).toEqual(['products/live_minutes_10/tokens/a:consume']);
 });
 
 it.each([

@@ -26,14 +26,21 @@ const productSchema = v.object({
       productOfferDetails: v.object({
         quantity: v.optional(v.number(), 1),
         refundableQuantity: v.optional(v.number()),
+        consumptionState: v.optional(v.string()),
       }),
     }),
   ]),
 });
 
+const accountSchema = v.optional(v.object({ obfuscatedExternalAccountId: v.optional(v.string()) }));
+
 const subscriptionSchema = v.object({
   subscriptionState: v.string(),
-  externalAccountIdentifiers: v.optional(v.object({ obfuscatedExternalAccountId: v.optional(v.string()) })),
+  acknowledgementState: v.optional(v.string()),
+  linkedPurchaseToken: v.optional(v.string()),
+  externalAccountIdentifiers: accountSchema,
+  /** Present when an expired subscription was bought again in the Play Store app. */
+  outOfAppPurchaseContext: v.optional(v.object({ expiredExternalAccountIdentifiers: accountSchema })),
   lineItems: v.tuple([
     v.object({ productId: v.string(), expiryTime: v.optional(v.pipe(v.string(), v.isoTimestamp())) }),
   ]),
@@ -58,33 +65,65 @@ interface GooglePlayOptions {
   pushEmail: string;
 }
 
-function parseConsumable(token: string, resource: unknown): VerifiedPurchase {
-  const { purchaseStateContext, obfuscatedExternalAccountId, productLineItem } = v.parse(productSchema, resource);
-  const { purchaseState } = purchaseStateContext;
+function buildPurchaseUrl({ packageName }: GooglePlayOptions, collection: string, token: string): string {
+  return `${API_URL}/${packageName}/purchases/${collection}/tokens/${encodeURIComponent(token)}`;
+}
+
+async function fetchResource(options: GooglePlayOptions, collection: string, token: string): Promise<unknown> {
+  const { status, data } = await options.authClient.request({
+    url: buildPurchaseUrl(options, collection, token),
+    validateStatus: (status) => status === 200 || UNKNOWN_TOKEN_STATUSES.includes(status),
+  });
+  if (status !== 200) throw new ApiError('payment_declined', 'Google Play does not know this purchase.');
+  return data;
+}
+
+async function postAction({ authClient }: GooglePlayOptions, url: string): Promise<void> {
+  await authClient.request({ method: 'POST', url });
+}
+
+async function fetchConsumable(options: GooglePlayOptions, token: string): Promise<VerifiedPurchase> {
+  const resource = v.parse(productSchema, await fetchResource(options, 'productsv2', token));
+  const { purchaseState } = resource.purchaseStateContext;
   if (purchaseState === 'PENDING') throw new ApiError('payment_pending');
-  const [{ productId, productOfferDetails }] = productLineItem;
-  const paidQuantity = productOfferDetails.refundableQuantity ?? productOfferDetails.quantity;
+
+  const [{ productId, productOfferDetails: offer }] = resource.productLineItem;
+  const quantity = purchaseState === 'PURCHASED' ? (offer.refundableQuantity ?? offer.quantity) : 0;
+  const isUnconsumed = quantity > 0 && offer.consumptionState === 'CONSUMPTION_STATE_YET_TO_BE_CONSUMED';
+  const consumeUrl = `${buildPurchaseUrl(options, `products/${productId}`, token)}:consume`;
   return {
     id: token,
     productId,
-    accountId: obfuscatedExternalAccountId,
-    quantity: purchaseState === 'PURCHASED' ? paidQuantity : 0,
+    accountId: resource.obfuscatedExternalAccountId,
+    quantity,
+    acknowledgePurchase: isUnconsumed ? () => postAction(options, consumeUrl) : undefined,
   };
 }
 
-function parseSubscription(token: string, resource: unknown): VerifiedPurchase {
-  const { subscriptionState, externalAccountIdentifiers, lineItems } = v.parse(subscriptionSchema, resource);
-  if (subscriptionState === 'SUBSCRIPTION_STATE_PENDING') throw new ApiError('payment_pending');
-  const [{ productId, expiryTime }] = lineItems;
-  return {
+async function fetchSubscription(options: GooglePlayOptions, token: string): Promise<VerifiedPurchase> {
+  const resource = v.parse(subscriptionSchema, await fetchResource(options, 'subscriptionsv2', token));
+  if (resource.subscriptionState === 'SUBSCRIPTION_STATE_PENDING') throw new ApiError('payment_pending');
+
+  const [{ productId, expiryTime }] = resource.lineItems;
+  const status = SUBSCRIPTION_STATUSES[resource.subscriptionState] ?? 'expired';
+  const account =
+    resource.externalAccountIdentifiers ?? resource.outOfAppPurchaseContext?.expiredExternalAccountIdentifiers;
+  const purchase = {
     id: token,
     productId,
-    accountId: externalAccountIdentifiers?.obfuscatedExternalAccountId,
+    accountId: account?.obfuscatedExternalAccountId,
     quantity: 1,
-    subscription: {
-      status: SUBSCRIPTION_STATUSES[subscriptionState] ?? 'expired',
-      renewsAt: new Date(expiryTime ?? 0),
-    },
+    subscription: { status, renewsAt: new Date(expiryTime ?? 0) },
+  };
+  // A pending purchase that was cancelled also has a linkedPurchaseToken, and that subscription continues.
+  if (status === 'expired') return purchase;
+
+  const isUnacknowledged = resource.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING';
+  const acknowledgeUrl = `${buildPurchaseUrl(options, `subscriptions/${productId}`, token)}:acknowledge`;
+  return {
+    ...purchase,
+    replacedId: resource.linkedPurchaseToken,
+    acknowledgePurchase: isUnacknowledged ? () => postAction(options, acknowledgeUrl) : undefined,
   };
 }
 
@@ -104,22 +143,10 @@ function parseNotification(body: unknown): PurchaseReference | undefined {
 }
 
 export function createGooglePlayProvider(options: GooglePlayOptions): PaymentProvider {
-  const { packageName, authClient, pushAudience, pushEmail } = options;
-
-  async function fetchResource(collection: string, token: string): Promise<unknown> {
-    const { status, data } = await authClient.request({
-      url: `${API_URL}/${packageName}/purchases/${collection}/tokens/${encodeURIComponent(token)}`,
-      validateStatus: (status) => status === 200 || UNKNOWN_TOKEN_STATUSES.includes(status),
-    });
-    if (status !== 200) throw new ApiError('payment_declined', 'Google Play does not know this purchase.');
-    return data;
-  }
-
+  const { authClient, pushAudience, pushEmail } = options;
   return {
-    verifyPurchase: async ({ kind, token }) =>
-      kind === 'subscription'
-        ? parseSubscription(token, await fetchResource('subscriptionsv2', token))
-        : parseConsumable(token, await fetchResource('productsv2', token)),
+    verifyPurchase: ({ kind, token }) =>
+      kind === 'subscription' ? fetchSubscription(options, token) : fetchConsumable(options, token),
     async readNotification({ body, authorization = '' }) {
       const idToken = authorization.replace(/^Bearer /i, '');
       const claims = (await authClient.verifyIdToken({ idToken, audience: pushAudience })).getPayload();

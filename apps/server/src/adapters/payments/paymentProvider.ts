@@ -17,6 +17,10 @@ export interface VerifiedPurchase {
   /** The units that are paid for and not refunded. */
   quantity: number;
   subscription?: SubscriptionState;
+  /** The id of the earlier subscription that this one has taken over. */
+  replacedId?: string;
+  /** Confirms the delivery. Present while the store waits for that, and would otherwise refund the purchase. */
+  acknowledgePurchase?: () => Promise<void>;
 }
 
 export interface StoreNotification {

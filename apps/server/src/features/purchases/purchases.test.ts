@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeEach, describe, expect, inject, it } from 'vitest';
+import { afterAll, beforeEach, describe, expect, inject, it, vi } from 'vitest';
 import { countOutcomes } from '../../../test/client';
 import { createLearner } from '../../../test/fixtures';
 import { startTestServer } from '../../../test/startTestServer';
@@ -145,6 +145,17 @@ describe('Premium', () => {
     expect(await learner.getEntitlements()).toMatchObject({ plan: 'free' });
   });
 
+  it('leaves the first account when another account buys its replacement', async () => {
+    await buyProduct(PREMIUM);
+    const replacedId = receipt.token;
+    receipt = { ...receipt, token: randomUUID() };
+    setPurchase({ ...PREMIUM, replacedId, accountId: (await createLearner(server)).userId });
+
+    await sendNotification();
+
+    expect(await learner.getEntitlements()).toMatchObject({ plan: 'free' });
+  });
+
   it('outlives the refund of a second subscription', async () => {
     await buyProduct(PREMIUM);
     receipt = { ...receipt, token: randomUUID() };
@@ -152,6 +163,32 @@ describe('Premium', () => {
     await buyProduct({ ...PREMIUM, subscription: { status: 'expired', renewsAt: MAY } });
 
     expect(await findSubscription()).toEqual({ status: 'active', renewsAt: APRIL });
+  });
+});
+
+describe('the acknowledgement', () => {
+  it('follows the credit, also when only the store reports the purchase', async () => {
+    const acknowledgePurchase = vi.fn(() => learner.getEntitlements());
+    setPurchase({ ...MINUTES, acknowledgePurchase });
+
+    await sendNotification();
+
+    expect(acknowledgePurchase).toHaveResolvedWith(expect.objectContaining({ extraLiveSeconds: 600 }));
+  });
+
+  it('is not sent for a purchase that no account owns', async () => {
+    const acknowledgePurchase = vi.fn(async () => undefined);
+    setPurchase({ ...MINUTES, accountId: randomUUID(), acknowledgePurchase });
+
+    await sendNotification();
+
+    expect(acknowledgePurchase).not.toHaveBeenCalled();
+  });
+
+  it('can fail without failing the purchase', async () => {
+    await buyProduct({ ...MINUTES, acknowledgePurchase: () => Promise.reject(new Error('The store is down')) });
+
+    expect(await learner.getEntitlements()).toMatchObject({ extraLiveSeconds: 600 });
   });
 });
 

@@ -9,6 +9,7 @@ import { lockUser } from '../quota/queries';
 import { consumeRateLimit, type RateLimit } from '../rateLimit/service';
 import {
   addExtraLiveSeconds,
+  expirePurchase,
   findLongestSubscription,
   findUserId,
   lockPurchase,
@@ -56,6 +57,21 @@ async function findOwnerId(
   return buyerId ?? (subscription ? claimantId : undefined);
 }
 
+async function updateSubscriptions(transaction: Database, userIds: (string | undefined)[]): Promise<void> {
+  for (const userId of new Set(userIds.filter((userId) => userId !== undefined))) {
+    await lockUser(transaction, userId);
+    await replaceSubscription(transaction, userId, await findLongestSubscription(transaction, userId));
+  }
+}
+
+/** A failure is only logged: the purchase is credited, and the phone acknowledges it too. */
+async function acknowledgePurchase({ logger }: Dependencies, purchase: VerifiedPurchase): Promise<void> {
+  if (!purchase.acknowledgePurchase) return;
+  await withTimeout(purchase.acknowledgePurchase(), STORE_TIMEOUT_MS).catch((err: unknown) =>
+    logger.warn({ err }, 'purchase acknowledgement failed'),
+  );
+}
+
 /** Stores the purchase's current state and grants the difference, so it is safe to repeat. Returns the owner's id. */
 export async function reconcilePurchase(
   dependencies: Dependencies,
@@ -65,23 +81,25 @@ export async function reconcilePurchase(
   const verifiedAt = dependencies.clock.now();
   const purchase = await verifyReceipt(dependencies, receipt);
   const { store, token } = receipt;
-  const row = { store, token, id: purchase.id, productId: purchase.productId, verifiedAt, ...getGrant(purchase) };
+  const { id, productId, replacedId } = purchase;
+  const row = { store, token, id, productId, verifiedAt, ...getGrant(purchase) };
 
-  return dependencies.database.transaction().execute(async (transaction) => {
+  const ownerId = await dependencies.database.transaction().execute(async (transaction) => {
     const previous = await lockPurchase(transaction, row);
     if (previous && previous.verifiedAt > verifiedAt) return previous.userId;
-    const ownerId = await findOwnerId(transaction, purchase, previous?.userId ?? claimantId);
-    if (!ownerId) return undefined;
+    const userId = await findOwnerId(transaction, purchase, previous?.userId ?? claimantId);
+    if (!userId) return undefined;
 
-    await upsertPurchase(transaction, { ...row, userId: ownerId });
-    await addExtraLiveSeconds(transaction, ownerId, row.creditedSeconds - (previous?.creditedSeconds ?? 0));
-    // An App Store subscription changes owner when it is bought again from another account.
-    for (const userId of purchase.subscription ? new Set([ownerId, previous?.userId ?? ownerId]) : []) {
-      await lockUser(transaction, userId);
-      await replaceSubscription(transaction, userId, await findLongestSubscription(transaction, userId));
-    }
-    return ownerId;
+    const replaced = replacedId ? await lockPurchase(transaction, { store, id: replacedId }) : undefined;
+    if (replaced) await expirePurchase(transaction, replaced);
+    await upsertPurchase(transaction, { ...row, userId });
+    await addExtraLiveSeconds(transaction, userId, row.creditedSeconds - (previous?.creditedSeconds ?? 0));
+    // A subscription changes owner when it is bought again from another account.
+    if (purchase.subscription) await updateSubscriptions(transaction, [userId, previous?.userId, replaced?.userId]);
+    return userId;
   });
+  if (ownerId) await acknowledgePurchase(dependencies, purchase);
+  return ownerId;
 }
 
 export async function recordPurchase(dependencies: Dependencies, userId: string, receipt: Receipt): Promise<void> {
