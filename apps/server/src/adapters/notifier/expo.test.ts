@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { FAILING_RESPONDERS, respondWithJson, startHttpStub } from '../../../test/httpStub';
 import { createLogger } from '../../logger';
 import { createExpoNotifier } from './expo';
@@ -13,6 +13,25 @@ it('sends at most 100 messages a request', async () => {
   await createExpoNotifier({ url, logger }).sendMessages(createMessages(250));
 
   expect(requests.map(({ body }) => JSON.parse(body).length).sort()).toEqual([100, 100, 50]);
+});
+
+it("asks for immediate delivery, with a sound, on the app's Android channel", async () => {
+  const { url, requests } = await startHttpStub(respondWithJson({ data: [] }));
+
+  await createExpoNotifier({ url, logger }).sendMessages(createMessages(1));
+
+  expect(JSON.parse(requests[0].body)).toMatchObject([{ priority: 'high', sound: 'default', channelId: 'default' }]);
+});
+
+it('logs a ticket that reports missing credentials', async () => {
+  const { url } = await startHttpStub(
+    respondWithJson({ data: [{ status: 'error', details: { error: 'InvalidCredentials' } }] }),
+  );
+  const warn = vi.fn();
+
+  await createExpoNotifier({ url, logger: { warn } }).sendMessages(createMessages(1));
+
+  expect(warn).toHaveBeenCalledWith({ errorCode: 'InvalidCredentials' }, 'push messages refused');
 });
 
 it('returns the tokens of devices that are not registered', async () => {

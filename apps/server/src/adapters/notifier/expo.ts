@@ -2,10 +2,15 @@ import { ofetch } from 'ofetch';
 import type { Logger } from 'pino';
 import * as v from 'valibot';
 import type { Notifier, PushMessage } from './notifier';
+import { createThrottle } from './throttle';
 
 const BATCH_SIZE = 100;
 /** As in Expo's own server SDK. */
 const MAX_CONNECTION_COUNT = 6;
+/** Expo refuses more than 600 a second for a project, and a refused message is not retried. */
+const MAX_MESSAGES_PER_SECOND = 500;
+/** Without these, a sleeping Android phone delays the message, it misses the app's channel, and iOS is silent. */
+const DELIVERY_OPTIONS = { priority: 'high', channelId: 'default', sound: 'default' };
 
 /** One ticket for each message, in order. */
 const responseSchema = v.object({
@@ -20,19 +25,28 @@ interface ExpoNotifierOptions {
 }
 
 export function createExpoNotifier({ url, accessToken, logger, timeoutMs = 10_000 }: ExpoNotifierOptions): Notifier {
+  const waitForCapacity = createThrottle(MAX_MESSAGES_PER_SECOND);
+
   async function sendBatch(messages: PushMessage[]): Promise<string[]> {
+    await waitForCapacity(messages.length);
     try {
       const response = await ofetch(url, {
         method: 'POST',
         headers: accessToken ? { authorization: `Bearer ${accessToken}` } : {},
-        body: messages.map(({ token, title, body, href }) => ({ to: token, title, body, data: { href } })),
+        body: messages.map(({ token, title, body, href }) => ({
+          ...DELIVERY_OPTIONS,
+          to: token,
+          title,
+          body,
+          data: { href },
+        })),
         retry: 0,
         signal: AbortSignal.timeout(timeoutMs),
       });
-      const tickets = v.parse(responseSchema, response).data;
-      return messages
-        .filter((_, index) => tickets[index]?.details?.error === 'DeviceNotRegistered')
-        .map(({ token }) => token);
+      const errorCodes = v.parse(responseSchema, response).data.map(({ details }) => details?.error);
+      const errorCode = errorCodes.find((code) => code && code !== 'DeviceNotRegistered');
+      if (errorCode) logger.warn({ errorCode }, 'push messages refused');
+      return messages.filter((_, index) => errorCodes[index] === 'DeviceNotRegistered').map(({ token }) => token);
     } catch (err) {
       logger.warn({ err }, 'push messages dropped');
       return [];
