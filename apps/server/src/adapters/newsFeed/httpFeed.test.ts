@@ -53,7 +53,18 @@ it('fetches a feed', async () => {
   expect(await createHttpFeed(url).fetchStories()).toMatchObject([{ summary: 'El niño está aquí.' }]);
 });
 
-it('fails on a feed that is not UTF-8, and garbles no word', async () => {
+it.each([
+  ['its XML declaration', '<?xml version="1.0" encoding="ISO-8859-1"?>', 'text/xml'],
+  ['its Content-Type', '', 'text/xml; charset=ISO-8859-1'],
+])('reads a Latin-1 feed by %s', async (_, declaration, contentType) => {
+  const { url } = await startHttpStub((response) =>
+    response.writeHead(200, { 'content-type': contentType }).end(declaration + buildRss(), 'latin1'),
+  );
+
+  expect(await createHttpFeed(url).fetchStories()).toMatchObject([{ summary: 'El niño está aquí.' }]);
+});
+
+it('fails on a Latin-1 feed that names no encoding, and garbles no word', async () => {
   const { url } = await startHttpStub((response) => response.end(buildRss(), 'latin1'));
 
   await expect(createHttpFeed(url).fetchStories()).rejects.toThrow('utf-8');

@@ -60,16 +60,25 @@ export function parseStories(xml: string, feedUrl: string): FeedStory[] {
   });
 }
 
+/** The Content-Type header wins over the XML declaration, and UTF-8 is the default. */
+function decodeXml(bytes: Buffer, contentType: string | null): string {
+  const encoding =
+    contentType?.match(/charset="?([\w-]+)/i)?.[1] ??
+    bytes.toString('latin1').match(/^\s*<\?xml[^>]*encoding=["']([\w-]+)/)?.[1];
+  return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+}
+
 export function createHttpFeed(url: string, timeoutMs: number = 20_000): NewsFeed {
   return {
     name: new URL(url).host,
     async fetchStories() {
-      const bytes = await ofetch(url, {
-        responseType: 'arrayBuffer',
+      const response = await ofetch.raw(url, {
+        responseType: 'stream',
         retry: 0,
         signal: AbortSignal.timeout(timeoutMs),
       });
-      return parseStories(new TextDecoder('utf-8', { fatal: true }).decode(bytes), url);
+      const bytes = Buffer.from(await response.arrayBuffer());
+      return parseStories(decodeXml(bytes, response.headers.get('content-type')), url);
     },
   };
 }
