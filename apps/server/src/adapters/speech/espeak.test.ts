@@ -17,6 +17,10 @@ it('speaks ten words in two to six seconds', async () => {
   expect(audio.length / BYTES_PER_SECOND).toSatisfy((seconds) => seconds > 2 && seconds < 6);
 });
 
+it('returns no audio after an abort', async () => {
+  await expect(speech.synthesizeSpeech('Hola', AbortSignal.abort())).rejects.toThrow('aborted');
+});
+
 it('removes markup and emoji', () => {
   expect(removeUnspeakableText('**¡Hola!** 👋🏽 <break time="60s"/> [[a]] ¿Qué tal?')).toBe('¡Hola! a ¿Qué tal?');
 });

@@ -9,5 +9,12 @@ export function createEspeakSpeech(): Speech {
     maxThreads: 2,
     idleTimeout: 60_000,
   });
-  return { synthesizeSpeech: (text, signal) => pool.run(removeUnspeakableText(text), { signal }) };
+  return {
+    async synthesizeSpeech(text, signal) {
+      // Piscina aborts a task by ending its worker, and the next sentence would wait for eSpeak NG to load again.
+      const audio = await pool.run(removeUnspeakableText(text));
+      signal?.throwIfAborted();
+      return audio;
+    },
+  };
 }
