@@ -8,8 +8,13 @@ export function readJson(response: Response): Promise<unknown> {
   return response.json();
 }
 
+/** When the connection drops, Expo's fetch on Android resolves with the bytes that had arrived. */
 export async function readBytes(response: Response): Promise<Uint8Array> {
-  return new Uint8Array(await response.arrayBuffer());
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  const contentLength = Number(response.headers.get('content-length'));
+  if (bytes.length < contentLength && !response.headers.has('content-encoding'))
+    throw new Error(`Content-Length is ${contentLength}, received ${bytes.length} bytes`);
+  return bytes;
 }
 
 /** Calls onValue for each line as soon as it has arrived whole. */
