@@ -22,9 +22,17 @@ function isAcknowledged(purchase: Iap.Purchase): boolean {
   return 'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid === true;
 }
 
+/** A pending transaction can have its id as purchaseToken. The history has the signed one that the server verifies. */
+async function listUnfinishedTransactions(): Promise<Iap.Purchase[]> {
+  const pendingIds = (await Iap.getPendingTransactionsIOS()).map(({ id }) => id);
+  if (pendingIds.length === 0) return [];
+  const history = await Iap.getAvailablePurchases({ onlyIncludeActiveItemsIOS: false });
+  return history.filter(({ id }) => pendingIds.includes(id));
+}
+
 async function listUnfinishedPurchases(): Promise<StorePurchase[]> {
   await Iap.initConnection();
-  const purchases = await (Platform.OS === 'ios' ? Iap.getPendingTransactionsIOS() : Iap.getAvailablePurchases());
+  const purchases = await (Platform.OS === 'ios' ? listUnfinishedTransactions() : Iap.getAvailablePurchases());
   return purchases.filter((purchase) => isPaid(purchase) && !isAcknowledged(purchase)).map(toStorePurchase);
 }
 
