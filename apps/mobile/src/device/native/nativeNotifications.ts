@@ -1,7 +1,7 @@
 import * as ExpoNotifications from 'expo-notifications';
 import type { Notifications } from '../notifications';
 
-/** Also named in app.json, as the channel of a message that names none. */
+/** The server's messages and app.json name it too. */
 const ANDROID_CHANNEL_ID = 'default';
 
 export function createNativeNotifications(): Notifications {

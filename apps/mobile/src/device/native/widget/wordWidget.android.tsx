@@ -27,13 +27,16 @@ function renderContent({ title, word, meaning, example, url }: WidgetContent, pa
       }}
     >
       <TextWidget text={title} style={{ fontSize: 12, fontWeight: '600', color: colors.accent }} />
-      <TextWidget text={word} style={{ fontSize: 24, fontFamily: 'serif', fontWeight: '600', color: colors.text }} />
+      <TextWidget
+        text={word}
+        style={{ fontSize: 24, fontFamily: 'Literata_600SemiBold', fontWeight: '600', color: colors.text }}
+      />
       <TextWidget text={meaning} maxLines={1} truncate="END" style={{ fontSize: 14, color: colors.muted }} />
       <TextWidget
         text={example}
         maxLines={2}
         truncate="END"
-        style={{ fontSize: 15, fontFamily: 'serif', color: colors.text, marginTop: spacing.xs }}
+        style={{ fontSize: 15, fontFamily: 'Literata_400Regular', color: colors.text, marginTop: spacing.xs }}
       />
     </FlexWidget>
   );
