@@ -20,7 +20,8 @@ export async function startRecordingSession(): Promise<void> {
     iosMode: 'default',
     iosOptions: ['defaultToSpeaker', 'allowBluetoothHFP'],
   });
-  AudioManager.observeAudioInterruptions(true);
+  // On Android this audio focus silences notification sounds, and lets the learner's music resume afterwards.
+  AudioManager.observeAudioInterruptions('gainTransientExclusive');
   await AudioManager.setAudioSessionActivity(true);
 }
 

@@ -2,6 +2,7 @@ import { SAMPLE_RATE } from '@coach/contract';
 import { AudioManager, AudioRecorder } from 'react-native-audio-api';
 import type { CaptureListeners, Microphone } from '../microphone';
 import { endRecordingSession, startRecordingSession } from './audioSession';
+import { createTaskQueue } from './taskQueue';
 
 /** A preference: the device may give another rate and length. */
 const BUFFER_OPTIONS = { sampleRate: SAMPLE_RATE, bufferLength: SAMPLE_RATE / 20, channelCount: 1 };
@@ -31,14 +32,10 @@ async function runCapture({ onSamples, onInterruption }: CaptureListeners, signa
 }
 
 export function createNativeMicrophone(): Microphone {
-  let previousCapture = Promise.resolve();
+  // The previous capture must release the audio session before the next one takes it.
+  const enqueueTask = createTaskQueue();
   return {
     requestPermission: async () => (await AudioManager.requestRecordingPermissions()) === 'Granted',
-    captureAudio(listeners, signal) {
-      // The previous capture must release the audio session before this one takes it.
-      const capture = previousCapture.then(() => runCapture(listeners, signal));
-      previousCapture = capture.catch(() => undefined);
-      return capture;
-    },
+    captureAudio: (listeners, signal) => enqueueTask(() => runCapture(listeners, signal)),
   };
 }

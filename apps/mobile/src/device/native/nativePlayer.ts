@@ -1,7 +1,9 @@
 import * as Speech from 'expo-speech';
-import { AudioContext } from 'react-native-audio-api';
+import { AppState } from 'react-native';
+import { AudioContext, type AudioBuffer } from 'react-native-audio-api';
 import type { PlaybackOptions, Player } from '../player';
 import { selectPlaybackSession } from './audioSession';
+import { createTaskQueue } from './taskQueue';
 
 /** Prefers Spain, then quality. The "eloquence" voices of iOS are robotic. */
 function rankVoice({ identifier, language, quality }: Speech.Voice): number {
@@ -10,7 +12,8 @@ function rankVoice({ identifier, language, quality }: Speech.Voice): number {
 }
 
 async function findSpanishVoice(): Promise<string | undefined> {
-  const voices = await Speech.getAvailableVoicesAsync();
+  // Android rejects when its speech engine gives no list.
+  const voices = await Speech.getAvailableVoicesAsync().catch(() => []);
   return voices
     .filter(({ identifier, language }) => /^es\b/.test(language) && !identifier.endsWith('-network'))
     .sort((a, b) => rankVoice(b) - rankVoice(a))[0]?.identifier;
@@ -26,27 +29,61 @@ function speakText(text: string, voice: string, { rate, signal }: PlaybackOption
   }).finally(() => signal.removeEventListener('abort', stopSpeech));
 }
 
-async function playClip(encodedAudio: Uint8Array, { rate, signal }: PlaybackOptions): Promise<void> {
-  selectPlaybackSession();
-  const context = new AudioContext();
+/** Each AudioContext starts a JavaScript runtime of its own, so one is reused for as long as it works. */
+async function resumeContext(context: AudioContext | undefined): Promise<AudioContext> {
+  if (!context) return new AudioContext();
   try {
-    const source = context.createBufferSource({ pitchCorrection: rate !== 1 });
-    source.buffer = await context.decodeAudioData(encodedAudio.slice().buffer);
-    if (signal.aborted) return;
-
-    source.playbackRate.value = rate;
-    source.connect(context.destination);
-    await new Promise((resolve) => {
-      source.onEnded = resolve;
-      signal.addEventListener('abort', resolve);
-      source.start();
-    });
-  } finally {
+    await context.resume();
+    return context;
+  } catch {
+    // Android disconnects a suspended stream when the output changes, as when headphones are plugged in.
     await context.close();
+    return new AudioContext();
   }
+}
+
+async function playBuffer(
+  context: AudioContext,
+  buffer: AudioBuffer,
+  { rate, signal }: PlaybackOptions,
+): Promise<void> {
+  if (signal.aborted) return;
+  const source = context.createBufferSource({ pitchCorrection: rate !== 1 });
+  source.buffer = buffer;
+  source.playbackRate.value = rate;
+  source.connect(context.destination);
+  await new Promise((resolve) => {
+    source.onEnded = resolve;
+    signal.addEventListener('abort', resolve);
+    source.start();
+  });
+  source.onEnded = null;
+  source.stop();
+  source.disconnect();
 }
 
 export function createNativePlayer(): Player {
   let voiceId: string | undefined;
-  return { findSpanishVoice: async () => (voiceId ??= await findSpanishVoice()), speakText, playClip };
+  // While the app is away a voice can be removed or the engine shut down, and Speech.speak would never call back.
+  AppState.addEventListener('change', () => (voiceId = undefined));
+
+  let context: AudioContext | undefined;
+  // The previous clip must suspend the context before the next one resumes it.
+  const enqueueTask = createTaskQueue();
+
+  async function playClip(encodedAudio: Uint8Array, options: PlaybackOptions): Promise<void> {
+    selectPlaybackSession();
+    context = await resumeContext(context);
+    try {
+      await playBuffer(context, await context.decodeAudioData(encodedAudio.slice().buffer), options);
+    } finally {
+      await context.suspend();
+    }
+  }
+
+  return {
+    findSpanishVoice: async () => (voiceId ??= await findSpanishVoice()),
+    speakText,
+    playClip: (encodedAudio, options) => enqueueTask(() => playClip(encodedAudio, options)),
+  };
 }
