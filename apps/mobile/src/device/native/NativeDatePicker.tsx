@@ -1,8 +1,8 @@
 import { formatLocalDate } from '@coach/domain';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import type { DatePickerProps, PickerProps } from '../device';
 
@@ -11,21 +11,42 @@ interface SystemPickerProps extends PickerProps<Date> {
   minimumDate?: Date;
 }
 
-/** Wheels on iOS. On Android it is a dialog that opens on mount and closes with the choice. */
-function SystemPicker({ label, onChange, onClose, ...props }: SystemPickerProps): ReactElement {
-  const isDialog = Platform.OS === 'android';
+function WheelPicker({ label, mode, value, minimumDate, onChange }: SystemPickerProps): ReactElement {
   return (
     <DateTimePicker
-      {...props}
       accessibilityLabel={label}
-      display={isDialog ? 'default' : 'spinner'}
-      onDismiss={onClose}
-      onValueChange={(_event, date) => {
-        if (isDialog) onClose();
-        onChange(date);
-      }}
+      display="spinner"
+      mode={mode}
+      value={value}
+      minimumDate={minimumDate}
+      onValueChange={(_event, date) => onChange(date)}
     />
   );
+}
+
+/** Opens on mount. The library's component would open it again on each render, which resets the selection. */
+function DialogPicker({ mode, value, minimumDate, onChange, onClose }: SystemPickerProps): null {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      minimumDate,
+      onDismiss: onClose,
+      onValueChange(_event, date) {
+        onClose();
+        onChange(date);
+      },
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
+}
+
+function SystemPicker(props: SystemPickerProps): ReactElement {
+  return Platform.OS === 'android' ? <DialogPicker {...props} /> : <WheelPicker {...props} />;
 }
 
 export function NativeDatePicker({ value, minimumDate, onChange, ...props }: DatePickerProps): ReactElement {
