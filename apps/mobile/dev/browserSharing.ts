@@ -1,11 +1,14 @@
 import type { Sharing } from '@/device/sharing';
 
+function downloadBlob(name: string, blob: Blob): void {
+  const href = URL.createObjectURL(blob);
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  URL.revokeObjectURL(href);
+}
+
 /** Downloads the file in place of sharing it. */
 export const browserSharing: Sharing = {
-  async shareFile({ name, mimeType, chunks }) {
-    const href = URL.createObjectURL(new Blob([...chunks], { type: mimeType }));
-    Object.assign(document.createElement('a'), { href, download: name }).click();
-    URL.revokeObjectURL(href);
-  },
+  shareFile: async ({ name, mimeType, chunks }) => downloadBlob(name, new Blob([...chunks], { type: mimeType })),
+  shareRemoteFile: async ({ name, downloadBytes }) => downloadBlob(name, new Blob([(await downloadBytes()).slice()])),
   deleteSharedFiles: () => undefined,
 };

@@ -67,6 +67,8 @@ export function createTestDevice(overrides = {}) {
     notifications: createFakeNotifications(),
     sharing: {
       shareFile: async ({ name, chunks }) => void sharedFiles.push({ name, text: [...chunks].join('') }),
+      shareRemoteFile: async ({ name, downloadBytes }) =>
+        void sharedFiles.push({ name, text: Buffer.from(await downloadBytes()).toString() }),
       deleteSharedFiles: () => void sharedFiles.splice(0),
     },
     updateWidget: jest.fn(async () => undefined),

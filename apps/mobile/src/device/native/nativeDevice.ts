@@ -1,19 +1,19 @@
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
 import { deleteDatabaseSync, openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
-import { getLocales, getTimeZone } from 'react-native-localize';
+import { getLocales } from 'react-native-localize';
 import type { SqlDatabase } from '../database';
 import type { Device, HapticKind, Keychain } from '../device';
 import { nativeBilling } from './nativeBilling';
+import { nativeClock } from './nativeClock';
 import { NativeDatePicker, NativeTimePicker } from './NativeDatePicker';
-import { sharePdf } from './nativeDocuments';
 import { createNativeMicrophone } from './nativeMicrophone';
+import { NativeWebSocket, subscribeToNetwork } from './nativeNetwork';
 import { createNativeNotifications } from './nativeNotifications';
 import { pickPhoto } from './nativePhotos';
 import { createNativePlayer } from './nativePlayer';
-import { nativeSharing } from './nativeSharing';
+import { nativeSharing, sharePdf } from './nativeSharing';
 import { registerWordWidget } from './widget/wordWidget';
 
 // iOS can launch the app while the phone is locked, when the default accessibility makes a read fail.
@@ -48,14 +48,6 @@ function openDatabase(fileName: string): SqlDatabase {
   };
 }
 
-function subscribeToNetwork(listener: (isOnline: boolean) => void): () => void {
-  // isInternetReachable is false on a school network that blocks Android's connectivity check.
-  const reportState = ({ isConnected }: NetworkState): void => listener(isConnected ?? true);
-  getNetworkStateAsync().then(reportState, () => listener(true));
-  const subscription = addNetworkStateListener(reportState);
-  return () => subscription.remove();
-}
-
 function playHaptic(kind: HapticKind): void {
   if (kind === 'selection') void selectionAsync();
   else void notificationAsync(kind === 'success' ? NotificationFeedbackType.Success : NotificationFeedbackType.Error);
@@ -68,8 +60,8 @@ export function createNativeDevice(): Device {
   return {
     apiUrl,
     fetch,
-    WebSocket,
-    clock: { now: () => new Date(), getTimeZone },
+    WebSocket: NativeWebSocket,
+    clock: nativeClock,
     createId: randomUUID,
     listLanguageCodes: () => getLocales().map(({ languageCode }) => languageCode),
     keychain,

@@ -1,4 +1,4 @@
-import type { ClassResource, LearnerClass } from '@coach/contract';
+import { endpoints, type ClassResource, type LearnerClass } from '@coach/contract';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -6,22 +6,24 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { RequestError } from '@/api/RequestStatus';
 import { useApi } from '@/api/useApi';
+import { useDevice } from '@/device/useDevice';
 import { EmptyState } from '@/ui/EmptyState';
 import { Row } from '@/ui/Row';
 import { List } from '@/ui/Screen';
-import { openResourceFile } from './openResourceFile';
 
 const KIND_ICONS = { link: 'link-variant', file: 'file-outline', wordList: 'format-list-bulleted' } as const;
 
 function ResourceRow({ classId, resource }: { classId: string; resource: ClassResource }): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
+  const { sharing } = useDevice();
   const { id, title, summary } = resource;
+  const downloadBytes = (): Promise<Uint8Array> => api.download(endpoints.getResourceFile, { classId, id });
   const opening = useMutation({
     async mutationFn() {
       if (summary.kind === 'wordList') router.push(`/class/${classId}/list/${id}`);
       if (summary.kind === 'link') await Linking.openURL(summary.url);
-      if (summary.kind === 'file') await openResourceFile(api, { classId, id }, summary.fileName);
+      if (summary.kind === 'file') await sharing.shareRemoteFile({ id, name: summary.fileName, downloadBytes });
     },
   });
 
