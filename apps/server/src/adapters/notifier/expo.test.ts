@@ -23,6 +23,15 @@ it("asks for immediate delivery, with a sound, on the app's Android channel", as
   expect(JSON.parse(requests[0].body)).toMatchObject([{ priority: 'high', sound: 'default', channelId: 'default' }]);
 });
 
+it('cuts a long body at a whole character', async () => {
+  const { url, requests } = await startHttpStub(respondWithJson({ data: [] }));
+  const message = { token: 'token', title: 'Title', body: `a${'🎉'.repeat(999)}`, href: '/' };
+
+  await createExpoNotifier({ url, logger }).sendMessages([message]);
+
+  expect(JSON.parse(requests[0].body)).toMatchObject([{ body: `a${'🎉'.repeat(299)}` }]);
+});
+
 it('logs a ticket that reports missing credentials', async () => {
   const { url } = await startHttpStub(
     respondWithJson({ data: [{ status: 'error', details: { error: 'InvalidCredentials' } }] }),

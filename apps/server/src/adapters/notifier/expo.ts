@@ -12,6 +12,9 @@ const MAX_MESSAGES_PER_SECOND = 500;
 /** Without these, a sleeping Android phone delays the message, it misses the app's channel, and iOS is silent. */
 const DELIVERY_OPTIONS = { priority: 'high', channelId: 'default', sound: 'default' };
 
+/** Keeps a message under the 4,096 bytes that APNs and FCM accept. */
+const MAX_BODY_LENGTH = 300;
+
 /** One ticket for each message, in order. */
 const responseSchema = v.object({
   data: v.array(v.object({ details: v.optional(v.object({ error: v.optional(v.string()) })) })),
@@ -24,6 +27,10 @@ interface ExpoNotifierOptions {
   timeoutMs?: number;
 }
 
+function toExpoMessage({ token, title, body, href }: PushMessage): object {
+  return { ...DELIVERY_OPTIONS, to: token, title, body: [...body].slice(0, MAX_BODY_LENGTH).join(''), data: { href } };
+}
+
 export function createExpoNotifier({ url, accessToken, logger, timeoutMs = 10_000 }: ExpoNotifierOptions): Notifier {
   const waitForCapacity = createThrottle(MAX_MESSAGES_PER_SECOND);
 
@@ -33,13 +40,7 @@ export function createExpoNotifier({ url, accessToken, logger, timeoutMs = 10_00
       const response = await ofetch(url, {
         method: 'POST',
         headers: accessToken ? { authorization: `Bearer ${accessToken}` } : {},
-        body: messages.map(({ token, title, body, href }) => ({
-          ...DELIVERY_OPTIONS,
-          to: token,
-          title,
-          body,
-          data: { href },
-        })),
+        body: messages.map(toExpoMessage),
         retry: 0,
         signal: AbortSignal.timeout(timeoutMs),
       });
