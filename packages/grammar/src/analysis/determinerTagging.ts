@@ -7,6 +7,7 @@ import {
   followsCopula,
   followsSubjectPronoun,
   isLikelyNoun,
+  precedesClauseVerb,
   PREVERBAL_ADVERBS,
 } from './taggingCues';
 import { isDelimiter, type Tag, type Token } from './token';
@@ -27,6 +28,7 @@ function isObjectClitic(token: Token, article: Nominal): boolean {
   if (next.entry.determiner) return false;
   if (!canBeNominal(next)) return true;
   if (previous.tag === 'determiner' || isOnlyFinite(next.next)) return false;
+  if (previous.tag === 'boundary' && next.entry.isListed && precedesClauseVerb(next)) return false;
   if (!next.entry.isListed && next.entry.frequency !== 'rare' && !agreesWithNominal(article, next)) return true;
   if (previous.tag === 'verb') return false;
   if (previous.word === 'no' || followsSubjectPronoun(token)) return true;
@@ -38,12 +40,15 @@ function isObjectClitic(token: Token, article: Nominal): boolean {
   return PREVERBAL_ADVERBS.has(previous.word) || !agreesWithNominal(article, next);
 }
 
+function isPlainNoun(token: Token): boolean {
+  return isLikelyNoun(token) && !token.entry.adjective && !ADVERB_HOMOGRAPHS.has(token.word);
+}
+
 /** muchas más cosas, mucha buena gente */
 function quantifiesModifiedNoun(token: Token): boolean {
   const { word, next } = token;
   if (!word.startsWith('much') || !/^(más|buen[oa]?s?|nuev[oa]s?|diferentes)$/.test(next.word)) return false;
-  const head = next.next;
-  return isLikelyNoun(head) && !head.entry.adjective && !ADVERB_HOMOGRAPHS.has(head.word) && !followsCopula(token);
+  return isPlainNoun(next.next) && !followsCopula(token);
 }
 
 /** trabajo mucho, poco amable, mucho mayor */
@@ -74,12 +79,20 @@ export function tagDeterminer(token: Token, determiner: Nominal): Tag {
   const { word, previous, next } = token;
   if (ARTICLES_OR_CLITICS.has(word)) return isObjectClitic(token, determiner) ? 'clitic' : 'determiner';
   if (word === 'un' && /^(poco|poquito|tanto)$/.test(next.word) && next.next.word !== 'de') return 'adverb';
+  if (word === 'un' && /^poc(a|os|as)$/.test(next.word) && !isLikelyNoun(next.next)) return 'adverb';
   if (BOUND_DETERMINERS.has(word) || quantifiesModifiedNoun(token)) return 'determiner';
   if (previous.word === 'un' && ADVERBIAL_QUANTIFIERS.has(word)) {
     return previous.tag === 'adverb' ? 'adverb' : 'pronoun';
   }
   if (isAdverbialQuantifier(token)) return 'adverb';
   if (isPronounBeforeModifier(token)) return 'pronoun';
+  if (
+    next.word === 'muy' &&
+    next.next.entry.adjective &&
+    isPlainNoun(next.next.next) &&
+    !next.next.next.entry.hasCoreVerb
+  )
+    return 'determiner';
 
   if (next.entry.determiner || next.entry.wordClass === 'numeral' || next.tag === 'numeral') return 'determiner';
   if (next.tag === 'name' || (next.kind === 'word' && next.entry.frequency === 'unknown')) return 'determiner';

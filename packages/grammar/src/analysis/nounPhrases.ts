@@ -8,6 +8,7 @@ import {
 import { type Features, type Gender } from '../lexicon/inflection';
 import { createWordSet } from '../text/wordLists';
 import { findAfter, findBefore, getLemma, getNominal, type Token } from './token';
+import { hasTense } from './verbs';
 
 export interface NounPhrase {
   first: Token;
@@ -23,6 +24,10 @@ const INTENSIFIERS = createWordSet(
   'realmente totalmente completamente extremadamente increíblemente absolutamente relativamente verdaderamente',
 );
 const COORDINATORS = createWordSet('y e o u ni pero');
+/** These follow a noun as an adjective does: la costa oeste. */
+const COMPASS_POINTS = createWordSet('norte sur oeste');
+/** What "el parte", a report, is about. */
+const REPORT_TOPICS = createWordSet('tiempo guerra accidente baja alta lesiones incidencias trabajo noticias');
 const MAX_MODIFIER_COUNT = 5;
 
 export function isCoordinator(token: Token): boolean {
@@ -80,15 +85,22 @@ export function findPhraseStart(head: Token): Token {
 function isInsideAdjectivePhrase(token: Token): boolean {
   const { tag, word, previous, next } = token;
   if (tag === 'adjective') return true;
-  const precedesAdjective = next.tag === 'adjective' || DEGREE_ADVERBS.has(next.word);
+  const precedesAdjective = next.tag === 'adjective' || DEGREE_ADVERBS.has(next.word) || next.word === 'bien';
   const isDegree = DEGREE_ADVERBS.has(word) || (tag === 'adverb' && (word === 'un' || INTENSIFIERS.has(word)));
-  return precedesAdjective && (isDegree || (isCoordinator(token) && previous.tag === 'adjective'));
+  const isManner = /^(bien|mal|recién)$/.test(word) && hasTense(next, 'pastParticiple');
+  const separatesList = word === ',' && /^[ye]$/.test(next.next.word) && next.next.next.tag === 'adjective';
+  const joinsAdjectives = (isCoordinator(token) || separatesList) && previous.tag === 'adjective';
+  return precedesAdjective && (isDegree || isManner || joinsAdjectives);
 }
 
 /** Returns the noun phrase whose last token, adjectives included, is last. */
 export function findPhraseEndingAt(last: Token): NounPhrase | undefined {
   const head = last.tag === 'adjective' ? findBefore(last, (token) => !isInsideAdjectivePhrase(token)) : last;
+  if (COMPASS_POINTS.has(head.word) && head.previous.tag === 'noun') return findPhraseEndingAt(head.previous);
   if (head.tag === 'noun') return { head, first: findPhraseStart(head) };
+  // A year, a loanword or a name with no capital letter: la versión de 1990.
+  const isOpaque = head.tag === 'unknown' || head.tag === 'foreign' || head.kind === 'number';
+  if (isOpaque && head.previous.word === 'de') return { head, first: head };
   if (head.tag === 'pronoun') {
     return {
       head,
@@ -128,10 +140,9 @@ export function listPhraseChain(phrase: NounPhrase): NounPhrase[] {
 }
 
 /** Parte is masculine only as a report, and arte is masculine in the singular and feminine in the plural. */
-function getUsualGender({ word, previous, next }: Token): Gender | undefined {
+function getUsualGender({ word, next }: Token): Gender | undefined {
   if (word === 'parte' || word === 'partes') {
-    const hasTopic =
-      /^del?$/.test(next.word) && next.next.tag !== 'determiner' && !/^(todos|muchos|otros?)$/.test(previous.word);
+    const hasTopic = /^del?$/.test(next.word) && REPORT_TOPICS.has(next.next.word);
     return hasTopic || /^(médico|meteorológico|policial|oficial)/.test(next.word) ? undefined : 'feminine';
   }
   if (word === 'artes') return next.word === 'de' ? undefined : 'feminine';

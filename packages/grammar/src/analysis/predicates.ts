@@ -1,10 +1,17 @@
 import { REFLEXIVE_PRONOUNS } from '@coach/spanish';
 import type { Features } from '../lexicon/inflection';
 import { isPluralPerson, SUBJECT_PRONOUNS } from '../lexicon/pronouns';
-import { LIKING_VERBS, MODAL_VERBS, PARTITIVE_NOUNS, TIME_NOUNS } from '../lexicon/wordClasses';
+import {
+  EPICENE_NOUNS,
+  LIKING_VERBS,
+  MODAL_VERBS,
+  PARTITIVE_NOUNS,
+  PERSONAL_ADJECTIVES,
+  TIME_NOUNS,
+} from '../lexicon/wordClasses';
 import { createWordMap, createWordSet } from '../text/wordLists';
 import { findHeadNoun, findPhraseEndingAt, isCoordinator } from './nounPhrases';
-import { describePhrase, findAntecedent, findSubject } from './subjects';
+import { describePhrase, findAntecedent, findPreverbalPhrase, findSubject } from './subjects';
 import {
   findAfter,
   findBefore,
@@ -35,10 +42,13 @@ const COPULAS = createWordSet('ser estar parecer quedar resultar permanecer');
 const REFLEXIVE_COPULAS = createWordSet('sentir poner volver ver hacer encontrar mantener');
 /** Verbs that share their subject with an infinitive after this preposition. */
 const INFINITIVE_LINKS = createWordMap('empezar:a comenzar:a llegar:a volver:a aprender:a tratar:de dejar:de');
-/** These have no impersonal use, unlike the adjective in "es divertido". */
-const PERSONAL_ADJECTIVES = createWordSet(`
-  contento enfermo enojado enfadado emocionado preocupado enamorado casado soltero orgulloso nervioso simpático
-  antipático tímido guapo cariñoso trabajador perezoso talentoso`);
+/** Verbs that are often followed by the state of their subject. */
+const STATE_VERBS = createWordSet(
+  'vivir llegar regresar volver salir venir entrar terminar acabar seguir andar nacer sentir',
+);
+const MOOD_ADJECTIVES = createWordSet(
+  'feliz triste cansado agotado mareado asustado entusiasmado satisfecho tranquilo borracho herido mojado cómodo',
+);
 const REFERRING_TAGS = createWordSet('noun name pronoun clitic unknown');
 
 function isCopula(verb: Token): boolean {
@@ -51,14 +61,26 @@ function isCopula(verb: Token): boolean {
 export function isInsidePredicate(token: Token): boolean {
   const isSeparator = token.word === ',' || isCoordinator(token);
   const followsAdjective = token.previous.tag === 'adjective' || (token.previous.word === ',' && token.word !== ',');
-  return token.tag === 'adverb' || token.tag === 'adjective' || (isSeparator && followsAdjective);
+  return (
+    token.tag === 'adverb' || token.tag === 'adjective' || token.word === 'ni' || (isSeparator && followsAdjective)
+  );
+}
+
+/** llegó cansada, viven felices. With an object, the adjective may describe that instead: la sentí triste. */
+function isStateOfSubject(adjective: Token, verb: Token): boolean {
+  const lemma = getLemma(adjective);
+  if (!(PERSONAL_ADJECTIVES.has(lemma) || MOOD_ADJECTIVES.has(lemma)) || !isFormOfAny(verb, STATE_VERBS)) return false;
+  const hasPronoun =
+    (findConjugatedVerb(verb) ?? verb).previous.tag === 'clitic' || verb.entry.verbs[0]?.pronouns.length;
+  return (
+    !hasPronoun && adjective.next.tag !== 'determiner' && !(isFormOf(verb, 'sentir') && adjective.next.word === 'a')
+  );
 }
 
 /** Returns the verb that links adjective to a subject. */
 export function findCopula(adjective: Token): Token | undefined {
   const verb = findBefore(adjective, (token) => !isInsidePredicate(token));
-  const isWayOfLiving = isFormOf(verb, 'vivir') && /^(feliz|contento)$/.test(getLemma(adjective));
-  return isCopula(verb) || isWayOfLiving ? verb : undefined;
+  return isCopula(verb) || isStateOfSubject(adjective, verb) ? verb : undefined;
 }
 
 function findAfterPredicate(copula: Token): Token {
@@ -124,6 +146,22 @@ function findPostposedSubject(verb: Token): Controller | undefined {
   return endsClause ? describePhrase({ first, head }) : undefined;
 }
 
+/** la mayoría de las casas son viejas */
+function findPartitiveComplement(verb: Token): Controller | undefined {
+  const quantity = findPreverbalPhrase(verb);
+  if (
+    !quantity ||
+    quantity.isCoordinated ||
+    !/^(mayoría|mitad|resto|parte)$/.test(quantity.head.word) ||
+    quantity.head.next.word !== 'de'
+  )
+    return undefined;
+  const first = quantity.head.next.next;
+  const head = findHeadNoun(first);
+  const isOnlyNoun = head && !listTokens(head, verb).some(isCoordinator);
+  return isOnlyNoun && !EPICENE_NOUNS.has(getLemma(head)) ? describePhrase({ first, head }) : undefined;
+}
+
 /** Returns what a predicate of copula agrees with: its subject, or else the verb, which gives only the number. */
 export function findController(copula: Token): Controller | undefined {
   const verb = findGoverningVerb(copula);
@@ -135,7 +173,11 @@ export function findController(copula: Token): Controller | undefined {
   // An infinitive after the adjective is the subject: una cosa que es necesario hacer.
   const controller = isInfinitive(findAfterPredicate(copula))
     ? undefined
-    : (subject ?? findAntecedent(verb) ?? findImpliedSubject(verb) ?? findPostposedSubject(verb));
+    : (subject ??
+      findAntecedent(verb) ??
+      findImpliedSubject(verb) ??
+      findPostposedSubject(verb) ??
+      (number === 'plural' ? findPartitiveComplement(verb) : undefined));
   const hasPerson = verb.entry.verbs.some(
     (reading) => reading.person === (subject?.person ?? (number === 'plural' ? '3p' : '3s')),
   );

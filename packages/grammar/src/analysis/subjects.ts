@@ -1,9 +1,9 @@
 import type { PersonOrVos } from '@coach/spanish';
-import { ACCUSATIVE_CLITICS } from '../lexicon/functionWords';
+import { ACCUSATIVE_CLITICS, POSSESSIVES } from '../lexicon/functionWords';
 import type { Features } from '../lexicon/inflection';
 import { getGivenNameGender } from '../lexicon/names';
 import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
-import { PARTITIVE_NOUNS, TIME_NOUNS } from '../lexicon/wordClasses';
+import { PARTITIVE_NOUNS, PERSONAL_ADJECTIVES, QUALITY_PARTICIPLES, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import {
   findPhraseEndingAt,
@@ -24,7 +24,7 @@ import {
   skipAdverbsBefore,
   type Token,
 } from './token';
-import { findBeforeVerbGroup, findConjugatedVerb, isFiniteVerb, isFormOf } from './verbs';
+import { findBeforeVerbGroup, findConjugatedVerb, hasTense, isFiniteVerb, isFormOf, isFormOfAny } from './verbs';
 
 export interface Subject extends NounPhrase, Features {
   person: PersonOrVos;
@@ -40,6 +40,8 @@ const COMPARATIVES = createWordSet('más menos mejor peor mayor menor igual mism
 const CLAUSE_NOUNS = createWordSet(
   'pena lástima verdad cuenta hecho idea suerte razón manera forma modo sorpresa milagro',
 );
+/** These take no clause as their object, so que after their complement with "con" is a relative. */
+const COMPANION_VERBS = createWordSet('vivir trabajar viajar salir ir venir estar jugar cenar estudiar casar');
 const NEUTER_PRONOUNS = createWordSet('esto eso aquello');
 const PERSON_PRONOUNS = createWordSet('nadie alguien');
 const NON_SUBJECT_DETERMINERS = createWordSet('cuánto cuanto tanto cuyo');
@@ -53,7 +55,18 @@ function isComparativeQue(token: Token): boolean {
 }
 
 function opensClause(token: Token): boolean {
-  return isDelimiter(token) || (SUBORDINATORS.has(token.word) && !isComparativeQue(token));
+  // Learners leave out que after these: creo la casa es vieja.
+  const lacksQue = /^(creo|pienso)$/.test(token.word) && token.tag === 'verb';
+  return isDelimiter(token) || lacksQue || (SUBORDINATORS.has(token.word) && !isComparativeQue(token));
+}
+
+/** Whether the words before conjunction all belong to a main verb, so that a verb after it opens another clause. */
+function followsMainClause(conjunction: Token): boolean {
+  const endsScan = (token: Token): boolean => isFiniteVerb(token) || isDelimiter(token) || token.tag === 'conjunction';
+  const verb = findBefore(conjunction.previous.word === ',' ? conjunction.previous : conjunction, endsScan);
+  return (
+    isFiniteVerb(verb) && !existsBefore(verb, ({ word, tag }) => tag === 'conjunction' || word.startsWith('quien'))
+  );
 }
 
 /** Whether only adverbs or an introductory phrase (en verano, cada día) separate first from the start of a clause. */
@@ -66,7 +79,8 @@ export function startsClause(first: Token): boolean {
   if (!introduction || first.tag === 'noun' || first.tag === 'name') return false;
   const preposition = findPreposition(introduction);
   const isAdverbial = preposition !== undefined || TIME_NOUNS.has(getLemma(introduction.head));
-  return isAdverbial && opensClause(skipAdverbsBefore(preposition ?? introduction.first));
+  const opener = skipAdverbsBefore(preposition ?? introduction.first);
+  return isAdverbial && (opensClause(opener) || (opener.word === 'y' && followsMainClause(opener)));
 }
 
 /** Returns the phrase that governs the one ending at last, unless a preposition introduces it too. */
@@ -126,7 +140,9 @@ function resolveCoordination(subject: Subject): Subject | undefined {
 
   const followsClause = subject.first.tag !== 'noun' && existsBefore(conjunction, isFiniteVerb);
   const followsPredicate = ['adjective', 'verb', 'adverb'].includes(leftEnd.tag) && !findPhraseEndingAt(leftEnd);
-  return followsClause ? { ...subject, mayBeCoordinated: !followsPredicate } : undefined;
+  return followsClause
+    ? { ...subject, mayBeCoordinated: !followsPredicate && !followsMainClause(conjunction) }
+    : undefined;
 }
 
 /** Returns the phrase that is described by a relative clause ending at last: la fruta que compré ayer. */
@@ -144,12 +160,28 @@ function findPhraseBeforeRelativeClause(last: Token): NounPhrase | undefined {
     : undefined;
 }
 
+/** Returns the person that is named or described between two commas: mi tía, que vive en Lima, … */
+function findPhraseBeforeAside(closingComma: Token): NounPhrase | undefined {
+  const openingComma = findBefore(closingComma, isDelimiter);
+  if (closingComma.word !== ',' || openingComma.word !== ',') return undefined;
+  const isName = listTokens(openingComma.next, closingComma.previous).every(
+    ({ tag, word }) => tag === 'name' || word === 'y',
+  );
+  const phrase =
+    isName || /^(que|quien|quienes)$/.test(openingComma.next.word) ? findTopPhrase(openingComma.previous) : undefined;
+  return phrase?.first.tag === 'determiner' && isPersonNoun(phrase.head) ? phrase : undefined;
+}
+
 /** Returns the phrase before verb in subject position, even when the grammar gives it another role. */
 export function findPreverbalPhrase(verb: Token): Subject | undefined {
   const last = findBeforeVerbGroup(verb);
   // Hace opens a time phrase inside the relative clause: los libros que compré hace un año.
   const mayBeMainVerb = isFiniteVerb(verb) && !/^hac(e|ía)$/.test(verb.word);
-  const phrase = (mayBeMainVerb && findPhraseBeforeRelativeClause(last)) || findTopPhrase(last);
+  const isThirdPerson = verb.entry.verbs[0]?.person?.startsWith('3');
+  const phrase =
+    (mayBeMainVerb && findPhraseBeforeRelativeClause(last)) ||
+    (isThirdPerson && findPhraseBeforeAside(last)) ||
+    findTopPhrase(last);
   const subject = phrase && describePhrase(phrase);
   if (!subject) return undefined;
 
@@ -164,6 +196,10 @@ export function findPreverbalPhrase(verb: Token): Subject | undefined {
 function isDescribedPeriod(subject: Subject, verb: Token): boolean {
   if (!isFormOf(verb, 'ser') || getLemma(subject.head) === 'vez') return false;
   const predicate = skipAdverbsAfter(verb);
+  // The phrase may only date what is said of a person: esa noche fue detenido.
+  const lemma = getLemma(predicate);
+  const isPassive = hasTense(predicate, 'pastParticiple') && !QUALITY_PARTICIPLES.has(lemma) && lemma !== 'aburrido';
+  if (isPassive || PERSONAL_ADJECTIVES.has(lemma)) return false;
   const hasAgreeingAdjective =
     predicate.tag === 'adjective' &&
     getNominal(predicate)?.number === subject.number &&
@@ -181,7 +217,11 @@ export function findSubject(verb: Token): Subject | undefined {
     !subject.isHuman && verb.previous.tag === 'clitic' && ACCUSATIVE_CLITICS.has(verb.previous.word);
   const mayBeAdverbial =
     subject.head.word === 'gracias' || (TIME_NOUNS.has(lemma) && !isDescribedPeriod(subject, verb));
-  const isPartitive = PARTITIVE_NOUNS.has(lemma) && subject.number === 'singular' && lemma !== 'clase';
+  const isPartitive =
+    PARTITIVE_NOUNS.has(lemma) &&
+    subject.number === 'singular' &&
+    lemma !== 'clase' &&
+    !POSSESSIVES.has(subject.first.word);
   return mayBeFrontedObject || mayBeAdverbial || isPartitive ? undefined : subject;
 }
 
@@ -199,7 +239,10 @@ export function hasHumanSubject(verbForm: Token): boolean {
 export function findAntecedent(verb: Token): Subject | undefined {
   const relative = findBeforeVerbGroup(verb);
   const phrase = relative.word === 'que' ? findPhraseEndingAt(relative.previous) : undefined;
-  if (phrase?.head.tag !== 'noun' || findPreposition(phrase)) return undefined;
+  if (phrase?.head.tag !== 'noun') return undefined;
+  const preposition = findPreposition(phrase);
+  const isCompanion = preposition?.word === 'con' && isFormOfAny(preposition.previous, COMPANION_VERBS);
+  if (preposition && !isCompanion) return undefined;
   const lemma = getLemma(phrase.head);
   return CLAUSE_NOUNS.has(lemma) || TIME_NOUNS.has(lemma) ? undefined : describePhrase(phrase);
 }

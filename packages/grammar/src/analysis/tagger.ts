@@ -2,6 +2,7 @@ import { DEGREE_ADVERBS } from '../lexicon/functionWords';
 import { agreesWith, type Nominal } from '../lexicon/inflection';
 import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
 import { TIME_NOUNS } from '../lexicon/wordClasses';
+import { createWordSet } from '../text/wordLists';
 import { tagDeterminer } from './determinerTagging';
 import { findPhraseStart, findPreposition, getPhraseFeatures } from './nounPhrases';
 import {
@@ -13,8 +14,11 @@ import {
   isLikelyNoun,
   PREVERBAL_ADVERBS,
 } from './taggingCues';
-import { findBefore, getLemma, getNominal, isDelimiter, type Tag, type Token } from './token';
+import { existsBefore, findBefore, getLemma, getNominal, isDelimiter, type Tag, type Token } from './token';
 import { canBeFinite, hasTense, isFiniteVerb, isOnlyFinite, isPerfectParticiple } from './verbs';
+
+/** Nouns that modify another noun and look like a verb: los puntos clave. */
+const APPOSITIVE_NOUNS = createWordSet('clave estrella modelo piloto base sorpresa');
 
 /** Whether the clause of token already has a conjugated verb. */
 function followsClauseVerb(token: Token): boolean {
@@ -58,7 +62,7 @@ function isDisagreeingAdjective({ entry, previous, next }: Token): boolean {
 function isVerbInContext(token: Token): boolean {
   const { entry, previous, next } = token;
   if (previous.tag === 'clitic') return true;
-  if (previous.tag === 'determiner') return false;
+  if (previous.tag === 'determiner' || (previous.tag === 'noun' && APPOSITIVE_NOUNS.has(token.word))) return false;
   if (entry.verbs[0]?.infinitive === 'haber' && hasTense(next, 'pastParticiple') && next.word.endsWith('o'))
     return true;
   if (!entry.isListed && entry.hasCoreVerb) return previous.tag !== 'preposition';
@@ -87,7 +91,7 @@ function isVerbInContext(token: Token): boolean {
   }
   if (!entry.hasCoreVerb) return !entry.isListed && entry.frequency !== 'rare';
   const isListItem =
-    /^[,yo]$/.test(previous.word) &&
+    /^([,yo]|ni)$/.test(previous.word) &&
     ['noun', 'adjective'].includes(findBefore(previous, ({ word }) => word !== ',').tag);
   return previous.word !== 'qué' && !(isListItem && (isDelimiter(next) || /^(y|o|de)$/.test(next.word)));
 }
@@ -108,6 +112,14 @@ function modifiesNextWord(token: Token, adjective: Nominal): boolean {
   if (!isLikelyNoun(next) || (next.entry.adjective && isLikelyNoun(token))) return false;
 
   const agrees = agreesWithNominal(adjective, next);
+  // le contó a la joven historias
+  const isRecipient =
+    entry.noun?.isPerson &&
+    (previous.word === 'al' || previous.previous.word === 'a') &&
+    agreesWith(adjective, getNominal(previous) ?? {}) &&
+    existsBefore(token, ({ word }) => /^les?$/.test(word), 5);
+  if (isRecipient && !agrees) return false;
+
   const precedesObject = next.next.entry.determiner !== undefined;
   const isNextVerb = next.entry.hasCoreVerb
     ? isLikelyNoun(token) || !agrees || precedesObject

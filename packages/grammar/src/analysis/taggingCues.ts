@@ -1,8 +1,8 @@
 import { agreesWith, type Nominal } from '../lexicon/inflection';
 import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
 import { createWordSet } from '../text/wordLists';
-import { skipAdverbsBefore, type Token } from './token';
-import { canBeFinite } from './verbs';
+import { findAfter, isDelimiter, skipAdverbsBefore, type Token } from './token';
+import { canBeFinite, isOnlyFinite } from './verbs';
 
 /** Adjectives and nouns that are adverbs unless a determiner precedes them. */
 export const ADVERB_HOMOGRAPHS = createWordSet('solo tarde mañana justo');
@@ -31,4 +31,14 @@ export function followsSubjectPronoun({ previous }: Token): boolean {
   return (
     SUBJECT_PRONOUNS.has(previous.word) && previous.previous.tag !== 'preposition' && previous.previous.tag !== 'verb'
   );
+}
+
+/** Whether a word that can only be a conjugated verb comes after token in the same clause. */
+export function precedesClauseVerb(token: Token): boolean {
+  const endsClause = (other: Token): boolean =>
+    isDelimiter(other) ||
+    other.entry.wordClass === 'conjunction' ||
+    /^(qu[ié]|cu[aá]|cuy|cómo|dónde|hace$)/.test(other.word);
+  const verb = findAfter(token, (other) => isOnlyFinite(other) || endsClause(other));
+  return isOnlyFinite(verb) && !endsClause(verb);
 }

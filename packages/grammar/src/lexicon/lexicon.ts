@@ -61,6 +61,7 @@ export function createLexicon(): Lexicon {
   const listedWords = loadListedWords();
   const coreLemmas = new Set(readWordList('core-words'));
   const acceptedWords = new Set(readWordList('accepted-words'));
+  const obscureWords = new Set(readWordList('obscure-words'));
   const regionalWords = new Set(readWordList('regional-words').flatMap((lemma) => createParadigm(lemma)));
   const regionalVerbs = new Set(readWordList('regional-verbs'));
   const infinitives = listVerbs().map((verb) => verb.infinitive);
@@ -111,7 +112,10 @@ export function createLexicon(): Lexicon {
     const verbs = analyzeVerbForm(word)
       .filter((reading) => reading.form === word)
       .sort((first, second) => rankReading(first) - rankReading(second));
-    const derivations = listed ? [] : spanish.findDerivations(word);
+    const derivations =
+      listed || obscureWords.has(word)
+        ? []
+        : spanish.findDerivations(word).filter(({ stem }) => !obscureWords.has(stem));
     const isInDictionary = verbs.length > 0 || derivations.length > 0 || isAcceptedForm(word);
     // Biologia is a listed word without its accent, not bio + logia.
     const lacksAccent = listedWords.has(word.replace(/ia$/, 'ía'));

@@ -56,3 +56,22 @@ export const SUBJUNCTIVE_LICENSORS = createWordSet(`
 export const MASS_NOUNS = createWordSet(
   'gente ropa comida dinero tiempo agua música tarea información amor energía familia',
 );
+
+/** These have no impersonal use, unlike the adjective in "es divertido". */
+export const PERSONAL_ADJECTIVES = createWordSet(`
+  contento enfermo enojado enfadado emocionado preocupado enamorado casado soltero orgulloso nervioso simpático
+  antipático tímido guapo cariñoso trabajador perezoso talentoso`);
+
+/** Their grammatical gender says nothing about the person. */
+export const EPICENE_NOUNS = createWordSet(
+  'persona víctima pareja celebridad criatura personaje individuo genio ángel ídolo héroe bebé miembro modelo',
+);
+
+/** Groups and animals, which act and like things as people do. */
+export const SENTIENT_NOUNS = createWordSet('familia gente mayoría perro perrito gato gatito mascota animal');
+
+/** Participles that name a quality of a thing, and never the state of a person. */
+export const QUALITY_PARTICIPLES = createWordSet(`
+  complicado divertido pasado apropiado adecuado variado preferido avanzado privado pesado rizado morado rosado dorado
+  frito poblado contaminado limitado desconocido soleado salado detallado ondulado escrito construido fabricado
+  diseñado publicado traducido decorado asado horneado ubicado`);

@@ -66,6 +66,10 @@ function checkUnknownWord(token: Token, { speller, lexicon }: RuleContext): Find
   return hasRival ? undefined : createAccentFinding(token, replacement, alternatives);
 }
 
+function isBreast({ word, previous }: Token): boolean {
+  return word === 'mama' && /^(cáncer|tumor)$/.test(previous.previous.word);
+}
+
 /** Whether no conjugated verb can follow the word before token. */
 function requiresNominal({ previous }: Token): boolean {
   const { word } = previous;
@@ -88,7 +92,7 @@ function checkVerbHomograph(token: Token, { speller, lexicon }: RuleContext): Fi
     entry.frequency === 'rare'
       ? !isLikelyVerb || previous.word === 'lo'
       : requiresNominal(token) || (followsModifier && !entry.hasCoreVerb && !DEMONSTRATIVES.has(previous.word));
-  if (!isNominalPosition) return undefined;
+  if (!isNominalPosition || isBreast(token)) return undefined;
 
   const replacement = speller.findAccentVariants(word).find((variant) => lexicon.getEntry(variant).isListed);
   // An adjective would need a noun after it: el diario la publica hoy.
@@ -155,7 +159,8 @@ function checkRareHomograph(token: Token, { speller, lexicon }: RuleContext): Fi
       (isListed && adjective !== undefined && entry.adjective !== undefined && !/^(h[ae]|hab|hub)/.test(previous.word))
     );
   });
-  const isRareNoun = previous.entry.determiner && entry.noun && !lexicon.getEntry(replacement ?? '').noun;
+  const isRareNoun =
+    (previous.entry.determiner && entry.noun && !lexicon.getEntry(replacement ?? '').noun) || isBreast(token);
   return replacement && !isRareNoun ? createAccentFinding(token, replacement) : undefined;
 }
 

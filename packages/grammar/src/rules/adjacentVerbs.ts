@@ -28,7 +28,8 @@ function isMainVerb(verb: Token): boolean {
 
 /** creo es tarde, pensé ella era mayor. A transcript has no punctuation to show where a sentence ends. */
 function checkMissingQue(token: Token, { mode }: RuleContext): Finding | undefined {
-  const reading = mode === 'writing' && isOnlyFinite(token) ? getFiniteReading(token) : undefined;
+  const reading =
+    mode === 'writing' && isOnlyFinite(token) && token.entry.frequency !== 'rare' ? getFiniteReading(token) : undefined;
   if (
     !reading ||
     /^hac(e|ía)$/.test(token.word) ||
@@ -60,7 +61,7 @@ function checkRedundantSer(token: Token, { mode }: RuleContext): Finding | undef
     isFiniteVerb(next) &&
     isOnlyFinite(next) &&
     next.entry.hasCoreVerb &&
-    !next.entry.noun &&
+    (!next.entry.noun || isFormOf(next, 'ser')) &&
     !/^hac(e|ía)$/.test(next.word);
   if (mode === 'speech' || !precedesVerb || !isUnambiguousSer(token) || !isMainVerb(token) || token.word === 'sea')
     return undefined;

@@ -20,7 +20,7 @@ import {
 } from '../analysis/token';
 import { canBeFinite, hasTense, isFormOf, isFormOfAny } from '../analysis/verbs';
 import { agreesWith, differsInGender, type Features, type Nominal } from '../lexicon/inflection';
-import { COLORS, LANGUAGES, TIME_NOUNS } from '../lexicon/wordClasses';
+import { COLORS, LANGUAGES, NATIONALITIES, QUALITY_PARTICIPLES, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { inflectToAgree } from './agreement';
 import type { Finding, Rule, RuleContext } from './rule';
@@ -35,10 +35,10 @@ const FLOATING_ADJECTIVES = createWordSet('junto solo primero mismo medio posibl
 const STATE_ADJECTIVES = createWordSet(`
   contento feliz triste tranquilo nervioso borracho enfermo desnudo descalzo vivo sano listo lleno furioso orgulloso
   ansioso alegre sonriente libre quieto joven inconsciente ileso atento despierto`);
-/** Participles that name a quality of the noun before them, and never a state of the subject. */
-const QUALITY_PARTICIPLES = createWordSet(`
-  complicado divertido pasado apropiado adecuado variado preferido avanzado privado pesado rizado morado rosado dorado
-  frito poblado contaminado limitado desconocido soleado salado detallado ondulado`);
+/** Adjectives that name a kind, and so stay next to their noun. */
+const CLASSIFYING_ADJECTIVES = createWordSet(`
+  favorito primario secundario universitario escolar académico científico artístico político social cultural musical
+  deportivo turístico público nacional internacional extranjero tropical eléctrico digital hispanohablante`);
 /** Verbs whose subject takes no secondary predicate. */
 const STATIVE_VERBS = createWordSet('ser tener haber gustar encantar mantener');
 const DURATION_VERBS = createWordSet('llevar estar pasar quedar seguir permanecer vivir tener');
@@ -54,6 +54,14 @@ function excludesSubject(adjective: Token, verb: Token): boolean {
   // A singular noun may stand for a group: la familia volvió del viaje cansados.
   const mayBeCollective = subject?.head.tag === 'noun' && !isPersonNoun(subject.head);
   return subject !== undefined && !mayBeCollective && !agreesWith(getNominal(adjective) ?? {}, subject);
+}
+
+/** hecho a mano and llamado Roma, unlike hecho polvo and llamado por el jefe */
+function describesThing(participle: Token): boolean {
+  const lemma = getLemma(participle);
+  const { next } = participle;
+  if (lemma === 'hecho') return /^(a|de|en|con|por)$/.test(next.word);
+  return lemma === 'llamado' ? next.tag !== 'preposition' : QUALITY_PARTICIPLES.has(lemma);
 }
 
 /** Whether adjective may belong to the verb or its subject, and not to the noun phrase that starts with top. */
@@ -82,8 +90,7 @@ function mayModifyClause(adjective: Token, top: NounPhrase, isNested: boolean): 
     return isNested || !isStativeComplement || /^(a|al|que|de)$/.test(adjective.next.word);
   }
 
-  const isState =
-    STATE_ADJECTIVES.has(lemma) || (hasTense(adjective, 'pastParticiple') && !QUALITY_PARTICIPLES.has(lemma));
+  const isState = STATE_ADJECTIVES.has(lemma) || (hasTense(adjective, 'pastParticiple') && !describesThing(adjective));
   return (
     isState && !isStativeComplement && (verb.tag === 'verb' || hasPreposition) && !excludesSubject(adjective, verb)
   );
@@ -92,6 +99,11 @@ function mayModifyClause(adjective: Token, top: NounPhrase, isNested: boolean): 
 /** una casa de madera bonita, un café con leche frío */
 function mayModifyOuterNoun(token: Token, adjective: Nominal, [phrase, ...outerPhrases]: NounPhrase[]): boolean {
   if (!phrase) return false;
+  const isClassifying = [CLASSIFYING_ADJECTIVES, NATIONALITIES, LANGUAGES].some((words) => words.has(adjective.lemma));
+  const isCompound =
+    findPreposition(phrase)?.word.startsWith('de') && !/^([mts][iu]s?|un[oa]?s?)$/.test(phrase.first.word);
+  if (isClassifying && token.previous === phrase.head && !isCompound) return false;
+
   const isTightComplement =
     findPreposition(phrase)?.word.startsWith('de') ||
     (phrase.first === phrase.head && getNominal(phrase.head)?.number === 'singular');
@@ -152,7 +164,7 @@ function checkAdjectiveAfterNoun(token: Token, { mode }: RuleContext): Finding |
     adjective.number === 'plural' && !isFeminineAfterMasculine && chain.some(isCoordinatedPhrase);
   // es alto, de ojos verdes y delgado
   const mayContinuePredicate =
-    existsBefore(token, isCoordinator, 2) &&
+    existsBefore(token, (other) => isCoordinator(other) || other.word === ',', 2) &&
     findPreposition(phrase) !== undefined &&
     existsBefore(
       phrase.first,

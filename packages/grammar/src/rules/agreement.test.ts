@@ -23,6 +23,18 @@ describe('gender in the noun phrase', () => {
     ['Tardaré uno o dos semanas.', 'Tardaré una o dos semanas.'],
     ['Prefiero los otras.', 'Prefiero las otras.'],
     ['Es una receta realmente sencillo.', 'Es una receta realmente sencilla.'],
+    ['Tengo una cocina grande, luminoso y moderna.', 'Tengo una cocina grande, luminosa y moderna.'],
+    ['Venden alfombras hecho a mano.', 'Venden alfombras hechas a mano.'],
+    ['Vi una serie llamado Velvet.', 'Vi una serie llamada Velvet.'],
+    ['Es el patio de mi escuela primario.', 'Es el patio de mi escuela primaria.'],
+    ['Estudio los artes visuales.', 'Estudio las artes visuales.'],
+    ['Perdí un gran parte de mi sueldo.', 'Perdí una gran parte de mi sueldo.'],
+    ['Busco algo barata.', 'Busco algo barato.'],
+    ['Otro de mis primas vive en Quito.', 'Otra de mis primas vive en Quito.'],
+    ['Mucho de la gente va en metro.', 'Mucha de la gente va en metro.'],
+    ['Leí veintiún páginas.', 'Leí veintiuna páginas.'],
+    ['Eso técnica no funciona.', 'Esa técnica no funciona.'],
+    ['Es una novela larga y bien escrito.', 'Es una novela larga y bien escrita.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.gender'] });
   });
@@ -46,6 +58,13 @@ describe('gender in the noun phrase', () => {
     'Mi hermano es una persona tranquila.',
     'Leí el parte médico.',
     'Tardaré uno o dos días.',
+    'Volvió de la oficina hecho polvo.',
+    'Es un profesor de historia inglés.',
+    'Escuché el parte del tiempo.',
+    'Llegó algo cansada.',
+    'Hay un regalo de Luis y otro de mis primas.',
+    'Habla mucho de la gente del pueblo.',
+    'Cuesta veintiún mil libras.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -63,6 +82,9 @@ describe('number in the noun phrase', () => {
     ['Descanso los fines de semanas.', 'Descanso los fines de semana.'],
     ['Había un montón de turista.', 'Había un montón de turistas.'],
     ['Son temas sobre los cual leo.', 'Son temas sobre los cuales leo.'],
+    ['Tengo sietes primos.', 'Tengo siete primos.'],
+    ['Los trabajo de verano son duros.', 'Los trabajos de verano son duros.'],
+    ['Quiero darle un regalo a mis abuelos.', 'Quiero darles un regalo a mis abuelos.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.number'] });
   });
@@ -74,6 +96,11 @@ describe('number in the noun phrase', () => {
     'Los demás son míos.',
     'Tiene un perro y una gata negros.',
     'Había un montón de gente.',
+    'Saqué dos sietes y un nueve.',
+    'Los saco de la caja.',
+    'Le contó su visita a los abuelos.',
+    'Son mis medio hermanos.',
+    'Le contó a la joven historias antiguas.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -93,6 +120,21 @@ describe('gender across a copula', () => {
     ['Mis tías viven juntos.', 'Mis tías viven juntas.'],
     ['Soy enfermera. Hoy estoy cansado.', 'Soy enfermera. Hoy estoy cansada.'],
     ['Ella trata de ser simpático.', 'Ella trata de ser simpática.'],
+    ['Él no es ni alta ni baja.', 'Él no es ni alto ni bajo.'],
+    ['Mi madre llegó muy cansado.', 'Mi madre llegó muy cansada.'],
+    ['Mi abuela vive solo.', 'Mi abuela vive sola.'],
+    ['Ella habla de sí mismo.', 'Ella habla de sí misma.'],
+    ['Es muy peligrosa conducir de noche.', 'Es muy peligroso conducir de noche.'],
+    ['La mayoría de las calles son estrechos.', 'La mayoría de las calles son estrechas.'],
+    ['Mi prima, que vive en Quito, es muy alto.', 'Mi prima, que vive en Quito, es muy alta.'],
+    ['Mi vecina, Lucía, está enfermo.', 'Mi vecina, Lucía, está enferma.'],
+    ['Vivo con una chica que es colombiano.', 'Vivo con una chica que es colombiana.'],
+    ['La versión de 1990 es más largo.', 'La versión de 1990 es más larga.'],
+    ['Vivo en el centro y las casas son caros.', 'Vivo en el centro y las casas son caras.'],
+    ['Ella es pianista y escritor.', 'Ella es pianista y escritora.'],
+    ['Mi madre trabaja como profesor.', 'Mi madre trabaja como profesora.'],
+    ['Ella quiere convertirse en abogado.', 'Ella quiere convertirse en abogada.'],
+    ['Mi hermana es el más alto.', 'Mi hermana es la más alta.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.gender'] });
   });
@@ -107,6 +149,18 @@ describe('gender across a copula', () => {
     'Mis tías guardan los libros juntos.',
     'Estoy cansada. Luis dijo: estoy listo.',
     'La jefa está ahora mismo en una reunión.',
+    'Ella trabaja solo los lunes.',
+    'Ella le enseñó a confiar en sí mismo.',
+    'Ella lo sintió nervioso.',
+    'Es buena para cantar.',
+    'La mayoría de las víctimas son niños.',
+    'Esa noche fue detenido.',
+    'Aquella tarde fue muy simpático conmigo.',
+    'Comenté con una amiga que estaba enfermo.',
+    'Ella es el mejor piloto del equipo.',
+    'Mi hija come como un niño.',
+    'Ella es abogada, hijo.',
+    'Mi asignatura favorita es matemáticas.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -117,16 +171,20 @@ describe('number across a copula', () => {
     ['Estamos muy contento.', 'Estamos muy contentos.'],
     ['Mis vecinos son amable.', 'Mis vecinos son amables.'],
     ['Ellos son estudiante.', 'Ellos son estudiantes.'],
+    ['Los niños volvieron contento.', 'Los niños volvieron contentos.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.number'] });
   });
 
-  it.each(['Ellos fueron rápido a casa.', 'Al principio eran solo…', 'Somos solo...', 'Los dos están mejor.'])(
-    'accepts %s',
-    async (text) => {
-      expect(await findMatches(text)).toEqual([]);
-    },
-  );
+  it.each([
+    'Ellos fueron rápido a casa.',
+    'Al principio eran solo…',
+    'Somos solo...',
+    'Los dos están mejor.',
+    'Son padre e hijo.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
 });
 
 describe('subject and verb', () => {
@@ -140,6 +198,11 @@ describe('subject and verb', () => {
     ['Juan tienen un loro.', 'Juan tiene un loro.'],
     ['Tengo amigos que vive en Lima.', 'Tengo amigos que viven en Lima.'],
     ['Es las cuatro y media.', 'Son las cuatro y media.'],
+    ['Mi familia son de Irlanda.', 'Mi familia es de Irlanda.'],
+    ['Mis tíos, Juan y Ana, vive en Cork.', 'Mis tíos, Juan y Ana, viven en Cork.'],
+    ['Tengo vecinos que habla ruso.', 'Tengo vecinos que hablan ruso.'],
+    ['Mi gato tengo hambre.', 'Mi gato tiene hambre.'],
+    ['Cuando yo tener tiempo, voy a viajar.', 'Cuando yo tenga tiempo, voy a viajar.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.subject_verb'] });
   });
@@ -155,6 +218,8 @@ describe('subject and verb', () => {
     'Es alguien a quien admiro.',
     'El tren entre Lugo y Vigo tarda dos horas.',
     'La diferencia entre tú y yo es pequeña.',
+    'Dicen los médicos que tiene fiebre.',
+    'Los puntos clave de la ley son tres.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -171,6 +236,8 @@ describe('gustar', () => {
     ['Mi padre le gusta pescar.', 'A mi padre le gusta pescar.'],
     ['A mis tíos le gusta viajar.', 'A mis tíos les gusta viajar.'],
     ['Mi gato le gusta dormir.', 'A mi gato le gusta dormir.'],
+    ['Mis padres le gusta viajar.', 'A mis padres les gusta viajar.'],
+    ['A la gente les gusta el sol.', 'A la gente le gusta el sol.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['gustar'] });
   });
@@ -182,6 +249,7 @@ describe('gustar', () => {
     'Ella me gusta mucho.',
     'Le gusto a tu prima.',
     'Mi gato le gusta a todo el mundo.',
+    'A los irlandeses nos gusta el té.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });

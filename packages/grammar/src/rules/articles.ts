@@ -1,8 +1,17 @@
 import { findHeadNoun, findPhraseEndingAt } from '../analysis/nounPhrases';
 import { findSubject } from '../analysis/subjects';
-import { findAfter, getLemma, getNominal, isDelimiter, isSentenceInitial, type Token } from '../analysis/token';
-import { getFiniteReading, isFormOf, isFormOfAny } from '../analysis/verbs';
+import {
+  existsBefore,
+  findAfter,
+  getLemma,
+  getNominal,
+  isDelimiter,
+  isSentenceInitial,
+  type Token,
+} from '../analysis/token';
+import { findClauseVerb, getFiniteReading, isFiniteVerb, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
 import { INDEFINITE_ARTICLES, STRESSED_A_NOUNS } from '../lexicon/functionWords';
+import { inflectNominal } from '../lexicon/inflection';
 import { LANGUAGES, LIKING_VERBS, MONTHS, PLACE_NOUNS, WEEKDAYS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { deleteToken, type Finding, type Reason, type Rule, type RuleContext } from './rule';
@@ -15,6 +24,8 @@ const CATEGORY_NOUNS = createWordSet(
 const DAILY_EVENTS = createWordSet(
   'desayuno almuerzo comida cena trabajo colegio escuela universidad examen partido fiesta viaje concierto graduación',
 );
+const CALENDAR_UNITS = createWordSet('semana mes año verano invierno semestre trimestre');
+const NEUTER_ADJECTIVES = createWordSet('importante bueno malo mejor peor interesante difícil curioso raro esencial');
 const BARE_SUBJECT_NOUNS = createWordSet(
   'mamá papá mami papi abuela abuelo abuelita abuelito dios don tía tío gracias parte',
 );
@@ -59,7 +70,7 @@ function checkArticleAfterGustar(token: Token): Finding | undefined {
   if (firstItem && getDefiniteArticle(token) === firstItem.first.word) return undefined;
 
   const before = (firstItem?.first ?? token).previous;
-  const verb = before.word === 'mucho' ? before.previous : before;
+  const verb = /^(mucho|muchísimo|bastante)$/.test(before.word) ? before.previous : before;
   if (!isFormOfAny(verb, LIKING_VERBS) || token.entry.hasCoreVerb) return undefined;
   return insertArticle(token, explainSubjectArticle(token, verb));
 }
@@ -87,7 +98,8 @@ function checkBareSubject(token: Token, { mode }: RuleContext): Finding | undefi
   const isDefinition =
     isFormOf(verb, 'ser') &&
     !['adjective', 'adverb'].includes(verb.next.tag) &&
-    !/^(una?|mis?|sus?)$/.test(verb.next.word);
+    !/^(una?|mis?|sus?)$/.test(verb.next.word) &&
+    !/^(mejor|peor|más)$/.test(verb.next.next.word);
   return isGenericPeople || (isFormOfAny(verb, GENERIC_VERBS) && !isDefinition)
     ? insertArticle(token, explainSubjectArticle(token, verb))
     : undefined;
@@ -111,6 +123,64 @@ function checkArticleBeforeEvent(token: Token): Finding | undefined {
   }
   const finding = insertArticle(token, explainRequiredArticle(token));
   return finding && getDefiniteArticle(token) === 'el' ? { ...finding, first: previous, replacement: 'del' } : finding;
+}
+
+/** Returns the noun of a phrase that is always definite, when it begins at first: semana pasada, misma edad. */
+function findDefiniteNoun(first: Token): Token | undefined {
+  const { word, previous, next } = first;
+  const opensClause = previous.tag === 'boundary' || /^(pero|porque)$/.test(previous.word);
+  if (word === 'mayoría')
+    return opensClause && next.word === 'de' && next.next.tag === 'determiner' ? first : undefined;
+  if (/^mism[oa]s?$/.test(word))
+    return previous.tag === 'verb' && !isFormOf(previous, 'ser') && next.tag === 'noun' ? next : undefined;
+
+  const isNext = /^próxim[oa]$/.test(word);
+  const [noun, last] = isNext ? [next, next] : [first, next];
+  if (!CALENDAR_UNITS.has(noun.word) || !(isNext || /^pasad[oa]$/.test(next.word))) return undefined;
+  // A heading needs no article: Próxima semana: examen.
+  if (opensClause) return findClauseVerb(last.next.word === ',' ? last.next : last) && noun;
+  const followsClause =
+    /^(verb|noun|name)$/.test(previous.tag) && isDelimiter(last.next) && existsBefore(first, isFiniteVerb);
+  return followsClause ? noun : undefined;
+}
+
+function checkDefinitePhrase(token: Token): Finding | undefined {
+  const noun = findDefiniteNoun(token);
+  const article = noun && getDefiniteArticle(noun);
+  if (!article) return undefined;
+  const { adjective } = token.entry;
+  const words = `${token.word} ${token.next.word}`;
+  return {
+    pattern: 'article',
+    first: token,
+    replacement: `${article} ${adjective && token !== noun ? inflectNominal(adjective, getNominal(noun) ?? {}) : token.word}`,
+    reason: {
+      en: `“${words}” always has an article`,
+      es: `“${words}” lleva siempre artículo`,
+      pt: `“${words}” sempre leva artigo`,
+    },
+  };
+}
+
+/** El importante es participar. With a clause as the subject, no masculine noun is left out. */
+function checkNeuterArticle(token: Token): Finding | undefined {
+  const { word, previous, next } = token;
+  if (word !== 'el' || !NEUTER_ADJECTIVES.has(next.word) || previous.tag === 'preposition') return undefined;
+  const isOfAll = next.next.word === 'de' && next.next.next.word === 'todo';
+  const verb = isOfAll ? next.next.next.next : next.next;
+  const isSuperlative = /^(mejor|peor)$/.test(next.word);
+  const hasClause = verb.next.word === 'que' || (isInfinitive(verb.next) && !isSuperlative);
+  if (!isFormOf(verb, 'ser') || !(hasClause || isOfAll)) return undefined;
+  return {
+    pattern: 'article',
+    first: token,
+    replacement: 'lo',
+    reason: {
+      en: `“${next.word}” names an idea here, which takes the neuter article`,
+      es: `aquí “${next.word}” nombra una idea y lleva el artículo neutro`,
+      pt: `aqui “${next.word}” nomeia uma ideia e leva o artigo neutro`,
+    },
+  };
 }
 
 /** todos días */
@@ -218,6 +288,8 @@ export const articleRules: Rule[] = [
   { check: checkBareSubject, tags: ['noun'] },
   { check: checkArticleAfterFavorito, tags: ['noun'] },
   { check: checkArticleBeforeEvent, tags: ['noun'] },
+  { check: checkDefinitePhrase, tags: ['noun', 'adjective'] },
+  { check: checkNeuterArticle, tags: ['determiner'] },
   { check: checkArticleAfterTodos, tags: ['noun'] },
   { check: checkArticleBeforePlace, tags: ['noun'] },
   { check: checkWeekday, tags: ['preposition'] },

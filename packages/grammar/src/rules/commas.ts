@@ -19,7 +19,9 @@ const matchOpeningConnector = createPhraseList(`
   afortunadamente, desafortunadamente`);
 
 /** Without a comma before these, two clauses run together. */
-const matchClauseConnector = createPhraseList('por eso, por lo tanto, sin embargo, lo cual, por lo cual');
+const matchClauseConnector = createPhraseList(
+  'por eso, por lo tanto, sin embargo, lo cual, por lo cual, así que, ya que, sino que',
+);
 
 /** Writers commonly omit the comma after a shorter clause. */
 const MIN_CLAUSE_WORD_COUNT = 5;
@@ -144,7 +146,7 @@ function checkCommaAfterPero(token: Token): Finding | undefined {
 export const commaRules: Rule[] = [
   { check: checkCommaAfterConnector },
   { check: checkCommaBeforePero, tags: ['conjunction'] },
-  { check: checkCommaBeforeConnector, tags: ['preposition', 'pronoun'] },
+  { check: checkCommaBeforeConnector, tags: ['preposition', 'pronoun', 'adverb', 'conjunction'] },
   { check: checkSerialComma, tags: ['punctuation'] },
   { check: checkCommaAfterPero, tags: ['punctuation'] },
 ];

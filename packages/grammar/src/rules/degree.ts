@@ -1,6 +1,7 @@
 import { findPhraseEndingAt, findPreposition } from '../analysis/nounPhrases';
 import { existsBefore, isDelimiter, type Token } from '../analysis/token';
-import { getFiniteReading, isFormOf, isFormOfAny } from '../analysis/verbs';
+import { getFiniteReading, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
+import { LIKING_VERBS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import type { Finding, Rule } from './rule';
 
@@ -80,15 +81,15 @@ function checkMuyWithoutAdjective(token: Token): Finding | undefined {
   };
 }
 
-/** está demasiada cansada, son bastantes caros */
+/** está demasiada cansada, son bastantes caros, un poca triste */
 function checkInflectedAdverb(token: Token): Finding | undefined {
   const { previous, next } = token;
-  if (
-    !/^(demasiad(a|os|as)|bastantes)$/.test(token.word) ||
-    !(isFormOf(previous, 'ser') || isFormOf(previous, 'estar'))
-  ) {
-    return undefined;
-  }
+  const isInflected =
+    previous.word === 'un'
+      ? /^poc(a|os|as)$/.test(token.word)
+      : /^(demasiad(a|os|as)|bastantes)$/.test(token.word) &&
+        (isFormOf(previous, 'ser') || isFormOf(previous, 'estar'));
+  if (!isInflected) return undefined;
   if (!next.entry.adjective || (next.entry.isListed && next.entry.noun) || next.next.tag === 'noun') return undefined;
   return {
     pattern: 'muy_mucho',
@@ -102,20 +103,28 @@ function checkInflectedAdverb(token: Token): Finding | undefined {
   };
 }
 
-/** me gusta mucha. After a plural verb, muchos may be the subject. */
-function checkInflectedMucho(token: Token): Finding | undefined {
-  const { word, previous, next } = token;
-  const endsClause = isDelimiter(next) || next.tag === 'conjunction';
-  if (!/^much(a|os|as)$/.test(word) || !endsClause) return undefined;
+/** Returns the verb that quantifier modifies, unless it may stand for the object or the subject of that verb. */
+function findQuantifiedVerb(quantifier: Token): Token | undefined {
+  const { word, previous, next } = quantifier;
+  if (isInfinitive(next)) return isFormOfAny(previous, LIKING_VERBS) ? previous : undefined;
+  if (!isDelimiter(next) && next.tag !== 'conjunction') return undefined;
 
-  const phrase = word === 'mucha' ? findPhraseEndingAt(previous) : undefined;
+  const isPlural = word.endsWith('s');
+  const phrase = isPlural ? undefined : findPhraseEndingAt(previous);
   const verb = phrase ? (findPreposition(phrase) ?? phrase.first).previous : previous;
-  if (!isFormOfAny(verb, INTENSITY_VERBS)) return undefined;
-  if (word !== 'mucha' && getFiniteReading(previous)?.person.endsWith('p')) return undefined;
+  const mayBeSubject = isPlural && getFiniteReading(previous)?.person.endsWith('p');
+  return isFormOfAny(verb, INTENSITY_VERBS) && !mayBeSubject ? verb : undefined;
+}
+
+/** me gusta mucha, me encanta muchísima bailar */
+function checkInflectedMucho(token: Token): Finding | undefined {
+  const [, stem] = /^(much|muchísim)(?:a|os|as)$/.exec(token.word) ?? [];
+  const verb = stem && findQuantifiedVerb(token);
+  if (!verb) return undefined;
   return {
     pattern: 'muy_mucho',
     first: token,
-    replacement: 'mucho',
+    replacement: `${stem}o`,
     reason: {
       en: `it never changes when it modifies a verb such as “${verb.word}”`,
       es: `es invariable cuando modifica a un verbo como “${verb.word}”`,
@@ -128,5 +137,5 @@ export const degreeRules: Rule[] = [
   { check: checkMuchoBeforeAdjective, tags: ['adverb', 'determiner', 'pronoun'] },
   { check: checkMuyWithoutAdjective, tags: ['adverb'] },
   { check: checkInflectedAdverb, tags: ['determiner'] },
-  { check: checkInflectedMucho, tags: ['pronoun'] },
+  { check: checkInflectedMucho, tags: ['pronoun', 'determiner', 'adjective', 'noun'] },
 ];

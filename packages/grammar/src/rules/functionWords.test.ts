@@ -7,13 +7,17 @@ describe('personal a', () => {
     ['Quiero ayudar otros alumnos.', 'Quiero ayudar a otros alumnos.'],
     ['Conocí el director.', 'Conocí al director.'],
     ['Veo Laura en clase.', 'Veo a Laura en clase.'],
+    ['Escucho a música.', 'Escucho música.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['personal_a'] });
   });
 
-  it.each(['Ayer llamó mi madre.', 'Tengo dos hermanos.', 'Visité Granada.'])('accepts %s', async (text) => {
-    expect(await findMatches(text)).toEqual([]);
-  });
+  it.each(['Ayer llamó mi madre.', 'Tengo dos hermanos.', 'Visité Granada.', 'Escucho a la orquesta.'])(
+    'accepts %s',
+    async (text) => {
+      expect(await findMatches(text)).toEqual([]);
+    },
+  );
 });
 
 describe('contractions', () => {
@@ -42,6 +46,11 @@ describe('prepositions', () => {
     ['Me di cuenta que llovía.', 'Me di cuenta de que llovía.'],
     ['Vivo cerca la estación.', 'Vivo cerca de la estación.'],
     ['Estoy harto a esperar.', 'Estoy harto de esperar.'],
+    ['Me gustaría de viajar.', 'Me gustaría viajar.'],
+    ['Voy al trabajo de bicicleta.', 'Voy al trabajo en bicicleta.'],
+    ['Está casada a un dentista.', 'Está casada con un dentista.'],
+    ['Estoy interesado de la historia.', 'Estoy interesado en la historia.'],
+    ['Tengo pasión para el cine.', 'Tengo pasión por el cine.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['preposition'] });
   });
@@ -53,6 +62,9 @@ describe('prepositions', () => {
     '¿Qué piensas de mi plan?',
     'Me ayudó saber la verdad.',
     'Estoy cansado a pesar de la siesta.',
+    '¿Qué te gusta de viajar?',
+    'Voy a la estación de tren.',
+    'Está casada a la fuerza.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -64,11 +76,12 @@ describe('por and para', () => {
     ['Viví allí para tres años.', 'Viví allí por tres años.'],
     ['Estoy feliz para tu éxito.', 'Estoy feliz por tu éxito.'],
     ['Ahorro por comprar una moto.', 'Ahorro para comprar una moto.'],
+    ['Caminamos para horas.', 'Caminamos por horas.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['por_para'] });
   });
 
-  it.each(['Reservé la sala para dos horas.', 'Lo multaron por correr.', 'Lo hago por ti.'])(
+  it.each(['Reservé la sala para dos horas.', 'Lo multaron por correr.', 'Lo hago por ti.', 'Hay comida para días.'])(
     'accepts %s',
     async (text) => {
       expect(await findMatches(text)).toEqual([]);
@@ -85,16 +98,24 @@ describe('articles', () => {
     ['Salud es importante.', 'La salud es importante.'],
     ['Mi deporte favorito es tenis.', 'Mi deporte favorito es el tenis.'],
     ['Salgo después de desayuno.', 'Salgo después del desayuno.'],
+    ['Semana pasada fui al cine.', 'La semana pasada fui al cine.'],
+    ['Tenemos misma edad.', 'Tenemos la misma edad.'],
+    ['Mayoría de mis amigos estudian.', 'La mayoría de mis amigos estudian.'],
+    ['El importante es participar.', 'Lo importante es participar.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['article'] });
   });
 
-  it.each(['Voy a clase.', 'Hay gente por todas partes.', 'Libertad es poder elegir.', 'Salgo después de clase.'])(
-    'accepts %s',
-    async (text) => {
-      expect(await findMatches(text)).toEqual([]);
-    },
-  );
+  it.each([
+    'Voy a clase.',
+    'Hay gente por todas partes.',
+    'Libertad es poder elegir.',
+    'Salgo después de clase.',
+    'Próxima semana: examen.',
+    'El importante es el segundo.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
 });
 
 describe('muy and mucho', () => {
@@ -103,13 +124,18 @@ describe('muy and mucho', () => {
     ['Tengo muy sed.', 'Tengo mucha sed.'],
     ['Me gusta muy.', 'Me gusta mucho.'],
     ['Está demasiada cansada.', 'Está demasiado cansada.'],
+    ['Me gusta mucha nadar.', 'Me gusta mucho nadar.'],
+    ['Está un poca triste.', 'Está un poco triste.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['muy_mucho'] });
   });
 
-  it.each(['Es mucho mejor así.', 'Tiene muy buena memoria.'])('accepts %s', async (text) => {
-    expect(await findMatches(text)).toEqual([]);
-  });
+  it.each(['Es mucho mejor así.', 'Tiene muy buena memoria.', 'Tengo unas pocas monedas.'])(
+    'accepts %s',
+    async (text) => {
+      expect(await findMatches(text)).toEqual([]);
+    },
+  );
 });
 
 describe('shortened forms', () => {
@@ -188,16 +214,21 @@ describe('pronoun choice', () => {
     ['Tengo un vecino quien toca el violín.', 'Tengo un vecino que toca el violín.'],
     ['Perdí el tren, cual fue una pena.', 'Perdí el tren, lo cual fue una pena.'],
     ['Ayer vi a ella.', 'Ayer la vi a ella.'],
+    ['Nuestros vivimos aquí.', 'Nosotros vivimos aquí.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['pronoun.choice'] });
   });
 
-  it.each(['A Luis le vi ayer.', 'Trátame de tú.', 'Fue mi madre quien llamó.', 'Ayer la vi a ella.'])(
-    'accepts %s',
-    async (text) => {
-      expect(await findMatches(text)).toEqual([]);
-    },
-  );
+  it.each([
+    'A Luis le vi ayer.',
+    'Trátame de tú.',
+    'Fue mi madre quien llamó.',
+    'Ayer la vi a ella.',
+    'Con los nuestros vivimos mejor.',
+    'Quiero demostrar mi valía.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
 });
 
 describe('negation', () => {
@@ -221,6 +252,7 @@ describe('word order', () => {
     ['Es mi favorita película.', 'Es mi película favorita.'],
     ['Luis es mi amigo mejor.', 'Luis es mi mejor amigo.'],
     ['Me mucho gusta leer.', 'Me gusta mucho leer.'],
+    ['Mi inglés examen es hoy.', 'Mi examen de inglés es hoy.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['word_order'] });
   });

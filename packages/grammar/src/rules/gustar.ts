@@ -23,8 +23,8 @@ import {
 import { DATIVE_CLITICS } from '../lexicon/functionWords';
 import type { GrammaticalNumber } from '../lexicon/inflection';
 import { DATIVE_PRONOUNS } from '../lexicon/pronouns';
-import { GUSTAR_VERBS, LIKING_VERBS, TIME_NOUNS } from '../lexicon/wordClasses';
-import { createWordMap, createWordSet } from '../text/wordLists';
+import { GUSTAR_VERBS, LIKING_VERBS, SENTIENT_NOUNS, TIME_NOUNS } from '../lexicon/wordClasses';
+import { createWordMap } from '../text/wordLists';
 import { getDefiniteArticle } from './articles';
 import { getInlineText, prependPreposition, type Finding, type Reason, type Rule } from './rule';
 
@@ -32,8 +32,6 @@ const STRESSED_PRONOUNS = createWordMap('yo:mí tú:ti');
 const CLITICS_BY_PRONOUN = createWordMap(
   'mí:me ti:te él:le ella:le usted:le nosotros:nos nosotras:nos ellos:les ellas:les ustedes:les',
 );
-/** Groups and animals, which like things as people do. */
-const SENTIENT_NOUNS = createWordSet('familia gente mayoría perro perrito gato gatito mascota animal');
 
 interface Theme {
   head: Token;
@@ -151,12 +149,22 @@ function checkExperiencerPreposition(token: Token): Finding | undefined {
   return { pattern: 'gustar', first: phrase.first, replacement, reason: explainConstruction(reading) };
 }
 
+/** mis padres le gusta viajar: with the thing after verb, the phrase before it is the person. */
+function findCliticOfBarePhrase(verb: Token): string | undefined {
+  const phrase =
+    /^les?$/.test(verb.previous.word) && findTheme(skipAdverbsAfter(verb)) ? findPreverbalPhrase(verb) : undefined;
+  const isExperiencer = phrase?.isHuman || phrase?.head.word === 'gente' || phrase?.head.word === 'familia';
+  return phrase && isExperiencer && !phrase.mayBeCoordinated ? DATIVE_PRONOUNS[phrase.person] : undefined;
+}
+
 function findExpectedClitic(verb: Token): string | undefined {
   const phrase = findPhraseEndingAt(findBeforeVerbGroup(verb));
   const preposition = phrase && findPreposition(phrase);
-  if (!phrase || !preposition || !/^al?$/.test(preposition.word) || !isDelimiter(skipAdverbsBefore(preposition))) {
+  if (!phrase) return undefined;
+  if (!preposition) return findCliticOfBarePhrase(verb);
+  if (!/^al?$/.test(preposition.word) || !/^([^\p{L}]?|que|porque|pero)$/u.test(skipAdverbsBefore(preposition).word))
     return undefined;
-  }
+  if (phrase.head.word === 'gente' || phrase.head.word === 'familia') return 'le';
   if (phrase.head.tag === 'pronoun') return CLITICS_BY_PRONOUN.get(phrase.head.word);
   return isPersonNoun(phrase.head) ? (getNominal(phrase.head)?.number === 'plural' ? 'les' : 'le') : undefined;
 }
@@ -171,7 +179,10 @@ function checkExperiencerClitic(token: Token): Finding | undefined {
     token.word === 'se' ? findTheme(skipAdverbsAfter(token.next)) !== undefined : !DATIVE_CLITICS.has(token.word);
   const defaultClitic =
     isNeverDative && token.previous.tag !== 'clitic' ? (token.word.endsWith('s') ? 'les' : 'le') : undefined;
-  const replacement = findExpectedClitic(token.next) ?? defaultClitic;
+  // The speaker or the listener may be one of the group: a los niños nos gusta.
+  const expectedClitic = findExpectedClitic(token.next);
+  const mayIncludeSpeaker = /^n?os$/.test(token.word) && findBeforeVerbGroup(token.next).tag !== 'pronoun';
+  const replacement = mayIncludeSpeaker ? undefined : (expectedClitic ?? defaultClitic);
   return replacement === token.word
     ? undefined
     : { pattern: 'gustar', first: token, replacement, reason: explainConstruction(reading) };

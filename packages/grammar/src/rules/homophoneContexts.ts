@@ -1,4 +1,5 @@
 // Tests for which member of an accent pair is meant. They run before tagging, so they read only lexicon entries.
+import { precedesClauseVerb } from '../analysis/taggingCues';
 import { existsBefore, findAfter, isDelimiter, isSentenceInitial, type Token } from '../analysis/token';
 import { hasTense, isOnlyFinite } from '../analysis/verbs';
 import { DEGREE_ADVERBS, POSSESSIVES, STRESSED_A_NOUNS } from '../lexicon/functionWords';
@@ -85,7 +86,14 @@ export function isEstarSubjunctive(token: Token): boolean {
 }
 
 export function isDemonstrative({ previous, next }: Token): boolean {
-  return isPreposition(previous) && isOnlyNoun(next);
+  const isSingularNoun =
+    next.entry.isListed &&
+    next.entry.noun?.number === 'singular' &&
+    !next.entry.adjective &&
+    !next.entry.wordClass &&
+    next.tag !== 'name';
+  const opensSubjectOrDate = previous.tag === 'boundary' && isSingularNoun && precedesClauseVerb(next);
+  return opensSubjectOrDate || (isPreposition(previous) && isOnlyNoun(next));
 }
 
 export function isElPronoun(token: Token): boolean {
@@ -145,7 +153,8 @@ export function isMiPronoun(token: Token): boolean {
 }
 
 export function isMiPossessive({ previous, next }: Token): boolean {
-  const { noun } = next.entry;
+  const { noun, adjective } = next.entry;
+  if (adjective) return !isPreposition(previous) && isOnlyNoun(next.next);
   return isOnlyNoun(next) && noun?.number === 'singular' && (!isPreposition(previous) || noun.isPerson);
 }
 

@@ -1,4 +1,5 @@
 import { isDelimiter, type Token, type TokenPredicate } from '../analysis/token';
+import { removeDiacritics } from '../text/orthography';
 import * as contexts from './homophoneContexts';
 import type { Finding, Reason, Rule } from './rule';
 
@@ -12,6 +13,8 @@ function describeVerb(infinitive: string): Reason {
 
 const PRONOUN: Reason = { en: 'a pronoun', es: 'un pronombre', pt: 'um pronome' };
 const NOUN: Reason = { en: 'a noun', es: 'un sustantivo', pt: 'um substantivo' };
+const ADVERB: Reason = { en: 'an adverb', es: 'un adverbio', pt: 'um advérbio' };
+const ORDINAL: Reason = { en: 'an ordinal number', es: 'un ordinal', pt: 'um ordinal' };
 const DETERMINER: Reason = {
   en: 'a word that introduces a noun',
   es: 'una palabra que acompaña a un sustantivo',
@@ -38,12 +41,13 @@ const ENGLISH: Reason = {
   pt: 'a palavra para “inglês”',
 };
 
-/** Words that exist with and without a diacritic. isMeant says whether the context calls for replacement. */
+/** Real words that are one letter or diacritic away from another. isMeant says whether the context calls for replacement. */
 const HOMOPHONES: [word: string, replacement: string, meaning: Reason, isMeant: TokenPredicate][] = [
   ['esta', 'está', describeVerb('estar'), contexts.isEstarIndicative],
   ['estas', 'estás', describeVerb('estar'), contexts.isEstarIndicative],
   ['este', 'esté', describeVerb('estar'), contexts.isEstarSubjunctive],
   ['está', 'esta', DETERMINER, contexts.isDemonstrative],
+  ['esté', 'este', DETERMINER, contexts.isDemonstrative],
   ['el', 'él', PRONOUN, contexts.isElPronoun],
   ['él', 'el', DETERMINER, contexts.isElArticle],
   ['tu', 'tú', PRONOUN, contexts.isTuPronoun],
@@ -65,6 +69,16 @@ const HOMOPHONES: [word: string, replacement: string, meaning: Reason, isMeant: 
   ['bebes', 'bebés', NOUN, contexts.isBaby],
   ['sueno', 'sueño', NOUN, contexts.isDream],
   ['frio', 'frío', COLD, contexts.isCold],
+  [
+    'cuidad',
+    'ciudad',
+    NOUN,
+    ({ previous }) =>
+      (previous.entry.determiner ?? previous.entry.adjective) !== undefined && !/^tod/.test(previous.word),
+  ],
+  ['mu', 'muy', ADVERB, ({ next }) => next.entry.adjective !== undefined || next.entry.wordClass === 'adverb'],
+  ['soló', 'solo', ADVERB, ({ next }) => !next.entry.determiner],
+  ['secundo', 'segundo', ORDINAL, ({ previous }) => /^(el|al|del|un|mi|su)$/.test(previous.word)],
   ['tenia', 'tenía', describeVerb('tener'), ({ previous }) => previous.word !== 'la' && previous.word !== 'una'],
   ['ingles', 'inglés', ENGLISH, ({ previous }) => previous.word !== 'las'],
   ['mio', 'mío', POSSESSIVE, () => true],
@@ -82,7 +96,10 @@ function checkHomophone(token: Token): Finding | undefined {
   if (token.tag === 'name' || isMention || !homophone?.isMeant(token)) return undefined;
   const { replacement, meaning } = homophone;
   return {
-    pattern: replacement.includes('ñ') ? 'spelling' : 'accent',
+    pattern:
+      replacement.includes('ñ') || removeDiacritics(replacement) !== removeDiacritics(token.word)
+        ? 'spelling'
+        : 'accent',
     first: token,
     replacement,
     reason: { en: `here it is ${meaning.en}`, es: `aquí es ${meaning.es}`, pt: `aqui é ${meaning.pt}` },

@@ -13,6 +13,7 @@ import { conditionRules } from './conditions';
 import { conjunctionRules } from './conjunctions';
 import { contractionRules } from './contractions';
 import { degreeRules } from './degree';
+import { elapsedTimeRules } from './elapsedTime';
 import { foreignWordRules } from './foreignWords';
 import { gustarRules } from './gustar';
 import { homophoneRules } from './homophones';
@@ -25,12 +26,14 @@ import { nounPhraseAgreementRules } from './nounPhraseAgreement';
 import { objectPronounRules } from './objectPronouns';
 import { personalARules } from './personalA';
 import { porParaRules } from './porPara';
-import { predicateAdjectiveRules, predicateNounRules } from './predicateAgreement';
+import { predicateAdjectiveRules } from './predicateAgreement';
+import { predicateNounRules } from './predicateNouns';
 import { prepositionRules } from './prepositions';
 import { preteriteAccentRules } from './preteriteAccents';
 import { pronounAgreementRules } from './pronounAgreement';
 import { pronounRules, pronounSpellingRules } from './pronouns';
 import { punctuationRules } from './punctuation';
+import { quantifierRules, quantifierSpellingRules } from './quantifiers';
 import { reflexiveRules } from './reflexives';
 import { relativeRules } from './relatives';
 import type { Rule } from './rule';
@@ -55,6 +58,7 @@ export const WORD_RULES: Rule[] = [
   ...interrogativeRules,
   ...homophoneRules,
   ...pronounSpellingRules,
+  ...quantifierSpellingRules,
 ];
 
 /**
@@ -65,6 +69,7 @@ export const GRAMMAR_RULES: Rule[] = [
   ...preteriteAccentRules,
   ...calqueRules,
   ...tenerHacerHayRules,
+  ...elapsedTimeRules,
   ...clockTimeRules,
   ...degreeRules,
   ...porParaRules,
@@ -76,6 +81,7 @@ export const GRAMMAR_RULES: Rule[] = [
   ...nounPhraseAgreementRules,
   ...adjectiveAgreementRules,
   ...pronounAgreementRules,
+  ...quantifierRules,
   ...apocopeRules,
   ...bienBuenoRules,
   ...gustarRules,

@@ -94,7 +94,12 @@ function checkHomographAfterAuxiliary(token: Token): Finding | undefined {
     next.tag === 'noun' &&
     !TIME_NOUNS.has(next.word) &&
     token.word !== 'casa';
-  if (!entry.hasCoreVerb || !(isObligation || isFuture)) return undefined;
+  const isLiked =
+    isFormOfAny(previous, LIKING_VERBS) &&
+    auxiliary.tag === 'clitic' &&
+    !mayEndClause(previous) &&
+    (next.tag === 'noun' || (next.tag === 'determiner' && !/^(al|del)$/.test(next.word)));
+  if (!entry.hasCoreVerb || !(isObligation || isFuture || isLiked)) return undefined;
   return createInfinitiveFinding(token, `${auxiliary.word} ${previous.word}`);
 }
 
@@ -108,6 +113,15 @@ function checkCoordinatedGerund(token: Token): Finding | undefined {
     ['verb', 'noun', 'punctuation'].includes(token.previous.previous.tag) &&
     !existsBefore(token, ({ word }) => /^(a|en|con|sin)$/.test(word), 4);
   return opensList && followsItem ? createInfinitiveFinding(token, governor.word) : undefined;
+}
+
+/** Después comiendo, salgo. A gerund of manner would follow a comma. */
+function checkGerundAfterTimeAdverb(token: Token, { mode }: RuleContext): Finding | undefined {
+  const { previous } = token;
+  if (mode === 'speech' || !/^(antes|después)$/.test(previous.word) || !isGerund(token) || !isSentenceInitial(previous))
+    return undefined;
+  const finding = createInfinitiveFinding(token, `${previous.word} de`);
+  return { ...finding, replacement: `de ${finding.replacement}` };
 }
 
 /** Nadando es divertido. */
@@ -234,6 +248,7 @@ export const infinitiveRules: Rule[] = [
   { check: checkVerbAfterModal, tags: ['verb'] },
   { check: checkHomographAfterAuxiliary, tags: ['verb', 'noun'] },
   { check: checkCoordinatedGerund, tags: ['verb'] },
+  { check: checkGerundAfterTimeAdverb, tags: ['verb'] },
   { check: checkGerundSubject, tags: ['verb'] },
   { check: checkProgressive, tags: ['verb'] },
   { check: checkQueBeforeInfinitive, tags: ['conjunction'] },

@@ -1,6 +1,7 @@
 import { findPhraseStart } from '../analysis/nounPhrases';
 import { getLemma, getNominal, isPersonNoun, listTokens, type Token } from '../analysis/token';
 import { getFiniteReading } from '../analysis/verbs';
+import { differsInGender } from '../lexicon/inflection';
 import { isPluralPerson } from '../lexicon/pronouns';
 import { MASS_NOUNS, MONTHS } from '../lexicon/wordClasses';
 import { createWordMap, createWordSet } from '../text/wordLists';
@@ -54,13 +55,16 @@ function findSingularEvidence({ previous, next, entry }: Token): Token | undefin
   if (/^(cada|cualquier)$/.test(previous.word)) return previous;
   if (previous.tag !== 'determiner' || getNominal(previous)?.number !== 'singular' || entry.noun?.lemma === 'vacación')
     return undefined;
+  // A masculine singular before a feminine noun is the learner's default form, and shows no number.
+  if (differsInGender(getNominal(previous) ?? {}, entry.noun ?? {})) return undefined;
   const hasSingularAdjective = next.tag === 'adjective' && getNominal(next)?.number === 'singular';
   const isSingularPredicate = /^una?$/.test(previous.word) && /^(soy|eres|es|era|fue)$/.test(previous.previous.word);
   return hasSingularAdjective || isSingularPredicate ? previous : undefined;
 }
 
 function checkNounNumber(token: Token): Finding | undefined {
-  const noun = token.tag === 'noun' && token.entry.isListed ? token.entry.noun : undefined;
+  const isCertainNoun = token.entry.isListed || /(ción|dad|miento)$/.test(token.word);
+  const noun = token.tag === 'noun' && isCertainNoun ? token.entry.noun : undefined;
   if (!noun?.number || MONTHS.has(token.word)) return undefined;
   const isPlural = noun.number === 'plural';
   const evidence = isPlural ? findSingularEvidence(token) : (findPluralEvidence(token) ?? findQuantityNoun(token));

@@ -35,6 +35,7 @@ function isIndependentQuantifier(token: Token, head: Token): boolean {
   if (word === 'tanto') {
     return existsAfter(head, (other) => other.word === 'como') || /^(lo|por|mientras)$/.test(previous.word);
   }
+  if (word === 'medio') return getLemma(head) === 'hermano';
   if (word === 'mucho') return isFormOfAny(previous, GUSTAR_VERBS);
   const endsNumber = previous.word === 'y' && previous.previous.tag === 'numeral';
   if (getLemma(token) === 'uno') return endsNumber || previous.word === 'cada';
@@ -59,7 +60,7 @@ function isIndependentQuantifier(token: Token, head: Token): boolean {
 /** Widens finding to the noun when that may be the wrong word of the two: los libro, una hermano. */
 function offerNounChange(finding: Finding, modifier: Nominal, head: Token): Finding {
   const { first, replacement } = finding;
-  const noun = head.entry.noun;
+  const noun = head.entry.noun && { ...head.entry.noun, ...getPhraseFeatures(head) };
   if (!noun || first.next !== head || !head.entry.isListed) return finding;
   const canChange = differsInGender(modifier, noun)
     ? noun.isPerson && noun.paradigm[0] !== noun.paradigm[1]
@@ -68,10 +69,14 @@ function offerNounChange(finding: Finding, modifier: Nominal, head: Token): Find
 
   const modifierChange = `${replacement} ${head.word}`;
   const nounChange = `${first.word} ${inflectNominal(noun, modifier)}`;
+  const isSingularConfirmed =
+    head.next.tag === 'adjective'
+      ? getNominal(head.next)?.number === 'singular'
+      : getFiniteReading(head.next)?.person === '3s';
   // Learners use the masculine singular by default, so after these modifiers the noun is usually the wrong word.
   const isNounWrong = differsInGender(modifier, noun)
     ? modifier.gender === 'feminine' && modifier.number === 'singular'
-    : /^(los|mis|estos|esos|aquellos|otros|unos|diferentes)$/.test(first.word);
+    : /^(los|mis|est[oa]s|es[oa]s|aquellos|otros|unos|diferentes)$/.test(first.word) && !isSingularConfirmed;
   if (!isNounWrong) {
     return { ...finding, last: head, replacement: modifierChange, alternatives: [nounChange] };
   }

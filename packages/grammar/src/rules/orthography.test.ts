@@ -18,6 +18,7 @@ describe('accents', () => {
     ['Hice un exámen.', 'Hice un examen.'],
     ['Es alto cómo su padre.', 'Es alto como su padre.'],
     ['Soy de Peru.', 'Soy de Perú.'],
+    ['Está mañana desayuné tarde.', 'Esta mañana desayuné tarde.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['accent'] });
   });
@@ -34,6 +35,8 @@ describe('accents', () => {
     'El diario la publica hoy.',
     'No me hable así.',
     'Es una mujer seria.',
+    'Está noche y día en la oficina.',
+    'Investiga el cáncer de mama.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -51,6 +54,10 @@ describe('spelling', () => {
     ['No salí por que llovía.', 'No salí porque llovía.'],
     ['Ven con migo.', 'Ven conmigo.'],
     ['Vi a mi ex novio.', 'Vi a mi exnovio.'],
+    ['Nieva en inverno.', 'Nieva en invierno.'],
+    ['Estoy mu cansado.', 'Estoy muy cansado.'],
+    ['Es mi secundo viaje.', 'Es mi segundo viaje.'],
+    ['Vivo en una cuidad.', 'Vivo en una ciudad.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['spelling'] });
   });
@@ -61,6 +68,8 @@ describe('spelling', () => {
     'Uso el wifi del hostal.',
     'Respondió cariñosamente.',
     'Habló el ex jefe de Estado.',
+    'Secundo la propuesta.',
+    'Cuidad el jardín.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });

@@ -5,7 +5,7 @@ import { getFiniteReading, isFiniteVerb, isFormOf, isFormOfAny, isPerfectPartici
 import { DEMONSTRATIVES, POSSESSIVES } from '../lexicon/functionWords';
 import { getGivenNameGender } from '../lexicon/names';
 import { createWordSet } from '../text/wordLists';
-import { prependPreposition, type Finding, type Rule } from './rule';
+import { deleteToken, prependPreposition, type Finding, type Rule } from './rule';
 
 const TRANSITIVE_VERBS = createWordSet(`
   ver visitar conocer amar ayudar llamar invitar extrañar admirar abrazar besar saludar escuchar mirar esperar buscar
@@ -17,6 +17,11 @@ const PERSON_ONLY_VERBS = createWordSet('ayudar invitar abrazar besar saludar ac
 const SEARCH_VERBS = createWordSet('buscar querer encontrar');
 /** These also name things. */
 const AMBIGUOUS_PERSON_NOUNS = createWordSet('personaje modelo guía policía miembro genio');
+
+const THING_VERBS = createWordSet('escuchar oír buscar visitar conocer ver');
+const THING_NOUNS = createWordSet(
+  'música canción historia noticia conversación película programa deporte libro teléfono llave lugar museo',
+);
 
 /** Whether the noun phrase after verb may be its subject: ayer llamó mi madre, al ver mi padre la carta. */
 function mayPrecedeSubject(verb: Token, head: Token): boolean {
@@ -86,4 +91,29 @@ function checkMissingA(token: Token): Finding | undefined {
   };
 }
 
-export const personalARules: Rule[] = [{ check: checkMissingA, tags: ['verb'] }];
+/** escucho a música, busco a mis llaves */
+function checkABeforeThing(token: Token): Finding | undefined {
+  const { word, previous, next } = token;
+  const head = word === 'a' && isFormOfAny(previous, THING_VERBS) ? findHeadNoun(next) : undefined;
+  if (
+    !head ||
+    !THING_NOUNS.has(getLemma(head)) ||
+    previous.previous.tag === 'clitic' ||
+    previous.entry.verbs[0]?.pronouns.length
+  )
+    return undefined;
+  return {
+    pattern: 'personal_a',
+    ...deleteToken(token),
+    reason: {
+      en: `“${head.word}” is not a person, so it takes no “a”`,
+      es: `“${head.word}” no es una persona, así que no lleva “a”`,
+      pt: `“${head.word}” não é uma pessoa, então não leva “a”`,
+    },
+  };
+}
+
+export const personalARules: Rule[] = [
+  { check: checkMissingA, tags: ['verb'] },
+  { check: checkABeforeThing, tags: ['preposition'] },
+];

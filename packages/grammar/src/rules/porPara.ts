@@ -26,7 +26,7 @@ function explainUse(preposition: string, use: Reason): Reason {
 function isDuration(token: Token): boolean {
   const unit = findAfter(
     token,
-    (other) => other.tag !== 'numeral' && !/^(much[oa]s?|un[oa]?s?|vari[oa]s)$/.test(other.word),
+    (other) => other.tag !== 'numeral' && !/^(much[oa]s?|un[oa]?s?|vari[oa]s|casi|aproximadamente)$/.test(other.word),
   );
   const verb = findBefore(
     token,
@@ -34,7 +34,7 @@ function isDuration(token: Token): boolean {
     4,
   );
   return (
-    unit !== token.next &&
+    (unit !== token.next || /^(horas|días|semanas|meses|años)$/.test(unit.word)) &&
     DURATION_UNITS.has(getLemma(unit)) &&
     isFormOfAny(verb, DURATIVE_VERBS) &&
     !['verb', 'adjective'].includes(unit.next.tag)

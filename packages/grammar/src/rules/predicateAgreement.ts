@@ -1,30 +1,31 @@
-import { findHeadNoun, findPhraseStart, findPreposition, isCoordinator } from '../analysis/nounPhrases';
-import { findController, findCopula, isInsidePredicate, type Controller } from '../analysis/predicates';
+import { findHeadNoun } from '../analysis/nounPhrases';
+import { findController, findCopula, isInsidePredicate } from '../analysis/predicates';
 import {
   existsBefore,
   findAfter,
   findBefore,
-  getLemma,
   getNominal,
   isDelimiter,
-  isPersonNoun,
   listTokens,
   skipAdverbsBefore,
   type Token,
 } from '../analysis/token';
-import { getFiniteReading, isFormOf, isUnambiguousSer } from '../analysis/verbs';
-import { SHORT_FORMS } from '../lexicon/functionWords';
-import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
+import {
+  findBeforeVerbGroup,
+  getFiniteReading,
+  isFormOf,
+  isFormOfAny,
+  isInfinitive,
+  isUnambiguousSer,
+} from '../analysis/verbs';
 import { COLORS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { inflectToAgree } from './agreement';
 import type { Finding, Rule } from './rule';
 
 const ADVERBIAL_PREDICATES = createWordSet('mejor peor igual junto debido medio primero mal mismo');
-/** Their grammatical gender says nothing about the person. */
-const EPICENE_NOUNS = createWordSet(
-  'persona víctima pareja celebridad criatura personaje individuo genio ángel ídolo héroe bebé miembro modelo',
-);
+
+const SOLITARY_VERBS = createWordSet('vivir viajar ir venir salir caminar dormir trabajar estudiar jugar cenar');
 
 /** With no gender in the subject, one feminine adjective shows it for the rest: soy alta y delgado. */
 function findFeminineSibling(copula: Token): Token | undefined {
@@ -52,7 +53,7 @@ function checkPredicateAdjective(token: Token): Finding | undefined {
   const isDoublet = token.next.next.entry.adjective?.lemma === adjective.lemma;
   const isFeminineNoun =
     token.entry.isListed &&
-    token.entry.noun?.lemma === token.word &&
+    /as?$/.test(token.entry.noun?.lemma ?? '') &&
     adjective.gender === 'feminine' &&
     token.previous === copula &&
     isUnambiguousSer(copula);
@@ -90,65 +91,51 @@ function checkJuntos(token: Token): Finding | undefined {
   return inflectToAgree(token, entry.adjective, controller);
 }
 
-/** Returns the subject that a noun for a person is said of, with its gender only where that is the person's own. */
-function findPersonController(noun: Token): Controller | undefined {
-  const copula = skipAdverbsBefore(findPhraseStart(noun));
-  const controller =
-    isFormOf(copula, 'ser') && !findPreposition({ head: noun, first: findPhraseStart(noun) })
-      ? findController(copula)
-      : undefined;
-  if (!controller) return undefined;
-  const { head } = controller;
-  const hasNaturalGender =
-    SUBJECT_PRONOUNS.has(head.word) ||
-    head.tag === 'name' ||
-    (isPersonNoun(head) && !EPICENE_NOUNS.has(getLemma(head)));
-  return hasNaturalGender ? controller : { ...controller, gender: undefined };
-}
-
-/** mi hermana es abogado, ellos son estudiante */
-function checkPredicateNoun(token: Token): Finding | undefined {
-  const noun = isPersonNoun(token) ? token.entry.noun : undefined;
-  const controller = noun && findPersonController(token);
-  if (!noun || !controller) return undefined;
-
-  const isListItem = controller.number === 'plural' && (isCoordinator(token.next) || token.next.word === ',');
-  if (isListItem || token.word === 'pareja') return undefined;
-  const gender = noun.paradigm[0] === noun.paradigm[1] ? undefined : controller.gender;
-  const number = findPhraseStart(token) === token && controller.number === 'plural' ? 'plural' : undefined;
-  return inflectToAgree(token, noun, { head: controller.head, gender, number });
-}
-
-/** ella es un cantante: the noun has either gender, so the subject decides that of its modifier. */
-function checkPredicateModifier(token: Token): Finding | undefined {
-  const modifier = token.tag === 'noun' ? undefined : getNominal(token);
-  const head = modifier && findHeadNoun(token);
-  if (!modifier || !head || !isPersonNoun(head) || getNominal(head)?.gender || EPICENE_NOUNS.has(getLemma(head))) {
+/** mi abuela vive solo. Before other words, solo may mean "only". */
+function checkSolo(token: Token): Finding | undefined {
+  const { word, entry, previous, next } = token;
+  if (
+    word !== 'solo' ||
+    !/^(|[.!?]|y|pero)$/.test(next.word) ||
+    next.next.word === '.' ||
+    !isFormOfAny(previous, SOLITARY_VERBS)
+  )
     return undefined;
-  }
-  const controller = findPersonController(head);
-  const finding = controller && inflectToAgree(token, modifier, { head: controller.head, gender: controller.gender });
-  return finding && { ...finding, replacement: SHORT_FORMS.get(finding.replacement ?? '') ?? finding.replacement };
+  const controller = findController(previous);
+  return entry.adjective && controller && inflectToAgree(token, entry.adjective, controller);
 }
 
-/** esta canción es mi favorito */
-function checkPredicateFavorito(token: Token): Finding | undefined {
+/** ella habla de sí mismo */
+function checkSiMismo(token: Token): Finding | undefined {
   const { entry, previous } = token;
-  if (entry.adjective?.lemma !== 'favorito' || token.tag !== 'noun' || !/^(mi|tu|su)s?$/.test(previous.word)) {
-    return undefined;
-  }
-  const controller = isFormOf(previous.previous, 'ser') ? findController(previous.previous) : undefined;
-  return controller && inflectToAgree(token, entry.adjective, controller);
+  if (entry.adjective?.lemma !== 'mismo' || previous.word !== 'sí') return undefined;
+  const verb = findBefore(previous.previous, (other) => !isInsidePredicate(other));
+  const hasObject = existsBefore(verb, ({ word, tag }) => tag === 'clitic' && word.startsWith('l'), 3);
+  const controller = verb.tag === 'verb' && !hasObject ? findController(verb) : undefined;
+  return controller?.gender && inflectToAgree(token, entry.adjective, controller);
 }
 
-/** Runs before noun phrase agreement, so that the modifiers of a corrected noun follow it. */
-export const predicateNounRules: Rule[] = [
-  { check: checkPredicateNoun, tags: ['noun'] },
-  { check: checkPredicateModifier, tags: ['determiner', 'adjective'] },
-  { check: checkPredicateFavorito, tags: ['noun'] },
-];
+/** es divertida nadar */
+function checkAdjectiveBeforeInfinitive(token: Token): Finding | undefined {
+  const { entry, next } = token;
+  const infinitive = next.word === 'a' && /^(divertid|buen|bonit|car|necesari)a$/.test(token.word) ? next.next : next;
+  if (
+    entry.adjective?.gender !== 'feminine' ||
+    !isInfinitive(infinitive) ||
+    (entry.isListed && entry.noun && infinitive === next)
+  )
+    return undefined;
+  const copula = skipAdverbsBefore(token);
+  const opener = findBeforeVerbGroup(copula);
+  const lacksSubject = isDelimiter(opener) || /^(y|pero|porque)$/.test(opener.word);
+  if (!isFormOf(copula, 'ser') || getFiniteReading(copula)?.person !== '3s' || !lacksSubject) return undefined;
+  return inflectToAgree(token, entry.adjective, { head: infinitive, gender: 'masculine', number: 'singular' });
+}
 
 export const predicateAdjectiveRules: Rule[] = [
   { check: checkPredicateAdjective, tags: ['adjective'] },
   { check: checkJuntos, tags: ['adjective'] },
+  { check: checkSolo, tags: ['adverb'] },
+  { check: checkSiMismo, tags: ['adjective', 'noun'] },
+  { check: checkAdjectiveBeforeInfinitive, tags: ['adjective'] },
 ];

@@ -1,10 +1,10 @@
 import { REFLEXIVE_PRONOUNS } from '@coach/spanish';
-import { findHeadNoun } from '../analysis/nounPhrases';
-import { existsBefore, getLemma, isDelimiter, skipAdverbsBefore, type Token } from '../analysis/token';
+import { findHeadNoun, findPhraseEndingAt, findPreposition } from '../analysis/nounPhrases';
+import { existsBefore, getLemma, isDelimiter, isPersonNoun, skipAdverbsBefore, type Token } from '../analysis/token';
 import { getFiniteReading, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
 import { POSSESSIVES } from '../lexicon/functionWords';
 import { PLACE_NAMES } from '../lexicon/names';
-import { PLACE_NOUNS } from '../lexicon/wordClasses';
+import { LIKING_VERBS, PLACE_NOUNS } from '../lexicon/wordClasses';
 import { createWordMap, createWordSet } from '../text/wordLists';
 import { deleteToken, replacePreposition, type Finding, type Reason, type Rule } from './rule';
 
@@ -38,7 +38,12 @@ function checkExtraPreposition(token: Token): Finding | undefined {
   ) {
     return undefined;
   }
-  const takesDe = isFormOf(previous, 'deber') || isFormOf(previous, 'gustar');
+  // ¿Qué te gusta de bailar?
+  const asksForAspect =
+    isFormOfAny(previous, LIKING_VERBS) &&
+    (previous.previous.tag !== 'clitic' ||
+      existsBefore(previous, (other) => /^(qu[eé]|es[ot]o?|algo|nada|todo)$/.test(other.word), 6));
+  const takesDe = isFormOf(previous, 'deber') || asksForAspect;
   const isPronominal =
     (isFormOf(previous, 'decidir') || isFormOf(previous, 'deber')) &&
     (existsBefore(previous, ({ tag }) => tag === 'clitic', 2) || previous.entry.verbs[0]?.pronouns.length);
@@ -113,6 +118,21 @@ function checkWrongPreposition(token: Token): Finding | undefined {
   };
 }
 
+/** voy al trabajo de bicicleta */
+function checkTransportAfterDestination(token: Token): Finding | undefined {
+  const { word, previous, next } = token;
+  const destination =
+    word === 'de' && TRANSPORT_NOUNS.has(next.word) && next.next.tag !== 'adjective'
+      ? findPhraseEndingAt(previous)
+      : undefined;
+  const preposition = destination && findPreposition(destination);
+  const isPlace =
+    previous.tag === 'name' || /^(trabajo|casa|clase|centro|playa|escuela|universidad|colegio)$/.test(previous.word);
+  if (!preposition || !isPlace || !/^al?$/.test(preposition.word) || !isFormOf(preposition.previous, 'ir'))
+    return undefined;
+  return { pattern: 'preposition', first: token, replacement: 'en', reason: explainGovernment('ir', 'en') };
+}
+
 /** busco por mis llaves */
 function checkPrepositionBeforeObject(token: Token): Finding | undefined {
   const { word, previous, next } = token;
@@ -140,7 +160,22 @@ function checkPrepositionBeforeObject(token: Token): Finding | undefined {
 function findComplementPreposition({ word, previous, next }: Token): string | undefined {
   const lemma = getLemma(previous);
   if (word === 'con') return previous.tag === 'adjective' && /^(enamorado|lleno)$/.test(lemma) ? 'de' : undefined;
+  if (word === 'de')
+    return previous.tag === 'adjective' &&
+      lemma === 'interesado' &&
+      next.tag === 'determiner' &&
+      isFormOf(skipAdverbsBefore(previous), 'estar')
+      ? 'en'
+      : undefined;
+  if (word === 'para')
+    return /^(pasión|admiración)$/.test(previous.word) &&
+      next.tag === 'determiner' &&
+      existsBefore(previous, (other) => isFormOf(other, 'tener'), 3)
+      ? 'por'
+      : undefined;
   if (word !== 'a') return undefined;
+  if (lemma === 'casado')
+    return isPersonNoun(findHeadNoun(next) ?? next) && previous.tag === 'adjective' ? 'con' : undefined;
   if (isInfinitive(next)) {
     const isWeary =
       /^(cansado|harto)$/.test(lemma) &&
@@ -171,6 +206,7 @@ function checkComplementPreposition(token: Token): Finding | undefined {
 export const prepositionRules: Rule[] = [
   { check: checkExtraPreposition, tags: ['preposition'] },
   { check: checkWrongPreposition, tags: ['preposition', 'determiner'] },
+  { check: checkTransportAfterDestination, tags: ['preposition'] },
   { check: checkPrepositionBeforeObject, tags: ['preposition'] },
 
   { check: checkComplementPreposition, tags: ['preposition'] },

@@ -9,7 +9,7 @@ import {
   skipAdverbsAfter,
   type Token,
 } from '../analysis/token';
-import { getFiniteReading, isFiniteVerb, isFormOf, isFormOfAny } from '../analysis/verbs';
+import { canBeFinite, getFiniteReading, hasTense, isFiniteVerb, isFormOf, isFormOfAny } from '../analysis/verbs';
 import { DEMONSTRATIVES } from '../lexicon/functionWords';
 import { agreesWith, differsInGender, inflectNominal } from '../lexicon/inflection';
 import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
@@ -18,15 +18,17 @@ import { createAgreementFinding, inflectToAgree } from './agreement';
 import type { Finding, Rule, RuleContext } from './rule';
 
 const DETERMINERS_BY_PRONOUN = createWordMap('esto:este eso:ese aquello:aquel lo:el le:el les:el');
-const PARTITIVE_PRONOUNS = createWordSet('uno alguno ninguno mucho varios');
+const PARTITIVE_PRONOUNS = createWordSet('uno alguno ninguno mucho varios otro');
+const OBJECT_VERBS = createWordSet('querer hacer haber buscar comprar necesitar comer beber decir aprender');
 const DATIVE_VERBS = createWordSet('dar decir preguntar contar pedir enseñar mostrar explicar regalar escribir enviar');
 
 /** esto libro, por eso razón, lo problemas */
 function checkPronounBeforeNoun(token: Token, { lexicon, mode }: RuleContext): Finding | undefined {
   const { previous, next } = token;
   const masculine = DETERMINERS_BY_PRONOUN.get(token.word);
-  const noun =
-    masculine && next.tag === 'noun' && next.entry.isListed && !next.entry.adjective ? next.entry.noun : undefined;
+  // Lo goes with any adjective (lo buenas que son), and esto with a masculine singular one.
+  const mayBeAdjective = next.entry.adjective && (token.word === 'lo' || !/(a|s)$/.test(next.word));
+  const noun = masculine && next.tag === 'noun' && next.entry.isListed && !mayBeAdjective ? next.entry.noun : undefined;
   const determiner = masculine && lexicon.getEntry(masculine).determiner;
   if (mode === 'speech' || !noun?.gender || !determiner || next.entry.hasCoreVerb) return undefined;
 
@@ -35,7 +37,7 @@ function checkPronounBeforeNoun(token: Token, { lexicon, mode }: RuleContext): F
     previous.word === 'a' || isFormOf(previous, 'ser') || existsBefore(token, ({ word }) => word === '¿', 3);
   if (
     isPredicate ||
-    (token.word.startsWith('l') && (next.entry.verbs.length > 0 || (noun.isPerson && next.next.word === 'que')))
+    (token.word.startsWith('l') && (canBeFinite(next) || (noun.isPerson && next.next.word === 'que')))
   ) {
     return undefined;
   }
@@ -68,6 +70,8 @@ function checkPartitive(token: Token): Finding | undefined {
   const noun = head && getNominal(head);
   if (!pronoun || !head || noun?.number !== 'plural' || previous.tag === 'noun') return undefined;
 
+  // After an earlier noun, "de" may name an owner: un regalo de Ana y otro de mis primas.
+  if (pronoun.lemma === 'otro' && existsBefore(token, ({ tag }) => tag === 'noun' || tag === 'verb')) return undefined;
   // Mucho may be an adverb or a neuter: hablo mucho de mis clases.
   const mayBeAdverb = token.word === 'mucho' && !isDelimiter(previous) && previous.tag !== 'conjunction';
   // A woman may be one of a mixed group: una de mis hijos.
@@ -142,6 +146,23 @@ function checkUnoInRange(token: Token): Finding | undefined {
   return createAgreementFinding(token, { gender: 'masculine' }, { head, gender: 'feminine' }, 'una');
 }
 
+/** quiero algo bonita. After other verbs algo may mean "somewhat": llegó algo cansada. */
+function checkAdjectiveAfterAlgo(token: Token): Finding | undefined {
+  const { entry, previous, next } = token;
+  const verb = previous.previous;
+  if (previous.word !== 'algo' || !entry.adjective || !isFormOfAny(verb, OBJECT_VERBS)) return undefined;
+  if (
+    verb.previous.tag === 'clitic' ||
+    verb.entry.verbs[0]?.pronouns.length ||
+    next.tag === 'determiner' ||
+    next.tag === 'noun' ||
+    hasTense(token, 'pastParticiple') ||
+    /^(solo|junto|mismo)$/.test(entry.adjective.lemma)
+  )
+    return undefined;
+  return inflectToAgree(token, entry.adjective, { head: previous, gender: 'masculine', number: 'singular' });
+}
+
 /** ella mismo, nosotros mismo */
 function checkMismo(token: Token): Finding | undefined {
   const { entry, previous } = token;
@@ -151,9 +172,13 @@ function checkMismo(token: Token): Finding | undefined {
 
 /** le dije a mis padres, decirle a mis padres */
 function checkDativeNumber(token: Token): Finding | undefined {
-  if (!isFormOfAny(token, DATIVE_VERBS) || token.next.word !== 'a') return undefined;
+  if (!isFormOfAny(token, DATIVE_VERBS)) return undefined;
+  const object = isFormOf(token, 'dar') || isFormOf(token, 'contar') ? findHeadNoun(token.next) : undefined;
+  const preposition = (object ?? token).next;
+  // The phrase may complement the object instead: le contó su visita a los abuelos.
+  if (preposition.word !== 'a' || /^(al|del|[mts][iu]s?)$/.test(token.next.word)) return undefined;
   const holder = token.previous.word === 'le' && isFiniteVerb(token) ? token.previous : token;
-  const head = token.next.next.tag === 'determiner' ? findHeadNoun(token.next.next) : undefined;
+  const head = preposition.next.tag === 'determiner' ? findHeadNoun(preposition.next) : undefined;
   const hasSingularDative = holder.word === 'le' || token.entry.verbs[0]?.pronouns.at(-1) === 'le';
   if (!hasSingularDative || !head || !isPersonNoun(head) || getNominal(head)?.number !== 'plural') return undefined;
   return createAgreementFinding(holder, {}, { head, number: 'plural' }, `${holder.word}s`);
@@ -167,6 +192,7 @@ export const pronounAgreementRules: Rule[] = [
   { check: checkCual, tags: ['pronoun'] },
   { check: checkArticleBeforeOtro, tags: ['determiner'] },
   { check: checkUnoInRange, tags: ['determiner', 'pronoun'] },
+  { check: checkAdjectiveAfterAlgo, tags: ['adjective', 'noun'] },
   { check: checkMismo, tags: ['adjective', 'noun'] },
   { check: checkDativeNumber, tags: ['verb'] },
 ];

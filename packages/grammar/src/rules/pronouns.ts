@@ -113,7 +113,7 @@ function checkPronounAfterPreposition(token: Token): Finding | undefined {
   if (
     word !== pronoun &&
     (isInfinitive(next) ||
-      next.word === 'y' ||
+      (next.word === 'y' && token.tag !== 'clitic') ||
       (token.tag === 'clitic' && !isDelimiter(next) && next.tag !== 'conjunction'))
   ) {
     return undefined;
@@ -147,7 +147,7 @@ function checkMiAndMe(token: Token): Finding | undefined {
     previous.entry.wordClass !== 'preposition';
   const precedesNoun =
     next.entry.isListed &&
-    next.entry.noun &&
+    (next.entry.noun ?? (next.entry.adjective && next.next.entry.noun)) &&
     !next.entry.wordClass &&
     next.entry.verbs.length === 0 &&
     next.tag !== 'name';
@@ -160,6 +160,28 @@ function checkMiAndMe(token: Token): Finding | undefined {
       en: '“mi” goes before a noun and “me” before a verb',
       es: '“mi” va delante de un sustantivo y “me” delante de un verbo',
       pt: '“mi” vem antes de um substantivo e “me” antes de um verbo',
+    },
+  };
+}
+
+/** Nuestros fuimos al cine. Runs before tagging, like checkMiAndMe. */
+function checkNuestrosForNosotros(token: Token): Finding | undefined {
+  const { word, previous, next } = token;
+  if (
+    !/^nuestr[oa]s$/.test(word) ||
+    /^l[oa]s$/.test(previous.word) ||
+    !isOnlyFinite(next) ||
+    next.entry.verbs[0]?.person !== '1p'
+  )
+    return undefined;
+  return {
+    pattern: 'pronoun.choice',
+    first: token,
+    replacement: word.replace('nuestr', 'nosotr'),
+    reason: {
+      en: `“${word}” means “our”, and cannot be the subject of “${next.word}”`,
+      es: `“${word}” es un posesivo y no puede ser el sujeto de “${next.word}”`,
+      pt: `“${word}” é um possessivo e não pode ser o sujeito de “${next.word}”`,
     },
   };
 }
@@ -181,7 +203,7 @@ function checkPronounAfterConjunction(token: Token): Finding | undefined {
   };
 }
 
-export const pronounSpellingRules: Rule[] = [{ check: checkMiAndMe }];
+export const pronounSpellingRules: Rule[] = [{ check: checkMiAndMe }, { check: checkNuestrosForNosotros }];
 
 export const pronounRules: Rule[] = [
   {

@@ -1,6 +1,6 @@
-import { attachPronouns, REFLEXIVE_PRONOUNS } from '@coach/spanish';
+import { attachPronouns, REFLEXIVE_PRONOUNS, type PersonOrVos } from '@coach/spanish';
 import { findSubject, hasHumanSubject } from '../analysis/subjects';
-import { existsBefore, findAfter, isDelimiter, type Token } from '../analysis/token';
+import { existsBefore, findAfter, findBefore, getNominal, isDelimiter, type Token } from '../analysis/token';
 import { findConjugatedVerb, getFiniteReading, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
 import { DEGREE_ADVERBS } from '../lexicon/functionWords';
 import { LIKING_VERBS } from '../lexicon/wordClasses';
@@ -9,10 +9,24 @@ import type { Finding, Reason, Rule } from './rule';
 
 /** Verbs that are always pronominal before this preposition. */
 const PRONOMINAL_PREPOSITIONS = createWordMap(
-  'enamorar:de quejar:de preocupar:por mudar:a graduar:de arrepentir:de enojar:con  casar:con',
+  `enamorar:de quejar:de preocupar:por mudar:a graduar:de arrepentir:de enojar:con enfadar:con casar:con burlar:de
+  convertir:en especializar:en concentrar:en enterar:de esforzar:por olvidar:de acordar:de atrever:a`,
 );
+/** Those of them that also take a direct object. */
+const TRANSITIVE_VERBS = createWordSet('convertir especializar concentrar olvidar acordar burlar mudar');
 /** Verbs that are pronominal when they have no object. */
-const ROUTINE_VERBS = createWordSet('levantar acostar duchar divertir');
+const ROUTINE_VERBS = createWordSet('levantar acostar duchar divertir relajar');
+
+const EXERCISE_VERBS = createWordSet(
+  'hacer correr caminar nadar estudiar leer dormir descansar trabajar viajar practicar',
+);
+const PERSONS_BY_DATIVE = new Map<string, PersonOrVos>([
+  ['me', '1s'],
+  ['te', '2s'],
+  ['le', '3s'],
+  ['nos', '1p'],
+  ['les', '3p'],
+]);
 
 const PERSON_REASON: Reason = {
   en: 'the reflexive pronoun matches the person who does the action',
@@ -26,6 +40,30 @@ function explainPronominalVerb(infinitive: string): Reason {
     es: `con este sentido el verbo es “${infinitive}se” y necesita su pronombre`,
     pt: `neste sentido o verbo é “${infinitive}se” e precisa do pronome`,
   };
+}
+
+/** Returns the person who does the action of verb: salgo, quiero salir, me gusta salir. */
+function findAgentPerson(verb: Token): PersonOrVos | undefined {
+  const { previous } = verb;
+  if (isInfinitive(verb) && isFormOfAny(previous, LIKING_VERBS)) return PERSONS_BY_DATIVE.get(previous.previous.word);
+  const conjugatedVerb = findConjugatedVerb(verb);
+  if (!conjugatedVerb || conjugatedVerb.previous.tag === 'clitic') return undefined;
+  return findSubject(conjugatedVerb)?.person ?? getFiniteReading(conjugatedVerb)?.person;
+}
+
+/** el agua que convirtió en vino, convirtió en vino el agua, olvidé de nuevo las llaves */
+function mayHaveDistantObject(verb: Token, preposition: Token): boolean {
+  if (!isFormOfAny(verb, TRANSITIVE_VERBS)) return false;
+  const afterComplement = findAfter(
+    preposition.next,
+    (token) => token.tag === 'determiner' || token.word === 'que' || token.word === 'a' || isDelimiter(token),
+  );
+  const hasLaterObject = !isDelimiter(afterComplement) && afterComplement.previous.tag !== 'preposition';
+  return (
+    hasLaterObject ||
+    /^(nuevo|repente|pronto|inmediato)$/.test(preposition.next.word) ||
+    existsBefore(verb, ({ word }) => /^qu[eé]$/.test(word), 5)
+  );
 }
 
 function requiresPronoun(verb: Token, infinitive: string): boolean {
@@ -42,13 +80,16 @@ function requiresPronoun(verb: Token, infinitive: string): boolean {
   if (infinitive === 'graduar' && complement.word === 'en') return true;
   if (!ROUTINE_VERBS.has(infinitive)) {
     const mayHaveObject = infinitive === 'casar' || infinitive === 'preocupar';
-    return PRONOMINAL_PREPOSITIONS.get(infinitive) === complement.word && (!mayHaveObject || hasHumanSubject(verb));
+    const preposition = complement.word.replace(/^(a|de)l$/, '$1');
+    if (PRONOMINAL_PREPOSITIONS.get(infinitive) !== preposition || mayHaveDistantObject(verb, complement)) return false;
+    return !mayHaveObject || hasHumanSubject(verb);
   }
   const isClockTime =
     complement.word === 'a' && complement.next.next.tag === 'numeral' && complement.next.next.next.tag !== 'noun';
   return (
-    verb.entry.verbs[0]?.person?.startsWith('1') === true &&
+    findAgentPerson(verb)?.startsWith('1') === true &&
     (isClockTime ||
+      (/^(en|con)$/.test(complement.word) && /^(relajar|divertir)$/.test(infinitive)) ||
       isDelimiter(complement) ||
       (complement.word === 'y' && infinitive !== 'levantar') ||
       (complement.word === 'temprano' && isDelimiter(complement.next)))
@@ -64,22 +105,31 @@ function checkMissingPronoun(token: Token): Finding | undefined {
   return {
     pattern: 'verb.reflexive',
     first: token,
-    replacement: `${REFLEXIVE_PRONOUNS[reading.person]} ${token.word}`,
+    replacement: `${REFLEXIVE_PRONOUNS[findAgentPerson(token) ?? reading.person]} ${token.word}`,
     reason: explainPronominalVerb(infinitive),
   };
 }
 
 /** quiero sentir mejor, voy a mudar a Lima */
 function checkBareInfinitive(token: Token): Finding | undefined {
-  const verb = isInfinitive(token) && requiresPronoun(token, token.word) ? findConjugatedVerb(token) : undefined;
-  const person = verb && verb.previous.tag !== 'clitic' ? getFiniteReading(verb)?.person : undefined;
-  if (!verb || !person || verb.previous.word === 'que') return undefined;
+  const person = isInfinitive(token) && requiresPronoun(token, token.word) ? findAgentPerson(token) : undefined;
+  if (!person || findConjugatedVerb(token)?.previous.word === 'que') return undefined;
   return {
     pattern: 'verb.reflexive',
     first: token,
-    replacement: attachPronouns(token.word, [REFLEXIVE_PRONOUNS[findSubject(verb)?.person ?? person]]),
+    replacement: attachPronouns(token.word, [REFLEXIVE_PRONOUNS[person]]),
     reason: explainPronominalVerb(token.word),
   };
+}
+
+/** Returns the verb in "corro para relajarse". With an object, the purpose may be anyone's: busco un lugar para relajarse. */
+function findVerbBeforePurpose({ previous }: Token): Token | undefined {
+  const verb = findBefore(previous, (token) => token.tag === 'verb' || isDelimiter(token), 3);
+  const hasIndefiniteObject =
+    verb.next.tag === 'determiner' || verb.next.tag === 'pronoun' || getNominal(verb.next)?.number === 'plural';
+  return previous.word === 'para' && isFormOfAny(verb, EXERCISE_VERBS) && !hasIndefiniteObject
+    ? findConjugatedVerb(verb)
+    : undefined;
 }
 
 /** quiero relajarse, me gusta levantarse */
@@ -87,7 +137,7 @@ function checkAttachedPronoun(token: Token): Finding | undefined {
   const [reading] = token.entry.verbs;
   if (!isInfinitive(token) || reading?.pronouns.join() !== 'se') return undefined;
   const { previous } = token;
-  const verb = findConjugatedVerb(token);
+  const verb = findConjugatedVerb(token) ?? findVerbBeforePurpose(token);
   const person = verb?.entry.verbs.some((other) => other.person?.startsWith('3'))
     ? undefined
     : verb && getFiniteReading(verb)?.person;

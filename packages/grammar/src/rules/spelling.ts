@@ -12,7 +12,7 @@ const MAX_REPLACEMENT_COUNT = 3;
 /** A word farther from every known one is more likely a regional word or a loanword than a misspelling. */
 const MAX_COST = 17.5;
 /** The limit for a word is this plus its length, up to MAX_COST. */
-const BASE_COST = 8.5;
+const BASE_COST = 9;
 /** A word that may be a name or a deliberate English word is corrected only to a very close Spanish one. */
 const MAX_NAME_COST = 10;
 const MAX_ENGLISH_COST = 15;
@@ -40,6 +40,7 @@ export function getContextPenalty({ previous }: Token, candidate: LexiconEntry):
   if (DEGREE_ADVERBS.has(previous.word)) return candidate.adjective ? 0 : WRONG_CLASS_PENALTY;
   if (previous.entry.determiner) {
     if (!nominal) return WRONG_CLASS_PENALTY;
+    if (!candidate.noun && !candidate.isListed) return WRONG_CLASS_PENALTY / 2;
     return agreesWith(previous.entry.determiner, nominal) ? 0 : DISAGREEMENT_PENALTY;
   }
   if (previous.entry.noun && candidate.adjective) {
@@ -142,29 +143,30 @@ function checkSpelling(token: Token, context: RuleContext): Finding | undefined 
   };
 }
 
+/** Whether the word before token cannot be a pronoun, and so needs a noun after it. */
+function followsNounMarker({ entry, previous, next }: Token): boolean {
+  const { word } = previous;
+  if (/^(un|del|al|mis|tus|sus?|gran|buen|primer|cualquier)$/.test(word)) return true;
+  // Other determiners may be the subject or the object of the verb, unless that verb is a rare one.
+  if (entry.frequency === 'rare' && /^(una|cada|mi|el)$/.test(word)) return true;
+  if (!/^(el|la|los|las|mi)$/.test(word)) return false;
+
+  const endsPhrase = word === 'el' && isDelimiter(next);
+  return previous.previous.entry.wordClass === 'preposition' && (!entry.hasCoreVerb || endsPhrase);
+}
+
 /** A misspelled noun that happens to be a verb form: mi cuidad, un trabaje. */
 function checkVerbAfterDeterminer(token: Token, { lexicon, speller, mode }: RuleContext): Finding | undefined {
   const { entry, previous } = token;
-  const { determiner } = previous.entry;
-  if (!determiner || mode === 'speech' || entry.isListed || entry.noun || entry.adjective || !canBeFinite(token)) {
-    return undefined;
-  }
-  const isGovernedArticle =
-    previous.previous.entry.wordClass === 'preposition' && /^(el|la|los|las|mi)$/.test(previous.word);
-  const endsPhrase = previous.word === 'el' && isDelimiter(token.next);
-  // Other determiners may be the subject or the object of the verb, unless that verb is a rare one.
-  const isUnlikelyVerb = entry.frequency === 'rare' && /^(una|cada|mi|el)$/.test(previous.word);
-  const needsNoun =
-    isUnlikelyVerb ||
-    /^(un|del|al|mis|tus|sus?)$/.test(previous.word) ||
-    (isGovernedArticle && (!entry.hasCoreVerb || endsPhrase));
+  if (mode === 'speech' || entry.isListed || entry.noun || entry.adjective || !canBeFinite(token)) return undefined;
   // The dictionary leaves out some nouns that are spelled like a verb form.
   const mayBeUnlistedNoun = token.word.endsWith('o') && !entry.hasCoreVerb;
-  if (!needsNoun || mayBeUnlistedNoun) return undefined;
+  const modifier = previous.entry.determiner ?? previous.entry.adjective;
+  if (!modifier || token.tag === 'name' || mayBeUnlistedNoun || !followsNounMarker(token)) return undefined;
 
   const suggestion = speller.findSuggestions(token.word).find(({ word, cost }) => {
     const { noun, isListed } = lexicon.getEntry(word);
-    return cost <= MAX_COST && isListed && noun && agreesWith(determiner, noun);
+    return cost <= MAX_COST && isListed && noun && agreesWith(modifier, noun);
   });
   return {
     pattern: 'spelling',

@@ -3,10 +3,13 @@ import { findAntecedent, findSubject, type Subject } from '../analysis/subjects'
 import {
   existsAfter,
   existsBefore,
+  getLemma,
   getNominal,
   isDelimiter,
+  isPersonNoun,
   listTokens,
   skipAdverbsAfter,
+  skipAdverbsBefore,
   type Token,
 } from '../analysis/token';
 import {
@@ -20,12 +23,14 @@ import {
   type FiniteReading,
 } from '../analysis/verbs';
 import { isPluralPerson, SUBJECT_PRONOUNS } from '../lexicon/pronouns';
-import { GUSTAR_VERBS, LIKING_VERBS } from '../lexicon/wordClasses';
+import { GUSTAR_VERBS, LIKING_VERBS, SENTIENT_NOUNS } from '../lexicon/wordClasses';
 import { removeDiacritics } from '../text/orthography';
 import { createWordSet } from '../text/wordLists';
 import { getInlineText, type Finding, type Reason, type Rule, type RuleContext } from './rule';
 
 const INTRANSITIVE_VERBS = createWordSet('ser estar venir llegar existir ocurrir vivir');
+
+const EVERYDAY_TRANSITIVE_VERBS = createWordSet('tener hablar estudiar comer beber necesitar usar practicar escribir');
 
 function explainAgreement(subject: Subject): Reason {
   const words = listTokens(subject.first, subject.head).map(getInlineText).join(' ');
@@ -47,7 +52,8 @@ function mayAgreeWithPredicate(verb: Token, reading: FiniteReading, subject: Sub
     getNominal(predicate)?.number === 'singular' &&
     !existsAfter(predicate, ({ word }) => word === 'y');
   const isAdjective = predicate.tag === 'adjective' && predicate.next.tag !== 'noun';
-  return !(isAdjective || (isSingularPredicate && reading.person === '3p'));
+  const isOrigin = predicate.word === 'de' && predicate.next.tag === 'name' && reading.person === '3p';
+  return !(isAdjective || isOrigin || (isSingularPredicate && reading.person === '3p'));
 }
 
 /** Whether a phrase that is not a personal pronoun may be something other than the subject of verb. */
@@ -65,7 +71,8 @@ function mayHaveOtherSubject(verb: Token, { person, tense }: FiniteReading, subj
   if (person === '1p' || person === '2p' || tense === 'imperativeAffirmative') return true;
 
   if (!person.startsWith('3')) {
-    const mayBeObject = isHuman ? verb.previous.word.startsWith('l') : !isFormOfAny(verb, INTRANSITIVE_VERBS);
+    const isAgent = isHuman || SENTIENT_NOUNS.has(getLemma(head));
+    const mayBeObject = isAgent ? verb.previous.word.startsWith('l') : !isFormOfAny(verb, INTRANSITIVE_VERBS);
     return mayBeObject || (!isHuman && head.tag !== 'noun');
   }
   if (isHuman) return false;
@@ -137,10 +144,19 @@ function checkUnconjugatedVerb(token: Token): Finding | undefined {
   const isElliptical =
     subject.mayBeCoordinated || (/^(y|pero|,)$/.test(subject.first.previous.word) && !subject.isCoordinated);
   if ((isElliptical && existsBefore(subject.first, isInfinitive)) || isFiniteVerb(token.next)) return undefined;
+  // The future subjunctive of Portuguese looks like the infinitive: cuando yo llegar, voy a llamar.
+  const isFutureClause =
+    subject.first.previous.word === 'cuando' &&
+    existsAfter(
+      token,
+      (other) =>
+        getFiniteReading(other)?.tense === 'future' || (isFormOf(other, 'ir') && isInfinitive(other.next.next)),
+    );
+  const tense = isFutureClause ? 'presentSubjunctive' : 'present';
   return {
     pattern: 'agreement.subject_verb',
     first: token,
-    replacement: reconjugateVerb({ ...reading, tense: 'present', person: subject.person }, {}),
+    replacement: reconjugateVerb({ ...reading, tense, person: subject.person }, {}),
     reason: explainAgreement(subject),
   };
 }
@@ -165,8 +181,24 @@ function checkRelativeVerb(token: Token): Finding | undefined {
   return { pattern: 'agreement.subject_verb', first: token, replacement, reason: explainAgreement(antecedent) };
 }
 
+/** las personas que habla inglés. A bare noun after the verb is its object, so the antecedent is its subject. */
+function checkTransitiveRelativeVerb(token: Token): Finding | undefined {
+  const object = /^much[oa]$/.test(token.next.word) ? token.next.next : token.next;
+  const hasObject = object.tag === 'noun' && !isPersonNoun(object) && isFormOfAny(token, EVERYDAY_TRANSITIVE_VERBS);
+  const reading = hasObject && token.previous.tag !== 'clitic' ? getFiniteReading(token) : undefined;
+  const antecedent = reading?.person === '3s' ? findAntecedent(token) : undefined;
+  if (!reading || !antecedent?.isHuman || antecedent.number !== 'plural') return undefined;
+  // The noun may be the subject of a verb before it, and the clause its object: dicen los médicos que tiene fiebre.
+  const governor = skipAdverbsBefore(antecedent.first);
+  if (governor.tag === 'verb' && !['tener', 'haber', 'ser', 'gustar'].some((verb) => isFormOf(governor, verb)))
+    return undefined;
+  const replacement = reconjugateVerb(reading, { person: '3p' });
+  return { pattern: 'agreement.subject_verb', first: token, replacement, reason: explainAgreement(antecedent) };
+}
+
 export const subjectVerbRules: Rule[] = [
   { check: checkUnconjugatedVerb, tags: ['verb'] },
   { check: checkSubjectVerb, tags: ['verb'] },
   { check: checkRelativeVerb, tags: ['verb'] },
+  { check: checkTransitiveRelativeVerb, tags: ['verb'] },
 ];

@@ -22,11 +22,14 @@ import {
 import { POSSESSIVES } from '../lexicon/functionWords';
 import { TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
-import type { Finding, Rule } from './rule';
+import type { Finding, Reason, Rule } from './rule';
 
 const SENSATIONS = createWordSet('hambre sed miedo prisa');
 /** Sensations only when a person is the subject. */
 const PERSONAL_SENSATIONS = createWordSet('calor sueño razón suerte');
+const PUBLIC_NOUNS = createWordSet(
+  'parque playa museo iglesia plaza tráfico montaña río lago turista metro aeropuerto',
+);
 const WEATHER_NOUNS = createWordSet('calor sol viento');
 
 function isSerOrEstar(token: Token): boolean {
@@ -142,6 +145,14 @@ function checkHayWithDefinite(token: Token): Finding | undefined {
   };
 }
 
+function explainExistence(words: string): Reason {
+  return {
+    en: `“hay” says that something such as “${words}” exists in a place`,
+    es: `para decir que algo como “${words}” existe en un lugar se usa “hay”`,
+    pt: `para dizer que algo como “${words}” existe em um lugar usa-se “hay”`,
+  };
+}
+
 /** en mi ciudad están muchos parques */
 function checkEstarWithIndefinite(token: Token): Finding | undefined {
   const reading =
@@ -165,12 +176,17 @@ function checkEstarWithIndefinite(token: Token): Finding | undefined {
     pattern: 'hay_estar',
     first: token,
     replacement: 'hay',
-    reason: {
-      en: `“hay” says that something such as “${token.next.word} ${head.word}” exists in a place`,
-      es: `para decir que algo como “${token.next.word} ${head.word}” existe en un lugar se usa “hay”`,
-      pt: `para dizer que algo como “${token.next.word} ${head.word}” existe em um lugar usa-se “hay”`,
-    },
+    reason: explainExistence(`${token.next.word} ${head.word}`),
   };
+}
+
+/** en mi ciudad tiene muchos parques, from the Portuguese "tem". Nobody owns these things. */
+function checkExistentialTener(token: Token): Finding | undefined {
+  const head = token.word === 'tiene' && token.previous.tag !== 'clitic' ? findHeadNoun(token.next) : undefined;
+  const place = head && PUBLIC_NOUNS.has(getLemma(head)) ? findPhraseEndingAt(findBeforeVerbGroup(token)) : undefined;
+  if (!head || place?.first.previous.word !== 'en' || place.first.previous.previous.tag !== 'boundary')
+    return undefined;
+  return { pattern: 'hay_estar', first: token, replacement: 'hay', reason: explainExistence(head.word) };
 }
 
 /** habían muchas personas */
@@ -206,5 +222,6 @@ export const tenerHacerHayRules: Rule[] = [
   { check: checkWeather, tags: ['verb'] },
   { check: checkHayWithDefinite, tags: ['verb'] },
   { check: checkEstarWithIndefinite, tags: ['verb'] },
+  { check: checkExistentialTener, tags: ['verb'] },
   { check: checkPluralHaber, tags: ['verb'] },
 ];

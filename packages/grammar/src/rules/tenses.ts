@@ -1,7 +1,17 @@
 import { createPhraseList } from '../analysis/phraseIndex';
-import { findAfter, findBefore, isDelimiter, type Token } from '../analysis/token';
-import { getFiniteReading, hasTense, isFiniteVerb, isFormOf, isInfinitive, reconjugateVerb } from '../analysis/verbs';
-import type { Finding, Rule } from './rule';
+import { findAfter, findBefore, getLemma, isDelimiter, type Token } from '../analysis/token';
+import {
+  findClauseVerb,
+  getFiniteReading,
+  hasTense,
+  isFiniteVerb,
+  isFormOf,
+  isFormOfAny,
+  isInfinitive,
+  reconjugateVerb,
+} from '../analysis/verbs';
+import { createWordSet } from '../text/wordLists';
+import type { Finding, Reason, Rule } from './rule';
 
 const matchPastPhrase = createPhraseList(`
   ayer, anoche, anteayer, la semana pasada, el año pasado, el mes pasado, el verano pasado, el invierno pasado,
@@ -10,6 +20,19 @@ const matchPastPhrase = createPhraseList(`
 const matchFuturePhrase = createPhraseList(`
   mañana, pasado mañana, la próxima semana, el próximo año, el próximo mes, la semana que viene, el año que viene,
   el mes que viene`);
+
+const AGE_WORDS = createWordSet('niño pequeño joven chico adolescente bebé');
+const FRAMING_VERBS = createWordSet(
+  'recordar acordar creer pensar saber decir contar suponer admitir reconocer confesar hacer haber parecer deber',
+);
+
+function explainPast(words: string): Reason {
+  return {
+    en: `“${words}” places the action in the past`,
+    es: `“${words}” sitúa la acción en el pasado`,
+    pt: `“${words}” situa a ação no passado`,
+  };
+}
 
 function endsSearch(token: Token): boolean {
   return token.tag === 'verb' || token.tag === 'conjunction' || token.word === 'hoy' || token.word === 'ahora';
@@ -48,11 +71,7 @@ function checkTimePhrase(token: Token): Finding | undefined {
 
   const words = phrase.phrase;
   const reason = pastPhrase
-    ? {
-        en: `“${words}” places the action in the past`,
-        es: `“${words}” sitúa la acción en el pasado`,
-        pt: `“${words}” situa a ação no passado`,
-      }
+    ? explainPast(words)
     : {
         en: `“${words}” places the action in the future`,
         es: `“${words}” sitúa la acción en el futuro`,
@@ -62,4 +81,27 @@ function checkTimePhrase(token: Token): Finding | undefined {
   return { pattern: 'tense.choice', first: verb, replacement, reason };
 }
 
-export const tenseRules: Rule[] = [{ check: checkTimePhrase }];
+/** Cuando era niño, juego mucho. */
+function checkPresentAfterPastPeriod(token: Token): Finding | undefined {
+  if (token.word !== 'cuando' || token.previous.tag !== 'boundary') return undefined;
+  const copula = findClauseVerb(token);
+  if (!copula || !isFormOf(copula, 'ser') || !hasTense(copula, 'imperfect')) return undefined;
+  const age = findAfter(copula, (other) => AGE_WORDS.has(getLemma(other)), 3);
+  const verb = findClauseVerb(age.next.word === ',' ? age.next : age);
+  const reading = verb && getFiniteReading(verb);
+  // The present may frame the memory: cuando era niño, recuerdo que…
+  if (!verb || reading?.tense !== 'present' || isFormOfAny(verb, FRAMING_VERBS) || hasTense(verb, 'preterite'))
+    return undefined;
+  const words = `cuando ${copula.word} ${age.word}`;
+  return {
+    pattern: 'tense.choice',
+    first: verb,
+    replacement: reconjugateVerb(reading, { tense: 'imperfect' }),
+    reason: explainPast(words),
+  };
+}
+
+export const tenseRules: Rule[] = [
+  { check: checkTimePhrase },
+  { check: checkPresentAfterPastPeriod, tags: ['conjunction'] },
+];

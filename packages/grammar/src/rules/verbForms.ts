@@ -1,6 +1,7 @@
-import { conjugateVerb, findRegularizedForms, type RegularizedForm } from '@coach/spanish';
-import { existsBefore, isSentenceInitial, type Token } from '../analysis/token';
-import { getFiniteReading, hasTense, isFormOf, isInfinitive, isOnlyFinite } from '../analysis/verbs';
+import { conjugateVerb, findRegularizedForms, getVerbForms, type RegularizedForm } from '@coach/spanish';
+import { findSubject } from '../analysis/subjects';
+import { existsAfter, existsBefore, isSentenceInitial, type Token } from '../analysis/token';
+import { getFiniteReading, hasTense, isFiniteVerb, isFormOf, isInfinitive, isOnlyFinite } from '../analysis/verbs';
 import { isCapitalized, removeDiacritics } from '../text/orthography';
 import type { Finding, Reason, Rule, RuleContext } from './rule';
 import { getContextPenalty, isMisspelled } from './spelling';
@@ -87,6 +88,48 @@ function checkPerfectParticiple(token: Token): Finding | undefined {
   };
 }
 
+/** ella dicho que no, yo nunca estado allí */
+function checkBareParticiple(token: Token): Finding | undefined {
+  const { word, entry, previous, next } = token;
+  if (!word.endsWith('o') || !hasTense(token, 'pastParticiple') || previous.tag === 'verb' || isFiniteVerb(token))
+    return undefined;
+  // An adjective may stand with no verb (yo encantado), but takes no object.
+  const hasObject =
+    /^(que|una?|el|l[ao]s?|much[oa]s)$/.test(next.word) &&
+    (!entry.isListed || /^(dicho|hecho|escrito|perdido)$/.test(word));
+  const subject = hasObject || /^(sido|estado|tenido|podido|ido)$/.test(word) ? findSubject(token) : undefined;
+  if (!subject?.isHuman || subject.first.previous.tag !== 'boundary' || subject.head.tag === 'name') return undefined;
+  if (next.word !== 'que' && existsAfter(token, isFiniteVerb, 5)) return undefined;
+  return {
+    pattern: 'tense.compound',
+    first: token,
+    replacement: `${getVerbForms('haber', 'present', subject.person)[0]} ${word}`,
+    reason: {
+      en: 'a participle needs “haber” to be the main verb',
+      es: 'el participio necesita “haber” para ser el verbo principal',
+      pt: 'o particípio precisa de “haber” para ser o verbo principal',
+    },
+  };
+}
+
+/** para aprendermos: Portuguese adds a person ending to the infinitive. */
+function checkPersonalInfinitive(token: Token, { lexicon }: RuleContext): Finding | undefined {
+  const [, infinitive] = /^(.+r)(?:mos|em)$/.exec(token.word) ?? [];
+  if (!infinitive || !isMisspelled(token)) return undefined;
+  const followsPreposition = existsBefore(token, ({ entry }) => entry.wordClass === 'preposition', 2);
+  if (!followsPreposition || lexicon.getEntry(infinitive).verbs[0]?.tense !== 'infinitive') return undefined;
+  return {
+    pattern: 'infinitive',
+    first: token,
+    replacement: infinitive,
+    reason: {
+      en: 'a Spanish infinitive takes no person ending',
+      es: 'el infinitivo no lleva terminación de persona',
+      pt: 'o espanhol não tem infinitivo pessoal',
+    },
+  };
+}
+
 /** me a dicho, e comido */
 function checkAuxiliarySpelling(token: Token): Finding | undefined {
   const { word, previous, next } = token;
@@ -108,6 +151,13 @@ function checkAuxiliarySpelling(token: Token): Finding | undefined {
   };
 }
 
-export const verbSpellingRules: Rule[] = [{ check: checkRegularizedForm }, { check: checkAuxiliarySpelling }];
+export const verbSpellingRules: Rule[] = [
+  { check: checkPersonalInfinitive },
+  { check: checkRegularizedForm },
+  { check: checkAuxiliarySpelling },
+];
 
-export const compoundTenseRules: Rule[] = [{ check: checkPerfectParticiple }];
+export const compoundTenseRules: Rule[] = [
+  { check: checkPerfectParticiple },
+  { check: checkBareParticiple, tags: ['adjective', 'noun'] },
+];

@@ -36,11 +36,21 @@ describe('tener and hacer', () => {
     ['Mi sobrino es cinco años.', 'Mi sobrino tiene cinco años.'],
     ['Estamos hambre.', 'Tenemos hambre.'],
     ['Hoy es calor.', 'Hoy hace calor.'],
+    ['Llegué hay tres días.', 'Llegué hace tres días.'],
+    ['Hacen dos años que estudio.', 'Hace dos años que estudio.'],
+    ['Dos meses pasados fui a Quito.', 'Hace dos meses fui a Quito.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['tener_hacer'] });
   });
 
-  it.each(['Es dos años menor.', 'Estuve tres años en Lyon.', 'El café está frío.'])('accepts %s', async (text) => {
+  it.each([
+    'Es dos años menor.',
+    'Estuve tres años en Lyon.',
+    'El café está frío.',
+    'Para decidir hay tres días.',
+    'Los niños hacen dos horas de deporte.',
+    'Dos años pasados en Quito lo cambiaron.',
+  ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
 });
@@ -50,13 +60,17 @@ describe('hay', () => {
     ['Hay mi abrigo en la silla.', 'Está mi abrigo en la silla.'],
     ['Habían muchos turistas.', 'Había muchos turistas.'],
     ['En mi barrio están muchos bares.', 'En mi barrio hay muchos bares.'],
+    ['En mi ciudad tiene muchos parques.', 'En mi ciudad hay muchos parques.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['hay_estar'] });
   });
 
-  it.each(['Habían llegado muchos turistas.', 'Hay un abrigo en la silla.'])('accepts %s', async (text) => {
-    expect(await findMatches(text)).toEqual([]);
-  });
+  it.each(['Habían llegado muchos turistas.', 'Hay un abrigo en la silla.', 'En mi ciudad tiene muchos amigos.'])(
+    'accepts %s',
+    async (text) => {
+      expect(await findMatches(text)).toEqual([]);
+    },
+  );
 });
 
 describe('irregular forms', () => {
@@ -104,6 +118,9 @@ describe('infinitives', () => {
     ['Voy a compra pan.', 'Voy a comprar pan.'],
     ['Tengo que trabajo mañana.', 'Tengo que trabajar mañana.'],
     ['Me gusta leer y escribiendo.', 'Me gusta leer y escribir.'],
+    ['Salimos para comermos.', 'Salimos para comer.'],
+    ['Después cenando, leo.', 'Después de cenar, leo.'],
+    ['Me gusta compra ropa.', 'Me gusta comprar ropa.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['infinitive'] });
   });
@@ -114,6 +131,7 @@ describe('infinitives', () => {
     'Según dicen, lloverá.',
     'Me gusta viajar despacio y mirando el paisaje.',
     'Tengo más deudas que trabajo.',
+    'Fui primero andando y después corriendo.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -137,11 +155,12 @@ describe('compound tenses', () => {
   it.each([
     ['Hemos comer ya.', 'Hemos comido ya.'],
     ['Ellas han llegadas tarde.', 'Ellas han llegado tarde.'],
+    ['Yo nunca estado en Perú.', 'Yo nunca he estado en Perú.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['tense.compound'] });
   });
 
-  it.each(['Había comida para todos.'])('accepts %s', async (text) => {
+  it.each(['Había comida para todos.', 'Yo encantado.'])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
 });
@@ -166,16 +185,24 @@ describe('reflexive verbs', () => {
     ['Yo se levanto temprano.', 'Yo me levanto temprano.'],
     ['Quiero relajarse un rato.', 'Quiero relajarme un rato.'],
     ['Voy a mudar a Lima.', 'Voy a mudarme a Lima.'],
+    ['Me gusta relajar en casa.', 'Me gusta relajarme en casa.'],
+    ['Ellos burlan de mí.', 'Ellos se burlan de mí.'],
+    ['Corro para relajarse.', 'Corro para relajarme.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['verb.reflexive'] });
   });
 
-  it.each(['Siento mucho el retraso.', 'Levanto pesas.', 'Se lo dije ayer.', 'Me voy a mudar a Lima.'])(
-    'accepts %s',
-    async (text) => {
-      expect(await findMatches(text)).toEqual([]);
-    },
-  );
+  it.each([
+    'Siento mucho el retraso.',
+    'Levanto pesas.',
+    'Se lo dije ayer.',
+    'Me voy a mudar a Lima.',
+    'Necesito relajar los hombros.',
+    'Convirtió en vino el agua.',
+    'Busco un lugar para relajarse.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
 });
 
 describe('subjunctive triggers', () => {
@@ -219,14 +246,17 @@ describe('time phrases', () => {
   it.each([
     ['Anoche ceno con mis tíos.', 'Anoche cené con mis tíos.'],
     ['Mañana fui al dentista.', 'Mañana iré al dentista.'],
+    ['Cuando era niño, juego en la calle.', 'Cuando era niño, jugaba en la calle.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['tense.choice'] });
   });
 
-  it.each(['El periódico de ayer trae la noticia.', 'Ayer hablamos mucho.', 'Mañana tenía una cita.'])(
-    'accepts %s',
-    async (text) => {
-      expect(await findMatches(text)).toEqual([]);
-    },
-  );
+  it.each([
+    'El periódico de ayer trae la noticia.',
+    'Ayer hablamos mucho.',
+    'Mañana tenía una cita.',
+    'Cuando era niño, recuerdo que llovía más.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
 });

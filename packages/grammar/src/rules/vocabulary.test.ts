@@ -8,11 +8,21 @@ describe('calques', () => {
     ['Mi hija juega el piano.', 'Mi hija toca el piano.'],
     ['Vivo aquí desde dos años.', 'Vivo aquí desde hace dos años.'],
     ['Me llamo es Rita.', 'Me llamo Rita.'],
+    ['Leí todos de las páginas.', 'Leí todas las páginas.'],
+    ['Hay muchos de personas.', 'Hay muchas personas.'],
+    ['Es más alta de que yo.', 'Es más alta que yo.'],
+    ['No conozco nadar.', 'No sé nadar.'],
+    ['Hice un error.', 'Cometí un error.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['calque'] });
   });
 
-  it.each(['Mi hija juega al tenis.', 'Vivo aquí desde 2020.'])('accepts %s', async (text) => {
+  it.each([
+    'Mi hija juega al tenis.',
+    'Vivo aquí desde 2020.',
+    'Salieron todos de sus casas.',
+    'Me gusta todo de las fiestas.',
+  ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
 });
@@ -35,11 +45,12 @@ describe('foreign words', () => {
   it.each([
     ['Tengo muito trabajo.', 'Tengo mucho trabajo.'],
     ['Voy a la beach con mi perro.', 'Voy a la playa con mi perro.'],
+    ['Vivo in una isla.', 'Vivo en una isla.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['word_choice'] });
   });
 
-  it.each(['Me gusta el jazz.'])('accepts %s', async (text) => {
+  it.each(['Me gusta el jazz.', 'Lo estudian in situ.', 'Vi una boa.'])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
 });

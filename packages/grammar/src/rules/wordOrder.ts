@@ -30,11 +30,12 @@ function checkAdjectivePosition(token: Token): Finding | undefined {
     next.entry.verbs.length === 0;
   const mustFollow = lemma === 'favorito' || isNationality || (COLORS.has(lemma) && EVERYDAY_NOUNS.has(getLemma(next)));
   if (!mustFollow || (previous.tag !== 'determiner' && previous.tag !== 'verb')) return undefined;
+  const isSchoolSubject = LANGUAGES.has(lemma) && /^(clase|examen|tarea|curso)$/.test(getLemma(next));
   return {
     pattern: 'word_order',
     first: token,
     last: next,
-    replacement: `${next.word} ${inflectNominal(adjective, noun)}`,
+    replacement: isSchoolSubject ? `${next.word} de ${lemma}` : `${next.word} ${inflectNominal(adjective, noun)}`,
     reason: {
       en: `an adjective such as “${token.word}” goes after its noun`,
       es: `un adjetivo como “${token.word}” va detrás del sustantivo`,

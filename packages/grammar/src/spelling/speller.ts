@@ -40,7 +40,13 @@ const COGNATE_REWRITES: [RegExp, string][] = [
   [/ive$/, 'ivo'],
   [/ist$/, 'ista'],
   [/ze?s$/, 'ces'],
+  [/^sc(?=[ei])/, 'c'],
   [/^s(?=[cptk])/, 'es'],
+  [/^dis(?=[aeh])/, 'des'],
+  [/^un(?=[cfnprt])/, 'in'],
+  [/ical$/, 'ico'],
+  [/ary$/, 'ario'],
+  [/eir([oa]s?)$/, 'er$1'],
   [/ph/g, 'f'],
   [/th/g, 't'],
   [/nh/g, 'ñ'],
@@ -82,8 +88,10 @@ export function createSpeller(lexicon: Lexicon): Speller {
   );
 
   function getPenalty(word: string): number {
-    const { frequency, isListed, verbs, noun } = lexicon.getEntry(word);
+    const { frequency, isListed, verbs, noun, wordClass } = lexicon.getEntry(word);
     if (unsuggestedWords.has(noun?.lemma ?? word)) return Infinity;
+    // An adverb is as frequent as its adjective.
+    if (wordClass === 'adverb' && word.endsWith('mente')) return getPenalty(word.replace(/mente$/, ''));
     const [reading] = verbs;
     const isUnusualForm =
       !isListed && reading && (/ubjunctive|imperative/.test(reading.tense) || reading.person === '2s');
