@@ -1,7 +1,7 @@
 import { agreesWith, type Nominal } from '../lexicon/inflection';
 import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
 import { createWordSet } from '../text/wordLists';
-import { findAfter, isDelimiter, skipAdverbsBefore, type Token } from './token';
+import { findAfter, findBefore, isDelimiter, type Token } from './token';
 import { canBeFinite, isOnlyFinite } from './verbs';
 
 /** Adjectives and nouns that are adverbs unless a determiner precedes them. */
@@ -23,7 +23,7 @@ export function agreesWithNominal(modifier: Nominal, { entry }: Token): boolean 
 }
 
 export function followsCopula(token: Token): boolean {
-  const { tag, entry } = skipAdverbsBefore(token);
+  const { tag, entry } = findBefore(token, (other) => other.tag !== 'adverb' && other.word !== 'ni');
   return tag === 'verb' && entry.verbs.some((reading) => COPULAS.has(reading.infinitive));
 }
 
