@@ -17,6 +17,10 @@ const NO_SERVER_MODULES = {
   message: 'This code runs on the phone or in a browser.',
 };
 
+const MISSING_IN_HERMES = ['toSorted', 'throwIfAborted', 'ListFormat', 'RelativeTimeFormat', 'Segmenter'].map(
+  (property) => ({ property, message: 'Hermes lacks it.' }),
+);
+
 function restrictImports(files, ...patterns) {
   const rules = {
     'no-restricted-imports': ['error', { patterns: [NO_STAND_INS, NO_OTHER_WORKSPACE_PATHS, ...patterns] }],
@@ -43,6 +47,14 @@ export default defineConfig(
     files: ['apps/{mobile,studio}/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['apps/mobile/src/**', 'packages/{content,contract,domain,spanish}/src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
+      'no-restricted-globals': ['error', { name: 'crypto', message: 'Hermes lacks it.' }],
+    },
   },
   restrictImports(['apps/server/src/**']),
   restrictImports(['apps/{mobile,studio}/src/**'], NO_SERVER_MODULES),

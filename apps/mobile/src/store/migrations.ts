@@ -29,7 +29,11 @@ export function runSqlTransaction<Result>(database: SqlDatabase, operation: () =
     database.run('commit');
     return result;
   } catch (error) {
-    database.run('rollback');
+    try {
+      database.run('rollback');
+    } catch {
+      // After some errors, such as a full disk, SQLite has already rolled back.
+    }
     throw error;
   }
 }

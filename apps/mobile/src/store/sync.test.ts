@@ -110,6 +110,15 @@ it('resends its log to a server that has lost events', async () => {
   expect(await server.runCommand('listEvents', emptyAccount.userId)).toEqual(events);
 });
 
+it('reports a full disk and keeps no part of the failed save', async () => {
+  const phone = createPhone(await createSession());
+  phone.store.database.query('pragma max_page_count = 1');
+  const drafts = Array(100).fill({ type: 'cardAdded', cardId: 'perro' });
+
+  expect(() => phone.record(drafts)).toThrow('database or disk is full');
+  expect([...listEvents(phone.store), ...phone.store.tables.getRowIds('outbox')]).toEqual([]);
+});
+
 it('rebuilds the same state from the log after an upgrade', async () => {
   const session = await createSession();
   const phone = createPhone(session);

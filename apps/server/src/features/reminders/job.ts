@@ -1,5 +1,7 @@
 import type { UiLang } from '@coach/domain';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { runExclusively } from '../../database/runExclusively';
+import type { Dependencies } from '../../dependencies';
 import type { Job } from '../../jobs/job';
 import { notifyUsers } from '../push/service';
 import { claimDueReminders } from './queries';
@@ -15,19 +17,22 @@ const REMINDER_TEXTS: Record<UiLang, { title: string; body: string }> = {
 };
 
 /** A reminder is claimed before it is sent, so a failed send is dropped and none is sent twice. */
+async function sendDueReminders(dependencies: Dependencies): Promise<void> {
+  const now = dependencies.clock.now();
+  let hasMore = true;
+  while (hasMore) {
+    const reminders = await claimDueReminders(dependencies.database, now, BATCH_SIZE);
+    const userIds = reminders
+      .filter(({ dueAt, isDayDone }) => !isDayDone && differenceInMinutes(now, dueAt) <= MAX_DELAY_MINUTES)
+      .map(({ userId }) => userId);
+    await notifyUsers(dependencies, userIds, (uiLang) => ({ ...REMINDER_TEXTS[uiLang], href: '/' }));
+    hasMore = reminders.length === BATCH_SIZE;
+  }
+}
+
+/** One process sends at a time: a run can outlast its minute, and two would exceed the push service's rate limit. */
 export const sendRemindersJob: Job = {
   name: 'sendReminders',
   schedule: '* * * * *',
-  async run(dependencies) {
-    const now = dependencies.clock.now();
-    let hasMore = true;
-    while (hasMore) {
-      const reminders = await claimDueReminders(dependencies.database, now, BATCH_SIZE);
-      const userIds = reminders
-        .filter(({ dueAt, isDayDone }) => !isDayDone && differenceInMinutes(now, dueAt) <= MAX_DELAY_MINUTES)
-        .map(({ userId }) => userId);
-      await notifyUsers(dependencies, userIds, (uiLang) => ({ ...REMINDER_TEXTS[uiLang], href: '/' }));
-      hasMore = reminders.length === BATCH_SIZE;
-    }
-  },
+  run: (dependencies) => runExclusively(dependencies.database, 'sendReminders', () => sendDueReminders(dependencies)),
 };
