@@ -6,6 +6,7 @@ import {
   POSSESSIVES,
 } from '../lexicon/functionWords';
 import { type Features, type Gender } from '../lexicon/inflection';
+import { COLORS, LANGUAGES } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { findAfter, findBefore, getLemma, getNominal, type Token } from './token';
 import { hasTense } from './verbs';
@@ -88,7 +89,13 @@ function isInsideAdjectivePhrase(token: Token): boolean {
   const precedesAdjective = next.tag === 'adjective' || DEGREE_ADVERBS.has(next.word) || next.word === 'bien';
   const isDegree = DEGREE_ADVERBS.has(word) || (tag === 'adverb' && (word === 'un' || INTENSIFIERS.has(word)));
   const isManner = /^(bien|mal|recién)$/.test(word) && hasTense(next, 'pastParticiple');
-  const separatesList = word === ',' && /^[ye]$/.test(next.next.word) && next.next.next.tag === 'adjective';
+  // Languages and colours are also nouns: dos lenguas difíciles, ruso y chino.
+  const separatesList =
+    word === ',' &&
+    !LANGUAGES.has(next.word) &&
+    !COLORS.has(next.word) &&
+    /^[ye]$/.test(next.next.word) &&
+    next.next.next.tag === 'adjective';
   const joinsAdjectives = (isCoordinator(token) || separatesList) && previous.tag === 'adjective';
   return precedesAdjective && (isDegree || isManner || joinsAdjectives);
 }

@@ -73,7 +73,10 @@ function isStateOfSubject(adjective: Token, verb: Token): boolean {
   const hasPronoun =
     (findConjugatedVerb(verb) ?? verb).previous.tag === 'clitic' || verb.entry.verbs[0]?.pronouns.length;
   return (
-    !hasPronoun && adjective.next.tag !== 'determiner' && !(isFormOf(verb, 'sentir') && adjective.next.word === 'a')
+    !hasPronoun &&
+    !adjective.next.entry.determiner &&
+    adjective.next.word !== 'o' &&
+    !(isFormOf(verb, 'sentir') && adjective.next.word === 'a')
   );
 }
 

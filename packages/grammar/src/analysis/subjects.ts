@@ -42,6 +42,8 @@ const CLAUSE_NOUNS = createWordSet(
 );
 /** These take no clause as their object, so que after their complement with "con" is a relative. */
 const COMPANION_VERBS = createWordSet('vivir trabajar viajar salir ir venir estar jugar cenar estudiar casar');
+/** Another subject may follow these with no conjunction: hace un mes Ana y Luis llegaron. */
+const CLAUSE_OPENING_VERBS = createWordSet('hacer decir creer pensar saber parecer esperar rogar');
 const NEUTER_PRONOUNS = createWordSet('esto eso aquello');
 const PERSON_PRONOUNS = createWordSet('nadie alguien');
 const NON_SUBJECT_DETERMINERS = createWordSet('cuánto cuanto tanto cuyo');
@@ -65,7 +67,9 @@ function followsMainClause(conjunction: Token): boolean {
   const endsScan = (token: Token): boolean => isFiniteVerb(token) || isDelimiter(token) || token.tag === 'conjunction';
   const verb = findBefore(conjunction.previous.word === ',' ? conjunction.previous : conjunction, endsScan);
   return (
-    isFiniteVerb(verb) && !existsBefore(verb, ({ word, tag }) => tag === 'conjunction' || word.startsWith('quien'))
+    isFiniteVerb(verb) &&
+    !isFormOfAny(verb, CLAUSE_OPENING_VERBS) &&
+    !existsBefore(verb, ({ word, tag }) => tag === 'conjunction' || word.startsWith('quien'))
   );
 }
 

@@ -12,6 +12,7 @@ import {
   followsCopula,
   followsSubjectPronoun,
   isLikelyNoun,
+  precedesClauseVerb,
   PREVERBAL_ADVERBS,
 } from './taggingCues';
 import { existsBefore, findBefore, getLemma, getNominal, isDelimiter, type Tag, type Token } from './token';
@@ -30,6 +31,7 @@ function followsClauseVerb(token: Token): boolean {
 function tagFunctionWord(token: Token, wordClass: Tag): Tag {
   const { word, entry, previous, next } = token;
   if (word === 'lo') {
+    if (previous.tag === 'boundary' && isLikelyNoun(next) && precedesClauseVerb(next)) return 'pronoun';
     return canBeFinite(next) && (!next.entry.adjective || previous.tag === 'clitic') ? 'clitic' : 'pronoun';
   }
   if (previous.tag === 'clitic' && canBeFinite(token)) return 'verb';

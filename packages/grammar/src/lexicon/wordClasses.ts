@@ -73,5 +73,4 @@ export const SENTIENT_NOUNS = createWordSet('familia gente mayoría perro perrit
 /** Participles that name a quality of a thing, and never the state of a person. */
 export const QUALITY_PARTICIPLES = createWordSet(`
   complicado divertido pasado apropiado adecuado variado preferido avanzado privado pesado rizado morado rosado dorado
-  frito poblado contaminado limitado desconocido soleado salado detallado ondulado escrito construido fabricado
-  diseñado publicado traducido decorado asado horneado ubicado`);
+  frito poblado contaminado limitado desconocido soleado salado detallado ondulado asado`);

@@ -20,7 +20,7 @@ import {
 } from '../analysis/token';
 import { canBeFinite, hasTense, isFormOf, isFormOfAny } from '../analysis/verbs';
 import { agreesWith, differsInGender, type Features, type Nominal } from '../lexicon/inflection';
-import { COLORS, LANGUAGES, NATIONALITIES, QUALITY_PARTICIPLES, TIME_NOUNS } from '../lexicon/wordClasses';
+import { COLORS, LANGUAGES, QUALITY_PARTICIPLES, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { inflectToAgree } from './agreement';
 import type { Finding, Rule, RuleContext } from './rule';
@@ -35,10 +35,13 @@ const FLOATING_ADJECTIVES = createWordSet('junto solo primero mismo medio posibl
 const STATE_ADJECTIVES = createWordSet(`
   contento feliz triste tranquilo nervioso borracho enfermo desnudo descalzo vivo sano listo lleno furioso orgulloso
   ansioso alegre sonriente libre quieto joven inconsciente ileso atento despierto`);
+const PRODUCT_PARTICIPLES = createWordSet(
+  'escrito construido fabricado diseñado publicado traducido decorado horneado',
+);
 /** Adjectives that name a kind, and so stay next to their noun. */
 const CLASSIFYING_ADJECTIVES = createWordSet(`
   favorito primario secundario universitario escolar académico científico artístico político social cultural musical
-  deportivo turístico público nacional internacional extranjero tropical eléctrico digital hispanohablante`);
+  deportivo turístico público nacional internacional tropical eléctrico digital hispanohablante`);
 /** Verbs whose subject takes no secondary predicate. */
 const STATIVE_VERBS = createWordSet('ser tener haber gustar encantar mantener');
 const DURATION_VERBS = createWordSet('llevar estar pasar quedar seguir permanecer vivir tener');
@@ -61,7 +64,7 @@ function describesThing(participle: Token): boolean {
   const lemma = getLemma(participle);
   const { next } = participle;
   if (lemma === 'hecho') return /^(a|de|en|con|por)$/.test(next.word);
-  return lemma === 'llamado' ? next.tag !== 'preposition' : QUALITY_PARTICIPLES.has(lemma);
+  return lemma === 'llamado' ? next.tag !== 'preposition' : PRODUCT_PARTICIPLES.has(lemma) && next.tag !== 'determiner';
 }
 
 /** Whether adjective may belong to the verb or its subject, and not to the noun phrase that starts with top. */
@@ -90,16 +93,28 @@ function mayModifyClause(adjective: Token, top: NounPhrase, isNested: boolean): 
     return isNested || !isStativeComplement || /^(a|al|que|de)$/.test(adjective.next.word);
   }
 
-  const isState = STATE_ADJECTIVES.has(lemma) || (hasTense(adjective, 'pastParticiple') && !describesThing(adjective));
+  // After an adverbial, the participle may describe an earlier noun: un parque cerca de mi casa llamado El Retiro.
+  const describesHead =
+    QUALITY_PARTICIPLES.has(lemma) ||
+    (describesThing(adjective) && !hasPreposition && !TIME_NOUNS.has(getLemma(top.head)));
+  const isState = STATE_ADJECTIVES.has(lemma) || (hasTense(adjective, 'pastParticiple') && !describesHead);
   return (
-    isState && !isStativeComplement && (verb.tag === 'verb' || hasPreposition) && !excludesSubject(adjective, verb)
+    isState &&
+    !isStativeComplement &&
+    (verb.tag === 'verb' || hasPreposition) &&
+    (describesThing(adjective) || !excludesSubject(adjective, verb))
   );
 }
 
 /** una casa de madera bonita, un café con leche frío */
 function mayModifyOuterNoun(token: Token, adjective: Nominal, [phrase, ...outerPhrases]: NounPhrase[]): boolean {
   if (!phrase) return false;
-  const isClassifying = [CLASSIFYING_ADJECTIVES, NATIONALITIES, LANGUAGES].some((words) => words.has(adjective.lemma));
+  // A noun in apposition (el archivo raíz vacío) or a loanword (un set de vasos nuevo) may hide the real head.
+  const { previous } = phrase.head;
+  const followsNoun = previous.tag === 'noun' && agreesWith(adjective, getNominal(previous) ?? {});
+  if (followsNoun || (previous.word === 'de' && previous.previous.tag === 'unknown')) return true;
+
+  const isClassifying = CLASSIFYING_ADJECTIVES.has(adjective.lemma);
   const isCompound =
     findPreposition(phrase)?.word.startsWith('de') && !/^([mts][iu]s?|un[oa]?s?)$/.test(phrase.first.word);
   if (isClassifying && token.previous === phrase.head && !isCompound) return false;

@@ -35,6 +35,7 @@ describe('gender in the noun phrase', () => {
     ['Leí veintiún páginas.', 'Leí veintiuna páginas.'],
     ['Eso técnica no funciona.', 'Esa técnica no funciona.'],
     ['Es una novela larga y bien escrito.', 'Es una novela larga y bien escrita.'],
+    ['Lo libro es nuevo.', 'El libro es nuevo.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.gender'] });
   });
@@ -65,6 +66,11 @@ describe('gender in the noun phrase', () => {
     'Hay un regalo de Luis y otro de mis primas.',
     'Habla mucho de la gente del pueblo.',
     'Cuesta veintiún mil libras.',
+    'Hay un parque cerca de mi casa llamado El Retiro.',
+    'Leí un libro la semana pasada escrito por Borges.',
+    'Estudio dos lenguas difíciles, ruso y chino.',
+    'Compré un set de tazas nuevo.',
+    'Lo pago cueste lo que cueste.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -135,6 +141,7 @@ describe('gender across a copula', () => {
     ['Mi madre trabaja como profesor.', 'Mi madre trabaja como profesora.'],
     ['Ella quiere convertirse en abogado.', 'Ella quiere convertirse en abogada.'],
     ['Mi hermana es el más alto.', 'Mi hermana es la más alta.'],
+    ['Soy una mujer tranquila. Hoy estoy nervioso.', 'Soy una mujer tranquila. Hoy estoy nerviosa.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.gender'] });
   });
@@ -161,6 +168,8 @@ describe('gender across a copula', () => {
     'Mi hija come como un niño.',
     'Ella es abogada, hijo.',
     'Mi asignatura favorita es matemáticas.',
+    'Soy una persona tranquila. Hoy estoy nervioso.',
+    'Ella es el menor de mis problemas.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -220,6 +229,7 @@ describe('subject and verb', () => {
     'La diferencia entre tú y yo es pequeña.',
     'Dicen los médicos que tiene fiebre.',
     'Los puntos clave de la ley son tres.',
+    'Desde hace años Juan y su mujer viven aquí.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });

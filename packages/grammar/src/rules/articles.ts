@@ -1,6 +1,7 @@
 import { findHeadNoun, findPhraseEndingAt } from '../analysis/nounPhrases';
 import { findSubject } from '../analysis/subjects';
 import {
+  existsAfter,
   existsBefore,
   findAfter,
   getLemma,
@@ -24,6 +25,8 @@ const CATEGORY_NOUNS = createWordSet(
 const DAILY_EVENTS = createWordSet(
   'desayuno almuerzo comida cena trabajo colegio escuela universidad examen partido fiesta viaje concierto graduación',
 );
+const TITLES = createWordSet('señor señora señorita doctor doctora profesor profesora');
+const DATED_VERBS = createWordSet('ser nacer morir llegar empezar comenzar terminar casar ocurrir');
 const CALENDAR_UNITS = createWordSet('semana mes año verano invierno semestre trimestre');
 const NEUTER_ADJECTIVES = createWordSet('importante bueno malo mejor peor interesante difícil curioso raro esencial');
 const BARE_SUBJECT_NOUNS = createWordSet(
@@ -162,6 +165,20 @@ function checkDefinitePhrase(token: Token): Finding | undefined {
   };
 }
 
+/** Señor García es mi jefe. A title has no article only when it addresses the person. */
+function checkArticleBeforeTitle(token: Token): Finding | undefined {
+  const { word, previous, next } = token;
+  if (!TITLES.has(word) || previous.tag !== 'boundary' || next.tag !== 'name') return undefined;
+  const isStatement = /^(es|era)$/.test(next.next.word) && /^(mi|una?|nuestr[oa])$/.test(next.next.next.word);
+  if (!isStatement || existsAfter(token, (other) => /^(usted|\?|placer|honor)$/.test(other.word))) return undefined;
+  return {
+    pattern: 'article',
+    first: token,
+    replacement: `${word.endsWith('a') ? 'la' : 'el'} ${word}`,
+    reason: explainSubjectArticle(token, next.next),
+  };
+}
+
 /** El importante es participar. With a clause as the subject, no masculine noun is left out. */
 function checkNeuterArticle(token: Token): Finding | undefined {
   const { word, previous, next } = token;
@@ -244,6 +261,27 @@ function checkWeekday(token: Token): Finding | undefined {
   };
 }
 
+/** nací en 5 de mayo, es en el diez de junio */
+function checkDate(token: Token): Finding | undefined {
+  const { word, previous, next } = token;
+  const day = next.word === 'el' ? next.next : next;
+  const isDate =
+    day.tag === 'numeral' && day.next.word === 'de' && MONTHS.has(day.next.next.word) && day.next.next.tag !== 'name';
+  if (word !== 'en' || !isDate || !(isFormOfAny(previous, DATED_VERBS) || previous.tag === 'boundary'))
+    return undefined;
+  return {
+    pattern: 'article',
+    first: token,
+    last: day.previous,
+    replacement: 'el',
+    reason: {
+      en: 'a date takes “el” and no preposition',
+      es: 'una fecha lleva “el” y no lleva preposición',
+      pt: 'uma data leva “el” e não leva preposição',
+    },
+  };
+}
+
 function excludesNextWord({ word, previous, next }: Token): boolean {
   if (INDEFINITE_ARTICLES.has(word) && getLemma(next) === 'otro') return previous.word !== 'cada';
   if (word === 'un') return next.word === 'cien' && next.next.word !== 'por';
@@ -289,9 +327,11 @@ export const articleRules: Rule[] = [
   { check: checkArticleAfterFavorito, tags: ['noun'] },
   { check: checkArticleBeforeEvent, tags: ['noun'] },
   { check: checkDefinitePhrase, tags: ['noun', 'adjective'] },
+  { check: checkArticleBeforeTitle, tags: ['noun', 'name'] },
   { check: checkNeuterArticle, tags: ['determiner'] },
   { check: checkArticleAfterTodos, tags: ['noun'] },
   { check: checkArticleBeforePlace, tags: ['noun'] },
   { check: checkWeekday, tags: ['preposition'] },
+  { check: checkDate, tags: ['preposition'] },
   { check: checkSecondArticle, tags: ['determiner'] },
 ];

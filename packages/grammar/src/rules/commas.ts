@@ -9,7 +9,8 @@ import {
   skipAdverbsAfter,
   type Token,
 } from '../analysis/token';
-import { isFiniteVerb, isInfinitive } from '../analysis/verbs';
+import { isFiniteVerb, isFormOfAny, isInfinitive } from '../analysis/verbs';
+import { createWordSet } from '../text/wordLists';
 import { deleteToken, getInlineText, type Finding, type Rule } from './rule';
 
 /** Connectors that the standard orthography always sets off with a comma at the start of a sentence. */
@@ -21,6 +22,10 @@ const matchOpeningConnector = createPhraseList(`
 /** Without a comma before these, two clauses run together. */
 const matchClauseConnector = createPhraseList(
   'por eso, por lo tanto, sin embargo, lo cual, por lo cual, así que, ya que, sino que',
+);
+
+const CLAUSE_VERBS = createWordSet(
+  'saber decir demostrar mostrar probar confirmar explicar ver entender comprender descubrir evitar lograr conseguir',
 );
 
 /** Writers commonly omit the comma after a shorter clause. */
@@ -79,6 +84,10 @@ function checkCommaBeforeConnector(token: Token): Finding | undefined {
 
   // Each side needs its own verb, outside any subordinate clause: el que sufre por eso lo sabe.
   const firstVerb = findBefore(token, endsListItem);
+  // Que may belong to an earlier word: demostró el juez así que era inocente.
+  const mayOwnQue =
+    isFormOfAny(firstVerb, CLAUSE_VERBS) || existsBefore(token, ({ word }) => /^tan(t[oa]s?)?$/.test(word), 6);
+  if (mayOwnQue && match.last.word === 'que') return undefined;
   const isSubordinate = existsBefore(
     firstVerb,
     ({ word }) => /^(que|quien|quienes|si|cuando|como|aunque)$/.test(word),
@@ -100,8 +109,14 @@ function checkSerialComma(token: Token): Finding | undefined {
   const itemEnds = [earlierComma.previous, previous];
   const isList = earlierComma.word === ',' && (itemEnds.every(isNominalToken) || isInfinitive(earlierComma.next));
   const lastItemEnd = findAfter(next, endsListItem);
+  // es alto, rubio, y simpático, y vive aquí
+  const endsListOfWords =
+    [earlierComma.previous, previous].every(({ tag }) => tag === next.next.tag) &&
+    earlierComma.next === previous &&
+    /^(,|y|)$/.test(next.next.next.word);
   const endsList =
     /^[.!?]$/.test(lastItemEnd.word) ||
+    endsListOfWords ||
     (/^(porque|pero|cuando|\))$/.test(lastItemEnd.word) && isNominalToken(lastItemEnd.previous));
   if (!isList || !endsList) return undefined;
 

@@ -8,16 +8,20 @@ describe('personal a', () => {
     ['Conocí el director.', 'Conocí al director.'],
     ['Veo Laura en clase.', 'Veo a Laura en clase.'],
     ['Escucho a música.', 'Escucho música.'],
+    ['Conozco todos los vecinos.', 'Conozco a todos los vecinos.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['personal_a'] });
   });
 
-  it.each(['Ayer llamó mi madre.', 'Tengo dos hermanos.', 'Visité Granada.', 'Escucho a la orquesta.'])(
-    'accepts %s',
-    async (text) => {
-      expect(await findMatches(text)).toEqual([]);
-    },
-  );
+  it.each([
+    'Ayer llamó mi madre.',
+    'Tengo dos hermanos.',
+    'Visité Granada.',
+    'Escucho a la orquesta.',
+    'Vinieron a ayudar otros.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
 });
 
 describe('contractions', () => {
@@ -102,6 +106,8 @@ describe('articles', () => {
     ['Tenemos misma edad.', 'Tenemos la misma edad.'],
     ['Mayoría de mis amigos estudian.', 'La mayoría de mis amigos estudian.'],
     ['El importante es participar.', 'Lo importante es participar.'],
+    ['Señor García es mi vecino.', 'El señor García es mi vecino.'],
+    ['Nací en 5 de mayo.', 'Nací el 5 de mayo.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['article'] });
   });
@@ -113,6 +119,8 @@ describe('articles', () => {
     'Salgo después de clase.',
     'Próxima semana: examen.',
     'El importante es el segundo.',
+    'Señor García, pase por favor.',
+    'Pienso en el 5 de mayo.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -215,6 +223,8 @@ describe('pronoun choice', () => {
     ['Perdí el tren, cual fue una pena.', 'Perdí el tren, lo cual fue una pena.'],
     ['Ayer vi a ella.', 'Ayer la vi a ella.'],
     ['Nuestros vivimos aquí.', 'Nosotros vivimos aquí.'],
+    ['Vi él en la calle.', 'Lo vi en la calle.'],
+    ['Quiero visitar ella.', 'Quiero visitarla.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['pronoun.choice'] });
   });
@@ -226,6 +236,7 @@ describe('pronoun choice', () => {
     'Ayer la vi a ella.',
     'Con los nuestros vivimos mejor.',
     'Quiero demostrar mi valía.',
+    'Ayer llamó ella.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });

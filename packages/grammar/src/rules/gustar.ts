@@ -41,7 +41,7 @@ interface Theme {
 /** me duele todos los días, me gusta un montón */
 function mayBeAdverbial(first: Token, head: Token): boolean {
   const isLikedPeriod = isFormOfAny(first.previous, LIKING_VERBS) && /^(los|las)$/.test(first.word);
-  return head.word === 'montón' || (TIME_NOUNS.has(getLemma(head)) && !isLikedPeriod);
+  return /^(montón|mayoría)$/.test(head.word) || (TIME_NOUNS.has(getLemma(head)) && !isLikedPeriod);
 }
 
 /** Returns the thing that is liked, when it begins at first. */
@@ -164,7 +164,10 @@ function findExpectedClitic(verb: Token): string | undefined {
   if (!preposition) return findCliticOfBarePhrase(verb);
   if (!/^al?$/.test(preposition.word) || !/^([^\p{L}]?|que|porque|pero)$/u.test(skipAdverbsBefore(preposition).word))
     return undefined;
-  if (phrase.head.word === 'gente' || phrase.head.word === 'familia') return 'le';
+  if (phrase.head.word === 'gente' || phrase.head.word === 'familia') {
+    const endsList = existsBefore(preposition, ({ word }) => word === 'a', 5);
+    return endsList ? undefined : 'le';
+  }
   if (phrase.head.tag === 'pronoun') return CLITICS_BY_PRONOUN.get(phrase.head.word);
   return isPersonNoun(phrase.head) ? (getNominal(phrase.head)?.number === 'plural' ? 'les' : 'le') : undefined;
 }

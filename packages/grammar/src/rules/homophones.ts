@@ -77,6 +77,7 @@ const HOMOPHONES: [word: string, replacement: string, meaning: Reason, isMeant: 
       (previous.entry.determiner ?? previous.entry.adjective) !== undefined && !/^tod/.test(previous.word),
   ],
   ['mu', 'muy', ADVERB, ({ next }) => next.entry.adjective !== undefined || next.entry.wordClass === 'adverb'],
+  ['so', 'soy', describeVerb('ser'), ({ previous, next }) => previous.word === 'yo' || /^(muy|una?)$/.test(next.word)],
   ['soló', 'solo', ADVERB, ({ next }) => !next.entry.determiner],
   ['secundo', 'segundo', ORDINAL, ({ previous }) => /^(el|al|del|un|mi|su)$/.test(previous.word)],
   ['tenia', 'tenía', describeVerb('tener'), ({ previous }) => previous.word !== 'la' && previous.word !== 'una'],

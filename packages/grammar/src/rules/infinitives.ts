@@ -30,7 +30,8 @@ const PROGRESSIVE_VERBS = createWordSet('estar seguir continuar');
 
 /** Verbs that never take an infinitive as their object. */
 const ACTIVITY_VERBS = createWordSet(
-  'comer cenar desayunar hablar jugar trabajar estudiar visitar llamar levantar caminar cocinar leer bailar cantar nadar correr viajar dormir comprar beber',
+  `comer cenar desayunar almorzar hablar jugar trabajar estudiar visitar llamar levantar caminar cocinar leer bailar
+  cantar nadar correr viajar dormir comprar beber llegar salir limpiar lavar escribir pasear descansar regresar`,
 );
 
 function createInfinitiveFinding(verb: Token, trigger: string): Finding {

@@ -39,7 +39,7 @@ function opensDirectQuestion(token: Token): boolean {
   if (isGreeting) return true;
 
   const end = findAfter(token, isDelimiter);
-  if (word === 'que' && /^¡?$/.test(opener.word) && end.word === '!') {
+  if (word === 'que' && /^[¡,]?$/.test(opener.word) && end.word === '!' && (opener.word !== ',' || end === next.next)) {
     return (
       next.entry.isListed &&
       !next.entry.hasCoreVerb &&
@@ -134,7 +134,7 @@ function checkNeedlessAccent(token: Token): Finding | undefined {
   if (word !== 'cómo' && word !== 'porqué') return undefined;
   const isComparison =
     word === 'cómo' &&
-    /^(el|un|una|mis?|sus?|tus?)$/.test(next.word) &&
+    /^(el|un|una|mis?|sus?|tus?|yo|tú|él|ella|nosotros|ellos)$/.test(next.word) &&
     (previous.entry.adjective ?? previous.entry.noun) !== undefined &&
     !existsAfter(token, isOnlyFinite, 4);
   const isCause = word === 'porqué' && !previous.entry.determiner && !previous.entry.adjective && !isDelimiter(next);

@@ -1,13 +1,15 @@
+import { attachPronouns } from '@coach/spanish';
 import { findSubject } from '../analysis/subjects';
 import { existsBefore, type Token } from '../analysis/token';
-import { getFiniteReading, isFormOfAny, reconjugateVerb } from '../analysis/verbs';
+import { findConjugatedVerb, getFiniteReading, isFormOfAny, isInfinitive, reconjugateVerb } from '../analysis/verbs';
 import { createWordMap, createWordSet } from '../text/wordLists';
 import type { Finding, Rule } from './rule';
 
 const CLITICS_BY_OBJECT = createWordMap('mí:me ti:te él:lo ella:la nosotros:nos nosotras:nos ellos:los ellas:las');
 /** After these, "a" can only mark the direct object. */
 const PERSON_OBJECT_VERBS = createWordSet(
-  'ver visitar conocer amar querer ayudar llamar extrañar admirar abrazar besar saludar escuchar odiar apoyar respetar',
+  `ver visitar conocer amar querer ayudar llamar extrañar admirar abrazar besar saludar escuchar odiar apoyar respetar
+  mirar recordar invitar buscar encontrar esperar cuidar acompañar`,
 );
 
 /** vi a ella */
@@ -25,6 +27,28 @@ function checkMissingClitic(token: Token): Finding | undefined {
       en: `“a ${pronoun.word}” only adds emphasis, and the verb still needs “${clitic}”`,
       es: `“a ${pronoun.word}” solo da énfasis, y el verbo necesita también “${clitic}”`,
       pt: `“a ${pronoun.word}” só dá ênfase, e o verbo precisa também de “${clitic}”`,
+    },
+  };
+}
+
+/** vi él, quiero visitar ella. After a verb in the third person, the pronoun may be the subject. */
+function checkSubjectPronounAsObject(token: Token): Finding | undefined {
+  const { entry, next } = token;
+  const clitic = /^(él|ella|ellos|ellas)$/.test(next.word) ? CLITICS_BY_OBJECT.get(next.word) : undefined;
+  const verb = clitic && isFormOfAny(token, PERSON_OBJECT_VERBS) ? findConjugatedVerb(token) : undefined;
+  if (!clitic || !verb || !(verb === token || isInfinitive(token)) || entry.verbs[0]?.pronouns.length) return undefined;
+  const isFirstPerson = verb.entry.verbs.every(({ person }) => person?.startsWith('1'));
+  const opensClause = next.next.tag === 'verb' || next.next.tag === 'clitic' || next.next.word === 'no';
+  if (!isFirstPerson || opensClause || verb.previous.tag === 'clitic') return undefined;
+  return {
+    pattern: 'pronoun.choice',
+    first: token,
+    last: next,
+    replacement: verb === token ? `${clitic} ${token.word}` : attachPronouns(token.word, [clitic]),
+    reason: {
+      en: `“${next.word}” cannot be a direct object, which is “${clitic}”`,
+      es: `“${next.word}” no puede ser complemento directo: se usa “${clitic}”`,
+      pt: `“${next.word}” não pode ser objeto direto: usa-se “${clitic}”`,
     },
   };
 }
@@ -51,5 +75,6 @@ function checkPronounOnStatement(token: Token): Finding | undefined {
 
 export const objectPronounRules: Rule[] = [
   { check: checkMissingClitic, tags: ['verb'] },
+  { check: checkSubjectPronounAsObject, tags: ['verb'] },
   { check: checkPronounOnStatement, tags: ['verb'] },
 ];

@@ -100,14 +100,18 @@ describe('punctuation', () => {
     ['Compré pan, queso, y vino.', 'Compré pan, queso y vino.'],
     ['Quería ir a la playa contigo pero llovía.', 'Quería ir a la playa contigo, pero llovía.'],
     ['Perdí el tren por eso llegué tarde.', 'Perdí el tren, por eso llegué tarde.'],
+    ['Perdí el tren así que llegué tarde.', 'Perdí el tren, así que llegué tarde.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['punctuation'] });
   });
 
-  it.each(['¿Vienes?', 'Es pequeño pero cómodo.', 'Vino Ana, mi prima, y su novio.', 'El que sufre por eso lo sabe.'])(
-    'accepts %s',
-    async (text) => {
-      expect(await findMatches(text)).toEqual([]);
-    },
-  );
+  it.each([
+    '¿Vienes?',
+    'Es pequeño pero cómodo.',
+    'Vino Ana, mi prima, y su novio.',
+    'El que sufre por eso lo sabe.',
+    'Demostró el juez así que era inocente.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
 });

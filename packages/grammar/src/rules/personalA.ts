@@ -9,7 +9,9 @@ import { deleteToken, prependPreposition, type Finding, type Rule } from './rule
 
 const TRANSITIVE_VERBS = createWordSet(`
   ver visitar conocer amar ayudar llamar invitar extrañar admirar abrazar besar saludar escuchar mirar esperar buscar
-  cuidar respetar apoyar querer odiar acompañar proteger matar salvar recoger encontrar llevar inspirar preguntar decir presentar calmar abandonar describir olvidar recordar convencer atacar rescatar`);
+  cuidar respetar apoyar querer odiar acompañar proteger matar salvar recoger encontrar llevar inspirar preguntar decir
+  presentar calmar abandonar describir olvidar recordar convencer atacar rescatar
+  entrevistar elogiar adorar felicitar criticar insultar perdonar defender animar`);
 /** Verbs whose object, when it is a name, is a person and not a place or a title. */
 const PERSON_ONLY_VERBS = createWordSet('ayudar invitar abrazar besar saludar acompañar');
 
@@ -20,7 +22,7 @@ const AMBIGUOUS_PERSON_NOUNS = createWordSet('personaje modelo guía policía mi
 
 const THING_VERBS = createWordSet('escuchar oír buscar visitar conocer ver');
 const THING_NOUNS = createWordSet(
-  'música canción historia noticia conversación película programa deporte libro teléfono llave lugar museo',
+  'música canción historia noticia conversación película programa deporte libro teléfono llave lugar museo monumento restaurante parque sitio playa',
 );
 
 /** Whether the noun phrase after verb may be its subject: ayer llamó mi madre, al ver mi padre la carta. */
@@ -46,8 +48,8 @@ function mayPrecedeSubject(verb: Token, head: Token): boolean {
 
 function isPersonPronoun(verb: Token, { word }: Token): boolean {
   if (word === 'alguien') return !isFormOfAny(verb, SEARCH_VERBS);
-  const isFirstPerson = verb.entry.verbs.every(({ person }) => person?.startsWith('1'));
-  return word === 'nadie' || (isFirstPerson && /^(él|ella|ellos|ellas)$/.test(word));
+  if (word === 'otros') return verb.word === 'ayudar' && /^(para|quiero|gusta)$/.test(verb.previous.word);
+  return word === 'nadie';
 }
 
 function findPersonObject(verb: Token, first: Token): Token | undefined {
@@ -56,7 +58,10 @@ function findPersonObject(verb: Token, first: Token): Token | undefined {
   if (first.tag === 'name') return takesOnlyPeople || getGivenNameGender(first.word) ? first : undefined;
 
   const isSpecific =
-    POSSESSIVES.has(first.word) || DEMONSTRATIVES.has(first.word) || /^(el|la|los|las)$/.test(first.word);
+    POSSESSIVES.has(first.word) ||
+    DEMONSTRATIVES.has(first.word) ||
+    /^(el|la|los|las)$/.test(first.word) ||
+    (/^tod[oa]s$/.test(first.word) && first.next.tag === 'determiner');
   const head =
     (isSpecific || isFormOf(verb, 'ayudar')) && !/^(al|del)$/.test(first.word) ? findHeadNoun(first) : undefined;
   if (!head) return undefined;
@@ -95,11 +100,16 @@ function checkMissingA(token: Token): Finding | undefined {
 function checkABeforeThing(token: Token): Finding | undefined {
   const { word, previous, next } = token;
   const head = word === 'a' && isFormOfAny(previous, THING_VERBS) ? findHeadNoun(next) : undefined;
+  // The phrase may say where someone goes: lo que fui a buscar a la playa.
+  const isDestination =
+    previous.previous.word === 'a' &&
+    existsBefore(previous, (other) => other.tag === 'clitic' || /^qu[eé]$/.test(other.word), 4);
   if (
     !head ||
     !THING_NOUNS.has(getLemma(head)) ||
     previous.previous.tag === 'clitic' ||
-    previous.entry.verbs[0]?.pronouns.length
+    previous.entry.verbs[0]?.pronouns.length ||
+    isDestination
   )
     return undefined;
   return {

@@ -25,7 +25,9 @@ function findRoleVerb(noun: Token): Token | undefined {
   if (link.word === 'en') {
     const verb = link.previous;
     const isReflexive = verb.previous.word === 'se' || verb.word === 'convertirse';
-    return isFormOf(verb, 'convertir') && isReflexive ? verb : undefined;
+    return isFormOf(verb, 'convertir') && isReflexive && !/^(niño|chico|muchacho)$/.test(getLemma(noun))
+      ? verb
+      : undefined;
   }
 
   const continuesList =
@@ -64,6 +66,11 @@ function checkPredicateNoun(token: Token): Finding | undefined {
   return inflectToAgree(token, noun, { head: controller.head, gender, number });
 }
 
+/** The group gives the gender, and not the subject: ella es el menor de mis problemas. */
+function precedesGroup({ entry, next }: Token): boolean {
+  return entry.adjective !== undefined && next.word === 'de' && getNominal(next.next)?.number === 'plural';
+}
+
 /** ella es un cantante: the noun has either gender, so the subject decides that of its modifier. */
 function checkPredicateModifier(token: Token): Finding | undefined {
   const modifier = token.tag === 'noun' ? undefined : getNominal(token);
@@ -72,7 +79,7 @@ function checkPredicateModifier(token: Token): Finding | undefined {
     return undefined;
   }
   // The masculine of a superlative may cover both sexes: ella es el mejor piloto.
-  if (head.previous.word === 'mejor' && head.word.endsWith('o')) return undefined;
+  if ((head.previous.word === 'mejor' && head.word.endsWith('o')) || precedesGroup(head)) return undefined;
   const controller = findPersonSubject(findRoleVerb(head));
   const finding = controller && inflectToAgree(token, modifier, { head: controller.head, gender: controller.gender });
   return finding && { ...finding, replacement: SHORT_FORMS.get(finding.replacement ?? '') ?? finding.replacement };
@@ -83,7 +90,8 @@ function checkPredicateSuperlative(token: Token): Finding | undefined {
   const { word, entry, next } = token;
   const last = /^(más|menos)$/.test(next.word) ? next.next : next;
   const isSuperlative = last === next ? /^(mejor|peor|mayor|menor|únic[oa])$/.test(next.word) : last.entry.adjective;
-  const lacksNoun = /^([.!?]?|del?|en|que|porque|pero)$/.test(last.next.word);
+
+  const lacksNoun = /^([.!?]?|del?|en|que|porque|pero)$/.test(last.next.word) && !precedesGroup(last);
   if (!/^(el|la)$/.test(word) || !entry.determiner || !isSuperlative || !lacksNoun) return undefined;
 
   const copula = skipAdverbsBefore(token);

@@ -1,5 +1,6 @@
 import { findHeadNoun, findPhraseEndingAt, getPhraseFeatures, listPhraseChain } from '../analysis/nounPhrases';
 import { findSubject } from '../analysis/subjects';
+import { precedesClauseVerb } from '../analysis/taggingCues';
 import {
   existsBefore,
   findAfter,
@@ -37,7 +38,8 @@ function checkPronounBeforeNoun(token: Token, { lexicon, mode }: RuleContext): F
     previous.word === 'a' || isFormOf(previous, 'ser') || existsBefore(token, ({ word }) => word === '¿', 3);
   if (
     isPredicate ||
-    (token.word.startsWith('l') && (canBeFinite(next) || (noun.isPerson && next.next.word === 'que')))
+    (token.word.startsWith('l') &&
+      ((canBeFinite(next) && !precedesClauseVerb(next)) || (noun.isPerson && next.next.word === 'que')))
   ) {
     return undefined;
   }

@@ -8,10 +8,10 @@ import { createAgreementFinding } from './agreement';
 import type { Finding, Rule } from './rule';
 
 const INVARIANT_FORMS = createWordMap('cadas:cada cuatros:cuatro cincos:cinco sietes:siete ochos:ocho nueves:nueve');
-/** After these, todos is the subject and "de" belongs to the verb: salieron todos de sus casas. */
-const DE_VERBS = createWordSet(`
-  ser salir venir volver regresar llegar ir huir bajar escapar hablar reír disfrutar depender aprender quejar acordar
-  olvidar despedir enterar levantar cambiar cuidar`);
+/** After other verbs, todos may be the subject and "de" the verb's own: salieron todos de sus casas. */
+const OBJECT_VERBS = createWordSet(
+  'tener ver leer visitar conocer hacer terminar llevar usar necesitar amar admirar invitar perder encantar gustar',
+);
 /** Nouns that do not name a kind or a material, as the one in "muchas de flores" does. */
 const COUNTED_NOUNS = createWordSet('amigos amigas personas estudiantes cosas veces años libros lugares problemas');
 
@@ -54,17 +54,22 @@ function opensPhrase(todo: Token, head: Token): boolean {
   if (!word.endsWith('s')) return opensClause && getFiniteReading(findClauseVerb(head) ?? head)?.person === '3p';
   if (previous.tag !== 'verb')
     return (
-      previous.tag === 'preposition' || ((opensClause || isDelimiter(previous)) && findClauseVerb(head) !== undefined)
+      /^(en|durante)$/.test(previous.word) ||
+      ((opensClause || isDelimiter(previous)) && findClauseVerb(head) !== undefined)
     );
   const hasObject =
     /l[oa]s$/.test(previous.word) ||
     existsBefore(previous, (other) => /^l[oa]s$/.test(other.word) && other.tag === 'clitic', 3);
-  return !hasObject && !isFormOfAny(previous, DE_VERBS);
+  return !hasObject && isFormOfAny(previous, OBJECT_VERBS);
 }
 
 function findQuantifiedNoun(quantifier: Token): Token | undefined {
   const first = quantifier.next.next;
-  if (/^much[oa]s$/.test(quantifier.word)) return COUNTED_NOUNS.has(first.word) ? first : undefined;
+  if (/^much[oa]s$/.test(quantifier.word)) {
+    // It may stand for an earlier noun: hay fotos de paisajes y muchas de personas.
+    const hasAntecedent = existsBefore(quantifier, (token) => token.tag === 'noun' && token.word.endsWith('s'));
+    return COUNTED_NOUNS.has(first.word) && !hasAntecedent ? first : undefined;
+  }
   const isDefinitePlural = /^(l[oa]s|[mts][iu]s|nuestr[oa]s|est?[oa]s)$/.test(first.word);
   const head = /^tod[oa]s?$/.test(quantifier.word) && isDefinitePlural ? findHeadNoun(first) : undefined;
   return head && opensPhrase(quantifier, head) ? head : undefined;

@@ -10,10 +10,10 @@ import type { Finding, Reason, Rule } from './rule';
 /** Verbs that are always pronominal before this preposition. */
 const PRONOMINAL_PREPOSITIONS = createWordMap(
   `enamorar:de quejar:de preocupar:por mudar:a graduar:de arrepentir:de enojar:con enfadar:con casar:con burlar:de
-  convertir:en especializar:en concentrar:en enterar:de esforzar:por olvidar:de acordar:de atrever:a`,
+  convertir:en especializar:en concentrar:en enterar:de esforzar:por olvidar:de atrever:a`,
 );
 /** Those of them that also take a direct object. */
-const TRANSITIVE_VERBS = createWordSet('convertir especializar concentrar olvidar acordar burlar mudar');
+const TRANSITIVE_VERBS = createWordSet('convertir especializar concentrar olvidar burlar mudar');
 /** Verbs that are pronominal when they have no object. */
 const ROUTINE_VERBS = createWordSet('levantar acostar duchar divertir relajar');
 
@@ -61,7 +61,7 @@ function mayHaveDistantObject(verb: Token, preposition: Token): boolean {
   const hasLaterObject = !isDelimiter(afterComplement) && afterComplement.previous.tag !== 'preposition';
   return (
     hasLaterObject ||
-    /^(nuevo|repente|pronto|inmediato)$/.test(preposition.next.word) ||
+    /^(el|nuevo|repente|pronto|inmediato)$/.test(preposition.next.word) ||
     existsBefore(verb, ({ word }) => /^qu[eé]$/.test(word), 5)
   );
 }
@@ -89,7 +89,7 @@ function requiresPronoun(verb: Token, infinitive: string): boolean {
   return (
     findAgentPerson(verb)?.startsWith('1') === true &&
     (isClockTime ||
-      (/^(en|con)$/.test(complement.word) && /^(relajar|divertir)$/.test(infinitive)) ||
+      (complement.word === 'en' && /^(relajar|divertir)$/.test(infinitive)) ||
       isDelimiter(complement) ||
       (complement.word === 'y' && infinitive !== 'levantar') ||
       (complement.word === 'temprano' && isDelimiter(complement.next)))

@@ -9,17 +9,18 @@ import {
   isPersonNoun,
   type Token,
 } from '../analysis/token';
-import { hasTense, isFormOf, isGerund, isUnambiguousSer, substituteVerb } from '../analysis/verbs';
+import { hasTense, isFormOf, isFormOfAny, isGerund, isUnambiguousSer, substituteVerb } from '../analysis/verbs';
 import { DEGREE_ADVERBS } from '../lexicon/functionWords';
-import { TIME_NOUNS } from '../lexicon/wordClasses';
+import { LIKING_VERBS, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordMap, createWordSet } from '../text/wordLists';
 import type { Finding, Reason, Rule } from './rule';
 
 const STATE_ADJECTIVES = createWordSet(`
   contento enfermo enojado enfadado emocionado preocupado estresado embarazado enamorado harto sentado acostumbrado
-  resfriado deprimido entusiasmado asustado ubicado situado lleno dispuesto satisfecho avergonzado devastado decepcionado frustrado`);
+  resfriado deprimido entusiasmado asustado ubicado situado lleno dispuesto satisfecho avergonzado devastado decepcionado frustrado
+  lesionado hinchado mareado obsesionado`);
 /** States when said of a person, but qualities or passives when said of a thing: el viaje es cansado. */
-const PERSONAL_STATE_ADJECTIVES = createWordSet('cansado ocupado muerto agotado confundido dormido');
+const PERSONAL_STATE_ADJECTIVES = createWordSet('cansado ocupado muerto agotado confundido dormido equivocado perdido');
 const QUALITY_ADJECTIVES = createWordSet(
   'inteligente importante necesario posible famoso popular talentoso responsable honesto',
 );
@@ -29,8 +30,9 @@ const OBJECT_NOUNS = createWordSet(
   'puerta ventana tienda banco museo restaurante vaso botella teléfono coche ropa camisa plato casa cuarto habitación cocina baño',
 );
 const EVENT_NOUNS = createWordSet('fiesta concierto reunión boda conferencia ceremonia');
+const SCHOOL_NOUNS = createWordSet('escuela colegio universidad instituto primaria secundaria');
 const DISTANCE_NOUNS = createWordSet('paso piso metro tanto poquito montón nivel punto kilómetro cuadra calle');
-const PLACE_ADVERBS = createWordSet('aquí allí ahí allá cerca lejos');
+const PLACE_ADVERBS = createWordSet('aquí allí ahí allá acá cerca lejos afuera dentro debajo detrás delante enfrente');
 /** Things that have a location. An event takes ser: la fiesta es en mi casa. */
 const LOCATED_NOUNS = createWordSet(`
   casa libro baño hotel restaurante escuela universidad ciudad pueblo parque museo banco tienda estación playa gato
@@ -71,6 +73,7 @@ function isStateAdjective(verb: Token, adjective: Token): boolean {
     return false;
   }
   if (STATE_ADJECTIVES.has(lemma)) return true;
+  if (lemma === 'junto') return hasHumanSubject(verb) && (isDelimiter(next) || next.tag === 'conjunction');
   if (RESULT_ADJECTIVES.has(lemma)) {
     return (
       hasTense(verb, 'present') &&
@@ -133,8 +136,16 @@ function checkSerWithLocation(token: Token): Finding | undefined {
     (place.next.tag === 'determiner' && !/^(del|al|tod)/.test(place.next.word)) || DEGREE_ADVERBS.has(place.next.word);
   const subject = findSubject(token);
   const isPlaceInPlace = subject?.head.tag === 'name' && subject.first === subject.head && place.tag === 'name';
+  const isTimeAtSchool =
+    token.previous.word === 'cuando' &&
+    token.previous.previous.tag === 'boundary' &&
+    SCHOOL_NOUNS.has(place.word) &&
+    token.word === 'era';
   const isLocated =
-    hasHumanSubject(token) || isPlaceInPlace || (subject !== undefined && LOCATED_NOUNS.has(getLemma(subject.head)));
+    hasHumanSubject(token) ||
+    isPlaceInPlace ||
+    isTimeAtSchool ||
+    (subject !== undefined && LOCATED_NOUNS.has(getLemma(subject.head)));
   if (!isLocated || hasLaterPredicate || complement.next.next.tag === 'numeral') return undefined;
   return replaceVerb(token, 'estar', explainLocation(complement.word));
 }
@@ -158,7 +169,12 @@ function checkSerWithGerund(token: Token): Finding | undefined {
 function findCategoryNoun(verb: Token, first: Token): Token | undefined {
   const head = /^(una?|mis?|sus?|tus?)$/.test(first.word) ? findHeadNoun(first) : undefined;
   if (!head || TIME_NOUNS.has(getLemma(head)) || DISTANCE_NOUNS.has(head.word)) return undefined;
-  return hasHumanSubject(verb) || findSubject(verb) ? head : undefined;
+  // With no subject of its own, the infinitive cannot say where someone is: estar una persona famosa es duro.
+  const isRole =
+    isPersonNoun(head) &&
+    verb.word === 'estar' &&
+    (verb.previous.tag === 'boundary' || isFormOfAny(verb.previous, LIKING_VERBS));
+  return isRole || hasHumanSubject(verb) || findSubject(verb) ? head : undefined;
 }
 
 /** Returns the words from complement on that say what the subject of verb is. */
@@ -171,6 +187,10 @@ function findIdentity(verb: Token, complement: Token): string | undefined {
       /^(preso|prisionero|dios|mamá|papá)$/.test(getLemma(complement));
     return mayBeState ? undefined : complement.word;
   }
+  if (/^un[oa]$/.test(complement.word) && complement.next.word === 'de')
+    return findSubject(verb)?.isHuman && !/^(es[oa]s|est[oa]s)$/.test(complement.next.next.word)
+      ? `${complement.word} de`
+      : undefined;
   if (complement.word === 'de' && complement.next.tag === 'name') {
     const isDistance = existsBefore(verb, ({ word }) => /^(lejos|cerca|distancia|cuánto|kilómetros)$/.test(word));
     return isDistance || complement.next.word === 'erasmus' ? undefined : `de ${complement.next.text}`;

@@ -1,5 +1,5 @@
 import { createPhraseList } from '../analysis/phraseIndex';
-import { findAfter, findBefore, getLemma, isDelimiter, type Token } from '../analysis/token';
+import { existsAfter, findAfter, findBefore, getLemma, isDelimiter, type Token } from '../analysis/token';
 import {
   findClauseVerb,
   getFiniteReading,
@@ -8,6 +8,7 @@ import {
   isFormOf,
   isFormOfAny,
   isInfinitive,
+  isPastTense,
   reconjugateVerb,
 } from '../analysis/verbs';
 import { createWordSet } from '../text/wordLists';
@@ -23,7 +24,7 @@ const matchFuturePhrase = createPhraseList(`
 
 const AGE_WORDS = createWordSet('niño pequeño joven chico adolescente bebé');
 const FRAMING_VERBS = createWordSet(
-  'recordar acordar creer pensar saber decir contar suponer admitir reconocer confesar hacer haber parecer deber',
+  'recordar acordar creer pensar saber decir contar suponer admitir reconocer confesar hacer haber parecer deber ser',
 );
 
 function explainPast(words: string): Reason {
@@ -92,6 +93,7 @@ function checkPresentAfterPastPeriod(token: Token): Finding | undefined {
   // The present may frame the memory: cuando era niño, recuerdo que…
   if (!verb || reading?.tense !== 'present' || isFormOfAny(verb, FRAMING_VERBS) || hasTense(verb, 'preterite'))
     return undefined;
+  if (existsAfter(verb, isPastTense)) return undefined;
   const words = `cuando ${copula.word} ${age.word}`;
   return {
     pattern: 'tense.choice',

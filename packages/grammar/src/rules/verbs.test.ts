@@ -12,6 +12,10 @@ describe('ser and estar', () => {
     ['Estoy de Brasil.', 'Soy de Brasil.'],
     ['La boda está en Toledo.', 'La boda es en Toledo.'],
     ['La ventana es abierta.', 'La ventana está abierta.'],
+    ['Mis padres ya no son juntos.', 'Mis padres ya no están juntos.'],
+    ['Cuando era en el colegio, leía más.', 'Cuando estaba en el colegio, leía más.'],
+    ['Ella está una de mis amigas.', 'Ella es una de mis amigas.'],
+    ['Estar un actor es difícil.', 'Ser un actor es difícil.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['ser_estar'] });
   });
@@ -25,6 +29,8 @@ describe('ser and estar', () => {
     '¿Cuántas sois en el equipo?',
     '¿Cómo eres en el trabajo?',
     'Todo fue bien.',
+    'Somos juntos más fuertes.',
+    'La reunión es dentro de una hora.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });

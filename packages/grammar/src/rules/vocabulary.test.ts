@@ -22,6 +22,8 @@ describe('calques', () => {
     'Vivo aquí desde 2020.',
     'Salieron todos de sus casas.',
     'Me gusta todo de las fiestas.',
+    'Hablé con todos de mis problemas.',
+    'Hay fotos de paisajes y muchas de personas.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });

@@ -1,7 +1,8 @@
-import { findHeadNoun } from '../analysis/nounPhrases';
+import { findHeadNoun, findPhraseStart } from '../analysis/nounPhrases';
 import { findController, findCopula } from '../analysis/predicates';
 import { existsBefore, getNominal, isPersonNoun, type Token } from '../analysis/token';
-import { isFormOfAny } from '../analysis/verbs';
+import { isFormOf, isFormOfAny } from '../analysis/verbs';
+import { EPICENE_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { inflectToAgree } from './agreement';
 import type { Finding, Rule, RuleContext } from './rule';
@@ -20,9 +21,12 @@ function isWriter(token: Token): boolean {
 /** Whether token is said of the writer and shows a gender: estoy cansada, soy enfermera. */
 function isSelfDescription(token: Token): boolean {
   const nominal = getNominal(token);
-  if (!nominal?.gender || nominal.paradigm[0] === nominal.paradigm[1] || INVARIANT_FORMS.has(token.word)) return false;
+  if (!nominal?.gender || EPICENE_NOUNS.has(nominal.lemma) || INVARIANT_FORMS.has(token.word)) return false;
   if (nominal.lemma === 'mismo') return token.previous.word === 'mí' || token.previous.word === 'yo';
-  if (isPersonNoun(token)) return token.previous.word === 'soy';
+  if (isPersonNoun(token)) {
+    const verb = findPhraseStart(token).previous;
+    return isFormOf(verb, 'ser') && isWriter(findController(verb)?.head ?? verb);
+  }
 
   const copula = token.tag === 'adjective' && !findHeadNoun(token) ? findCopula(token) : undefined;
   const controller = copula && findController(copula);
