@@ -149,13 +149,17 @@ function resolveCoordination(subject: Subject): Subject | undefined {
     : undefined;
 }
 
-/** Returns the phrase that is described by a relative clause ending at last: la fruta que compré ayer. */
-function findPhraseBeforeRelativeClause(last: Token): NounPhrase | undefined {
-  const endsScan = (token: Token): boolean =>
+function mayOpenRelativeClause(token: Token): boolean {
+  return (
     isDelimiter(token) ||
     token.tag === 'conjunction' ||
-    (/^(qu[ié]|cu[aá]l|cuánto|cómo|dónde)/.test(token.word) && token.tag !== 'verb');
-  const relative = findBefore(last.next, endsScan, MAX_RELATIVE_CLAUSE_LENGTH);
+    (/^(qu[ié]|cu[aá]l|cuánto|cómo|dónde)/.test(token.word) && token.tag !== 'verb')
+  );
+}
+
+/** Returns the phrase that is described by a relative clause ending at last: la fruta que compré ayer. */
+function findPhraseBeforeRelativeClause(last: Token): NounPhrase | undefined {
+  const relative = findBefore(last.next, mayOpenRelativeClause, MAX_RELATIVE_CLAUSE_LENGTH);
   if (relative.word !== 'que' || listTokens(relative, last).filter(isFiniteVerb).length !== 1) return undefined;
   const phrase = findTopPhrase(relative.previous);
   const isDescribed = phrase?.head.tag === 'noun' && phrase.first.tag === 'determiner';

@@ -23,9 +23,20 @@ export function createToken({ kind, text, start, end }: RawToken, entry: Lexicon
   return { kind, text, start, end, word: text.toLowerCase(), entry, tag, previous: BOUNDARY, next: BOUNDARY };
 }
 
+/** Has the properties of createToken in the same order, so that V8 gives every token one shape. */
 function createBoundary(): Token {
-  const fields = { kind: 'symbol', text: '', start: 0, end: 0, word: '', entry: UNKNOWN_ENTRY, tag: 'boundary' };
-  const boundary = { ...fields } as Token;
+  const unlinked = {} as Token;
+  const boundary: Token = {
+    kind: 'symbol',
+    text: '',
+    start: 0,
+    end: 0,
+    word: '',
+    entry: UNKNOWN_ENTRY,
+    tag: 'boundary',
+    previous: unlinked,
+    next: unlinked,
+  };
   boundary.previous = boundary;
   boundary.next = boundary;
   return boundary;

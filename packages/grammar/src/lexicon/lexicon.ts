@@ -26,6 +26,8 @@ export interface LexiconEntry extends Readings {
 export interface Lexicon {
   /** word must be in lower case. */
   getEntry(word: string): LexiconEntry;
+  /** Includes the forms that differ from word in their accents. */
+  findVerbReadings(word: string): VerbReading[];
   isEnglishWord(word: string): boolean;
   /** Whether either dictionary lists text with its capital letter. */
   isProperName(text: string): boolean;
@@ -66,6 +68,9 @@ export function createLexicon(): Lexicon {
   const regionalVerbs = new Set(readWordList('regional-verbs'));
   const infinitives = listVerbs().map((verb) => verb.infinitive);
   const commonVerbs = new Set(infinitives.filter((verb, rank) => rank < COMMON_VERB_COUNT || coreLemmas.has(verb)));
+
+  const findVerbReadings = memoize((word) => analyzeVerbForm(word));
+  const findEnglishDerivations = memoize((word) => english.findDerivations(word.replace('’', "'")));
 
   function rankReading({ infinitive, tense, person }: VerbReading): number {
     const moodRank = tense === 'imperativeAffirmative' || person === 'vos' ? 2 : Number(tense === 'presentSubjunctive');
@@ -109,9 +114,10 @@ export function createLexicon(): Lexicon {
     const listed = listedWords.get(word);
     if (!listed && acceptedWords.has(word)) return { ...UNKNOWN_ENTRY, frequency: 'common' };
 
-    const verbs = analyzeVerbForm(word)
+    // Unlike filter, toSorted always returns a packed array, so V8 need not recompile the rules that read it.
+    const verbs = findVerbReadings(word)
       .filter((reading) => reading.form === word)
-      .sort((first, second) => rankReading(first) - rankReading(second));
+      .toSorted((first, second) => rankReading(first) - rankReading(second));
     const derivations =
       listed || obscureWords.has(word)
         ? []
@@ -141,7 +147,8 @@ export function createLexicon(): Lexicon {
   const getCachedEntry = memoize(createEntry);
   return {
     getEntry: (word) => (word.length > MAX_WORD_LENGTH ? UNKNOWN_ENTRY : getCachedEntry(word)),
-    isEnglishWord: (word) => english.findDerivations(word.replace('’', "'")).length > 0,
+    findVerbReadings,
+    isEnglishWord: (word) => word.length <= MAX_WORD_LENGTH && findEnglishDerivations(word).length > 0,
     isProperName: (text) => spanish.flagsByStem.has(text) || english.flagsByStem.has(text),
     findSpanishName: (word) => namesByPlainForm.get(removeDiacritics(word)),
     listDictionaryStems: () => [...spanish.flagsByStem.keys()],

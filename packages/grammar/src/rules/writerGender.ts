@@ -1,6 +1,7 @@
 import { findHeadNoun, findPhraseStart } from '../analysis/nounPhrases';
 import { findController, findCopula } from '../analysis/predicates';
-import { existsBefore, getNominal, isPersonNoun, type Token } from '../analysis/token';
+import type { Passage } from '../analysis/sentences';
+import { BOUNDARY, existsBefore, getNominal, isPersonNoun, type Token } from '../analysis/token';
 import { isFormOf, isFormOfAny } from '../analysis/verbs';
 import { EPICENE_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
@@ -40,15 +41,23 @@ function mayChangeSpeaker(token: Token): boolean {
   return isReply || isIntroduction || DIALOGUE_MARKS.has(word) || isFormOfAny(token, REPORTING_VERBS);
 }
 
+/** Returns up to MAX_EVIDENCE_DISTANCE tokens before origin, in text order. */
+function listEarlierTokens(origin: Token, earlierPassages: Passage[]): Token[] {
+  const lastTokens = [origin.previous, ...earlierPassages.map(({ tokens }) => tokens.at(-1) ?? BOUNDARY).reverse()];
+  const tokens: Token[] = [];
+  for (const last of lastTokens) {
+    for (let token = last; token !== BOUNDARY && tokens.length < MAX_EVIDENCE_DISTANCE; token = token.previous)
+      tokens.push(token);
+  }
+  return tokens.reverse();
+}
+
 /** soy alta y estoy cansado. Only a feminine form is evidence, because learners use the masculine by default. */
 function checkWriterGender(token: Token, { passage, earlierPassages }: RuleContext): Finding | undefined {
   const { adjective } = token.entry;
   if (adjective?.gender !== 'masculine' || !isSelfDescription(token)) return undefined;
 
-  const earlierTokens = [...earlierPassages, passage]
-    .flatMap(({ tokens }) => tokens)
-    .filter(({ start }) => start < token.start)
-    .slice(-MAX_EVIDENCE_DISTANCE);
+  const earlierTokens = listEarlierTokens(token, earlierPassages);
   const evidence = earlierTokens.find(isSelfDescription);
   if (!evidence || getNominal(evidence)?.gender !== 'feminine') return undefined;
   const isSameSpeaker =

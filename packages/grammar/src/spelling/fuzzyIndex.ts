@@ -18,6 +18,9 @@ const VOWEL_GAP_COST = 7;
 const FIRST_LETTER_PENALTY = 3;
 /** The first letters may hold only one edit, which spares the search most of the trie. */
 const PREFIX_LENGTH = 3;
+/** The key may have this many more letters than a match, so a row leaves out the columns beyond that. */
+const MAX_LENGTH_DIFFERENCE = 2;
+const UNREACHABLE_COST = 1000;
 const MAX_WORD_LENGTH = 24;
 const ROW_SIZE = MAX_WORD_LENGTH + 1;
 const ASCII_SIZE = 128;
@@ -120,7 +123,8 @@ function searchTrie(trie: Trie, table: Uint16Array, key: string, maxCost: number
     let cost = (table[parentRow] ?? 0) + gapCost;
     let rowMinimum = cost;
     table[row] = cost;
-    for (let column = 1; column <= keyLetters.length; column++) {
+    const lastColumn = Math.min(depth + MAX_LENGTH_DIFFERENCE, keyLetters.length);
+    for (let column = 1; column <= lastColumn; column++) {
       const keyLetter = keyLetters[column - 1] ?? 0;
       let substitutionCost = SUBSTITUTION_COSTS[letter * ASCII_SIZE + keyLetter] ?? 0;
       if (depth === 1 && substitutionCost === EDIT_COST) substitutionCost += FIRST_LETTER_PENALTY;
@@ -136,7 +140,9 @@ function searchTrie(trie: Trie, table: Uint16Array, key: string, maxCost: number
       rowMinimum = Math.min(rowMinimum, cost);
     }
 
-    if (cost <= maxCost) {
+    if (lastColumn < keyLetters.length) {
+      table[row + lastColumn + 1] = UNREACHABLE_COST;
+    } else if (cost <= maxCost) {
       for (const word of words.slice(wordStarts[node], wordStarts[node + 1])) matches.push({ word, cost });
     }
     const costLimit = depth <= PREFIX_LENGTH ? Math.min(maxCost, EDIT_COST) : maxCost;

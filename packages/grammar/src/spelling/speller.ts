@@ -1,4 +1,4 @@
-import { analyzeVerbForm, conjugateVerb, getVerb, type Tense } from '@coach/spanish';
+import { conjugateVerb, getVerb, type Tense } from '@coach/spanish';
 import type { Frequency, Lexicon } from '../lexicon/lexicon';
 import { readWordList } from '../lexicon/listedWords';
 import { memoize } from '../memoize';
@@ -126,7 +126,7 @@ export function createSpeller(lexicon: Lexicon): Speller {
     }
 
     // The index lacks the less common verb forms, and the inflections of rare words.
-    const unindexedVerbForms = analyzeVerbForm(word).map((reading) => reading.form);
+    const unindexedVerbForms = lexicon.findVerbReadings(word).map((reading) => reading.form);
     const spellings = [...new Set([...unindexedVerbForms, ...listInflectedSpellings(word)])].map((spelling) => ({
       word: spelling,
       cost: 0,
