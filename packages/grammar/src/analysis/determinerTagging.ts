@@ -27,7 +27,8 @@ function isObjectClitic(token: Token, article: Nominal): boolean {
   if (previous.tag === 'clitic') return true;
   if (next.entry.determiner) return false;
   if (!canBeNominal(next)) return true;
-  if (previous.tag === 'determiner' || isOnlyFinite(next.next)) return false;
+  const isConcession = hasTense(next.next, 'presentSubjunctive') && previous.tag === 'boundary';
+  if (previous.tag === 'determiner' || (isOnlyFinite(next.next) && !isConcession)) return false;
   if (previous.tag === 'boundary' && next.entry.isListed && precedesClauseVerb(next)) return false;
   if (!next.entry.isListed && next.entry.frequency !== 'rare' && !agreesWithNominal(article, next)) return true;
   if (previous.tag === 'verb') return false;

@@ -64,6 +64,7 @@ function attachesToNext(token: Token): boolean {
     next.tag === 'noun' &&
     previous.tag !== 'noun' &&
     previous.word !== 'lo' &&
+    !/^(de nuevo|de pequeño|por cierto)$/.test(`${previous.word} ${word}`) &&
     PRENOMINAL_ADJECTIVES.has(getLemma(token))
   );
 }

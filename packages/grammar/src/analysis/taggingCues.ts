@@ -2,7 +2,7 @@ import { agreesWith, type Nominal } from '../lexicon/inflection';
 import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
 import { createWordSet } from '../text/wordLists';
 import { findAfter, findBefore, isDelimiter, type Token } from './token';
-import { canBeFinite, isOnlyFinite } from './verbs';
+import { canBeFinite, hasTense, isOnlyFinite } from './verbs';
 
 /** Adjectives and nouns that are adverbs unless a determiner precedes them. */
 export const ADVERB_HOMOGRAPHS = createWordSet('solo tarde mañana justo');
@@ -40,5 +40,6 @@ export function precedesClauseVerb(token: Token): boolean {
     other.entry.wordClass === 'conjunction' ||
     /^(qu[ié]|cu[aá]|cuy|cómo|dónde|hace$)/.test(other.word);
   const verb = findAfter(token, (other) => isOnlyFinite(other) || endsClause(other));
-  return isOnlyFinite(verb) && !endsClause(verb);
+  // A subjunctive may open a clause with no conjunction: los apoyo hagan lo que hagan.
+  return isOnlyFinite(verb) && !endsClause(verb) && !hasTense(verb, 'presentSubjunctive');
 }

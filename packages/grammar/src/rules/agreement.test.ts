@@ -107,6 +107,8 @@ describe('number in the noun phrase', () => {
     'Le contó su visita a los abuelos.',
     'Son mis medio hermanos.',
     'Le contó a la joven historias antiguas.',
+    'Tengo de nuevo problemas.',
+    'Los apoyo hagan lo que hagan.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -181,6 +183,9 @@ describe('number across a copula', () => {
     ['Mis vecinos son amable.', 'Mis vecinos son amables.'],
     ['Ellos son estudiante.', 'Ellos son estudiantes.'],
     ['Los niños volvieron contento.', 'Los niños volvieron contentos.'],
+    ['La música nos hace feliz.', 'La música nos hace felices.'],
+    ['Mis amigos me hacen sentir felices.', 'Mis amigos me hacen sentir feliz.'],
+    ['Nos gusta estar ocupado.', 'Nos gusta estar ocupados.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.number'] });
   });
@@ -191,6 +196,8 @@ describe('number across a copula', () => {
     'Somos solo...',
     'Los dos están mejor.',
     'Son padre e hijo.',
+    'Nos hace feliz la vida.',
+    'Nos hace sentir mejor.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -230,6 +237,7 @@ describe('subject and verb', () => {
     'Dicen los médicos que tiene fiebre.',
     'Los puntos clave de la ley son tres.',
     'Desde hace años Juan y su mujer viven aquí.',
+    'Mi hermano creo que está en casa.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });

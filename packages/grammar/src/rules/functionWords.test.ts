@@ -9,6 +9,7 @@ describe('personal a', () => {
     ['Veo Laura en clase.', 'Veo a Laura en clase.'],
     ['Escucho a música.', 'Escucho música.'],
     ['Conozco todos los vecinos.', 'Conozco a todos los vecinos.'],
+    ['Visité a los museos.', 'Visité los museos.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['personal_a'] });
   });
@@ -19,6 +20,7 @@ describe('personal a', () => {
     'Visité Granada.',
     'Escucho a la orquesta.',
     'Vinieron a ayudar otros.',
+    'Fui a ver a la playa el atardecer.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });

@@ -92,7 +92,7 @@ export function isDemonstrative({ previous, next }: Token): boolean {
     !next.entry.adjective &&
     !next.entry.wordClass &&
     next.tag !== 'name';
-  const opensSubjectOrDate = previous.tag === 'boundary' && isSingularNoun && precedesClauseVerb(next);
+  const opensSubjectOrDate = /^¡?$/.test(previous.word) && isSingularNoun && precedesClauseVerb(next);
   return opensSubjectOrDate || (isPreposition(previous) && isOnlyNoun(next));
 }
 

@@ -22,8 +22,9 @@ const AMBIGUOUS_PERSON_NOUNS = createWordSet('personaje modelo guía policía mi
 
 const THING_VERBS = createWordSet('escuchar oír buscar visitar conocer ver');
 const THING_NOUNS = createWordSet(
-  'música canción historia noticia conversación película programa deporte libro teléfono llave lugar museo monumento restaurante parque sitio playa',
+  'música canción historia noticia conversación película programa deporte libro teléfono llave',
 );
+const DESTINATION_NOUNS = createWordSet('lugar museo monumento restaurante parque sitio playa');
 
 /** Whether the noun phrase after verb may be its subject: ayer llamó mi madre, al ver mi padre la carta. */
 function mayPrecedeSubject(verb: Token, head: Token): boolean {
@@ -100,18 +101,10 @@ function checkMissingA(token: Token): Finding | undefined {
 function checkABeforeThing(token: Token): Finding | undefined {
   const { word, previous, next } = token;
   const head = word === 'a' && isFormOfAny(previous, THING_VERBS) ? findHeadNoun(next) : undefined;
-  // The phrase may say where someone goes: lo que fui a buscar a la playa.
-  const isDestination =
-    previous.previous.word === 'a' &&
-    existsBefore(previous, (other) => other.tag === 'clitic' || /^qu[eé]$/.test(other.word), 4);
-  if (
-    !head ||
-    !THING_NOUNS.has(getLemma(head)) ||
-    previous.previous.tag === 'clitic' ||
-    previous.entry.verbs[0]?.pronouns.length ||
-    isDestination
-  )
-    return undefined;
+  if (!head || previous.previous.tag === 'clitic' || previous.entry.verbs[0]?.pronouns.length) return undefined;
+  // With other verbs the phrase may say where someone goes: fui a ver a la playa el atardecer.
+  const isVisitedPlace = isFormOf(previous, 'visitar') && DESTINATION_NOUNS.has(getLemma(head));
+  if (!isVisitedPlace && !THING_NOUNS.has(getLemma(head))) return undefined;
   return {
     pattern: 'personal_a',
     ...deleteToken(token),

@@ -18,7 +18,7 @@ import {
   isInfinitive,
   isUnambiguousSer,
 } from '../analysis/verbs';
-import { COLORS } from '../lexicon/wordClasses';
+import { COLORS, LIKING_VERBS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { inflectToAgree } from './agreement';
 import type { Finding, Rule } from './rule';
@@ -115,21 +115,40 @@ function checkSiMismo(token: Token): Finding | undefined {
   return controller?.gender && inflectToAgree(token, entry.adjective, controller);
 }
 
+/** Returns the pronoun that adjective is said of: nos hace felices, me hacen sentir útil, les gusta estar solos. */
+function findDescribedClitic(adjective: Token): Token | undefined {
+  const verb = findBefore(adjective, (token) => !isInsidePredicate(token));
+  const { previous } = verb;
+  if (isFormOf(verb, 'hacer')) return adjective.entry.adjective?.lemma === 'feliz' ? previous : undefined;
+  const isCaused = verb.word === 'sentir' && isFormOf(previous, 'hacer');
+  const isLiked = /^(ser|estar)$/.test(verb.word) && isFormOfAny(previous, LIKING_VERBS);
+  return isCaused || isLiked ? previous.previous : undefined;
+}
+
+function checkAdjectiveOfClitic(token: Token): Finding | undefined {
+  const { word, entry, previous, next } = token;
+  const mayModifyOtherWord =
+    next.tag === 'determiner' || next.tag === 'noun' || next.tag === 'verb' || previous.word === ',';
+  const clitic = mayModifyOtherWord || ADVERBIAL_PREDICATES.has(word) ? undefined : findDescribedClitic(token);
+  if (!entry.adjective || clitic?.tag !== 'clitic' || clitic.word === 'se') return undefined;
+  const gender = /^las?$/.test(clitic.word) ? 'feminine' : undefined;
+  return inflectToAgree(token, entry.adjective, {
+    head: clitic,
+    gender,
+    number: clitic.word.endsWith('s') ? 'plural' : 'singular',
+  });
+}
+
 /** es divertida nadar */
 function checkAdjectiveBeforeInfinitive(token: Token): Finding | undefined {
   const { entry, next } = token;
-  const infinitive = next.word === 'a' && /^(divertid|buen|bonit|car|necesari)a$/.test(token.word) ? next.next : next;
-  if (
-    entry.adjective?.gender !== 'feminine' ||
-    !isInfinitive(infinitive) ||
-    (entry.isListed && entry.noun && infinitive === next)
-  )
-    return undefined;
+
+  if (entry.adjective?.gender !== 'feminine' || !isInfinitive(next) || (entry.isListed && entry.noun)) return undefined;
   const copula = skipAdverbsBefore(token);
   const opener = findBeforeVerbGroup(copula);
   const lacksSubject = isDelimiter(opener) || /^(y|pero|porque)$/.test(opener.word);
   if (!isFormOf(copula, 'ser') || getFiniteReading(copula)?.person !== '3s' || !lacksSubject) return undefined;
-  return inflectToAgree(token, entry.adjective, { head: infinitive, gender: 'masculine', number: 'singular' });
+  return inflectToAgree(token, entry.adjective, { head: next, gender: 'masculine', number: 'singular' });
 }
 
 export const predicateAdjectiveRules: Rule[] = [
@@ -137,5 +156,6 @@ export const predicateAdjectiveRules: Rule[] = [
   { check: checkJuntos, tags: ['adjective'] },
   { check: checkSolo, tags: ['adverb'] },
   { check: checkSiMismo, tags: ['adjective', 'noun'] },
+  { check: checkAdjectiveOfClitic, tags: ['adjective'] },
   { check: checkAdjectiveBeforeInfinitive, tags: ['adjective'] },
 ];

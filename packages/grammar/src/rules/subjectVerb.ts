@@ -71,7 +71,11 @@ function mayHaveOtherSubject(verb: Token, { person, tense }: FiniteReading, subj
   if (person === '1p' || person === '2p' || tense === 'imperativeAffirmative') return true;
 
   if (!person.startsWith('3')) {
-    const isAgent = isHuman || SENTIENT_NOUNS.has(getLemma(head));
+    // A topic may come before the speaker's own verb: la gente creo que exagera.
+    if (/^(creo|supongo|sé|imagino|espero)$/.test(verb.word) && /^(que|si|dónde|qué|cómo)$/.test(verb.next.word))
+      return true;
+    const isAgent =
+      isHuman || (SENTIENT_NOUNS.has(getLemma(head)) && verb.next.word !== 'que' && head.word !== 'gente');
     const mayBeObject = isAgent ? verb.previous.word.startsWith('l') : !isFormOfAny(verb, INTRANSITIVE_VERBS);
     return mayBeObject || (!isHuman && head.tag !== 'noun');
   }
