@@ -91,6 +91,7 @@ describe('number in the noun phrase', () => {
     ['Tengo sietes primos.', 'Tengo siete primos.'],
     ['Los trabajo de verano son duros.', 'Los trabajos de verano son duros.'],
     ['Quiero darle un regalo a mis abuelos.', 'Quiero darles un regalo a mis abuelos.'],
+    ['Salgo a la ocho y media.', 'Salgo a las ocho y media.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.number'] });
   });
@@ -109,6 +110,7 @@ describe('number in the noun phrase', () => {
     'Le contó a la joven historias antiguas.',
     'Tengo de nuevo problemas.',
     'Los apoyo hagan lo que hagan.',
+    'Salgo a la una y media.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -186,6 +188,7 @@ describe('number across a copula', () => {
     ['La música nos hace feliz.', 'La música nos hace felices.'],
     ['Mis amigos me hacen sentir felices.', 'Mis amigos me hacen sentir feliz.'],
     ['Nos gusta estar ocupado.', 'Nos gusta estar ocupados.'],
+    ['¿Cuál son tus planes?', '¿Cuáles son tus planes?'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.number'] });
   });
@@ -198,6 +201,7 @@ describe('number across a copula', () => {
     'Son padre e hijo.',
     'Nos hace feliz la vida.',
     'Nos hace sentir mejor.',
+    '¿De quién son estas llaves?',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -219,6 +223,11 @@ describe('subject and verb', () => {
     ['Tengo vecinos que habla ruso.', 'Tengo vecinos que hablan ruso.'],
     ['Mi gato tengo hambre.', 'Mi gato tiene hambre.'],
     ['Cuando yo tener tiempo, voy a viajar.', 'Cuando yo tenga tiempo, voy a viajar.'],
+    ['¿Dónde está mis llaves?', '¿Dónde están mis llaves?'],
+    ['¿Cuánto cuesta los zapatos?', '¿Cuánto cuestan los zapatos?'],
+    ['Ayer llegó mis padres.', 'Ayer llegaron mis padres.'],
+    ['Me falta dos libros.', 'Me faltan dos libros.'],
+    ['Existe muchos problemas.', 'Existen muchos problemas.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.subject_verb'] });
   });
@@ -238,6 +247,9 @@ describe('subject and verb', () => {
     'Los puntos clave de la ley son tres.',
     'Desde hace años Juan y su mujer viven aquí.',
     'Mi hermano creo que está en casa.',
+    '¿Dónde está los lunes?',
+    'Llegó dos horas tarde.',
+    'Cuando llegó mis padres dormían.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });

@@ -1,6 +1,8 @@
 import { findHeadNoun } from '../analysis/nounPhrases';
 import { getNominal, isDelimiter, type Token } from '../analysis/token';
 import { SHORT_FORMS } from '../lexicon/functionWords';
+import { inflectNominal } from '../lexicon/inflection';
+import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
 import { createWordMap } from '../text/wordLists';
 import type { Finding, Reason, Rule } from './rule';
 
@@ -74,7 +76,28 @@ function checkShortFormWithoutNoun(token: Token): Finding | undefined {
   };
 }
 
+/** un de mis libros, ningún de ellos */
+function checkShortFormBeforeDe(token: Token): Finding | undefined {
+  const { word, entry, next } = token;
+  const group = next.next;
+  if (
+    !/^(un|algún|ningún)$/.test(word) ||
+    next.word !== 'de' ||
+    !entry.determiner ||
+    !/^(determiner|pronoun)$/.test(group.tag)
+  )
+    return undefined;
+  const gender = getNominal(findHeadNoun(group) ?? group)?.gender ?? SUBJECT_PRONOUNS.get(group.word)?.gender;
+  return {
+    pattern: 'apocope',
+    first: token,
+    replacement: inflectNominal(entry.determiner, { gender }),
+    reason: SHORT_FORM_REASON,
+  };
+}
+
 export const apocopeRules: Rule[] = [
   { check: checkFullFormBeforeNoun },
+  { check: checkShortFormBeforeDe, tags: ['determiner'] },
   { check: checkShortFormWithoutNoun, tags: ['adjective', 'noun'] },
 ];

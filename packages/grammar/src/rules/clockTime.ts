@@ -1,6 +1,15 @@
+import { createPhraseList } from '../analysis/phraseIndex';
 import { isDelimiter, type Token } from '../analysis/token';
 import { getFiniteReading, isFormOf, isUnambiguousSer, reconjugateVerb } from '../analysis/verbs';
 import type { Finding, Rule } from './rule';
+
+const matchHourSuffix = createPhraseList(
+  'y media, y cuarto, menos cuarto, en punto, de la mañana, de la tarde, de la noche',
+);
+
+function isOneOClock({ word }: Token): boolean {
+  return word === 'una' || /^1([:.]|$)/.test(word);
+}
 
 /** es las tres, son la una, están las dos y media */
 function checkClockTime(token: Token): Finding | undefined {
@@ -23,7 +32,7 @@ function checkClockTime(token: Token): Finding | undefined {
     return undefined;
   }
 
-  const isOne = hour.word === 'una' || /^1(:|$)/.test(hour.word);
+  const isOne = isOneOClock(hour);
   const verb = reconjugateVerb(reading, { infinitive: 'ser', person: isOne ? '3s' : '3p' });
   return {
     pattern: isUnambiguousSer(token) ? 'agreement.subject_verb' : 'ser_estar',
@@ -38,4 +47,28 @@ function checkClockTime(token: Token): Finding | undefined {
   };
 }
 
-export const clockTimeRules: Rule[] = [{ check: checkClockTime, tags: ['verb'] }];
+/** a la ocho y media, a las una de la tarde */
+function checkHourArticle(token: Token): Finding | undefined {
+  const { word, previous, next: hour } = token;
+  if (previous.tag !== 'preposition' || !/^(la|las|los)$/.test(word) || (hour.tag !== 'numeral' && hour.word !== 'una'))
+    return undefined;
+  const replacement = isOneOClock(hour) ? 'la' : 'las';
+  // "Los dos de la tarde" may be two people of the afternoon shift.
+  const suffix = matchHourSuffix(hour.next);
+  if (replacement === word || !suffix || (word === 'los' && hour.next.word === 'de')) return undefined;
+  return {
+    pattern: word === 'los' ? 'agreement.gender' : 'agreement.number',
+    first: token,
+    replacement,
+    reason: {
+      en: 'one o’clock takes “la”, and the other hours take “las”',
+      es: 'la una lleva “la”, y las demás horas llevan “las”',
+      pt: 'a uma leva “la”, e as outras horas levam “las”',
+    },
+  };
+}
+
+export const clockTimeRules: Rule[] = [
+  { check: checkClockTime, tags: ['verb'] },
+  { check: checkHourArticle, tags: ['determiner'] },
+];

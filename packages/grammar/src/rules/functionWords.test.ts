@@ -156,13 +156,18 @@ describe('shortened forms', () => {
 
     ['El vino es buen.', 'El vino es bueno.'],
     ['Cuesta ciento euros.', 'Cuesta cien euros.'],
+    ['Ningún de mis amigos vino.', 'Ninguno de mis amigos vino.'],
+    ['Es un de mis canciones.', 'Es una de mis canciones.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['apocope'] });
   });
 
-  it.each(['Primero desayuno.', 'Bueno, amigo, adiós.', 'Cada uno paga lo suyo.'])('accepts %s', async (text) => {
-    expect(await findMatches(text)).toEqual([]);
-  });
+  it.each(['Primero desayuno.', 'Bueno, amigo, adiós.', 'Cada uno paga lo suyo.', 'Es uno de mis libros.'])(
+    'accepts %s',
+    async (text) => {
+      expect(await findMatches(text)).toEqual([]);
+    },
+  );
 });
 
 describe('comparisons', () => {

@@ -26,6 +26,7 @@ import { nounPhraseAgreementRules } from './nounPhraseAgreement';
 import { objectPronounRules } from './objectPronouns';
 import { personalARules } from './personalA';
 import { porParaRules } from './porPara';
+import { postposedSubjectRules } from './postposedSubjects';
 import { predicateAdjectiveRules } from './predicateAgreement';
 import { predicateNounRules } from './predicateNouns';
 import { prepositionRules } from './prepositions';
@@ -86,6 +87,7 @@ export const GRAMMAR_RULES: Rule[] = [
   ...bienBuenoRules,
   ...gustarRules,
   ...subjectVerbRules,
+  ...postposedSubjectRules,
   ...serEstarRules,
   ...tenseRules,
   ...subjunctiveRules,

@@ -31,8 +31,8 @@ function findRoleVerb(noun: Token): Token | undefined {
   }
 
   const continuesList =
-    first === noun && /^[,ye]$/.test(link.word) && noun.next.tag !== 'name' && !findClauseVerb(noun);
-  const isInsideList = (token: Token): boolean => isPersonNoun(token) || /^([,ye]|una?)$/.test(token.word);
+    first === noun && /^[,yeo]$/.test(link.word) && noun.next.tag !== 'name' && !findClauseVerb(noun);
+  const isInsideList = (token: Token): boolean => isPersonNoun(token) || /^([,yeo]|una?)$/.test(token.word);
   const verb = continuesList ? findBefore(first, (token) => !isInsideList(token)) : skipAdverbsBefore(first);
   // After a comma with no "y" to follow, the noun may address the listener: es médica, hijo.
   const mayBeVocative = link.word === ',' && !isCoordinator(noun.next);

@@ -32,7 +32,7 @@ const INTRANSITIVE_VERBS = createWordSet('ser estar venir llegar existir ocurrir
 
 const EVERYDAY_TRANSITIVE_VERBS = createWordSet('tener hablar estudiar comer beber necesitar usar practicar escribir');
 
-function explainAgreement(subject: Subject): Reason {
+export function explainAgreement(subject: Subject): Reason {
   const words = listTokens(subject.first, subject.head).map(getInlineText).join(' ');
   return {
     en: `the verb must agree with its subject, “${words}”`,
