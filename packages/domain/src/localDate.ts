@@ -1,11 +1,11 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 
-/** A calendar date as YYYY-MM-DD. It has no time zone, and string order is date order. */
+/**
+ * A calendar date as YYYY-MM-DD. It has no time zone, and string order is date order.
+ * Date parses it as midnight UTC, where every day has the same length.
+ */
 export type LocalDate = string;
 
 export const localDateSchema = v.pipe(
@@ -14,7 +14,8 @@ export const localDateSchema = v.pipe(
   // The date of a phone west of Greenwich whose clock was reset to the epoch.
   v.minValue('1969-12-31'),
   v.maxValue('2999-12-31'),
-  v.check((date) => isValid(parseISO(date))),
+  // A day that the month lacks, such as 30 February, parses as another day or as NaN.
+  v.check((date) => new Date(date).getUTCDate() === Number(date.slice(8))),
 );
 
 /** A time of day as HH:MM. */
@@ -25,11 +26,11 @@ export function formatLocalDate(date: Date): LocalDate {
 }
 
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
-  return formatLocalDate(addDays(parseISO(date), dayCount));
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 // Constructing an Intl.DateTimeFormat costs far more than using one.

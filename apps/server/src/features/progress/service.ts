@@ -2,23 +2,32 @@ import { randomUUID } from 'node:crypto';
 import { applyProgressEvents, DERIVED_STATE_VERSION, EMPTY_PROGRESS, stampEvents } from '@coach/domain';
 import type { EventDraft, LocalDate, Progress } from '@coach/domain';
 import type { Database } from '../../database/schema';
-import { appendEvents, listEventsAfter } from '../sync/queries';
-import { findCheckpoint, upsertCheckpoint } from './queries';
+import { appendEvents } from '../sync/queries';
+import { listProgressSources, upsertCheckpoint, type ProgressSource } from './queries';
+
+/** Applying fewer events than this again costs less than writing a checkpoint. */
+const MIN_CHECKPOINT_EVENT_COUNT = 50;
+
+async function deriveProgress(database: Database, source: ProgressSource): Promise<Progress> {
+  const { userId, events, sequence } = source;
+  const progress = applyProgressEvents(source.progress ?? EMPTY_PROGRESS, events);
+  if (events.length >= MIN_CHECKPOINT_EVENT_COUNT) {
+    await upsertCheckpoint(database, userId, DERIVED_STATE_VERSION, { sequence, progress });
+  }
+  return progress;
+}
 
 /** Sync only appends events. They are applied here, from the last checkpoint, when a feature needs the result. */
-export async function loadProgress(database: Database, userId: string): Promise<Progress> {
-  const checkpoint = (await findCheckpoint(database, userId, DERIVED_STATE_VERSION)) ?? {
-    sequence: 0,
-    progress: EMPTY_PROGRESS,
-  };
-  const rows = await listEventsAfter(database, userId, checkpoint.sequence);
-  const sequence = rows.at(-1)?.sequence;
-  if (sequence === undefined) return checkpoint.progress;
+export async function loadProgressByUserId(database: Database, userIds: string[]): Promise<Map<string, Progress>> {
+  const progressByUserId = new Map<string, Progress>();
+  for (const source of await listProgressSources(database, userIds, DERIVED_STATE_VERSION)) {
+    progressByUserId.set(source.userId, await deriveProgress(database, source));
+  }
+  return progressByUserId;
+}
 
-  const events = rows.map(({ payload }) => payload);
-  const progress = applyProgressEvents(checkpoint.progress, events);
-  await upsertCheckpoint(database, userId, DERIVED_STATE_VERSION, { sequence, progress });
-  return progress;
+export async function loadProgress(database: Database, userId: string): Promise<Progress> {
+  return (await loadProgressByUserId(database, [userId])).get(userId) ?? EMPTY_PROGRESS;
 }
 
 /** Records what the server observed, such as a mistake in a chat message. Phones receive it at their next sync. */

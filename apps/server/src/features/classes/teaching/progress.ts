@@ -1,9 +1,9 @@
 import { PATTERN_TITLES } from '@coach/content';
 import type { ClassProgress, Student } from '@coach/contract';
 import { computeScore, computeStreak, getLocalDate, getProfile, listActiveMistakes } from '@coach/domain';
-import { MISTAKE_PATTERNS, type LocalDate, type Progress } from '@coach/domain';
+import { EMPTY_PROGRESS, MISTAKE_PATTERNS, type LocalDate, type Progress } from '@coach/domain';
 import type { Dependencies } from '../../../dependencies';
-import { loadProgress } from '../../progress/service';
+import { loadProgressByUserId } from '../../progress/service';
 import { listStudents } from '../membership/queries';
 
 type StudentProgress = ClassProgress['students'][number];
@@ -36,9 +36,11 @@ function rankPatterns(students: StudentProgress[]): ClassProgress['patterns'] {
 
 export async function getClassProgress({ database, clock }: Dependencies, classId: string): Promise<ClassProgress> {
   const serverDate = getLocalDate(clock.now(), 'UTC');
-  const students: StudentProgress[] = [];
-  for (const student of await listStudents(database, classId)) {
-    students.push(summarizeProgress(student, await loadProgress(database, student.userId), serverDate));
-  }
+  const members = await listStudents(database, classId);
+  const userIds = members.map(({ userId }) => userId);
+  const progressByUserId = await loadProgressByUserId(database, userIds);
+  const students = members.map((member) =>
+    summarizeProgress(member, progressByUserId.get(member.userId) ?? EMPTY_PROGRESS, serverDate),
+  );
   return { students, patterns: rankPatterns(students) };
 }
