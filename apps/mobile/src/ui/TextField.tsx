@@ -39,7 +39,6 @@ export function TextField({ label, isLabelHidden, error, trailing, style, ...pro
 export function SearchField(props: TextFieldProps): ReactElement {
   return (
     <Block hasRule>
-      {' '}
       <TextField
         isLabelHidden
         autoCapitalize="none"
