@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from 'expo-router/testing-library';
+import { randomUUID } from 'node:crypto';
 import {
   createAccount,
   createEmail,
@@ -67,17 +67,33 @@ it('acceptance check 7: joining a class', async () => {
   });
 });
 
-it('opens a join link that arrived before sign-in, once', async () => {
-  jest.spyOn(jest.requireMock('expo-linking'), 'getLinkingURL').mockReturnValue('spanishcoach://class?code=ABC234');
-  renderApp(createTestDevice());
+describe('a join link that arrives before sign-in', () => {
+  async function signInAfterLinkAndRestart() {
+    const device = createTestDevice();
+    const useLinkingURL = jest.spyOn(jest.requireMock('expo-linking'), 'useLinkingURL');
+    useLinkingURL.mockReturnValue('spanishcoach://class?code=ABC234');
+    renderApp(device);
+    await pressControl('Get started');
+    useLinkingURL.mockReturnValue(null);
+    restartApp(device);
+    await answerProfileSteps();
+    await signInWithCode(createEmail());
+  }
 
-  await pressControl('Get started');
-  await answerProfileSteps();
-  await signInWithCode(createEmail());
+  it('opens after sign-in, though the app was closed in between', async () => {
+    await signInAfterLinkAndRestart();
 
-  expect(await screen.findByLabelText('Class code')).toHaveDisplayValue('ABC234');
-  await pressControl('Back');
-  expect(screen.getByText("Today's plan")).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Class code')).toHaveDisplayValue('ABC234');
+  });
+
+  it('opens once', async () => {
+    await signInAfterLinkAndRestart();
+    await screen.findByLabelText('Class code');
+
+    await pressControl('Back');
+
+    expect(screen.getByText("Today's plan")).toBeOnTheScreen();
+  });
 });
 
 it('shows a post that was missed offline after the reconnect', async () => {

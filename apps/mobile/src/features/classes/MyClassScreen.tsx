@@ -1,17 +1,17 @@
-import { endpoints } from '@coach/contract';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RequestStatus } from '@/api/RequestStatus';
 import { useApiQuery } from '@/api/useApiQuery';
 import { Screen } from '@/ui/Screen';
+import { endpoints } from '@coach/contract';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ClassPage } from './ClassPage';
 import { JoinForm } from './JoinForm';
-import { useJoinLinkCode } from './joinLink';
 
 export function MyClassScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useApiQuery(endpoints.getMyClass, {});
-  const linkCode = useJoinLinkCode();
+  const linkCode = useLocalSearchParams<{ code?: string }>().code;
 
   if (query.data?.schoolClass) return <ClassPage schoolClass={query.data.schoolClass} />;
   if (query.data) return <JoinForm key={linkCode} initialCode={linkCode ?? ''} />;

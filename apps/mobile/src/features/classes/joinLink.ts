@@ -1,30 +1,36 @@
-import { getLinkingURL } from 'expo-linking';
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback, useEffect } from 'react';
-import type { StoredDocument } from '@/store/documents';
-import { useDeviceDocument } from '@/store/useDocument';
+import { useLinkingURL } from 'expo-linking';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useEffectEvent } from 'react';
+import type { StoredDocument } from '../../store/documents';
+import { useDeviceDocument } from '../../store/useDocument';
+import { useSessionControl } from '../session/SessionProvider';
 
 const JOIN_LINK_PATTERN = /\/class\?code=(\w+)/;
 
-const shownCodeDocument: StoredDocument<string> = { key: 'shownJoinCode', defaultValue: '' };
+const pendingCodeDocument: StoredDocument<string | null> = { key: 'pendingJoinCode', defaultValue: null };
 
-/** The code of the join link that opened this screen. */
-export function useJoinLinkCode(): string | undefined {
-  const { code } = useLocalSearchParams<{ code?: string }>();
-  const [, setShownCode] = useDeviceDocument(shownCodeDocument);
+/** The router drops a link that arrives before sign-in. This saves its code, which then also survives a restart. */
+export function JoinLinkSaver(): null {
+  const { session } = useSessionControl();
+  const url = useLinkingURL();
+  const [, setPendingCode] = useDeviceDocument(pendingCodeDocument);
+  const saveCode = useEffectEvent((code: string) => !session && setPendingCode(code));
+
   useEffect(() => {
-    if (code) setShownCode(code);
-  }, [code, setShownCode]);
-  return code;
+    const code = url?.match(JOIN_LINK_PATTERN)?.[1];
+    if (code) saveCode(code);
+  }, [url]);
+  return null;
 }
 
-/** The router drops a link that arrives before sign-in. This opens it, once, after sign-in. */
+/** Opens the saved join link, once. */
 export function useResumeJoinLink(): void {
-  const [shownCode] = useDeviceDocument(shownCodeDocument);
+  const [pendingCode, setPendingCode] = useDeviceDocument(pendingCodeDocument);
   useFocusEffect(
     useCallback(() => {
-      const code = getLinkingURL()?.match(JOIN_LINK_PATTERN)?.[1];
-      if (code && code !== shownCode) router.navigate(`/class?code=${code}`);
-    }, [shownCode]),
+      if (!pendingCode) return;
+      setPendingCode(null);
+      router.navigate(`/class?code=${pendingCode}`);
+    }, [pendingCode, setPendingCode]),
   );
 }

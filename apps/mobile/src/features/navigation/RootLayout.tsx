@@ -1,7 +1,3 @@
-import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement } from 'react';
 import { QueryProvider, useQueryEventSources } from '@/api/QueryProvider';
 import { useDevice } from '@/device/useDevice';
 import { SessionProvider, useSessionControl } from '@/features/session/SessionProvider';
@@ -13,6 +9,11 @@ import { DeviceStoreContext } from '@/store/useDocument';
 import { useColors } from '@/ui/theme';
 import { ToastProvider } from '@/ui/Toast';
 import { useAppFonts } from '@/ui/useAppFonts';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { JoinLinkSaver } from '../classes/joinLink';
 
 function RootStack(): ReactElement {
   const colors = useColors();
@@ -31,6 +32,7 @@ function RootStack(): ReactElement {
         </Stack>
       </ThemeProvider>
       <DeletedAccountCleanup />
+      <JoinLinkSaver />
     </LanguageProvider>
   );
 }
