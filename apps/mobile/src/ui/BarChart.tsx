@@ -33,7 +33,7 @@ export function BarChart({
                 style={[styles.bar, { height: 2 + (CHART_HEIGHT * value) / maxValue, backgroundColor: colors.accent }]}
               />
             </View>
-            <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3} style={styles.label}>
+            <Text variant="caption" color="muted" maxFontSizeMultiplier={1} style={styles.label}>
               {label}
             </Text>
           </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { CORNER_RADIUS, MIN_TARGET_SIZE, spacing, useColors, type ColorName } from './theme';
@@ -43,7 +43,7 @@ export function Button({ label, onPress, variant = 'primary', icon, isDisabled, 
     >
       {isBusy && <ActivityIndicator color={colors[contentColor]} />}
       {icon && !isBusy && <Icon name={icon} color={contentColor} size={20} />}
-      <Text variant="label" color={contentColor} style={styles.label}>
+      <Text variant="label" color={contentColor} style={[styles.label, variant !== 'link' && styles.centered]}>
         {label}
       </Text>
     </Touchable>
@@ -71,6 +71,24 @@ export function IconButton({ icon, label, onPress, color, isDisabled }: IconButt
   );
 }
 
+/** An IconButton for the one thing to press in a prompt. */
+export function RoundButton({
+  icon,
+  label,
+  onPress,
+}: Pick<IconButtonProps, 'icon' | 'label' | 'onPress'>): ReactElement {
+  const colors = useColors();
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.roundButton, { backgroundColor: colors.accent }]}
+    >
+      <Icon name={icon} color="page" size={34} />
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   target: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },
   pressed: { opacity: 0.55 },
@@ -85,5 +103,7 @@ const styles = StyleSheet.create({
   },
   link: { alignSelf: 'flex-start', justifyContent: 'flex-start', gap: spacing.xs },
   label: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
   iconButton: { alignItems: 'center' },
+  roundButton: { width: 68, height: 68, borderRadius: 34, alignItems: 'center' },
 });

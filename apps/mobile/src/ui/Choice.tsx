@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Touchable } from './Button';
 import { Icon } from './Icon';
 import { SpanishText, Text } from './Text';
@@ -42,6 +42,16 @@ export function Choice({ label, onPress, state = 'idle', isSpanish, isDisabled }
   );
 }
 
+/** The gap that a Spanish tile leaves, so that the other tiles stay where the learner saw them. */
+export function ChoicePlaceholder({ label }: { label: string }): ReactElement {
+  const { surface } = useColors();
+  return (
+    <View aria-hidden style={[styles.choice, { borderColor: surface, backgroundColor: surface }]}>
+      <SpanishText style={[styles.label, styles.invisible]}>{label}</SpanishText>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   choice: {
     minHeight: 50,
@@ -55,4 +65,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   label: { flexShrink: 1 },
+  invisible: { opacity: 0 },
 });

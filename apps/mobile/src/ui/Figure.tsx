@@ -9,7 +9,7 @@ export function Figure({ value, label }: { value: number | string; label: string
       <Text variant="display" color="accent">
         {value}
       </Text>
-      <Text variant="caption" color="muted">
+      <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
     </View>

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MARGIN_WIDTH, spacing, useColors } from './theme';
+import { MARGIN_WIDTH, useColors } from './theme';
 
 const LINE_SPACING = 52;
 /** Enough for the tallest phone. */
@@ -12,10 +12,10 @@ export function MarginLine(): ReactElement {
 }
 
 /** Rules the part of the page that the content leaves empty. */
-export const BlankLines = memo(function BlankLines() {
+export const BlankLines = memo(function BlankLines({ minHeight }: { minHeight: number }) {
   const colors = useColors();
   return (
-    <View style={styles.blankArea}>
+    <View style={[styles.blankArea, { minHeight }]}>
       {Array.from({ length: MAX_LINE_COUNT }, (_, index) => (
         <View
           key={index}
@@ -28,6 +28,6 @@ export const BlankLines = memo(function BlankLines() {
 
 const styles = StyleSheet.create({
   marginLine: { position: 'absolute', top: 0, bottom: 0, left: MARGIN_WIDTH - 1, width: 1, pointerEvents: 'none' },
-  blankArea: { flexGrow: 1, minHeight: spacing.lg, overflow: 'hidden' },
+  blankArea: { flexGrow: 1, overflow: 'hidden' },
   blankLine: { position: 'absolute', left: 0, right: 0, height: 1, opacity: 0.55 },
 });

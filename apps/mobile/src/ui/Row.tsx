@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from './Button';
 import { Icon, type IconName } from './Icon';
 import { SpanishText, Text } from './Text';
-import { MARGIN_WIDTH, spacing, useColors, type ColorName } from './theme';
+import { MARGIN_WIDTH, spacing, useColors, useHasLargeText, type ColorName } from './theme';
 
 interface RowProps {
   title: string;
@@ -38,6 +38,12 @@ export function Row({
   isChecked,
 }: RowProps): ReactElement {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
+  const detailText = detail ? (
+    <Text variant="caption" color="muted" style={!hasLargeText && styles.detail}>
+      {detail}
+    </Text>
+  ) : null;
   const content = (
     <>
       <View style={styles.texts}>
@@ -47,12 +53,9 @@ export function Row({
             {subtitle}
           </Text>
         ) : null}
+        {hasLargeText && detailText}
       </View>
-      {detail ? (
-        <Text variant="caption" color="muted" style={styles.detail}>
-          {detail}
-        </Text>
-      ) : null}
+      {!hasLargeText && detailText}
     </>
   );
 
@@ -69,7 +72,7 @@ export function Row({
       {onPress ? (
         <Touchable role={role} aria-checked={isChecked} onPress={() => onPress()} style={styles.body}>
           {content}
-          {role === 'button' && !trailing && <Icon name="chevron-right" color="border" size={20} />}
+          {role === 'button' && !trailing && !hasLargeText && <Icon name="chevron-right" color="border" size={20} />}
         </Touchable>
       ) : (
         <View accessible style={styles.body}>

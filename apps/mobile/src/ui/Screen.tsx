@@ -1,19 +1,22 @@
 import type { Focus } from '@coach/content';
 import { router, useFocusEffect } from 'expo-router';
-import { createContext, useCallback, useContext, useRef } from 'react';
 import type { ComponentType, PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { createContext, useCallback, useContext, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, FlatList, KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import type { FlatListProps } from 'react-native';
+import { BackHandler, FlatList, KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { BlankLines, MarginLine } from './PageLines';
 import { ProgressBar } from './ProgressBar';
-import { Text } from './Text';
-import { MARGIN_WIDTH, spacing, useColors } from './theme';
+import { MaxFontSizeContext, Text } from './Text';
+import { MARGIN_WIDTH, MAX_BAR_FONT_SIZE, MIN_TARGET_SIZE, spacing, useColors } from './theme';
 
 /** The coach button. The signed-in layout provides it, and every Screen below that shows it. */
 export const CoachButtonContext = createContext<ComponentType<{ focus?: Focus }> | undefined>(undefined);
+
+/** The blank space under the last row, which lets it scroll clear of the coach button. */
+const COACH_BUTTON_CLEARANCE = MIN_TARGET_SIZE + spacing.xl;
 
 export interface ScreenProps extends PropsWithChildren {
   title: string;
@@ -71,25 +74,28 @@ export function Screen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const CoachButton = useContext(CoachButtonContext);
+  const bottomInset = isTab ? 0 : insets.bottom;
 
   return (
-    <View style={[styles.fill, { backgroundColor: colors.page, paddingBottom: isTab ? 0 : insets.bottom }]}>
+    <View style={[styles.fill, { backgroundColor: colors.page, paddingBottom: bottomInset }]}>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
-        <View style={[styles.header, { borderColor: colors.rule }]}>
-          <View style={styles.back}>
-            {!isTab && onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
+        <MaxFontSizeContext value={MAX_BAR_FONT_SIZE}>
+          <View style={[styles.header, { borderColor: colors.rule }]}>
+            <View style={styles.back}>
+              {!isTab && onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
+            </View>
+            <View style={styles.title}>
+              {progress === undefined ? (
+                <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.2}>
+                  {title}
+                </Text>
+              ) : (
+                <ProgressBar label={title} fraction={progress} />
+              )}
+            </View>
+            {headerAction}
           </View>
-          <View style={styles.title}>
-            {progress === undefined ? (
-              <Text role="heading" variant="title" numberOfLines={2}>
-                {title}
-              </Text>
-            ) : (
-              <ProgressBar label={title} fraction={progress} />
-            )}
-          </View>
-          {headerAction}
-        </View>
+        </MaxFontSizeContext>
         {isScrollable ? (
           <ScrollView
             ref={scrollViewRef}
@@ -98,16 +104,24 @@ export function Screen({
             onContentSizeChange={() => feedback && scrollViewRef.current?.scrollToEnd()}
           >
             {children}
-            <BlankLines />
+            <BlankLines minHeight={footer ? spacing.lg : COACH_BUTTON_CLEARANCE} />
             {feedback}
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && <View style={[styles.footer, { borderColor: colors.rule }]}>{footer}</View>}
+        {footer && (
+          <MaxFontSizeContext value={MAX_BAR_FONT_SIZE}>
+            <View style={[styles.footer, { borderColor: colors.rule }]}>{footer}</View>
+          </MaxFontSizeContext>
+        )}
       </KeyboardAvoidingView>
       <MarginLine />
-      {CoachButton && <CoachButton focus={focus} />}
+      {CoachButton && (
+        <View style={[styles.coachButton, { bottom: bottomInset + spacing.lg }]}>
+          <CoachButton focus={focus} />
+        </View>
+      )}
       {Platform.OS === 'android' && onBack && onBack !== goBack && <HardwareBackHandler onBack={onBack} />}
     </View>
   );
@@ -115,7 +129,17 @@ export function Screen({
 
 /** A virtualized list, for a Screen with isScrollable false. */
 export function List<Entry>(props: FlatListProps<Entry>): ReactElement {
-  return <FlatList keyboardShouldPersistTaps="handled" initialNumToRender={14} windowSize={7} {...props} />;
+  return (
+    <FlatList
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={14}
+      windowSize={7}
+      contentContainerStyle={styles.content}
+      ListFooterComponent={props.inverted ? null : <BlankLines minHeight={COACH_BUTTON_CLEARANCE} />}
+      ListFooterComponentStyle={styles.content}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -124,6 +148,8 @@ const styles = StyleSheet.create({
   back: { width: MARGIN_WIDTH, alignItems: 'center' },
   title: { flex: 1, paddingLeft: spacing.md, paddingRight: spacing.sm, paddingVertical: spacing.sm },
   content: { flexGrow: 1 },
+
+  coachButton: { position: 'absolute', left: (MARGIN_WIDTH - MIN_TARGET_SIZE) / 2 },
   footer: {
     gap: spacing.sm,
     paddingVertical: spacing.md,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Touchable } from './Button';
 import { Text } from './Text';
 import { MARGIN_WIDTH, spacing, useColors } from './theme';
@@ -19,25 +19,28 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const colors = useColors();
   return (
-    <View role="tablist" style={[styles.list, { borderColor: colors.rule }]}>
-      {values.map((value) => (
-        <Touchable
-          key={value}
-          role="tab"
-          aria-selected={value === selectedValue}
-          onPress={() => onSelect(value)}
-          style={[styles.tab, { borderColor: value === selectedValue ? colors.accent : 'transparent' }]}
-        >
-          <Text variant="label" color={value === selectedValue ? 'accent' : 'muted'}>
-            {getLabel(value)}
-          </Text>
-        </Touchable>
-      ))}
+    <View style={[styles.container, { borderColor: colors.rule }]}>
+      <ScrollView role="tablist" horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
+        {values.map((value) => (
+          <Touchable
+            key={value}
+            role="tab"
+            aria-selected={value === selectedValue}
+            onPress={() => onSelect(value)}
+            style={[styles.tab, { borderColor: value === selectedValue ? colors.accent : 'transparent' }]}
+          >
+            <Text variant="label" color={value === selectedValue ? 'accent' : 'muted'}>
+              {getLabel(value)}
+            </Text>
+          </Touchable>
+        ))}
+      </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flexDirection: 'row', flexWrap: 'wrap', paddingLeft: MARGIN_WIDTH, borderBottomWidth: 1 },
-  tab: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.sm, minHeight: 48, borderBottomWidth: 3 },
+  list: { flexGrow: 1 },
+  container: { paddingLeft: MARGIN_WIDTH, borderBottomWidth: 1 },
+  tab: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.xs + 2, minHeight: 48, borderBottomWidth: 3 },
 });

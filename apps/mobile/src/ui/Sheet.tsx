@@ -1,20 +1,22 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Block, Split } from './Layout';
 import { MarginLine } from './PageLines';
-import { Text } from './Text';
+import { MAX_SCALED_FONT_SIZE, MaxFontSizeContext, Text } from './Text';
 import { spacing, useColors } from './theme';
 
 interface SheetProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
+  /** Stays in view while children scroll. */
+  footer?: ReactNode;
 }
 
 /** A short page over the bottom of the screen. It is open while it is rendered. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -22,19 +24,23 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
     <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
         <Pressable
-          accessible={false}
+          aria-hidden
+          tabIndex={-1}
           onPress={onClose}
           style={[styles.backdrop, { minHeight: insets.top + spacing.xxl }]}
         />
         <View style={[styles.sheet, { backgroundColor: colors.page, paddingBottom: insets.bottom + spacing.sm }]}>
           <Block hasRule>
             <Split trailing={<IconButton icon="close" label={t('common.close')} onPress={onClose} />}>
-              <Text role="heading" variant="title">
+              <Text role="heading" variant="title" maxFontSizeMultiplier={1.2}>
                 {title}
               </Text>
             </Split>
           </Block>
-          <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <MaxFontSizeContext value={MAX_SCALED_FONT_SIZE}>{children}</MaxFontSizeContext>
+          </ScrollView>
+          {footer && <Block>{footer}</Block>}
           <MarginLine />
         </View>
       </KeyboardAvoidingView>

@@ -1,10 +1,13 @@
 import { splitBySpans, type TextSpan } from '@coach/domain';
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { typography, useColors, type ColorName, type TextVariant } from './theme';
 
 /** Large text is already readable, and at 200% a long word in it would not fit the page. */
-const MAX_SCALED_FONT_SIZE = 38;
+export const MAX_SCALED_FONT_SIZE = 38;
+
+/** The size at which the phone's text setting stops enlarging text. Parts of a screen that cannot scroll lower it. */
+export const MaxFontSizeContext = createContext(MAX_SCALED_FONT_SIZE);
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -13,9 +16,10 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps): ReactElement {
   const colors = useColors();
+  const maxFontSize = useContext(MaxFontSizeContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / typography[variant].fontSize}
+      maxFontSizeMultiplier={Math.max(maxFontSize / typography[variant].fontSize, 1)}
       style={[typography[variant], { color: colors[color] }, style]}
       {...props}
     />

@@ -1,4 +1,4 @@
-import { useColorScheme, type TextStyle } from 'react-native';
+import { useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
 
 const LIGHT_COLORS = {
   page: '#FDFBF6',
@@ -45,8 +45,17 @@ export function useColors(): Colors {
   return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
 }
 
+const LARGE_FONT_SCALE = 1.4;
+
+/** True when the phone's text size leaves no room for two things on one line. */
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+}
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
+/** The largest text in a header or a footer, which must leave most of a small phone to the page. */
+export const MAX_BAR_FONT_SIZE = 22;
 export const MARGIN_WIDTH = 52;
 export const CORNER_RADIUS = 6;
 export const MIN_TARGET_SIZE = 44;

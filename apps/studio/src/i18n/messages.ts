@@ -417,6 +417,6 @@ export const messages = {
   communicationCriterion: { en: 'Communication', es: 'Comunicación', pt: 'Comunicação' },
   fluencyCriterion: { en: 'Fluency', es: 'Fluidez', pt: 'Fluência' },
   vocabularyCriterion: { en: 'Vocabulary', es: 'Vocabulario', pt: 'Vocabulário' },
-  accuracyCriterion: { en: 'Accuracy', es: 'Corrección', pt: 'Correção' },
+  accuracyCriterion: { en: 'Accuracy', es: 'Corrección', pt: 'Precisão' },
   tensesCriterion: { en: 'Range of tenses', es: 'Variedad de tiempos', pt: 'Variedade de tempos' },
 } satisfies Record<string, Record<UiLang, string>>;

@@ -62,6 +62,10 @@ describe('a run', () => {
     expect(advanceRun(run, false).steps.map(({ solution }) => solution.es)).toEqual([...'abcdae']);
   });
 
+  it('counts the correct answers since the last incorrect one', () => {
+    expect([true, false, true, true].reduce(advanceRun, run).correctStreak).toBe(2);
+  });
+
   it('scores first attempts only', () => {
     expect(getRunScore([false, true, true, true, true, true].reduce(advanceRun, run))).toBe(80);
   });

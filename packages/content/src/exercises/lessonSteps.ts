@@ -55,7 +55,8 @@ export function buildLessonSteps(
 ): Step[] {
   const mistakeSteps = listPriorityPatterns(learner.mistakes)
     .slice(0, MAX_PATTERN_COUNT)
-    .flatMap((pattern) => buildPatternExercises(pattern, lesson.level, EXERCISES_PER_PATTERN, context));
+    .flatMap((pattern) => buildPatternExercises(pattern, lesson.level, EXERCISES_PER_PATTERN, context))
+    .map((exercise) => ({ ...exercise, isFromMistakes: true }));
   const note = findLessonNote(lesson, learner.goal);
   const noteSteps: Step[] = note
     ? [{ kind: 'note', noteId: note.id }, ...buildNoteExercises([note], EXERCISES_PER_NOTE, context)]

@@ -1,7 +1,13 @@
 import type { Exercise } from './exercise';
 
-export type Step =
-  (Exercise & { isRepeat?: boolean }) | { kind: 'item'; itemId: string } | { kind: 'note'; noteId: string };
+export type RunExercise = Exercise & {
+  /** It was answered incorrectly earlier in the run. */
+  isRepeat?: boolean;
+  /** It is in the run because the learner often gets its pattern wrong. */
+  isFromMistakes?: boolean;
+};
+
+export type Step = RunExercise | { kind: 'item'; itemId: string } | { kind: 'note'; noteId: string };
 
 /** A learner's way through a list of steps. It is plain data, so it can be saved and resumed. */
 export interface Run {
@@ -10,16 +16,18 @@ export interface Run {
   /** First attempts only. */
   answerCount: number;
   correctCount: number;
+  /** Correct first attempts since the last incorrect answer. */
+  correctStreak: number;
 }
 
 /** An exercise that was answered incorrectly returns after this many other steps, or last. */
 const REPEAT_DISTANCE = 3;
 
 export function startRun(steps: Step[]): Run {
-  return { steps, stepIndex: 0, answerCount: 0, correctCount: 0 };
+  return { steps, stepIndex: 0, answerCount: 0, correctCount: 0, correctStreak: 0 };
 }
 
-export function isExercise(step: Step): step is Exercise & { isRepeat?: boolean } {
+export function isExercise(step: Step): step is RunExercise {
   return 'solution' in step;
 }
 
@@ -30,8 +38,14 @@ export function advanceRun(run: Run, isCorrect: boolean): Run {
 
   const steps = [...run.steps];
   if (!isCorrect) steps.splice(stepIndex + REPEAT_DISTANCE, 0, { ...step, isRepeat: true });
-  if (step.isRepeat) return { ...run, steps, stepIndex };
-  return { steps, stepIndex, answerCount: run.answerCount + 1, correctCount: run.correctCount + Number(isCorrect) };
+  if (step.isRepeat) return { ...run, steps, stepIndex, correctStreak: isCorrect ? run.correctStreak : 0 };
+  return {
+    steps,
+    stepIndex,
+    answerCount: run.answerCount + 1,
+    correctCount: run.correctCount + Number(isCorrect),
+    correctStreak: isCorrect ? run.correctStreak + 1 : 0,
+  };
 }
 
 export function isRunFinished({ steps, stepIndex }: Run): boolean {

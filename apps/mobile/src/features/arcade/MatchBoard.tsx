@@ -1,10 +1,14 @@
-import { selectBoardItems, shuffleList, type GameItem } from '@coach/content';
-import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Choice, type ChoiceState } from '@/ui/Choice';
 import { Block } from '@/ui/Layout';
 import { spacing } from '@/ui/theme';
+import { selectBoardItems, shuffleList, type GameItem } from '@coach/content';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MaxFontSizeContext } from '../../ui/Text';
 import type { AnswerHandler } from './useArcadeRound';
+
+/** Two columns must fit side by side. */
+const MAX_TILE_FONT_SIZE = 22;
 
 interface Tile {
   item: GameItem;
@@ -45,22 +49,24 @@ export function MatchBoard({ items, onAnswer }: { items: GameItem[]; onAnswer: A
 
   return (
     <Block>
-      <View style={styles.board}>
-        {columns.map((tiles, columnIndex) => (
-          <View key={columnIndex} style={styles.column}>
-            {tiles.map((tile) => (
-              <Choice
-                key={tile.item.es}
-                label={tile.isSpanish ? tile.item.es : tile.item.meaning}
-                isSpanish={tile.isSpanish}
-                state={getTileState(tile)}
-                isDisabled={matchedItems.includes(tile.item)}
-                onPress={() => pressTile(tile)}
-              />
-            ))}
-          </View>
-        ))}
-      </View>
+      <MaxFontSizeContext value={MAX_TILE_FONT_SIZE}>
+        <View style={styles.board}>
+          {columns.map((tiles, columnIndex) => (
+            <View key={columnIndex} style={styles.column}>
+              {tiles.map((tile) => (
+                <Choice
+                  key={tile.item.es}
+                  label={tile.isSpanish ? tile.item.es : tile.item.meaning}
+                  isSpanish={tile.isSpanish}
+                  state={getTileState(tile)}
+                  isDisabled={matchedItems.includes(tile.item)}
+                  onPress={() => pressTile(tile)}
+                />
+              ))}
+            </View>
+          ))}
+        </View>
+      </MaxFontSizeContext>
     </Block>
   );
 }

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/Button';
 import { Inline } from '@/ui/Layout';
 import { SpanishText } from '@/ui/Text';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { PlayButtons } from './PlayButtons';
 import { useListeningPause } from './useListeningPause';
 
@@ -12,9 +13,11 @@ export function ListeningPrompt({ text }: { text: string }): ReactElement {
   const { isListeningPaused, pauseListening } = useListeningPause();
   if (isListeningPaused) return <SpanishText variant="heading">{text}</SpanishText>;
   return (
-    <Inline gap="xl">
-      <PlayButtons source={text} playsOnMount />
-      <Button variant="link" label={t('audio.cannotListen')} onPress={pauseListening} />
+    <Inline gap="md">
+      <PlayButtons source={text} playsOnMount isProminent />
+      <View>
+        <Button variant="link" label={t('audio.cannotListen')} onPress={pauseListening} />
+      </View>
     </Inline>
   );
 }

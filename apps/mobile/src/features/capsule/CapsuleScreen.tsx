@@ -1,7 +1,3 @@
-import { compareEventStamps, getNextCapsuleDate, listWeeklySnapshots } from '@coach/domain';
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '@/device/useToday';
 import { MilestoneRecorder } from '@/features/rewards/MilestoneRecorder';
 import { formatDate } from '@/i18n/formatDate';
@@ -12,6 +8,10 @@ import { Icon } from '@/ui/Icon';
 import { Block, SectionHeader } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
 import { List, Screen } from '@/ui/Screen';
+import { compareEventStamps, getNextCapsuleDate, listWeeklySnapshots } from '@coach/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { CapsulePrompt } from './CapsulePrompt';
 import { Comparison } from './Comparison';
 import { ENTRY_DATE_FORMAT, EntryView } from './EntryView';
@@ -23,6 +23,7 @@ export function CapsuleScreen(): ReactElement {
   const today = useToday();
   const entries = useProgress('capsuleEntries');
   const snapshots = listWeeklySnapshots(useProgress('snapshots'));
+  const earlierSnapshots = snapshots.filter(({ localDate }) => localDate < today);
   const [firstEntry, ...laterEntries] = entries;
   const nextDate = getNextCapsuleDate(entries, today);
   const timeline = [...entries, ...snapshots].sort(compareEventStamps).reverse();
@@ -49,7 +50,7 @@ export function CapsuleScreen(): ReactElement {
             {nextDate > today && (
               <Row icon="lock-clock" title={t('capsule.opensOn', { date: formatDate(nextDate, uiLang) })} />
             )}
-            <ProgressCharts snapshots={snapshots} />
+            {earlierSnapshots.length > 0 && <ProgressCharts snapshots={earlierSnapshots} />}
             {timeline.length > 0 && <SectionHeader title={t('common.history')} />}
           </>
         }

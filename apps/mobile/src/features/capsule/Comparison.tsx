@@ -1,10 +1,11 @@
+import { Block } from '@/ui/Layout';
+import { Text } from '@/ui/Text';
+import { spacing, useColors } from '@/ui/theme';
 import type { CapsuleEntry } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Block } from '@/ui/Layout';
-import { Text } from '@/ui/Text';
-import { spacing, useColors } from '@/ui/theme';
+import { useHasLargeText } from '../../ui/theme';
 import { EntryView } from './EntryView';
 
 interface ComparisonProps {
@@ -16,17 +17,19 @@ interface ComparisonProps {
 export function Comparison({ firstEntry, latestEntry }: ComparisonProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
+  const columnStyle = [styles.column, !hasLargeText && styles.half];
   return (
     <Block hasRule>
-      <View style={styles.columns}>
-        <View style={styles.column}>
+      <View style={{ flexDirection: hasLargeText ? 'column' : 'row', gap: spacing.sm }}>
+        <View style={columnStyle}>
           <Text role="heading" variant="title" color="muted">
             {t('capsule.then')}
           </Text>
           <EntryView entry={firstEntry} />
         </View>
-        <View style={{ width: 1, backgroundColor: colors.rule }} />
-        <View style={styles.column}>
+        <View style={{ minWidth: 1, minHeight: 1, backgroundColor: colors.rule }} />
+        <View style={columnStyle}>
           <Text role="heading" variant="title" color="accent">
             {t('capsule.now')}
           </Text>
@@ -38,6 +41,6 @@ export function Comparison({ firstEntry, latestEntry }: ComparisonProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: spacing.sm },
-  column: { flex: 1, gap: spacing.xs },
+  half: { flex: 1 },
+  column: { gap: spacing.xs },
 });

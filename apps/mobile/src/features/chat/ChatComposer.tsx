@@ -1,16 +1,14 @@
+import { PhotoPicker } from '@/features/images/PhotoPicker';
+import { useEntitlements } from '@/features/plans/useEntitlements';
+import { useLearnerDocument } from '@/store/useDocument';
+import { Button, IconButton } from '@/ui/Button';
+import { SpanishField } from '@/ui/SpanishField';
 import { MAX_CHAT_MESSAGE_LENGTH } from '@coach/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { PhotoPicker } from '@/features/images/PhotoPicker';
-import { useEntitlements } from '@/features/plans/useEntitlements';
-import type { StoredDocument } from '@/store/documents';
-import { useLearnerDocument } from '@/store/useDocument';
-import { Button, IconButton } from '@/ui/Button';
-import { SpanishField } from '@/ui/SpanishField';
+import { chatDraftDocument } from './chatDraft';
 import type { MessageContent } from './useChatOutbox';
-
-const draftDocument: StoredDocument<MessageContent> = { key: 'chatDraft', defaultValue: { text: '', photoId: null } };
 
 export function ChatComposer({
   canSend,
@@ -20,7 +18,7 @@ export function ChatComposer({
   onSend: (content: MessageContent) => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const [draft, setDraft] = useLearnerDocument(draftDocument);
+  const [draft, setDraft] = useLearnerDocument(chatDraftDocument);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const canAddPhoto = useEntitlements().data?.schoolMode === false && !draft.photoId;
   const text = draft.text.trim();
@@ -28,7 +26,7 @@ export function ChatComposer({
 
   function sendDraft(): void {
     onSend({ ...draft, text });
-    setDraft(draftDocument.defaultValue);
+    setDraft(chatDraftDocument.defaultValue);
   }
 
   function setPhotoId(photoId: string | null): void {

@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RequestStatus } from '@/api/RequestStatus';
 import { useIsOnline } from '@/api/useApi';
 import { EmptyState } from '@/ui/EmptyState';
 import { Notice } from '@/ui/Notice';
 import { List, Screen } from '@/ui/Screen';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ChatComposer } from './ChatComposer';
+import { ChatStarters } from './ChatStarters';
 import { ExchangeView } from './ExchangeView';
 import { getExchangeFocus } from './ReplyActions';
 import { UnsentMessageView } from './UnsentMessageView';
@@ -28,7 +29,10 @@ export function ChatScreen(): ReactElement {
     return (
       <Screen isTab title={t('navigation.coach')} footer={composer}>
         {isOnline && query.data ? (
-          <EmptyState icon="fountain-pen-tip" title={t('chat.emptyTitle')} body={t('chat.emptyBody')} />
+          <>
+            <EmptyState icon="fountain-pen-tip" title={t('chat.emptyTitle')} body={t('chat.emptyBody')} />
+            <ChatStarters />
+          </>
         ) : (
           <RequestStatus query={query} />
         )}

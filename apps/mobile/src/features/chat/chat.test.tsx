@@ -45,3 +45,12 @@ it('keeps a failed message over a restart and sends it again', async () => {
 
   expect(await screen.findByText('¡Muy bien! ¿Y tú?')).toBeOnTheScreen();
 });
+
+it('fills the field with a suggested first message', async () => {
+  await renderSignedInApp(await createAccount());
+  await pressControl('Coach');
+
+  await pressControl('How do I conjugate tener?');
+
+  expect(screen.getByLabelText('Your message')).toHaveDisplayValue('How do I conjugate tener?');
+});

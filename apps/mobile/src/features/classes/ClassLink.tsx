@@ -1,11 +1,10 @@
+import { useApiQuery } from '@/api/useApiQuery';
+import { Row } from '@/ui/Row';
 import { endpoints, type LearnerClass } from '@coach/contract';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiQuery } from '@/api/useApiQuery';
-import { Row } from '@/ui/Row';
-import { useResumeJoinLink } from './joinLink';
 
 function describeClass({ game, quizzes, homework }: LearnerClass, t: TFunction): string {
   if (game) return t('classes.gameIsOpen');
@@ -17,7 +16,7 @@ function describeClass({ game, quizzes, homework }: LearnerClass, t: TFunction):
 export function ClassLink(): ReactElement {
   const { t } = useTranslation();
   const schoolClass = useApiQuery(endpoints.getMyClass, {}).data?.schoolClass;
-  useResumeJoinLink();
+
   return (
     <Row
       icon="school-outline"

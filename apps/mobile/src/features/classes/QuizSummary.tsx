@@ -1,9 +1,9 @@
+import { Block } from '@/ui/Layout';
+import { Row } from '@/ui/Row';
 import type { LearnerQuiz } from '@coach/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Figure } from '@/ui/Figure';
-import { Block } from '@/ui/Layout';
-import { Row } from '@/ui/Row';
+import { CircledMark } from '../../ui/CircledMark';
 
 function isCorrect({ result }: LearnerQuiz['questions'][number]): boolean {
   return result !== null && result.optionIndex === result.answerIndex;
@@ -14,7 +14,10 @@ export function QuizSummary({ questions }: Pick<LearnerQuiz, 'questions'>): Reac
   return (
     <>
       <Block hasRule>
-        <Figure value={`${questions.filter(isCorrect).length}/${questions.length}`} label={t('classes.handedIn')} />
+        <CircledMark
+          value={`${questions.filter(isCorrect).length}/${questions.length}`}
+          label={t('classes.handedIn')}
+        />
       </Block>
       {questions.map((question, index) => (
         <Row

@@ -1,9 +1,3 @@
-import { findExamQuestion, findRolePlay } from '@coach/content';
-import { endpoints } from '@coach/contract';
-import { EXAM_CRITERIA } from '@coach/domain';
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RequestStatus } from '@/api/RequestStatus';
 import { useApiQuery } from '@/api/useApiQuery';
 import { ScoreHistoryChart } from '@/features/live/ScoreHistoryChart';
@@ -12,6 +6,12 @@ import { useUiLang } from '@/i18n/LanguageProvider';
 import { EmptyState } from '@/ui/EmptyState';
 import { Row } from '@/ui/Row';
 import { List, Screen } from '@/ui/Screen';
+import { findExamQuestion, findRolePlay } from '@coach/content';
+import { endpoints } from '@coach/contract';
+import { EXAM_CRITERIA } from '@coach/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 export function ExamHistoryScreen(): ReactElement {
   const { t } = useTranslation();
@@ -47,7 +47,12 @@ export function ExamHistoryScreen(): ReactElement {
         )}
         ListEmptyComponent={
           query.data ? (
-            <EmptyState icon="history" title={t('common.nothingYet')} body={t('exam.emptyHistory')} />
+            <EmptyState
+              icon="history"
+              title={t('common.nothingYet')}
+              body={t('exam.emptyHistory')}
+              action={{ label: t('exam.pickTopic'), onPress: () => router.dismissTo('/exam') }}
+            />
           ) : (
             <RequestStatus query={query} />
           )

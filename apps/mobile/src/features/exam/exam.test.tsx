@@ -1,7 +1,7 @@
 import { listExamQuestions } from '@coach/content';
 import { screen } from 'expo-router/testing-library';
 import { createAccount, openRoute, pressControl, renderSignedInApp, typeText } from '../../../test/app';
-import { setUpServer } from '../../../test/server';
+import { server, setUpServer } from '../../../test/server';
 import { answerExaminer } from '../../../test/speaking';
 
 setUpServer();
@@ -54,4 +54,13 @@ it('shares answers with their text escaped', async () => {
   await pressControl('Share as a PDF');
 
   expect(device.sharePdf).toHaveBeenCalledWith(expect.stringContaining('<p>&lt;img src=x> &amp; yo</p>'));
+});
+
+it("puts a drill in today's plan when no live seconds are left", async () => {
+  const session = await createAccount([{ type: 'profileUpdated', changes: { examDate: '2027-03-02' } }]);
+  await server.runCommand('insertCharge', session.userId, 'liveSeconds', 180);
+
+  await renderSignedInApp(session);
+
+  expect(await screen.findByText('Tense drill: past')).toBeOnTheScreen();
 });

@@ -1,9 +1,30 @@
-import { computeExamReadiness, findExamTopic, TIME_FRAME_TENSES } from '@coach/content';
-import { countDaysBetween, hasActivity, pickExamTask } from '@coach/domain';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '@/device/useToday';
 import type { PlanEntry } from '@/features/home/useDailyPlan';
 import { useProfile, useProgress } from '@/store/useProgress';
+import { computeExamReadiness, findExamTopic, TIME_FRAME_TENSES } from '@coach/content';
+import { countDaysBetween, hasActivity, pickExamTask, TIME_FRAMES, type ExamTask, type UiLang } from '@coach/domain';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { useRemainingLiveSeconds } from '../live/useRemainingLiveSeconds';
+
+type TaskDetails = Pick<PlanEntry, 'title' | 'href'>;
+
+function describeTask(task: ExamTask, t: TFunction, uiLang: UiLang): TaskDetails {
+  switch (task.kind) {
+    case 'mock':
+      return { title: t('exam.mock'), href: '/exam/mock' };
+    case 'timeFrame':
+      return {
+        title: `${t('drill.title')}: ${t(`exam.${task.timeFrame}`)}`,
+        href: `/drill?tense=${TIME_FRAME_TENSES[task.timeFrame][0]}`,
+      };
+    case 'topics':
+      return {
+        title: task.topicIds.map((id) => findExamTopic(id)?.title[uiLang]).join(', '),
+        href: `/exam/topic/${task.topicIds[0]}`,
+      };
+  }
+}
 
 /** The exam's part of today's plan, while an exam date lies ahead. */
 export function useExamPlanEntry(): PlanEntry | undefined {
@@ -12,28 +33,20 @@ export function useExamPlanEntry(): PlanEntry | undefined {
   const { examDate, uiLang } = useProfile();
   const completions = useProgress('completions');
   const activityLog = useProgress('activityLog');
+  const remainingSeconds = useRemainingLiveSeconds();
   if (!examDate || examDate < today) return undefined;
 
-  const task = pickExamTask(countDaysBetween(today, examDate), computeExamReadiness(completions));
-  const entry = {
-    title: t('exam.planTitle'),
-    actionLabel: t('exam.planAction'),
-    isDone: hasActivity(activityLog, today, task.kind === 'timeFrame' ? 'drill' : 'exam'),
-  };
-  switch (task.kind) {
-    case 'mock':
-      return { ...entry, subtitle: t('exam.mock'), href: '/exam/mock' };
-    case 'timeFrame':
-      return {
-        ...entry,
-        subtitle: `${t('drill.title')}: ${t(`exam.${task.timeFrame}`)}`,
-        href: `/drill?tense=${TIME_FRAME_TENSES[task.timeFrame][0]}`,
-      };
-    case 'topics':
-      return {
-        ...entry,
-        subtitle: task.topicIds.map((id) => findExamTopic(id)?.title[uiLang]).join(', '),
-        href: `/exam/topic/${task.topicIds[0]}`,
-      };
-  }
+  const daysLeft = countDaysBetween(today, examDate);
+  // A spoken task could not be finished without live seconds, and so neither could the day's plan.
+  const task: ExamTask =
+    remainingSeconds === 0
+      ? { kind: 'timeFrame', timeFrame: TIME_FRAMES[daysLeft % TIME_FRAMES.length] ?? 'present' }
+      : pickExamTask(daysLeft, computeExamReadiness(completions));
+  const isDone =
+    hasActivity(activityLog, today, 'exam') || (task.kind === 'timeFrame' && hasActivity(activityLog, today, 'drill'));
+  const entry = { label: t('exam.planTitle'), actionLabel: t('exam.planAction'), icon: 'school-outline' } as const;
+
+  // The answers just given have changed the weakest topic, so task no longer names what was done.
+  if (isDone) return { ...entry, status: 'done', title: t('exam.summary'), href: '/exam' };
+  return { ...entry, status: 'open', ...describeTask(task, t, uiLang) };
 }

@@ -1,11 +1,11 @@
-import type { Exercise, Judgement } from '@coach/content';
-import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PlayButtons } from '@/features/audio/PlayButtons';
 import { Split } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
 import { HighlightedText, Text } from '@/ui/Text';
+import type { Exercise, Judgement } from '@coach/content';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { describeDiagnosis, describeReading } from './describeDiagnosis';
 
 function describeResult({ isCorrect, explanation }: Judgement, t: TFunction): string {
@@ -35,7 +35,7 @@ export function AnswerFeedback({ exercise, judgement }: { exercise: Exercise; ju
       icon={judgement.isCorrect ? 'check-bold' : 'close-thick'}
       title={describeResult(judgement, t)}
     >
-      <Split trailing={<PlayButtons source={solution} />}>
+      <Split trailing={<PlayButtons source={solution} playsOnMount={!exercise.audioPrompt} />}>
         <HighlightedText text={solution} spans={accentIndexes.map((index) => ({ start: index, end: index + 1 }))} />
       </Split>
       {exercise.solution.translation && <Text variant="caption">{exercise.solution.translation}</Text>}

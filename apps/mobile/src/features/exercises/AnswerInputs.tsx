@@ -1,10 +1,11 @@
+import { Choice, type ChoiceState } from '@/ui/Choice';
+import { Block, Inline } from '@/ui/Layout';
+import { Text } from '@/ui/Text';
 import type { BuildExercise, ChoiceExercise } from '@coach/content';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Choice, type ChoiceState } from '@/ui/Choice';
-import { Block, Inline } from '@/ui/Layout';
-import { Text } from '@/ui/Text';
+import { ChoicePlaceholder } from '../../ui/Choice';
 
 interface OptionListProps {
   exercise: Pick<ChoiceExercise, 'options' | 'answer' | 'hasSpanishOptions'>;
@@ -46,7 +47,6 @@ interface SentenceBuilderProps {
 export function SentenceBuilder({ exercise: { tiles }, isDisabled, onChange }: SentenceBuilderProps): ReactElement {
   const { t } = useTranslation();
   const [usedIndexes, setUsedIndexes] = useState<number[]>([]);
-  const unusedIndexes = tiles.map((_, index) => index).filter((index) => !usedIndexes.includes(index));
 
   function toggleTile(tileIndex: number): void {
     const indexes = usedIndexes.includes(tileIndex)
@@ -56,8 +56,7 @@ export function SentenceBuilder({ exercise: { tiles }, isDisabled, onChange }: S
     onChange(indexes.length === tiles.length ? indexes.map((index) => tiles[index]).join(' ') : '');
   }
 
-  function renderTile(index: number): ReactElement {
-    const state = usedIndexes.includes(index) ? 'selected' : 'idle';
+  function renderTile(index: number, state: ChoiceState): ReactElement {
     return (
       <Choice
         key={index}
@@ -77,12 +76,16 @@ export function SentenceBuilder({ exercise: { tiles }, isDisabled, onChange }: S
           {usedIndexes.length === 0 ? (
             <Text color="muted">{t('exercises.tapTiles')}</Text>
           ) : (
-            usedIndexes.map(renderTile)
+            usedIndexes.map((index) => renderTile(index, 'selected'))
           )}
         </Inline>
       </Block>
       <Block>
-        <Inline>{unusedIndexes.map(renderTile)}</Inline>
+        <Inline>
+          {tiles.map((tile, index) =>
+            usedIndexes.includes(index) ? <ChoicePlaceholder key={index} label={tile} /> : renderTile(index, 'idle'),
+          )}
+        </Inline>
       </Block>
     </>
   );

@@ -1,13 +1,14 @@
-import { buildAnswerDrafts, getStepFocus, judgeAnswer, type Exercise, type Judgement } from '@coach/content';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useDevice } from '@/device/useDevice';
 import { useRecordEvents } from '@/store/useProgress';
 import { Button } from '@/ui/Button';
 import { Block } from '@/ui/Layout';
 import { Screen, type ScreenProps } from '@/ui/Screen';
 import { SpanishField } from '@/ui/SpanishField';
+import { buildAnswerDrafts, getStepFocus, judgeAnswer, type Judgement, type RunExercise } from '@coach/content';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { PromptArea } from '../../ui/PromptArea';
 import { AnswerFeedback } from './AnswerFeedback';
 import { OptionList, SentenceBuilder } from './AnswerInputs';
 import { ExercisePrompt } from './ExercisePrompt';
@@ -15,7 +16,7 @@ import { ExercisePrompt } from './ExercisePrompt';
 const MAX_ANSWER_LENGTH = 200;
 
 interface ExerciseStepProps {
-  exercise: Exercise & { isRepeat?: boolean };
+  exercise: RunExercise;
   screenProps: ScreenProps;
   onContinue: (isCorrect: boolean) => void;
 }
@@ -42,6 +43,7 @@ export function ExerciseStep({ exercise, screenProps, onContinue }: ExerciseStep
     return <Button variant="secondary" label={t('exercises.dontKnow')} onPress={() => submitAnswer('')} />;
   }
 
+  const prompt = <ExercisePrompt exercise={exercise} />;
   return (
     <Screen
       focus={getStepFocus(exercise)}
@@ -49,7 +51,8 @@ export function ExerciseStep({ exercise, screenProps, onContinue }: ExerciseStep
       footer={renderAction()}
       feedback={judgement && <AnswerFeedback exercise={exercise} judgement={judgement} />}
     >
-      <ExercisePrompt exercise={exercise} />
+      {/* The keyboard takes the spare height of a typed exercise. */}
+      {exercise.kind === 'typed' ? prompt : <PromptArea>{prompt}</PromptArea>}
       {exercise.kind === 'choice' && (
         <OptionList exercise={exercise} chosenOption={judgement?.answer} onChoose={submitAnswer} />
       )}

@@ -1,17 +1,44 @@
-import { advanceRun, findItem, findNote, getRunScore, getStepFocus, isExercise, type Run } from '@coach/content';
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ItemDetails } from '@/features/library/ItemDetails';
 import { NoteDetails } from '@/features/notes/NoteDetails';
 import { Button } from '@/ui/Button';
-import { Figure } from '@/ui/Figure';
 import { Icon } from '@/ui/Icon';
 import { Block } from '@/ui/Layout';
 import { goBack, Screen } from '@/ui/Screen';
 import { SpanishText } from '@/ui/Text';
+import { advanceRun, findItem, findNote, getRunScore, getStepFocus, isExercise, type Run } from '@coach/content';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CircledMark } from '../../ui/CircledMark';
+import { Inline } from '../../ui/Layout';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme';
 import { ExerciseStep } from './ExerciseStep';
 
-const HIGH_SCORE = 80;
+const HIGH_SCORE = 70;
+const MIN_SHOWN_STREAK = 3;
+
+function getPraise(score: number): string {
+  if (score === 100) return '¡Perfecto!';
+  return score >= HIGH_SCORE ? '¡Muy bien!' : 'Poco a poco';
+}
+
+function AnswerStreak({ count }: { count: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Inline
+      gap="xs"
+      accessible
+      role="img"
+      aria-label={t('exercises.inARow', { count })}
+      style={{ paddingRight: spacing.sm }}
+    >
+      <Icon name="lightning-bolt" size={20} />
+      <Text variant="label" color="accent">
+        {count}
+      </Text>
+    </Inline>
+  );
+}
 
 interface RunScreenProps {
   title: string;
@@ -26,15 +53,17 @@ interface RunScreenProps {
 export function RunScreen({ title, run, onChange, summary, onLeave = goBack }: RunScreenProps): ReactElement {
   const { t } = useTranslation();
   const step = run.steps[run.stepIndex];
-  const screenProps = { title, progress: run.stepIndex / run.steps.length, onBack: onLeave };
+  const headerAction = run.correctStreak >= MIN_SHOWN_STREAK && <AnswerStreak count={run.correctStreak} />;
+  const screenProps = { title, progress: run.stepIndex / run.steps.length, onBack: onLeave, headerAction };
   const continueRun = (isCorrect: boolean): void => onChange(advanceRun(run, isCorrect));
 
   if (!step) {
     return (
       <Screen title={title} onBack={onLeave} footer={<Button label={t('common.finish')} onPress={onLeave} />}>
-        <Block hasRule margin={<Icon name="check-decagram-outline" color="success" size={36} />}>
-          <SpanishText variant="display">{getRunScore(run) >= HIGH_SCORE ? '¡Muy bien!' : '¡Poco a poco!'}</SpanishText>
-          <Figure value={`${run.correctCount}/${run.answerCount}`} label={t('exercises.rightFirstTime')} />
+        <Block hasRule>
+          <CircledMark value={`${run.correctCount}/${run.answerCount}`} label={t('exercises.rightFirstTime')}>
+            <SpanishText variant="title">{getPraise(getRunScore(run))}</SpanishText>
+          </CircledMark>
         </Block>
         {summary}
       </Screen>
@@ -53,7 +82,7 @@ export function RunScreen({ title, run, onChange, summary, onLeave = goBack }: R
       {...screenProps}
       footer={<Button label={t('common.continue')} onPress={() => continueRun(true)} />}
     >
-      {item && <ItemDetails item={item} playsOnMount />}
+      {item && <ItemDetails item={item} label={t(`exercises.${item.kind}IsNew`)} playsOnMount />}
       {note && <NoteDetails note={note} />}
     </Screen>
   );

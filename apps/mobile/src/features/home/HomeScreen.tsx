@@ -1,6 +1,3 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '@/device/useToday';
 import { AdCard } from '@/features/ads/AdCard';
 import { CapsuleInvitation } from '@/features/capsule/CapsuleInvitation';
@@ -10,25 +7,45 @@ import { MilestoneRecorder } from '@/features/rewards/MilestoneRecorder';
 import { TodaysBadges } from '@/features/rewards/TodaysBadges';
 import { formatDate } from '@/i18n/formatDate';
 import { Button } from '@/ui/Button';
-import { Block, SectionHeader } from '@/ui/Layout';
+import { SectionHeader } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { SpanishText } from '@/ui/Text';
+import { listActiveMistakes } from '@coach/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useProgress } from '../../store/useProgress';
+import { spacing } from '../../ui/theme';
+import { useResumeJoinLink } from '../classes/joinLink';
+import { MistakeRow } from '../mistakes/MistakeRow';
+import { useEntitlements } from '../plans/useEntitlements';
 import { ExamCountdown } from './ExamCountdown';
+import { PlanRow } from './PlanRow';
 import { ProgressFigures } from './ProgressFigures';
 import { useDailyPlan } from './useDailyPlan';
+import { WordOfTheDay } from './WordOfTheDay';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const plan = useDailyPlan();
-  const nextPart = plan.find(({ isDone }) => !isDone);
+  const nextPart = plan.find(({ status }) => status === 'open');
+  const [topMistake] = listActiveMistakes(useProgress('mistakes'));
+  const isInClass = useEntitlements().data?.schoolMode;
+  useResumeJoinLink();
 
   return (
     <Screen
       isTab
       title={t('navigation.today')}
+      headerAction={
+        <SpanishText variant="caption" color="muted" maxFontSizeMultiplier={1.2} style={styles.date}>
+          {formatDate(today, 'es', { weekday: 'long', day: 'numeric', month: 'long' }).replace(', ', ',\n')}
+        </SpanishText>
+      }
       footer={
         nextPart ? (
           <Button label={nextPart.actionLabel} onPress={() => router.push(nextPart.href)} />
@@ -37,29 +54,20 @@ export function HomeScreen(): ReactElement {
         )
       }
     >
-      <Block hasRule>
-        <SpanishText color="muted">
-          {formatDate(today, 'es', { weekday: 'long', day: 'numeric', month: 'long' })}
-        </SpanishText>
-      </Block>
       <ProgressFigures />
       <ExamCountdown />
+      {isInClass && <ClassLink />}
       <SectionHeader title={t('home.plan')} />
-      {plan.map(({ title, isDone, subtitle, href }) => (
-        <Row
-          key={title}
-          icon={isDone ? 'check-bold' : 'checkbox-blank-outline'}
-          iconColor={isDone ? 'success' : 'border'}
-          title={title}
-          subtitle={subtitle}
-          detail={isDone ? t('common.done') : undefined}
-          onPress={() => router.push(href)}
-        />
+      {plan.map((entry) => (
+        <PlanRow key={entry.label} entry={entry} isNext={entry === nextPart} />
       ))}
       {!nextPart && <Notice tone="success" icon="star-outline" title={t('home.planDone')} />}
       {!nextPart && <DayCelebration />}
       <MilestoneRecorder />
       <TodaysBadges />
+      {topMistake && <SectionHeader title={t('home.topMistake')} />}
+      {topMistake && <MistakeRow record={topMistake} />}
+      <WordOfTheDay />
       <SectionHeader title={t('home.shortcuts')} />
       <CapsuleInvitation />
       <Row icon="map-marker-path" title={t('lesson.path')} onPress={() => router.push('/path')} />
@@ -69,8 +77,10 @@ export function HomeScreen(): ReactElement {
         title={t('dialogues.emergencies')}
         onPress={() => router.push('/on-the-go/emergencies')}
       />
-      <ClassLink />
+      {!isInClass && <ClassLink />}
       <AdCard />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ date: { textAlign: 'right', paddingRight: spacing.sm } });

@@ -1,13 +1,15 @@
-import { computeStreak } from '@coach/domain';
-import { router } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '@/device/useToday';
 import { useScore } from '@/features/rewards/useScore';
 import { useProfile, useProgress } from '@/store/useProgress';
 import { Touchable } from '@/ui/Button';
 import { Figure } from '@/ui/Figure';
 import { Block, Inline } from '@/ui/Layout';
+import { computeStreak } from '@coach/domain';
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../../ui/Icon';
 import { WeekStrip } from './WeekStrip';
 
 export function ProgressFigures(): ReactElement {
@@ -18,17 +20,21 @@ export function ProgressFigures(): ReactElement {
   const streak = useMemo(() => computeStreak(activityLog, today), [activityLog, today]);
   const score = useScore();
   return (
-    <Block hasRule>
-      <Inline gap="xxl">
+    <Block hasRule margin={<Icon name="fire" size={32} color={today in activityLog ? 'accent' : 'border'} />}>
+      <Inline gap="md" style={styles.figures}>
         <Touchable onPress={() => router.push('/rewards')}>
           <Figure value={streak} label={t('home.streak')} />
         </Touchable>
         <Touchable onPress={() => router.push('/score')}>
           <Figure value={score.total} label={t('home.score')} />
         </Touchable>
-        <Figure value={level} label={t('learner.level')} />
+        <Touchable onPress={() => router.push('/path')}>
+          <Figure value={level} label={t('learner.level')} />
+        </Touchable>
       </Inline>
       <WeekStrip activityLog={activityLog} today={today} />
     </Block>
   );
 }
+
+const styles = StyleSheet.create({ figures: { justifyContent: 'space-between' } });

@@ -1,37 +1,52 @@
-import { getStory, getStoryProgress, listNextLessons } from '@coach/content';
-import { buildDailyPlan, type PlanPart } from '@coach/domain';
+import { getStory, getStoryProgress, listLessons, listNextLessons } from '@coach/content';
+import { buildDailyPlan, computeRoundSize, type PlanPart } from '@coach/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '@/device/useToday';
-import { useExamPlanEntry } from '@/features/exam/useExamPlanEntry';
-import { useDueCardCount, useProfile, useProgress } from '@/store/useProgress';
+import { useToday } from '../../device/useToday';
+import { useDueCardCount, useProfile, useProgress } from '../../store/useProgress';
+import type { FeaturedRowProps } from '../../ui/FeaturedRow';
+import { useExamPlanEntry } from '../exam/useExamPlanEntry';
+import { describeLesson } from '../lesson/describeLesson';
 
-export interface PlanEntry {
-  title: string;
-  subtitle: string;
+export interface PlanEntry extends Omit<FeaturedRowProps, 'onPress'> {
   /** The label of Home's main button while this entry is next. */
   actionLabel: string;
   href: string;
-  isDone: boolean;
+  status: PlanPart['status'];
 }
 
-interface PartDetails extends Pick<PlanEntry, 'subtitle' | 'href'> {
+interface PartDetails extends Omit<PlanEntry, 'label' | 'actionLabel' | 'status'> {
   isAvailable: boolean;
 }
 
 function useReviewDetails(): PartDetails {
   const { t } = useTranslation();
   const dueCount = useDueCardCount();
-  return { subtitle: t('review.due', { count: dueCount }), href: '/review', isAvailable: dueCount > 0 };
+  const roundSize = computeRoundSize(dueCount);
+  return {
+    title: t('review.due', { count: dueCount }),
+    subtitle: dueCount > roundSize ? t('review.oneRound', { count: roundSize }) : undefined,
+    icon: 'cards-outline',
+    href: '/review',
+    isAvailable: dueCount > 0,
+  };
 }
 
 function useLessonDetails(): PartDetails {
   const { t } = useTranslation();
+  const today = useToday();
   const { level, goal, uiLang } = useProfile();
   const completions = useProgress('completions');
-  const [lesson] = useMemo(() => listNextLessons(level, goal, completions, 1), [level, goal, completions]);
-  if (!lesson) return { subtitle: t('lesson.allFinished'), href: '/path', isAvailable: false };
-  return { subtitle: t('home.next', { title: lesson.title[uiLang] }), href: `/lesson/${lesson.id}`, isAvailable: true };
+  const [nextLesson] = useMemo(() => listNextLessons(level, goal, completions, 1), [level, goal, completions]);
+  const finishedLesson = listLessons(level).find(({ id }) => {
+    const completion = completions[`lesson:${id}`];
+    return completion?.firstDate === today && !completion.isSkipped;
+  });
+
+  if (finishedLesson) return { ...describeLesson(finishedLesson, uiLang), href: '/path', isAvailable: false };
+  if (!nextLesson)
+    return { title: t('lesson.allFinished'), icon: 'notebook-outline', href: '/path', isAvailable: false };
+  return { ...describeLesson(nextLesson, uiLang), href: `/lesson/${nextLesson.id}`, isAvailable: true };
 }
 
 function useStoryDetails(): PartDetails {
@@ -40,11 +55,15 @@ function useStoryDetails(): PartDetails {
   const story = getStory(level);
   const { finishedCount, unlockedCount } = getStoryProgress(story, useProgress('completions'), useToday());
   const chapter = story.chapters[finishedCount];
-  if (!chapter) return { subtitle: t('story.allFinished'), href: '/story', isAvailable: false };
+  const icon = 'book-open-variant-outline';
+
+  if (!chapter) return { title: t('story.allFinished'), icon, href: '/story', isAvailable: false };
   if (finishedCount === unlockedCount)
-    return { subtitle: t('story.unlocksTomorrow'), href: '/story', isAvailable: false };
+    return { title: t('story.unlocksTomorrow'), icon, href: '/story', isAvailable: false };
   return {
-    subtitle: `${unlockedCount}. ${chapter.title[uiLang]}`,
+    title: `${unlockedCount}. ${chapter.title[uiLang]}`,
+    spanishPreview: chapter.paragraphs[0]?.es,
+    icon,
     href: `/story/${level}/${unlockedCount}`,
     isAvailable: true,
   };
@@ -58,10 +77,10 @@ export function useDailyPlan(): PlanEntry[] {
     story: useStoryDetails(),
   };
   const parts = buildDailyPlan(useProgress('activityLog'), useToday(), details);
-  const entries = parts.map(({ kind, isDone }) => ({
+  const entries = parts.map(({ kind, status }) => ({
     ...details[kind],
-    isDone,
-    title: t(`home.${kind}`),
+    status,
+    label: t(`home.${kind}`),
     actionLabel: t(`home.${kind}Action`),
   }));
   const examEntry = useExamPlanEntry();

@@ -1,21 +1,22 @@
-import { buildPath, findTopic, listNextLessons, type Lesson } from '@coach/content';
-import { LEVELS } from '@coach/domain';
-import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useProfile, useProgress } from '@/store/useProgress';
+import { Button } from '@/ui/Button';
 import { Block } from '@/ui/Layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Row } from '@/ui/Row';
 import { List, Screen } from '@/ui/Screen';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
-import { Button } from '@/ui/Button';
+import { buildPath, findTopic, listNextLessons, type Lesson } from '@coach/content';
+import { LEVELS } from '@coach/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FeaturedRow } from '../../ui/FeaturedRow';
+import { describeLesson } from './describeLesson';
 import { LessonSheet } from './LessonSheet';
 
 const STATUS_MARKS = {
   finished: { icon: 'check-bold', iconColor: 'success' },
   skipped: { icon: 'debug-step-over', iconColor: 'muted' },
-  next: { icon: 'arrow-right-bold', iconColor: 'accent' },
 } as const;
 
 export function PathScreen(): ReactElement {
@@ -25,27 +26,34 @@ export function PathScreen(): ReactElement {
   const [level, setLevel] = useState(profile.level);
   const [selectedLesson, setSelectedLesson] = useState<Lesson>();
 
+  const [showsEarlierLessons, setShowsEarlierLessons] = useState(false);
   const lessons = buildPath(level, profile.goal);
   const [nextLesson] = listNextLessons(profile.level, profile.goal, completions, 1);
   const closedCount = lessons.filter(({ id }) => completions[`lesson:${id}`]).length;
   const progressLabel = t('lesson.pathProgress', { done: closedCount, total: lessons.length });
 
-  function getStatus({ id }: Lesson): keyof typeof STATUS_MARKS | undefined {
-    const completion = completions[`lesson:${id}`];
-    if (completion) return completion.isSkipped ? 'skipped' : 'finished';
-    return id === nextLesson?.id ? 'next' : undefined;
-  }
+  // The lessons before the first open one are folded away, so that the list starts where the learner is.
+  const hiddenCount = showsEarlierLessons
+    ? 0
+    : Math.max(lessons.findIndex(({ id }) => !completions[`lesson:${id}`]) - 1, 0);
 
-  function renderLesson({ item: lesson, index }: { item: Lesson; index: number }): ReactElement {
-    const status = getStatus(lesson);
+  function renderLesson({ item: lesson }: { item: Lesson }): ReactElement {
+    const description = describeLesson(lesson, profile.uiLang);
+    const openLesson = (): void => setSelectedLesson(lesson);
+    if (lesson.id === nextLesson?.id)
+      return <FeaturedRow label={t('lesson.next')} {...description} onPress={openLesson} />;
+
+    const completion = completions[`lesson:${lesson.id}`];
+    const status = completion && (completion.isSkipped ? 'skipped' : 'finished');
     return (
       <Row
-        marginText={String(index + 1)}
+        icon={description.icon}
+        iconColor="muted"
         {...(status && STATUS_MARKS[status])}
-        title={lesson.title[profile.uiLang]}
+        title={description.title}
         subtitle={findTopic(lesson.topic)?.title[profile.uiLang]}
         detail={status && t(`lesson.${status}`)}
-        onPress={() => setSelectedLesson(lesson)}
+        onPress={openLesson}
       />
     );
   }
@@ -57,13 +65,29 @@ export function PathScreen(): ReactElement {
       footer={nextLesson && <Button label={t('lesson.openNext')} onPress={() => setSelectedLesson(nextLesson)} />}
     >
       <SegmentedControl values={LEVELS} selectedValue={level} getLabel={String} onSelect={setLevel} />
-      <Block hasRule gap="sm">
-        <ProgressBar label={progressLabel} fraction={closedCount / lessons.length} />
-        <Text variant="caption" color="muted">
-          {progressLabel}
-        </Text>
-      </Block>
-      <List key={level} data={lessons} renderItem={renderLesson} />
+      <List
+        key={level}
+        data={lessons.slice(hiddenCount)}
+        renderItem={renderLesson}
+        ListHeaderComponent={
+          <>
+            <Block hasRule gap="sm">
+              <ProgressBar label={progressLabel} fraction={closedCount / lessons.length} />
+              <Text variant="caption" color="muted">
+                {progressLabel}
+              </Text>
+            </Block>
+            {hiddenCount > 0 && (
+              <Row
+                icon="unfold-more-horizontal"
+                title={t('lesson.showEarlier')}
+                detail={String(hiddenCount)}
+                onPress={() => setShowsEarlierLessons(true)}
+              />
+            )}
+          </>
+        }
+      />
       {selectedLesson && <LessonSheet lesson={selectedLesson} onClose={() => setSelectedLesson(undefined)} />}
     </Screen>
   );

@@ -70,3 +70,22 @@ it('moves up a level when its last lesson is skipped', async () => {
 
   expect(screen.getByLabelText('Level: A2')).toBeOnTheScreen();
 });
+
+it("names the finished lesson in today's plan", async () => {
+  const [lesson] = listLessons('A1');
+
+  await renderSignedInApp(await createAccount([{ type: 'activityFinished', kind: 'lesson', contentId: lesson.id }]));
+
+  expect(screen.getByText(lesson.title.en)).toBeOnTheScreen();
+});
+
+it('hides the earlier lessons of the path until they are asked for', async () => {
+  const lessons = listLessons('A1').slice(0, 3);
+  await renderSignedInApp(await createAccount(lessons.map(({ id }) => ({ type: 'lessonSkipped', contentId: id }))));
+  await openRoute('/path');
+  expect(screen.queryByText(lessons[0].title.en)).toBeNull();
+
+  await pressControl(/Earlier lessons/);
+
+  expect(screen.getByText(lessons[0].title.en)).toBeOnTheScreen();
+});

@@ -1,8 +1,3 @@
-import { findScenario } from '@coach/content';
-import { endpoints } from '@coach/contract';
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RequestStatus } from '@/api/RequestStatus';
 import { useApiQuery } from '@/api/useApiQuery';
 import { formatDate } from '@/i18n/formatDate';
@@ -10,6 +5,11 @@ import { useUiLang } from '@/i18n/LanguageProvider';
 import { EmptyState } from '@/ui/EmptyState';
 import { Row } from '@/ui/Row';
 import { List, Screen } from '@/ui/Screen';
+import { findScenario } from '@coach/content';
+import { endpoints } from '@coach/contract';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScoreHistoryChart } from './ScoreHistoryChart';
 import { formatSeconds } from './session/SessionScreen';
 
@@ -34,7 +34,12 @@ export function HistoryScreen(): ReactElement {
         )}
         ListEmptyComponent={
           query.data ? (
-            <EmptyState icon="microphone-outline" title={t('common.nothingYet')} body={t('live.emptyHistory')} />
+            <EmptyState
+              icon="microphone-outline"
+              title={t('common.nothingYet')}
+              body={t('live.emptyHistory')}
+              action={{ label: t('live.pickScene'), onPress: () => router.dismissTo('/live') }}
+            />
           ) : (
             <RequestStatus query={query} />
           )

@@ -1,8 +1,3 @@
-import { findScenario, type LocalizedText } from '@coach/content';
-import { endpoints, type LiveReport } from '@coach/contract';
-import { useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RequestStatus } from '@/api/RequestStatus';
 import { useApiQuery } from '@/api/useApiQuery';
 import { CorrectionList } from '@/features/corrections/CorrectionList';
@@ -14,6 +9,12 @@ import { Figure } from '@/ui/Figure';
 import { Block, Inline, SectionHeader } from '@/ui/Layout';
 import { goBack, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { findScenario, type LocalizedText } from '@coach/content';
+import { endpoints, type LiveReport } from '@coach/contract';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CircledMark } from '../../ui/CircledMark';
 import { GoalList } from './GoalList';
 import { OutOfMinutesNotice } from './session/SessionNotice';
 import { TurnView } from './TurnView';
@@ -23,11 +24,15 @@ function FluencySummary({ fluency }: Pick<LiveReport, 'fluency'>): ReactElement 
   return (
     <Block hasRule>
       {fluency ? (
-        <Inline gap="xl">
-          <Figure value={fluency.score} label={t('live.fluency')} />
-          <Figure value={fluency.wordsPerMinute} label={t('live.wordsPerMinute')} />
-          <Figure value={fluency.pauseCount} label={t('live.pauses')} />
-        </Inline>
+        <>
+          <CircledMark value={fluency.score} label={t('common.outOf100')}>
+            <Text variant="title">{t('live.fluency')}</Text>
+          </CircledMark>
+          <Inline gap="xl">
+            <Figure value={fluency.wordsPerMinute} label={t('live.wordsPerMinute')} />
+            <Figure value={fluency.pauseCount} label={t('live.pauses')} />
+          </Inline>
+        </>
       ) : (
         <Text color="muted">{t('live.noScore')}</Text>
       )}

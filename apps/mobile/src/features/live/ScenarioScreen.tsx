@@ -1,8 +1,3 @@
-import { findScenario } from '@coach/content';
-import { endpoints } from '@coach/contract';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApi } from '@/api/useApi';
 import { useDevice } from '@/device/useDevice';
 import { useToday } from '@/device/useToday';
@@ -11,6 +6,12 @@ import { useUiLang } from '@/i18n/LanguageProvider';
 import { Block, SectionHeader } from '@/ui/Layout';
 import { goBack, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { findScenario } from '@coach/content';
+import { endpoints } from '@coach/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PhraseBlock } from '../review/PhraseBlock';
 import { GoalList } from './GoalList';
 import { ScenarioTranscript } from './ScenarioTranscript';
 import { SessionScreen } from './session/SessionScreen';
@@ -57,6 +58,10 @@ export function ScenarioScreen(): ReactElement {
       </Block>
       <SectionHeader title={t('live.goals')} />
       <GoalList scenario={scenario} reachedIndexes={[]} />
+      <SectionHeader title={t('skills.usefulPhrases')} />
+      {scenario.goals.map(({ example }) => (
+        <PhraseBlock key={example.es} phrase={example} />
+      ))}
     </Screen>
   );
 }

@@ -1,15 +1,15 @@
-import { listReachedGoalIndexes, type LocalizedText, type Scenario } from '@coach/content';
-import { endpoints, listLearnerTurns, type Turn } from '@coach/contract';
-import { useMutation } from '@tanstack/react-query';
-import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { describeError } from '@/api/RequestStatus';
 import { useApi } from '@/api/useApi';
 import { useMeaningLang, useUiLang } from '@/i18n/LanguageProvider';
 import { Button } from '@/ui/Button';
 import { Inline } from '@/ui/Layout';
 import { SpanishText, Text } from '@/ui/Text';
-import { GoalList } from './GoalList';
+import { listReachedGoalIndexes, type LocalizedText, type Scenario } from '@coach/content';
+import { endpoints, listLearnerTurns, type Turn } from '@coach/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NextGoal } from './NextGoal';
 import { TurnView } from './TurnView';
 
 const HINT_AFTER_GOALS = {
@@ -83,7 +83,7 @@ export function ScenarioTranscript({ scenario, sessionId, turns, partialTurn }: 
         </TurnView>
       ))}
       {partialTurn && partialTurn.text !== '' && <TurnView turn={partialTurn} isPartial />}
-      <GoalList scenario={scenario} reachedIndexes={reachedIndexes} />
+      <NextGoal scenario={scenario} reachedIndexes={reachedIndexes} />
     </>
   );
 }

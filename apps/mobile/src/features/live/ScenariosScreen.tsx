@@ -1,8 +1,3 @@
-import { listDialogues, listScenarios, type Scenario } from '@coach/content';
-import { LEVELS } from '@coach/domain';
-import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/api/useApi';
 import { useProfile, useProgress } from '@/store/useProgress';
 import { IconButton } from '@/ui/Button';
@@ -11,13 +6,18 @@ import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { SegmentedControl } from '@/ui/SegmentedControl';
+import { listDialogues, listScenarios, type Scenario } from '@coach/content';
+import { LEVELS } from '@coach/domain';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 function ScenarioSection({
   title,
   scenarios,
 }: {
   title: string;
-  scenarios: Pick<Scenario, 'id' | 'title'>[];
+  scenarios: Pick<Scenario, 'id' | 'title' | 'setting'>[];
 }): ReactElement | null {
   const { uiLang } = useProfile();
   const completions = useProgress('completions');
@@ -25,12 +25,13 @@ function ScenarioSection({
   return (
     <>
       <SectionHeader title={title} />
-      {scenarios.map(({ id, title: scenarioTitle }) => (
+      {scenarios.map(({ id, title: scenarioTitle, setting }) => (
         <Row
           key={id}
-          icon={completions[`live:${id}`] && 'check-bold'}
-          iconColor="success"
+          icon={completions[`live:${id}`] ? 'check-bold' : 'microphone-outline'}
+          iconColor={completions[`live:${id}`] ? 'success' : 'muted'}
           title={scenarioTitle[uiLang]}
+          subtitle={setting[uiLang]}
           onPress={() => router.push(`/live/scenario/${id}`)}
         />
       ))}

@@ -1,19 +1,17 @@
-import { getRemainingQuota } from '@coach/contract';
+import { useIsOnline } from '@/api/useApi';
+import { Button } from '@/ui/Button';
+import { Text } from '@/ui/Text';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '@/api/useApi';
-import { useEntitlements } from '@/features/plans/useEntitlements';
-import { Button } from '@/ui/Button';
-import { Text } from '@/ui/Text';
 import { formatSeconds } from './session/SessionScreen';
+import { useRemainingLiveSeconds } from './useRemainingLiveSeconds';
 
 /** Shows the live time left, and says so in place of starting when there is no connection or no time. */
 export function StartSessionButton({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const entitlements = useEntitlements().data;
-  const seconds = entitlements && getRemainingQuota(entitlements.quotas.liveSeconds) + entitlements.extraLiveSeconds;
+  const seconds = useRemainingLiveSeconds();
 
   if (!isOnline) return <Text variant="label">{t('common.needsConnection')}</Text>;
   return (

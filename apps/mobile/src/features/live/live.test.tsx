@@ -68,5 +68,5 @@ it('ticks off a goal that a typed turn reaches', async () => {
   await typeText('Your turn (1 interaction)', 'La cuenta, por favor.');
   await pressControl('Send');
 
-  expect(await screen.findByText('Done')).toBeOnTheScreen();
+  expect(await screen.findByText('Goals: 1 of 3')).toBeOnTheScreen();
 });

@@ -1,14 +1,3 @@
-import {
-  getWeeklyMistakeCounts,
-  isMistakeResolved,
-  listAnswersSinceMistake,
-  listMistakes,
-  RESOLUTION_ANSWER_COUNT,
-  type MistakeRecord,
-} from '@coach/domain';
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '@/device/useToday';
 import { useStartQuiz } from '@/features/exercises/useStartQuiz';
 import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
@@ -20,7 +9,20 @@ import { Block, SectionHeader } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Screen } from '@/ui/Screen';
-import { SpanishText, Text } from '@/ui/Text';
+import { Text } from '@/ui/Text';
+import {
+  getWeeklyMistakeCounts,
+  isMistakeResolved,
+  listAnswersSinceMistake,
+  listMistakes,
+  RESOLUTION_ANSWER_COUNT,
+  type MistakeRecord,
+} from '@coach/domain';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CorrectedText } from '../corrections/CorrectedText';
+import { findFixes } from './findFixes';
 
 function ResolutionProgress({ record }: { record: MistakeRecord }): ReactElement {
   const { t } = useTranslation();
@@ -66,10 +68,7 @@ export function MistakeScreen(): ReactElement {
       <SectionHeader title={t('mistakes.yourSentences')} />
       {[...record.examples].reverse().map(({ id, text, correctedText }) => (
         <Block key={id} hasRule gap="xs">
-          <SpanishText color="error" style={{ textDecorationLine: 'line-through' }}>
-            {text}
-          </SpanishText>
-          <SpanishText color="success">{correctedText}</SpanishText>
+          <CorrectedText text={text} fixes={findFixes(text, correctedText)} />
         </Block>
       ))}
     </Screen>

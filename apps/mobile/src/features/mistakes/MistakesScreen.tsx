@@ -1,26 +1,11 @@
-import { isMistakeResolved, listActiveMistakes, listMistakes, type MistakeRecord } from '@coach/domain';
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useProgress } from '@/store/useProgress';
 import { EmptyState } from '@/ui/EmptyState';
 import { SectionHeader } from '@/ui/Layout';
-import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
-
-function MistakeRow({ record }: { record: MistakeRecord }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Row
-      marginText={`×${record.count}`}
-      icon={isMistakeResolved(record) ? 'check-bold' : undefined}
-      iconColor="success"
-      title={t(`patterns.${record.pattern}`)}
-      subtitle={record.examples.at(-1)?.correctedText}
-      onPress={() => router.push(`/mistakes/${record.pattern}`)}
-    />
-  );
-}
+import { isMistakeResolved, listActiveMistakes, listMistakes, type MistakeRecord } from '@coach/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MistakeRow } from './MistakeRow';
 
 export function MistakesScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,13 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AdCard } from '@/features/ads/AdCard';
 import { useEntitlements } from '@/features/plans/useEntitlements';
 import { useDueCardCount } from '@/store/useProgress';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionHeader } from '../../ui/Layout';
+import { SuggestedScene } from '../live/SuggestedScene';
 
 export function PracticeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -13,6 +15,7 @@ export function PracticeScreen(): ReactElement {
   const schoolMode = useEntitlements().data?.schoolMode;
   return (
     <Screen isTab title={t('navigation.practice')}>
+      <SuggestedScene />
       <Row
         icon="microphone-outline"
         title={t('live.title')}
@@ -25,6 +28,7 @@ export function PracticeScreen(): ReactElement {
         subtitle={t('exam.summary')}
         onPress={() => router.push('/exam')}
       />
+      <SectionHeader title={t('navigation.wordsAndGrammar')} />
       <Row
         icon="cards-outline"
         title={t('review.title')}
@@ -49,6 +53,7 @@ export function PracticeScreen(): ReactElement {
         subtitle={t('arcade.summary')}
         onPress={() => router.push('/arcade')}
       />
+      <SectionHeader title={t('navigation.realSpanish')} />
       <Row
         icon="pencil-outline"
         title={t('skills.title')}

@@ -1,9 +1,9 @@
+import { Icon } from '@/ui/Icon';
+import { useColors } from '@/ui/theme';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '@/ui/Icon';
-import { useColors } from '@/ui/theme';
 
 const TAB_BAR_HEIGHT = 56;
 
@@ -25,8 +25,10 @@ export function TabLayout(): ReactElement {
         headerShown: false,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.muted,
+        // Five enlarged labels do not fit the bar, and would be cut to a few letters.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 11, fontWeight: '600' },
+        tabBarLabelStyle: { fontSize: 11, fontWeight: '500', letterSpacing: -0.2 },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, backgroundColor: colors.surface, borderTopWidth: 0 },
       }}
     >

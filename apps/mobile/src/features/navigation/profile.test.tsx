@@ -53,6 +53,17 @@ describe('plans', () => {
     expect(await screen.findByText('Premium renews on 1 April')).toBeOnTheScreen();
   });
 
+  it('does not offer Premium to a class member', async () => {
+    const session = await createAccount();
+    const { code } = await server.runCommand('createSchoolClass');
+    await server.runCommand('callEndpoint', session.token, 'joinClass', { code, displayName: 'Student 1' });
+
+    await openScreen('/plans', session);
+    await screen.findByText(/^Buy 10 minutes/);
+
+    expect(screen.queryByText(/^Get Premium/)).toBeNull();
+  });
+
   it("shows the provider's message for a decline", async () => {
     const device = await openScreen('/plans');
     device.askCardNumber.mockReturnValue('4000 0000 0000 9995');

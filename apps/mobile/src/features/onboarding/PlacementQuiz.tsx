@@ -1,13 +1,14 @@
-import { estimateLevel, PLACEMENT_QUESTION_COUNT, type Level } from '@coach/domain';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/useDevice';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
-import { Figure } from '@/ui/Figure';
 import { Block } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
 import { SpanishText, Text } from '@/ui/Text';
+import { estimateLevel, PLACEMENT_QUESTION_COUNT, type Level } from '@coach/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CircledMark } from '../../ui/CircledMark';
+import { PromptArea } from '../../ui/PromptArea';
 import { answerPlacement, type PlacementState } from './placementState';
 
 interface PlacementQuizProps {
@@ -36,7 +37,7 @@ export function PlacementQuiz({ state, onChange, onAcceptLevel, onBack }: Placem
         footer={<Button label={t('onboarding.startAt', { level })} onPress={() => onAcceptLevel(level)} />}
       >
         <Block hasRule>
-          <Figure value={level} label={t(`learner.level${level}`)} />
+          <CircledMark value={level} label={t(`learner.level${level}`)} />
         </Block>
         <Block>
           <Text color="muted">{t('onboarding.resultBody')}</Text>
@@ -52,12 +53,14 @@ export function PlacementQuiz({ state, onChange, onAcceptLevel, onBack }: Placem
       onBack={onBack}
       footer={<Button variant="secondary" label={t('exercises.dontKnow')} onPress={submitAnswer} />}
     >
-      <Block gap="sm">
-        <Text variant="caption" color="muted">
-          {t('onboarding.questionNumber', { number: results.length + 1, total: PLACEMENT_QUESTION_COUNT })}
-        </Text>
-        <SpanishText variant="heading">{exercise.spanishPrompt}</SpanishText>
-      </Block>
+      <PromptArea>
+        <Block gap="sm">
+          <Text variant="caption" color="muted">
+            {t('onboarding.questionNumber', { number: results.length + 1, total: PLACEMENT_QUESTION_COUNT })}
+          </Text>
+          <SpanishText variant="heading">{exercise.spanishPrompt}</SpanishText>
+        </Block>
+      </PromptArea>
       <Block gap="sm">
         {exercise.options.map((option) => (
           <Choice key={option} isSpanish label={option} onPress={() => submitAnswer(option)} />

@@ -1,29 +1,39 @@
 import { PLAN_ALLOWANCES, type Plan } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '@/ui/Icon';
-import { Block } from '@/ui/Layout';
-import { Text } from '@/ui/Text';
+import { Figure } from '../../ui/Figure';
+import { Icon, type IconName } from '../../ui/Icon';
+import { Block, Inline } from '../../ui/Layout';
+import { Text } from '../../ui/Text';
 import { getDisplayAmount } from './QuotaMeter';
 
-export function PlanSummary({ plan, isCurrent }: { plan: Plan; isCurrent: boolean }): ReactElement {
+const PLAN_ICONS: Record<Plan, IconName> = {
+  free: 'notebook-outline',
+  premium: 'star-outline',
+  class: 'school-outline',
+};
+
+export function PlanSummary({ plan, isFeatured }: { plan: Plan; isFeatured?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { interactions, liveSeconds, images } = PLAN_ALLOWANCES[plan];
-  const minutes = getDisplayAmount('liveSeconds', liveSeconds ?? 0);
   return (
     <Block
       hasRule
       gap="xs"
-      background={isCurrent ? 'accentSurface' : undefined}
-      margin={isCurrent && <Icon name="check-bold" />}
+      background={isFeatured ? 'accentSurface' : undefined}
+      margin={<Icon name={PLAN_ICONS[plan]} />}
     >
-      <Text role="heading" variant="heading">
-        {isCurrent ? t('plans.current', { plan: t(`plans.${plan}`) }) : t(`plans.${plan}`)}
+      <Text role="heading" variant="title">
+        {t(`plans.${plan}`)}
       </Text>
-      <Text>{t('plans.allowance', { interactions, minutes, images })}</Text>
-      <Text variant="caption" color="muted">
-        {t(`plans.${plan}Detail`)}
+      <Text>
+        {t(`plans.${plan}Detail`)} {t('plans.eachMonth')}
       </Text>
+      <Inline gap="lg">
+        <Figure value={getDisplayAmount('liveSeconds', liveSeconds ?? 0)} label={t('plans.minutesShort')} />
+        <Figure value={interactions ?? 0} label={t('plans.interactionsShort')} />
+        <Figure value={images ?? 0} label={t('plans.images')} />
+      </Inline>
     </Block>
   );
 }

@@ -1,6 +1,3 @@
-import { PLANS, PREMIUM_PRODUCT_ID, QUOTA_KINDS } from '@coach/domain';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RequestStatus } from '@/api/RequestStatus';
 import { useIsOnline } from '@/api/useApi';
 import { Button } from '@/ui/Button';
@@ -9,6 +6,9 @@ import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { PLANS, PREMIUM_PRODUCT_ID, QUOTA_KINDS } from '@coach/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { CheckoutError } from './CheckoutError';
 import { ExtraMinutes } from './ExtraMinutes';
 import { LegalLinks } from './LegalLinks';
@@ -25,7 +25,9 @@ export function PlansScreen(): ReactElement {
   const checkout = useCheckout();
   const entitlements = query.data;
   const price = checkout.prices[PREMIUM_PRODUCT_ID];
-  const offersPremium = isOnline && price !== undefined && entitlements && entitlements.plan !== 'premium';
+  // A class member already has more live talk and interactions than Premium gives.
+  const canUpgrade = entitlements && entitlements.plan !== 'premium' && !entitlements.schoolMode;
+  const offersPremium = canUpgrade && isOnline && price !== undefined;
 
   return (
     <Screen
@@ -51,6 +53,8 @@ export function PlansScreen(): ReactElement {
       )}
       {entitlements ? (
         <>
+          {canUpgrade && <PlanSummary plan="premium" isFeatured />}
+          <SectionHeader title={t('plans.current', { plan: t(`plans.${entitlements.plan}`) })} />
           {QUOTA_KINDS.map((kind) => (
             <QuotaMeter key={kind} kind={kind} quota={entitlements.quotas[kind]} />
           ))}
@@ -60,8 +64,8 @@ export function PlansScreen(): ReactElement {
         <RequestStatus query={query} />
       )}
       <SectionHeader title={t('plans.compare')} />
-      {PLANS.map((plan) => (
-        <PlanSummary key={plan} plan={plan} isCurrent={plan === entitlements?.plan} />
+      {PLANS.filter((plan) => !(canUpgrade && plan === 'premium')).map((plan) => (
+        <PlanSummary key={plan} plan={plan} />
       ))}
       <SectionHeader title={t('plans.purchases')} />
       <ManageSubscriptionRow />

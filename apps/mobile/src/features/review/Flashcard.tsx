@@ -1,7 +1,3 @@
-import { findItem, getHeadword, getSpokenHeadword, type Item } from '@coach/content';
-import type { Card, OwnCard } from '@coach/domain';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListeningPrompt } from '@/features/audio/ListeningPrompt';
 import { PlayButtons } from '@/features/audio/PlayButtons';
 import { ItemDetails } from '@/features/library/ItemDetails';
@@ -10,6 +6,12 @@ import { Icon } from '@/ui/Icon';
 import { Block } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
 import { SpanishText, Text } from '@/ui/Text';
+import { findItem, findTopic, getHeadword, getSpokenHeadword, type Item } from '@coach/content';
+import type { Card, OwnCard } from '@coach/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUiLang } from '../../i18n/LanguageProvider';
+import { PromptArea } from '../../ui/PromptArea';
 
 /** Successive reviews of an item test it in each of these ways. */
 const DIRECTIONS = ['recallMeaning', 'recallSpanish', 'recallHeard'] as const;
@@ -20,14 +22,16 @@ function ItemFront({ item, reviewCount }: { item: Item; reviewCount: number }): 
   const lang = useMeaningLang();
   const direction = DIRECTIONS[reviewCount % DIRECTIONS.length] ?? 'recallMeaning';
   return (
-    <Block gap="sm">
-      <Text variant="label" color="accent">
-        {t(`review.${direction}`)}
-      </Text>
-      {direction === 'recallMeaning' && <SpanishText variant="display">{getHeadword(item)}</SpanishText>}
-      {direction === 'recallSpanish' && <Text variant="heading">{item[lang]}</Text>}
-      {direction === 'recallHeard' && <ListeningPrompt text={getSpokenHeadword(item)} />}
-    </Block>
+    <PromptArea>
+      <Block gap="sm">
+        <Text variant="label" color="accent">
+          {t(`review.${direction}`)}
+        </Text>
+        {direction === 'recallMeaning' && <SpanishText variant="display">{getHeadword(item)}</SpanishText>}
+        {direction === 'recallSpanish' && <Text variant="heading">{item[lang]}</Text>}
+        {direction === 'recallHeard' && <ListeningPrompt text={getSpokenHeadword(item)} />}
+      </Block>
+    </PromptArea>
   );
 }
 
@@ -55,13 +59,14 @@ function OwnFlashcard({ ownCard, isRevealed }: { ownCard: OwnCard; isRevealed: b
 
 export function Flashcard({ card, isRevealed }: { card: Card; isRevealed: boolean }): ReactElement {
   const { t } = useTranslation();
+  const uiLang = useUiLang();
   const ownCard = card.added?.ownCard;
   if (ownCard) return <OwnFlashcard ownCard={ownCard} isRevealed={isRevealed} />;
 
   const item = findItem(card.id);
   if (!item) return <Notice tone="accent" title={t('review.needsUpdate')} />;
   return isRevealed ? (
-    <ItemDetails item={item} playsOnMount />
+    <ItemDetails item={item} label={findTopic(item.topic)?.title[uiLang]} playsOnMount />
   ) : (
     <ItemFront item={item} reviewCount={card.grades.length} />
   );

@@ -62,3 +62,13 @@ it('stays on the card and says so when the grade cannot be saved', async () => {
   expect(screen.getByText(/That wasn't saved/)).toBeOnTheScreen();
   expect(screen.getByText('el perro')).toBeOnTheScreen();
 });
+
+it('counts a card that was forgotten twice once in the summary', async () => {
+  await startReview();
+
+  await gradeCard('Again');
+  await gradeCard('Again');
+  await gradeCard('Good');
+
+  expect(screen.getByLabelText('Remembered: 0/1')).toBeOnTheScreen();
+});

@@ -1,13 +1,18 @@
-import { createUndoDraft, type Card, type EventDraft, type EventOfType, type Grade } from '@coach/domain';
-import { useState } from 'react';
 import { useDevice } from '@/device/useDevice';
 import { useToday } from '@/device/useToday';
 import { listDueCards } from '@/store/cards';
 import { useLearnerStore } from '@/store/useDocument';
 import { useRecordEvents } from '@/store/useProgress';
-
-/** A backlog is taken in rounds, and one round completes the day's review. */
-const ROUND_SIZE = 20;
+import {
+  computeRoundSize,
+  createUndoDraft,
+  type Card,
+  type EventDraft,
+  type EventOfType,
+  type Grade,
+} from '@coach/domain';
+import { useState } from 'react';
+import { countDueCards } from '../../store/cards';
 
 interface QueueEntry {
   card: Card;
@@ -25,6 +30,10 @@ export interface ReviewQueue {
   currentEntry: QueueEntry | undefined;
   entryIndex: number;
   entryCount: number;
+  /** The round's cards, without their repeats. */
+  cardCount: number;
+  /** The cards whose first grade was Again. */
+  forgottenCards: Card[];
   gradeCard: (grade: Grade) => void;
   /** Undefined when there is no grade to undo. */
   undoGrade: (() => void) | undefined;
@@ -37,7 +46,10 @@ export function useReviewQueue(): ReviewQueue {
   const today = useToday();
   const recordEvents = useRecordEvents();
   const createRound = (): Round => ({
-    entries: listDueCards(store, today, ROUND_SIZE).map((card) => ({ card, isPractice: false })),
+    entries: listDueCards(store, today, computeRoundSize(countDueCards(store, today))).map((card) => ({
+      card,
+      isPractice: false,
+    })),
     entryIndex: 0,
   });
   const [{ entries, entryIndex, undo }, setRound] = useState(createRound);
@@ -70,6 +82,8 @@ export function useReviewQueue(): ReviewQueue {
     currentEntry,
     entryIndex,
     entryCount: entries.length,
+    cardCount: entries.filter(({ isPractice }) => !isPractice).length,
+    forgottenCards: [...new Set(entries.filter(({ isPractice }) => isPractice).map(({ card }) => card))],
     gradeCard,
     undoGrade: undo && undoGrade,
     startRound: () => setRound(createRound()),

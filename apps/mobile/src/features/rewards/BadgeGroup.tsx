@@ -1,12 +1,12 @@
-import { BADGES, type BadgeDates, type BadgeMetric } from '@coach/domain';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { formatDate } from '@/i18n/formatDate';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { Block, Inline } from '@/ui/Layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
+import { BADGES, type BadgeDates, type BadgeMetric } from '@coach/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { BadgeStamp, describeBadge } from './BadgeStamp';
 
 interface BadgeGroupProps {
@@ -52,4 +52,4 @@ export function BadgeGroup({ metric, value, badgeDates }: BadgeGroupProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ badge: { alignItems: 'center', flexGrow: 1, flexBasis: '30%', minWidth: 80 } });
+const styles = StyleSheet.create({ badge: { alignItems: 'center', flexGrow: 1, flexBasis: '30%', minWidth: 74 } });

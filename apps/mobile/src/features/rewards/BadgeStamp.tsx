@@ -1,9 +1,9 @@
+import { Icon, type IconName } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
 import type { Badge, BadgeMetric } from '@coach/domain';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { Icon, type IconName } from '@/ui/Icon';
-import { Text } from '@/ui/Text';
-import { Stamp } from './Stamp';
+import { Stamp } from '../../ui/Stamp';
 
 const METRIC_ICONS: Record<BadgeMetric, IconName> = {
   streak: 'fire',
@@ -26,7 +26,7 @@ export function describeBadge({ metric, target }: Badge, t: TFunction): string {
 export function BadgeStamp({ badge, isEarned }: { badge: Badge; isEarned: boolean }): ReactElement {
   const color = isEarned ? 'accent' : 'muted';
   return (
-    <Stamp size={80} isInked={isEarned}>
+    <Stamp size={74} isInked={isEarned}>
       <Icon name={METRIC_ICONS[badge.metric]} color={color} size={22} />
       <Text variant="label" color={color} maxFontSizeMultiplier={1.1}>
         {badge.target}

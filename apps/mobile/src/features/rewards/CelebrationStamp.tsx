@@ -1,13 +1,13 @@
+import { formatDate } from '@/i18n/formatDate';
+import { Icon } from '@/ui/Icon';
+import { SpanishText } from '@/ui/Text';
+import { useColors } from '@/ui/theme';
 import type { LocalDate } from '@coach/domain';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 import Svg, { Line } from 'react-native-svg';
-import { formatDate } from '@/i18n/formatDate';
-import { Icon } from '@/ui/Icon';
-import { SpanishText } from '@/ui/Text';
-import { useColors } from '@/ui/theme';
-import { Stamp } from './Stamp';
+import { Stamp } from '../../ui/Stamp';
 
 const AREA_SIZE = 236;
 const STAMP_SIZE = 184;

@@ -1,7 +1,3 @@
-import { computeStreak, type LocalDate } from '@coach/domain';
-import { useIsFocused } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/useDevice';
 import { useToday } from '@/device/useToday';
 import { WeekStrip } from '@/features/home/WeekStrip';
@@ -12,6 +8,10 @@ import { Button } from '@/ui/Button';
 import { Block } from '@/ui/Layout';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
+import { computeStreak, type LocalDate } from '@coach/domain';
+import { useIsFocused } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { CelebrationStamp } from './CelebrationStamp';
 import { TodaysBadges } from './TodaysBadges';
 
@@ -31,17 +31,19 @@ export function DayCelebration(): ReactElement | null {
   }, [device, isOpen]);
 
   if (!isOpen) return null;
+  const closeSheet = (): void => setCelebratedDate(today);
   return (
-    <Sheet title={t('rewards.dayDone')} onClose={() => setCelebratedDate(today)}>
+    <Sheet
+      title={t('rewards.dayDone')}
+      onClose={closeSheet}
+      footer={<Button label={t('common.continue')} onPress={closeSheet} />}
+    >
       <Block hasRule>
         <CelebrationStamp date={today} />
         <Text variant="heading">{t('rewards.streak', { count: computeStreak(activityLog, today) })}</Text>
         <WeekStrip activityLog={activityLog} today={today} />
       </Block>
       <TodaysBadges />
-      <Block>
-        <Button label={t('common.continue')} onPress={() => setCelebratedDate(today)} />
-      </Block>
     </Sheet>
   );
 }

@@ -1,12 +1,12 @@
-import { BADGE_METRICS, BADGES, computeBadgeMetrics, computeStreak } from '@coach/domain';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '@/device/useToday';
 import { countKnownWords } from '@/store/cards';
 import { useProgress, useStoreValue } from '@/store/useProgress';
 import { Figure } from '@/ui/Figure';
 import { Block, Inline, SectionHeader } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
+import { BADGE_METRICS, BADGES, computeBadgeMetrics, computeStreak } from '@coach/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { BadgeGroup } from './BadgeGroup';
 import { MilestoneRecorder } from './MilestoneRecorder';
 import { StreakCalendar } from './StreakCalendar';
@@ -30,7 +30,7 @@ export function RewardsScreen(): ReactElement {
     <Screen title={t('rewards.title')}>
       <MilestoneRecorder />
       <Block hasRule>
-        <Inline gap="xl">
+        <Inline gap="lg">
           <Figure value={computeStreak(activityLog, today)} label={t('home.streak')} />
           <Figure value={metrics.streak} label={t('rewards.longestStreak')} />
           <Figure value={Object.keys(activityLog).length} label={t('rewards.totalDays')} />

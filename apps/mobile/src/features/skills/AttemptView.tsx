@@ -1,12 +1,12 @@
-import type { SkillAttempt } from '@coach/contract';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ReportButton } from '@/features/library/ReportButton';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { Button } from '@/ui/Button';
-import { Figure } from '@/ui/Figure';
 import { Block } from '@/ui/Layout';
 import { goBack, Screen } from '@/ui/Screen';
+import type { SkillAttempt } from '@coach/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CircledMark } from '../../ui/CircledMark';
 import { PassageFeedback } from './PassageFeedback';
 import { WritingFeedback } from './WritingFeedback';
 
@@ -27,7 +27,7 @@ export function AttemptView({
     >
       {score !== null && (
         <Block hasRule>
-          <Figure value={score} label={t('common.outOf100')} />
+          <CircledMark value={score} label={t('common.outOf100')} />
         </Block>
       )}
       {result.type === 'writing' ? (

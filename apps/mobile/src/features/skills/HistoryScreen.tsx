@@ -1,7 +1,3 @@
-import { endpoints } from '@coach/contract';
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RequestStatus } from '@/api/RequestStatus';
 import { useApiQuery } from '@/api/useApiQuery';
 import { formatDate } from '@/i18n/formatDate';
@@ -9,6 +5,10 @@ import { useUiLang } from '@/i18n/LanguageProvider';
 import { EmptyState } from '@/ui/EmptyState';
 import { Row } from '@/ui/Row';
 import { List, Screen } from '@/ui/Screen';
+import { endpoints } from '@coach/contract';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +28,12 @@ export function HistoryScreen(): ReactElement {
         )}
         ListEmptyComponent={
           query.data ? (
-            <EmptyState icon="history" title={t('common.nothingYet')} body={t('skills.emptyHistory')} />
+            <EmptyState
+              icon="history"
+              title={t('common.nothingYet')}
+              body={t('skills.emptyHistory')}
+              action={{ label: t('skills.pickTask'), onPress: () => router.dismissTo('/skills') }}
+            />
           ) : (
             <RequestStatus query={query} />
           )

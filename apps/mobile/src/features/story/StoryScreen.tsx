@@ -1,8 +1,3 @@
-import { getStory, getStoryProgress, type Chapter } from '@coach/content';
-import { LEVELS } from '@coach/domain';
-import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '@/device/useToday';
 import { useProfile, useProgress } from '@/store/useProgress';
 import { Block } from '@/ui/Layout';
@@ -10,6 +5,12 @@ import { Row } from '@/ui/Row';
 import { List, Screen } from '@/ui/Screen';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { SpanishText, Text } from '@/ui/Text';
+import { getStory, getStoryProgress, type Chapter } from '@coach/content';
+import { LEVELS } from '@coach/domain';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ProgressBar } from '../../ui/ProgressBar';
 
 export function StoryScreen(): ReactElement {
   const { t } = useTranslation();
@@ -17,6 +18,8 @@ export function StoryScreen(): ReactElement {
   const [level, setLevel] = useState(profile.level);
   const story = getStory(level);
   const { finishedCount, unlockedCount } = getStoryProgress(story, useProgress('completions'), useToday());
+
+  const progressLabel = t('story.progress', { done: finishedCount, total: story.chapters.length });
 
   function renderChapter({ item: chapter, index }: { item: Chapter; index: number }): ReactElement {
     const chapterLabel = t('story.chapter', { number: index + 1 });
@@ -47,12 +50,16 @@ export function StoryScreen(): ReactElement {
       <SegmentedControl values={LEVELS} selectedValue={level} getLabel={String} onSelect={setLevel} />
       <List
         key={level}
-        data={story.chapters}
+        data={story.chapters.slice(0, unlockedCount + 1)}
         renderItem={renderChapter}
         ListHeaderComponent={
           <Block hasRule gap="sm">
             <SpanishText variant="title">{story.title.es}</SpanishText>
             <Text color="muted">{story.synopsis[profile.uiLang]}</Text>
+            <ProgressBar label={progressLabel} fraction={finishedCount / story.chapters.length} />
+            <Text variant="caption" color="muted">
+              {progressLabel}
+            </Text>
           </Block>
         }
       />

@@ -49,9 +49,9 @@ export const badges = {
   },
   examTitle: { en: 'Oral exam', es: 'Examen oral', pt: 'Exame oral' },
   exam: {
-    en: '{{count}} out of 100 in exam practice',
-    es: '{{count}} sobre 100 en la práctica del examen',
-    pt: '{{count}} de 100 na prática do exame',
+    en: '{{count}} out of 100 for an exam answer',
+    es: '{{count}} sobre 100 en una respuesta del examen',
+    pt: '{{count}} de 100 em uma resposta do exame',
   },
   arcadeTitle: { en: 'Arcade', es: 'Juegos', pt: 'Jogos' },
   arcade: {

@@ -11,4 +11,11 @@ export const chat = {
   writing: { en: 'The coach is writing…', es: 'El tutor está escribiendo…', pt: 'O tutor está escrevendo…' },
   notSent: { en: 'Not sent', es: 'No enviado', pt: 'Não enviada' },
   sendAgain: { en: 'Send again', es: 'Volver a enviar', pt: 'Enviar de novo' },
+  starters: { en: 'Try one of these', es: 'Prueba con una de estas', pt: 'Experimente uma destas' },
+  grammarStarter: {
+    en: 'When do I use ser or estar?',
+    es: '¿Cuándo se usa ser o estar?',
+    pt: 'Quando uso ser ou estar?',
+  },
+  verbStarter: { en: 'How do I conjugate tener?', es: '¿Cómo se conjuga tener?', pt: 'Como se conjuga tener?' },
 } satisfies MessageGroup;

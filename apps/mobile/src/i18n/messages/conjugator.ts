@@ -2,11 +2,7 @@ import type { MessageGroup } from '../messageGroup';
 
 export const conjugator = {
   title: { en: 'Conjugator', es: 'Conjugador', pt: 'Conjugador' },
-  search: {
-    en: 'Any verb, form or meaning',
-    es: 'Un verbo, una forma o su significado',
-    pt: 'Um verbo, uma forma ou o significado',
-  },
+  search: { en: 'Verb, form or meaning', es: 'Verbo, forma o significado', pt: 'Verbo, forma ou significado' },
   recent: { en: 'Recent', es: 'Recientes', pt: 'Recentes' },
   unknown: { en: "We don't know that verb", es: 'No conocemos ese verbo', pt: 'Não conhecemos esse verbo' },
   unknownBody: {

@@ -21,4 +21,5 @@ export const dialogues = {
   showFullScreen: { en: 'Show full screen', es: 'Mostrar en pantalla completa', pt: 'Mostrar em tela cheia' },
   hideMyPart: { en: 'Hide my part', es: 'Ocultar mi parte', pt: 'Ocultar a minha fala' },
   reveal: { en: 'Say it, then tap to check', es: 'Dilo y toca para comprobar', pt: 'Diga e toque para conferir' },
+  call: { en: 'Call 112', es: 'Llamar al 112', pt: 'Ligar para o 112' },
 } satisfies MessageGroup;

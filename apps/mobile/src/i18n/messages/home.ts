@@ -1,7 +1,7 @@
 import type { MessageGroup } from '../messageGroup';
 
 export const home = {
-  streak: { en: 'Day streak', es: 'Días de racha', pt: 'Dias seguidos' },
+  streak: { en: 'Day streak', es: 'Racha', pt: 'Sequência' },
   score: { en: 'Score', es: 'Puntuación', pt: 'Pontuação' },
   plan: { en: "Today's plan", es: 'El plan de hoy', pt: 'Plano de hoje' },
   review: { en: 'Review', es: 'Repaso', pt: 'Revisão' },
@@ -29,5 +29,5 @@ export const home = {
     es: 'Faltan {{count}} días para tu examen',
     pt: 'Faltam {{count}} dias para o seu exame',
   },
-  next: { en: 'Next: {{title}}', es: 'Siguiente: {{title}}', pt: 'Próxima: {{title}}' },
+  topMistake: { en: 'To work on', es: 'Para mejorar', pt: 'Para melhorar' },
 } satisfies MessageGroup;

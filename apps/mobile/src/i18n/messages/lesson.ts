@@ -23,4 +23,5 @@ export const lesson = {
   skipped: { en: 'Skipped', es: 'Saltada', pt: 'Pulada' },
   next: { en: 'Next', es: 'Siguiente', pt: 'Próxima' },
   openNext: { en: 'Next lesson', es: 'Siguiente lección', pt: 'Próxima lição' },
+  showEarlier: { en: 'Earlier lessons', es: 'Lecciones anteriores', pt: 'Lições anteriores' },
 } satisfies MessageGroup;

@@ -19,7 +19,7 @@ export const live = {
   balance: {
     en: 'You have {{time}} of live talk. Only your own turns count.',
     es: 'Tienes {{time}} de conversación. Solo cuentan tus turnos.',
-    pt: 'Você tem {{time}} de conversa. Só a sua vez conta.',
+    pt: 'Você tem {{time}} de conversa. Só conta o tempo em que você fala.',
   },
   timeLeft: { en: '{{time}} left', es: 'Quedan {{time}}', pt: 'Restam {{time}}' },
   seePlans: { en: 'See plans', es: 'Ver los planes', pt: 'Ver os planos' },
@@ -77,4 +77,16 @@ export const live = {
     es: 'Cuando termines una conversación, su informe se guardará aquí.',
     pt: 'Conclua uma conversa e o relatório fica guardado aqui.',
   },
+  suggested: { en: "Today's scene", es: 'La escena de hoy', pt: 'Cena de hoje' },
+  goalProgress: {
+    en: 'Goals: {{done}} of {{total}}',
+    es: 'Objetivos: {{done}} de {{total}}',
+    pt: 'Objetivos: {{done}} de {{total}}',
+  },
+  goalsReached: {
+    en: 'All goals reached. Keep talking, or end to see your report.',
+    es: 'Objetivos cumplidos. Sigue hablando o termina para ver tu informe.',
+    pt: 'Objetivos cumpridos. Continue falando ou encerre para ver o relatório.',
+  },
+  pickScene: { en: 'Pick a scene', es: 'Elegir una escena', pt: 'Escolher uma cena' },
 } satisfies MessageGroup;

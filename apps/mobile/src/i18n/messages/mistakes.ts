@@ -21,8 +21,8 @@ export const mistakes = {
   },
   progress: {
     en: '{{done}} of {{total}} right in a row. Get {{total}}, over two days, to resolve it.',
-    es: '{{done}} de {{total}} aciertos seguidos. Consigue {{total}}, en dos días, para superarlo.',
-    pt: '{{done}} de {{total}} acertos seguidos. Consiga {{total}}, em dois dias, para superar.',
+    es: '{{done}} de {{total}} aciertos seguidos. Consigue {{total}}, repartidos en dos días, para superarlo.',
+    pt: '{{done}} de {{total}} acertos seguidos. Chegue a {{total}}, em dois dias diferentes, para superar o erro.',
   },
   oneMoreDay: {
     en: 'Nearly there. One more right answer on another day resolves it.',

@@ -19,4 +19,6 @@ export const navigation = {
     es: 'Tu progreso está guardado en este móvil.',
     pt: 'Seu progresso está salvo neste celular.',
   },
+  wordsAndGrammar: { en: 'Words and grammar', es: 'Palabras y gramática', pt: 'Palavras e gramática' },
+  realSpanish: { en: 'Read, listen and write', es: 'Leer, escuchar y escribir', pt: 'Ler, ouvir e escrever' },
 } satisfies MessageGroup;

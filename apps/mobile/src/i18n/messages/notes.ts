@@ -2,11 +2,7 @@ import type { MessageGroup } from '../messageGroup';
 
 export const notes = {
   title: { en: 'Grammar', es: 'Gramática', pt: 'Gramática' },
-  search: {
-    en: 'Search the grammar notes',
-    es: 'Busca en las notas de gramática',
-    pt: 'Busque nas notas de gramática',
-  },
+  search: { en: 'Search the grammar notes', es: 'Busca en la gramática', pt: 'Busque na gramática' },
   noResultsBody: {
     en: 'Try one word, such as “subjunctive” or “por”.',
     es: 'Prueba con una sola palabra, como «subjuntivo» o «por».',

@@ -6,12 +6,7 @@ export const plans = {
   premium: { en: 'Premium', es: 'Premium', pt: 'Premium' },
   class: { en: 'Class', es: 'Clase', pt: 'Turma' },
   current: { en: '{{plan}} · your plan', es: '{{plan}} · tu plan', pt: '{{plan}} · seu plano' },
-  compare: { en: 'Each month', es: 'Cada mes', pt: 'Por mês' },
-  allowance: {
-    en: '{{interactions}} coach interactions, {{minutes}} minutes of live talk and {{images}} pictures',
-    es: '{{interactions}} interacciones con el tutor, {{minutes}} minutos de conversación y {{images}} imágenes',
-    pt: '{{interactions}} interações com o tutor, {{minutes}} minutos de conversa e {{images}} imagens',
-  },
+  compare: { en: 'Compare', es: 'Compara', pt: 'Compare' },
   freeDetail: {
     en: 'The whole course, with ads. 3 skill tasks a week.',
     es: 'Todo el curso, con anuncios. 3 tareas de destrezas a la semana.',
@@ -114,4 +109,7 @@ export const plans = {
   terms: { en: 'Terms of use', es: 'Condiciones de uso', pt: 'Termos de uso' },
   privacy: { en: 'Privacy policy', es: 'Política de privacidad', pt: 'Política de privacidade' },
   paidFeature: { en: 'Part of Premium', es: 'Incluido en Premium', pt: 'Incluído no Premium' },
+  eachMonth: { en: 'Each month:', es: 'Cada mes:', pt: 'Por mês:' },
+  minutesShort: { en: 'Talk minutes', es: 'Minutos', pt: 'Minutos' },
+  interactionsShort: { en: 'Interactions', es: 'Interacciones', pt: 'Interações' },
 } satisfies MessageGroup;

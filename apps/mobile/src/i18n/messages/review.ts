@@ -52,4 +52,11 @@ export const review = {
     es: 'Di tu respuesta en voz alta',
     pt: 'Diga a sua resposta em voz alta',
   },
+  remembered: { en: 'Remembered', es: 'Recordadas', pt: 'Lembrados' },
+  backTomorrow: { en: 'Back tomorrow', es: 'Vuelven mañana', pt: 'Voltam amanhã' },
+  oneRound: {
+    en: 'A round of {{count}} is enough for today.',
+    es: 'Una ronda de {{count}} basta por hoy.',
+    pt: 'Uma rodada de {{count}} já basta por hoje.',
+  },
 } satisfies MessageGroup;

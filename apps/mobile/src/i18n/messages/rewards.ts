@@ -15,7 +15,6 @@ export const rewards = {
     es: 'Siguiente: {{badge}}. Llevas {{value}}.',
     pt: 'Próxima: {{badge}}. Você está em {{value}}.',
   },
-  newBadge: { en: 'New badge', es: 'Nueva insignia', pt: 'Nova medalha' },
   previousMonth: { en: 'Previous month', es: 'Mes anterior', pt: 'Mês anterior' },
   nextMonth: { en: 'Next month', es: 'Mes siguiente', pt: 'Próximo mês' },
   activeDay: { en: '{{date}}: practised', es: '{{date}}: con práctica', pt: '{{date}}: com prática' },
@@ -27,4 +26,6 @@ export const rewards = {
     es: 'Ya son {{count}} días seguidos',
     pt: 'Já são {{count}} dias seguidos',
   },
+  newBadge_one: { en: 'New badge', es: 'Nueva insignia', pt: 'Nova medalha' },
+  newBadge_other: { en: 'New badges', es: 'Nuevas insignias', pt: 'Novas medalhas' },
 } satisfies MessageGroup;

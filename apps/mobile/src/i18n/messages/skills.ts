@@ -62,4 +62,5 @@ export const skills = {
     es: 'Cuando termines una tarea de escritura, lectura o escucha, se guardará aquí.',
     pt: 'Conclua uma tarefa de escrita, leitura ou escuta e ela fica guardada aqui.',
   },
+  pickTask: { en: 'Pick a task', es: 'Elegir una tarea', pt: 'Escolher uma tarefa' },
 } satisfies MessageGroup;

@@ -8,9 +8,9 @@ export const story = {
     pt: 'O próximo capítulo abre amanhã',
   },
   allFinished: {
-    en: "You've finished this story",
-    es: 'Has terminado esta historia',
-    pt: 'Você terminou esta história',
+    en: 'Finished. Each level has its own story',
+    es: 'Terminada. Cada nivel tiene su historia',
+    pt: 'Concluída. Cada nível tem sua história',
   },
   tapHint: {
     en: 'Tap any word for its meaning.',
@@ -18,4 +18,9 @@ export const story = {
     pt: 'Toque em uma palavra para ver o significado.',
   },
   answerQuestions: { en: 'Answer two questions', es: 'Responder dos preguntas', pt: 'Responder a duas perguntas' },
+  progress: {
+    en: '{{done}} of {{total}} chapters',
+    es: '{{done}} de {{total}} capítulos',
+    pt: '{{done}} de {{total}} capítulos',
+  },
 } satisfies MessageGroup;

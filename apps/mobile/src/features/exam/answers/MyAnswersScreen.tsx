@@ -1,10 +1,10 @@
-import { router, useIsFocused } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLearnerStore } from '@/store/useDocument';
 import { EmptyState } from '@/ui/EmptyState';
 import { Row } from '@/ui/Row';
 import { List, Screen } from '@/ui/Screen';
+import { router, useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { SharePdfButton, type DocumentBlock } from '../SharePdfButton';
 import { listSavedAnswers } from './savedAnswers';
 
@@ -38,7 +38,12 @@ export function MyAnswersScreen(): ReactElement {
           />
         )}
         ListEmptyComponent={
-          <EmptyState icon="text-box-edit-outline" title={t('common.nothingYet')} body={t('exam.emptyAnswers')} />
+          <EmptyState
+            icon="text-box-edit-outline"
+            title={t('common.nothingYet')}
+            body={t('exam.emptyAnswers')}
+            action={{ label: t('exam.pickTopic'), onPress: () => router.dismissTo('/exam') }}
+          />
         }
       />
     </Screen>

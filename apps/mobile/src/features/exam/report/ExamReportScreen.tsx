@@ -1,19 +1,20 @@
-import type { ExamReport } from '@coach/contract';
-import { ROLE_PLAY_MARKS } from '@coach/domain';
-import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RequestStatus } from '@/api/RequestStatus';
 import { OutOfMinutesNotice } from '@/features/live/session/SessionNotice';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { EmptyState } from '@/ui/EmptyState';
 import { Figure } from '@/ui/Figure';
-import { Block, Inline, SectionHeader } from '@/ui/Layout';
+import { Block, SectionHeader } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
-import { ProgressBar } from '@/ui/ProgressBar';
 import { Row } from '@/ui/Row';
 import { goBack, Screen } from '@/ui/Screen';
 import { SpanishText, Text } from '@/ui/Text';
+import type { ExamReport } from '@coach/contract';
+import { ROLE_PLAY_MARKS } from '@coach/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CircledMark } from '../../../ui/CircledMark';
+import { ScoreBar } from '../../../ui/ScoreBar';
 import { SharePdfButton } from '../SharePdfButton';
 import { AnswerDetails } from './AnswerDetails';
 import { describeTip, listReportBlocks } from './reportText';
@@ -35,12 +36,12 @@ function ReportDetails({ id, report }: { id: string; report: ExamReport }): Reac
     <>
       {!report.isComplete && <Notice tone="accent" title={t('exam.incomplete')} />}
       <Block hasRule>
-        <Inline gap="xxl">
-          <Figure value={`${report.estimatedMark}/100`} label={t('exam.estimatedMark')} />
-          {report.rolePlayMark !== null && (
-            <Figure value={`${report.rolePlayMark}/${ROLE_PLAY_MARKS}`} label={t('exam.rolePlay')} />
-          )}
-        </Inline>
+        <CircledMark value={report.estimatedMark} label={t('common.outOf100')}>
+          <Text variant="label">{t('exam.estimatedMark')}</Text>
+        </CircledMark>
+        {report.rolePlayMark !== null && (
+          <Figure value={`${report.rolePlayMark}/${ROLE_PLAY_MARKS}`} label={t('exam.rolePlay')} />
+        )}
         <Text variant="caption" color="muted">
           {t('exam.estimateNote')}
         </Text>
@@ -58,22 +59,15 @@ function ReportDetails({ id, report }: { id: string; report: ExamReport }): Reac
           />
         );
       })}
+      <SectionHeader title={t('exam.criteria')} />
       {report.criteria.map(({ name, score, evidence }) => (
-        <Block
-          key={name}
-          hasRule
-          gap="xs"
-          margin={
-            <Text variant="label" color="accent" maxFontSizeMultiplier={1.4}>
-              {score}
-            </Text>
-          }
-        >
-          <Text variant="label">{t(`exam.${name}`)}</Text>
-          <ProgressBar label={t(`exam.${name}`)} fraction={score / 100} />
-          <SpanishText variant="body" color="muted">
-            {evidence.map((quotation) => `«${quotation}»`).join(' ')}
-          </SpanishText>
+        <Block key={name} hasRule gap="xs">
+          <ScoreBar label={t(`exam.${name}`)} score={score} />
+          {evidence.length > 0 && (
+            <SpanishText variant="caption" color="muted">
+              {evidence.map((quotation) => `«${quotation}»`).join(' ')}
+            </SpanishText>
+          )}
         </Block>
       ))}
       <SectionHeader title={t('exam.yourAnswers')} />

@@ -1,27 +1,17 @@
+import { useDevice } from '@/device/useDevice';
+import { Button, IconButton, Touchable } from '@/ui/Button';
+import { Icon } from '@/ui/Icon';
+import { SpanishField } from '@/ui/SpanishField';
+import { Text } from '@/ui/Text';
+import { CORNER_RADIUS, spacing, useColors } from '@/ui/theme';
 import { MAX_TYPED_TURN_LENGTH } from '@coach/contract';
 import { useSelector } from '@xstate/react';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDevice } from '@/device/useDevice';
-import { Button, IconButton, Touchable } from '@/ui/Button';
-import { Icon } from '@/ui/Icon';
-import { ProgressBar } from '@/ui/ProgressBar';
-import { SpanishField } from '@/ui/SpanishField';
-import { Text } from '@/ui/Text';
-import { CORNER_RADIUS, spacing, useColors } from '@/ui/theme';
+import { Split } from '../../../ui/Layout';
+import { LevelMeter } from './LevelMeter';
 import type { SessionActor } from './sessionMachine';
-
-function LevelMeter({ actor }: { actor: SessionActor }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <ProgressBar
-      label={t('live.level')}
-      color="success"
-      fraction={useSelector(actor, ({ context }) => context.level)}
-    />
-  );
-}
 
 function TalkButton({ actor }: { actor: SessionActor }): ReactElement {
   const { t } = useTranslation();
@@ -91,10 +81,11 @@ export function SessionControls({ actor }: { actor: SessionActor }): ReactElemen
   if (inputMode === 'typing') return <TypedTurnField actor={actor} />;
   return (
     <>
-      <Text variant="label" color="success">
-        {t('live.yourTurn')}
-      </Text>
-      <LevelMeter actor={actor} />
+      <Split trailing={<LevelMeter actor={actor} />}>
+        <Text variant="label" color="success">
+          {t('live.yourTurn')}
+        </Text>
+      </Split>
       {inputMode === 'pushToTalk' ? (
         <TalkButton actor={actor} />
       ) : (

@@ -1,12 +1,13 @@
+import { Button, IconButton } from '@/ui/Button';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
 import type { Turn } from '@coach/contract';
 import { useSelector } from '@xstate/react';
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton } from '@/ui/Button';
-import { Inline } from '@/ui/Layout';
-import { Screen } from '@/ui/Screen';
-import { Text } from '@/ui/Text';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../ui/theme';
 import { SessionControls } from './SessionControls';
 import { INPUT_MODES, type SessionActor } from './sessionMachine';
 import { SessionNotice } from './SessionNotice';
@@ -21,11 +22,12 @@ export function formatSeconds(seconds: number): string {
 function SessionToolbar({ actor }: { actor: SessionActor }): ReactElement {
   const { t } = useTranslation();
   const inputMode = useSelector(actor, ({ context }) => context.inputMode);
+  const remainingSeconds = useSelector(actor, ({ context }) => context.remainingSeconds);
   const canReplay = useSelector(actor, (snapshot) => snapshot.can({ type: 'replaySlowly' }));
   // A hands-free learner does not touch the screen, and a lock would pause the session.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
-    <Inline gap="xs">
+    <View style={styles.toolbar}>
       <IconButton icon="pause" label={t('live.pause')} onPress={() => actor.send({ type: 'pause' })} />
       <IconButton
         icon="tortoise"
@@ -41,8 +43,12 @@ function SessionToolbar({ actor }: { actor: SessionActor }): ReactElement {
           onPress={() => actor.send({ type: 'setInputMode', inputMode: mode })}
         />
       ))}
-      <Button variant="link" icon="flag-checkered" label={t('live.end')} onPress={() => actor.send({ type: 'end' })} />
-    </Inline>
+      {remainingSeconds !== undefined && (
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.2} style={styles.timeLeft}>
+          {t('live.timeLeft', { time: formatSeconds(remainingSeconds) })}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -58,7 +64,7 @@ export function SessionScreen({ title, renderTurns, ...options }: SessionScreenP
   const actor = useSessionActor(options);
   const turns = useSelector(actor, ({ context }) => context.turns);
   const partialTurn = useSelector(actor, ({ context }) => context.partialTurn);
-  const remainingSeconds = useSelector(actor, ({ context }) => context.remainingSeconds);
+
   const canResume = useSelector(actor, (snapshot) => snapshot.can({ type: 'resume' }));
   const endSession = (): void => actor.send({ type: 'end' });
 
@@ -79,10 +85,10 @@ export function SessionScreen({ title, renderTurns, ...options }: SessionScreenP
       onBack={endSession}
       focus={{ text: turns.at(-1)?.text }}
       headerAction={
-        remainingSeconds !== undefined && (
-          <Text variant="caption" color="muted">
-            {t('live.timeLeft', { time: formatSeconds(remainingSeconds) })}
-          </Text>
+        !canResume && (
+          <View style={styles.endButton}>
+            <Button variant="link" label={t('live.end')} onPress={endSession} />
+          </View>
         )
       }
       feedback={<SessionNotice actor={actor} />}
@@ -92,3 +98,9 @@ export function SessionScreen({ title, renderTurns, ...options }: SessionScreenP
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', alignItems: 'center' },
+  timeLeft: { flex: 1, textAlign: 'right' },
+  endButton: { paddingRight: spacing.sm },
+});

@@ -1,7 +1,7 @@
+import { useColors } from '@/ui/theme';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { useColors } from '@/ui/theme';
 
 const SCALLOP_COUNT = 20;
 const EDGE_RADIUS = 44;
