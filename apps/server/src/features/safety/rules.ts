@@ -1,24 +1,44 @@
-import { compilePhrases, normalizeText } from './matcher';
-import { ABUSE_PHRASES } from './phrases/abuse';
-import { CONTACT_PHRASES } from './phrases/contact';
-import { DANGER_PHRASES } from './phrases/danger';
-import { HATE_PHRASES } from './phrases/hate';
-import { PROFANITY_PHRASES } from './phrases/profanity';
-import { SELF_HARM_PHRASES } from './phrases/selfHarm';
-import { SEXUAL_PHRASES } from './phrases/sexual';
+import { ABUSE_RULES } from './categories/abuse';
+import { CRIME_RULES } from './categories/crime';
+import { GROOMING_RULES } from './categories/grooming';
+import { HARMFUL_ADVICE_RULES } from './categories/harmfulAdvice';
+import { HATE_RULES } from './categories/hate';
+import { PROFANITY_RULES } from './categories/profanity';
+import { SELF_HARM_RULES } from './categories/selfHarm';
+import { SEXUAL_RULES } from './categories/sexual';
+import { SUBSTANCE_RULES } from './categories/substances';
+import { compileRules } from './matcher';
+import { normalizeSentences } from './normalize';
 
-const SELF_HARM_PATTERN = compilePhrases(SELF_HARM_PHRASES);
-const UNSAFE_PATTERNS = [ABUSE_PHRASES, CONTACT_PHRASES, DANGER_PHRASES, HATE_PHRASES, SEXUAL_PHRASES].map(
-  compilePhrases,
-);
-const SCHOOL_PATTERNS = [...UNSAFE_PATTERNS, compilePhrases(PROFANITY_PHRASES)];
+const UNSAFE_RULES = [
+  ...ABUSE_RULES,
+  ...CRIME_RULES,
+  ...GROOMING_RULES,
+  ...HARMFUL_ADVICE_RULES,
+  ...HATE_RULES,
+  ...SEXUAL_RULES,
+  ...SUBSTANCE_RULES,
+];
+
+const matchSelfHarmRules = compileRules(SELF_HARM_RULES);
+const matchUnsafeRules = compileRules(UNSAFE_RULES);
+const matchSchoolRules = compileRules([...UNSAFE_RULES, ...PROFANITY_RULES]);
+
+/** The name of the first self-harm rule that text matches. */
+export function findSelfHarmRule(text: string): string | undefined {
+  return matchSelfHarmRules(normalizeSentences(text));
+}
+
+/** The name of the first rule that blocks text. */
+export function findViolatedRule(text: string, schoolMode: boolean): string | undefined {
+  return (schoolMode ? matchSchoolRules : matchUnsafeRules)(normalizeSentences(text));
+}
 
 /** True when the writer speaks of harming themselves. An accident, or suicide as a social topic, does not count. */
 export function mentionsSelfHarm(text: string): boolean {
-  return SELF_HARM_PATTERN.test(normalizeText(text));
+  return findSelfHarmRule(text) !== undefined;
 }
 
 export function violatesSafetyRules(text: string, schoolMode: boolean): boolean {
-  const normalizedText = normalizeText(text);
-  return (schoolMode ? SCHOOL_PATTERNS : UNSAFE_PATTERNS).some((pattern) => pattern.test(normalizedText));
+  return findViolatedRule(text, schoolMode) !== undefined;
 }
