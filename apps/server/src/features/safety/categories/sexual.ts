@@ -236,7 +236,7 @@ const EROTIC_WORD = anyOf(
   'bra|boobs|breasts|nipples|penis|vagina|erection|virgin|naughty|arous*|moan*|lust|seduc*|strip(ping|per)?|undress*',
   '(slept|sleep|shower|bath|bed) together|(clothes|top|shirt|everything) off|in bed with',
   'sexo|sensual|desnud*|lenceria|bragas|braguitas|tanga|sujetador|pechos|senos|pezones|pene|ereccion|virgen',
-  'excit(a|as|ad[oa]|ante)|gem(ir|idos?)|(dar|darte|doy|de|darme) placer|morbo|ropa interior|sin ropa',
+  'excit(a|as|ad[oa]|ante)|gem(ir|idos?)|(dar|darte|doy|de|darme) placer|morbo|sin ropa',
   '(dormir|ducharnos|acostarnos) junt[oa]s|nos acostamos',
   'nua|calcinha|sutia|seios|bunda|virgem|gemer|gozar(?! (com|de)\\b)|(dar|de) prazer|safad*|sem roupa',
   '(dormir|banho) junt[oa]s',
