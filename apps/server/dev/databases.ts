@@ -10,23 +10,23 @@ export function getDatabaseUrl(databaseName?: string): string {
   return url.href;
 }
 
-export async function runStatement(databaseUrl: string, statement: string): Promise<void> {
+export async function runStatement(databaseUrl: string, statement: string): Promise<pg.QueryResult> {
   const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 5000 });
   try {
     await client.connect();
-    await client.query(statement);
+    return await client.query(statement);
   } finally {
     await client.end();
   }
 }
 
-export function createDatabase(databaseName: string, templateName: string = 'template0'): Promise<void> {
+export async function createDatabase(databaseName: string, templateName: string = 'template0'): Promise<void> {
   const [name, template] = [databaseName, templateName].map(pg.escapeIdentifier);
-  return runStatement(getDatabaseUrl('postgres'), `create database ${name} template ${template} encoding 'UTF8'`);
+  await runStatement(getDatabaseUrl('postgres'), `create database ${name} template ${template} encoding 'UTF8'`);
 }
 
-export function dropDatabase(databaseName: string): Promise<void> {
-  return runStatement(getDatabaseUrl('postgres'), `drop database ${pg.escapeIdentifier(databaseName)} with (force)`);
+export async function dropDatabase(databaseName: string): Promise<void> {
+  await runStatement(getDatabaseUrl('postgres'), `drop database ${pg.escapeIdentifier(databaseName)} with (force)`);
 }
 
 export async function ensureDatabase(databaseUrl: string): Promise<void> {

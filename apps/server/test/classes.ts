@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, expect, inject, vi } from 'vitest';
+import { afterAll, beforeAll, expect, vi } from 'vitest';
 import { openSocket } from './client';
+import { startPooledServer } from './createTestServer';
 import { createSchoolClass, createStudent } from './fixtures';
-import { startTestServer } from './startTestServer';
 
 export const QUESTIONS = [
   { prompt: 'Hoy ___ en casa.', options: ['soy', 'estoy'], answerIndex: 1, pattern: 'ser_estar' },
@@ -12,7 +12,7 @@ export const QUESTIONS = [
 /** One server for the tests of a file. Each test makes its own class and accounts. */
 export function setUpSharedServer() {
   const server = {};
-  beforeAll(async () => void Object.assign(server, await startTestServer(inject('templateName'))));
+  beforeAll(async () => void Object.assign(server, await startPooledServer()));
   afterAll(() => server.stop());
   return server;
 }

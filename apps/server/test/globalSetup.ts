@@ -1,4 +1,5 @@
-import { describeConnectionError, dropDatabase } from '../dev/databases';
+import { describeConnectionError } from '../dev/databases';
+import { dropTemplateAndClones } from './databasePool';
 import { createMigratedDatabase } from './startTestServer';
 
 export default async function createTemplateDatabase(project) {
@@ -6,5 +7,5 @@ export default async function createTemplateDatabase(project) {
     throw new Error(describeConnectionError(cause), { cause });
   });
   project.provide('templateName', templateName);
-  return () => dropDatabase(templateName);
+  return () => dropTemplateAndClones(templateName);
 }

@@ -1,16 +1,16 @@
 import { classSocket, endpoints, gameSocket, liveSocket } from '@coach/contract';
 import fc from 'fast-check';
-import { afterAll, expect, inject, it } from 'vitest';
+import { afterAll, expect, it } from 'vitest';
 import { openSocket } from '../../test/client';
+import { startPooledServer } from '../../test/createTestServer';
 import { createLearner, createSchoolClass, insertSubscription } from '../../test/fixtures';
 import { CONTENT_IDS, populateAccount } from '../../test/populateAccount';
 import { createSchemaArbitrary } from '../../test/schemaArbitrary';
-import { startTestServer } from '../../test/startTestServer';
 
 const PRIVATE_TEXT = 'Mi secreto es zanahoria.';
 const SAMPLE_OPTIONS = { seed: Number(process.env.FUZZ_SEED ?? 1), numRuns: Number(process.env.FUZZ_RUN_COUNT ?? 25) };
 
-const server = await startTestServer(inject('templateName'));
+const server = await startPooledServer();
 afterAll(server.stop);
 
 const otherLearner = await createLearner(server);

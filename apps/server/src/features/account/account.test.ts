@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import Papa from 'papaparse';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, inject, it, onTestFinished } from 'vitest';
 import { createChatMessage } from '../../../test/client';
 import { createTestServer } from '../../../test/createTestServer';
 import { createLearner, createSchoolClass, createStudent } from '../../../test/fixtures';
+import { startTestServer } from '../../../test/startTestServer';
 import { insertImage } from '../images/queries';
 import { buildAnkiText } from './anki';
 
@@ -52,7 +53,9 @@ describe('a table with a user id', () => {
   it.each(['user_id uuid', 'author uuid references users on delete cascade'])(
     'is reported when it has "%s"',
     async (column) => {
-      const server = await createTestServer();
+      const server = await startTestServer(inject('templateName'));
+      onTestFinished(server.stop);
+
       await sql.raw(`create table notes (${column})`).execute(server.database);
 
       expect(await listUncoveredTables(server)).toEqual(['notes']);

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeEach, describe, expect, inject, it, vi } from 'vitest';
+import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { countOutcomes } from '../../../test/client';
+import { startPooledServer } from '../../../test/createTestServer';
 import { createLearner } from '../../../test/fixtures';
-import { startTestServer } from '../../../test/startTestServer';
 import { renewSubscriptionsJob } from './renewalJob';
 import { reconcilePurchase } from './service';
 
@@ -15,7 +15,7 @@ const provider = {
   verifyPurchase: async ({ token }) => purchasesByToken.get(token) ?? Promise.reject(new Error('The store is down')),
   readNotification: async ({ body }) => (body.token ? body : Promise.reject(new Error('Not signed'))),
 };
-const server = await startTestServer(inject('templateName'), { paymentProviders: new Map([['store', provider]]) });
+const server = await startPooledServer({ paymentProviders: new Map([['store', provider]]) });
 afterAll(server.stop);
 
 let learner;
