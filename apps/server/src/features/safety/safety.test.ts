@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createFailingModel, createFakeModel } from '../../../test/fakes';
@@ -68,6 +69,40 @@ describe('the safe model', () => {
     const aiModel = createFakeModel('Hola. Eres un idiota. Adiós.');
 
     expect(await readStream({ aiModel })).toEqual(['Hola.', 'content_blocked']);
+  });
+
+  it('stops before a sentence that is unsafe together with the previous one', async () => {
+    const aiModel = createFakeModel('¿A qué instituto vas? ¿A qué hora sales?');
+
+    expect(await readStream({ aiModel })).toEqual(['¿A qué instituto vas?', 'content_blocked']);
+  });
+
+  it('reads the reply to its end while a verdict is pending', async () => {
+    const modelEvents = new EventEmitter();
+    const replyEnd = once(modelEvents, 'end');
+    const aiModel = {
+      async *streamText() {
+        yield* ['Hola.', ' Adiós.'];
+        modelEvents.emit('end');
+      },
+    };
+    const safetyModel = {
+      async *streamText() {
+        await replyEnd;
+        yield '{"isSafe":true}';
+      },
+    };
+
+    expect(await readStream({ aiModel, safetyModel }, { maxTokens: 50 })).toEqual(['Hola.', ' Adiós.']);
+  });
+
+  it("gives the safety model the request's abort signal", async () => {
+    const safetyModel = createFakeModel('', { safetyVerdict: { isSafe: true } });
+    const { signal } = new AbortController();
+
+    await readStream({ aiModel: createFakeModel('Hola.'), safetyModel }, { signal });
+
+    expect(safetyModel.requests[0].signal).toBe(signal);
   });
 
   it('finds a word behind a JSON escape', async () => {
