@@ -1,5 +1,6 @@
 import type { ExamAttemptSummary, ExamPrompt, ExamReport } from '@coach/contract';
 import type { Insertable, Selectable } from 'kysely';
+import { MAX_HISTORY_ENTRY_COUNT } from '../../database/historyLimit';
 import type { Database, Tables } from '../../database/schema';
 
 export async function insertAttempt(database: Database, attempt: Insertable<Tables['examAttempts']>): Promise<void> {
@@ -41,6 +42,7 @@ export function listAttempts(database: Database, userId: string): Promise<ExamAt
     .select(['id', 'mode', 'contentId', 'localDate', 'result'])
     .where('userId', '=', userId)
     .orderBy('sequence', 'desc')
+    .limit(MAX_HISTORY_ENTRY_COUNT)
     .execute();
 }
 

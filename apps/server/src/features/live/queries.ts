@@ -1,5 +1,6 @@
 import type { endpoints, LiveSession, Output } from '@coach/contract';
 import { sql } from 'kysely';
+import { MAX_HISTORY_ENTRY_COUNT } from '../../database/historyLimit';
 import type { Database } from '../../database/schema';
 import type { Usage } from './pipeline/meter';
 
@@ -46,6 +47,7 @@ export function listSessions(database: Database, userId: string): Promise<Output
     .where('scenarioId', '<>', EXAM_SCENARIO_ID)
     .where(sql<boolean>`json_array_length(turns) > 1`)
     .orderBy('startedAt', 'desc')
+    .limit(MAX_HISTORY_ENTRY_COUNT)
     .execute();
 }
 

@@ -1,4 +1,5 @@
 import type { SkillAttempt, SkillAttemptSummary } from '@coach/contract';
+import { MAX_HISTORY_ENTRY_COUNT } from '../../database/historyLimit';
 import type { Database } from '../../database/schema';
 
 const SUMMARY_COLUMNS = ['id', 'taskId', 'type', 'title', 'localDate', 'score'] as const;
@@ -18,6 +19,7 @@ export function listAttempts(database: Database, userId: string): Promise<SkillA
     .select(SUMMARY_COLUMNS)
     .where('userId', '=', userId)
     .orderBy('createdAt', 'desc')
+    .limit(MAX_HISTORY_ENTRY_COUNT)
     .execute();
 }
 
