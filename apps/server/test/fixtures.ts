@@ -19,6 +19,10 @@ export async function insertSubscription({ database, clock }, userId: string) {
     .execute();
 }
 
+export async function setExtraLiveSeconds({ database }, userId: string, extraLiveSeconds: number) {
+  await database.updateTable('users').set({ extraLiveSeconds }).where('id', '=', userId).execute();
+}
+
 /** A signed-in account, without the emailed code. */
 export async function createLearner(server, email = `${randomUUID()}@example.com`) {
   const userId = await upsertUser(server.database, email, server.clock.now());

@@ -28,8 +28,6 @@ const commands = {
   publishSampleNews: () =>
     refreshNewsJob.run({ ...server, clock: systemClock, newsFeeds: [sampleNewsFeed], aiModel: createStandInModel() }),
   setModelFailing: (isFailing) => (server.aiModel.isFailing = isFailing),
-  setExtraLiveSeconds: async (userId, extraLiveSeconds) =>
-    void (await server.database.updateTable('users').set({ extraLiveSeconds }).where('id', '=', userId).execute()),
   async listCards(userId) {
     const cards = applyCardEvents([], (await listEvents(userId)).filter(isCardEvent));
     return cards.map((card) => ({ id: card.id, due: getDueDate(card), ...getSchedule(card) }));

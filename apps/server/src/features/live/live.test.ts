@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { liveSocket } from '@coach/contract';
 import { describe, expect, it } from 'vitest';
 import { createScriptedTranscriber } from '../../../dev/transcriber.fake';
+import { SPEECH_FRAME } from '../../../test/audio';
+import { openReadySocket } from '../../../test/classes';
 import { openSocket, signIn } from '../../../test/client';
 import { createTestServer } from '../../../test/createTestServer';
 import { createFailingModel } from '../../../test/fakes';
+import { insertCharge, setExtraLiveSeconds } from '../../../test/fixtures';
 import { connectToSession } from '../../../test/liveClient';
+import { startServerOnDatabase } from '../../../test/startTestServer';
 import { isUnfinished } from './pipeline/completeness';
 import { findSession } from './queries';
 import { failAbandonedSessionsJob } from './service';
@@ -108,6 +113,41 @@ describe('billing', () => {
     expect(await getUsedSeconds()).toBe(0);
   });
 
+  it('draws on the extra seconds after the monthly allowance', async () => {
+    const { server, client, id } = await startSession(['ayer fui al']);
+    await insertCharge(server, client.userId, 'liveSeconds', 179);
+    await setExtraLiveSeconds(server, client.userId, 600);
+    const socket = await connectToSession(server, client, id);
+
+    socket.sendAudio(3000);
+    socket.sendMessage({ type: 'end' });
+    await socket.closure;
+
+    expect(await client.getEntitlements()).toMatchObject({
+      extraLiveSeconds: 598,
+      quotas: { liveSeconds: { used: 180 } },
+    });
+  });
+
+  it("does not charge audio outside the learner's turn", async () => {
+    const { socket, getUsedSeconds } = await startSession(['quiero sopa']);
+
+    socket.sendBinary(SPEECH_FRAME);
+    socket.sendMessage({ type: 'end' });
+    await socket.closure;
+
+    expect(await getUsedSeconds()).toBe(0);
+  });
+
+  it('answers a typed turn about self-harm with the helpline, even with no interaction left', async () => {
+    const { server, client, socket } = await startSession([]);
+    await insertCharge(server, client.userId, 'interactions', 30);
+
+    socket.sendMessage({ type: 'typedTurn', id: randomUUID(), text: 'Quiero morirme.' });
+
+    expect((await socket.waitForTurns()).at(-1).text).toContain(server.settings.helpline);
+  });
+
   it('charges a typed turn as one interaction and no seconds', async () => {
     const { client, socket } = await startSession([]);
 
@@ -153,6 +193,41 @@ describe('a connection', () => {
     expect(await socket.closure).toMatchObject({ code: 'session_ended' });
   });
 
+  it('is paused when the learner starts another session', async () => {
+    const { server, client, getSession } = await startSession([]);
+    const otherId = randomUUID();
+    await client.createLiveSession({ id: otherId, scenarioId: 'scenario-restaurant-order', localDate: '2027-03-01' });
+
+    await connectToSession(server, client, otherId);
+
+    expect(await getSession()).toMatchObject({ state: 'paused' });
+  });
+
+  it("that resumes keeps the coach's last turn when its repetition is interrupted", async () => {
+    const { server, client, id, socket, getSession } = await startSession([]);
+    server.speech.synthesizeSpeech = async (_text, signal) => void (await once(signal, 'abort'));
+    const resumedSocket = await openReadySocket(server, client, liveSocket, { sessionId: id, uiLang: 'en' });
+
+    resumedSocket.sendMessage({ type: 'end' });
+    await resumedSocket.closure;
+
+    expect((await getSession()).turns).toEqual(socket.initialTurns);
+  });
+
+  it('saves the turn in progress and its seconds when the server shuts down', async () => {
+    const { server, client, id, getSession } = await startSession([]);
+    const replica = await startServerOnDatabase(server.databaseUrl, {
+      transcriber: createScriptedTranscriber(['ayer fui al']),
+    });
+    const socket = await connectToSession(replica, client, id);
+    socket.sendAudio(1000);
+    await socket.waitForMessage({ type: 'interim', text: 'ayer fui al' });
+
+    await replica.stop();
+
+    expect(await getSession()).toMatchObject({ seconds: 1, turns: [{ speaker: 'coach' }, { text: 'ayer fui al' }] });
+  });
+
   it("is refused for another learner's session", async () => {
     const { server, id } = await startSession([]);
     const { token } = await signIn(server, 'other@example.com');
@@ -181,6 +256,12 @@ describe('the report', () => {
       errors: [{ corrections: [{ fix: 'una' }] }],
       reachedGoalIndexes: [0],
     });
+  });
+
+  it('does not correct a turn about self-harm', async () => {
+    const { report } = await getReport('quiero morirme y tengo un bicicleta');
+
+    expect(report.errors).toEqual([]);
   });
 
   it('feeds the mistake counts and the score once', async () => {

@@ -4,9 +4,11 @@ import type { TextAnalysis } from '@coach/grammar';
 import type { Dependencies } from '../../dependencies';
 import { findCorrections } from '../corrections/service';
 import { measureText } from '../corrections/textFeatures';
+import { mentionsSelfHarm } from '../safety/rules';
 
 export type CheckedTurn = Turn & { corrections: Correction[] };
 
+/** A disclosure of self-harm is not corrected, so it never becomes the example of a mistake. */
 export function checkTurns<T extends Turn>(
   dependencies: Dependencies,
   turns: T[],
@@ -14,6 +16,8 @@ export function checkTurns<T extends Turn>(
 ): Promise<(T & CheckedTurn)[]> {
   return Promise.all(
     turns.map(async (turn) => {
+      if (mentionsSelfHarm(turn.text)) return { ...turn, corrections: [] };
+
       const corrections = await findCorrections(dependencies, turn.text, {
         uiLang,
         mode: turn.timing ? 'speech' : 'writing',

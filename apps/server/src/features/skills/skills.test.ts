@@ -3,7 +3,7 @@ import { listSkillTasks } from '@coach/content/skills';
 import { describe, expect, it } from 'vitest';
 import { countOutcomes, signIn } from '../../../test/client';
 import { createTestServer } from '../../../test/createTestServer';
-import { createFailingModel } from '../../../test/fakes';
+import { createFailingModel, createFakeClock } from '../../../test/fakes';
 import { compareDictation } from './dictation';
 
 const findTask = (type) => listSkillTasks('A1').find((task) => task.type === type);
@@ -49,6 +49,14 @@ describe('writing', () => {
       { type: 'mistakeMade', pattern: 'agreement.gender' },
       { type: 'activityFinished', kind: 'skill' },
     ]);
+  });
+
+  it('records no mistake from a text about self-harm', async () => {
+    const client = await signIn(await createTestServer());
+
+    await client.submitWriting(createWriting('Quiero morirme y mi casa es bonito.'));
+
+    expect((await client.sync({ cursor: 0, events: [] })).events).toMatchObject([{ type: 'activityFinished' }]);
   });
 
   it('keeps the matches when the model fails', async () => {
@@ -117,12 +125,35 @@ describe('listening', () => {
   });
 });
 
-it('gives a free account three tasks a week and uses no interaction', async () => {
-  const client = await signIn(await createTestServer());
+describe('the quota of a free account', () => {
+  it('is three tasks a week', async () => {
+    const client = await signIn(await createTestServer());
 
-  expect(await countOutcomes(5, () => client.submitWriting(createWriting('Hola.')))).toEqual({
-    ok: 3,
-    quota_exceeded: 2,
+    const outcomes = await countOutcomes(5, () => client.submitWriting(createWriting('Hola.')));
+
+    expect(outcomes).toEqual({ ok: 3, quota_exceeded: 2 });
   });
-  expect((await client.getEntitlements()).quotas.interactions.used).toBe(0);
+
+  it('resets on Monday', async () => {
+    const server = await createTestServer({ clock: createFakeClock('2027-03-07T23:59:00Z') });
+    const client = await signIn(server);
+    await client.submitWriting(createWriting('Hola.'));
+
+    server.clock.advanceMinutes(1);
+
+    expect((await client.getEntitlements()).quotas.skillTasks.used).toBe(0);
+  });
+
+  it('is charged one task and no interaction for a submission that is sent twice', async () => {
+    const client = await signIn(await createTestServer());
+    const submission = createWriting('Hola.');
+
+    await client.submitWriting(submission);
+    await client.submitWriting(submission);
+
+    expect((await client.getEntitlements()).quotas).toMatchObject({
+      skillTasks: { used: 1 },
+      interactions: { used: 0 },
+    });
+  });
 });

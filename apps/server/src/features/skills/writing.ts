@@ -15,6 +15,7 @@ import { buildMistakeDrafts, findCorrections } from '../corrections/service';
 import { measureText } from '../corrections/textFeatures';
 import { loadProgress } from '../progress/service';
 import { describeCorrections, describeLearner } from '../prompts/facts';
+import { mentionsSelfHarm } from '../safety/rules';
 import { loadSafeModel } from '../safety/safeModel';
 import { chargeAndSaveAttempt } from './attempts';
 import { upsertAttempt } from './queries';
@@ -81,7 +82,7 @@ export async function* submitWriting(
     const analysis = { corrections, tenses, connectors, lemmaCountsByLevel };
     return {
       attempt: createAttempt(computeWritingScore(features, corrections.length, task), { analysis, comment: null }),
-      mistakeDrafts: buildMistakeDrafts(text, corrections),
+      mistakeDrafts: mentionsSelfHarm(text) ? [] : buildMistakeDrafts(text, corrections),
     };
   });
   yield attempt;

@@ -11,6 +11,7 @@ import { reportError } from '../../../http/errors';
 import type { ServerConnection } from '../../../http/sockets';
 import { confirmReservation, releaseReservation, type ChargeKey } from '../../quota/queries';
 import { reserveQuota } from '../../quota/reservations';
+import { mentionsSelfHarm } from '../../safety/rules';
 import { startCoachTurn, type CoachTurn, type Conversation } from './coachTurn';
 import { LearnerTurn } from './learnerTurn';
 import type { SessionWriter } from './sessionWriter';
@@ -57,8 +58,16 @@ export class LiveConnection {
     const lastTurn = this.turns.at(-1);
     if (lastTurn?.speaker !== 'coach') return this.startReply(this.planCoachTurn(this.turns));
 
-    this.turns = this.turns.slice(0, -1);
-    this.startReply(startCoachTurn(this.dependencies, () => ({ prompt: lastTurn.prompt, sentences: [lastTurn.text] })));
+    const savedTurns = this.turns;
+    const repetition = startCoachTurn(this.dependencies, () => ({
+      prompt: lastTurn.prompt,
+      sentences: [lastTurn.text],
+    }));
+    this.turns = savedTurns.slice(0, -1);
+    // The transcript keeps lastTurn even when the repetition is interrupted.
+    this.startReply(repetition, async () => {
+      this.turns = savedTurns;
+    });
   }
 
   async handleMessage(message: ClientMessage<typeof liveSocket>): Promise<void> {
@@ -163,7 +172,9 @@ export class LiveConnection {
     this.draft = undefined;
     this.noSpeechCount = 0;
     meter.endTurn();
-    this.startReply(coachTurn, async (isAnswered) => (isAnswered ? undefined : meter.refundTurn()));
+    this.startReply(coachTurn, async (isAnswered) => {
+      if (!isAnswered) meter.refundTurn();
+    });
   }
 
   private async answerTypedTurn(id: string, text: string): Promise<void> {
@@ -171,7 +182,8 @@ export class LiveConnection {
     const chargeKey: ChargeKey = { userId: this.userId, kind: 'interactions', idempotencyKey: id };
     await this.stopTurns();
     try {
-      await reserveQuota(this.dependencies, chargeKey);
+      // The support reply is free, and works with no quota left.
+      if (!mentionsSelfHarm(text)) await reserveQuota(this.dependencies, chargeKey);
     } catch (error) {
       this.socket.sendMessage({ type: 'turnFailed', code: reportError(error, logger).error.code });
       return this.socket.sendMessage({ type: 'turns', turns: this.turns, isCoachSpeaking: false });
@@ -183,12 +195,12 @@ export class LiveConnection {
     );
   }
 
-  /** The reply runs beside the frame queue, so that the learner can interrupt it. */
-  private startReply(coachTurn: CoachTurn, settleCharge?: (isAnswered: boolean) => Promise<void>): void {
+  /** The reply runs outside the frame queue, so that the learner can interrupt it. onSettled precedes the save. */
+  private startReply(coachTurn: CoachTurn, onSettled?: (isAnswered: boolean) => Promise<void>): void {
     this.isListening = false;
     this.socket.sendMessage({ type: 'turns', turns: this.turns, isCoachSpeaking: true });
     const completion = this.sendReply(coachTurn)
-      .then(settleCharge)
+      .then(onSettled)
       .then(() => this.finishReply())
       .catch(this.socket.fail);
     this.reply = { controller: coachTurn.controller, completion };
