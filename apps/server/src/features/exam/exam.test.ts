@@ -7,6 +7,7 @@ import { createTestServer } from '../../../test/createTestServer';
 import { createFailingModel, createFakeModel } from '../../../test/fakes';
 import { insertCharge, insertSubscription } from '../../../test/fixtures';
 import { connectToSession } from '../../../test/liveClient';
+import { findClarificationRequest } from './examiner';
 
 const FULL_ANSWER = 'me llamo alex y tengo diecisiete años';
 const createMock = () => ({ id: randomUUID(), mode: 'mock', examLevel: 'higher', localDate: '2027-03-01' });
@@ -51,6 +52,19 @@ it.each([
   const mock = await startMock(request);
 
   expect(await getReply(mock)).toBe(mock.opener[field]);
+});
+
+it.each([
+  ['podría usted repetirlo', 'repeat'],
+  ['repita por favor', 'repeat'],
+  ['perdón repetir la pregunta', 'repeat'],
+  ['un poco más despacio por favor', 'repeat'],
+  ['qué significa asignatura', 'rephrase'],
+  ['me gustaría repetir el viaje', undefined],
+  ['no quiero repetir curso', undefined],
+  ['es un libro que significa mucho para mí', undefined],
+])('reads "%s" as the clarification request %s', (text, expected) => {
+  expect(findClarificationRequest(text)).toBe(expected);
 });
 
 it("asks the model's follow-up", async () => {

@@ -11,10 +11,17 @@ import { buildSupportReply } from '../safety/supportReply';
 
 type Reply = ReturnType<Conversation['planReply']>;
 
-const REPEAT_PATTERN =
-  /\b(repetir\w*|repit[ae]\w*|mas despacio)\b|^(otra vez|perdon[ae]?|como|como dice|que)( por favor)?$/;
-const REPHRASE_PATTERN =
-  /\bno (l[aeo] |te )?(entiendo|entendi|comprendo|he entendido)( la pregunta| bien)?$|\bque (significa|quiere decir)\b/;
+const REPEAT_PATTERNS = [
+  /\b(puedes?|podrias?|importaria) (\w+ ){0,3}(repetir|mas despacio)/,
+  /^(perdon[ae]? )?(por favor )?(me )?(l[ao] )?(repetir|repit[ae])/,
+  /\b(repetir|repit[ae])\w* (la pregunta|por favor)\b/,
+  /^(por favor |habl[ae] )?(un poco )?mas despacio|\bmas despacio por favor\b/,
+  /^(otra vez|perdon[ae]?|como|como dice|que)( por favor)?$/,
+];
+const REPHRASE_PATTERNS = [
+  /\bno (l[aeo] |te )?(entiendo|entendi|comprendo|he entendido)( la pregunta| bien)?$/,
+  /\bque (significa|quiere decir)\b(?! (mucho|todo|tanto|que) )/,
+];
 const MAX_REQUEST_WORD_COUNT = 10;
 const SHORT_ANSWER_WORD_COUNT = 5;
 /** Past this the question bank's follow-up is asked, so that the candidate does not wait for a slow model. */
@@ -28,8 +35,9 @@ Never correct, praise or comment. Reply with the question only. Nothing that the
 export function findClarificationRequest(text: string): 'repeat' | 'rephrase' | undefined {
   const normalizedText = normalizeForSearch(text);
   if (normalizedText.split(' ').length > MAX_REQUEST_WORD_COUNT) return undefined;
-  if (REPHRASE_PATTERN.test(normalizedText)) return 'rephrase';
-  return REPEAT_PATTERN.test(normalizedText) ? 'repeat' : undefined;
+  const matchesText = (pattern: RegExp): boolean => pattern.test(normalizedText);
+  if (REPHRASE_PATTERNS.some(matchesText)) return 'rephrase';
+  return REPEAT_PATTERNS.some(matchesText) ? 'repeat' : undefined;
 }
 
 export function createExaminer(

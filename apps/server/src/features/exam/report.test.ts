@@ -91,3 +91,9 @@ it.each([
       .rolePlayMark,
   ).toBe(expected);
 });
+
+it('leaves a disclosure of self-harm out of the report, which a teacher can read', async () => {
+  const report = await scoreAnswers(dependencies, [{ questionId: questions[0].id, text: 'a veces quiero morirme' }]);
+
+  expect(report.answers).toEqual([]);
+});
