@@ -39,7 +39,7 @@ export const imageEndpoints = {
     method: 'GET',
     path: '/pictures',
     input: emptySchema,
-    /** isEnabled is false when the operator has set no image generator. The newest picture is first. */
+    /** isEnabled is false when the operator has set no image generator. pictures holds the newest of each item. */
     output: v.object({ isEnabled: v.boolean(), pictures: v.array(pictureSchema) }),
   },
 } satisfies Endpoints;

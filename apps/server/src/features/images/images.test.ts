@@ -46,6 +46,32 @@ describe('a picture', () => {
     expect(await getState(client)).toEqual(['failed', 0]);
   });
 
+  it('is not charged when it is finished after its timeout', async () => {
+    const server = await createTestServer();
+    const client = await signIn(server);
+    server.imageGen.generateImage = () => {
+      server.clock.advanceMinutes(10);
+      return createTestImage().png().toBuffer();
+    };
+
+    await client.requestPicture(createRequest());
+    await runQueuedJobs(server);
+
+    expect(await getState(client)).toEqual(['failed', 0]);
+  });
+
+  it("replaces the item's earlier pictures in the list", async () => {
+    const server = await createTestServer();
+    const client = await signIn(server);
+    const latestRequest = createRequest();
+    await client.requestPicture(createRequest());
+    server.clock.advanceMinutes(10);
+
+    await client.requestPicture(latestRequest);
+
+    expect((await client.listPictures()).pictures).toMatchObject([latestRequest]);
+  });
+
   it('is limited to three a month on the free plan', async () => {
     const client = await signIn(await createTestServer());
 

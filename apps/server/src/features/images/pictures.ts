@@ -34,6 +34,7 @@ export const drawPictureJob: Job<{ userId: string; id: string }> = {
       const prompt = `A warm, simple ink and watercolour illustration with no text. ${example.en} The subject is: ${en}.`;
       await assertSafeText(dependencies, prompt, true);
       const jpeg = await encodeJpeg(await requireFound(imageGen).generateImage(prompt));
+      if (hasTimedOut(createdAt, clock.now())) throw new Error('The picture timed out in the generator');
 
       await database.transaction().execute(async (transaction) => {
         await insertImage(transaction, userId, id, jpeg);

@@ -29,11 +29,14 @@ export function findPicture(database: Database, userId: string, id: string): Pro
     .executeTakeFirst();
 }
 
+/** The newest picture of each item. */
 export function listPictures(database: Database, userId: string): Promise<PictureRow[]> {
   return database
     .selectFrom('pictures')
     .selectAll()
     .where('userId', '=', userId)
+    .distinctOn('itemId')
+    .orderBy('itemId')
     .orderBy('createdAt', 'desc')
     .execute();
 }
