@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { applyProgressEvents, DERIVED_STATE_VERSION, EMPTY_PROGRESS, stampEvents } from '@coach/domain';
 import type { EventDraft, LocalDate, Progress } from '@coach/domain';
 import type { Database } from '../../database/schema';
+import { lockUser } from '../quota/queries';
 import { appendEvents } from '../sync/queries';
 import { listProgressSources, upsertCheckpoint, type ProgressSource } from './queries';
 
@@ -38,6 +39,8 @@ export async function recordEvents(
   context: { now: Date; localDate: LocalDate },
 ): Promise<void> {
   if (drafts.length === 0) return;
+  // loadProgress can lock the checkpoint row, and every transaction must lock the users row before that one.
+  await lockUser(database, userId);
   const { latestEventTime } = await loadProgress(database, userId);
   await appendEvents(database, userId, stampEvents(drafts, { ...context, latestEventTime, createId: randomUUID }));
 }

@@ -1,0 +1,50 @@
+import { sql } from 'kysely';
+import { expect, it } from 'vitest';
+import { createEvent } from '../../../../../packages/domain/test/events';
+import { setUpSharedServer, waitUntil } from '../../../test/classes';
+import { createLearner } from '../../../test/fixtures';
+import { lockUser } from '../quota/queries';
+import { loadProgress, recordEvents } from './service';
+
+const MISTAKE = { type: 'mistakeMade', pattern: 'ser_estar', text: 'Soy bien.', correctedText: 'Estoy bien.' };
+const CONTEXT = { now: new Date('2027-03-01'), localDate: '2027-03-01' };
+
+const server = setUpSharedServer();
+
+/** The next read of this learner's progress writes a checkpoint. */
+async function createLearnerWith50Mistakes() {
+  const learner = await createLearner(server);
+  await learner.sync({ cursor: 0, events: Array.from({ length: 50 }, () => createEvent('2027-03-01', MISTAKE)) });
+  return learner;
+}
+
+async function countBlockedQueries() {
+  const { rows } = await sql`
+    select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
+  `.execute(server.database);
+  return rows.length;
+}
+
+it('applies each event once across a checkpoint', async () => {
+  const { userId } = await createLearnerWith50Mistakes();
+
+  await recordEvents(server.database, userId, [MISTAKE], CONTEXT);
+
+  expect((await loadProgress(server.database, userId)).mistakes.ser_estar.count).toBe(51);
+});
+
+it("does not deadlock with a transaction that holds the user's lock", async () => {
+  const { userId } = await createLearnerWith50Mistakes();
+  const recordMistake = (transaction) => recordEvents(transaction, userId, [MISTAKE], CONTEXT);
+  let concurrentTransaction;
+
+  await server.database.transaction().execute(async (transaction) => {
+    await lockUser(transaction, userId);
+    concurrentTransaction = server.database.transaction().execute(recordMistake);
+    await waitUntil(async () => expect(await countBlockedQueries()).toBe(1));
+    await recordMistake(transaction);
+  });
+  await concurrentTransaction;
+
+  expect((await loadProgress(server.database, userId)).mistakes.ser_estar.count).toBe(52);
+});
