@@ -115,6 +115,16 @@ it('ends the previous game when a new one opens', async () => {
   await expectView(socket, { phase: 'finished' });
 });
 
+it('keeps the open game when the request that created an earlier one is repeated', async () => {
+  const { teacher, classId, key } = await startGame();
+  const id = randomUUID();
+  await teacher.createGame({ classId, id, ...GAME });
+
+  await teacher.createGame({ ...key, ...GAME });
+
+  expect((await teacher.getClass(key)).game).toMatchObject({ id });
+});
+
 it('gives a correct answer 500 to 1,000 points, and never fewer for being earlier', () => {
   const property = fc.property(
     fc.nat(200_000),

@@ -12,6 +12,10 @@ export function findOpenGame(database: Database, classId: string): Promise<{ id:
     .executeTakeFirst();
 }
 
+export async function isGameStored(database: Database, id: string): Promise<boolean> {
+  return (await database.selectFrom('classGames').select('id').where('id', '=', id).execute()).length > 0;
+}
+
 export async function getGame(
   database: Database,
   { classId, id }: ClassItemKey,
@@ -33,6 +37,7 @@ export async function finishGames(database: Database, filter: ClassKey | ClassIt
     .updateTable('classGames')
     .set({ phase: 'finished', deadline: null })
     .where((where) => where.and(filter))
+    .where('phase', '<>', 'finished')
     .execute();
 }
 

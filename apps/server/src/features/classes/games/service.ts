@@ -5,15 +5,16 @@ import { addClassItem } from '../content';
 import { publishClassEvent } from '../events';
 import { lockClass } from '../queries';
 import { requireAnsweredQuestion } from '../quizzes/questions';
-import { findOpenGame, finishGames, getGame, insertGameAnswer, insertPlayer, updateGameStep } from './queries';
+import { finishGames, getGame, insertGameAnswer, insertPlayer, isGameStored, updateGameStep } from './queries';
 import { computePoints, getNextStep, getRemainingMs } from './rules';
 
 export function createGame(database: Database, game: ParsedInput<typeof endpoints.createGame>): Promise<void> {
   const { classId } = game;
   return database.transaction().execute(async (transaction) => {
     await lockClass(transaction, classId);
-    const openGame = await findOpenGame(transaction, classId);
-    if (openGame && openGame.id !== game.id) await finishGames(transaction, { classId, id: openGame.id });
+    if (await isGameStored(transaction, game.id)) return;
+
+    await finishGames(transaction, { classId });
     await addClassItem(transaction, 'game', { ...game, questions: JSON.stringify(game.questions) });
   });
 }

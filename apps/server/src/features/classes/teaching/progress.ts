@@ -1,6 +1,6 @@
 import { PATTERN_TITLES } from '@coach/content';
 import type { ClassProgress, Student } from '@coach/contract';
-import { computeScore, computeStreak, getLocalDate, getProfile, listActiveMistakes } from '@coach/domain';
+import { addLocalDays, computeScore, computeStreak, getLocalDate, getProfile, listActiveMistakes } from '@coach/domain';
 import { EMPTY_PROGRESS, MISTAKE_PATTERNS, type LocalDate, type Progress } from '@coach/domain';
 import type { Dependencies } from '../../../dependencies';
 import { loadProgressByUserId } from '../../progress/service';
@@ -10,8 +10,10 @@ type StudentProgress = ClassProgress['students'][number];
 
 /** Gives counts only: the example sentences of a mistake can come from a private chat. */
 function summarizeProgress(student: Student, progress: Progress, serverDate: LocalDate): StudentProgress {
-  const lastActiveDate = Object.keys(progress.activityLog).sort().at(-1) ?? null;
-  // East of UTC, the student's date can be ahead of the server's.
+  // East of UTC, the student's date can be one day ahead of serverDate. A later date is from an incorrect clock.
+  const maxDate = addLocalDays(serverDate, 1);
+  const activeDates = Object.keys(progress.activityLog).filter((date) => date <= maxDate);
+  const lastActiveDate = activeDates.sort().at(-1) ?? null;
   const today = lastActiveDate && lastActiveDate > serverDate ? lastActiveDate : serverDate;
   const mistakes = listActiveMistakes(progress.mistakes);
   return {
