@@ -26,7 +26,11 @@ import { createRouter } from './http/router';
 import { serveStudio } from './http/studio';
 
 const MAX_BODY_BYTES = 2 * 1024 * 1024;
-const MAX_SOCKET_FRAME_BYTES = 32 * 1024;
+const SOCKET_OPTIONS = {
+  maxPayload: 32 * 1024,
+  // A live session is saved when its socket closes. The default of 30 s exceeds a container's shutdown grace period.
+  closeTimeout: 5000,
+};
 
 export async function buildServer(dependencies: Dependencies): Promise<FastifyInstance> {
   const server = fastify({
@@ -37,7 +41,7 @@ export async function buildServer(dependencies: Dependencies): Promise<FastifyIn
   });
   server.setErrorHandler(sendError);
   server.setNotFoundHandler((request, reply) => sendError(new ApiError('not_found'), request, reply));
-  await server.register(websocket, { options: { maxPayload: MAX_SOCKET_FRAME_BYTES } });
+  await server.register(websocket, { options: SOCKET_OPTIONS });
   addOperationRoutes(server, dependencies);
 
   const router = createRouter(server, dependencies);

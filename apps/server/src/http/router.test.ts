@@ -35,3 +35,11 @@ it('requires a token everywhere but at sign-in', async () => {
     'verifySignInCode',
   ]);
 });
+
+it('logs no query string', async () => {
+  const server = await createTestServer();
+
+  await (await signIn(server)).getSpeech({ text: 'Tengo un secreto' });
+
+  expect(server.logLines.join()).not.toContain('secreto');
+});

@@ -15,6 +15,7 @@ import { authenticateToken, type Caller } from '../features/session/tokens';
 import { reportError } from './errors';
 import { parseRequestValue } from './parseRequestValue';
 import { addSocketRoute, type SocketHandler } from './sockets';
+import { createTaskTracker } from './taskTracker';
 
 type Handler<E extends Endpoint, Result> = (input: ParsedInput<E>, caller: Caller) => Result;
 
@@ -47,6 +48,7 @@ async function writeChunks(output: Readable, chunks: AsyncIterable<unknown>, log
 }
 
 export function createRouter(server: FastifyInstance, dependencies: Dependencies): Router {
+  const trackTask = createTaskTracker(server);
   server.decorateRequest('caller', null);
 
   function addAuthenticatedRoute<E extends Endpoint>(
@@ -84,7 +86,7 @@ export function createRouter(server: FastifyInstance, dependencies: Dependencies
         const { value: firstChunk } = await chunks.next();
         const output = new Readable({ read: () => undefined });
         output.push(`${JSON.stringify(firstChunk)}\n`);
-        void writeChunks(output, chunks, reply.log);
+        trackTask(writeChunks(output, chunks, reply.log));
         return reply.type('application/x-ndjson').header('X-Accel-Buffering', 'no').send(output);
       });
     },

@@ -7,6 +7,7 @@ import type { Dependencies } from '../dependencies';
 import { authenticateToken, type Caller } from '../features/session/tokens';
 import { reportError } from './errors';
 import { parseRequestValue } from './parseRequestValue';
+import { createTaskTracker } from './taskTracker';
 
 const HEARTBEAT_INTERVAL_MS = 20_000;
 const MAX_QUEUED_FRAME_COUNT = 500;
@@ -31,14 +32,14 @@ export type SocketHandler<E extends SocketEndpoint> = (
   connection: ServerConnection<ServerMessage<E>>,
 ) => Promise<ServerSocketListeners<ClientMessage<E>>>;
 
-/** Ends a socket whose peer has vanished without closing it, and calls onBeat while it is alive. */
-function startHeartbeat(socket: WebSocket, onBeat: () => void): void {
+/** Ends a socket whose peer stops answering pings, and calls onHeartbeat at each ping. */
+function startHeartbeat(socket: WebSocket, onHeartbeat: () => void): void {
   let hasPong = true;
   const timer = setInterval(() => {
     if (!hasPong) return socket.terminate();
     hasPong = false;
     socket.ping();
-    onBeat();
+    onHeartbeat();
   }, HEARTBEAT_INTERVAL_MS);
   socket.on('pong', () => (hasPong = true));
   socket.on('close', () => clearInterval(timer));
@@ -51,8 +52,7 @@ export function addSocketRoute<E extends SocketEndpoint>(
   handler: SocketHandler<E>,
 ): void {
   const messageSchema = v.pipe(v.string(), v.parseJson(), endpoint.clientMessage);
-  const pendingClosures = new Set<Promise<unknown>>();
-  server.addHook('onClose', () => Promise.all(pendingClosures));
+  const trackTask = createTaskTracker(server);
 
   server.get(endpoint.path, { websocket: true }, (socket, request) => {
     const token = request.headers['sec-websocket-protocol']?.split(',')[1]?.trim() ?? '';
@@ -98,10 +98,8 @@ export function addSocketRoute<E extends SocketEndpoint>(
       });
     });
 
-    const closure = new Promise((resolve) => socket.once('close', resolve))
-      .then((code) => enqueueTask(() => listeners.onClose?.(code === NORMAL_CLOSE_CODE && !hasFailed)))
-      .finally(() => pendingClosures.delete(closure));
-    pendingClosures.add(closure);
+    const closure = new Promise((resolve) => socket.once('close', resolve));
+    trackTask(closure.then((code) => enqueueTask(() => listeners.onClose?.(code === NORMAL_CLOSE_CODE && !hasFailed))));
 
     // Signing out or deleting the account also ends its sockets.
     startHeartbeat(socket, () => void authenticateToken(dependencies, token).catch(connection.fail));

@@ -1,8 +1,10 @@
+import { EventEmitter, once } from 'node:events';
 import { expect, it } from 'vitest';
-import { countOutcomes, createChatMessage, signIn } from '../../../test/client';
+import { countOutcomes, createChatMessage, createClient, signIn } from '../../../test/client';
 import { createTestServer } from '../../../test/createTestServer';
 import { createFailingModel } from '../../../test/fakes';
 import { insertCharge, insertSubscription } from '../../../test/fixtures';
+import { startServerOnDatabase } from '../../../test/startTestServer';
 
 const getUsedInteractions = async (client) => (await client.getEntitlements()).quotas.interactions.used;
 
@@ -61,6 +63,28 @@ it('does not charge when the model fails', async () => {
 
   expect(chunks.at(-1).error.code).toBe('coach_unavailable');
   expect(await getUsedInteractions(client)).toBe(0);
+});
+
+it('stores a reply that the model finishes after the client has left and shutdown has begun', async () => {
+  const server = await createTestServer();
+  const client = await signIn(server);
+  const modelEvents = new EventEmitter();
+  const aiModel = {
+    async *streamText() {
+      modelEvents.emit('request');
+      await disconnection;
+      yield 'Hola.';
+    },
+  };
+  const replica = await startServerOnDatabase(server.databaseUrl, { aiModel });
+  const disconnection = createClient(replica, client.token)
+    .sendChatMessage(createChatMessage('Hola'))
+    .catch(() => undefined);
+  await once(modelEvents, 'request');
+
+  await replica.stop();
+
+  expect((await client.listChatExchanges()).exchanges).toMatchObject([{ reply: 'Hola.' }]);
 });
 
 it('pages the history without repeating an exchange', async () => {
