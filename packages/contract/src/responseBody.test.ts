@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { readBytes } from './responseBody';
+import { readBytes, readJsonLines } from './responseBody';
 
 it('rejects a body that is shorter than its Content-Length', async () => {
   const response = new Response('abc', { headers: { 'content-length': '10' } });
@@ -13,3 +13,9 @@ it.each([{}, { 'content-length': '3' }, { 'content-length': '23', 'content-encod
     expect(await readBytes(new Response('abc', { headers }))).toHaveLength(3);
   },
 );
+
+it('rejects JSON lines that end inside a line', async () => {
+  const response = new Response('{"type":"delta"}\n{"type":"exch');
+
+  await expect(readJsonLines(response, () => undefined)).rejects.toThrow('The body ended inside a line');
+});

@@ -18,12 +18,13 @@ export async function readBytes(response: Response): Promise<Uint8Array> {
 }
 
 /** Calls onValue for each line as soon as it has arrived whole. */
-export function readJsonLines(response: Response, onValue: (value: unknown) => void): Promise<void> {
+export async function readJsonLines(response: Response, onValue: (value: unknown) => void): Promise<void> {
   const decoder = new TextDecoder();
   let partialLine = '';
-  return readChunks(response, (chunk) => {
+  await readChunks(response, (chunk) => {
     const lines = (partialLine + decoder.decode(chunk, { stream: true })).split('\n');
     partialLine = lines.pop() ?? '';
     for (const line of lines) onValue(JSON.parse(line));
   });
+  if (partialLine) throw new Error('The body ended inside a line');
 }

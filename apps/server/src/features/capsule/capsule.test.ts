@@ -20,5 +20,5 @@ it('joins the final segments', async () => {
 it('fails when the recognizer drops the stream', async () => {
   const transcriber = createTranscriber(({ onError }) => onError(new Error('Connection closed')));
 
-  await expect(transcribeRecording(transcriber, ONE_SECOND)).rejects.toThrow('Connection closed');
+  await expect(transcribeRecording(transcriber, ONE_SECOND)).rejects.toThrow('coach_unavailable');
 });

@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import { PCM_BYTES_PER_MS } from '@coach/contract';
+import { ApiError, PCM_BYTES_PER_MS } from '@coach/contract';
 import type { Transcriber } from '../../adapters/transcriber/transcriber';
 
 const CHUNK_MS = 500;
@@ -24,6 +24,6 @@ export async function transcribeRecording(transcriber: Transcriber, pcm: Buffer)
     await Promise.race([reply, setTimeout(CHUNK_MS)]);
   }
   await stream.finish();
-  if (streamError) throw streamError;
+  if (streamError) throw new ApiError('coach_unavailable', undefined, { cause: streamError });
   return segments.join(' ');
 }
