@@ -23,6 +23,10 @@ it('weights retention at 40% and skills at 30%', () => {
   );
 });
 
+it('weights the fluency of the latest live report at 30%', () => {
+  expect(getScore([createResult('live', 90), createResult('live', 60)])).toMatchObject({ fluency: 60, total: 180 });
+});
+
 it('takes retention from the last 30 days', () => {
   expect(getScore([createGrade('2027-02-28', 'again'), createGrade('2027-03-01', 'good')]).retention).toBe(100);
 });
