@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 
 /** A local server that answers each request with the next responder, and repeats the last one. */
 export async function startHttpStub(...responders) {
@@ -13,6 +13,18 @@ export async function startHttpStub(...responders) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => server.close().closeAllConnections());
   return { url: `http://127.0.0.1:${server.address().port}`, requests };
+}
+
+/** Makes the next AbortSignal.timeout start when respond has run, so that a slow machine cannot abort the request. */
+export function timeOutAfterResponse(respond) {
+  const controller = new AbortController();
+  const spy = vi.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(controller.signal);
+  onTestFinished(() => spy.mockRestore());
+
+  return (response) => {
+    respond(response);
+    setTimeout(() => controller.abort(), 100);
+  };
 }
 
 const JSON_HEADERS = { 'content-type': 'application/json' };

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { expect, it } from 'vitest';
-import { startHttpStub } from '../../../test/httpStub';
+import { respondWithJson, startHttpStub, timeOutAfterResponse } from '../../../test/httpStub';
 import { generateJson, generateText } from './aiModel';
 import { createOpenAiCompatibleModel } from './openAiCompatible';
 
@@ -25,7 +25,7 @@ const respondWithText =
 
 async function createModel(...responders) {
   const { url, requests } = await startHttpStub(...responders);
-  return { requests, model: createOpenAiCompatibleModel({ url: `${url}/v1`, modelName: 'small', timeoutMs: 1000 }) };
+  return { requests, model: createOpenAiCompatibleModel({ url: `${url}/v1`, modelName: 'small' }) };
 }
 
 it('sends the instructions and facts as the system prompt', async () => {
@@ -49,11 +49,17 @@ it('accepts a reply that reached the token limit', async () => {
 it.each([
   ['status 429', (response) => response.writeHead(429).end()],
   ['status 500', (response) => response.writeHead(500).end()],
-  ['a stalled stream', (response) => writeChunk(response, '')],
   ['invalid JSON', (response) => writeChunk(response, '').end('data: {"choices\n\n')],
   ['an empty reply', respondWithText(' ')],
 ])('retries after %s', async (_, respondWithFailure) => {
   const { model } = await createModel(respondWithFailure, respondWithText('Hola'));
+
+  expect(await generateText(model, request)).toBe('Hola');
+});
+
+it('retries after a stalled stream', async () => {
+  const respondAndStall = timeOutAfterResponse((response) => writeChunk(response, ''));
+  const { model } = await createModel(respondAndStall, respondWithText('Hola'));
 
   expect(await generateText(model, request)).toBe('Hola');
 });
@@ -63,6 +69,14 @@ it('fails after one retry', async () => {
 
   await expect(generateText(model, request)).rejects.toThrow('coach_unavailable');
   expect(requests).toHaveLength(2);
+});
+
+it('leaves an error body, which can quote the prompt, out of the error', async () => {
+  const { model } = await createModel(respondWithJson({ error: { message: 'Cannot parse "Hola"' } }, 400));
+
+  await expect(generateText(model, request)).rejects.toMatchObject({
+    cause: { message: 'The model request failed with BadRequestError, status 400' },
+  });
 });
 
 it('fails without a retry when a stream is cut after its first text', async () => {

@@ -38,6 +38,15 @@ function toApiMessage({ role, content, jpeg }: ModelMessage): OpenAI.ChatComplet
   };
 }
 
+/** An error body can quote the prompt, and a parse error the reply. Neither may reach the log. */
+function redactError(error: unknown): unknown {
+  if (error instanceof SyntaxError) return new Error('The model server sent invalid JSON');
+  if (error instanceof OpenAI.APIError && !(error instanceof OpenAI.APIConnectionError)) {
+    return new Error(`The model request failed with ${error.constructor.name}, status ${error.status}`);
+  }
+  return error;
+}
+
 export function createOpenAiCompatibleModel(options: OpenAiCompatibleOptions): AIModel {
   // The client requires a key, which Ollama and llama-server ignore unless they are started with one.
   const { url, modelName, apiKey = 'unused', timeoutMs = 20_000 } = options;
@@ -90,10 +99,10 @@ export function createOpenAiCompatibleModel(options: OpenAiCompatibleOptions): A
             yield text;
           }
           return;
-        } catch (cause) {
+        } catch (error) {
           // A retry after the first chunk would repeat text that the learner has already seen.
           if (hasYielded || request.signal?.aborted || attemptNumber === MAX_ATTEMPT_COUNT) {
-            throw new ApiError('coach_unavailable', undefined, { cause });
+            throw new ApiError('coach_unavailable', undefined, { cause: redactError(error) });
           }
         }
       }

@@ -1,5 +1,5 @@
 import { expect, it, vi } from 'vitest';
-import { FAILING_RESPONDERS, respondWithJson, startHttpStub } from '../../../test/httpStub';
+import { FAILING_RESPONDERS, respondWithJson, startHttpStub, timeOutAfterResponse } from '../../../test/httpStub';
 import { createLogger } from '../../logger';
 import { createExpoNotifier } from './expo';
 
@@ -52,9 +52,9 @@ it('returns the tokens of devices that are not registered', async () => {
 });
 
 it.each(FAILING_RESPONDERS)('drops the messages without a retry on %s', async (_, respond) => {
-  const { url, requests } = await startHttpStub(respond);
+  const { url, requests } = await startHttpStub(timeOutAfterResponse(respond));
 
-  await createExpoNotifier({ url, logger, timeoutMs: 1000 }).sendMessages(createMessages(1));
+  await createExpoNotifier({ url, logger }).sendMessages(createMessages(1));
 
   expect(requests).toHaveLength(1);
 });

@@ -5,6 +5,7 @@ import type { Notifier, PushMessage } from './notifier';
 import { createThrottle } from './throttle';
 
 const BATCH_SIZE = 100;
+const TIMEOUT_MS = 10_000;
 /** As in Expo's own server SDK. */
 const MAX_CONNECTION_COUNT = 6;
 /** Expo refuses more than 600 a second for a project, and a refused message is not retried. */
@@ -24,14 +25,13 @@ interface ExpoNotifierOptions {
   url: string;
   accessToken?: string;
   logger: Logger;
-  timeoutMs?: number;
 }
 
 function toExpoMessage({ token, title, body, href }: PushMessage): object {
   return { ...DELIVERY_OPTIONS, to: token, title, body: [...body].slice(0, MAX_BODY_LENGTH).join(''), data: { href } };
 }
 
-export function createExpoNotifier({ url, accessToken, logger, timeoutMs = 10_000 }: ExpoNotifierOptions): Notifier {
+export function createExpoNotifier({ url, accessToken, logger }: ExpoNotifierOptions): Notifier {
   const waitForCapacity = createThrottle(MAX_MESSAGES_PER_SECOND);
 
   async function sendBatch(messages: PushMessage[]): Promise<string[]> {
@@ -42,7 +42,7 @@ export function createExpoNotifier({ url, accessToken, logger, timeoutMs = 10_00
         headers: accessToken ? { authorization: `Bearer ${accessToken}` } : {},
         body: messages.map(toExpoMessage),
         retry: 0,
-        signal: AbortSignal.timeout(timeoutMs),
+        signal: AbortSignal.timeout(TIMEOUT_MS),
       });
       const errorCodes = v.parse(responseSchema, response).data.map(({ details }) => details?.error);
       const errorCode = errorCodes.find((code) => code && code !== 'DeviceNotRegistered');

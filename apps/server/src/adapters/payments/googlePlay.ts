@@ -69,17 +69,24 @@ function buildPurchaseUrl({ packageName }: GooglePlayOptions, collection: string
   return `${API_URL}/${packageName}/purchases/${collection}/tokens/${encodeURIComponent(token)}`;
 }
 
+/** A network error names the URL, whose purchase token must not reach the log. */
+function throwRedactedError({ message }: Error): never {
+  throw new Error(message.replace(/\/tokens\/\S+/g, '/tokens/REDACTED'));
+}
+
 async function fetchResource(options: GooglePlayOptions, collection: string, token: string): Promise<unknown> {
-  const { status, data } = await options.authClient.request({
-    url: buildPurchaseUrl(options, collection, token),
-    validateStatus: (status) => status === 200 || UNKNOWN_TOKEN_STATUSES.includes(status),
-  });
+  const { status, data } = await options.authClient
+    .request({
+      url: buildPurchaseUrl(options, collection, token),
+      validateStatus: (status) => status === 200 || UNKNOWN_TOKEN_STATUSES.includes(status),
+    })
+    .catch(throwRedactedError);
   if (status !== 200) throw new ApiError('payment_declined', 'Google Play does not know this purchase.');
   return data;
 }
 
 async function postAction({ authClient }: GooglePlayOptions, url: string): Promise<void> {
-  await authClient.request({ method: 'POST', url });
+  await authClient.request({ method: 'POST', url }).catch(throwRedactedError);
 }
 
 async function fetchConsumable(options: GooglePlayOptions, token: string): Promise<VerifiedPurchase> {
