@@ -3,6 +3,7 @@ import websocket from '@fastify/websocket';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Dependencies } from './dependencies';
 import { addAccountRoutes } from './features/account/routes';
+import { addAdRoutes } from './features/ads/routes';
 import { addCapsuleRoutes } from './features/capsule/routes';
 import { addChatRoutes } from './features/chat/routes';
 import { addClassRoutes } from './features/classes/routes';
@@ -46,6 +47,7 @@ export async function buildServer(dependencies: Dependencies): Promise<FastifyIn
 
   const router = createRouter(server, dependencies);
   addAccountRoutes(router, dependencies);
+  addAdRoutes(router, dependencies);
   addCapsuleRoutes(router, dependencies);
   addChatRoutes(router, dependencies);
   addClassRoutes(router, dependencies);

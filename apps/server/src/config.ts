@@ -69,7 +69,7 @@ const googlePlaySchema = v.object(
 
 export const optionalConfigSchema = v.object(optionalEntries);
 
-export type Config = v.InferOutput<typeof configSchema>;
+type Config = v.InferOutput<typeof configSchema>;
 export type OptionalConfig = v.InferOutput<typeof optionalConfigSchema>;
 export type AppStoreConfig = v.InferOutput<typeof appStoreSchema>;
 export type GooglePlayConfig = v.InferOutput<typeof googlePlaySchema>;

@@ -6,7 +6,7 @@ import { countSchema, emptySchema } from './fields';
 /** A null limit is unlimited. */
 const quotaSchema = v.object({ used: countSchema, limit: v.nullable(countSchema), resetDate: localDateSchema });
 
-export const entitlementsSchema = v.object({
+const entitlementsSchema = v.object({
   plan: v.picklist(PLANS),
   schoolMode: v.boolean(),
   extraLiveSeconds: countSchema,

@@ -22,7 +22,7 @@ const turnSchema = v.object({
   ),
 });
 
-export const fluencySchema = v.object({
+const fluencySchema = v.object({
   score: countSchema,
   wordsPerMinute: countSchema,
   pauseCount: countSchema,

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { ApiError, errorBodySchema, NetworkError } from './errors';
 
 /** A client offers this subprotocol and then its token, since a browser can set no other header on a WebSocket. */
-export const SOCKET_PROTOCOL = 'coach.v1';
+const SOCKET_PROTOCOL = 'coach.v1';
 export const NORMAL_CLOSE_CODE = 1000;
 
 /** Text frames are JSON messages. A failure is a last message with an error body. */

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type { Endpoints } from './endpoint';
 import { createTextSchema } from './fields';
 
-export const MAX_SPEECH_TEXT_LENGTH = 2000;
+const MAX_SPEECH_TEXT_LENGTH = 2000;
 
 export const speechEndpoints = {
   getSpeech: {

@@ -21,7 +21,7 @@ const BADGE_TARGETS = {
 };
 
 export type BadgeMetric = keyof typeof BADGE_TARGETS;
-export type BadgeMetrics = Record<BadgeMetric, number>;
+type BadgeMetrics = Record<BadgeMetric, number>;
 
 export interface Badge {
   id: string;

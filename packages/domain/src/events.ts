@@ -95,7 +95,7 @@ export type EventDraft = {
   [Type in LearnerEvent['type']]: Omit<EventOfType<Type>, keyof EventStamp>;
 }[LearnerEvent['type']];
 
-export interface StampContext {
+interface StampContext {
   now: Date;
   localDate: string;
   latestEventTime: number;

@@ -35,7 +35,7 @@ export interface AnswerFeatures {
   usesAskedTimeFrame: boolean;
 }
 
-export interface ExamFeatures {
+interface ExamFeatures {
   examLevel: ExamLevel;
   answers: AnswerFeatures[];
   /** Of all answers together. */

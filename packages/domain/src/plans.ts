@@ -11,7 +11,7 @@ export const QUOTA_KINDS = ['interactions', 'liveSeconds', 'images', 'skillTasks
 export type QuotaKind = (typeof QUOTA_KINDS)[number];
 
 /** skillTasks is per week and the rest are per month. null is unlimited. */
-export type Allowance = Record<QuotaKind, number | null>;
+type Allowance = Record<QuotaKind, number | null>;
 
 export const PLAN_ALLOWANCES: Record<Plan, Allowance> = {
   free: { interactions: 30, liveSeconds: 180, images: 3, skillTasks: 3 },

@@ -3,7 +3,7 @@ export const PREMIUM_PRODUCT_ID = 'premium_monthly';
 /** The live seconds that each consumable product adds. */
 export const MINUTE_PACK_SECONDS = { live_minutes_10: 600, live_minutes_30: 1800 } as const;
 
-export type MinutePackId = keyof typeof MINUTE_PACK_SECONDS;
+type MinutePackId = keyof typeof MINUTE_PACK_SECONDS;
 
 export const MINUTE_PACK_IDS = Object.keys(MINUTE_PACK_SECONDS) as MinutePackId[];
 
@@ -14,7 +14,7 @@ export type ProductId = (typeof PRODUCT_IDS)[number];
 
 export const PURCHASE_KINDS = ['subscription', 'consumable'] as const;
 
-export type PurchaseKind = (typeof PURCHASE_KINDS)[number];
+type PurchaseKind = (typeof PURCHASE_KINDS)[number];
 
 export function getPurchaseKind(productId: string): PurchaseKind {
   return productId === PREMIUM_PRODUCT_ID ? 'subscription' : 'consumable';

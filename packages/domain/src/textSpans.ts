@@ -4,7 +4,7 @@ export interface TextSpan {
   end: number;
 }
 
-export interface TextSegment<Span> {
+interface TextSegment<Span> {
   text: string;
   span?: Span;
 }

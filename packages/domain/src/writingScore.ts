@@ -36,7 +36,7 @@ export function computeAccuracy({ originalWordCount }: TextFeatures, errorCount:
 }
 
 /** Original words, capped so that a list with no verbs or a few words in changing order stays short. */
-export function countEffectiveWords({ originalWordCount, finiteVerbCount, lemmaCount }: TextFeatures): number {
+function countEffectiveWords({ originalWordCount, finiteVerbCount, lemmaCount }: TextFeatures): number {
   return Math.min(originalWordCount, finiteVerbCount * MAX_WORDS_PER_VERB, lemmaCount * MAX_WORDS_PER_LEMMA);
 }
 

@@ -1,4 +1,5 @@
 import type {
+  Ad,
   ChatExchange,
   CoachAnswer,
   Correction,
@@ -109,6 +110,12 @@ export interface Tables extends ClassTables {
     /** The length of the transcript when report was made. */
     reportedTurnCount: Generated<number>;
     createdAt: Date;
+  };
+  ads: {
+    id: Generated<number>;
+    title: JSONColumnType<Ad['title']>;
+    body: JSONColumnType<Ad['body']>;
+    url: string | null;
   };
   coachAnswers: { userId: string; id: string; answer: JSONColumnType<CoachAnswer> };
   images: { userId: string; id: string; jpeg: Buffer; createdAt: Generated<Date> };

@@ -19,7 +19,7 @@ export interface ServerConnection<Message> extends SocketConnection<Message> {
 }
 
 /** These are called one at a time, in the order of the frames. One that throws fails the connection. */
-export interface ServerSocketListeners<Message> {
+interface ServerSocketListeners<Message> {
   onMessage?: (message: Message) => Promise<void> | void;
   onBinary?: (bytes: Buffer) => Promise<void> | void;
   /** isClean is false when the connection dropped or failed. */

@@ -2,7 +2,7 @@ import { Logger, parseCronItems, run, runOnce, type Runner, type RunnerOptions }
 import type { Dependencies } from '../dependencies';
 import { deleteExpiredDataJob } from '../features/cleanup/job';
 import { drawPictureJob } from '../features/images/pictures';
-import { failAbandonedSessionsJob } from '../features/live/service';
+import { failAbandonedSessionsJob } from '../features/live/job';
 import { refreshNewsJob } from '../features/news/job';
 import { renewSubscriptionsJob } from '../features/purchases/renewalJob';
 import { sendRemindersJob } from '../features/reminders/job';

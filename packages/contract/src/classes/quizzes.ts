@@ -24,7 +24,7 @@ export const questionPromptSchema = v.object({
   spanishPart: v.optional(v.picklist(['prompt', 'options', 'both']), 'both'),
 });
 
-export const classQuestionSchema = v.pipe(
+const classQuestionSchema = v.pipe(
   v.object({
     ...questionPromptSchema.entries,
     answerIndex: countSchema,

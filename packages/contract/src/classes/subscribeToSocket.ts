@@ -6,7 +6,7 @@ import type { ServerMessage, SocketEndpoint } from '../sockets';
 const FIRST_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 8000;
 
-export interface SubscriptionListeners<E extends SocketEndpoint> {
+interface SubscriptionListeners<E extends SocketEndpoint> {
   onMessage: (message: ServerMessage<E>) => void;
   /** After a NetworkError the socket reconnects. An ApiError is a refusal, and ends the subscription. */
   onDisconnect: (error: ApiError | NetworkError) => void;

@@ -1,7 +1,7 @@
 import type { Tense } from '../types';
 import { parseRow, type Row, type SimpleTense } from './endings';
 
-export type CompoundTense = Exclude<Tense, SimpleTense | 'imperativeNegative'>;
+type CompoundTense = Exclude<Tense, SimpleTense | 'imperativeNegative'>;
 
 /** The forms of haber that precede the participle in each compound tense. */
 export const AUXILIARIES: Record<CompoundTense, Row> = {

@@ -22,7 +22,7 @@ export const ROW_PERSONS = ['1s', '2s', '3s', '1p', '2p', '3p', 'vos'] as const 
 /** One cell for each of ROW_PERSONS. A cell lists alternatives, and is empty where the person has no form. */
 export type Row = string[][];
 
-export interface Endings {
+interface Endings {
   tenses: Record<SimpleTense, Row>;
   gerund: string;
   pastParticiple: string;

@@ -13,7 +13,7 @@ export type Irregularity =
   | { kind: 'misappliedStemChange'; pattern: 'verb.stem_change'; from: string; to: string }
   | { kind: 'irregularForm'; pattern: 'verb.irregular' };
 
-export interface MisderivedForm {
+interface MisderivedForm {
   candidate: Candidate;
   correctForm: string;
   irregularity: Irregularity;

@@ -10,7 +10,7 @@ export interface VerbPhrase {
   mainWord: string;
 }
 
-export interface PronounSplit {
+interface PronounSplit {
   verbWord: string;
   pronouns: string[];
 }

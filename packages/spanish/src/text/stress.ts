@@ -24,7 +24,7 @@ function findSyllableNuclei(word: string): number[] {
 }
 
 /** Returns the index of the stressed vowel of a lower-case word, or -1 when it has no vowel. */
-export function findStressIndex(word: string): number {
+function findStressIndex(word: string): number {
   const accentIndex = word.search(WRITTEN_ACCENT_PATTERN);
   if (accentIndex >= 0) return accentIndex;
 
@@ -38,7 +38,7 @@ export function hasFinalStress(word: string): boolean {
 }
 
 /** Spells word so that the vowel at stressIndex is stressed, with a written accent only where one is needed. */
-export function applyStress(word: string, stressIndex: number): string {
+function applyStress(word: string, stressIndex: number): string {
   const plainWord = word.replace(WRITTEN_ACCENT_PATTERN, (vowel) =>
     PLAIN_VOWELS.charAt(ACCENTED_VOWELS.indexOf(vowel)),
   );

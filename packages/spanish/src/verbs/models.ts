@@ -2,7 +2,7 @@ import type { SimpleTense } from '../conjugation/endings';
 import type { Tense } from '../types';
 
 /** Replaces the last occurrence of `from` in the stem. */
-export interface StemChange {
+interface StemChange {
   from: string;
   /** The replacement where the stem is stressed: duermo. */
   stressed: string;

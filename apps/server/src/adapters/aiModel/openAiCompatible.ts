@@ -5,7 +5,7 @@ import type { AIModel, ModelMessage, ModelRequest } from './aiModel';
 
 const MAX_ATTEMPT_COUNT = 2;
 
-export interface OpenAiCompatibleOptions {
+interface OpenAiCompatibleOptions {
   /** The base URL, such as http://localhost:11434/v1. */
   url: string;
   modelName: string;

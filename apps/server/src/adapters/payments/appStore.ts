@@ -21,12 +21,12 @@ const notificationSchema = v.object({ signedPayload: v.string() });
 type Transaction = v.InferOutput<typeof transactionSchema>;
 
 /** Production or the sandbox. */
-export interface AppStoreEnvironment {
+interface AppStoreEnvironment {
   client: AppStoreServerAPIClient;
   verifier: SignedDataVerifier;
 }
 
-export interface AppStoreCredentials {
+interface AppStoreCredentials {
   bundleId: string;
   appId: number;
   issuerId: string;

@@ -1,4 +1,4 @@
-export interface TranscriptListeners {
+interface TranscriptListeners {
   /** An interim text replaces the previous one. A final text closes a segment, and a turn can have several. */
   onTranscript: (text: string, isFinal: boolean) => void;
   onError: (error: Error) => void;

@@ -37,10 +37,9 @@ export function createVoskTranscriber({ url, timeoutMs = 5000 }: { url: string; 
       let socketError: Error | undefined;
       socket.on('error', (error) => (socketError = error));
       socket.on('open', () => queuedFrames.splice(0).forEach(sendFrame));
-      socket.on(
-        'close',
-        () => isEnding || onError(new Error('The recognizer connection closed', { cause: socketError })),
-      );
+      socket.on('close', () => {
+        if (!isEnding) onError(new Error('The recognizer connection closed', { cause: socketError }));
+      });
       socket.on('message', (data) => {
         const { success, output } = v.safeParse(resultSchema, data.toString());
         if (!success) return socket.terminate();

@@ -1,15 +1,8 @@
 import { endpoints } from '@coach/contract';
 import type { Dependencies } from '../../dependencies';
 import type { Router } from '../../http/router';
-import { getEntitlements } from '../quota/entitlements';
-import { DEFAULT_ADS } from './defaultAds';
-import { listStoredAds } from './queries';
+import { listAds } from './service';
 
-export function addAdRoutes(router: Router, { database, clock }: Dependencies): void {
-  router.addRoute(endpoints.listAds, async (_input, { userId }) => {
-    const { plan } = await getEntitlements(database, userId, clock.now());
-    if (plan !== 'free') return [];
-    const ads = await listStoredAds(database);
-    return ads.length > 0 ? ads : DEFAULT_ADS;
-  });
+export function addAdRoutes(router: Router, dependencies: Dependencies): void {
+  router.addRoute(endpoints.listAds, (_input, { userId }) => listAds(dependencies, userId));
 }

@@ -16,7 +16,7 @@ export type ClassEvent = ClassKey &
     | { type: 'contentChanged' | 'studentsChanged' | 'gameChanged' }
   );
 
-export interface ClassEventBus {
+interface ClassEventBus {
   /** Resolves to the function that unsubscribes. onInterruption is called when events may have been lost. */
   subscribe(classId: string, onEvent: (event: ClassEvent) => void, onInterruption: () => void): Promise<() => void>;
   close(): Promise<void>;

@@ -1,6 +1,5 @@
 import type { Dependencies } from '../../dependencies';
 import type { Router } from '../../http/router';
-import { addAdRoutes } from '../ads/routes';
 import { addBoardRoutes } from './board/routes';
 import { createClassRouter } from './classRouter';
 import { addGameRoutes } from './games/routes';
@@ -12,7 +11,6 @@ import { addTeachingRoutes } from './teaching/routes';
 
 export function addClassRoutes(router: Router, dependencies: Dependencies): void {
   const classRouter = createClassRouter(router, dependencies);
-  addAdRoutes(router, dependencies);
   addBoardRoutes(classRouter, dependencies);
   addGameRoutes(classRouter, dependencies);
   addHomeworkRoutes(classRouter, dependencies);

@@ -1,4 +1,4 @@
-import type { Ad, ClassItemKey, ClassQuestion, ClassResource, GamePhase, StoredWord } from '@coach/contract';
+import type { ClassItemKey, ClassQuestion, ClassResource, GamePhase, StoredWord } from '@coach/contract';
 import type { LocalDate } from '@coach/domain';
 import type { Generated, JSONColumnType } from 'kysely';
 
@@ -51,10 +51,4 @@ export interface ClassTables {
   /** joinIndex decides the team. */
   classGamePlayers: { gameId: string; userId: string; joinIndex: number };
   classGameAnswers: Answer & { gameId: string; points: number };
-  ads: {
-    id: Generated<number>;
-    title: JSONColumnType<Ad['title']>;
-    body: JSONColumnType<Ad['body']>;
-    url: string | null;
-  };
 }

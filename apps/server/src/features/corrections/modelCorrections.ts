@@ -64,10 +64,15 @@ async function validateSuggestion(
     return undefined;
 
   const correction = { ...span, fix, message, pattern };
-  const remaining = await findCorrections(dependencies, applyFixes(text, [correction]), { uiLang, mode: 'writing' });
+  const remainingCorrections = await findCorrections(dependencies, applyFixes(text, [correction]), {
+    uiLang,
+    mode: 'writing',
+  });
   const fixSpan = { start: span.start, end: span.start + fix.length };
   const passesChecker =
-    remaining && remaining.length <= corrections.length && !remaining.some((other) => hasOverlap(other, fixSpan));
+    remainingCorrections &&
+    remainingCorrections.length <= corrections.length &&
+    !remainingCorrections.some((other) => hasOverlap(other, fixSpan));
   return passesChecker ? correction : undefined;
 }
 

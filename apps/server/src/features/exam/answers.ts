@@ -18,7 +18,7 @@ import { findClarificationRequest } from './examiner';
 /** "voy a estudiar", "espero viajar" and the like. */
 const FUTURE_PHRASE_PATTERN =
   /\b((voy|vas|va|vamos|vais|van) a|pienso|pensamos|espero|esperamos|quiero|queremos|intencion de|pensado) \w*(ar|er|ir)(me|nos|se|l[aeo]s?)?\b/;
-/** One word of a topic can turn up by chance. */
+/** One word of a topic can occur by chance. */
 const MIN_TOPIC_KEYWORD_COUNT = 2;
 
 export interface Answer extends AnswerReport, AnswerFeatures {

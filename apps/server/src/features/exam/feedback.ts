@@ -33,9 +33,9 @@ export function collectEvidence(answers: Answer[]): Record<ExamCriterion, string
   const errors = turns.flatMap(({ text, corrections }) =>
     corrections.map(({ start, end, fix }) => `${text.slice(start, end)} → ${fix}`),
   );
-  const fullestAnswer = findMaximum(answers, (answer) => answer.newWordCount * Number(answer.isRelevant));
+  const longestRelevantAnswer = findMaximum(answers, (answer) => answer.newWordCount * Number(answer.isRelevant));
   return {
-    communication: quoteTurn(fullestAnswer?.turns[0]),
+    communication: quoteTurn(longestRelevantAnswer?.turns[0]),
     fluency: quoteTurn(
       findMaximum(
         turns.filter(({ timing }) => timing),

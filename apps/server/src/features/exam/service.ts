@@ -1,4 +1,4 @@
-import { findExamQuestion, findRolePlay, planMock, shuffleList, type ExamQuestion } from '@coach/content';
+import { findExamQuestion } from '@coach/content';
 import {
   ApiError,
   requireFound,
@@ -9,32 +9,19 @@ import {
   type ParsedInput,
 } from '@coach/contract';
 import type { EventDraft, ExamLevel } from '@coach/domain';
+import { lockUser } from '../../database/lockUser';
 import type { Dependencies } from '../../dependencies';
 import { buildMistakeDrafts, findCorrections } from '../corrections/service';
 import { closeSession, EXAM_SCENARIO_ID, findSession, insertSession } from '../live/queries';
 import { SESSIONS_PER_USER } from '../live/service';
 import { recordEvents } from '../progress/service';
-import { lockUser } from '../quota/queries';
 import { consumeRateLimit, type RateLimit } from '../rateLimit/service';
 import { analyzeAnswers, type Answer } from './answers';
-import { findAttempt, insertAttempt, listLastMockPrompts, updateReport } from './queries';
+import { planPrompts } from './planPrompts';
+import { findAttempt, insertAttempt, updateReport } from './queries';
 import { buildReport } from './report';
 
 const CHECKS_PER_USER: RateLimit = { name: 'answerChecksPerUser', maxCount: 300, windowMinutes: 60 };
-
-function createQuestionPrompt({ id, es }: ExamQuestion): ExamPrompt {
-  return { text: es, questionId: id };
-}
-
-function listRolePlayPrompts(rolePlayId: string | undefined): ExamPrompt[] {
-  const { turns, unseenQuestions } = requireFound(findRolePlay(rolePlayId));
-  return [
-    ...turns.map(({ examiner }, turnIndex) => ({ text: examiner, rolePlayId, turnIndex })),
-    ...shuffleList(unseenQuestions, Math.random)
-      .slice(0, 1)
-      .map((text) => ({ text, rolePlayId })),
-  ];
-}
 
 export async function createExamAttempt(
   dependencies: Dependencies,
@@ -42,17 +29,10 @@ export async function createExamAttempt(
   input: ParsedInput<typeof endpoints.createExamAttempt>,
 ): Promise<ExamPrompt[]> {
   const { database, clock } = dependencies;
-  const { id, mode, contentId, examLevel, localDate } = input;
+  const { id, contentId, localDate } = input;
   await consumeRateLimit(dependencies, SESSIONS_PER_USER, userId);
 
-  const prompts: ExamPrompt[] = [];
-  if (mode === 'mock') {
-    const previousIds = (await listLastMockPrompts(database, userId)).flatMap(({ questionId }) => questionId ?? []);
-    prompts.push(...planMock(examLevel, previousIds, Math.random).map(createQuestionPrompt));
-  }
-  if (mode === 'single') prompts.push(createQuestionPrompt(requireFound(findExamQuestion(contentId))));
-  else if (mode === 'rolePlay' || contentId) prompts.push(...listRolePlayPrompts(contentId));
-
+  const prompts = await planPrompts(database, userId, input);
   const createdAt = clock.now();
   return database.transaction().execute(async (transaction) => {
     await insertSession(transaction, userId, { id, scenarioId: EXAM_SCENARIO_ID, localDate }, createdAt);

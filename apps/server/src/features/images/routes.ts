@@ -1,6 +1,7 @@
 import { endpoints, requireFound } from '@coach/contract';
 import type { Dependencies } from '../../dependencies';
 import type { Router } from '../../http/router';
+import { formatJpegDataUrl } from './dataUrl';
 import { uploadPhoto } from './photos';
 import { getPictures, requestPicture } from './pictures';
 import { findImage } from './queries';
@@ -9,7 +10,7 @@ export function addImageRoutes(router: Router, dependencies: Dependencies): void
   router.addRoute(endpoints.uploadPhoto, ({ base64 }, { userId }) => uploadPhoto(dependencies, userId, base64));
   router.addRoute(endpoints.getImage, async ({ id }, { userId }) => {
     const jpeg = requireFound(await findImage(dependencies.database, userId, id));
-    return { dataUrl: `data:image/jpeg;base64,${jpeg.toString('base64')}` };
+    return { dataUrl: formatJpegDataUrl(jpeg) };
   });
   router.addRoute(endpoints.requestPicture, async (input, { userId }) => {
     await requestPicture(dependencies, userId, input);

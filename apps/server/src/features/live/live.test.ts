@@ -11,9 +11,9 @@ import { createFailingModel } from '../../../test/fakes';
 import { insertCharge, setExtraLiveSeconds } from '../../../test/fixtures';
 import { connectToSession } from '../../../test/liveClient';
 import { startServerOnDatabase } from '../../../test/startTestServer';
+import { failAbandonedSessionsJob } from './job';
 import { isUnfinished } from './pipeline/completeness';
 import { findSession } from './queries';
-import { failAbandonedSessionsJob } from './service';
 
 async function startSession(script, overrides = {}) {
   const server = await createTestServer({ transcriber: createScriptedTranscriber(script, Infinity), ...overrides });

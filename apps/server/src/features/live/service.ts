@@ -2,27 +2,18 @@ import { findScenario, getMeaningLang, listReachedGoalIndexes } from '@coach/con
 import { listLearnerTurns, requireFound, type endpoints, type LiveSession, type ParsedInput } from '@coach/contract';
 import type { EventDraft } from '@coach/domain';
 import { generateText } from '../../adapters/aiModel/aiModel';
+import { lockUser } from '../../database/lockUser';
 import type { Dependencies } from '../../dependencies';
-import type { Job } from '../../jobs/job';
 import { buildMistakeDrafts } from '../corrections/service';
 import { recordEvents } from '../progress/service';
 import { LANGUAGE_NAMES } from '../prompts/facts';
-import { lockUser } from '../quota/queries';
 import { consumeRateLimit, type RateLimit } from '../rateLimit/service';
 import { loadSafeModel } from '../safety/safeModel';
-import { IDLE_TIMEOUT_MS } from './pipeline/liveConnection';
-import { closeSession, failSessionsIdleSince, findSession, insertSession } from './queries';
+import { closeSession, findSession, insertSession } from './queries';
 import { checkTurns, measureFluency } from './turnAnalysis';
 
 export const SESSIONS_PER_USER: RateLimit = { name: 'liveSessionsPerUser', maxCount: 300, windowMinutes: 60 };
 const TRANSLATIONS_PER_USER: RateLimit = { name: 'translationsPerUser', maxCount: 100, windowMinutes: 60 };
-
-/** A server that was killed leaves its sessions live. */
-export const failAbandonedSessionsJob: Job = {
-  name: 'failAbandonedSessions',
-  schedule: '* * * * *',
-  run: ({ database, clock }) => failSessionsIdleSince(database, new Date(clock.now().getTime() - 2 * IDLE_TIMEOUT_MS)),
-};
 
 export async function createLiveSession(
   dependencies: Dependencies,

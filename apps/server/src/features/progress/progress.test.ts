@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { createEvent } from '../../../../../packages/domain/test/events';
 import { setUpSharedServer, waitUntil } from '../../../test/classes';
 import { createLearner } from '../../../test/fixtures';
-import { lockUser } from '../quota/queries';
+import { lockUser } from '../../database/lockUser';
 import { loadProgress, recordEvents } from './service';
 
 const MISTAKE = { type: 'mistakeMade', pattern: 'ser_estar', text: 'Soy bien.', correctedText: 'Estoy bien.' };

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { applyProgressEvents, DERIVED_STATE_VERSION, EMPTY_PROGRESS, stampEvents } from '@coach/domain';
 import type { EventDraft, LocalDate, Progress } from '@coach/domain';
+import { lockUser } from '../../database/lockUser';
 import type { Database } from '../../database/schema';
-import { lockUser } from '../quota/queries';
 import { appendEvents } from '../sync/queries';
 import { listProgressSources, upsertCheckpoint, type ProgressSource } from './queries';
 

@@ -3,7 +3,7 @@ import type { SubscriptionState } from '../../adapters/payments/paymentProvider'
 import type { Database, Tables } from '../../database/schema';
 
 export type PurchaseRow = Tables['purchases'];
-export type PurchaseKey = Pick<PurchaseRow, 'store' | 'id'>;
+type PurchaseKey = Pick<PurchaseRow, 'store' | 'id'>;
 
 /** The lock is advisory, so that it also covers a purchase that has no row yet. */
 export async function lockPurchase(

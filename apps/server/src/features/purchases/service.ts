@@ -2,10 +2,10 @@ import { ApiError, hasErrorCode, uuidSchema, type endpoints, type Output, type R
 import { MINUTE_PACK_IDS, MINUTE_PACK_SECONDS, PREMIUM_PRODUCT_ID } from '@coach/domain';
 import * as v from 'valibot';
 import type { StoreNotification, VerifiedPurchase } from '../../adapters/payments/paymentProvider';
+import { lockUser } from '../../database/lockUser';
 import type { Database } from '../../database/schema';
 import type { Dependencies } from '../../dependencies';
 import { withTimeout } from '../../withTimeout';
-import { lockUser } from '../quota/queries';
 import { consumeRateLimit, type RateLimit } from '../rateLimit/service';
 import {
   addExtraLiveSeconds,

@@ -13,10 +13,6 @@ function isEffectiveAt(now: Date): RawBuilder<boolean> {
   return sql`(reserved_until is null or reserved_until > ${now})`;
 }
 
-export async function lockUser(transaction: Database, userId: string): Promise<void> {
-  await transaction.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
-}
-
 interface PlanSources {
   createdAt: Date;
   extraLiveSeconds: number;

@@ -1,12 +1,12 @@
 import { ApiError, getRemainingQuota, type Entitlements } from '@coach/contract';
 import { addSeconds } from 'date-fns/addSeconds';
+import { lockUser } from '../../database/lockUser';
 import type { Database } from '../../database/schema';
 import type { Dependencies } from '../../dependencies';
 import { getEntitlements } from './entitlements';
 import {
   confirmReservation,
   hasEffectiveCharge,
-  lockUser,
   releaseReservation,
   upsertReservation,
   type ChargeKey,

@@ -49,7 +49,7 @@ export async function saveReminder(
   }
 }
 
-export interface ClaimedReminder {
+interface ClaimedReminder {
   userId: string;
   dueAt: Date;
   isDayDone: boolean;

@@ -235,7 +235,7 @@ export const NARRATION = anyOf(
 );
 
 /** Names a harm or advises against it. */
-export const WARNING = anyOf(
+const WARNING = anyOf(
   `${NOT_NEGATED}${anyOf(
     'danger(s|ous)?|risks?|risky|harmful|unhealthy|damages?|addict*|prevent*|protect*|awareness|victims?|symptoms?',
     'signs? of|disorders?|illness|treatment|bad (for|idea)|banned|quit|give up smoking|say no|refuse',

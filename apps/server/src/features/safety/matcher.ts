@@ -9,7 +9,7 @@ const MAX_SHORT_TEXT_LENGTH = 160;
  * - A space also matches a comma, because transcripts have no punctuation. "\\s" matches only a space.
  * - "ñ" also matches "n".
  */
-export type Concept = string;
+type Concept = string;
 
 /** The score at which a rule's signals match. */
 const MIN_SCORE = 5;
@@ -30,7 +30,7 @@ export interface Rule {
 }
 
 /** Returns the name of the first rule that sentences match. */
-export type RuleMatcher = (sentences: string[]) => string | undefined;
+type RuleMatcher = (sentences: string[]) => string | undefined;
 
 export function anyOf(...concepts: Concept[]): Concept {
   return `(${concepts.join('|')})`;

@@ -5,10 +5,12 @@ export async function* splitSentences(deltas: AsyncIterable<string>): AsyncGener
   let pendingText = '';
   for await (const delta of deltas) {
     pendingText += delta;
-    for (let match; (match = SENTENCE_END_PATTERN.exec(pendingText));) {
+    let match = SENTENCE_END_PATTERN.exec(pendingText);
+    while (match) {
       const endIndex = match.index + match[0].length;
       yield pendingText.slice(0, endIndex);
       pendingText = pendingText.slice(endIndex);
+      match = SENTENCE_END_PATTERN.exec(pendingText);
     }
   }
   if (pendingText) yield pendingText;

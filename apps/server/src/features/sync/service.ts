@@ -13,7 +13,10 @@ export async function syncEvents(
 ): Promise<Output<typeof endpoints.sync>> {
   const validEvents: LearnerEvent[] = [];
   const rejectedIndexes: number[] = [];
-  events.forEach((event, index) => (v.is(eventSchema, event) ? validEvents.push(event) : rejectedIndexes.push(index)));
+  for (const [index, event] of events.entries()) {
+    if (v.is(eventSchema, event)) validEvents.push(event);
+    else rejectedIndexes.push(index);
+  }
 
   const latestSequence = await appendEvents(database, userId, validEvents);
   const previousSequence = latestSequence - validEvents.length;

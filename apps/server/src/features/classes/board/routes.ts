@@ -1,5 +1,6 @@
 import { classSocket, endpoints, requireFound } from '@coach/contract';
 import type { Dependencies } from '../../../dependencies';
+import { formatJpegDataUrl } from '../../images/dataUrl';
 import type { ClassRouter } from '../classRouter';
 import { findPostImage } from './queries';
 import { createPost, watchClass } from './service';
@@ -8,7 +9,7 @@ export function addBoardRoutes(router: ClassRouter, dependencies: Dependencies):
   router.addClassCommand('author', endpoints.createPost, (input) => createPost(dependencies, input));
   router.addClassQuery('participant', endpoints.getPostImage, async (key) => {
     const jpeg = requireFound(await findPostImage(dependencies.database, key));
-    return { dataUrl: `data:image/jpeg;base64,${jpeg.toString('base64')}` };
+    return { dataUrl: formatJpegDataUrl(jpeg) };
   });
   router.addClassSocket(classSocket, (_input, participant) => watchClass(participant));
 }

@@ -21,7 +21,7 @@ export interface Player {
   userId: string;
   name: string;
   joinIndex: number;
-  /** Leaves out the question that is still open, whose points would give its answer away. */
+  /** Leaves out the question that is still open, whose points would reveal its answer. */
   points: number;
   /** The answer to the current question. */
   optionIndex: number | null;

@@ -3,7 +3,7 @@ import { sql, type NotNull } from 'kysely';
 import type { Database } from '../../../database/schema';
 
 /** finishedUserIds holds the current members who have a complete report. */
-export type HomeworkRow = Omit<Homework, 'title'> & { finishedUserIds: string[] };
+type HomeworkRow = Omit<Homework, 'title'> & { finishedUserIds: string[] };
 
 export function listHomeworkRows(database: Database, classId: string): Promise<HomeworkRow[]> {
   const finishedUserIds = sql<string[]>`array(

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../../database/schema';
 import type { MemberState } from '../tables';
 
-/** The lock makes learners who join together take the last places one at a time. */
+/** The lock serializes concurrent joins, so that they cannot exceed memberLimit. */
 export function lockClassByCode(
   transaction: Database,
   code: string,

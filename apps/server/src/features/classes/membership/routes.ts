@@ -1,11 +1,10 @@
 import { endpoints } from '@coach/contract';
 import type { Dependencies } from '../../../dependencies';
 import type { ClassRouter } from '../classRouter';
-import { updateMembership } from './queries';
-import { endMembership, findLearnerClass, joinClass } from './service';
+import { allowRejoin, findLearnerClass, joinClass, leaveClass, removeStudent } from './service';
 
 export function addMembershipRoutes(router: ClassRouter, dependencies: Dependencies): void {
-  const { database, clock } = dependencies;
+  const { database } = dependencies;
   router.addRoute(endpoints.getMyClass, async (_input, { userId }) => ({
     schoolClass: await findLearnerClass(database, userId),
   }));
@@ -14,14 +13,8 @@ export function addMembershipRoutes(router: ClassRouter, dependencies: Dependenc
     return {};
   });
   router.addClassCommand('student', endpoints.leaveClass, ({ classId }, userId) =>
-    database
-      .transaction()
-      .execute((transaction) => endMembership(transaction, { classId, userId }, 'left', clock.now())),
+    leaveClass(dependencies, { classId, userId }),
   );
-  router.addClassCommand('teacher', endpoints.removeStudent, (key) =>
-    database.transaction().execute((transaction) => endMembership(transaction, key, 'removed', clock.now())),
-  );
-  router.addClassCommand('teacher', endpoints.allowRejoin, async (key) => {
-    await updateMembership(database, key, 'removed', { state: 'left' });
-  });
+  router.addClassCommand('teacher', endpoints.removeStudent, (key) => removeStudent(dependencies, key));
+  router.addClassCommand('teacher', endpoints.allowRejoin, (key) => allowRejoin(dependencies, key));
 }

@@ -1,8 +1,8 @@
 import { ApiError, type endpoints, type LearnerClass, type ParsedInput, type StudentKey } from '@coach/contract';
+import { lockUser } from '../../../database/lockUser';
 import type { Database } from '../../../database/schema';
 import type { Dependencies } from '../../../dependencies';
 import { getEntitlements } from '../../quota/entitlements';
-import { lockUser } from '../../quota/queries';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../rateLimit/service';
 import { loadClassContent } from '../content';
 import { publishClassEvent } from '../events';
@@ -62,6 +62,18 @@ export async function endMembership(
   const resetTime = new Date(quotas.interactions.resetDate);
   await updateMembership(transaction, key, state, { state, countedUntil: resetTime });
   await upsertPlanExtension(transaction, key.userId, resetTime);
+}
+
+export function leaveClass({ database, clock }: Dependencies, key: StudentKey): Promise<void> {
+  return database.transaction().execute((transaction) => endMembership(transaction, key, 'left', clock.now()));
+}
+
+export function removeStudent({ database, clock }: Dependencies, key: StudentKey): Promise<void> {
+  return database.transaction().execute((transaction) => endMembership(transaction, key, 'removed', clock.now()));
+}
+
+export async function allowRejoin({ database }: Dependencies, key: StudentKey): Promise<void> {
+  await updateMembership(database, key, 'removed', { state: 'left' });
 }
 
 export async function findLearnerClass(database: Database, userId: string): Promise<LearnerClass | null> {

@@ -3,7 +3,7 @@ import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../../../database/schema';
 
 export type Quiz = Pick<Selectable<Tables['classQuizzes']>, 'title' | 'dueDate' | 'questions'>;
-export type QuizAnswer = Tables['classQuizAnswers'];
+type QuizAnswer = Tables['classQuizAnswers'];
 
 function selectQuizSummaries(
   database: Database,

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError, requireFound, type Entitlements, type LiveSession, type Turn } from '@coach/contract';
+import { lockUser } from '../../../database/lockUser';
 import type { Dependencies } from '../../../dependencies';
 import { getEntitlements } from '../../quota/entitlements';
-import { lockUser } from '../../quota/queries';
 import { addUsage, findSession, markSessionLive, updateOwnedSession } from '../queries';
 import { Meter, type Usage } from './meter';
 

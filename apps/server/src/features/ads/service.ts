@@ -1,0 +1,13 @@
+import type { Ad } from '@coach/contract';
+import type { Dependencies } from '../../dependencies';
+import { getEntitlements } from '../quota/entitlements';
+import { DEFAULT_ADS } from './defaultAds';
+import { listStoredAds } from './queries';
+
+export async function listAds({ database, clock }: Dependencies, userId: string): Promise<Ad[]> {
+  const { plan } = await getEntitlements(database, userId, clock.now());
+  if (plan !== 'free') return [];
+
+  const ads = await listStoredAds(database);
+  return ads.length > 0 ? ads : DEFAULT_ADS;
+}
