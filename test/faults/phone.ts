@@ -24,7 +24,8 @@ export function createPhone(api, userId: string) {
 
   let store = openStore();
   let clock = { now: () => new Date(), getTimeZone: () => 'Europe/Dublin' };
-  const [pendingMessages, pendingReceipts] = [[], []];
+  const pendingMessages = [];
+  const pendingReceipts = [];
   const acknowledged = { eventIds: [], exchangeIds: [], purchaseCount: 0 };
 
   async function sendPendingMessages() {

@@ -24,11 +24,14 @@ export function createScriptedTranscriber(script: string[] = DEFAULT_SCRIPT, lin
   return {
     openStream({ onTranscript }) {
       let line: string | undefined;
-      let [lineCount, soundMs, silenceMs] = [0, 0, 0];
+      let lineCount = 0;
+      let soundMs = 0;
+      let silenceMs = 0;
 
       function finalizeLine(): void {
         if (line !== undefined) onTranscript(line, true);
-        [line, soundMs] = [undefined, 0];
+        line = undefined;
+        soundMs = 0;
       }
 
       return {

@@ -56,7 +56,8 @@ export function createTestCardReceipt(accountId: string, productId: string, paid
 
 /** Connects as the app does. messages and binaries fill as frames arrive, and closure resolves to the error, if any. */
 export function openSocket({ url }, token: string, endpoint, input = {}) {
-  const [messages, binaries] = [[], []];
+  const messages = [];
+  const binaries = [];
   let connection;
   const closure = new Promise((onClose) => {
     const listeners = {

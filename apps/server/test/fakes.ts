@@ -47,14 +47,16 @@ export function createTestImage(width = 8, height = 8) {
 }
 
 export function createFakeImageGen() {
-  const prompts = [];
-  return { prompts, generateImage: (prompt: string) => (prompts.push(prompt), createTestImage().png().toBuffer()) };
+  return { generateImage: () => createTestImage().png().toBuffer() };
 }
 
 export function createFakeNotifier() {
   const sentMessages = [];
   return {
     sentMessages,
-    sendMessages: async (messages) => (messages.forEach((message) => sentMessages.push(message)), []),
+    async sendMessages(messages) {
+      sentMessages.push(...messages);
+      return [];
+    },
   };
 }

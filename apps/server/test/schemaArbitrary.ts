@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
 
-const AWKWARD_STRINGS = [
+const EDGE_CASE_STRINGS = [
   '',
   ' ',
   '\0',
@@ -15,7 +15,7 @@ const AWKWARD_STRINGS = [
   '=1+1',
   'x'.repeat(5000),
 ];
-const AWKWARD_NUMBERS = [0, 1, 2, 3, -1, 0.5, 2 ** 31, Number.MAX_SAFE_INTEGER];
+const EDGE_CASE_NUMBERS = [0, 1, 2, 3, -1, 0.5, 2 ** 31, Number.MAX_SAFE_INTEGER];
 const FORMATTED_STRINGS = [
   '0',
   '9007199254740991',
@@ -52,9 +52,9 @@ export function createSchemaArbitrary(schema, knownStrings: string[]): fc.Arbitr
     );
   switch (schema.type) {
     case 'string':
-      return pickAccepted(schema, [...AWKWARD_STRINGS, ...FORMATTED_STRINGS, ...knownStrings]);
+      return pickAccepted(schema, [...EDGE_CASE_STRINGS, ...FORMATTED_STRINGS, ...knownStrings]);
     case 'number':
-      return pickAccepted(schema, AWKWARD_NUMBERS);
+      return pickAccepted(schema, EDGE_CASE_NUMBERS);
     case 'boolean':
       return fc.boolean();
     case 'literal':

@@ -12,29 +12,32 @@ export function createEvent<Draft extends EventDraft>(localDate: string, draft: 
 const cardId = fc.constantFrom('perro', 'casa');
 const pattern = fc.constantFrom('ser_estar', 'accent');
 const contentId = fc.constantFrom('one', 'two');
-const plainRecord = (model) => fc.record(model, { noNullPrototype: true });
+const createRecordArbitrary = (model) => fc.record(model, { noNullPrototype: true });
 
 export const eventDraftArbitrary = fc.oneof(
-  plainRecord({ type: fc.constant('cardAdded'), cardId }),
-  plainRecord({ type: fc.constant('cardGraded'), cardId, grade: fc.constantFrom(...GRADES) }),
-  plainRecord({ type: fc.constant('profileUpdated'), changes: plainRecord({ level: fc.constantFrom(...LEVELS) }) }),
-  plainRecord({
+  createRecordArbitrary({ type: fc.constant('cardAdded'), cardId }),
+  createRecordArbitrary({ type: fc.constant('cardGraded'), cardId, grade: fc.constantFrom(...GRADES) }),
+  createRecordArbitrary({
+    type: fc.constant('profileUpdated'),
+    changes: createRecordArbitrary({ level: fc.constantFrom(...LEVELS) }),
+  }),
+  createRecordArbitrary({
     type: fc.constant('activityFinished'),
     kind: fc.constantFrom('lesson', 'skill', 'arcade'),
     contentId,
     score: fc.constantFrom(0, 40, 100),
   }),
-  plainRecord({ type: fc.constant('badgeEarned'), badgeId: fc.constantFrom('streak-3', 'lessons-1') }),
-  plainRecord({ type: fc.constant('snapshotTaken'), score: fc.nat(1000), knownWordCount: fc.nat() }),
-  plainRecord({
+  createRecordArbitrary({ type: fc.constant('badgeEarned'), badgeId: fc.constantFrom('streak-3', 'lessons-1') }),
+  createRecordArbitrary({ type: fc.constant('snapshotTaken'), score: fc.nat(1000), knownWordCount: fc.nat() }),
+  createRecordArbitrary({
     type: fc.constant('capsuleEntrySaved'),
     score: fc.nat(1000),
     knownWordCount: fc.nat(),
     text: fc.string(),
   }),
-  plainRecord({ type: fc.constant('lessonSkipped'), contentId }),
-  plainRecord({ type: fc.constant('mistakeMade'), pattern, text: fc.string(), correctedText: fc.string() }),
-  { weight: 2, arbitrary: plainRecord({ type: fc.constant('patternAnsweredCorrectly'), pattern }) },
+  createRecordArbitrary({ type: fc.constant('lessonSkipped'), contentId }),
+  createRecordArbitrary({ type: fc.constant('mistakeMade'), pattern, text: fc.string(), correctedText: fc.string() }),
+  { weight: 2, arbitrary: createRecordArbitrary({ type: fc.constant('patternAnsweredCorrectly'), pattern }) },
 ) as fc.Arbitrary<EventDraft>;
 
 // Times collide often, and dates are independent of times, as on phones with wrong clocks.

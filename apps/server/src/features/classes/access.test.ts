@@ -53,13 +53,13 @@ beforeAll(async () => {
     student,
     formerStudent,
     removedStudent,
-    stranger: await createLearner(server),
+    nonMember: await createLearner(server),
     otherStudent: otherClass.student,
     otherTeacher: otherClass.teacher,
   };
 });
 
-describe.each(['stranger', 'otherStudent', 'formerStudent', 'removedStudent', 'otherTeacher'])('%s', (callerName) => {
+describe.each(['nonMember', 'otherStudent', 'formerStudent', 'removedStudent', 'otherTeacher'])('%s', (callerName) => {
   it.each(CLASS_ROUTES)('is refused %s', async (name) => {
     await expect(callers[callerName][name](input)).rejects.toMatchObject({ code: 'forbidden' });
   });
@@ -85,7 +85,9 @@ it.each(STUDENT_ROUTES)('refuses %s to the teacher', async (name) => {
 });
 
 it.each(['listClasses', 'createClass'])('refuses %s to an account that is not a teacher', async (name) => {
-  await expect(callers.stranger[name]({ id: randomUUID(), name: 'Mine' })).rejects.toMatchObject({ code: 'forbidden' });
+  await expect(callers.nonMember[name]({ id: randomUUID(), name: 'Mine' })).rejects.toMatchObject({
+    code: 'forbidden',
+  });
 });
 
 describe("an item's id under the caller's own class", () => {

@@ -25,16 +25,15 @@ async function startMock(answer, { usedSeconds = 0, ...overrides } = {}) {
 
 const getReply = async ({ socket }) => (await socket.waitForTurns()).at(-1).text;
 
-it('plans twelve questions on different topics in all four time frames', async () => {
-  const { prompts } = await (
-    await signIn(await createTestServer())
-  ).createExamAttempt({ ...createMock(), examLevel: 'ordinary' });
-  const questions = prompts.map(({ questionId }) => findExamQuestion(questionId));
+it.each([
+  [12, 'topic'],
+  [4, 'timeFrame'],
+])('plans a mock with %i values of %s', async (expectedCount, field) => {
+  const client = await signIn(await createTestServer());
 
-  expect([
-    new Set(questions.map(({ topic }) => topic)).size,
-    new Set(questions.map(({ timeFrame }) => timeFrame)).size,
-  ]).toEqual([12, 4]);
+  const { prompts } = await client.createExamAttempt({ ...createMock(), examLevel: 'ordinary' });
+
+  expect(new Set(prompts.map(({ questionId }) => findExamQuestion(questionId)[field])).size).toBe(expectedCount);
 });
 
 it('repeats only the opener in the next mock', async () => {

@@ -79,7 +79,8 @@ it('names the time frame that was asked for and not used', async () => {
 it('orders three tips by the marks at stake', async () => {
   const marks = (await scoreMock(getPlainAnswer)).tips.map(({ marksAtStake }) => marksAtStake);
 
-  expect(marks).toEqual([0, 1, 2].map((index) => marks.toSorted((a, b) => b - a)[index]));
+  expect(marks).toHaveLength(3);
+  expect(marks).toEqual(marks.toSorted((a, b) => b - a));
 });
 
 it.each([

@@ -40,7 +40,7 @@ it("serves a post's image as a JPEG", async () => {
   expect((await student.getPostImage(key)).dataUrl).toMatch(/^data:image\/jpeg;base64,\/9j\//);
 });
 
-it('makes a subscriber reconnect and catch up after the LISTEN connection was lost', async () => {
+it('makes a subscriber reconnect and refetch after the LISTEN connection was lost', async () => {
   const { student, key } = await createClassWithStudent(server);
   const api = createApiClient({ apiUrl: server.url, fetch, WebSocket, token: student.token });
   const onMessage = vi.fn();
