@@ -4,6 +4,8 @@ export default defineConfig({
   test: {
     // Test files share modules, so each worker loads the grammar checker once.
     isolate: false,
+    // The default leaves one core unused, and these tests often wait for PostgreSQL.
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
     projects: [
