@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Touchable } from './Button';
 import { Text } from './Text';
-import { MARGIN_WIDTH, spacing, useColors } from './theme';
+import { MARGIN_WIDTH, MAX_BAR_FONT_SIZE, spacing, typography, useColors } from './theme';
 
 interface SegmentedControlProps<Value extends string> {
   values: readonly Value[];
@@ -29,7 +29,11 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onSelect(value)}
             style={[styles.tab, { borderColor: value === selectedValue ? colors.accent : 'transparent' }]}
           >
-            <Text variant="label" color={value === selectedValue ? 'accent' : 'muted'}>
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SIZE / typography.label.fontSize}
+              color={value === selectedValue ? 'accent' : 'muted'}
+            >
               {getLabel(value)}
             </Text>
           </Touchable>

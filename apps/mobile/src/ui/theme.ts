@@ -54,7 +54,7 @@ export function useHasLargeText(): boolean {
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
-/** The largest text in a header or a footer, which must leave most of a small phone to the page. */
+/** The largest text in a header, a footer or a row of tabs, which must leave most of a small phone to the page. */
 export const MAX_BAR_FONT_SIZE = 22;
 export const MARGIN_WIDTH = 52;
 export const CORNER_RADIUS = 6;

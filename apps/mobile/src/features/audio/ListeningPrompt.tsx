@@ -3,7 +3,7 @@ import { Inline } from '@/ui/Layout';
 import { SpanishText } from '@/ui/Text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PlayButtons } from './PlayButtons';
 import { useListeningPause } from './useListeningPause';
 
@@ -15,9 +15,11 @@ export function ListeningPrompt({ text }: { text: string }): ReactElement {
   return (
     <Inline gap="md">
       <PlayButtons source={text} playsOnMount isProminent />
-      <View>
+      <View style={styles.link}>
         <Button variant="link" label={t('audio.cannotListen')} onPress={pauseListening} />
       </View>
     </Inline>
   );
 }
+
+const styles = StyleSheet.create({ link: { maxWidth: '100%' } });

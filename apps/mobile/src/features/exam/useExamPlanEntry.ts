@@ -7,7 +7,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useRemainingLiveSeconds } from '../live/useRemainingLiveSeconds';
 
-type TaskDetails = Pick<PlanEntry, 'title' | 'href'>;
+type TaskDetails = Pick<PlanEntry, 'title' | 'subtitle' | 'href'>;
 
 function describeTask(task: ExamTask, t: TFunction, uiLang: UiLang): TaskDetails {
   switch (task.kind) {
@@ -18,11 +18,11 @@ function describeTask(task: ExamTask, t: TFunction, uiLang: UiLang): TaskDetails
         title: `${t('drill.title')}: ${t(`exam.${task.timeFrame}`)}`,
         href: `/drill?tense=${TIME_FRAME_TENSES[task.timeFrame][0]}`,
       };
-    case 'topics':
-      return {
-        title: task.topicIds.map((id) => findExamTopic(id)?.title[uiLang]).join(', '),
-        href: `/exam/topic/${task.topicIds[0]}`,
-      };
+    case 'topics': {
+      const [title = '', ...otherTitles] = task.topicIds.map((id) => findExamTopic(id)?.title[uiLang]);
+      const subtitle = otherTitles.length > 0 ? t('exam.moreTopics', { topics: otherTitles.join(' · ') }) : undefined;
+      return { title, subtitle, href: `/exam/topic/${task.topicIds[0]}` };
+    }
   }
 }
 

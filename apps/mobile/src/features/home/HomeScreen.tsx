@@ -20,6 +20,8 @@ import { StyleSheet } from 'react-native';
 import { useProgress } from '../../store/useProgress';
 import { spacing } from '../../ui/theme';
 import { useResumeJoinLink } from '../classes/joinLink';
+import { SuggestedScene } from '../live/SuggestedScene';
+import { useRemainingLiveSeconds } from '../live/useRemainingLiveSeconds';
 import { MistakeRow } from '../mistakes/MistakeRow';
 import { useEntitlements } from '../plans/useEntitlements';
 import { ExamCountdown } from './ExamCountdown';
@@ -35,6 +37,7 @@ export function HomeScreen(): ReactElement {
   const nextPart = plan.find(({ status }) => status === 'open');
   const [topMistake] = listActiveMistakes(useProgress('mistakes'));
   const isInClass = useEntitlements().data?.schoolMode;
+  const remainingLiveSeconds = useRemainingLiveSeconds();
   useResumeJoinLink();
 
   return (
@@ -63,6 +66,7 @@ export function HomeScreen(): ReactElement {
       ))}
       {!nextPart && <Notice tone="success" icon="star-outline" title={t('home.planDone')} />}
       {!nextPart && <DayCelebration />}
+      {!nextPart && remainingLiveSeconds !== 0 && <SuggestedScene />}
       <MilestoneRecorder />
       <TodaysBadges />
       {topMistake && <SectionHeader title={t('home.topMistake')} />}

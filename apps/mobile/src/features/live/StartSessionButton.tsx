@@ -4,6 +4,9 @@ import { Text } from '@/ui/Text';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Icon } from '../../ui/Icon';
+import { Inline } from '../../ui/Layout';
+import { MIN_TARGET_SIZE } from '../../ui/theme';
 import { formatSeconds } from './session/SessionScreen';
 import { useRemainingLiveSeconds } from './useRemainingLiveSeconds';
 
@@ -13,7 +16,13 @@ export function StartSessionButton({ label, onPress }: { label: string; onPress:
   const isOnline = useIsOnline();
   const seconds = useRemainingLiveSeconds();
 
-  if (!isOnline) return <Text variant="label">{t('common.needsConnection')}</Text>;
+  if (!isOnline)
+    return (
+      <Inline style={{ minHeight: MIN_TARGET_SIZE }}>
+        <Icon name="wifi-off" />
+        <Text variant="label">{t('common.needsConnection')}</Text>
+      </Inline>
+    );
   return (
     <>
       {seconds !== undefined && (

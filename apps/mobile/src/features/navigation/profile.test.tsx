@@ -53,6 +53,15 @@ describe('plans', () => {
     expect(await screen.findByText('Premium renews on 1 April')).toBeOnTheScreen();
   });
 
+  it('names the quota that has run out', async () => {
+    const session = await createAccount();
+    await server.runCommand('insertCharge', session.userId, 'interactions', 30);
+
+    await openScreen('/plans', session);
+
+    expect(await screen.findByText('Coach interactions: none left for now')).toBeOnTheScreen();
+  });
+
   it('does not offer Premium to a class member', async () => {
     const session = await createAccount();
     const { code } = await server.runCommand('createSchoolClass');
@@ -163,6 +172,15 @@ describe('the daily habit', () => {
 
     await screen.findByText(/That's today done/);
     expect(screen.queryByText('Your streak starts today')).toBeNull();
+  });
+
+  it("leads to a live talk once the day's plan is done", async () => {
+    await renderSignedInApp(await createAccount([LESSON, CHAPTER]));
+    await pressControl('Continue');
+
+    await pressControl(/^Today's scene/);
+
+    expect(await screen.findByText('Start talking')).toBeOnTheScreen();
   });
 
   it('shows the first lesson on the calendar and as a badge', async () => {

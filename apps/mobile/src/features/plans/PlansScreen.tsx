@@ -6,7 +6,8 @@ import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { PLANS, PREMIUM_PRODUCT_ID, QUOTA_KINDS } from '@coach/domain';
+import { getRemainingQuota, type Entitlements } from '@coach/contract';
+import { PLANS, PREMIUM_PRODUCT_ID, QUOTA_KINDS, type QuotaKind } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckoutError } from './CheckoutError';
@@ -18,6 +19,12 @@ import { QuotaMeter } from './QuotaMeter';
 import { useCheckout } from './useCheckout';
 import { useEntitlements } from './useEntitlements';
 
+function findExhaustedQuota({ quotas, extraLiveSeconds }: Entitlements): QuotaKind | undefined {
+  return QUOTA_KINDS.find(
+    (kind) => getRemainingQuota(quotas[kind]) === 0 && !(kind === 'liveSeconds' && extraLiveSeconds > 0),
+  );
+}
+
 export function PlansScreen(): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -25,6 +32,7 @@ export function PlansScreen(): ReactElement {
   const checkout = useCheckout();
   const entitlements = query.data;
   const price = checkout.prices[PREMIUM_PRODUCT_ID];
+  const exhaustedKind = entitlements && findExhaustedQuota(entitlements);
   // A class member already has more live talk and interactions than Premium gives.
   const canUpgrade = entitlements && entitlements.plan !== 'premium' && !entitlements.schoolMode;
   const offersPremium = canUpgrade && isOnline && price !== undefined;
@@ -53,6 +61,13 @@ export function PlansScreen(): ReactElement {
       )}
       {entitlements ? (
         <>
+          {exhaustedKind && (
+            <Notice
+              tone="error"
+              icon="timer-sand-empty"
+              title={t('plans.exhausted', { quota: t(`plans.${exhaustedKind}`) })}
+            />
+          )}
           {canUpgrade && <PlanSummary plan="premium" isFeatured />}
           <SectionHeader title={t('plans.current', { plan: t(`plans.${entitlements.plan}`) })} />
           {QUOTA_KINDS.map((kind) => (

@@ -165,4 +165,9 @@ export const exam = {
   hearQuestion: { en: 'Hear the question', es: 'Escucha la pregunta', pt: 'Ouça a pergunta' },
   criteria: { en: 'Where the mark comes from', es: 'De dónde sale la nota', pt: 'De onde vem a nota' },
   pickTopic: { en: 'Pick a topic', es: 'Elegir un tema', pt: 'Escolher um tema' },
+  moreTopics: {
+    en: 'If you have time: {{topics}}',
+    es: 'Si tienes tiempo: {{topics}}',
+    pt: 'Se tiver tempo: {{topics}}',
+  },
 } satisfies MessageGroup;

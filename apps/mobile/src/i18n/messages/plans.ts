@@ -112,4 +112,9 @@ export const plans = {
   eachMonth: { en: 'Each month:', es: 'Cada mes:', pt: 'Por mês:' },
   minutesShort: { en: 'Talk minutes', es: 'Minutos', pt: 'Minutos' },
   interactionsShort: { en: 'Interactions', es: 'Interacciones', pt: 'Interações' },
+  exhausted: {
+    en: '{{quota}}: none left for now',
+    es: '{{quota}}: has llegado al límite',
+    pt: '{{quota}}: você chegou ao limite',
+  },
 } satisfies MessageGroup;
