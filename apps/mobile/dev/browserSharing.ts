@@ -8,7 +8,11 @@ function downloadBlob(name: string, blob: Blob): void {
 
 /** Downloads the file in place of sharing it. */
 export const browserSharing: Sharing = {
-  shareFile: async ({ name, mimeType, chunks }) => downloadBlob(name, new Blob([...chunks], { type: mimeType })),
+  async shareFile({ name, mimeType, chunks }) {
+    const parts: string[] = [];
+    for await (const chunk of chunks) parts.push(chunk);
+    downloadBlob(name, new Blob(parts, { type: mimeType }));
+  },
   shareRemoteFile: async ({ name, downloadBytes }) => downloadBlob(name, new Blob([(await downloadBytes()).slice()])),
   deleteSharedFiles: () => undefined,
 };

@@ -66,7 +66,11 @@ export function createTestDevice(overrides = {}) {
     billing: createTestCardBilling({ clock, createId: randomUUID, askCardNumber, openSubscriptionSettings: jest.fn() }),
     notifications: createFakeNotifications(),
     sharing: {
-      shareFile: async ({ name, chunks }) => void sharedFiles.push({ name, text: [...chunks].join('') }),
+      async shareFile({ name, chunks }) {
+        let text = '';
+        for await (const chunk of chunks) text += chunk;
+        sharedFiles.push({ name, text });
+      },
       shareRemoteFile: async ({ name, downloadBytes }) =>
         void sharedFiles.push({ name, text: Buffer.from(await downloadBytes()).toString() }),
       deleteSharedFiles: () => void sharedFiles.splice(0),

@@ -8,8 +8,8 @@ export const accountEndpoints = {
     path: '/account/export',
     timeoutMs: LONG_TIMEOUT_MS,
     input: emptySchema,
-    /** The account's rows, by table name. */
-    output: v.record(v.string(), v.array(v.unknown())),
+    /** The account's rows, by table name. getImage gives the bytes of each image. */
+    output: v.objectWithRest({ images: v.array(v.looseObject({ id: v.string() })) }, v.array(v.unknown())),
   },
   exportCards: {
     method: 'GET',

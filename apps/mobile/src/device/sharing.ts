@@ -2,7 +2,7 @@ export interface SharedFile {
   name: string;
   mimeType: string;
   /** The text in pieces, so that a large file is never in memory whole. */
-  chunks: Iterable<string>;
+  chunks: Iterable<string> | AsyncIterable<string>;
 }
 
 export interface RemoteFile {

@@ -17,6 +17,11 @@ export const classErrorMessages = {
     es: 'Te han quitado de esta clase. Pide a tu profe que te deje volver.',
     pt: 'Você não faz mais parte desta turma. Peça ao professor para voltar.',
   },
+  display_name_refused: {
+    en: "That name can't be shown to the class. Try your full first name or your surname.",
+    es: 'Ese nombre no se puede mostrar en clase. Prueba con tu nombre de pila completo o tu apellido.',
+    pt: 'Esse nome não pode ser mostrado à turma. Tente seu primeiro nome por extenso ou seu sobrenome.',
+  },
   class_already_joined: {
     en: "You're already in a class. Leave it before you join another.",
     es: 'Ya estás en una clase. Sal de ella antes de unirte a otra.',

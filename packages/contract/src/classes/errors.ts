@@ -6,5 +6,6 @@ export const CLASS_ERROR_STATUSES = {
   class_full: 409,
   class_already_joined: 409,
   question_closed: 409,
+  display_name_refused: 422,
   too_few_questions: 422,
 } as const;

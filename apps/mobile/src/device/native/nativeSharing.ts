@@ -24,7 +24,7 @@ export const nativeSharing: Sharing = {
   async shareFile({ name, mimeType, chunks }) {
     const file = new File(Paths.cache, DIRECTORY_NAME, name);
     file.create({ intermediates: true, overwrite: true });
-    for (const chunk of chunks) file.write(chunk, { append: true });
+    for await (const chunk of chunks) file.write(chunk, { append: true });
     await shareAsync(file.uri, { mimeType });
   },
   async shareRemoteFile({ id, name, downloadBytes }) {

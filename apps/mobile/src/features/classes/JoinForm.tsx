@@ -1,4 +1,4 @@
-import { classCodeSchema, displayNameSchema, endpoints, MAX_DISPLAY_NAME_LENGTH } from '@coach/contract';
+import { classCodeSchema, displayNameSchema, endpoints, MAX_DISPLAY_NAME_LENGTH, hasErrorCode } from '@coach/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +27,8 @@ export function JoinForm({ initialCode }: { initialCode: string }): ReactElement
   });
   const isCodeValid = v.safeParse(classCodeSchema, code).success;
   const isNameValid = v.safeParse(displayNameSchema, displayName).success;
-  const requestError = request.error ? describeError(request.error, t) : undefined;
+  const nameError = hasErrorCode(request.error, 'display_name_refused') ? t('errors.display_name_refused') : undefined;
+  const codeError = request.error && !nameError ? describeError(request.error, t) : undefined;
 
   function changeCode(text: string): void {
     setCode(text);
@@ -50,7 +51,7 @@ export function JoinForm({ initialCode }: { initialCode: string }): ReactElement
           value={code}
           onChangeText={changeCode}
           onSubmitEditing={() => nameFieldRef.current?.focus()}
-          error={hasSubmitted && !isCodeValid ? t('classes.codeInvalid') : requestError}
+          error={hasSubmitted && !isCodeValid ? t('classes.codeInvalid') : codeError}
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
@@ -63,7 +64,7 @@ export function JoinForm({ initialCode }: { initialCode: string }): ReactElement
           value={displayName}
           onChangeText={setDisplayName}
           onSubmitEditing={submitForm}
-          error={hasSubmitted && !isNameValid ? t('classes.displayNameMissing') : undefined}
+          error={hasSubmitted && !isNameValid ? t('classes.displayNameMissing') : nameError}
           maxLength={MAX_DISPLAY_NAME_LENGTH}
           autoCapitalize="words"
           autoComplete="name"

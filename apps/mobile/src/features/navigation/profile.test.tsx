@@ -284,6 +284,21 @@ describe("the learner's data", () => {
     });
   });
 
+  it("exports the learner's photos", async () => {
+    const onePixelPng =
+      'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAADElEQVQImWP4//8/AAX+Av5Y8msOAAAAAElFTkSuQmCC';
+    const session = await createAccount();
+    const { id } = await server.runCommand('callEndpoint', session.token, 'uploadPhoto', { base64: onePixelPng });
+    const device = await openScreen('/settings', session);
+
+    await pressControl(/^Export everything/);
+
+    await waitFor(() => expect(device.sharedFiles).toHaveLength(1));
+    expect(JSON.parse(device.sharedFiles[0].text).images).toEqual([
+      { id, dataUrl: expect.stringContaining('data:image/jpeg;base64,') },
+    ]);
+  });
+
   it('exports for Anki a card that had not yet synced', async () => {
     const device = await openScreen('/item/perro');
     await pressControl('Add to review');

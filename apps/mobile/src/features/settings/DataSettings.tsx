@@ -49,8 +49,7 @@ export function DataSettings(): ReactElement {
   const store = useLearnerStore();
 
   async function buildAccountFile(): Promise<SharedFile> {
-    const chunks = buildExportChunks(store, await api.call(endpoints.exportAccount, {}));
-    return { name: 'spanish-coach.json', mimeType: 'application/json', chunks };
+    return { name: 'spanish-coach.json', mimeType: 'application/json', chunks: buildExportChunks(store, api) };
   }
 
   async function buildCardsFile(): Promise<SharedFile> {

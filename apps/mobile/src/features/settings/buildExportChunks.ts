@@ -1,3 +1,4 @@
+import { endpoints, type ApiClient } from '@coach/contract';
 import { encodeBase64 } from '@/encodeBase64';
 import type { LocalStore, TableId } from '@/store/localStore';
 import { findRecording, listRecordingNames } from '@/store/recordings';
@@ -8,11 +9,18 @@ function readTable({ tables }: LocalStore, tableId: TableId): Record<string, unk
   );
 }
 
-/** One JSON document with the server's rows and what only this phone has. Recordings are read one at a time. */
-export function* buildExportChunks(store: LocalStore, serverRows: unknown): Generator<string> {
+/** One JSON document with the server's rows and what only this phone has. One image or recording is in memory at a time. */
+export async function* buildExportChunks(store: LocalStore, api: ApiClient): AsyncGenerator<string> {
+  const serverRows = await api.call(endpoints.exportAccount, {});
   const unsyncedEvents = Object.values({ ...readTable(store, 'outbox'), ...readTable(store, 'rejectedEvents') });
   const phone = { unsyncedEvents, documents: readTable(store, 'documents') };
-  yield `{"server":${JSON.stringify(serverRows)},"phone":${JSON.stringify(phone)},"recordings":[`;
+  yield `{"server":${JSON.stringify(serverRows)},"phone":${JSON.stringify(phone)},"images":[`;
+  for (const [index, { id }] of serverRows.images.entries()) {
+    const { dataUrl } = await api.call(endpoints.getImage, { id });
+    if (index > 0) yield ',';
+    yield JSON.stringify({ id, dataUrl });
+  }
+  yield '],"recordings":[';
   for (const [index, fileName] of listRecordingNames(store).entries()) {
     const wav = findRecording(store, fileName);
     if (index > 0) yield ',';

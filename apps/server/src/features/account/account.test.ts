@@ -73,7 +73,7 @@ describe('export', () => {
       users: [{ email: student.email }],
       chat_exchanges: [{ text: 'Hola' }],
       class_members: [{ displayName: 'Student 1' }],
-      images: [{ jpeg: btoa('jpeg') }],
+      images: [{ id: expect.any(String) }],
     });
   });
 

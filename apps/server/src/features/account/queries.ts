@@ -16,7 +16,7 @@ async function listUserTables(database: Database): Promise<UserTable[]> {
   const { rows } = await sql<UserTable>`
     select table_name, array_agg(column_name::text order by ordinal_position) as column_names
     from information_schema.columns
-    where table_schema = current_schema() and column_name !~ ${SECRET_COLUMN_PATTERN}
+    where table_schema = current_schema() and column_name !~ ${SECRET_COLUMN_PATTERN} and data_type <> 'bytea'
     group by table_name having table_name = 'users' or bool_or(column_name in ('user_id', 'class_id'))
     order by table_name`.execute(database);
   return rows;
@@ -29,19 +29,14 @@ function buildOwnerCondition({ tableName, columnNames }: UserTable, userId: stri
   return sql`class_id in (select id from classes where user_id = ${userId})`;
 }
 
-function encodeBinaryColumns(row: Row): Row {
-  return Object.fromEntries(
-    Object.entries(row).map(([name, value]) => [name, Buffer.isBuffer(value) ? value.toString('base64') : value]),
-  );
-}
-
+/** Leaves out binary columns, which can exceed memory. The phone downloads each image by its id. */
 export async function exportUserRows(database: Database, userId: string): Promise<Record<string, Row[]>> {
   const rowsByTable: Record<string, Row[]> = {};
   for (const { tableName, columnNames } of await listUserTables(database)) {
     const { rows } = await sql<Row>`
       select ${sql.join(columnNames.map((name) => sql.id(name)))} from ${sql.id(tableName)}
       where ${buildOwnerCondition({ tableName, columnNames }, userId)}`.execute(database);
-    rowsByTable[tableName] = rows.map(encodeBinaryColumns);
+    rowsByTable[tableName] = rows;
   }
   return rowsByTable;
 }

@@ -1,5 +1,7 @@
 import { getMeaningLang } from '@coach/content';
+import { endpoints, type Output } from '@coach/contract';
 import { applyCardEvents, getProfile, isCardEvent } from '@coach/domain';
+import * as v from 'valibot';
 import type { Dependencies } from '../../dependencies';
 import { listClasses } from '../classes/teaching/queries';
 import { closeClass } from '../classes/teaching/service';
@@ -12,9 +14,12 @@ import { deleteUser, exportUserRows } from './queries';
 /** An export reads the account's whole history. */
 const EXPORTS_PER_USER: RateLimit = { name: 'exportsPerUser', maxCount: 10, windowMinutes: 60 };
 
-export async function exportAccount(dependencies: Dependencies, userId: string): Promise<Record<string, unknown[]>> {
+export async function exportAccount(
+  dependencies: Dependencies,
+  userId: string,
+): Promise<Output<typeof endpoints.exportAccount>> {
   await consumeRateLimit(dependencies, EXPORTS_PER_USER, userId);
-  return exportUserRows(dependencies.database, userId);
+  return v.parse(endpoints.exportAccount.output, await exportUserRows(dependencies.database, userId));
 }
 
 export async function exportCards(dependencies: Dependencies, userId: string): Promise<{ ankiText: string }> {

@@ -48,6 +48,15 @@ it('counts a student with two reports as finished once', async () => {
   expect((await student.getMyClass()).schoolClass.homework).toMatchObject([{ isFinished: true }]);
 });
 
+it('does not count one question as a finished mock', async () => {
+  const { teacher, student, key } = await createClassWithStudent(server);
+  await teacher.createHomework({ ...key, topicId: null, dueDate: null });
+
+  await storeReport(student, key.id);
+
+  expect((await teacher.getClass(key)).homework).toMatchObject([{ finishedCount: 0 }]);
+});
+
 it('shows neither teacher the report of a student who has changed class', async () => {
   const { teacher, student, key } = await setHomework();
   const newClass = await createSchoolClass(server);

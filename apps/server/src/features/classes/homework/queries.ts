@@ -2,7 +2,7 @@ import type { ClassItemKey, ExamReport, Homework } from '@coach/contract';
 import { sql, type NotNull } from 'kysely';
 import type { Database } from '../../../database/schema';
 
-/** finishedUserIds holds the current members who have a complete report. */
+/** finishedUserIds holds the current members who have a complete report on what was set. */
 type HomeworkRow = Omit<Homework, 'title'> & { finishedUserIds: string[] };
 
 export function listHomeworkRows(database: Database, classId: string): Promise<HomeworkRow[]> {
@@ -10,6 +10,7 @@ export function listHomeworkRows(database: Database, classId: string): Promise<H
     select distinct user_id from exam_attempts join class_members using (user_id)
     where homework_id = class_homework.id and class_id = class_homework.class_id
       and state = 'active' and result ->> 'isComplete' = 'true'
+      and (exam_attempts.topic_id = class_homework.topic_id or (class_homework.topic_id is null and mode = 'mock'))
   )`;
   return database
     .selectFrom('classHomework')

@@ -145,3 +145,9 @@ describe('school mode', () => {
     await expect(student.uploadPhoto({ base64: '' })).rejects.toMatchObject({ code: 'school_mode' });
   });
 });
+
+it('refuses a vulgar display name', async () => {
+  const { code } = await createSchoolClass(server);
+
+  await expect(createStudent(server, code, 'Gilipollas')).rejects.toThrow('display_name_refused');
+});

@@ -4,6 +4,7 @@ import type { Database } from '../../../database/schema';
 import type { Dependencies } from '../../../dependencies';
 import { getEntitlements } from '../../quota/entitlements';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../rateLimit/service';
+import { violatesSafetyRules } from '../../safety/rules';
 import { loadClassContent } from '../content';
 import { publishClassEvent } from '../events';
 import { listLearnerHomework } from '../homework/service';
@@ -25,6 +26,8 @@ export async function joinClass(
   userId: string,
   { code, displayName }: ParsedInput<typeof endpoints.joinClass>,
 ): Promise<void> {
+  // Classmates see the name on the projector.
+  if (violatesSafetyRules(displayName, true)) throw new ApiError('display_name_refused');
   const now = dependencies.clock.now();
   await consumeRateLimit(dependencies, FAILED_JOINS_PER_USER, userId);
 
