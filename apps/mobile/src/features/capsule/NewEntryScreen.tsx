@@ -3,8 +3,8 @@ import { MAX_CAPSULE_TEXT_LENGTH } from '@coach/domain';
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MicrophoneBusyNotice, MicrophoneDeniedNotice } from '@/features/audio/MicrophoneNotices';
 import { RecordingPlayer } from '@/features/audio/RecordingPlayer';
-import { MicrophoneDeniedNotice } from '@/features/live/session/SessionNotice';
 import { Button, IconButton } from '@/ui/Button';
 import { EssayField } from '@/ui/EssayField';
 import { Block, Split } from '@/ui/Layout';
@@ -18,7 +18,9 @@ import { useRecorder } from './useRecorder';
 export function NewEntryScreen(): ReactElement {
   const { t } = useTranslation();
   const draft = useCapsuleDraft();
-  const { isRecording, isUnavailable, seconds, startRecording, stopRecording } = useRecorder(draft.attachRecording);
+  const { isRecording, isDenied, hasFailed, seconds, startRecording, stopRecording } = useRecorder(
+    draft.attachRecording,
+  );
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
@@ -66,7 +68,8 @@ export function NewEntryScreen(): ReactElement {
           </Split>
         )}
       </Block>
-      {isUnavailable && <MicrophoneDeniedNotice />}
+      {isDenied && <MicrophoneDeniedNotice />}
+      {hasFailed && <MicrophoneBusyNotice onRetry={startRecording} />}
       {draft.hasTranscriptFailed && <Notice tone="accent" title={t('capsule.noTranscript')} />}
     </Screen>
   );

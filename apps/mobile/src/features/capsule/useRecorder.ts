@@ -8,8 +8,9 @@ import { createPcmConverter } from '@/features/audio/pcm';
 
 export interface Recorder {
   isRecording: boolean;
-  /** The permission was denied, or capture could not start. */
-  isUnavailable: boolean;
+  isDenied: boolean;
+  /** Capture could not start, as during a phone call. */
+  hasFailed: boolean;
   seconds: number;
   startRecording: () => void;
   stopRecording: () => void;
@@ -23,10 +24,10 @@ export function useRecorder(onRecorded: (pcmChunks: Uint8Array[]) => void): Reco
   const stopRecording = useCallback(() => controllerRef.current?.abort(), []);
   useFocusEffect(useCallback(() => stopRecording, [stopRecording]));
 
-  async function recordAudio(): Promise<void> {
+  async function recordAudio(): Promise<'recorded' | 'denied'> {
     controllerRef.current = new AbortController();
     setSeconds(0);
-    if (!(await microphone.requestPermission())) throw new Error('The microphone permission was denied');
+    if (!(await microphone.requestPermission())) return 'denied';
 
     const convertSamples = createPcmConverter();
     const chunks: Uint8Array[] = [];
@@ -44,8 +45,16 @@ export function useRecorder(onRecorded: (pcmChunks: Uint8Array[]) => void): Reco
       .captureAudio({ onSamples, onInterruption: stopRecording }, controllerRef.current.signal)
       .finally(() => subscription.remove());
     if (chunks.length > 0) onRecorded(chunks);
+    return 'recorded';
   }
 
-  const { mutate: startRecording, isPending, isError } = useMutation({ mutationFn: recordAudio });
-  return { isRecording: isPending, isUnavailable: isError, seconds, startRecording, stopRecording };
+  const { mutate: startRecording, isPending, isError, data: outcome } = useMutation({ mutationFn: recordAudio });
+  return {
+    isRecording: isPending,
+    isDenied: outcome === 'denied',
+    hasFailed: isError,
+    seconds,
+    startRecording,
+    stopRecording,
+  };
 }

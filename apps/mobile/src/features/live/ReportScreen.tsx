@@ -16,7 +16,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CircledMark } from '../../ui/CircledMark';
 import { GoalList } from './GoalList';
-import { OutOfMinutesNotice } from './session/SessionNotice';
+import { OutOfMinutesNotice } from './OutOfMinutesNotice';
 import { TurnView } from './TurnView';
 
 function FluencySummary({ fluency }: Pick<LiveReport, 'fluency'>): ReactElement {

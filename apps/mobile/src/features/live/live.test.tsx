@@ -15,6 +15,34 @@ it('shows a settings link when the microphone is denied', async () => {
   expect(await screen.findByText('Open settings')).toBeOnTheScreen();
 });
 
+it('starts on "Try again" after the microphone was busy', async () => {
+  const device = createTestDevice();
+  jest.spyOn(device.microphone, 'captureAudio').mockRejectedValueOnce(new Error('The recorder did not start'));
+  await startScenario(await createAccount(), device);
+  await screen.findByText(/another app may be using it/);
+
+  await pressControl('Try again');
+
+  expect(await screen.findByText('The coach is speaking')).toBeOnTheScreen();
+});
+
+it('pauses when the phone goes offline', async () => {
+  const device = await startScenario(await createAccount());
+  await takeTurn();
+
+  act(() => device.setOnline(false));
+
+  expect(await screen.findByText('Resume')).toBeOnTheScreen();
+});
+
+it('turns off the back swipe during a session', async () => {
+  await startScenario(await createAccount());
+
+  await takeTurn();
+
+  expect(screen.UNSAFE_getAllByType('RNSScreen').at(-1).props.gestureEnabled).toBe(false);
+});
+
 it('shows "Needs connection" offline', async () => {
   const device = await renderSignedInApp(await createAccount());
   act(() => device.setOnline(false));

@@ -224,6 +224,17 @@ describe('the time capsule', () => {
     expect(laterText).toHaveTextContent('Vivo en Cork.');
   });
 
+  it('records on "Try again" after the microphone was busy', async () => {
+    const { microphone } = await openScreen('/capsule/new');
+    jest.spyOn(microphone, 'captureAudio').mockRejectedValueOnce(new Error('The recorder did not start'));
+    await pressControl('Record your answer');
+    await screen.findByText(/another app may be using it/);
+
+    await pressControl('Try again');
+
+    expect(await screen.findByText(/^Stop/)).toBeOnTheScreen();
+  });
+
   it('transcribes a recording', async () => {
     await recordAnswer(await openScreen('/capsule/new'));
 

@@ -33,6 +33,11 @@ export const live = {
     es: 'La aplicación no puede usar el micrófono. Permítelo en los ajustes del móvil.',
     pt: 'O aplicativo não pode usar o microfone. Permita nas configurações do celular.',
   },
+  microphoneBusy: {
+    en: "The microphone didn't start. A call or another app may be using it.",
+    es: 'El micrófono no se ha activado. Puede que lo esté usando una llamada u otra aplicación.',
+    pt: 'O microfone não foi ativado. Uma chamada ou outro aplicativo pode estar usando o microfone.',
+  },
   connecting: { en: 'Connecting…', es: 'Conectando…', pt: 'Conectando…' },
   thinking: { en: 'The coach is thinking…', es: 'El tutor está pensando…', pt: 'O tutor está pensando…' },
   speaking: { en: 'The coach is speaking', es: 'El tutor está hablando', pt: 'O tutor está falando' },

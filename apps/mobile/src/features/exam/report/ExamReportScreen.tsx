@@ -1,5 +1,5 @@
 import { RequestStatus } from '@/api/RequestStatus';
-import { OutOfMinutesNotice } from '@/features/live/session/SessionNotice';
+import { OutOfMinutesNotice } from '@/features/live/OutOfMinutesNotice';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { EmptyState } from '@/ui/EmptyState';
 import { Figure } from '@/ui/Figure';

@@ -35,6 +35,7 @@ function TypedTurnField({ actor }: { actor: SessionActor }): ReactElement {
   const { t } = useTranslation();
   const [id] = useState(useDevice().createId);
   const [text, setText] = useState('');
+  const canSend = useSelector(actor, (snapshot) => snapshot.can({ type: 'typedTurn', id, text }));
   return (
     <SpanishField
       label={t('live.typedTurnLabel')}
@@ -45,7 +46,7 @@ function TypedTurnField({ actor }: { actor: SessionActor }): ReactElement {
         <IconButton
           icon="send"
           label={t('common.send')}
-          isDisabled={!text.trim()}
+          isDisabled={!canSend || !text.trim()}
           onPress={() => actor.send({ type: 'typedTurn', id, text })}
         />
       }

@@ -1,23 +1,21 @@
+import { useNavigation } from 'expo-router';
 import { Button, IconButton } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import type { Turn } from '@coach/contract';
 import { useSelector } from '@xstate/react';
 import { useKeepAwake } from 'expo-keep-awake';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../ui/theme';
+import { formatSeconds } from '../formatSeconds';
 import { SessionControls } from './SessionControls';
 import { INPUT_MODES, type SessionActor } from './sessionMachine';
 import { SessionNotice } from './SessionNotice';
 import { useSessionActor, type SessionOptions } from './useSessionActor';
 
 const MODE_ICONS = { handsFree: 'account-voice', pushToTalk: 'gesture-tap-hold', typing: 'keyboard-outline' } as const;
-
-export function formatSeconds(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
 
 function SessionToolbar({ actor }: { actor: SessionActor }): ReactElement {
   const { t } = useTranslation();
@@ -61,12 +59,19 @@ interface SessionScreenProps extends SessionOptions {
 /** The frame of a spoken session. The feature decides how its turns are shown. */
 export function SessionScreen({ title, renderTurns, ...options }: SessionScreenProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const actor = useSessionActor(options);
   const turns = useSelector(actor, ({ context }) => context.turns);
   const partialTurn = useSelector(actor, ({ context }) => context.partialTurn);
 
   const canResume = useSelector(actor, (snapshot) => snapshot.can({ type: 'resume' }));
   const endSession = (): void => actor.send({ type: 'end' });
+
+  // The back swipe of iOS does not call onBack, and would leave the session without its report.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
 
   const footer = canResume ? (
     <>

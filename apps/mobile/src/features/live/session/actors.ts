@@ -26,12 +26,9 @@ export type ActorEvent =
   | { type: 'pause' };
 
 export const sessionActors = {
-  /** Resolves to false when the microphone is denied. */
-  prepareSession: fromPromise<boolean, SessionInput>(async ({ input }) => {
-    if (!(await input.device.microphone.requestPermission())) return false;
-    await input.createSession();
-    return true;
-  }),
+  requestPermission: fromPromise<boolean, SessionInput>(({ input }) => input.device.microphone.requestPermission()),
+
+  createSession: fromPromise<unknown, SessionInput>(({ input }) => input.createSession()),
 
   runSocket: fromCallback<SocketCommand, SessionInput>(({ input: { api, sessionId, uiLang }, sendBack, receive }) => {
     const connection = api.connect(

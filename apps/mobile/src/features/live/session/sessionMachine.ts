@@ -1,7 +1,11 @@
-import type { ErrorCode, Turn } from '@coach/contract';
+import { NetworkError, type ErrorCode, type Turn } from '@coach/contract';
 import { assign, sendTo, setup, type ActorRefFrom } from 'xstate';
 import { PLAYBACK_RATES } from '@/features/audio/usePlayback';
 import { sessionActors, type ActorEvent, type SessionInput } from './actors';
+
+/** Longer than the server's two attempts at the model and its speech synthesis together. */
+export const REPLY_TIMEOUT_MS = 75_000;
+export const END_TIMEOUT_MS = 5000;
 
 export const INPUT_MODES = ['handsFree', 'pushToTalk', 'typing'] as const;
 export type InputMode = (typeof INPUT_MODES)[number];
@@ -47,11 +51,14 @@ export const sessionMachine = setup({
   actors: sessionActors,
   actions: {
     forwardToSocket: sendTo('socket', ({ event }) => event),
-    keepRecording: ({ context: { input, pcmChunks }, event }) => {
-      if (event.type === 'turns' && event.turns.at(-1)?.timing && pcmChunks.length > 0)
-        input.onTurnRecorded?.(event.turns.length - 1, pcmChunks);
+    setTimeoutError: assign({ error: () => new NetworkError(`The server sent no reply in ${REPLY_TIMEOUT_MS} ms`) }),
+    reportRecording: ({ context: { input, turns, pcmChunks }, event }) => {
+      // After a resume the transcript can end with an earlier answer, to which pcmChunks do not belong.
+      if (event.type !== 'turns' || event.turns.length <= turns.length) return;
+      if (event.turns.at(-1)?.timing && pcmChunks.length > 0) input.onTurnRecorded?.(event.turns.length - 1, pcmChunks);
     },
   },
+  guards: { hasServerEnded: ({ context }) => context.endReason !== undefined },
 }).createMachine({
   id: 'session',
   context: ({ input }) => ({
@@ -65,10 +72,11 @@ export const sessionMachine = setup({
     pcmChunks: [],
     level: 0,
   }),
-  initial: 'preparing',
+  initial: 'requestingPermission',
   on: { end: '.ended' },
   states: {
-    preparing: {
+    // It ignores pause, since Android reports its permission dialog as the app going to the background.
+    requestingPermission: {
       entry: assign({
         clips: [],
         clipIndex: 0,
@@ -78,9 +86,18 @@ export const sessionMachine = setup({
         error: undefined,
       }),
       invoke: {
-        src: 'prepareSession',
+        src: 'requestPermission',
         input: ({ context }) => context.input,
-        onDone: [{ guard: ({ event }) => event.output, target: 'connected' }, { target: 'denied' }],
+        onDone: [{ guard: ({ event }) => event.output, target: 'creatingSession' }, { target: 'microphoneDenied' }],
+        onError: 'microphoneBusy',
+      },
+    },
+    creatingSession: {
+      on: { pause: 'paused' },
+      invoke: {
+        src: 'createSession',
+        input: ({ context }) => context.input,
+        onDone: 'connected',
         onError: { target: 'paused', actions: assign({ error: ({ event }) => event.error }) },
       },
     },
@@ -95,14 +112,14 @@ export const sessionMachine = setup({
             guard: ({ event }) => event.isCoachSpeaking,
             target: '.coach',
             actions: [
-              'keepRecording',
+              'reportRecording',
               assign(({ event }) => ({ turns: event.turns, partialTurn: undefined, notice: undefined, pcmChunks: [] })),
               assign({ clips: [], clipIndex: 0, playbackRate: PLAYBACK_RATES.normal, hasAllClips: false }),
             ],
           },
           {
             actions: [
-              'keepRecording',
+              'reportRecording',
               assign(({ event }) => ({ turns: event.turns, partialTurn: undefined, hasAllClips: true })),
             ],
           },
@@ -124,29 +141,37 @@ export const sessionMachine = setup({
         turnFailed: { actions: assign({ notice: ({ event }) => event.code }) },
         ended: { actions: assign({ endReason: ({ event }) => event.reason }) },
         disconnected: [
-          { guard: ({ context }) => context.endReason !== undefined, target: 'ended' },
+          { guard: 'hasServerEnded', target: 'ended' },
           { target: 'paused', actions: assign({ error: ({ event }) => event.error }) },
         ],
-        microphoneFailed: 'denied',
+        microphoneFailed: 'microphoneBusy',
         setInputMode: { actions: assign({ inputMode: ({ event }) => event.inputMode }) },
-        typedTurn: { actions: 'forwardToSocket' },
         pause: 'paused',
-        end: { target: '.ending', actions: 'forwardToSocket' },
+        end: [
+          { guard: 'hasServerEnded', target: 'ended' },
+          { target: '.ending', actions: 'forwardToSocket' },
+        ],
       },
-      initial: 'coach',
+      initial: 'connecting',
       states: {
+        connecting: {
+          after: { [REPLY_TIMEOUT_MS]: { target: '#session.paused', actions: 'setTimeoutError' } },
+          // A socket that is not yet open would drop the end message.
+          on: { end: '#session.ended' },
+        },
         coach: {
           on: {
-            interrupt: { guard: ({ context }) => !context.endReason, target: 'learner' },
+            interrupt: [{ guard: 'hasServerEnded', target: '#session.ended' }, { target: 'learner' }],
             // The closing words play to their end after the server has closed the socket.
-            disconnected: { guard: ({ context }) => context.endReason !== undefined },
+            disconnected: { guard: 'hasServerEnded' },
           },
           initial: 'thinking',
           states: {
             thinking: {
+              after: { [REPLY_TIMEOUT_MS]: { target: '#session.paused', actions: 'setTimeoutError' } },
               always: [
                 { guard: ({ context }) => context.clipIndex < context.clips.length, target: 'speaking' },
-                { guard: ({ context }) => context.endReason !== undefined, target: '#session.ended' },
+                { guard: 'hasServerEnded', target: '#session.ended' },
                 { guard: ({ context }) => context.hasAllClips, target: '#session.connected.learner' },
               ],
             },
@@ -182,8 +207,9 @@ export const sessionMachine = setup({
           states: {
             muted: {
               always: { guard: ({ context }) => context.inputMode === 'handsFree', target: 'recording' },
-              on: { pressTalk: 'recording' },
+              on: { pressTalk: 'recording', typedTurn: { target: 'sendingText', actions: 'forwardToSocket' } },
             },
+            sendingText: { on: { turns: { guard: ({ event }) => !event.isCoachSpeaking, target: 'muted' } } },
             recording: {
               exit: assign({ level: 0 }),
               on: {
@@ -201,12 +227,17 @@ export const sessionMachine = setup({
             },
           },
         },
-        ending: { on: { turns: { actions: 'keepRecording' }, disconnected: '#session.ended' } },
+        // Waits for the server to save the last turn, so that the report includes it.
+        ending: {
+          after: { [END_TIMEOUT_MS]: '#session.ended' },
+          on: { turns: { actions: 'reportRecording' }, disconnected: '#session.ended', end: {} },
+        },
       },
     },
     /** By the learner, by an interruption, or by context.error. */
-    paused: { on: { resume: 'preparing' } },
-    denied: { on: { resume: 'preparing' } },
+    paused: { on: { resume: [{ guard: 'hasServerEnded', target: 'ended' }, { target: 'requestingPermission' }] } },
+    microphoneDenied: { on: { resume: 'requestingPermission' } },
+    microphoneBusy: { on: { resume: 'requestingPermission' } },
     ended: { type: 'final' },
   },
 });

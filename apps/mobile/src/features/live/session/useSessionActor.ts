@@ -1,8 +1,9 @@
+import { NetworkError } from '@coach/contract';
 import { useActorRef } from '@xstate/react';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
-import { useApi } from '@/api/useApi';
+import { useApi, useIsOnline } from '@/api/useApi';
 import { useDevice } from '@/device/useDevice';
 import { useRefreshAccount } from '@/features/plans/useChargedMutation';
 import { useUiLang } from '@/i18n/LanguageProvider';
@@ -13,8 +14,9 @@ export interface SessionOptions extends Pick<SessionInput, 'sessionId' | 'create
   onEnd: (reason: EndReason) => void;
 }
 
-/** Leaving the screen or the app, or locking the phone, pauses the session. */
+/** Leaving the screen or the app, locking the phone, or going offline pauses the session. */
 export function useSessionActor({ onEnd, ...options }: SessionOptions): SessionActor {
+  const isOnline = useIsOnline();
   const refreshAccount = useRefreshAccount();
   const actor = useActorRef(sessionMachine, {
     input: { ...options, api: useApi(), device: useDevice(), uiLang: useUiLang() },
@@ -36,6 +38,12 @@ export function useSessionActor({ onEnd, ...options }: SessionOptions): SessionA
       appSubscription.remove();
     };
   }, [actor]);
+
+  // A socket can stay open for minutes after its network is gone.
+  useEffect(() => {
+    if (isOnline || actor.getSnapshot().status !== 'active') return;
+    actor.send({ type: 'disconnected', error: new NetworkError('The phone is offline') });
+  }, [actor, isOnline]);
 
   useFocusEffect(
     useCallback(
