@@ -26,7 +26,7 @@ export async function loadBrowserDatabases(): Promise<Pick<Device, 'openDatabase
     return {
       run(statement, parameters) {
         database.run(statement, parameters);
-        if (!isSaveQueued) queueMicrotask(saveFile);
+        if (!isSaveQueued) setTimeout(saveFile);
         isSaveQueued = true;
       },
       query<Row>(statement: string, parameters?: SqlValue[]): Row[] {

@@ -19,11 +19,11 @@ export async function appendEvents(database: Database, userId: string, events: L
           ), insertion as (
             insert into events (user_id, sequence, id, type, local_date, payload)
             select allocation.id, event_sequence - ${events.length} + ordinal, event.id, type, local_date, payload
-            from allocation, unnest(
-              ${events.map(({ id }) => id)}::uuid[],
-              ${events.map(({ type }) => type)}::text[],
-              ${events.map(({ localDate }) => localDate)}::date[],
-              ${events.map((event) => JSON.stringify(event))}::json[]
+            from allocation, rows from (
+              unnest(${events.map(({ id }) => id)}::uuid[]),
+              unnest(${events.map(({ type }) => type)}::text[]),
+              unnest(${events.map(({ localDate }) => localDate)}::date[]),
+              json_array_elements(${JSON.stringify(events)}::json)
             ) with ordinality as event (id, type, local_date, payload, ordinal)
             on conflict (user_id, id) do nothing
           )

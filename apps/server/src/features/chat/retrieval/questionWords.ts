@@ -13,7 +13,7 @@ export const FRAMING_WORDS = new Set(
 );
 
 export const LANGUAGE_QUESTION_PATTERN =
-  /\b(how|what|whats|why|when|where|which|is|does|do|can|vs|spanish|means?|meaning|translate|conjug\w*|tense|explain|difference|signific\w*|dice|diz|dizer|digo|falo|diferenc\w*|verbos?|palabra|palavra|usa|uso|entiendo|entendo|explica\w*|funciona|forma|escribe|escreve|traduc\w*|gramatica|ejemplos?|exemplos?|subjun\w*|preterit\w*|imperativ\w*|pronom\w*|masculin\w*|qual)\b/;
+  /\b(how|what|whats|why|when|where|which|is|does|do|can|vs|spanish|means?|meaning|translate|conjug\w*|tense|explain|difference|signific\w*|dice|diz|dizer|digo|falo|diferenc\w*|verbos?|palabra|palavra|usa|uso|entiendo|entendo|explica\w*|funciona|forma|escribe|escreve|traduc\w*|gramatica|ejemplos?|exemplos?|subjun\w*|preterit\w*|imperativ\w*|pronom\w*|masculin\w*|qual|^(o )?que (es|son|e|sao)|quiere decir)\b/;
 
 export const TENSE_PATTERNS: [RegExp, Tense[]][] = [
   [/\b(imperfect|past) subjunctive|imperfe\w+ d[eo] subjuntivo/, ['imperfectSubjunctive']],

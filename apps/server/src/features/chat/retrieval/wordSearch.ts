@@ -36,8 +36,8 @@ export function findMentionedItems(normalizedText: string): Item[] {
   return phrases.flatMap((phrase) => {
     const items =
       itemsByTerm.get(phrase) ?? findLemmaCandidates(phrase).flatMap((lemma) => itemsByTerm.get(lemma) ?? []);
-    const spanishMatches = items.filter(({ es }) => es === phrase);
-    return spanishMatches.length > 0 ? spanishMatches : items;
+    // A false friend such as "cachorro" is one item's Spanish and another's meaning, and the question can be about either.
+    return items.toSorted((a, b) => Number(b.es === phrase) - Number(a.es === phrase));
   });
 }
 

@@ -32,10 +32,11 @@ export function listLearnerQuizzes(
 
 export function listTeacherQuizzes(database: Database, classId: string): Promise<TeacherClass['quizzes']> {
   const finishedCount = sql<number>`(
-    select count(*)::integer from class_members
-    where class_id = class_quizzes.class_id and state = 'active' and json_array_length(questions) = (
-      select count(*) from class_quiz_answers where quiz_id = class_quizzes.id and user_id = class_members.user_id
-    )
+    select count(*)::integer from (
+      select from class_quiz_answers join class_members using (user_id)
+      where quiz_id = class_quizzes.id and class_id = class_quizzes.class_id and state = 'active'
+      group by user_id having count(*) = (select json_array_length(questions))
+    ) finished_students
   )`;
   return selectQuizSummaries(database, classId).select(finishedCount.as('finishedCount')).execute();
 }
