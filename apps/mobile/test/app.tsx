@@ -29,6 +29,15 @@ export async function pressControl(name: string | RegExp) {
   await act(async () => void fireEvent.press(controls.at(-1)));
 }
 
+/** Presses a control twice, before the screen that it opens has covered it. */
+export async function doubleTapControl(name: string | RegExp) {
+  const control = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
+}
+
 export async function typeText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -39,3 +39,9 @@ export function RequestStatus({ query }: { query: Pick<UseQueryResult, 'error' |
     />
   );
 }
+
+/** For a screen that has data to show offline, and actions that need a connection. */
+export function OfflineNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  return useIsOnline() ? null : <Notice tone="accent" icon="wifi-off" title={t('common.needsConnection')} />;
+}

@@ -27,7 +27,12 @@ export function useApiQuery<E extends JsonEndpoint>(
     queryKey,
     queryFn: async () => {
       const body = await api.call(endpoint, input);
-      saveResponse(store, JSON.stringify(queryKey), { body, receivedAt: clock.now().getTime() });
+      try {
+        saveResponse(store, JSON.stringify(queryKey), { body, receivedAt: clock.now().getTime() });
+      } catch (error) {
+        // On a full disk only the offline copy is lost.
+        console.warn(`Saving the response of ${endpoint.path} failed`, error);
+      }
       return body;
     },
     initialData: () => {

@@ -20,6 +20,11 @@ export function findCards(store: LocalStore, cardIds: string[]): Card[] {
   return selectCards(store, 'where id in (select value from json_each(?))', [JSON.stringify(cardIds)]);
 }
 
+export function listMissingCardIds({ database }: LocalStore, cardIds: string[]): string[] {
+  const statement = 'select distinct value from json_each(?) where not exists (select 1 from cards where id = value)';
+  return database.query<{ value: string }>(statement, [JSON.stringify(cardIds)]).map(({ value }) => value);
+}
+
 /** The most overdue first. */
 export function listDueCards(store: LocalStore, today: LocalDate, limit: number): Card[] {
   return selectCards(store, 'where due <= ? order by due limit ?', [today, limit]);

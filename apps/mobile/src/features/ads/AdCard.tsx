@@ -28,7 +28,7 @@ export function AdCard(): ReactElement | null {
         iconColor="muted"
         title={ad.title[uiLang]}
         subtitle={ad.body[uiLang]}
-        onPress={() => (ad.url ? Linking.openURL(ad.url) : router.push('/plans'))}
+        onPress={() => (ad.url ? Linking.openURL(ad.url) : router.navigate('/plans'))}
       />
     </>
   );

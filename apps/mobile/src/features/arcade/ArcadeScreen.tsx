@@ -26,7 +26,7 @@ export function ArcadeScreen(): ReactElement {
             title={t(`arcade.${game}`)}
             subtitle={t(`arcade.${game}Detail`)}
             detail={points ? t('arcade.bestPoints', { points }) : undefined}
-            onPress={() => router.push(`/arcade/${game}`)}
+            onPress={() => router.navigate(`/arcade/${game}`)}
           />
         );
       })}

@@ -6,6 +6,7 @@ import {
   EMPTY_TALLY,
   type ArcadeTally,
 } from '@coach/domain';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDevice } from '@/device/useDevice';
@@ -24,6 +25,7 @@ export interface ArcadeRound {
 export function useArcadeRound(game: Game): ArcadeRound {
   const device = useDevice();
   const recordEvents = useRecordEvents();
+  const isFocused = useIsFocused();
   const completions = useProgress('completions');
   const [previousBestPoints] = useState(completions[`arcade:${game}`]?.bestPoints ?? 0);
   const [secondsLeft, setSecondsLeft] = useState(ARCADE_ROUND_SECONDS);
@@ -45,12 +47,16 @@ export function useArcadeRound(game: Game): ArcadeRound {
   });
 
   useEffect(() => {
-    if (isOver) return saveResult();
+    if (isOver) saveResult();
+  }, [isOver]);
+
+  useEffect(() => {
+    if (isOver || !isFocused) return undefined;
     const timer = setInterval(() => {
       if (AppState.currentState !== 'background') setSecondsLeft((seconds) => seconds - 1);
     }, 1000);
     return () => clearInterval(timer);
-  }, [isOver]);
+  }, [isOver, isFocused]);
 
   const recordAnswer: AnswerHandler = (isCorrect, solution) => {
     device.playHaptic(isCorrect ? 'success' : 'error');

@@ -19,7 +19,7 @@ export function CapsuleInvitation(): ReactElement | null {
       icon="email-seal-outline"
       title={t(`capsule.${stage}`)}
       subtitle={t(`capsule.${stage}Detail`)}
-      onPress={() => router.push('/capsule')}
+      onPress={() => router.navigate('/capsule')}
     />
   );
 }

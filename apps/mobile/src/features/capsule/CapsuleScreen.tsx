@@ -33,7 +33,9 @@ export function CapsuleScreen(): ReactElement {
       title={t('capsule.title')}
       isScrollable={false}
       footer={
-        nextDate <= today && <Button label={t('capsule.answerPrompt')} onPress={() => router.push('/capsule/new')} />
+        nextDate <= today && (
+          <Button label={t('capsule.answerPrompt')} onPress={() => router.navigate('/capsule/new')} />
+        )
       }
     >
       <MilestoneRecorder />

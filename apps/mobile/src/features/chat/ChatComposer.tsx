@@ -1,6 +1,7 @@
 import { PhotoPicker } from '@/features/images/PhotoPicker';
 import { useEntitlements } from '@/features/plans/useEntitlements';
-import { useLearnerDocument } from '@/store/useDocument';
+import { readDocument } from '@/store/documents';
+import { useLearnerDocument, useLearnerStore } from '@/store/useDocument';
 import { Button, IconButton } from '@/ui/Button';
 import { SpanishField } from '@/ui/SpanishField';
 import { MAX_CHAT_MESSAGE_LENGTH } from '@coach/contract';
@@ -18,6 +19,7 @@ export function ChatComposer({
   onSend: (content: MessageContent) => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const store = useLearnerStore();
   const [draft, setDraft] = useLearnerDocument(chatDraftDocument);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const canAddPhoto = useEntitlements().data?.schoolMode === false && !draft.photoId;
@@ -31,7 +33,8 @@ export function ChatComposer({
 
   function setPhotoId(photoId: string | null): void {
     setIsPickerOpen(false);
-    setDraft({ ...draft, photoId });
+    // The learner may have typed since the render that started the upload.
+    setDraft({ ...readDocument(store, chatDraftDocument), photoId });
   }
 
   return (

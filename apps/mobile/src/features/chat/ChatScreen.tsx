@@ -1,7 +1,7 @@
-import { RequestStatus } from '@/api/RequestStatus';
+import type { ChatExchange } from '@coach/contract';
+import { OfflineNotice, RequestStatus } from '@/api/RequestStatus';
 import { useIsOnline } from '@/api/useApi';
 import { EmptyState } from '@/ui/EmptyState';
-import { Notice } from '@/ui/Notice';
 import { List, Screen } from '@/ui/Screen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,19 +11,20 @@ import { ExchangeView } from './ExchangeView';
 import { getExchangeFocus } from './ReplyActions';
 import { UnsentMessageView } from './UnsentMessageView';
 import { useChatHistory } from './useChatHistory';
-import { useChatOutbox } from './useChatOutbox';
+import { useChatOutbox, type UnsentMessage } from './useChatOutbox';
 
 export function ChatScreen(): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { query, exchanges, loadOlderExchanges } = useChatHistory();
-  const outbox = useChatOutbox();
-  const unansweredMessages = outbox.unsentMessages.filter((message) => !exchanges.some(({ id }) => id === message.id));
-  const entries = [
-    ...unansweredMessages.map((message) => ({ id: message.id, message })),
-    ...exchanges.map((exchange) => ({ id: exchange.id, exchange })),
+  const history = useChatHistory();
+  const outbox = useChatOutbox(history);
+  const { query, exchanges, loadOlderExchanges } = history;
+  const { unsentMessages, partialExchange } = outbox;
+  const entries: (ChatExchange | UnsentMessage)[] = [
+    ...unsentMessages.map((message) => (message.id === partialExchange?.id ? partialExchange : message)),
+    ...exchanges,
   ];
-  const composer = <ChatComposer canSend={isOnline && !outbox.partialExchange} onSend={outbox.sendMessage} />;
+  const composer = <ChatComposer canSend={isOnline && !partialExchange} onSend={outbox.sendMessage} />;
 
   if (entries.length === 0) {
     return (
@@ -48,16 +49,16 @@ export function ChatScreen(): ReactElement {
       focus={exchanges[0] && getExchangeFocus(exchanges[0])}
       isScrollable={false}
     >
-      {!isOnline && <Notice tone="accent" icon="wifi-off" title={t('common.needsConnection')} />}
+      <OfflineNotice />
       <List
         inverted
         data={entries}
         onEndReached={loadOlderExchanges}
         renderItem={({ item }) =>
-          'exchange' in item ? (
-            <ExchangeView exchange={item.exchange} />
+          'reply' in item ? (
+            <ExchangeView exchange={item} isStreaming={item === partialExchange} />
           ) : (
-            <UnsentMessageView message={item.message} outbox={outbox} />
+            <UnsentMessageView message={item} outbox={outbox} />
           )
         }
       />

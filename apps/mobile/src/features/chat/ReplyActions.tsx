@@ -48,7 +48,7 @@ export function ReplyActions({ exchange }: { exchange: ChatExchange }): ReactEle
             variant="link"
             icon="book-open-outline"
             label={title[uiLang]}
-            onPress={() => router.push(`/notes/${id}`)}
+            onPress={() => router.navigate(`/notes/${id}`)}
           />
         ))}
         {exchange.sources.infinitives.map((infinitive) => (
@@ -57,7 +57,7 @@ export function ReplyActions({ exchange }: { exchange: ChatExchange }): ReactEle
             variant="link"
             icon="table"
             label={infinitive}
-            onPress={() => router.push(`/verb/${infinitive}`)}
+            onPress={() => router.navigate(`/verb/${infinitive}`)}
           />
         ))}
       </Inline>

@@ -5,13 +5,11 @@ import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Block, Inline } from '@/ui/Layout';
 import { SpanishText, Text } from '@/ui/Text';
-import { ExchangeView } from './ExchangeView';
 import type { ChatOutbox, UnsentMessage } from './useChatOutbox';
 
 export function UnsentMessageView({ message, outbox }: { message: UnsentMessage; outbox: ChatOutbox }): ReactElement {
   const { t } = useTranslation();
   const { partialExchange, failure, resendMessage, removeMessage } = outbox;
-  if (partialExchange?.id === message.id) return <ExchangeView exchange={partialExchange} isStreaming />;
 
   return (
     <Block hasRule gap="xs" margin={<Icon name="alert-circle-outline" color="error" />}>

@@ -1,5 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 import { createAccount, pressControl, renderSignedInApp, restartApp, typeText } from '../../../test/app';
+import { createTestDevice } from '../../../test/createTestDevice';
+import { ONE_PIXEL_PNG } from '../../../test/images';
 import { server, setUpServer } from '../../../test/server';
 
 setUpServer();
@@ -53,4 +55,38 @@ it('fills the field with a suggested first message', async () => {
   await pressControl('How do I conjugate tener?');
 
   expect(screen.getByLabelText('Your message')).toHaveDisplayValue('How do I conjugate tener?');
+});
+
+it('keeps a reply for reading offline without asking for the history again', async () => {
+  const device = createTestDevice();
+  const fetch = jest.spyOn(device, 'fetch');
+  await renderSignedInApp(await createAccount(), device);
+  await pressControl('Coach');
+  await pressControl('How do I conjugate tener?');
+  fetch.mockClear();
+  await pressControl('Send');
+  await screen.findByText('Practise this');
+  act(() => device.setOnline(false));
+
+  restartApp(device);
+  await pressControl('Coach');
+
+  expect(screen.getByText('¡Muy bien! ¿Y tú?')).toBeOnTheScreen();
+  expect(fetch).not.toHaveBeenCalledWith(`${server.url}/chat`, expect.objectContaining({ method: 'GET' }));
+});
+
+it('keeps text that was typed while a photo was uploading', async () => {
+  let resolvePhoto;
+  const pickPhoto = () => new Promise((resolve) => (resolvePhoto = resolve));
+  await renderSignedInApp(await createAccount(), createTestDevice({ pickPhoto }));
+  await pressControl('Coach');
+  await pressControl('Add a photo');
+  await pressControl('Take a photo');
+  await pressControl('Close');
+  await typeText('Your message', '¿Qué es esto?');
+
+  resolvePhoto({ status: 'picked', base64: ONE_PIXEL_PNG });
+  await screen.findByText('Photo added. Remove it');
+
+  expect(screen.getByLabelText('Your message')).toHaveDisplayValue('¿Qué es esto?');
 });

@@ -1,13 +1,13 @@
 import { endpoints, type ChatExchange, NetworkError } from '@coach/contract';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useApi } from '@/api/useApi';
-import { useInvalidateQuery } from '@/api/useApiQuery';
 import { useDevice } from '@/device/useDevice';
 import { useToday } from '@/device/useToday';
 import { useChargedMutation } from '@/features/plans/useChargedMutation';
 import { useUiLang } from '@/i18n/LanguageProvider';
-import { readDocument, type StoredDocument } from '@/store/documents';
-import { useLearnerDocument, useLearnerStore } from '@/store/useDocument';
+import type { StoredDocument } from '@/store/documents';
+import { useLearnerDocument } from '@/store/useDocument';
+import type { ChatHistory } from './useChatHistory';
 
 export type MessageContent = Pick<ChatExchange, 'text' | 'photoId'>;
 export type UnsentMessage = MessageContent & { id: string };
@@ -25,19 +25,19 @@ export interface ChatOutbox {
   removeMessage: (message: UnsentMessage) => void;
 }
 
-export function useChatOutbox(): ChatOutbox {
+export function useChatOutbox({ exchanges, addExchange }: ChatHistory): ChatOutbox {
   const api = useApi();
   const device = useDevice();
-  const store = useLearnerStore();
   const uiLang = useUiLang();
   const localDate = useToday();
-  const invalidateQuery = useInvalidateQuery();
-  const [unsentMessages, setUnsentMessages] = useLearnerDocument(unsentMessagesDocument);
+  const [savedMessages, saveMessages] = useLearnerDocument(unsentMessagesDocument);
   const [partialExchange, setPartialExchange] = useState<ChatExchange>();
+  const unsentMessages = savedMessages.filter((message) => !exchanges.some(({ id }) => id === message.id));
 
-  function removeMessage(message: UnsentMessage): void {
-    setUnsentMessages(readDocument(store, unsentMessagesDocument).filter(({ id }) => id !== message.id));
-  }
+  // A message leaves the outbox when the history has its reply, which may have been written while the app was closed.
+  useEffect(() => {
+    if (unsentMessages.length < savedMessages.length) saveMessages(unsentMessages);
+  }, [unsentMessages, savedMessages, saveMessages]);
 
   async function streamReply(message: UnsentMessage): Promise<void> {
     let exchange: ChatExchange = {
@@ -56,8 +56,7 @@ export function useChatOutbox(): ChatOutbox {
       setPartialExchange(exchange);
     });
     if (!isComplete) throw new NetworkError('The reply stream ended before its last chunk');
-    await invalidateQuery(endpoints.listChatExchanges);
-    removeMessage(message);
+    await addExchange(exchange);
   }
 
   const mutation = useChargedMutation(streamReply);
@@ -68,10 +67,10 @@ export function useChatOutbox(): ChatOutbox {
     failure: mutation.isError ? { messageId: mutation.variables.id, error: mutation.error } : undefined,
     sendMessage(content) {
       const message = { id: device.createId(), ...content };
-      setUnsentMessages([message, ...unsentMessages]);
+      saveMessages([message, ...unsentMessages]);
       mutation.mutate(message);
     },
     resendMessage: mutation.mutate,
-    removeMessage,
+    removeMessage: (message) => saveMessages(unsentMessages.filter(({ id }) => id !== message.id)),
   };
 }

@@ -22,7 +22,7 @@ export function ClassLink(): ReactElement {
       icon="school-outline"
       title={schoolClass?.name ?? t('classes.title')}
       subtitle={schoolClass ? describeClass(schoolClass, t) : t('classes.joinWithCode')}
-      onPress={() => router.push('/class')}
+      onPress={() => router.navigate('/class')}
     />
   );
 }

@@ -37,7 +37,7 @@ export function ClassPage({ schoolClass }: { schoolClass: LearnerClass }): React
           <Button
             icon="play"
             label={t('classes.joinGame')}
-            onPress={() => router.push(`/class/${classId}/game/${game.id}`)}
+            onPress={() => router.navigate(`/class/${classId}/game/${game.id}`)}
           />
         )
       }

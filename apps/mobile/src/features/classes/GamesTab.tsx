@@ -19,7 +19,7 @@ export function GamesTab({ schoolClass }: { schoolClass: LearnerClass }): ReactE
           iconColor={game ? 'accent' : 'muted'}
           title={game?.title ?? t('classes.liveGame')}
           subtitle={t(game ? 'classes.gameIsOpen' : 'classes.noGame')}
-          onPress={game ? () => router.push(`/class/${classId}/game/${game.id}`) : undefined}
+          onPress={game ? () => router.navigate(`/class/${classId}/game/${game.id}`) : undefined}
         />
       }
       data={listWordLists(schoolClass)}

@@ -37,7 +37,7 @@ export function JoinForm({ initialCode }: { initialCode: string }): ReactElement
 
   function submitForm(): void {
     setHasSubmitted(true);
-    if (isCodeValid && isNameValid) request.mutate();
+    if (isCodeValid && isNameValid && !request.isPending) request.mutate();
   }
 
   return (

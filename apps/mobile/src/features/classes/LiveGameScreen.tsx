@@ -1,7 +1,7 @@
 import { ApiError, type GameView } from '@coach/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RequestError } from '@/api/RequestStatus';
+import { OfflineNotice, RequestError } from '@/api/RequestStatus';
 import { useIsOnline } from '@/api/useApi';
 import { Button } from '@/ui/Button';
 import { EmptyState, LoadingState } from '@/ui/EmptyState';
@@ -27,7 +27,7 @@ function GameLobby({ view: { player } }: { view: GameView }): ReactElement {
 function ConnectionNotice({ error }: { error: Error | undefined }): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  if (!isOnline) return <Notice tone="accent" icon="wifi-off" title={t('common.needsConnection')} />;
+  if (!isOnline) return <OfflineNotice />;
   if (error instanceof ApiError) return <RequestError error={error} />;
   return error ? <Notice tone="accent" icon="wifi-off" title={t('classes.reconnecting')} /> : null;
 }

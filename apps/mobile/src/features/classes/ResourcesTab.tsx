@@ -19,9 +19,9 @@ function ResourceRow({ classId, resource }: { classId: string; resource: ClassRe
   const { sharing } = useDevice();
   const { id, title, summary } = resource;
   const downloadBytes = (): Promise<Uint8Array> => api.download(endpoints.getResourceFile, { classId, id });
-  const opening = useMutation({
+  const request = useMutation({
     async mutationFn() {
-      if (summary.kind === 'wordList') router.push(`/class/${classId}/list/${id}`);
+      if (summary.kind === 'wordList') router.navigate(`/class/${classId}/list/${id}`);
       if (summary.kind === 'link') await Linking.openURL(summary.url);
       if (summary.kind === 'file') await sharing.shareRemoteFile({ id, name: summary.fileName, downloadBytes });
     },
@@ -30,13 +30,18 @@ function ResourceRow({ classId, resource }: { classId: string; resource: ClassRe
   function getSubtitle(): string {
     if (summary.kind === 'wordList') return t('classes.wordCount', { count: summary.wordCount });
     if (summary.kind === 'link') return new URL(summary.url).hostname;
-    return opening.isPending ? t('common.loading') : summary.fileName;
+    return request.isPending ? t('common.loading') : summary.fileName;
   }
 
   return (
     <>
-      <Row icon={KIND_ICONS[summary.kind]} title={title} subtitle={getSubtitle()} onPress={opening.mutate} />
-      {opening.error && <RequestError error={opening.error} />}
+      <Row
+        icon={KIND_ICONS[summary.kind]}
+        title={title}
+        subtitle={getSubtitle()}
+        onPress={() => !request.isPending && request.mutate()}
+      />
+      {request.error && <RequestError error={request.error} />}
     </>
   );
 }

@@ -44,7 +44,7 @@ function TaskRow({ task }: { task: Task }): ReactElement {
       title={task.title}
       subtitle={dueText && !isDone ? `${description} · ${dueText}` : description}
       detail={isDone ? task.result : undefined}
-      onPress={() => router.push(task.href)}
+      onPress={() => router.navigate(task.href)}
     />
   );
 }

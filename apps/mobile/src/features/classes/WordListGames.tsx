@@ -29,7 +29,7 @@ export function WordListGames({ classId, id }: ClassItemKey): ReactElement | Rea
       key={game}
       icon={GAME_ICONS[game]}
       title={t(`arcade.${game}`)}
-      onPress={() => router.push(`/class/${classId}/list/${id}/${game}`)}
+      onPress={() => router.navigate(`/class/${classId}/list/${id}/${game}`)}
     />
   ));
 }

@@ -2,9 +2,9 @@ import { endpoints, type ClassAnswer, type ClassItemKey, type LearnerQuiz } from
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '@/api/useApi';
 import { useApiQuery } from '@/api/useApiQuery';
+import { useReplaceResponse } from '@/api/useReplaceResponse';
 import { useToday } from '@/device/useToday';
 import { useRequestSync } from '@/store/useSync';
-import { useReplaceResponse } from './useReplaceResponse';
 
 interface ClassQuiz {
   query: UseQueryResult<LearnerQuiz>;

@@ -2,7 +2,7 @@ import { classSocket, endpoints, type Output } from '@coach/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { useIsOnline } from '@/api/useApi';
 import { getQueryKey } from '@/api/useApiQuery';
-import { useReplaceResponse } from './useReplaceResponse';
+import { useReplaceResponse } from '@/api/useReplaceResponse';
 import { useSubscription } from './useSubscription';
 
 const queryKey = getQueryKey(endpoints.getMyClass, {});

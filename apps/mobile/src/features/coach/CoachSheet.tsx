@@ -6,13 +6,14 @@ import {
   MAX_FOCUS_TEXT_LENGTH,
   type CoachRequestKind,
 } from '@coach/contract';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineState, RequestError } from '@/api/RequestStatus';
 import { useApi, useIsOnline } from '@/api/useApi';
 import { useDevice } from '@/device/useDevice';
 import { PlayButtons } from '@/features/audio/PlayButtons';
-import { useOpenQuiz } from '@/features/exercises/useStartQuiz';
+import { useSaveQuiz } from '@/features/exercises/useStartQuiz';
 import { useChargedMutation } from '@/features/plans/useChargedMutation';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { LoadingState } from '@/ui/EmptyState';
@@ -34,7 +35,7 @@ export function CoachSheet({ focus, onClose }: { focus: Focus; onClose: () => vo
   const device = useDevice();
   const uiLang = useUiLang();
   const isOnline = useIsOnline();
-  const openQuiz = useOpenQuiz();
+  const saveQuiz = useSaveQuiz();
   const request = useChargedMutation((input: { id: string; kind: CoachRequestKind }) =>
     api.call(endpoints.askCoach, {
       ...input,
@@ -53,7 +54,8 @@ export function CoachSheet({ focus, onClose }: { focus: Focus; onClose: () => vo
       onSuccess(answer) {
         if (!('questions' in answer)) return;
         onClose();
-        openQuiz(answer.questions);
+        // The current screen can itself be a quiz, on which navigate would stay.
+        if (saveQuiz(answer.questions)) router.push('/quiz');
       },
     });
   }

@@ -25,7 +25,7 @@ function VerbRow({ infinitive, readings = [] }: { infinitive: string; readings?:
       isSpanish
       title={infinitive}
       subtitle={[getVerb(infinitive)?.[lang], ...readingLines].join('\n')}
-      onPress={() => router.push(`/verb/${infinitive}`)}
+      onPress={() => router.navigate(`/verb/${infinitive}`)}
     />
   );
 }

@@ -58,7 +58,7 @@ export function VerbScreen(): ReactElement {
         isDrillable(verb) && (
           <Button
             label={t('conjugator.drill')}
-            onPress={() => router.push({ pathname: '/drill', params: { infinitive } })}
+            onPress={() => router.navigate({ pathname: '/drill', params: { infinitive } })}
           />
         )
       }

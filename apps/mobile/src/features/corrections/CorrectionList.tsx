@@ -1,5 +1,6 @@
 import type { Correction } from '@coach/contract';
 import type { ReactElement } from 'react';
+import { NoteLink } from '@/features/notes/NoteLink';
 import { AddToReviewButton } from '@/features/review/AddToReviewButton';
 import { Text } from '@/ui/Text';
 import { CorrectedText } from './CorrectedText';
@@ -8,11 +9,13 @@ import { getCorrectionCardSource } from './correctionCards';
 interface CorrectionListProps {
   text: string;
   corrections: Correction[];
-  canAddToReview?: boolean;
+  /** Adds "Add to review" and the links to the grammar notes. */
+  hasActions?: boolean;
 }
 
 /** The learner's text with its fixes, and the reason for each. */
-export function CorrectionList({ text, corrections, canAddToReview }: CorrectionListProps): ReactElement {
+export function CorrectionList({ text, corrections, hasActions }: CorrectionListProps): ReactElement {
+  const patterns = [...new Set(corrections.map(({ pattern }) => pattern))];
   return (
     <>
       <CorrectedText text={text} fixes={corrections} />
@@ -21,7 +24,8 @@ export function CorrectionList({ text, corrections, canAddToReview }: Correction
           {message}
         </Text>
       ))}
-      {canAddToReview && corrections.length > 0 && (
+      {hasActions && patterns.map((pattern) => <NoteLink key={pattern} pattern={pattern} />)}
+      {hasActions && corrections.length > 0 && (
         <AddToReviewButton
           variant="link"
           sources={corrections.map((correction) => getCorrectionCardSource(text, corrections, correction))}

@@ -17,7 +17,7 @@ export function CategoriesScreen(): ReactElement {
           iconColor={category === 'emergencies' ? 'error' : 'accent'}
           title={t(`dialogues.${category}`)}
           detail={String(listDialogues(category).length)}
-          onPress={() => router.push(`/on-the-go/${category}`)}
+          onPress={() => router.navigate(`/on-the-go/${category}`)}
         />
       ))}
     </Screen>

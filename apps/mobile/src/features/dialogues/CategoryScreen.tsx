@@ -32,7 +32,7 @@ export function CategoryScreen(): ReactElement {
         </>
       )}
       {dialogues.map(({ id, level, title }) => (
-        <Row key={id} marginText={level} title={title[uiLang]} onPress={() => router.push(`/dialogue/${id}`)} />
+        <Row key={id} marginText={level} title={title[uiLang]} onPress={() => router.navigate(`/dialogue/${id}`)} />
       ))}
       <SectionHeader title={t('dialogues.keyPhrases')} />
       {keyPhrases.map((phrase, index) => (

@@ -27,7 +27,7 @@ export function DialogueScreen(): ReactElement {
         <Button
           icon="microphone"
           label={t('live.practiseDialogue')}
-          onPress={() => router.push(`/live/scenario/${dialogue.id}`)}
+          onPress={() => router.navigate(`/live/scenario/${dialogue.id}`)}
         />
       }
       focus={{ text: dialogue.lines.map(({ es }) => es).join(' ') }}

@@ -42,7 +42,7 @@ export function ExamHistoryScreen(): ReactElement {
                 : (findExamQuestion(contentId ?? '')?.es ?? findRolePlay(contentId ?? '')?.title[uiLang] ?? '')
             }
             subtitle={formatDate(localDate, uiLang)}
-            onPress={() => router.push(`/exam/report/${id}`)}
+            onPress={() => router.navigate(`/exam/report/${id}`)}
           />
         )}
         ListEmptyComponent={

@@ -3,6 +3,7 @@ import { EXAM_LEVELS } from '@coach/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OfflineNotice } from '@/api/RequestStatus';
 import { ExamDateSetting } from '@/features/settings/ExamDateSetting';
 import { useProfile, useProgress, useRecordEvents } from '@/store/useProgress';
 import { Button, IconButton } from '@/ui/Button';
@@ -23,10 +24,11 @@ export function ExamScreen(): ReactElement {
     <Screen
       title={t('exam.title')}
       headerAction={
-        <IconButton icon="history" label={t('common.history')} onPress={() => router.push('/exam/history')} />
+        <IconButton icon="history" label={t('common.history')} onPress={() => router.navigate('/exam/history')} />
       }
-      footer={<Button label={t('exam.mock')} onPress={() => router.push('/exam/mock')} />}
+      footer={<Button label={t('exam.mock')} onPress={() => router.navigate('/exam/mock')} />}
     >
+      <OfflineNotice />
       <SegmentedControl
         values={EXAM_LEVELS}
         selectedValue={examLevel}
@@ -34,7 +36,7 @@ export function ExamScreen(): ReactElement {
         onSelect={(value) => recordEvents([{ type: 'profileUpdated', changes: { examLevel: value } }])}
       />
       <ExamDateSetting />
-      <Row icon="text-box-edit-outline" title={t('exam.myAnswers')} onPress={() => router.push('/exam/answers')} />
+      <Row icon="text-box-edit-outline" title={t('exam.myAnswers')} onPress={() => router.navigate('/exam/answers')} />
       <SectionHeader title={t('exam.topics')} />
       {listExamTopics().map(({ id, icon, title }) => (
         <Row
@@ -42,12 +44,17 @@ export function ExamScreen(): ReactElement {
           icon={icon as IconName}
           title={title[uiLang]}
           detail={t('exam.readiness', { percent: Math.round(byTopic[id] ?? 0) })}
-          onPress={() => router.push(`/exam/topic/${id}`)}
+          onPress={() => router.navigate(`/exam/topic/${id}`)}
         />
       ))}
       <SectionHeader title={t('exam.rolePlays')} />
       {rolePlays.map(({ id, title }) => (
-        <Row key={id} icon="drama-masks" title={title[uiLang]} onPress={() => router.push(`/exam/role-play/${id}`)} />
+        <Row
+          key={id}
+          icon="drama-masks"
+          title={title[uiLang]}
+          onPress={() => router.navigate(`/exam/role-play/${id}`)}
+        />
       ))}
     </Screen>
   );

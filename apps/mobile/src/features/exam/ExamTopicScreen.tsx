@@ -20,7 +20,8 @@ export function ExamTopicScreen(): ReactElement {
   const questions = listExamQuestions(examLevel).filter((question) => question.topic === topicId);
   const getScore = (id: string): number => completions[`exam:${id}`]?.bestScore ?? -1;
   const [weakestId = ''] = questions.map(({ id }) => id).sort((a, b) => getScore(a) - getScore(b));
-  const openQuestion = (id: string): void => router.push({ pathname: `/exam/question/${id}`, params: homeworkParams });
+  const openQuestion = (id: string): void =>
+    router.navigate({ pathname: `/exam/question/${id}`, params: homeworkParams });
   return (
     <Screen
       title={topic.title[uiLang]}

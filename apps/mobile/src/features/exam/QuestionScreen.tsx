@@ -34,7 +34,7 @@ function AttemptResult({ id, title }: { id: string; title: string }): ReactEleme
       <Row
         title={title}
         detail={t('exam.markOutOf100', { mark: query.data.estimatedMark })}
-        onPress={() => router.push(`/exam/report/${id}`)}
+        onPress={() => router.navigate(`/exam/report/${id}`)}
       />
       <Block hasRule gap="xs">
         <AnswerDetails attemptId={id} answer={answer} />
@@ -98,7 +98,7 @@ export function QuestionScreen(): ReactElement {
       <Row
         icon="text-box-edit-outline"
         title={t('exam.writeMyAnswer')}
-        onPress={() => router.push(`/exam/answers/${question.id}`)}
+        onPress={() => router.navigate(`/exam/answers/${question.id}`)}
       />
       <SectionHeader title={t('skills.usefulPhrases')} />
       {question.usefulPhrases.map((phrase) => (

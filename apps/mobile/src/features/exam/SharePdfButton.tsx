@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/useDevice';
@@ -20,11 +21,12 @@ export function SharePdfButton({ listBlocks }: { listBlocks: () => DocumentBlock
   const { t } = useTranslation();
   const device = useDevice();
   const showToast = useShowToast();
+  const { mutate: sharePdf, isPending } = useMutation({
+    mutationFn: () => device.sharePdf(buildHtml(listBlocks())),
+    onError: () => showToast(t('exam.shareFailed')),
+  });
+
   return (
-    <IconButton
-      icon="share-variant-outline"
-      label={t('exam.sharePdf')}
-      onPress={() => device.sharePdf(buildHtml(listBlocks())).catch(() => showToast(t('exam.shareFailed')))}
-    />
+    <IconButton icon="share-variant-outline" label={t('exam.sharePdf')} isDisabled={isPending} onPress={sharePdf} />
   );
 }

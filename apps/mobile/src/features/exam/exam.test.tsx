@@ -1,5 +1,5 @@
 import { listExamQuestions } from '@coach/content';
-import { screen } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 import { createAccount, openRoute, pressControl, renderSignedInApp, typeText } from '../../../test/app';
 import { server, setUpServer } from '../../../test/server';
 import { answerExaminer } from '../../../test/speaking';
@@ -63,4 +63,23 @@ it("puts a drill in today's plan when no live seconds are left", async () => {
   await renderSignedInApp(session);
 
   expect(await screen.findByText('Tense drill: past')).toBeOnTheScreen();
+});
+
+it('shows "Needs connection" offline', async () => {
+  const device = await renderSignedInApp(await createAccount());
+  act(() => device.setOnline(false));
+
+  await openRoute('/exam');
+
+  expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+});
+
+it('prints no second PDF while the first is being shared', async () => {
+  const device = await saveAnswer('Vivo en Cork.');
+  device.sharePdf.mockReturnValue(new Promise(() => undefined));
+  await openRoute('/exam/answers');
+
+  await pressControl('Share as a PDF');
+
+  await waitFor(() => expect(screen.getByLabelText('Share as a PDF')).toBeDisabled());
 });

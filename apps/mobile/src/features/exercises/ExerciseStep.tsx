@@ -18,10 +18,11 @@ const MAX_ANSWER_LENGTH = 200;
 interface ExerciseStepProps {
   exercise: RunExercise;
   screenProps: ScreenProps;
+  onAnswer: (isCorrect: boolean) => void;
   onContinue: (isCorrect: boolean) => void;
 }
 
-export function ExerciseStep({ exercise, screenProps, onContinue }: ExerciseStepProps): ReactElement {
+export function ExerciseStep({ exercise, screenProps, onAnswer, onContinue }: ExerciseStepProps): ReactElement {
   const { t } = useTranslation();
   const device = useDevice();
   const recordEvents = useRecordEvents();
@@ -35,6 +36,7 @@ export function ExerciseStep({ exercise, screenProps, onContinue }: ExerciseStep
     Keyboard.dismiss();
     device.playHaptic(newJudgement.isCorrect ? 'success' : 'error');
     setJudgement(newJudgement);
+    onAnswer(newJudgement.isCorrect);
   }
 
   function renderAction(): ReactNode {

@@ -44,13 +44,15 @@ interface RunScreenProps {
   title: string;
   run: Run;
   onChange: (run: Run) => void;
+  /** Receives, as soon as an answer is marked, the run that Continue will lead to. */
+  onAnswer?: (nextRun: Run) => void;
   /** Shown under the result when the run is finished. */
   summary?: ReactNode;
   onLeave?: () => void;
 }
 
 /** Takes the learner through a run, one step a page, and ends with the result. */
-export function RunScreen({ title, run, onChange, summary, onLeave = goBack }: RunScreenProps): ReactElement {
+export function RunScreen({ title, run, onChange, onAnswer, summary, onLeave = goBack }: RunScreenProps): ReactElement {
   const { t } = useTranslation();
   const step = run.steps[run.stepIndex];
   const headerAction = run.correctStreak >= MIN_SHOWN_STREAK && <AnswerStreak count={run.correctStreak} />;
@@ -71,7 +73,15 @@ export function RunScreen({ title, run, onChange, summary, onLeave = goBack }: R
   }
 
   if (isExercise(step))
-    return <ExerciseStep key={run.stepIndex} exercise={step} screenProps={screenProps} onContinue={continueRun} />;
+    return (
+      <ExerciseStep
+        key={run.stepIndex}
+        exercise={step}
+        screenProps={screenProps}
+        onAnswer={(isCorrect) => onAnswer?.(advanceRun(run, isCorrect))}
+        onContinue={continueRun}
+      />
+    );
 
   const item = step.kind === 'item' && findItem(step.itemId);
   const note = step.kind === 'note' && findNote(step.noteId);

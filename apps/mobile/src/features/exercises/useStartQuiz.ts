@@ -8,20 +8,23 @@ import { useProfile } from '@/store/useProgress';
 /** The questions that QuizScreen asks. */
 export const quizDocument: StoredDocument<Exercise[]> = { key: 'quiz', defaultValue: [] };
 
-export function useOpenQuiz(): (questions: Exercise[]) => void {
+/** The returned function gives false when the save failed. */
+export function useSaveQuiz(): (questions: Exercise[]) => boolean {
   const store = useLearnerStore();
   const trySave = useTrySave();
   return (questions) =>
     trySave(() => {
       writeDocument(store, quizDocument, questions);
-      router.push('/quiz');
-    });
+      return true;
+    }) ?? false;
 }
 
 /** Builds a quiz on the phone, so it is free and works offline. */
 export function useStartQuiz(): (focus: Focus, questionCount: number) => void {
-  const openQuiz = useOpenQuiz();
+  const saveQuiz = useSaveQuiz();
   const lang = useMeaningLang();
   const { level } = useProfile();
-  return (focus, questionCount) => openQuiz(buildQuiz(focus, level, questionCount, { lang, random: Math.random }));
+  return (focus, questionCount) => {
+    if (saveQuiz(buildQuiz(focus, level, questionCount, { lang, random: Math.random }))) router.navigate('/quiz');
+  };
 }

@@ -14,14 +14,14 @@ export function ExamCountdown(): ReactElement | null {
 
   if (!examDate || examDate < today) {
     if (goal !== 'exam') return null;
-    return <Row icon="calendar-plus" title={t('home.setExamDate')} onPress={() => router.push('/exam')} />;
+    return <Row icon="calendar-plus" title={t('home.setExamDate')} onPress={() => router.navigate('/exam')} />;
   }
   return (
     <Row
       icon="calendar-outline"
       title={t('home.examCountdown', { count: countDaysBetween(today, examDate) })}
       subtitle={formatDate(examDate, uiLang)}
-      onPress={() => router.push('/exam')}
+      onPress={() => router.navigate('/exam')}
     />
   );
 }

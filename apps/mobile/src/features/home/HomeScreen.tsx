@@ -51,7 +51,7 @@ export function HomeScreen(): ReactElement {
       }
       footer={
         nextPart ? (
-          <Button label={nextPart.actionLabel} onPress={() => router.push(nextPart.href)} />
+          <Button label={nextPart.actionLabel} onPress={() => router.navigate(nextPart.href)} />
         ) : (
           <Button variant="secondary" label={t('home.practiseMore')} onPress={() => router.navigate('/practice')} />
         )
@@ -74,12 +74,12 @@ export function HomeScreen(): ReactElement {
       <WordOfTheDay />
       <SectionHeader title={t('home.shortcuts')} />
       <CapsuleInvitation />
-      <Row icon="map-marker-path" title={t('lesson.path')} onPress={() => router.push('/path')} />
+      <Row icon="map-marker-path" title={t('lesson.path')} onPress={() => router.navigate('/path')} />
       <Row
         icon="alarm-light-outline"
         iconColor="error"
         title={t('dialogues.emergencies')}
-        onPress={() => router.push('/on-the-go/emergencies')}
+        onPress={() => router.navigate('/on-the-go/emergencies')}
       />
       {!isInClass && <ClassLink />}
       <AdCard />

@@ -13,7 +13,7 @@ const STATUS_MARKS = {
 
 export function PlanRow({ entry, isNext }: { entry: PlanEntry; isNext: boolean }): ReactElement {
   const { t } = useTranslation();
-  const openEntry = (): void => router.push(entry.href);
+  const openEntry = (): void => router.navigate(entry.href);
   if (isNext) return <FeaturedRow {...entry} onPress={openEntry} />;
 
   return (

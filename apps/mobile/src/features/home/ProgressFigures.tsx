@@ -22,13 +22,13 @@ export function ProgressFigures(): ReactElement {
   return (
     <Block hasRule margin={<Icon name="fire" size={32} color={today in activityLog ? 'accent' : 'border'} />}>
       <Inline gap="md" style={styles.figures}>
-        <Touchable onPress={() => router.push('/rewards')}>
+        <Touchable onPress={() => router.navigate('/rewards')}>
           <Figure value={streak} label={t('home.streak')} />
         </Touchable>
-        <Touchable onPress={() => router.push('/score')}>
+        <Touchable onPress={() => router.navigate('/score')}>
           <Figure value={score.total} label={t('home.score')} />
         </Touchable>
-        <Touchable onPress={() => router.push('/path')}>
+        <Touchable onPress={() => router.navigate('/path')}>
           <Figure value={level} label={t('learner.level')} />
         </Touchable>
       </Inline>

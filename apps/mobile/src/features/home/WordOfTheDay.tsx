@@ -22,7 +22,7 @@ export function WordOfTheDay(): ReactElement | null {
   return (
     <>
       <SectionHeader title={t('settings.wordOfTheDay')} />
-      <Touchable onPress={() => router.push(`/item/${item.id}`)}>
+      <Touchable onPress={() => router.navigate(`/item/${item.id}`)}>
         <Block hasRule gap="xs" margin={<Icon name="format-quote-open" />}>
           <ItemExample item={item} />
           <Text variant="caption" color="muted">{`${getHeadword(item)}: ${item[lang]}`}</Text>

@@ -19,7 +19,7 @@ export function LessonSheet({ lesson, onClose }: { lesson: Lesson; onClose: () =
 
   function startLesson(): void {
     onClose();
-    router.push(`/lesson/${lesson.id}`);
+    router.navigate(`/lesson/${lesson.id}`);
   }
 
   function skipLesson(): void {

@@ -5,6 +5,14 @@ import { setUpServer } from '../../../test/server';
 
 setUpServer();
 
+/** Three of these put an exercise first in the next lesson. */
+const MISTAKE = {
+  type: 'mistakeMade',
+  pattern: 'gustar',
+  text: 'Me gusta los gatos.',
+  correctedText: 'Me gustan los gatos.',
+};
+
 function readSavedStep(device, { userId }) {
   const [row] = device
     .openDatabase(`learner-${userId}.db`)
@@ -55,6 +63,18 @@ it('resumes a lesson after a restart', async () => {
   await pressControl('Start lesson');
 
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: expected });
+});
+
+it('does not ask a marked exercise again after a restart', async () => {
+  const session = await createAccount(Array(3).fill(MISTAKE));
+  const device = await renderSignedInApp(session);
+  await pressControl('Start lesson');
+  await pressControl("I don't know");
+
+  restartApp(device);
+  await pressControl('Start lesson');
+
+  expect(screen.getByRole('progressbar').props['aria-valuenow']).toBeGreaterThan(0);
 });
 
 it('moves up a level when its last lesson is skipped', async () => {

@@ -6,8 +6,15 @@ import { useLearnerDocument } from '@/store/useDocument';
 import { useProfile, useProgress } from '@/store/useProgress';
 import { useCloseLesson } from './useCloseLesson';
 
+interface LessonRun {
+  run: Run;
+  changeRun: (run: Run) => void;
+  /** Saves where to resume without moving on, so that a marked answer is not asked and counted again. */
+  saveCheckpoint: (nextRun: Run) => void;
+}
+
 /** The run is saved after every step, so a lesson that was left, or an app that was closed, resumes there. */
-export function useLessonRun(lesson: Lesson): [Run, (run: Run) => void] {
+export function useLessonRun(lesson: Lesson): LessonRun {
   const lang = useMeaningLang();
   const learner = { goal: useProfile().goal, mistakes: useProgress('mistakes') };
   const closeLesson = useCloseLesson();
@@ -31,5 +38,9 @@ export function useLessonRun(lesson: Lesson): [Run, (run: Run) => void] {
     setRun(newRun);
   }
 
-  return [run, changeRun];
+  function saveCheckpoint(nextRun: Run): void {
+    if (!isRunFinished(nextRun)) saveRun(nextRun);
+  }
+
+  return { run, changeRun, saveCheckpoint };
 }

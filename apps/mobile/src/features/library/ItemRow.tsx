@@ -12,7 +12,7 @@ export function ItemRow({ item }: { item: Item }): ReactElement {
       marginText={item.level}
       title={getHeadword(item)}
       subtitle={item[lang]}
-      onPress={() => router.push(`/item/${item.id}`)}
+      onPress={() => router.navigate(`/item/${item.id}`)}
     />
   );
 }

@@ -19,7 +19,11 @@ export function ItemScreen(): ReactElement {
   const footer = (
     <>
       {item.kind === 'verb' && getVerb(item.es) && (
-        <Button variant="secondary" label={t('library.conjugate')} onPress={() => router.push(`/verb/${item.es}`)} />
+        <Button
+          variant="secondary"
+          label={t('library.conjugate')}
+          onPress={() => router.navigate(`/verb/${item.es}`)}
+        />
       )}
       <AddToReviewButton sources={[{ cardId: item.id }]} />
     </>

@@ -15,9 +15,9 @@ function ReferenceLinks(): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <Row icon="table" title={t('conjugator.title')} onPress={() => router.push('/conjugator')} />
-      <Row icon="book-open-outline" title={t('notes.title')} onPress={() => router.push('/notes')} />
-      <Row icon="bag-suitcase-outline" title={t('dialogues.title')} onPress={() => router.push('/on-the-go')} />
+      <Row icon="table" title={t('conjugator.title')} onPress={() => router.navigate('/conjugator')} />
+      <Row icon="book-open-outline" title={t('notes.title')} onPress={() => router.navigate('/notes')} />
+      <Row icon="bag-suitcase-outline" title={t('dialogues.title')} onPress={() => router.navigate('/on-the-go')} />
     </>
   );
 }
@@ -36,7 +36,7 @@ function SearchResults({ query }: { query: string }): ReactElement {
           body={t('library.noResultsBody')}
           action={{
             label: t('library.searchVerbs'),
-            onPress: () => router.push({ pathname: '/conjugator', params: { query } }),
+            onPress: () => router.navigate({ pathname: '/conjugator', params: { query } }),
           }}
         />
       }

@@ -42,7 +42,7 @@ export function TopicList({ header }: { header: ReactElement }): ReactElement {
           icon={topic.icon as IconName}
           title={topic.title[uiLang]}
           detail={String(counts.get(topic.id))}
-          onPress={() => router.push(`/topic/${topic.id}?kind=${kind}`)}
+          onPress={() => router.navigate(`/topic/${topic.id}?kind=${kind}`)}
         />
       )}
     />

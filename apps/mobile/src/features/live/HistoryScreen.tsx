@@ -29,7 +29,7 @@ export function HistoryScreen(): ReactElement {
             marginText={String(fluencyScore ?? '')}
             title={findScenario(scenarioId)?.title[uiLang] ?? t('live.title')}
             subtitle={`${formatDate(localDate, uiLang)} · ${formatSeconds(seconds)}`}
-            onPress={() => router.push(`/live/report/${id}`)}
+            onPress={() => router.navigate(`/live/report/${id}`)}
           />
         )}
         ListEmptyComponent={

@@ -8,7 +8,7 @@ export function OutOfMinutesNotice(): ReactElement {
   const { t } = useTranslation();
   return (
     <Notice tone="accent" icon="timer-sand-empty" title={t('live.outOfMinutes')}>
-      <Button variant="link" label={t('live.seePlans')} onPress={() => router.push('/plans')} />
+      <Button variant="link" label={t('live.seePlans')} onPress={() => router.navigate('/plans')} />
     </Notice>
   );
 }

@@ -64,7 +64,7 @@ export function ReportScreen(): ReactElement {
           {report.errors.length > 0 && <SectionHeader title={t('live.errors')} />}
           {report.errors.map((error, index) => (
             <Block key={index} hasRule gap="xs">
-              <CorrectionList {...error} canAddToReview />
+              <CorrectionList {...error} hasActions />
             </Block>
           ))}
           <SectionHeader title={t('skills.usefulPhrases')} />

@@ -1,8 +1,7 @@
-import { useIsOnline } from '@/api/useApi';
+import { OfflineNotice } from '@/api/RequestStatus';
 import { useProfile, useProgress } from '@/store/useProgress';
 import { IconButton } from '@/ui/Button';
 import { SectionHeader } from '@/ui/Layout';
-import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { SegmentedControl } from '@/ui/SegmentedControl';
@@ -32,7 +31,7 @@ function ScenarioSection({
           iconColor={completions[`live:${id}`] ? 'success' : 'muted'}
           title={scenarioTitle[uiLang]}
           subtitle={setting[uiLang]}
-          onPress={() => router.push(`/live/scenario/${id}`)}
+          onPress={() => router.navigate(`/live/scenario/${id}`)}
         />
       ))}
     </>
@@ -41,7 +40,6 @@ function ScenarioSection({
 
 export function ScenariosScreen(): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const profile = useProfile();
   const [level, setLevel] = useState(profile.level);
   const scenarios = listScenarios().filter((scenario) => scenario.level === level);
@@ -50,10 +48,10 @@ export function ScenariosScreen(): ReactElement {
     <Screen
       title={t('live.title')}
       headerAction={
-        <IconButton icon="history" label={t('common.history')} onPress={() => router.push('/live/history')} />
+        <IconButton icon="history" label={t('common.history')} onPress={() => router.navigate('/live/history')} />
       }
     >
-      {!isOnline && <Notice tone="accent" icon="wifi-off" title={t('common.needsConnection')} />}
+      <OfflineNotice />
       <SegmentedControl values={LEVELS} selectedValue={level} getLabel={String} onSelect={setLevel} />
       <ScenarioSection title={t('live.forYourGoal')} scenarios={goalScenarios} />
       <ScenarioSection

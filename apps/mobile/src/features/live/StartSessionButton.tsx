@@ -31,7 +31,7 @@ export function StartSessionButton({ label, onPress }: { label: string; onPress:
         </Text>
       )}
       {seconds === 0 ? (
-        <Button label={t('live.seePlans')} onPress={() => router.push('/plans')} />
+        <Button label={t('live.seePlans')} onPress={() => router.navigate('/plans')} />
       ) : (
         <Button icon="microphone" label={label} onPress={onPress} />
       )}

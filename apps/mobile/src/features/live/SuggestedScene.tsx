@@ -27,7 +27,7 @@ export function SuggestedScene(): ReactElement | null {
       title={scenario.title[uiLang]}
       icon="microphone-outline"
       spanishPreview={`—${scenario.opening}`}
-      onPress={() => router.push(`/live/scenario/${scenario.id}`)}
+      onPress={() => router.navigate(`/live/scenario/${scenario.id}`)}
     />
   );
 }

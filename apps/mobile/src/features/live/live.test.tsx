@@ -1,3 +1,4 @@
+import { listPatternNotes } from '@coach/content';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { createAccount, openRoute, pressControl, renderSignedInApp, typeText } from '../../../test/app';
 import { createTestDevice } from '../../../test/createTestDevice';
@@ -5,6 +6,13 @@ import { setUpServer } from '../../../test/server';
 import { speakTurn, startScenario, takeTurn } from '../../../test/speaking';
 
 setUpServer();
+
+async function sendTypedTurn(text: string) {
+  await takeTurn();
+  await pressControl('Type');
+  await typeText('Your turn (1 interaction)', text);
+  await pressControl('Send');
+}
 
 it('shows a settings link when the microphone is denied', async () => {
   const device = createTestDevice();
@@ -90,11 +98,19 @@ it('pauses on a phone call and resumes the same conversation', async () => {
 
 it('ticks off a goal that a typed turn reaches', async () => {
   await startScenario(await createAccount());
-  await takeTurn();
-  await pressControl('Type');
 
-  await typeText('Your turn (1 interaction)', 'La cuenta, por favor.');
-  await pressControl('Send');
+  await sendTypedTurn('La cuenta, por favor.');
 
   expect(await screen.findByText('Goals: 1 of 3')).toBeOnTheScreen();
+});
+
+it("links a report's correction to its grammar note", async () => {
+  const [note] = listPatternNotes('agreement.gender');
+  await startScenario(await createAccount());
+  await sendTypedTurn('Quiero un ensalada.');
+  await screen.findByText('¡Muy bien! ¿Y tú?');
+
+  await pressControl('End');
+
+  expect(await screen.findByRole('button', { name: note.title.en })).toBeOnTheScreen();
 });

@@ -19,7 +19,7 @@ export function MistakeRow({ record }: { record: MistakeRecord }): ReactElement 
     <Text variant="caption" color="error" maxFontSizeMultiplier={1.4}>{`×${record.count}`}</Text>
   );
   return (
-    <Touchable onPress={() => router.push(`/mistakes/${record.pattern}`)}>
+    <Touchable onPress={() => router.navigate(`/mistakes/${record.pattern}`)}>
       <Block hasRule margin={margin}>
         <Split trailing={<Icon name="chevron-right" color="border" size={20} />}>
           <Text variant="label">{t(`patterns.${record.pattern}`)}</Text>

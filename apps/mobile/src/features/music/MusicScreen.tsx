@@ -35,7 +35,7 @@ export function MusicScreen(): ReactElement {
                 icon="music-note-outline"
                 title={title}
                 subtitle={artist}
-                onPress={() => router.push(`/music/${id}`)}
+                onPress={() => router.navigate(`/music/${id}`)}
               />
             ))}
           </Fragment>

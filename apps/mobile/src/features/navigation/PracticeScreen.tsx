@@ -20,58 +20,58 @@ export function PracticeScreen(): ReactElement {
         icon="microphone-outline"
         title={t('live.title')}
         subtitle={t('live.summary')}
-        onPress={() => router.push('/live')}
+        onPress={() => router.navigate('/live')}
       />
       <Row
         icon="school-outline"
         title={t('exam.title')}
         subtitle={t('exam.summary')}
-        onPress={() => router.push('/exam')}
+        onPress={() => router.navigate('/exam')}
       />
       <SectionHeader title={t('navigation.wordsAndGrammar')} />
       <Row
         icon="cards-outline"
         title={t('review.title')}
         subtitle={t('review.due', { count: dueCount })}
-        onPress={() => router.push('/review')}
+        onPress={() => router.navigate('/review')}
       />
       <Row
         icon="eraser"
         title={t('mistakes.title')}
         subtitle={t('mistakes.summary')}
-        onPress={() => router.push('/mistakes')}
+        onPress={() => router.navigate('/mistakes')}
       />
       <Row
         icon="timer-sand"
         title={t('drill.title')}
         subtitle={t('drill.summary')}
-        onPress={() => router.push('/drill')}
+        onPress={() => router.navigate('/drill')}
       />
       <Row
         icon="gamepad-variant-outline"
         title={t('arcade.title')}
         subtitle={t('arcade.summary')}
-        onPress={() => router.push('/arcade')}
+        onPress={() => router.navigate('/arcade')}
       />
       <SectionHeader title={t('navigation.realSpanish')} />
       <Row
         icon="pencil-outline"
         title={t('skills.title')}
         subtitle={t('skills.summary')}
-        onPress={() => router.push('/skills')}
+        onPress={() => router.navigate('/skills')}
       />
       <Row
         icon="music-note-outline"
         title={t('music.title')}
         subtitle={t('music.summary')}
-        onPress={() => router.push('/music')}
+        onPress={() => router.navigate('/music')}
       />
       {schoolMode === false && (
         <Row
           icon="newspaper-variant-outline"
           title={t('news.title')}
           subtitle={t('news.summary')}
-          onPress={() => router.push('/news')}
+          onPress={() => router.navigate('/news')}
         />
       )}
       <AdCard />

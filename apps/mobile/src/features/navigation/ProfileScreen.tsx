@@ -21,19 +21,19 @@ export function ProfileScreen(): ReactElement {
         icon="seal-variant"
         title={t('rewards.title')}
         subtitle={t('rewards.badgeCount', { earned: badgeCount, total: BADGES.length })}
-        onPress={() => router.push('/rewards')}
+        onPress={() => router.navigate('/rewards')}
       />
       <Row
         icon="chart-bar"
         title={t('score.title')}
         subtitle={t('score.summary')}
-        onPress={() => router.push('/score')}
+        onPress={() => router.navigate('/score')}
       />
       <Row
         icon="email-seal-outline"
         title={t('capsule.title')}
         subtitle={t('capsule.summary')}
-        onPress={() => router.push('/capsule')}
+        onPress={() => router.navigate('/capsule')}
       />
       <ClassLink />
       <SectionHeader title={t('settings.account')} />
@@ -41,9 +41,9 @@ export function ProfileScreen(): ReactElement {
         icon="star-outline"
         title={t('plans.title')}
         detail={plan && t(`plans.${plan}`)}
-        onPress={() => router.push('/plans')}
+        onPress={() => router.navigate('/plans')}
       />
-      <Row icon="cog-outline" title={t('settings.title')} onPress={() => router.push('/settings')} />
+      <Row icon="cog-outline" title={t('settings.title')} onPress={() => router.navigate('/settings')} />
     </Screen>
   );
 }

@@ -8,6 +8,14 @@ setUpServer();
 afterEach(() => jest.useRealTimers());
 
 describe('the arcade', () => {
+  const { itemIds } = listLessons('A1')[0];
+  const cardEvents = itemIds.map((cardId) => ({ type: 'cardAdded', cardId }));
+
+  async function startRoundWithFakeTimers() {
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+    await openRoute('/arcade/match');
+  }
+
   it('sends a learner with too few items to the lessons', async () => {
     await renderSignedInApp(await createAccount());
 
@@ -17,14 +25,11 @@ describe('the arcade', () => {
   });
 
   it('adds a round with the weakest card to the score', async () => {
-    const { itemIds } = listLessons('A1')[0];
     const weakestItem = findItem(itemIds.at(-1));
-    const cardEvents = itemIds.map((cardId) => ({ type: 'cardAdded', cardId }));
     await renderSignedInApp(
       await createAccount([...cardEvents, { type: 'cardGraded', cardId: weakestItem.id, grade: 'again' }]),
     );
-    jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
-    await openRoute('/arcade/match');
+    await startRoundWithFakeTimers();
 
     await pressControl(getHeadword(weakestItem));
     await pressControl(weakestItem.en);
@@ -32,6 +37,17 @@ describe('the arcade', () => {
     await pressControl('Back');
 
     expect(screen.getByLabelText('Score: 15')).toBeOnTheScreen();
+  });
+
+  it('stops the timer while another screen covers the round', async () => {
+    await renderSignedInApp(await createAccount(cardEvents));
+    await startRoundWithFakeTimers();
+    await openRoute('/score');
+
+    act(() => jest.advanceTimersByTime(60_000));
+    await pressControl('Back');
+
+    expect(screen.getByRole('progressbar', { name: 'Word match' })).toHaveAccessibilityValue({ now: 100 });
   });
 });
 

@@ -11,9 +11,11 @@ import {
 } from '../../../test/app';
 import { createTestDevice } from '../../../test/createTestDevice';
 import { createFakeNotifications } from '../../../test/fakeNotifications';
+import { ONE_PIXEL_PNG } from '../../../test/images';
 import { server, setUpServer } from '../../../test/server';
 
 setUpServer();
+afterEach(() => jest.restoreAllMocks());
 
 const LESSON = { type: 'activityFinished', kind: 'lesson', contentId: listLessons('A1')[0].id };
 const CHAPTER = { type: 'activityFinished', kind: 'story', contentId: getStory('A1').chapters[0].id };
@@ -253,6 +255,32 @@ describe('music and news', () => {
     expect(screen.queryByText('Add to review')).toBeNull();
   });
 
+  it("adds only those of a song's words that are not yet cards", async () => {
+    const session = await createAccount([{ type: 'cardAdded', cardId: 'primavera', localDate: '2027-02-01' }]);
+    await server.runCommand('insertSubscription', session.userId);
+    await openScreen('/music', session);
+    await pressControl(/^De colores/);
+
+    await pressControl('Add to review');
+
+    await waitFor(async () => expect((await server.runCommand('listCards', session.userId)).length).toBeGreaterThan(1));
+    expect(await server.runCommand('listCards', session.userId)).toContainEqual(
+      expect.objectContaining({ id: 'primavera', due: '2027-02-01' }),
+    );
+  });
+
+  it('shows songs that the phone cannot save', async () => {
+    const session = await createPremiumAccount();
+    const device = await openScreen('/plans', session);
+    await screen.findByText('Premium · your plan');
+    jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+    device.openDatabase(`learner-${session.userId}.db`).run('pragma query_only = on');
+
+    await openRoute('/music');
+
+    expect(await screen.findByText('De colores')).toBeOnTheScreen();
+  });
+
   it('gives the meaning of a word in a story', async () => {
     await server.runCommand('publishSampleNews');
     await openScreen('/news', await createPremiumAccount());
@@ -296,10 +324,8 @@ describe("the learner's data", () => {
   });
 
   it("exports the learner's photos", async () => {
-    const onePixelPng =
-      'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAADElEQVQImWP4//8/AAX+Av5Y8msOAAAAAElFTkSuQmCC';
     const session = await createAccount();
-    const { id } = await server.runCommand('callEndpoint', session.token, 'uploadPhoto', { base64: onePixelPng });
+    const { id } = await server.runCommand('callEndpoint', session.token, 'uploadPhoto', { base64: ONE_PIXEL_PNG });
     const device = await openScreen('/settings', session);
 
     await pressControl(/^Export everything/);

@@ -35,7 +35,7 @@ export function NewsScreen(): ReactElement {
             marginText={level}
             title={story.title}
             subtitle={formatByline(story)}
-            onPress={() => router.push(`/news/${story.id}`)}
+            onPress={() => router.navigate(`/news/${story.id}`)}
           />
         ))}
       </NewsGate>

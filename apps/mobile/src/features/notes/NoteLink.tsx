@@ -13,7 +13,7 @@ export function NoteLink({ pattern, onOpen }: { pattern: MistakePattern; onOpen?
 
   const openNote = (): void => {
     onOpen?.();
-    router.push(`/notes/${note.id}`);
+    router.navigate(`/notes/${note.id}`);
   };
   return <Button variant="link" icon="book-open-outline" label={note.title[uiLang]} onPress={openNote} />;
 }

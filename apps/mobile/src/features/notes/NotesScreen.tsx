@@ -18,7 +18,11 @@ export function NotesScreen(): ReactElement {
       <List
         data={searchNotes(query)}
         renderItem={({ item: note }) => (
-          <Row marginText={note.level} title={note.title[uiLang]} onPress={() => router.push(`/notes/${note.id}`)} />
+          <Row
+            marginText={note.level}
+            title={note.title[uiLang]}
+            onPress={() => router.navigate(`/notes/${note.id}`)}
+          />
         )}
         ListEmptyComponent={
           <EmptyState icon="text-search" title={t('common.noResults')} body={t('notes.noResultsBody')} />

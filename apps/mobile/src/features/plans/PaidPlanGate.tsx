@@ -16,7 +16,7 @@ export function PaidPlanGate({ description, children }: PropsWithChildren<{ desc
       icon="star-outline"
       title={t('plans.paidFeature')}
       body={description}
-      action={{ label: t('live.seePlans'), onPress: () => router.push('/plans') }}
+      action={{ label: t('live.seePlans'), onPress: () => router.navigate('/plans') }}
     />
   );
 }

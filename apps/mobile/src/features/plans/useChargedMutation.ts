@@ -23,7 +23,7 @@ export function useChargedMutation<Result, Input = void>(
   return useMutation({
     mutationFn: sendRequest,
     onError(error) {
-      if (hasErrorCode(error, 'quota_exceeded')) router.push('/plans');
+      if (hasErrorCode(error, 'quota_exceeded')) router.navigate('/plans');
     },
     onSettled: refreshAccount,
   });

@@ -2,7 +2,8 @@ import type { CardSource } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/useDevice';
-import { findCards } from '@/store/cards';
+import { listMissingCardIds } from '@/store/cards';
+import { useLearnerStore } from '@/store/useDocument';
 import { useRecordEvents, useStoreValue } from '@/store/useProgress';
 import { Button, type ButtonProps } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
@@ -20,11 +21,15 @@ export function AddToReviewButton({
   const { t } = useTranslation();
   const device = useDevice();
   const recordEvents = useRecordEvents();
-  const cardIds = [...new Set(sources.map(({ cardId }) => cardId))];
-  const isAdded = useStoreValue((store) => findCards(store, cardIds).length === cardIds.length);
+  const store = useLearnerStore();
+  const sourcesById = new Map(sources.map((source) => [source.cardId, source]));
+  const listNewSources = (): CardSource[] =>
+    listMissingCardIds(store, [...sourcesById.keys()]).flatMap((cardId) => sourcesById.get(cardId) ?? []);
+  const isAdded = useStoreValue(() => listNewSources().length === 0);
 
   function addCards(): void {
-    if (recordEvents(sources.map((source) => ({ type: 'cardAdded', ...source })))) device.playHaptic('success');
+    if (recordEvents(listNewSources().map((source) => ({ type: 'cardAdded', ...source }))))
+      device.playHaptic('success');
   }
 
   if (!isAdded) return <Button variant={variant} icon="plus" label={t('review.add')} onPress={addCards} />;

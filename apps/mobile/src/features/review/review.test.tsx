@@ -1,10 +1,11 @@
 import { act, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
-import { createAccount, pressControl, renderSignedInApp } from '../../../test/app';
+import { createAccount, doubleTapControl, pressControl, renderSignedInApp } from '../../../test/app';
 import { gradeCard } from '../../../test/flows';
 import { setUpServer } from '../../../test/server';
 
 setUpServer();
+afterEach(() => jest.restoreAllMocks());
 
 async function startReview() {
   const session = await createAccount([{ type: 'cardAdded', cardId: 'perro' }]);
@@ -54,7 +55,7 @@ it('makes a card due again when its grade is undone', async () => {
 
 it('stays on the card and says so when the grade cannot be saved', async () => {
   const { device, session } = await startReview();
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
   device.openDatabase(`learner-${session.userId}.db`).run('pragma query_only = on');
 
   await gradeCard('Good');
@@ -71,4 +72,14 @@ it('counts a card that was forgotten twice once in the summary', async () => {
   await gradeCard('Good');
 
   expect(screen.getByLabelText('Remembered: 0/1')).toBeOnTheScreen();
+});
+
+it('opens one queue on a double tap, so that no card is graded twice', async () => {
+  await renderSignedInApp(await createAccount([{ type: 'cardAdded', cardId: 'perro' }]));
+
+  await doubleTapControl('Start review');
+  await gradeCard('Good');
+  await pressControl('Finish');
+
+  expect(screen.getByText("Today's plan")).toBeOnTheScreen();
 });

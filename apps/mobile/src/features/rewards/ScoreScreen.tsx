@@ -32,7 +32,7 @@ export function ScoreScreen(): ReactElement {
           <Text variant="caption" color="muted">
             {t('score.weight', { percent: 10 * SCORE_WEIGHTS[name] })} {t(`score.${name}Detail`)}
           </Text>
-          <Button variant="link" label={t(`score.${name}Action`)} onPress={() => router.push(href)} />
+          <Button variant="link" label={t(`score.${name}Action`)} onPress={() => router.navigate(href)} />
         </Block>
       ))}
     </Screen>

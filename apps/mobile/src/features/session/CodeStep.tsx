@@ -51,7 +51,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
           label={t('session.codeLabel')}
           value={code}
           onChangeText={setCode}
-          onSubmitEditing={() => isComplete && verification.mutate()}
+          onSubmitEditing={() => isComplete && !verification.isPending && verification.mutate()}
           error={error ? describeError(error, t) : undefined}
           inputMode="numeric"
           autoComplete="one-time-code"

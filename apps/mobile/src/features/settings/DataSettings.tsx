@@ -72,7 +72,11 @@ export function DataSettings(): ReactElement {
         subtitle={t('settings.exportCardsDetail')}
         buildFile={buildCardsFile}
       />
-      <Row icon="delete-outline" title={t('settings.deleteAccount')} onPress={() => router.push('/delete-account')} />
+      <Row
+        icon="delete-outline"
+        title={t('settings.deleteAccount')}
+        onPress={() => router.navigate('/delete-account')}
+      />
     </>
   );
 }

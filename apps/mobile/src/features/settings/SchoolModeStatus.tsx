@@ -15,7 +15,7 @@ export function SchoolModeStatus(): ReactElement | null {
       icon={schoolMode ? 'shield-check-outline' : 'shield-outline'}
       title={t(`settings.${state}`)}
       subtitle={t(`settings.${state}Detail`)}
-      onPress={() => router.push('/class')}
+      onPress={() => router.navigate('/class')}
     />
   );
 }

@@ -55,7 +55,11 @@ export function SettingsScreen(): ReactElement {
           <LevelOptions selectedValue={profile.level} onSelect={(level) => updateProfile({ level }, close)} />
         )}
       />
-      <Row icon="clipboard-check-outline" title={t('settings.retakeQuiz')} onPress={() => router.push('/placement')} />
+      <Row
+        icon="clipboard-check-outline"
+        title={t('settings.retakeQuiz')}
+        onPress={() => router.navigate('/placement')}
+      />
       <ExamDateSetting />
       <SelectionRow
         role="checkbox"

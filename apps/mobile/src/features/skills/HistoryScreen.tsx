@@ -23,7 +23,7 @@ export function HistoryScreen(): ReactElement {
             marginText={String(score ?? '')}
             title={title[uiLang]}
             subtitle={`${t(`skills.${type}`)} · ${formatDate(localDate, uiLang)}`}
-            onPress={() => router.push(`/skills/attempt/${id}`)}
+            onPress={() => router.navigate(`/skills/attempt/${id}`)}
           />
         )}
         ListEmptyComponent={

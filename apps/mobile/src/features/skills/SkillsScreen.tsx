@@ -28,7 +28,7 @@ export function SkillsScreen(): ReactElement {
     <Screen
       title={t('skills.title')}
       headerAction={
-        <IconButton icon="history" label={t('common.history')} onPress={() => router.push('/skills/history')} />
+        <IconButton icon="history" label={t('common.history')} onPress={() => router.navigate('/skills/history')} />
       }
     >
       {quota?.limit && <QuotaMeter kind="skillTasks" quota={quota} />}
@@ -49,7 +49,7 @@ export function SkillsScreen(): ReactElement {
             iconColor="success"
             title={title[uiLang]}
             detail={completion && String(completion.bestScore)}
-            onPress={() => router.push(isQuotaUsedUp ? '/plans' : `/skills/task/${id}`)}
+            onPress={() => router.navigate(isQuotaUsedUp ? '/plans' : `/skills/task/${id}`)}
           />
         );
       })}

@@ -40,7 +40,7 @@ export function StoryScreen(): ReactElement {
         iconColor={index < finishedCount ? 'success' : 'accent'}
         title={chapter.title.es}
         subtitle={chapterLabel}
-        onPress={() => router.push(`/story/${level}/${index + 1}`)}
+        onPress={() => router.navigate(`/story/${level}/${index + 1}`)}
       />
     );
   }

@@ -34,7 +34,7 @@ export function MyAnswersScreen(): ReactElement {
             isSpanish
             title={question.es}
             subtitle={text}
-            onPress={() => router.push(`/exam/answers/${question.id}`)}
+            onPress={() => router.navigate(`/exam/answers/${question.id}`)}
           />
         )}
         ListEmptyComponent={

@@ -16,7 +16,7 @@ export function AnswerDetails({ attemptId, answer }: { attemptId: string; answer
     <>
       {answer.turns.map(({ turnIndex, text, corrections }) => (
         <Fragment key={turnIndex}>
-          <CorrectionList text={text} corrections={corrections} canAddToReview />
+          <CorrectionList text={text} corrections={corrections} hasActions />
           <RecordingPlayer fileName={getRecordingName(attemptId, turnIndex)} />
         </Fragment>
       ))}

@@ -55,7 +55,7 @@ function ReportDetails({ id, report }: { id: string; report: ExamReport }): Reac
             marginText={String(index + 1)}
             title={text}
             subtitle={t('exam.marksAtStake', { count: tip.marksAtStake })}
-            onPress={() => router.push(href)}
+            onPress={() => router.navigate(href)}
           />
         );
       })}

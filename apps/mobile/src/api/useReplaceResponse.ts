@@ -1,6 +1,6 @@
 import type { JsonEndpoint, Output, RequestInput } from '@coach/contract';
 import { useQueryClient } from '@tanstack/react-query';
-import { getQueryKey } from '@/api/useApiQuery';
+import { getQueryKey } from './useApiQuery';
 import { useDevice } from '@/device/useDevice';
 import { saveResponse } from '@/store/responses';
 import { useLearnerStore, useTrySave } from '@/store/useDocument';
