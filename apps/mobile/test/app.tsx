@@ -56,10 +56,30 @@ export async function createAccount(eventDrafts = []) {
   return session;
 }
 
+/** Makes the account a student of a new class. */
+export async function joinNewClass(session) {
+  const schoolClass = await server.runCommand('createSchoolClass');
+  await server.runCommand('callEndpoint', session.token, 'joinClass', {
+    code: schoolClass.code,
+    displayName: 'Student 1',
+  });
+  return schoolClass;
+}
+
 /** Renders the app, signed in to session, and waits for Home. */
 export async function renderSignedInApp(session, device = createTestDevice()) {
   await device.keychain.setItem('session', JSON.stringify(session));
   renderApp(device);
   await screen.findByText("Today's plan");
   return device;
+}
+
+export async function reopenScreen(device, href: string) {
+  restartApp(device);
+  await screen.findByText("Today's plan");
+  await openRoute(href);
+}
+
+export function getLearnerDatabase(device, { userId }) {
+  return device.openDatabase(`learner-${userId}.db`);
 }

@@ -1,9 +1,10 @@
 import type { JsonEndpoint, Output, RequestInput } from '@coach/contract';
 import { useQueryClient } from '@tanstack/react-query';
+import { useTrySave } from '@/store/useTrySave';
 import { getQueryKey } from './useApiQuery';
 import { useDevice } from '@/device/useDevice';
 import { saveResponse } from '@/store/responses';
-import { useLearnerStore, useTrySave } from '@/store/useDocument';
+import { useLearnerStore } from '@/store/useDocument';
 
 /** Returns a function that updates what useApiQuery shows, online and offline, without a request. */
 export function useReplaceResponse<E extends JsonEndpoint>(

@@ -5,7 +5,7 @@ export interface SharedFile {
   chunks: Iterable<string> | AsyncIterable<string>;
 }
 
-export interface RemoteFile {
+interface RemoteFile {
   /** Identifies the content, which never changes. */
   id: string;
   name: string;

@@ -2,7 +2,7 @@ import type { LocalStore } from './localStore';
 
 const MAX_RESPONSE_COUNT = 1000;
 
-export interface SavedResponse {
+interface SavedResponse {
   body: unknown;
   /** Milliseconds since the epoch, by the phone's clock. */
   receivedAt: number;

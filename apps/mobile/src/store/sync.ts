@@ -9,7 +9,7 @@ const MAX_BATCH_LENGTH = 500_000;
 
 export type SendSyncRequest = (input: RequestInput<typeof endpoints.sync>) => Promise<Output<typeof endpoints.sync>>;
 
-export interface SyncState {
+interface SyncState {
   cursor: number;
   latestSequence: number;
   /** True once this phone has received the account's whole history. */

@@ -1,30 +1,11 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useShowToast } from '@/ui/Toast';
 import { createRequiredContext } from '../createRequiredContext';
 import { readDocument, writeDocument, type StoredDocument } from './documents';
 import type { LocalStore } from './localStore';
+import { useTrySave } from './useTrySave';
 
 export const [DeviceStoreContext, useDeviceStore] = createRequiredContext<LocalStore>('DeviceStoreContext');
 export const [LearnerStoreContext, useLearnerStore] = createRequiredContext<LocalStore>('LearnerStoreContext');
-
-/** Returns a function that runs a write, and on failure tells the learner and returns undefined. */
-export function useTrySave(): <Result>(save: () => Result) => Result | undefined {
-  const { t } = useTranslation();
-  const showToast = useShowToast();
-  return useCallback(
-    (save) => {
-      try {
-        return save();
-      } catch (error) {
-        console.warn('Saving to the local store failed', error);
-        showToast(t('errors.save_failed'));
-        return undefined;
-      }
-    },
-    [showToast, t],
-  );
-}
 
 export function useDocumentValue<Value>(store: LocalStore, { key, defaultValue }: StoredDocument<Value>): Value {
   const subscribe = useCallback(

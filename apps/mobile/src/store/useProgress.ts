@@ -7,7 +7,8 @@ import { countDueCards } from './cards';
 import { recordEvents } from './events';
 import type { LocalStore } from './localStore';
 import { getProgressDocument } from './progress';
-import { useDocumentValue, useLearnerStore, useTrySave } from './useDocument';
+import { useDocumentValue, useLearnerStore } from './useDocument';
+import { useTrySave } from './useTrySave';
 
 export function useProgress<Name extends keyof Progress>(name: Name): Progress[Name] {
   return useDocumentValue(useLearnerStore(), getProgressDocument(name));

@@ -1,5 +1,5 @@
 import type { Focus } from '@coach/content';
-import { router, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import type { ComponentType, PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { createContext, useCallback, useContext, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import type { FlatListProps } from 'react-native';
 import { BackHandler, FlatList, KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { goBack } from './goBack';
 import { BlankLines, MarginLine } from './PageLines';
 import { ProgressBar } from './ProgressBar';
 import { MaxFontSizeContext, Text } from './Text';
@@ -35,12 +36,6 @@ export interface ScreenProps extends PropsWithChildren {
   isScrollable?: boolean;
   /** The result of an answer, kept in view at the bottom of the page. */
   feedback?: ReactNode;
-}
-
-/** Leaves the current screen. One that a link opened has no history, and leaves to Home. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 /** Makes Android's back button do what the back arrow does. */

@@ -9,7 +9,7 @@ export const MAX_SCALED_FONT_SIZE = 38;
 /** The size at which the phone's text setting stops enlarging text. Parts of a screen that cannot scroll lower it. */
 export const MaxFontSizeContext = createContext(MAX_SCALED_FONT_SIZE);
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
 }

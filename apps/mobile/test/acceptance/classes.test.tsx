@@ -3,10 +3,12 @@ import { randomUUID } from 'node:crypto';
 import {
   createAccount,
   createEmail,
+  joinNewClass,
   openRoute,
   pressControl,
   renderApp,
   renderSignedInApp,
+  reopenScreen,
   restartApp,
   typeText,
 } from '../app';
@@ -29,9 +31,8 @@ async function joinWithCode(code: string) {
 
 /** Opens the page of a new class as its student. callAsTeacher names the same item id in every call. */
 async function openClassPage() {
-  const { teacher, classId, code } = await server.runCommand('createSchoolClass');
   const session = await createAccount();
-  await server.runCommand('callEndpoint', session.token, 'joinClass', { code, displayName: 'Student 1' });
+  const { teacher, classId } = await joinNewClass(session);
   const device = await renderSignedInApp(session);
   await openRoute('/class');
   await screen.findByText('Board');
@@ -112,11 +113,22 @@ it('keeps a post that arrived live for reading offline', async () => {
   await screen.findByText('Examen el viernes');
 
   act(() => device.setOnline(false));
-  restartApp(device);
-  await screen.findByText("Today's plan");
-  await openRoute('/class');
+  await reopenScreen(device, '/class');
 
   expect(screen.getByText('Examen el viernes')).toBeOnTheScreen();
+});
+
+it("opens a teacher's file in the share sheet", async () => {
+  const { device, callAsTeacher } = await openClassPage();
+  await callAsTeacher('createResource', {
+    title: 'Notes',
+    content: { kind: 'file', fileName: 'notes.txt', base64: btoa('Hola') },
+  });
+  await pressControl('Resources');
+
+  await pressControl(/Notes/);
+
+  await waitFor(() => expect(device.sharedFiles).toEqual([{ name: 'notes.txt', text: 'Hola' }]));
 });
 
 describe("a teacher's word list", () => {

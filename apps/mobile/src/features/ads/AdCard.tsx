@@ -2,17 +2,18 @@ import { endpoints } from '@coach/contract';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { useApiQuery } from '@/api/useApiQuery';
 import { useEntitlements } from '@/features/plans/useEntitlements';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { SectionHeader } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
+import { useOpenUrl } from '@/ui/useOpenUrl';
 
 /** One of the operator's ads, on the free plan only. Neither a view nor a tap is reported. */
 export function AdCard(): ReactElement | null {
   const { t } = useTranslation();
   const uiLang = useUiLang();
+  const openUrl = useOpenUrl();
   const entitlements = useEntitlements().data;
   const showsAds = entitlements?.plan === 'free' && !entitlements.schoolMode;
   const { data: ads = [] } = useApiQuery(endpoints.listAds, {}, { enabled: showsAds });
@@ -28,7 +29,7 @@ export function AdCard(): ReactElement | null {
         iconColor="muted"
         title={ad.title[uiLang]}
         subtitle={ad.body[uiLang]}
-        onPress={() => (ad.url ? Linking.openURL(ad.url) : router.navigate('/plans'))}
+        onPress={() => (ad.url ? openUrl(ad.url) : router.navigate('/plans'))}
       />
     </>
   );

@@ -9,9 +9,10 @@ import { useScore } from '@/features/rewards/useScore';
 import { countKnownWords } from '@/store/cards';
 import { readDocument, type StoredDocument } from '@/store/documents';
 import { deleteRecording, saveRecording } from '@/store/recordings';
-import { useLearnerDocument, useLearnerStore, useTrySave } from '@/store/useDocument';
+import { useLearnerDocument, useLearnerStore } from '@/store/useDocument';
 import { useRecordEvents } from '@/store/useProgress';
-import { goBack } from '@/ui/Screen';
+import { useTrySave } from '@/store/useTrySave';
+import { goBack } from '@/ui/goBack';
 
 interface Draft {
   text: string;

@@ -6,7 +6,7 @@ import { AppState } from 'react-native';
 import { useDevice } from '@/device/useDevice';
 import { createPcmConverter } from '@/features/audio/pcm';
 
-export interface Recorder {
+interface Recorder {
   isRecording: boolean;
   isDenied: boolean;
   /** Capture could not start, as during a phone call. */

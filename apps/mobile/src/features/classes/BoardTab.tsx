@@ -2,9 +2,10 @@ import { endpoints, type BoardPost, type ClassItemKey, type LearnerClass } from 
 import { getLocalDate } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useApiQuery } from '@/api/useApiQuery';
 import { useDevice } from '@/device/useDevice';
+import { QueryImage } from '@/features/images/QueryImage';
 import { formatDate } from '@/i18n/formatDate';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { EmptyState } from '@/ui/EmptyState';
@@ -15,17 +16,8 @@ import { Text } from '@/ui/Text';
 
 function PostImage({ classId, id }: ClassItemKey): ReactElement {
   const { t } = useTranslation();
-  const { data, isFetching } = useApiQuery(endpoints.getPostImage, { classId, id }, { staleTime: Infinity });
-  if (!data) return <Text color="muted">{t(isFetching ? 'common.loading' : 'images.unavailable')}</Text>;
-  return (
-    <Image
-      accessible
-      alt={t('classes.postImage')}
-      source={{ uri: data.dataUrl }}
-      resizeMode="contain"
-      style={styles.image}
-    />
-  );
+  const query = useApiQuery(endpoints.getPostImage, { classId, id }, { staleTime: Infinity });
+  return <QueryImage query={query} label={t('classes.postImage')} style={styles.image} />;
 }
 
 function PostView({ classId, post }: { classId: string; post: BoardPost }): ReactElement {

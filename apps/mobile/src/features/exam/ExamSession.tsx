@@ -11,20 +11,18 @@ import { SessionScreen } from '@/features/live/session/SessionScreen';
 import { TurnView } from '@/features/live/TurnView';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { saveRecording } from '@/store/recordings';
-import { useLearnerStore, useTrySave } from '@/store/useDocument';
+import { useLearnerStore } from '@/store/useDocument';
 import { useProfile } from '@/store/useProgress';
+import { useTrySave } from '@/store/useTrySave';
 import { Icon } from '@/ui/Icon';
 import { Block } from '@/ui/Layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Row } from '@/ui/Row';
 import { SpanishText, Text } from '@/ui/Text';
+import { getRecordingName } from './getRecordingName';
 import { HiddenText } from './HiddenText';
 
 export type AttemptRequest = Pick<RequestInput<typeof endpoints.createExamAttempt>, 'id' | 'mode' | 'contentId'>;
-
-export function getRecordingName(attemptId: string, turnIndex: number): string {
-  return `exam-${attemptId}-${turnIndex}.wav`;
-}
 
 function CurrentPrompt({ prompts, turn }: { prompts: ExamPrompt[]; turn: Turn }): ReactElement {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import { Row, SelectionRow } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { ExamSession, type AttemptRequest } from './ExamSession';
-import { showReport } from './report/ExamReportScreen';
+import { showReport } from './report/showReport';
 import { useExamYear } from './useExamYear';
 
 export function MockScreen(): ReactElement {

@@ -14,7 +14,7 @@ import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { ExamSession } from './ExamSession';
 import { HiddenText } from './HiddenText';
-import { showReport } from './report/ExamReportScreen';
+import { showReport } from './report/showReport';
 
 export function RolePlayScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,10 @@
 import { ItemDetails } from '@/features/library/ItemDetails';
 import { NoteDetails } from '@/features/notes/NoteDetails';
 import { Button } from '@/ui/Button';
+import { goBack } from '@/ui/goBack';
 import { Icon } from '@/ui/Icon';
 import { Block } from '@/ui/Layout';
-import { goBack, Screen } from '@/ui/Screen';
+import { Screen } from '@/ui/Screen';
 import { SpanishText } from '@/ui/Text';
 import { advanceRun, findItem, findNote, getRunScore, getStepFocus, isExercise, type Run } from '@coach/content';
 import type { ReactElement, ReactNode } from 'react';

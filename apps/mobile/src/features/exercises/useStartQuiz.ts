@@ -2,8 +2,9 @@ import { buildQuiz, type Exercise, type Focus } from '@coach/content';
 import { router } from 'expo-router';
 import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { writeDocument, type StoredDocument } from '@/store/documents';
-import { useLearnerStore, useTrySave } from '@/store/useDocument';
+import { useLearnerStore } from '@/store/useDocument';
 import { useProfile } from '@/store/useProgress';
+import { useTrySave } from '@/store/useTrySave';
 
 /** The questions that QuizScreen asks. */
 export const quizDocument: StoredDocument<Exercise[]> = { key: 'quiz', defaultValue: [] };

@@ -1,6 +1,14 @@
 import { listLessons } from '@coach/content';
 import { act, screen } from 'expo-router/testing-library';
-import { createAccount, openRoute, pressControl, renderSignedInApp, restartApp, typeText } from '../../../test/app';
+import {
+  createAccount,
+  getLearnerDatabase,
+  openRoute,
+  pressControl,
+  renderSignedInApp,
+  restartApp,
+  typeText,
+} from '../../../test/app';
 import { setUpServer } from '../../../test/server';
 
 setUpServer();
@@ -13,31 +21,34 @@ const MISTAKE = {
   correctedText: 'Me gustan los gatos.',
 };
 
-function readSavedStep(device, { userId }) {
-  const [row] = device
-    .openDatabase(`learner-${userId}.db`)
-    .query("select json from store_rows where row_id like 'lessonRun.%'");
+function readSavedStep(device, session) {
+  const [row] = getLearnerDatabase(device, session).query(
+    "select json from store_rows where row_id like 'lessonRun.%'",
+  );
   const run = JSON.parse(row.json);
   return run?.steps[run.stepIndex];
+}
+
+async function pressTilesInOrder({ answer, tiles }) {
+  let remainingText = `${answer} `;
+  while (remainingText) {
+    const tile = tiles.find((candidate) => remainingText.startsWith(`${candidate} `));
+    await pressControl(tile);
+    remainingText = remainingText.slice(tile.length + 1);
+  }
 }
 
 async function answerStep(step) {
   if (step.kind === 'choice') await pressControl(step.answer);
   if (step.kind === 'typed') await typeText('Your answer', step.acceptedAnswers[0]);
-  if (step.kind === 'build') {
-    for (let rest = `${step.answer} `; rest;) {
-      const tile = step.tiles.find((candidate) => rest.startsWith(`${candidate} `));
-      await pressControl(tile);
-      rest = rest.slice(tile.length + 1);
-    }
-  }
+  if (step.kind === 'build') await pressTilesInOrder(step);
   if (step.kind === 'typed' || step.kind === 'build') await pressControl('Check');
   await pressControl('Continue');
 }
 
 async function finishLesson(device, session) {
   await pressControl('Continue');
-  for (let step; (step = readSavedStep(device, session));) await answerStep(step);
+  while (readSavedStep(device, session)) await answerStep(readSavedStep(device, session));
   await pressControl('Finish');
 }
 

@@ -1,7 +1,14 @@
 import { getStory, listDialogues, listTopics } from '@coach/content';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { createAccount, openRoute, pressControl, renderSignedInApp, typeText } from '../../../test/app';
+import {
+  createAccount,
+  getLearnerDatabase,
+  openRoute,
+  pressControl,
+  renderSignedInApp,
+  typeText,
+} from '../../../test/app';
 import { createFakePlayer, createTestDevice } from '../../../test/createTestDevice';
 import { server, setUpServer } from '../../../test/server';
 
@@ -69,7 +76,7 @@ describe('audio', () => {
     const phrase = listDialogues('emergencies')[0].lines.find(({ isKeyPhrase }) => isKeyPhrase).es;
     await waitFor(() =>
       expect(
-        device.openDatabase(`learner-${session.userId}.db`).query('select 1 from audio_clips where text = ?', [phrase]),
+        getLearnerDatabase(device, session).query('select 1 from audio_clips where text = ?', [phrase]),
       ).toHaveLength(1),
     );
     act(() => device.setOnline(false));

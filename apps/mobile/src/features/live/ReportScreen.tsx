@@ -1,13 +1,14 @@
 import { RequestStatus } from '@/api/RequestStatus';
 import { useApiQuery } from '@/api/useApiQuery';
 import { CorrectionList } from '@/features/corrections/CorrectionList';
-import { useRefreshAccount } from '@/features/plans/useChargedMutation';
+import { useRefreshAccount } from '@/features/plans/useRefreshAccount';
 import { PhraseBlock } from '@/features/review/PhraseBlock';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { Button } from '@/ui/Button';
 import { Figure } from '@/ui/Figure';
+import { goBack } from '@/ui/goBack';
 import { Block, Inline, SectionHeader } from '@/ui/Layout';
-import { goBack, Screen } from '@/ui/Screen';
+import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { findScenario, type LocalizedText } from '@coach/content';
 import { endpoints, type LiveReport } from '@coach/contract';

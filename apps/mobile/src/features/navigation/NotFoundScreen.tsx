@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/ui/EmptyState';
-import { goBack, Screen } from '@/ui/Screen';
+import { goBack } from '@/ui/goBack';
+import { Screen } from '@/ui/Screen';
 
 export function NotFoundScreen(): ReactElement {
   const { t } = useTranslation();

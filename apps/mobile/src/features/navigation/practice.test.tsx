@@ -1,7 +1,15 @@
 import { findItem, getHeadword, listLessons } from '@coach/content';
 import { listSkillTasks } from '@coach/content/skills';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { createAccount, openRoute, pressControl, renderSignedInApp, restartApp, typeText } from '../../../test/app';
+import {
+  createAccount,
+  getLearnerDatabase,
+  openRoute,
+  pressControl,
+  renderSignedInApp,
+  reopenScreen,
+  typeText,
+} from '../../../test/app';
 import { setUpServer } from '../../../test/server';
 
 setUpServer();
@@ -64,9 +72,7 @@ describe('writing', () => {
   it('keeps a draft that is over the limit, and says why it cannot be sent', async () => {
     const device = await typeDraft('a'.repeat(10_001));
 
-    restartApp(device);
-    await screen.findByText("Today's plan");
-    await openRoute(href);
+    await reopenScreen(device, href);
 
     expect(await screen.findByText(/10001 characters, and the limit is 10000/)).toBeOnTheScreen();
   });
@@ -112,9 +118,7 @@ describe('my mistakes', () => {
     const device = await renderSignedInApp(session);
     await openRoute('/mistakes/gustar');
     await pressControl('Practise this');
-    const [{ json }] = device
-      .openDatabase(`learner-${session.userId}.db`)
-      .query("select json from store_rows where row_id = 'quiz'");
+    const [{ json }] = getLearnerDatabase(device, session).query("select json from store_rows where row_id = 'quiz'");
 
     await pressControl(JSON.parse(json)[0].answer);
 

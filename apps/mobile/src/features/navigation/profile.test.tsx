@@ -2,10 +2,13 @@ import { getStory, listLessons } from '@coach/content';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import {
   createAccount,
+  getLearnerDatabase,
+  joinNewClass,
   openRoute,
   pressControl,
   renderApp,
   renderSignedInApp,
+  reopenScreen,
   restartApp,
   typeText,
 } from '../../../test/app';
@@ -24,12 +27,6 @@ async function openScreen(href, session?, device?) {
   const renderedDevice = await renderSignedInApp(session ?? (await createAccount()), device);
   await openRoute(href);
   return renderedDevice;
-}
-
-async function reopenScreen(device, href) {
-  restartApp(device);
-  await screen.findByText("Today's plan");
-  await openRoute(href);
 }
 
 async function createPremiumAccount() {
@@ -66,8 +63,7 @@ describe('plans', () => {
 
   it('does not offer Premium to a class member', async () => {
     const session = await createAccount();
-    const { code } = await server.runCommand('createSchoolClass');
-    await server.runCommand('callEndpoint', session.token, 'joinClass', { code, displayName: 'Student 1' });
+    await joinNewClass(session);
 
     await openScreen('/plans', session);
     await screen.findByText(/^Buy 10 minutes/);
@@ -153,8 +149,7 @@ describe('notifications', () => {
 
   it('opens the board when its alert launches the app', async () => {
     const session = await createAccount();
-    const { code } = await server.runCommand('createSchoolClass');
-    await server.runCommand('callEndpoint', session.token, 'joinClass', { code, displayName: 'Student 1' });
+    await joinNewClass(session);
     const device = createTestDevice({ notifications: createFakeNotifications({ launchHref: '/class' }) });
     await device.keychain.setItem('session', JSON.stringify(session));
 
@@ -274,7 +269,7 @@ describe('music and news', () => {
     const device = await openScreen('/plans', session);
     await screen.findByText('Premium · your plan');
     jest.spyOn(console, 'warn').mockImplementation(() => undefined);
-    device.openDatabase(`learner-${session.userId}.db`).run('pragma query_only = on');
+    getLearnerDatabase(device, session).run('pragma query_only = on');
 
     await openRoute('/music');
 
@@ -293,8 +288,7 @@ describe('music and news', () => {
 
   it('keeps news hidden in school mode after days offline', async () => {
     const session = await createPremiumAccount();
-    const { code } = await server.runCommand('createSchoolClass');
-    await server.runCommand('callEndpoint', session.token, 'joinClass', { code, displayName: 'Student 1' });
+    await joinNewClass(session);
     const device = await openScreen('/settings', session);
     await screen.findByText('School mode is on');
     await act(async () => device.setOnline(false));

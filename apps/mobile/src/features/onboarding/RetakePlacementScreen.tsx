@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useProfile, useRecordEvents } from '@/store/useProgress';
-import { goBack } from '@/ui/Screen';
+import { goBack } from '@/ui/goBack';
 import { PlacementQuiz } from './PlacementQuiz';
 import { startPlacement } from './placementState';
 

@@ -3,10 +3,10 @@ import type { StoredDocument } from '@/store/documents';
 import { useDeviceDocument } from '@/store/useDocument';
 import type { PlacementState } from './placementState';
 
-export type OnboardingStep = 'language' | 'goal' | 'level' | 'placement' | 'email' | 'code';
+type OnboardingStep = 'language' | 'goal' | 'level' | 'placement' | 'email' | 'code';
 
 /** Saved after every answer, so it survives the trip to the mail app and a restart. */
-export interface OnboardingDraft {
+interface OnboardingDraft {
   /** The steps visited. The last is the current one. */
   steps: OnboardingStep[];
   goal?: Goal;
@@ -21,7 +21,7 @@ export const onboardingDocument: StoredDocument<OnboardingDraft> = {
   defaultValue: { steps: ['language'], email: '' },
 };
 
-export interface Onboarding {
+interface Onboarding {
   draft: OnboardingDraft;
   step: OnboardingStep;
   updateDraft: (changes: Partial<OnboardingDraft>) => void;

@@ -5,7 +5,7 @@ import { Figure } from '../../ui/Figure';
 import { Icon, type IconName } from '../../ui/Icon';
 import { Block, Inline } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
-import { getDisplayAmount } from './QuotaMeter';
+import { getDisplayAmount } from './getDisplayAmount';
 
 const PLAN_ICONS: Record<Plan, IconName> = {
   free: 'notebook-outline',

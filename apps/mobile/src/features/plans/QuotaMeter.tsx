@@ -8,6 +8,7 @@ import { Icon, type IconName } from '@/ui/Icon';
 import { Block } from '@/ui/Layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
+import { getDisplayAmount } from './getDisplayAmount';
 
 const QUOTA_ICONS: Record<QuotaKind, IconName> = {
   interactions: 'message-text-outline',
@@ -15,11 +16,6 @@ const QUOTA_ICONS: Record<QuotaKind, IconName> = {
   images: 'image-outline',
   skillTasks: 'pencil-outline',
 };
-
-/** Live talk is counted in seconds and shown in minutes. */
-export function getDisplayAmount(kind: QuotaKind, amount: number): number {
-  return kind === 'liveSeconds' ? Math.floor(amount / 60) : amount;
-}
 
 export function QuotaMeter({ kind, quota }: { kind: QuotaKind; quota: Quota }): ReactElement {
   const { t } = useTranslation();

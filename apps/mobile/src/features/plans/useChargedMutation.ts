@@ -1,19 +1,7 @@
-import { endpoints, hasErrorCode } from '@coach/contract';
+import { hasErrorCode } from '@coach/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useCallback } from 'react';
-import { useInvalidateQuery } from '@/api/useApiQuery';
-import { useRequestSync } from '@/store/useSync';
-
-/** Fetches the quotas, and the events that the server has recorded. */
-export function useRefreshAccount(): () => void {
-  const invalidateQuery = useInvalidateQuery();
-  const requestSync = useRequestSync();
-  return useCallback(() => {
-    requestSync();
-    void invalidateQuery(endpoints.getEntitlements);
-  }, [invalidateQuery, requestSync]);
-}
+import { useRefreshAccount } from './useRefreshAccount';
 
 /** A request that draws on a quota. It opens Plans when the quota is used up, and refreshes quotas and events after. */
 export function useChargedMutation<Result, Input = void>(

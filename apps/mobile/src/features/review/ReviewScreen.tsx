@@ -1,5 +1,6 @@
 import { Button, IconButton } from '@/ui/Button';
-import { goBack, Screen } from '@/ui/Screen';
+import { goBack } from '@/ui/goBack';
+import { Screen } from '@/ui/Screen';
 import { getCardFocus } from '@coach/content';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

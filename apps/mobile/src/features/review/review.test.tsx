@@ -1,6 +1,12 @@
 import { act, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
-import { createAccount, doubleTapControl, pressControl, renderSignedInApp } from '../../../test/app';
+import {
+  createAccount,
+  doubleTapControl,
+  getLearnerDatabase,
+  pressControl,
+  renderSignedInApp,
+} from '../../../test/app';
 import { gradeCard } from '../../../test/flows';
 import { setUpServer } from '../../../test/server';
 
@@ -56,7 +62,7 @@ it('makes a card due again when its grade is undone', async () => {
 it('stays on the card and says so when the grade cannot be saved', async () => {
   const { device, session } = await startReview();
   jest.spyOn(console, 'warn').mockImplementation(() => undefined);
-  device.openDatabase(`learner-${session.userId}.db`).run('pragma query_only = on');
+  getLearnerDatabase(device, session).run('pragma query_only = on');
 
   await gradeCard('Good');
 

@@ -4,7 +4,8 @@ import { useDevice } from '@/device/useDevice';
 import { useSessionControl } from '@/features/session/SessionProvider';
 import type { StoredDocument } from '@/store/documents';
 import { deleteLearnerStore } from '@/store/openStores';
-import { useDeviceDocument, useTrySave } from '@/store/useDocument';
+import { useDeviceDocument } from '@/store/useDocument';
+import { useTrySave } from '@/store/useTrySave';
 import { useShowToast } from '@/ui/Toast';
 
 /** An account that the server has deleted and whose files are still on this phone. */

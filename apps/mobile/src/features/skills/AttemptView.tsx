@@ -1,8 +1,9 @@
 import { ReportButton } from '@/features/library/ReportButton';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { Button } from '@/ui/Button';
+import { goBack } from '@/ui/goBack';
 import { Block } from '@/ui/Layout';
-import { goBack, Screen } from '@/ui/Screen';
+import { Screen } from '@/ui/Screen';
 import type { SkillAttempt } from '@coach/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

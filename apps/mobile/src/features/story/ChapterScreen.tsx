@@ -9,8 +9,9 @@ import { useDrillRun } from '@/features/exercises/useDrillRun';
 import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { useProgress } from '@/store/useProgress';
 import { Button } from '@/ui/Button';
+import { goBack } from '@/ui/goBack';
 import { Row } from '@/ui/Row';
-import { goBack, Screen } from '@/ui/Screen';
+import { Screen } from '@/ui/Screen';
 import { ChapterText } from './ChapterText';
 
 export function ChapterScreen(): ReactElement {

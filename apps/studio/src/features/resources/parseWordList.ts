@@ -12,7 +12,7 @@ const MEANING_MARKER_PATTERN = /^(the|to|o|os|as|um|uma) |[ãõçw]|th|sh|ck/i;
 /** A replacement or control character, or UTF-8 that was once read as Windows-1252, such as "niÃ±o". */
 const GARBLED_PATTERN = /[\uFFFD\p{Cc}]|[ÃÂ][\u00A1-\u00BF]/u;
 
-export interface RowProblem {
+interface RowProblem {
   rowNumber: number;
   cause: 'title' | 'missingCell' | 'extraCell' | 'tooLong' | 'garbled' | 'quote';
   text: string;

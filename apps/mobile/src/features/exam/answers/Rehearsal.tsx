@@ -5,15 +5,18 @@ import { Block, SectionHeader } from '@/ui/Layout';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { SpanishText } from '@/ui/Text';
 
-/** How many of every three words are hidden at each stage is its index. */
+/** A stage's index is the number of words that it hides in each group of three. */
 const STAGES = ['100%', '66%', '33%', '0%'] as const;
+const GROUP_SIZE = 3;
 
 /** A hidden word keeps its first letter. */
-function hideWords(text: string, hiddenCountInThree: number): string {
+function hideWords(text: string, hiddenCountPerGroup: number): string {
   let wordIndex = 0;
-  return text.replace(/\p{L}+/gu, (word) =>
-    2 - (wordIndex++ % 3) < hiddenCountInThree ? word.charAt(0).padEnd(word.length, '_') : word,
-  );
+  return text.replace(/\p{L}+/gu, (word) => {
+    const isShown = wordIndex % GROUP_SIZE < GROUP_SIZE - hiddenCountPerGroup;
+    wordIndex += 1;
+    return isShown ? word : word.charAt(0).padEnd(word.length, '_');
+  });
 }
 
 export function Rehearsal({ text }: { text: string }): ReactElement {

@@ -5,7 +5,7 @@ import { RecordingPlayer } from '@/features/audio/RecordingPlayer';
 import { CorrectionList } from '@/features/corrections/CorrectionList';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { Text } from '@/ui/Text';
-import { getRecordingName } from '../ExamSession';
+import { getRecordingName } from '../getRecordingName';
 import { describeAnswer } from './reportText';
 
 export function AnswerDetails({ attemptId, answer }: { attemptId: string; answer: AnswerReport }): ReactElement {

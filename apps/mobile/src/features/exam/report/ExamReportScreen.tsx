@@ -6,7 +6,7 @@ import { Figure } from '@/ui/Figure';
 import { Block, SectionHeader } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
-import { goBack, Screen } from '@/ui/Screen';
+import { Screen } from '@/ui/Screen';
 import { SpanishText, Text } from '@/ui/Text';
 import type { ExamReport } from '@coach/contract';
 import { ROLE_PLAY_MARKS } from '@coach/domain';
@@ -19,12 +19,6 @@ import { SharePdfButton } from '../SharePdfButton';
 import { AnswerDetails } from './AnswerDetails';
 import { describeTip, listReportBlocks } from './reportText';
 import { useExamReport } from './useExamReport';
-
-/** Leaves a session for its report. An attempt with no endReason never started, and has none. */
-export function showReport(attemptId: string, endReason: string | undefined): void {
-  if (endReason) router.replace(`/exam/report/${attemptId}?reason=${endReason}`);
-  else goBack();
-}
 
 function ReportDetails({ id, report }: { id: string; report: ExamReport }): ReactElement {
   const { t } = useTranslation();

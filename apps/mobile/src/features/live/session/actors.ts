@@ -15,7 +15,7 @@ export interface SessionInput {
   onTurnRecorded?: (turnIndex: number, pcmChunks: Uint8Array[]) => void;
 }
 
-export type SocketCommand = ClientMessage<typeof liveSocket> | { type: 'audio'; pcm: Uint8Array };
+type SocketCommand = ClientMessage<typeof liveSocket> | { type: 'audio'; pcm: Uint8Array };
 
 export type ActorEvent =
   | ServerMessage<typeof liveSocket>

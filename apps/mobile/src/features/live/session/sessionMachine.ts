@@ -8,7 +8,7 @@ export const REPLY_TIMEOUT_MS = 75_000;
 export const END_TIMEOUT_MS = 5000;
 
 export const INPUT_MODES = ['handsFree', 'pushToTalk', 'typing'] as const;
-export type InputMode = (typeof INPUT_MODES)[number];
+type InputMode = (typeof INPUT_MODES)[number];
 export type EndReason = Extract<ActorEvent, { type: 'ended' }>['reason'];
 
 interface SessionContext {

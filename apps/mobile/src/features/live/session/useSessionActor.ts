@@ -5,7 +5,7 @@ import { useCallback, useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { useApi, useIsOnline } from '@/api/useApi';
 import { useDevice } from '@/device/useDevice';
-import { useRefreshAccount } from '@/features/plans/useChargedMutation';
+import { useRefreshAccount } from '@/features/plans/useRefreshAccount';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import type { SessionInput } from './actors';
 import { sessionMachine, type EndReason, type SessionActor } from './sessionMachine';

@@ -1,0 +1,3 @@
+export function getRecordingName(attemptId: string, turnIndex: number): string {
+  return `exam-${attemptId}-${turnIndex}.wav`;
+}

@@ -1,0 +1,7 @@
+import { router } from 'expo-router';
+
+/** Leaves the current screen. One that a link opened has no history, and leaves to Home. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
