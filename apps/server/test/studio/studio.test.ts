@@ -105,11 +105,22 @@ it('sets a quiz that was written by hand and shows its result', async () => {
   expect(await page.getByRole('row', { name: 'Handed in' }).innerText()).toMatch(/Student 1\s+Handed in\s+1\/1/);
 });
 
+it('keeps a half-written quiz over a reload', async () => {
+  const { page } = await openClass('quizzes');
+  await clickButton(page, 'Write my own');
+  await fillField(page, 'Question', 'Hoy ___ en casa.');
+
+  await page.reload();
+
+  expect(await page.getByRole('textbox', { name: 'Question' }).inputValue()).toBe('Hoy ___ en casa.');
+});
+
 it('runs a live game for students on real sockets', async () => {
   const { page, student, classId, code } = await openClass('play');
   const students = [student, await createStudent(server, code, 'Student 2')];
   await page.getByRole('combobox', { name: 'Ask about' }).selectOption('Presente');
   await page.getByRole('spinbutton', { name: 'Questions' }).fill('1');
+  await page.getByRole('combobox', { name: 'Seconds a question' }).selectOption('60');
   await clickButton(page, 'Open lobby');
   await page.getByText('Waiting for players').waitFor();
   const { id, questions } = await server.database
@@ -132,6 +143,49 @@ it('runs a live game for students on real sockets', async () => {
   await waitUntil(() =>
     expect(sockets[1].messages.at(-1).view).toMatchObject({ phase: 'finished', player: { rank: 1 } }),
   );
+});
+
+describe('the button that advances a game', () => {
+  async function openLobby() {
+    const { teacher, key } = await createClassWithStudent(server);
+    await teacher.createGame({ ...key, title: 'Week 1', questions: QUESTIONS, questionSeconds: 60, teamCount: 0 });
+    const page = await openStudio(`/classes/${key.classId}/play/${key.id}`, teacher);
+    await page.getByText('Waiting for players').waitFor();
+    const advancedPhases = [];
+    page.on(
+      'request',
+      (request) => request.url().endsWith('/advance') && advancedPhases.push(request.postDataJSON().phase),
+    );
+    return { page, advancedPhases };
+  }
+
+  /** Every earlier request has been sent by the time this one is answered. */
+  async function endGame(page) {
+    await page.getByRole('button', { name: 'End game: Week 1' }).click();
+    await clickButton(page, 'End game');
+    await page.getByText('Final results').waitFor();
+  }
+
+  it('counts a double click once', async () => {
+    const { page, advancedPhases } = await openLobby();
+    await clickButton(page, 'Start');
+
+    await page.getByRole('button', { name: 'Show answer' }).dispatchEvent('click', { detail: 2 });
+    await endGame(page);
+
+    expect(advancedPhases).toEqual(['lobby']);
+  });
+
+  it('counts a held Enter once', async () => {
+    const { page, advancedPhases } = await openLobby();
+    await page.keyboard.down('Enter');
+    await page.getByRole('button', { name: 'Show answer' }).waitFor();
+
+    await page.keyboard.down('Enter');
+    await endGame(page);
+
+    expect(advancedPhases).toEqual(['lobby']);
+  });
 });
 
 it('exports results as CSV, in which a name stays text', async () => {

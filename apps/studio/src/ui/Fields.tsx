@@ -57,16 +57,7 @@ export function TitleField(props: Partial<FieldProps<'input'>>): ReactElement {
   );
 }
 
-export function DueDateField({ defaultValue }: { defaultValue?: string }): ReactElement {
+export function DueDateField(props: Partial<FieldProps<'input'>>): ReactElement {
   const { t } = useTranslation();
-  return (
-    <InputField
-      label={t('dueDate')}
-      name="dueDate"
-      type="date"
-      min="2000-01-01"
-      max="2999-12-31"
-      defaultValue={defaultValue}
-    />
-  );
+  return <InputField label={t('dueDate')} name="dueDate" type="date" min="2000-01-01" max="2999-12-31" {...props} />;
 }

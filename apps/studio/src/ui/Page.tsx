@@ -14,6 +14,7 @@ function AccountControls(): ReactElement {
     // A shared classroom computer must sign out even when the server cannot be reached.
     api.call(endpoints.revokeSession, {}).catch((error) => console.warn('Revoking the session failed', error));
     changeSession(null);
+    sessionStorage.clear();
     location.hash = '/';
   }
 

@@ -20,6 +20,23 @@ function getAdvanceLabel({
   return questionIndex + 1 < questionCount ? 'nextQuestion' : 'showResults';
 }
 
+/**
+ * One button that keeps the focus, so Enter or Space runs the whole game.
+ * A double click or a held key counts once, since its repeat would reveal the question that has just opened.
+ */
+function AdvanceButton({ label, onAdvance }: { label: string; onAdvance: () => void }): ReactElement {
+  return (
+    <button
+      className="primary"
+      autoFocus
+      onClick={({ detail: clickCount }) => clickCount <= 1 && onAdvance()}
+      onKeyDown={(event) => event.repeat && event.key === 'Enter' && event.preventDefault()}
+    >
+      {label}
+    </button>
+  );
+}
+
 export function GamePage({ schoolClass: { id: classId, code }, itemId }: ClassItemProps): ReactElement {
   const { t } = useTranslation();
   const gameKey = { classId, id: itemId };
@@ -34,10 +51,7 @@ export function GamePage({ schoolClass: { id: classId, code }, itemId }: ClassIt
           consequence={t('endGameBody')}
           sendRequest={(api) => api.call(endpoints.endGame, gameKey)}
         />
-        {/* One button that keeps the focus, so Enter or Space runs the whole game. */}
-        <button className="primary" autoFocus onClick={advanceGame}>
-          {t(getAdvanceLabel(view))}
-        </button>
+        <AdvanceButton label={t(getAdvanceLabel(view))} onAdvance={advanceGame} />
       </>
     ) : (
       <a href={`#/classes/${classId}`}>{t('backToClass')}</a>

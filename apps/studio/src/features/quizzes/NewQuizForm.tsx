@@ -7,9 +7,10 @@ import { DueDateField } from '../../ui/Fields';
 import { Form, getDueDate } from '../../ui/Form';
 import { RequestError } from '../../ui/RequestStatus';
 import type { ClassProps } from '../classes/classProps';
-import { EMPTY_QUESTION, type QuizDraft } from './QuizEditor';
+import { EMPTY_QUESTION } from './QuizEditor';
 import { SourceFields } from './SourceFields';
 import { useQuestionSources } from './useQuestionSources';
+import type { QuizDraft } from './useQuizDraft';
 
 export function NewQuizForm({
   schoolClass,

@@ -1,18 +1,13 @@
 import { endpoints, MAX_QUIZ_QUESTION_COUNT, type ClassQuestion } from '@coach/contract';
-import type { LocalDate } from '@coach/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/requests';
 import { DueDateField, TitleField } from '../../ui/Fields';
-import { Form, getDueDate, getFormText } from '../../ui/Form';
+import { Form } from '../../ui/Form';
 import { hasDuplicateOptions, QuestionEditor } from './QuestionEditor';
-import type { QuestionSet } from './useQuestionSources';
+import type { QuizDraft } from './useQuizDraft';
 
 export const EMPTY_QUESTION: ClassQuestion = { prompt: '', options: [], answerIndex: -1, spanishPart: 'both' };
-
-export interface QuizDraft extends QuestionSet {
-  dueDate: LocalDate | null;
-}
 
 function removeBlankOptions(question: ClassQuestion): ClassQuestion {
   const options = question.options.filter((option) => option.trim());
@@ -22,25 +17,27 @@ function removeBlankOptions(question: ClassQuestion): ClassQuestion {
 interface QuizEditorProps {
   classId: string;
   draft: QuizDraft;
+  onChange: (draft: QuizDraft) => void;
   onClose: () => void;
 }
 
-export function QuizEditor({ classId, draft, onClose }: QuizEditorProps): ReactElement {
+export function QuizEditor({ classId, draft, onChange, onClose }: QuizEditorProps): ReactElement {
   const { t } = useTranslation();
-  const [questions, setQuestions] = useState(draft.questions);
-  const request = useApiMutation(async ({ api, newId }, formData: FormData) => {
+  const { title, dueDate, questions } = draft;
+  const setQuestions = (newQuestions: ClassQuestion[]): void => onChange({ ...draft, questions: newQuestions });
+  const request = useApiMutation<FormData>(async ({ api, newId }) => {
     await api.call(endpoints.createQuiz, {
       classId,
       id: newId,
-      title: getFormText(formData, 'title'),
-      dueDate: getDueDate(formData),
+      title,
+      dueDate,
       questions: questions.map(removeBlankOptions),
     });
     onClose();
   });
 
   function discardDraft(): void {
-    if (questions === draft.questions || confirm(t('discardQuiz'))) onClose();
+    if (questions.every(({ prompt }) => prompt === '') || confirm(t('discardQuiz'))) onClose();
   }
 
   return (
@@ -66,8 +63,11 @@ export function QuizEditor({ classId, draft, onClose }: QuizEditorProps): ReactE
         }
       >
         <div className="field-pair">
-          <TitleField defaultValue={draft.title} autoFocus />
-          <DueDateField defaultValue={draft.dueDate ?? ''} />
+          <TitleField value={title} onChange={({ target }) => onChange({ ...draft, title: target.value })} autoFocus />
+          <DueDateField
+            value={dueDate ?? ''}
+            onChange={({ target }) => onChange({ ...draft, dueDate: target.value || null })}
+          />
         </div>
         {questions.map((question, index) => (
           <QuestionEditor

@@ -1,18 +1,19 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ItemList, ItemRow } from '../../ui/ItemList';
 import type { ClassProps } from '../classes/classProps';
 import { DeleteItemButton } from '../classes/DeleteItemButton';
 import { useDescribeTask } from '../classes/useDescribeTask';
 import { NewQuizForm } from './NewQuizForm';
-import { QuizEditor, type QuizDraft } from './QuizEditor';
+import { QuizEditor } from './QuizEditor';
+import { useQuizDraft } from './useQuizDraft';
 
 export function QuizzesTab({ schoolClass }: ClassProps): ReactElement {
   const { t } = useTranslation();
   const { id: classId, quizzes } = schoolClass;
   const describeTask = useDescribeTask(schoolClass);
-  const [draft, setDraft] = useState<QuizDraft>();
-  if (draft) return <QuizEditor classId={classId} draft={draft} onClose={() => setDraft(undefined)} />;
+  const [draft, setDraft] = useQuizDraft(classId);
+  if (draft) return <QuizEditor classId={classId} draft={draft} onChange={setDraft} onClose={() => setDraft(null)} />;
 
   return (
     <div className="band columns">
