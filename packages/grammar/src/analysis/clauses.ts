@@ -1,5 +1,5 @@
 import { createWordSet } from '../text/wordLists';
-import { existsAfter, existsBefore, findAfter, findBefore, isDelimiter, type Token } from './token';
+import { existsAfter, existsBefore, findAfter, findBefore, isClauseBoundary, type Token } from './token';
 import { isFiniteVerb, isFormOfAny } from './verbs';
 
 const QUESTION_VERBS = createWordSet(
@@ -8,7 +8,7 @@ const QUESTION_VERBS = createWordSet(
 
 /** Returns the verb of the clause that the one from conjunction to verb depends on. */
 export function findMainVerb(conjunction: Token, verb: Token): Token {
-  const opensSentence = isDelimiter(conjunction.previous) || conjunction.previous.tag === 'conjunction';
+  const opensSentence = isClauseBoundary(conjunction.previous);
   const isVerbOrLink = (token: Token): boolean => isFiniteVerb(token) || /^(que|porque|pero|y)$/.test(token.word);
   return opensSentence ? findAfter(verb, isVerbOrLink) : findBefore(conjunction, isVerbOrLink);
 }

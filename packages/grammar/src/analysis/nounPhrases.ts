@@ -4,6 +4,7 @@ import {
   DEMONSTRATIVES,
   INDEFINITE_ARTICLES,
   POSSESSIVES,
+  STRESSED_A_NOUNS,
 } from '../lexicon/functionWords';
 import { type Features, type Gender } from '../lexicon/inflection';
 import { COLORS, LANGUAGES } from '../lexicon/wordClasses';
@@ -110,15 +111,8 @@ export function findPhraseEndingAt(last: Token): NounPhrase | undefined {
   const isOpaque = head.tag === 'unknown' || head.tag === 'foreign' || head.kind === 'number';
   if (isOpaque && head.previous.word === 'de') return { head, first: head };
   if (head.tag === 'pronoun') {
-    return {
-      head,
-      first:
-        head.previous.entry.determiner?.lemma === 'todo'
-          ? head.previous
-          : head.entry.determiner
-            ? findPhraseStart(head)
-            : head,
-    };
+    if (head.previous.entry.determiner?.lemma === 'todo') return { head, first: head.previous };
+    return { head, first: head.entry.determiner ? findPhraseStart(head) : head };
   }
   if (head.tag !== 'name') return undefined;
 
@@ -167,4 +161,12 @@ export function getPhraseFeatures(head: Token): Features {
     (head.previous.word === 'del' || (head.previous.word === 'el' && head.previous.previous.word !== 'por'));
   if (isFuture) return { number: 'singular' };
   return { gender: noun?.gender ?? getUsualGender(head) ?? modifier?.gender, number: noun?.number ?? modifier?.number };
+}
+
+/** Returns the definite article of a noun, or an empty string when its gender is not known. */
+export function getDefiniteArticle(noun: Token): string {
+  const { gender, number } = (noun.tag === 'noun' && getNominal(noun)) || {};
+  if (!gender) return '';
+  if (number === 'plural') return gender === 'feminine' ? 'las' : 'los';
+  return gender === 'feminine' && !STRESSED_A_NOUNS.has(noun.word) ? 'la' : 'el';
 }

@@ -20,12 +20,14 @@ import {
   listTokens,
   skipAdverbsAfter,
   skipAdverbsBefore,
+  skipCommaBefore,
   type Token,
 } from './token';
 import {
   findBeforeVerbGroup,
   findConjugatedVerb,
   getFiniteReading,
+  hasAttachedPronoun,
   isFiniteVerb,
   isFormOf,
   isFormOfAny,
@@ -70,8 +72,7 @@ export function isInsidePredicate(token: Token): boolean {
 function isStateOfSubject(adjective: Token, verb: Token): boolean {
   const lemma = getLemma(adjective);
   if (!(PERSONAL_ADJECTIVES.has(lemma) || MOOD_ADJECTIVES.has(lemma)) || !isFormOfAny(verb, STATE_VERBS)) return false;
-  const hasPronoun =
-    (findConjugatedVerb(verb) ?? verb).previous.tag === 'clitic' || verb.entry.verbs[0]?.pronouns.length;
+  const hasPronoun = (findConjugatedVerb(verb) ?? verb).previous.tag === 'clitic' || hasAttachedPronoun(verb);
   return (
     !hasPronoun &&
     !adjective.next.entry.determiner &&
@@ -120,7 +121,7 @@ function findImpliedSubject(verb: Token): Controller | undefined {
   const conjunction = findBeforeVerbGroup(verb);
   if (!/^(y|pero|porque)$/.test(conjunction.word)) return undefined;
 
-  const clauseEnd = conjunction.previous.word === ',' ? conjunction.previous.previous : conjunction.previous;
+  const clauseEnd = skipCommaBefore(conjunction);
   const isPersonal = PERSONAL_ADJECTIVES.has(getLemma(skipAdverbsAfter(verb)));
   const mayBeImpersonal = !isPersonal && getFiniteReading(verb)?.person !== '3p';
   const endsSentence = /^[.!]?$/.test(findAfterPredicate(verb).word);

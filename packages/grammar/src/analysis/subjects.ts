@@ -17,11 +17,13 @@ import {
   findBefore,
   getLemma,
   getNominal,
+  isClauseBoundary,
   isDelimiter,
   isPersonNoun,
   listTokens,
   skipAdverbsAfter,
   skipAdverbsBefore,
+  skipCommaBefore,
   type Token,
 } from './token';
 import { findBeforeVerbGroup, findConjugatedVerb, hasTense, isFiniteVerb, isFormOf, isFormOfAny } from './verbs';
@@ -64,7 +66,7 @@ function opensClause(token: Token): boolean {
 
 /** Whether the words before conjunction all belong to a main verb, so that a verb after it opens another clause. */
 function followsMainClause(conjunction: Token): boolean {
-  const endsScan = (token: Token): boolean => isFiniteVerb(token) || isDelimiter(token) || token.tag === 'conjunction';
+  const endsScan = (token: Token): boolean => isFiniteVerb(token) || isClauseBoundary(token);
   const verb = findBefore(conjunction.previous.word === ',' ? conjunction.previous : conjunction, endsScan);
   return (
     isFiniteVerb(verb) &&
@@ -131,7 +133,7 @@ function resolveCoordination(subject: Subject): Subject | undefined {
   const conjunction = subject.first.previous;
   if (existsBefore(conjunction, ({ word }) => word === 'entre', 5)) return undefined;
 
-  const leftEnd = conjunction.previous.word === ',' ? conjunction.previous.previous : conjunction.previous;
+  const leftEnd = skipCommaBefore(conjunction);
   const leftPhrase = findTopPhrase(leftEnd);
   const left = leftPhrase && describePhrase(leftPhrase);
   const mayEndObjectList =
@@ -150,11 +152,7 @@ function resolveCoordination(subject: Subject): Subject | undefined {
 }
 
 function mayOpenRelativeClause(token: Token): boolean {
-  return (
-    isDelimiter(token) ||
-    token.tag === 'conjunction' ||
-    (/^(qu[ié]|cu[aá]l|cuánto|cómo|dónde)/.test(token.word) && token.tag !== 'verb')
-  );
+  return isClauseBoundary(token) || (/^(qu[ié]|cu[aá]l|cuánto|cómo|dónde)/.test(token.word) && token.tag !== 'verb');
 }
 
 /** Returns the phrase that is described by a relative clause ending at last: la fruta que compré ayer. */

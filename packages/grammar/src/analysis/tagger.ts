@@ -15,7 +15,16 @@ import {
   precedesClauseVerb,
   PREVERBAL_ADVERBS,
 } from './taggingCues';
-import { existsBefore, findBefore, getLemma, getNominal, isDelimiter, type Tag, type Token } from './token';
+import {
+  existsBefore,
+  findBefore,
+  getLemma,
+  getNominal,
+  isClauseBoundary,
+  isDelimiter,
+  type Tag,
+  type Token,
+} from './token';
 import { canBeFinite, hasTense, isFiniteVerb, isOnlyFinite, isPerfectParticiple } from './verbs';
 
 /** Nouns that modify another noun and look like a verb: los puntos clave. */
@@ -23,9 +32,7 @@ const APPOSITIVE_NOUNS = createWordSet('clave estrella modelo piloto base sorpre
 
 /** Whether the clause of token already has a conjugated verb. */
 function followsClauseVerb(token: Token): boolean {
-  return isFiniteVerb(
-    findBefore(token, (other) => isFiniteVerb(other) || isDelimiter(other) || other.tag === 'conjunction'),
-  );
+  return isFiniteVerb(findBefore(token, (other) => isFiniteVerb(other) || isClauseBoundary(other)));
 }
 
 function tagFunctionWord(token: Token, wordClass: Tag): Tag {
@@ -99,7 +106,7 @@ function isVerbInContext(token: Token): boolean {
 }
 
 /** Whether token continues a noun phrase whose head has not come yet. */
-function awaitsHead(token: Token): boolean {
+function isInsideOpenPhrase(token: Token): boolean {
   const { previous } = token;
   if (previous.tag === 'adjective') {
     return previous.previous.tag === 'determiner' || previous.previous.tag === 'numeral';
@@ -138,7 +145,7 @@ function tagNominal(token: Token): Tag {
   const isQuantifiedNoun =
     /^(más|menos)$/.test(previous.word) && entry.noun?.isPerson && entry.noun.number === 'plural';
   if (isQuantifiedNoun && isDelimiter(previous.previous)) return 'noun';
-  if (awaitsHead(token)) return modifiesNextWord(token, entry.adjective) ? 'adjective' : 'noun';
+  if (isInsideOpenPhrase(token)) return modifiesNextWord(token, entry.adjective) ? 'adjective' : 'noun';
   if (!entry.noun || DEGREE_ADVERBS.has(previous.word) || followsCopula(token)) return 'adjective';
   if (previous.tag === 'noun' || previous.word === 'lo') return 'adjective';
   if (previous.tag === 'adjective') return previous.previous.tag === 'noun' ? 'adjective' : 'noun';
@@ -163,7 +170,7 @@ export function chooseTag(token: Token): Tag {
   ) {
     return 'preposition';
   }
-  if (ADVERB_HOMOGRAPHS.has(word) && !awaitsHead(token)) {
+  if (ADVERB_HOMOGRAPHS.has(word) && !isInsideOpenPhrase(token)) {
     // Before an ellipsis, a colon or a quotation, the word that the adverb modifies is still to come.
     const endsClause = /^[.,;!?)]?$/.test(token.next.word) && token.next.next.word !== '.';
     const isPredicate = entry.adjective && followsCopula(token) && endsClause;
@@ -171,7 +178,7 @@ export function chooseTag(token: Token): Tag {
   }
   if (!canBeNominal(token)) return entry.verbs.length > 0 || entry.isUnanalyzedVerb ? 'verb' : 'unknown';
   if (hasTense(token, 'infinitive') || hasTense(token, 'gerund')) {
-    return awaitsHead(token) && previous.word !== 'al' ? 'noun' : 'verb';
+    return isInsideOpenPhrase(token) && previous.word !== 'al' ? 'noun' : 'verb';
   }
   return canBeFinite(token) && isVerbInContext(token) ? 'verb' : tagNominal(token);
 }

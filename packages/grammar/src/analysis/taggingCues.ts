@@ -1,5 +1,6 @@
 import { agreesWith, type Nominal } from '../lexicon/inflection';
 import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
+import { LINKING_VERBS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { findAfter, findBefore, isDelimiter, type Token } from './token';
 import { canBeFinite, hasTense, isOnlyFinite } from './verbs';
@@ -7,7 +8,6 @@ import { canBeFinite, hasTense, isOnlyFinite } from './verbs';
 /** Adjectives and nouns that are adverbs unless a determiner precedes them. */
 export const ADVERB_HOMOGRAPHS = createWordSet('solo tarde mañana justo');
 export const PREVERBAL_ADVERBS = createWordSet('no nunca siempre también tampoco ya');
-const COPULAS = createWordSet('ser estar sentir quedar parecer');
 
 export function canBeNominal({ entry, tag }: Token): boolean {
   return tag !== 'name' && !entry.determiner && (entry.noun ?? entry.adjective) !== undefined;
@@ -24,7 +24,7 @@ export function agreesWithNominal(modifier: Nominal, { entry }: Token): boolean 
 
 export function followsCopula(token: Token): boolean {
   const { tag, entry } = findBefore(token, (other) => other.tag !== 'adverb' && other.word !== 'ni');
-  return tag === 'verb' && entry.verbs.some((reading) => COPULAS.has(reading.infinitive));
+  return tag === 'verb' && entry.verbs.some((reading) => LINKING_VERBS.has(reading.infinitive));
 }
 
 export function followsSubjectPronoun({ previous }: Token): boolean {

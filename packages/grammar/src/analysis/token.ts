@@ -94,9 +94,17 @@ export function skipAdverbsBefore(origin: Token): Token {
   return findBefore(origin, (token) => token.tag !== 'adverb');
 }
 
+export function skipCommaBefore({ previous }: Token): Token {
+  return previous.word === ',' ? previous.previous : previous;
+}
+
 /** Whether token is punctuation or lies beyond the sentence. */
 export function isDelimiter(token: Token): boolean {
   return token.kind === 'symbol';
+}
+
+export function isClauseBoundary(token: Token): boolean {
+  return isDelimiter(token) || token.tag === 'conjunction';
 }
 
 /** Whether a capital letter on token is explained by its position. */

@@ -1,6 +1,6 @@
-import { getVerbForms, type PersonOrVos, type Tense, type VerbReading } from '@coach/spanish';
+import { attachPronouns, getVerbForms, type PersonOrVos, type Tense, type VerbReading } from '@coach/spanish';
 import { MODAL_VERBS } from '../lexicon/wordClasses';
-import { findAfter, findBefore, type Token } from './token';
+import { existsBefore, findAfter, findBefore, type Token } from './token';
 
 export interface FiniteReading extends VerbReading {
   tense: Tense;
@@ -74,6 +74,15 @@ export function isPastTense(token: Token): boolean {
   return tense === 'preterite' || tense === 'imperfect';
 }
 
+export function hasAttachedPronoun({ entry }: Token): boolean {
+  return (entry.verbs[0]?.pronouns.length ?? 0) > 0;
+}
+
+/** Whether lo, la, le or one of their plurals leads the verb group of verb. */
+export function followsThirdPersonClitic(verb: Token): boolean {
+  return existsBefore(verb, ({ word, tag }) => tag === 'clitic' && word.startsWith('l'), 3);
+}
+
 type VerbChanges = Partial<Pick<FiniteReading, 'infinitive' | 'tense' | 'person'>>;
 
 /** Returns the form of reading with its verb, tense or person changed. */
@@ -90,13 +99,15 @@ export function substituteVerb(token: Token, infinitive: string): string | undef
   return reading && reconjugateVerb(reading, { infinitive });
 }
 
-function isVerbSatellite({ tag }: Token): boolean {
-  return tag === 'clitic' || tag === 'adverb';
+/** Keeps the pronouns that are attached to verb. */
+export function getInfinitiveForm(verb: Token): string | undefined {
+  const [reading] = verb.entry.verbs;
+  return reading && attachPronouns(reading.infinitive, reading.pronouns);
 }
 
 /** Returns the token before verb and the pronouns and adverbs that lead it. */
 export function findBeforeVerbGroup(verb: Token): Token {
-  return findBefore(verb, (token) => !isVerbSatellite(token));
+  return findBefore(verb, ({ tag }) => tag !== 'clitic' && tag !== 'adverb');
 }
 
 /** Returns the first conjugated verb after origin, unless another clause begins first. */

@@ -58,6 +58,9 @@ export const SHORT_FORMS = createWordMap(
   'uno:un alguno:algún ninguno:ningún bueno:buen malo:mal primero:primer tercero:tercer grande:gran',
 );
 
+/** The form that a preposition takes together with the article el. */
+export const CONTRACTIONS = createWordMap('a:al de:del');
+
 export const DEFINITE_ARTICLES = createWordSet('el la los las al del');
 export const INDEFINITE_ARTICLES = createWordSet('un una unos unas');
 export const POSSESSIVES = createWordSet('mi mis tu tus su sus nuestro nuestra nuestros nuestras');

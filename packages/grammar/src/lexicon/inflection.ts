@@ -28,11 +28,13 @@ export function createNominal(form: string, paradigm: Paradigm): Nominal {
   const isFeminine = form === feminine || form === femininePlural;
   const isSingular = form === masculine || form === feminine;
   const isPlural = form === masculinePlural || form === femininePlural;
+  const gender = isMasculine ? 'masculine' : 'feminine';
+  const number = isSingular ? 'singular' : 'plural';
   return {
     lemma: masculine,
     paradigm,
-    gender: isMasculine === isFeminine ? undefined : isMasculine ? 'masculine' : 'feminine',
-    number: isSingular === isPlural ? undefined : isSingular ? 'singular' : 'plural',
+    gender: isMasculine === isFeminine ? undefined : gender,
+    number: isSingular === isPlural ? undefined : number,
   };
 }
 

@@ -72,14 +72,14 @@ export function createLexicon(): Lexicon {
   const findVerbReadings = memoize((word) => analyzeVerbForm(word));
   const findEnglishDerivations = memoize((word) => english.findDerivations(word.replace('’', "'")));
 
+  /** The rank is 0 for the most likely readings. */
   function rankReading({ infinitive, tense, person }: VerbReading): number {
-    const moodRank = tense === 'imperativeAffirmative' || person === 'vos' ? 2 : Number(tense === 'presentSubjunctive');
+    let rank = coreLemmas.has(infinitive) ? 0 : 3;
+    if (tense === 'imperativeAffirmative' || person === 'vos') rank += 2;
+    else if (tense === 'presentSubjunctive') rank += 1;
     // Where the first and third person share a form (era, tenga), the third comes first.
-    return (
-      (coreLemmas.has(infinitive) ? 0 : 3) +
-      moodRank +
-      (person === '1s' && tense !== 'present' && tense !== 'preterite' ? 0.5 : 0)
-    );
+    if (person === '1s' && tense !== 'present' && tense !== 'preterite') rank += 0.5;
+    return rank;
   }
 
   function findReadings(word: string): Readings {

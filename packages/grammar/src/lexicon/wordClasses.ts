@@ -23,6 +23,9 @@ export const PARTITIVE_NOUNS = createWordSet(`
 /** Verbs whose subject is the thing that causes the feeling. */
 export const GUSTAR_VERBS = createWordSet('gustar encantar fascinar interesar importar molestar doler apetecer');
 
+/** The verbs that are most often followed by an adjective. */
+export const LINKING_VERBS = createWordSet('ser estar sentir quedar parecer');
+
 export const MODAL_VERBS = createWordSet(
   'poder querer deber necesitar preferir soler desear intentar decidir lograr planear',
 );

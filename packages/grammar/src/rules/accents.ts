@@ -4,13 +4,13 @@ import { isFiniteReading } from '../analysis/verbs';
 import { ACCUSATIVE_CLITICS, DEGREE_ADVERBS, DEMONSTRATIVES } from '../lexicon/functionWords';
 import type { LexiconEntry } from '../lexicon/lexicon';
 import { PLACE_NAMES } from '../lexicon/names';
+import { getContextPenalty, isMisspelled } from '../spelling/context';
 import type { FuzzyMatch } from '../spelling/fuzzyIndex';
 import { capitalize, isCapitalized, removeDiacritics } from '../text/orthography';
 import { createWordSet } from '../text/wordLists';
 import type { Finding, Reason, Rule, RuleContext } from './rule';
-import { getContextPenalty, isMisspelled } from './spelling';
 
-const MAX_RIVAL_COST = 8;
+const MAX_ALTERNATIVE_COST = 8;
 
 const NOMINAL_INTRODUCERS = createWordSet(
   'al del un mis tus su sus cada muy a de en con sin por para es soy son eres era',
@@ -58,12 +58,14 @@ function checkUnknownWord(token: Token, { speller, lexicon }: RuleContext): Find
   if (!replacement) return undefined;
 
   // A rare word is less likely than a name, or than a near misspelling of a frequent word.
-  const isRival = ({ word, cost }: FuzzyMatch): boolean => word !== replacement && cost <= MAX_RIVAL_COST;
+  const isLikelyAlternative = ({ word, cost }: FuzzyMatch): boolean =>
+    word !== replacement && cost <= MAX_ALTERNATIVE_COST;
   const isRare = lexicon.getEntry(replacement).frequency === 'rare';
   const isDiminutive = /it[oa]s?$/.test(replacement);
   const mayBeName = isCapitalized(token.text) && !replacement.endsWith('mente');
-  const hasRival = isRare && (isDiminutive || mayBeName || speller.findSuggestions(token.word).some(isRival));
-  return hasRival ? undefined : createAccentFinding(token, replacement, alternatives);
+  const isAmbiguous =
+    isRare && (isDiminutive || mayBeName || speller.findSuggestions(token.word).some(isLikelyAlternative));
+  return isAmbiguous ? undefined : createAccentFinding(token, replacement, alternatives);
 }
 
 function isBreast({ word, previous }: Token): boolean {

@@ -18,7 +18,7 @@ import {
   skipAdverbsBefore,
   type Token,
 } from '../analysis/token';
-import { canBeFinite, hasTense, isFormOf, isFormOfAny } from '../analysis/verbs';
+import { canBeFinite, hasAttachedPronoun, hasTense, isFormOf, isFormOfAny } from '../analysis/verbs';
 import { agreesWith, differsInGender, type Features, type Nominal } from '../lexicon/inflection';
 import { COLORS, LANGUAGES, QUALITY_PARTICIPLES, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
@@ -52,7 +52,7 @@ const MEASURE_NOUNS = createWordSet(
 
 /** Whether adjective cannot describe the subject of verb, because the two disagree: compré una mesa rotas. */
 function excludesSubject(adjective: Token, verb: Token): boolean {
-  const hasPronoun = existsBefore(verb, ({ tag }) => tag === 'clitic', 3) || verb.entry.verbs[0]?.pronouns.length;
+  const hasPronoun = existsBefore(verb, ({ tag }) => tag === 'clitic', 3) || hasAttachedPronoun(verb);
   const subject = verb.tag === 'verb' && !hasPronoun ? findController(verb) : undefined;
   // A singular noun may stand for a group: la familia volvió del viaje cansados.
   const mayBeCollective = subject?.head.tag === 'noun' && !isPersonNoun(subject.head);

@@ -1,5 +1,7 @@
 import type { Controller } from '../analysis/predicates';
+import { type Subject } from '../analysis/subjects';
 import type { Token } from '../analysis/token';
+import { listTokens } from '../analysis/token';
 import {
   agreesWith,
   differsInGender,
@@ -44,4 +46,13 @@ export function createAgreementFinding(
 export function inflectToAgree(token: Token, nominal: Nominal, controller: Controller): Finding | undefined {
   if (agreesWith(nominal, controller)) return undefined;
   return createAgreementFinding(token, nominal, controller, inflectNominal(nominal, controller));
+}
+
+export function explainVerbAgreement(subject: Subject): Reason {
+  const words = listTokens(subject.first, subject.head).map(getInlineText).join(' ');
+  return {
+    en: `the verb must agree with its subject, “${words}”`,
+    es: `el verbo debe concordar con su sujeto, “${words}”`,
+    pt: `o verbo deve concordar com o sujeito, “${words}”`,
+  };
 }

@@ -1,7 +1,7 @@
 import { findPhraseEndingAt, getPhraseFeatures } from '../analysis/nounPhrases';
 import { findController } from '../analysis/predicates';
 import { hasHumanSubject } from '../analysis/subjects';
-import { isDelimiter, skipAdverbsBefore, type Token } from '../analysis/token';
+import { isClauseBoundary, skipAdverbsBefore, type Token } from '../analysis/token';
 import { isUnambiguousSer } from '../analysis/verbs';
 import { inflectNominal } from '../lexicon/inflection';
 import { createWordMap } from '../text/wordLists';
@@ -14,7 +14,7 @@ function checkAdverbForAdjective(token: Token, { lexicon }: RuleContext): Findin
   const { previous, next } = token;
   const lemma = ADJECTIVES_BY_ADVERB.get(token.word);
   const adjective = lemma && lexicon.getEntry(lemma).adjective;
-  const endsClause = isDelimiter(next) || next.tag === 'conjunction';
+  const endsClause = isClauseBoundary(next);
   if (!adjective || !(endsClause || next.word === 'en' || next.word === 'para')) return undefined;
 
   const phrase = findPhraseEndingAt(skipAdverbsBefore(token));

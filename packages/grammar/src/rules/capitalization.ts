@@ -1,10 +1,10 @@
 import { isSentenceInitial, type Token } from '../analysis/token';
 import { isFiniteVerb } from '../analysis/verbs';
 import { LANGUAGES, MONTHS, NATIONALITIES, WEEKDAYS } from '../lexicon/wordClasses';
+import { isMisspelled } from '../spelling/context';
 import { capitalize, isCapitalized, isUpperCase } from '../text/orthography';
 import { createWordMap } from '../text/wordLists';
 import type { Finding, Rule, RuleContext } from './rule';
-import { isMisspelled } from './spelling';
 
 const UNACCENTED_LANGUAGES = createWordMap(
   'espanol:español ingles:inglés frances:francés portugues:portugués japones:japonés',

@@ -61,8 +61,8 @@ function checkPeroForSino(token: Token): Finding | undefined {
   };
 }
 
-/** desde era niño, creo es verdad */
-function checkMissingQue(token: Token): Finding | undefined {
+/** desde era niño, creo es verdad. The verb follows at once, so this holds in a transcript too. */
+function checkQueBeforeVerb(token: Token): Finding | undefined {
   const { word, previous } = token;
   const opensStatement =
     /^(creo|pienso)$/.test(word) &&
@@ -114,6 +114,6 @@ function checkNeedlessE(token: Token): Finding | undefined {
 export const conjunctionRules: Rule[] = [
   { check: checkEuphony, tags: ['conjunction'] },
   { check: checkPeroForSino, tags: ['conjunction'] },
-  { check: checkMissingQue, tags: ['preposition', 'verb'] },
+  { check: checkQueBeforeVerb, tags: ['preposition', 'verb'] },
   { check: checkNeedlessE, tags: ['conjunction'] },
 ];

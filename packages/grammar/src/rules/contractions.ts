@@ -1,8 +1,6 @@
 import type { Token } from '../analysis/token';
-import { createWordMap } from '../text/wordLists';
+import { CONTRACTIONS } from '../lexicon/functionWords';
 import type { Finding, Rule, RuleContext } from './rule';
-
-const CONTRACTIONS = createWordMap('a:al de:del');
 
 /** a el, de el. The article of a name stays apart: de El Salvador. */
 function checkContraction(token: Token, { mode }: RuleContext): Finding | undefined {

@@ -1,7 +1,7 @@
 import { findPhraseEndingAt, findPreposition } from '../analysis/nounPhrases';
-import { existsBefore, isDelimiter, type Token } from '../analysis/token';
+import { existsBefore, isClauseBoundary, type Token } from '../analysis/token';
 import { getFiniteReading, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
-import { LIKING_VERBS } from '../lexicon/wordClasses';
+import { LIKING_VERBS, LINKING_VERBS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import type { Finding, Rule } from './rule';
 
@@ -20,7 +20,7 @@ function checkMuchoBeforeAdjective(token: Token): Finding | undefined {
   ) {
     return undefined;
   }
-  const followsCopula = ['ser', 'estar', 'sentir', 'parecer'].some((verb) => isFormOf(previous, verb));
+  const followsCopula = isFormOfAny(previous, LINKING_VERBS);
   const isAdjective =
     next.entry.adjective !== undefined &&
     next.tag !== 'name' &&
@@ -107,7 +107,7 @@ function checkInflectedAdverb(token: Token): Finding | undefined {
 function findQuantifiedVerb(quantifier: Token): Token | undefined {
   const { word, previous, next } = quantifier;
   if (isInfinitive(next)) return isFormOfAny(previous, LIKING_VERBS) ? previous : undefined;
-  if (!isDelimiter(next) && next.tag !== 'conjunction') return undefined;
+  if (!isClauseBoundary(next)) return undefined;
 
   const isPlural = word.endsWith('s');
   const phrase = isPlural ? undefined : findPhraseEndingAt(previous);

@@ -1,4 +1,4 @@
-import { findBefore, getLemma, isDelimiter, listTokens, type Token } from '../analysis/token';
+import { findBefore, getLemma, isClauseBoundary, isDelimiter, listTokens, type Token } from '../analysis/token';
 import { findClauseVerb, isFiniteVerb, isPastTense } from '../analysis/verbs';
 import { createWordSet } from '../text/wordLists';
 import type { Finding, Reason, Rule } from './rule';
@@ -23,12 +23,8 @@ function checkVerbOfElapsedTime(token: Token): Finding | undefined {
   const unit = word === 'hay' || word === 'hacen' ? findTimeUnit(next) : undefined;
   if (!unit) return undefined;
 
-  const clauseVerb = findBefore(
-    token,
-    (other) => isFiniteVerb(other) || isDelimiter(other) || other.tag === 'conjunction',
-  );
-  const isSubordinate =
-    findBefore(clauseVerb, (other) => isDelimiter(other) || other.tag === 'conjunction').tag === 'conjunction';
+  const clauseVerb = findBefore(token, (other) => isFiniteVerb(other) || isClauseBoundary(other));
+  const isSubordinate = findBefore(clauseVerb, isClauseBoundary).tag === 'conjunction';
   const endsClause = isFiniteVerb(clauseVerb) && !isSubordinate && isDelimiter(unit.next);
   const opensSentence = word === 'hacen' && previous.tag === 'boundary' && unit.next.word === 'que';
   if (!endsClause && !opensSentence) return undefined;

@@ -1,11 +1,11 @@
-import { findHeadNoun, findPhraseEndingAt, findPreposition } from '../analysis/nounPhrases';
+import { findHeadNoun, findPhraseEndingAt, findPreposition, getDefiniteArticle } from '../analysis/nounPhrases';
 import { findPreverbalPhrase } from '../analysis/subjects';
 import {
   existsBefore,
   findAfter,
   getLemma,
   getNominal,
-  isDelimiter,
+  isClauseBoundary,
   isPersonNoun,
   listTokens,
   skipAdverbsAfter,
@@ -25,7 +25,6 @@ import type { GrammaticalNumber } from '../lexicon/inflection';
 import { DATIVE_PRONOUNS } from '../lexicon/pronouns';
 import { GUSTAR_VERBS, LIKING_VERBS, SENTIENT_NOUNS, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordMap } from '../text/wordLists';
-import { getDefiniteArticle } from './articles';
 import { getInlineText, prependPreposition, type Finding, type Reason, type Rule } from './rule';
 
 const STRESSED_PRONOUNS = createWordMap('yo:mí tú:ti');
@@ -72,9 +71,7 @@ function checkThemeAgreement(token: Token): Finding | undefined {
   const replacement = reading && conjugateForTheme(reading, theme);
   if (!reading || !theme || replacement === token.word) return undefined;
 
-  const mayBeCoordinated =
-    !isInfinitive(theme.head) &&
-    /^[y,e]$/.test(findAfter(theme.head, (other) => isDelimiter(other) || other.tag === 'conjunction').word);
+  const mayBeCoordinated = !isInfinitive(theme.head) && /^[y,e]$/.test(findAfter(theme.head, isClauseBoundary).word);
   const before = findBeforeVerbGroup(token);
   const preverbal = findPreverbalPhrase(token);
   const mayHaveEarlierSubject =

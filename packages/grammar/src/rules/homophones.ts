@@ -20,7 +20,11 @@ const DETERMINER: Reason = {
   es: 'una palabra que acompaña a un sustantivo',
   pt: 'uma palavra que acompanha um substantivo',
 };
-const RELATIVE: Reason = { en: 'a member of the family', es: 'un miembro de la familia', pt: 'um membro da família' };
+const FAMILY_MEMBER: Reason = {
+  en: 'a member of the family',
+  es: 'un miembro de la familia',
+  pt: 'um membro da família',
+};
 const MORE: Reason = { en: 'the word for “more”', es: 'la palabra de cantidad', pt: 'a palavra para “mais”' };
 const YES: Reason = {
   en: 'the word for “yes” or “oneself”',
@@ -62,9 +66,9 @@ const HOMOPHONES: [word: string, replacement: string, meaning: Reason, isMeant: 
   ['si', 'sí', YES, contexts.isStressedSi],
   ['aun', 'aún', STILL, contexts.isStill],
   ['te', 'té', NOUN, contexts.isTea],
-  ['mama', 'mamá', RELATIVE, contexts.isParent],
-  ['papa', 'papá', RELATIVE, contexts.isParent],
-  ['papas', 'papás', RELATIVE, contexts.isParent],
+  ['mama', 'mamá', FAMILY_MEMBER, contexts.isParent],
+  ['papa', 'papá', FAMILY_MEMBER, contexts.isParent],
+  ['papas', 'papás', FAMILY_MEMBER, contexts.isParent],
   ['bebe', 'bebé', NOUN, contexts.isBaby],
   ['bebes', 'bebés', NOUN, contexts.isBaby],
   ['sueno', 'sueño', NOUN, contexts.isDream],
@@ -96,11 +100,9 @@ function checkHomophone(token: Token): Finding | undefined {
   const isMention = isDelimiter(token.previous) && isDelimiter(token.next) && token.word !== 'si';
   if (token.tag === 'name' || isMention || !homophone?.isMeant(token)) return undefined;
   const { replacement, meaning } = homophone;
+  const changesLetter = replacement.includes('ñ') || removeDiacritics(replacement) !== removeDiacritics(token.word);
   return {
-    pattern:
-      replacement.includes('ñ') || removeDiacritics(replacement) !== removeDiacritics(token.word)
-        ? 'spelling'
-        : 'accent',
+    pattern: changesLetter ? 'spelling' : 'accent',
     first: token,
     replacement,
     reason: { en: `here it is ${meaning.en}`, es: `aquí es ${meaning.es}`, pt: `aqui é ${meaning.pt}` },

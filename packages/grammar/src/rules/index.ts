@@ -15,10 +15,12 @@ import { contractionRules } from './contractions';
 import { degreeRules } from './degree';
 import { elapsedTimeRules } from './elapsedTime';
 import { foreignWordRules } from './foreignWords';
+import { gerundRules } from './gerunds';
 import { gustarRules } from './gustar';
 import { homophoneRules } from './homophones';
 import { infinitiveRules } from './infinitives';
 import { interrogativeRules } from './interrogatives';
+import { missingArticleRules } from './missingArticles';
 import { missingPrepositionRules } from './missingPrepositions';
 import { negationRules } from './negation';
 import { nounNumberRules } from './nounNumber';
@@ -55,7 +57,6 @@ export const WORD_RULES: Rule[] = [
   ...verbSpellingRules,
   ...accentRules,
   ...spellingRules,
-
   ...interrogativeRules,
   ...homophoneRules,
   ...pronounSpellingRules,
@@ -76,6 +77,7 @@ export const GRAMMAR_RULES: Rule[] = [
   ...porParaRules,
   ...compoundTenseRules,
   ...infinitiveRules,
+  ...gerundRules,
   ...adjacentVerbRules,
   ...predicateNounRules,
   ...nounNumberRules,
@@ -105,6 +107,7 @@ export const GRAMMAR_RULES: Rule[] = [
   ...missingPrepositionRules,
   ...contractionRules,
   ...articleRules,
+  ...missingArticleRules,
   ...personalARules,
   ...negationRules,
   ...sentenceCapitalRules,

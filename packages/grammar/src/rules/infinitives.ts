@@ -1,16 +1,16 @@
-import { attachPronouns, conjugateVerb, getVerbForms } from '@coach/spanish';
+import { attachPronouns } from '@coach/spanish';
 import {
   existsAfter,
   existsBefore,
   findAfter,
   findBefore,
-  isDelimiter,
   isSentenceInitial,
   skipAdverbsAfter,
   type Token,
 } from '../analysis/token';
 import {
   getFiniteReading,
+  getInfinitiveForm,
   isFiniteVerb,
   isFormOf,
   isFormOfAny,
@@ -19,14 +19,12 @@ import {
   isOnlyFinite,
   substituteVerb,
 } from '../analysis/verbs';
-import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
 import { LIKING_VERBS, MODAL_VERBS, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { deleteToken, type Finding, type Rule, type RuleContext } from './rule';
 
 /** Según and hasta are absent because they are also adverbs: según dice, hasta lloró. */
 const PREPOSITIONS = createWordSet('a de en para por sin con sobre');
-const PROGRESSIVE_VERBS = createWordSet('estar seguir continuar');
 
 /** Verbs that never take an infinitive as their object. */
 const ACTIVITY_VERBS = createWordSet(
@@ -35,11 +33,10 @@ const ACTIVITY_VERBS = createWordSet(
 );
 
 function createInfinitiveFinding(verb: Token, trigger: string): Finding {
-  const [reading] = verb.entry.verbs;
   return {
     pattern: 'infinitive',
     first: verb,
-    replacement: reading && attachPronouns(reading.infinitive, reading.pronouns),
+    replacement: getInfinitiveForm(verb),
     reason: {
       en: `a verb after “${trigger}” stays in the infinitive`,
       es: `después de “${trigger}” el verbo va en infinitivo`,
@@ -125,48 +122,6 @@ function checkGerundAfterTimeAdverb(token: Token, { mode }: RuleContext): Findin
   return { ...finding, replacement: `de ${finding.replacement}` };
 }
 
-/** Nadando es divertido. */
-function checkGerundSubject(token: Token): Finding | undefined {
-  if (!isGerund(token) || !(isSentenceInitial(token) || /^(que|porque|pero)$/.test(token.previous.word))) {
-    return undefined;
-  }
-  const verb = findAfter(
-    token,
-    (other) => isFiniteVerb(other) || isDelimiter(other) || other.word === 'que' || other.word === 'como',
-  );
-  const hasOtherSubject =
-    isInfinitive(findAfter(verb, (other) => other.tag !== 'adverb' && other.tag !== 'adjective')) ||
-    /^(como|cuando|que)$/.test(verb.next.word);
-  if (!/^(es|era)$/.test(verb.word) || hasOtherSubject) return undefined;
-  const reason = {
-    en: `the subject of “${verb.word}” is an infinitive, never a gerund`,
-    es: `el sujeto de “${verb.word}” es un infinitivo, nunca un gerundio`,
-    pt: `o sujeito de “${verb.word}” é um infinitivo, nunca um gerúndio`,
-  };
-  return { ...createInfinitiveFinding(token, verb.word), pattern: 'gerund', reason };
-}
-
-/** estoy estudiar */
-function checkProgressive(token: Token): Finding | undefined {
-  const { previous } = token;
-  const [reading] = token.entry.verbs;
-  const isAuxiliary = isFormOfAny(previous, PROGRESSIVE_VERBS) && !isGerund(previous) && previous.word !== 'sigue';
-  if (!reading || !isAuxiliary || !isInfinitive(token) || existsBefore(previous, ({ word }) => word === 'entre')) {
-    return undefined;
-  }
-  const gerund = conjugateVerb(reading.infinitive)?.gerund[0];
-  return {
-    pattern: 'gerund',
-    first: token,
-    replacement: gerund && attachPronouns(gerund, reading.pronouns),
-    reason: {
-      en: `an action in progress after “${previous.word}” takes the gerund`,
-      es: `una acción en curso después de “${previous.word}” va en gerundio`,
-      pt: `uma ação em andamento depois de “${previous.word}” fica no gerúndio`,
-    },
-  };
-}
-
 /** quiero que aprender, es necesario que trabajar */
 function checkQueBeforeInfinitive(token: Token): Finding | undefined {
   const { previous, next } = token;
@@ -184,26 +139,6 @@ function checkQueBeforeInfinitive(token: Token): Finding | undefined {
     return undefined;
   }
   return { ...createInfinitiveFinding(next, previous.word), ...deleteToken(token) };
-}
-
-/** Yo estudiando español. */
-function checkMissingAuxiliary(token: Token): Finding | undefined {
-  const { previous } = token;
-  const person =
-    isGerund(token) && previous.previous.tag === 'boundary' ? SUBJECT_PRONOUNS.get(previous.word)?.person : undefined;
-  if (!person || existsAfter(token, (other) => isFiniteVerb(other) || isGerund(other) || other.word === '!')) {
-    return undefined;
-  }
-  return {
-    pattern: 'gerund',
-    first: token,
-    replacement: `${getVerbForms('estar', 'present', person)[0]} ${token.word}`,
-    reason: {
-      en: 'a gerund needs “estar” to be the main verb',
-      es: 'el gerundio necesita “estar” para ser el verbo principal',
-      pt: 'o gerúndio precisa de “estar” para ser o verbo principal',
-    },
-  };
 }
 
 /** cenamos juntos y hablar mucho */
@@ -234,11 +169,9 @@ function checkPronounAndVerbAfterPreposition(token: Token): Finding | undefined 
   const { previous } = pronoun;
   const reading = pronoun.tag === 'clitic' && isPlainConjugatedVerb(token) ? getFiniteReading(token) : undefined;
   const isGoverned =
-    previous.word === 'de'
-      ? /^(antes|después)$/.test(previous.previous.word)
-      : previous.word === 'a'
-        ? isFormOf(previous.previous, 'ir')
-        : previous.word === 'sin';
+    previous.word === 'sin' ||
+    (previous.word === 'de' && /^(antes|después)$/.test(previous.previous.word)) ||
+    (previous.word === 'a' && isFormOf(previous.previous, 'ir'));
   if (!reading || !isGoverned) return undefined;
   const replacement = attachPronouns(reading.infinitive, [pronoun.word]);
   return { ...createInfinitiveFinding(token, previous.word), first: pronoun, last: token, replacement };
@@ -250,10 +183,7 @@ export const infinitiveRules: Rule[] = [
   { check: checkHomographAfterAuxiliary, tags: ['verb', 'noun'] },
   { check: checkCoordinatedGerund, tags: ['verb'] },
   { check: checkGerundAfterTimeAdverb, tags: ['verb'] },
-  { check: checkGerundSubject, tags: ['verb'] },
-  { check: checkProgressive, tags: ['verb'] },
   { check: checkQueBeforeInfinitive, tags: ['conjunction'] },
-  { check: checkMissingAuxiliary, tags: ['verb'] },
   { check: checkCoordinatedInfinitive, tags: ['verb'] },
   { check: checkPronounAndVerbAfterPreposition, tags: ['verb'] },
 ];

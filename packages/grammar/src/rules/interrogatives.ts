@@ -27,6 +27,13 @@ function isFollowedAsInterrogative({ word, next }: Token): boolean {
   return word === 'como' || word === 'cuando' ? precedesVerb || (/^estas?$/.test(next.word) && word === 'como') : true;
 }
 
+/** ¡Qué bonito! and ¡Qué suerte!, unlike the wish in ¡Que vivan los novios! */
+function canFollowExclamative(token: Token): boolean {
+  const { word, entry, tag } = token;
+  if (!entry.isListed || entry.hasCoreVerb || tag === 'name' || word.startsWith('viva')) return false;
+  return word === 'bien' || entry.adjective !== undefined || (entry.noun !== undefined && !canBeFinite(token));
+}
+
 function opensDirectQuestion(token: Token): boolean {
   const { word, previous, next } = token;
   const followsPreposition = previous.entry.wordClass === 'preposition';
@@ -40,15 +47,7 @@ function opensDirectQuestion(token: Token): boolean {
 
   const end = findAfter(token, isDelimiter);
   if (word === 'que' && /^[¡,]?$/.test(opener.word) && end.word === '!' && (opener.word !== ',' || end === next.next)) {
-    return (
-      next.entry.isListed &&
-      !next.entry.hasCoreVerb &&
-      (next.entry.adjective !== undefined ||
-        next.word === 'bien' ||
-        (next.entry.noun !== undefined && !canBeFinite(next))) &&
-      next.tag !== 'name' &&
-      !/^viva/.test(next.word)
-    );
+    return canFollowExclamative(next);
   }
   const isQuestion =
     end.word === '?' && (/^¿?$/.test(opener.word) || (opener.word === ',' && opener.previous.word === 'hola'));

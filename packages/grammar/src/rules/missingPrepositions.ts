@@ -10,7 +10,7 @@ import {
   isFormOfAny,
   isInfinitive,
 } from '../analysis/verbs';
-import { PARTITIVE_NOUNS, PLACE_NOUNS, TIME_NOUNS } from '../lexicon/wordClasses';
+import { LINKING_VERBS, PARTITIVE_NOUNS, PLACE_NOUNS, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordMap, createWordSet } from '../text/wordLists';
 import { explainGovernment } from './prepositions';
 import { prependPreposition, type Finding, type Rule } from './rule';
@@ -76,22 +76,21 @@ function checkTimeAdverb(token: Token): Finding | undefined {
   return mayContinueInfinitive ? undefined : insertPreposition(token, 'de');
 }
 
+/** The noun may instead be the subject (vamos la familia), or a predicate where ir and ser share a form (fui el primero). */
+function isDestination(verb: Token, noun: Token): boolean {
+  const { word, entry } = noun;
+  if (PLACE_NOUNS.has(word)) return true;
+  if (getLemma(noun) === 'clase') return verb.word !== 'fuimos';
+  const mayBeSubject = isPersonNoun(noun) || PARTITIVE_NOUNS.has(word) || word === 'familia';
+  return entry.isListed && !entry.adjective && !mayBeSubject && !verb.word.startsWith('fu');
+}
+
 /** asisto la clase, voy la playa */
 function checkDestination(token: Token): Finding | undefined {
   if (!isFormOf(token, 'asistir') && !/^(voy|vas|vamos|fui|fuimos|íbamos|iré|iremos|iríamos|ir)$/.test(token.word))
     return undefined;
   const head = findDefiniteComplement(token);
-  const isDestination =
-    head &&
-    (PLACE_NOUNS.has(head.word) ||
-      (!token.word.startsWith('fu') &&
-        head.entry.isListed &&
-        !isPersonNoun(head) &&
-        !head.entry.adjective &&
-        !PARTITIVE_NOUNS.has(head.word) &&
-        head.word !== 'familia') ||
-      (getLemma(head) === 'clase' && token.word !== 'fuimos'));
-  return isDestination ? insertPreposition(token, 'a') : undefined;
+  return head && isDestination(token, head) ? insertPreposition(token, 'a') : undefined;
 }
 
 function takesDeQue(token: Token): boolean {
@@ -114,7 +113,7 @@ function checkMissingDe(token: Token): Finding | undefined {
     previous.word === 'un' &&
     next.tag === 'noun' &&
     !next.entry.adjective &&
-    !['ser', 'estar', 'sentir', 'parecer'].some((verb) => isFormOf(previous.previous, verb));
+    !isFormOfAny(previous.previous, LINKING_VERBS);
   return isClause || (isQuantity && next.entry.isListed) ? insertPreposition(token, 'de') : undefined;
 }
 

@@ -97,10 +97,7 @@ function checkNoPosition(token: Token): Finding | undefined {
 }
 
 export const negationRules: Rule[] = [
-  {
-    check: checkMissingNo,
-    tags: ['adverb', 'determiner', 'pronoun'],
-  },
+  { check: checkMissingNo, tags: ['adverb', 'determiner', 'pronoun'] },
   { check: checkExtraNo, tags: ['adverb'] },
   { check: checkTambienNo, tags: ['adverb'] },
   { check: checkNoPosition, tags: ['adverb'] },

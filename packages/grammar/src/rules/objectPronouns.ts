@@ -1,7 +1,14 @@
 import { attachPronouns } from '@coach/spanish';
 import { findSubject } from '../analysis/subjects';
 import { existsBefore, type Token } from '../analysis/token';
-import { findConjugatedVerb, getFiniteReading, isFormOfAny, isInfinitive, reconjugateVerb } from '../analysis/verbs';
+import {
+  findConjugatedVerb,
+  getFiniteReading,
+  hasAttachedPronoun,
+  isFormOfAny,
+  isInfinitive,
+  reconjugateVerb,
+} from '../analysis/verbs';
 import { createWordMap, createWordSet } from '../text/wordLists';
 import type { Finding, Rule } from './rule';
 
@@ -33,10 +40,10 @@ function checkMissingClitic(token: Token): Finding | undefined {
 
 /** vi él, quiero visitar ella. After a verb in the third person, the pronoun may be the subject. */
 function checkSubjectPronounAsObject(token: Token): Finding | undefined {
-  const { entry, next } = token;
+  const { next } = token;
   const clitic = /^(él|ella|ellos|ellas)$/.test(next.word) ? CLITICS_BY_OBJECT.get(next.word) : undefined;
   const verb = clitic && isFormOfAny(token, PERSON_OBJECT_VERBS) ? findConjugatedVerb(token) : undefined;
-  if (!clitic || !verb || !(verb === token || isInfinitive(token)) || entry.verbs[0]?.pronouns.length) return undefined;
+  if (!clitic || !verb || !(verb === token || isInfinitive(token)) || hasAttachedPronoun(token)) return undefined;
   const isFirstPerson = verb.entry.verbs.every(({ person }) => person?.startsWith('1'));
   const opensClause = next.next.tag === 'verb' || next.next.tag === 'clitic' || next.next.word === 'no';
   if (!isFirstPerson || opensClause || verb.previous.tag === 'clitic') return undefined;

@@ -1,7 +1,14 @@
 import { findHeadNoun } from '../analysis/nounPhrases';
 import { findSubject } from '../analysis/subjects';
 import { existsBefore, findAfter, getLemma, getNominal, isPersonNoun, type Token } from '../analysis/token';
-import { getFiniteReading, isFiniteVerb, isFormOf, isFormOfAny, isPerfectParticiple } from '../analysis/verbs';
+import {
+  getFiniteReading,
+  hasAttachedPronoun,
+  isFiniteVerb,
+  isFormOf,
+  isFormOfAny,
+  isPerfectParticiple,
+} from '../analysis/verbs';
 import { DEMONSTRATIVES, POSSESSIVES } from '../lexicon/functionWords';
 import { getGivenNameGender } from '../lexicon/names';
 import { createWordSet } from '../text/wordLists';
@@ -26,21 +33,22 @@ const THING_NOUNS = createWordSet(
 );
 const DESTINATION_NOUNS = createWordSet('lugar museo monumento restaurante parque sitio playa');
 
-/** Whether the noun phrase after verb may be its subject: ayer llamó mi madre, al ver mi padre la carta. */
+/** al ver mi padre la carta, lo puede ayudar mi madre, ¿qué quiere ver tu hijo?, lo que quiere decir el autor */
+function mayInvertInfinitive(verb: Token): boolean {
+  const { previous } = verb;
+  if (previous.word === 'al') return true;
+  const hasObjectPronoun =
+    !/^(gust|encant)/.test(previous.word) && existsBefore(verb, ({ tag }) => tag === 'clitic', 4);
+  const isQuestion = existsBefore(verb, ({ word }) => /^(qué|cuándo|cómo|dónde|¿)$/.test(word), 4);
+  const isRelative =
+    previous.previous.word === 'que' && previous.entry.verbs.some(({ person }) => person?.startsWith('3'));
+  return hasObjectPronoun || isQuestion || isRelative;
+}
+
+/** Whether the noun phrase after verb may be its subject: ayer llamó mi madre. */
 function mayPrecedeSubject(verb: Token, head: Token): boolean {
   const conjugatedVerb = isPerfectParticiple(verb) ? verb.previous : verb;
-  if (!getFiniteReading(conjugatedVerb)) {
-    return (
-      verb.previous.word === 'al' ||
-      existsBefore(
-        verb,
-        ({ word, tag }) =>
-          tag === 'clitic' ? !/^(gust|encant)/.test(verb.previous.word) : /^(qué|cuándo|cómo|dónde|¿)$/.test(word),
-        4,
-      ) ||
-      (verb.previous.previous.word === 'que' && verb.previous.entry.verbs.some(({ person }) => person?.startsWith('3')))
-    );
-  }
+  if (!getFiniteReading(conjugatedVerb)) return mayInvertInfinitive(verb);
   const headPerson = getNominal(head)?.number === 'plural' ? '3p' : '3s';
   return (
     conjugatedVerb.entry.verbs.some(({ person }) => person === headPerson) && !findSubject(conjugatedVerb)?.isHuman
@@ -74,11 +82,7 @@ function findPersonObject(verb: Token, first: Token): Token | undefined {
 
 /** visito mi abuela */
 function checkMissingA(token: Token): Finding | undefined {
-  if (
-    !isFormOfAny(token, TRANSITIVE_VERBS) ||
-    token.previous.tag === 'clitic' ||
-    token.entry.verbs[0]?.pronouns.length
-  ) {
+  if (!isFormOfAny(token, TRANSITIVE_VERBS) || token.previous.tag === 'clitic' || hasAttachedPronoun(token)) {
     return undefined;
   }
   const first = token.next.word === 'mucho' ? token.next.next : token.next;
@@ -101,7 +105,7 @@ function checkMissingA(token: Token): Finding | undefined {
 function checkABeforeThing(token: Token): Finding | undefined {
   const { word, previous, next } = token;
   const head = word === 'a' && isFormOfAny(previous, THING_VERBS) ? findHeadNoun(next) : undefined;
-  if (!head || previous.previous.tag === 'clitic' || previous.entry.verbs[0]?.pronouns.length) return undefined;
+  if (!head || previous.previous.tag === 'clitic' || hasAttachedPronoun(previous)) return undefined;
   // With other verbs the phrase may say where someone goes: fui a ver a la playa el atardecer.
   const isVisitedPlace = isFormOf(previous, 'visitar') && DESTINATION_NOUNS.has(getLemma(head));
   if (!isVisitedPlace && !THING_NOUNS.has(getLemma(head))) return undefined;

@@ -4,9 +4,8 @@ import { getLemma, isDelimiter, isPersonNoun, type Token } from '../analysis/tok
 import { findBeforeVerbGroup, findClauseVerb, getFiniteReading, reconjugateVerb } from '../analysis/verbs';
 import { DATIVE_CLITICS } from '../lexicon/functionWords';
 import { TIME_NOUNS } from '../lexicon/wordClasses';
-import { createAgreementFinding } from './agreement';
+import { createAgreementFinding, explainVerbAgreement } from './agreement';
 import type { Finding, Rule } from './rule';
-import { explainAgreement } from './subjectVerb';
 
 /** Whether verb takes no object or predicate here, so that the phrase of head can only be its subject. */
 function precedesItsSubject(verb: Token, head: Token): boolean {
@@ -40,7 +39,7 @@ function checkVerbBeforeSubject(token: Token): Finding | undefined {
   const subject = describePhrase({ first: token.next, head });
   if (subject?.number !== 'plural' || findPreverbalPhrase(token) || findClauseVerb(head)) return undefined;
   const replacement = reconjugateVerb(reading, { person: '3p' });
-  return { pattern: 'agreement.subject_verb', first: token, replacement, reason: explainAgreement(subject) };
+  return { pattern: 'agreement.subject_verb', first: token, replacement, reason: explainVerbAgreement(subject) };
 }
 
 /** ¿cuál son tus planes?, ¿quién son ellos? */

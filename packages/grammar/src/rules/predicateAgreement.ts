@@ -1,10 +1,10 @@
 import { findHeadNoun } from '../analysis/nounPhrases';
 import { findController, findCopula, isInsidePredicate } from '../analysis/predicates';
 import {
-  existsBefore,
   findAfter,
   findBefore,
   getNominal,
+  isClauseBoundary,
   isDelimiter,
   listTokens,
   skipAdverbsBefore,
@@ -12,6 +12,7 @@ import {
 } from '../analysis/token';
 import {
   findBeforeVerbGroup,
+  followsThirdPersonClitic,
   getFiniteReading,
   isFormOf,
   isFormOfAny,
@@ -72,7 +73,7 @@ function checkPredicateAdjective(token: Token): Finding | undefined {
 /** ellas viven juntos, queremos viajar junto */
 function checkJuntos(token: Token): Finding | undefined {
   const { entry, word, next } = token;
-  const isPreposition = word === 'junto' && !isDelimiter(next) && next.tag !== 'conjunction';
+  const isPreposition = word === 'junto' && !isClauseBoundary(next);
   if (!entry.adjective || !/^juntos?$/.test(word) || isPreposition) return undefined;
 
   const verb = findBefore(token, (other) => other.tag === 'verb' || other.tag === 'conjunction' || isDelimiter(other));
@@ -84,8 +85,7 @@ function checkJuntos(token: Token): Finding | undefined {
     other.tag === 'name' ||
     (other.tag === 'pronoun' && (other.word !== 'todo' || word === 'junto')) ||
     (other.tag === 'noun' && other.word !== 'tiempo' && getNominal(other)?.gender !== 'feminine');
-  const hasObjectPronoun =
-    existsBefore(verb, ({ word, tag }) => tag === 'clitic' && word.startsWith('l'), 3) || /los?$/.test(verb.word);
+  const hasObjectPronoun = followsThirdPersonClitic(verb) || /los?$/.test(verb.word);
   const hasOtherNos = verb.previous.word === 'nos' && getFiniteReading(verb)?.person !== '1p';
   if (hasObjectPronoun || hasOtherNos || listTokens(verb, token).some(mayBeDescribed)) return undefined;
   return inflectToAgree(token, entry.adjective, controller);
@@ -110,7 +110,7 @@ function checkSiMismo(token: Token): Finding | undefined {
   const { entry, previous } = token;
   if (entry.adjective?.lemma !== 'mismo' || previous.word !== 'sí') return undefined;
   const verb = findBefore(previous.previous, (other) => !isInsidePredicate(other));
-  const hasObject = existsBefore(verb, ({ word, tag }) => tag === 'clitic' && word.startsWith('l'), 3);
+  const hasObject = followsThirdPersonClitic(verb);
   const controller = verb.tag === 'verb' && !hasObject ? findController(verb) : undefined;
   return controller?.gender && inflectToAgree(token, entry.adjective, controller);
 }

@@ -1,7 +1,14 @@
 import { REFLEXIVE_PRONOUNS } from '@coach/spanish';
 import { findHeadNoun, findPhraseEndingAt, findPreposition } from '../analysis/nounPhrases';
-import { existsBefore, getLemma, isDelimiter, isPersonNoun, skipAdverbsBefore, type Token } from '../analysis/token';
-import { getFiniteReading, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
+import {
+  existsBefore,
+  getLemma,
+  isClauseBoundary,
+  isPersonNoun,
+  skipAdverbsBefore,
+  type Token,
+} from '../analysis/token';
+import { getFiniteReading, hasAttachedPronoun, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
 import { POSSESSIVES } from '../lexicon/functionWords';
 import { PLACE_NAMES } from '../lexicon/names';
 import { LIKING_VERBS, PLACE_NOUNS } from '../lexicon/wordClasses';
@@ -46,7 +53,7 @@ function checkExtraPreposition(token: Token): Finding | undefined {
   const takesDe = isFormOf(previous, 'deber') || asksForAspect;
   const isPronominal =
     (isFormOf(previous, 'decidir') || isFormOf(previous, 'deber')) &&
-    (existsBefore(previous, ({ tag }) => tag === 'clitic', 2) || previous.entry.verbs[0]?.pronouns.length);
+    (existsBefore(previous, ({ tag }) => tag === 'clitic', 2) || hasAttachedPronoun(previous));
   const followsVerb = isFormOfAny(previous, BARE_INFINITIVE_VERBS) && !isPronominal && !(word === 'de' && takesDe);
   const followsAdjective =
     word === 'a' &&
@@ -137,7 +144,7 @@ function checkTransportAfterDestination(token: Token): Finding | undefined {
 function checkPrepositionBeforeObject(token: Token): Finding | undefined {
   const { word, previous, next } = token;
   const isSought =
-    word === 'para' || word === 'por' ? isFormOf(previous, 'buscar') && previous.previous.tag !== 'clitic' : false;
+    (word === 'para' || word === 'por') && isFormOf(previous, 'buscar') && previous.previous.tag !== 'clitic';
   const head = isSought && /^(una?|mis?|sus?)$/.test(next.word) ? findHeadNoun(next) : undefined;
   if (
     !head ||
@@ -157,39 +164,32 @@ function checkPrepositionBeforeObject(token: Token): Finding | undefined {
   };
 }
 
-function findComplementPreposition({ word, previous, next }: Token): string | undefined {
+function findReplacementForA({ previous, next }: Token): string | undefined {
   const lemma = getLemma(previous);
-  if (word === 'con') return previous.tag === 'adjective' && /^(enamorado|lleno)$/.test(lemma) ? 'de' : undefined;
-  if (word === 'de')
-    return previous.tag === 'adjective' &&
-      lemma === 'interesado' &&
-      next.tag === 'determiner' &&
-      isFormOf(skipAdverbsBefore(previous), 'estar')
-      ? 'en'
-      : undefined;
-  if (word === 'para')
-    return /^(pasión|admiración)$/.test(previous.word) &&
-      next.tag === 'determiner' &&
-      existsBefore(previous, (other) => isFormOf(other, 'tener'), 3)
-      ? 'por'
-      : undefined;
-  if (word !== 'a') return undefined;
-  if (lemma === 'casado')
-    return isPersonNoun(findHeadNoun(next) ?? next) && previous.tag === 'adjective' ? 'con' : undefined;
-  if (isInfinitive(next)) {
-    const isWeary =
-      /^(cansado|harto)$/.test(lemma) &&
-      isFormOf(skipAdverbsBefore(previous), 'estar') &&
-      !/^(pesar|partir)$/.test(next.word);
-    return isWeary || /^(oportunidad|capaz|ganas|posibilidad)$/.test(previous.word) ? 'de' : undefined;
+  const verb = skipAdverbsBefore(previous);
+  if (lemma === 'casado') {
+    return previous.tag === 'adjective' && isPersonNoun(findHeadNoun(next) ?? next) ? 'con' : undefined;
   }
-  const isViewpoint =
-    /^(mí|ti|nosotros)$/.test(next.word) && (isDelimiter(next.next) || next.next.tag === 'conjunction');
-  return isViewpoint &&
-    (IMPERSONAL_ADJECTIVES.has(lemma) || lemma === 'especial') &&
-    isFormOf(skipAdverbsBefore(previous), 'ser')
-    ? 'para'
-    : undefined;
+  if (isInfinitive(next)) {
+    const isStateWithDe =
+      /^(cansado|harto)$/.test(lemma) && isFormOf(verb, 'estar') && !/^(pesar|partir)$/.test(next.word);
+    return isStateWithDe || /^(oportunidad|capaz|ganas|posibilidad)$/.test(previous.word) ? 'de' : undefined;
+  }
+  const isViewpoint = /^(mí|ti|nosotros)$/.test(next.word) && isClauseBoundary(next.next);
+  const isEvaluation = (IMPERSONAL_ADJECTIVES.has(lemma) || lemma === 'especial') && isFormOf(verb, 'ser');
+  return isViewpoint && isEvaluation ? 'para' : undefined;
+}
+
+function findComplementPreposition(token: Token): string | undefined {
+  const { word, previous, next } = token;
+  const adjective = previous.tag === 'adjective' ? getLemma(previous) : '';
+  if (word === 'a') return findReplacementForA(token);
+  if (word === 'con' && /^(enamorado|lleno)$/.test(adjective)) return 'de';
+  if (next.tag !== 'determiner') return undefined;
+  if (word === 'de' && adjective === 'interesado' && isFormOf(skipAdverbsBefore(previous), 'estar')) return 'en';
+
+  const followsFeeling = word === 'para' && /^(pasión|admiración)$/.test(previous.word);
+  return followsFeeling && existsBefore(previous, (other) => isFormOf(other, 'tener'), 3) ? 'por' : undefined;
 }
 
 /** enamorado con ella, la oportunidad a viajar, es importante a mí */
@@ -208,6 +208,5 @@ export const prepositionRules: Rule[] = [
   { check: checkWrongPreposition, tags: ['preposition', 'determiner'] },
   { check: checkTransportAfterDestination, tags: ['preposition'] },
   { check: checkPrepositionBeforeObject, tags: ['preposition'] },
-
   { check: checkComplementPreposition, tags: ['preposition'] },
 ];

@@ -5,12 +5,20 @@ import {
   existsBefore,
   findAfter,
   getNominal,
-  isDelimiter,
+  isClauseBoundary,
   isPersonNoun,
   skipAdverbsAfter,
   type Token,
 } from '../analysis/token';
-import { canBeFinite, getFiniteReading, hasTense, isFiniteVerb, isFormOf, isFormOfAny } from '../analysis/verbs';
+import {
+  canBeFinite,
+  getFiniteReading,
+  hasAttachedPronoun,
+  hasTense,
+  isFiniteVerb,
+  isFormOf,
+  isFormOfAny,
+} from '../analysis/verbs';
 import { DEMONSTRATIVES } from '../lexicon/functionWords';
 import { agreesWith, differsInGender, inflectNominal } from '../lexicon/inflection';
 import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
@@ -75,7 +83,7 @@ function checkPartitive(token: Token): Finding | undefined {
   // After an earlier noun, "de" may name an owner: un regalo de Ana y otro de mis primas.
   if (pronoun.lemma === 'otro' && existsBefore(token, ({ tag }) => tag === 'noun' || tag === 'verb')) return undefined;
   // Mucho may be an adverb or a neuter: hablo mucho de mis clases.
-  const mayBeAdverb = token.word === 'mucho' && !isDelimiter(previous) && previous.tag !== 'conjunction';
+  const mayBeAdverb = token.word === 'mucho' && !isClauseBoundary(previous);
   // A woman may be one of a mixed group: una de mis hijos.
   const gender =
     pronoun.gender === 'feminine' && pronoun.number === 'singular' && isPersonNoun(head) ? undefined : noun.gender;
@@ -93,7 +101,7 @@ function checkPartitive(token: Token): Finding | undefined {
 /** este es mi casa */
 function checkDemonstrativeSubject(token: Token): Finding | undefined {
   const pronoun = DEMONSTRATIVES.has(token.word) && token.tag === 'pronoun' ? token.entry.determiner : undefined;
-  if (!pronoun || !(isDelimiter(token.previous) || token.previous.tag === 'conjunction')) return undefined;
+  if (!pronoun || !isClauseBoundary(token.previous)) return undefined;
 
   const verb = skipAdverbsAfter(token);
   const predicate = skipAdverbsAfter(verb);
@@ -155,7 +163,7 @@ function checkAdjectiveAfterAlgo(token: Token): Finding | undefined {
   if (previous.word !== 'algo' || !entry.adjective || !isFormOfAny(verb, OBJECT_VERBS)) return undefined;
   if (
     verb.previous.tag === 'clitic' ||
-    verb.entry.verbs[0]?.pronouns.length ||
+    hasAttachedPronoun(verb) ||
     next.tag === 'determiner' ||
     next.tag === 'noun' ||
     hasTense(token, 'pastParticiple') ||

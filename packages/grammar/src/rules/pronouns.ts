@@ -1,8 +1,9 @@
 import { attachPronouns } from '@coach/spanish';
-import { isDelimiter, type Token } from '../analysis/token';
+import { isClauseBoundary, type Token } from '../analysis/token';
 import {
   canBeFinite,
   getFiniteReading,
+  hasAttachedPronoun,
   hasTense,
   isFormOf,
   isGerund,
@@ -24,7 +25,7 @@ function checkPronounBeforeInfinitive(token: Token): Finding | undefined {
   const isPronoun =
     token.tag === 'clitic' ||
     (ACCUSATIVE_CLITICS.has(word) && ['verb', 'preposition', 'clitic'].includes(previous.tag));
-  if (!isPronoun || !(isInfinitive(next) || isGerund(next)) || next.entry.verbs[0]?.pronouns.length) return undefined;
+  if (!isPronoun || !(isInfinitive(next) || isGerund(next)) || hasAttachedPronoun(next)) return undefined;
   const first = previous.tag === 'clitic' ? previous : token;
   if (!['verb', 'preposition'].includes(first.previous.tag) && first.previous.word !== 'que') return undefined;
   return {
@@ -40,24 +41,25 @@ function checkPronounBeforeInfinitive(token: Token): Finding | undefined {
   };
 }
 
+function lacksVerbAfter({ tag, next }: Token): boolean {
+  if (/^[.!?]$/.test(next.word)) return true;
+  const mayLeadVerb =
+    canBeFinite(next) ||
+    ACCUSATIVE_CLITICS.has(next.word) ||
+    ['clitic', 'unknown', 'verb', 'boundary', 'punctuation'].includes(next.tag);
+  return tag === 'clitic' && !mayLeadVerb;
+}
+
 /** llamo me Ana, he lo visto */
 function checkPronounAfterConjugatedVerb(token: Token): Finding | undefined {
   const { word, next } = token;
   const verb =
     token.previous.word === '-' && token.previous.end === token.start ? token.previous.previous : token.previous;
   const splitsPerfect = isFormOf(verb, 'haber') && verb.word !== 'hay' && hasTense(next, 'pastParticiple');
-  const endsClause = /^[.!?]$/.test(next.word);
-  const isStranded =
-    token.tag === 'clitic'
-      ? (!canBeFinite(next) &&
-          !['clitic', 'unknown', 'verb', 'boundary', 'punctuation'].includes(next.tag) &&
-          !ACCUSATIVE_CLITICS.has(next.word)) ||
-        endsClause
-      : ACCUSATIVE_CLITICS.has(word) && endsClause;
   const isPronoun = token.tag === 'clitic' || ACCUSATIVE_CLITICS.has(word);
   if (
     !isPronoun ||
-    !(isStranded || splitsPerfect) ||
+    !(lacksVerbAfter(token) || splitsPerfect) ||
     !getFiniteReading(verb) ||
     isPerfectParticiple(verb) ||
     verb.previous.tag === 'clitic'
@@ -114,7 +116,7 @@ function checkPronounAfterPreposition(token: Token): Finding | undefined {
     word !== pronoun &&
     (isInfinitive(next) ||
       (next.word === 'y' && token.tag !== 'clitic') ||
-      (token.tag === 'clitic' && !isDelimiter(next) && next.tag !== 'conjunction'))
+      (token.tag === 'clitic' && !isClauseBoundary(next)))
   ) {
     return undefined;
   }
@@ -206,10 +208,7 @@ function checkPronounAfterConjunction(token: Token): Finding | undefined {
 export const pronounSpellingRules: Rule[] = [{ check: checkMiAndMe }, { check: checkNuestrosForNosotros }];
 
 export const pronounRules: Rule[] = [
-  {
-    check: checkPronounPair,
-    tags: ['clitic', 'determiner', 'pronoun'],
-  },
+  { check: checkPronounPair, tags: ['clitic', 'determiner', 'pronoun'] },
   { check: checkPronounAfterPreposition, tags: ['clitic', 'determiner', 'pronoun'] },
   { check: checkPronounBeforeInfinitive, tags: ['clitic', 'determiner', 'pronoun'] },
   { check: checkPronounAfterConjugatedVerb, tags: ['clitic', 'determiner', 'pronoun'] },

@@ -1,6 +1,7 @@
 import type { MistakePattern, UiLang } from '@coach/domain';
 import type { Passage } from '../analysis/sentences';
 import type { Tag, Token } from '../analysis/token';
+import { CONTRACTIONS } from '../lexicon/functionWords';
 import type { Lexicon } from '../lexicon/lexicon';
 import type { Speller } from '../spelling/speller';
 import type { CheckOptions } from '../types';
@@ -41,8 +42,9 @@ export function getInlineText(token: Token): string {
 
 /** Returns token preceded by preposition, contracted to al or del where Spanish requires it. */
 export function prependPreposition(preposition: string, token: Token): string {
-  const phrase = `${preposition} ${getInlineText(token)}`;
-  return phrase === 'a el' ? 'al' : phrase === 'de el' ? 'del' : phrase;
+  const text = getInlineText(token);
+  const contraction = text === 'el' ? CONTRACTIONS.get(preposition) : undefined;
+  return contraction ?? `${preposition} ${text}`;
 }
 
 /** Replaces the preposition in token, which may be contracted with an article or come to be so. */

@@ -5,7 +5,7 @@ import {
   existsBefore,
   findAfter,
   getLemma,
-  isDelimiter,
+  isClauseBoundary,
   isPersonNoun,
   type Token,
 } from '../analysis/token';
@@ -73,12 +73,10 @@ function isStateAdjective(verb: Token, adjective: Token): boolean {
     return false;
   }
   if (STATE_ADJECTIVES.has(lemma)) return true;
-  if (lemma === 'junto') return hasHumanSubject(verb) && (isDelimiter(next) || next.tag === 'conjunction');
+  if (lemma === 'junto') return hasHumanSubject(verb) && isClauseBoundary(next);
   if (RESULT_ADJECTIVES.has(lemma)) {
     return (
-      hasTense(verb, 'present') &&
-      (isDelimiter(next) || next.tag === 'conjunction') &&
-      OBJECT_NOUNS.has(getLemma(findSubject(verb)?.head ?? verb))
+      hasTense(verb, 'present') && isClauseBoundary(next) && OBJECT_NOUNS.has(getLemma(findSubject(verb)?.head ?? verb))
     );
   }
   const hasStateComplement =
@@ -93,7 +91,7 @@ function isStateAdjective(verb: Token, adjective: Token): boolean {
 function checkSerWithState(token: Token): Finding | undefined {
   if (!isFormOf(token, 'ser') || token.word === 'sé') return undefined;
   const complement = findComplement(token);
-  const endsClause = isDelimiter(complement.next) || complement.next.tag === 'conjunction';
+  const endsClause = isClauseBoundary(complement.next);
   // Fue may be ir (todo fue bien, fue contento a casa) or open a passive (fue situado).
   const isGraded =
     complement.previous.word === 'muy' &&

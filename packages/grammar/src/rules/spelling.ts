@@ -1,9 +1,7 @@
 import { isDelimiter, isSentenceInitial, type Token } from '../analysis/token';
-import { canBeFinite, isFiniteReading } from '../analysis/verbs';
-import { DEGREE_ADVERBS } from '../lexicon/functionWords';
+import { canBeFinite } from '../analysis/verbs';
 import { agreesWith } from '../lexicon/inflection';
-import type { LexiconEntry } from '../lexicon/lexicon';
-import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
+import { getContextPenalty, isMisspelled } from '../spelling/context';
 import { capitalize, isCapitalized } from '../text/orthography';
 import { createWordMap } from '../text/wordLists';
 import type { Finding, Rule, RuleContext } from './rule';
@@ -16,9 +14,7 @@ const BASE_COST = 9;
 /** A word that may be a name or a deliberate English word is corrected only to a very close Spanish one. */
 const MAX_NAME_COST = 10;
 const MAX_ENGLISH_COST = 15;
-const MIN_DOUBTFUL_WORD_LENGTH = 5;
-const WRONG_CLASS_PENALTY = 6;
-const DISAGREEMENT_PENALTY = 2;
+const MIN_AMBIGUOUS_WORD_LENGTH = 5;
 
 const FUSED_WORDS = createWordMap(`
   aveces:a_veces porfavor:por_favor derrepente:de_repente derepente:de_repente osea:o_sea enserio:en_serio
@@ -29,32 +25,10 @@ const FUSED_WORDS = createWordMap(`
 /** The second half of a word that learners split, and its first half. */
 const SPLIT_WORD_STARTS = createWordMap('rededor:al migo:con tigo:con');
 
-/** Penalizes a candidate whose part of speech or agreement does not suit the word before it. */
-export function getContextPenalty({ previous }: Token, candidate: LexiconEntry): number {
-  const nominal = candidate.noun ?? candidate.adjective;
-  const person = SUBJECT_PRONOUNS.get(previous.word)?.person;
-  const finiteReadings = candidate.verbs.filter(isFiniteReading);
-  if (previous.entry.wordClass === 'clitic') return finiteReadings.length > 0 ? 0 : WRONG_CLASS_PENALTY;
-  if (candidate.wordClass || candidate.determiner) return 0;
-  if (person) return finiteReadings.some((reading) => reading.person === person) ? 0 : WRONG_CLASS_PENALTY;
-  if (DEGREE_ADVERBS.has(previous.word)) return candidate.adjective ? 0 : WRONG_CLASS_PENALTY;
-  if (previous.entry.determiner) {
-    if (!nominal) return WRONG_CLASS_PENALTY;
-    if (!candidate.noun && !candidate.isListed) return WRONG_CLASS_PENALTY / 2;
-    return agreesWith(previous.entry.determiner, nominal) ? 0 : DISAGREEMENT_PENALTY;
-  }
-  if (previous.entry.noun && candidate.adjective) {
-    return agreesWith(previous.entry.noun, candidate.adjective) ? 0 : DISAGREEMENT_PENALTY;
-  }
-  const forbidsVerb =
-    previous.entry.wordClass === 'preposition' || (previous.entry.hasCoreVerb && !previous.entry.isListed);
-  return forbidsVerb && !nominal && finiteReadings.length > 0 ? WRONG_CLASS_PENALTY : 0;
-}
-
 function getMaxCost(token: Token, { lexicon }: RuleContext): number {
   const mayBeName = isCapitalized(token.text) && isSentenceInitial(token) && !token.word.endsWith('mente');
   if (!mayBeName && !lexicon.isEnglishWord(token.word)) return Math.min(MAX_COST, BASE_COST + token.word.length);
-  if (token.word.length < MIN_DOUBTFUL_WORD_LENGTH) return 0;
+  if (token.word.length < MIN_AMBIGUOUS_WORD_LENGTH) return 0;
   // A name that opens a sentence is usually its subject or a vocative.
   const { next } = token;
   const isNamePosition =
@@ -62,19 +36,7 @@ function getMaxCost(token: Token, { lexicon }: RuleContext): number {
     /^(y|no|se|le|lo)$/.test(next.word) ||
     (next.entry.verbs.some(({ person }) => person === '3s') && !next.entry.isListed);
   if (!mayBeName) return MAX_ENGLISH_COST;
-  return isNamePosition || token.word.length === MIN_DOUBTFUL_WORD_LENGTH ? MAX_NAME_COST / 2 : MAX_NAME_COST;
-}
-
-export function isMisspelled({ kind, tag, entry, word, start, end, previous, next }: Token): boolean {
-  const isWordPart =
-    (previous.word === '-' && previous.end === start) || (next.word === '-' && next.next.start === end + 1);
-  return (
-    !isWordPart &&
-    kind === 'word' &&
-    tag === 'unknown' &&
-    entry.frequency === 'unknown' &&
-    /^\p{Script=Latin}{2,24}$/u.test(word)
-  );
+  return isNamePosition || token.word.length === MIN_AMBIGUOUS_WORD_LENGTH ? MAX_NAME_COST / 2 : MAX_NAME_COST;
 }
 
 function checkFusedWords(token: Token): Finding | undefined {

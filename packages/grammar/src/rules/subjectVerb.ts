@@ -7,7 +7,6 @@ import {
   getNominal,
   isDelimiter,
   isPersonNoun,
-  listTokens,
   skipAdverbsAfter,
   skipAdverbsBefore,
   type Token,
@@ -26,20 +25,12 @@ import { isPluralPerson, SUBJECT_PRONOUNS } from '../lexicon/pronouns';
 import { GUSTAR_VERBS, LIKING_VERBS, SENTIENT_NOUNS } from '../lexicon/wordClasses';
 import { removeDiacritics } from '../text/orthography';
 import { createWordSet } from '../text/wordLists';
-import { getInlineText, type Finding, type Reason, type Rule, type RuleContext } from './rule';
+import { explainVerbAgreement } from './agreement';
+import { type Finding, type Rule, type RuleContext } from './rule';
 
 const INTRANSITIVE_VERBS = createWordSet('ser estar venir llegar existir ocurrir vivir');
 
 const EVERYDAY_TRANSITIVE_VERBS = createWordSet('tener hablar estudiar comer beber necesitar usar practicar escribir');
-
-export function explainAgreement(subject: Subject): Reason {
-  const words = listTokens(subject.first, subject.head).map(getInlineText).join(' ');
-  return {
-    en: `the verb must agree with its subject, “${words}”`,
-    es: `el verbo debe concordar con su sujeto, “${words}”`,
-    pt: `o verbo deve concordar com o sujeito, “${words}”`,
-  };
-}
 
 /** Ser may agree with the noun after it: el problema son los precios, el jefe soy yo. */
 function mayAgreeWithPredicate(verb: Token, reading: FiniteReading, subject: Subject): boolean {
@@ -105,7 +96,7 @@ function conjugateForSubject(verb: Token, reading: FiniteReading, subject: Subje
     pattern: 'agreement.subject_verb',
     first: verb,
     replacement,
-    reason: explainAgreement(subject),
+    reason: explainVerbAgreement(subject),
   };
   if (replacement && verb.previous.word === 'se' && !person.startsWith('3')) {
     return {
@@ -161,7 +152,7 @@ function checkUnconjugatedVerb(token: Token): Finding | undefined {
     pattern: 'agreement.subject_verb',
     first: token,
     replacement: reconjugateVerb({ ...reading, tense, person: subject.person }, {}),
-    reason: explainAgreement(subject),
+    reason: explainVerbAgreement(subject),
   };
 }
 
@@ -182,7 +173,7 @@ function checkRelativeVerb(token: Token): Finding | undefined {
       complement.next.word !== 'que';
   if (!lacksOwnSubject || (isFormOf(token, 'vivir') && !antecedent.isHuman && !isPeople)) return undefined;
   const replacement = reconjugateVerb(reading, { person: antecedent.person });
-  return { pattern: 'agreement.subject_verb', first: token, replacement, reason: explainAgreement(antecedent) };
+  return { pattern: 'agreement.subject_verb', first: token, replacement, reason: explainVerbAgreement(antecedent) };
 }
 
 /** las personas que habla inglés. A bare noun after the verb is its object, so the antecedent is its subject. */
@@ -197,7 +188,7 @@ function checkTransitiveRelativeVerb(token: Token): Finding | undefined {
   if (governor.tag === 'verb' && !['tener', 'haber', 'ser', 'gustar'].some((verb) => isFormOf(governor, verb)))
     return undefined;
   const replacement = reconjugateVerb(reading, { person: '3p' });
-  return { pattern: 'agreement.subject_verb', first: token, replacement, reason: explainAgreement(antecedent) };
+  return { pattern: 'agreement.subject_verb', first: token, replacement, reason: explainVerbAgreement(antecedent) };
 }
 
 export const subjectVerbRules: Rule[] = [

@@ -149,6 +149,5 @@ function checkMainClauseSubjunctive(token: Token): Finding | undefined {
 export const subjunctiveRules: Rule[] = [
   { check: checkTrigger },
   { check: checkFutureTimeClause, tags: ['conjunction'] },
-
   { check: checkMainClauseSubjunctive, tags: ['verb'] },
 ];

@@ -2,9 +2,9 @@ import { conjugateVerb, findRegularizedForms, getVerbForms, type RegularizedForm
 import { findSubject } from '../analysis/subjects';
 import { existsAfter, existsBefore, isSentenceInitial, type Token } from '../analysis/token';
 import { getFiniteReading, hasTense, isFiniteVerb, isFormOf, isInfinitive, isOnlyFinite } from '../analysis/verbs';
+import { getContextPenalty, isMisspelled } from '../spelling/context';
 import { isCapitalized, removeDiacritics } from '../text/orthography';
 import type { Finding, Reason, Rule, RuleContext } from './rule';
-import { getContextPenalty, isMisspelled } from './spelling';
 
 function explainIrregularity(form: RegularizedForm): Reason {
   const verb = `“${form.infinitive}”`;
@@ -49,9 +49,9 @@ function checkRegularizedForm(token: Token, { lexicon, speller, mode }: RuleCont
   if (!form) return undefined;
 
   // A missing accent is the simpler explanation: encontro for encontró, not for encuentro.
-  const isRival = (variant: string): boolean =>
+  const isLikelyAlternative = (variant: string): boolean =>
     variant !== removeDiacritics(word) && fitsContext(variant) && (isCore(variant) || !isCore(form.correctForm));
-  if (speller.findAccentVariants(word).some(isRival)) return undefined;
+  if (speller.findAccentVariants(word).some(isLikelyAlternative)) return undefined;
   return { pattern: form.pattern, first: token, replacement: form.correctForm, reason: explainIrregularity(form) };
 }
 

@@ -150,8 +150,8 @@ export function createSpeller(lexicon: Lexicon): Speller {
       ...findBaseMatches(word),
     ];
     const nearMatches = rankMatches(word, [...extraMatches, ...index.findMatches(word, NEAR_COST)]);
-    const isSettled = (nearMatches[0]?.cost ?? Infinity) <= NEAR_COST + FREQUENCY_PENALTIES.common + 1;
-    if (isSettled || word.length < MIN_FAR_WORD_LENGTH) return nearMatches;
+    const hasCloseMatch = (nearMatches[0]?.cost ?? Infinity) <= NEAR_COST + FREQUENCY_PENALTIES.common + 1;
+    if (hasCloseMatch || word.length < MIN_FAR_WORD_LENGTH) return nearMatches;
     // At this distance only a frequent word is a likely correction.
     const farMatches = rankMatches(word, frequentIndex.findMatches(word, FAR_COST));
     return [...nearMatches, ...farMatches].sort((first, second) => first.cost - second.cost);
