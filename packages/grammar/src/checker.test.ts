@@ -44,6 +44,16 @@ describe('messages', () => {
   ] as const)('names the words of the learner in %s', async (uiLang, message) => {
     expect(await findMatches('Llevo una falda rojo.', { uiLang })).toMatchObject([{ message }]);
   });
+
+  it.each([
+    ['Las ventanas están roto.', 'it must be feminine plural'],
+    ['Ana y Marta son simpáticos.', 'it goes with “Ana y Marta”'],
+    ['Ella es un abogado.', 'it goes with “ella”'],
+    ['A mis tíos le gusta viajar.', 'the pronoun stands for “tíos”'],
+    ['Me enamoré con ella.', '“enamorarse” is followed by “de”'],
+  ])('explains %s with "%s"', async (text, reason) => {
+    expect(await findMatches(text)).toMatchObject([{ message: expect.stringContaining(reason) }]);
+  });
 });
 
 describe('text that is left alone', () => {
@@ -82,6 +92,10 @@ describe('speech mode', () => {
     'hoy no puedo tengo un examen',
     'muchas gracias es usted muy simpático',
     'tengo una gata mi hermano tiene dos perros son muy grandes',
+    'hoy hace sol mi hermano y yo vamos a la playa',
+    'lo entendí casi todo la clase fue fácil',
+    'soy de são paulo',
+    'eso me gusta son cien euros',
   ])('finds nothing in %s', async (text) => {
     expect(await findMatches(text, { mode: 'speech' })).toEqual([]);
   });
@@ -89,6 +103,7 @@ describe('speech mode', () => {
   it.each([
     ['me gusta los perros', 'me gustan los perros'],
     ['yo no sabo', 'yo no sé'],
+    ['tengo quince años mi casa es muy bonito', 'tengo quince años mi casa es muy bonita'],
     ['escucho un cancion', 'escucho una cancion'],
   ])('corrects the grammar of %s', async (text, expected) => {
     expect(await correctText(text, { mode: 'speech' })).toMatchObject({ corrected: expected });

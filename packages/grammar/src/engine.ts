@@ -57,16 +57,32 @@ function applyCorrection({ tokens, pattern, replacements: [replacement] }: Corre
   }
 }
 
-/** Merges a punctuation or capitalization fix into a more instructive correction of the same word. */
-function keepExplanation(correction: Correction, earlier: Correction | undefined): Correction {
-  const isMechanical = correction.pattern === 'punctuation' || correction.pattern === 'capitalization';
-  return earlier && isMechanical ? { ...correction, pattern: earlier.pattern, reason: earlier.reason } : correction;
+/** Explains the cause when correction only follows from an earlier one inside its span. */
+function keepExplanation(correction: Correction, corrections: CorrectionsByToken): Correction {
+  const { pattern, tokens, replacements } = correction;
+  const [firstCorrection, secondCorrection] = tokens.map((token) => corrections.get(token));
+  if (firstCorrection && (pattern === 'punctuation' || pattern === 'capitalization')) {
+    return { ...correction, pattern: firstCorrection.pattern, reason: firstCorrection.reason };
+  }
+  // The gender of the second word decides the first: a la gimnasio, ella es un abogado.
+  if (
+    secondCorrection?.pattern === 'agreement.gender' &&
+    (pattern === 'contraction' || pattern === 'agreement.gender')
+  ) {
+    return {
+      ...correction,
+      replacements: [replacements[0]],
+      pattern: secondCorrection.pattern,
+      reason: secondCorrection.reason,
+    };
+  }
+  return correction;
 }
 
 /** A correction replaces the single-word ones inside its span, since it includes them. Any other overlap discards it. */
 function recordFinding(finding: Finding, context: RuleContext, corrections: CorrectionsByToken): void {
   if (!finding.replacement) return;
-  const correction = keepExplanation(createCorrection(finding, finding.replacement), corrections.get(finding.first));
+  const correction = keepExplanation(createCorrection(finding, finding.replacement), corrections);
   if (correction.tokens.some((token) => corrections.get(token)?.isSingleWord === false)) return;
 
   // Speech mode still applies an accent correction, because a transcript may lack the accent.

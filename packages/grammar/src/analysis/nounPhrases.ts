@@ -7,10 +7,11 @@ import {
   STRESSED_A_NOUNS,
 } from '../lexicon/functionWords';
 import { type Features, type Gender } from '../lexicon/inflection';
-import { COLORS, LANGUAGES } from '../lexicon/wordClasses';
+import { isPluralPerson } from '../lexicon/pronouns';
+import { COLORS, GUSTAR_VERBS, LANGUAGES, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { findAfter, findBefore, getLemma, getNominal, type Token } from './token';
-import { hasTense } from './verbs';
+import { findClauseVerb, getFiniteReading, hasTense, isFormOfAny } from './verbs';
 
 export interface NounPhrase {
   first: Token;
@@ -34,6 +35,18 @@ const MAX_MODIFIER_COUNT = 5;
 
 export function isCoordinator(token: Token): boolean {
   return COORDINATORS.has(token.word);
+}
+
+/** Whether head is followed by "y yo", which makes it part of a subject: vamos mi hermana y yo. */
+export function isJoinedToSpeaker({ next }: Token): boolean {
+  return next.word === 'y' && next.next.word === 'yo' && !findClauseVerb(next.next);
+}
+
+/** Whether todos may be the subject of the verb before it, and the bare noun after it the object: tienen todos coches. */
+export function mayQuantifySubject({ word, previous, next }: Token): boolean {
+  if (!/^tod[oa]s$/.test(word) || next.tag !== 'noun' || TIME_NOUNS.has(getLemma(next))) return false;
+  const person = getFiniteReading(previous)?.person;
+  return person !== undefined && isPluralPerson(person) && !isFormOfAny(previous, GUSTAR_VERBS);
 }
 
 /** Whether token is a determiner that only todo may precede. */

@@ -1,6 +1,6 @@
 import { REFLEXIVE_PRONOUNS } from '@coach/spanish';
 import type { Features } from '../lexicon/inflection';
-import { isPluralPerson, SUBJECT_PRONOUNS } from '../lexicon/pronouns';
+import { isPluralPerson } from '../lexicon/pronouns';
 import {
   EPICENE_NOUNS,
   LIKING_VERBS,
@@ -38,9 +38,12 @@ import {
 /** The word that another one must agree with, and its features. */
 export interface Controller extends Features {
   head: Token;
+  /** The start of a coordination that ends in head. */
+  coordinationStart?: Token;
 }
 
 const COPULAS = createWordSet('ser estar parecer quedar resultar permanecer');
+const CONTINUATION_VERBS = createWordSet('seguir continuar');
 const REFLEXIVE_COPULAS = createWordSet('sentir poner volver ver hacer encontrar mantener');
 /** Verbs that share their subject with an infinitive after this preposition. */
 const INFINITIVE_LINKS = createWordMap('empezar:a comenzar:a llegar:a volver:a aprender:a tratar:de dejar:de');
@@ -54,6 +57,8 @@ const MOOD_ADJECTIVES = createWordSet(
 const REFERRING_TAGS = createWordSet('noun name pronoun clitic unknown');
 
 function isCopula(verb: Token): boolean {
+  // With an object, seguir means "to follow".
+  if (isFormOfAny(verb, CONTINUATION_VERBS)) return isFiniteVerb(verb) && verb.previous.tag !== 'clitic';
   if (isFormOfAny(verb, COPULAS) || /^sentir(me|te|se|nos)$/.test(verb.word)) return true;
   const conjugatedVerb = isFormOfAny(verb, REFLEXIVE_COPULAS) ? findConjugatedVerb(verb) : undefined;
   const person = conjugatedVerb && getFiniteReading(conjugatedVerb)?.person;
@@ -112,7 +117,7 @@ function findLikedTheme(clauseEnd: Token): Controller | undefined {
 /** ella trabaja mucho y está contenta: the clause before names no one else. */
 function findOnlyPerson(conjunction: Token): Controller | undefined {
   const subject = findSubject(findBefore(conjunction, isFiniteVerb));
-  if (!subject || !SUBJECT_PRONOUNS.has(subject.head.word)) return undefined;
+  if (!subject?.isHuman || EPICENE_NOUNS.has(getLemma(subject.head))) return undefined;
   return listTokens(subject.head.next, conjunction).some(({ tag }) => REFERRING_TAGS.has(tag)) ? undefined : subject;
 }
 
@@ -138,6 +143,15 @@ function findImpliedSubject(verb: Token): Controller | undefined {
 /** Es muy bonita tu casa. */
 function findPostposedSubject(verb: Token): Controller | undefined {
   const first = findAfterPredicate(verb);
+  // son necesarias más casas
+  if (
+    first.tag === 'noun' &&
+    first.previous.word === 'más' &&
+    first.previous.previous.tag === 'adjective' &&
+    isDelimiter(findBeforeVerbGroup(verb))
+  ) {
+    return TIME_NOUNS.has(getLemma(first)) ? undefined : describePhrase({ first, head: first });
+  }
   const before = findBeforeVerbGroup(verb);
   const opensClause = /^[¿¡]?$/.test(before.word) || (before.word === 'que' && isFiniteVerb(before.previous));
   const head =
@@ -189,5 +203,5 @@ export function findController(copula: Token): Controller | undefined {
   if (!isReliable || /^(majestad|alteza|excelencia|señoría|santidad)$/.test(controller.head.word)) {
     return { head: verb, number };
   }
-  return subject?.isCoordinated ? { ...controller, head: verb } : controller;
+  return subject?.isCoordinated ? { ...controller, coordinationStart: subject.first } : controller;
 }

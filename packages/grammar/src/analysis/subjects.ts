@@ -1,5 +1,5 @@
 import type { PersonOrVos } from '@coach/spanish';
-import { ACCUSATIVE_CLITICS, POSSESSIVES } from '../lexicon/functionWords';
+import { ACCUSATIVE_CLITICS, DEFINITE_ARTICLES, INDEFINITE_ARTICLES, POSSESSIVES } from '../lexicon/functionWords';
 import type { Features } from '../lexicon/inflection';
 import { getGivenNameGender } from '../lexicon/names';
 import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
@@ -26,7 +26,15 @@ import {
   skipCommaBefore,
   type Token,
 } from './token';
-import { findBeforeVerbGroup, findConjugatedVerb, hasTense, isFiniteVerb, isFormOf, isFormOfAny } from './verbs';
+import {
+  findBeforeVerbGroup,
+  findConjugatedVerb,
+  getFiniteReading,
+  hasTense,
+  isFiniteVerb,
+  isFormOf,
+  isFormOfAny,
+} from './verbs';
 
 export interface Subject extends NounPhrase, Features {
   person: PersonOrVos;
@@ -42,8 +50,8 @@ const COMPARATIVES = createWordSet('más menos mejor peor mayor menor igual mism
 const CLAUSE_NOUNS = createWordSet(
   'pena lástima verdad cuenta hecho idea suerte razón manera forma modo sorpresa milagro',
 );
-/** These take no clause as their object, so que after their complement with "con" is a relative. */
-const COMPANION_VERBS = createWordSet('vivir trabajar viajar salir ir venir estar jugar cenar estudiar casar');
+/** These take no clause as their object, so que after their prepositional complement is a relative. */
+const CLAUSELESS_VERBS = createWordSet('vivir trabajar viajar salir ir venir estar jugar cenar estudiar casar');
 /** Another subject may follow these with no conjunction: hace un mes Ana y Luis llegaron. */
 const CLAUSE_OPENING_VERBS = createWordSet('hacer decir creer pensar saber parecer esperar rogar');
 const NEUTER_PRONOUNS = createWordSet('esto eso aquello');
@@ -78,7 +86,11 @@ function followsMainClause(conjunction: Token): boolean {
 /** Whether only adverbs or an introductory phrase (en verano, cada día) separate first from the start of a clause. */
 export function startsClause(first: Token): boolean {
   const before = skipAdverbsBefore(first);
-  if (opensClause(before)) return true;
+  if (
+    opensClause(before) ||
+    (before.word === 'eso' && before.previous.word === 'por' && before.previous.previous.word === 'y')
+  )
+    return true;
 
   const nearest = findPhraseEndingAt(before);
   const introduction = nearest && listPhraseChain(nearest).at(-1);
@@ -146,20 +158,29 @@ function resolveCoordination(subject: Subject): Subject | undefined {
 
   const followsClause = subject.first.tag !== 'noun' && existsBefore(conjunction, isFiniteVerb);
   const followsPredicate = ['adjective', 'verb', 'adverb'].includes(leftEnd.tag) && !findPhraseEndingAt(leftEnd);
-  return followsClause
-    ? { ...subject, mayBeCoordinated: !followsPredicate && !followsMainClause(conjunction) }
-    : undefined;
+  // Two people may open a sentence that runs on from the one before: hace sol mi hermano y yo salimos.
+  const joinsPeople = left?.isHuman === true && subject.isHuman && left.first.previous.tag !== 'verb';
+  const mayBeCoordinated = joinsPeople || (!followsPredicate && !followsMainClause(conjunction));
+  return followsClause ? { ...subject, mayBeCoordinated } : undefined;
 }
 
 function mayOpenRelativeClause(token: Token): boolean {
   return isClauseBoundary(token) || (/^(qu[ié]|cu[aá]l|cuánto|cómo|dónde)/.test(token.word) && token.tag !== 'verb');
 }
 
+/** Returns the token before que, donde, or a preposition with its relative: con la que. */
+function findAntecedentEnd({ word, previous }: Token): Token {
+  if (word === 'que' && /^(al|del)$/.test(previous.word)) return previous.previous;
+  const hasArticle = word === 'que' && DEFINITE_ARTICLES.has(previous.word) && previous.previous.tag === 'preposition';
+  return hasArticle ? previous.previous.previous : previous;
+}
+
 /** Returns the phrase that is described by a relative clause ending at last: la fruta que compré ayer. */
 function findPhraseBeforeRelativeClause(last: Token): NounPhrase | undefined {
   const relative = findBefore(last.next, mayOpenRelativeClause, MAX_RELATIVE_CLAUSE_LENGTH);
-  if (relative.word !== 'que' || listTokens(relative, last).filter(isFiniteVerb).length !== 1) return undefined;
-  const phrase = findTopPhrase(relative.previous);
+  if (relative.word !== 'que' && relative.word !== 'donde') return undefined;
+  if (listTokens(relative, last).filter(isFiniteVerb).length !== 1) return undefined;
+  const phrase = findTopPhrase(findAntecedentEnd(relative));
   const isDescribed = phrase?.head.tag === 'noun' && phrase.first.tag === 'determiner';
   return isDescribed && !CLAUSE_NOUNS.has(getLemma(phrase.head)) && !TIME_NOUNS.has(getLemma(phrase.head))
     ? phrase
@@ -178,6 +199,19 @@ function findPhraseBeforeAside(closingComma: Token): NounPhrase | undefined {
   return phrase?.first.tag === 'determiner' && isPersonNoun(phrase.head) ? phrase : undefined;
 }
 
+/** Whether subject follows a complete clause with nothing between them: tengo quince años mi casa es grande. */
+function startsRunOnClause({ first, head }: Subject, verb: Token): boolean {
+  const isDefinite = POSSESSIVES.has(first.word) || /^(el|l[ao]s?)$/.test(first.word);
+  const complementEnd =
+    isDefinite && head.tag === 'noun' && isFiniteVerb(verb) ? findPhraseEndingAt(first.previous) : undefined;
+  const complement = complementEnd && listPhraseChain(complementEnd).at(-1);
+  if (!complement || findPreposition(complement) || complement.head.tag !== 'noun') return false;
+  // After a verb in the third person, the phrase may be its subject.
+  const person = getFiniteReading(complement.first.previous)?.person;
+  const isObject = !TIME_NOUNS.has(getLemma(complement.head)) || isFormOf(complement.first.previous, 'tener');
+  return (person === '1s' || person === '1p') && isObject && followsMainClause(first);
+}
+
 /** Returns the phrase before verb in subject position, even when the grammar gives it another role. */
 export function findPreverbalPhrase(verb: Token): Subject | undefined {
   const last = findBeforeVerbGroup(verb);
@@ -193,7 +227,7 @@ export function findPreverbalPhrase(verb: Token): Subject | undefined {
 
   const { previous } = subject.first;
   if (previous.word === 'y' || previous.word === 'e') return resolveCoordination(subject);
-  if (!startsClause(subject.first)) return undefined;
+  if (!startsClause(subject.first) && !startsRunOnClause(subject, verb)) return undefined;
   const mayEndList = previous.word === ',' && findTopPhrase(previous.previous) !== undefined;
   return { ...subject, mayBeCoordinated: mayEndList };
 }
@@ -247,8 +281,9 @@ export function findAntecedent(verb: Token): Subject | undefined {
   const phrase = relative.word === 'que' ? findPhraseEndingAt(relative.previous) : undefined;
   if (phrase?.head.tag !== 'noun') return undefined;
   const preposition = findPreposition(phrase);
-  const isCompanion = preposition?.word === 'con' && isFormOfAny(preposition.previous, COMPANION_VERBS);
-  if (preposition && !isCompanion) return undefined;
+  // After a definite place, que may give a reason: vamos a la mesa que está listo.
+  const takesRelativeClause = preposition?.word === 'con' || INDEFINITE_ARTICLES.has(phrase.first.word);
+  if (preposition && !(takesRelativeClause && isFormOfAny(preposition.previous, CLAUSELESS_VERBS))) return undefined;
   const lemma = getLemma(phrase.head);
   return CLAUSE_NOUNS.has(lemma) || TIME_NOUNS.has(lemma) ? undefined : describePhrase(phrase);
 }

@@ -127,7 +127,8 @@ function modifiesNextWord(token: Token, adjective: Nominal): boolean {
     (previous.word === 'al' || previous.previous.word === 'a') &&
     agreesWith(adjective, getNominal(previous) ?? {}) &&
     existsBefore(token, ({ word }) => /^les?$/.test(word), 5);
-  if (isRecipient && !agrees) return false;
+  const isDirection = /^(izquierda|derecha)$/.test(token.word);
+  if (isDirection || (isRecipient && !agrees)) return false;
 
   const precedesObject = next.next.entry.determiner !== undefined;
   const isNextVerb = next.entry.hasCoreVerb
@@ -162,7 +163,8 @@ export function chooseTag(token: Token): Tag {
   if (entry.wordClass) return tagFunctionWord(token, entry.wordClass);
   if (isPerfectParticiple(token)) return 'verb';
   const isHalf = word === 'medio' && token.next.entry.adjective !== undefined && previous.tag !== 'determiner';
-  if (isHalf || word === 'super' || (word === 'poquito' && previous.tag === 'adverb')) return 'adverb';
+  const isQuantity = word === 'muchísimo' && !isLikelyNoun(token.next);
+  if (isHalf || isQuantity || word === 'super' || (word === 'poquito' && previous.tag === 'adverb')) return 'adverb';
   if (
     (word === 'bajo' || word === 'salvo') &&
     (token.next.entry.determiner || token.next.entry.wordClass === 'pronoun') &&

@@ -33,13 +33,18 @@ export function followsSubjectPronoun({ previous }: Token): boolean {
   );
 }
 
+export function mayOpenClause(token: Token): boolean {
+  const { word, entry } = token;
+  return (
+    isDelimiter(token) ||
+    entry.wordClass === 'conjunction' ||
+    /^(qué|qui[eé]n(es)?|cu[aá](l|nt|nd).*|cuy.+|cómo|dónde|hace)$/.test(word)
+  );
+}
+
 /** Whether a word that can only be a conjugated verb comes after token in the same clause. */
 export function precedesClauseVerb(token: Token): boolean {
-  const endsClause = (other: Token): boolean =>
-    isDelimiter(other) ||
-    other.entry.wordClass === 'conjunction' ||
-    /^(qu[ié]|cu[aá]|cuy|cómo|dónde|hace$)/.test(other.word);
-  const verb = findAfter(token, (other) => isOnlyFinite(other) || endsClause(other));
+  const verb = findAfter(token, (other) => isOnlyFinite(other) || mayOpenClause(other));
   // A subjunctive may open a clause with no conjunction: los apoyo hagan lo que hagan.
-  return isOnlyFinite(verb) && !endsClause(verb) && !hasTense(verb, 'presentSubjunctive');
+  return isOnlyFinite(verb) && !mayOpenClause(verb) && !hasTense(verb, 'presentSubjunctive');
 }

@@ -1,4 +1,5 @@
 import type { Derivation } from '../spelling/hunspell';
+import { createWordMap } from '../text/wordLists';
 import { createNominal, createParadigm, type Gender } from './inflection';
 import type { Readings } from './listedWords';
 
@@ -52,9 +53,18 @@ export function guessReadings(word: string, derivations: Derivation[]): Readings
   return readings;
 }
 
+/** Bases that lose their accent before a suffix. */
+const ACCENTED_BASES = createWordMap('dificil:difícil facil:fácil util:útil debil:débil');
+
 /** The words that may underlie a stem before -ito or -ísimo: poqu → poco, cafec → café, felic → feliz. */
 function listBaseCandidates(stem: string): string[] {
-  const stems = [stem, stem.replace(/qu$/, 'c'), stem.replace(/gu$/, 'g'), stem.replace(/c$/, 'z')];
+  const stems = [
+    stem,
+    stem.replace(/qu$/, 'c'),
+    stem.replace(/gu$/, 'g'),
+    stem.replace(/c$/, 'z'),
+    ACCENTED_BASES.get(stem) ?? stem,
+  ];
   const shortStem = stem.replace(/e?c$/, '');
   return [...stems, shortStem, shortStem.replace(/on$/, 'ón')].flatMap((base) =>
     ['o', 'a', 'e', 'é', ''].map((ending) => base + ending),

@@ -30,8 +30,15 @@ export const MODAL_VERBS = createWordSet(
   'poder querer deber necesitar preferir soler desear intentar decidir lograr planear',
 );
 
+/** After these, "a" can only mark the direct object. */
+export const PERSON_OBJECT_VERBS = createWordSet(
+  `ver visitar conocer amar querer ayudar llamar extrañar admirar abrazar besar saludar escuchar odiar apoyar respetar
+  mirar recordar invitar buscar encontrar esperar cuidar acompañar`,
+);
+
 export const LANGUAGES = createWordSet(
-  'español inglés portugués francés alemán italiano chino japonés coreano ruso árabe mandarín vietnamita cantonés',
+  `español inglés irlandés portugués francés alemán italiano polaco chino japonés coreano ruso árabe mandarín vietnamita
+  cantonés`,
 );
 
 export const COLORS = createWordSet(
@@ -43,11 +50,16 @@ export const PLACE_NOUNS = createWordSet(`
   playa escuela universidad biblioteca iglesia tienda parque cine gimnasio piscina oficina colegio supermercado museo
   aeropuerto hospital océano ciudad mundo futuro montañas`);
 
+/** After en these form an adverbial that names no place: en realidad, en el fondo. */
+export const ADVERBIAL_NOUNS = createWordSet(
+  'realidad general parte verdad efecto serio cambio extremo total actualidad fondo ocasiones teoría principio',
+);
+
 /** The verbs of GUSTAR_VERBS that have no everyday transitive use. */
 export const LIKING_VERBS = createWordSet('gustar encantar');
 
 export const NATIONALITIES = createWordSet(
-  'mexicano americano latino hispano europeo brasileño colombiano argentino estadounidense asiático',
+  'mexicano americano latino hispano europeo brasileño colombiano argentino estadounidense asiático británico escocés',
 );
 
 /** Words after which a subjunctive may be right. */

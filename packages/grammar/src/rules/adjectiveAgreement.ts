@@ -13,6 +13,7 @@ import {
   findBefore,
   getLemma,
   getNominal,
+  isClauseBoundary,
   isDelimiter,
   isPersonNoun,
   skipAdverbsBefore,
@@ -28,13 +29,14 @@ import type { Finding, Rule, RuleContext } from './rule';
 /** Forms that also serve as adverbs: habla español rápido. */
 const ADVERBIAL_FORMS = createWordSet(`
   rápido lento claro duro alto bajo fuerte debido seguido derecho directo igual mejor peor seguro incluido dado puesto
-  visto relativo acorde previo contrario fácil barato caro regular diferente suficiente`);
+  visto relativo acorde previo contrario fácil barato caro regular diferente suficiente rapidísimo`);
 /** Adjectives that often belong to something other than the noun before them. */
 const FLOATING_ADJECTIVES = createWordSet('junto solo primero mismo medio posible mínimo máximo');
 /** These, like most participles, may describe the subject from after the object: llegó a casa contento. */
 const STATE_ADJECTIVES = createWordSet(`
   contento feliz triste tranquilo nervioso borracho enfermo desnudo descalzo vivo sano listo lleno furioso orgulloso
   ansioso alegre sonriente libre quieto joven inconsciente ileso atento despierto`);
+const RESULT_PARTICIPLES = createWordSet('abierto cerrado encendido apagado');
 const PRODUCT_PARTICIPLES = createWordSet(
   'escrito construido fabricado diseñado publicado traducido decorado horneado',
 );
@@ -89,13 +91,19 @@ function mayModifyClause(adjective: Token, top: NounPhrase, isNested: boolean): 
     top.first.previous.tag === 'boundary' &&
     !hasPreposition &&
     /^(derecho|alto|bajo|caro|barato|duro|lento)$/.test(adjective.word);
-  if (ADVERBIAL_FORMS.has(adjective.word) && !isPreverbal) {
+  const describesBarePlural =
+    adjective.word === 'diferente' && adjective.previous === top.first && getNominal(top.head)?.number === 'plural';
+  if (ADVERBIAL_FORMS.has(adjective.word) && !isPreverbal && !describesBarePlural) {
     return isNested || !isStativeComplement || /^(a|al|que|de)$/.test(adjective.next.word);
   }
 
   // After an adverbial, the participle may describe an earlier noun: un parque cerca de mi casa llamado El Retiro.
   const describesHead =
     QUALITY_PARTICIPLES.has(lemma) ||
+    (RESULT_PARTICIPLES.has(lemma) &&
+      isFormOf(top.first.previous, 'dejar') &&
+      !hasPreposition &&
+      adjective.next.tag !== 'determiner') ||
     (describesThing(adjective) && !hasPreposition && !TIME_NOUNS.has(getLemma(top.head)));
   const isState = STATE_ADJECTIVES.has(lemma) || (hasTense(adjective, 'pastParticiple') && !describesHead);
   return (
@@ -113,6 +121,10 @@ function mayModifyOuterNoun(token: Token, adjective: Nominal, [phrase, ...outerP
   const { previous } = phrase.head;
   const followsNoun = previous.tag === 'noun' && agreesWith(adjective, getNominal(previous) ?? {});
   if (followsNoun || (previous.word === 'de' && previous.previous.tag === 'unknown')) return true;
+
+  // A superlative describes the group: una de las playas más famosas.
+  const isGroup = /^l[oa]s$|^[mts][iu]s$/.test(phrase.first.word) && /^un[oa]$/.test(outerPhrases[0]?.head.word ?? '');
+  if (isGroup && token.previous.word === 'más' && token.previous.previous === phrase.head) return false;
 
   const isClassifying = CLASSIFYING_ADJECTIVES.has(adjective.lemma);
   const isCompound =
@@ -192,4 +204,29 @@ function checkAdjectiveAfterNoun(token: Token, { mode }: RuleContext): Finding |
   return inflectToAgree(token, adjective, { ...features, head: phrase.head });
 }
 
-export const adjectiveAgreementRules: Rule[] = [{ check: checkAdjectiveAfterNoun, tags: ['adjective'] }];
+/** la más alto, los más caro */
+function checkSuperlativeWithoutNoun(token: Token): Finding | undefined {
+  const { entry, previous, next } = token;
+  const article = previous.previous;
+  if ((previous.word !== 'más' && previous.word !== 'menos') || !/^(el|l[ao]s|la)$/.test(article.word))
+    return undefined;
+  if (
+    !entry.adjective ||
+    !(isClauseBoundary(next) || next.tag === 'preposition' || next.word === 'del') ||
+    isCoordinator(next)
+  )
+    return undefined;
+  const features = article.entry.determiner;
+  const copula = skipAdverbsBefore(article);
+  const subject = isFormOf(copula, 'ser') ? findController(copula) : undefined;
+  // Where the subject agrees with the adjective, the article is the wrong word: esta playa es el más bonita.
+  if (features && subject?.gender && agreesWith(entry.adjective, subject) && !agreesWith(entry.adjective, features)) {
+    return inflectToAgree(article, features, subject);
+  }
+  return inflectToAgree(token, entry.adjective, { ...features, head: article });
+}
+
+export const adjectiveAgreementRules: Rule[] = [
+  { check: checkAdjectiveAfterNoun, tags: ['adjective'] },
+  { check: checkSuperlativeWithoutNoun, tags: ['adjective'] },
+];

@@ -36,6 +36,10 @@ describe('gender in the noun phrase', () => {
     ['Eso técnica no funciona.', 'Esa técnica no funciona.'],
     ['Es una novela larga y bien escrito.', 'Es una novela larga y bien escrita.'],
     ['Lo libro es nuevo.', 'El libro es nuevo.'],
+    ['La razón por el cual llamo es esta.', 'La razón por la cual llamo es esta.'],
+    ['Los amigos con las que salgo son de Cork.', 'Los amigos con los que salgo son de Cork.'],
+    ['Dejé la luz encendido.', 'Dejé la luz encendida.'],
+    ['Voy a la gimnasio.', 'Voy al gimnasio.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.gender'] });
   });
@@ -71,6 +75,9 @@ describe('gender in the noun phrase', () => {
     'Estudio dos lenguas difíciles, ruso y chino.',
     'Compré un set de tazas nuevo.',
     'Lo pago cueste lo que cueste.',
+    'A la izquierda papá colgó un cuadro.',
+    'Cambié el coche por la que está en la puerta.',
+    'Dejé la oficina cansado.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -92,6 +99,8 @@ describe('number in the noun phrase', () => {
     ['Los trabajo de verano son duros.', 'Los trabajos de verano son duros.'],
     ['Quiero darle un regalo a mis abuelos.', 'Quiero darles un regalo a mis abuelos.'],
     ['Salgo a la ocho y media.', 'Salgo a las ocho y media.'],
+    ['Es una de las playas más famosa.', 'Es una de las playas más famosas.'],
+    ['Visitamos lugares diferente.', 'Visitamos lugares diferentes.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.number'] });
   });
@@ -111,6 +120,7 @@ describe('number in the noun phrase', () => {
     'Tengo de nuevo problemas.',
     'Los apoyo hagan lo que hagan.',
     'Salgo a la una y media.',
+    'Hacemos las cosas diferente.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -146,6 +156,15 @@ describe('gender across a copula', () => {
     ['Ella quiere convertirse en abogado.', 'Ella quiere convertirse en abogada.'],
     ['Mi hermana es el más alto.', 'Mi hermana es la más alta.'],
     ['Soy una mujer tranquila. Hoy estoy nervioso.', 'Soy una mujer tranquila. Hoy estoy nerviosa.'],
+    ['El pueblo donde viven mis abuelos es muy tranquila.', 'El pueblo donde viven mis abuelos es muy tranquilo.'],
+    ['La chica con la que hablé estaba enfadado.', 'La chica con la que hablé estaba enfadada.'],
+    ['Vivo en una ciudad que está lleno de turistas.', 'Vivo en una ciudad que está llena de turistas.'],
+    ['La tienda sigue cerrado.', 'La tienda sigue cerrada.'],
+    ['Mi hermana es la más alto de la clase.', 'Mi hermana es la más alta de la clase.'],
+    ['Esta playa es el más bonita.', 'Esta playa es la más bonita.'],
+    ['¡Qué bonito es tu casa!', '¡Qué bonita es tu casa!'],
+    ['Mi abuela trabaja mucho y está muy contento.', 'Mi abuela trabaja mucho y está muy contenta.'],
+    ['Son necesario más viviendas.', 'Son necesarias más viviendas.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.gender'] });
   });
@@ -174,6 +193,16 @@ describe('gender across a copula', () => {
     'Mi asignatura favorita es matemáticas.',
     'Soy una persona tranquila. Hoy estoy nervioso.',
     'Ella es el menor de mis problemas.',
+    'Mi asignatura favorita es inglés.',
+    'La merienda es helado.',
+    'La educación es derecho de todos.',
+    'Ella es puro nervio.',
+    'Esa es un encanto.',
+    'Estos son mi familia.',
+    'La carretera sigue recto.',
+    'Vamos a la mesa que está listo.',
+    '¡Qué bonito está esta mañana!',
+    'Lo que dijo ayer mi madre es cierto.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -202,6 +231,25 @@ describe('number across a copula', () => {
     'Nos hace feliz la vida.',
     'Nos hace sentir mejor.',
     '¿De quién son estas llaves?',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('gender of an object pronoun', () => {
+  it.each([
+    ['La tarea lo hice ayer.', 'La tarea la hice ayer.'],
+    ['A mis abuelas los visito los domingos.', 'A mis abuelas las visito los domingos.'],
+    ['Tengo una bicicleta y lo uso mucho.', 'Tengo una bicicleta y la uso mucho.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.gender'] });
+  });
+
+  it.each([
+    'La verdad lo pasé bien.',
+    'La lluvia lo estropeó.',
+    'Tengo una lesión, pero lo llevo bien.',
+    'Mi perro se aburría. Compré una correa y lo llevé al parque.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -250,6 +298,7 @@ describe('subject and verb', () => {
     '¿Dónde está los lunes?',
     'Llegó dos horas tarde.',
     'Cuando llegó mis padres dormían.',
+    'La misma opinión tienen mis padres.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -268,6 +317,7 @@ describe('gustar', () => {
     ['Mi gato le gusta dormir.', 'A mi gato le gusta dormir.'],
     ['Mis padres le gusta viajar.', 'A mis padres les gusta viajar.'],
     ['A la gente les gusta el sol.', 'A la gente le gusta el sol.'],
+    ['Mi hermano le gusta el rugby.', 'A mi hermano le gusta el rugby.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['gustar'] });
   });
@@ -280,6 +330,8 @@ describe('gustar', () => {
     'Le gusto a tu prima.',
     'Mi gato le gusta a todo el mundo.',
     'A los irlandeses nos gusta el té.',
+    'Me gusta los sábados ir al cine.',
+    'Me duelen muchísimo las piernas.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });

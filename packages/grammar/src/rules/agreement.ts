@@ -1,17 +1,17 @@
 import type { Controller } from '../analysis/predicates';
 import { type Subject } from '../analysis/subjects';
 import type { Token } from '../analysis/token';
-import { listTokens } from '../analysis/token';
 import {
   agreesWith,
   differsInGender,
+  differsInNumber,
   inflectNominal,
   type Features,
   type Gender,
   type GrammaticalNumber,
   type Nominal,
 } from '../lexicon/inflection';
-import { getInlineText, type Finding, type Reason } from './rule';
+import { getPhraseText, type Finding, type Reason } from './rule';
 
 const FEATURE_NAMES: Record<Gender | GrammaticalNumber, Reason> = {
   masculine: { en: 'masculine', es: 'masculino', pt: 'masculino' },
@@ -19,6 +19,15 @@ const FEATURE_NAMES: Record<Gender | GrammaticalNumber, Reason> = {
   singular: { en: 'singular', es: 'singular', pt: 'singular' },
   plural: { en: 'plural', es: 'plural', pt: 'plural' },
 };
+
+/** Names the features of expected that actual lacks. */
+function describeChange(actual: Features, expected: Features): Reason {
+  const number = FEATURE_NAMES[expected.number ?? 'singular'];
+  if (!expected.gender || !differsInGender(actual, expected)) return number;
+  const gender = FEATURE_NAMES[expected.gender];
+  if (!differsInNumber(actual, expected)) return gender;
+  return { en: `${gender.en} ${number.en}`, es: `${gender.es} ${number.es}`, pt: `${gender.pt} ${number.pt}` };
+}
 
 /** Reports that token, whose features are actual, must take those of controller. */
 export function createAgreementFinding(
@@ -28,8 +37,8 @@ export function createAgreementFinding(
   replacement: string,
 ): Finding {
   const isGenderError = differsInGender(actual, controller);
-  const feature = FEATURE_NAMES[(isGenderError ? controller.gender : controller.number) ?? 'singular'];
-  const word = getInlineText(controller.head);
+  const feature = describeChange(actual, controller);
+  const word = getPhraseText(controller.coordinationStart ?? controller.head, controller.head);
   return {
     pattern: isGenderError ? 'agreement.gender' : 'agreement.number',
     first: token,
@@ -49,7 +58,7 @@ export function inflectToAgree(token: Token, nominal: Nominal, controller: Contr
 }
 
 export function explainVerbAgreement(subject: Subject): Reason {
-  const words = listTokens(subject.first, subject.head).map(getInlineText).join(' ');
+  const words = getPhraseText(subject.first, subject.head);
   return {
     en: `the verb must agree with its subject, “${words}”`,
     es: `el verbo debe concordar con su sujeto, “${words}”`,

@@ -6,6 +6,7 @@ import { MONTHS, WEEKDAYS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { deleteToken, type Finding, type Reason, type Rule } from './rule';
 
+const VERBS_WITH_EN = createWordSet('pensar confiar caer convertir nacer estar');
 const DATED_VERBS = createWordSet('ser nacer morir llegar empezar comenzar terminar casar ocurrir');
 const NEUTER_ADJECTIVES = createWordSet('importante bueno malo mejor peor interesante difícil curioso raro esencial');
 
@@ -40,9 +41,7 @@ function checkWeekday(token: Token): Finding | undefined {
   ) {
     return undefined;
   }
-  if (['pensar', 'caer', 'convertir', 'nacer', 'estar'].some((verb) => isFormOf(token.previous, verb))) {
-    return undefined;
-  }
+  if (isFormOfAny(token.previous, VERBS_WITH_EN) || weekday.next.word === 'de') return undefined;
   // A bare "en domingo" is correct in the generic sense of "on a Sunday", so only a sentence opener is flagged.
   if (!hasArticle && !isSentenceInitial(token) && !weekday.word.endsWith('os')) return undefined;
   return {

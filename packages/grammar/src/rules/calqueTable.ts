@@ -4,7 +4,8 @@ import type { Reason } from './rule';
 export interface Calque {
   /**
    * One element for each token; the bracketed ones are replaced. An element lists alternatives with "|", and "!"
-   * negates it. "*tener" is any form of that verb, "INFINITIVE" any infinitive, and "$" punctuation or a boundary.
+   * negates it. "*tener" is any form of that verb, "INFINITIVE" and "DETERMINER" any word of that kind, and "$"
+   * punctuation or a boundary.
    */
   phrase: string;
   /** "*tener" stands for that verb in the form of the first replaced token. */
@@ -47,6 +48,8 @@ const LITERAL_TRANSLATIONS: [phrase: string, replacement: string][] = [
   ['[*jugar] piano|guitarra|violín|música|instrumentos', '*tocar'],
   ['[*salvar] dinero', '*ahorrar'],
   ['[*atender] a la universidad|escuela', '*asistir'],
+  ['[*atender] a un|una colegio|instituto|universidad|escuela', '*asistir'],
+  ['[*atender] al colegio|instituto', '*asistir'],
   ['[*atender] la universidad|escuela', '*asistir a'],
   ['[años viejo|vieja] $|y', 'años'],
   ['[en orden de|a|para] INFINITIVE', 'para'],
@@ -54,12 +57,12 @@ const LITERAL_TRANSLATIONS: [phrase: string, replacement: string][] = [
   ['$ [en adición] ,', 'además'],
   ['$ [en hecho]', 'de hecho'],
   ['[por el primer|primero tiempo] $|en', 'por primera vez'],
-  ['[por la primera vez]', 'por primera vez'],
+  ['[por la primera vez] !que', 'por primera vez'],
   ['[porque de] mi|su|la|los|las|mis|sus|esto|eso !$ $', 'a causa de'],
   ['[porque de] esto|eso $', 'por'],
   ['$ [en facto]', 'de hecho'],
   ['!me|te|se|nos|lo|la|los|las *estar [sentando] en', 'sentado'],
-  ['!un|el [sobre de]', 'sobre'],
+  ['!DETERMINER [sobre de]', 'sobre'],
   ['$ [de acuerdo de]', 'de acuerdo con'],
   ['[a|en el mismo tiempo] $', 'al mismo tiempo'],
   ['[a las veces] !que|en', 'a veces'],
@@ -129,7 +132,8 @@ const FALSE_FRIENDS: [phrase: string, replacement: string, word: string, en: str
     'habitar, só na língua literária',
   ],
   ['mucho [suceso]', 'éxito', 'suceso', 'event', 'acontecimiento', 'acontecimento'],
-  ['[*asistir] la|una televisión|tele|película|serie', '*ver', 'asistir', 'to attend', 'acudir', 'comparecer'],
+  ['[*asistir] la|una televisión|tele|película', '*ver', 'asistir', 'to attend', 'acudir', 'comparecer'],
+  ['[*asistir] la|una serie !de', '*ver', 'asistir', 'to attend', 'acudir', 'comparecer'],
   ['[*asistir] televisión|tele|películas|series', '*ver', 'asistir', 'to attend', 'acudir', 'comparecer'],
   [
     '[*pegar] el|un autobús|tren|taxi|metro|avión',

@@ -15,6 +15,7 @@ interface CompiledCalque extends Calque {
 function matchesAlternative(token: Token, alternative: string): boolean {
   if (alternative === '$') return isDelimiter(token);
   if (alternative === 'INFINITIVE') return isInfinitive(token);
+  if (alternative === 'DETERMINER') return token.entry.determiner !== undefined;
   return alternative.startsWith('*')
     ? isFormOf(token, alternative.slice(1))
     : token.word === alternative && token.tag !== 'name';

@@ -48,6 +48,8 @@ function checkComparisonLink(token: Token): Finding | undefined {
 function checkComparisonWithNumber(token: Token): Finding | undefined {
   const { previous, next } = token;
   if (token.word !== 'que' || !/^(más|menos)$/.test(previous.word) || next.tag !== 'numeral') return undefined;
+  // The number may count those who are compared: tengo más que dos de mis amigos.
+  if (next.next.word === 'de' && next.next.next.tag === 'determiner') return undefined;
   const isQuantity =
     previous.previous.tag === 'preposition' ||
     ['tener', 'haber', 'hacer'].some((verb) => isFormOf(previous.previous, verb));

@@ -1,11 +1,22 @@
 import type { Tense } from '@coach/spanish';
 import { findMainVerb, mayOpenQuestion } from '../analysis/clauses';
+import { findSubject } from '../analysis/subjects';
 import { existsBefore, type Token } from '../analysis/token';
-import { findClauseVerb, getFiniteReading, isFormOfAny, reconjugateVerb, type FiniteReading } from '../analysis/verbs';
+import {
+  findClauseVerb,
+  getFiniteReading,
+  isFormOfAny,
+  isPerfectParticiple,
+  reconjugateVerb,
+  type FiniteReading,
+} from '../analysis/verbs';
 import { createWordSet } from '../text/wordLists';
 import type { Finding, Rule } from './rule';
+import { type RuleContext } from './rule';
 
 const POLITE_VERBS = createWordSet('gustar encantar deber poder querer preferir tener ser decir agradecer');
+/** With no subject of their own, these usually share that of the main verb. */
+const PERSONAL_VERBS = createWordSet('tener poder querer necesitar ir aprobar ganar conseguir terminar');
 
 function chooseConditionTense(conjunction: Token, verb: Token, { tense }: FiniteReading): Tense | undefined {
   if (conjunction.previous.word === 'como' && !existsBefore(conjunction, ({ word }) => word === 'tanto')) {
@@ -26,9 +37,20 @@ function chooseConditionTense(conjunction: Token, verb: Token, { tense }: Finite
   return mainTense === 'conditional' ? 'imperfectSubjunctive' : 'present';
 }
 
+function conjugateCondition(conjunction: Token, verb: Token, reading: FiniteReading): string | undefined {
+  // Tenga is both the first and the third person, so the subject or the main verb decides.
+  const mainReading = isFormOfAny(verb, PERSONAL_VERBS) ? getFiniteReading(findMainVerb(conjunction, verb)) : undefined;
+  const isFirstPerson =
+    (findSubject(verb) ?? mainReading)?.person === '1s' && verb.entry.verbs.some(({ person }) => person === '1s');
+  const form = reconjugateVerb(reading, isFirstPerson ? { person: '1s' } : {});
+  return form === 'ha' && !isPerfectParticiple(verb.next) ? 'hay' : form;
+}
+
 /** si tendría dinero, si tendré tiempo, como si es */
-function checkCondition(token: Token): Finding | undefined {
-  const verb = token.word === 'si' && token.next.word !== 'bien' ? findClauseVerb(token) : undefined;
+function checkCondition(token: Token, { mode }: RuleContext): Finding | undefined {
+  // A transcript lacks the comma of "si no,", which means "otherwise".
+  if (mode === 'speech' && token.next.word === 'no') return undefined;
+  const verb = token.word === 'si' && !/^(bien|nada)$/.test(token.next.word) ? findClauseVerb(token) : undefined;
   const reading = verb && getFiniteReading(verb);
   const tense = verb && reading && chooseConditionTense(token, verb, reading);
   if (!verb || !reading || !tense) return undefined;
@@ -44,7 +66,12 @@ function checkCondition(token: Token): Finding | undefined {
           es: 'una condición irreal con “si” va en imperfecto de subjuntivo',
           pt: 'uma condição irreal com “si” fica no imperfeito do subjuntivo',
         };
-  return { pattern: 'si_clause', first: verb, replacement: reconjugateVerb(reading, { tense }), reason };
+  return {
+    pattern: 'si_clause',
+    first: verb,
+    replacement: conjugateCondition(token, verb, { ...reading, tense }),
+    reason,
+  };
 }
 
 export const conditionRules: Rule[] = [{ check: checkCondition, tags: ['conjunction'] }];

@@ -1,6 +1,17 @@
-import { existsAfter, findAfter, findBefore, isDelimiter, isSentenceInitial, type Token } from '../analysis/token';
-import { isFiniteVerb, isFormOf } from '../analysis/verbs';
+import {
+  existsAfter,
+  findAfter,
+  findBefore,
+  getLemma,
+  isDelimiter,
+  isSentenceInitial,
+  type Token,
+} from '../analysis/token';
+import { isFiniteVerb, isFormOf, isInfinitive } from '../analysis/verbs';
+import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
+import { COLORS } from '../lexicon/wordClasses';
 import type { Finding, Rule } from './rule';
+import { type RuleContext } from './rule';
 
 /** Words in hie- and hia- begin with a consonant sound: agua y hielo. */
 const I_SOUND = /^h?[ií](?![aeoáéó])/;
@@ -45,7 +56,12 @@ function checkPeroForSino(token: Token): Finding | undefined {
     verb.next.tag === next.tag &&
     ['noun', 'determiner', 'preposition'].includes(next.tag) &&
     !hasVerbAfter;
-  if (!isCorrelative && !isNounContrast) return undefined;
+  const isColorContrast =
+    verb.previous.word === 'no' &&
+    verb.next === token.previous &&
+    [verb.next, next].every((other) => COLORS.has(getLemma(other))) &&
+    isDelimiter(next.next);
+  if (!isCorrelative && !isNounContrast && !isColorContrast) return undefined;
   const opensClause = isFiniteVerb(
     findAfter(token, (other) => other.tag !== 'adverb' && other.tag !== 'clitic' && other.tag !== 'pronoun'),
   );
@@ -78,6 +94,26 @@ function checkQueBeforeVerb(token: Token): Finding | undefined {
       en: `“que” is needed to introduce the clause with “${verb.word}”`,
       es: `hace falta “que” para introducir la oración de “${verb.word}”`,
       pt: `é preciso “que” para introduzir a oração de “${verb.word}”`,
+    },
+  };
+}
+
+/** tengo estudiar */
+function checkQueAfterTener(token: Token, { mode }: RuleContext): Finding | undefined {
+  const { word, previous, next } = token;
+  if (!isInfinitive(next) || next.entry.isListed || !isFormOf(token, 'tener') || !isFiniteVerb(token)) return undefined;
+  // Elsewhere the infinitive may be the subject: ¿qué sentido tiene esperar?
+  const opensSentence =
+    findBefore(token, (other) => other.tag !== 'adverb' && !SUBJECT_PRONOUNS.has(other.word)).tag === 'boundary';
+  if (!opensSentence || (mode === 'speech' && /^(no|sí)$/.test(previous.word))) return undefined;
+  return {
+    pattern: 'conjunction',
+    first: token,
+    replacement: `${word} que`,
+    reason: {
+      en: `an obligation such as “${next.word}” is given with “tener que”`,
+      es: `una obligación como “${next.word}” se expresa con “tener que”`,
+      pt: `uma obrigação como “${next.word}” se diz com “tener que”`,
     },
   };
 }
@@ -115,5 +151,6 @@ export const conjunctionRules: Rule[] = [
   { check: checkEuphony, tags: ['conjunction'] },
   { check: checkPeroForSino, tags: ['conjunction'] },
   { check: checkQueBeforeVerb, tags: ['preposition', 'verb'] },
+  { check: checkQueAfterTener, tags: ['verb'] },
   { check: checkNeedlessE, tags: ['conjunction'] },
 ];

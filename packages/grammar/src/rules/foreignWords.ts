@@ -1,4 +1,5 @@
 import type { Token } from '../analysis/token';
+import { getGivenNameGender } from '../lexicon/names';
 import { createWordMap, readDataFile } from '../text/wordLists';
 import type { Finding, Rule } from './rule';
 
@@ -28,10 +29,11 @@ function checkForeignWord(token: Token): Finding | undefined {
 
   const isEnglish = ENGLISH_WORDS.has(word);
   const mayBePartOfTitle = isEnglish && (next.tag === 'name' || (previous.tag === 'name' && word !== 'is'));
+  const isSaintName = word === 'são' && getGivenNameGender(next.word) !== undefined;
   const reason = isEnglish
     ? { en: 'that word is English', es: 'esa palabra es inglesa', pt: 'essa palavra é do inglês' }
     : { en: 'that word is Portuguese', es: 'esa palabra es portuguesa', pt: 'essa palavra é do português' };
-  return mayBePartOfTitle ? undefined : { pattern: 'word_choice', first: token, replacement, reason };
+  return mayBePartOfTitle || isSaintName ? undefined : { pattern: 'word_choice', first: token, replacement, reason };
 }
 
 export const foreignWordRules: Rule[] = [{ check: checkForeignWord }];

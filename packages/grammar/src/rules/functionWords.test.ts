@@ -21,6 +21,7 @@ describe('personal a', () => {
     'Escucho a la orquesta.',
     'Vinieron a ayudar otros.',
     'Fui a ver a la playa el atardecer.',
+    'Ayudamos mi hermana y yo en casa.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -57,6 +58,8 @@ describe('prepositions', () => {
     ['Está casada a un dentista.', 'Está casada con un dentista.'],
     ['Estoy interesado de la historia.', 'Estoy interesado en la historia.'],
     ['Tengo pasión para el cine.', 'Tengo pasión por el cine.'],
+    ['Pienso mucho de ti.', 'Pienso mucho en ti.'],
+    ['Se casó a una médica.', 'Se casó con una médica.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['preposition'] });
   });
@@ -71,6 +74,10 @@ describe('prepositions', () => {
     '¿Qué te gusta de viajar?',
     'Voy a la estación de tren.',
     'Está casada a la fuerza.',
+    'Se casó a los treinta.',
+    'Nos casamos a finales de junio.',
+    '¿Qué tal va en la escuela?',
+    'Depende en última instancia de ti.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -87,12 +94,16 @@ describe('por and para', () => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['por_para'] });
   });
 
-  it.each(['Reservé la sala para dos horas.', 'Lo multaron por correr.', 'Lo hago por ti.', 'Hay comida para días.'])(
-    'accepts %s',
-    async (text) => {
-      expect(await findMatches(text)).toEqual([]);
-    },
-  );
+  it.each([
+    'Reservé la sala para dos horas.',
+    'Lo multaron por correr.',
+    'Lo hago por ti.',
+    'Hay comida para días.',
+    'Lo uso por ser gratis.',
+    'Muchas gracias para todos.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
 });
 
 describe('articles', () => {
@@ -123,6 +134,12 @@ describe('articles', () => {
     'El importante es el segundo.',
     'Señor García, pase por favor.',
     'Pienso en el 5 de mayo.',
+    'Inglés es mi asignatura favorita.',
+    'Estudió en colegio público.',
+    'Se convirtió en museo.',
+    'Es experto en cine.',
+    'Tienen todos coches nuevos.',
+    'Confío en el sábado.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -179,9 +196,12 @@ describe('comparisons', () => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['comparison'] });
   });
 
-  it.each(['Es tan alto que toca el techo.', 'No tengo más que dos euros.'])('accepts %s', async (text) => {
-    expect(await findMatches(text)).toEqual([]);
-  });
+  it.each(['Es tan alto que toca el techo.', 'No tengo más que dos euros.', 'Tengo más que dos de mis amigos.'])(
+    'accepts %s',
+    async (text) => {
+      expect(await findMatches(text)).toEqual([]);
+    },
+  );
 });
 
 describe('conjunctions', () => {
@@ -192,16 +212,22 @@ describe('conjunctions', () => {
     ['No es un lobo pero un perro.', 'No es un lobo sino un perro.'],
     ['Creo tienes razón.', 'Creo que tienes razón.'],
     ['Creo es tarde.', 'Creo que es tarde.'],
+    ['Tengo estudiar mucho.', 'Tengo que estudiar mucho.'],
+    ['No es rojo pero azul.', 'No es rojo sino azul.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['conjunction'] });
   });
 
-  it.each(['Quiero agua y hielo.', '¿Y Inés?', 'No es rico, pero vive bien.', 'El plan que creo es mejor.'])(
-    'accepts %s',
-    async (text) => {
-      expect(await findMatches(text)).toEqual([]);
-    },
-  );
+  it.each([
+    'Quiero agua y hielo.',
+    '¿Y Inés?',
+    'No es rico, pero vive bien.',
+    'El plan que creo es mejor.',
+    '¿Qué sentido tiene esperar?',
+    'Tengo poder para decidir.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
 });
 
 describe('pronoun position', () => {
@@ -260,9 +286,12 @@ describe('negation', () => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['negation'] });
   });
 
-  it.each(['Salió sin decir nada.', 'Mi hija nada muy bien.'])('accepts %s', async (text) => {
-    expect(await findMatches(text)).toEqual([]);
-  });
+  it.each(['Salió sin decir nada.', 'Mi hija nada muy bien.', 'Es no fumador.', 'Están no muy lejos de aquí.'])(
+    'accepts %s',
+    async (text) => {
+      expect(await findMatches(text)).toEqual([]);
+    },
+  );
 });
 
 describe('word order', () => {

@@ -37,15 +37,25 @@ interface Theme {
   number: GrammaticalNumber;
 }
 
-/** me duele todos los días, me gusta un montón */
+function precedesBareInfinitive(head: Token): boolean {
+  const verb = findAfter(head, (token) => token.tag === 'verb' || isClauseBoundary(token));
+  return isInfinitive(verb) && verb.previous.tag !== 'preposition';
+}
+
+/** me duele todos los días, me gusta un montón, me gusta los sábados salir */
 function mayBeAdverbial(first: Token, head: Token): boolean {
-  const isLikedPeriod = isFormOfAny(first.previous, LIKING_VERBS) && /^(los|las)$/.test(first.word);
-  return /^(montón|mayoría)$/.test(head.word) || (TIME_NOUNS.has(getLemma(head)) && !isLikedPeriod);
+  const isLikedPeriod =
+    isFormOfAny(first.previous, LIKING_VERBS) && /^(los|las)$/.test(first.word) && !precedesBareInfinitive(head);
+  return /^(montón|barbaridad|mayoría)$/.test(head.word) || (TIME_NOUNS.has(getLemma(head)) && !isLikedPeriod);
 }
 
 /** Returns the thing that is liked, when it begins at first. */
 function findTheme(first: Token): Theme | undefined {
   if (isInfinitive(first)) return { head: first, number: 'singular' };
+  // A loanword has no readings, so its article gives the number: el rugby.
+  if (/^(el|la)$/.test(first.word) && first.next.tag === 'unknown' && !first.next.word.endsWith('s')) {
+    return { head: first.next, number: 'singular' };
+  }
   const head = /^(al|del)$/.test(first.word) ? undefined : findHeadNoun(first);
   const number = head && !mayBeAdverbial(first, head) ? getNominal(head)?.number : undefined;
   return head && number && { head, number };
@@ -75,6 +85,7 @@ function checkThemeAgreement(token: Token): Finding | undefined {
   const before = findBeforeVerbGroup(token);
   const preverbal = findPreverbalPhrase(token);
   const mayHaveEarlierSubject =
+    before.word === 'qué' ||
     (before.word === 'que' && before.previous.tag !== 'verb') ||
     (preverbal && !preverbal.isHuman && preverbal.person === reading.person);
   const isMeasure = /^un$/.test(token.next.word) && reading.infinitive === 'importar';
@@ -169,6 +180,15 @@ function findExpectedClitic(verb: Token): string | undefined {
   return isPersonNoun(phrase.head) ? (getNominal(phrase.head)?.number === 'plural' ? 'les' : 'le') : undefined;
 }
 
+function explainClitic(experiencer: Token): Reason {
+  const word = getInlineText(experiencer);
+  return {
+    en: `the pronoun stands for “${word}”, so it must match it`,
+    es: `el pronombre se refiere a “${word}”, así que deben concordar`,
+    pt: `o pronome se refere a “${word}”, então os dois devem concordar`,
+  };
+}
+
 /** a mis padres le gusta, se gusta bailar */
 function checkExperiencerClitic(token: Token): Finding | undefined {
   const reading =
@@ -183,9 +203,13 @@ function checkExperiencerClitic(token: Token): Finding | undefined {
   const expectedClitic = findExpectedClitic(token.next);
   const mayIncludeSpeaker = /^n?os$/.test(token.word) && findBeforeVerbGroup(token.next).tag !== 'pronoun';
   const replacement = mayIncludeSpeaker ? undefined : (expectedClitic ?? defaultClitic);
-  return replacement === token.word
-    ? undefined
-    : { pattern: 'gustar', first: token, replacement, reason: explainConstruction(reading) };
+  if (replacement === token.word) return undefined;
+  const experiencer = expectedClitic && findPhraseEndingAt(findBeforeVerbGroup(token.next));
+  const reason =
+    experiencer && findPreposition(experiencer)?.word.startsWith('a')
+      ? explainClitic(experiencer.head)
+      : explainConstruction(reading);
+  return { pattern: 'gustar', first: token, replacement, reason };
 }
 
 export const gustarRules: Rule[] = [

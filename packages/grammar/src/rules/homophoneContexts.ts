@@ -1,7 +1,7 @@
 // Tests for which member of an accent pair is meant. They run before tagging, so they read only lexicon entries.
 import { precedesClauseVerb } from '../analysis/taggingCues';
 import { existsBefore, findAfter, isDelimiter, isSentenceInitial, type Token } from '../analysis/token';
-import { hasTense, isOnlyFinite } from '../analysis/verbs';
+import { hasTense, isFiniteReading, isOnlyFinite } from '../analysis/verbs';
 import { DEGREE_ADVERBS, POSSESSIVES, STRESSED_A_NOUNS } from '../lexicon/functionWords';
 import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
 import { createWordSet } from '../text/wordLists';
@@ -38,10 +38,18 @@ function hasIndicativePerson({ entry }: Token, person: string): boolean {
   );
 }
 
+/** Whether token stands between a determiner and its noun: el también actor, mi siempre fiel amigo. */
+function opensInnerModifier({ word, next }: Token): boolean {
+  const isUntilThen = word === 'hasta' && /^(ahora|entonces)$/.test(next.word);
+  if (!isUntilThen && !/^(también|siempre)$/.test(word)) return false;
+  const { isListed, noun, adjective, wordClass, verbs } = (isUntilThen ? next.next : next).entry;
+  return isListed && (noun ?? adjective) !== undefined && !wordClass && !verbs.some(isFiniteReading);
+}
+
 /** Whether the word after token cannot continue a noun phrase. */
 function lacksNoun(token: Token): boolean {
   const { next } = token;
-  if (next.tag === 'name' || next.tag === 'foreign') return false;
+  if (next.tag === 'name' || next.tag === 'foreign' || opensInnerModifier(next)) return false;
   const opensOtherPhrase = opensPhrase(next) || (isPreposition(next) && next.word !== 'de' && next.word !== 'sobre');
   return endsPhrase(token) || CLAUSE_LINKS.has(next.word) || isClitic(next) || opensOtherPhrase;
 }
@@ -68,7 +76,8 @@ export function isEstarIndicative(token: Token): boolean {
     (other) => isOnlyFinite(other) || isDelimiter(other) || other.entry.wordClass === 'conjunction',
     3,
   );
-  if (isOnlyFinite(clauseEnd) || previous.word === 'como') return false;
+  const isSingledOut = next.word === 'en' && /^(particular|concreto|especial)$/.test(next.next.word);
+  if (isOnlyFinite(clauseEnd) || previous.word === 'como' || isSingledOut) return false;
   if (next.entry.adjective) return precedesPredicate(token);
   if (isNoun(next)) return false;
   if (PLACE_WORDS.has(next.word) || DEGREE_ADVERBS.has(next.word) || opensPhrase(next)) return true;
@@ -187,7 +196,8 @@ export function isParent(token: Token): boolean {
   const { word, previous, next } = token;
   const isCoordinated = previous.word === 'y' && /^(mam|pap)[aá]$/.test(previous.previous.word);
   const isMother = word === 'mama' && (isSentenceInitial(token) || (previous.word === 'la' && next.word === 'de'));
-  return (POSSESSIVES.has(previous.word) || isCoordinated || isMother) && !next.word.startsWith('frita');
+  const isPotato = word !== 'mama' && next.entry.adjective?.gender === 'feminine' && !next.entry.hasCoreVerb;
+  return (POSSESSIVES.has(previous.word) || isCoordinated || isMother) && !isPotato;
 }
 
 export function isBaby({ previous, next }: Token): boolean {
@@ -220,7 +230,9 @@ export function isSerConditional(token: Token): boolean {
   if (followsPreverbalWord(token) || /^(eso|esto|que)$/.test(previous.word)) return true;
   const precedesComplement =
     opensPhrase(next) || next.word === 'muy' || hasTense(next, 'infinitive') || next.entry.adjective !== undefined;
-  return precedesComplement && !DEGREE_ADVERBS.has(previous.word) && !previous.entry.hasCoreVerb;
+  const describesPredicate =
+    previous.previous.word === 'una' && /^(es|era|soy|eres)$/.test(previous.previous.previous.word);
+  return precedesComplement && !describesPredicate && !DEGREE_ADVERBS.has(previous.word) && !previous.entry.hasCoreVerb;
 }
 
 export function isHacerImperfect({ previous, next }: Token): boolean {

@@ -6,6 +6,7 @@ import { articleRules } from './articles';
 import { bienBuenoRules } from './bienBueno';
 import { calqueRules } from './calques';
 import { capitalizationRules, sentenceCapitalRules } from './capitalization';
+import { cliticAgreementRules } from './cliticAgreement';
 import { clockTimeRules } from './clockTime';
 import { commaRules } from './commas';
 import { comparisonRules } from './comparisons';
@@ -84,6 +85,7 @@ export const GRAMMAR_RULES: Rule[] = [
   ...nounPhraseAgreementRules,
   ...adjectiveAgreementRules,
   ...pronounAgreementRules,
+  ...cliticAgreementRules,
   ...quantifierRules,
   ...apocopeRules,
   ...bienBuenoRules,

@@ -4,6 +4,7 @@ import {
   existsBefore,
   findAfter,
   findBefore,
+  isDelimiter,
   isSentenceInitial,
   skipAdverbsAfter,
   type Token,
@@ -19,10 +20,12 @@ import {
   isOnlyFinite,
   substituteVerb,
 } from '../analysis/verbs';
+import { ACCUSATIVE_CLITICS } from '../lexicon/functionWords';
 import { LIKING_VERBS, MODAL_VERBS, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { deleteToken, type Finding, type Rule, type RuleContext } from './rule';
 
+const SUBORDINATORS = createWordSet('que si cuando como donde quien cuanto mientras apenas');
 /** Según and hasta are absent because they are also adverbs: según dice, hasta lloró. */
 const PREPOSITIONS = createWordSet('a de en para por sin con sobre');
 
@@ -58,9 +61,23 @@ function checkVerbAfterPreposition(token: Token): Finding | undefined {
   return isGerund(token) || isPlainConjugatedVerb(token) ? createInfinitiveFinding(token, previous.word) : undefined;
 }
 
-/** Whether verb may end a subordinate clause, so that the main verb follows it: si quieres podemos salir. */
+/** Whether verb may end a subordinate clause, so that the main verb follows it: lo que a mí más me gusta es leer. */
 function mayEndClause(verb: Token): boolean {
-  return existsBefore(verb, ({ word }) => /^(que|si|cuando|como|donde|quien|cuanto|mientras|apenas)$/.test(word), 4);
+  const opener = findBefore(verb, (token) => isDelimiter(token) || SUBORDINATORS.has(token.word));
+  return SUBORDINATORS.has(opener.word);
+}
+
+/** Whether que opens a relative clause, and not an obligation: el amigo que tengo que vive allí, los hay que cantan. */
+function opensRelativeClause({ previous: verb }: Token): boolean {
+  const { word, previous } = verb.previous;
+  return verb.word === 'hay' ? ACCUSATIVE_CLITICS.has(word) : word === 'que' && previous.tag === 'noun';
+}
+
+/** In a transcript, only a verb that copies the form of the modal is surely in its sentence: quiero voy. */
+function mayOpenSentence(verb: Token): boolean {
+  const modal = getFiniteReading(verb.previous);
+  const copiesModal = verb.entry.verbs.some(({ person, tense }) => person === modal?.person && tense === 'present');
+  return !copiesModal || /^(no|sí)$/.test(verb.previous.previous.word);
 }
 
 /** puedo hablo, me gusta leyendo, tengo que estudio */
@@ -68,14 +85,20 @@ function checkVerbAfterModal(token: Token, { mode }: RuleContext): Finding | und
   const { previous } = token;
   const isObligation =
     previous.word === 'que' && (isFormOf(previous.previous, 'tener') || previous.previous.word === 'hay');
-  if (isObligation && isPlainConjugatedVerb(token)) {
+  if (isObligation && isPlainConjugatedVerb(token) && !opensRelativeClause(previous)) {
     return createInfinitiveFinding(token, `${previous.previous.word} que`);
   }
 
   const isModal = isFiniteVerb(previous) && (isFormOfAny(previous, MODAL_VERBS) || isFormOfAny(previous, LIKING_VERBS));
-  const mayEndSentence = mode === 'speech' && /^(no|sí)$/.test(previous.previous.word);
-  const isWrongForm = isGerund(token) || (isPlainConjugatedVerb(token) && !mayEndClause(previous) && !mayEndSentence);
-  return isModal && isWrongForm ? createInfinitiveFinding(token, previous.word) : undefined;
+  if (!isModal) return undefined;
+
+  // When the modal has an object, the gerund says how: lo logré estudiando, aprendo lo que puedo leyendo.
+  const hasObject =
+    isFormOfAny(previous, MODAL_VERBS) &&
+    (previous.previous.tag === 'clitic' || previous.previous.previous.word === 'lo');
+  const mayBeMainVerb = mayEndClause(previous) || (mode === 'speech' && mayOpenSentence(token));
+  const isWrongForm = isGerund(token) ? !hasObject : isPlainConjugatedVerb(token) && !mayBeMainVerb;
+  return isWrongForm ? createInfinitiveFinding(token, previous.word) : undefined;
 }
 
 /** voy a compra pan, tengo que estudio la lección. The word is also a noun, but here it has an object. */

@@ -1,3 +1,4 @@
+import { mayOpenClause } from '../analysis/taggingCues';
 import { existsAfter, existsBefore, findAfter, isDelimiter, type Token } from '../analysis/token';
 import { canBeFinite, hasTense, isOnlyFinite } from '../analysis/verbs';
 import { removeDiacritics } from '../text/orthography';
@@ -27,6 +28,15 @@ function isFollowedAsInterrogative({ word, next }: Token): boolean {
   return word === 'como' || word === 'cuando' ? precedesVerb || (/^estas?$/.test(next.word) && word === 'como') : true;
 }
 
+/** A second conjugated verb is that of the question itself: ¿Cuando llegues me llamas? */
+function opensSubordinateClause(token: Token): boolean {
+  if (!/^(cuando|como|porque|quien)$/.test(token.word)) return false;
+  const isVerb = (other: Token): boolean =>
+    isOnlyFinite(other) || (canBeFinite(other) && other.previous.entry.wordClass === 'clitic');
+  const secondVerb = findAfter(findAfter(token, isVerb), (other) => isVerb(other) || mayOpenClause(other));
+  return isVerb(secondVerb) && !mayOpenClause(secondVerb);
+}
+
 /** ¡Qué bonito! and ¡Qué suerte!, unlike the wish in ¡Que vivan los novios! */
 function canFollowExclamative(token: Token): boolean {
   const { word, entry, tag } = token;
@@ -51,7 +61,7 @@ function opensDirectQuestion(token: Token): boolean {
   }
   const isQuestion =
     end.word === '?' && (/^¿?$/.test(opener.word) || (opener.word === ',' && opener.previous.word === 'hola'));
-  return isQuestion && (followsPreposition || isFollowedAsInterrogative(token));
+  return isQuestion && (followsPreposition || (isFollowedAsInterrogative(token) && !opensSubordinateClause(token)));
 }
 
 function opensIndirectQuestion(token: Token): boolean {

@@ -1,4 +1,4 @@
-import { findPhraseEndingAt, getDefiniteArticle } from '../analysis/nounPhrases';
+import { findPhraseEndingAt, getDefiniteArticle, mayQuantifySubject } from '../analysis/nounPhrases';
 import { findSubject } from '../analysis/subjects';
 import {
   existsAfter,
@@ -24,6 +24,13 @@ const CATEGORY_NOUNS = createWordSet(
 const DAILY_EVENTS = createWordSet(
   'desayuno almuerzo comida cena trabajo colegio escuela universidad examen partido fiesta viaje concierto graduación',
 );
+const SCHOOL_SUBJECTS = createWordSet(
+  'historia geografía biología química física matemáticas ciencias música arte dibujo economía religión informática',
+);
+const COURSE_WORDS = createWordSet('asignatura materia clase fácil difícil aburrido obligatorio optativo');
+/** After en, these also name a field or a way of working: experto en cine, venta en tienda. */
+const SECTOR_NOUNS = createWordSet('cine oficina tienda hospital');
+const CONVERSION_VERBS = createWordSet('convertir transformar');
 const TITLES = createWordSet('señor señora señorita doctor doctora profesor profesora');
 const CALENDAR_UNITS = createWordSet('semana mes año verano invierno semestre trimestre');
 const BARE_SUBJECT_NOUNS = createWordSet(
@@ -67,6 +74,12 @@ function checkArticleAfterGustar(token: Token): Finding | undefined {
   return insertArticle(token, explainSubjectArticle(token, verb));
 }
 
+/** A school subject is used like a name: Historia es mi asignatura favorita. */
+function namesCourse(token: Token): boolean {
+  const isSubject = SCHOOL_SUBJECTS.has(token.word) || LANGUAGES.has(token.word);
+  return isSubject && existsAfter(token, (other) => COURSE_WORDS.has(getLemma(other)), 5);
+}
+
 /** Escuela es importante. Headlines and literature allow a bare subject before most other verbs. */
 function checkBareSubject(token: Token, { mode }: RuleContext): Finding | undefined {
   const { word, entry, previous } = token;
@@ -81,6 +94,8 @@ function checkBareSubject(token: Token, { mode }: RuleContext): Finding | undefi
   ) {
     return undefined;
   }
+
+  if (namesCourse(token)) return undefined;
 
   const verb = findAfter(token, (other) => other.tag !== 'adjective' && other.word !== 'no');
   if (getFiniteReading(verb)?.person !== (getNominal(token)?.number === 'plural' ? '3p' : '3s')) return undefined;
@@ -171,13 +186,26 @@ function checkArticleBeforeTitle(token: Token): Finding | undefined {
 /** todos días */
 function checkArticleAfterTodos(token: Token): Finding | undefined {
   const isFixedPhrase = /^(partes|lados|modos|formas|maneras|horas|luces|clases|direcciones)$/.test(token.word);
-  const isFloating = isFormOf(token.previous.previous, 'ser');
+  const isFloating = isFormOf(token.previous.previous, 'ser') || mayQuantifySubject(token.previous);
   if (!/^tod[oa]s$/.test(token.previous.word) || token.previous.tag !== 'determiner' || isFixedPhrase || isFloating) {
     return undefined;
   }
   return getNominal(token)?.number === 'plural' && !token.entry.adjective
     ? insertArticle(token, explainRequiredArticle(token))
     : undefined;
+}
+
+/** Whether a bare noun after en may name a kind of place: estudió en colegio público, se convirtió en museo. */
+function mayNameKind({ word, previous, next }: Token): boolean {
+  const governor = previous.previous;
+  if (
+    word === 'ciudad' ||
+    word === 'futuro' ||
+    governor.entry.verbs.some(({ infinitive }) => CONVERSION_VERBS.has(infinitive))
+  )
+    return true;
+  if (SECTOR_NOUNS.has(word)) return !isFormOf(governor, 'estar');
+  return next.tag === 'adjective' && !/^(primari|secundari)/.test(next.word);
 }
 
 /** voy a playa, estudio en biblioteca */
@@ -195,7 +223,7 @@ function checkArticleBeforePlace(token: Token): Finding | undefined {
   const needsArticle =
     previous.word === 'a'
       ? isFormOfAny(previous.previous, MOTION_VERBS)
-      : previous.word === 'en' && !/^(ciudad|futuro)$/.test(token.word);
+      : previous.word === 'en' && !mayNameKind(token);
   const finding = needsArticle && !isRepeated ? insertArticle(token, explainRequiredArticle(token)) : undefined;
   const contracts = previous.word === 'a' && getDefiniteArticle(token) === 'el';
   return finding && contracts ? { ...finding, first: previous, replacement: 'al' } : finding;

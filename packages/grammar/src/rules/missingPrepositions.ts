@@ -80,7 +80,7 @@ function checkTimeAdverb(token: Token): Finding | undefined {
 function isDestination(verb: Token, noun: Token): boolean {
   const { word, entry } = noun;
   if (PLACE_NOUNS.has(word)) return true;
-  if (getLemma(noun) === 'clase') return verb.word !== 'fuimos';
+  if (getLemma(noun) === 'clase') return !/^(fuimos|vamos)$/.test(verb.word);
   const mayBeSubject = isPersonNoun(noun) || PARTITIVE_NOUNS.has(word) || word === 'familia';
   return entry.isListed && !entry.adjective && !mayBeSubject && !verb.word.startsWith('fu');
 }

@@ -1,9 +1,11 @@
-import { existsAfter, existsBefore, findBefore, isDelimiter, type Token } from '../analysis/token';
+import { existsAfter, existsBefore, findBefore, getLemma, isDelimiter, type Token } from '../analysis/token';
 import { getFiniteReading, hasTense, isFiniteVerb, isFormOf, isPerfectParticiple } from '../analysis/verbs';
 import { createWordSet } from '../text/wordLists';
 import { deleteToken, type Finding, type Rule } from './rule';
 
 const NEGATIVE_WORDS = createWordSet('nada nadie nunca ningún ninguna ninguno jamás tampoco');
+/** Adjectives that name a category together with no: es no fumador. */
+const NEGATED_CATEGORIES = createWordSet('fumador creyente binario violento renovable gubernamental oficial verbal');
 /** Words that license a negative word later in the sentence. */
 const LICENSORS = createWordSet(
   'no ni sin nunca jamás nadie nada tampoco ningún ninguna ninguno apenas antes que si ¿',
@@ -84,7 +86,8 @@ function checkNoPosition(token: Token): Finding | undefined {
   if (token.word !== 'no' || !getFiniteReading(previous) || previous.previous.tag === 'clitic') return undefined;
   const isCopula =
     /^(soy|estoy|somos|estamos|eres|estás|es|está|son|están)$/.test(previous.word) &&
-    (next.tag === 'adjective' || next.word === 'muy');
+    (next.word === 'muy' ? next.next : next).tag === 'adjective' &&
+    !NEGATED_CATEGORIES.has(getLemma(next));
   const isAuxiliary = isFormOf(previous, 'haber') && hasTense(next, 'pastParticiple');
   if (!(isCopula || isAuxiliary) || existsAfter(token, ({ word }) => word === 'sino')) return undefined;
   return {

@@ -1,6 +1,14 @@
-import { findHeadNoun, getPhraseFeatures } from '../analysis/nounPhrases';
-import { existsAfter, getLemma, getNominal, listTokens, type Token } from '../analysis/token';
-import { getFiniteReading, hasTense, isFormOf, isFormOfAny } from '../analysis/verbs';
+import { findHeadNoun, getPhraseFeatures, mayQuantifySubject } from '../analysis/nounPhrases';
+import {
+  existsAfter,
+  findBefore,
+  getLemma,
+  getNominal,
+  isClauseBoundary,
+  listTokens,
+  type Token,
+} from '../analysis/token';
+import { findClauseVerb, getFiniteReading, hasTense, isFiniteVerb, isFormOf, isFormOfAny } from '../analysis/verbs';
 import { SHORT_FORMS, STRESSED_A_NOUNS } from '../lexicon/functionWords';
 import { agreesWith, differsInGender, inflectNominal, type Features, type Nominal } from '../lexicon/inflection';
 import { isPluralPerson } from '../lexicon/pronouns';
@@ -8,6 +16,7 @@ import { GUSTAR_VERBS, MASS_NOUNS, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { createAgreementFinding } from './agreement';
 import type { Finding, Rule } from './rule';
+import { type RuleContext } from './rule';
 
 const SHORT_BEFORE_STRESSED_A = createWordSet('el al del uno alguno ninguno');
 const DATE_MODIFIERS = createWordSet('esta esa aquella última primera próxima misma pasada anterior siguiente antes');
@@ -52,9 +61,16 @@ function isIndependentQuantifier(token: Token, head: Token): boolean {
   }
   return (
     /^una?$/.test(next.word) ||
+    mayQuantifySubject(token) ||
     (getNominal(head)?.number === 'singular' &&
       (previous.word === 'a' || isPluralPerson(getFiniteReading(previous)?.person ?? '1s')))
   );
+}
+
+/** In a transcript, todo may end one sentence and head be the subject of the next: lo entendí todo la clase fue fácil. */
+function mayEndSentence(token: Token, head: Token): boolean {
+  const earlierVerb = findBefore(token, (other) => isFiniteVerb(other) || isClauseBoundary(other));
+  return getLemma(token) === 'todo' && isFiniteVerb(earlierVerb) && findClauseVerb(head) !== undefined;
 }
 
 /** Widens finding to the noun when that may be the wrong word of the two: los libro, una hermano. */
@@ -84,7 +100,7 @@ function offerNounChange(finding: Finding, modifier: Nominal, head: Token): Find
   return { ...nounFinding, last: head, alternatives: [modifierChange] };
 }
 
-function checkModifierBeforeNoun(token: Token): Finding | undefined {
+function checkModifierBeforeNoun(token: Token, { mode }: RuleContext): Finding | undefined {
   const modifier = token.tag === 'determiner' || token.tag === 'adjective' ? getNominal(token) : undefined;
   const head = modifier && findHeadNoun(token);
   // A noun that is only guessed from a participle is more likely a wrong word than the head: la comido.
@@ -104,6 +120,7 @@ function checkModifierBeforeNoun(token: Token): Finding | undefined {
     head.next.word === 'y' &&
     head.next.next.tag === 'noun';
   if (isBeforeNumber || coversCoordination || isIndependentQuantifier(token, head)) return undefined;
+  if (mode === 'speech' && mayEndSentence(token, head)) return undefined;
 
   const finding = createAgreementFinding(token, modifier, { ...features, head }, replacement);
   if (!isArticleBeforeStressedA || features.gender === 'masculine') {

@@ -9,15 +9,11 @@ import {
   isInfinitive,
   reconjugateVerb,
 } from '../analysis/verbs';
-import { createWordMap, createWordSet } from '../text/wordLists';
+import { PERSON_OBJECT_VERBS } from '../lexicon/wordClasses';
+import { createWordMap } from '../text/wordLists';
 import type { Finding, Rule } from './rule';
 
 const CLITICS_BY_OBJECT = createWordMap('mí:me ti:te él:lo ella:la nosotros:nos nosotras:nos ellos:los ellas:las');
-/** After these, "a" can only mark the direct object. */
-const PERSON_OBJECT_VERBS = createWordSet(
-  `ver visitar conocer amar querer ayudar llamar extrañar admirar abrazar besar saludar escuchar odiar apoyar respetar
-  mirar recordar invitar buscar encontrar esperar cuidar acompañar`,
-);
 
 /** vi a ella */
 function checkMissingClitic(token: Token): Finding | undefined {

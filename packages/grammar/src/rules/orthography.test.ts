@@ -37,6 +37,11 @@ describe('accents', () => {
     'Es una mujer seria.',
     'Está noche y día en la oficina.',
     'Investiga el cáncer de mama.',
+    '¿Cuando llegues me llamas?',
+    'El también actor vive en Roma.',
+    'El hasta ahora presidente dimitió.',
+    'Sus papas rellenas son famosas.',
+    'Esta en particular me gusta.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });

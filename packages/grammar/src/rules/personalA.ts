@@ -1,4 +1,4 @@
-import { findHeadNoun } from '../analysis/nounPhrases';
+import { findHeadNoun, isJoinedToSpeaker } from '../analysis/nounPhrases';
 import { findSubject } from '../analysis/subjects';
 import { existsBefore, findAfter, getLemma, getNominal, isPersonNoun, type Token } from '../analysis/token';
 import {
@@ -87,7 +87,7 @@ function checkMissingA(token: Token): Finding | undefined {
   }
   const first = token.next.word === 'mucho' ? token.next.next : token.next;
   const head = findPersonObject(token, first);
-  if (!head || mayPrecedeSubject(token, head)) return undefined;
+  if (!head || isJoinedToSpeaker(head) || mayPrecedeSubject(token, head)) return undefined;
   if (isFiniteVerb(findAfter(head, (other) => other.tag !== 'clitic' && other.word !== 'no'))) return undefined;
   return {
     pattern: 'personal_a',

@@ -43,18 +43,23 @@ function isDuration(token: Token): boolean {
 
 function findPorUse(token: Token): Reason | undefined {
   const { previous, next } = token;
-  const fixedPhrase = matchFixedPhrase(next);
+  const fixedPhrase = isFormOf(previous, 'servir') ? undefined : matchFixedPhrase(next);
   if (fixedPhrase && (isDelimiter(fixedPhrase.last.next) || !/^(de|del|que)$/.test(fixedPhrase.last.next.word))) {
     const phrase = `“por ${fixedPhrase.phrase}”`;
     return { en: `the set phrase ${phrase}`, es: `la expresión fija ${phrase}`, pt: `a expressão fixa ${phrase}` };
   }
-  if (previous.word === 'gracias' && previous.previous.word !== 'las') {
+  if (
+    previous.word === 'gracias' &&
+    previous.previous.word !== 'las' &&
+    !(/^tod[oa]s$/.test(next.word) && isDelimiter(next.next))
+  ) {
     return { en: 'what you say “gracias” for', es: 'el motivo de las “gracias”', pt: 'o motivo de dizer “gracias”' };
   }
   if (
     EMOTIONS.has(getLemma(previous)) &&
     existsBefore(token, (other) => isFormOf(other, 'estar') && isFiniteVerb(other), 3) &&
-    previous.previous.word !== 'demasiado'
+    previous.previous.word !== 'demasiado' &&
+    next.word !== 'siempre'
   ) {
     return {
       en: `the cause of a feeling such as “${previous.word}”`,
@@ -87,6 +92,8 @@ function checkPor(token: Token): Finding | undefined {
   if (!PURPOSE_WORDS.has(getLemma(previous)) || getLemma(previous) === next.word || previous.previous.word === 'se') {
     return undefined;
   }
+  // Por ser gives a cause (lo uso por ser gratis), unless the verb names an effort.
+  if (next.word === 'ser' && !/^(estudiar|ahorrar|necesitar|necesario)$/.test(getLemma(previous))) return undefined;
   const use = {
     en: `a purpose such as “${next.word}”`,
     es: `una finalidad como “${next.word}”`,

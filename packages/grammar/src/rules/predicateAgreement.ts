@@ -1,8 +1,9 @@
-import { findHeadNoun } from '../analysis/nounPhrases';
-import { findController, findCopula, isInsidePredicate } from '../analysis/predicates';
+import { findHeadNoun, findPreposition, getPhraseFeatures, isCentralDeterminer } from '../analysis/nounPhrases';
+import { findController, findCopula, isInsidePredicate, type Controller } from '../analysis/predicates';
 import {
   findAfter,
   findBefore,
+  getLemma,
   getNominal,
   isClauseBoundary,
   isDelimiter,
@@ -19,13 +20,17 @@ import {
   isInfinitive,
   isUnambiguousSer,
 } from '../analysis/verbs';
-import { COLORS, LIKING_VERBS } from '../lexicon/wordClasses';
+import { COLORS, LANGUAGES, LIKING_VERBS, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { inflectToAgree } from './agreement';
 import type { Finding, Rule } from './rule';
 
 const ADVERBIAL_PREDICATES = createWordSet('mejor peor igual junto debido medio primero mal mismo');
 
+const LANGUAGE_CATEGORIES = createWordSet('asignatura materia clase lengua carrera especialidad optativa');
+// Nouns that are spelled like an adjective.
+const DISHES = createWordSet('helado cocido asado tinto');
+const ABSTRACT_NOUNS = createWordSet('derecho objetivo secreto blanco');
 const SOLITARY_VERBS = createWordSet('vivir viajar ir venir salir caminar dormir trabajar estudiar jugar cenar');
 
 /** With no gender in the subject, one feminine adjective shows it for the rest: soy alta y delgado. */
@@ -33,6 +38,23 @@ function findFeminineSibling(copula: Token): Token | undefined {
   const isFeminine = (token: Token): boolean => token.tag === 'adjective' && getNominal(token)?.gender === 'feminine';
   const sibling = findAfter(copula, (token) => isFeminine(token) || !isInsidePredicate(token));
   return isFeminine(sibling) && !findHeadNoun(sibling) && sibling.next.tag !== 'determiner' ? sibling : undefined;
+}
+
+/** Whether token may name what the subject is, and not a quality of it: mi clase es inglés, es secreto de Estado. */
+function mayBeNoun(token: Token, copula: Token, subject: Controller): boolean {
+  const { word, entry, previous, next } = token;
+  if (previous !== copula || !isFormOf(copula, 'ser')) return false;
+  if (LANGUAGES.has(word)) return LANGUAGE_CATEGORIES.has(getLemma(subject.head));
+  if (DISHES.has(word)) return true;
+  if (ABSTRACT_NOUNS.has(word)) return /^del?$/.test(next.word) || next.entry.adjective !== undefined;
+  const isFeminineNoun =
+    entry.isListed && /as?$/.test(entry.noun?.lemma ?? '') && entry.adjective?.gender === 'feminine';
+  return isFeminineNoun && isUnambiguousSer(copula);
+}
+
+/** ella es puro nervio */
+function mayModifyNextNoun(token: Token): boolean {
+  return /^(puro|mero)$/.test(getLemma(token)) && token.next.tag === 'noun';
 }
 
 /** la casa es bonito, estamos cansado */
@@ -47,18 +69,22 @@ function checkPredicateAdjective(token: Token): Finding | undefined {
   if (!copula || !controller) return undefined;
 
   const mayBeAdverb =
-    (!isFormOf(copula, 'estar') && !isUnambiguousSer(copula) && /^(rápido|directo|derecho|lento)$/.test(token.word)) ||
+    (!isFormOf(copula, 'estar') &&
+      !isUnambiguousSer(copula) &&
+      /^(rápido|directo|derecho|recto|lento)$/.test(token.word)) ||
     (/^(claro|seguro|bueno|cierto)$/.test(token.word) && token.previous.word === ',');
   const isCompoundColor = COLORS.has(token.word) && ['adjective', 'noun'].includes(token.next.tag);
   const isProfession = token.entry.noun?.isPerson && !token.entry.noun.gender && adjective.number === controller.number;
   const isDoublet = token.next.next.entry.adjective?.lemma === adjective.lemma;
-  const isFeminineNoun =
-    token.entry.isListed &&
-    /as?$/.test(token.entry.noun?.lemma ?? '') &&
-    adjective.gender === 'feminine' &&
-    token.previous === copula &&
-    isUnambiguousSer(copula);
-  if (isFeminineNoun || mayBeAdverb || isCompoundColor || isProfession || isDoublet || token.next.word === '/') {
+  if (
+    mayBeNoun(token, copula, controller) ||
+    mayModifyNextNoun(token) ||
+    mayBeAdverb ||
+    isCompoundColor ||
+    isProfession ||
+    isDoublet ||
+    token.next.word === '/'
+  ) {
     return undefined;
   }
 
@@ -97,7 +123,7 @@ function checkSolo(token: Token): Finding | undefined {
   if (
     word !== 'solo' ||
     !/^(|[.!?]|y|pero)$/.test(next.word) ||
-    next.next.word === '.' ||
+    /^\.$|mente$/.test(next.next.word) ||
     !isFormOfAny(previous, SOLITARY_VERBS)
   )
     return undefined;
@@ -151,6 +177,17 @@ function checkAdjectiveBeforeInfinitive(token: Token): Finding | undefined {
   return inflectToAgree(token, entry.adjective, { head: next, gender: 'masculine', number: 'singular' });
 }
 
+/** ¡Qué bonito es tu casa! */
+function checkExclamation(token: Token): Finding | undefined {
+  const { entry, previous, next: copula } = token;
+  if (previous.word !== 'qué' || previous.previous.word !== '¡' || !entry.adjective) return undefined;
+  const first = copula.next;
+  const isCopula = isUnambiguousSer(copula) || isFormOf(copula, 'estar');
+  const head = isCopula && isCentralDeterminer(first) ? findHeadNoun(first) : undefined;
+  if (head?.next.word !== '!' || TIME_NOUNS.has(getLemma(head)) || findPreposition({ first, head })) return undefined;
+  return inflectToAgree(token, entry.adjective, { head, ...getPhraseFeatures(head) });
+}
+
 export const predicateAdjectiveRules: Rule[] = [
   { check: checkPredicateAdjective, tags: ['adjective'] },
   { check: checkJuntos, tags: ['adjective'] },
@@ -158,4 +195,5 @@ export const predicateAdjectiveRules: Rule[] = [
   { check: checkSiMismo, tags: ['adjective', 'noun'] },
   { check: checkAdjectiveOfClitic, tags: ['adjective'] },
   { check: checkAdjectiveBeforeInfinitive, tags: ['adjective'] },
+  { check: checkExclamation, tags: ['adjective', 'noun'] },
 ];

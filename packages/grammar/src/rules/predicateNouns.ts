@@ -48,7 +48,7 @@ function findPersonSubject(verb: Token | undefined): Controller | undefined {
     SUBJECT_PRONOUNS.has(head.word) ||
     head.tag === 'name' ||
     (isPersonNoun(head) && !EPICENE_NOUNS.has(getLemma(head)));
-  return hasNaturalGender ? controller : { ...controller, gender: undefined };
+  return hasNaturalGender && !controller.coordinationStart ? controller : { ...controller, gender: undefined };
 }
 
 /** mi hermana es abogado, ellos son estudiante */

@@ -21,7 +21,13 @@ const BARE_INFINITIVE_VERBS = createWordSet(
 /** Keys are a verb and the preposition that learners put after it. */
 const WRONG_PREPOSITIONS = createWordMap(`
   depender+en:de depender+sobre:de soñar+de:con soñar+sobre:con enamorar+con:de consistir+de:en
-  confiar+de:en insistir+de:en preocupar+sobre:por quejar+sobre:de pensar+de:en casarse+a:con`);
+  confiar+de:en insistir+de:en preocupar+sobre:por quejar+sobre:de  pensar+de:en`);
+/** After a preposition these open an adverbial, and not the complement of the verb: depende en gran medida. */
+const ADVERBIAL_OPENERS = createWordSet(`
+  gran buena parte última nuevo verdad repente pronto niño niña pequeño pequeña joven noche día madrugada todo cierta cada
+  realidad vez`);
+/** Verbs that take their preposition only in the pronominal form. */
+const PRONOMINAL_VERBS = createWordSet('enamorar preocupar quejar casar');
 const TRANSPORT_NOUNS = createWordSet('avión tren autobús coche carro bicicleta barco taxi metro bus');
 const IMPERSONAL_ADJECTIVES = createWordSet(
   'importante necesario difícil fácil posible imposible divertido bueno mejor',
@@ -72,56 +78,51 @@ function checkExtraPreposition(token: Token): Finding | undefined {
   };
 }
 
-function findPlacePreposition(infinitive: string, token: Token): string | undefined {
-  const { word, next } = token;
-  if (word === 'de') return TRANSPORT_NOUNS.has(next.word) && /^(ir|viajar|venir)$/.test(infinitive) ? 'en' : undefined;
-  const isPlace =
-    next.word === 'casa' ||
-    PLACE_NAMES.has(next.word) ||
-    (PLACE_NOUNS.has(findHeadNoun(next)?.word ?? '') && findHeadNoun(next)?.word !== 'futuro');
-  if (!isPlace) return undefined;
-  if (word === 'en') {
-    return infinitive === 'llegar' ||
-      (infinitive === 'ir' &&
-        !token.previous.word.startsWith('fu') &&
-        token.previous.previous.tag !== 'clitic' &&
-        token.previous.previous.word !== 'cómo')
-      ? 'a'
-      : undefined;
+function findPlacePreposition(infinitive: string, verb: Token, { word, next }: Token): string | undefined {
+  if (word === 'de') {
+    const isTransport = TRANSPORT_NOUNS.has(next.word) && next.next.next.word !== next.word;
+    return isTransport && /^(ir|viajar|venir)$/.test(infinitive) ? 'en' : undefined;
   }
-  return word === 'a' && infinitive === 'estar' ? 'en' : undefined;
+  const noun = findHeadNoun(next)?.word ?? '';
+  if (next.word !== 'casa' && !PLACE_NAMES.has(next.word) && (!PLACE_NOUNS.has(noun) || noun === 'futuro'))
+    return undefined;
+  if (word === 'a') return infinitive === 'estar' ? 'en' : undefined;
+
+  // Ir also says how things go (¿qué tal va en la escuela?), and shares its preterite with ser.
+  const mayLackMotion =
+    verb.word.startsWith('fu') || verb.previous.tag === 'clitic' || /^(cómo|tal)$/.test(verb.previous.word);
+  return word === 'en' && (infinitive === 'llegar' || (infinitive === 'ir' && !mayLackMotion)) ? 'a' : undefined;
+}
+
+function findObjectPreposition(infinitive: string, verb: Token, { word, next }: Token): string | undefined {
+  const preposition = word.replace(/l$/, '');
+  const isNameOrPronoun = next.tag === 'name' || next.tag === 'pronoun';
+  if (infinitive === 'casar') {
+    const isPronominal = verb.previous.word === REFLEXIVE_PRONOUNS[getFiniteReading(verb)?.person ?? '3s'];
+    const isSpouse = isNameOrPronoun || isPersonNoun(findHeadNoun(next) ?? next);
+    return preposition === 'a' && isPronominal && isSpouse ? 'con' : undefined;
+  }
+  if (infinitive === 'pensar') {
+    const asksOpinion = existsBefore(verb, (other) => /^(qu[eé]|cuanto|eso|esto|lo|c[oó]mo|así)$/.test(other.word));
+    if (asksOpinion || !(isNameOrPronoun || POSSESSIVES.has(next.word))) return undefined;
+  }
+  return WRONG_PREPOSITIONS.get(`${infinitive}+${preposition}`);
 }
 
 /** depende en, soñé de, voy de tren, llegué en casa */
 function checkWrongPreposition(token: Token): Finding | undefined {
-  const { previous, next } = token;
-  if (previous.tag !== 'verb' || (token.tag !== 'preposition' && !/^(al|del)$/.test(token.word))) return undefined;
-  const opensAdverbial =
-    /^(gran|buena|parte|nuevo|verdad|niñ[oa]|pequeñ[oa]|joven|noche|día|todo|cierta|cada|realidad|vez)$/.test(
-      next.word,
-    );
-  if (opensAdverbial) return undefined;
+  const { word, previous, next } = token;
+  const verb = previous.word === 'mucho' ? previous.previous : previous;
+  const isPreposition = token.tag === 'preposition' || word === 'al' || word === 'del';
+  if (verb.tag !== 'verb' || !isPreposition || ADVERBIAL_OPENERS.has(next.word)) return undefined;
 
-  const infinitive = isFormOf(previous, 'ir') ? 'ir' : getLemma(previous);
-  const isPronominal = previous.previous.word === REFLEXIVE_PRONOUNS[getFiniteReading(previous)?.person ?? '3s'];
-  const asksOpinion = existsBefore(previous, ({ word }) => /^(qu[eé]|cuanto|eso|esto|lo|c[oó]mo|así)$/.test(word));
-  if (
-    infinitive === 'pensar' &&
-    (asksOpinion || (!['pronoun', 'name'].includes(next.tag) && !POSSESSIVES.has(next.word)))
-  ) {
-    return undefined;
-  }
-
-  const wrongPreposition = token.word.replace(/l$/, '');
-  const preposition =
-    findPlacePreposition(infinitive, token) ??
-    WRONG_PREPOSITIONS.get(`${infinitive}+${wrongPreposition}`) ??
-    (isPronominal ? WRONG_PREPOSITIONS.get(`${infinitive}se+${wrongPreposition}`) : undefined);
+  const infinitive = isFormOf(verb, 'ir') ? 'ir' : getLemma(verb);
+  const preposition = findPlacePreposition(infinitive, verb, token) ?? findObjectPreposition(infinitive, verb, token);
   if (!preposition) return undefined;
   return {
     pattern: 'preposition',
     ...replacePreposition(token, preposition),
-    reason: explainGovernment(infinitive, preposition),
+    reason: explainGovernment(PRONOMINAL_VERBS.has(infinitive) ? `${infinitive}se` : infinitive, preposition),
   };
 }
 

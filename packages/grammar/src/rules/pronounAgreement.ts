@@ -1,9 +1,16 @@
-import { findHeadNoun, findPhraseEndingAt, getPhraseFeatures, listPhraseChain } from '../analysis/nounPhrases';
+import {
+  findHeadNoun,
+  findPhraseEndingAt,
+  getPhraseFeatures,
+  listPhraseChain,
+  type NounPhrase,
+} from '../analysis/nounPhrases';
 import { findSubject } from '../analysis/subjects';
 import { precedesClauseVerb } from '../analysis/taggingCues';
 import {
   existsBefore,
   findAfter,
+  getLemma,
   getNominal,
   isClauseBoundary,
   isPersonNoun,
@@ -28,8 +35,8 @@ import type { Finding, Rule, RuleContext } from './rule';
 
 const DETERMINERS_BY_PRONOUN = createWordMap('esto:este eso:ese aquello:aquel lo:el le:el les:el');
 const PARTITIVE_PRONOUNS = createWordSet('uno alguno ninguno mucho varios otro');
+const EVALUATIVE_NOUNS = createWordSet('desastre encanto maravilla genio rollo amor sol cielo joya ganga pasada');
 const OBJECT_VERBS = createWordSet('querer hacer haber buscar comprar necesitar comer beber decir aprender');
-const DATIVE_VERBS = createWordSet('dar decir preguntar contar pedir enseñar mostrar explicar regalar escribir enviar');
 
 /** esto libro, por eso razón, lo problemas */
 function checkPronounBeforeNoun(token: Token, { lexicon, mode }: RuleContext): Finding | undefined {
@@ -80,6 +87,8 @@ function checkPartitive(token: Token): Finding | undefined {
   const noun = head && getNominal(head);
   if (!pronoun || !head || noun?.number !== 'plural' || previous.tag === 'noun') return undefined;
 
+  // The phrase may give an origin, and not a group: uno de las afueras, una de los años ochenta.
+  if (head.word === 'afueras' || (head.word === 'años' && head.next.tag === 'numeral')) return undefined;
   // After an earlier noun, "de" may name an owner: un regalo de Ana y otro de mis primas.
   if (pronoun.lemma === 'otro' && existsBefore(token, ({ tag }) => tag === 'noun' || tag === 'verb')) return undefined;
   // Mucho may be an adverb or a neuter: hablo mucho de mis clases.
@@ -115,19 +124,37 @@ function checkDemonstrativeSubject(token: Token): Finding | undefined {
     (other) => other.tag === 'name' || (other.tag === 'noun' && agreesWith(pronoun, getNominal(other) ?? {})),
   );
   if (!head || hasAntecedent) return undefined;
+
+  // The pronoun may point at people whom the noun only describes: esta es un encanto, estos son mi familia.
+  const isGroup =
+    pronoun.number === 'plural' && getFiniteReading(verb)?.person === '3p' && getNominal(head)?.number === 'singular';
+  if (isGroup || EVALUATIVE_NOUNS.has(head.word) || head.word === 'pareja') return undefined;
   return inflectToAgree(token, pronoun, { head, ...getPhraseFeatures(head) });
 }
 
-/** la casa en el que vivo */
+/** Whether article and its relative can only refer to antecedent. After a verb, "con la que" may mean "with the one that". */
+function refersToAntecedent({ previous, next }: Token, antecedent: NounPhrase): boolean {
+  if (previous.word === 'en' || next.word !== 'que') return true;
+  if (previous.word === 'por') return /^(razón|motivo)$/.test(getLemma(antecedent.head));
+  return previous.word === 'con' && antecedent.first.previous.tag === 'boundary' && isPersonNoun(antecedent.head);
+}
+
+/** la casa en el que vivo, la razón por el cual llamo */
 function checkRelativeArticle(token: Token): Finding | undefined {
   const { previous, next } = token;
-  const article = /^(que|cual|cuales)$/.test(next.word) && previous.word === 'en' ? token.entry.determiner : undefined;
+  const article =
+    /^(que|cual|cuales)$/.test(next.word) && previous.tag === 'preposition' ? token.entry.determiner : undefined;
   const phrase = article?.lemma === 'el' ? findPhraseEndingAt(previous.previous) : undefined;
   if (!article || phrase?.head.tag !== 'noun' || listPhraseChain(phrase).length > 1) return undefined;
-  if (existsBefore(phrase.head, (other) => other.tag === 'noun' && agreesWith(article, getNominal(other) ?? {}))) {
-    return undefined;
-  }
-  return inflectToAgree(token, article, { head: phrase.head, gender: getNominal(phrase.head)?.gender });
+  const hasOtherAntecedent = existsBefore(
+    phrase.head,
+    (other) => other.tag === 'noun' && agreesWith(article, getNominal(other) ?? {}),
+  );
+  if (hasOtherAntecedent || !refersToAntecedent(token, phrase)) return undefined;
+  const { gender, number } = getPhraseFeatures(phrase.head);
+  return differsInGender(article, { gender })
+    ? inflectToAgree(token, article, { head: phrase.head, gender, number })
+    : undefined;
 }
 
 /** los cual, la cuales */
@@ -180,20 +207,6 @@ function checkMismo(token: Token): Finding | undefined {
   return pronoun && entry.adjective && inflectToAgree(token, entry.adjective, { ...pronoun, head: previous });
 }
 
-/** le dije a mis padres, decirle a mis padres */
-function checkDativeNumber(token: Token): Finding | undefined {
-  if (!isFormOfAny(token, DATIVE_VERBS)) return undefined;
-  const object = isFormOf(token, 'dar') || isFormOf(token, 'contar') ? findHeadNoun(token.next) : undefined;
-  const preposition = (object ?? token).next;
-  // The phrase may complement the object instead: le contó su visita a los abuelos.
-  if (preposition.word !== 'a' || /^(al|del|[mts][iu]s?)$/.test(token.next.word)) return undefined;
-  const holder = token.previous.word === 'le' && isFiniteVerb(token) ? token.previous : token;
-  const head = preposition.next.tag === 'determiner' ? findHeadNoun(preposition.next) : undefined;
-  const hasSingularDative = holder.word === 'le' || token.entry.verbs[0]?.pronouns.at(-1) === 'le';
-  if (!hasSingularDative || !head || !isPersonNoun(head) || getNominal(head)?.number !== 'plural') return undefined;
-  return createAgreementFinding(holder, {}, { head, number: 'plural' }, `${holder.word}s`);
-}
-
 export const pronounAgreementRules: Rule[] = [
   { check: checkPronounBeforeNoun, tags: ['pronoun', 'clitic'] },
   { check: checkPartitive, tags: ['pronoun', 'adverb'] },
@@ -204,5 +217,4 @@ export const pronounAgreementRules: Rule[] = [
   { check: checkUnoInRange, tags: ['determiner', 'pronoun'] },
   { check: checkAdjectiveAfterAlgo, tags: ['adjective', 'noun'] },
   { check: checkMismo, tags: ['adjective', 'noun'] },
-  { check: checkDativeNumber, tags: ['verb'] },
 ];

@@ -44,7 +44,7 @@ function checkPronounBeforeInfinitive(token: Token): Finding | undefined {
 function lacksVerbAfter({ tag, next }: Token): boolean {
   if (/^[.!?]$/.test(next.word)) return true;
   const mayLeadVerb =
-    canBeFinite(next) ||
+    (canBeFinite(next) && next.tag !== 'name') ||
     ACCUSATIVE_CLITICS.has(next.word) ||
     ['clitic', 'unknown', 'verb', 'boundary', 'punctuation'].includes(next.tag);
   return tag === 'clitic' && !mayLeadVerb;

@@ -1,6 +1,6 @@
 import type { MistakePattern, UiLang } from '@coach/domain';
 import type { Passage } from '../analysis/sentences';
-import type { Tag, Token } from '../analysis/token';
+import { listTokens, type Tag, type Token } from '../analysis/token';
 import { CONTRACTIONS } from '../lexicon/functionWords';
 import type { Lexicon } from '../lexicon/lexicon';
 import type { Speller } from '../spelling/speller';
@@ -38,6 +38,10 @@ export interface Rule {
 /** Returns token as it is written inside a sentence: only a name keeps its capital letter. */
 export function getInlineText(token: Token): string {
   return token.tag === 'name' || token.tag === 'foreign' ? token.text : token.word;
+}
+
+export function getPhraseText(first: Token, last: Token): string {
+  return listTokens(first, last).map(getInlineText).join(' ').replaceAll(' ,', ',');
 }
 
 /** Returns token preceded by preposition, contracted to al or del where Spanish requires it. */

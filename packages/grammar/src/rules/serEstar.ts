@@ -1,4 +1,4 @@
-import { findHeadNoun } from '../analysis/nounPhrases';
+import { findHeadNoun, isJoinedToSpeaker } from '../analysis/nounPhrases';
 import { findSubject, hasHumanSubject } from '../analysis/subjects';
 import {
   existsAfter,
@@ -11,7 +11,7 @@ import {
 } from '../analysis/token';
 import { hasTense, isFormOf, isFormOfAny, isGerund, isUnambiguousSer, substituteVerb } from '../analysis/verbs';
 import { DEGREE_ADVERBS } from '../lexicon/functionWords';
-import { LIKING_VERBS, TIME_NOUNS } from '../lexicon/wordClasses';
+import { ADVERBIAL_NOUNS, LANGUAGES, LIKING_VERBS, NATIONALITIES, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordMap, createWordSet } from '../text/wordLists';
 import type { Finding, Reason, Rule } from './rule';
 
@@ -24,6 +24,8 @@ const PERSONAL_STATE_ADJECTIVES = createWordSet('cansado ocupado muerto agotado 
 const QUALITY_ADJECTIVES = createWordSet(
   'inteligente importante necesario posible famoso popular talentoso responsable honesto',
 );
+/** Those that are also adjectives. */
+const PROFESSIONS = createWordSet('médico mecánico científico informático veterinario');
 const STATE_PREPOSITIONS = createWordMap('interesado:en orgulloso:de seguro:de listo:para agradecido:por');
 const RESULT_ADJECTIVES = createWordSet('abierto cerrado roto vacío sucio');
 const OBJECT_NOUNS = createWordSet(
@@ -31,7 +33,7 @@ const OBJECT_NOUNS = createWordSet(
 );
 const EVENT_NOUNS = createWordSet('fiesta concierto reunión boda conferencia ceremonia');
 const SCHOOL_NOUNS = createWordSet('escuela colegio universidad instituto primaria secundaria');
-const DISTANCE_NOUNS = createWordSet('paso piso metro tanto poquito montón nivel punto kilómetro cuadra calle');
+const DISTANCE_NOUNS = createWordSet('paso piso metro tanto poquito montón nivel punto kilómetro cuadra manzana calle');
 const PLACE_ADVERBS = createWordSet('aquí allí ahí allá acá cerca lejos afuera dentro debajo detrás delante enfrente');
 /** Things that have a location. An event takes ser: la fiesta es en mi casa. */
 const LOCATED_NOUNS = createWordSet(`
@@ -124,9 +126,11 @@ function hasFrontedPredicate(verb: Token): boolean {
 function checkSerWithLocation(token: Token): Finding | undefined {
   if (!isUnambiguousSer(token) || mayBeCleft(token) || hasFrontedPredicate(token)) return undefined;
   const complement = findComplement(token);
-  const isFixedPhrase = /^(realidad|general|parte|verdad|efecto|serio|cambio|extremo|sí|cierto|gran)$/.test(
-    complement.next.word,
-  );
+  const noun =
+    /^(el|la)$/.test(complement.next.word) && complement.next.next.word !== 'parte'
+      ? complement.next.next
+      : complement.next;
+  const isFixedPhrase = ADVERBIAL_NOUNS.has(noun.word) || /^(sí|cierto|gran)$/.test(complement.next.word);
   if (!(complement.word === 'en' && !isFixedPhrase) && !PLACE_ADVERBS.has(complement.word)) return undefined;
 
   const place = complement.word === 'en' ? (findHeadNoun(complement.next) ?? complement.next) : complement;
@@ -166,7 +170,8 @@ function checkSerWithGerund(token: Token): Finding | undefined {
 /** Returns the noun of a phrase that classifies the subject of verb: ella está una amiga, Ana está mi jefa. */
 function findCategoryNoun(verb: Token, first: Token): Token | undefined {
   const head = /^(una?|mis?|sus?|tus?)$/.test(first.word) ? findHeadNoun(first) : undefined;
-  if (!head || TIME_NOUNS.has(getLemma(head)) || DISTANCE_NOUNS.has(head.word)) return undefined;
+  if (!head || TIME_NOUNS.has(getLemma(head)) || DISTANCE_NOUNS.has(head.word) || isJoinedToSpeaker(head))
+    return undefined;
   // With no subject of its own, the infinitive cannot say where someone is: estar una persona famosa es duro.
   const isRole =
     isPersonNoun(head) &&
@@ -177,7 +182,15 @@ function findCategoryNoun(verb: Token, first: Token): Token | undefined {
 
 /** Returns the words from complement on that say what the subject of verb is. */
 function findIdentity(verb: Token, complement: Token): string | undefined {
-  if (complement.tag === 'adjective') return QUALITY_ADJECTIVES.has(getLemma(complement)) ? complement.word : undefined;
+  if (complement.tag === 'adjective') {
+    const lemma = getLemma(complement);
+    // With an adverb of degree, a nationality describes behaviour: estás muy español.
+    const isCategory =
+      complement.previous === verb &&
+      (LANGUAGES.has(lemma) || NATIONALITIES.has(lemma) || PROFESSIONS.has(lemma)) &&
+      hasHumanSubject(verb);
+    return isCategory || QUALITY_ADJECTIVES.has(lemma) ? complement.word : undefined;
+  }
   if (isPersonNoun(complement)) {
     const mayBeState =
       complement.entry.adjective ||
@@ -191,7 +204,9 @@ function findIdentity(verb: Token, complement: Token): string | undefined {
       : undefined;
   if (complement.word === 'de' && complement.next.tag === 'name') {
     const isDistance = existsBefore(verb, ({ word }) => /^(lejos|cerca|distancia|cuánto|kilómetros)$/.test(word));
-    return isDistance || complement.next.word === 'erasmus' ? undefined : `de ${complement.next.text}`;
+    return isDistance || /^(erasmus|rodríguez|dios)$/.test(complement.next.word)
+      ? undefined
+      : `de ${complement.next.text}`;
   }
   return findCategoryNoun(verb, complement)?.word;
 }

@@ -1,5 +1,6 @@
-import { REFLEXIVE_PRONOUNS } from '@coach/spanish';
-import { findAntecedent, findSubject, type Subject } from '../analysis/subjects';
+import { REFLEXIVE_PRONOUNS, type PersonOrVos } from '@coach/spanish';
+import { findHeadNoun } from '../analysis/nounPhrases';
+import { describePhrase, findAntecedent, findSubject, type Subject } from '../analysis/subjects';
 import {
   existsAfter,
   existsBefore,
@@ -47,6 +48,13 @@ function mayAgreeWithPredicate(verb: Token, reading: FiniteReading, subject: Sub
   return !(isAdjective || isOrigin || (isSingularPredicate && reading.person === '3p'));
 }
 
+/** la misma opinión tienen mis padres */
+function precedesHumanSubject(verb: Token, person: PersonOrVos): boolean {
+  const head = /^(el|l[ao]s?|[mts][iu]s?)$/.test(verb.next.word) ? findHeadNoun(verb.next) : undefined;
+  const phrase = head && !isFormOf(verb, 'ser') ? describePhrase({ first: verb.next, head }) : undefined;
+  return phrase?.isHuman === true && phrase.person === person;
+}
+
 /** Whether a phrase that is not a personal pronoun may be something other than the subject of verb. */
 function mayHaveOtherSubject(verb: Token, { person, tense }: FiniteReading, subject: Subject): boolean {
   const { head, first, isHuman } = subject;
@@ -71,6 +79,7 @@ function mayHaveOtherSubject(verb: Token, { person, tense }: FiniteReading, subj
     return mayBeObject || (!isHuman && head.tag !== 'noun');
   }
   if (isHuman) return false;
+  if (precedesHumanSubject(verb, person)) return true;
   return subject.isCoordinated ? head.tag !== 'name' : head.tag === 'pronoun' && subject.number === 'singular';
 }
 

@@ -50,14 +50,14 @@ function findTrigger(token: Token): Trigger | undefined {
       isFormOf(token, 'dudar') &&
       existsBefore(token, ({ word }) => /^(no|nunca|nadie|ningún|jamás|quién)$/.test(word), 5)
     ) &&
-    token.word !== 'espera';
+    !/^esper[ae]$/.test(token.word);
   if (isTriggerVerb) return { first: token, last: token.next, mainVerb: token };
-  if (BELIEF_VERBS.has(token.word) && token.previous.word === 'no') {
+  if (BELIEF_VERBS.has(token.word) && token.previous.word === 'no' && token.previous.previous.word !== '¿') {
     return { first: token.previous, last: token.next, mainVerb: token };
   }
   const copula = TRIGGER_ADJECTIVES.has(token.word) ? skipAdverbsBefore(token) : undefined;
   const isComparison =
-    /^(más|menos)$/.test(token.previous.word) ||
+    /^(más|menos|tan)$/.test(token.previous.word) ||
     (token.word === 'mejor' && (token.next.next.tag === 'determiner' || findSubject(token.previous) !== undefined));
   return copula && isFormOf(copula, 'ser') && !isComparison
     ? { first: copula, last: token.next, mainVerb: copula }
@@ -77,7 +77,7 @@ function checkTrigger(token: Token): Finding | undefined {
   const verb = trigger && findClauseVerb(trigger.last);
   const reading = getIndicativeReading(verb);
   if (!trigger || !verb || !reading) return undefined;
-  // Esperar in the sense of "expect" takes the future or the conditional.
+  // Esperar in the sense of "expect" takes the conditional: esperaba que vendría.
   if (isFormOf(token, 'esperar') && reading.tense === 'conditional') return undefined;
 
   const isPast = [reading.tense, getFiniteReading(trigger.mainVerb)?.tense].some((tense) =>

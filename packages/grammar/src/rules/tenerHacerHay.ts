@@ -14,13 +14,14 @@ import {
   findBeforeVerbGroup,
   getFiniteReading,
   hasTense,
+  isFiniteVerb,
   isFormOf,
   isUnambiguousSer,
   reconjugateVerb,
   substituteVerb,
 } from '../analysis/verbs';
 import { POSSESSIVES } from '../lexicon/functionWords';
-import { TIME_NOUNS } from '../lexicon/wordClasses';
+import { ADVERBIAL_NOUNS, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import type { Finding, Reason, Rule } from './rule';
 
@@ -96,7 +97,8 @@ function checkSensation(token: Token): Finding | undefined {
 /** es calor, está mucho frío */
 function checkWeather(token: Token): Finding | undefined {
   const reading = isSerOrEstar(token) ? getFiniteReading(token) : undefined;
-  if (!reading) return undefined;
+  // After a verb, the subject is a clause: lo que necesito es sol.
+  if (!reading || reading.person === '2s' || isFiniteVerb(token.previous)) return undefined;
   const noun = skipQuantifier(token);
   const isCold =
     noun.word === 'frío' &&
@@ -169,7 +171,12 @@ function checkEstarWithIndefinite(token: Token): Finding | undefined {
   }
 
   const place = findPhraseEndingAt(findBeforeVerbGroup(token));
-  if (place?.first.previous.word !== 'en' || !isDelimiter(place.first.previous.previous) || isPersonNoun(head)) {
+  if (
+    place?.first.previous.word !== 'en' ||
+    ADVERBIAL_NOUNS.has(place.head.word) ||
+    !isDelimiter(place.first.previous.previous) ||
+    isPersonNoun(head)
+  ) {
     return undefined;
   }
   return {

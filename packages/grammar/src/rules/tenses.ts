@@ -22,6 +22,8 @@ const matchFuturePhrase = createPhraseList(`
   mañana, pasado mañana, la próxima semana, el próximo año, el próximo mes, la semana que viene, el año que viene,
   el mes que viene`);
 
+/** A time phrase may be the object or the predicate of these: recuerdo el verano pasado. */
+const TIME_OBJECT_VERBS = createWordSet('ser parecer recordar decir');
 const AGE_WORDS = createWordSet('niño pequeño joven chico adolescente bebé');
 const FRAMING_VERBS = createWordSet(
   'recordar acordar creer pensar saber decir contar suponer admitir reconocer confesar hacer haber parecer deber ser',
@@ -48,10 +50,11 @@ function findModifiedVerb(first: Token, last: Token): Token | undefined {
   if (!/^[.!?]?$/.test(last.next.word) || ['preposition', 'conjunction', 'determiner'].includes(previous.tag)) {
     return undefined;
   }
+  // The phrase may date a participle: tengo el libro comprado ayer.
+  if (previous.tag === 'adjective' && previous.previous.tag === 'noun' && hasTense(previous, 'pastParticiple'))
+    return undefined;
   const verb = findBefore(first, (token) => endsSearch(token) || isDelimiter(token) || /^del?$/.test(token.word), 6);
-  return isFormOf(verb, 'ser') || isFormOf(verb, 'parecer') || isFormOf(verb, 'recordar') || isFormOf(verb, 'decir')
-    ? undefined
-    : verb;
+  return isFormOfAny(verb, TIME_OBJECT_VERBS) ? undefined : verb;
 }
 
 /** ayer voy al cine, mañana fui al cine */

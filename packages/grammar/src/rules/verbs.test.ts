@@ -16,6 +16,8 @@ describe('ser and estar', () => {
     ['Cuando era en el colegio, leía más.', 'Cuando estaba en el colegio, leía más.'],
     ['Ella está una de mis amigas.', 'Ella es una de mis amigas.'],
     ['Estar un actor es difícil.', 'Ser un actor es difícil.'],
+    ['Estoy irlandés.', 'Soy irlandés.'],
+    ['Mi padre está médico.', 'Mi padre es médico.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['ser_estar'] });
   });
@@ -31,6 +33,9 @@ describe('ser and estar', () => {
     'Todo fue bien.',
     'Somos juntos más fuertes.',
     'La reunión es dentro de una hora.',
+    'Soy en el fondo tímido.',
+    'Estábamos mis padres y yo en la playa.',
+    'Hoy estás muy español.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -56,6 +61,7 @@ describe('tener and hacer', () => {
     'Para decidir hay tres días.',
     'Los niños hacen dos horas de deporte.',
     'Dos años pasados en Quito lo cambiaron.',
+    'Lo que necesito es sol.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -71,12 +77,14 @@ describe('hay', () => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['hay_estar'] });
   });
 
-  it.each(['Habían llegado muchos turistas.', 'Hay un abrigo en la silla.', 'En mi ciudad tiene muchos amigos.'])(
-    'accepts %s',
-    async (text) => {
-      expect(await findMatches(text)).toEqual([]);
-    },
-  );
+  it.each([
+    'Habían llegado muchos turistas.',
+    'Hay un abrigo en la silla.',
+    'En mi ciudad tiene muchos amigos.',
+    'En total son muchos euros.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
 });
 
 describe('irregular forms', () => {
@@ -138,6 +146,9 @@ describe('infinitives', () => {
     'Me gusta viajar despacio y mirando el paisaje.',
     'Tengo más deudas que trabajo.',
     'Fui primero andando y después corriendo.',
+    'Lo que a mi hermana más le gusta es bailar.',
+    'Lo logré estudiando mucho.',
+    'El único amigo que tengo que vive lejos es Luis.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -222,12 +233,14 @@ describe('subjunctive triggers', () => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['subjunctive'] });
   });
 
-  it.each(['Creo que llueve.', 'No dudo que tienes razón.', 'Cuando termino, me voy a casa.'])(
-    'accepts %s',
-    async (text) => {
-      expect(await findMatches(text)).toEqual([]);
-    },
-  );
+  it.each([
+    'Creo que llueve.',
+    'No dudo que tienes razón.',
+    'Cuando termino, me voy a casa.',
+    'Es tan raro que nadie lo entiende.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
 });
 
 describe('si clauses', () => {
@@ -236,16 +249,20 @@ describe('si clauses', () => {
     ['Si yo tenía coche, viajaría.', 'Si yo tuviera coche, viajaría.'],
     ['Si podré, iré contigo.', 'Si puedo, iré contigo.'],
     ['Habla como si es el jefe.', 'Habla como si fuera el jefe.'],
+    ['Si tenga tiempo, iré.', 'Si tengo tiempo, iré.'],
+    ['Si habrá sitio, iremos.', 'Si hay sitio, iremos.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['si_clause'] });
   });
 
-  it.each(['No sé si vendrá.', 'Me preguntó si tendría tiempo.', 'Si tienes fiebre, deberías descansar.'])(
-    'accepts %s',
-    async (text) => {
-      expect(await findMatches(text)).toEqual([]);
-    },
-  );
+  it.each([
+    'No sé si vendrá.',
+    'Me preguntó si tendría tiempo.',
+    'Si tienes fiebre, deberías descansar.',
+    'Actúa como si nada y se va.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
 });
 
 describe('time phrases', () => {
@@ -262,6 +279,7 @@ describe('time phrases', () => {
     'Ayer hablamos mucho.',
     'Mañana tenía una cita.',
     'Cuando era niño, recuerdo que llovía más.',
+    'Tengo el libro comprado ayer.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });

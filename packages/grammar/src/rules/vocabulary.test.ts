@@ -13,6 +13,7 @@ describe('calques', () => {
     ['Es más alta de que yo.', 'Es más alta que yo.'],
     ['No conozco nadar.', 'No sé nadar.'],
     ['Hice un error.', 'Cometí un error.'],
+    ['Atiendo a un colegio mixto.', 'Asisto a un colegio mixto.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['calque'] });
   });
@@ -24,6 +25,7 @@ describe('calques', () => {
     'Me gusta todo de las fiestas.',
     'Hablé con todos de mis problemas.',
     'Hay fotos de paisajes y muchas de personas.',
+    'Dame otro sobre de azúcar.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
