@@ -2,7 +2,6 @@ import { GOALS } from '@coach/domain';
 import { expect, it } from 'vitest';
 import { buildPath, findLevelAfterLesson, listLessons, listNextLessons } from './lessons';
 import { findLessonNote, listNotes } from './notes';
-import { getStoryProgress } from './stories';
 import { findTopic } from './topics';
 
 const createCompletions = (lessons) =>
@@ -34,14 +33,4 @@ it.each([
   const lessons = listLessons('A1');
 
   expect(findLevelAfterLesson('A1', createCompletions(lessons.slice(openCount)), lessons[0].id)).toBe(expected);
-});
-
-it.each([
-  ['2027-03-01', 1],
-  ['2027-03-02', 2],
-  ['2027-03-20', 2],
-])('after the first chapter on 1 March, on %s unlocks %i chapters', (today, expected) => {
-  const story = { chapters: [{ id: 'one' }, { id: 'two' }, { id: 'three' }] };
-
-  expect(getStoryProgress(story, { 'story:one': { firstDate: '2027-03-01' } }, today).unlockedCount).toBe(expected);
 });

@@ -1,6 +1,6 @@
 import { LEVELS, type Level } from '@coach/domain';
 
-export interface LevelData<Entry> {
+interface LevelData<Entry> {
   listByLevel: (level: Level) => Entry[];
   listAll: () => Entry[];
   findById: (id: string) => Entry | undefined;

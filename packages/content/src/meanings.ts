@@ -41,13 +41,26 @@ export function hasSharedMeaning(a: Item, b: Item): boolean {
   return listMeaningKeys(a).some((key) => listMeaningKeys(b).includes(key));
 }
 
+function findNoun(word: string): Item | undefined {
+  return listAllItems().find(({ es, partOfSpeech }) => es === word && partOfSpeech === 'noun');
+}
+
+/** An equivalent with no article of its own takes that of item. Where that is "el/la", it has a feminine form too. */
+function listNounSpellings(word: string, { es, article }: Item): string[] {
+  if (ARTICLE_PATTERN.test(word)) return [word, word.replace(ARTICLE_PATTERN, '')];
+  if (!article) return [word];
+  if (article !== 'el/la') return [`${article} ${word}`, word];
+  const feminine = word === es ? word : getFeminine(word);
+  return [`el ${word}`, `la ${feminine}`, word, feminine, `el/la ${es}`];
+}
+
 function listSpellings(item: Item): string[] {
   return listEquivalents(item).flatMap((word) => {
     if (item.partOfSpeech === 'adjective') return [word, getFeminine(word)];
     if (item.partOfSpeech !== 'noun') return [word];
-    if (ARTICLE_PATTERN.test(word)) return [word, word.replace(ARTICLE_PATTERN, '')];
-    const articles = item.article?.split('/') ?? [];
-    return [...articles.map((article) => `${article} ${word}`), word];
+    // An equivalent that the library teaches may differ from item in gender or number.
+    const libraryNoun = word === item.es || item.article === 'el/la' ? undefined : findNoun(word);
+    return listNounSpellings(word, libraryNoun ?? item);
   });
 }
 

@@ -25,6 +25,7 @@ function createDialogueScenario({ id, level, title, setting, partnerRole, lines 
     goals: learnerLines
       .filter((line) => goalLines.includes(line))
       .map(({ es, en, pt }) => ({
+        // A Spanish title would be the answer itself.
         title: { es: en, en, pt },
         example: { es, en, pt },
         cues: [es, ...findKeyItems(es, 2).map((item) => item.es)],

@@ -85,7 +85,7 @@ export const grammarNoteSchema = v.strictObject({
   exercises: v.pipe(v.array(v.strictObject({ ...choiceEntries, en: text, pt: text })), v.minLength(8)),
 });
 
-export const chapterSchema = v.strictObject({
+const chapterSchema = v.strictObject({
   id,
   title: localizedText,
   paragraphs: v.pipe(v.array(localizedText), v.nonEmpty()),
@@ -127,7 +127,7 @@ export const dialogueSchema = v.strictObject({
   ),
 });
 
-export const writingTaskSchema = v.strictObject({
+const writingTaskSchema = v.strictObject({
   id,
   level,
   type: v.literal('writing'),
@@ -146,9 +146,9 @@ const passageEntries = {
   questions: v.pipe(v.array(v.strictObject({ ...choiceEntries, evidenceIndex: sentenceIndex })), v.minLength(3)),
 };
 
-export const readingTaskSchema = v.strictObject({ ...passageEntries, type: v.literal('reading') });
+const readingTaskSchema = v.strictObject({ ...passageEntries, type: v.literal('reading') });
 
-export const listeningTaskSchema = v.strictObject({
+const listeningTaskSchema = v.strictObject({
   ...passageEntries,
   type: v.literal('listening'),
   /** The index of the sentence that is dictated. */

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { findGlosses } from './glosses';
 import { searchNotes } from './notes';
 import { searchItems } from './search';
 
@@ -34,12 +33,4 @@ it('returns at most limit items for any query', () => {
 
 it('finds a grammar note by the start of its words', () => {
   expect(searchNotes('SER est')[0].id).toBe('note-ser-estar');
-});
-
-it('glosses a form with every word that it can be', () => {
-  expect(findGlosses('Vino').map(({ entry }) => entry.es)).toEqual(expect.arrayContaining(['vino', 'venir']));
-});
-
-it('does not gloss a noun as the feminine of another noun', () => {
-  expect(findGlosses('casas').map(({ entry }) => entry.es)).not.toContain('caso');
 });

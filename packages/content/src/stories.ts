@@ -11,7 +11,7 @@ export function getStory(level: Level): Story {
   return STORY_LOADERS[level]() as Story;
 }
 
-export interface StoryProgress {
+interface StoryProgress {
   /** Also the index of the next chapter. */
   finishedCount: number;
   unlockedCount: number;
@@ -21,6 +21,11 @@ export interface StoryProgress {
 export function getStoryProgress({ chapters }: Story, completions: Completions, today: LocalDate): StoryProgress {
   const finishDates = chapters.map(({ id }) => completions[`story:${id}`]?.firstDate);
   const finishedCount = finishDates.findLastIndex((date) => date !== undefined) + 1;
-  const isNextUnlocked = finishDates[finishedCount - 1] !== today;
-  return { finishedCount, unlockedCount: Math.min(finishedCount + Number(isNextUnlocked), chapters.length) };
+  const lastFinishDate = finishDates[finishedCount - 1];
+  // After travel to the west, lastFinishDate may be later than today.
+  const isNextUnlocked = lastFinishDate === undefined || lastFinishDate < today;
+  return {
+    finishedCount,
+    unlockedCount: Math.min(isNextUnlocked ? finishedCount + 1 : finishedCount, chapters.length),
+  };
 }

@@ -1,31 +1,19 @@
 import type { Level } from '@coach/domain';
-import { getVerb, getVerbForms, isDrillable, PERSONS, type Tense } from '@coach/spanish';
+import { getVerb, isDrillable } from '@coach/spanish';
 import { getHeadword } from '../items';
 import { listSenses, type MeaningLang } from '../meanings';
 import { shuffleList, type Random } from '../random';
 import type { Item } from '../schemas';
-import { buildDrill } from './drill';
+import { createConjugationChoice, LEVEL_TENSES } from './drill';
 import type { ChoiceExercise } from './exercise';
-import {
-  areItemsConfusable,
-  createListeningChoice,
-  OPTION_COUNT,
-  selectDistinctEntries,
-  type ExerciseContext,
-} from './itemExercises';
+import { OPTION_COUNT, type ExerciseContext } from './exercise';
+import { areItemsConfusable, createListeningChoice, selectDistinctEntries } from './itemExercises';
 
 export const GAMES = ['match', 'sprint', 'listening'] as const;
 export type Game = (typeof GAMES)[number];
 
 const MIN_ITEM_COUNTS: Record<Game, number> = { match: 8, sprint: 3, listening: 8 };
 const BOARD_SIZE = 5;
-
-export const LEVEL_TENSES: Record<Level, Tense[]> = {
-  A1: ['present'],
-  A2: ['present', 'preterite', 'imperfect'],
-  B1: ['preterite', 'imperfect', 'future', 'conditional', 'presentSubjunctive'],
-  B2: ['preterite', 'conditional', 'presentSubjunctive', 'imperfectSubjunctive'],
-};
 
 /** A library item, a learner's own word, or a line of a teacher's list. */
 export interface GameItem {
@@ -94,31 +82,6 @@ export function createWordChoice(
     answer: item[optionField],
     hasSpanishOptions: optionField === 'es',
     solution: { es: item.es, translation: item.meaning },
-  };
-}
-
-/** Asks for one cell. The distractors are other persons of the tense that are not also correct. */
-export function createConjugationChoice(
-  infinitive: string,
-  tenses: Tense[],
-  context: ExerciseContext,
-): ChoiceExercise | undefined {
-  const [exercise] = buildDrill({ infinitives: [infinitive], tenses, showsVos: false, exerciseCount: 1 }, context);
-  if (!exercise?.conjugation) return undefined;
-
-  const { acceptedAnswers, ...prompt } = exercise;
-  const { tense } = exercise.conjugation;
-  const otherForms = PERSONS.flatMap((person) => getVerbForms(infinitive, tense, person)[0] ?? []);
-  const distractors = shuffleList([...new Set(otherForms)], context.random).filter(
-    (form) => !acceptedAnswers.includes(form),
-  );
-  const answer = exercise.solution.es;
-  return {
-    ...prompt,
-    kind: 'choice',
-    answer,
-    options: shuffleList([answer, ...distractors.slice(0, 3)], context.random),
-    hasSpanishOptions: true,
   };
 }
 

@@ -1,4 +1,5 @@
-import type { MistakePattern } from '@coach/domain';
+import type { Level, MistakePattern } from '@coach/domain';
+import type { ConjugationPrompt, PersonOrVos, Tense } from '@coach/spanish';
 import {
   findIrregularSpans,
   getDictionaryForm,
@@ -8,13 +9,19 @@ import {
   listVerbs,
   PERSONS,
 } from '@coach/spanish';
-import type { ConjugationPrompt, PersonOrVos, Tense } from '@coach/spanish';
 import { shuffleList } from '../random';
 import type { TypedExercise } from './exercise';
-import type { ExerciseContext } from './itemExercises';
+import { OPTION_COUNT, type ChoiceExercise, type ExerciseContext } from './exercise';
 
 export const VERB_SETS = ['frequent', 'regular', 'irregular'] as const;
 export type VerbSet = (typeof VERB_SETS)[number];
+
+export const LEVEL_TENSES: Record<Level, Tense[]> = {
+  A1: ['present'],
+  A2: ['present', 'preterite', 'imperfect'],
+  B1: ['preterite', 'imperfect', 'future', 'conditional', 'presentSubjunctive'],
+  B2: ['preterite', 'conditional', 'presentSubjunctive', 'imperfectSubjunctive'],
+};
 
 const VERB_SET_SIZE = 100;
 /** Their tables have an imperative, but nobody uses it. */
@@ -41,7 +48,7 @@ const SUBJECTS = {
 };
 const COMMAND_SUBJECTS = { ...SUBJECTS, '3s': 'usted', '3p': 'ustedes' };
 
-export interface DrillOptions {
+interface DrillOptions {
   infinitives: string[];
   tenses: readonly Tense[];
   showsVos: boolean;
@@ -95,7 +102,7 @@ function createConjugationExercise(conjugation: ConjugationPrompt, { lang }: Exe
 
 /** Spreads the exercises evenly over the verbs and repeats no cell. Verbs that must not be drilled are left out. */
 export function buildDrill(options: DrillOptions, context: ExerciseContext): TypedExercise[] {
-  const drillableInfinitives = options.infinitives.filter((infinitive) => {
+  const drillableInfinitives = [...new Set(options.infinitives)].filter((infinitive) => {
     const verb = getVerb(infinitive);
     return verb && isDrillable(verb);
   });
@@ -107,4 +114,29 @@ export function buildDrill(options: DrillOptions, context: ExerciseContext): Typ
   return shuffleList(prompts, context.random)
     .slice(0, options.exerciseCount)
     .map((prompt) => createConjugationExercise(prompt, context));
+}
+
+/** Asks for one cell. The distractors are other persons of the tense that are not also correct. */
+export function createConjugationChoice(
+  infinitive: string,
+  tenses: Tense[],
+  context: ExerciseContext,
+): ChoiceExercise | undefined {
+  const [exercise] = buildDrill({ infinitives: [infinitive], tenses, showsVos: false, exerciseCount: 1 }, context);
+  if (!exercise?.conjugation) return undefined;
+
+  const { acceptedAnswers, ...prompt } = exercise;
+  const { tense } = exercise.conjugation;
+  const otherForms = PERSONS.flatMap((person) => getVerbForms(infinitive, tense, person)[0] ?? []);
+  const distractors = shuffleList([...new Set(otherForms)], context.random).filter(
+    (form) => !acceptedAnswers.includes(form),
+  );
+  const answer = exercise.solution.es;
+  return {
+    ...prompt,
+    kind: 'choice',
+    answer,
+    options: shuffleList([answer, ...distractors.slice(0, OPTION_COUNT - 1)], context.random),
+    hasSpanishOptions: true,
+  };
 }

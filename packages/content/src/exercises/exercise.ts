@@ -1,8 +1,15 @@
 import type { MistakePattern } from '@coach/domain';
 import type { ConjugationPrompt } from '@coach/spanish';
+import { type MeaningLang } from '../meanings';
 import { shuffleList, type Random } from '../random';
 
 export const GAP = '___';
+export const OPTION_COUNT = 4;
+
+export interface ExerciseContext {
+  lang: MeaningLang;
+  random: Random;
+}
 
 interface ExerciseBase {
   instruction:

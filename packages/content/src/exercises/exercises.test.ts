@@ -5,8 +5,8 @@ import { createContext } from '../../test/random';
 import { findItem, listAllItems } from '../items';
 import { listLessons } from '../lessons';
 import { listSenses } from '../meanings';
-import { createConjugationChoice, selectGameItems } from './arcade';
-import { buildDrill, listVerbSet } from './drill';
+import { selectGameItems } from './arcade';
+import { buildDrill, createConjugationChoice, listVerbSet } from './drill';
 import { buildQuiz } from './focus';
 import { createMeaningChoice, createTypedExercise } from './itemExercises';
 import { buildAnswerDrafts, judgeAnswer } from './judge';
@@ -36,6 +36,14 @@ describe('item exercises', () => {
     ['la coche', false],
   ])('judge "%s" for "car" as %s', (answer, expected) => {
     expect(judgeAnswer(createTypedExercise(findItem('coche'), createContext()), answer).isCorrect).toBe(expected);
+  });
+
+  it.each([
+    ['el/la estudiante', true],
+    ['la alumna', true],
+    ['la alumno', false],
+  ])('judge "%s" for "student" as %s', (answer, expected) => {
+    expect(judgeAnswer(createTypedExercise(findItem('estudiante'), createContext()), answer).isCorrect).toBe(expected);
   });
 });
 
@@ -92,6 +100,12 @@ describe('a drill', () => {
     expect(buildAnswerDrafts(exercise, judgeAnswer(exercise, 'dormo'))).toEqual([
       { type: 'mistakeMade', pattern: 'verb.stem_change', text: 'dormo', correctedText: 'duermo' },
     ]);
+  });
+
+  it('repeats no cell when a verb is listed twice', () => {
+    const options = { infinitives: ['hablar', 'hablar'], tenses: ['present'], showsVos: false, exerciseCount: 10 };
+
+    expect(buildDrill(options, createContext())).toHaveLength(6);
   });
 
   it('leaves out a vulgar verb', () => {

@@ -4,9 +4,10 @@ import { findItems, listItems } from '../items';
 import { findNote } from '../notes';
 import { shuffleList } from '../random';
 import type { Item } from '../schemas';
-import { createConjugationChoice, LEVEL_TENSES } from './arcade';
+import { createConjugationChoice, LEVEL_TENSES } from './drill';
 import type { ChoiceExercise } from './exercise';
-import { createGapExercise, createMeaningChoice, createSpanishChoice, type ExerciseContext } from './itemExercises';
+import { type ExerciseContext } from './exercise';
+import { createGapExercise, createMeaningChoice, createSpanishChoice } from './itemExercises';
 import { buildNoteExercises, buildPatternExercises } from './noteExercises';
 import type { Step } from './run';
 

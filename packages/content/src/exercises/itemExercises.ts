@@ -1,16 +1,18 @@
 import { getHeadword, getSpokenHeadword, listItems } from '../items';
-import { hasSharedMeaning, listAcceptedAnswers, type MeaningLang } from '../meanings';
+import { hasSharedMeaning, listAcceptedAnswers } from '../meanings';
 import { shuffleList, type Random } from '../random';
 import type { Item } from '../schemas';
-import { createQuestionExercise, GAP, type BuildExercise, type ChoiceExercise, type TypedExercise } from './exercise';
+import {
+  createQuestionExercise,
+  GAP,
+  OPTION_COUNT,
+  type BuildExercise,
+  type ChoiceExercise,
+  type ExerciseContext,
+  type TypedExercise,
+} from './exercise';
 
-export const OPTION_COUNT = 4;
 const MAX_TILE_COUNT = 5;
-
-export interface ExerciseContext {
-  lang: MeaningLang;
-  random: Random;
-}
 
 export function areItemsConfusable(a: Item, b: Item): boolean {
   return hasSharedMeaning(a, b) || a.exampleForm.toLowerCase() === b.exampleForm.toLowerCase();

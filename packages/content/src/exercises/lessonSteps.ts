@@ -4,6 +4,7 @@ import { findLessonNote } from '../notes';
 import { shuffleList } from '../random';
 import type { Item, Lesson } from '../schemas';
 import type { Exercise } from './exercise';
+import { type ExerciseContext } from './exercise';
 import {
   createBuildExercise,
   createGapExercise,
@@ -11,7 +12,6 @@ import {
   createMeaningChoice,
   createSpanishChoice,
   createTypedExercise,
-  type ExerciseContext,
 } from './itemExercises';
 import { buildNoteExercises, buildPatternExercises } from './noteExercises';
 import type { Step } from './run';
@@ -20,6 +20,8 @@ const INTRODUCTION_GROUP_COUNT = 3;
 const MAX_PATTERN_COUNT = 3;
 const EXERCISES_PER_PATTERN = 2;
 const EXERCISES_PER_NOTE = 3;
+/** This item is practised by building its example, so that a lesson with no phrase has one such exercise. */
+const BUILD_EXERCISE_INDEX = 4;
 
 function createRecognitionExercise(item: Item, index: number, context: ExerciseContext): Exercise {
   if (index % 3 === 0) return createMeaningChoice(item, context);
@@ -27,7 +29,7 @@ function createRecognitionExercise(item: Item, index: number, context: ExerciseC
 }
 
 function createProductionExercise(item: Item, index: number, context: ExerciseContext): Exercise {
-  if (item.kind === 'phrase' || index === 4) return createBuildExercise(item, context);
+  if (item.kind === 'phrase' || index === BUILD_EXERCISE_INDEX) return createBuildExercise(item, context);
   return index % 2 === 0 ? createTypedExercise(item, context) : createGapExercise(item, context);
 }
 

@@ -2,8 +2,7 @@ import type { Level, MistakePattern } from '@coach/domain';
 import { listPatternNotes } from '../notes';
 import { shuffleList } from '../random';
 import type { GrammarNote } from '../schemas';
-import { createQuestionExercise, type ChoiceExercise } from './exercise';
-import type { ExerciseContext } from './itemExercises';
+import { createQuestionExercise, type ChoiceExercise, type ExerciseContext } from './exercise';
 
 export function buildNoteExercises(
   notes: GrammarNote[],
