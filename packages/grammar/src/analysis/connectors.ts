@@ -1,7 +1,7 @@
-import { createPhraseList } from './phraseIndex';
+import { createPhraseMatcher } from './phraseIndex';
 import type { Token } from './token';
 
-const matchConnector = createPhraseList(`
+const matchConnector = createPhraseMatcher(`
   pero, porque, cuando, si, aunque, mientras, sino, también, tampoco, además, entonces, luego, después, antes de,
   después de, antes de que, después de que, primero, finalmente, incluso, asimismo, por eso, por lo tanto, por tanto,
   así que, ya que, puesto que, dado que, debido a, gracias a, a causa de, sin embargo, no obstante, en cambio, aun así,

@@ -1,13 +1,7 @@
 import type { Token } from './token';
 
-export interface PhraseMatch<Value> {
-  phrase: string;
-  last: Token;
-  value: Value;
-}
-
-/** Returns the longest phrase that begins at first. */
-export type PhraseMatcher<Value> = (first: Token) => PhraseMatch<Value> | undefined;
+/** Returns the longest phrase that begins at first, and its last token. */
+type PhraseMatcher = (first: Token) => { phrase: string; last: Token } | undefined;
 
 function findPhraseEnd(first: Token, remainingWords: string[]): Token | undefined {
   let last = first;
@@ -18,27 +12,20 @@ function findPhraseEnd(first: Token, remainingWords: string[]): Token | undefine
   return last;
 }
 
-/** Each phrase is made of lower-case words separated by single spaces. */
-export function createPhraseMatcher<Value>(entries: [phrase: string, value: Value][]): PhraseMatcher<Value> {
-  const entriesByFirstWord = new Map<string, { phrase: string; remainingWords: string[]; value: Value }[]>();
-  for (const [phrase, value] of entries.toSorted(([first], [second]) => second.length - first.length)) {
+/** phraseList holds phrases separated by commas, each made of lower-case words separated by single spaces. */
+export function createPhraseMatcher(phraseList: string): PhraseMatcher {
+  const phrases = phraseList.split(',').map((phrase) => phrase.trim());
+  const entriesByFirstWord = new Map<string, { phrase: string; remainingWords: string[] }[]>();
+  for (const phrase of phrases.sort((first, second) => second.length - first.length)) {
     const [firstWord = '', ...remainingWords] = phrase.split(' ');
-    entriesByFirstWord.set(firstWord, [
-      ...(entriesByFirstWord.get(firstWord) ?? []),
-      { phrase, remainingWords, value },
-    ]);
+    entriesByFirstWord.set(firstWord, [...(entriesByFirstWord.get(firstWord) ?? []), { phrase, remainingWords }]);
   }
 
   return (first) => {
-    for (const { phrase, remainingWords, value } of entriesByFirstWord.get(first.word) ?? []) {
+    for (const { phrase, remainingWords } of entriesByFirstWord.get(first.word) ?? []) {
       const last = findPhraseEnd(first, remainingWords);
-      if (last) return { phrase, last, value };
+      if (last) return { phrase, last };
     }
     return undefined;
   };
-}
-
-/** Builds a matcher from phrases separated by commas. */
-export function createPhraseList(phrases: string): PhraseMatcher<undefined> {
-  return createPhraseMatcher(phrases.split(',').map((phrase) => [phrase.trim(), undefined]));
 }

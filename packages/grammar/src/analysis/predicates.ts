@@ -16,6 +16,8 @@ import {
   findAfter,
   findBefore,
   getLemma,
+  getNominal,
+  isClauseBoundary,
   isDelimiter,
   listTokens,
   skipAdverbsAfter,
@@ -25,6 +27,7 @@ import {
 } from './token';
 import {
   findBeforeVerbGroup,
+  findClauseVerb,
   findConjugatedVerb,
   getFiniteReading,
   hasAttachedPronoun,
@@ -150,7 +153,9 @@ function findPostposedSubject(verb: Token): Controller | undefined {
     first.previous.previous.tag === 'adjective' &&
     isDelimiter(findBeforeVerbGroup(verb))
   ) {
-    return TIME_NOUNS.has(getLemma(first)) ? undefined : describePhrase({ first, head: first });
+    return TIME_NOUNS.has(getLemma(first)) || findClauseVerb(first)
+      ? undefined
+      : describePhrase({ first, head: first });
   }
   const before = findBeforeVerbGroup(verb);
   const opensClause = /^[¿¡]?$/.test(before.word) || (before.word === 'que' && isFiniteVerb(before.previous));
@@ -180,6 +185,32 @@ function findPartitiveComplement(verb: Token): Controller | undefined {
   return isOnlyNoun && !EPICENE_NOUNS.has(getLemma(head)) ? describePhrase({ first, head }) : undefined;
 }
 
+/** An article with no noun shows the features of the subject: las dos son altas, la de mi hermano es nueva. */
+function findArticleSubject(verb: Token): Controller | undefined {
+  const article = findBefore(verb, ({ previous }) => previous.tag === 'boundary');
+  if (!/^(el|la|los|las)$/.test(article.word) || article.tag !== 'determiner') return undefined;
+
+  const { next } = article;
+  const last = findBeforeVerbGroup(verb);
+  const complement = listTokens(article, last).slice(2);
+  const verbCount = complement.filter(({ tag }) => tag === 'verb').length;
+  const isSubject =
+    (next.tag === 'numeral' && next === last) ||
+    (/^del?$/.test(next.word) && verbCount === 0) ||
+    (next.word === 'que' && verbCount === 1);
+  if (!isSubject || complement.some(isClauseBoundary)) return undefined;
+  return { head: article, gender: getNominal(article)?.gender, number: getNominal(article)?.number };
+}
+
+/** una cosa que es necesario hacer, una noticia que es cierto que sorprende */
+function precedesSubjectClause(copula: Token): boolean {
+  const opener = findAfterPredicate(copula);
+  return (
+    isInfinitive(opener) ||
+    (opener.word === 'que' && opener === copula.next.next && !/^(mejor|peor|mayor|menor)/.test(copula.next.word))
+  );
+}
+
 /** Returns what a predicate of copula agrees with: its subject, or else the verb, which gives only the number. */
 export function findController(copula: Token): Controller | undefined {
   const verb = findGoverningVerb(copula);
@@ -188,11 +219,11 @@ export function findController(copula: Token): Controller | undefined {
 
   const number = isPluralPerson(person) ? 'plural' : 'singular';
   const subject = findSubject(verb);
-  // An infinitive after the adjective is the subject: una cosa que es necesario hacer.
-  const controller = isInfinitive(findAfterPredicate(copula))
+  const controller = precedesSubjectClause(copula)
     ? undefined
     : (subject ??
       findAntecedent(verb) ??
+      findArticleSubject(verb) ??
       findImpliedSubject(verb) ??
       findPostposedSubject(verb) ??
       (number === 'plural' ? findPartitiveComplement(verb) : undefined));

@@ -84,13 +84,11 @@ function followsMainClause(conjunction: Token): boolean {
 }
 
 /** Whether only adverbs or an introductory phrase (en verano, cada día) separate first from the start of a clause. */
-export function startsClause(first: Token): boolean {
+function startsClause(first: Token): boolean {
   const before = skipAdverbsBefore(first);
-  if (
-    opensClause(before) ||
-    (before.word === 'eso' && before.previous.word === 'por' && before.previous.previous.word === 'y')
-  )
-    return true;
+  const followsPorEso =
+    before.word === 'eso' && before.previous.word === 'por' && before.previous.previous.word === 'y';
+  if (opensClause(before) || followsPorEso) return true;
 
   const nearest = findPhraseEndingAt(before);
   const introduction = nearest && listPhraseChain(nearest).at(-1);

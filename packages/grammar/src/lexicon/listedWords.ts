@@ -3,7 +3,7 @@ import type { PartOfSpeech } from '../types';
 import { DETERMINER_PARADIGMS, FUNCTION_WORDS, SHORT_FORMS } from './functionWords';
 import { createNominal, createParadigm, type Gender, type Nominal, type Paradigm } from './inflection';
 
-export interface Noun extends Nominal {
+interface Noun extends Nominal {
   isPerson: boolean;
 }
 

@@ -1,7 +1,7 @@
 import type { PersonOrVos } from '@coach/spanish';
 import type { Features } from './inflection';
 
-export interface SubjectPronoun extends Features {
+interface SubjectPronoun extends Features {
   person: PersonOrVos;
 }
 

@@ -21,7 +21,7 @@ import {
 } from '../analysis/token';
 import { canBeFinite, hasAttachedPronoun, hasTense, isFormOf, isFormOfAny } from '../analysis/verbs';
 import { agreesWith, differsInGender, type Features, type Nominal } from '../lexicon/inflection';
-import { COLORS, LANGUAGES, QUALITY_PARTICIPLES, TIME_NOUNS } from '../lexicon/wordClasses';
+import { COLORS, LANGUAGES, NATIONALITIES, QUALITY_PARTICIPLES, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { inflectToAgree } from './agreement';
 import type { Finding, Rule, RuleContext } from './rule';
@@ -72,6 +72,7 @@ function describesThing(participle: Token): boolean {
 /** Whether adjective may belong to the verb or its subject, and not to the noun phrase that starts with top. */
 function mayModifyClause(adjective: Token, top: NounPhrase, isNested: boolean): boolean {
   const lemma = getLemma(adjective);
+  if (CLASSIFYING_ADJECTIVES.has(lemma) || NATIONALITIES.has(lemma)) return false;
   const verb = findBefore(top.first, (token) => token.tag === 'verb' || isDelimiter(token));
   if (
     FLOATING_ADJECTIVES.has(lemma) ||

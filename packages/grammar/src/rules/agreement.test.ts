@@ -101,6 +101,7 @@ describe('number in the noun phrase', () => {
     ['Salgo a la ocho y media.', 'Salgo a las ocho y media.'],
     ['Es una de las playas más famosa.', 'Es una de las playas más famosas.'],
     ['Visitamos lugares diferente.', 'Visitamos lugares diferentes.'],
+    ['Quiero pasar tiempo en países tropical.', 'Quiero pasar tiempo en países tropicales.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.number'] });
   });
@@ -165,6 +166,10 @@ describe('gender across a copula', () => {
     ['¡Qué bonito es tu casa!', '¡Qué bonita es tu casa!'],
     ['Mi abuela trabaja mucho y está muy contento.', 'Mi abuela trabaja mucho y está muy contenta.'],
     ['Son necesario más viviendas.', 'Son necesarias más viviendas.'],
+    ['Llueve mucho y por eso la calle está mojado.', 'Llueve mucho y por eso la calle está mojada.'],
+    ['Las dos son alto.', 'Las dos son altas.'],
+    ['La de mi hermano es nuevo.', 'La de mi hermano es nueva.'],
+    ['A mi hermana le gusta estar solo.', 'A mi hermana le gusta estar sola.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.gender'] });
   });
@@ -203,6 +208,8 @@ describe('gender across a copula', () => {
     'Vamos a la mesa que está listo.',
     '¡Qué bonito está esta mañana!',
     'Lo que dijo ayer mi madre es cierto.',
+    'Es una noticia que es cierto que sorprende.',
+    'Ellas se pusieron protector solar.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -250,6 +257,8 @@ describe('gender of an object pronoun', () => {
     'La lluvia lo estropeó.',
     'Tengo una lesión, pero lo llevo bien.',
     'Mi perro se aburría. Compré una correa y lo llevé al parque.',
+    'Estas vacaciones lo pasé genial.',
+    'Tengo la llave y lo abro yo.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });

@@ -5,15 +5,7 @@ import {
   getPhraseFeatures,
   type NounPhrase,
 } from '../analysis/nounPhrases';
-import {
-  existsAfter,
-  getLemma,
-  getNominal,
-  isPersonNoun,
-  skipAdverbsBefore,
-  skipCommaBefore,
-  type Token,
-} from '../analysis/token';
+import { getLemma, getNominal, isPersonNoun, skipAdverbsBefore, skipCommaBefore, type Token } from '../analysis/token';
 import { isFiniteVerb, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
 import { ACCUSATIVE_CLITICS } from '../lexicon/functionWords';
 import { agreesWith, createNominal, type Paradigm } from '../lexicon/inflection';
@@ -24,8 +16,16 @@ import type { Finding, Rule, RuleContext } from './rule';
 
 const CLITIC_PARADIGM: Paradigm = ['lo', 'la', 'los', 'las'];
 const DATIVE_VERBS = createWordSet('dar decir preguntar contar pedir enseñar mostrar explicar regalar escribir enviar');
-/** Their object is a thing, and never the neuter lo that stands for a statement. */
-const HANDLING_VERBS = createWordSet('usar comer beber vender lavar guardar romper abrir cerrar llevar poner');
+/** After any other noun, the pronoun may stand for something outside the text: tengo la llave y lo abro. */
+const TYPICAL_OBJECTS = new Map([
+  [
+    'usar',
+    createWordSet('bicicleta bici moto coche cámara computadora ordenador tableta móvil teléfono aplicación gafas'),
+  ],
+  ['llevar', createWordSet('camisa camiseta chaqueta falda gorra bufanda abrigo vestido zapato bota zapatilla gafas')],
+  ['comer', createWordSet('manzana naranja fresa uva galleta verdura plátano huevo')],
+  ['leer', createWordSet('libro novela revista carta')],
+]);
 /** With these, a clause introduces a thing that the next one may refer to. */
 const INTRODUCING_VERBS = createWordSet('tener comprar recibir encontrar gustar encantar');
 const EARLIER_PASSAGE_COUNT = 3;
@@ -45,18 +45,22 @@ function findFrontedObject(clitic: Token): NounPhrase | undefined {
     return isPersonObject && !EPICENE_NOUNS.has(getLemma(head)) && !isInfinitive(verb.next) ? phrase : undefined;
   }
   const mayBeSubject = isPersonNoun(head) || verb.entry.verbs.some(({ person }) => person !== '1s');
-  const isAdverbial = head.word === 'verdad' || TIME_NOUNS.has(getLemma(head));
+  // Lo is neuter in "lo pasé bien", and the phrase says when.
+  const isAdverbial =
+    /^(verdad|curso|vacaciones)$/.test(head.word) || TIME_NOUNS.has(getLemma(head)) || isFormOf(verb, 'pasar');
   return mayBeSubject || isAdverbial || PARTITIVE_NOUNS.has(head.word) ? undefined : phrase;
 }
 
 /** Returns the object of the clause before, when no other noun may be meant: tengo una bici y la uso. */
 function findEarlierObject(clitic: Token, { passage, earlierPassages }: RuleContext): NounPhrase | undefined {
   const conjunction = skipAdverbsBefore(clitic);
-  if (!/^(y|pero)$/.test(conjunction.word) || !isFormOfAny(clitic.next, HANDLING_VERBS)) return undefined;
+  if (conjunction.word !== 'y' && conjunction.word !== 'pero') return undefined;
   const phrase = findPhraseEndingAt(skipCommaBefore(conjunction));
   if (phrase?.head.tag !== 'noun' || !isFormOfAny(skipAdverbsBefore(phrase.first), INTRODUCING_VERBS)) return undefined;
-  // Lo llevo bien means "I cope", and lo goes with a later todo.
-  if (existsAfter(clitic, ({ word }) => /^(todo|bien|mal|mejor|peor|fatal|como|con)$/.test(word), 3)) return undefined;
+  const verb = clitic.next;
+  // Lo is neuter in "lo llevo bien" and "lo leo todo".
+  const mayBeNeuter = /^(todo|bien|mal|fatal)$/.test(verb.next.word);
+  if (mayBeNeuter || !TYPICAL_OBJECTS.get(getLemma(verb))?.has(getLemma(phrase.head))) return undefined;
 
   const features = createNominal(clitic.word, CLITIC_PARADIGM);
   const mayBeReferent = (token: Token): boolean =>

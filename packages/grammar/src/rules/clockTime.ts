@@ -1,9 +1,9 @@
-import { createPhraseList } from '../analysis/phraseIndex';
+import { createPhraseMatcher } from '../analysis/phraseIndex';
 import { isDelimiter, type Token } from '../analysis/token';
 import { getFiniteReading, isFormOf, isUnambiguousSer, reconjugateVerb } from '../analysis/verbs';
 import type { Finding, Rule } from './rule';
 
-const matchHourSuffix = createPhraseList(
+const matchHourSuffix = createPhraseMatcher(
   'y media, y cuarto, menos cuarto, en punto, de la mañana, de la tarde, de la noche',
 );
 

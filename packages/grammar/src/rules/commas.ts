@@ -1,4 +1,4 @@
-import { createPhraseList } from '../analysis/phraseIndex';
+import { createPhraseMatcher } from '../analysis/phraseIndex';
 import {
   existsAfter,
   existsBefore,
@@ -14,13 +14,13 @@ import { createWordSet } from '../text/wordLists';
 import { deleteToken, getInlineText, type Finding, type Rule } from './rule';
 
 /** Connectors that the standard orthography always sets off with a comma at the start of a sentence. */
-const matchOpeningConnector = createPhraseList(`
+const matchOpeningConnector = createPhraseMatcher(`
   sin embargo, no obstante, por ejemplo, además, por lo tanto, en conclusión, en resumen, por otro lado,
   por otra parte, en primer lugar, en segundo lugar, por último, es decir, en cambio, de hecho, en mi opinión,
   afortunadamente, desafortunadamente`);
 
 /** Without a comma before these, two clauses run together. */
-const matchClauseConnector = createPhraseList(
+const matchClauseConnector = createPhraseMatcher(
   'por eso, por lo tanto, sin embargo, lo cual, por lo cual, así que, ya que, sino que',
 );
 

@@ -286,12 +286,15 @@ describe('negation', () => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['negation'] });
   });
 
-  it.each(['Salió sin decir nada.', 'Mi hija nada muy bien.', 'Es no fumador.', 'Están no muy lejos de aquí.'])(
-    'accepts %s',
-    async (text) => {
-      expect(await findMatches(text)).toEqual([]);
-    },
-  );
+  it.each([
+    'Salió sin decir nada.',
+    'Mi hija nada muy bien.',
+    'Es no fumador.',
+    'Están no muy lejos de aquí.',
+    'Me enseñó a nunca rendirme.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
 });
 
 describe('word order', () => {

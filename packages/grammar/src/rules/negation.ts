@@ -1,5 +1,12 @@
 import { existsAfter, existsBefore, findBefore, getLemma, isDelimiter, type Token } from '../analysis/token';
-import { getFiniteReading, hasTense, isFiniteVerb, isFormOf, isPerfectParticiple } from '../analysis/verbs';
+import {
+  getFiniteReading,
+  hasTense,
+  isFiniteVerb,
+  isFormOf,
+  isInfinitive,
+  isPerfectParticiple,
+} from '../analysis/verbs';
 import { createWordSet } from '../text/wordLists';
 import { deleteToken, type Finding, type Rule } from './rule';
 
@@ -16,6 +23,8 @@ function checkMissingNo(token: Token): Finding | undefined {
   if (!NEGATIVE_WORDS.has(token.word) || token.tag === 'verb' || /^(más|menos)$/.test(token.next.word)) {
     return undefined;
   }
+  // It negates the infinitive after it: decidí nunca volver.
+  if (/^(nunca|jamás)$/.test(token.word) && isInfinitive(token.next)) return undefined;
   const mainVerb = token.previous.word === 'a' ? token.previous.previous : token.previous;
   const verb = isPerfectParticiple(mainVerb) ? mainVerb.previous : mainVerb;
   if (!getFiniteReading(verb) || isFormOf(verb, 'ser') || isFiniteVerb(token.next) || token.next.tag === 'clitic') {

@@ -1,10 +1,10 @@
-import { createPhraseList } from '../analysis/phraseIndex';
+import { createPhraseMatcher } from '../analysis/phraseIndex';
 import { existsBefore, findAfter, findBefore, getLemma, isDelimiter, type Token } from '../analysis/token';
 import { isFiniteVerb, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
 import { createWordSet } from '../text/wordLists';
 import type { Finding, Reason, Rule } from './rule';
 
-const matchFixedPhrase = createPhraseList(
+const matchFixedPhrase = createPhraseMatcher(
   'ejemplo, favor, supuesto, lo tanto, lo menos, primera vez, casualidad, desgracia',
 );
 const DURATION_UNITS = createWordSet('minuto hora día semana mes año tiempo');

@@ -1,5 +1,12 @@
-import { findHeadNoun, findPreposition, getPhraseFeatures, isCentralDeterminer } from '../analysis/nounPhrases';
+import {
+  findHeadNoun,
+  findPhraseEndingAt,
+  findPreposition,
+  getPhraseFeatures,
+  isCentralDeterminer,
+} from '../analysis/nounPhrases';
 import { findController, findCopula, isInsidePredicate, type Controller } from '../analysis/predicates';
+import { describePhrase } from '../analysis/subjects';
 import {
   findAfter,
   findBefore,
@@ -20,7 +27,7 @@ import {
   isInfinitive,
   isUnambiguousSer,
 } from '../analysis/verbs';
-import { COLORS, LANGUAGES, LIKING_VERBS, TIME_NOUNS } from '../lexicon/wordClasses';
+import { COLORS, EPICENE_NOUNS, LANGUAGES, LIKING_VERBS, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { inflectToAgree } from './agreement';
 import type { Finding, Rule } from './rule';
@@ -30,6 +37,7 @@ const ADVERBIAL_PREDICATES = createWordSet('mejor peor igual junto debido medio 
 const LANGUAGE_CATEGORIES = createWordSet('asignatura materia clase lengua carrera especialidad optativa');
 // Nouns that are spelled like an adjective.
 const DISHES = createWordSet('helado cocido asado tinto');
+const COSMETICS = createWordSet('protector bronceador repelente hidratante');
 const ABSTRACT_NOUNS = createWordSet('derecho objetivo secreto blanco');
 const SOLITARY_VERBS = createWordSet('vivir viajar ir venir salir caminar dormir trabajar estudiar jugar cenar');
 
@@ -43,7 +51,8 @@ function findFeminineSibling(copula: Token): Token | undefined {
 /** Whether token may name what the subject is, and not a quality of it: mi clase es inglés, es secreto de Estado. */
 function mayBeNoun(token: Token, copula: Token, subject: Controller): boolean {
   const { word, entry, previous, next } = token;
-  if (previous !== copula || !isFormOf(copula, 'ser')) return false;
+  if (previous !== copula) return false;
+  if (!isFormOf(copula, 'ser')) return isFormOf(copula, 'poner') && COSMETICS.has(word);
   if (LANGUAGES.has(word)) return LANGUAGE_CATEGORIES.has(getLemma(subject.head));
   if (DISHES.has(word)) return true;
   if (ABSTRACT_NOUNS.has(word)) return /^del?$/.test(next.word) || next.entry.adjective !== undefined;
@@ -151,18 +160,23 @@ function findDescribedClitic(adjective: Token): Token | undefined {
   return isCaused || isLiked ? previous.previous : undefined;
 }
 
+/** Le takes its gender from the person that it repeats: a mi hermana le gusta estar sola. */
+function describeClitic(clitic: Token): Controller {
+  const number = clitic.word.endsWith('s') ? 'plural' : 'singular';
+  const phrase = /^les?$/.test(clitic.word) ? findPhraseEndingAt(skipAdverbsBefore(clitic)) : undefined;
+  const opensSentence = phrase?.first.previous.word === 'a' && phrase.first.previous.previous.tag === 'boundary';
+  const person = opensSentence ? describePhrase(phrase) : undefined;
+  if (person?.isHuman && person.number === number && !EPICENE_NOUNS.has(getLemma(person.head))) return person;
+  return { head: clitic, gender: /^las?$/.test(clitic.word) ? 'feminine' : undefined, number };
+}
+
 function checkAdjectiveOfClitic(token: Token): Finding | undefined {
   const { word, entry, previous, next } = token;
   const mayModifyOtherWord =
     next.tag === 'determiner' || next.tag === 'noun' || next.tag === 'verb' || previous.word === ',';
   const clitic = mayModifyOtherWord || ADVERBIAL_PREDICATES.has(word) ? undefined : findDescribedClitic(token);
   if (!entry.adjective || clitic?.tag !== 'clitic' || clitic.word === 'se') return undefined;
-  const gender = /^las?$/.test(clitic.word) ? 'feminine' : undefined;
-  return inflectToAgree(token, entry.adjective, {
-    head: clitic,
-    gender,
-    number: clitic.word.endsWith('s') ? 'plural' : 'singular',
-  });
+  return inflectToAgree(token, entry.adjective, describeClitic(clitic));
 }
 
 /** es divertida nadar */

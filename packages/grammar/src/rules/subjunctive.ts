@@ -1,6 +1,6 @@
 import type { Tense } from '@coach/spanish';
 import { findMainVerb, mayOpenQuestion } from '../analysis/clauses';
-import { createPhraseList } from '../analysis/phraseIndex';
+import { createPhraseMatcher } from '../analysis/phraseIndex';
 import { findSubject } from '../analysis/subjects';
 import { existsBefore, findBefore, isDelimiter, listTokens, skipAdverbsBefore, type Token } from '../analysis/token';
 import {
@@ -21,7 +21,7 @@ const TRIGGER_VERBS = createWordSet(`
   querer esperar desear preferir necesitar recomendar pedir aconsejar exigir permitir prohibir dudar gustar encantar alegrar`);
 const BELIEF_VERBS = createWordSet('creo pienso creemos pensamos');
 const TRIGGER_ADJECTIVES = createWordSet('importante necesario posible imposible probable mejor esencial raro urgente');
-const matchTriggerConjunction = createPhraseList(
+const matchTriggerConjunction = createPhraseMatcher(
   'para que, antes de que, sin que, a menos que, con tal de que, en caso de que, a fin de que, ojalá, ojalá que',
 );
 

@@ -1,4 +1,4 @@
-import { createPhraseList } from '../analysis/phraseIndex';
+import { createPhraseMatcher } from '../analysis/phraseIndex';
 import { existsAfter, findAfter, findBefore, getLemma, isDelimiter, type Token } from '../analysis/token';
 import {
   findClauseVerb,
@@ -14,11 +14,11 @@ import {
 import { createWordSet } from '../text/wordLists';
 import type { Finding, Reason, Rule } from './rule';
 
-const matchPastPhrase = createPhraseList(`
+const matchPastPhrase = createPhraseMatcher(`
   ayer, anoche, anteayer, la semana pasada, el año pasado, el mes pasado, el verano pasado, el invierno pasado,
   el fin de semana pasado, el semestre pasado, el trimestre pasado, el lunes pasado, el martes pasado,
   el miércoles pasado, el jueves pasado, el viernes pasado, el sábado pasado, el domingo pasado`);
-const matchFuturePhrase = createPhraseList(`
+const matchFuturePhrase = createPhraseMatcher(`
   mañana, pasado mañana, la próxima semana, el próximo año, el próximo mes, la semana que viene, el año que viene,
   el mes que viene`);
 

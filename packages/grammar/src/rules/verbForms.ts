@@ -35,7 +35,9 @@ function checkRegularizedForm(token: Token, { lexicon, speller, mode }: RuleCont
   const { word, entry, previous } = token;
   const isNounAfterYo =
     previous.word === 'yo' && isSentenceInitial(previous) && entry.verbs.length === 0 && entry.noun !== undefined;
-  if (token.tag === 'name' || !(isMisspelled(token) || isNounAfterYo)) return undefined;
+  // With no participle, habemos is a regional "there are … of us", which hemos cannot replace.
+  const isAuxiliary = word === 'habemos' && hasTense(token.next, 'pastParticiple');
+  if (token.tag === 'name' || !(isMisspelled(token) || isNounAfterYo || isAuxiliary)) return undefined;
 
   const fitsContext = (candidate: string): boolean => getContextPenalty(token, lexicon.getEntry(candidate)) === 0;
   const isCore = (candidate: string): boolean => lexicon.getEntry(candidate).frequency === 'core';

@@ -93,11 +93,12 @@ describe('irregular forms', () => {
     ['Anoche tení fiebre.', 'Anoche tuve fiebre.'],
     ['Ayer andé mucho.', 'Ayer anduve mucho.'],
     ['He escribido un poema.', 'He escrito un poema.'],
+    ['Habemos comido ya.', 'Hemos comido ya.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['verb.irregular'] });
   });
 
-  it.each(['Ayer teñí la camisa.'])('accepts %s', async (text) => {
+  it.each(['Ayer teñí la camisa.', 'Habemos muchos aquí.'])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
 });

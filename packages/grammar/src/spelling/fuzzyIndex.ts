@@ -6,7 +6,7 @@ export interface FuzzyMatch {
   cost: number;
 }
 
-export interface FuzzyIndex {
+interface FuzzyIndex {
   findMatches(word: string, maxCost: number): FuzzyMatch[];
 }
 
