@@ -88,3 +88,15 @@ export function createTestDevice(overrides = {}) {
     ...overrides,
   };
 }
+
+/** A phone whose POST requests to path are recorded, and stay unanswered until failRequests is called. */
+export function createStallingDevice(path: string) {
+  const device = createTestDevice();
+  const stalledRequests = [];
+  const fetch = (url, options) =>
+    url.endsWith(path) && options.method === 'POST'
+      ? new Promise((_, reject) => stalledRequests.push({ reject }))
+      : device.fetch(url, options);
+  const failRequests = () => stalledRequests.forEach(({ reject }) => reject(new TypeError('Network request failed')));
+  return { ...device, fetch, stalledRequests, failRequests };
+}

@@ -1,4 +1,5 @@
-import { act, screen, waitFor } from 'expo-router/testing-library';
+import { endpoints } from '@coach/contract';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { randomUUID } from 'node:crypto';
 import {
   createAccount,
@@ -12,7 +13,7 @@ import {
   restartApp,
   typeText,
 } from '../app';
-import { createTestDevice } from '../createTestDevice';
+import { createStallingDevice, createTestDevice } from '../createTestDevice';
 import { answerProfileSteps, signInWithCode } from '../flows';
 import { server, setUpServer } from '../server';
 
@@ -66,6 +67,17 @@ it('acceptance check 7: joining a class', async () => {
     plan: 'class',
     schoolMode: true,
   });
+});
+
+it('sends the join form once when Enter is pressed while it waits', async () => {
+  const device = await renderSignedInApp(await createAccount(), createStallingDevice(endpoints.joinClass.path));
+  await joinWithCode('ZZZZZZ');
+  await screen.findByRole('button', { name: 'Join class', busy: true });
+
+  await act(async () => fireEvent(screen.getByLabelText('Your name in class'), 'submitEditing'));
+  device.failRequests();
+
+  expect(device.stalledRequests).toHaveLength(1);
 });
 
 describe('a join link that arrives before sign-in', () => {

@@ -1,8 +1,11 @@
-import { act, screen } from 'expo-router/testing-library';
+import { createApiClient, endpoints } from '@coach/contract';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 import { createAccount, pressControl, renderSignedInApp, restartApp, typeText } from '../../../test/app';
 import { createTestDevice } from '../../../test/createTestDevice';
 import { ONE_PIXEL_PNG } from '../../../test/images';
 import { server, setUpServer } from '../../../test/server';
+import { readDocument, writeDocument } from '../../store/documents';
+import { openLearnerStore } from '../../store/openStores';
 
 setUpServer();
 afterEach(() => server.runCommand('setModelFailing', false));
@@ -89,4 +92,22 @@ it('keeps text that was typed while a photo was uploading', async () => {
   await screen.findByText('Photo added. Remove it');
 
   expect(screen.getByLabelText('Your message')).toHaveDisplayValue('¿Qué es esto?');
+});
+
+it('removes from the outbox a message that was answered while the app was closed', async () => {
+  const session = await createAccount();
+  const device = createTestDevice();
+  const message = { id: device.createId(), text: 'Hola', photoId: null };
+  const outboxDocument = { key: 'unsentChatMessages', defaultValue: undefined };
+  writeDocument(openLearnerStore(device, session.userId), outboxDocument, [message]);
+  await createApiClient({ ...device, token: session.token }).stream(
+    endpoints.sendChatMessage,
+    { ...message, uiLang: 'en', localDate: '2027-03-01' },
+    jest.fn(),
+  );
+  await renderSignedInApp(session, device);
+
+  await pressControl('Coach');
+
+  await waitFor(() => expect(readDocument(openLearnerStore(device, session.userId), outboxDocument)).toEqual([]));
 });

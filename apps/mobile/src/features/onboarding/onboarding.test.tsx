@@ -1,4 +1,5 @@
-import { act, screen, waitFor } from 'expo-router/testing-library';
+import { endpoints } from '@coach/contract';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import {
   createAccount,
   createEmail,
@@ -9,7 +10,7 @@ import {
   restartApp,
   typeText,
 } from '../../../test/app';
-import { createTestDevice } from '../../../test/createTestDevice';
+import { createStallingDevice, createTestDevice } from '../../../test/createTestDevice';
 import {
   answerProfileSteps,
   enterCode,
@@ -96,6 +97,19 @@ it('stays on the code step after an incorrect code', async () => {
   await pressControl('Sign in');
 
   expect(await screen.findByText(/That code isn't right/)).toBeOnTheScreen();
+});
+
+it('sends a code once when Enter is pressed during its check', async () => {
+  const device = createStallingDevice(endpoints.verifySignInCode.path);
+  renderApp(device);
+  await pressControl('I already have an account');
+  await signInWithCode(createEmail());
+  await screen.findByRole('button', { name: 'Sign in', busy: true });
+
+  await act(async () => fireEvent(screen.getByLabelText('6-digit code'), 'submitEditing'));
+  device.failRequests();
+
+  expect(device.stalledRequests).toHaveLength(1);
 });
 
 it('offers "Try again" when the server is unreachable', async () => {

@@ -156,6 +156,16 @@ describe('audio from before a pause', () => {
     expect(onTurnRecorded.mock.calls).toEqual([[3, [AUDIO.pcm]]]);
   });
 
+  it('is saved without a resume once it has words', async () => {
+    const { actor, onTurnRecorded } = await startLearnerTurn();
+    actor.send(AUDIO);
+    actor.send({ type: 'interim', text: 'me llamo' });
+
+    actor.send({ type: 'pause' });
+
+    expect(onTurnRecorded.mock.calls).toEqual([[1, [AUDIO.pcm]]]);
+  });
+
   it('does not replace the recording of the previous answer', async () => {
     const { actor, onTurnRecorded } = await resumeAtSecondQuestion();
 

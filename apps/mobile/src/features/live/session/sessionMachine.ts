@@ -52,6 +52,10 @@ export const sessionMachine = setup({
   actions: {
     forwardToSocket: sendTo('socket', ({ event }) => event),
     setTimeoutError: assign({ error: () => new NetworkError(`The server sent no reply in ${REPLY_TIMEOUT_MS} ms`) }),
+    // The server saves an answer that a pause cuts short, and the session may never be resumed to confirm it.
+    reportPartialRecording: ({ context: { input, turns, partialTurn, pcmChunks } }) => {
+      if (partialTurn?.speaker === 'learner' && pcmChunks.length > 0) input.onTurnRecorded?.(turns.length, pcmChunks);
+    },
     reportRecording: ({ context: { input, turns, pcmChunks }, event }) => {
       // After a resume the transcript can end with an earlier answer, to which pcmChunks do not belong.
       if (event.type !== 'turns' || event.turns.length <= turns.length) return;
@@ -235,7 +239,10 @@ export const sessionMachine = setup({
       },
     },
     /** By the learner, by an interruption, or by context.error. */
-    paused: { on: { resume: [{ guard: 'hasServerEnded', target: 'ended' }, { target: 'requestingPermission' }] } },
+    paused: {
+      entry: 'reportPartialRecording',
+      on: { resume: [{ guard: 'hasServerEnded', target: 'ended' }, { target: 'requestingPermission' }] },
+    },
     microphoneDenied: { on: { resume: 'requestingPermission' } },
     microphoneBusy: { on: { resume: 'requestingPermission' } },
     ended: { type: 'final' },
