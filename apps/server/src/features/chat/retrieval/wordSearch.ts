@@ -36,8 +36,10 @@ export function findMentionedItems(normalizedText: string): Item[] {
   return phrases.flatMap((phrase) => {
     const items =
       itemsByTerm.get(phrase) ?? findLemmaCandidates(phrase).flatMap((lemma) => itemsByTerm.get(lemma) ?? []);
-    // A false friend such as "cachorro" is one item's Spanish and another's meaning, and the question can be about either.
-    return items.toSorted((a, b) => Number(b.es === phrase) - Number(a.es === phrase));
+    const spanishMatches = items.filter(({ es }) => es === phrase);
+    if (spanishMatches.length === 0) return items;
+    // A false friend such as "cachorro" is also another word's meaning. Another verb would add a whole table.
+    return [...spanishMatches, ...items.filter(({ kind }) => kind === 'word')];
   });
 }
 
