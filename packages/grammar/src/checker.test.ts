@@ -103,6 +103,7 @@ describe('speech mode', () => {
   it.each([
     ['me gusta los perros', 'me gustan los perros'],
     ['yo no sabo', 'yo no sé'],
+    ['ya lo sé las clases son aburrido', 'ya lo sé las clases son aburridas'],
     ['tengo quince años mi casa es muy bonito', 'tengo quince años mi casa es muy bonita'],
     ['escucho un cancion', 'escucho una cancion'],
   ])('corrects the grammar of %s', async (text, expected) => {

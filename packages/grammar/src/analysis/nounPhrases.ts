@@ -10,7 +10,7 @@ import { type Features, type Gender } from '../lexicon/inflection';
 import { isPluralPerson } from '../lexicon/pronouns';
 import { COLORS, GUSTAR_VERBS, LANGUAGES, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
-import { findAfter, findBefore, getLemma, getNominal, type Token } from './token';
+import { findAfter, findBefore, getLemma, getNominal, isClauseBoundary, type Token } from './token';
 import { findClauseVerb, getFiniteReading, hasTense, isFormOfAny } from './verbs';
 
 export interface NounPhrase {
@@ -112,7 +112,8 @@ function isInsideAdjectivePhrase(token: Token): boolean {
     /^[ye]$/.test(next.next.word) &&
     next.next.next.tag === 'adjective';
   const joinsAdjectives = (isCoordinator(token) || separatesList) && previous.tag === 'adjective';
-  return precedesAdjective && (isDegree || isManner || joinsAdjectives);
+  const isNegation = word === 'no' && previous.tag === 'noun' && isClauseBoundary(next.next);
+  return precedesAdjective && (isDegree || isManner || isNegation || joinsAdjectives);
 }
 
 /** Returns the noun phrase whose last token, adjectives included, is last. */

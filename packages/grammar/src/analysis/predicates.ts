@@ -5,6 +5,7 @@ import {
   EPICENE_NOUNS,
   LIKING_VERBS,
   MODAL_VERBS,
+  NATIONALITIES,
   PARTITIVE_NOUNS,
   PERSONAL_ADJECTIVES,
   TIME_NOUNS,
@@ -56,6 +57,9 @@ const STATE_VERBS = createWordSet(
 );
 const MOOD_ADJECTIVES = createWordSet(
   'feliz triste cansado agotado mareado asustado entusiasmado satisfecho tranquilo borracho herido mojado cómodo',
+);
+const TRAIT_ADJECTIVES = createWordSet(
+  'alto bajo bajito gordo flaco listo estudioso generoso estricto hablador extrovertido introvertido',
 );
 const REFERRING_TAGS = createWordSet('noun name pronoun clitic unknown');
 
@@ -117,11 +121,25 @@ function findLikedTheme(clauseEnd: Token): Controller | undefined {
   return theme && isOnlyCandidate ? describePhrase(theme) : undefined;
 }
 
+/** A name, an age or a feature of the subject is no other referent: se llama Ana, tiene diez años. */
+function isReferent({ word, tag, previous, next }: Token): boolean {
+  const givesName =
+    (word === 'se' && isFormOf(next, 'llamar')) || (previous.previous.word === 'se' && isFormOf(previous, 'llamar'));
+  return REFERRING_TAGS.has(tag) && !givesName && !/^(años|pelo|ojos)$/.test(word);
+}
+
 /** ella trabaja mucho y está contenta: the clause before names no one else. */
 function findOnlyPerson(conjunction: Token): Controller | undefined {
   const subject = findSubject(findBefore(conjunction, isFiniteVerb));
   if (!subject?.isHuman || EPICENE_NOUNS.has(getLemma(subject.head))) return undefined;
-  return listTokens(subject.head.next, conjunction).some(({ tag }) => REFERRING_TAGS.has(tag)) ? undefined : subject;
+  return listTokens(subject.head.next, conjunction).some(isReferent) ? undefined : subject;
+}
+
+/** Whether the predicate of verb can only be said of a person. */
+function hasPersonalPredicate(verb: Token): boolean {
+  const lemma = getLemma(skipAdverbsAfter(verb));
+  const isTrait = TRAIT_ADJECTIVES.has(lemma) || NATIONALITIES.has(lemma);
+  return PERSONAL_ADJECTIVES.has(lemma) || (isTrait && isFormOf(verb, 'ser'));
 }
 
 /** Returns the subject carried over from the clause before: ella es alta y es simpática. */
@@ -130,9 +148,13 @@ function findImpliedSubject(verb: Token): Controller | undefined {
   if (!/^(y|pero|porque)$/.test(conjunction.word)) return undefined;
 
   const clauseEnd = skipCommaBefore(conjunction);
-  const isPersonal = PERSONAL_ADJECTIVES.has(getLemma(skipAdverbsAfter(verb)));
+  const isPersonal = hasPersonalPredicate(verb);
   const mayBeImpersonal = !isPersonal && getFiniteReading(verb)?.person !== '3p';
-  const endsSentence = /^[.!]?$/.test(findAfterPredicate(verb).word);
+  const afterPredicate = findAfterPredicate(verb);
+  // The verb may have its own subject after it: ella llegó y está contento mi padre.
+  if (/^(determiner|name|pronoun)$/.test(afterPredicate.tag) && !/^(al|del)$/.test(afterPredicate.word))
+    return undefined;
+  const endsSentence = /^[.!]?$/.test(afterPredicate.word);
   if (mayBeImpersonal && (!endsSentence || conjunction.word === 'pero')) return undefined;
   // Era and estaba may have the writer as their subject.
   if (isPersonal && verb.entry.verbs.some(({ person }) => person === '1s')) return undefined;

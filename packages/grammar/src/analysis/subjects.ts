@@ -14,6 +14,7 @@ import {
 } from './nounPhrases';
 import {
   existsBefore,
+  findAfter,
   findBefore,
   getLemma,
   getNominal,
@@ -86,9 +87,10 @@ function followsMainClause(conjunction: Token): boolean {
 /** Whether only adverbs or an introductory phrase (en verano, cada día) separate first from the start of a clause. */
 function startsClause(first: Token): boolean {
   const before = skipAdverbsBefore(first);
-  const followsPorEso =
-    before.word === 'eso' && before.previous.word === 'por' && before.previous.previous.word === 'y';
-  if (opensClause(before) || followsPorEso) return true;
+  if (opensClause(before)) return true;
+  // y por eso, y por dentro
+  const por = before.word === 'eso' ? before.previous : before;
+  if (por.word === 'por' && por.next !== first && por.previous.word === 'y') return true;
 
   const nearest = findPhraseEndingAt(before);
   const introduction = nearest && listPhraseChain(nearest).at(-1);
@@ -210,6 +212,13 @@ function startsRunOnClause({ first, head }: Subject, verb: Token): boolean {
   return (person === '1s' || person === '1p') && isObject && followsMainClause(first);
 }
 
+/** Como mi casa es pequeña, … With another verb form, como may compare: como mi padre soy alto. */
+function startsCausalClause({ first, person }: Subject, verb: Token): boolean {
+  const { word, previous } = first.previous;
+  if (word !== 'como' || previous.tag !== 'boundary' || first.tag !== 'determiner') return false;
+  return getFiniteReading(verb)?.person === person && findAfter(verb, isDelimiter).word === ',';
+}
+
 /** Returns the phrase before verb in subject position, even when the grammar gives it another role. */
 export function findPreverbalPhrase(verb: Token): Subject | undefined {
   const last = findBeforeVerbGroup(verb);
@@ -225,7 +234,8 @@ export function findPreverbalPhrase(verb: Token): Subject | undefined {
 
   const { previous } = subject.first;
   if (previous.word === 'y' || previous.word === 'e') return resolveCoordination(subject);
-  if (!startsClause(subject.first) && !startsRunOnClause(subject, verb)) return undefined;
+  if (!startsClause(subject.first) && !startsRunOnClause(subject, verb) && !startsCausalClause(subject, verb))
+    return undefined;
   const mayEndList = previous.word === ',' && findTopPhrase(previous.previous) !== undefined;
   return { ...subject, mayBeCoordinated: mayEndList };
 }
@@ -277,7 +287,8 @@ export function hasHumanSubject(verbForm: Token): boolean {
 export function findAntecedent(verb: Token): Subject | undefined {
   const relative = findBeforeVerbGroup(verb);
   const phrase = relative.word === 'que' ? findPhraseEndingAt(relative.previous) : undefined;
-  if (phrase?.head.tag !== 'noun') return undefined;
+  // The clause may describe either noun of a compound: un coche bomba.
+  if (phrase?.head.tag !== 'noun' || phrase.head.previous.tag === 'noun') return undefined;
   const preposition = findPreposition(phrase);
   // After a definite place, que may give a reason: vamos a la mesa que está listo.
   const takesRelativeClause = preposition?.word === 'con' || INDEFINITE_ARTICLES.has(phrase.first.word);

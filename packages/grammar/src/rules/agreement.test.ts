@@ -102,6 +102,7 @@ describe('number in the noun phrase', () => {
     ['Es una de las playas más famosa.', 'Es una de las playas más famosas.'],
     ['Visitamos lugares diferente.', 'Visitamos lugares diferentes.'],
     ['Quiero pasar tiempo en países tropical.', 'Quiero pasar tiempo en países tropicales.'],
+    ['Son detalles no importante.', 'Son detalles no importantes.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.number'] });
   });
@@ -170,6 +171,10 @@ describe('gender across a copula', () => {
     ['Las dos son alto.', 'Las dos son altas.'],
     ['La de mi hermano es nuevo.', 'La de mi hermano es nueva.'],
     ['A mi hermana le gusta estar solo.', 'A mi hermana le gusta estar sola.'],
+    ['Ella tiene el pelo largo y es alto.', 'Ella tiene el pelo largo y es alta.'],
+    ['Mi amiga se llama Ana y es mexicano.', 'Mi amiga se llama Ana y es mexicana.'],
+    ['Como mi casa es pequeño, cenamos fuera.', 'Como mi casa es pequeña, cenamos fuera.'],
+    ['La novia está vestido de blanco.', 'La novia está vestida de blanco.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.gender'] });
   });
@@ -210,6 +215,9 @@ describe('gender across a copula', () => {
     'Lo que dijo ayer mi madre es cierto.',
     'Es una noticia que es cierto que sorprende.',
     'Ellas se pusieron protector solar.',
+    'Ella tiene un hermano y es alto.',
+    'Como mi madre soy alto, pero no rubio.',
+    'Mi hermana llegó y está contento mi padre.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -327,6 +335,7 @@ describe('gustar', () => {
     ['Mis padres le gusta viajar.', 'A mis padres les gusta viajar.'],
     ['A la gente les gusta el sol.', 'A la gente le gusta el sol.'],
     ['Mi hermano le gusta el rugby.', 'A mi hermano le gusta el rugby.'],
+    ['A todo el mundo les gusta el sol.', 'A todo el mundo le gusta el sol.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['gustar'] });
   });

@@ -24,9 +24,10 @@ import { DATIVE_CLITICS } from '../lexicon/functionWords';
 import type { GrammaticalNumber } from '../lexicon/inflection';
 import { DATIVE_PRONOUNS } from '../lexicon/pronouns';
 import { GUSTAR_VERBS, LIKING_VERBS, SENTIENT_NOUNS, TIME_NOUNS } from '../lexicon/wordClasses';
-import { createWordMap } from '../text/wordLists';
+import { createWordMap, createWordSet } from '../text/wordLists';
 import { getInlineText, prependPreposition, type Finding, type Reason, type Rule } from './rule';
 
+const COLLECTIVE_NOUNS = createWordSet('gente familia mundo');
 const STRESSED_PRONOUNS = createWordMap('yo:mí tú:ti');
 const CLITICS_BY_PRONOUN = createWordMap(
   'mí:me ti:te él:le ella:le usted:le nosotros:nos nosotras:nos ellos:les ellas:les ustedes:les',
@@ -161,7 +162,7 @@ function checkExperiencerPreposition(token: Token): Finding | undefined {
 function findCliticOfBarePhrase(verb: Token): string | undefined {
   const phrase =
     /^les?$/.test(verb.previous.word) && findTheme(skipAdverbsAfter(verb)) ? findPreverbalPhrase(verb) : undefined;
-  const isExperiencer = phrase?.isHuman || phrase?.head.word === 'gente' || phrase?.head.word === 'familia';
+  const isExperiencer = phrase && (phrase.isHuman || COLLECTIVE_NOUNS.has(phrase.head.word));
   return phrase && isExperiencer && !phrase.mayBeCoordinated ? DATIVE_PRONOUNS[phrase.person] : undefined;
 }
 
@@ -172,7 +173,7 @@ function findExpectedClitic(verb: Token): string | undefined {
   if (!preposition) return findCliticOfBarePhrase(verb);
   if (!/^al?$/.test(preposition.word) || !/^([^\p{L}]?|que|porque|pero)$/u.test(skipAdverbsBefore(preposition).word))
     return undefined;
-  if (phrase.head.word === 'gente' || phrase.head.word === 'familia') {
+  if (COLLECTIVE_NOUNS.has(phrase.head.word)) {
     const endsList = existsBefore(preposition, ({ word }) => word === 'a', 5);
     return endsList ? undefined : 'le';
   }

@@ -4,6 +4,7 @@ import {
   findPreposition,
   getPhraseFeatures,
   isCentralDeterminer,
+  isCoordinator,
 } from '../analysis/nounPhrases';
 import { findController, findCopula, isInsidePredicate, type Controller } from '../analysis/predicates';
 import { describePhrase } from '../analysis/subjects';
@@ -22,11 +23,13 @@ import {
   findBeforeVerbGroup,
   followsThirdPersonClitic,
   getFiniteReading,
+  hasTense,
   isFormOf,
   isFormOfAny,
   isInfinitive,
   isUnambiguousSer,
 } from '../analysis/verbs';
+import { createNominal, createParadigm, differsInNumber } from '../lexicon/inflection';
 import { COLORS, EPICENE_NOUNS, LANGUAGES, LIKING_VERBS, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { inflectToAgree } from './agreement';
@@ -46,6 +49,13 @@ function findFeminineSibling(copula: Token): Token | undefined {
   const isFeminine = (token: Token): boolean => token.tag === 'adjective' && getNominal(token)?.gender === 'feminine';
   const sibling = findAfter(copula, (token) => isFeminine(token) || !isInsidePredicate(token));
   return isFeminine(sibling) && !findHeadNoun(sibling) && sibling.next.tag !== 'determiner' ? sibling : undefined;
+}
+
+function findLikelySubject(copula: Token, { number }: Controller): Controller | undefined {
+  const phrase = findPhraseEndingAt(findBeforeVerbGroup(copula));
+  if (!phrase || findPreposition(phrase) || isCoordinator(phrase.first.previous)) return undefined;
+  const subject = describePhrase(phrase);
+  return subject?.number === number ? subject : undefined;
 }
 
 /** Whether token may name what the subject is, and not a quality of it: mi clase es inglés, es secreto de Estado. */
@@ -97,12 +107,22 @@ function checkPredicateAdjective(token: Token): Finding | undefined {
     return undefined;
   }
 
-  const sibling = controller.gender ? undefined : findFeminineSibling(copula);
-  return inflectToAgree(
-    token,
-    adjective,
-    sibling && sibling !== token ? { ...controller, head: sibling, gender: 'feminine' } : controller,
-  );
+  if (controller.gender) return inflectToAgree(token, adjective, controller);
+
+  const sibling = findFeminineSibling(copula);
+  if (sibling && sibling !== token)
+    return inflectToAgree(token, adjective, { number: controller.number, head: sibling, gender: 'feminine' });
+  // A likely subject cannot prove an error, but it gives the gender of a word that must change anyway.
+  const likelySubject = differsInNumber(adjective, controller) ? findLikelySubject(copula, controller) : undefined;
+  return inflectToAgree(token, adjective, likelySubject ?? controller);
+}
+
+/** ellas están vestido. The lexicon has this participle only as a noun, which cannot follow estar. */
+function checkParticipleHomograph(token: Token): Finding | undefined {
+  const copula = skipAdverbsBefore(token);
+  if (!isFormOf(copula, 'estar') || !token.word.endsWith('o') || !hasTense(token, 'pastParticiple')) return undefined;
+  const controller = findController(copula);
+  return controller && inflectToAgree(token, createNominal(token.word, createParadigm(token.word)), controller);
 }
 
 /** ellas viven juntos, queremos viajar junto */
@@ -204,6 +224,7 @@ function checkExclamation(token: Token): Finding | undefined {
 
 export const predicateAdjectiveRules: Rule[] = [
   { check: checkPredicateAdjective, tags: ['adjective'] },
+  { check: checkParticipleHomograph, tags: ['noun'] },
   { check: checkJuntos, tags: ['adjective'] },
   { check: checkSolo, tags: ['adverb'] },
   { check: checkSiMismo, tags: ['adjective', 'noun'] },
