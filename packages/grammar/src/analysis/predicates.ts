@@ -1,4 +1,3 @@
-import { REFLEXIVE_PRONOUNS } from '@coach/spanish';
 import type { Features } from '../lexicon/inflection';
 import { isPluralPerson } from '../lexicon/pronouns';
 import {
@@ -11,10 +10,10 @@ import {
   TIME_NOUNS,
 } from '../lexicon/wordClasses';
 import { createWordMap, createWordSet } from '../text/wordLists';
+import { findAfterPredicate, findCopula } from './copulas';
 import { findHeadNoun, findPhraseEndingAt, isCoordinator } from './nounPhrases';
 import { describePhrase, findAntecedent, findPreverbalPhrase, findSubject } from './subjects';
 import {
-  findAfter,
   findBefore,
   getLemma,
   getNominal,
@@ -31,7 +30,6 @@ import {
   findClauseVerb,
   findConjugatedVerb,
   getFiniteReading,
-  hasAttachedPronoun,
   isFiniteVerb,
   isFormOf,
   isFormOfAny,
@@ -46,62 +44,12 @@ export interface Controller extends Features {
   coordinationStart?: Token;
 }
 
-const COPULAS = createWordSet('ser estar parecer quedar resultar permanecer');
-const CONTINUATION_VERBS = createWordSet('seguir continuar');
-const REFLEXIVE_COPULAS = createWordSet('sentir poner volver ver hacer encontrar mantener');
 /** Verbs that share their subject with an infinitive after this preposition. */
 const INFINITIVE_LINKS = createWordMap('empezar:a comenzar:a llegar:a volver:a aprender:a tratar:de dejar:de');
-/** Verbs that are often followed by the state of their subject. */
-const STATE_VERBS = createWordSet(
-  'vivir llegar regresar volver salir venir entrar terminar acabar seguir andar nacer sentir',
-);
-const MOOD_ADJECTIVES = createWordSet(
-  'feliz triste cansado agotado mareado asustado entusiasmado satisfecho tranquilo borracho herido mojado cómodo',
-);
 const TRAIT_ADJECTIVES = createWordSet(
   'alto bajo bajito gordo flaco listo estudioso generoso estricto hablador extrovertido introvertido',
 );
 const REFERRING_TAGS = createWordSet('noun name pronoun clitic unknown');
-
-function isCopula(verb: Token): boolean {
-  // With an object, seguir means "to follow".
-  if (isFormOfAny(verb, CONTINUATION_VERBS)) return isFiniteVerb(verb) && verb.previous.tag !== 'clitic';
-  if (isFormOfAny(verb, COPULAS) || /^sentir(me|te|se|nos)$/.test(verb.word)) return true;
-  const conjugatedVerb = isFormOfAny(verb, REFLEXIVE_COPULAS) ? findConjugatedVerb(verb) : undefined;
-  const person = conjugatedVerb && getFiniteReading(conjugatedVerb)?.person;
-  return person !== undefined && conjugatedVerb?.previous.word === REFLEXIVE_PRONOUNS[person];
-}
-
-export function isInsidePredicate(token: Token): boolean {
-  const isSeparator = token.word === ',' || isCoordinator(token);
-  const followsAdjective = token.previous.tag === 'adjective' || (token.previous.word === ',' && token.word !== ',');
-  return (
-    token.tag === 'adverb' || token.tag === 'adjective' || token.word === 'ni' || (isSeparator && followsAdjective)
-  );
-}
-
-/** llegó cansada, viven felices. With an object, the adjective may describe that instead: la sentí triste. */
-function isStateOfSubject(adjective: Token, verb: Token): boolean {
-  const lemma = getLemma(adjective);
-  if (!(PERSONAL_ADJECTIVES.has(lemma) || MOOD_ADJECTIVES.has(lemma)) || !isFormOfAny(verb, STATE_VERBS)) return false;
-  const hasPronoun = (findConjugatedVerb(verb) ?? verb).previous.tag === 'clitic' || hasAttachedPronoun(verb);
-  return (
-    !hasPronoun &&
-    !adjective.next.entry.determiner &&
-    adjective.next.word !== 'o' &&
-    !(isFormOf(verb, 'sentir') && adjective.next.word === 'a')
-  );
-}
-
-/** Returns the verb that links adjective to a subject. */
-export function findCopula(adjective: Token): Token | undefined {
-  const verb = findBefore(adjective, (token) => !isInsidePredicate(token));
-  return isCopula(verb) || isStateOfSubject(adjective, verb) ? verb : undefined;
-}
-
-function findAfterPredicate(copula: Token): Token {
-  return findAfter(copula, (token) => !isInsidePredicate(token));
-}
 
 /** Returns the conjugated verb that has the same subject as copula: tratan de ser, sigue siendo. */
 function findGoverningVerb(copula: Token): Token | undefined {
@@ -152,8 +100,8 @@ function findImpliedSubject(verb: Token): Controller | undefined {
   const mayBeImpersonal = !isPersonal && getFiniteReading(verb)?.person !== '3p';
   const afterPredicate = findAfterPredicate(verb);
   // The verb may have its own subject after it: ella llegó y está contento mi padre.
-  if (/^(determiner|name|pronoun)$/.test(afterPredicate.tag) && !/^(al|del)$/.test(afterPredicate.word))
-    return undefined;
+  const opensPhrase = /^(determiner|name|pronoun)$/.test(afterPredicate.tag) && !/^(al|del)$/.test(afterPredicate.word);
+  if (opensPhrase && afterPredicate.previous.tag === 'adjective') return undefined;
   const endsSentence = /^[.!]?$/.test(afterPredicate.word);
   if (mayBeImpersonal && (!endsSentence || conjunction.word === 'pero')) return undefined;
   // Era and estaba may have the writer as their subject.

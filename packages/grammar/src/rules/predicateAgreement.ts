@@ -1,3 +1,4 @@
+import { findCopula, isInsidePredicate } from '../analysis/copulas';
 import {
   findHeadNoun,
   findPhraseEndingAt,
@@ -6,7 +7,7 @@ import {
   isCentralDeterminer,
   isCoordinator,
 } from '../analysis/nounPhrases';
-import { findController, findCopula, isInsidePredicate, type Controller } from '../analysis/predicates';
+import { findController, type Controller } from '../analysis/predicates';
 import { describePhrase } from '../analysis/subjects';
 import {
   findAfter,

@@ -1,5 +1,6 @@
+import { findCopula } from '../analysis/copulas';
 import { findHeadNoun, findPhraseStart } from '../analysis/nounPhrases';
-import { findController, findCopula } from '../analysis/predicates';
+import { findController } from '../analysis/predicates';
 import type { Passage } from '../analysis/sentences';
 import { BOUNDARY, existsBefore, getNominal, isPersonNoun, type Token } from '../analysis/token';
 import { isFormOf, isFormOfAny } from '../analysis/verbs';
