@@ -75,7 +75,7 @@ describe('a mistake made in chat, in writing and in a drill', () => {
     const [firstStep] = buildLessonSteps(
       listLessons('A1')[0],
       { goal: 'general', mistakes },
-      { lang: 'en', random: Math.random },
+      { lang: 'en', random: () => 0.5 },
     );
 
     expect(firstStep.pattern).toBe('muy_mucho');
