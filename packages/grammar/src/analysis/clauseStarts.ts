@@ -2,16 +2,8 @@ import { POSSESSIVES } from '../lexicon/functionWords';
 import { TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { findPhraseEndingAt, findPreposition, listPhraseChain, type NounPhrase } from './nounPhrases';
-import {
-  existsBefore,
-  findBefore,
-  getLemma,
-  isClauseBoundary,
-  isDelimiter,
-  skipAdverbsBefore,
-  type Token,
-} from './token';
-import { getFiniteReading, isFiniteVerb, isFormOf, isFormOfAny } from './verbs';
+import { existsBefore, findBefore, getLemma, isDelimiter, skipAdverbsBefore, type Token } from './token';
+import { findClauseVerbBefore, getFiniteReading, isFiniteVerb, isFormOf, isFormOfAny } from './verbs';
 
 const SUBORDINATORS = createWordSet('que porque cuando si aunque mientras donde pero pues');
 const COMPARATIVES = createWordSet('más menos mejor peor mayor menor igual mismo misma mayores menores antes después');
@@ -33,8 +25,7 @@ function opensClause(token: Token): boolean {
 
 /** Whether the words before conjunction all belong to a main verb, so that a verb after it opens another clause. */
 export function followsMainClause(conjunction: Token): boolean {
-  const endsScan = (token: Token): boolean => isFiniteVerb(token) || isClauseBoundary(token);
-  const verb = findBefore(conjunction.previous.word === ',' ? conjunction.previous : conjunction, endsScan);
+  const verb = findClauseVerbBefore(conjunction.previous.word === ',' ? conjunction.previous : conjunction);
   return (
     isFiniteVerb(verb) &&
     !isFormOfAny(verb, CLAUSE_OPENING_VERBS) &&

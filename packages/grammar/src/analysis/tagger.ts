@@ -15,24 +15,15 @@ import {
   precedesClauseVerb,
   PREVERBAL_ADVERBS,
 } from './taggingCues';
-import {
-  existsBefore,
-  findBefore,
-  getLemma,
-  getNominal,
-  isClauseBoundary,
-  isDelimiter,
-  type Tag,
-  type Token,
-} from './token';
-import { canBeFinite, hasTense, isFiniteVerb, isOnlyFinite, isPerfectParticiple } from './verbs';
+import { existsBefore, findBefore, getLemma, getNominal, isDelimiter, type Tag, type Token } from './token';
+import { canBeFinite, findClauseVerbBefore, hasTense, isFiniteVerb, isOnlyFinite, isPerfectParticiple } from './verbs';
 
 /** Nouns that modify another noun and look like a verb: los puntos clave. */
 const APPOSITIVE_NOUNS = createWordSet('clave estrella modelo piloto base sorpresa');
 
 /** Whether the clause of token already has a conjugated verb. */
 function followsClauseVerb(token: Token): boolean {
-  return isFiniteVerb(findBefore(token, (other) => isFiniteVerb(other) || isClauseBoundary(other)));
+  return isFiniteVerb(findClauseVerbBefore(token));
 }
 
 function tagFunctionWord(token: Token, wordClass: Tag): Tag {

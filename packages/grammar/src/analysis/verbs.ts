@@ -1,6 +1,6 @@
 import { attachPronouns, getVerbForms, type PersonOrVos, type Tense, type VerbReading } from '@coach/spanish';
 import { MODAL_VERBS } from '../lexicon/wordClasses';
-import { existsBefore, findAfter, findBefore, type Token } from './token';
+import { existsBefore, findAfter, findBefore, isClauseBoundary, type Token } from './token';
 
 export interface FiniteReading extends VerbReading {
   tense: Tense;
@@ -103,6 +103,11 @@ export function substituteVerb(token: Token, infinitive: string): string | undef
 export function getInfinitiveForm(verb: Token): string | undefined {
   const [reading] = verb.entry.verbs;
   return reading && attachPronouns(reading.infinitive, reading.pronouns);
+}
+
+/** Returns the conjugated verb before origin in its clause, or else the boundary of that clause. */
+export function findClauseVerbBefore(origin: Token): Token {
+  return findBefore(origin, (token) => isFiniteVerb(token) || isClauseBoundary(token));
 }
 
 /** Returns the token before verb and the pronouns and adverbs that lead it. */

@@ -1,5 +1,5 @@
 import { findBefore, getLemma, isClauseBoundary, isDelimiter, listTokens, type Token } from '../analysis/token';
-import { findClauseVerb, isFiniteVerb, isPastTense } from '../analysis/verbs';
+import { findClauseVerb, findClauseVerbBefore, isFiniteVerb, isPastTense } from '../analysis/verbs';
 import { createWordSet } from '../text/wordLists';
 import type { Finding, Reason, Rule } from './rule';
 
@@ -23,7 +23,7 @@ function checkVerbOfElapsedTime(token: Token): Finding | undefined {
   const unit = word === 'hay' || word === 'hacen' ? findTimeUnit(next) : undefined;
   if (!unit) return undefined;
 
-  const clauseVerb = findBefore(token, (other) => isFiniteVerb(other) || isClauseBoundary(other));
+  const clauseVerb = findClauseVerbBefore(token);
   const isSubordinate = findBefore(clauseVerb, isClauseBoundary).tag === 'conjunction';
   const endsClause = isFiniteVerb(clauseVerb) && !isSubordinate && isDelimiter(unit.next);
   const opensSentence = word === 'hacen' && previous.tag === 'boundary' && unit.next.word === 'que';

@@ -1,14 +1,14 @@
 import { findHeadNoun, getPhraseFeatures, mayQuantifySubject } from '../analysis/nounPhrases';
+import { existsAfter, getLemma, getNominal, listTokens, type Token } from '../analysis/token';
 import {
-  existsAfter,
-  findBefore,
-  getLemma,
-  getNominal,
-  isClauseBoundary,
-  listTokens,
-  type Token,
-} from '../analysis/token';
-import { findClauseVerb, getFiniteReading, hasTense, isFiniteVerb, isFormOf, isFormOfAny } from '../analysis/verbs';
+  findClauseVerb,
+  findClauseVerbBefore,
+  getFiniteReading,
+  hasTense,
+  isFiniteVerb,
+  isFormOf,
+  isFormOfAny,
+} from '../analysis/verbs';
 import { SHORT_FORMS, STRESSED_A_NOUNS } from '../lexicon/functionWords';
 import { agreesWith, differsInGender, inflectNominal, type Features, type Nominal } from '../lexicon/inflection';
 import { isPluralPerson } from '../lexicon/pronouns';
@@ -69,7 +69,7 @@ function isIndependentQuantifier(token: Token, head: Token): boolean {
 
 /** In a transcript, todo may end one sentence and head be the subject of the next: lo entendí todo la clase fue fácil. */
 function mayEndSentence(token: Token, head: Token): boolean {
-  const earlierVerb = findBefore(token, (other) => isFiniteVerb(other) || isClauseBoundary(other));
+  const earlierVerb = findClauseVerbBefore(token);
   return getLemma(token) === 'todo' && isFiniteVerb(earlierVerb) && findClauseVerb(head) !== undefined;
 }
 
