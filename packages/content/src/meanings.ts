@@ -38,7 +38,8 @@ function listMeaningKeys(item: Item): string[] {
 
 /** True when either item could be taken as a translation of the other's meaning. */
 export function hasSharedMeaning(a: Item, b: Item): boolean {
-  return listMeaningKeys(a).some((key) => listMeaningKeys(b).includes(key));
+  const keys = listMeaningKeys(a);
+  return listMeaningKeys(b).some((key) => keys.includes(key));
 }
 
 function findNoun(word: string): Item | undefined {

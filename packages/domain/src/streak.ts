@@ -1,6 +1,5 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import type { ActivityLog } from './activity';
-import { addLocalDays, type LocalDate } from './localDate';
+import { addLocalDays, countDaysBetween, type LocalDate } from './localDate';
 
 /** The run of consecutive active dates that ends today or yesterday. */
 export function computeStreak(log: ActivityLog, today: LocalDate): number {
@@ -10,12 +9,12 @@ export function computeStreak(log: ActivityLog, today: LocalDate): number {
 }
 
 export function computeLongestStreak(log: ActivityLog): number {
-  // A date with no time parses as midnight UTC, so consecutive dates are exactly one day apart.
-  const times = Object.keys(log).sort().map(Date.parse);
+  const dates = Object.keys(log).sort();
   let streak = 0;
   let longestStreak = 0;
-  for (const [index, time] of times.entries()) {
-    streak = times[index - 1] === time - millisecondsInDay ? streak + 1 : 1;
+  for (const [index, date] of dates.entries()) {
+    const previousDate = dates[index - 1];
+    streak = previousDate && countDaysBetween(previousDate, date) === 1 ? streak + 1 : 1;
     longestStreak = Math.max(longestStreak, streak);
   }
   return longestStreak;
