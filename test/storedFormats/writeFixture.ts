@@ -4,9 +4,8 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { openLearnerStore } from '../../apps/mobile/src/store/openStores';
 import { openSqliteDatabase } from '../../apps/mobile/test/sqlite';
-import { dropDatabase } from '../../apps/server/dev/databases';
 import { createLearner } from '../../apps/server/test/fixtures';
-import { createMigratedDatabase, startTestServer } from '../../apps/server/test/startTestServer';
+import { startServerOnNewDatabase } from '../../apps/server/test/startTestServer';
 import { describeStore } from './describeStore';
 import { populateDatabase } from './populateDatabase';
 import { populatePhone } from './populatePhone';
@@ -23,9 +22,7 @@ const outputDirectory = join(import.meta.dirname, 'fixtures', version);
 // Fails when the directory exists: a released fixture never changes.
 mkdirSync(outputDirectory);
 
-const templateName = await createMigratedDatabase();
-const server = await startTestServer(templateName);
-await dropDatabase(templateName);
+const server = await startServerOnNewDatabase();
 try {
   const learner = await createLearner(server, 'learner@example.com');
   const store = openLearnerStore({ openDatabase: () => openSqliteDatabase() }, learner.userId);

@@ -1,7 +1,6 @@
 // The server that the phone's tests start as a child process. They call the commands below over the IPC channel.
 import { applyCardEvents, getDueDate, getSchedule, isCardEvent } from '@coach/domain';
 import { createStandInModel } from '../dev/aiModel.fake';
-import { dropDatabase } from '../dev/databases';
 import { sampleNewsFeed } from '../dev/newsFeed.fake';
 import { systemClock } from '../src/adapters/clock';
 import { exportUserRows } from '../src/features/account/queries';
@@ -9,11 +8,9 @@ import { refreshNewsJob } from '../src/features/news/job';
 import { listEventsAfter } from '../src/features/sync/queries';
 import { createClient, signIn } from './client';
 import * as fixtures from './fixtures';
-import { createMigratedDatabase, startTestServer } from './startTestServer';
+import { startServerOnNewDatabase } from './startTestServer';
 
-const templateName = await createMigratedDatabase();
-const server = await startTestServer(templateName);
-await dropDatabase(templateName);
+const server = await startServerOnNewDatabase();
 
 const listEvents = async (userId) => (await listEventsAfter(server.database, userId, 0)).map(({ payload }) => payload);
 

@@ -64,10 +64,19 @@ export async function startServerOnDatabase(databaseUrl: string, overrides = {})
   return { ...dependencies, url, logLines, stop, inject: server.inject.bind(server) };
 }
 
+async function startServerOwningDatabase(databaseName: string, overrides) {
+  const server = await startServerOnDatabase(getDatabaseUrl(databaseName), overrides);
+  return { ...server, stop: () => server.stop().then(() => dropDatabase(databaseName)) };
+}
+
+/** For a process that starts one server, and so needs no template. stop drops the database. */
+export async function startServerOnNewDatabase(overrides = {}) {
+  return startServerOwningDatabase(await createMigratedDatabase(), overrides);
+}
+
 /** Starts a server on a clone of the template database. stop drops the clone. */
 export async function startTestServer(templateName: string, overrides = {}) {
   const databaseName = createDatabaseName();
   await createDatabase(databaseName, templateName);
-  const server = await startServerOnDatabase(getDatabaseUrl(databaseName), overrides);
-  return { ...server, stop: () => server.stop().then(() => dropDatabase(databaseName)) };
+  return startServerOwningDatabase(databaseName, overrides);
 }

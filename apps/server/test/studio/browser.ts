@@ -1,21 +1,9 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import axe from 'axe-core';
 import { chromium } from 'playwright-core';
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { STUDIO_DIRECTORY } from '../../src/http/studio';
-
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium() {
-  const paths = process.env.PATH.split(delimiter).flatMap((directory) =>
-    CHROMIUM_NAMES.map((name) => join(directory, name)),
-  );
-  const path = process.env.CHROMIUM_PATH ?? paths.find(existsSync);
-  if (!path) throw new Error(`PATH has none of ${CHROMIUM_NAMES.join(', ')}, and CHROMIUM_PATH is not set`);
-  return path;
-}
+import { findChromium } from '../findChromium';
 
 /** Builds the studio and starts Chromium. Returns the function that opens a page, signed in when given a session. */
 export function setUpStudio(server) {
