@@ -1,25 +1,24 @@
-import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
-import { router } from 'expo-router';
+import type { Session } from '@coach/contract';
+import { router, type Href } from 'expo-router';
 import { act, fireEvent, getMockContext, render, screen } from 'expo-router/testing-library';
 import { AppRoot } from '@/AppRoot';
-import { createTestDevice } from './createTestDevice';
-import { server } from './server';
+import type { Device } from '@/device/device';
+import { createAccount } from './accounts';
+import { createTestDevice, type TestDevice } from './createTestDevice';
 
 const routes = getMockContext(join(__dirname, '../src/app'));
 
-export const createEmail = () => `${randomUUID()}@example.com`;
-
-export function renderApp(device) {
+export function renderApp(device: Device) {
   render(<AppRoot device={device} routes={routes} />);
 }
 
-export function restartApp(device) {
+export function restartApp(device: Device) {
   screen.unmount();
   renderApp(device);
 }
 
-export async function openRoute(href) {
+export async function openRoute(href: Href) {
   await act(async () => router.push(href));
 }
 
@@ -42,44 +41,27 @@ export async function typeText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-/** Creates an account that has finished onboarding. An event without a localDate is dated 1 March 2027. */
-export async function createAccount(eventDrafts = []) {
-  const session = await server.runCommand('signIn', createEmail());
-  const profileDraft = { type: 'profileUpdated', changes: { uiLang: 'en', goal: 'general', level: 'A1' } };
-  const events = [profileDraft, ...eventDrafts].map((draft, index) => ({
-    id: randomUUID(),
-    occurredAt: index,
-    localDate: '2027-03-01',
-    ...draft,
-  }));
-  await server.runCommand('callEndpoint', session.token, 'sync', { cursor: 0, events });
-  return session;
-}
-
-/** Makes the account a student of a new class. */
-export async function joinNewClass(session) {
-  const schoolClass = await server.runCommand('createSchoolClass');
-  await server.runCommand('callEndpoint', session.token, 'joinClass', {
-    code: schoolClass.code,
-    displayName: 'Student 1',
-  });
-  return schoolClass;
-}
-
 /** Renders the app, signed in to session, and waits for Home. */
-export async function renderSignedInApp(session, device = createTestDevice()) {
+export async function renderSignedInApp(session: Session, device: TestDevice = createTestDevice()) {
   await device.keychain.setItem('session', JSON.stringify(session));
   renderApp(device);
   await screen.findByText("Today's plan");
   return device;
 }
 
-export async function reopenScreen(device, href: string) {
+/** Renders the app at href, signed in to session or to a new account. */
+export async function openScreen(href: Href, session?: Session, device?: TestDevice) {
+  const renderedDevice = await renderSignedInApp(session ?? (await createAccount()), device);
+  await openRoute(href);
+  return renderedDevice;
+}
+
+export async function reopenScreen(device: Device, href: Href) {
   restartApp(device);
   await screen.findByText("Today's plan");
   await openRoute(href);
 }
 
-export function getLearnerDatabase(device, { userId }) {
+export function getLearnerDatabase(device: Device, { userId }: Session) {
   return device.openDatabase(`learner-${userId}.db`);
 }

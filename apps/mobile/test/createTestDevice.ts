@@ -89,6 +89,8 @@ export function createTestDevice(overrides = {}) {
   };
 }
 
+export type TestDevice = ReturnType<typeof createTestDevice>;
+
 /** A phone whose POST requests to path are recorded, and stay unanswered until failRequests is called. */
 export function createStallingDevice(path: string) {
   const device = createTestDevice();

@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import { pressControl, typeText } from './app';
+import type { TestDevice } from './createTestDevice';
 import { server } from './server';
 
 export async function skipPlacementQuestions(questionCount: number) {
@@ -20,7 +21,7 @@ export async function requestCode(email: string) {
 }
 
 export async function enterCode(email: string) {
-  await typeText('6-digit code', await server.runCommand('getSignInCode', email));
+  await typeText('6-digit code', await server.commands.getSignInCode(email));
   await pressControl('Sign in');
 }
 
@@ -32,4 +33,11 @@ export async function signInWithCode(email: string) {
 export async function gradeCard(grade: 'Again' | 'Hard' | 'Good' | 'Easy') {
   await pressControl('Show answer');
   await pressControl(new RegExp(`^${grade}`));
+}
+
+export async function recordCapsuleAnswer({ microphone }: TestDevice) {
+  await pressControl('Record your answer');
+  await screen.findByText(/^Stop/);
+  await microphone.emitSpeech(1);
+  await pressControl(/^Stop/);
 }

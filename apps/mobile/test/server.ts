@@ -1,35 +1,37 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import { join } from 'node:path';
+import { createClient, type TestClient } from '../../server/test/client';
+import type { ServerCommands } from '../../server/test/serverProcess';
 
-let serverProcess;
-let exit;
+type RemoteCommands = {
+  [Name in keyof ServerCommands]: (
+    ...parameters: Parameters<ServerCommands[Name]>
+  ) => Promise<Awaited<ReturnType<ServerCommands[Name]>>>;
+};
 
-async function readResult() {
-  const [{ result, error }] = await Promise.race([once(serverProcess, 'message'), exit]);
-  if (error) throw new Error(error);
-  return JSON.parse(JSON.stringify(result ?? null));
+// environment.js defines these.
+declare global {
+  var nodeFetch: typeof fetch;
+  var NodeWebSocket: typeof WebSocket;
+  function runServerCommand(name: string, parameters: unknown[]): Promise<string>;
+}
+
+function createRemoteCommand(name: string) {
+  return async (...parameters: unknown[]) => JSON.parse(await runServerCommand(name, parameters));
 }
 
 export const server = {
   url: '',
-  /** Runs a command or a fixture of apps/server/test/serverProcess.ts. */
-  runCommand(command: string, ...parameters) {
-    serverProcess.send({ command, parameters });
-    return readResult();
-  },
+  commands: new Proxy({} as RemoteCommands, { get: (_target, name: string) => createRemoteCommand(name) }),
 };
 
-/** Runs the real server, on its own database, for the tests of this file. */
-export function setUpServer() {
-  beforeAll(async () => {
-    serverProcess = fork(join(__dirname, '../../server/test/serverProcess.ts'), { execArgv: ['--import', 'tsx'] });
-    exit = once(serverProcess, 'exit').then(([code]) => [{ error: `The server exited with code ${code}` }]);
-    server.url = await readResult();
-  });
+/** Calls the server's endpoints as the owner of token, without the app. */
+export function createApi({ token }: { token: string }): TestClient {
+  return createClient({ url: server.url, fetch: nodeFetch }, token);
+}
 
-  afterAll(async () => {
-    if (serverProcess.connected) serverProcess.disconnect();
-    await exit;
+/** Runs the real server, on its own database, for the tests of this file. */
+export function setUpServer(): void {
+  beforeAll(async () => {
+    server.url = await server.commands.startServer();
   });
+  afterAll(() => server.commands.stopServer());
 }

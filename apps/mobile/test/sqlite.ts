@@ -1,5 +1,5 @@
 import { DatabaseSync } from '@photostructure/sqlite';
-import type { SqlDatabase } from '../src/device/database';
+import type { SqlDatabase } from '@/device/database';
 
 export function openSqliteDatabase(path: string = ':memory:'): SqlDatabase {
   const database = new DatabaseSync(path);

@@ -1,11 +1,29 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError, connectSocket, endpoints } from '@coach/contract';
+import type { Chunk, JsonEndpoint, Output, RequestInput, StreamEndpoint } from '@coach/contract';
 import { getPurchaseKind } from '@coach/domain';
 import * as v from 'valibot';
 import { WebSocket } from 'ws';
 import { TEST_CARD_STORE } from '../dev/payments.fake';
 
-async function callEndpoint(url: string, token: string | undefined, endpoint, input) {
+interface ServerAddress {
+  url: string;
+  fetch?: typeof fetch;
+}
+
+type ResponseBody<E> = E extends JsonEndpoint ? Output<E> : E extends StreamEndpoint ? Chunk<E>[] : Buffer;
+type EndpointMap = typeof endpoints;
+
+export type TestClient = {
+  [Name in keyof EndpointMap]: (input?: RequestInput<EndpointMap[Name]>) => Promise<ResponseBody<EndpointMap[Name]>>;
+};
+
+async function callEndpoint(
+  { url, fetch = globalThis.fetch }: ServerAddress,
+  token: string | undefined,
+  endpoint,
+  input,
+) {
   const isGet = endpoint.method === 'GET';
   const response = await fetch(`${url}${endpoint.path}${isGet ? `?${new URLSearchParams(input)}` : ''}`, {
     method: endpoint.method,
@@ -20,13 +38,13 @@ async function callEndpoint(url: string, token: string | undefined, endpoint, in
 }
 
 /** One method for each endpoint. A stream resolves to its chunks, and an error status rejects with its code. */
-export function createClient({ url }, token?: string) {
+export function createClient(server: ServerAddress, token?: string): TestClient {
   return Object.fromEntries(
     Object.entries(endpoints).map(([name, endpoint]) => [
       name,
-      (input = {}) => callEndpoint(url, token, endpoint, input),
+      (input = {}) => callEndpoint(server, token, endpoint, input),
     ]),
-  );
+  ) as TestClient;
 }
 
 export async function signIn(server, email = 'learner@example.com') {

@@ -1,4 +1,4 @@
-// The server that the phone's tests start as a child process. They call the commands below over the IPC channel.
+// The child process of one Jest worker. The phone's tests call the commands below over the IPC channel.
 import { applyCardEvents, getDueDate, getSchedule, isCardEvent } from '@coach/domain';
 import { createStandInModel } from '../dev/aiModel.fake';
 import { sampleNewsFeed } from '../dev/newsFeed.fake';
@@ -6,37 +6,56 @@ import { systemClock } from '../src/adapters/clock';
 import { exportUserRows } from '../src/features/account/queries';
 import { refreshNewsJob } from '../src/features/news/job';
 import { listEventsAfter } from '../src/features/sync/queries';
-import { createClient, signIn } from './client';
+import { signIn } from './client';
+import { dropTemplateAndClones } from './databasePool';
 import * as fixtures from './fixtures';
-import { startServerOnNewDatabase } from './startTestServer';
+import { createMigratedDatabase, startTestServer } from './startTestServer';
 
-const server = await startServerOnNewDatabase();
+const templateName = await createMigratedDatabase();
+let server: Awaited<ReturnType<typeof startTestServer>>;
 
-const listEvents = async (userId) => (await listEventsAfter(server.database, userId, 0)).map(({ payload }) => payload);
+async function listEvents(userId: string) {
+  return (await listEventsAfter(server.database, userId, 0)).map(({ payload }) => payload);
+}
+
+/** Passes the running server as the first argument of helper. */
+function bindServer<Parameters extends unknown[], Result>(
+  helper: (runningServer: typeof server, ...parameters: Parameters) => Result,
+) {
+  return (...parameters: Parameters) => helper(server, ...parameters);
+}
 
 const commands = {
-  ...Object.fromEntries(Object.entries(fixtures).map(([name, fixture]) => [name, fixture.bind(null, server)])),
+  async startServer() {
+    server = await startTestServer(templateName);
+    return server.url;
+  },
+  stopServer: () => server.stop(),
+  signIn: bindServer(signIn),
+  insertCharge: bindServer(fixtures.insertCharge),
+  insertSubscription: bindServer(fixtures.insertSubscription),
+  setExtraLiveSeconds: bindServer(fixtures.setExtraLiveSeconds),
+  createSchoolClass: bindServer(fixtures.createSchoolClass),
   listEvents,
-  signIn: (email) => signIn(server, email),
-  callEndpoint: (token, name, input) => createClient(server, token)[name](input),
-  getSignInCode: (email) => server.mailer.getLastCode(email),
-  listUserRows: (userId) => exportUserRows(server.database, userId),
-  advanceDays: (dayCount) => server.clock.advanceDays(dayCount),
+  getSignInCode: (email: string) => server.mailer.getLastCode(email),
+  listUserRows: (userId: string) => exportUserRows(server.database, userId),
+  advanceDays: (dayCount: number) => server.clock.advanceDays(dayCount),
   publishSampleNews: () =>
     refreshNewsJob.run({ ...server, clock: systemClock, newsFeeds: [sampleNewsFeed], aiModel: createStandInModel() }),
-  setModelFailing: (isFailing) => (server.aiModel.isFailing = isFailing),
-  async listCards(userId) {
+  setModelFailing: (isFailing: boolean) => (server.aiModel.isFailing = isFailing),
+  async listCards(userId: string) {
     const cards = applyCardEvents([], (await listEvents(userId)).filter(isCardEvent));
     return cards.map((card) => ({ id: card.id, due: getDueDate(card), ...getSchedule(card) }));
   },
 };
 
-process.on('message', async ({ command, parameters }) => {
+export type ServerCommands = typeof commands;
+
+process.on('message', async ({ id, name, parameters }: { id: number; name: keyof ServerCommands; parameters: [] }) => {
   try {
-    process.send({ result: await commands[command](...parameters) });
+    process.send?.({ id, result: await Reflect.apply(commands[name], commands, parameters) });
   } catch (error) {
-    process.send({ error: error.stack });
+    process.send?.({ id, error: (error as Error).stack });
   }
 });
-process.on('disconnect', () => server.stop().finally(() => process.exit()));
-process.send({ result: server.url });
+process.on('disconnect', () => dropTemplateAndClones(templateName).finally(() => process.exit()));

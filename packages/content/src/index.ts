@@ -4,7 +4,7 @@ export * from './exam';
 export * from './exercises/arcade';
 export * from './exercises/drill';
 export * from './exercises/exercise';
-export * from './exercises/focus';
+export * from './exercises/coachContext';
 export * from './exercises/itemExercises';
 export * from './exercises/judge';
 export * from './exercises/lessonSteps';

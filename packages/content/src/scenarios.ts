@@ -1,7 +1,7 @@
 import scenarios from '../data/scenarios.json';
 import { listWordForms, matchesAnyCue } from './cues';
 import { findDialogue } from './dialogues';
-import { findKeyItems } from './exercises/focus';
+import { findKeyItems } from './exercises/coachContext';
 import type { Dialogue } from './schemas';
 import type { Scenario } from './speakingSchemas';
 

@@ -5,21 +5,21 @@ import { LONG_TIMEOUT_MS, type Endpoints } from './endpoint';
 import { contentIdSchema, uuidSchema } from './fields';
 
 export const COACH_REQUEST_KINDS = ['example', 'quiz', 'tip'] as const;
-export const MAX_FOCUS_TEXT_LENGTH = 3000;
-const MAX_FOCUS_LIST_LENGTH = 20;
+export const MAX_CONTEXT_TEXT_LENGTH = 3000;
+const MAX_CONTEXT_LIST_LENGTH = 20;
 
-function createFocusListSchema<Element>(element: v.GenericSchema<Element>): v.GenericSchema<Element[]> {
-  return v.pipe(v.array(element), v.maxLength(MAX_FOCUS_LIST_LENGTH));
+function createContextListSchema<Element>(element: v.GenericSchema<Element>): v.GenericSchema<Element[]> {
+  return v.pipe(v.array(element), v.maxLength(MAX_CONTEXT_LIST_LENGTH));
 }
 
 /** What a screen shows. */
-const focusSchema = v.partial(
+const coachContextSchema = v.partial(
   v.object({
-    itemIds: createFocusListSchema(contentIdSchema),
-    noteIds: createFocusListSchema(contentIdSchema),
-    infinitives: createFocusListSchema(v.pipe(v.string(), v.maxLength(40))),
-    patterns: createFocusListSchema(v.picklist(MISTAKE_PATTERNS)),
-    text: v.pipe(v.string(), v.maxLength(MAX_FOCUS_TEXT_LENGTH)),
+    itemIds: createContextListSchema(contentIdSchema),
+    noteIds: createContextListSchema(contentIdSchema),
+    infinitives: createContextListSchema(v.pipe(v.string(), v.maxLength(40))),
+    patterns: createContextListSchema(v.picklist(MISTAKE_PATTERNS)),
+    text: v.pipe(v.string(), v.maxLength(MAX_CONTEXT_TEXT_LENGTH)),
   }),
 );
 
@@ -64,7 +64,7 @@ export const coachEndpoints = {
     input: v.object({
       id: uuidSchema,
       kind: v.picklist(COACH_REQUEST_KINDS),
-      focus: focusSchema,
+      focus: coachContextSchema,
       uiLang: v.picklist(UI_LANGS),
     }),
     output: coachAnswerSchema,

@@ -1,2 +1,2 @@
-export { RootLayout as default } from '@/features/navigation/RootLayout';
-export { CrashScreen as ErrorBoundary } from '@/features/navigation/CrashScreen';
+export { RootLayout as default } from '@/shell/RootLayout';
+export { CrashScreen as ErrorBoundary } from '@/shell/CrashScreen';

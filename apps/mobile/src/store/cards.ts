@@ -7,7 +7,7 @@ import {
   type CardEvent,
   type LocalDate,
 } from '@coach/domain';
-import type { SqlValue } from '../device/database';
+import type { SqlValue } from '@/device/database';
 import type { LocalStore } from './localStore';
 
 function selectCards({ database }: LocalStore, clauses: string, parameters: SqlValue[]): Card[] {

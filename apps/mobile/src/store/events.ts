@@ -1,7 +1,7 @@
 import { DERIVED_STATE_VERSION, eventSchema, getLocalDate, isCardEvent, stampEvents } from '@coach/domain';
 import type { EventDraft, LearnerEvent } from '@coach/domain';
 import * as v from 'valibot';
-import type { Clock } from '../device/clock';
+import type { Clock } from '@/device/clock';
 import { updateCards } from './cards';
 import { readDocument, writeDocument, type StoredDocument } from './documents';
 import { runTransaction, writeRowJson, type LocalStore } from './localStore';

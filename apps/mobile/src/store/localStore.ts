@@ -1,5 +1,5 @@
 import { createStore, type Store } from 'tinybase/store';
-import type { SqlDatabase } from '../device/database';
+import type { SqlDatabase } from '@/device/database';
 import { migrateDatabase, runSqlTransaction, type Migrations } from './migrations';
 
 /** The tinybase tables. Every row is one JSON value. */

@@ -1,4 +1,4 @@
-import type { SqlDatabase } from '../device/database';
+import type { SqlDatabase } from '@/device/database';
 
 /** Each entry is one format version and holds its statements. Append only: PRAGMA user_version counts them. */
 export type Migrations = string[][];

@@ -1,4 +1,4 @@
-import type { SqlDatabase } from '../device/database';
+import type { SqlDatabase } from '@/device/database';
 import { rebuildOutdatedState } from './events';
 import { openLocalStore, type LocalStore } from './localStore';
 import { DEVICE_MIGRATIONS, LEARNER_MIGRATIONS } from './migrations';

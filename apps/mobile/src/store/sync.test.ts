@@ -2,8 +2,8 @@ import { endpoints, createApiClient } from '@coach/contract';
 import { computeStreak } from '@coach/domain';
 import fc from 'fast-check';
 import { eventDraftArbitrary } from '../../../../packages/domain/test/events';
-import { createTestDevice } from '../../test/createTestDevice';
-import { server, setUpServer } from '../../test/server';
+import { createTestDevice } from '@test/createTestDevice';
+import { server, setUpServer } from '@test/server';
 import { findCards } from './cards';
 import { writeDocument } from './documents';
 import { derivedStateVersionDocument, listEvents, recordEvents } from './events';
@@ -13,7 +13,7 @@ import { syncStore } from './sync';
 
 setUpServer();
 
-const createSession = () => server.runCommand('signIn', `${createTestDevice().createId()}@example.com`);
+const createSession = () => server.commands.signIn(`${createTestDevice().createId()}@example.com`);
 const readState = ({ store }) => ({
   progress: readProgress(store),
   cards: new Set(findCards(store, ['perro', 'casa'])),
@@ -85,7 +85,7 @@ it('keeps a rejected event and sends the one behind it', async () => {
   await phone.sync();
 
   expect(phone.store.tables.getRowIds('rejectedEvents')).toEqual([rejectedEvent.id]);
-  expect(await server.runCommand('listEvents', session.userId)).toEqual([validEvent]);
+  expect(await server.commands.listEvents(session.userId)).toEqual([validEvent]);
 });
 
 it('splits an outbox that exceeds the request size limit', async () => {
@@ -95,7 +95,7 @@ it('splits an outbox that exceeds the request size limit', async () => {
 
   await phone.sync();
 
-  expect(await server.runCommand('listEvents', session.userId)).toHaveLength(500);
+  expect(await server.commands.listEvents(session.userId)).toHaveLength(500);
 });
 
 it('resends its log to a server that has lost events', async () => {
@@ -107,7 +107,7 @@ it('resends its log to a server that has lost events', async () => {
 
   await createPhone({ ...session, token: emptyAccount.token }, phone.device).sync();
 
-  expect(await server.runCommand('listEvents', emptyAccount.userId)).toEqual(events);
+  expect(await server.commands.listEvents(emptyAccount.userId)).toEqual(events);
 });
 
 it('reports a full disk and keeps no part of the failed save', async () => {

@@ -1,5 +1,5 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import { createRequiredContext } from '../createRequiredContext';
+import { createRequiredContext } from '@/createRequiredContext';
 import { readDocument, writeDocument, type StoredDocument } from './documents';
 import type { LocalStore } from './localStore';
 import { useTrySave } from './useTrySave';

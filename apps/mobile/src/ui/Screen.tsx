@@ -1,4 +1,4 @@
-import type { Focus } from '@coach/content';
+import type { CoachContext } from '@coach/content';
 import { useFocusEffect } from 'expo-router';
 import type { ComponentType, PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { createContext, useCallback, useContext, useRef } from 'react';
@@ -14,7 +14,7 @@ import { MaxFontSizeContext, Text } from './Text';
 import { MARGIN_WIDTH, MAX_BAR_FONT_SIZE, MIN_TARGET_SIZE, spacing, useColors } from './theme';
 
 /** The coach button. The signed-in layout provides it, and every Screen below that shows it. */
-export const CoachButtonContext = createContext<ComponentType<{ focus?: Focus }> | undefined>(undefined);
+export const CoachButtonContext = createContext<ComponentType<{ coachContext?: CoachContext }> | undefined>(undefined);
 
 /** The blank space under the last row, which lets it scroll clear of the coach button. */
 const COACH_BUTTON_CLEARANCE = MIN_TARGET_SIZE + spacing.xl;
@@ -22,7 +22,7 @@ const COACH_BUTTON_CLEARANCE = MIN_TARGET_SIZE + spacing.xl;
 export interface ScreenProps extends PropsWithChildren {
   title: string;
   /** What the screen shows, for the coach. */
-  focus?: Focus;
+  coachContext?: CoachContext;
   /** From 0 to 1. A bar replaces the title, which becomes its label. */
   progress?: number;
   /** A tab has no back arrow, and the tab bar keeps it clear of the home indicator. */
@@ -54,7 +54,7 @@ function HardwareBackHandler({ onBack }: { onBack: () => void }): null {
 
 export function Screen({
   title,
-  focus,
+  coachContext,
   progress,
   isTab,
   onBack = goBack,
@@ -114,7 +114,7 @@ export function Screen({
       <MarginLine />
       {CoachButton && (
         <View style={[styles.coachButton, { bottom: bottomInset + spacing.lg }]}>
-          <CoachButton focus={focus} />
+          <CoachButton coachContext={coachContext} />
         </View>
       )}
       {Platform.OS === 'android' && onBack && onBack !== goBack && <HardwareBackHandler onBack={onBack} />}

@@ -1,4 +1,4 @@
-import { useColors } from '@/ui/theme';
+import { useColors } from './theme';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';

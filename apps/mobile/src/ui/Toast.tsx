@@ -1,7 +1,7 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createRequiredContext } from '../createRequiredContext';
+import { createRequiredContext } from '@/createRequiredContext';
 import { Text } from './Text';
 import { CORNER_RADIUS, spacing, useColors } from './theme';
 

@@ -1,21 +1,11 @@
 import { endpoints } from '@coach/contract';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { randomUUID } from 'node:crypto';
-import {
-  createAccount,
-  createEmail,
-  joinNewClass,
-  openRoute,
-  pressControl,
-  renderApp,
-  renderSignedInApp,
-  reopenScreen,
-  restartApp,
-  typeText,
-} from '../app';
-import { createStallingDevice, createTestDevice } from '../createTestDevice';
-import { answerProfileSteps, signInWithCode } from '../flows';
-import { server, setUpServer } from '../server';
+import { createAccount, createEmail, joinNewClass } from '@test/accounts';
+import { openRoute, pressControl, renderApp, renderSignedInApp, reopenScreen, restartApp, typeText } from '@test/app';
+import { createStallingDevice, createTestDevice } from '@test/createTestDevice';
+import { answerProfileSteps, signInWithCode } from '@test/flows';
+import { createApi, server, setUpServer } from '@test/server';
 
 setUpServer();
 afterEach(() => jest.restoreAllMocks());
@@ -30,7 +20,7 @@ async function joinWithCode(code: string) {
   await pressControl('Join class');
 }
 
-/** Opens the page of a new class as its student. callAsTeacher names the same item id in every call. */
+/** Opens the page of a new class as its student. */
 async function openClassPage() {
   const session = await createAccount();
   const { teacher, classId } = await joinNewClass(session);
@@ -38,9 +28,7 @@ async function openClassPage() {
   await openRoute('/class');
   await screen.findByText('Board');
 
-  const key = { classId, id: randomUUID() };
-  const callAsTeacher = (name, input) => server.runCommand('callEndpoint', teacher.token, name, { ...key, ...input });
-  return { session, device, callAsTeacher };
+  return { session, device, teacherApi: createApi(teacher), itemKey: { classId, id: randomUUID() } };
 }
 
 it('acceptance check 6: wrong class code', async () => {
@@ -52,7 +40,7 @@ it('acceptance check 6: wrong class code', async () => {
 });
 
 it('acceptance check 7: joining a class', async () => {
-  const { code } = await server.runCommand('createSchoolClass');
+  const { code } = await server.commands.createSchoolClass();
   const session = await createAccount();
   await renderSignedInApp(session);
   await screen.findByText('Advertisement');
@@ -63,7 +51,7 @@ it('acceptance check 7: joining a class', async () => {
 
   await screen.findByText("Today's plan");
   await waitFor(() => expect(screen.queryByText('Advertisement')).not.toBeOnTheScreen());
-  expect(await server.runCommand('callEndpoint', session.token, 'getEntitlements', {})).toMatchObject({
+  expect(await createApi(session).getEntitlements()).toMatchObject({
     plan: 'class',
     schoolMode: true,
   });
@@ -110,9 +98,9 @@ describe('a join link that arrives before sign-in', () => {
 });
 
 it('shows a post that was missed offline after the reconnect', async () => {
-  const { device, callAsTeacher } = await openClassPage();
+  const { device, teacherApi, itemKey } = await openClassPage();
   act(() => device.setOnline(false));
-  await callAsTeacher('createPost', { body: 'Examen el viernes' });
+  await teacherApi.createPost({ ...itemKey, body: 'Examen el viernes' });
 
   act(() => device.setOnline(true));
 
@@ -120,8 +108,8 @@ it('shows a post that was missed offline after the reconnect', async () => {
 });
 
 it('keeps a post that arrived live for reading offline', async () => {
-  const { device, callAsTeacher } = await openClassPage();
-  await callAsTeacher('createPost', { body: 'Examen el viernes' });
+  const { device, teacherApi, itemKey } = await openClassPage();
+  await teacherApi.createPost({ ...itemKey, body: 'Examen el viernes' });
   await screen.findByText('Examen el viernes');
 
   act(() => device.setOnline(false));
@@ -131,8 +119,9 @@ it('keeps a post that arrived live for reading offline', async () => {
 });
 
 it("opens a teacher's file in the share sheet", async () => {
-  const { device, callAsTeacher } = await openClassPage();
-  await callAsTeacher('createResource', {
+  const { device, teacherApi, itemKey } = await openClassPage();
+  await teacherApi.createResource({
+    ...itemKey,
     title: 'Notes',
     content: { kind: 'file', fileName: 'notes.txt', base64: btoa('Hola') },
   });
@@ -145,8 +134,8 @@ it("opens a teacher's file in the share sheet", async () => {
 
 describe("a teacher's word list", () => {
   async function shareWordList() {
-    const { callAsTeacher } = await openClassPage();
-    await callAsTeacher('createResource', { title: 'Week 1', content: { kind: 'wordList', words: WORDS } });
+    const { teacherApi, itemKey } = await openClassPage();
+    await teacherApi.createResource({ ...itemKey, title: 'Week 1', content: { kind: 'wordList', words: WORDS } });
   }
 
   it('becomes review cards', async () => {
@@ -171,8 +160,8 @@ describe("a teacher's word list", () => {
 });
 
 it('marks a quiz answer and shows the result', async () => {
-  const { callAsTeacher } = await openClassPage();
-  await callAsTeacher('createQuiz', { title: 'Ser o estar', dueDate: '2027-03-05', questions: QUESTIONS });
+  const { teacherApi, itemKey } = await openClassPage();
+  await teacherApi.createQuiz({ ...itemKey, title: 'Ser o estar', dueDate: '2027-03-05', questions: QUESTIONS });
 
   await pressControl('Tasks');
   await pressControl(/Due 5 March/);
@@ -184,25 +173,31 @@ it('marks a quiz answer and shows the result', async () => {
 });
 
 it('keeps the points of a live game across a lost connection', async () => {
-  const { device, callAsTeacher } = await openClassPage();
-  await callAsTeacher('createGame', { title: 'Ser o estar', questions: QUESTIONS, questionSeconds: 20, teamCount: 0 });
+  const { device, teacherApi, itemKey } = await openClassPage();
+  await teacherApi.createGame({
+    ...itemKey,
+    title: 'Ser o estar',
+    questions: QUESTIONS,
+    questionSeconds: 20,
+    teamCount: 0,
+  });
   await pressControl('Join the game');
   await screen.findByText("You're in, Student 1");
-  await callAsTeacher('advanceGame', { phase: 'lobby', questionIndex: 0 });
+  await teacherApi.advanceGame({ ...itemKey, phase: 'lobby', questionIndex: 0 });
   await pressControl('estoy');
   await screen.findByText('Answer sent');
 
   act(() => device.setOnline(false));
-  await callAsTeacher('advanceGame', { phase: 'question', questionIndex: 0 });
+  await teacherApi.advanceGame({ ...itemKey, phase: 'question', questionIndex: 0 });
   act(() => device.setOnline(true));
 
   expect(await screen.findByLabelText('Points: 1000')).toBeOnTheScreen();
 });
 
 it('returns to the join form when the teacher removes the student', async () => {
-  const { session, callAsTeacher } = await openClassPage();
+  const { session, teacherApi, itemKey } = await openClassPage();
 
-  await callAsTeacher('removeStudent', { userId: session.userId });
+  await teacherApi.removeStudent({ ...itemKey, userId: session.userId });
 
   expect(await screen.findByLabelText('Class code')).toBeOnTheScreen();
 });

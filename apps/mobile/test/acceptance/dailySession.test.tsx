@@ -1,17 +1,9 @@
 import { act, screen, waitFor } from 'expo-router/testing-library';
-import {
-  createAccount,
-  createEmail,
-  openRoute,
-  pressControl,
-  renderApp,
-  renderSignedInApp,
-  restartApp,
-  typeText,
-} from '../app';
-import { createTestDevice } from '../createTestDevice';
-import { answerProfileSteps, gradeCard, signInWithCode } from '../flows';
-import { server, setUpServer } from '../server';
+import { createAccount, createEmail } from '@test/accounts';
+import { openRoute, pressControl, renderApp, renderSignedInApp, restartApp, typeText } from '@test/app';
+import { createTestDevice } from '@test/createTestDevice';
+import { answerProfileSteps, gradeCard, signInWithCode } from '@test/flows';
+import { createApi, server, setUpServer } from '@test/server';
 
 setUpServer();
 
@@ -38,13 +30,13 @@ it('acceptance check 2: review grading', async () => {
   await gradeCard('Good');
 
   await waitFor(async () => {
-    expect(await server.runCommand('listCards', session.userId)).toMatchObject([{ id: 'perro', due: '2027-03-04' }]);
+    expect(await server.commands.listCards(session.userId)).toMatchObject([{ id: 'perro', due: '2027-03-04' }]);
   });
 });
 
 it('acceptance check 3: interaction quota', async () => {
   const session = await createAccount();
-  await server.runCommand('insertCharge', session.userId, 'interactions', 30);
+  await server.commands.insertCharge(session.userId, 'interactions', 30);
   await renderSignedInApp(session);
 
   await pressControl('Coach');
@@ -52,22 +44,22 @@ it('acceptance check 3: interaction quota', async () => {
   await pressControl('Send');
 
   expect(await screen.findByRole('heading', { name: 'Plans' })).toBeOnTheScreen();
-  expect(await server.runCommand('callEndpoint', session.token, 'listChatExchanges', {})).toMatchObject({
+  expect(await createApi(session).listChatExchanges()).toMatchObject({
     exchanges: [],
   });
 });
 
 it('acceptance check 5: extra minutes carry over', async () => {
   const session = await createAccount();
-  await server.runCommand('insertCharge', session.userId, 'liveSeconds', 180);
+  await server.commands.insertCharge(session.userId, 'liveSeconds', 180);
   await renderSignedInApp(session);
   await openRoute('/plans');
   await pressControl(/^Buy 10 minutes/);
   await screen.findByText('Extra minutes: 10');
 
-  await server.runCommand('advanceDays', 31);
+  await server.commands.advanceDays(31);
 
-  expect(await server.runCommand('callEndpoint', session.token, 'getEntitlements', {})).toMatchObject({
+  expect(await createApi(session).getEntitlements()).toMatchObject({
     extraLiveSeconds: 600,
     quotas: { liveSeconds: { used: 0, resetDate: '2027-05-01' } },
   });
@@ -90,7 +82,7 @@ it('acceptance check 8: offline review', async () => {
   act(() => device.setOnline(true));
 
   await waitFor(async () => {
-    expect(await server.runCommand('listCards', session.userId)).toMatchObject([
+    expect(await server.commands.listCards(session.userId)).toMatchObject([
       { id: 'perro', intervalDays: 2 },
       { id: 'casa', intervalDays: 4 },
     ]);

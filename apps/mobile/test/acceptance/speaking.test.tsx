@@ -1,22 +1,23 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { createAccount, openRoute, pressControl, renderSignedInApp } from '../app';
-import { server, setUpServer } from '../server';
-import { answerExaminer, startScenario, takeTurn } from '../speaking';
+import { createAccount } from '@test/accounts';
+import { openRoute, pressControl, renderSignedInApp } from '@test/app';
+import { createApi, server, setUpServer } from '@test/server';
+import { answerExaminer, startScenario, takeTurn } from '@test/speaking';
 
 setUpServer();
 
 describe('acceptance check 4: live talk allowance', () => {
   async function talkFor20Seconds(extraSeconds: number) {
     const session = await createAccount();
-    await server.runCommand('insertSubscription', session.userId);
-    await server.runCommand('insertCharge', session.userId, 'liveSeconds', 2090);
-    await server.runCommand('setExtraLiveSeconds', session.userId, extraSeconds);
+    await server.commands.insertSubscription(session.userId);
+    await server.commands.insertCharge(session.userId, 'liveSeconds', 2090);
+    await server.commands.setExtraLiveSeconds(session.userId, extraSeconds);
     const device = await startScenario(session);
     await takeTurn();
     await pressControl('Push to talk');
     fireEvent(screen.getByText('Hold to talk'), 'pressIn');
     await device.microphone.emitSpeech(20);
-    return () => server.runCommand('callEndpoint', session.token, 'getEntitlements', {});
+    return () => createApi(session).getEntitlements();
   }
 
   it('ends the session at 2,100 s, with its report and Plans', async () => {

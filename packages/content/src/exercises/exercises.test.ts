@@ -7,7 +7,7 @@ import { listLessons } from '../lessons';
 import { listSenses } from '../meanings';
 import { selectGameItems } from './arcade';
 import { buildDrill, createConjugationChoice, listVerbSet } from './drill';
-import { buildQuiz } from './focus';
+import { buildQuiz } from './coachContext';
 import { createMeaningChoice, createTypedExercise } from './itemExercises';
 import { buildAnswerDrafts, judgeAnswer } from './judge';
 import { buildLessonSteps } from './lessonSteps';

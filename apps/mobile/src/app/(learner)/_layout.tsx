@@ -1,3 +1,3 @@
-export { LearnerLayout as default } from '@/features/navigation/LearnerLayout';
+export { LearnerLayout as default } from '@/shell/LearnerLayout';
 
 export const unstable_settings = { anchor: '(tabs)' };

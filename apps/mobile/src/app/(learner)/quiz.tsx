@@ -1,1 +1,1 @@
-export { QuizScreen as default } from '@/features/exercises/QuizScreen';
+export { QuizScreen as default } from '@/features/quiz/QuizScreen';

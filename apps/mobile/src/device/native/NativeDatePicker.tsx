@@ -4,7 +4,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-import type { DatePickerProps, PickerProps } from '../device';
+import type { DatePickerProps, PickerProps } from '@/device/device';
 
 interface SystemPickerProps extends PickerProps<Date> {
   mode: 'date' | 'time';

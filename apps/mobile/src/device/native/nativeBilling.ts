@@ -2,7 +2,7 @@ import { getPurchaseKind, PREMIUM_PRODUCT_ID, PRODUCT_IDS, type ProductId } from
 import Constants from 'expo-constants';
 import * as Iap from 'expo-iap';
 import { Platform } from 'react-native';
-import { BillingError, type Billing, type StorePurchase } from '../billing';
+import { BillingError, type Billing, type StorePurchase } from '@/device/billing';
 
 const STORE = Platform.OS === 'ios' ? 'app-store' : 'google-play';
 

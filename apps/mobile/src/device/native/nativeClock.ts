@@ -1,5 +1,5 @@
 import { getTimeZone } from 'react-native-localize';
-import type { Clock } from '../clock';
+import type { Clock } from '@/device/clock';
 
 /** Keyed by the system's name, since constructing an Intl.DateTimeFormat is too slow for every render. */
 const intlTimeZones = new Map<string, string>();

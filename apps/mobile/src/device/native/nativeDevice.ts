@@ -3,8 +3,8 @@ import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'exp
 import * as SecureStore from 'expo-secure-store';
 import { deleteDatabaseSync, openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
 import { getLocales } from 'react-native-localize';
-import type { SqlDatabase } from '../database';
-import type { Device, HapticKind, Keychain } from '../device';
+import type { SqlDatabase } from '@/device/database';
+import type { Device, HapticKind, Keychain } from '@/device/device';
 import { nativeBilling } from './nativeBilling';
 import { nativeClock } from './nativeClock';
 import { NativeDatePicker, NativeTimePicker } from './NativeDatePicker';

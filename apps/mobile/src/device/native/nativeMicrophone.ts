@@ -1,6 +1,6 @@
 import { SAMPLE_RATE } from '@coach/contract';
 import { AudioManager, AudioRecorder } from 'react-native-audio-api';
-import type { CaptureListeners, Microphone } from '../microphone';
+import type { CaptureListeners, Microphone } from '@/device/microphone';
 import { endRecordingSession, startRecordingSession } from './audioSession';
 import { createTaskQueue } from './taskQueue';
 

@@ -1,5 +1,5 @@
 import * as ExpoNotifications from 'expo-notifications';
-import type { Notifications } from '../notifications';
+import type { Notifications } from '@/device/notifications';
 
 /** The server's messages and app.json name it too. */
 const ANDROID_CHANNEL_ID = 'default';

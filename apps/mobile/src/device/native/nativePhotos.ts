@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import type { PhotoSource, PickedPhoto } from '../photos';
+import type { PhotoSource, PickedPhoto } from '@/device/photos';
 
 const MAX_WIDTH = 1600;
 

@@ -1,7 +1,7 @@
 import * as Speech from 'expo-speech';
 import { AppState } from 'react-native';
 import { AudioContext, type AudioBuffer } from 'react-native-audio-api';
-import type { PlaybackOptions, Player } from '../player';
+import type { PlaybackOptions, Player } from '@/device/player';
 import { selectPlaybackSession } from './audioSession';
 import { createTaskQueue } from './taskQueue';
 

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import type { Sharing } from '../sharing';
+import type { Sharing } from '@/device/sharing';
 
 /** A shared file stays in the cache, since the receiving app can read it after the share sheet has closed. */
 const DIRECTORY_NAME = 'shared';

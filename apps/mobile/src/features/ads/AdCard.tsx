@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api/useApiQuery';
-import { useEntitlements } from '@/features/plans/useEntitlements';
+import { useEntitlements } from '@/common/entitlements/useEntitlements';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { SectionHeader } from '@/ui/Layout';
 import { Row } from '@/ui/Row';

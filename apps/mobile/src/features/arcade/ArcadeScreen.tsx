@@ -7,7 +7,7 @@ import { Block } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { GAME_ICONS } from './ArcadeGame';
+import { GAME_ICONS } from '@/common/games/ArcadeGame';
 
 export function ArcadeScreen(): ReactElement {
   const { t } = useTranslation();

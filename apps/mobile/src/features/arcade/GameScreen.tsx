@@ -9,7 +9,7 @@ import { useLearnerStore } from '@/store/useDocument';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
-import { ArcadeGame } from './ArcadeGame';
+import { ArcadeGame } from '@/common/games/ArcadeGame';
 
 const MAX_CARD_COUNT = 200;
 

@@ -1,5 +1,5 @@
 import { useToday } from '@/device/useToday';
-import { MilestoneRecorder } from '@/features/rewards/MilestoneRecorder';
+import { MilestoneRecorder } from '@/common/score/MilestoneRecorder';
 import { formatDate } from '@/i18n/formatDate';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { useProgress } from '@/store/useProgress';

@@ -5,7 +5,7 @@ import type { CapsuleEntry } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useHasLargeText } from '../../ui/theme';
+import { useHasLargeText } from '@/ui/theme';
 import { EntryView } from './EntryView';
 
 interface ComparisonProps {

@@ -1,7 +1,7 @@
 import type { CapsuleEntry } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RecordingPlayer } from '@/features/audio/RecordingPlayer';
+import { RecordingPlayer } from '@/common/audio/RecordingPlayer';
 import { formatDate } from '@/i18n/formatDate';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { SpanishText, Text } from '@/ui/Text';

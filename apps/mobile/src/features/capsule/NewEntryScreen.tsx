@@ -3,8 +3,8 @@ import { MAX_CAPSULE_TEXT_LENGTH } from '@coach/domain';
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MicrophoneBusyNotice, MicrophoneDeniedNotice } from '@/features/audio/MicrophoneNotices';
-import { RecordingPlayer } from '@/features/audio/RecordingPlayer';
+import { MicrophoneBusyNotice, MicrophoneDeniedNotice } from '@/common/audio/MicrophoneNotices';
+import { RecordingPlayer } from '@/common/audio/RecordingPlayer';
 import { Button, IconButton } from '@/ui/Button';
 import { EssayField } from '@/ui/EssayField';
 import { Block, Split } from '@/ui/Layout';
@@ -26,7 +26,7 @@ export function NewEntryScreen(): ReactElement {
   return (
     <Screen
       title={t('capsule.title')}
-      focus={{ text: CAPSULE_PROMPT.es }}
+      coachContext={{ text: CAPSULE_PROMPT.es }}
       footer={
         <Button
           label={t('capsule.seal')}

@@ -1,7 +1,7 @@
 import type { Snapshot } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useScore } from '@/features/rewards/useScore';
+import { useScore } from '@/common/score/useScore';
 import { formatDate, SHORT_DATE_FORMAT } from '@/i18n/formatDate';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { countKnownWords } from '@/store/cards';

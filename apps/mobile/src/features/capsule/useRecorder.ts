@@ -4,7 +4,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDevice } from '@/device/useDevice';
-import { createPcmConverter } from '@/features/audio/pcm';
+import { createPcmConverter } from '@/common/audio/pcm';
 
 interface Recorder {
   isRecording: boolean;

@@ -1,5 +1,5 @@
-import { PhotoPicker } from '@/features/images/PhotoPicker';
-import { useEntitlements } from '@/features/plans/useEntitlements';
+import { PhotoPicker } from './PhotoPicker';
+import { useEntitlements } from '@/common/entitlements/useEntitlements';
 import { readDocument } from '@/store/documents';
 import { useLearnerDocument, useLearnerStore } from '@/store/useDocument';
 import { Button, IconButton } from '@/ui/Button';

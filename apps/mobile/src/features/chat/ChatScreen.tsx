@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { ChatComposer } from './ChatComposer';
 import { ChatStarters } from './ChatStarters';
 import { ExchangeView } from './ExchangeView';
-import { getExchangeFocus } from './ReplyActions';
+import { getExchangeCoachContext } from './ReplyActions';
 import { UnsentMessageView } from './UnsentMessageView';
 import { useChatHistory } from './useChatHistory';
 import { useChatOutbox, type UnsentMessage } from './useChatOutbox';
@@ -46,7 +46,7 @@ export function ChatScreen(): ReactElement {
       isTab
       title={t('navigation.coach')}
       footer={composer}
-      focus={exchanges[0] && getExchangeFocus(exchanges[0])}
+      coachContext={exchanges[0] && getExchangeCoachContext(exchanges[0])}
       isScrollable={false}
     >
       <OfflineNotice />

@@ -1,10 +1,10 @@
 import type { Level } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLearnerDocument } from '../../store/useDocument';
-import { useProfile } from '../../store/useProgress';
-import { SectionHeader } from '../../ui/Layout';
-import { Row } from '../../ui/Row';
+import { useLearnerDocument } from '@/store/useDocument';
+import { useProfile } from '@/store/useProgress';
+import { SectionHeader } from '@/ui/Layout';
+import { Row } from '@/ui/Row';
 import { chatDraftDocument } from './chatDraft';
 
 const SPANISH_STARTERS: Record<Level, string> = {

@@ -1,14 +1,14 @@
-import { findKeyItems, findNote, type Focus } from '@coach/content';
+import { findKeyItems, findNote, type CoachContext } from '@coach/content';
 import type { ChatExchange } from '@coach/contract';
 import type { CardSource } from '@coach/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PlayButtons } from '@/features/audio/PlayButtons';
-import { getCorrectionCardSource } from '@/features/corrections/correctionCards';
-import { useStartQuiz } from '@/features/exercises/useStartQuiz';
-import { AddToReviewButton } from '@/features/review/AddToReviewButton';
+import { PlayButtons } from '@/common/audio/PlayButtons';
+import { getCorrectionCardSource } from '@/common/corrections/correctionCards';
+import { useStartQuiz } from '@/common/exercises/useStartQuiz';
+import { AddToReviewButton } from '@/common/cards/AddToReviewButton';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { Button } from '@/ui/Button';
 import { Inline } from '@/ui/Layout';
@@ -16,7 +16,7 @@ import { Inline } from '@/ui/Layout';
 const QUESTION_COUNT = 3;
 const MAX_ITEM_CARD_COUNT = 2;
 
-export function getExchangeFocus({ corrections, sources, reply }: ChatExchange): Focus {
+export function getExchangeCoachContext({ corrections, sources, reply }: ChatExchange): CoachContext {
   return {
     ...sources,
     patterns: [...new Set(corrections.map(({ pattern }) => pattern))].slice(0, QUESTION_COUNT),
@@ -67,7 +67,7 @@ export function ReplyActions({ exchange }: { exchange: ChatExchange }): ReactEle
           variant="link"
           icon="pencil-outline"
           label={t('notes.practise')}
-          onPress={() => startQuiz(getExchangeFocus(exchange), QUESTION_COUNT)}
+          onPress={() => startQuiz(getExchangeCoachContext(exchange), QUESTION_COUNT)}
         />
         <PlayButtons source={exchange.reply} />
       </Inline>

@@ -1,14 +1,15 @@
 import { createApiClient, endpoints } from '@coach/contract';
 import { act, screen, waitFor } from 'expo-router/testing-library';
-import { createAccount, pressControl, renderSignedInApp, restartApp, typeText } from '../../../test/app';
-import { createTestDevice } from '../../../test/createTestDevice';
-import { ONE_PIXEL_PNG } from '../../../test/images';
-import { server, setUpServer } from '../../../test/server';
-import { readDocument, writeDocument } from '../../store/documents';
-import { openLearnerStore } from '../../store/openStores';
+import { createAccount } from '@test/accounts';
+import { pressControl, renderSignedInApp, restartApp, typeText } from '@test/app';
+import { createTestDevice } from '@test/createTestDevice';
+import { ONE_PIXEL_PNG } from '@test/images';
+import { server, setUpServer } from '@test/server';
+import { readDocument, writeDocument } from '@/store/documents';
+import { openLearnerStore } from '@/store/openStores';
 
 setUpServer();
-afterEach(() => server.runCommand('setModelFailing', false));
+afterEach(() => server.commands.setModelFailing(false));
 
 async function sendMessage(text: string) {
   await pressControl('Coach');
@@ -39,10 +40,10 @@ it('shows "Needs connection" offline', async () => {
 
 it('keeps a failed message over a restart and sends it again', async () => {
   const device = await renderSignedInApp(await createAccount());
-  await server.runCommand('setModelFailing', true);
+  await server.commands.setModelFailing(true);
   await sendMessage('Hola');
   await screen.findByText(/Coach unavailable/);
-  await server.runCommand('setModelFailing', false);
+  await server.commands.setModelFailing(false);
 
   restartApp(device);
   await pressControl('Coach');

@@ -1,4 +1,4 @@
-import type { StoredDocument } from '../../store/documents';
+import type { StoredDocument } from '@/store/documents';
 import type { MessageContent } from './useChatOutbox';
 
 export const chatDraftDocument: StoredDocument<MessageContent> = {

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useApi } from '@/api/useApi';
 import { useDevice } from '@/device/useDevice';
 import { useToday } from '@/device/useToday';
-import { useChargedMutation } from '@/features/plans/useChargedMutation';
+import { useChargedMutation } from '@/common/entitlements/useChargedMutation';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import type { StoredDocument } from '@/store/documents';
 import { useLearnerDocument } from '@/store/useDocument';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApiQuery } from '@/api/useApiQuery';
 import { useDevice } from '@/device/useDevice';
-import { QueryImage } from '@/features/images/QueryImage';
+import { QueryImage } from '@/common/images/QueryImage';
 import { formatDate } from '@/i18n/formatDate';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { EmptyState } from '@/ui/EmptyState';

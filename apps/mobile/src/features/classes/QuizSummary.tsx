@@ -3,7 +3,7 @@ import { Row } from '@/ui/Row';
 import type { LearnerQuiz } from '@coach/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CircledMark } from '../../ui/CircledMark';
+import { CircledMark } from '@/ui/CircledMark';
 
 function isCorrect({ result }: LearnerQuiz['questions'][number]): boolean {
   return result !== null && result.optionIndex === result.answerIndex;

@@ -1,7 +1,7 @@
 import { GAMES, selectGameItems, shuffleList } from '@coach/content';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
-import { ArcadeGame } from '@/features/arcade/ArcadeGame';
+import { ArcadeGame } from '@/common/games/ArcadeGame';
 import { useClassItemKey } from './useClassItemKey';
 import { useWordList } from './useWordList';
 import { WordListScreen } from './WordListScreen';

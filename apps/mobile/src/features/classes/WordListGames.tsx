@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestStatus } from '@/api/RequestStatus';
-import { GAME_ICONS } from '@/features/arcade/ArcadeGame';
+import { GAME_ICONS } from '@/common/games/ArcadeGame';
 import { Block } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';

@@ -1,8 +1,8 @@
 import { getOwnCardSource } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PlayButtons } from '@/features/audio/PlayButtons';
-import { AddToReviewButton } from '@/features/review/AddToReviewButton';
+import { PlayButtons } from '@/common/audio/PlayButtons';
+import { AddToReviewButton } from '@/common/cards/AddToReviewButton';
 import { SectionHeader } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
 import { List, Screen } from '@/ui/Screen';

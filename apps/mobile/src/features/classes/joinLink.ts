@@ -1,9 +1,9 @@
 import { useLinkingURL } from 'expo-linking';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent } from 'react';
-import type { StoredDocument } from '../../store/documents';
-import { useDeviceDocument } from '../../store/useDocument';
-import { useSessionControl } from '../session/SessionProvider';
+import type { StoredDocument } from '@/store/documents';
+import { useDeviceDocument } from '@/store/useDocument';
+import { useSessionControl } from '@/common/session/SessionProvider';
 
 const JOIN_LINK_PATTERN = /\/class\?code=(\w+)/;
 

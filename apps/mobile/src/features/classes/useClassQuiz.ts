@@ -4,7 +4,7 @@ import { useApi } from '@/api/useApi';
 import { useApiQuery } from '@/api/useApiQuery';
 import { useReplaceResponse } from '@/api/useReplaceResponse';
 import { useToday } from '@/device/useToday';
-import { useRequestSync } from '@/store/useSync';
+import { useRequestSync } from '@/common/sync/useSync';
 
 interface ClassQuiz {
   query: UseQueryResult<LearnerQuiz>;

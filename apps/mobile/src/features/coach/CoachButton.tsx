@@ -1,13 +1,13 @@
 import { Touchable } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { MIN_TARGET_SIZE, useColors } from '@/ui/theme';
-import type { Focus } from '@coach/content';
+import type { CoachContext } from '@coach/content';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CoachSheet } from './CoachSheet';
 
-export function CoachButton({ focus = {} }: { focus?: Focus }): ReactElement {
+export function CoachButton({ coachContext = {} }: { coachContext?: CoachContext }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
 
@@ -21,7 +21,7 @@ export function CoachButton({ focus = {} }: { focus?: Focus }): ReactElement {
       >
         <Icon name="fountain-pen-tip" />
       </Touchable>
-      {isOpen && <CoachSheet focus={focus} onClose={() => setIsOpen(false)} />}
+      {isOpen && <CoachSheet coachContext={coachContext} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

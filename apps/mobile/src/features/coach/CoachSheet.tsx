@@ -1,9 +1,9 @@
-import type { Focus } from '@coach/content';
+import type { CoachContext } from '@coach/content';
 import {
   COACH_REQUEST_KINDS,
   endpoints,
   hasErrorCode,
-  MAX_FOCUS_TEXT_LENGTH,
+  MAX_CONTEXT_TEXT_LENGTH,
   type CoachRequestKind,
 } from '@coach/contract';
 import { router } from 'expo-router';
@@ -12,9 +12,9 @@ import { useTranslation } from 'react-i18next';
 import { OfflineState, RequestError } from '@/api/RequestStatus';
 import { useApi, useIsOnline } from '@/api/useApi';
 import { useDevice } from '@/device/useDevice';
-import { PlayButtons } from '@/features/audio/PlayButtons';
-import { useSaveQuiz } from '@/features/exercises/useStartQuiz';
-import { useChargedMutation } from '@/features/plans/useChargedMutation';
+import { PlayButtons } from '@/common/audio/PlayButtons';
+import { useSaveQuiz } from '@/common/exercises/useStartQuiz';
+import { useChargedMutation } from '@/common/entitlements/useChargedMutation';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { LoadingState } from '@/ui/EmptyState';
 import { Icon, type IconName } from '@/ui/Icon';
@@ -29,7 +29,13 @@ const KIND_ICONS: Record<CoachRequestKind, IconName> = {
   tip: 'lightbulb-outline',
 };
 
-export function CoachSheet({ focus, onClose }: { focus: Focus; onClose: () => void }): ReactElement {
+export function CoachSheet({
+  coachContext,
+  onClose,
+}: {
+  coachContext: CoachContext;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
   const device = useDevice();
@@ -40,7 +46,7 @@ export function CoachSheet({ focus, onClose }: { focus: Focus; onClose: () => vo
     api.call(endpoints.askCoach, {
       ...input,
       uiLang,
-      focus: { ...focus, text: focus.text?.slice(0, MAX_FOCUS_TEXT_LENGTH) },
+      focus: { ...coachContext, text: coachContext.text?.slice(0, MAX_CONTEXT_TEXT_LENGTH) },
     }),
   );
   const answerText = request.data && 'text' in request.data && request.data.text;

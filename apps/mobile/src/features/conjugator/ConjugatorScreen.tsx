@@ -3,7 +3,7 @@ import { getDictionaryForm, getVerb, searchVerbs, suggestVerbs, type VerbReading
 import { router, useLocalSearchParams } from 'expo-router';
 import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeReading } from '@/features/exercises/describeDiagnosis';
+import { describeReading } from '@/common/verbs/describeDiagnosis';
 import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { useLearnerDocument } from '@/store/useDocument';
 import { EmptyState } from '@/ui/EmptyState';

@@ -3,7 +3,7 @@ import { findIrregularSpans, type PersonOrVos, type Tense, type VerbTable } from
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PlayButtons } from '@/features/audio/PlayButtons';
+import { PlayButtons } from '@/common/audio/PlayButtons';
 import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { useProfile } from '@/store/useProgress';
 import { Block, Inline, Split } from '@/ui/Layout';

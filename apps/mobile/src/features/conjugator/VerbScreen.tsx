@@ -10,7 +10,7 @@ import { List, Screen } from '@/ui/Screen';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
 import { addRecentVerb, recentVerbsDocument } from './recentVerbs';
-import { MOODS, TENSE_GROUPS, type Mood } from './tenseGroups';
+import { MOODS, TENSE_GROUPS, type Mood } from '@/common/verbs/tenseGroups';
 import { FormLine, TenseTable } from './TenseTable';
 
 export function VerbScreen(): ReactElement {
@@ -51,7 +51,7 @@ export function VerbScreen(): ReactElement {
   );
   return (
     <Screen
-      focus={{ infinitives: [infinitive] }}
+      coachContext={{ infinitives: [infinitive] }}
       title={infinitive}
       isScrollable={false}
       footer={

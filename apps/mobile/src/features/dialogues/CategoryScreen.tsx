@@ -1,4 +1,4 @@
-import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
+import { NotFoundScreen } from '@/ui/NotFoundScreen';
 import { useMeaningLang, useUiLang } from '@/i18n/LanguageProvider';
 import { SectionHeader } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
@@ -8,7 +8,7 @@ import { listDialogues, type LocalizedText } from '@coach/content';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LinkRow } from '../../ui/LinkRow';
+import { LinkRow } from '@/ui/LinkRow';
 import { CATEGORIES } from './categories';
 import { FullScreenPhrase } from './FullScreenPhrase';
 

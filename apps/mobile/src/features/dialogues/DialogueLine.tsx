@@ -1,8 +1,8 @@
 import type { Dialogue } from '@coach/content';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PlayButtons } from '@/features/audio/PlayButtons';
-import { GlossedText } from '@/features/glosses/GlossedText';
+import { PlayButtons } from '@/common/audio/PlayButtons';
+import { GlossedText } from '@/common/glosses/GlossedText';
 import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { Button, IconButton } from '@/ui/Button';
 import { Block, Split } from '@/ui/Layout';

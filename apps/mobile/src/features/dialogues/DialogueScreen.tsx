@@ -2,8 +2,8 @@ import { findDialogue } from '@coach/content';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReportButton } from '@/features/library/ReportButton';
-import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
+import { ReportButton } from '@/common/reports/ReportButton';
+import { NotFoundScreen } from '@/ui/NotFoundScreen';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
@@ -30,7 +30,7 @@ export function DialogueScreen(): ReactElement {
           onPress={() => router.navigate(`/live/scenario/${dialogue.id}`)}
         />
       }
-      focus={{ text: dialogue.lines.map(({ es }) => es).join(' ') }}
+      coachContext={{ text: dialogue.lines.map(({ es }) => es).join(' ') }}
       title={dialogue.title[uiLang]}
     >
       <Block hasRule margin={<Icon name={CATEGORY_ICONS[dialogue.category]} />}>

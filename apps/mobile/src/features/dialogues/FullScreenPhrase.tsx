@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PlayButtons } from '@/features/audio/PlayButtons';
+import { PlayButtons } from '@/common/audio/PlayButtons';
 import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { Button } from '@/ui/Button';
 import { SpanishText, Text } from '@/ui/Text';

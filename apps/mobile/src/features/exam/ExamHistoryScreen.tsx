@@ -1,6 +1,6 @@
 import { RequestStatus } from '@/api/RequestStatus';
 import { useApiQuery } from '@/api/useApiQuery';
-import { ScoreHistoryChart } from '@/features/live/ScoreHistoryChart';
+import { ScoreHistoryChart } from '@/common/talk/ScoreHistoryChart';
 import { formatDate } from '@/i18n/formatDate';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { EmptyState } from '@/ui/EmptyState';

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineNotice } from '@/api/RequestStatus';
-import { ExamDateSetting } from '@/features/settings/ExamDateSetting';
+import { ExamDateSetting } from '@/common/profile/ExamDateSetting';
 import { useProfile, useProgress, useRecordEvents } from '@/store/useProgress';
 import { Button, IconButton } from '@/ui/Button';
 import type { IconName } from '@/ui/Icon';

@@ -2,7 +2,7 @@ import { findExamTopic, listExamQuestions } from '@coach/content';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
+import { NotFoundScreen } from '@/ui/NotFoundScreen';
 import { useProfile, useProgress } from '@/store/useProgress';
 import { Button } from '@/ui/Button';
 import { Row, SelectionRow } from '@/ui/Row';
@@ -25,7 +25,7 @@ export function ExamTopicScreen(): ReactElement {
   return (
     <Screen
       title={topic.title[uiLang]}
-      focus={{ text: topic.keywords.join(' ') }}
+      coachContext={{ text: topic.keywords.join(' ') }}
       footer={<Button label={t('exam.nextQuestion')} onPress={() => openQuestion(weakestId)} />}
     >
       <SelectionRow

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api/useApiQuery';
 import { useDevice } from '@/device/useDevice';
-import { StartSessionButton } from '@/features/live/StartSessionButton';
+import { StartSessionButton } from '@/common/talk/StartSessionButton';
 import { formatDate } from '@/i18n/formatDate';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { Block } from '@/ui/Layout';

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { RequestStatus } from '@/api/RequestStatus';
 import { useApiQuery } from '@/api/useApiQuery';
 import { useDevice } from '@/device/useDevice';
-import { PlayButtons } from '@/features/audio/PlayButtons';
-import { GlossedText } from '@/features/glosses/GlossedText';
-import { StartSessionButton } from '@/features/live/StartSessionButton';
-import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
-import { PhraseBlock } from '@/features/review/PhraseBlock';
+import { PlayButtons } from '@/common/audio/PlayButtons';
+import { GlossedText } from '@/common/glosses/GlossedText';
+import { StartSessionButton } from '@/common/talk/StartSessionButton';
+import { NotFoundScreen } from '@/ui/NotFoundScreen';
+import { PhraseBlock } from '@/common/cards/PhraseBlock';
 import { useMeaningLang, useUiLang } from '@/i18n/LanguageProvider';
 import { Icon } from '@/ui/Icon';
 import { Block, SectionHeader, Split } from '@/ui/Layout';
@@ -76,7 +76,7 @@ export function QuestionScreen(): ReactElement {
   return (
     <Screen
       title={title}
-      focus={{ text: question.sampleAnswer }}
+      coachContext={{ text: question.sampleAnswer }}
       footer={
         <StartSessionButton
           label={t(latestId ? 'exam.answerAgain' : 'exam.answerAloud')}

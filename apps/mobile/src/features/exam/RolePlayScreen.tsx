@@ -3,10 +3,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/useDevice';
-import { PlayButtons } from '@/features/audio/PlayButtons';
-import { GlossedText } from '@/features/glosses/GlossedText';
-import { StartSessionButton } from '@/features/live/StartSessionButton';
-import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
+import { PlayButtons } from '@/common/audio/PlayButtons';
+import { GlossedText } from '@/common/glosses/GlossedText';
+import { StartSessionButton } from '@/common/talk/StartSessionButton';
+import { NotFoundScreen } from '@/ui/NotFoundScreen';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { Block } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
@@ -36,7 +36,7 @@ export function RolePlayScreen(): ReactElement {
   return (
     <Screen
       title={title}
-      focus={{ text: rolePlay.turns.map(({ sampleAnswer }) => sampleAnswer).join(' ') }}
+      coachContext={{ text: rolePlay.turns.map(({ sampleAnswer }) => sampleAnswer).join(' ') }}
       footer={<StartSessionButton label={t('live.start')} onPress={() => setId(device.createId())} />}
     >
       <Block hasRule>

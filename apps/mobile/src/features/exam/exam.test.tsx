@@ -1,8 +1,9 @@
 import { listExamQuestions } from '@coach/content';
 import { act, screen, waitFor } from 'expo-router/testing-library';
-import { createAccount, openRoute, pressControl, renderSignedInApp, typeText } from '../../../test/app';
-import { server, setUpServer } from '../../../test/server';
-import { answerExaminer } from '../../../test/speaking';
+import { createAccount } from '@test/accounts';
+import { openRoute, pressControl, renderSignedInApp, typeText } from '@test/app';
+import { server, setUpServer } from '@test/server';
+import { answerExaminer } from '@test/speaking';
 
 setUpServer();
 
@@ -58,7 +59,7 @@ it('shares answers with their text escaped', async () => {
 
 it("puts a drill in today's plan when no live seconds are left", async () => {
   const session = await createAccount([{ type: 'profileUpdated', changes: { examDate: '2027-03-02' } }]);
-  await server.runCommand('insertCharge', session.userId, 'liveSeconds', 180);
+  await server.commands.insertCharge(session.userId, 'liveSeconds', 180);
 
   await renderSignedInApp(session);
 

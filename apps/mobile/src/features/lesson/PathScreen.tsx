@@ -10,7 +10,7 @@ import { buildPath, findTopic, listNextLessons, type Lesson } from '@coach/conte
 import { LEVELS } from '@coach/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FeaturedRow } from '../../ui/FeaturedRow';
+import { FeaturedRow } from '@/ui/FeaturedRow';
 import { describeLesson } from './describeLesson';
 import { LessonSheet } from './LessonSheet';
 

@@ -1,7 +1,7 @@
 import { findItems, findTopic, getHeadword, type Lesson } from '@coach/content';
 import type { UiLang } from '@coach/domain';
-import type { FeaturedRowProps } from '../../ui/FeaturedRow';
-import type { IconName } from '../../ui/Icon';
+import type { FeaturedRowProps } from '@/ui/FeaturedRow';
+import type { IconName } from '@/ui/Icon';
 
 export function describeLesson(
   lesson: Lesson,

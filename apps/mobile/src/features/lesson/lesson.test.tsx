@@ -1,15 +1,8 @@
 import { listLessons } from '@coach/content';
 import { act, screen } from 'expo-router/testing-library';
-import {
-  createAccount,
-  getLearnerDatabase,
-  openRoute,
-  pressControl,
-  renderSignedInApp,
-  restartApp,
-  typeText,
-} from '../../../test/app';
-import { setUpServer } from '../../../test/server';
+import { createAccount } from '@test/accounts';
+import { getLearnerDatabase, openRoute, pressControl, renderSignedInApp, restartApp, typeText } from '@test/app';
+import { setUpServer } from '@test/server';
 
 setUpServer();
 

@@ -3,12 +3,12 @@ import { getVerb } from '@coach/spanish';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
-import { AddToReviewButton } from '@/features/review/AddToReviewButton';
+import { NotFoundScreen } from '@/ui/NotFoundScreen';
+import { AddToReviewButton } from '@/common/cards/AddToReviewButton';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
-import { ItemDetails } from './ItemDetails';
+import { ItemDetails } from '@/common/items/ItemDetails';
 
 export function ItemScreen(): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export function ItemScreen(): ReactElement {
   );
   return (
     <Screen
-      focus={{ itemIds: [item.id] }}
+      coachContext={{ itemIds: [item.id] }}
       title={findTopic(item.topic)?.title[uiLang] ?? t('navigation.library')}
       footer={footer}
     >

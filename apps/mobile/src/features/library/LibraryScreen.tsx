@@ -6,7 +6,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Row } from '@/ui/Row';
 import { List, Screen } from '@/ui/Screen';
 import { SearchField } from '@/ui/TextField';
-import { ItemRow } from './ItemRow';
+import { ItemRow } from '@/common/items/ItemRow';
 import { TopicList } from './TopicList';
 
 const MAX_RESULT_COUNT = 50;

@@ -1,10 +1,10 @@
 import { findTopic, listAllItems } from '@coach/content';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
+import { NotFoundScreen } from '@/ui/NotFoundScreen';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { List, Screen } from '@/ui/Screen';
-import { ItemRow } from './ItemRow';
+import { ItemRow } from '@/common/items/ItemRow';
 
 export function TopicScreen(): ReactElement {
   const uiLang = useUiLang();
@@ -15,7 +15,7 @@ export function TopicScreen(): ReactElement {
   const items = listAllItems().filter((item) => item.topic === id && (!kind || item.kind === kind));
   return (
     <Screen
-      focus={{ itemIds: items.slice(0, 10).map((item) => item.id) }}
+      coachContext={{ itemIds: items.slice(0, 10).map((item) => item.id) }}
       title={topic.title[uiLang]}
       isScrollable={false}
     >

@@ -10,8 +10,8 @@ import { endpoints } from '@coach/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatSeconds } from './formatSeconds';
-import { ScoreHistoryChart } from './ScoreHistoryChart';
+import { formatSeconds } from '@/common/talk/formatSeconds';
+import { ScoreHistoryChart } from '@/common/talk/ScoreHistoryChart';
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { Scenario } from '@coach/content';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUiLang } from '../../i18n/LanguageProvider';
-import { Notice } from '../../ui/Notice';
-import { Row } from '../../ui/Row';
+import { useUiLang } from '@/i18n/LanguageProvider';
+import { Notice } from '@/ui/Notice';
+import { Row } from '@/ui/Row';
 
 /** One goal at a time, which leaves the page to the conversation. */
 export function NextGoal({

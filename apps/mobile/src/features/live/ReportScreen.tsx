@@ -1,8 +1,8 @@
 import { RequestStatus } from '@/api/RequestStatus';
 import { useApiQuery } from '@/api/useApiQuery';
-import { CorrectionList } from '@/features/corrections/CorrectionList';
-import { useRefreshAccount } from '@/features/plans/useRefreshAccount';
-import { PhraseBlock } from '@/features/review/PhraseBlock';
+import { CorrectionList } from '@/common/corrections/CorrectionList';
+import { useRefreshAccount } from '@/common/entitlements/useRefreshAccount';
+import { PhraseBlock } from '@/common/cards/PhraseBlock';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { Button } from '@/ui/Button';
 import { Figure } from '@/ui/Figure';
@@ -15,10 +15,10 @@ import { endpoints, type LiveReport } from '@coach/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CircledMark } from '../../ui/CircledMark';
+import { CircledMark } from '@/ui/CircledMark';
 import { GoalList } from './GoalList';
-import { OutOfMinutesNotice } from './OutOfMinutesNotice';
-import { TurnView } from './TurnView';
+import { OutOfMinutesNotice } from '@/common/talk/OutOfMinutesNotice';
+import { TurnView } from '@/common/talk/TurnView';
 
 function FluencySummary({ fluency }: Pick<LiveReport, 'fluency'>): ReactElement {
   const { t } = useTranslation();
@@ -54,7 +54,7 @@ export function ReportScreen(): ReactElement {
   return (
     <Screen
       title={t('live.report')}
-      focus={{ text: phrases.map(({ es }) => es).join(' ') }}
+      coachContext={{ text: phrases.map(({ es }) => es).join(' ') }}
       footer={<Button label={t('common.finish')} onPress={goBack} />}
     >
       {reason === 'quota' && <OutOfMinutesNotice />}

@@ -1,7 +1,7 @@
 import { useApi } from '@/api/useApi';
 import { useDevice } from '@/device/useDevice';
 import { useToday } from '@/device/useToday';
-import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
+import { NotFoundScreen } from '@/ui/NotFoundScreen';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { goBack } from '@/ui/goBack';
 import { Block, SectionHeader } from '@/ui/Layout';
@@ -12,11 +12,11 @@ import { endpoints } from '@coach/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PhraseBlock } from '../review/PhraseBlock';
+import { PhraseBlock } from '@/common/cards/PhraseBlock';
 import { GoalList } from './GoalList';
 import { ScenarioTranscript } from './ScenarioTranscript';
-import { SessionScreen } from './session/SessionScreen';
-import { StartSessionButton } from './StartSessionButton';
+import { SessionScreen } from '@/common/talk/SessionScreen';
+import { StartSessionButton } from '@/common/talk/StartSessionButton';
 
 export function ScenarioScreen(): ReactElement {
   const { t } = useTranslation();
@@ -51,7 +51,7 @@ export function ScenarioScreen(): ReactElement {
   return (
     <Screen
       title={scenario.title[uiLang]}
-      focus={{ text: scenario.goals.map(({ example }) => example.es).join(' ') }}
+      coachContext={{ text: scenario.goals.map(({ example }) => example.es).join(' ') }}
       footer={<StartSessionButton label={t('live.start')} onPress={() => setSessionId(device.createId())} />}
     >
       <Block>

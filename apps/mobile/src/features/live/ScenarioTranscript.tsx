@@ -10,7 +10,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NextGoal } from './NextGoal';
-import { TurnView } from './TurnView';
+import { TurnView } from '@/common/talk/TurnView';
 
 const HINT_AFTER_GOALS = {
   es: '¿Y tú? ¿Qué me recomiendas?',

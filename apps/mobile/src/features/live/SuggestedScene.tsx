@@ -3,9 +3,9 @@ import { countDaysBetween } from '@coach/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../device/useToday';
-import { useProfile, useProgress } from '../../store/useProgress';
-import { FeaturedRow } from '../../ui/FeaturedRow';
+import { useToday } from '@/device/useToday';
+import { useProfile, useProgress } from '@/store/useProgress';
+import { FeaturedRow } from '@/ui/FeaturedRow';
 
 /** A scene of the learner's level that changes each day. Scenes that the learner has not finished come first. */
 export function SuggestedScene(): ReactElement | null {

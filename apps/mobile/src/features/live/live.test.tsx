@@ -1,9 +1,10 @@
 import { listPatternNotes } from '@coach/content';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { createAccount, openRoute, pressControl, renderSignedInApp, typeText } from '../../../test/app';
-import { createTestDevice } from '../../../test/createTestDevice';
-import { setUpServer } from '../../../test/server';
-import { speakTurn, startScenario, takeTurn } from '../../../test/speaking';
+import { createAccount } from '@test/accounts';
+import { openRoute, pressControl, renderSignedInApp, typeText } from '@test/app';
+import { createTestDevice } from '@test/createTestDevice';
+import { setUpServer } from '@test/server';
+import { speakTurn, startScenario, takeTurn } from '@test/speaking';
 
 setUpServer();
 

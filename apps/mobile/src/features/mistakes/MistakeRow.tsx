@@ -2,11 +2,11 @@ import { isMistakeResolved, type MistakeRecord } from '@coach/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Touchable } from '../../ui/Button';
-import { Icon } from '../../ui/Icon';
-import { Block, Split } from '../../ui/Layout';
-import { Text } from '../../ui/Text';
-import { CorrectedText } from '../corrections/CorrectedText';
+import { Touchable } from '@/ui/Button';
+import { Icon } from '@/ui/Icon';
+import { Block, Split } from '@/ui/Layout';
+import { Text } from '@/ui/Text';
+import { CorrectedText } from '@/common/corrections/CorrectedText';
 import { findFixes } from './findFixes';
 
 /** A pattern with its latest sentence, as the coach marked it. */

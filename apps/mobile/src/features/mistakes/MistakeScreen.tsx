@@ -1,7 +1,7 @@
 import { useToday } from '@/device/useToday';
-import { useStartQuiz } from '@/features/exercises/useStartQuiz';
-import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
-import { NoteLink } from '@/features/notes/NoteLink';
+import { useStartQuiz } from '@/common/exercises/useStartQuiz';
+import { NotFoundScreen } from '@/ui/NotFoundScreen';
+import { NoteLink } from '@/common/notes/NoteLink';
 import { useProgress } from '@/store/useProgress';
 import { BarChart } from '@/ui/BarChart';
 import { Button } from '@/ui/Button';
@@ -21,7 +21,7 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CorrectedText } from '../corrections/CorrectedText';
+import { CorrectedText } from '@/common/corrections/CorrectedText';
 import { findFixes } from './findFixes';
 
 function ResolutionProgress({ record }: { record: MistakeRecord }): ReactElement {
@@ -49,7 +49,7 @@ export function MistakeScreen(): ReactElement {
   const record = listMistakes(useProgress('mistakes')).find(({ pattern }) => pattern === params.pattern);
   if (!record) return <NotFoundScreen />;
 
-  const focus = { patterns: [record.pattern] };
+  const coachContext = { patterns: [record.pattern] };
   const bars = getWeeklyMistakeCounts(record, today).map((value, index, counts) => ({
     value,
     label: t('mistakes.weeksAgo', { count: counts.length - 1 - index }),
@@ -57,8 +57,8 @@ export function MistakeScreen(): ReactElement {
   return (
     <Screen
       title={t(`patterns.${record.pattern}`)}
-      focus={focus}
-      footer={<Button label={t('notes.practise')} onPress={() => startQuiz(focus, RESOLUTION_ANSWER_COUNT)} />}
+      coachContext={coachContext}
+      footer={<Button label={t('notes.practise')} onPress={() => startQuiz(coachContext, RESOLUTION_ANSWER_COUNT)} />}
     >
       <ResolutionProgress record={record} />
       <Block hasRule>

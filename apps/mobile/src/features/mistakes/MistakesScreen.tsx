@@ -14,7 +14,10 @@ export function MistakesScreen(): ReactElement {
   const resolvedRecords = listMistakes(mistakes).filter(isMistakeResolved);
   const renderRecord = (record: MistakeRecord): ReactElement => <MistakeRow key={record.pattern} record={record} />;
   return (
-    <Screen title={t('mistakes.title')} focus={{ patterns: activeRecords.slice(0, 3).map(({ pattern }) => pattern) }}>
+    <Screen
+      title={t('mistakes.title')}
+      coachContext={{ patterns: activeRecords.slice(0, 3).map(({ pattern }) => pattern) }}
+    >
       {activeRecords.length === 0 && (
         <EmptyState icon="eraser" title={t('mistakes.emptyTitle')} body={t('mistakes.emptyBody')} />
       )}

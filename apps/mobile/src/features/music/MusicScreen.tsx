@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestStatus } from '@/api/RequestStatus';
-import { PaidPlanGate } from '@/features/plans/PaidPlanGate';
+import { PaidPlanGate } from '@/common/entitlements/PaidPlanGate';
 import { useProfile } from '@/store/useProgress';
 import { SectionHeader } from '@/ui/Layout';
 import { Row } from '@/ui/Row';

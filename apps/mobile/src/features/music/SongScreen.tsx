@@ -3,10 +3,10 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestStatus } from '@/api/RequestStatus';
-import { ItemRow } from '@/features/library/ItemRow';
-import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
-import { PaidPlanGate } from '@/features/plans/PaidPlanGate';
-import { AddToReviewButton } from '@/features/review/AddToReviewButton';
+import { ItemRow } from '@/common/items/ItemRow';
+import { NotFoundScreen } from '@/ui/NotFoundScreen';
+import { PaidPlanGate } from '@/common/entitlements/PaidPlanGate';
+import { AddToReviewButton } from '@/common/cards/AddToReviewButton';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { Icon } from '@/ui/Icon';
 import { Block, SectionHeader } from '@/ui/Layout';
@@ -62,7 +62,7 @@ export function SongScreen(): ReactElement {
   if (query.data && !song) return <NotFoundScreen />;
 
   return (
-    <Screen title={t('music.title')} focus={song && { itemIds: song.itemIds }}>
+    <Screen title={t('music.title')} coachContext={song && { itemIds: song.itemIds }}>
       <PaidPlanGate description={t('music.description')}>
         {song ? <SongDetails song={song} /> : <RequestStatus query={query} />}
       </PaidPlanGate>

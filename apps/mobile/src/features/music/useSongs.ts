@@ -2,7 +2,7 @@ import type { Song } from '@coach/content';
 import { endpoints } from '@coach/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useApiQuery } from '@/api/useApiQuery';
-import { useEntitlements } from '@/features/plans/useEntitlements';
+import { useEntitlements } from '@/common/entitlements/useEntitlements';
 
 export function useSongs(): Pick<UseQueryResult<Song[]>, 'data' | 'error' | 'refetch'> {
   const { plan = 'free', schoolMode } = useEntitlements().data ?? {};

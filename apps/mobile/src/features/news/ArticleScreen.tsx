@@ -4,8 +4,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestStatus } from '@/api/RequestStatus';
-import { PlayButtons } from '@/features/audio/PlayButtons';
-import { GlossedText } from '@/features/glosses/GlossedText';
+import { PlayButtons } from '@/common/audio/PlayButtons';
+import { GlossedText } from '@/common/glosses/GlossedText';
 import { useProfile } from '@/store/useProgress';
 import { EmptyState } from '@/ui/EmptyState';
 import { Block, Split } from '@/ui/Layout';
@@ -50,7 +50,7 @@ export function ArticleScreen(): ReactElement {
   const story = query.data?.stories.find((candidate) => candidate.id === id);
 
   return (
-    <Screen title={t('news.title')} focus={story && { text: story.paragraphs.join(' ') }}>
+    <Screen title={t('news.title')} coachContext={story && { text: story.paragraphs.join(' ') }}>
       <NewsGate>
         <SegmentedControl values={LEVELS} selectedValue={level} getLabel={String} onSelect={setLevel} />
         {!query.data && <RequestStatus query={query} />}

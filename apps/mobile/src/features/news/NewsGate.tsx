@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PaidPlanGate } from '@/features/plans/PaidPlanGate';
-import { useEntitlements } from '@/features/plans/useEntitlements';
+import { PaidPlanGate } from '@/common/entitlements/PaidPlanGate';
+import { useEntitlements } from '@/common/entitlements/useEntitlements';
 import { EmptyState } from '@/ui/EmptyState';
 
 /** The server refuses news too. This also hides stories that were saved on the phone earlier. */

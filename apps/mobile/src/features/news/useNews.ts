@@ -3,7 +3,7 @@ import { getLocalDate, type Level } from '@coach/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useApiQuery } from '@/api/useApiQuery';
 import { useDevice } from '@/device/useDevice';
-import { useEntitlements } from '@/features/plans/useEntitlements';
+import { useEntitlements } from '@/common/entitlements/useEntitlements';
 import { formatDate } from '@/i18n/formatDate';
 import { useUiLang } from '@/i18n/LanguageProvider';
 

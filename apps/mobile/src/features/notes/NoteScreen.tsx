@@ -2,13 +2,13 @@ import { buildNoteExercises, findNote, startRun } from '@coach/content';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RunScreen } from '@/features/exercises/RunScreen';
-import { useDrillRun } from '@/features/exercises/useDrillRun';
-import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
+import { RunScreen } from '@/common/exercises/RunScreen';
+import { useDrillRun } from '@/common/exercises/useDrillRun';
+import { NotFoundScreen } from '@/ui/NotFoundScreen';
 import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
-import { NoteDetails } from './NoteDetails';
+import { NoteDetails } from '@/common/notes/NoteDetails';
 
 const EXERCISE_COUNT = 8;
 
@@ -24,7 +24,7 @@ export function NoteScreen(): ReactElement {
     setRun(startRun(buildNoteExercises([note], EXERCISE_COUNT, { lang, random: Math.random })));
   return (
     <Screen
-      focus={{ noteIds: [note.id] }}
+      coachContext={{ noteIds: [note.id] }}
       title={t('notes.title')}
       footer={<Button label={t('notes.practise')} onPress={startPractice} />}
     >

@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestStatus } from '@/api/RequestStatus';
-import { useSessionControl } from '@/features/session/SessionProvider';
+import { useSessionControl } from '@/common/session/SessionProvider';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { syncStateDocument } from '@/store/sync';
 import { useDeviceDocument, useLearnerDocument } from '@/store/useDocument';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { CodeStep } from '@/features/session/CodeStep';
-import { EmailStep } from '@/features/session/EmailStep';
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
 import { useOnboarding } from './onboardingDraft';
 import { ProfileSteps } from './ProfileSteps';
 import { WelcomeStep } from './WelcomeStep';

@@ -7,8 +7,8 @@ import { SpanishText, Text } from '@/ui/Text';
 import { estimateLevel, PLACEMENT_QUESTION_COUNT, type Level } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CircledMark } from '../../ui/CircledMark';
-import { PromptArea } from '../../ui/PromptArea';
+import { CircledMark } from '@/ui/CircledMark';
+import { PromptArea } from '@/ui/PromptArea';
 import { answerPlacement, type PlacementState } from './placementState';
 
 interface PlacementQuizProps {

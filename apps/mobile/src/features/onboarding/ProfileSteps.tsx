@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GoalOptions, LevelOptions } from '@/features/settings/ProfileOptions';
+import { GoalOptions, LevelOptions } from '@/common/profile/ProfileOptions';
 import { Block } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';

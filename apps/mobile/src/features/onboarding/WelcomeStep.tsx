@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CorrectedText } from '@/features/corrections/CorrectedText';
-import { LanguageOptions } from '@/features/settings/ProfileOptions';
-import { useDeviceUiLang, useSetDeviceUiLang } from '@/features/settings/useDeviceUiLang';
+import { CorrectedText } from '@/common/corrections/CorrectedText';
+import { LanguageOptions } from '@/common/profile/ProfileOptions';
+import { useDeviceUiLang, useSetDeviceUiLang } from '@/common/profile/useDeviceUiLang';
 import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Block, SectionHeader } from '@/ui/Layout';

@@ -1,24 +1,10 @@
 import { endpoints } from '@coach/contract';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import {
-  createAccount,
-  createEmail,
-  openRoute,
-  pressControl,
-  renderApp,
-  renderSignedInApp,
-  restartApp,
-  typeText,
-} from '../../../test/app';
-import { createStallingDevice, createTestDevice } from '../../../test/createTestDevice';
-import {
-  answerProfileSteps,
-  enterCode,
-  requestCode,
-  signInWithCode,
-  skipPlacementQuestions,
-} from '../../../test/flows';
-import { server, setUpServer } from '../../../test/server';
+import { createAccount, createEmail } from '@test/accounts';
+import { openRoute, pressControl, renderApp, renderSignedInApp, restartApp, typeText } from '@test/app';
+import { createStallingDevice, createTestDevice } from '@test/createTestDevice';
+import { answerProfileSteps, enterCode, requestCode, signInWithCode, skipPlacementQuestions } from '@test/flows';
+import { createApi, server, setUpServer } from '@test/server';
 
 setUpServer();
 
@@ -91,7 +77,7 @@ it('stays on the code step after an incorrect code', async () => {
   renderApp(createTestDevice());
   await pressControl('I already have an account');
   await requestCode(email);
-  const code = await server.runCommand('getSignInCode', email);
+  const code = await server.commands.getSignInCode(email);
 
   await typeText('6-digit code', String(999_999 - Number(code)).padStart(6, '0'));
   await pressControl('Sign in');
@@ -130,7 +116,7 @@ it('syncs an event from before sign-out when the account signs in again', async 
 
   await signInWithCode(session.email);
 
-  await waitFor(async () => expect(await server.runCommand('listCards', session.userId)).toHaveLength(1));
+  await waitFor(async () => expect(await server.commands.listCards(session.userId)).toHaveLength(1));
 });
 
 it("shows another account none of the first account's cards", async () => {
@@ -147,7 +133,5 @@ it('revokes the token of an offline sign-out on reconnecting', async () => {
 
   await addCardOfflineAndSignOut(session);
 
-  await waitFor(() =>
-    expect(server.runCommand('callEndpoint', session.token, 'getEntitlements', {})).rejects.toThrow('unauthenticated'),
-  );
+  await waitFor(() => expect(createApi(session).getEntitlements()).rejects.toThrow('unauthenticated'));
 });

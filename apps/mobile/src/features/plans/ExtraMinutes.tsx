@@ -6,7 +6,7 @@ import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Block } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
-import { getDisplayAmount } from './getDisplayAmount';
+import { getDisplayAmount } from '@/common/entitlements/getDisplayAmount';
 import type { Checkout } from './useCheckout';
 
 export function ExtraMinutes({ seconds, checkout }: { seconds: number; checkout: Checkout }): ReactElement {

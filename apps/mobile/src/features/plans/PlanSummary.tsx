@@ -1,11 +1,11 @@
 import { PLAN_ALLOWANCES, type Plan } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Figure } from '../../ui/Figure';
-import { Icon, type IconName } from '../../ui/Icon';
-import { Block, Inline } from '../../ui/Layout';
-import { Text } from '../../ui/Text';
-import { getDisplayAmount } from './getDisplayAmount';
+import { Figure } from '@/ui/Figure';
+import { Icon, type IconName } from '@/ui/Icon';
+import { Block, Inline } from '@/ui/Layout';
+import { Text } from '@/ui/Text';
+import { getDisplayAmount } from '@/common/entitlements/getDisplayAmount';
 
 const PLAN_ICONS: Record<Plan, IconName> = {
   free: 'notebook-outline',

@@ -13,11 +13,11 @@ import { useTranslation } from 'react-i18next';
 import { CheckoutError } from './CheckoutError';
 import { ExtraMinutes } from './ExtraMinutes';
 import { LegalLinks } from './LegalLinks';
-import { ManageSubscriptionRow } from './ManageSubscriptionRow';
+import { ManageSubscriptionRow } from '@/common/entitlements/ManageSubscriptionRow';
 import { PlanSummary } from './PlanSummary';
-import { QuotaMeter } from './QuotaMeter';
+import { QuotaMeter } from '@/common/entitlements/QuotaMeter';
 import { useCheckout } from './useCheckout';
-import { useEntitlements } from './useEntitlements';
+import { useEntitlements } from '@/common/entitlements/useEntitlements';
 
 function findExhaustedQuota({ quotas, extraLiveSeconds }: Entitlements): QuotaKind | undefined {
   return QUOTA_KINDS.find(

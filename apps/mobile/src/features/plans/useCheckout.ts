@@ -4,7 +4,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api/useApiQuery';
 import { useDevice } from '@/device/useDevice';
-import { useSessionControl } from '@/features/session/SessionProvider';
+import { useSessionControl } from '@/common/session/SessionProvider';
 import { useShowToast } from '@/ui/Toast';
 import { useDeliverPurchases } from './useDeliverPurchases';
 

@@ -1,6 +1,6 @@
-import { ListeningPrompt } from '@/features/audio/ListeningPrompt';
-import { PlayButtons } from '@/features/audio/PlayButtons';
-import { ItemDetails } from '@/features/library/ItemDetails';
+import { ListeningPrompt } from '@/common/audio/ListeningPrompt';
+import { PlayButtons } from '@/common/audio/PlayButtons';
+import { ItemDetails } from '@/common/items/ItemDetails';
 import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { Icon } from '@/ui/Icon';
 import { Block } from '@/ui/Layout';
@@ -10,8 +10,8 @@ import { findItem, findTopic, getHeadword, getSpokenHeadword, type Item } from '
 import type { Card, OwnCard } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUiLang } from '../../i18n/LanguageProvider';
-import { PromptArea } from '../../ui/PromptArea';
+import { useUiLang } from '@/i18n/LanguageProvider';
+import { PromptArea } from '@/ui/PromptArea';
 
 /** Successive reviews of an item test it in each of these ways. */
 const DIRECTIONS = ['recallMeaning', 'recallSpanish', 'recallHeard'] as const;

@@ -1,10 +1,10 @@
 import { Button, IconButton } from '@/ui/Button';
 import { goBack } from '@/ui/goBack';
 import { Screen } from '@/ui/Screen';
-import { getCardFocus } from '@coach/content';
+import { getCardCoachContext } from '@coach/content';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from '../../ui/Text';
+import { Text } from '@/ui/Text';
 import { Flashcard } from './Flashcard';
 import { GradeButtons } from './GradeButtons';
 import { RoundSummary } from './RoundSummary';
@@ -33,7 +33,7 @@ export function ReviewScreen(): ReactElement {
   const isRevealed = revealedEntry === currentEntry;
   return (
     <Screen
-      focus={getCardFocus(currentEntry.card)}
+      coachContext={getCardCoachContext(currentEntry.card)}
       title={t('review.title')}
       progress={entryIndex / entryCount}
       headerAction={

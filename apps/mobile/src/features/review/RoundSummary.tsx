@@ -2,14 +2,14 @@ import { findItem } from '@coach/content';
 import type { Card } from '@coach/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDueCardCount } from '../../store/useProgress';
-import { Button } from '../../ui/Button';
-import { CircledMark } from '../../ui/CircledMark';
-import { EmptyState } from '../../ui/EmptyState';
-import { Block, SectionHeader } from '../../ui/Layout';
-import { Row } from '../../ui/Row';
-import { Text } from '../../ui/Text';
-import { ItemRow } from '../library/ItemRow';
+import { useDueCardCount } from '@/store/useProgress';
+import { Button } from '@/ui/Button';
+import { CircledMark } from '@/ui/CircledMark';
+import { EmptyState } from '@/ui/EmptyState';
+import { Block, SectionHeader } from '@/ui/Layout';
+import { Row } from '@/ui/Row';
+import { Text } from '@/ui/Text';
+import { ItemRow } from '@/common/items/ItemRow';
 import type { ReviewQueue } from './useReviewQueue';
 
 function CardRow({ card }: { card: Card }): ReactNode {

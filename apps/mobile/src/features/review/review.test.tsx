@@ -1,14 +1,9 @@
 import { act, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
-import {
-  createAccount,
-  doubleTapControl,
-  getLearnerDatabase,
-  pressControl,
-  renderSignedInApp,
-} from '../../../test/app';
-import { gradeCard } from '../../../test/flows';
-import { setUpServer } from '../../../test/server';
+import { createAccount } from '@test/accounts';
+import { doubleTapControl, getLearnerDatabase, pressControl, renderSignedInApp } from '@test/app';
+import { gradeCard } from '@test/flows';
+import { setUpServer } from '@test/server';
 
 setUpServer();
 afterEach(() => jest.restoreAllMocks());

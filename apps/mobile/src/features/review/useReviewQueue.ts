@@ -12,7 +12,7 @@ import {
   type Grade,
 } from '@coach/domain';
 import { useState } from 'react';
-import { countDueCards } from '../../store/cards';
+import { countDueCards } from '@/store/cards';
 
 interface QueueEntry {
   card: Card;

@@ -3,7 +3,7 @@ import { Text } from '@/ui/Text';
 import type { Badge, BadgeMetric } from '@coach/domain';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { Stamp } from '../../ui/Stamp';
+import { Stamp } from '@/ui/Stamp';
 
 const METRIC_ICONS: Record<BadgeMetric, IconName> = {
   streak: 'fire',

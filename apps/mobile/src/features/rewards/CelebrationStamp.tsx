@@ -7,7 +7,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 import Svg, { Line } from 'react-native-svg';
-import { Stamp } from '../../ui/Stamp';
+import { Stamp } from '@/ui/Stamp';
 
 const AREA_SIZE = 236;
 const STAMP_SIZE = 184;

@@ -1,6 +1,6 @@
 import { useDevice } from '@/device/useDevice';
 import { useToday } from '@/device/useToday';
-import { WeekStrip } from '@/features/home/WeekStrip';
+import { WeekStrip } from './WeekStrip';
 import type { StoredDocument } from '@/store/documents';
 import { useLearnerDocument } from '@/store/useDocument';
 import { useProgress } from '@/store/useProgress';

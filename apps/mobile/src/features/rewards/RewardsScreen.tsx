@@ -8,7 +8,7 @@ import { BADGE_METRICS, BADGES, computeBadgeMetrics, computeStreak } from '@coac
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BadgeGroup } from './BadgeGroup';
-import { MilestoneRecorder } from './MilestoneRecorder';
+import { MilestoneRecorder } from '@/common/score/MilestoneRecorder';
 import { StreakCalendar } from './StreakCalendar';
 
 export function RewardsScreen(): ReactElement {

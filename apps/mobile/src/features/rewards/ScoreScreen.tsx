@@ -7,9 +7,9 @@ import { SCORE_WEIGHTS } from '@coach/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CircledMark } from '../../ui/CircledMark';
-import { ScoreBar } from '../../ui/ScoreBar';
-import { useScore } from './useScore';
+import { CircledMark } from '@/ui/CircledMark';
+import { ScoreBar } from '@/ui/ScoreBar';
+import { useScore } from '@/common/score/useScore';
 
 const PARTS = [
   { name: 'retention', icon: 'cards-outline', href: '/review' },

@@ -1,11 +1,11 @@
 import { BADGES } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../device/useToday';
-import { useProgress } from '../../store/useProgress';
-import { Icon } from '../../ui/Icon';
-import { Block, Inline } from '../../ui/Layout';
-import { Text } from '../../ui/Text';
+import { useToday } from '@/device/useToday';
+import { useProgress } from '@/store/useProgress';
+import { Icon } from '@/ui/Icon';
+import { Block, Inline } from '@/ui/Layout';
+import { Text } from '@/ui/Text';
 import { BadgeStamp, describeBadge } from './BadgeStamp';
 
 export function TodaysBadges(): ReactElement | null {

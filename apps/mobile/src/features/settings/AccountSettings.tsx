@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSessionControl } from '@/features/session/SessionProvider';
+import { useSessionControl } from '@/common/session/SessionProvider';
 import { useStoreValue } from '@/store/useProgress';
 import { SectionHeader } from '@/ui/Layout';
 import { Row } from '@/ui/Row';

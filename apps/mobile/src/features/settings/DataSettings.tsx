@@ -8,7 +8,7 @@ import { useApi } from '@/api/useApi';
 import type { SharedFile } from '@/device/sharing';
 import { useDevice } from '@/device/useDevice';
 import { useLearnerStore } from '@/store/useDocument';
-import { useRequestSync } from '@/store/useSync';
+import { useRequestSync } from '@/common/sync/useSync';
 import type { IconName } from '@/ui/Icon';
 import { SectionHeader } from '@/ui/Layout';
 import { Row } from '@/ui/Row';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/useDevice';
-import { useSessionControl } from '@/features/session/SessionProvider';
+import { useSessionControl } from '@/common/session/SessionProvider';
 import type { StoredDocument } from '@/store/documents';
 import { deleteLearnerStore } from '@/store/openStores';
 import { useDeviceDocument } from '@/store/useDocument';

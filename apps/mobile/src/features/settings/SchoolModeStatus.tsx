@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEntitlements } from '@/features/plans/useEntitlements';
+import { useEntitlements } from '@/common/entitlements/useEntitlements';
 import { Row } from '@/ui/Row';
 
 export function SchoolModeStatus(): ReactElement | null {

@@ -1,4 +1,4 @@
-import { ReportButton } from '@/features/library/ReportButton';
+import { ReportButton } from '@/common/reports/ReportButton';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { Button } from '@/ui/Button';
 import { goBack } from '@/ui/goBack';
@@ -7,7 +7,7 @@ import { Screen } from '@/ui/Screen';
 import type { SkillAttempt } from '@coach/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CircledMark } from '../../ui/CircledMark';
+import { CircledMark } from '@/ui/CircledMark';
 import { PassageFeedback } from './PassageFeedback';
 import { WritingFeedback } from './WritingFeedback';
 
@@ -22,7 +22,7 @@ export function AttemptView({
   const uiLang = useUiLang();
   return (
     <Screen
-      focus={{ text: result.type === 'writing' ? result.text : result.passage }}
+      coachContext={{ text: result.type === 'writing' ? result.text : result.passage }}
       title={title[uiLang]}
       footer={<Button label={t('common.finish')} onPress={goBack} />}
     >

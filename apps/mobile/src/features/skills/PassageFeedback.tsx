@@ -1,8 +1,8 @@
 import type { PassageResult } from '@coach/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PlayButtons } from '@/features/audio/PlayButtons';
-import { GlossedText } from '@/features/glosses/GlossedText';
+import { PlayButtons } from '@/common/audio/PlayButtons';
+import { GlossedText } from '@/common/glosses/GlossedText';
 import { Icon } from '@/ui/Icon';
 import { Block, Inline, SectionHeader } from '@/ui/Layout';
 import { HighlightedText, SpanishText, Text } from '@/ui/Text';

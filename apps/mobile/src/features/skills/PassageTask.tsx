@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { RequestError } from '@/api/RequestStatus';
 import { useApi } from '@/api/useApi';
 import { useToday } from '@/device/useToday';
-import { PlayButtons } from '@/features/audio/PlayButtons';
-import { GlossedText } from '@/features/glosses/GlossedText';
-import { useChargedMutation } from '@/features/plans/useChargedMutation';
+import { PlayButtons } from '@/common/audio/PlayButtons';
+import { GlossedText } from '@/common/glosses/GlossedText';
+import { useChargedMutation } from '@/common/entitlements/useChargedMutation';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
@@ -64,7 +64,7 @@ export function PassageTask({ task }: { task: Exclude<SkillPrompt, { type: 'writ
 
   return (
     <Screen
-      focus={{ text: task.passage }}
+      coachContext={{ text: task.passage }}
       title={task.title[uiLang]}
       feedback={submission.error && <RequestError error={submission.error} />}
       footer={

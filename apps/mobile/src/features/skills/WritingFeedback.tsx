@@ -3,7 +3,7 @@ import { LEVELS } from '@coach/domain';
 import { TENSES } from '@coach/spanish';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { UnderlinedText } from '@/features/corrections/UnderlinedText';
+import { UnderlinedText } from '@/common/corrections/UnderlinedText';
 import { Icon } from '@/ui/Icon';
 import { Block, SectionHeader } from '@/ui/Layout';
 import { Row } from '@/ui/Row';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { RequestError } from '@/api/RequestStatus';
 import { useApi } from '@/api/useApi';
 import { useToday } from '@/device/useToday';
-import { useChargedMutation } from '@/features/plans/useChargedMutation';
+import { useChargedMutation } from '@/common/entitlements/useChargedMutation';
 import { useMeaningLang, useUiLang } from '@/i18n/LanguageProvider';
 import { Button } from '@/ui/Button';
 import { EssayField } from '@/ui/EssayField';
@@ -39,7 +39,7 @@ export function WritingTask({ task }: { task: Extract<SkillPrompt, { type: 'writ
   const isTooLong = draft.text.length > MAX_WRITING_LENGTH;
   return (
     <Screen
-      focus={{ text: task.usefulPhrases.map(({ es }) => es).join(' ') }}
+      coachContext={{ text: task.usefulPhrases.map(({ es }) => es).join(' ') }}
       title={task.title[uiLang]}
       feedback={submission.error && <RequestError error={submission.error} />}
       footer={

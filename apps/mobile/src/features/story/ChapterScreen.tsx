@@ -4,8 +4,8 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/device/useToday';
-import { RunScreen } from '@/features/exercises/RunScreen';
-import { useDrillRun } from '@/features/exercises/useDrillRun';
+import { RunScreen } from '@/common/exercises/RunScreen';
+import { useDrillRun } from '@/common/exercises/useDrillRun';
 import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { useProgress } from '@/store/useProgress';
 import { Button } from '@/ui/Button';
@@ -48,7 +48,7 @@ export function ChapterScreen(): ReactElement {
   };
   return (
     <Screen
-      focus={{ text: chapter.paragraphs.map(({ es }) => es).join(' ') }}
+      coachContext={{ text: chapter.paragraphs.map(({ es }) => es).join(' ') }}
       title={title}
       footer={<Button label={t('story.answerQuestions')} onPress={startQuestions} />}
     >

@@ -1,9 +1,9 @@
 import type { Chapter } from '@coach/content';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PlayButtons } from '@/features/audio/PlayButtons';
-import { GlossedText } from '@/features/glosses/GlossedText';
-import { ReportButton } from '@/features/library/ReportButton';
+import { PlayButtons } from '@/common/audio/PlayButtons';
+import { GlossedText } from '@/common/glosses/GlossedText';
+import { ReportButton } from '@/common/reports/ReportButton';
 import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { Block, Split } from '@/ui/Layout';
 import { SelectionRow } from '@/ui/Row';

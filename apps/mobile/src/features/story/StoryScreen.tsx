@@ -10,7 +10,7 @@ import { LEVELS } from '@coach/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ProgressBar } from '../../ui/ProgressBar';
+import { ProgressBar } from '@/ui/ProgressBar';
 
 export function StoryScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import type { MessageGroup } from '../messageGroup';
+import type { MessageGroup } from '@/i18n/messageGroup';
 
 export const capsule = {
   title: { en: 'Time capsule', es: 'Cápsula del tiempo', pt: 'Cápsula do tempo' },

@@ -1,4 +1,4 @@
-import type { MessageGroup } from '../messageGroup';
+import type { MessageGroup } from '@/i18n/messageGroup';
 
 export const chat = {
   emptyTitle: { en: 'Write to your coach', es: 'Escribe a tu tutor', pt: 'Escreva para o seu tutor' },

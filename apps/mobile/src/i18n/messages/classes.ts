@@ -1,4 +1,4 @@
-import type { MessageGroup } from '../messageGroup';
+import type { MessageGroup } from '@/i18n/messageGroup';
 
 export const classes = {
   title: { en: 'My class', es: 'Mi clase', pt: 'Minha turma' },

@@ -1,4 +1,4 @@
-import type { MessageGroup } from '../messageGroup';
+import type { MessageGroup } from '@/i18n/messageGroup';
 
 export const coach = {
   title: { en: 'Ask the coach', es: 'Pregunta al tutor', pt: 'Pergunte ao tutor' },

@@ -1,4 +1,4 @@
-import type { MessageGroup } from '../messageGroup';
+import type { MessageGroup } from '@/i18n/messageGroup';
 
 export const common = {
   appName: { en: 'Spanish Coach', es: 'Spanish Coach', pt: 'Spanish Coach' },

@@ -1,4 +1,4 @@
-import type { MessageGroup } from '../messageGroup';
+import type { MessageGroup } from '@/i18n/messageGroup';
 
 export const conjugator = {
   title: { en: 'Conjugator', es: 'Conjugador', pt: 'Conjugador' },

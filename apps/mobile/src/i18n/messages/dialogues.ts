@@ -1,4 +1,4 @@
-import type { MessageGroup } from '../messageGroup';
+import type { MessageGroup } from '@/i18n/messageGroup';
 
 export const dialogues = {
   title: { en: 'On the go', es: 'De viaje', pt: 'Em viagem' },

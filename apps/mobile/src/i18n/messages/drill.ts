@@ -1,4 +1,4 @@
-import type { MessageGroup } from '../messageGroup';
+import type { MessageGroup } from '@/i18n/messageGroup';
 
 export const drill = {
   title: { en: 'Tense drill', es: 'Práctica de tiempos', pt: 'Treino de tempos' },

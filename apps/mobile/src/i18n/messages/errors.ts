@@ -1,5 +1,5 @@
-import { classErrorMessages } from '../classErrorMessages';
-import type { MessageGroup } from '../messageGroup';
+import { classErrorMessages } from '@/i18n/classErrorMessages';
+import type { MessageGroup } from '@/i18n/messageGroup';
 
 export const errors = {
   unreachable: {

@@ -1,4 +1,4 @@
-import type { MessageGroup } from '../messageGroup';
+import type { MessageGroup } from '@/i18n/messageGroup';
 
 export const exam = {
   title: { en: 'Leaving Cert oral', es: 'Oral del Leaving Cert', pt: 'Oral do Leaving Cert' },

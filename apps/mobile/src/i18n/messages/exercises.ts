@@ -1,4 +1,4 @@
-import type { MessageGroup } from '../messageGroup';
+import type { MessageGroup } from '@/i18n/messageGroup';
 
 export const exercises = {
   chooseMeaning: { en: 'What does this mean?', es: '¿Qué significa?', pt: 'O que significa?' },

@@ -1,4 +1,4 @@
-import type { MessageGroup } from '../messageGroup';
+import type { MessageGroup } from '@/i18n/messageGroup';
 
 export const library = {
   search: { en: 'Search in any language', es: 'Busca en cualquier idioma', pt: 'Busque em qualquer idioma' },

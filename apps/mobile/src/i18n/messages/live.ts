@@ -1,4 +1,4 @@
-import type { MessageGroup } from '../messageGroup';
+import type { MessageGroup } from '@/i18n/messageGroup';
 
 export const live = {
   title: { en: 'Live talk', es: 'Conversación', pt: 'Conversa' },

@@ -1,4 +1,4 @@
-import type { MessageGroup } from '../messageGroup';
+import type { MessageGroup } from '@/i18n/messageGroup';
 
 export const mistakes = {
   title: { en: 'My mistakes', es: 'Mis errores', pt: 'Meus erros' },

@@ -1,4 +1,4 @@
-import type { MessageGroup } from '../messageGroup';
+import type { MessageGroup } from '@/i18n/messageGroup';
 
 export const music = {
   title: { en: 'Music', es: 'Música', pt: 'Música' },

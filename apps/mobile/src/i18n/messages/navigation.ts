@@ -1,4 +1,4 @@
-import type { MessageGroup } from '../messageGroup';
+import type { MessageGroup } from '@/i18n/messageGroup';
 
 export const navigation = {
   today: { en: 'Today', es: 'Hoy', pt: 'Hoje' },

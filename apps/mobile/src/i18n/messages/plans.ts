@@ -1,4 +1,4 @@
-import type { MessageGroup } from '../messageGroup';
+import type { MessageGroup } from '@/i18n/messageGroup';
 
 export const plans = {
   title: { en: 'Plans', es: 'Planes', pt: 'Planos' },

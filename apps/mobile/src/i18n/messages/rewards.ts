@@ -1,4 +1,4 @@
-import type { MessageGroup } from '../messageGroup';
+import type { MessageGroup } from '@/i18n/messageGroup';
 
 export const rewards = {
   title: { en: 'Rewards', es: 'Logros', pt: 'Conquistas' },

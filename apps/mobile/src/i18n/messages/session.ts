@@ -1,4 +1,4 @@
-import type { MessageGroup } from '../messageGroup';
+import type { MessageGroup } from '@/i18n/messageGroup';
 
 export const session = {
   emailTitle: { en: 'Your email', es: 'Tu correo', pt: 'Seu e-mail' },

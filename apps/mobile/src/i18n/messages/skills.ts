@@ -1,4 +1,4 @@
-import type { MessageGroup } from '../messageGroup';
+import type { MessageGroup } from '@/i18n/messageGroup';
 
 export const skills = {
   title: { en: 'Skills', es: 'Destrezas', pt: 'Habilidades' },

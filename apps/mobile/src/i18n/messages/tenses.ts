@@ -1,4 +1,4 @@
-import type { MessageGroup } from '../messageGroup';
+import type { MessageGroup } from '@/i18n/messageGroup';
 
 export const tenses = {
   indicative: { en: 'Indicative', es: 'Indicativo', pt: 'Indicativo' },

@@ -1,4 +1,4 @@
-import type { MessageGroup } from '../messageGroup';
+import type { MessageGroup } from '@/i18n/messageGroup';
 
 export const words = {
   noun: { en: 'noun', es: 'sustantivo', pt: 'substantivo' },

@@ -5,7 +5,7 @@ import {
   LEVEL_TENSES,
   listNextLessons,
   listPatternNotes,
-  type Focus,
+  type CoachContext,
 } from '@coach/content';
 import type { CoachAnswer, endpoints, ParsedInput } from '@coach/contract';
 import { applyFixes, getProfile, listPriorityPatterns, type Progress } from '@coach/domain';
@@ -33,7 +33,7 @@ Start with the learner's first top mistake if there is one. State no rule or ver
 
 /** A screen with no content of its own gets the next lesson as its subject. */
 function listReferences(
-  { patterns = [], noteIds = [], infinitives = [], itemIds = [], text = '' }: Focus,
+  { patterns = [], noteIds = [], infinitives = [], itemIds = [], text = '' }: CoachContext,
   progress: Progress,
 ): References {
   const { level, goal } = getProfile(progress.profile);
@@ -60,11 +60,11 @@ async function buildAnswer(
   const progress = await loadProgress(dependencies.database, userId);
   // The top mistake goes first and leaves room for what is on the screen.
   const topPatterns = listPriorityPatterns(progress.mistakes).slice(0, 1);
-  const focus = { ...request.focus, patterns: [...topPatterns, ...(request.focus.patterns ?? [])] };
+  const coachContext = { ...request.focus, patterns: [...topPatterns, ...(request.focus.patterns ?? [])] };
   const learner = describeLearner(progress, uiLang);
   if (kind === 'quiz')
     return {
-      questions: buildQuiz(focus, learner.level, QUIZ_QUESTION_COUNT, {
+      questions: buildQuiz(coachContext, learner.level, QUIZ_QUESTION_COUNT, {
         lang: getMeaningLang(uiLang),
         random: Math.random,
       }),
@@ -73,7 +73,7 @@ async function buildAnswer(
   const text = await generateText(createSafeModel(dependencies, { schoolMode, uiLang }), {
     task: kind,
     instructions: INSTRUCTIONS[kind],
-    facts: { learner, ...describeReferences(listReferences(focus, progress), uiLang) },
+    facts: { learner, ...describeReferences(listReferences(coachContext, progress), uiLang) },
     messages: [{ role: 'user', content: `One ${kind}, please.` }],
     maxTokens: 150,
   });

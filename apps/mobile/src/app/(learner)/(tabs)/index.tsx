@@ -1,1 +1,1 @@
-export { HomeScreen as default } from '@/features/home/HomeScreen';
+export { TodayScreen as default } from '@/shell/today/TodayScreen';

@@ -1,1 +1,1 @@
-export { PracticeScreen as default } from '@/features/navigation/PracticeScreen';
+export { PracticeScreen as default } from '@/shell/PracticeScreen';

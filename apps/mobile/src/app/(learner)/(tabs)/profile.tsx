@@ -1,1 +1,1 @@
-export { ProfileScreen as default } from '@/features/navigation/ProfileScreen';
+export { ProfileScreen as default } from '@/shell/ProfileScreen';

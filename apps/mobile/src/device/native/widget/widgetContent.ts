@@ -1,5 +1,5 @@
 import { createURL } from 'expo-linking';
-import type { WidgetEntry } from '../../widget';
+import type { WidgetEntry } from '@/device/widget';
 
 /** As in app.json. */
 export const WIDGET_NAME = 'WordOfTheDay';

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { FlexWidget, registerWidgetTaskHandler, requestWidgetUpdate, TextWidget } from 'react-native-android-widget';
 import type { WidgetRepresentation } from 'react-native-android-widget';
 import { PALETTES, spacing, type ColorName, type Colors } from '@/ui/theme';
-import type { Device } from '../../device';
-import type { WidgetEntry } from '../../widget';
+import type { Device } from '@/device/device';
+import type { WidgetEntry } from '@/device/widget';
 import { getWidgetContent, WIDGET_NAME, type WidgetContent } from './widgetContent';
 
 const STORAGE_KEY = 'widgetEntries';

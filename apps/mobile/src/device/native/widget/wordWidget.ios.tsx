@@ -12,7 +12,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { createWidget, type WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
 import { PALETTES } from '@/ui/theme';
-import type { Device } from '../../device';
+import type { Device } from '@/device/device';
 import { getWidgetContent, WIDGET_NAME, type WidgetContent } from './widgetContent';
 
 interface WordWidgetProps {

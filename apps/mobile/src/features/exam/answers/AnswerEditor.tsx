@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestError } from '@/api/RequestStatus';
 import { useApi } from '@/api/useApi';
-import { CorrectionList } from '@/features/corrections/CorrectionList';
+import { CorrectionList } from '@/common/corrections/CorrectionList';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { Button } from '@/ui/Button';
 import { EssayField } from '@/ui/EssayField';

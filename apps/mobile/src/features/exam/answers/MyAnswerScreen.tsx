@@ -3,7 +3,7 @@ import { MAX_EVENT_TEXT_LENGTH } from '@coach/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
+import { NotFoundScreen } from '@/ui/NotFoundScreen';
 import { useLearnerDocument, useLearnerStore } from '@/store/useDocument';
 import { useRecordEvents } from '@/store/useProgress';
 import { Button } from '@/ui/Button';
@@ -36,7 +36,7 @@ export function MyAnswerScreen(): ReactElement {
     <Button variant="secondary" label={t('exam.editAnswer')} onPress={() => setDraft(text)} />
   );
   return (
-    <Screen title={t('exam.myAnswers')} focus={{ text: text || question.sampleAnswer }} footer={footer}>
+    <Screen title={t('exam.myAnswers')} coachContext={{ text: text || question.sampleAnswer }} footer={footer}>
       <Block hasRule>
         <SpanishText variant="heading">{question.es}</SpanishText>
       </Block>

@@ -5,7 +5,7 @@ import { List, Screen } from '@/ui/Screen';
 import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SharePdfButton, type DocumentBlock } from '../SharePdfButton';
+import { SharePdfButton, type DocumentBlock } from '@/features/exam/SharePdfButton';
 import { listSavedAnswers } from './savedAnswers';
 
 export function MyAnswersScreen(): ReactElement {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PlayButtons } from '@/features/audio/PlayButtons';
+import { PlayButtons } from '@/common/audio/PlayButtons';
 import { Block, SectionHeader } from '@/ui/Layout';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { SpanishText } from '@/ui/Text';

@@ -1,11 +1,11 @@
 import type { AnswerReport } from '@coach/contract';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RecordingPlayer } from '@/features/audio/RecordingPlayer';
-import { CorrectionList } from '@/features/corrections/CorrectionList';
+import { RecordingPlayer } from '@/common/audio/RecordingPlayer';
+import { CorrectionList } from '@/common/corrections/CorrectionList';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { Text } from '@/ui/Text';
-import { getRecordingName } from '../getRecordingName';
+import { getRecordingName } from '@/features/exam/getRecordingName';
 import { describeAnswer } from './reportText';
 
 export function AnswerDetails({ attemptId, answer }: { attemptId: string; answer: AnswerReport }): ReactElement {

@@ -1,5 +1,5 @@
 import { RequestStatus } from '@/api/RequestStatus';
-import { OutOfMinutesNotice } from '@/features/live/OutOfMinutesNotice';
+import { OutOfMinutesNotice } from '@/common/talk/OutOfMinutesNotice';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { EmptyState } from '@/ui/EmptyState';
 import { Figure } from '@/ui/Figure';
@@ -13,9 +13,9 @@ import { ROLE_PLAY_MARKS } from '@coach/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CircledMark } from '../../../ui/CircledMark';
-import { ScoreBar } from '../../../ui/ScoreBar';
-import { SharePdfButton } from '../SharePdfButton';
+import { CircledMark } from '@/ui/CircledMark';
+import { ScoreBar } from '@/ui/ScoreBar';
+import { SharePdfButton } from '@/features/exam/SharePdfButton';
 import { AnswerDetails } from './AnswerDetails';
 import { describeTip, listReportBlocks } from './reportText';
 import { useExamReport } from './useExamReport';
@@ -84,7 +84,7 @@ export function ExamReportScreen(): ReactElement {
   return (
     <Screen
       title={t('live.report')}
-      focus={{ patterns: report?.tips.flatMap(({ pattern }) => pattern ?? []) }}
+      coachContext={{ patterns: report?.tips.flatMap(({ pattern }) => pattern ?? []) }}
       headerAction={report && <SharePdfButton listBlocks={() => listReportBlocks(report, t, uiLang)} />}
     >
       {reason === 'quota' && <OutOfMinutesNotice />}

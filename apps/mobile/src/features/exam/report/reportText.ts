@@ -2,7 +2,7 @@ import { findExamTopic, TIME_FRAME_TENSES } from '@coach/content';
 import type { AnswerReport, ExamReport, ExamTip } from '@coach/contract';
 import { applyFixes, type UiLang } from '@coach/domain';
 import type { TFunction } from 'i18next';
-import type { DocumentBlock } from '../SharePdfButton';
+import type { DocumentBlock } from '@/features/exam/SharePdfButton';
 
 /** What to do about a tip, and the screen on which to do it. */
 export function describeTip(

@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useApiQuery, useInvalidateQuery } from '@/api/useApiQuery';
 import { useUiLang } from '@/i18n/LanguageProvider';
-import { useRequestSync } from '@/store/useSync';
+import { useRequestSync } from '@/common/sync/useSync';
 
 export function useExamReport(id: string): UseQueryResult<ExamReport> {
   const requestSync = useRequestSync();

@@ -1,0 +1,72 @@
+import type { Correction } from '@coach/contract';
+import { splitBySpans } from '@coach/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text as NativeText } from 'react-native';
+import { NoteLink } from '@/common/notes/NoteLink';
+import { AddToReviewButton } from '@/common/cards/AddToReviewButton';
+import { Button } from '@/ui/Button';
+import { Block } from '@/ui/Layout';
+import { Sheet } from '@/ui/Sheet';
+import { SpanishText, Text } from '@/ui/Text';
+import { useColors } from '@/ui/theme';
+import { getCorrectionCardSource } from './correctionCards';
+
+/** The learner's text with its errors underlined. A tap explains one, applies its fix or adds it to review. */
+export function UnderlinedText({ text, corrections }: { text: string; corrections: Correction[] }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const [openCorrection, setOpenCorrection] = useState<Correction>();
+  const [appliedStarts, setAppliedStarts] = useState<number[]>([]);
+  const closeSheet = (): void => setOpenCorrection(undefined);
+
+  function renderCorrection(correction: Correction, originalText: string): ReactElement {
+    const isApplied = appliedStarts.includes(correction.start);
+    const tone = isApplied ? 'success' : 'error';
+    return (
+      <NativeText
+        key={correction.start}
+        role="link"
+        onPress={() => setOpenCorrection(correction)}
+        style={{
+          color: colors[tone],
+          backgroundColor: colors[`${tone}Surface`],
+          textDecorationLine: isApplied ? 'none' : 'underline',
+        }}
+      >
+        {isApplied ? correction.fix : originalText}
+      </NativeText>
+    );
+  }
+
+  function applyFix({ start }: Correction): void {
+    setAppliedStarts([...appliedStarts, start]);
+    closeSheet();
+  }
+
+  return (
+    <>
+      <SpanishText>
+        {splitBySpans(text, corrections).map((segment) =>
+          segment.span ? renderCorrection(segment.span, segment.text) : segment.text,
+        )}
+      </SpanishText>
+      {openCorrection && (
+        <Sheet
+          title={`${text.slice(openCorrection.start, openCorrection.end)} → ${openCorrection.fix}`}
+          onClose={closeSheet}
+        >
+          <Block gap="sm">
+            <Text>{openCorrection.message}</Text>
+            <NoteLink pattern={openCorrection.pattern} onOpen={closeSheet} />
+            <AddToReviewButton
+              variant="secondary"
+              sources={[getCorrectionCardSource(text, corrections, openCorrection)]}
+            />
+            <Button label={t('skills.applyFix')} onPress={() => applyFix(openCorrection)} />
+          </Block>
+        </Sheet>
+      )}
+    </>
+  );
+}

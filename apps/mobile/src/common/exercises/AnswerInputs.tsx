@@ -1,0 +1,94 @@
+import { Choice, type ChoiceState } from '@/ui/Choice';
+import { Block, Inline } from '@/ui/Layout';
+import { Text } from '@/ui/Text';
+import type { BuildExercise, ChoiceExercise } from '@coach/content';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ChoicePlaceholder } from '@/ui/Choice';
+
+interface OptionListProps {
+  exercise: Pick<ChoiceExercise, 'options' | 'answer' | 'hasSpanishOptions'>;
+  /** Set once the learner has answered. */
+  chosenOption: string | undefined;
+  onChoose: (option: string) => void;
+}
+
+export function OptionList({ exercise, chosenOption, onChoose }: OptionListProps): ReactElement {
+  function getOptionState(option: string): ChoiceState {
+    if (chosenOption === undefined) return 'idle';
+    if (option === exercise.answer) return 'correct';
+    return option === chosenOption ? 'incorrect' : 'idle';
+  }
+
+  return (
+    <Block gap="sm">
+      {exercise.options.map((option) => (
+        <Choice
+          key={option}
+          label={option}
+          isSpanish={exercise.hasSpanishOptions}
+          state={getOptionState(option)}
+          isDisabled={chosenOption !== undefined}
+          onPress={() => onChoose(option)}
+        />
+      ))}
+    </Block>
+  );
+}
+
+interface SentenceBuilderProps {
+  exercise: BuildExercise;
+  isDisabled: boolean;
+  /** Receives the sentence once every tile is in it, and an empty string until then. */
+  onChange: (sentence: string) => void;
+}
+
+export function SentenceBuilder({ exercise: { tiles }, isDisabled, onChange }: SentenceBuilderProps): ReactElement {
+  const { t } = useTranslation();
+  const [usedIndexes, setUsedIndexes] = useState<number[]>([]);
+
+  function toggleTile(tileIndex: number): void {
+    const indexes = usedIndexes.includes(tileIndex)
+      ? usedIndexes.filter((index) => index !== tileIndex)
+      : [...usedIndexes, tileIndex];
+    setUsedIndexes(indexes);
+    onChange(indexes.length === tiles.length ? indexes.map((index) => tiles[index]).join(' ') : '');
+  }
+
+  function renderTile(index: number, state: ChoiceState): ReactElement {
+    return (
+      <Choice
+        key={index}
+        isSpanish
+        label={tiles[index] ?? ''}
+        state={state}
+        isDisabled={isDisabled}
+        onPress={() => toggleTile(index)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Block hasRule>
+        <Inline style={styles.sentence}>
+          {usedIndexes.length === 0 ? (
+            <Text color="muted">{t('exercises.tapTiles')}</Text>
+          ) : (
+            usedIndexes.map((index) => renderTile(index, 'selected'))
+          )}
+        </Inline>
+      </Block>
+      <Block>
+        <Inline>
+          {tiles.map((tile, index) =>
+            usedIndexes.includes(index) ? <ChoicePlaceholder key={index} label={tile} /> : renderTile(index, 'idle'),
+          )}
+        </Inline>
+      </Block>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ sentence: { minHeight: 108 } });

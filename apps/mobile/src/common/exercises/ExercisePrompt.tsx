@@ -1,0 +1,42 @@
+import { ListeningPrompt } from '@/common/audio/ListeningPrompt';
+import { Block } from '@/ui/Layout';
+import { SpanishText, Text } from '@/ui/Text';
+import { getSubject, type RunExercise } from '@coach/content';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+/** A longer prompt is a sentence, and is set smaller. */
+const MAX_DISPLAY_LENGTH = 16;
+
+export function ExercisePrompt({ exercise }: { exercise: RunExercise }): ReactElement {
+  const { t } = useTranslation();
+  const { instruction, spanishPrompt, translatedPrompt, audioPrompt, conjugation, pattern } = exercise;
+  const isHeadword = instruction === 'chooseMeaning' && spanishPrompt && spanishPrompt.length <= MAX_DISPLAY_LENGTH;
+  const origin = exercise.isRepeat
+    ? t('exercises.repeat')
+    : exercise.isFromMistakes && pattern && t('exercises.fromMistakes', { pattern: t(`patterns.${pattern}`) });
+  return (
+    <Block gap="sm">
+      {origin && (
+        <Text variant="caption" color="muted">
+          {origin}
+        </Text>
+      )}
+      <Text role="heading" variant="label" color="accent">
+        {conjugation ? t(`tenses.${conjugation.tense}`) : t(`exercises.${instruction}`)}
+      </Text>
+      {audioPrompt && <ListeningPrompt text={audioPrompt} />}
+      {spanishPrompt && (
+        <SpanishText variant={isHeadword ? 'display' : 'heading'}>
+          {conjugation ? `${getSubject(conjugation.person, conjugation.tense)} · ${spanishPrompt}` : spanishPrompt}
+        </SpanishText>
+      )}
+      {translatedPrompt &&
+        (spanishPrompt ? (
+          <Text color="muted">{translatedPrompt}</Text>
+        ) : (
+          <Text variant="heading">{translatedPrompt}</Text>
+        ))}
+    </Block>
+  );
+}

@@ -1,0 +1,55 @@
+import { createGameQuestion, type Game, type GameItem } from '@coach/content';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OptionList } from '@/common/exercises/AnswerInputs';
+import { describeReading } from '@/common/verbs/describeDiagnosis';
+import { ExercisePrompt } from '@/common/exercises/ExercisePrompt';
+import { useMeaningLang } from '@/i18n/LanguageProvider';
+import { useProfile } from '@/store/useProgress';
+import type { AnswerHandler } from './useArcadeRound';
+
+const FEEDBACK_DURATIONS_MS = { correct: 250, incorrect: 1100 };
+
+export function QuickQuestions({
+  game,
+  items,
+  onAnswer,
+}: {
+  game: Game;
+  items: GameItem[];
+  onAnswer: AnswerHandler;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const lang = useMeaningLang();
+  const { level } = useProfile();
+  const [{ questionIndex, chosenOption }, setState] = useState<{ questionIndex: number; chosenOption?: string }>({
+    questionIndex: 0,
+  });
+  const exercise = useMemo(
+    () => createGameQuestion(game, items, questionIndex, level, { lang, random: Math.random }),
+    [game, items, questionIndex, level, lang],
+  );
+
+  useEffect(() => {
+    if (chosenOption === undefined) return undefined;
+    const durationMs = FEEDBACK_DURATIONS_MS[chosenOption === exercise?.answer ? 'correct' : 'incorrect'];
+    const timer = setTimeout(() => setState({ questionIndex: questionIndex + 1 }), durationMs);
+    return () => clearTimeout(timer);
+  }, [chosenOption, exercise, questionIndex]);
+  if (!exercise) return null;
+
+  const chooseOption = (option: string): void => {
+    const { conjugation, solution, answer } = exercise;
+    const translation = conjugation
+      ? `${conjugation.infinitive} · ${describeReading(conjugation, t)}`
+      : solution.translation;
+    setState({ questionIndex, chosenOption: option });
+    onAnswer(option === answer, { es: solution.es, translation });
+  };
+  return (
+    <>
+      <ExercisePrompt exercise={exercise} />
+      <OptionList exercise={exercise} chosenOption={chosenOption} onChoose={chooseOption} />
+    </>
+  );
+}

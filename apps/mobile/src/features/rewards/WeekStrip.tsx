@@ -1,0 +1,19 @@
+import { addLocalDays, getWeeklyPeriod, type ActivityLog, type LocalDate } from '@coach/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DayMark, WEEKDAY_INITIALS } from './DayMark';
+
+/** This week with its active days inked in. The streak figure says the same to a screen reader. */
+export function WeekStrip({ activityLog, today }: { activityLog: ActivityLog; today: LocalDate }): ReactElement {
+  const { startDate } = getWeeklyPeriod(today);
+  return (
+    <View aria-hidden style={styles.week}>
+      {WEEKDAY_INITIALS.map((initial, dayIndex) => {
+        const date = addLocalDays(startDate, dayIndex);
+        return <DayMark key={date} label={initial} isActive={date in activityLog} isToday={date === today} />;
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ week: { flexDirection: 'row', justifyContent: 'space-between' } });

@@ -1,0 +1,90 @@
+import { useToday } from '@/device/useToday';
+import { AdCard } from '@/features/ads/AdCard';
+import { CapsuleInvitation } from '@/features/capsule/CapsuleInvitation';
+import { ClassLink } from '@/features/classes/ClassLink';
+import { DayCelebration } from '@/features/rewards/DayCelebration';
+import { MilestoneRecorder } from '@/common/score/MilestoneRecorder';
+import { TodaysBadges } from '@/features/rewards/TodaysBadges';
+import { formatDate } from '@/i18n/formatDate';
+import { Button } from '@/ui/Button';
+import { SectionHeader } from '@/ui/Layout';
+import { Notice } from '@/ui/Notice';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { SpanishText } from '@/ui/Text';
+import { listActiveMistakes } from '@coach/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useProgress } from '@/store/useProgress';
+import { spacing } from '@/ui/theme';
+import { useResumeJoinLink } from '@/features/classes/joinLink';
+import { SuggestedScene } from '@/features/live/SuggestedScene';
+import { useRemainingLiveSeconds } from '@/common/entitlements/useRemainingLiveSeconds';
+import { MistakeRow } from '@/features/mistakes/MistakeRow';
+import { useEntitlements } from '@/common/entitlements/useEntitlements';
+import { ExamCountdown } from './ExamCountdown';
+import { PlanRow } from './PlanRow';
+import { ProgressFigures } from './ProgressFigures';
+import { useDailyPlan } from './useDailyPlan';
+import { WordOfTheDay } from './WordOfTheDay';
+
+export function TodayScreen(): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const plan = useDailyPlan();
+  const nextPart = plan.find(({ status }) => status === 'open');
+  const [topMistake] = listActiveMistakes(useProgress('mistakes'));
+  const isInClass = useEntitlements().data?.schoolMode;
+  const remainingLiveSeconds = useRemainingLiveSeconds();
+  useResumeJoinLink();
+
+  return (
+    <Screen
+      isTab
+      title={t('navigation.today')}
+      headerAction={
+        <SpanishText variant="caption" color="muted" maxFontSizeMultiplier={1.2} style={styles.date}>
+          {formatDate(today, 'es', { weekday: 'long', day: 'numeric', month: 'long' }).replace(', ', ',\n')}
+        </SpanishText>
+      }
+      footer={
+        nextPart ? (
+          <Button label={nextPart.actionLabel} onPress={() => router.navigate(nextPart.href)} />
+        ) : (
+          <Button variant="secondary" label={t('home.practiseMore')} onPress={() => router.navigate('/practice')} />
+        )
+      }
+    >
+      <ProgressFigures />
+      <ExamCountdown />
+      {isInClass && <ClassLink />}
+      <SectionHeader title={t('home.plan')} />
+      {plan.map((entry) => (
+        <PlanRow key={entry.label} entry={entry} isNext={entry === nextPart} />
+      ))}
+      {!nextPart && <Notice tone="success" icon="star-outline" title={t('home.planDone')} />}
+      {!nextPart && <DayCelebration />}
+      {!nextPart && remainingLiveSeconds !== 0 && <SuggestedScene />}
+      <MilestoneRecorder />
+      <TodaysBadges />
+      {topMistake && <SectionHeader title={t('home.topMistake')} />}
+      {topMistake && <MistakeRow record={topMistake} />}
+      <WordOfTheDay />
+      <SectionHeader title={t('home.shortcuts')} />
+      <CapsuleInvitation />
+      <Row icon="map-marker-path" title={t('lesson.path')} onPress={() => router.navigate('/path')} />
+      <Row
+        icon="alarm-light-outline"
+        iconColor="error"
+        title={t('dialogues.emergencies')}
+        onPress={() => router.navigate('/on-the-go/emergencies')}
+      />
+      {!isInClass && <ClassLink />}
+      <AdCard />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ date: { textAlign: 'right', paddingRight: spacing.sm } });

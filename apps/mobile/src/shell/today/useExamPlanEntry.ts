@@ -1,0 +1,52 @@
+import { useToday } from '@/device/useToday';
+import type { PlanEntry } from './useDailyPlan';
+import { useProfile, useProgress } from '@/store/useProgress';
+import { computeExamReadiness, findExamTopic, TIME_FRAME_TENSES } from '@coach/content';
+import { countDaysBetween, hasActivity, pickExamTask, TIME_FRAMES, type ExamTask, type UiLang } from '@coach/domain';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { useRemainingLiveSeconds } from '@/common/entitlements/useRemainingLiveSeconds';
+
+type TaskDetails = Pick<PlanEntry, 'title' | 'subtitle' | 'href'>;
+
+function describeTask(task: ExamTask, t: TFunction, uiLang: UiLang): TaskDetails {
+  switch (task.kind) {
+    case 'mock':
+      return { title: t('exam.mock'), href: '/exam/mock' };
+    case 'timeFrame':
+      return {
+        title: `${t('drill.title')}: ${t(`exam.${task.timeFrame}`)}`,
+        href: `/drill?tense=${TIME_FRAME_TENSES[task.timeFrame][0]}`,
+      };
+    case 'topics': {
+      const [title = '', ...otherTitles] = task.topicIds.map((id) => findExamTopic(id)?.title[uiLang]);
+      const subtitle = otherTitles.length > 0 ? t('exam.moreTopics', { topics: otherTitles.join(' · ') }) : undefined;
+      return { title, subtitle, href: `/exam/topic/${task.topicIds[0]}` };
+    }
+  }
+}
+
+/** The exam's part of today's plan, while an exam date lies ahead. */
+export function useExamPlanEntry(): PlanEntry | undefined {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { examDate, uiLang } = useProfile();
+  const completions = useProgress('completions');
+  const activityLog = useProgress('activityLog');
+  const remainingSeconds = useRemainingLiveSeconds();
+  if (!examDate || examDate < today) return undefined;
+
+  const daysLeft = countDaysBetween(today, examDate);
+  // A spoken task could not be finished without live seconds, and so neither could the day's plan.
+  const task: ExamTask =
+    remainingSeconds === 0
+      ? { kind: 'timeFrame', timeFrame: TIME_FRAMES[daysLeft % TIME_FRAMES.length] ?? 'present' }
+      : pickExamTask(daysLeft, computeExamReadiness(completions));
+  const isDone =
+    hasActivity(activityLog, today, 'exam') || (task.kind === 'timeFrame' && hasActivity(activityLog, today, 'drill'));
+  const entry = { label: t('exam.planTitle'), actionLabel: t('exam.planAction'), icon: 'school-outline' } as const;
+
+  // The answers just given have changed the weakest topic, so task no longer names what was done.
+  if (isDone) return { ...entry, status: 'done', title: t('exam.summary'), href: '/exam' };
+  return { ...entry, status: 'open', ...describeTask(task, t, uiLang) };
+}
