@@ -1,8 +1,10 @@
 import type { UiLang } from '@coach/domain';
 import { parseSentences } from './analysis/sentences';
 import { summarizeSentences } from './analysis/summary';
+import { tagTokens } from './analysis/tagger';
 import { findCorrections, preparePassage, type Correction } from './engine';
 import { createLexicon } from './lexicon/lexicon';
+import { isUnfinishedUtterance } from './speech/completeness';
 import { createSpeller } from './spelling/speller';
 import type { CheckOptions, GrammarChecker, GrammarMatch, TextAnalysis } from './types';
 import { warmUpChecker } from './warmUp';
@@ -50,7 +52,14 @@ export async function createGrammarChecker(): Promise<GrammarChecker> {
     return summarizeSentences(text, sentences);
   }
 
-  const checker = { checkText, analyzeText };
+  function isUnfinished(transcript: string): boolean {
+    // The word rules are skipped, because they assume a whole sentence and would read a final "mi" as "mí".
+    const tokens = parseSentences(transcript, lexicon).at(-1)?.tokens ?? [];
+    tagTokens(tokens);
+    return isUnfinishedUtterance(tokens);
+  }
+
+  const checker = { checkText, analyzeText, isUnfinished };
   await warmUpChecker(checker);
   return checker;
 }

@@ -3,6 +3,8 @@ import { chooseTag, tagTokens } from './analysis/tagger';
 import { isSentenceInitial, listTokens, type Tag, type Token } from './analysis/token';
 import { GRAMMAR_RULES, WORD_RULES } from './rules';
 import type { Finding, Reason, Rule, RuleContext } from './rules/rule';
+import { isAudibleError } from './speech/audibility';
+import { isMisreadList } from './speech/lists';
 import { copyCase, isCapitalized } from './text/orthography';
 
 export interface Correction {
@@ -17,8 +19,6 @@ export interface Correction {
 }
 
 type CorrectionsByToken = Map<Token, Correction>;
-
-const WRITING_ONLY_PATTERNS = new Set<MistakePattern>(['spelling', 'accent', 'capitalization', 'punctuation']);
 
 function isWord(text: string): boolean {
   return /^\p{L}+$/u.test(text);
@@ -83,11 +83,14 @@ function keepExplanation(correction: Correction, corrections: CorrectionsByToken
 function recordFinding(finding: Finding, context: RuleContext, corrections: CorrectionsByToken): void {
   if (!finding.replacement) return;
   const correction = keepExplanation(createCorrection(finding, finding.replacement), corrections);
-  if (correction.tokens.some((token) => corrections.get(token)?.isSingleWord === false)) return;
+  const { tokens, pattern, replacements } = correction;
+  const isSpeech = context.mode === 'speech';
+  if (tokens.some((token) => corrections.get(token)?.isSingleWord === false)) return;
+  if (isSpeech && isMisreadList(pattern, tokens)) return;
 
-  // Speech mode still applies an accent correction, because a transcript may lack the accent.
-  const isReported = context.mode === 'writing' || !WRITING_ONLY_PATTERNS.has(finding.pattern);
-  if (isReported) correction.tokens.forEach((token) => corrections.set(token, correction));
+  // An inaudible correction is still applied, so that later rules read the word that the learner meant.
+  const isReported = !isSpeech || isAudibleError(finding.pattern, tokens, replacements[0]);
+  if (isReported) tokens.forEach((token) => corrections.set(token, correction));
   applyCorrection(correction, context);
 }
 

@@ -1,2 +1,3 @@
 export { createGrammarChecker } from './checker';
+export { hasWords } from './speech/completeness';
 export type * from './types';

@@ -61,4 +61,6 @@ export interface GrammarChecker {
   /** The matches are sorted by offset and never overlap. */
   checkText(text: string, options: CheckOptions): Promise<{ matches: GrammarMatch[] }>;
   analyzeText(text: string): TextAnalysis;
+  /** Whether a lower-case transcript stops where a sentence cannot, so that a pause after it is a thinking pause. */
+  isUnfinished(transcript: string): boolean;
 }

@@ -2,18 +2,19 @@ import { POSSESSIVES } from '../lexicon/functionWords';
 import { TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { findPhraseEndingAt, findPreposition, listPhraseChain, type NounPhrase } from './nounPhrases';
-import { existsBefore, findBefore, getLemma, isDelimiter, skipAdverbsBefore, type Token } from './token';
-import { findClauseVerbBefore, getFiniteReading, isFiniteVerb, isFormOf, isFormOfAny } from './verbs';
+import { findPreviousToken, hasPreviousToken, isFormOf } from './patterns';
+import { getLemma, isDelimiter, skipAdverbsBefore, type Token } from './token';
+import { findClauseVerbBefore, getFiniteReading, isFiniteVerb, isFormOfAny } from './verbs';
 
 const SUBORDINATORS = createWordSet('que porque cuando si aunque mientras donde pero pues');
 const COMPARATIVES = createWordSet('más menos mejor peor mayor menor igual mismo misma mayores menores antes después');
 /** Another subject may follow these with no conjunction: hace un mes Ana y Luis llegaron. */
 const CLAUSE_OPENING_VERBS = createWordSet('hacer decir creer pensar saber parecer esperar rogar');
 
-function isComparativeQue(token: Token): boolean {
+export function isComparativeQue(token: Token): boolean {
   if (token.word !== 'que') return false;
   if (token.previous.word === 'yo') return true;
-  const anchor = findBefore(token, (other) => COMPARATIVES.has(other.word) || other.tag === 'verb', 5);
+  const anchor = findPreviousToken(token, (other) => COMPARATIVES.has(other.word) || other.tag === 'verb', 5);
   return COMPARATIVES.has(anchor.word);
 }
 
@@ -29,7 +30,7 @@ export function followsMainClause(conjunction: Token): boolean {
   return (
     isFiniteVerb(verb) &&
     !isFormOfAny(verb, CLAUSE_OPENING_VERBS) &&
-    !existsBefore(verb, ({ word, tag }) => tag === 'conjunction' || word.startsWith('quien'))
+    !hasPreviousToken(verb, ({ word, tag }) => tag === 'conjunction' || word.startsWith('quien'))
   );
 }
 

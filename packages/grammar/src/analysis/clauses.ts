@@ -1,5 +1,6 @@
 import { createWordSet } from '../text/wordLists';
-import { existsAfter, existsBefore, findAfter, findBefore, isClauseBoundary, type Token } from './token';
+import { findNextToken, findPreviousToken, hasNextToken, hasPreviousToken } from './patterns';
+import { isClauseBoundary, type Token } from './token';
 import { isFiniteVerb, isFormOfAny } from './verbs';
 
 const QUESTION_VERBS = createWordSet(
@@ -10,17 +11,17 @@ const QUESTION_VERBS = createWordSet(
 export function findMainVerb(conjunction: Token, verb: Token): Token {
   const opensSentence = isClauseBoundary(conjunction.previous);
   const isVerbOrLink = (token: Token): boolean => isFiniteVerb(token) || /^(que|porque|pero|y)$/.test(token.word);
-  return opensSentence ? findAfter(verb, isVerbOrLink) : findBefore(conjunction, isVerbOrLink);
+  return opensSentence ? findNextToken(verb, isVerbOrLink) : findPreviousToken(conjunction, isVerbOrLink);
 }
 
 /** Whether conjunction may open an indirect question, which takes any tense: no sé si vendrá. */
 export function mayOpenQuestion(conjunction: Token): boolean {
   return (
-    existsBefore(
+    hasPreviousToken(
       conjunction,
       (token) =>
         isFormOfAny(token, QUESTION_VERBS) || /^(segur[oa]s?|claro|duda|idea|pregunta|cuestión|¿|de)$/.test(token.word),
       4,
-    ) || existsAfter(conjunction, ({ word }) => word === '?')
+    ) || hasNextToken(conjunction, ({ word }) => word === '?')
   );
 }

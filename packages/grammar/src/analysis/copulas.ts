@@ -2,8 +2,9 @@ import { REFLEXIVE_PRONOUNS } from '@coach/spanish';
 import { PERSONAL_ADJECTIVES } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { isCoordinator } from './nounPhrases';
-import { findAfter, findBefore, getLemma, type Token } from './token';
-import { findConjugatedVerb, getFiniteReading, hasAttachedPronoun, isFiniteVerb, isFormOf, isFormOfAny } from './verbs';
+import { findNextToken, findPreviousToken, isFormOf } from './patterns';
+import { getLemma, type Token } from './token';
+import { findConjugatedVerb, getFiniteReading, hasAttachedPronoun, isFiniteVerb, isFormOfAny } from './verbs';
 
 const COPULAS = createWordSet('ser estar parecer quedar resultar permanecer');
 const CONTINUATION_VERBS = createWordSet('seguir continuar');
@@ -48,10 +49,10 @@ function isStateOfSubject(adjective: Token, verb: Token): boolean {
 
 /** Returns the verb that links adjective to a subject. */
 export function findCopula(adjective: Token): Token | undefined {
-  const verb = findBefore(adjective, (token) => !isInsidePredicate(token));
+  const verb = findPreviousToken(adjective, (token) => !isInsidePredicate(token));
   return isCopula(verb) || isStateOfSubject(adjective, verb) ? verb : undefined;
 }
 
 export function findAfterPredicate(copula: Token): Token {
-  return findAfter(copula, (token) => !isInsidePredicate(token));
+  return findNextToken(copula, (token) => !isInsidePredicate(token));
 }

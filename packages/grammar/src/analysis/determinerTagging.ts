@@ -1,4 +1,4 @@
-import { type Nominal } from '../lexicon/inflection';
+import type { Nominal } from '../lexicon/inflection';
 import { createWordSet } from '../text/wordLists';
 import {
   ADVERB_HOMOGRAPHS,

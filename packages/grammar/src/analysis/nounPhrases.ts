@@ -6,11 +6,12 @@ import {
   POSSESSIVES,
   STRESSED_A_NOUNS,
 } from '../lexicon/functionWords';
-import { type Features, type Gender } from '../lexicon/inflection';
+import type { Features, Gender } from '../lexicon/inflection';
 import { isPluralPerson } from '../lexicon/pronouns';
 import { COLORS, GUSTAR_VERBS, LANGUAGES, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
-import { findAfter, findBefore, getLemma, getNominal, isClauseBoundary, type Token } from './token';
+import { findNextToken, findPreviousToken } from './patterns';
+import { getLemma, getNominal, isClauseBoundary, type Token } from './token';
 import { findClauseVerb, getFiniteReading, hasTense, isFormOfAny } from './verbs';
 
 export interface NounPhrase {
@@ -87,7 +88,7 @@ function attachesToNext(token: Token): boolean {
 export function findHeadNoun(token: Token): Token | undefined {
   if (token.tag === 'noun') return token;
   if (!attachesToNext(token)) return undefined;
-  const head = findAfter(token, (candidate) => !attachesToNext(candidate), MAX_MODIFIER_COUNT);
+  const head = findNextToken(token, (candidate) => !attachesToNext(candidate), MAX_MODIFIER_COUNT);
   return head.tag === 'noun' ? head : undefined;
 }
 
@@ -118,7 +119,7 @@ function isInsideAdjectivePhrase(token: Token): boolean {
 
 /** Returns the noun phrase whose last token, adjectives included, is last. */
 export function findPhraseEndingAt(last: Token): NounPhrase | undefined {
-  const head = last.tag === 'adjective' ? findBefore(last, (token) => !isInsideAdjectivePhrase(token)) : last;
+  const head = last.tag === 'adjective' ? findPreviousToken(last, (token) => !isInsideAdjectivePhrase(token)) : last;
   if (COMPASS_POINTS.has(head.word) && head.previous.tag === 'noun') return findPhraseEndingAt(head.previous);
   if (head.tag === 'noun') return { head, first: findPhraseStart(head) };
   // A year, a loanword or a name with no capital letter: la versión de 1990.
@@ -130,7 +131,8 @@ export function findPhraseEndingAt(last: Token): NounPhrase | undefined {
   }
   if (head.tag !== 'name') return undefined;
 
-  const firstName = head.previous.tag === 'name' ? findBefore(head, (token) => token.previous.tag !== 'name') : head;
+  const firstName =
+    head.previous.tag === 'name' ? findPreviousToken(head, (token) => token.previous.tag !== 'name') : head;
   const title = firstName.previous;
   return title.tag === 'noun' && title.entry.noun?.isPerson
     ? { head: title, first: findPhraseStart(title) }

@@ -12,9 +12,9 @@ import {
 import { createWordMap, createWordSet } from '../text/wordLists';
 import { findAfterPredicate, findCopula } from './copulas';
 import { findHeadNoun, findPhraseEndingAt, isCoordinator } from './nounPhrases';
+import { findPreviousToken, isFormOf } from './patterns';
 import { describePhrase, findAntecedent, findPreverbalPhrase, findSubject } from './subjects';
 import {
-  findBefore,
   getLemma,
   getNominal,
   isClauseBoundary,
@@ -31,7 +31,6 @@ import {
   findConjugatedVerb,
   getFiniteReading,
   isFiniteVerb,
-  isFormOf,
   isFormOfAny,
   isGerund,
   isInfinitive,
@@ -78,7 +77,7 @@ function isReferent({ word, tag, previous, next }: Token): boolean {
 
 /** ella trabaja mucho y está contenta: the clause before names no one else. */
 function findOnlyPerson(conjunction: Token): Controller | undefined {
-  const subject = findSubject(findBefore(conjunction, isFiniteVerb));
+  const subject = findSubject(findPreviousToken(conjunction, isFiniteVerb));
   if (!subject?.isHuman || EPICENE_NOUNS.has(getLemma(subject.head))) return undefined;
   return listTokens(subject.head.next, conjunction).some(isReferent) ? undefined : subject;
 }
@@ -157,7 +156,7 @@ function findPartitiveComplement(verb: Token): Controller | undefined {
 
 /** An article with no noun shows the features of the subject: las dos son altas, la de mi hermano es nueva. */
 function findArticleSubject(verb: Token): Controller | undefined {
-  const article = findBefore(verb, ({ previous }) => previous.tag === 'boundary');
+  const article = findPreviousToken(verb, ({ previous }) => previous.tag === 'boundary');
   if (!/^(el|la|los|las)$/.test(article.word) || article.tag !== 'determiner') return undefined;
 
   const { next } = article;

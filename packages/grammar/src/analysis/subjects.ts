@@ -13,10 +13,8 @@ import {
   listPhraseChain,
   type NounPhrase,
 } from './nounPhrases';
+import { findNextToken, findPreviousToken, hasPreviousToken, isFormOf } from './patterns';
 import {
-  existsBefore,
-  findAfter,
-  findBefore,
   getLemma,
   getNominal,
   isClauseBoundary,
@@ -33,7 +31,6 @@ import {
   getFiniteReading,
   hasTense,
   isFiniteVerb,
-  isFormOf,
   isFormOfAny,
 } from './verbs';
 
@@ -98,20 +95,20 @@ function coordinateSubjects(left: Subject, right: Subject): Subject {
 
 function resolveCoordination(subject: Subject): Subject | undefined {
   const conjunction = subject.first.previous;
-  if (existsBefore(conjunction, ({ word }) => word === 'entre', 5)) return undefined;
+  if (hasPreviousToken(conjunction, ({ word }) => word === 'entre', 5)) return undefined;
 
   const leftEnd = skipCommaBefore(conjunction);
   const leftPhrase = findTopPhrase(leftEnd);
   const left = leftPhrase && describePhrase(leftPhrase);
   const mayEndObjectList =
-    left?.first.previous.word === ',' && existsBefore(left.first, (token) => token.tag === 'verb');
+    left?.first.previous.word === ',' && hasPreviousToken(left.first, (token) => token.tag === 'verb');
   if (left && startsClause(left.first) && !mayEndObjectList && !TIME_NOUNS.has(getLemma(left.head))) {
     // The conjunction may join two complements instead: el comercio entre Irlanda y España.
     const mayJoinComplements = findPhraseEndingAt(leftEnd)?.head !== left.head && subject.head.tag !== 'pronoun';
     return mayJoinComplements ? undefined : coordinateSubjects(left, subject);
   }
 
-  const followsClause = subject.first.tag !== 'noun' && existsBefore(conjunction, isFiniteVerb);
+  const followsClause = subject.first.tag !== 'noun' && hasPreviousToken(conjunction, isFiniteVerb);
   const followsPredicate = ['adjective', 'verb', 'adverb'].includes(leftEnd.tag) && !findPhraseEndingAt(leftEnd);
   // Two people may open a sentence that runs on from the one before: hace sol mi hermano y yo salimos.
   const joinsPeople = left?.isHuman === true && subject.isHuman && left.first.previous.tag !== 'verb';
@@ -132,7 +129,7 @@ function findAntecedentEnd({ word, previous }: Token): Token {
 
 /** Returns the phrase that is described by a relative clause ending at last: la fruta que compré ayer. */
 function findPhraseBeforeRelativeClause(last: Token): NounPhrase | undefined {
-  const relative = findBefore(last.next, mayOpenRelativeClause, MAX_RELATIVE_CLAUSE_LENGTH);
+  const relative = findPreviousToken(last.next, mayOpenRelativeClause, MAX_RELATIVE_CLAUSE_LENGTH);
   if (relative.word !== 'que' && relative.word !== 'donde') return undefined;
   if (listTokens(relative, last).filter(isFiniteVerb).length !== 1) return undefined;
   const phrase = findTopPhrase(findAntecedentEnd(relative));
@@ -144,7 +141,7 @@ function findPhraseBeforeRelativeClause(last: Token): NounPhrase | undefined {
 
 /** Returns the person that is named or described between two commas: mi tía, que vive en Lima, … */
 function findPhraseBeforeAside(closingComma: Token): NounPhrase | undefined {
-  const openingComma = findBefore(closingComma, isDelimiter);
+  const openingComma = findPreviousToken(closingComma, isDelimiter);
   if (closingComma.word !== ',' || openingComma.word !== ',') return undefined;
   const isName = listTokens(openingComma.next, closingComma.previous).every(
     ({ tag, word }) => tag === 'name' || word === 'y',
@@ -158,7 +155,7 @@ function findPhraseBeforeAside(closingComma: Token): NounPhrase | undefined {
 function startsCausalClause({ first, person }: Subject, verb: Token): boolean {
   const { word, previous } = first.previous;
   if (word !== 'como' || previous.tag !== 'boundary' || first.tag !== 'determiner') return false;
-  return getFiniteReading(verb)?.person === person && findAfter(verb, isDelimiter).word === ',';
+  return getFiniteReading(verb)?.person === person && findNextToken(verb, isDelimiter).word === ',';
 }
 
 /** Returns the phrase before verb in subject position, even when the grammar gives it another role. */

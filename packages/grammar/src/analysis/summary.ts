@@ -1,8 +1,9 @@
 import type { Tense } from '@coach/spanish';
 import type { AnalyzedWord, TextAnalysis } from '../types';
 import { findConnectors } from './connectors';
+import { findPreviousToken } from './patterns';
 import type { Sentence } from './sentences';
-import { findBefore, getLemma, isDelimiter, type Token } from './token';
+import { getLemma, isDelimiter, type Token } from './token';
 import { getFiniteReading, hasTense, isPerfectParticiple } from './verbs';
 
 const COMPOUND_TENSES: Partial<Record<Tense, Tense>> = {
@@ -21,7 +22,7 @@ function findTense(token: Token): Tense | undefined {
   if (tense !== 'presentSubjunctive') return tense;
 
   if (isDelimiter(token.previous) && hasTense(token, 'imperativeAffirmative')) return 'imperativeAffirmative';
-  const opener = findBefore(token, (other) => other.tag !== 'clitic');
+  const opener = findPreviousToken(token, (other) => other.tag !== 'clitic');
   return opener.word === 'no' && isDelimiter(opener.previous) ? 'imperativeNegative' : tense;
 }
 

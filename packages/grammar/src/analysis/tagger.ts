@@ -5,6 +5,7 @@ import { TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { tagDeterminer } from './determinerTagging';
 import { findPhraseStart, findPreposition, getPhraseFeatures } from './nounPhrases';
+import { findPreviousToken, hasPreviousToken } from './patterns';
 import {
   ADVERB_HOMOGRAPHS,
   agreesWithNominal,
@@ -15,7 +16,7 @@ import {
   precedesClauseVerb,
   PREVERBAL_ADVERBS,
 } from './taggingCues';
-import { existsBefore, findBefore, getLemma, getNominal, isDelimiter, type Tag, type Token } from './token';
+import { getLemma, getNominal, isDelimiter, type Tag, type Token } from './token';
 import { canBeFinite, findClauseVerbBefore, hasTense, isFiniteVerb, isOnlyFinite, isPerfectParticiple } from './verbs';
 
 /** Nouns that modify another noun and look like a verb: los puntos clave. */
@@ -92,7 +93,7 @@ function isVerbInContext(token: Token): boolean {
   if (!entry.hasCoreVerb) return !entry.isListed && entry.frequency !== 'rare';
   const isListItem =
     /^([,yo]|ni)$/.test(previous.word) &&
-    ['noun', 'adjective'].includes(findBefore(previous, ({ word }) => word !== ',').tag);
+    ['noun', 'adjective'].includes(findPreviousToken(previous, ({ word }) => word !== ',').tag);
   return previous.word !== 'qué' && !(isListItem && (isDelimiter(next) || /^(y|o|de)$/.test(next.word)));
 }
 
@@ -117,7 +118,7 @@ function modifiesNextWord(token: Token, adjective: Nominal): boolean {
     entry.noun?.isPerson &&
     (previous.word === 'al' || previous.previous.word === 'a') &&
     agreesWith(adjective, getNominal(previous) ?? {}) &&
-    existsBefore(token, ({ word }) => /^les?$/.test(word), 5);
+    hasPreviousToken(token, ({ word }) => /^les?$/.test(word), 5);
   const isDirection = /^(izquierda|derecha)$/.test(token.word);
   if (isDirection || (isRecipient && !agrees)) return false;
 

@@ -2,7 +2,8 @@ import { agreesWith, type Nominal } from '../lexicon/inflection';
 import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
 import { LINKING_VERBS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
-import { findAfter, findBefore, isDelimiter, type Token } from './token';
+import { findNextToken, findPreviousToken } from './patterns';
+import { isDelimiter, type Token } from './token';
 import { canBeFinite, hasTense, isOnlyFinite } from './verbs';
 
 /** Adjectives and nouns that are adverbs unless a determiner precedes them. */
@@ -23,7 +24,7 @@ export function agreesWithNominal(modifier: Nominal, { entry }: Token): boolean 
 }
 
 export function followsCopula(token: Token): boolean {
-  const { tag, entry } = findBefore(token, (other) => other.tag !== 'adverb' && other.word !== 'ni');
+  const { tag, entry } = findPreviousToken(token, (other) => other.tag !== 'adverb' && other.word !== 'ni');
   return tag === 'verb' && entry.verbs.some((reading) => LINKING_VERBS.has(reading.infinitive));
 }
 
@@ -44,7 +45,7 @@ export function mayOpenClause(token: Token): boolean {
 
 /** Whether a word that can only be a conjugated verb comes after token in the same clause. */
 export function precedesClauseVerb(token: Token): boolean {
-  const verb = findAfter(token, (other) => isOnlyFinite(other) || mayOpenClause(other));
+  const verb = findNextToken(token, (other) => isOnlyFinite(other) || mayOpenClause(other));
   // A subjunctive may open a clause with no conjunction: los apoyo hagan lo que hagan.
   return isOnlyFinite(verb) && !mayOpenClause(verb) && !hasTense(verb, 'presentSubjunctive');
 }

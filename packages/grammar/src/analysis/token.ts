@@ -2,6 +2,7 @@ import type { Nominal } from '../lexicon/inflection';
 import { UNKNOWN_ENTRY, type LexiconEntry } from '../lexicon/lexicon';
 import type { RawToken } from '../text/tokenizer';
 import type { PartOfSpeech } from '../types';
+import { findNextToken, findPreviousToken } from './patterns';
 
 export type Tag = PartOfSpeech | 'punctuation' | 'boundary';
 
@@ -15,9 +16,6 @@ export interface Token extends RawToken {
   previous: Token;
   next: Token;
 }
-
-/** Bounds every scan, which keeps checking time linear in the length of a sentence. */
-const MAX_SCAN_DISTANCE = 15;
 
 export function createToken({ kind, text, start, end }: RawToken, entry: LexiconEntry, tag: Tag): Token {
   return { kind, text, start, end, word: text.toLowerCase(), entry, tag, previous: BOUNDARY, next: BOUNDARY };
@@ -53,32 +51,6 @@ export function linkTokens(tokens: Token[]): void {
 
 export type TokenPredicate = (token: Token) => boolean;
 
-/** Returns the nearest token before origin that satisfies predicate, or BOUNDARY. */
-export function findBefore(origin: Token, predicate: TokenPredicate, maxDistance = MAX_SCAN_DISTANCE): Token {
-  let token = origin.previous;
-  for (let distance = 0; distance < maxDistance && token !== BOUNDARY; distance++, token = token.previous) {
-    if (predicate(token)) return token;
-  }
-  return BOUNDARY;
-}
-
-/** Returns the nearest token after origin that satisfies predicate, or BOUNDARY. */
-export function findAfter(origin: Token, predicate: TokenPredicate, maxDistance = MAX_SCAN_DISTANCE): Token {
-  let token = origin.next;
-  for (let distance = 0; distance < maxDistance && token !== BOUNDARY; distance++, token = token.next) {
-    if (predicate(token)) return token;
-  }
-  return BOUNDARY;
-}
-
-export function existsBefore(origin: Token, predicate: TokenPredicate, maxDistance?: number): boolean {
-  return findBefore(origin, predicate, maxDistance) !== BOUNDARY;
-}
-
-export function existsAfter(origin: Token, predicate: TokenPredicate, maxDistance?: number): boolean {
-  return findAfter(origin, predicate, maxDistance) !== BOUNDARY;
-}
-
 /** Lists the tokens from first to last, both included. */
 export function listTokens(first: Token, last: Token): Token[] {
   const tokens = [first];
@@ -87,11 +59,11 @@ export function listTokens(first: Token, last: Token): Token[] {
 }
 
 export function skipAdverbsAfter(origin: Token): Token {
-  return findAfter(origin, (token) => token.tag !== 'adverb');
+  return findNextToken(origin, (token) => token.tag !== 'adverb');
 }
 
 export function skipAdverbsBefore(origin: Token): Token {
-  return findBefore(origin, (token) => token.tag !== 'adverb');
+  return findPreviousToken(origin, (token) => token.tag !== 'adverb');
 }
 
 export function skipCommaBefore({ previous }: Token): Token {

@@ -1,6 +1,7 @@
 import { attachPronouns, getVerbForms, type PersonOrVos, type Tense, type VerbReading } from '@coach/spanish';
 import { MODAL_VERBS } from '../lexicon/wordClasses';
-import { existsBefore, findAfter, findBefore, isClauseBoundary, type Token } from './token';
+import { findNextToken, findPreviousToken, hasPreviousToken, isFormOf } from './patterns';
+import { isClauseBoundary, type Token } from './token';
 
 export interface FiniteReading extends VerbReading {
   tense: Tense;
@@ -56,10 +57,6 @@ export function isPerfectParticiple(token: Token): boolean {
   );
 }
 
-export function isFormOf(token: Token, infinitive: string): boolean {
-  return token.tag === 'verb' && token.entry.verbs.some((reading) => reading.infinitive === infinitive);
-}
-
 export function isFormOfAny(token: Token, infinitives: ReadonlySet<string>): boolean {
   return token.tag === 'verb' && token.entry.verbs.some((reading) => infinitives.has(reading.infinitive));
 }
@@ -80,7 +77,7 @@ export function hasAttachedPronoun({ entry }: Token): boolean {
 
 /** Whether lo, la, le or one of their plurals leads the verb group of verb. */
 export function followsThirdPersonClitic(verb: Token): boolean {
-  return existsBefore(verb, ({ word, tag }) => tag === 'clitic' && word.startsWith('l'), 3);
+  return hasPreviousToken(verb, ({ word, tag }) => tag === 'clitic' && word.startsWith('l'), 3);
 }
 
 type VerbChanges = Partial<Pick<FiniteReading, 'infinitive' | 'tense' | 'person'>>;
@@ -107,17 +104,17 @@ export function getInfinitiveForm(verb: Token): string | undefined {
 
 /** Returns the conjugated verb before origin in its clause, or else the boundary of that clause. */
 export function findClauseVerbBefore(origin: Token): Token {
-  return findBefore(origin, (token) => isFiniteVerb(token) || isClauseBoundary(token));
+  return findPreviousToken(origin, (token) => isFiniteVerb(token) || isClauseBoundary(token));
 }
 
 /** Returns the token before verb and the pronouns and adverbs that lead it. */
 export function findBeforeVerbGroup(verb: Token): Token {
-  return findBefore(verb, ({ tag }) => tag !== 'clitic' && tag !== 'adverb');
+  return findPreviousToken(verb, ({ tag }) => tag !== 'clitic' && tag !== 'adverb');
 }
 
 /** Returns the first conjugated verb after origin, unless another clause begins first. */
 export function findClauseVerb(origin: Token): Token | undefined {
-  const token = findAfter(
+  const token = findNextToken(
     origin,
     (candidate) =>
       candidate.tag === 'verb' ||

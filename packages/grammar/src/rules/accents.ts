@@ -1,5 +1,6 @@
 import { getVerbForms } from '@coach/spanish';
-import { existsBefore, isDelimiter, isSentenceInitial, type Token } from '../analysis/token';
+import { hasPreviousToken } from '../analysis/patterns';
+import { isDelimiter, isSentenceInitial, type Token } from '../analysis/token';
 import { isFiniteReading } from '../analysis/verbs';
 import { ACCUSATIVE_CLITICS, DEGREE_ADVERBS, DEMONSTRATIVES } from '../lexicon/functionWords';
 import type { LexiconEntry } from '../lexicon/lexicon';
@@ -116,14 +117,14 @@ function checkFalseVoseo(token: Token): Finding | undefined {
     return undefined;
   }
   const followsSubject =
-    existsBefore(token, ({ word }) => /^(yo|él|ella)$/.test(word), 2) &&
+    hasPreviousToken(token, ({ word }) => /^(yo|él|ella)$/.test(word), 2) &&
     !isSentenceInitial(token) &&
     token.previous.word !== ',';
   const followsVerbMarker =
     token.previous.entry.wordClass === 'clitic' || /^(no|que|cuando|porque)$/.test(token.previous.word);
   if (reading.pronouns.length > 0 || !(followsSubject || followsVerbMarker)) return undefined;
 
-  const isThirdPerson = existsBefore(token, ({ word }) => /^(él|ella|se)$/.test(word), 2);
+  const isThirdPerson = hasPreviousToken(token, ({ word }) => /^(él|ella|se)$/.test(word), 2);
   if (isThirdPerson || !token.word.endsWith('é')) {
     return createAccentFinding(token, getVerbForms(reading.infinitive, 'present', '3s')[0] ?? '');
   }

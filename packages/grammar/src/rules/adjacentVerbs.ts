@@ -1,10 +1,10 @@
 import { findPhraseEndingAt } from '../analysis/nounPhrases';
-import { existsBefore, findBefore, getLemma, isDelimiter, type Token } from '../analysis/token';
+import { findPreviousToken, hasPreviousToken, isFormOf } from '../analysis/patterns';
+import { getLemma, isDelimiter, type Token } from '../analysis/token';
 import {
   findBeforeVerbGroup,
   getFiniteReading,
   isFiniteVerb,
-  isFormOf,
   isFormOfAny,
   isOnlyFinite,
   isUnambiguousSer,
@@ -22,7 +22,7 @@ const SUBORDINATORS = createWordSet(
 
 /** A subordinate clause may end in its verb, right before the main one: el libro que creo es mejor. */
 function isMainVerb(verb: Token): boolean {
-  const opener = findBefore(verb, (token) => isDelimiter(token) || SUBORDINATORS.has(token.word));
+  const opener = findPreviousToken(verb, (token) => isDelimiter(token) || SUBORDINATORS.has(token.word));
   return isFiniteVerb(verb) && !SUBORDINATORS.has(opener.word);
 }
 
@@ -33,7 +33,7 @@ function checkMissingQue(token: Token, { mode }: RuleContext): Finding | undefin
   if (
     !reading ||
     /^hac(e|ía)$/.test(token.word) ||
-    !existsBefore(token, (other) => isFormOfAny(other, STATEMENT_VERBS), 6)
+    !hasPreviousToken(token, (other) => isFormOfAny(other, STATEMENT_VERBS), 6)
   )
     return undefined;
 

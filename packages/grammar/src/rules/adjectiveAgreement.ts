@@ -7,10 +7,9 @@ import {
   listPhraseChain,
   type NounPhrase,
 } from '../analysis/nounPhrases';
+import { findPreviousToken, hasPreviousToken, isFormOf } from '../analysis/patterns';
 import { findController } from '../analysis/predicates';
 import {
-  existsBefore,
-  findBefore,
   getLemma,
   getNominal,
   isClauseBoundary,
@@ -19,7 +18,7 @@ import {
   skipAdverbsBefore,
   type Token,
 } from '../analysis/token';
-import { canBeFinite, hasAttachedPronoun, hasTense, isFormOf, isFormOfAny } from '../analysis/verbs';
+import { canBeFinite, hasAttachedPronoun, hasTense, isFormOfAny } from '../analysis/verbs';
 import { agreesWith, differsInGender, type Features, type Nominal } from '../lexicon/inflection';
 import { COLORS, LANGUAGES, NATIONALITIES, QUALITY_PARTICIPLES, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
@@ -54,7 +53,7 @@ const MEASURE_NOUNS = createWordSet(
 
 /** Whether adjective cannot describe the subject of verb, because the two disagree: compré una mesa rotas. */
 function excludesSubject(adjective: Token, verb: Token): boolean {
-  const hasPronoun = existsBefore(verb, ({ tag }) => tag === 'clitic', 3) || hasAttachedPronoun(verb);
+  const hasPronoun = hasPreviousToken(verb, ({ tag }) => tag === 'clitic', 3) || hasAttachedPronoun(verb);
   const subject = verb.tag === 'verb' && !hasPronoun ? findController(verb) : undefined;
   // A singular noun may stand for a group: la familia volvió del viaje cansados.
   const mayBeCollective = subject?.head.tag === 'noun' && !isPersonNoun(subject.head);
@@ -73,7 +72,7 @@ function describesThing(participle: Token): boolean {
 function mayModifyClause(adjective: Token, top: NounPhrase, isNested: boolean): boolean {
   const lemma = getLemma(adjective);
   if (CLASSIFYING_ADJECTIVES.has(lemma) || NATIONALITIES.has(lemma)) return false;
-  const verb = findBefore(top.first, (token) => token.tag === 'verb' || isDelimiter(token));
+  const verb = findPreviousToken(top.first, (token) => token.tag === 'verb' || isDelimiter(token));
   if (
     FLOATING_ADJECTIVES.has(lemma) ||
     (TIME_NOUNS.has(getLemma(top.head)) && (isFormOfAny(verb, DURATION_VERBS) || top.first.tag === 'numeral'))
@@ -192,9 +191,9 @@ function checkAdjectiveAfterNoun(token: Token, { mode }: RuleContext): Finding |
     adjective.number === 'plural' && !isFeminineAfterMasculine && chain.some(isCoordinatedPhrase);
   // es alto, de ojos verdes y delgado
   const mayContinuePredicate =
-    existsBefore(token, (other) => isCoordinator(other) || other.word === ',', 2) &&
+    hasPreviousToken(token, (other) => isCoordinator(other) || other.word === ',', 2) &&
     findPreposition(phrase) !== undefined &&
-    existsBefore(
+    hasPreviousToken(
       phrase.first,
       (other) => other.tag === 'adjective' || isFormOf(other, 'ser') || isFormOf(other, 'estar'),
     );

@@ -1,5 +1,5 @@
 import type { Controller } from '../analysis/predicates';
-import { type Subject } from '../analysis/subjects';
+import type { Subject } from '../analysis/subjects';
 import type { Token } from '../analysis/token';
 import {
   agreesWith,

@@ -1,6 +1,7 @@
 import { findHeadNoun } from '../analysis/nounPhrases';
+import { isFormOf } from '../analysis/patterns';
 import { getLemma, isSentenceInitial, type Token } from '../analysis/token';
-import { isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
+import { isFormOfAny, isInfinitive } from '../analysis/verbs';
 import { INDEFINITE_ARTICLES } from '../lexicon/functionWords';
 import { MONTHS, WEEKDAYS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';

@@ -1,5 +1,6 @@
+import { isFormOf } from '../analysis/patterns';
 import { getLemma, isDelimiter, type Token } from '../analysis/token';
-import { isFormOf, isInfinitive, substituteVerb } from '../analysis/verbs';
+import { isInfinitive, substituteVerb } from '../analysis/verbs';
 import { splitWords } from '../text/wordLists';
 import { CALQUES, type Calque } from './calqueTable';
 import type { Finding, Rule } from './rule';

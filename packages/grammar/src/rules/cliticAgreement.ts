@@ -5,8 +5,9 @@ import {
   getPhraseFeatures,
   type NounPhrase,
 } from '../analysis/nounPhrases';
+import { isFormOf } from '../analysis/patterns';
 import { getLemma, getNominal, isPersonNoun, skipAdverbsBefore, skipCommaBefore, type Token } from '../analysis/token';
-import { isFiniteVerb, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
+import { isFiniteVerb, isFormOfAny, isInfinitive } from '../analysis/verbs';
 import { ACCUSATIVE_CLITICS } from '../lexicon/functionWords';
 import { agreesWith, createNominal, type Paradigm } from '../lexicon/inflection';
 import { EPICENE_NOUNS, PARTITIVE_NOUNS, PERSON_OBJECT_VERBS, TIME_NOUNS } from '../lexicon/wordClasses';

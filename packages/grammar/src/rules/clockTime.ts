@@ -1,6 +1,7 @@
+import { isFormOf } from '../analysis/patterns';
 import { createPhraseMatcher } from '../analysis/phraseIndex';
 import { isDelimiter, type Token } from '../analysis/token';
-import { getFiniteReading, isFormOf, isUnambiguousSer, reconjugateVerb } from '../analysis/verbs';
+import { getFiniteReading, isUnambiguousSer, reconjugateVerb } from '../analysis/verbs';
 import type { Finding, Rule } from './rule';
 
 const matchHourSuffix = createPhraseMatcher(

@@ -1,14 +1,6 @@
+import { findNextToken, findPreviousToken, hasNextToken, hasPreviousToken } from '../analysis/patterns';
 import { createPhraseMatcher } from '../analysis/phraseIndex';
-import {
-  existsAfter,
-  existsBefore,
-  findAfter,
-  findBefore,
-  isDelimiter,
-  isPersonNoun,
-  skipAdverbsAfter,
-  type Token,
-} from '../analysis/token';
+import { isDelimiter, isPersonNoun, skipAdverbsAfter, type Token } from '../analysis/token';
 import { isFiniteVerb, isFormOfAny, isInfinitive } from '../analysis/verbs';
 import { createWordSet } from '../text/wordLists';
 import { deleteToken, getInlineText, type Finding, type Rule } from './rule';
@@ -65,11 +57,15 @@ function insertCommaBefore({ previous }: Token, connector: string): Finding {
 }
 
 function checkCommaBeforePero(token: Token): Finding | undefined {
-  if (token.word !== 'pero' || existsBefore(token, isDelimiter, MIN_CLAUSE_WORD_COUNT)) return undefined;
-  const isShortClause = existsBefore(token, ({ previous }) => previous.tag === 'boundary', MIN_CLAUSE_WORD_COUNT - 1);
+  if (token.word !== 'pero' || hasPreviousToken(token, isDelimiter, MIN_CLAUSE_WORD_COUNT)) return undefined;
+  const isShortClause = hasPreviousToken(
+    token,
+    ({ previous }) => previous.tag === 'boundary',
+    MIN_CLAUSE_WORD_COUNT - 1,
+  );
   const joinsClauses =
-    existsBefore(token, isFiniteVerb) &&
-    isFiniteVerb(findAfter(token, (other) => isDelimiter(other) || isFiniteVerb(other)));
+    hasPreviousToken(token, isFiniteVerb) &&
+    isFiniteVerb(findNextToken(token, (other) => isDelimiter(other) || isFiniteVerb(other)));
   if (isShortClause || !joinsClauses || skipAdverbsAfter(token).tag === 'adjective') return undefined;
   return insertCommaBefore(token, 'pero');
 }
@@ -83,17 +79,18 @@ function checkCommaBeforeConnector(token: Token): Finding | undefined {
   if (!match || (previous.tag === 'adverb' && !/^(mucho|bien|mal|tarde)$/.test(previous.word))) return undefined;
 
   // Each side needs its own verb, outside any subordinate clause: el que sufre por eso lo sabe.
-  const firstVerb = findBefore(token, endsListItem);
+  const firstVerb = findPreviousToken(token, endsListItem);
   // Que may belong to an earlier word: demostró el juez así que era inocente.
   const mayOwnQue =
-    isFormOfAny(firstVerb, CLAUSE_VERBS) || existsBefore(token, ({ word }) => /^tan(t[oa]s?)?$/.test(word), 6);
+    isFormOfAny(firstVerb, CLAUSE_VERBS) || hasPreviousToken(token, ({ word }) => /^tan(t[oa]s?)?$/.test(word), 6);
   if (mayOwnQue && match.last.word === 'que') return undefined;
-  const isSubordinate = existsBefore(
+  const isSubordinate = hasPreviousToken(
     firstVerb,
     ({ word }) => /^(que|quien|quienes|si|cuando|como|aunque)$/.test(word),
     5,
   );
-  if (isSubordinate || !isFiniteVerb(firstVerb) || !isFiniteVerb(findAfter(match.last, endsListItem))) return undefined;
+  if (isSubordinate || !isFiniteVerb(firstVerb) || !isFiniteVerb(findNextToken(match.last, endsListItem)))
+    return undefined;
   return insertCommaBefore(token, match.phrase);
 }
 
@@ -105,10 +102,10 @@ function isNominalToken({ tag }: Token): boolean {
 function checkSerialComma(token: Token): Finding | undefined {
   const { previous, next } = token;
   if (token.word !== ',' || !/^[yeou]$/.test(next.word)) return undefined;
-  const earlierComma = findBefore(token, endsListItem, MAX_LIST_ITEM_WORD_COUNT + 1);
+  const earlierComma = findPreviousToken(token, endsListItem, MAX_LIST_ITEM_WORD_COUNT + 1);
   const itemEnds = [earlierComma.previous, previous];
   const isList = earlierComma.word === ',' && (itemEnds.every(isNominalToken) || isInfinitive(earlierComma.next));
-  const lastItemEnd = findAfter(next, endsListItem);
+  const lastItemEnd = findNextToken(next, endsListItem);
   // es alto, rubio, y simpático, y vive aquí
   const endsListOfWords =
     [earlierComma.previous, previous].every(({ tag }) => tag === next.next.tag) &&
@@ -146,7 +143,7 @@ function checkSerialComma(token: Token): Finding | undefined {
 /** Pero, era tarde. A comma is right before an aside or a question. */
 function checkCommaAfterPero(token: Token): Finding | undefined {
   if (token.word !== ',' || token.previous.word !== 'pero') return undefined;
-  if (existsAfter(token, (other) => isDelimiter(other) && other.word !== '.')) return undefined;
+  if (hasNextToken(token, (other) => isDelimiter(other) && other.word !== '.')) return undefined;
   return {
     pattern: 'punctuation',
     ...deleteToken(token),

@@ -1,12 +1,13 @@
-import { existsAfter, existsBefore, isDelimiter, type Token } from '../analysis/token';
-import { isFiniteVerb, isFormOf } from '../analysis/verbs';
+import { hasNextToken, hasPreviousToken, isFormOf } from '../analysis/patterns';
+import { isDelimiter, type Token } from '../analysis/token';
+import { isFiniteVerb } from '../analysis/verbs';
 import type { Finding, Rule } from './rule';
 
 /** más mejor */
 function checkDoubleComparative(token: Token): Finding | undefined {
   const { next } = token;
   if (token.word !== 'más' || !/^(mejor|peor)(es)?$/.test(next.word)) return undefined;
-  if (existsBefore(token, ({ word }) => /^(cuant[oa]s?|mientras|entre)$/.test(word), 2)) return undefined;
+  if (hasPreviousToken(token, ({ word }) => /^(cuant[oa]s?|mientras|entre)$/.test(word), 2)) return undefined;
   return {
     pattern: 'comparison',
     first: token,
@@ -28,7 +29,7 @@ function checkComparisonLink(token: Token): Finding | undefined {
   const isWrongInequality =
     /^(más|menos)$/.test(degree) && /^(de|como)$/.test(word) && /^(yo|tú)$/.test(next.word) && isDelimiter(next.next);
   if (!isWrongEquality && !isWrongInequality) return undefined;
-  if (existsAfter(token, (other) => isFiniteVerb(other) || other.entry.hasCoreVerb || other.tag === 'unknown')) {
+  if (hasNextToken(token, (other) => isFiniteVerb(other) || other.entry.hasCoreVerb || other.tag === 'unknown')) {
     return undefined;
   }
   const link = isWrongEquality ? 'como' : 'que';
@@ -53,7 +54,7 @@ function checkComparisonWithNumber(token: Token): Finding | undefined {
   const isQuantity =
     previous.previous.tag === 'preposition' ||
     ['tener', 'haber', 'hacer'].some((verb) => isFormOf(previous.previous, verb));
-  if (!isQuantity || existsBefore(token, ({ word }) => /^(no|nunca|nada|sin|ni)$/.test(word))) return undefined;
+  if (!isQuantity || hasPreviousToken(token, ({ word }) => /^(no|nunca|nada|sin|ni)$/.test(word))) return undefined;
   return {
     pattern: 'comparison',
     first: token,

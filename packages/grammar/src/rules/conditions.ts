@@ -1,7 +1,8 @@
 import type { Tense } from '@coach/spanish';
 import { findMainVerb, mayOpenQuestion } from '../analysis/clauses';
+import { hasPreviousToken } from '../analysis/patterns';
 import { findSubject } from '../analysis/subjects';
-import { existsBefore, type Token } from '../analysis/token';
+import type { Token } from '../analysis/token';
 import {
   findClauseVerb,
   getFiniteReading,
@@ -11,15 +12,14 @@ import {
   type FiniteReading,
 } from '../analysis/verbs';
 import { createWordSet } from '../text/wordLists';
-import type { Finding, Rule } from './rule';
-import { type RuleContext } from './rule';
+import type { Finding, Rule, RuleContext } from './rule';
 
 const POLITE_VERBS = createWordSet('gustar encantar deber poder querer preferir tener ser decir agradecer');
 /** With no subject of their own, these usually share that of the main verb. */
 const PERSONAL_VERBS = createWordSet('tener poder querer necesitar ir aprobar ganar conseguir terminar');
 
 function chooseConditionTense(conjunction: Token, verb: Token, { tense }: FiniteReading): Tense | undefined {
-  if (conjunction.previous.word === 'como' && !existsBefore(conjunction, ({ word }) => word === 'tanto')) {
+  if (conjunction.previous.word === 'como' && !hasPreviousToken(conjunction, ({ word }) => word === 'tanto')) {
     return tense === 'imperfectSubjunctive' ? undefined : 'imperfectSubjunctive';
   }
   const mainVerb = findMainVerb(conjunction, verb);

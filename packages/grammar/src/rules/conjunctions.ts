@@ -1,17 +1,9 @@
-import {
-  existsAfter,
-  findAfter,
-  findBefore,
-  getLemma,
-  isDelimiter,
-  isSentenceInitial,
-  type Token,
-} from '../analysis/token';
-import { isFiniteVerb, isFormOf, isInfinitive } from '../analysis/verbs';
+import { findNextToken, findPreviousToken, hasNextToken, isFormOf } from '../analysis/patterns';
+import { getLemma, isDelimiter, isSentenceInitial, type Token } from '../analysis/token';
+import { isFiniteVerb, isInfinitive } from '../analysis/verbs';
 import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
 import { COLORS } from '../lexicon/wordClasses';
-import type { Finding, Rule } from './rule';
-import { type RuleContext } from './rule';
+import type { Finding, Rule, RuleContext } from './rule';
 
 /** Words in hie- and hia- begin with a consonant sound: agua y hielo. */
 const I_SOUND = /^h?[ií](?![aeoáéó])/;
@@ -47,9 +39,9 @@ function checkPeroForSino(token: Token): Finding | undefined {
   if (token.word !== 'pero') return undefined;
   const isCorrelative =
     next.word === 'también' &&
-    findBefore(token, ({ word }) => /^(s[oó]lo|solamente)$/.test(word)).previous.word === 'no';
-  const verb = findBefore(token, isFiniteVerb, 5);
-  const hasVerbAfter = existsAfter(token, (other) => other.tag === 'verb' || other.entry.hasCoreVerb);
+    findPreviousToken(token, ({ word }) => /^(s[oó]lo|solamente)$/.test(word)).previous.word === 'no';
+  const verb = findPreviousToken(token, isFiniteVerb, 5);
+  const hasVerbAfter = hasNextToken(token, (other) => other.tag === 'verb' || other.entry.hasCoreVerb);
   const isNounContrast =
     verb.previous.word === 'no' &&
     isFormOf(verb, 'ser') &&
@@ -63,7 +55,7 @@ function checkPeroForSino(token: Token): Finding | undefined {
     isDelimiter(next.next);
   if (!isCorrelative && !isNounContrast && !isColorContrast) return undefined;
   const opensClause = isFiniteVerb(
-    findAfter(token, (other) => other.tag !== 'adverb' && other.tag !== 'clitic' && other.tag !== 'pronoun'),
+    findNextToken(token, (other) => other.tag !== 'adverb' && other.tag !== 'clitic' && other.tag !== 'pronoun'),
   );
   return {
     pattern: 'conjunction',
@@ -84,7 +76,7 @@ function checkQueBeforeVerb(token: Token): Finding | undefined {
     /^(creo|pienso)$/.test(word) &&
     (previous.tag === 'boundary' || (previous.word === 'yo' && previous.previous.tag === 'boundary'));
   if (word !== 'desde' && !opensStatement) return undefined;
-  const verb = findAfter(token, (other) => other.tag !== 'clitic' && other.word !== 'no' && other.word !== 'yo');
+  const verb = findNextToken(token, (other) => other.tag !== 'clitic' && other.word !== 'no' && other.word !== 'yo');
   if (!isFiniteVerb(verb) || isFormOf(verb, 'hacer')) return undefined;
   return {
     pattern: 'conjunction',
@@ -104,7 +96,7 @@ function checkQueAfterTener(token: Token, { mode }: RuleContext): Finding | unde
   if (!isInfinitive(next) || next.entry.isListed || !isFormOf(token, 'tener') || !isFiniteVerb(token)) return undefined;
   // Elsewhere the infinitive may be the subject: ¿qué sentido tiene esperar?
   const opensSentence =
-    findBefore(token, (other) => other.tag !== 'adverb' && !SUBJECT_PRONOUNS.has(other.word)).tag === 'boundary';
+    findPreviousToken(token, (other) => other.tag !== 'adverb' && !SUBJECT_PRONOUNS.has(other.word)).tag === 'boundary';
   if (!opensSentence || (mode === 'speech' && /^(no|sí)$/.test(previous.word))) return undefined;
   return {
     pattern: 'conjunction',

@@ -1,6 +1,7 @@
 import { findPhraseEndingAt, findPreposition } from '../analysis/nounPhrases';
-import { existsBefore, isClauseBoundary, type Token } from '../analysis/token';
-import { getFiniteReading, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
+import { hasPreviousToken, isFormOf } from '../analysis/patterns';
+import { isClauseBoundary, type Token } from '../analysis/token';
+import { getFiniteReading, isFormOfAny, isInfinitive } from '../analysis/verbs';
 import { LIKING_VERBS, LINKING_VERBS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import type { Finding, Rule } from './rule';
@@ -28,7 +29,9 @@ function checkMuchoBeforeAdjective(token: Token): Finding | undefined {
     next.next.tag !== 'noun' &&
     (word === 'mucho' || !next.entry.noun);
   const isAdverb =
-    word === 'mucho' && GRADABLE_ADVERBS.has(next.word) && !existsBefore(token, (other) => isFormOf(other, 'hacer'), 3);
+    word === 'mucho' &&
+    GRADABLE_ADVERBS.has(next.word) &&
+    !hasPreviousToken(token, (other) => isFormOf(other, 'hacer'), 3);
   if (
     !isAdverb &&
     !(isAdjective && (followsCopula || (previous.tag === 'noun' && word === 'mucho' && next.tag === 'adjective')))

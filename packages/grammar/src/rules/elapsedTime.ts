@@ -1,4 +1,5 @@
-import { findBefore, getLemma, isClauseBoundary, isDelimiter, listTokens, type Token } from '../analysis/token';
+import { findPreviousToken } from '../analysis/patterns';
+import { getLemma, isClauseBoundary, isDelimiter, listTokens, type Token } from '../analysis/token';
 import { findClauseVerb, findClauseVerbBefore, isFiniteVerb, isPastTense } from '../analysis/verbs';
 import { createWordSet } from '../text/wordLists';
 import type { Finding, Reason, Rule } from './rule';
@@ -24,7 +25,7 @@ function checkVerbOfElapsedTime(token: Token): Finding | undefined {
   if (!unit) return undefined;
 
   const clauseVerb = findClauseVerbBefore(token);
-  const isSubordinate = findBefore(clauseVerb, isClauseBoundary).tag === 'conjunction';
+  const isSubordinate = findPreviousToken(clauseVerb, isClauseBoundary).tag === 'conjunction';
   const endsClause = isFiniteVerb(clauseVerb) && !isSubordinate && isDelimiter(unit.next);
   const opensSentence = word === 'hacen' && previous.tag === 'boundary' && unit.next.word === 'que';
   if (!endsClause && !opensSentence) return undefined;

@@ -1,9 +1,10 @@
 import { attachPronouns, conjugateVerb, getVerbForms } from '@coach/spanish';
-import { existsAfter, existsBefore, findAfter, isDelimiter, isSentenceInitial, type Token } from '../analysis/token';
+import { findNextToken, hasNextToken, hasPreviousToken } from '../analysis/patterns';
+import { isDelimiter, isSentenceInitial, type Token } from '../analysis/token';
 import { getInfinitiveForm, isFiniteVerb, isFormOfAny, isGerund, isInfinitive } from '../analysis/verbs';
 import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
 import { createWordSet } from '../text/wordLists';
-import { type Finding, type Rule } from './rule';
+import type { Finding, Rule } from './rule';
 
 const PROGRESSIVE_VERBS = createWordSet('estar seguir continuar');
 
@@ -12,12 +13,12 @@ function checkGerundSubject(token: Token): Finding | undefined {
   if (!isGerund(token) || !(isSentenceInitial(token) || /^(que|porque|pero)$/.test(token.previous.word))) {
     return undefined;
   }
-  const verb = findAfter(
+  const verb = findNextToken(
     token,
     (other) => isFiniteVerb(other) || isDelimiter(other) || other.word === 'que' || other.word === 'como',
   );
   const hasOtherSubject =
-    isInfinitive(findAfter(verb, (other) => other.tag !== 'adverb' && other.tag !== 'adjective')) ||
+    isInfinitive(findNextToken(verb, (other) => other.tag !== 'adverb' && other.tag !== 'adjective')) ||
     /^(como|cuando|que)$/.test(verb.next.word);
   if (!/^(es|era)$/.test(verb.word) || hasOtherSubject) return undefined;
   const reason = {
@@ -33,7 +34,7 @@ function checkProgressive(token: Token): Finding | undefined {
   const { previous } = token;
   const [reading] = token.entry.verbs;
   const isAuxiliary = isFormOfAny(previous, PROGRESSIVE_VERBS) && !isGerund(previous) && previous.word !== 'sigue';
-  if (!reading || !isAuxiliary || !isInfinitive(token) || existsBefore(previous, ({ word }) => word === 'entre')) {
+  if (!reading || !isAuxiliary || !isInfinitive(token) || hasPreviousToken(previous, ({ word }) => word === 'entre')) {
     return undefined;
   }
   const gerund = conjugateVerb(reading.infinitive)?.gerund[0];
@@ -54,7 +55,7 @@ function checkMissingAuxiliary(token: Token): Finding | undefined {
   const { previous } = token;
   const person =
     isGerund(token) && previous.previous.tag === 'boundary' ? SUBJECT_PRONOUNS.get(previous.word)?.person : undefined;
-  if (!person || existsAfter(token, (other) => isFiniteVerb(other) || isGerund(other) || other.word === '!')) {
+  if (!person || hasNextToken(token, (other) => isFiniteVerb(other) || isGerund(other) || other.word === '!')) {
     return undefined;
   }
   return {

@@ -1,8 +1,7 @@
 import { findHeadNoun, findPhraseEndingAt, findPreposition, getDefiniteArticle } from '../analysis/nounPhrases';
+import { findNextToken, hasPreviousToken } from '../analysis/patterns';
 import { findPreverbalPhrase } from '../analysis/subjects';
 import {
-  existsBefore,
-  findAfter,
   getLemma,
   getNominal,
   isClauseBoundary,
@@ -39,7 +38,7 @@ interface Theme {
 }
 
 function precedesBareInfinitive(head: Token): boolean {
-  const verb = findAfter(head, (token) => token.tag === 'verb' || isClauseBoundary(token));
+  const verb = findNextToken(head, (token) => token.tag === 'verb' || isClauseBoundary(token));
   return isInfinitive(verb) && verb.previous.tag !== 'preposition';
 }
 
@@ -82,7 +81,8 @@ function checkThemeAgreement(token: Token): Finding | undefined {
   const replacement = reading && conjugateForTheme(reading, theme);
   if (!reading || !theme || replacement === token.word) return undefined;
 
-  const mayBeCoordinated = !isInfinitive(theme.head) && /^[y,e]$/.test(findAfter(theme.head, isClauseBoundary).word);
+  const mayBeCoordinated =
+    !isInfinitive(theme.head) && /^[y,e]$/.test(findNextToken(theme.head, isClauseBoundary).word);
   const before = findBeforeVerbGroup(token);
   const preverbal = findPreverbalPhrase(token);
   const mayHaveEarlierSubject =
@@ -150,7 +150,7 @@ function checkExperiencerPreposition(token: Token): Finding | undefined {
   const maySharePreposition =
     phrase.mayBeCoordinated &&
     phrase.head.tag !== 'pronoun' &&
-    existsBefore(phrase.first, ({ word }) => word === 'a' || word === 'al', 6);
+    hasPreviousToken(phrase.first, ({ word }) => word === 'a' || word === 'al', 6);
   if (!isWrong || maySharePreposition) return undefined;
 
   const stressedPronoun = STRESSED_PRONOUNS.get(phrase.first.word);
@@ -174,7 +174,7 @@ function findExpectedClitic(verb: Token): string | undefined {
   if (!/^al?$/.test(preposition.word) || !/^([^\p{L}]?|que|porque|pero)$/u.test(skipAdverbsBefore(preposition).word))
     return undefined;
   if (COLLECTIVE_NOUNS.has(phrase.head.word)) {
-    const endsList = existsBefore(preposition, ({ word }) => word === 'a', 5);
+    const endsList = hasPreviousToken(preposition, ({ word }) => word === 'a', 5);
     return endsList ? undefined : 'le';
   }
   if (phrase.head.tag === 'pronoun') return CLITICS_BY_PRONOUN.get(phrase.head.word);

@@ -1,10 +1,12 @@
-// Tests for which member of an accent pair is meant. They run before tagging, so they read only lexicon entries.
-import { precedesClauseVerb } from '../analysis/taggingCues';
-import { existsBefore, findAfter, isDelimiter, isSentenceInitial, type Token } from '../analysis/token';
+import { anyOf, findNextToken, findPreviousToken, hasPreviousToken } from '../analysis/patterns';
+import { mayOpenClause, precedesClauseVerb } from '../analysis/taggingCues';
+import { isDelimiter, isSentenceInitial, type Token } from '../analysis/token';
 import { hasTense, isFiniteReading, isOnlyFinite } from '../analysis/verbs';
 import { DEGREE_ADVERBS, POSSESSIVES, STRESSED_A_NOUNS } from '../lexicon/functionWords';
 import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
 import { createWordSet } from '../text/wordLists';
+
+// Tests for which member of an accent pair is meant. They run before tagging, so they read only lexicon entries.
 
 const PREVERBAL_WORDS = createWordSet('yo él ella usted no ya nunca siempre también todavía me te se le nos les lo');
 const PLACE_WORDS = createWordSet('en aquí allí ahí allá cerca lejos bien mal');
@@ -71,7 +73,7 @@ export function isEstarIndicative(token: Token): boolean {
   if (next.tag === 'name' || isOnlyFinite(previous) || hasTense(previous, 'infinitive')) return false;
   if (isClitic(previous) || hasTense(next, 'gerund')) return true;
 
-  const clauseEnd = findAfter(
+  const clauseEnd = findNextToken(
     token,
     (other) => isOnlyFinite(other) || isDelimiter(other) || other.entry.wordClass === 'conjunction',
     3,
@@ -91,7 +93,7 @@ export function isEstarSubjunctive(token: Token): boolean {
   const { previous, next } = token;
   if (isPreposition(previous) || previous.entry.determiner || isOnlyFinite(previous)) return false;
   const precedesComplement = hasTense(next, 'gerund') || (PLACE_WORDS.has(next.word) && next.word !== 'mal');
-  return precedesComplement && existsBefore(token, ({ word }) => word === 'que', 4);
+  return precedesComplement && hasPreviousToken(token, ({ word }) => word === 'que', 4);
 }
 
 export function isDemonstrative({ previous, next }: Token): boolean {
@@ -237,4 +239,14 @@ export function isSerConditional(token: Token): boolean {
 
 export function isHacerImperfect({ previous, next }: Token): boolean {
   return isClitic(previous) || /^(mucho|calor|frío|sol|que|buen)$/.test(next.word);
+}
+
+/** An auxiliary cannot follow the verb of its clause, so "ha" between that verb and an infinitive is the preposition. */
+export function isPrepositionA(token: Token): boolean {
+  const canBeVerb = (candidate: Token): boolean => isOnlyFinite(candidate) || hasTense(candidate, 'infinitive');
+  return hasTense(token.next, 'infinitive') && canBeVerb(findPreviousToken(token, anyOf(canBeVerb, mayOpenClause)));
+}
+
+export function isHacerParticiple({ previous }: Token): boolean {
+  return previous.entry.verbs.some(({ infinitive }) => infinitive === 'haber');
 }

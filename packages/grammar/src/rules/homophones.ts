@@ -12,6 +12,7 @@ function describeVerb(infinitive: string): Reason {
 }
 
 const PRONOUN: Reason = { en: 'a pronoun', es: 'un pronombre', pt: 'um pronome' };
+const PREPOSITION: Reason = { en: 'a preposition', es: 'una preposición', pt: 'uma preposição' };
 const NOUN: Reason = { en: 'a noun', es: 'un sustantivo', pt: 'um substantivo' };
 const ADVERB: Reason = { en: 'an adverb', es: 'un adverbio', pt: 'um advérbio' };
 const ORDINAL: Reason = { en: 'an ordinal number', es: 'un ordinal', pt: 'um ordinal' };
@@ -86,6 +87,8 @@ const HOMOPHONES: [word: string, replacement: string, meaning: Reason, isMeant: 
   ['secundo', 'segundo', ORDINAL, ({ previous }) => /^(el|al|del|un|mi|su)$/.test(previous.word)],
   ['tenia', 'tenía', describeVerb('tener'), ({ previous }) => previous.word !== 'la' && previous.word !== 'una'],
   ['ingles', 'inglés', ENGLISH, ({ previous }) => previous.word !== 'las'],
+  ['ha', 'a', PREPOSITION, contexts.isPrepositionA],
+  ['echo', 'hecho', describeVerb('hacer'), contexts.isHacerParticiple],
   ['mio', 'mío', POSSESSIVE, () => true],
   ['ano', 'año', YEAR, () => true],
   ['anos', 'años', YEAR, () => true],

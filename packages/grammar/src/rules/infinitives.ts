@@ -1,19 +1,10 @@
 import { attachPronouns } from '@coach/spanish';
-import {
-  existsAfter,
-  existsBefore,
-  findAfter,
-  findBefore,
-  isDelimiter,
-  isSentenceInitial,
-  skipAdverbsAfter,
-  type Token,
-} from '../analysis/token';
+import { findNextToken, findPreviousToken, hasNextToken, hasPreviousToken, isFormOf } from '../analysis/patterns';
+import { isDelimiter, isSentenceInitial, skipAdverbsAfter, type Token } from '../analysis/token';
 import {
   getFiniteReading,
   getInfinitiveForm,
   isFiniteVerb,
-  isFormOf,
   isFormOfAny,
   isGerund,
   isInfinitive,
@@ -63,7 +54,7 @@ function checkVerbAfterPreposition(token: Token): Finding | undefined {
 
 /** Whether verb may end a subordinate clause, so that the main verb follows it: lo que a mí más me gusta es leer. */
 function mayEndClause(verb: Token): boolean {
-  const opener = findBefore(verb, (token) => isDelimiter(token) || SUBORDINATORS.has(token.word));
+  const opener = findPreviousToken(verb, (token) => isDelimiter(token) || SUBORDINATORS.has(token.word));
   return SUBORDINATORS.has(opener.word);
 }
 
@@ -108,7 +99,7 @@ function checkHomographAfterAuxiliary(token: Token): Finding | undefined {
   const isObligation =
     previous.word === 'que' &&
     isFormOf(auxiliary, 'tener') &&
-    !existsBefore(auxiliary, ({ word }) => /^(más|menos|que)$/.test(word), 4);
+    !hasPreviousToken(auxiliary, ({ word }) => /^(más|menos|que)$/.test(word), 4);
   const isFuture =
     previous.word === 'a' &&
     isFormOf(auxiliary, 'ir') &&
@@ -126,13 +117,13 @@ function checkHomographAfterAuxiliary(token: Token): Finding | undefined {
 
 /** me gusta leer y escribiendo */
 function checkCoordinatedGerund(token: Token): Finding | undefined {
-  if (!isGerund(token) || !/^[yo]$/.test(token.previous.word) || existsAfter(token, isFiniteVerb)) return undefined;
-  const governor = findBefore(token, (other) => other.tag === 'verb' && !isInfinitive(other));
+  if (!isGerund(token) || !/^[yo]$/.test(token.previous.word) || hasNextToken(token, isFiniteVerb)) return undefined;
+  const governor = findPreviousToken(token, (other) => other.tag === 'verb' && !isInfinitive(other));
   const opensList = isFormOfAny(governor, LIKING_VERBS) && isInfinitive(skipAdverbsAfter(governor));
   // A gerund of manner may be joined to another adverbial: me gusta viajar despacio y mirando el paisaje.
   const followsItem =
     ['verb', 'noun', 'punctuation'].includes(token.previous.previous.tag) &&
-    !existsBefore(token, ({ word }) => /^(a|en|con|sin)$/.test(word), 4);
+    !hasPreviousToken(token, ({ word }) => /^(a|en|con|sin)$/.test(word), 4);
   return opensList && followsItem ? createInfinitiveFinding(token, governor.word) : undefined;
 }
 
@@ -151,13 +142,13 @@ function checkQueBeforeInfinitive(token: Token): Finding | undefined {
   if (
     token.word !== 'que' ||
     !isInfinitive(next) ||
-    existsBefore(token, ({ word }) => /^(más|menos|antes)$/.test(word))
+    hasPreviousToken(token, ({ word }) => /^(más|menos|antes)$/.test(word))
   ) {
     return undefined;
   }
   const isImpersonal =
     /^(necesario|importante|difícil|fácil)$/.test(previous.word) && isFormOf(previous.previous, 'ser');
-  const hasOwnVerb = findAfter(next, isFiniteVerb).entry.verbs.some(({ tense }) => tense.endsWith('Subjunctive'));
+  const hasOwnVerb = findNextToken(next, isFiniteVerb).entry.verbs.some(({ tense }) => tense.endsWith('Subjunctive'));
   if (!(isImpersonal || (isFormOfAny(previous, MODAL_VERBS) && !isFormOf(previous, 'decidir'))) || hasOwnVerb) {
     return undefined;
   }
@@ -168,10 +159,10 @@ function checkQueBeforeInfinitive(token: Token): Finding | undefined {
 function checkCoordinatedInfinitive(token: Token): Finding | undefined {
   const [reading] = token.entry.verbs;
   if (token.previous.word !== 'y' || !isInfinitive(token) || reading?.pronouns.length !== 0) return undefined;
-  const verb = findBefore(token, (other) => other.tag === 'verb');
-  const isOnlyVerb = !existsBefore(verb, (other) => other.tag === 'verb') && !existsAfter(token, isFiniteVerb);
+  const verb = findPreviousToken(token, (other) => other.tag === 'verb');
+  const isOnlyVerb = !hasPreviousToken(verb, (other) => other.tag === 'verb') && !hasNextToken(token, isFiniteVerb);
   if (!isFiniteVerb(verb) || !isFormOfAny(verb, ACTIVITY_VERBS) || !isOnlyVerb) return undefined;
-  if (existsBefore(token, (other) => /^(para|sin|por|de|entre|:)$/.test(other.word) || other.tag === 'unknown')) {
+  if (hasPreviousToken(token, (other) => /^(para|sin|por|de|entre|:)$/.test(other.word) || other.tag === 'unknown')) {
     return undefined;
   }
   return {

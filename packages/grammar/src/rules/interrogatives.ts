@@ -1,5 +1,6 @@
+import { findNextToken, hasNextToken, hasPreviousToken } from '../analysis/patterns';
 import { mayOpenClause } from '../analysis/taggingCues';
-import { existsAfter, existsBefore, findAfter, isDelimiter, type Token } from '../analysis/token';
+import { isDelimiter, type Token } from '../analysis/token';
 import { canBeFinite, hasTense, isOnlyFinite } from '../analysis/verbs';
 import { removeDiacritics } from '../text/orthography';
 import { createWordMap, createWordSet } from '../text/wordLists';
@@ -33,7 +34,7 @@ function opensSubordinateClause(token: Token): boolean {
   if (!/^(cuando|como|porque|quien)$/.test(token.word)) return false;
   const isVerb = (other: Token): boolean =>
     isOnlyFinite(other) || (canBeFinite(other) && other.previous.entry.wordClass === 'clitic');
-  const secondVerb = findAfter(findAfter(token, isVerb), (other) => isVerb(other) || mayOpenClause(other));
+  const secondVerb = findNextToken(findNextToken(token, isVerb), (other) => isVerb(other) || mayOpenClause(other));
   return isVerb(secondVerb) && !mayOpenClause(secondVerb);
 }
 
@@ -55,7 +56,7 @@ function opensDirectQuestion(token: Token): boolean {
     isDelimiter(next.next);
   if (isGreeting) return true;
 
-  const end = findAfter(token, isDelimiter);
+  const end = findNextToken(token, isDelimiter);
   if (word === 'que' && /^[¡,]?$/.test(opener.word) && end.word === '!' && (opener.word !== ',' || end === next.next)) {
     return canFollowExclamative(next);
   }
@@ -69,7 +70,7 @@ function opensIndirectQuestion(token: Token): boolean {
   const verb =
     previous.entry.wordClass === 'preposition' || previous.word === 'exactamente' ? previous.previous : previous;
   if (word === 'como' && previous.word === 'y' && hasTense(next, 'infinitive')) {
-    return existsBefore(token, isKnowledgeVerb);
+    return hasPreviousToken(token, isKnowledgeVerb);
   }
   const infinitive =
     verb.word === 'se'
@@ -77,7 +78,7 @@ function opensIndirectQuestion(token: Token): boolean {
       : verb.entry.verbs.find((reading) => KNOWLEDGE_VERBS.has(reading.infinitive))?.infinitive;
   if (previous.word === 'sobre' && /^(como|donde)$/.test(word)) return previous.previous.entry.determiner === undefined;
   if (!infinitive || verb.previous.entry.determiner) return false;
-  if (hasTense(next, 'infinitive')) return word !== 'porque' && (word !== 'que' || !existsAfter(next, isOnlyFinite));
+  if (hasTense(next, 'infinitive')) return word !== 'porque' && (word !== 'que' || !hasNextToken(next, isOnlyFinite));
 
   const asksQuestion = infinitive === 'saber' || infinitive === 'preguntar';
   // "No sé que" cannot introduce a statement, since the speaker would know it.
@@ -117,8 +118,8 @@ function checkSplitPorque(token: Token): Finding | undefined {
   const { previous, next } = token;
   if (token.word !== 'por' || next.word !== 'que' || previous.tag === 'boundary') return undefined;
   const mayBeQuestion =
-    existsBefore(token, ({ word }) => /^(¿|razón|razones|motivo|el|hay|eso)$/.test(word), 2) ||
-    existsAfter(token, ({ word }) => word === '?');
+    hasPreviousToken(token, ({ word }) => /^(¿|razón|razones|motivo|el|hay|eso)$/.test(word), 2) ||
+    hasNextToken(token, ({ word }) => word === '?');
   const mayBeOtherUse =
     hasTense(next.next, 'infinitive') ||
     next.next.entry.verbs[0]?.tense.endsWith('Subjunctive') ||
@@ -145,12 +146,12 @@ function checkNeedlessAccent(token: Token): Finding | undefined {
     word === 'cómo' &&
     /^(el|un|una|mis?|sus?|tus?|yo|tú|él|ella|nosotros|ellos)$/.test(next.word) &&
     (previous.entry.adjective ?? previous.entry.noun) !== undefined &&
-    !existsAfter(token, isOnlyFinite, 4);
+    !hasNextToken(token, isOnlyFinite, 4);
   const isCause = word === 'porqué' && !previous.entry.determiner && !previous.entry.adjective && !isDelimiter(next);
   if (!isComparison && !isCause) return undefined;
   if (
-    existsAfter(token, (other) => other.word === '?') ||
-    existsBefore(token, isKnowledgeVerb) ||
+    hasNextToken(token, (other) => other.word === '?') ||
+    hasPreviousToken(token, isKnowledgeVerb) ||
     (previous.entry.hasCoreVerb && word === 'cómo')
   ) {
     return undefined;

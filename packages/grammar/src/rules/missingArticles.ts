@@ -1,20 +1,12 @@
 import { findPhraseEndingAt, getDefiniteArticle, mayQuantifySubject } from '../analysis/nounPhrases';
+import { findNextToken, hasNextToken, hasPreviousToken, isFormOf } from '../analysis/patterns';
 import { findSubject } from '../analysis/subjects';
-import {
-  existsAfter,
-  existsBefore,
-  findAfter,
-  getLemma,
-  getNominal,
-  isDelimiter,
-  isSentenceInitial,
-  type Token,
-} from '../analysis/token';
-import { findClauseVerb, getFiniteReading, isFiniteVerb, isFormOf, isFormOfAny } from '../analysis/verbs';
+import { getLemma, getNominal, isDelimiter, isSentenceInitial, type Token } from '../analysis/token';
+import { findClauseVerb, getFiniteReading, isFiniteVerb, isFormOfAny } from '../analysis/verbs';
 import { inflectNominal } from '../lexicon/inflection';
 import { LANGUAGES, LIKING_VERBS, MONTHS, PLACE_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
-import { type Finding, type Reason, type Rule, type RuleContext } from './rule';
+import type { Finding, Reason, Rule, RuleContext } from './rule';
 
 const GENERIC_VERBS = createWordSet('ser estar poder deber');
 const MOTION_VERBS = createWordSet('ir llegar volver regresar asistir caminar viajar venir');
@@ -77,7 +69,7 @@ function checkArticleAfterGustar(token: Token): Finding | undefined {
 /** A school subject is used like a name: Historia es mi asignatura favorita. */
 function namesCourse(token: Token): boolean {
   const isSubject = SCHOOL_SUBJECTS.has(token.word) || LANGUAGES.has(token.word);
-  return isSubject && existsAfter(token, (other) => COURSE_WORDS.has(getLemma(other)), 5);
+  return isSubject && hasNextToken(token, (other) => COURSE_WORDS.has(getLemma(other)), 5);
 }
 
 /** Escuela es importante. Headlines and literature allow a bare subject before most other verbs. */
@@ -97,7 +89,7 @@ function checkBareSubject(token: Token, { mode }: RuleContext): Finding | undefi
 
   if (namesCourse(token)) return undefined;
 
-  const verb = findAfter(token, (other) => other.tag !== 'adjective' && other.word !== 'no');
+  const verb = findNextToken(token, (other) => other.tag !== 'adjective' && other.word !== 'no');
   if (getFiniteReading(verb)?.person !== (getNominal(token)?.number === 'plural' ? '3p' : '3s')) return undefined;
   const isGenericPeople =
     (word === 'gente' || word === 'personas') && token.next.tag !== 'adjective' && verb.word !== 'hay';
@@ -147,7 +139,7 @@ function findDefiniteNoun(first: Token): Token | undefined {
   // A heading needs no article: Próxima semana: examen.
   if (opensClause) return findClauseVerb(last.next.word === ',' ? last.next : last) && noun;
   const followsClause =
-    /^(verb|noun|name)$/.test(previous.tag) && isDelimiter(last.next) && existsBefore(first, isFiniteVerb);
+    /^(verb|noun|name)$/.test(previous.tag) && isDelimiter(last.next) && hasPreviousToken(first, isFiniteVerb);
   return followsClause ? noun : undefined;
 }
 
@@ -174,7 +166,7 @@ function checkArticleBeforeTitle(token: Token): Finding | undefined {
   const { word, previous, next } = token;
   if (!TITLES.has(word) || previous.tag !== 'boundary' || next.tag !== 'name') return undefined;
   const isStatement = /^(es|era)$/.test(next.next.word) && /^(mi|una?|nuestr[oa])$/.test(next.next.next.word);
-  if (!isStatement || existsAfter(token, (other) => /^(usted|\?|placer|honor)$/.test(other.word))) return undefined;
+  if (!isStatement || hasNextToken(token, (other) => /^(usted|\?|placer|honor)$/.test(other.word))) return undefined;
   return {
     pattern: 'article',
     first: token,

@@ -1,15 +1,9 @@
 import { REFLEXIVE_PRONOUNS } from '@coach/spanish';
 import { findHeadNoun } from '../analysis/nounPhrases';
+import { hasPreviousToken, isFormOf } from '../analysis/patterns';
 import { findSubject, hasHumanSubject } from '../analysis/subjects';
-import { existsBefore, getLemma, isPersonNoun, skipAdverbsBefore, type Token } from '../analysis/token';
-import {
-  findConjugatedVerb,
-  getFiniteReading,
-  isFiniteVerb,
-  isFormOf,
-  isFormOfAny,
-  isInfinitive,
-} from '../analysis/verbs';
+import { getLemma, isPersonNoun, skipAdverbsBefore, type Token } from '../analysis/token';
+import { findConjugatedVerb, getFiniteReading, isFiniteVerb, isFormOfAny, isInfinitive } from '../analysis/verbs';
 import { LINKING_VERBS, PARTITIVE_NOUNS, PLACE_NOUNS, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordMap, createWordSet } from '../text/wordLists';
 import { explainGovernment } from './prepositions';
@@ -72,7 +66,7 @@ function checkTimeAdverb(token: Token): Finding | undefined {
   if (isOpeningPhrase) return insertPreposition(token, 'de');
   if (!isInfinitive(token.next)) return undefined;
   const mayContinueInfinitive =
-    existsBefore(token, isInfinitive) || ['preposition', 'verb'].includes(token.previous.tag);
+    hasPreviousToken(token, isInfinitive) || ['preposition', 'verb'].includes(token.previous.tag);
   return mayContinueInfinitive ? undefined : insertPreposition(token, 'de');
 }
 

@@ -1,12 +1,6 @@
-import { existsAfter, existsBefore, findBefore, getLemma, isDelimiter, type Token } from '../analysis/token';
-import {
-  getFiniteReading,
-  hasTense,
-  isFiniteVerb,
-  isFormOf,
-  isInfinitive,
-  isPerfectParticiple,
-} from '../analysis/verbs';
+import { findPreviousToken, hasNextToken, hasPreviousToken, isFormOf } from '../analysis/patterns';
+import { getLemma, isDelimiter, type Token } from '../analysis/token';
+import { getFiniteReading, hasTense, isFiniteVerb, isInfinitive, isPerfectParticiple } from '../analysis/verbs';
 import { createWordSet } from '../text/wordLists';
 import { deleteToken, type Finding, type Rule } from './rule';
 
@@ -30,11 +24,12 @@ function checkMissingNo(token: Token): Finding | undefined {
   if (!getFiniteReading(verb) || isFormOf(verb, 'ser') || isFiniteVerb(token.next) || token.next.tag === 'clitic') {
     return undefined;
   }
-  if (existsBefore(verb, ({ word }) => LICENSORS.has(word)) || existsAfter(token, ({ word }) => word === '?')) {
+  if (hasPreviousToken(verb, ({ word }) => LICENSORS.has(word)) || hasNextToken(token, ({ word }) => word === '?')) {
     return undefined;
   }
 
-  const first = verb.previous.tag === 'clitic' ? findBefore(verb, (other) => other.previous.tag !== 'clitic') : verb;
+  const first =
+    verb.previous.tag === 'clitic' ? findPreviousToken(verb, (other) => other.previous.tag !== 'clitic') : verb;
   return {
     pattern: 'negation',
     first,
@@ -98,7 +93,7 @@ function checkNoPosition(token: Token): Finding | undefined {
     (next.word === 'muy' ? next.next : next).tag === 'adjective' &&
     !NEGATED_CATEGORIES.has(getLemma(next));
   const isAuxiliary = isFormOf(previous, 'haber') && hasTense(next, 'pastParticiple');
-  if (!(isCopula || isAuxiliary) || existsAfter(token, ({ word }) => word === 'sino')) return undefined;
+  if (!(isCopula || isAuxiliary) || hasNextToken(token, ({ word }) => word === 'sino')) return undefined;
   return {
     pattern: 'negation',
     first: previous,

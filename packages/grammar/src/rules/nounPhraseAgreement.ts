@@ -1,12 +1,12 @@
 import { findHeadNoun, getPhraseFeatures, mayQuantifySubject } from '../analysis/nounPhrases';
-import { existsAfter, getLemma, getNominal, listTokens, type Token } from '../analysis/token';
+import { hasNextToken, isFormOf } from '../analysis/patterns';
+import { getLemma, getNominal, listTokens, type Token } from '../analysis/token';
 import {
   findClauseVerb,
   findClauseVerbBefore,
   getFiniteReading,
   hasTense,
   isFiniteVerb,
-  isFormOf,
   isFormOfAny,
 } from '../analysis/verbs';
 import { SHORT_FORMS, STRESSED_A_NOUNS } from '../lexicon/functionWords';
@@ -15,8 +15,7 @@ import { isPluralPerson } from '../lexicon/pronouns';
 import { GUSTAR_VERBS, MASS_NOUNS, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { createAgreementFinding } from './agreement';
-import type { Finding, Rule } from './rule';
-import { type RuleContext } from './rule';
+import type { Finding, Rule, RuleContext } from './rule';
 
 const SHORT_BEFORE_STRESSED_A = createWordSet('el al del uno alguno ninguno');
 const DATE_MODIFIERS = createWordSet('esta esa aquella última primera próxima misma pasada anterior siguiente antes');
@@ -42,7 +41,7 @@ function isIndependentQuantifier(token: Token, head: Token): boolean {
   const { word, previous, next } = token;
   if (head.word === 'gracias' && getLemma(token) !== 'mucho') return true;
   if (word === 'tanto') {
-    return existsAfter(head, (other) => other.word === 'como') || /^(lo|por|mientras)$/.test(previous.word);
+    return hasNextToken(head, (other) => other.word === 'como') || /^(lo|por|mientras)$/.test(previous.word);
   }
   if (word === 'medio') return getLemma(head) === 'hermano';
   if (word === 'mucho') return isFormOfAny(previous, GUSTAR_VERBS);

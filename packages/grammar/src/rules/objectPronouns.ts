@@ -1,6 +1,7 @@
 import { attachPronouns } from '@coach/spanish';
+import { hasPreviousToken } from '../analysis/patterns';
 import { findSubject } from '../analysis/subjects';
-import { existsBefore, type Token } from '../analysis/token';
+import type { Token } from '../analysis/token';
 import {
   findConjugatedVerb,
   getFiniteReading,
@@ -62,7 +63,7 @@ function checkPronounOnStatement(token: Token): Finding | undefined {
   const subject = reading?.pronouns.length ? findSubject(token) : undefined;
   if (!reading || !subject?.isHuman || subject.person !== '3s') return undefined;
   const mayBeVocative = subject.first.tag !== 'determiner' && !/^(él|ella)$/.test(subject.head.word);
-  if (mayBeVocative || existsBefore(token, ({ word }) => word === '¡' || word === 'favor')) return undefined;
+  if (mayBeVocative || hasPreviousToken(token, ({ word }) => word === '¡' || word === 'favor')) return undefined;
   const verb = reconjugateVerb(reading, { tense: 'present', person: '3s' });
   return {
     pattern: 'pronoun.position',

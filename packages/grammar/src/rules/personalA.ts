@@ -1,11 +1,11 @@
 import { findHeadNoun, isJoinedToSpeaker } from '../analysis/nounPhrases';
+import { findNextToken, hasPreviousToken, isFormOf } from '../analysis/patterns';
 import { findSubject } from '../analysis/subjects';
-import { existsBefore, findAfter, getLemma, getNominal, isPersonNoun, type Token } from '../analysis/token';
+import { getLemma, getNominal, isPersonNoun, type Token } from '../analysis/token';
 import {
   getFiniteReading,
   hasAttachedPronoun,
   isFiniteVerb,
-  isFormOf,
   isFormOfAny,
   isPerfectParticiple,
 } from '../analysis/verbs';
@@ -38,8 +38,8 @@ function mayInvertInfinitive(verb: Token): boolean {
   const { previous } = verb;
   if (previous.word === 'al') return true;
   const hasObjectPronoun =
-    !/^(gust|encant)/.test(previous.word) && existsBefore(verb, ({ tag }) => tag === 'clitic', 4);
-  const isQuestion = existsBefore(verb, ({ word }) => /^(qué|cuándo|cómo|dónde|¿)$/.test(word), 4);
+    !/^(gust|encant)/.test(previous.word) && hasPreviousToken(verb, ({ tag }) => tag === 'clitic', 4);
+  const isQuestion = hasPreviousToken(verb, ({ word }) => /^(qué|cuándo|cómo|dónde|¿)$/.test(word), 4);
   const isRelative =
     previous.previous.word === 'que' && previous.entry.verbs.some(({ person }) => person?.startsWith('3'));
   return hasObjectPronoun || isQuestion || isRelative;
@@ -88,7 +88,7 @@ function checkMissingA(token: Token): Finding | undefined {
   const first = token.next.word === 'mucho' ? token.next.next : token.next;
   const head = findPersonObject(token, first);
   if (!head || isJoinedToSpeaker(head) || mayPrecedeSubject(token, head)) return undefined;
-  if (isFiniteVerb(findAfter(head, (other) => other.tag !== 'clitic' && other.word !== 'no'))) return undefined;
+  if (isFiniteVerb(findNextToken(head, (other) => other.tag !== 'clitic' && other.word !== 'no'))) return undefined;
   return {
     pattern: 'personal_a',
     first,

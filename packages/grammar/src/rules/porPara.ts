@@ -1,6 +1,7 @@
+import { findNextToken, findPreviousToken, hasPreviousToken, isFormOf } from '../analysis/patterns';
 import { createPhraseMatcher } from '../analysis/phraseIndex';
-import { existsBefore, findAfter, findBefore, getLemma, isDelimiter, type Token } from '../analysis/token';
-import { isFiniteVerb, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
+import { getLemma, isDelimiter, type Token } from '../analysis/token';
+import { isFiniteVerb, isFormOfAny, isInfinitive } from '../analysis/verbs';
 import { createWordSet } from '../text/wordLists';
 import type { Finding, Reason, Rule } from './rule';
 
@@ -24,11 +25,11 @@ function explainUse(preposition: string, use: Reason): Reason {
 }
 
 function isDuration(token: Token): boolean {
-  const unit = findAfter(
+  const unit = findNextToken(
     token,
     (other) => other.tag !== 'numeral' && !/^(much[oa]s?|un[oa]?s?|vari[oa]s|casi|aproximadamente)$/.test(other.word),
   );
-  const verb = findBefore(
+  const verb = findPreviousToken(
     token,
     (other) => other.tag === 'verb' || other.tag === 'determiner' || other.tag === 'adjective',
     4,
@@ -57,7 +58,7 @@ function findPorUse(token: Token): Reason | undefined {
   }
   if (
     EMOTIONS.has(getLemma(previous)) &&
-    existsBefore(token, (other) => isFormOf(other, 'estar') && isFiniteVerb(other), 3) &&
+    hasPreviousToken(token, (other) => isFormOf(other, 'estar') && isFiniteVerb(other), 3) &&
     previous.previous.word !== 'demasiado' &&
     next.word !== 'siempre'
   ) {

@@ -7,11 +7,10 @@ import {
   isCentralDeterminer,
   isCoordinator,
 } from '../analysis/nounPhrases';
+import { findNextToken, findPreviousToken, isFormOf } from '../analysis/patterns';
 import { findController, type Controller } from '../analysis/predicates';
 import { describePhrase } from '../analysis/subjects';
 import {
-  findAfter,
-  findBefore,
   getLemma,
   getNominal,
   isClauseBoundary,
@@ -25,7 +24,6 @@ import {
   followsThirdPersonClitic,
   getFiniteReading,
   hasTense,
-  isFormOf,
   isFormOfAny,
   isInfinitive,
   isUnambiguousSer,
@@ -48,7 +46,7 @@ const SOLITARY_VERBS = createWordSet('vivir viajar ir venir salir caminar dormir
 /** With no gender in the subject, one feminine adjective shows it for the rest: soy alta y delgado. */
 function findFeminineSibling(copula: Token): Token | undefined {
   const isFeminine = (token: Token): boolean => token.tag === 'adjective' && getNominal(token)?.gender === 'feminine';
-  const sibling = findAfter(copula, (token) => isFeminine(token) || !isInsidePredicate(token));
+  const sibling = findNextToken(copula, (token) => isFeminine(token) || !isInsidePredicate(token));
   return isFeminine(sibling) && !findHeadNoun(sibling) && sibling.next.tag !== 'determiner' ? sibling : undefined;
 }
 
@@ -132,7 +130,10 @@ function checkJuntos(token: Token): Finding | undefined {
   const isPreposition = word === 'junto' && !isClauseBoundary(next);
   if (!entry.adjective || !/^juntos?$/.test(word) || isPreposition) return undefined;
 
-  const verb = findBefore(token, (other) => other.tag === 'verb' || other.tag === 'conjunction' || isDelimiter(other));
+  const verb = findPreviousToken(
+    token,
+    (other) => other.tag === 'verb' || other.tag === 'conjunction' || isDelimiter(other),
+  );
   const controller = verb.tag === 'verb' ? findController(verb) : undefined;
   if (controller?.number !== 'plural') return undefined;
 
@@ -165,7 +166,7 @@ function checkSolo(token: Token): Finding | undefined {
 function checkSiMismo(token: Token): Finding | undefined {
   const { entry, previous } = token;
   if (entry.adjective?.lemma !== 'mismo' || previous.word !== 'sí') return undefined;
-  const verb = findBefore(previous.previous, (other) => !isInsidePredicate(other));
+  const verb = findPreviousToken(previous.previous, (other) => !isInsidePredicate(other));
   const hasObject = followsThirdPersonClitic(verb);
   const controller = verb.tag === 'verb' && !hasObject ? findController(verb) : undefined;
   return controller?.gender && inflectToAgree(token, entry.adjective, controller);
@@ -173,7 +174,7 @@ function checkSiMismo(token: Token): Finding | undefined {
 
 /** Returns the pronoun that adjective is said of: nos hace felices, me hacen sentir útil, les gusta estar solos. */
 function findDescribedClitic(adjective: Token): Token | undefined {
-  const verb = findBefore(adjective, (token) => !isInsidePredicate(token));
+  const verb = findPreviousToken(adjective, (token) => !isInsidePredicate(token));
   const { previous } = verb;
   if (isFormOf(verb, 'hacer')) return adjective.entry.adjective?.lemma === 'feliz' ? previous : undefined;
   const isCaused = verb.word === 'sentir' && isFormOf(previous, 'hacer');

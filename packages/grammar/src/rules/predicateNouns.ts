@@ -1,15 +1,8 @@
 import { findHeadNoun, findPhraseStart, findPreposition, isCoordinator } from '../analysis/nounPhrases';
+import { findPreviousToken, isFormOf } from '../analysis/patterns';
 import { findController, type Controller } from '../analysis/predicates';
-import {
-  findBefore,
-  getLemma,
-  getNominal,
-  isPersonNoun,
-  listTokens,
-  skipAdverbsBefore,
-  type Token,
-} from '../analysis/token';
-import { findClauseVerb, isFormOf } from '../analysis/verbs';
+import { getLemma, getNominal, isPersonNoun, listTokens, skipAdverbsBefore, type Token } from '../analysis/token';
+import { findClauseVerb } from '../analysis/verbs';
 import { SHORT_FORMS } from '../lexicon/functionWords';
 import { inflectNominal } from '../lexicon/inflection';
 import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
@@ -33,7 +26,7 @@ function findRoleVerb(noun: Token): Token | undefined {
   const continuesList =
     first === noun && /^[,yeo]$/.test(link.word) && noun.next.tag !== 'name' && !findClauseVerb(noun);
   const isInsideList = (token: Token): boolean => isPersonNoun(token) || /^([,yeo]|una?)$/.test(token.word);
-  const verb = continuesList ? findBefore(first, (token) => !isInsideList(token)) : skipAdverbsBefore(first);
+  const verb = continuesList ? findPreviousToken(first, (token) => !isInsideList(token)) : skipAdverbsBefore(first);
   // After a comma with no "y" to follow, the noun may address the listener: es médica, hijo.
   const mayBeVocative = link.word === ',' && !isCoordinator(noun.next);
   return isFormOf(verb, 'ser') && !mayBeVocative && !findPreposition({ head: noun, first }) ? verb : undefined;

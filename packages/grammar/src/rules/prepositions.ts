@@ -1,14 +1,8 @@
 import { REFLEXIVE_PRONOUNS } from '@coach/spanish';
 import { findHeadNoun, findPhraseEndingAt, findPreposition } from '../analysis/nounPhrases';
-import {
-  existsBefore,
-  getLemma,
-  isClauseBoundary,
-  isPersonNoun,
-  skipAdverbsBefore,
-  type Token,
-} from '../analysis/token';
-import { getFiniteReading, hasAttachedPronoun, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
+import { hasPreviousToken, isFormOf } from '../analysis/patterns';
+import { getLemma, isClauseBoundary, isPersonNoun, skipAdverbsBefore, type Token } from '../analysis/token';
+import { getFiniteReading, hasAttachedPronoun, isFormOfAny, isInfinitive } from '../analysis/verbs';
 import { POSSESSIVES } from '../lexicon/functionWords';
 import { PLACE_NAMES } from '../lexicon/names';
 import { LIKING_VERBS, PLACE_NOUNS } from '../lexicon/wordClasses';
@@ -55,16 +49,16 @@ function checkExtraPreposition(token: Token): Finding | undefined {
   const asksForAspect =
     isFormOfAny(previous, LIKING_VERBS) &&
     (previous.previous.tag !== 'clitic' ||
-      existsBefore(previous, (other) => /^(qu[eé]|es[ot]o?|algo|nada|todo)$/.test(other.word), 6));
+      hasPreviousToken(previous, (other) => /^(qu[eé]|es[ot]o?|algo|nada|todo)$/.test(other.word), 6));
   const takesDe = isFormOf(previous, 'deber') || asksForAspect;
   const isPronominal =
     (isFormOf(previous, 'decidir') || isFormOf(previous, 'deber')) &&
-    (existsBefore(previous, ({ tag }) => tag === 'clitic', 2) || hasAttachedPronoun(previous));
+    (hasPreviousToken(previous, ({ tag }) => tag === 'clitic', 2) || hasAttachedPronoun(previous));
   const followsVerb = isFormOfAny(previous, BARE_INFINITIVE_VERBS) && !isPronominal && !(word === 'de' && takesDe);
   const followsAdjective =
     word === 'a' &&
     IMPERSONAL_ADJECTIVES.has(previous.word) &&
-    existsBefore(previous, (other) => isFormOf(other, 'ser'), 2) &&
+    hasPreviousToken(previous, (other) => isFormOf(other, 'ser'), 2) &&
     previous.previous.tag !== 'pronoun';
   if (!followsVerb && !followsAdjective) return undefined;
   return {
@@ -103,7 +97,7 @@ function findObjectPreposition(infinitive: string, verb: Token, { word, next }: 
     return preposition === 'a' && isPronominal && isSpouse ? 'con' : undefined;
   }
   if (infinitive === 'pensar') {
-    const asksOpinion = existsBefore(verb, (other) => /^(qu[eé]|cuanto|eso|esto|lo|c[oó]mo|así)$/.test(other.word));
+    const asksOpinion = hasPreviousToken(verb, (other) => /^(qu[eé]|cuanto|eso|esto|lo|c[oó]mo|así)$/.test(other.word));
     if (asksOpinion || !(isNameOrPronoun || POSSESSIVES.has(next.word))) return undefined;
   }
   return WRONG_PREPOSITIONS.get(`${infinitive}+${preposition}`);
@@ -150,7 +144,7 @@ function checkPrepositionBeforeObject(token: Token): Finding | undefined {
   if (
     !head ||
     !/^(trabajo|llave|libro|apartamento|regalo|lugar|teléfono|perro|hotel|restaurante)$/.test(getLemma(head)) ||
-    existsBefore(previous, (other) => /^qu[eé]$/.test(other.word), 3)
+    hasPreviousToken(previous, (other) => /^qu[eé]$/.test(other.word), 3)
   ) {
     return undefined;
   }
@@ -190,7 +184,7 @@ function findComplementPreposition(token: Token): string | undefined {
   if (word === 'de' && adjective === 'interesado' && isFormOf(skipAdverbsBefore(previous), 'estar')) return 'en';
 
   const followsFeeling = word === 'para' && /^(pasión|admiración)$/.test(previous.word);
-  return followsFeeling && existsBefore(previous, (other) => isFormOf(other, 'tener'), 3) ? 'por' : undefined;
+  return followsFeeling && hasPreviousToken(previous, (other) => isFormOf(other, 'tener'), 3) ? 'por' : undefined;
 }
 
 /** enamorado con ella, la oportunidad a viajar, es importante a mí */

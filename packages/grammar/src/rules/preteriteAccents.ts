@@ -1,5 +1,6 @@
+import { hasNextToken, hasPreviousToken } from '../analysis/patterns';
 import { findSubject } from '../analysis/subjects';
-import { existsAfter, existsBefore, isDelimiter, type Token } from '../analysis/token';
+import { isDelimiter, type Token } from '../analysis/token';
 import {
   findBeforeVerbGroup,
   getFiniteReading,
@@ -14,7 +15,7 @@ import type { Finding, Rule } from './rule';
 
 function hasPastContext(token: Token): boolean {
   const isPast = (other: Token): boolean => isPastTense(other) || /^(ayer|anoche|pasad[oa])$/.test(other.word);
-  return existsBefore(token, isPast) || existsAfter(token, isPast);
+  return hasPreviousToken(token, isPast) || hasNextToken(token, isPast);
 }
 
 /** The first person of the present cannot follow se, or have a third-person subject: se enojo, el viaje duro. */
@@ -38,7 +39,7 @@ function isThirdPersonMeant(verb: Token): boolean {
     isSubject ||
     (verb.word === 'paso' &&
       /^qu[eé]$/.test(findBeforeVerbGroup(verb).word) &&
-      existsBefore(verb, ({ word }) => word === 'lo' || word === 'qué', 3))
+      hasPreviousToken(verb, ({ word }) => word === 'lo' || word === 'qué', 3))
   );
 }
 
@@ -48,17 +49,18 @@ function isFirstPersonMeant(verb: Token): boolean {
   const isNarrativeCuando =
     before.word === 'cuando' &&
     isDelimiter(before.previous) &&
-    existsAfter(verb, (other) => getFiniteReading(other)?.tense === 'preterite') &&
-    !existsAfter(verb, ({ word }) => word === 'que');
+    hasNextToken(verb, (other) => getFiniteReading(other)?.tense === 'preterite') &&
+    !hasNextToken(verb, ({ word }) => word === 'que');
   if (isNarrativeCuando) return true;
   if (
-    existsBefore(verb, ({ word, previous }) => SUBJUNCTIVE_LICENSORS.has(word) && previous.word !== 'así', 8) ||
+    hasPreviousToken(verb, ({ word, previous }) => SUBJUNCTIVE_LICENSORS.has(word) && previous.word !== 'así', 8) ||
     /^(lo|o|quien|donde|como|usted)$/.test(verb.next.word)
   ) {
     return false;
   }
-  if (before.word === 'yo' || existsBefore(verb, ({ word }) => word === 'ayer' || word === 'anoche', 4)) return true;
-  const mayBeCoordinated = existsBefore(verb, (other) => getFiniteReading(other)?.tense === 'presentSubjunctive');
+  if (before.word === 'yo' || hasPreviousToken(verb, ({ word }) => word === 'ayer' || word === 'anoche', 4))
+    return true;
+  const mayBeCoordinated = hasPreviousToken(verb, (other) => getFiniteReading(other)?.tense === 'presentSubjunctive');
   return (
     verb.previous.word === 'me' &&
     !/^(no|nunca|ni|jamás|tampoco)$/.test(verb.previous.previous.word) &&

@@ -5,25 +5,16 @@ import {
   listPhraseChain,
   type NounPhrase,
 } from '../analysis/nounPhrases';
+import { findNextToken, hasPreviousToken, isFormOf } from '../analysis/patterns';
 import { findSubject } from '../analysis/subjects';
 import { precedesClauseVerb } from '../analysis/taggingCues';
-import {
-  existsBefore,
-  findAfter,
-  getLemma,
-  getNominal,
-  isClauseBoundary,
-  isPersonNoun,
-  skipAdverbsAfter,
-  type Token,
-} from '../analysis/token';
+import { getLemma, getNominal, isClauseBoundary, isPersonNoun, skipAdverbsAfter, type Token } from '../analysis/token';
 import {
   canBeFinite,
   getFiniteReading,
   hasAttachedPronoun,
   hasTense,
   isFiniteVerb,
-  isFormOf,
   isFormOfAny,
 } from '../analysis/verbs';
 import { DEMONSTRATIVES } from '../lexicon/functionWords';
@@ -50,7 +41,7 @@ function checkPronounBeforeNoun(token: Token, { lexicon, mode }: RuleContext): F
 
   // The neuter may stand alone before a noun: ¿es eso verdad?, llaman a eso amor, lo hombre que es.
   const isPredicate =
-    previous.word === 'a' || isFormOf(previous, 'ser') || existsBefore(token, ({ word }) => word === '¿', 3);
+    previous.word === 'a' || isFormOf(previous, 'ser') || hasPreviousToken(token, ({ word }) => word === '¿', 3);
   if (
     isPredicate ||
     (token.word.startsWith('l') &&
@@ -75,7 +66,7 @@ function findSingularVerb(pronoun: Token): Token | undefined {
   const { word, previous } = pronoun;
   if (!/^un[oa]s$/.test(word)) return undefined;
   if (/^(es|era|fue)$/.test(previous.word)) return previous;
-  const verb = findAfter(pronoun, (token) => isFiniteVerb(token) && findSubject(token)?.head === pronoun);
+  const verb = findNextToken(pronoun, (token) => isFiniteVerb(token) && findSubject(token)?.head === pronoun);
   return getFiniteReading(verb)?.person === '3s' ? verb : undefined;
 }
 
@@ -90,7 +81,8 @@ function checkPartitive(token: Token): Finding | undefined {
   // The phrase may give an origin, and not a group: uno de las afueras, una de los años ochenta.
   if (head.word === 'afueras' || (head.word === 'años' && head.next.tag === 'numeral')) return undefined;
   // After an earlier noun, "de" may name an owner: un regalo de Ana y otro de mis primas.
-  if (pronoun.lemma === 'otro' && existsBefore(token, ({ tag }) => tag === 'noun' || tag === 'verb')) return undefined;
+  if (pronoun.lemma === 'otro' && hasPreviousToken(token, ({ tag }) => tag === 'noun' || tag === 'verb'))
+    return undefined;
   // Mucho may be an adverb or a neuter: hablo mucho de mis clases.
   const mayBeAdverb = token.word === 'mucho' && !isClauseBoundary(previous);
   // A woman may be one of a mixed group: una de mis hijos.
@@ -119,7 +111,7 @@ function checkDemonstrativeSubject(token: Token): Finding | undefined {
       ? !/^(al|del)$/.test(predicate.word)
       : getNominal(predicate)?.number === 'plural' && !isPersonNoun(predicate);
   const head = isFormOf(verb, 'ser') && isNounPhrase ? findHeadNoun(predicate) : undefined;
-  const hasAntecedent = existsBefore(
+  const hasAntecedent = hasPreviousToken(
     token,
     (other) => other.tag === 'name' || (other.tag === 'noun' && agreesWith(pronoun, getNominal(other) ?? {})),
   );
@@ -146,7 +138,7 @@ function checkRelativeArticle(token: Token): Finding | undefined {
     /^(que|cual|cuales)$/.test(next.word) && previous.tag === 'preposition' ? token.entry.determiner : undefined;
   const phrase = article?.lemma === 'el' ? findPhraseEndingAt(previous.previous) : undefined;
   if (!article || phrase?.head.tag !== 'noun' || listPhraseChain(phrase).length > 1) return undefined;
-  const hasOtherAntecedent = existsBefore(
+  const hasOtherAntecedent = hasPreviousToken(
     phrase.head,
     (other) => other.tag === 'noun' && agreesWith(article, getNominal(other) ?? {}),
   );

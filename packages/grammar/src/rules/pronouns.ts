@@ -1,11 +1,11 @@
 import { attachPronouns } from '@coach/spanish';
+import { isFormOf } from '../analysis/patterns';
 import { isClauseBoundary, type Token } from '../analysis/token';
 import {
   canBeFinite,
   getFiniteReading,
   hasAttachedPronoun,
   hasTense,
-  isFormOf,
   isGerund,
   isInfinitive,
   isOnlyFinite,

@@ -1,5 +1,6 @@
 import { findHeadNoun } from '../analysis/nounPhrases';
-import { existsBefore, getNominal, isDelimiter, type Token } from '../analysis/token';
+import { hasPreviousToken } from '../analysis/patterns';
+import { getNominal, isDelimiter, type Token } from '../analysis/token';
 import { findClauseVerb, getFiniteReading, isFormOfAny } from '../analysis/verbs';
 import { STRESSED_A_NOUNS } from '../lexicon/functionWords';
 import { inflectNominal } from '../lexicon/inflection';
@@ -59,7 +60,7 @@ function opensPhrase(todo: Token, head: Token): boolean {
     );
   const hasObject =
     /l[oa]s$/.test(previous.word) ||
-    existsBefore(previous, (other) => /^l[oa]s$/.test(other.word) && other.tag === 'clitic', 3);
+    hasPreviousToken(previous, (other) => /^l[oa]s$/.test(other.word) && other.tag === 'clitic', 3);
   return !hasObject && isFormOfAny(previous, OBJECT_VERBS);
 }
 
@@ -67,7 +68,7 @@ function findQuantifiedNoun(quantifier: Token): Token | undefined {
   const first = quantifier.next.next;
   if (/^much[oa]s$/.test(quantifier.word)) {
     // It may stand for an earlier noun: hay fotos de paisajes y muchas de personas.
-    const hasAntecedent = existsBefore(quantifier, (token) => token.tag === 'noun' && token.word.endsWith('s'));
+    const hasAntecedent = hasPreviousToken(quantifier, (token) => token.tag === 'noun' && token.word.endsWith('s'));
     return COUNTED_NOUNS.has(first.word) && !hasAntecedent ? first : undefined;
   }
   const isDefinitePlural = /^(l[oa]s|[mts][iu]s|nuestr[oa]s|est?[oa]s)$/.test(first.word);

@@ -1,7 +1,8 @@
 import { attachPronouns, REFLEXIVE_PRONOUNS, type PersonOrVos } from '@coach/spanish';
+import { findNextToken, findPreviousToken, hasPreviousToken, isFormOf } from '../analysis/patterns';
 import { findSubject, hasHumanSubject } from '../analysis/subjects';
-import { existsBefore, findAfter, findBefore, getNominal, isDelimiter, type Token } from '../analysis/token';
-import { findConjugatedVerb, getFiniteReading, isFormOf, isFormOfAny, isInfinitive } from '../analysis/verbs';
+import { getNominal, isDelimiter, type Token } from '../analysis/token';
+import { findConjugatedVerb, getFiniteReading, isFormOfAny, isInfinitive } from '../analysis/verbs';
 import { DEGREE_ADVERBS } from '../lexicon/functionWords';
 import { LIKING_VERBS } from '../lexicon/wordClasses';
 import { createWordMap, createWordSet } from '../text/wordLists';
@@ -54,7 +55,7 @@ function findAgentPerson(verb: Token): PersonOrVos | undefined {
 /** el agua que convirtió en vino, convirtió en vino el agua, olvidé de nuevo las llaves */
 function mayHaveDistantObject(verb: Token, preposition: Token): boolean {
   if (!isFormOfAny(verb, TRANSITIVE_VERBS)) return false;
-  const afterComplement = findAfter(
+  const afterComplement = findNextToken(
     preposition.next,
     (token) => token.tag === 'determiner' || token.word === 'que' || token.word === 'a' || isDelimiter(token),
   );
@@ -62,12 +63,12 @@ function mayHaveDistantObject(verb: Token, preposition: Token): boolean {
   return (
     hasLaterObject ||
     /^(el|nuevo|repente|pronto|inmediato)$/.test(preposition.next.word) ||
-    existsBefore(verb, ({ word }) => /^qu[eé]$/.test(word), 5)
+    hasPreviousToken(verb, ({ word }) => /^qu[eé]$/.test(word), 5)
   );
 }
 
 function requiresPronoun(verb: Token, infinitive: string): boolean {
-  const complement = findAfter(verb, ({ word }) => !DEGREE_ADVERBS.has(word) && word !== 'mucho');
+  const complement = findNextToken(verb, ({ word }) => !DEGREE_ADVERBS.has(word) && word !== 'mucho');
   if (infinitive === 'sentir') {
     const isState =
       (complement.tag === 'adjective' && !/^(frío|orgullo|vacío)$/.test(complement.word)) ||
@@ -101,7 +102,7 @@ function checkMissingPronoun(token: Token): Finding | undefined {
   const reading = token.previous.tag === 'clitic' ? undefined : getFiniteReading(token);
   if (!reading || reading.pronouns.length > 0) return undefined;
   const infinitive = isFormOf(token, 'sentir') ? 'sentir' : reading.infinitive;
-  if (!requiresPronoun(token, infinitive) || existsBefore(token, ({ word }) => word === 'lo', 3)) return undefined;
+  if (!requiresPronoun(token, infinitive) || hasPreviousToken(token, ({ word }) => word === 'lo', 3)) return undefined;
   return {
     pattern: 'verb.reflexive',
     first: token,
@@ -124,7 +125,7 @@ function checkBareInfinitive(token: Token): Finding | undefined {
 
 /** Returns the verb in "corro para relajarse". With an object, the purpose may be anyone's: busco un lugar para relajarse. */
 function findVerbBeforePurpose({ previous }: Token): Token | undefined {
-  const verb = findBefore(previous, (token) => token.tag === 'verb' || isDelimiter(token), 3);
+  const verb = findPreviousToken(previous, (token) => token.tag === 'verb' || isDelimiter(token), 3);
   const hasIndefiniteObject =
     verb.next.tag === 'determiner' || verb.next.tag === 'pronoun' || getNominal(verb.next)?.number === 'plural';
   return previous.word === 'para' && isFormOfAny(verb, EXERCISE_VERBS) && !hasIndefiniteObject

@@ -1,6 +1,7 @@
 import { findPhraseEndingAt } from '../analysis/nounPhrases';
-import { existsAfter, existsBefore, findAfter, isPersonNoun, type Token } from '../analysis/token';
-import { isFiniteVerb, isFormOf } from '../analysis/verbs';
+import { findNextToken, hasNextToken, hasPreviousToken, isFormOf } from '../analysis/patterns';
+import { isPersonNoun, type Token } from '../analysis/token';
+import { isFiniteVerb } from '../analysis/verbs';
 import { INDEFINITE_ARTICLES } from '../lexicon/functionWords';
 import type { Finding, Rule } from './rule';
 
@@ -11,12 +12,12 @@ function checkRestrictiveQuien(token: Token): Finding | undefined {
 
   // A cleft sentence keeps quien (fue mi madre quien llamó), and so does an indirect question that lacks its accent.
   const isIndefinite = phrase.first === phrase.head || INDEFINITE_ARTICLES.has(phrase.first.word);
-  const mayBeCleft = existsBefore(
+  const mayBeCleft = hasPreviousToken(
     token,
     (other) => isFormOf(other, 'ser') && (!isIndefinite || /^(fue|ser)/.test(other.word)),
   );
   const mayBeQuestion = phrase.first.previous.word === 'a' || phrase.first.word === 'al';
-  const verb = findAfter(token, (other) => other.tag !== 'clitic' && other.tag !== 'adverb');
+  const verb = findNextToken(token, (other) => other.tag !== 'clitic' && other.tag !== 'adverb');
   if (mayBeCleft || mayBeQuestion || !isFiniteVerb(verb)) return undefined;
   return {
     pattern: 'pronoun.choice',
@@ -32,10 +33,13 @@ function checkRestrictiveQuien(token: Token): Finding | undefined {
 
 /** llovió, cual fue una pena */
 function checkBareCual(token: Token): Finding | undefined {
-  if (token.word !== 'cual' || token.previous.word !== ',' || existsAfter(token, ({ word }) => word === '?')) {
+  if (token.word !== 'cual' || token.previous.word !== ',' || hasNextToken(token, ({ word }) => word === '?')) {
     return undefined;
   }
-  if (!isFiniteVerb(findAfter(token, (other) => other.tag !== 'clitic')) || !existsBefore(token, isFiniteVerb)) {
+  if (
+    !isFiniteVerb(findNextToken(token, (other) => other.tag !== 'clitic')) ||
+    !hasPreviousToken(token, isFiniteVerb)
+  ) {
     return undefined;
   }
   return {

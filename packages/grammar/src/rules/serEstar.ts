@@ -1,15 +1,8 @@
 import { findHeadNoun, isJoinedToSpeaker } from '../analysis/nounPhrases';
+import { findNextToken, hasNextToken, hasPreviousToken, isFormOf } from '../analysis/patterns';
 import { findSubject, hasHumanSubject } from '../analysis/subjects';
-import {
-  existsAfter,
-  existsBefore,
-  findAfter,
-  getLemma,
-  isClauseBoundary,
-  isPersonNoun,
-  type Token,
-} from '../analysis/token';
-import { hasTense, isFormOf, isFormOfAny, isGerund, isUnambiguousSer, substituteVerb } from '../analysis/verbs';
+import { getLemma, isClauseBoundary, isPersonNoun, type Token } from '../analysis/token';
+import { hasTense, isFormOfAny, isGerund, isUnambiguousSer, substituteVerb } from '../analysis/verbs';
 import { DEGREE_ADVERBS } from '../lexicon/functionWords';
 import { ADVERBIAL_NOUNS, LANGUAGES, LIKING_VERBS, NATIONALITIES, TIME_NOUNS } from '../lexicon/wordClasses';
 import { createWordMap, createWordSet } from '../text/wordLists';
@@ -53,7 +46,7 @@ function explainLocation(word: string): Reason {
 }
 
 function findComplement(verb: Token): Token {
-  return findAfter(
+  return findNextToken(
     verb,
     (token) =>
       !(token.tag === 'adverb' && (DEGREE_ADVERBS.has(token.word) || /^(siempre|un|también)$/.test(token.word))),
@@ -62,7 +55,7 @@ function findComplement(verb: Token): Token {
 
 /** Whether verb may only put focus on its complement: es aquí donde vivo, lo que quiero es en Madrid. */
 function mayBeCleft(verb: Token): boolean {
-  return existsAfter(verb, ({ word }) => /^(donde|cuando|como|que)$/.test(word), 8);
+  return hasNextToken(verb, ({ word }) => /^(donde|cuando|como|que)$/.test(word), 8);
 }
 
 function isStateAdjective(verb: Token, adjective: Token): boolean {
@@ -115,7 +108,7 @@ function checkSerWithState(token: Token): Finding | undefined {
 
 /** ¿cuántos sois en casa?, ¿cómo eres en clase? */
 function hasFrontedPredicate(verb: Token): boolean {
-  return existsBefore(
+  return hasPreviousToken(
     verb,
     ({ word, previous }) => /^(cuánt[oa]s|cómo|qué|quién(es)?)$/.test(word) && previous.tag !== 'preposition',
     3,
@@ -203,7 +196,7 @@ function findIdentity(verb: Token, complement: Token): string | undefined {
       ? `${complement.word} de`
       : undefined;
   if (complement.word === 'de' && complement.next.tag === 'name') {
-    const isDistance = existsBefore(verb, ({ word }) => /^(lejos|cerca|distancia|cuánto|kilómetros)$/.test(word));
+    const isDistance = hasPreviousToken(verb, ({ word }) => /^(lejos|cerca|distancia|cuánto|kilómetros)$/.test(word));
     return isDistance || /^(erasmus|rodríguez|dios)$/.test(complement.next.word)
       ? undefined
       : `de ${complement.next.text}`;

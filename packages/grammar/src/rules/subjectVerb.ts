@@ -1,9 +1,8 @@
 import { REFLEXIVE_PRONOUNS, type PersonOrVos } from '@coach/spanish';
 import { findHeadNoun } from '../analysis/nounPhrases';
+import { hasNextToken, hasPreviousToken, isFormOf } from '../analysis/patterns';
 import { describePhrase, findAntecedent, findSubject, type Subject } from '../analysis/subjects';
 import {
-  existsAfter,
-  existsBefore,
   getLemma,
   getNominal,
   isDelimiter,
@@ -16,7 +15,6 @@ import {
   findBeforeVerbGroup,
   getFiniteReading,
   isFiniteVerb,
-  isFormOf,
   isFormOfAny,
   isInfinitive,
   reconjugateVerb,
@@ -27,7 +25,7 @@ import { GUSTAR_VERBS, LIKING_VERBS, SENTIENT_NOUNS } from '../lexicon/wordClass
 import { removeDiacritics } from '../text/orthography';
 import { createWordSet } from '../text/wordLists';
 import { explainVerbAgreement } from './agreement';
-import { type Finding, type Rule, type RuleContext } from './rule';
+import type { Finding, Rule, RuleContext } from './rule';
 
 const INTRANSITIVE_VERBS = createWordSet('ser estar venir llegar existir ocurrir vivir');
 
@@ -42,7 +40,7 @@ function mayAgreeWithPredicate(verb: Token, reading: FiniteReading, subject: Sub
   const isSingularPredicate =
     predicate.tag === 'determiner' &&
     getNominal(predicate)?.number === 'singular' &&
-    !existsAfter(predicate, ({ word }) => word === 'y');
+    !hasNextToken(predicate, ({ word }) => word === 'y');
   const isAdjective = predicate.tag === 'adjective' && predicate.next.tag !== 'noun';
   const isOrigin = predicate.word === 'de' && predicate.next.tag === 'name' && reading.person === '3p';
   return !(isAdjective || isOrigin || (isSingularPredicate && reading.person === '3p'));
@@ -147,11 +145,11 @@ function checkUnconjugatedVerb(token: Token): Finding | undefined {
   }
   const isElliptical =
     subject.mayBeCoordinated || (/^(y|pero|,)$/.test(subject.first.previous.word) && !subject.isCoordinated);
-  if ((isElliptical && existsBefore(subject.first, isInfinitive)) || isFiniteVerb(token.next)) return undefined;
+  if ((isElliptical && hasPreviousToken(subject.first, isInfinitive)) || isFiniteVerb(token.next)) return undefined;
   // The future subjunctive of Portuguese looks like the infinitive: cuando yo llegar, voy a llamar.
   const isFutureClause =
     subject.first.previous.word === 'cuando' &&
-    existsAfter(
+    hasNextToken(
       token,
       (other) =>
         getFiniteReading(other)?.tense === 'future' || (isFormOf(other, 'ir') && isInfinitive(other.next.next)),

@@ -1,14 +1,14 @@
 import type { Tense } from '@coach/spanish';
 import { findMainVerb, mayOpenQuestion } from '../analysis/clauses';
+import { findPreviousToken, hasPreviousToken, isFormOf } from '../analysis/patterns';
 import { createPhraseMatcher } from '../analysis/phraseIndex';
 import { findSubject } from '../analysis/subjects';
-import { existsBefore, findBefore, isDelimiter, listTokens, skipAdverbsBefore, type Token } from '../analysis/token';
+import { isDelimiter, listTokens, skipAdverbsBefore, type Token } from '../analysis/token';
 import {
   findClauseVerb,
   getFiniteReading,
   hasTense,
   isFiniteVerb,
-  isFormOf,
   isFormOfAny,
   reconjugateVerb,
   type FiniteReading,
@@ -37,7 +37,7 @@ function findTrigger(token: Token): Trigger | undefined {
   // "Para que" may be the question "para qué" without its accent.
   const mayBeQuestion = token.word === 'para' && (isDelimiter(token.previous) || isFormOf(token.previous, 'saber'));
   if (conjunction && !mayBeQuestion) {
-    return { first: token, last: conjunction.last, mainVerb: findBefore(token, isFiniteVerb) };
+    return { first: token, last: conjunction.last, mainVerb: findPreviousToken(token, isFiniteVerb) };
   }
   if (isFormOf(token, 'alegrar') && token.next.word === 'de' && token.next.next.word === 'que') {
     return { first: token, last: token.next.next, mainVerb: token };
@@ -48,7 +48,7 @@ function findTrigger(token: Token): Trigger | undefined {
     isFormOfAny(token, TRIGGER_VERBS) &&
     !(
       isFormOf(token, 'dudar') &&
-      existsBefore(token, ({ word }) => /^(no|nunca|nadie|ningún|jamás|quién)$/.test(word), 5)
+      hasPreviousToken(token, ({ word }) => /^(no|nunca|nadie|ningún|jamás|quién)$/.test(word), 5)
     ) &&
     !/^esper[ae]$/.test(token.word);
   if (isTriggerVerb) return { first: token, last: token.next, mainVerb: token };
@@ -132,8 +132,9 @@ function checkMainClauseSubjunctive(token: Token): Finding | undefined {
   ) {
     return undefined;
   }
-  const opener = findBefore(subject.first, (other) => other.tag !== 'adverb' && other.word !== ',');
-  if (opener.tag !== 'boundary' || existsBefore(token, ({ word }) => SUBJUNCTIVE_LICENSORS.has(word))) return undefined;
+  const opener = findPreviousToken(subject.first, (other) => other.tag !== 'adverb' && other.word !== ',');
+  if (opener.tag !== 'boundary' || hasPreviousToken(token, ({ word }) => SUBJUNCTIVE_LICENSORS.has(word)))
+    return undefined;
   return {
     pattern: 'verb.ending',
     first: token,

@@ -1,21 +1,12 @@
 import { findHeadNoun, findPhraseEndingAt } from '../analysis/nounPhrases';
+import { findNextToken, hasNextToken, hasPreviousToken, isFormOf } from '../analysis/patterns';
 import { findSubject, hasHumanSubject } from '../analysis/subjects';
-import {
-  existsAfter,
-  existsBefore,
-  findAfter,
-  getLemma,
-  getNominal,
-  isDelimiter,
-  isPersonNoun,
-  type Token,
-} from '../analysis/token';
+import { getLemma, getNominal, isDelimiter, isPersonNoun, type Token } from '../analysis/token';
 import {
   findBeforeVerbGroup,
   getFiniteReading,
   hasTense,
   isFiniteVerb,
-  isFormOf,
   isUnambiguousSer,
   reconjugateVerb,
   substituteVerb,
@@ -38,14 +29,14 @@ function isSerOrEstar(token: Token): boolean {
 }
 
 function skipQuantifier(verb: Token): Token {
-  return findAfter(verb, ({ word }) => !/^(muy|much[oa]|tant?[oa]?)$/.test(word));
+  return findNextToken(verb, ({ word }) => !/^(muy|much[oa]|tant?[oa]?)$/.test(word));
 }
 
 /** soy veinte años */
 function checkAge(token: Token): Finding | undefined {
   const unit =
     isSerOrEstar(token) && token.next.tag === 'numeral'
-      ? findAfter(token, (other) => other.tag !== 'numeral' && other.word !== 'y')
+      ? findNextToken(token, (other) => other.tag !== 'numeral' && other.word !== 'y')
       : undefined;
   if (unit?.word !== 'años') return undefined;
   const endsAge =
@@ -165,7 +156,7 @@ function checkEstarWithIndefinite(token: Token): Finding | undefined {
   }
   if (
     (isUnambiguousSer(token) && token.next.word.startsWith('un')) ||
-    existsAfter(head, ({ word }) => word === 'que' || word === 'más', 3)
+    hasNextToken(head, ({ word }) => word === 'que' || word === 'más', 3)
   ) {
     return undefined;
   }
@@ -212,7 +203,7 @@ function checkPluralHaber(token: Token): Finding | undefined {
     pattern: 'hay_estar',
     first: token,
     replacement:
-      token.word === 'hayan' && !existsBefore(token, ({ word }) => word === 'que')
+      token.word === 'hayan' && !hasPreviousToken(token, ({ word }) => word === 'que')
         ? 'hay'
         : reconjugateVerb(reading, { person: '3s' }),
     reason: {

@@ -1,11 +1,11 @@
+import { findNextToken, findPreviousToken, hasNextToken, isFormOf } from '../analysis/patterns';
 import { createPhraseMatcher } from '../analysis/phraseIndex';
-import { existsAfter, findAfter, findBefore, getLemma, isDelimiter, type Token } from '../analysis/token';
+import { getLemma, isDelimiter, type Token } from '../analysis/token';
 import {
   findClauseVerb,
   getFiniteReading,
   hasTense,
   isFiniteVerb,
-  isFormOf,
   isFormOfAny,
   isInfinitive,
   isPastTense,
@@ -45,7 +45,11 @@ function endsSearch(token: Token): boolean {
 function findModifiedVerb(first: Token, last: Token): Token | undefined {
   const { previous } = first;
   if (previous.tag === 'boundary' || previous.word === 'pero') {
-    return findAfter(last.next.word === ',' ? last.next : last, (token) => endsSearch(token) || isDelimiter(token), 7);
+    return findNextToken(
+      last.next.word === ',' ? last.next : last,
+      (token) => endsSearch(token) || isDelimiter(token),
+      7,
+    );
   }
   if (!/^[.!?]?$/.test(last.next.word) || ['preposition', 'conjunction', 'determiner'].includes(previous.tag)) {
     return undefined;
@@ -53,7 +57,11 @@ function findModifiedVerb(first: Token, last: Token): Token | undefined {
   // The phrase may date a participle: tengo el libro comprado ayer.
   if (previous.tag === 'adjective' && previous.previous.tag === 'noun' && hasTense(previous, 'pastParticiple'))
     return undefined;
-  const verb = findBefore(first, (token) => endsSearch(token) || isDelimiter(token) || /^del?$/.test(token.word), 6);
+  const verb = findPreviousToken(
+    first,
+    (token) => endsSearch(token) || isDelimiter(token) || /^del?$/.test(token.word),
+    6,
+  );
   return isFormOfAny(verb, TIME_OBJECT_VERBS) ? undefined : verb;
 }
 
@@ -90,13 +98,13 @@ function checkPresentAfterPastPeriod(token: Token): Finding | undefined {
   if (token.word !== 'cuando' || token.previous.tag !== 'boundary') return undefined;
   const copula = findClauseVerb(token);
   if (!copula || !isFormOf(copula, 'ser') || !hasTense(copula, 'imperfect')) return undefined;
-  const age = findAfter(copula, (other) => AGE_WORDS.has(getLemma(other)), 3);
+  const age = findNextToken(copula, (other) => AGE_WORDS.has(getLemma(other)), 3);
   const verb = findClauseVerb(age.next.word === ',' ? age.next : age);
   const reading = verb && getFiniteReading(verb);
   // The present may frame the memory: cuando era niño, recuerdo que…
   if (!verb || reading?.tense !== 'present' || isFormOfAny(verb, FRAMING_VERBS) || hasTense(verb, 'preterite'))
     return undefined;
-  if (existsAfter(verb, isPastTense)) return undefined;
+  if (hasNextToken(verb, isPastTense)) return undefined;
   const words = `cuando ${copula.word} ${age.word}`;
   return {
     pattern: 'tense.choice',

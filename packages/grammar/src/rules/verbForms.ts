@@ -1,7 +1,8 @@
 import { conjugateVerb, findRegularizedForms, getVerbForms, type RegularizedForm } from '@coach/spanish';
+import { hasNextToken, hasPreviousToken, isFormOf } from '../analysis/patterns';
 import { findSubject } from '../analysis/subjects';
-import { existsAfter, existsBefore, isSentenceInitial, type Token } from '../analysis/token';
-import { getFiniteReading, hasTense, isFiniteVerb, isFormOf, isInfinitive, isOnlyFinite } from '../analysis/verbs';
+import { isSentenceInitial, type Token } from '../analysis/token';
+import { getFiniteReading, hasTense, isFiniteVerb, isInfinitive, isOnlyFinite } from '../analysis/verbs';
 import { getContextPenalty, isMisspelled } from '../spelling/context';
 import { isCapitalized, removeDiacritics } from '../text/orthography';
 import type { Finding, Reason, Rule, RuleContext } from './rule';
@@ -101,7 +102,7 @@ function checkBareParticiple(token: Token): Finding | undefined {
     (!entry.isListed || /^(dicho|hecho|escrito|perdido)$/.test(word));
   const subject = hasObject || /^(sido|estado|tenido|podido|ido)$/.test(word) ? findSubject(token) : undefined;
   if (!subject?.isHuman || subject.first.previous.tag !== 'boundary' || subject.head.tag === 'name') return undefined;
-  if (next.word !== 'que' && existsAfter(token, isFiniteVerb, 5)) return undefined;
+  if (next.word !== 'que' && hasNextToken(token, isFiniteVerb, 5)) return undefined;
   return {
     pattern: 'tense.compound',
     first: token,
@@ -118,7 +119,7 @@ function checkBareParticiple(token: Token): Finding | undefined {
 function checkPersonalInfinitive(token: Token, { lexicon }: RuleContext): Finding | undefined {
   const [, infinitive] = /^(.+r)(?:mos|em)$/.exec(token.word) ?? [];
   if (!infinitive || !isMisspelled(token)) return undefined;
-  const followsPreposition = existsBefore(token, ({ entry }) => entry.wordClass === 'preposition', 2);
+  const followsPreposition = hasPreviousToken(token, ({ entry }) => entry.wordClass === 'preposition', 2);
   if (!followsPreposition || lexicon.getEntry(infinitive).verbs[0]?.tense !== 'infinitive') return undefined;
   return {
     pattern: 'infinitive',
@@ -139,7 +140,7 @@ function checkAuxiliarySpelling(token: Token): Finding | undefined {
   if (!hasTense(next, 'pastParticiple') || !next.word.endsWith('o') || next.tag === 'name') return undefined;
   const followsVerbMarker =
     previous.entry.wordClass === 'clitic' || /^(no|nunca|siempre|ya|yo|él|ella|que)$/.test(previous.word);
-  const continuesPerfect = previous.word === 'y' && existsBefore(token, (other) => other.word === `h${word}`);
+  const continuesPerfect = previous.word === 'y' && hasPreviousToken(token, (other) => other.word === `h${word}`);
   if (!followsVerbMarker && !continuesPerfect && !/^(sido|tenido|podido|habido)$/.test(next.word)) return undefined;
   return {
     pattern: 'spelling',

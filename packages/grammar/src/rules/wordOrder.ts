@@ -1,5 +1,6 @@
+import { isFormOf } from '../analysis/patterns';
 import { getLemma, getNominal, isDelimiter, type Token } from '../analysis/token';
-import { isFiniteVerb, isFormOf } from '../analysis/verbs';
+import { isFiniteVerb } from '../analysis/verbs';
 import { POSSESSIVES } from '../lexicon/functionWords';
 import { inflectNominal } from '../lexicon/inflection';
 import { COLORS, LANGUAGES, NATIONALITIES } from '../lexicon/wordClasses';

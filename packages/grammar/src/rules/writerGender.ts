@@ -1,9 +1,10 @@
 import { findCopula } from '../analysis/copulas';
 import { findHeadNoun, findPhraseStart } from '../analysis/nounPhrases';
+import { hasPreviousToken, isFormOf } from '../analysis/patterns';
 import { findController } from '../analysis/predicates';
 import type { Passage } from '../analysis/sentences';
-import { BOUNDARY, existsBefore, getNominal, isPersonNoun, type Token } from '../analysis/token';
-import { isFormOf, isFormOfAny } from '../analysis/verbs';
+import { BOUNDARY, getNominal, isPersonNoun, type Token } from '../analysis/token';
+import { isFormOfAny } from '../analysis/verbs';
 import { EPICENE_NOUNS } from '../lexicon/wordClasses';
 import { createWordSet } from '../text/wordLists';
 import { inflectToAgree } from './agreement';
@@ -63,7 +64,7 @@ function checkWriterGender(token: Token, { passage, earlierPassages }: RuleConte
   if (!evidence || getNominal(evidence)?.gender !== 'feminine') return undefined;
   const isSameSpeaker =
     !passage.isQuotation &&
-    !existsBefore(evidence, mayChangeSpeaker) &&
+    !hasPreviousToken(evidence, mayChangeSpeaker) &&
     !earlierTokens.slice(earlierTokens.indexOf(evidence)).some(mayChangeSpeaker);
   const finding = isSameSpeaker ? inflectToAgree(token, adjective, { head: evidence, gender: 'feminine' }) : undefined;
   const reason = {

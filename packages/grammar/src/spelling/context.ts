@@ -1,4 +1,4 @@
-import { type Token } from '../analysis/token';
+import type { Token } from '../analysis/token';
 import { isFiniteReading } from '../analysis/verbs';
 import { DEGREE_ADVERBS } from '../lexicon/functionWords';
 import { agreesWith } from '../lexicon/inflection';

@@ -12,7 +12,6 @@ import { insertCharge, setExtraLiveSeconds } from '../../../test/fixtures';
 import { connectToSession } from '../../../test/liveClient';
 import { startServerOnDatabase } from '../../../test/startTestServer';
 import { failAbandonedSessionsJob } from './job';
-import { isUnfinished } from './pipeline/completeness';
 import { findSession } from './queries';
 
 async function startSession(script, overrides = {}) {
@@ -31,19 +30,6 @@ async function startSession(script, overrides = {}) {
 }
 
 describe('turn taking', () => {
-  it.each([
-    ['ayer fui al', true],
-    ['me gusta porque', true],
-    ['quiero eh', true],
-    ['el sábado compré', true],
-    ['pero no', true],
-    ['no', false],
-    ['ya lo compré', false],
-    ['ayer fui al cine', false],
-  ])('reads "%s" as unfinished: %s', (transcript, expected) => {
-    expect(isUnfinished(transcript)).toBe(expected);
-  });
-
   it('keeps a thinking pause of 2 s inside one turn', async () => {
     const { socket } = await startSession(['ayer fui al', 'cine']);
 

@@ -1,6 +1,6 @@
 import { PCM_BYTES_PER_MS, type Turn } from '@coach/contract';
+import { hasWords, type GrammarChecker } from '@coach/grammar';
 import type { Transcriber, TranscriptStream } from '../../../adapters/transcriber/transcriber';
-import { hasWords, isUnfinished } from './completeness';
 import { VoiceActivity } from './voiceActivity';
 
 const MAX_TURN_MS = 180_000;
@@ -28,7 +28,7 @@ export class LearnerTurn {
   private isTextUnfinished = false;
   private lastTextChangeMs = 0;
 
-  constructor(transcriber: Transcriber, { onText, onError }: LearnerTurnListeners) {
+  constructor(transcriber: Transcriber, grammarChecker: GrammarChecker, { onText, onError }: LearnerTurnListeners) {
     this.stream = transcriber.openStream({
       onError,
       onTranscript: (segment, isFinal) => {
@@ -37,7 +37,7 @@ export class LearnerTurn {
         if (text !== this.text) this.lastTextChangeMs = this.audioMs;
         if (isFinal) this.finalText = text;
         this.text = text;
-        this.isTextUnfinished = isUnfinished(text);
+        this.isTextUnfinished = grammarChecker.isUnfinished(text);
         onText(text, isFinal && this.hasWords() && !this.isTextUnfinished);
       },
     });

@@ -131,7 +131,7 @@ export class LiveConnection {
 
   private startLearnerTurn(): LearnerTurn {
     this.writer.meter.startTurn();
-    return new LearnerTurn(this.dependencies.transcriber, {
+    return new LearnerTurn(this.dependencies.transcriber, this.dependencies.grammarChecker, {
       onText: (text, isStable) => {
         this.socket.sendMessage({ type: 'interim', text });
         if (this.draft?.text === text) return;
