@@ -1,12 +1,16 @@
-import { createFetch } from 'ofetch';
+import { createFetch, FetchError, type FetchOptions } from 'ofetch';
 import * as v from 'valibot';
 import type { Chunk, Endpoint, FileEndpoint, JsonEndpoint, Output, RequestInput, StreamEndpoint } from './endpoint';
 import { ApiError, errorBodySchema, NetworkError } from './errors';
-import { readBytes, readJson, readJsonLines } from './responseBody';
+import { readBytes, readJsonLines } from './responseBody';
 import { connectSocket } from './sockets';
 import type { ClientMessage, ServerMessage, SocketConnection, SocketEndpoint, SocketListeners } from './sockets';
 
+export const APP_VERSION_HEADER = 'x-app-version';
+
 const DEFAULT_TIMEOUT_MS = 20_000;
+/** ofetch retries a GET once and never a POST. It counts a network failure as status 500. */
+const RETRY_OPTIONS = { retryStatusCodes: [500], retryDelay: 500 };
 
 /** Every method rejects with an ApiError or a NetworkError. */
 export interface ApiClient {
@@ -29,12 +33,36 @@ interface ApiClientOptions {
   fetch: typeof fetch;
   WebSocket: typeof WebSocket;
   token?: string;
+  appVersion?: string;
   onUnauthenticated?: () => void;
 }
 
-export function createApiClient({ apiUrl, fetch, WebSocket, token, onUnauthenticated }: ApiClientOptions): ApiClient {
-  const headers: Record<string, string> = token ? { authorization: `Bearer ${token}` } : {};
-  const fetchFromApi = createFetch({ fetch, defaults: { baseURL: apiUrl, headers } });
+function buildRequestOptions(
+  { method, timeoutMs = DEFAULT_TIMEOUT_MS }: Endpoint,
+  input: unknown,
+): FetchOptions<never> {
+  // The timeout option of ofetch ends at the first response headers. A signal also covers the retry and the body.
+  return { method, [method === 'GET' ? 'query' : 'body']: input, signal: AbortSignal.timeout(timeoutMs) };
+}
+
+export function createApiClient(options: ApiClientOptions): ApiClient {
+  const { apiUrl, fetch, WebSocket, token, appVersion, onUnauthenticated } = options;
+  const fetchFromApi = createFetch({ fetch }).create({
+    baseURL: apiUrl,
+    headers: {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(appVersion && { [APP_VERSION_HEADER]: appVersion }),
+    },
+    ...RETRY_OPTIONS,
+  });
+  // The default parser returns invalid JSON, such as a truncated body, as a string.
+  const fetchJson = fetchFromApi.create({ parseResponse: JSON.parse });
+  const fetchStream = fetchFromApi.create({
+    responseType: 'stream',
+    async onResponseError({ response }) {
+      response._data = await response.json();
+    },
+  }).raw;
 
   function throwIfErrorBody(body: unknown): void {
     if (!v.is(errorBodySchema, body)) return;
@@ -42,42 +70,27 @@ export function createApiClient({ apiUrl, fetch, WebSocket, token, onUnauthentic
     throw new ApiError(body.error.code, body.error.message);
   }
 
-  async function sendRequest<Result>(
-    { method, path, timeoutMs = DEFAULT_TIMEOUT_MS }: Endpoint,
-    input: unknown,
-    readBody: (response: Response) => Promise<Result>,
-  ): Promise<Result> {
-    // ofetch's own timeout ends at the response headers and does not cover a stalled body.
-    const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), timeoutMs);
-    try {
-      const response = await fetchFromApi.raw(path, {
-        method,
-        [method === 'GET' ? 'query' : 'body']: input,
-        signal: controller.signal,
-        responseType: 'stream',
-        ignoreResponseError: true,
-      });
-      if (response.ok) return await readBody(response);
-      throwIfErrorBody(await readJson(response));
-      throw new Error(`Unexpected status ${response.status}`);
-    } catch (cause) {
-      throw cause instanceof ApiError ? cause : new NetworkError(`${method} ${path} failed`, { cause });
-    } finally {
-      clearTimeout(timer);
-    }
+  function throwClientError(cause: Error): never {
+    if (cause instanceof FetchError) throwIfErrorBody(cause.data);
+    throw cause instanceof ApiError ? cause : new NetworkError('The request failed', { cause });
   }
 
   return {
-    call: async (endpoint, input) => v.parse(endpoint.output, await sendRequest(endpoint, input, readJson)),
-    stream: (endpoint, input, onChunk) =>
-      sendRequest(endpoint, input, (response) =>
-        readJsonLines(response, (body) => {
-          throwIfErrorBody(body);
-          onChunk(v.parse(endpoint.chunk, body));
-        }),
-      ),
-    download: (endpoint, input) => sendRequest(endpoint, input, readBytes),
+    async call(endpoint, input) {
+      const body = await fetchJson(endpoint.path, buildRequestOptions(endpoint, input)).catch(throwClientError);
+      return v.parse(endpoint.output, body);
+    },
+    stream(endpoint, input, onChunk) {
+      function handleLine(body: unknown): void {
+        throwIfErrorBody(body);
+        onChunk(v.parse(endpoint.chunk, body));
+      }
+      return fetchStream(endpoint.path, buildRequestOptions(endpoint, input))
+        .then((response) => readJsonLines(response, handleLine))
+        .catch(throwClientError);
+    },
+    download: (endpoint, input) =>
+      fetchStream(endpoint.path, buildRequestOptions(endpoint, input)).then(readBytes).catch(throwClientError),
     connect: (endpoint, input, listeners) =>
       connectSocket({ apiUrl, WebSocket, token: token ?? '' }, endpoint, input, listeners),
   };

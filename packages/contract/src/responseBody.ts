@@ -4,10 +4,6 @@ async function readChunks(response: Response, onChunk: (chunk: Uint8Array) => vo
   for (let result = await reader.read(); !result.done; result = await reader.read()) onChunk(result.value);
 }
 
-export function readJson(response: Response): Promise<unknown> {
-  return response.json();
-}
-
 /** When the connection drops, Expo's fetch on Android resolves with the bytes that had arrived. */
 export async function readBytes(response: Response): Promise<Uint8Array> {
   const bytes = new Uint8Array(await response.arrayBuffer());

@@ -1,15 +1,13 @@
-import { NetworkError } from '@coach/contract';
 import { focusManager, onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { useDevice } from '@/device/useDevice';
 
-const MAX_RETRY_COUNT = 2;
-
 function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { retry: (failureCount, error) => error instanceof NetworkError && failureCount < MAX_RETRY_COUNT },
+      // The API client retries.
+      queries: { retry: false },
       // By default a mutation waits in silence for a connection; here it fails, and the screen says why.
       mutations: { networkMode: 'always' },
     },
