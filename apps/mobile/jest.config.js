@@ -1,6 +1,16 @@
 const { availableParallelism } = require('node:os');
 
-const ESM_PACKAGES = ['react-native', '@react-native', 'expo', '@expo', 'standard-navigation', 'tinybase', 'ofetch'];
+const ESM_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'tinybase',
+  'ofetch',
+  'p-limit',
+  'yocto-queue',
+];
 
 function createProject(platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);

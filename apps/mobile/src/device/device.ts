@@ -33,6 +33,8 @@ export interface DatePickerProps extends PickerProps<LocalDate> {
 /** Everything that the app needs from outside JavaScript. An entry point hands it to AppRoot. */
 export interface Device {
   apiUrl: string;
+  /** MAJOR.MINOR.PATCH. The server can refuse requests from a version below its minimum. */
+  appVersion?: string;
   fetch: typeof fetch;
   WebSocket: typeof WebSocket;
   clock: Clock;

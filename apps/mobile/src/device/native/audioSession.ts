@@ -1,11 +1,35 @@
 import { AudioManager } from 'react-native-audio-api';
 
-let isRecording = false;
+/** Exceeds the usual gap between a turn and its reply, so that other apps' audio does not resume inside a talk. */
+export const IDLE_TIMEOUT_MS = 5000;
 
-/** Does nothing during a recording, which a change to a playback-only category would end. */
-export function selectPlaybackSession(): void {
-  if (isRecording) return;
-  // With the default category, the silent switch of an iPhone mutes audio that the learner asked for.
+let isRecording = false;
+let activeTaskCount = 0;
+let idleTimer: ReturnType<typeof setTimeout> | undefined;
+let deactivationPromise: Promise<unknown> | undefined;
+
+/** iOS resumes the audio of other apps only on deactivation. */
+function deactivateSession(): void {
+  deactivationPromise = AudioManager.setAudioSessionActivity(false).catch((error: unknown) =>
+    console.warn('Deactivating the audio session failed', error),
+  );
+}
+
+/** Deactivation stops playback and recording, so it never overlaps a task. */
+async function runInSession(task: () => Promise<void>): Promise<void> {
+  clearTimeout(idleTimer);
+  activeTaskCount++;
+  try {
+    await deactivationPromise;
+    await task();
+  } finally {
+    activeTaskCount--;
+    if (activeTaskCount === 0) idleTimer = setTimeout(deactivateSession, IDLE_TIMEOUT_MS);
+  }
+}
+
+/** With the default category, the silent switch of an iPhone mutes playback. */
+function selectPlaybackCategory(): void {
   AudioManager.setAudioSessionOptions({
     iosCategory: 'playback',
     iosMode: 'spokenAudio',
@@ -13,20 +37,31 @@ export function selectPlaybackSession(): void {
   });
 }
 
-export async function startRecordingSession(): Promise<void> {
-  isRecording = true;
-  AudioManager.setAudioSessionOptions({
-    iosCategory: 'playAndRecord',
-    iosMode: 'default',
-    iosOptions: ['defaultToSpeaker', 'allowBluetoothHFP'],
+export function runInPlaybackSession(task: () => Promise<void>): Promise<void> {
+  return runInSession(() => {
+    // A playback-only category would end the recording.
+    if (!isRecording) selectPlaybackCategory();
+    return task();
   });
-  // On Android this audio focus silences notification sounds, and lets the learner's music resume afterwards.
-  AudioManager.observeAudioInterruptions('gainTransientExclusive');
-  await AudioManager.setAudioSessionActivity(true);
 }
 
-export function endRecordingSession(): void {
-  isRecording = false;
-  AudioManager.observeAudioInterruptions(false);
-  selectPlaybackSession();
+export function runInRecordingSession(task: () => Promise<void>): Promise<void> {
+  return runInSession(async () => {
+    isRecording = true;
+    AudioManager.setAudioSessionOptions({
+      iosCategory: 'playAndRecord',
+      iosMode: 'default',
+      iosOptions: ['defaultToSpeaker', 'allowBluetoothHFP'],
+    });
+    // On Android this audio focus silences notification sounds, and lets other apps' audio resume afterwards.
+    AudioManager.observeAudioInterruptions('gainTransientExclusive');
+    try {
+      await AudioManager.setAudioSessionActivity(true);
+      await task();
+    } finally {
+      isRecording = false;
+      AudioManager.observeAudioInterruptions(false);
+      selectPlaybackCategory();
+    }
+  });
 }

@@ -1,13 +1,14 @@
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
-import * as SecureStore from 'expo-secure-store';
 import { deleteDatabaseSync, openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
 import { getLocales } from 'react-native-localize';
 import type { SqlDatabase } from '@/device/database';
-import type { Device, HapticKind, Keychain } from '@/device/device';
+import type { Device, HapticKind } from '@/device/device';
 import { nativeBilling } from './nativeBilling';
 import { nativeClock } from './nativeClock';
 import { NativeDatePicker, NativeTimePicker } from './NativeDatePicker';
+import { nativeKeychain } from './nativeKeychain';
 import { createNativeMicrophone } from './nativeMicrophone';
 import { NativeWebSocket, subscribeToNetwork } from './nativeNetwork';
 import { createNativeNotifications } from './nativeNotifications';
@@ -16,20 +17,12 @@ import { createNativePlayer } from './nativePlayer';
 import { nativeSharing, sharePdf } from './nativeSharing';
 import { registerWordWidget } from './widget/wordWidget';
 
-// iOS can launch the app while the phone is locked, when the default accessibility makes a read fail.
-const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
-
-const keychain: Keychain = {
-  getItem: (key) => SecureStore.getItem(key, KEYCHAIN_OPTIONS),
-  setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN_OPTIONS),
-  deleteItem: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN_OPTIONS),
-};
-
 /** One connection for each file, since a file can be deleted only when every connection to it is closed. */
 const connections = new Map<string, SQLiteDatabase>();
 
 function getConnection(fileName: string): SQLiteDatabase {
-  const connection = connections.get(fileName) ?? openDatabaseSync(fileName);
+  // After a runtime reload on Android, expo-sqlite's cache can return a closed connection (expo/expo#48999).
+  const connection = connections.get(fileName) ?? openDatabaseSync(fileName, { useNewConnection: true });
   connections.set(fileName, connection);
   return connection;
 }
@@ -59,12 +52,13 @@ export function createNativeDevice(): Device {
 
   return {
     apiUrl,
+    appVersion: Constants.expoConfig?.version,
     fetch,
     WebSocket: NativeWebSocket,
     clock: nativeClock,
     createId: randomUUID,
     listLanguageCodes: () => getLocales().map(({ languageCode }) => languageCode),
-    keychain,
+    keychain: nativeKeychain,
     openDatabase,
     deleteDatabase,
     subscribeToNetwork,

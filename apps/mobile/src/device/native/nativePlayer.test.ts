@@ -9,6 +9,8 @@ jest.mock('react-native-audio-api', () => ({
   AudioManager: { setAudioSessionOptions: jest.fn() },
 }));
 
+jest.useFakeTimers();
+
 /** Returns the calls in order. Each clip ends as soon as it starts. */
 function mockAudioContext(overrides = {}) {
   const calls = [];
@@ -63,7 +65,7 @@ it('finds no voice when the speech engine cannot list them', async () => {
   expect(await createNativePlayer().findSpanishVoice()).toBeUndefined();
 });
 
-it('notices that the voice was removed while the app was away', async () => {
+it('lists the voices again after a return to the foreground', async () => {
   getAvailableVoicesAsync.mockResolvedValueOnce([{ identifier: 'monica', language: 'es-ES' }]).mockResolvedValue([]);
   const player = createNativePlayer();
   await player.findSpanishVoice();

@@ -1,9 +1,9 @@
 import * as Speech from 'expo-speech';
+import pLimit from 'p-limit';
 import { AppState } from 'react-native';
 import { AudioContext, type AudioBuffer } from 'react-native-audio-api';
 import type { PlaybackOptions, Player } from '@/device/player';
-import { selectPlaybackSession } from './audioSession';
-import { createTaskQueue } from './taskQueue';
+import { runInPlaybackSession } from './audioSession';
 
 /** Prefers Spain, then quality. The "eloquence" voices of iOS are robotic. */
 function rankVoice({ identifier, language, quality }: Speech.Voice): number {
@@ -64,15 +64,14 @@ async function playBuffer(
 
 export function createNativePlayer(): Player {
   let voiceId: string | undefined;
-  // While the app is away a voice can be removed or the engine shut down, and Speech.speak would never call back.
+  // A voice can be removed while the app is in the background, and Speech.speak would then never call back.
   AppState.addEventListener('change', () => (voiceId = undefined));
 
   let context: AudioContext | undefined;
   // The previous clip must suspend the context before the next one resumes it.
-  const enqueueTask = createTaskQueue();
+  const enqueueTask = pLimit(1);
 
   async function playClip(encodedAudio: Uint8Array, options: PlaybackOptions): Promise<void> {
-    selectPlaybackSession();
     context = await resumeContext(context);
     try {
       await playBuffer(context, await context.decodeAudioData(encodedAudio.slice().buffer), options);
@@ -84,6 +83,6 @@ export function createNativePlayer(): Player {
   return {
     findSpanishVoice: async () => (voiceId ??= await findSpanishVoice()),
     speakText,
-    playClip: (encodedAudio, options) => enqueueTask(() => playClip(encodedAudio, options)),
+    playClip: (encodedAudio, options) => enqueueTask(() => runInPlaybackSession(() => playClip(encodedAudio, options))),
   };
 }

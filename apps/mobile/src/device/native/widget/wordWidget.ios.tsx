@@ -23,7 +23,11 @@ interface WordWidgetProps {
 /** Runs in the widget extension, where it can use only its parameters and @expo/ui. The gallery passes no props. */
 function WordWidget({ content, palettes }: WordWidgetProps, environment: WidgetEnvironment): ReactElement {
   'widget';
-  if (!content || !palettes) return <Text modifiers={[font({ size: 24, design: 'serif' })]}>¡Hola!</Text>;
+  if (!content || !palettes) {
+    // From iOS 17, WidgetKit replaces a view that has no containerBackground with an error message.
+    const iconColors = [foregroundStyle('#FFFFFF'), containerBackground('#22449C', 'widget')];
+    return <Text modifiers={[font({ size: 24, design: 'serif' }), ...iconColors]}>¡Hola!</Text>;
+  }
 
   const colors = environment.colorScheme === 'dark' ? palettes.dark : palettes.light;
   return (
