@@ -7,7 +7,7 @@ import type { Dependencies } from '../src/dependencies';
 import { createPost } from '../src/features/classes/board/service';
 import { createHomework } from '../src/features/classes/homework/service';
 import { joinClass } from '../src/features/classes/membership/service';
-import { generateQuestions } from '../src/features/classes/quizzes/generateQuestions';
+import { generateQuestions } from '../src/features/classes/teaching/generateQuestions';
 import { answerQuizQuestion, createQuiz } from '../src/features/classes/quizzes/service';
 import { createResource } from '../src/features/classes/resources/service';
 import { getClassSummary, listClasses } from '../src/features/classes/teaching/queries';

@@ -10,7 +10,7 @@ import { migrateDatabase } from '../src/database/migrate';
 import type { Dependencies } from '../src/dependencies';
 import { refreshNewsJob } from '../src/features/news/job';
 import { enqueueJob } from '../src/jobs/job';
-import { startJobRunner } from '../src/jobs/runner';
+import { startJobRunner } from '../src/jobRunner';
 import { createLogger } from '../src/logger';
 import { createStandInModel } from './aiModel.fake';
 import { sampleNewsFeed } from './newsFeed.fake';

@@ -18,6 +18,7 @@ import { addPushRoutes } from './features/push/routes';
 import { addQuotaRoutes } from './features/quota/routes';
 import { addReminderRoutes } from './features/reminders/routes';
 import { addSessionRoutes } from './features/session/routes';
+import { authenticateToken } from './features/session/tokens';
 import { addSkillRoutes } from './features/skills/routes';
 import { addSpeechRoutes } from './features/speech/routes';
 import { addSyncRoutes } from './features/sync/routes';
@@ -45,7 +46,7 @@ export async function buildServer(dependencies: Dependencies): Promise<FastifyIn
   await server.register(websocket, { options: SOCKET_OPTIONS });
   addOperationRoutes(server, dependencies);
 
-  const router = createRouter(server, dependencies);
+  const router = createRouter(server, (token) => authenticateToken(dependencies, token));
   addAccountRoutes(router, dependencies);
   addAdRoutes(router, dependencies);
   addCapsuleRoutes(router, dependencies);

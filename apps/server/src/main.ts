@@ -9,7 +9,7 @@ import { parseConfig } from './config';
 import { connectDatabase } from './database/connect';
 import { migrateDatabase } from './database/migrate';
 import type { Dependencies } from './dependencies';
-import { startJobRunner } from './jobs/runner';
+import { startJobRunner } from './jobRunner';
 import { createLogger } from './logger';
 
 const config = parseConfig(process.env);

@@ -14,7 +14,7 @@ import type { ExamLevel, LearnerEvent, Level, LocalDate, Progress, QuotaKind, Ui
 import type { Generated, JSONColumnType, Kysely } from 'kysely';
 import type { FeedStory } from '../adapters/newsFeed/newsFeed';
 import type { SubscriptionState } from '../adapters/payments/paymentProvider';
-import type { ClassTables } from '../features/classes/tables';
+import type { ClassTables } from './classTables';
 import type { Retelling } from '../features/news/queries';
 
 export interface Tables extends ClassTables {

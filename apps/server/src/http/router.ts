@@ -10,8 +10,7 @@ import type {
   StreamEndpoint,
 } from '@coach/contract';
 import type { FastifyBaseLogger, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import type { Dependencies } from '../dependencies';
-import { authenticateToken, type Caller } from '../features/session/tokens';
+import type { AuthenticateToken, Caller } from './caller';
 import { reportError } from './errors';
 import { parseRequestValue } from './parseRequestValue';
 import { addSocketRoute, type SocketHandler } from './sockets';
@@ -47,7 +46,7 @@ async function writeChunks(output: Readable, chunks: AsyncIterable<unknown>, log
   output.push(null);
 }
 
-export function createRouter(server: FastifyInstance, dependencies: Dependencies): Router {
+export function createRouter(server: FastifyInstance, authenticateToken: AuthenticateToken): Router {
   const trackTask = createTaskTracker(server);
   server.decorateRequest('caller', null);
 
@@ -62,7 +61,7 @@ export function createRouter(server: FastifyInstance, dependencies: Dependencies
       // Authentication precedes body parsing.
       onRequest: async (request) => {
         const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-        request.setDecorator('caller', await authenticateToken(dependencies, token));
+        request.setDecorator('caller', await authenticateToken(token));
       },
       handler: (request, reply) => respond(parseInput(endpoint, request), request.getDecorator('caller'), reply),
     });
@@ -78,7 +77,7 @@ export function createRouter(server: FastifyInstance, dependencies: Dependencies
     },
     addCloseHook: (hook) => void server.addHook('onClose', hook),
     addRoute: addAuthenticatedRoute,
-    addSocketRoute: (endpoint, handler) => addSocketRoute(server, dependencies, endpoint, handler),
+    addSocketRoute: (endpoint, handler) => addSocketRoute(server, authenticateToken, endpoint, handler),
     addStreamRoute(endpoint, handler) {
       addAuthenticatedRoute(endpoint, async (input, caller, reply) => {
         const chunks = handler(input, caller);

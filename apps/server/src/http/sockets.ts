@@ -3,8 +3,7 @@ import type { ClientMessage, ServerMessage, SocketConnection, SocketEndpoint } f
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 import type { WebSocket } from 'ws';
-import type { Dependencies } from '../dependencies';
-import { authenticateToken, type Caller } from '../features/session/tokens';
+import type { AuthenticateToken, Caller } from './caller';
 import { reportError } from './errors';
 import { parseRequestValue } from './parseRequestValue';
 import { createTaskTracker } from './taskTracker';
@@ -47,7 +46,7 @@ function startHeartbeat(socket: WebSocket, onHeartbeat: () => void): void {
 
 export function addSocketRoute<E extends SocketEndpoint>(
   server: FastifyInstance,
-  dependencies: Dependencies,
+  authenticateToken: AuthenticateToken,
   endpoint: E,
   handler: SocketHandler<E>,
 ): void {
@@ -82,7 +81,7 @@ export function addSocketRoute<E extends SocketEndpoint>(
     }
 
     void enqueueTask(async () => {
-      const caller = await authenticateToken(dependencies, token);
+      const caller = await authenticateToken(token);
       listeners = await handler(parseRequestValue(endpoint.input, request.query), caller, connection);
     });
 
@@ -102,6 +101,6 @@ export function addSocketRoute<E extends SocketEndpoint>(
     trackTask(closure.then((code) => enqueueTask(() => listeners.onClose?.(code === NORMAL_CLOSE_CODE && !hasFailed))));
 
     // Signing out or deleting the account also ends its sockets.
-    startHeartbeat(socket, () => void authenticateToken(dependencies, token).catch(connection.fail));
+    startHeartbeat(socket, () => void authenticateToken(token).catch(connection.fail));
   });
 }

@@ -1,7 +1,7 @@
 import type { Dependencies } from '../../dependencies';
 import type { Router } from '../../http/router';
 import { addBoardRoutes } from './board/routes';
-import { createClassRouter } from './classRouter';
+import { createClassRouter } from './common/classRouter';
 import { addGameRoutes } from './games/routes';
 import { addHomeworkRoutes } from './homework/routes';
 import { addMembershipRoutes } from './membership/routes';

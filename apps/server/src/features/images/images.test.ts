@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { countOutcomes, createChatMessage, signIn } from '../../../test/client';
 import { createTestServer } from '../../../test/createTestServer';
 import { createTestImage } from '../../../test/fakes';
-import { runQueuedJobs } from '../../jobs/runner';
+import { runQueuedJobs } from '../../jobRunner';
 
 describe('a picture', () => {
   const createRequest = () => ({ id: randomUUID(), itemId: 'perro' });

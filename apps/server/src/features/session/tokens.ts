@@ -2,14 +2,10 @@ import { createHash, randomBytes } from 'node:crypto';
 import { ApiError } from '@coach/contract';
 import { addDays } from 'date-fns/addDays';
 import type { Dependencies } from '../../dependencies';
+import type { Caller } from '../../http/caller';
 import { findSession, insertSession, updateSessionExpiry } from './queries';
 
 const SESSION_IDLE_DAYS = 180;
-
-export interface Caller {
-  userId: string;
-  tokenHash: string;
-}
 
 function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('hex');

@@ -1,7 +1,7 @@
 import { classSocket, endpoints, requireFound } from '@coach/contract';
 import type { Dependencies } from '../../../dependencies';
 import { formatJpegDataUrl } from '../../images/dataUrl';
-import type { ClassRouter } from '../classRouter';
+import type { ClassRouter } from '../common/classRouter';
 import { findPostImage } from './queries';
 import { createPost, watchClass } from './service';
 

@@ -1,11 +1,11 @@
 import type { classSocket, endpoints, ParsedInput, ServerMessage } from '@coach/contract';
 import type { Dependencies } from '../../../dependencies';
 import { encodeJpeg } from '../../images/encodeJpeg';
-import type { ClassSocketListeners, Participant } from '../classRouter';
-import { alertStudents } from '../content';
-import { publishClassEvent, type ClassEvent } from '../events';
-import { insertItem } from '../queries';
-import type { ClassRole } from '../access';
+import type { ClassSocketListeners, Participant } from '../common/classRouter';
+import { alertStudents } from '../common/items';
+import { publishClassEvent, type ClassEvent } from '../common/events';
+import { insertItem } from '../common/queries';
+import type { ClassRole } from '../common/access';
 
 const REFETCH_EVENT_TYPES: Record<ClassRole, ClassEvent['type'][]> = {
   student: ['contentChanged'],

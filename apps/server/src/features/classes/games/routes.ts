@@ -1,6 +1,6 @@
 import { endpoints, gameSocket } from '@coach/contract';
 import type { Dependencies } from '../../../dependencies';
-import type { ClassRouter } from '../classRouter';
+import type { ClassRouter } from '../common/classRouter';
 import { advanceGame, answerGameQuestion, createGame, endGame } from './service';
 import { createSnapshotLoader } from './snapshots';
 import { watchGame } from './watchGame';

@@ -1,9 +1,9 @@
 import { ApiError, type ClassAnswer, type ClassItemKey, type endpoints, type ParsedInput } from '@coach/contract';
 import type { Database } from '../../../database/schema';
 import type { Dependencies } from '../../../dependencies';
-import { addClassItem } from '../content';
-import { publishClassEvent } from '../events';
-import { lockClass } from '../queries';
+import { addClassItem } from '../common/items';
+import { publishClassEvent } from '../common/events';
+import { lockClass } from '../common/queries';
 import { requireAnsweredQuestion } from '../quizzes/questions';
 import { finishGames, getGame, insertGameAnswer, insertPlayer, isGameStored, updateGameStep } from './queries';
 import { computePoints, getNextStep, getRemainingMs } from './rules';

@@ -1,6 +1,6 @@
 import type { ClassItemKey, gameSocket, ServerMessage } from '@coach/contract';
 import type { Dependencies } from '../../../dependencies';
-import type { ClassSocketListeners, Participant } from '../classRouter';
+import type { ClassSocketListeners, Participant } from '../common/classRouter';
 import { getRemainingMs } from './rules';
 import { joinGame } from './service';
 import type { GameSnapshot, SnapshotLoader } from './snapshots';

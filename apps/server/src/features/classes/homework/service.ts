@@ -4,8 +4,8 @@ import type { ClassItemKey, endpoints, LearnerClass, ParsedInput, StudentKey } f
 import type { StudentReports, TeacherClass } from '@coach/contract';
 import type { Database } from '../../../database/schema';
 import type { Dependencies } from '../../../dependencies';
-import { addClassItem, alertStudents } from '../content';
-import { listStudents } from '../membership/queries';
+import { addClassItem, alertStudents } from '../common/items';
+import { listStudents } from '../common/queries';
 import { listHomeworkAttempts, listHomeworkRows } from './queries';
 
 const MOCK_TITLE = { en: 'Full mock', es: 'Simulacro completo', pt: 'Simulado completo' };

@@ -1,7 +1,7 @@
-import type { Student, StudentKey } from '@coach/contract';
+import type { StudentKey } from '@coach/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/schema';
-import type { MemberState } from '../tables';
+import type { MemberState } from '../../../database/classTables';
 
 /** The lock serializes concurrent joins, so that they cannot exceed memberLimit. */
 export function lockClassByCode(
@@ -28,22 +28,6 @@ export function findActiveMembership(
     .where('classMembers.userId', '=', userId)
     .where('state', '=', 'active')
     .executeTakeFirst();
-}
-
-const nameCollator = new Intl.Collator('es', { numeric: true });
-
-export async function listStudents(
-  database: Database,
-  classId: string,
-  state: MemberState = 'active',
-): Promise<Student[]> {
-  const students = await database
-    .selectFrom('classMembers')
-    .select(['userId', 'displayName'])
-    .where((where) => where.and({ classId, state }))
-    .orderBy('userId')
-    .execute();
-  return students.sort((a, b) => nameCollator.compare(a.displayName, b.displayName));
 }
 
 /** The members, other than userId, who count against the member limit. */

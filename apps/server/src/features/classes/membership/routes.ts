@@ -1,6 +1,6 @@
 import { endpoints } from '@coach/contract';
 import type { Dependencies } from '../../../dependencies';
-import type { ClassRouter } from '../classRouter';
+import type { ClassRouter } from '../common/classRouter';
 import { allowRejoin, findLearnerClass, joinClass, leaveClass, removeStudent } from './service';
 
 export function addMembershipRoutes(router: ClassRouter, dependencies: Dependencies): void {

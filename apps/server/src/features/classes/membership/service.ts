@@ -5,11 +5,11 @@ import type { Dependencies } from '../../../dependencies';
 import { getEntitlements } from '../../quota/entitlements';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../rateLimit/service';
 import { violatesSafetyRules } from '../../safety/rules';
-import { loadClassContent } from '../content';
-import { publishClassEvent } from '../events';
+import { publishClassEvent } from '../common/events';
 import { listLearnerHomework } from '../homework/service';
-import { findClassAccess } from '../queries';
+import { findClassAccess } from '../common/queries';
 import { listLearnerQuizzes } from '../quizzes/queries';
+import { loadClassContent } from './content';
 import {
   countOtherMembers,
   findActiveMembership,

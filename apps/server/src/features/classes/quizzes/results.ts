@@ -1,6 +1,6 @@
 import { requireFound, type ClassItemKey, type QuizResults } from '@coach/contract';
 import type { Database } from '../../../database/schema';
-import { listStudents } from '../membership/queries';
+import { listStudents } from '../common/queries';
 import { findQuiz, listQuizAnswers } from './queries';
 
 /** Covers current members only. */

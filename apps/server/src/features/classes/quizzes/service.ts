@@ -6,8 +6,8 @@ import { lockUser } from '../../../database/lockUser';
 import type { Database } from '../../../database/schema';
 import type { Dependencies } from '../../../dependencies';
 import { recordEvents } from '../../progress/service';
-import { addClassItem, alertStudents } from '../content';
-import { publishClassEvent } from '../events';
+import { addClassItem, alertStudents } from '../common/items';
+import { publishClassEvent } from '../common/events';
 import { findQuiz, insertQuizAnswer, listQuizAnswers } from './queries';
 import { omitAnswer, requireAnsweredQuestion } from './questions';
 

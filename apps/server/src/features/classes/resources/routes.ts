@@ -1,7 +1,7 @@
 import { endpoints, requireFound } from '@coach/contract';
 import type { Dependencies } from '../../../dependencies';
-import { requireClassRole } from '../access';
-import type { ClassRouter } from '../classRouter';
+import { requireClassRole } from '../common/access';
+import type { ClassRouter } from '../common/classRouter';
 import { findResourceFile, findWordList } from './queries';
 import { createResource } from './service';
 

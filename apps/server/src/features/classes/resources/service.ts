@@ -2,7 +2,7 @@ import { ApiError, MAX_UPLOAD_BYTES } from '@coach/contract';
 import type { ClassResource, endpoints, ParsedInput, ResourceContent } from '@coach/contract';
 import type { Database } from '../../../database/schema';
 import { violatesSafetyRules } from '../../safety/rules';
-import { addClassItem } from '../content';
+import { addClassItem } from '../common/items';
 
 /** Phones save a file under its name, so the name must be one path segment on every file system. */
 const UNSAFE_FILE_NAME_PATTERN = /^\.+|[/\\:*?"<>|%#\p{C}]/gu;

@@ -4,7 +4,7 @@ import { addLocalDays, computeScore, computeStreak, getLocalDate, getProfile, li
 import { EMPTY_PROGRESS, MISTAKE_PATTERNS, type LocalDate, type Progress } from '@coach/domain';
 import type { Dependencies } from '../../../dependencies';
 import { loadProgressByUserId } from '../../progress/service';
-import { listStudents } from '../membership/queries';
+import { listStudents } from '../common/queries';
 
 type StudentProgress = ClassProgress['students'][number];
 

@@ -1,8 +1,9 @@
 import { endpoints } from '@coach/contract';
 import type { Dependencies } from '../../../dependencies';
-import type { ClassRouter } from '../classRouter';
-import { removeClassItem } from '../content';
+import type { ClassRouter } from '../common/classRouter';
+import { removeClassItem } from '../common/items';
 import { getCourseCatalog } from './catalog';
+import { generateQuestions } from './generateQuestions';
 import { getClassProgress } from './progress';
 import { deleteClass, listClasses } from './queries';
 import { closeClass, createClass, getTeacherClass, replaceClassCode, requireTeacher } from './service';
@@ -20,6 +21,7 @@ export function addTeachingRoutes(router: ClassRouter, dependencies: Dependencie
   });
   router.addClassQuery('teacher', endpoints.getClass, ({ classId }) => getTeacherClass(database, classId));
   router.addClassQuery('teacher', endpoints.getClassProgress, ({ classId }) => getClassProgress(dependencies, classId));
+  router.addClassQuery('teacher', endpoints.generateQuestions, (input) => generateQuestions(dependencies, input));
   router.addClassCommand('author', endpoints.replaceClassCode, ({ classId }) => replaceClassCode(database, classId));
   router.addClassCommand('teacher', endpoints.closeClass, ({ classId }) => closeClass(dependencies, classId));
   router.addClassCommand('teacher', endpoints.deleteClass, async ({ classId }) => {

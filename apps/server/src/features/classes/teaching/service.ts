@@ -3,10 +3,10 @@ import { ApiError, CLASS_CODE_LENGTH, type TeacherClass } from '@coach/contract'
 import type { Database } from '../../../database/schema';
 import type { Dependencies } from '../../../dependencies';
 import { upsertUser } from '../../session/queries';
-import { loadClassContent } from '../content';
 import { finishGames } from '../games/queries';
 import { listTeacherHomework } from '../homework/service';
-import { listStudents } from '../membership/queries';
+import { listStudents } from '../common/queries';
+import { loadClassContent } from '../membership/content';
 import { endMembership } from '../membership/service';
 import { listTeacherQuizzes } from '../quizzes/queries';
 import { getClassSummary, insertClass, isCodeTaken, isTeacher, updateClass, upsertTeacher } from './queries';

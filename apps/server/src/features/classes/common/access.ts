@@ -1,5 +1,5 @@
 import { ApiError } from '@coach/contract';
-import type { Database } from '../../database/schema';
+import type { Database } from '../../../database/schema';
 import { findClassAccess } from './queries';
 
 export type ClassRole = 'teacher' | 'student';

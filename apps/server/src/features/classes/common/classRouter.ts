@@ -1,9 +1,9 @@
 import { ApiError } from '@coach/contract';
 import type { ClassKey, JsonEndpoint, Output, ParsedInput, ServerMessage, SocketEndpoint } from '@coach/contract';
 import type * as v from 'valibot';
-import type { Dependencies } from '../../dependencies';
-import type { Router } from '../../http/router';
-import type { ServerConnection } from '../../http/sockets';
+import type { Dependencies } from '../../../dependencies';
+import type { Router } from '../../../http/router';
+import type { ServerConnection } from '../../../http/sockets';
 import { requireClassRole, type Audience, type ClassRole } from './access';
 import { createClassEventBus, type ClassEvent } from './events';
 

@@ -12,8 +12,8 @@ import type { ChoiceExercise } from '@coach/content';
 import { ApiError, requireFound, type ClassQuestion, type endpoints, type ParsedInput } from '@coach/contract';
 import type { Dependencies } from '../../../dependencies';
 import { findWordList } from '../resources/queries';
-import { TENSE_NAMES } from '../teaching/catalog';
-import { getClassProgress } from '../teaching/progress';
+import { TENSE_NAMES } from './catalog';
+import { getClassProgress } from './progress';
 
 const QUIZ_PATTERN_COUNT = 3;
 

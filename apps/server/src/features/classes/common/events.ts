@@ -2,8 +2,8 @@ import { EventEmitter } from 'node:events';
 import type { BoardPost, ClassKey } from '@coach/contract';
 import { sql } from 'kysely';
 import createSubscriber, { type Subscriber } from 'pg-listen';
-import type { Database } from '../../database/schema';
-import type { Dependencies } from '../../dependencies';
+import type { Database } from '../../../database/schema';
+import type { Dependencies } from '../../../dependencies';
 
 /** The trigger in 008_classes.sql names this channel too. */
 const CHANNEL = 'class_events';

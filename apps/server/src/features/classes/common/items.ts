@@ -1,24 +1,10 @@
-import type { ClassContent, ClassItemKey } from '@coach/contract';
+import { requireFound, type ClassItemKey } from '@coach/contract';
 import type { UiLang } from '@coach/domain';
-import type { Database } from '../../database/schema';
-import type { Dependencies } from '../../dependencies';
-import { notifyUsers } from '../push/service';
-import { listPosts } from './board/queries';
+import type { Database } from '../../../database/schema';
+import type { Dependencies } from '../../../dependencies';
+import { notifyUsers } from '../../push/service';
 import { publishClassEvent } from './events';
-import { findOpenGame } from './games/queries';
-import { listStudents } from './membership/queries';
-import { deleteItem, insertItem, type ItemKind, type ItemRow } from './queries';
-import { listResources } from './resources/queries';
-import { getClassSummary } from './teaching/queries';
-
-export async function loadClassContent(database: Database, classId: string): Promise<ClassContent> {
-  const [posts, resources, game = null] = await Promise.all([
-    listPosts(database, classId),
-    listResources(database, classId),
-    findOpenGame(database, classId),
-  ]);
-  return { posts, resources, game };
-}
+import { deleteItem, findClassName, insertItem, listStudents, type ItemKind, type ItemRow } from './queries';
 
 /** Stores the item and tells the open sockets. Returns false for a repeated id. */
 export async function addClassItem<Kind extends ItemKind>(
@@ -41,7 +27,7 @@ export async function alertStudents(
   classId: string,
   getBody: (uiLang: UiLang) => string,
 ): Promise<void> {
-  const { name } = await getClassSummary(dependencies.database, classId);
+  const name = requireFound(await findClassName(dependencies.database, classId));
   const userIds = (await listStudents(dependencies.database, classId)).map(({ userId }) => userId);
   await notifyUsers(dependencies, userIds, (uiLang) => ({ title: name, body: getBody(uiLang), href: '/class' }));
 }

@@ -1,12 +1,12 @@
 import { Logger, parseCronItems, run, runOnce, type Runner, type RunnerOptions } from 'graphile-worker';
-import type { Dependencies } from '../dependencies';
-import { deleteExpiredDataJob } from '../features/cleanup/job';
-import { drawPictureJob } from '../features/images/pictures';
-import { failAbandonedSessionsJob } from '../features/live/job';
-import { refreshNewsJob } from '../features/news/job';
-import { renewSubscriptionsJob } from '../features/purchases/renewalJob';
-import { sendRemindersJob } from '../features/reminders/job';
-import type { Job } from './job';
+import type { Dependencies } from './dependencies';
+import { deleteExpiredDataJob } from './features/cleanup/job';
+import { drawPictureJob } from './features/images/pictures';
+import { failAbandonedSessionsJob } from './features/live/job';
+import { refreshNewsJob } from './features/news/job';
+import { renewSubscriptionsJob } from './features/purchases/renewalJob';
+import { sendRemindersJob } from './features/reminders/job';
+import type { Job } from './jobs/job';
 
 const JOBS: Job[] = [
   deleteExpiredDataJob,

@@ -1,7 +1,7 @@
-import type { ClassItemKey } from '@coach/contract';
+import type { ClassItemKey, Student } from '@coach/contract';
 import type { Insertable } from 'kysely';
-import type { Database, Tables } from '../../database/schema';
-import type { MemberState } from './tables';
+import type { Database, Tables } from '../../../database/schema';
+import type { MemberState } from '../../../database/classTables';
 
 const ITEM_TABLES = {
   post: 'classPosts',
@@ -25,6 +25,26 @@ export function findClassAccess(
     .select(['classes.userId as teacherId', 'isActive', 'state'])
     .where('id', '=', classId)
     .executeTakeFirst();
+}
+
+export async function findClassName(database: Database, classId: string): Promise<string | undefined> {
+  return (await database.selectFrom('classes').select('name').where('id', '=', classId).executeTakeFirst())?.name;
+}
+
+const nameCollator = new Intl.Collator('es', { numeric: true });
+
+export async function listStudents(
+  database: Database,
+  classId: string,
+  state: MemberState = 'active',
+): Promise<Student[]> {
+  const students = await database
+    .selectFrom('classMembers')
+    .select(['userId', 'displayName'])
+    .where((where) => where.and({ classId, state }))
+    .orderBy('userId')
+    .execute();
+  return students.sort((a, b) => nameCollator.compare(a.displayName, b.displayName));
 }
 
 export async function lockClass(transaction: Database, classId: string): Promise<void> {

@@ -1,0 +1,14 @@
+import type { ClassContent } from '@coach/contract';
+import type { Database } from '../../../database/schema';
+import { listPosts } from '../board/queries';
+import { findOpenGame } from '../games/queries';
+import { listResources } from '../resources/queries';
+
+export async function loadClassContent(database: Database, classId: string): Promise<ClassContent> {
+  const [posts, resources, game = null] = await Promise.all([
+    listPosts(database, classId),
+    listResources(database, classId),
+    findOpenGame(database, classId),
+  ]);
+  return { posts, resources, game };
+}
