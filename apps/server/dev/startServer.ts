@@ -1,6 +1,7 @@
 import cors from '@fastify/cors';
 import * as v from 'valibot';
-import { createCommonAdapters, createModelAdapters } from '../src/adapters/createAdapters';
+import { createModelQueue } from '../src/adapters/aiModel/modelQueue';
+import { createCommonAdapters, createModelAdapters, keepModelsLoaded } from '../src/adapters/createAdapters';
 import { createPaymentProviders } from '../src/adapters/payments/createPaymentProviders';
 import { createVoskTranscriber } from '../src/adapters/transcriber/vosk';
 import { buildServer } from '../src/buildServer';
@@ -19,14 +20,14 @@ import { seedDatabase } from './seed';
 import { prepareStudio } from './studio';
 import { createScriptedTranscriber } from './transcriber.fake';
 
-function createModels(config: OptionalConfig): Pick<Dependencies, 'aiModel' | 'safetyModel'> {
+function createModels(config: OptionalConfig): Pick<Dependencies, 'aiModel' | 'safetyModel' | 'modelQueue'> {
   const { AI_MODEL_URL: url, AI_MODEL_NAME: modelName } = process.env;
   if (url && modelName) return createModelAdapters(url, modelName, config);
   if (url) throw new Error('AI_MODEL_NAME is required when AI_MODEL_URL is set');
   console.log(
     "AI_MODEL_URL is not set: a stand-in words the coach's replies. Corrections, notes, tables and quizzes are real.",
   );
-  return { aiModel: createStandInModel() };
+  return { aiModel: createStandInModel(), modelQueue: createModelQueue(config.AI_MODEL_CONCURRENCY) };
 }
 
 function createTranscriber(): Dependencies['transcriber'] {
@@ -56,6 +57,7 @@ export async function startDevServer(databaseUrl: string, port: number): Promise
     },
   };
   if (dependencies.newsFeeds.length === 0) dependencies.newsFeeds = [sampleNewsFeed];
+  keepModelsLoaded(dependencies, config);
   await migrateDatabase(dependencies);
   await seedDatabase(dependencies);
   await prepareStudio(dependencies, port);

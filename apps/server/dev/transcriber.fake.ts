@@ -1,5 +1,5 @@
 import { PCM_BYTES_PER_MS } from '@coach/contract';
-import type { Transcriber } from '../src/adapters/transcriber/transcriber';
+import { joinWords, type RecognizedWord, type Transcriber } from '../src/adapters/transcriber/transcriber';
 
 const DEFAULT_SCRIPT = [
   'hola buenas tardes quiero un paella para dos personas por favor',
@@ -9,8 +9,12 @@ const DEFAULT_SCRIPT = [
 ];
 
 const MIN_SOUND_AMPLITUDE = 1000;
+/** A shorter sound, such as a click or the end of the coach's voice, is no word. */
+const MIN_SOUND_MS = 200;
 const MS_PER_WORD = 300;
-const FINAL_DELAY_MS = 150;
+/** Vosk closes a segment by itself after 1 to 2 s of silence. */
+const SEGMENT_SILENCE_MS = 1500;
+const UNCLEAR_WORD_CONFIDENCE = 0.6;
 
 function hasSound(pcm: Buffer): boolean {
   for (let offset = 0; offset < pcm.length; offset += 2)
@@ -18,34 +22,54 @@ function hasSound(pcm: Buffer): boolean {
   return false;
 }
 
-/** Recognizes nothing. While there is sound it reveals the next line of script, and finalizes it when the sound stops. */
+function spreadWords(line: string, startMs: number, endMs: number): RecognizedWord[] {
+  const words = line.split(' ').filter(Boolean);
+  const getTimeMs = (wordIndex: number): number => Math.round(startMs + ((endMs - startMs) * wordIndex) / words.length);
+  return words.map((word, index) => ({
+    text: word.replace('?', ''),
+    startMs: getTimeMs(index),
+    endMs: getTimeMs(index + 1),
+    confidence: word.endsWith('?') ? UNCLEAR_WORD_CONFIDENCE : 1,
+  }));
+}
+
+/**
+ * Recognizes nothing: each segment with sound is the next line of script. As with Vosk, a partial result lags the
+ * audio, and a segment stays open until a flush or a long silence. A word that ends in "?" gets a low confidence.
+ */
 export function createScriptedTranscriber(script: string[] = DEFAULT_SCRIPT, linesPerStream = 1): Transcriber {
   let nextLineIndex = 0;
   return {
-    openStream({ onTranscript }) {
-      let line: string | undefined;
+    openStream({ onPartial, onSegment }) {
+      let audioMs = 0;
       let lineCount = 0;
-      let soundMs = 0;
-      let silenceMs = 0;
+      let segment: { startMs: number; endMs: number; line?: string } | undefined;
 
-      function finalizeLine(): void {
-        if (line !== undefined) onTranscript(line, true);
-        line = undefined;
-        soundMs = 0;
+      function takeLine(): string {
+        return (lineCount++ < linesPerStream && script[nextLineIndex++ % script.length]) || '';
+      }
+
+      function listWords(): RecognizedWord[] {
+        return segment?.line ? spreadWords(segment.line, segment.startMs, segment.endMs) : [];
+      }
+
+      function closeSegment(): void {
+        onSegment(listWords());
+        segment = undefined;
       }
 
       return {
         sendAudio(pcm) {
-          const durationMs = pcm.length / PCM_BYTES_PER_MS;
-          silenceMs = hasSound(pcm) ? 0 : silenceMs + durationMs;
-          if (silenceMs >= FINAL_DELAY_MS) finalizeLine();
-          if (silenceMs > 0) return;
+          const startMs = audioMs;
+          audioMs += pcm.length / PCM_BYTES_PER_MS;
+          if (hasSound(pcm)) segment = { startMs, ...segment, endMs: audioMs };
+          if (!segment) return onPartial?.('');
+          if (audioMs - segment.endMs >= SEGMENT_SILENCE_MS) return closeSegment();
 
-          if (line === undefined && lineCount++ < linesPerStream) line = script[nextLineIndex++ % script.length];
-          soundMs += durationMs;
-          if (line) onTranscript(line.split(' ', Math.ceil(soundMs / MS_PER_WORD)).join(' '), false);
+          if (segment.endMs - segment.startMs >= MIN_SOUND_MS) segment.line ??= takeLine();
+          onPartial?.(joinWords(listWords().slice(0, Math.floor((audioMs - segment.startMs) / MS_PER_WORD))));
         },
-        finish: async () => finalizeLine(),
+        flush: async () => closeSegment(),
         close: () => undefined,
       };
     },

@@ -6,12 +6,16 @@ const textSchema = v.pipe(v.string(), v.nonEmpty('must not be empty'));
 /** The settings that are optional in production too. The dev entry point reads them as well. */
 const optionalEntries = {
   AI_MODEL_API_KEY: v.optional(textSchema),
+  AI_MODEL_CONCURRENCY: v.optional(
+    v.pipe(v.string(), v.regex(/^[1-9]\d*$/, 'must be a positive integer'), v.transform(Number)),
+    '1',
+  ),
   SAFETY_MODEL_NAME: v.optional(textSchema),
   IMAGE_GEN_URL: v.optional(urlSchema),
   SPEECH_URL: v.optional(urlSchema),
   SPEECH_MODEL_NAME: v.optional(textSchema, 'tts-1'),
-  SPEECH_VOICE: v.optional(textSchema, 'alloy'),
-  HELPLINE: v.optional(textSchema, 'Childline: 1800 66 66 66'),
+  SPEECH_VOICE: v.optional(textSchema),
+  HELPLINE: v.optional(textSchema),
   NEWS_FEED_URLS: v.optional(
     v.pipe(
       v.string(),

@@ -10,6 +10,7 @@ import type { PaymentProvider } from './adapters/payments/paymentProvider';
 import type { Speech } from './adapters/speech/speech';
 import type { Transcriber } from './adapters/transcriber/transcriber';
 import type { Database } from './database/schema';
+import type { WorkQueue } from './workQueue';
 
 export interface Settings {
   /** The HMAC key of sign-in codes and rate limit keys. */
@@ -18,8 +19,8 @@ export interface Settings {
   trustedProxies?: string;
   /** The bearer token of /metrics. */
   metricsToken?: string;
-  /** Named in the reply to a learner who writes about self-harm. */
-  helpline: string;
+  /** Replaces the helpline of the phone's region. */
+  helpline?: string;
   /** Linked beside the prices, as the stores require. */
   termsUrl?: string;
   privacyUrl?: string;
@@ -37,9 +38,12 @@ export interface Dependencies {
   aiModel: AIModel;
   /** Gives a second verdict on text that has passed the safety rules. */
   safetyModel?: AIModel;
+  /** Every request to aiModel and safetyModel goes through it. */
+  modelQueue: WorkQueue;
   imageGen?: ImageGen;
   grammarChecker: GrammarChecker;
   speech: Speech;
+  clipQueue: WorkQueue;
   transcriber: Transcriber;
   /** By store name. */
   paymentProviders: Map<string, PaymentProvider>;

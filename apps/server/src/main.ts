@@ -1,5 +1,5 @@
 import { collectDefaultMetrics } from 'prom-client';
-import { createCommonAdapters, createModelAdapters } from './adapters/createAdapters';
+import { createCommonAdapters, createModelAdapters, keepModelsLoaded } from './adapters/createAdapters';
 import { createSmtpMailer } from './adapters/mailer/smtp';
 import { createExpoNotifier } from './adapters/notifier/expo';
 import { createPaymentProviders } from './adapters/payments/createPaymentProviders';
@@ -37,6 +37,7 @@ const dependencies: Dependencies = {
     logger,
   }),
 };
+keepModelsLoaded(dependencies, config);
 await migrateDatabase(dependencies);
 collectDefaultMetrics();
 

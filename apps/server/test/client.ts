@@ -72,12 +72,12 @@ export function createTestCardReceipt(accountId: string, productId: string, paid
   return { store: TEST_CARD_STORE, kind: getPurchaseKind(productId), token: JSON.stringify(purchase) };
 }
 
-/** Connects as the app does. messages and binaries fill as frames arrive, and closure resolves to the error, if any. */
+/** Connects as the app does. messages and binaries fill as frames arrive, and closePromise resolves to the error, if any. */
 export function openSocket({ url }, token: string, endpoint, input = {}) {
   const messages = [];
   const binaries = [];
   let connection;
-  const closure = new Promise((onClose) => {
+  const closePromise = new Promise((onClose) => {
     const listeners = {
       onMessage: (message) => messages.push(message),
       onBinary: (bytes) => binaries.push(bytes),
@@ -85,5 +85,5 @@ export function openSocket({ url }, token: string, endpoint, input = {}) {
     };
     connection = connectSocket({ apiUrl: url, WebSocket, token }, endpoint, input, listeners);
   });
-  return { ...connection, messages, binaries, closure };
+  return { ...connection, messages, binaries, closePromise };
 }

@@ -13,5 +13,5 @@ export async function scoreAnswers(dependencies, answers, examLevel = 'higher') 
     rolePlayId,
     turnIndex,
   }));
-  return buildReport(dependencies, await analyzeAnswers(dependencies, prompts, turns, 'en'), examLevel);
+  return buildReport(dependencies, await analyzeAnswers(dependencies, prompts, turns, { uiLang: 'en' }), examLevel);
 }

@@ -60,3 +60,10 @@ export function createFakeNotifier() {
     },
   };
 }
+
+/** Starts a task that holds one slot of queue until the returned function is called. */
+export function occupySlot(queue, options = {}) {
+  let releaseSlot;
+  void queue.runTask(() => new Promise((resolve) => (releaseSlot = resolve)), { kind: 'task', ...options });
+  return () => releaseSlot();
+}

@@ -1,7 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { liveSocket } from '@coach/contract';
 import { expect, vi } from 'vitest';
+import { createScriptedTranscriber } from '../dev/transcriber.fake';
+import { findSession } from '../src/features/live/queries';
 import { FRAME_MS, SILENCE_FRAME, SPEECH_FRAME } from './audio';
-import { openSocket } from './client';
+import { openSocket, signIn } from './client';
+import { createTestServer } from './createTestServer';
 
 /** Connects to a session and waits for the coach's first turn. */
 export async function connectToSession(server, { token }, sessionId: string) {
@@ -32,4 +36,25 @@ export async function connectToSession(server, { token }, sessionId: string) {
   }
 
   return { ...socket, initialTurns: await waitForTurns(), sendAudio, waitForMessage, waitForTurns };
+}
+
+export async function openScenarioSession(server) {
+  const client = await signIn(server);
+  const id = randomUUID();
+  await client.createLiveSession({ id, scenarioId: 'scenario-restaurant-order', localDate: '2027-03-01' });
+  return {
+    server,
+    client,
+    id,
+    socket: await connectToSession(server, client, id),
+    getSession: () => findSession(server.database, client.userId, id),
+    getUsedSeconds: async () => (await client.getEntitlements()).quotas.liveSeconds.used,
+  };
+}
+
+/** Each segment of speech is recognized as the next line of script. */
+export async function startSession(script: string[], overrides = {}) {
+  return openScenarioSession(
+    await createTestServer({ transcriber: createScriptedTranscriber(script, Infinity), ...overrides }),
+  );
 }

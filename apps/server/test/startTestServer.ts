@@ -3,6 +3,8 @@ import { createGrammarChecker } from '@coach/grammar';
 import { createDatabase, dropDatabase, getDatabaseUrl, runStatement } from '../dev/databases';
 import { TEST_CARD_STORE, testCardProvider } from '../dev/payments.fake';
 import { createScriptedTranscriber } from '../dev/transcriber.fake';
+import { createModelQueue } from '../src/adapters/aiModel/modelQueue';
+import { createClipQueue } from '../src/adapters/speech/clipQueue';
 import { buildServer } from '../src/buildServer';
 import { connectDatabase } from '../src/database/connect';
 import { migrateDatabase } from '../src/database/migrate';
@@ -44,10 +46,12 @@ export async function startServerOnDatabase(databaseUrl: string, overrides = {})
     mailer: createFakeMailer(),
     notifier: createFakeNotifier(),
     aiModel: createFakeModel(),
+    modelQueue: createModelQueue(Infinity),
     grammarChecker: await (sharedGrammarChecker ??= createGrammarChecker()),
     imageGen: createFakeImageGen(),
     transcriber: createScriptedTranscriber(),
     speech: createFakeSpeech(),
+    clipQueue: createClipQueue(),
     paymentProviders: new Map([[TEST_CARD_STORE, testCardProvider]]),
     newsFeeds: [],
     ...overrides,

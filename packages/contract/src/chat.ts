@@ -1,8 +1,9 @@
-import { localDateSchema, UI_LANGS } from '@coach/domain';
+import { localDateSchema } from '@coach/domain';
 import * as v from 'valibot';
+import { localeEntries, MODEL_TIMEOUT_MS } from './coachRequests';
 import { correctionSchema } from './corrections';
-import { LONG_TIMEOUT_MS, type Endpoints } from './endpoint';
-import { createTextSchema, uuidSchema } from './fields';
+import type { Endpoints } from './endpoint';
+import { createTextSchema, emptySchema, uuidSchema } from './fields';
 
 export const MAX_CHAT_MESSAGE_LENGTH = 2000;
 
@@ -13,6 +14,8 @@ const chatExchangeSchema = v.object({
   corrections: v.array(correctionSchema),
   photoId: v.nullable(uuidSchema),
   reply: v.string(),
+  /** True when reply is the fixed reply to a disclosure of self-harm. */
+  isSupport: v.optional(v.boolean(), false),
   /** What the prompt held from the course. */
   sources: v.object({ noteIds: v.array(v.string()), infinitives: v.array(v.string()), itemIds: v.array(v.string()) }),
 });
@@ -23,17 +26,19 @@ export const chatEndpoints = {
   sendChatMessage: {
     method: 'POST',
     path: '/chat',
-    timeoutMs: LONG_TIMEOUT_MS,
+    timeoutMs: MODEL_TIMEOUT_MS,
     input: v.object({
       /** The idempotency key: a repeated id returns the stored exchange and is not charged. */
       id: uuidSchema,
       text: createTextSchema(MAX_CHAT_MESSAGE_LENGTH),
       photoId: v.nullish(uuidSchema, null),
-      uiLang: v.picklist(UI_LANGS),
+      ...localeEntries,
       localDate: localDateSchema,
     }),
     chunk: v.variant('type', [
       v.object({ type: v.literal('corrections'), corrections: v.array(correctionSchema) }),
+      /** The model is serving other requests, and this one is queued. */
+      v.object({ type: v.literal('waiting') }),
       v.object({ type: v.literal('delta'), text: v.string() }),
       v.object({ type: v.literal('exchange'), exchange: chatExchangeSchema }),
     ]),
@@ -44,5 +49,12 @@ export const chatEndpoints = {
     input: v.object({ beforeId: v.optional(uuidSchema) }),
     /** Newest first. */
     output: v.object({ exchanges: v.array(chatExchangeSchema), hasMore: v.boolean() }),
+  },
+  getHelpline: {
+    method: 'GET',
+    path: '/helpline',
+    input: emptySchema,
+    /** The operator's helpline, which replaces that of the phone's region. */
+    output: v.object({ override: v.nullable(v.string()) }),
   },
 } satisfies Endpoints;

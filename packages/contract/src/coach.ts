@@ -1,7 +1,8 @@
 import { MISTAKE_PATTERNS, UI_LANGS } from '@coach/domain';
 import { PERSONS, TENSES } from '@coach/spanish';
 import * as v from 'valibot';
-import { LONG_TIMEOUT_MS, type Endpoints } from './endpoint';
+import { MODEL_TIMEOUT_MS } from './coachRequests';
+import type { Endpoints } from './endpoint';
 import { contentIdSchema, uuidSchema } from './fields';
 
 export const COACH_REQUEST_KINDS = ['example', 'quiz', 'tip'] as const;
@@ -59,7 +60,7 @@ export const coachEndpoints = {
   askCoach: {
     method: 'POST',
     path: '/coach',
-    timeoutMs: LONG_TIMEOUT_MS,
+    timeoutMs: MODEL_TIMEOUT_MS,
     /** id is the idempotency key. */
     input: v.object({
       id: uuidSchema,

@@ -11,7 +11,7 @@ export interface Endpoint {
   maxBodyBytes?: number;
 }
 
-/** For an endpoint that calls the model, with its retry, or moves much data. */
+/** For an endpoint that moves much data or calls a slow service. */
 export const LONG_TIMEOUT_MS = 60_000;
 
 export interface JsonEndpoint extends Endpoint {

@@ -22,6 +22,7 @@ export const ERROR_STATUSES = {
   content_blocked: 422,
   rate_limited: 429,
   internal_error: 500,
+  coach_busy: 503,
   coach_unavailable: 503,
   mail_unavailable: 503,
   store_unavailable: 503,

@@ -8,9 +8,11 @@ import {
   UI_LANGS,
 } from '@coach/domain';
 import * as v from 'valibot';
+import { localeEntries } from './coachRequests';
 import { correctionSchema } from './corrections';
 import type { Endpoints } from './endpoint';
 import { contentIdSchema, countSchema, createTextSchema, emptySchema, localizedTextSchema, uuidSchema } from './fields';
+import { retractionSchema } from './live';
 
 const criterionSchema = v.picklist(EXAM_CRITERIA);
 const timeFrameSchema = v.picklist(TIME_FRAMES);
@@ -28,7 +30,14 @@ const examPromptSchema = v.object({
 const answerReportSchema = v.object({
   prompt: examPromptSchema,
   /** turnIndex is the index in the session's transcript, which also names the recording on the phone. */
-  turns: v.array(v.object({ turnIndex: countSchema, text: v.string(), corrections: v.array(correctionSchema) })),
+  turns: v.array(
+    v.object({
+      turnIndex: countSchema,
+      text: v.string(),
+      corrections: v.array(correctionSchema),
+      isSpoken: v.optional(v.boolean()),
+    }),
+  ),
   wordCount: countSchema,
   askedTimeFrame: v.optional(timeFrameSchema),
   usedTimeFrames: v.array(timeFrameSchema),
@@ -97,6 +106,12 @@ export const examEndpoints = {
     input: v.object({ id: uuidSchema, uiLang: v.picklist(UI_LANGS) }),
     output: examReportSchema,
   },
+  retractExamCorrection: {
+    method: 'POST',
+    path: '/exam/retraction',
+    input: retractionSchema,
+    output: examReportSchema,
+  },
   /** Newest first. */
   listExamAttempts: {
     method: 'GET',
@@ -107,7 +122,11 @@ export const examEndpoints = {
   checkExamAnswer: {
     method: 'POST',
     path: '/exam/check',
-    input: v.object({ text: createTextSchema(MAX_EVENT_TEXT_LENGTH), uiLang: v.picklist(UI_LANGS) }),
-    output: v.object({ text: v.string(), corrections: v.array(correctionSchema) }),
+    input: v.object({ text: createTextSchema(MAX_EVENT_TEXT_LENGTH), ...localeEntries }),
+    output: v.object({
+      text: v.string(),
+      corrections: v.array(correctionSchema),
+      supportReply: v.optional(v.string()),
+    }),
   },
 } satisfies Endpoints;

@@ -3,6 +3,7 @@ export * from './chat';
 export * from './classes';
 export * from './client';
 export * from './coach';
+export * from './coachRequests';
 export * from './corrections';
 export * from './endpoint';
 export * from './endpoints';

@@ -1,7 +1,8 @@
 import { localDateSchema, UI_LANGS } from '@coach/domain';
 import * as v from 'valibot';
+import { localeEntries, MODEL_TIMEOUT_MS } from './coachRequests';
 import { correctionSchema } from './corrections';
-import { LONG_TIMEOUT_MS, type Endpoints } from './endpoint';
+import type { Endpoints } from './endpoint';
 import { errorBodySchema } from './errors';
 import { contentIdSchema, countSchema, createTextSchema, emptySchema, uuidSchema } from './fields';
 import type { SocketEndpoint } from './sockets';
@@ -16,7 +17,7 @@ const turnSchema = v.object({
   text: v.string(),
   /** Missing for the coach and for a typed turn. */
   timing: v.optional(v.object({ durationMs: countSchema, pauseCount: countSchema })),
-  /** In an exam, on the coach's turns: the index of the prompt, and what the turn does with it. */
+  /** On an examiner's turn, and on a support reply in any session: the index of the prompt, and the turn's purpose. */
   prompt: v.optional(
     v.object({ index: countSchema, kind: v.picklist(['question', 'repetition', 'support', 'followUp', 'closing']) }),
   ),
@@ -32,7 +33,14 @@ const fluencySchema = v.object({
 const liveReportSchema = v.object({
   fluency: v.nullable(fluencySchema),
   /** The learner's turns that have an error. */
-  errors: v.array(v.object({ text: v.string(), corrections: v.array(correctionSchema) })),
+  errors: v.array(
+    v.object({
+      text: v.string(),
+      corrections: v.array(correctionSchema),
+      /** Missing in a report of format 1. */
+      turnIndex: v.optional(countSchema),
+    }),
+  ),
   reachedGoalIndexes: v.array(countSchema),
 });
 
@@ -58,10 +66,24 @@ export function listLearnerTurns(turns: Turn[]): Turn[] {
   return turns.filter(({ speaker }) => speaker === 'learner');
 }
 
+export function isSupportTurn(turn: Turn | undefined): boolean {
+  return turn?.prompt?.kind === 'support';
+}
+
+/** Names a correction of a spoken turn by its offset in the turn. A repeated retraction changes nothing. */
+export const retractionSchema = v.object({
+  id: uuidSchema,
+  turnIndex: countSchema,
+  start: countSchema,
+  uiLang: v.picklist(UI_LANGS),
+});
+
+export type Retraction = v.InferOutput<typeof retractionSchema>;
+
 /** Binary frames carry the microphone's PCM to the server, and one MP3 clip for each coach sentence to the phone. */
 export const liveSocket = {
   path: '/live/socket',
-  input: v.object({ sessionId: uuidSchema, uiLang: v.picklist(UI_LANGS) }),
+  input: v.object({ sessionId: uuidSchema, ...localeEntries }),
   clientMessage: v.variant('type', [
     /** Starts the learner's turn, and interrupts the coach's. Audio outside a learner's turn is dropped and not billed. */
     v.object({ type: v.literal('listen'), isHandsFree: v.boolean() }),
@@ -73,6 +95,8 @@ export const liveSocket = {
     /** The transcript so far. isCoachSpeaking is true when the coach's sentences follow. */
     v.object({ type: v.literal('turns'), turns: v.array(turnSchema), isCoachSpeaking: v.boolean() }),
     v.object({ type: v.literal('interim'), text: v.string() }),
+    /** The model is serving other requests, and the reply is queued. */
+    v.object({ type: v.literal('waiting') }),
     v.object({ type: v.literal('coachSentence'), text: v.string() }),
     v.object({ type: v.literal('remaining'), seconds: countSchema }),
     v.object({ type: v.literal('noSpeech') }),
@@ -95,6 +119,12 @@ export const liveEndpoints = {
     input: v.object({ id: uuidSchema, uiLang: v.picklist(UI_LANGS) }),
     output: liveSessionSchema,
   },
+  retractLiveCorrection: {
+    method: 'POST',
+    path: '/live/retraction',
+    input: retractionSchema,
+    output: liveSessionSchema,
+  },
   listLiveSessions: {
     method: 'GET',
     path: '/live/sessions',
@@ -105,7 +135,7 @@ export const liveEndpoints = {
   translateTurn: {
     method: 'POST',
     path: '/live/translation',
-    timeoutMs: LONG_TIMEOUT_MS,
+    timeoutMs: MODEL_TIMEOUT_MS,
     input: v.object({ id: uuidSchema, turnIndex: countSchema, uiLang: v.picklist(UI_LANGS) }),
     output: v.object({ text: v.string() }),
   },

@@ -1,7 +1,8 @@
-import { LEVELS, localDateSchema, UI_LANGS } from '@coach/domain';
+import { LEVELS, localDateSchema } from '@coach/domain';
 import * as v from 'valibot';
+import { localeEntries, MODEL_TIMEOUT_MS } from './coachRequests';
 import { correctionSchema } from './corrections';
-import { LONG_TIMEOUT_MS, type Endpoints } from './endpoint';
+import type { Endpoints } from './endpoint';
 import { contentIdSchema, countSchema, createTextSchema, emptySchema, localizedTextSchema, uuidSchema } from './fields';
 
 export const MAX_WRITING_LENGTH = 10_000;
@@ -42,6 +43,8 @@ const writingResultSchema = v.object({
   ),
   /** null until the model has answered, and when it failed. */
   comment: v.nullable(v.string()),
+  /** True when comment is the fixed reply to a disclosure of self-harm. */
+  isSupport: v.optional(v.boolean()),
 });
 
 const passageResultSchema = v.object({
@@ -102,8 +105,8 @@ export const skillEndpoints = {
   submitWriting: {
     method: 'POST',
     path: '/skills/writing',
-    timeoutMs: LONG_TIMEOUT_MS,
-    input: v.object({ ...submissionEntries, text: createTextSchema(MAX_WRITING_LENGTH), uiLang: v.picklist(UI_LANGS) }),
+    timeoutMs: MODEL_TIMEOUT_MS,
+    input: v.object({ ...submissionEntries, text: createTextSchema(MAX_WRITING_LENGTH), ...localeEntries }),
     /** The attempt with the checker's corrections, and then again with the coach's comment. */
     chunk: attemptSchema,
   },

@@ -69,6 +69,7 @@ export const eventSchema = v.variant('type', [
   }),
   v.strictObject({ ...envelope, type: v.literal('lessonSkipped'), contentId }),
   v.strictObject({ ...envelope, type: v.literal('mistakeMade'), pattern, text, correctedText: text }),
+  v.strictObject({ ...envelope, type: v.literal('mistakeRetracted'), pattern, mistake: v.strictObject(envelope) }),
   v.strictObject({ ...envelope, type: v.literal('patternAnsweredCorrectly'), pattern }),
   v.strictObject({ ...envelope, type: v.literal('contentReported'), contentId, comment: text }),
   v.strictObject({ ...envelope, type: v.literal('badgeEarned'), badgeId: contentId }),

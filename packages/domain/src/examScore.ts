@@ -15,6 +15,12 @@ export const CRITERION_WEIGHTS: CriterionScores = {
 };
 export const ROLE_PLAY_MARKS = 30;
 
+const VOCABULARY_WEIGHTS = { lemmas: 0.65, advancedLemmas: 0.35 };
+const TENSE_WEIGHTS = { askedTimeFrame: 0.7, range: 0.3 };
+const ROLE_PLAY_WEIGHTS = { conveyedPoints: 0.7, accuracy: 0.3 };
+/** Distinct lemmas and tenses grow more slowly than the number of answers. */
+const TARGET_GROWTH_EXPONENT = 0.8;
+
 /** For a mock of twelve questions, except answerWordCount. */
 const TARGETS: Record<
   ExamLevel,
@@ -25,7 +31,7 @@ const TARGETS: Record<
 };
 const MOCK_QUESTION_COUNT = 12;
 const OFF_TOPIC_CREDIT = 0.3;
-/** With fewer relevant words than this an answer, the language criteria are scaled down. */
+/** The language criteria are scaled down when the mean count of relevant words in an answer is below this. */
 const SUFFICIENT_WORD_COUNT = 10;
 
 export interface AnswerFeatures {
@@ -61,8 +67,7 @@ export function computeCriterionScores({
   fluencyScore,
 }: ExamFeatures): CriterionScores {
   const targets = TARGETS[examLevel];
-  // Vocabulary and tenses grow more slowly than the number of answers.
-  const scale = (answers.length / MOCK_QUESTION_COUNT) ** 0.8;
+  const scale = (answers.length / MOCK_QUESTION_COUNT) ** TARGET_GROWTH_EXPONENT;
   const relevantWordCount = computeMean(
     answers.map(({ newWordCount, isRelevant }) => newWordCount * (isRelevant ? 1 : OFF_TOPIC_CREDIT)),
   );
@@ -70,11 +75,11 @@ export function computeCriterionScores({
 
   const advancedLemmaCount = text.lemmaCountsByLevel.B1 + text.lemmaCountsByLevel.B2;
   const vocabulary =
-    0.65 * computeAttainment(text.lemmaCount, targets.lemmaCount * scale) +
-    0.35 * computeAttainment(advancedLemmaCount, targets.advancedLemmaCount * scale);
+    VOCABULARY_WEIGHTS.lemmas * computeAttainment(text.lemmaCount, targets.lemmaCount * scale) +
+    VOCABULARY_WEIGHTS.advancedLemmas * computeAttainment(advancedLemmaCount, targets.advancedLemmaCount * scale);
   const tenses =
-    0.7 * computeMean(answers.map(({ usesAskedTimeFrame }) => Number(usesAskedTimeFrame))) +
-    0.3 * computeAttainment(text.tenses.length, targets.tenseCount * scale);
+    TENSE_WEIGHTS.askedTimeFrame * computeMean(answers.map(({ usesAskedTimeFrame }) => Number(usesAskedTimeFrame))) +
+    TENSE_WEIGHTS.range * computeAttainment(text.tenses.length, targets.tenseCount * scale);
   return {
     communication: Math.round(
       100 * computeMean(answers.map((answer) => computeAnswerCommunication(answer, examLevel))),
@@ -97,7 +102,8 @@ export function estimateMark(scores: CriterionScores, rolePlayMark: number | nul
   );
 }
 
-/** turnResults holds the share of each turn's points that was conveyed. Errors cost up to 30% of the marks. */
+/** turnResults holds the share of each turn's points that was conveyed. */
 export function computeRolePlayMark(turnResults: number[], text: TextFeatures, errorCount: number): number {
-  return Math.round(ROLE_PLAY_MARKS * computeMean(turnResults) * (0.7 + 0.3 * computeAccuracy(text, errorCount)));
+  const quality = ROLE_PLAY_WEIGHTS.conveyedPoints + ROLE_PLAY_WEIGHTS.accuracy * computeAccuracy(text, errorCount);
+  return Math.round(ROLE_PLAY_MARKS * computeMean(turnResults) * quality);
 }

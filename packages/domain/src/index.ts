@@ -8,6 +8,7 @@ export * from './events';
 export * from './exam';
 export * from './examScore';
 export * from './fluency';
+export * from './helplines';
 export * from './learner';
 export * from './localDate';
 export * from './milestones';

@@ -14,42 +14,64 @@ export interface MistakeRecord {
   dailyCounts: DailyCounts;
   /** The latest occurrences, oldest first. */
   examples: (EventStamp & { text: string; correctedText: string })[];
+  /** Retracted occurrences among the latest. They keep their slots, so that examples do not depend on event order. */
+  retractedStamps: EventStamp[];
   /** The correct answers that can decide resolution, oldest first. */
   correctAnswers: EventStamp[];
 }
 
 export type Mistakes = Partial<Record<MistakePattern, MistakeRecord>>;
 
+type PatternEvent = Extract<LearnerEvent, { pattern: MistakePattern }>;
+
+const EMPTY_RECORD = { count: 0, dailyCounts: {}, examples: [], retractedStamps: [], correctAnswers: [] };
+
 /** Keeps the latest five answers, and the latest one whose date differs from that of the last. */
 function insertCorrectAnswer(answers: EventStamp[], answer: EventStamp): EventStamp[] {
   const allAnswers = insertInEventOrder(answers, answer);
   const lastDate = allAnswers.at(-1)?.localDate;
-  const lastOnOtherDate = allAnswers.findLast(({ localDate }) => localDate !== lastDate);
+  const lastAnswerOnOtherDate = allAnswers.findLast(({ localDate }) => localDate !== lastDate);
   return allAnswers.filter(
-    (candidate, index) => index >= allAnswers.length - RESOLUTION_ANSWER_COUNT || candidate === lastOnOtherDate,
+    (candidate, index) => index >= allAnswers.length - RESOLUTION_ANSWER_COUNT || candidate === lastAnswerOnOtherDate,
   );
 }
 
-export function applyMistakeEvent(mistakes: Mistakes, event: LearnerEvent): Mistakes {
-  if (event.type !== 'mistakeMade' && event.type !== 'patternAnsweredCorrectly') return mistakes;
-
-  const { pattern } = event;
-  const stamp = getEventStamp(event);
-  const record = mistakes[pattern] ?? { pattern, count: 0, dailyCounts: {}, examples: [], correctAnswers: [] };
-  if (event.type === 'patternAnsweredCorrectly') {
-    return { ...mistakes, [pattern]: { ...record, correctAnswers: insertCorrectAnswer(record.correctAnswers, stamp) } };
-  }
-
-  const example = { ...stamp, text: event.text, correctedText: event.correctedText };
+function countOccurrence(record: MistakeRecord, date: LocalDate, increment: number): MistakeRecord {
   return {
-    ...mistakes,
-    [pattern]: {
-      ...record,
-      count: record.count + 1,
-      dailyCounts: addDailyCount(record.dailyCounts, event.localDate, 1),
-      examples: insertInEventOrder(record.examples, example).slice(-MAX_EXAMPLE_COUNT),
-    },
+    ...record,
+    count: record.count + increment,
+    dailyCounts: addDailyCount(record.dailyCounts, date, increment),
   };
+}
+
+function keepLatestOccurrences(record: MistakeRecord): MistakeRecord {
+  const { retractedStamps } = record;
+  const examples = record.examples.filter(({ id }) => !retractedStamps.some((stamp) => stamp.id === id));
+  const latestStamps = [...examples, ...retractedStamps].sort(compareEventStamps).slice(-MAX_EXAMPLE_COUNT);
+  const isLatest = (stamp: EventStamp): boolean => latestStamps.includes(stamp);
+  return { ...record, examples: examples.filter(isLatest), retractedStamps: retractedStamps.filter(isLatest) };
+}
+
+function applyPatternEvent(record: MistakeRecord, event: PatternEvent): MistakeRecord {
+  switch (event.type) {
+    case 'patternAnsweredCorrectly':
+      return { ...record, correctAnswers: insertCorrectAnswer(record.correctAnswers, getEventStamp(event)) };
+    case 'mistakeMade': {
+      const example = { ...getEventStamp(event), text: event.text, correctedText: event.correctedText };
+      const examples = insertInEventOrder(record.examples, example);
+      return keepLatestOccurrences({ ...countOccurrence(record, event.localDate, 1), examples });
+    }
+    case 'mistakeRetracted': {
+      const retractedStamps = insertInEventOrder(record.retractedStamps, event.mistake);
+      return keepLatestOccurrences({ ...countOccurrence(record, event.mistake.localDate, -1), retractedStamps });
+    }
+  }
+}
+
+export function applyMistakeEvent(mistakes: Mistakes, event: LearnerEvent): Mistakes {
+  if (!('pattern' in event)) return mistakes;
+  const { pattern } = event;
+  return { ...mistakes, [pattern]: applyPatternEvent({ ...EMPTY_RECORD, ...mistakes[pattern], pattern }, event) };
 }
 
 export function listAnswersSinceMistake({ examples, correctAnswers }: MistakeRecord): EventStamp[] {
@@ -89,6 +111,7 @@ export function listPriorityPatterns(mistakes: Mistakes): MistakePattern[] {
 export function getWeeklyMistakeCounts({ dailyCounts }: MistakeRecord, today: LocalDate): number[] {
   return [3, 2, 1, 0].map((weeksAgo) => {
     const endDate = addLocalDays(today, -7 * weeksAgo);
-    return sumDailyCounts(dailyCounts, addLocalDays(endDate, -6), endDate);
+    // A retraction can be applied before its mistake.
+    return Math.max(sumDailyCounts(dailyCounts, addLocalDays(endDate, -6), endDate), 0);
   });
 }

@@ -127,6 +127,7 @@ export interface Tables extends ClassTables {
     text: string;
     corrections: JSONColumnType<Correction[]>;
     reply: string;
+    isSupport: boolean;
     sources: JSONColumnType<ChatExchange['sources']>;
     photoId: string | null;
     createdAt: Date;

@@ -69,7 +69,7 @@ it.each([classSocket, gameSocket, liveSocket])(
         // Frames are dropped until the socket is open. The invalid last message makes the server close it.
         const timer = setInterval(() => [...messages, null].forEach(socket.sendMessage), 50);
         return {
-          result: (await socket.closure.finally(() => clearInterval(timer)))?.code,
+          result: (await socket.closePromise.finally(() => clearInterval(timer)))?.code,
           received: socket.messages,
           input,
           messages,

@@ -1,13 +1,14 @@
-import { Readable } from 'node:stream';
-import type {
-  Chunk,
-  Endpoint,
-  FileEndpoint,
-  JsonEndpoint,
-  Output,
-  ParsedInput,
-  SocketEndpoint,
-  StreamEndpoint,
+import { finished, Readable } from 'node:stream';
+import {
+  ApiError,
+  type Chunk,
+  type Endpoint,
+  type FileEndpoint,
+  type JsonEndpoint,
+  type Output,
+  type ParsedInput,
+  type SocketEndpoint,
+  type StreamEndpoint,
 } from '@coach/contract';
 import type { FastifyBaseLogger, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { AuthenticateToken, Caller } from './caller';
@@ -26,7 +27,11 @@ export interface Router {
   ): void;
   addRoute<E extends JsonEndpoint>(endpoint: E, handler: Handler<E, Promise<Output<E>>>): void;
   addStreamRoute<E extends StreamEndpoint>(endpoint: E, handler: Handler<E, AsyncGenerator<Chunk<E>>>): void;
-  addFileRoute<E extends FileEndpoint>(endpoint: E, handler: Handler<E, Promise<Uint8Array>>): void;
+  /** signal aborts when the client disconnects. */
+  addFileRoute<E extends FileEndpoint>(
+    endpoint: E,
+    handler: (input: ParsedInput<E>, caller: Caller, signal: AbortSignal) => Promise<Uint8Array>,
+  ): void;
   addSocketRoute<E extends SocketEndpoint>(endpoint: E, handler: SocketHandler<E>): void;
   /** Releases what a feature holds when the server closes. */
   addCloseHook(hook: () => Promise<void>): void;
@@ -34,6 +39,12 @@ export interface Router {
 
 function parseInput<E extends Endpoint>(endpoint: E, request: FastifyRequest): ParsedInput<E> {
   return parseRequestValue(endpoint.input, endpoint.method === 'GET' ? request.query : request.body);
+}
+
+function createDisconnectSignal(reply: FastifyReply): AbortSignal {
+  const controller = new AbortController();
+  finished(reply.raw, () => controller.abort(new ApiError('invalid_request', 'The client disconnected')));
+  return controller.signal;
 }
 
 /** Drains chunks even when the client has left, so that a charged reply is stored. */
@@ -91,7 +102,7 @@ export function createRouter(server: FastifyInstance, authenticateToken: Authent
     },
     addFileRoute(endpoint, handler) {
       addAuthenticatedRoute(endpoint, async (input, caller, reply) => {
-        const bytes = await handler(input, caller);
+        const bytes = await handler(input, caller, createDisconnectSignal(reply));
         return reply.type(endpoint.contentType).header('X-Content-Type-Options', 'nosniff').send(bytes);
       });
     },

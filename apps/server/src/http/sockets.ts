@@ -1,6 +1,7 @@
 import { ApiError, NORMAL_CLOSE_CODE } from '@coach/contract';
 import type { ClientMessage, ServerMessage, SocketConnection, SocketEndpoint } from '@coach/contract';
 import type { FastifyInstance } from 'fastify';
+import PQueue from 'p-queue';
 import * as v from 'valibot';
 import type { WebSocket } from 'ws';
 import type { AuthenticateToken, Caller } from './caller';
@@ -56,8 +57,7 @@ export function addSocketRoute<E extends SocketEndpoint>(
   server.get(endpoint.path, { websocket: true }, (socket, request) => {
     const token = request.headers['sec-websocket-protocol']?.split(',')[1]?.trim() ?? '';
     let listeners: ServerSocketListeners<ClientMessage<E>> = {};
-    let queue = Promise.resolve();
-    let queuedFrameCount = 0;
+    const queue = new PQueue({ concurrency: 1 });
     let hasFailed = false;
 
     function sendFrame(data: string | Uint8Array): void {
@@ -77,7 +77,8 @@ export function addSocketRoute<E extends SocketEndpoint>(
     };
 
     function enqueueTask(task: () => Promise<void> | void): Promise<void> {
-      return (queue = queue.then(task).catch(connection.fail));
+      // The failure is handled inside the queue, so that the next task sees hasFailed.
+      return queue.add(() => Promise.resolve().then(task).catch(connection.fail));
     }
 
     void enqueueTask(async () => {
@@ -87,9 +88,8 @@ export function addSocketRoute<E extends SocketEndpoint>(
 
     socket.on('message', (data: Buffer, isBinary) => {
       if (hasFailed) return;
-      if (++queuedFrameCount > MAX_QUEUED_FRAME_COUNT) return connection.fail(new ApiError('rate_limited'));
+      if (queue.size >= MAX_QUEUED_FRAME_COUNT) return connection.fail(new ApiError('rate_limited'));
       void enqueueTask(() => {
-        queuedFrameCount--;
         if (hasFailed) return;
         if (isBinary) return listeners.onBinary?.(data);
         const message = parseRequestValue(messageSchema, data.toString());
@@ -97,8 +97,10 @@ export function addSocketRoute<E extends SocketEndpoint>(
       });
     });
 
-    const closure = new Promise((resolve) => socket.once('close', resolve));
-    trackTask(closure.then((code) => enqueueTask(() => listeners.onClose?.(code === NORMAL_CLOSE_CODE && !hasFailed))));
+    const closePromise = new Promise((resolve) => socket.once('close', resolve));
+    trackTask(
+      closePromise.then((code) => enqueueTask(() => listeners.onClose?.(code === NORMAL_CLOSE_CODE && !hasFailed))),
+    );
 
     // Signing out or deleting the account also ends its sockets.
     startHeartbeat(socket, () => void authenticateToken(token).catch(connection.fail));

@@ -44,6 +44,7 @@ export function useChatOutbox({ exchanges, addExchange }: ChatHistory): ChatOutb
       ...message,
       corrections: [],
       reply: '',
+      isSupport: false,
       sources: { noteIds: [], infinitives: [], itemIds: [] },
     };
     let isComplete = false;

@@ -62,6 +62,11 @@ export const errors = {
     es: 'Algo ha fallado por nuestra parte. Vuelve a intentarlo.',
     pt: 'Algo deu errado do nosso lado. Tente de novo.',
   },
+  coach_busy: {
+    en: "The coach is very busy. Try again in a few minutes. You weren't charged.",
+    es: 'El tutor está muy ocupado. Inténtalo en unos minutos. No se te ha descontado nada.',
+    pt: 'O tutor está muito ocupado. Tente de novo em alguns minutos. Nada foi descontado.',
+  },
   coach_unavailable: {
     en: "Coach unavailable. You weren't charged.",
     es: 'Tutor no disponible. No se te ha descontado nada.',

@@ -1,6 +1,7 @@
 import { ApiError } from '@coach/contract';
 import { toJsonSchema } from '@valibot/to-json-schema';
 import * as v from 'valibot';
+import type { Priority } from '../../workQueue';
 
 export interface ModelMessage {
   role: 'user' | 'assistant';
@@ -15,11 +16,18 @@ export interface ModelRequest<Facts extends object = object> {
   instructions: string;
   /** Sent as JSON after the instructions. */
   facts: Facts;
+  /** Roles alternate from a user message, as the chat templates of Gemma and Mistral require. */
   messages: ModelMessage[];
   maxTokens: number;
   /** Asks for JSON, which then arrives as one chunk. */
   jsonSchema?: object;
   signal?: AbortSignal;
+  /** For each attempt, from its dispatch. The default is 20 s. */
+  timeoutMs?: number;
+  /** In the model queue. The default is interactive. */
+  priority?: Priority;
+  /** What the learner has just written or said, which the safety model judges together with the reply. */
+  learnerText?: string;
 }
 
 /** Every method fails with the ApiError coach_unavailable. */

@@ -40,6 +40,28 @@ it('sends the instructions and facts as the system prompt', async () => {
   ]);
 });
 
+it('turns thinking off', async () => {
+  const { model, requests } = await createModel(respondWithText('Hola'));
+
+  await generateText(model, request);
+
+  expect(JSON.parse(requests[0].body)).toMatchObject({
+    reasoning_effort: 'none',
+    chat_template_kwargs: { enable_thinking: false },
+  });
+});
+
+it('sends a JSON task with temperature 0 and its schema in the prompt', async () => {
+  const { model, requests } = await createModel(respondWithText('{"count":2}'));
+
+  await generateJson(model, request, v.object({ count: v.number() }));
+
+  expect(JSON.parse(requests[0].body)).toMatchObject({
+    temperature: 0,
+    messages: [{ content: expect.stringContaining('{"count":{"type":"number"}}') }, { role: 'user' }],
+  });
+});
+
 it('accepts a reply that reached the token limit', async () => {
   const { model } = await createModel(respondWithText('Hola, ¿qué', 'length'));
 

@@ -1,13 +1,12 @@
 import { Piscina } from 'piscina';
 import { removeUnspeakableText, type Speech } from './speech';
 
-/** eSpeak NG blocks its thread, so it runs in workers. */
+/** eSpeak NG blocks its thread, so it runs in workers. Clips use at most one, which leaves the other to live talk. */
 export function createEspeakSpeech(): Speech {
   const pool = new Piscina<string, Uint8Array>({
     filename: new URL('espeakWorker.js', import.meta.url).href,
-    minThreads: 1,
+    minThreads: 2,
     maxThreads: 2,
-    idleTimeout: 60_000,
   });
   return {
     async synthesizeSpeech(text, signal) {

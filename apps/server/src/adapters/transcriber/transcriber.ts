@@ -1,17 +1,36 @@
+export interface RecognizedWord {
+  text: string;
+  /** From the start of the stream's audio. */
+  startMs: number;
+  endMs: number;
+  /** 0–1. */
+  confidence: number;
+}
+
 interface TranscriptListeners {
-  /** An interim text replaces the previous one. A final text closes a segment, and a turn can have several. */
-  onTranscript: (text: string, isFinal: boolean) => void;
+  /** The text of the open segment, which replaces the previous one. It lags the audio, and can be empty. */
+  onPartial?: (text: string) => void;
+  /** Closes the open segment. words is empty for silence or noise. A turn can have several segments. */
+  onSegment: (words: RecognizedWord[]) => void;
+  /** The recognizer closed the stream or stopped answering. No listener is called afterwards. */
   onError: (error: Error) => void;
 }
 
 export interface TranscriptStream {
   /** Takes 16 kHz mono PCM16. */
   sendAudio(pcm: Buffer): void;
-  /** Ends the audio, and resolves after the last final text. */
-  finish(): Promise<void>;
+  /**
+   * Closes the open segment, which the recognizer itself does only after 1 to 2 s of silence.
+   * Resolves after its onSegment, or after onError. The stream stays open.
+   */
+  flush(): Promise<void>;
   close(): void;
 }
 
 export interface Transcriber {
   openStream(listeners: TranscriptListeners): TranscriptStream;
+}
+
+export function joinWords(words: RecognizedWord[]): string {
+  return words.map(({ text }) => text).join(' ');
 }

@@ -1,64 +1,98 @@
 import { SAMPLE_RATE } from '@coach/contract';
 import * as v from 'valibot';
 import { WebSocket } from 'ws';
-import type { Transcriber } from './transcriber';
+import type { RecognizedWord, Transcriber } from './transcriber';
 
-/** vosk-server compares this as an exact string, spaces included. */
+// vosk-server compares these as exact strings, spaces included.
+const END_OF_SEGMENT = '{"reset" : 1}';
 const END_OF_AUDIO = '{"eof" : 1}';
+/** The server's default sample rate is 8000. This is the only frame that it does not answer. */
+const CONFIGURATION = JSON.stringify({ config: { sample_rate: SAMPLE_RATE, words: true } });
 /** A segment with no word above this confidence is taken for noise. */
 const MIN_WORD_CONFIDENCE = 0.5;
 /** About a minute of audio. */
 const MAX_UNSENT_BYTES = 2_000_000;
+
+const wordSchema = v.pipe(
+  v.object({ word: v.string(), start: v.number(), end: v.number(), conf: v.number() }),
+  v.transform(({ word, start, end, conf }): RecognizedWord => ({
+    text: word,
+    startMs: Math.round(1000 * start),
+    endMs: Math.round(1000 * end),
+    confidence: conf,
+  })),
+);
 
 const resultSchema = v.pipe(
   v.string(),
   v.parseJson(),
   v.union([
     v.object({ partial: v.string() }),
-    v.object({ text: v.string(), result: v.optional(v.array(v.object({ conf: v.number() }))) }),
+    v.object({ text: v.string(), result: v.optional(v.array(wordSchema), []) }),
   ]),
 );
 
-export function createVoskTranscriber({ url, timeoutMs = 5000 }: { url: string; timeoutMs?: number }): Transcriber {
+/** A stream fails when a frame is outstanding and the server has sent no result for timeoutMs. */
+export function createVoskTranscriber({ url, timeoutMs = 4000 }: { url: string; timeoutMs?: number }): Transcriber {
   return {
-    openStream({ onTranscript, onError }) {
-      const socket = new WebSocket(url, { handshakeTimeout: timeoutMs });
-      const closure = new Promise((resolve) => socket.once('close', resolve));
-      // The server's default sample rate is 8000, so the configuration goes first.
-      const queuedFrames: (string | Buffer)[] = [JSON.stringify({ config: { sample_rate: SAMPLE_RATE, words: true } })];
-      let isEnding = false;
+    openStream({ onPartial, onSegment, onError }) {
+      const socket = new WebSocket(url);
+      const queuedFrames: (string | Buffer)[] = [CONFIGURATION];
+      // The server answers every frame with one result, in order.
+      const resultResolvers: (() => void)[] = [];
+      let resultTimer: NodeJS.Timeout | undefined;
+      let streamError: Error | undefined;
+      let isClosed = false;
 
-      function sendFrame(frame: string | Buffer): void {
-        if (socket.readyState === WebSocket.CONNECTING) queuedFrames.push(frame);
-        else if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
-        else socket.send(frame);
+      function failStream(error: Error): void {
+        streamError ??= error;
+        socket.terminate();
       }
 
-      let socketError: Error | undefined;
-      socket.on('error', (error) => (socketError = error));
-      socket.on('open', () => queuedFrames.splice(0).forEach(sendFrame));
-      socket.on('close', () => {
-        if (!isEnding) onError(new Error('The recognizer connection closed', { cause: socketError }));
-      });
+      function restartResultTimer(): void {
+        clearTimeout(resultTimer);
+        if (resultResolvers.length === 0) return;
+        resultTimer = setTimeout(() => failStream(new Error(`No result arrived in ${timeoutMs} ms`)), timeoutMs);
+      }
+
+      /** Resolves after the frame's result, or when the socket has closed. */
+      async function sendFrame(frame: string | Buffer): Promise<void> {
+        if (socket.readyState === WebSocket.CLOSED) return;
+        const resultPromise = new Promise<void>((resolve) => resultResolvers.push(resolve));
+        if (resultResolvers.length === 1) restartResultTimer();
+
+        if (socket.readyState === WebSocket.CONNECTING) queuedFrames.push(frame);
+        else if (socket.bufferedAmount > MAX_UNSENT_BYTES) failStream(new Error('The send buffer is full'));
+        else socket.send(frame);
+        return resultPromise;
+      }
+
+      function reportResult(result: v.InferOutput<typeof resultSchema>): void {
+        if ('partial' in result) return onPartial?.(result.partial);
+        onSegment(result.result.some(({ confidence }) => confidence >= MIN_WORD_CONFIDENCE) ? result.result : []);
+      }
+
+      socket.on('error', failStream);
+      socket.on('open', () => queuedFrames.splice(0).forEach((frame) => socket.send(frame)));
       socket.on('message', (data) => {
         const { success, output } = v.safeParse(resultSchema, data.toString());
-        if (!success) return socket.terminate();
-        if ('partial' in output) return onTranscript(output.partial, false);
-        onTranscript(output.result?.every(({ conf }) => conf < MIN_WORD_CONFIDENCE) ? '' : output.text, true);
+        if (!success) return failStream(new Error('A result does not match the schema'));
+        if (!isClosed) reportResult(output);
+        resultResolvers.shift()?.();
+        restartResultTimer();
+      });
+      socket.on('close', () => {
+        clearTimeout(resultTimer);
+        if (!isClosed) onError(new Error('The recognizer connection closed', { cause: streamError }));
+        resultResolvers.splice(0).forEach((resolve) => resolve());
       });
 
       return {
-        sendAudio: sendFrame,
-        async finish() {
-          isEnding = true;
-          sendFrame(END_OF_AUDIO);
-          const timer = setTimeout(() => socket.terminate(), timeoutMs);
-          await closure;
-          clearTimeout(timer);
-        },
+        sendAudio: (pcm) => void sendFrame(pcm),
+        flush: () => sendFrame(END_OF_SEGMENT),
         close() {
-          isEnding = true;
-          socket.terminate();
+          isClosed = true;
+          void sendFrame(END_OF_AUDIO).then(() => socket.close());
         },
       };
     },

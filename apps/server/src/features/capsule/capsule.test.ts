@@ -4,14 +4,25 @@ import { transcribeRecording } from './transcribeRecording';
 const ONE_SECOND = Buffer.alloc(32_000);
 
 function createTranscriber(handleAudio) {
-  return { openStream: (listeners) => ({ sendAudio: () => handleAudio(listeners), finish: async () => undefined }) };
+  return {
+    openStream: (listeners) => ({
+      sendAudio: () => handleAudio(listeners),
+      flush: async () => undefined,
+      close: () => undefined,
+    }),
+  };
 }
 
 it('joins the final segments', async () => {
   const segments = ['hola', 'soy de irlanda'];
-  const transcriber = createTranscriber(({ onTranscript }) => {
-    onTranscript('interim', false);
-    onTranscript(segments.shift(), true);
+  const transcriber = createTranscriber(({ onPartial, onSegment }) => {
+    onPartial('interim');
+    onSegment(
+      segments
+        .shift()
+        .split(' ')
+        .map((text) => ({ text })),
+    );
   });
 
   expect(await transcribeRecording(transcriber, ONE_SECOND)).toBe('hola soy de irlanda');

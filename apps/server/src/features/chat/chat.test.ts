@@ -1,10 +1,12 @@
 import { EventEmitter, once } from 'node:events';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { countOutcomes, createChatMessage, createClient, signIn } from '../../../test/client';
 import { createTestServer } from '../../../test/createTestServer';
-import { createFailingModel } from '../../../test/fakes';
+import { createFailingModel, occupySlot } from '../../../test/fakes';
 import { insertCharge, insertSubscription } from '../../../test/fixtures';
 import { startServerOnDatabase } from '../../../test/startTestServer';
+import { createModelQueue } from '../../adapters/aiModel/modelQueue';
+import { WorkQueue } from '../../workQueue';
 
 const getUsedInteractions = async (client) => (await client.getEntitlements()).quotas.interactions.used;
 
@@ -65,6 +67,28 @@ it('does not charge when the model fails', async () => {
   expect(await getUsedInteractions(client)).toBe(0);
 });
 
+it('sends a waiting chunk when the model is busy', async () => {
+  const server = await createTestServer({ modelQueue: createModelQueue(1) });
+  const releaseSlot = occupySlot(server.modelQueue);
+
+  const chunks = (await signIn(server)).sendChatMessage(createChatMessage('Hola'));
+  await vi.waitUntil(() => server.modelQueue.hasBacklog(), { timeout: 20_000 });
+  releaseSlot();
+
+  expect(await chunks).toContainEqual({ type: 'waiting' });
+});
+
+it('does not charge a message that the model queue refuses', async () => {
+  const modelQueue = new WorkQueue({ concurrency: 1, maxWaitMs: 120_000, initialDurationMs: 121_000 });
+  const client = await signIn(await createTestServer({ modelQueue }));
+  occupySlot(modelQueue);
+
+  const chunks = await client.sendChatMessage(createChatMessage('Hola'));
+
+  expect(chunks.at(-1).error.code).toBe('coach_busy');
+  expect(await getUsedInteractions(client)).toBe(0);
+});
+
 it('stores a reply that the model finishes after the client has left and shutdown has begun', async () => {
   const server = await createTestServer();
   const client = await signIn(server);
@@ -72,12 +96,12 @@ it('stores a reply that the model finishes after the client has left and shutdow
   const aiModel = {
     async *streamText() {
       modelEvents.emit('request');
-      await disconnection;
+      await disconnectPromise;
       yield 'Hola.';
     },
   };
   const replica = await startServerOnDatabase(server.databaseUrl, { aiModel });
-  const disconnection = createClient(replica, client.token)
+  const disconnectPromise = createClient(replica, client.token)
     .sendChatMessage(createChatMessage('Hola'))
     .catch(() => undefined);
   await once(modelEvents, 'request');

@@ -60,5 +60,6 @@ export function buildChatRequest({
       { role: 'user', content: text, jpeg },
     ]),
     maxTokens: 400,
+    learnerText: text,
   };
 }

@@ -1,7 +1,7 @@
 import type { ChatExchange } from '@coach/contract';
 import type { Database } from '../../database/schema';
 
-const EXCHANGE_COLUMNS = ['id', 'text', 'corrections', 'reply', 'sources', 'photoId'] as const;
+const EXCHANGE_COLUMNS = ['id', 'text', 'corrections', 'reply', 'isSupport', 'sources', 'photoId'] as const;
 
 export function findExchange(database: Database, userId: string, id: string): Promise<ChatExchange | undefined> {
   return database

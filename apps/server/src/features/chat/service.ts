@@ -17,7 +17,8 @@ import { confirmReservation, releaseReservation, type ChargeKey } from '../quota
 import { reserveQuota } from '../quota/reservations';
 import { mentionsSelfHarm } from '../safety/rules';
 import { createSafeModel } from '../safety/safeModel';
-import { buildSupportReply } from '../safety/supportReply';
+import { buildSupportReply, tryStoreSupportReply } from '../safety/supportReply';
+import { DisclosureError } from '../safety/verdict';
 import { buildChatRequest, MAX_HISTORY_EXCHANGE_COUNT } from './prompt';
 import { findExchange, insertExchange, listExchanges } from './queries';
 import { findReferences } from './retrieval/findReferences';
@@ -33,11 +34,11 @@ async function* streamExchange(
   { id, text, uiLang, photoId }: ChatMessage,
   schoolMode: boolean,
 ): AsyncGenerator<ChatChunk, ChatExchange> {
-  const { database } = dependencies;
+  const { database, modelQueue } = dependencies;
   if (photoId && schoolMode) throw new ApiError('school_mode');
   const jpeg = photoId ? requireFound(await findImage(database, userId, photoId)) : undefined;
 
-  const corrections = (await findCorrections(dependencies, text, { uiLang, mode: 'writing' })) ?? [];
+  const corrections = (await findCorrections(dependencies, text, { uiLang, schoolMode, mode: 'writing' })) ?? [];
   yield { type: 'corrections', corrections };
 
   const [progress, history] = await Promise.all([
@@ -45,7 +46,9 @@ async function* streamExchange(
     listExchanges(database, userId, MAX_HISTORY_EXCHANGE_COUNT),
   ]);
   const references = findReferences(text, corrections);
-  const aiModel = createSafeModel(dependencies, { schoolMode, uiLang });
+  const aiModel = createSafeModel(dependencies, { userId, schoolMode });
+  if (!modelQueue.hasFreeSlot()) yield { type: 'waiting' };
+
   let allCorrections: Promise<Correction[]> | undefined;
   let reply = '';
   for await (const delta of aiModel.streamText(
@@ -53,8 +56,9 @@ async function* streamExchange(
   )) {
     reply += delta;
     yield { type: 'delta', text: delta };
-    // Asked after the first text, since a model server may take one request at a time.
-    allCorrections ??= addModelCorrections(dependencies, aiModel, { text, uiLang, corrections });
+    // The model's corrections are optional, so they are requested after the first text, and only when nobody waits.
+    if (!modelQueue.hasBacklog())
+      allCorrections ??= addModelCorrections(dependencies, aiModel, { text, uiLang, schoolMode, corrections });
   }
 
   const { noteIds, infinitives, itemIds } = references;
@@ -64,27 +68,25 @@ async function* streamExchange(
     photoId,
     corrections: (await allCorrections) ?? corrections,
     reply: reply.trim(),
+    isSupport: false,
     sources: { noteIds, infinitives, itemIds },
   };
 }
 
-/** The support reply is free, works with no quota left, and corrects nothing. */
-async function saveSupportExchange(
-  { database, clock, settings }: Dependencies,
-  userId: string,
-  { id, text, uiLang }: ChatMessage,
-): Promise<ChatExchange> {
-  const sources = { noteIds: [], infinitives: [], itemIds: [] };
+/** The support reply is free, corrects nothing, and is given whether or not it can be stored. */
+async function answerDisclosure(dependencies: Dependencies, userId: string, message: ChatMessage): Promise<ChatChunk> {
+  const { database, clock } = dependencies;
   const exchange = {
-    id,
-    text,
+    id: message.id,
+    text: message.text,
     photoId: null,
     corrections: [],
-    reply: buildSupportReply(uiLang, settings.helpline),
-    sources,
+    reply: buildSupportReply(dependencies, message),
+    isSupport: true,
+    sources: { noteIds: [], infinitives: [], itemIds: [] },
   };
-  await insertExchange(database, userId, exchange, clock.now());
-  return exchange;
+  await tryStoreSupportReply(dependencies, userId, () => insertExchange(database, userId, exchange, clock.now()));
+  return { type: 'exchange', exchange };
 }
 
 export async function* answerChatMessage(
@@ -93,11 +95,10 @@ export async function* answerChatMessage(
   message: ChatMessage,
 ): AsyncGenerator<ChatChunk> {
   const { database, clock } = dependencies;
+  if (mentionsSelfHarm(message.text)) return yield await answerDisclosure(dependencies, userId, message);
+
   const storedExchange = await findExchange(database, userId, message.id);
-  if (storedExchange || mentionsSelfHarm(message.text)) {
-    yield { type: 'exchange', exchange: storedExchange ?? (await saveSupportExchange(dependencies, userId, message)) };
-    return;
-  }
+  if (storedExchange) return yield { type: 'exchange', exchange: storedExchange };
 
   const chargeKey: ChargeKey = { userId, kind: 'interactions', idempotencyKey: message.id };
   const { schoolMode } = await reserveQuota(dependencies, chargeKey);
@@ -114,8 +115,10 @@ export async function* answerChatMessage(
     });
     yield { type: 'exchange', exchange };
   } catch (error) {
+    // Sent first, since it must not depend on the release.
+    if (error instanceof DisclosureError) yield await answerDisclosure(dependencies, userId, message);
     await releaseReservation(database, chargeKey);
-    throw error;
+    if (!(error instanceof DisclosureError)) throw error;
   }
 }
 

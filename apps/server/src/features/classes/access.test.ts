@@ -67,7 +67,7 @@ describe.each(['nonMember', 'otherStudent', 'formerStudent', 'removedStudent', '
   it.each(SOCKETS)('is refused $path and receives nothing', async (endpoint) => {
     const socket = openSocket(server, callers[callerName].token, endpoint, { classId: input.classId, id: input.id });
 
-    expect(await socket.closure).toMatchObject({ code: 'forbidden' });
+    expect(await socket.closePromise).toMatchObject({ code: 'forbidden' });
     expect(socket.messages).toEqual([]);
   });
 });
@@ -109,7 +109,7 @@ describe("an item's id under the caller's own class", () => {
   it('is not found by the game socket', async () => {
     const socket = openSocket(server, callers.otherStudent.token, gameSocket, { classId: otherClassId, id: input.id });
 
-    expect(await socket.closure).toMatchObject({ code: 'not_found' });
+    expect(await socket.closePromise).toMatchObject({ code: 'not_found' });
   });
 
   it('deletes nothing', async () => {
@@ -132,6 +132,6 @@ describe.each(SOCKETS)("a student's open $path", (endpoint) => {
 
     await schoolClass[callerName][name]({ ...key, userId: student.userId });
 
-    expect(await socket.closure).toMatchObject({ code: 'forbidden' });
+    expect(await socket.closePromise).toMatchObject({ code: 'forbidden' });
   });
 });

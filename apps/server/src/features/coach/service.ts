@@ -70,7 +70,7 @@ async function buildAnswer(
       }),
     };
 
-  const text = await generateText(createSafeModel(dependencies, { schoolMode, uiLang }), {
+  const text = await generateText(createSafeModel(dependencies, { userId, schoolMode }), {
     task: kind,
     instructions: INSTRUCTIONS[kind],
     facts: { learner, ...describeReferences(listReferences(coachContext, progress), uiLang) },

@@ -1,13 +1,15 @@
 import type { Correction } from '@coach/contract';
-import { applyFixes, MISTAKE_PATTERNS, type TextSpan, type UiLang } from '@coach/domain';
+import { applyFixes, MISTAKE_PATTERNS, type TextSpan } from '@coach/domain';
 import * as v from 'valibot';
 import { generateJson, type AIModel } from '../../adapters/aiModel/aiModel';
 import type { Dependencies } from '../../dependencies';
 import { describeCorrections, LANGUAGE_NAMES } from '../prompts/facts';
-import { findCorrections } from './service';
+import { findCorrections, isInUnsafeSentence, type CorrectionOptions } from './service';
 
 const MAX_SUGGESTION_COUNT = 3;
 const MAX_SUGGESTION_LENGTH = 60;
+/** Includes the wait in the model queue, since the finished reply is stored only afterwards. */
+const TIMEOUT_MS = 20_000;
 
 const INSTRUCTIONS = `List the clear errors in the Spanish of the user message that the findings do not already cover.
 "text" is the shortest exact substring that is wrong, "fix" replaces it, and "explanation" is one sentence in the explanation language.
@@ -22,14 +24,13 @@ const suggestionSchema = v.object({
 
 type Suggestion = v.InferOutput<typeof suggestionSchema>;
 
-interface CheckedText {
+interface CheckedText extends CorrectionOptions {
   text: string;
-  uiLang: UiLang;
   corrections: Correction[];
 }
 
-function hasOverlap(a: TextSpan, b: TextSpan): boolean {
-  return a.start < b.end && b.start < a.end;
+function overlapsAnySpan(span: TextSpan, spans: TextSpan[]): boolean {
+  return spans.some(({ start, end }) => start < span.end && span.start < end);
 }
 
 /** Models miscount offsets, so they quote the text instead. It must occur once, as whole words. */
@@ -53,17 +54,18 @@ function isInSpanishSentence({ grammarChecker }: Dependencies, text: string, { s
 
 async function validateSuggestion(
   dependencies: Dependencies,
-  { text, uiLang, corrections }: CheckedText,
+  { text, uiLang, schoolMode, corrections }: CheckedText,
   suggestion: Suggestion,
 ): Promise<Correction | undefined> {
   const { fix, explanation: message, pattern } = suggestion;
   const span = locateSuggestion(text, suggestion.text);
   if (!span || fix === suggestion.text || Math.max(fix.length, suggestion.text.length) > MAX_SUGGESTION_LENGTH)
     return undefined;
-  if (corrections.some((other) => hasOverlap(other, span)) || !isInSpanishSentence(dependencies, text, span))
-    return undefined;
+  if (overlapsAnySpan(span, corrections) || !isInSpanishSentence(dependencies, text, span)) return undefined;
 
   const correction = { ...span, fix, message, pattern };
+  if (schoolMode && isInUnsafeSentence(text, correction)) return undefined;
+
   const remainingCorrections = await findCorrections(dependencies, applyFixes(text, [correction]), {
     uiLang,
     mode: 'writing',
@@ -72,7 +74,7 @@ async function validateSuggestion(
   const passesChecker =
     remainingCorrections &&
     remainingCorrections.length <= corrections.length &&
-    !remainingCorrections.some((other) => hasOverlap(other, fixSpan));
+    !overlapsAnySpan(fixSpan, remainingCorrections);
   return passesChecker ? correction : undefined;
 }
 
@@ -93,12 +95,13 @@ export async function addModelCorrections(
         facts: { explanationLanguage: LANGUAGE_NAMES[uiLang], findings: describeCorrections(text, corrections) },
         messages: [{ role: 'user', content: text }],
         maxTokens: 300,
+        signal: AbortSignal.timeout(TIMEOUT_MS),
       },
       v.object({ errors: v.array(suggestionSchema) }),
     );
     for (const suggestion of errors.slice(0, MAX_SUGGESTION_COUNT)) {
       const correction = await validateSuggestion(dependencies, checkedText, suggestion);
-      if (correction && !allCorrections.some((other) => hasOverlap(other, correction))) allCorrections.push(correction);
+      if (correction && !overlapsAnySpan(correction, allCorrections)) allCorrections.push(correction);
     }
   } catch (err) {
     dependencies.logger.info({ err }, 'model corrections failed');

@@ -6,34 +6,33 @@ import {
   matchesAnyCue,
   TIME_FRAME_TENSES,
 } from '@coach/content';
-import type { AnswerReport, ExamPrompt, Turn } from '@coach/contract';
-import { TIME_FRAMES, type AnswerFeatures, type TimeFrame, type UiLang } from '@coach/domain';
+import type { AnswerReport, ExamPrompt } from '@coach/contract';
+import { TIME_FRAMES, type AnswerFeatures, type TimeFrame } from '@coach/domain';
 import { normalizeForSearch } from '@coach/spanish';
 import type { Dependencies } from '../../dependencies';
+import type { CorrectionOptions } from '../corrections/service';
 import { listWordSequences } from '../corrections/textFeatures';
-import { analyzeTurns, checkTurns, type CheckedTurn } from '../live/turnAnalysis';
-import { mentionsSelfHarm } from '../safety/rules';
+import type { StoredTurn } from '../live/pipeline/storedSession';
+import { analyzeTurns, checkLearnerTurns, type CheckedTurn } from '../live/turnAnalysis';
 import { findClarificationRequest } from './examiner';
 
-/** "voy a estudiar", "espero viajar" and the like. */
+/** A verb of motion or intention before an infinitive expresses the future: "voy a estudiar", "espero viajar". */
 const FUTURE_PHRASE_PATTERN =
   /\b((voy|vas|va|vamos|vais|van) a|pienso|pensamos|espero|esperamos|quiero|queremos|intencion de|pensado) \w*(ar|er|ir)(me|nos|se|l[aeo]s?)?\b/;
 /** One word of a topic can occur by chance. */
 const MIN_TOPIC_KEYWORD_COUNT = 2;
 
 export interface Answer extends AnswerReport, AnswerFeatures {
-  turns: (CheckedTurn & { turnIndex: number })[];
+  turns: CheckedTurn[];
 }
 
-/** A disclosure of self-harm is left out too, since a teacher can read the report. */
-function groupTurnsByPrompt(turns: Turn[]): Map<number, (Turn & { turnIndex: number })[]> {
-  const groups = new Map<number, (Turn & { turnIndex: number })[]>();
-  let promptIndex = 0;
-  turns.forEach((turn, turnIndex) => {
-    promptIndex = turn.prompt?.index ?? promptIndex;
-    if (turn.speaker === 'coach' || findClarificationRequest(turn.text) || mentionsSelfHarm(turn.text)) return;
-    groups.set(promptIndex, [...(groups.get(promptIndex) ?? []), { ...turn, turnIndex }]);
-  });
+/** By the index of the prompt that precedes each turn in transcript. A clarification request is not an answer. */
+function groupTurnsByPrompt(transcript: StoredTurn[], turns: CheckedTurn[]): Map<number, CheckedTurn[]> {
+  const groups = new Map<number, CheckedTurn[]>();
+  for (const turn of turns.filter(({ text }) => !findClarificationRequest(text))) {
+    const promptIndex = transcript.slice(0, turn.turnIndex).findLast(({ prompt }) => prompt)?.prompt?.index ?? 0;
+    groups.set(promptIndex, [...(groups.get(promptIndex) ?? []), turn]);
+  }
   return groups;
 }
 
@@ -56,12 +55,13 @@ function isRelevantAnswer({ questionId }: ExamPrompt, wordForms: Set<string>): b
 export async function analyzeAnswers(
   dependencies: Dependencies,
   prompts: ExamPrompt[],
-  transcript: Turn[],
-  uiLang: UiLang,
+  transcript: StoredTurn[],
+  options: CorrectionOptions,
 ): Promise<Answer[]> {
+  const checkedTurns = await checkLearnerTurns(dependencies, transcript, options);
   const answers: Answer[] = [];
   const usedSequences = new Set<string>();
-  for (const [promptIndex, turns] of groupTurnsByPrompt(transcript)) {
+  for (const [promptIndex, turns] of groupTurnsByPrompt(transcript, checkedTurns)) {
     const prompt = prompts[promptIndex];
     if (!prompt) continue;
 
@@ -77,7 +77,7 @@ export async function analyzeAnswers(
     const points = findRolePlay(prompt.rolePlayId)?.turns[prompt.turnIndex ?? -1]?.points ?? [];
     answers.push({
       prompt,
-      turns: await checkTurns(dependencies, turns, uiLang),
+      turns,
       wordCount: sequences.length,
       newWordCount: usedSequences.size - previousSequenceCount,
       isRelevant: isRelevantAnswer(prompt, wordForms),

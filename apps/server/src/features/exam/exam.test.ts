@@ -102,3 +102,20 @@ it('reports the answers so far at 0 seconds, and resumes when there are seconds 
   await insertSubscription(server, client.userId);
   expect((await connectToSession(server, client, id)).initialTurns.at(-1).text).toBe(prompts[1].text);
 });
+
+it('removes a retracted correction from the mark and the mistake counts', async () => {
+  const { client, socket, id } = await startMock(`${FULL_ANSWER} y tengo un bicicleta`);
+  await socket.waitForTurns();
+  const report = await client.getExamReport({ id, uiLang: 'en' });
+  const [{ turnIndex, corrections }] = report.answers[0].turns;
+
+  await client.retractExamCorrection({ id, turnIndex, start: corrections[0].start, uiLang: 'en' });
+
+  expect((await client.getExamReport({ id, uiLang: 'en' })).estimatedMark).toBeGreaterThan(report.estimatedMark);
+  expect((await client.sync({ cursor: 0, events: [] })).events.map(({ type }) => type)).toEqual([
+    'mistakeMade',
+    'activityFinished',
+    'mistakeRetracted',
+    'activityFinished',
+  ]);
+});

@@ -1,15 +1,12 @@
 import { findExamQuestion, listWordForms, matchesAnyCue, type ExamQuestion } from '@coach/content';
-import type { ExamPrompt, Turn } from '@coach/contract';
-import type { UiLang } from '@coach/domain';
+import { requireFound, type Turn } from '@coach/contract';
 import { normalizeForSearch } from '@coach/spanish';
 import { generateText, type AIModel } from '../../adapters/aiModel/aiModel';
 import type { Dependencies } from '../../dependencies';
 import { findCorrections } from '../corrections/service';
-import type { Conversation } from '../live/pipeline/coachTurn';
-import { mentionsSelfHarm } from '../safety/rules';
-import { buildSupportReply } from '../safety/supportReply';
-
-type Reply = ReturnType<Conversation['planReply']>;
+import type { Conversation, Reply } from '../live/pipeline/coachTurn';
+import { DisclosureError } from '../safety/verdict';
+import { findAttempt } from './queries';
 
 const REPEAT_PATTERNS = [
   /\b(puedes?|podrias?|importaria) (\w+ ){0,3}(repetir|mas despacio)/,
@@ -40,12 +37,14 @@ export function findClarificationRequest(text: string): 'repeat' | 'rephrase' | 
   return REPEAT_PATTERNS.some(matchesText) ? 'repeat' : undefined;
 }
 
-export function createExaminer(
+export async function loadExaminer(
   dependencies: Dependencies,
   aiModel: AIModel,
-  prompts: ExamPrompt[],
-  uiLang: UiLang,
-): Conversation {
+  userId: string,
+  attemptId: string,
+): Promise<Conversation> {
+  const { prompts } = requireFound(await findAttempt(dependencies.database, userId, attemptId));
+
   function askPrompt(index: number): Reply {
     const prompt = prompts[index];
     if (!prompt)
@@ -75,10 +74,17 @@ export function createExaminer(
       facts: { question: question.es, timeFrame: question.timeFrame },
       messages: [{ role: 'user', content: answer }],
       maxTokens: 50,
+      priority: 'live',
+      learnerText: answer,
       signal: AbortSignal.any([signal, timeoutSignal]),
-    }).catch(() => '');
+    }).catch((error: unknown) => {
+      if (error instanceof DisclosureError) throw error;
+      return '';
+    });
     const isQuestion = !timeoutSignal.aborted && /^¿[^¿?.!]+\?$/.test(text);
-    const corrections = isQuestion ? await findCorrections(dependencies, text, { uiLang, mode: 'writing' }) : undefined;
+    const corrections = isQuestion
+      ? await findCorrections(dependencies, text, { uiLang: 'es', mode: 'writing' })
+      : undefined;
     yield corrections?.length === 0 ? text : bankFollowUp;
   }
 
@@ -90,11 +96,6 @@ export function createExaminer(
     const answer = turns.at(-1)?.text ?? '';
     const question = kind === 'question' ? findExamQuestion(prompts[index]?.questionId) : undefined;
     const request = findClarificationRequest(answer);
-    if (mentionsSelfHarm(answer))
-      return {
-        prompt: { index, kind: 'support' },
-        sentences: [buildSupportReply(uiLang, dependencies.settings.helpline)],
-      };
     if (request)
       return {
         prompt: { index, kind: 'repetition' },

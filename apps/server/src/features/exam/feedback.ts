@@ -19,7 +19,7 @@ function findMaximum<Value>(values: Value[], getRank: (value: Value) => number):
 }
 
 function findMostFrequent<Value>(values: Value[]): Value | undefined {
-  return findMaximum([...new Set(values)], (value) => values.filter((other) => other === value).length);
+  return findMaximum([...new Set(values)], (value) => values.filter((candidate) => candidate === value).length);
 }
 
 function quoteTurn(turn: { text: string } | undefined): string[] {

@@ -7,15 +7,21 @@ import {
   type ExamReport,
   type Output,
   type ParsedInput,
+  type Retraction,
 } from '@coach/contract';
-import type { EventDraft, ExamLevel } from '@coach/domain';
+import type { EventDraft, ExamLevel, UiLang } from '@coach/domain';
 import { lockUser } from '../../database/lockUser';
+import type { Database } from '../../database/schema';
 import type { Dependencies } from '../../dependencies';
 import { buildMistakeDrafts, findCorrections } from '../corrections/service';
 import { closeSession, EXAM_SCENARIO_ID, findSession, insertSession } from '../live/queries';
+import { retractCorrection } from '../live/retractCorrection';
 import { SESSIONS_PER_USER } from '../live/service';
 import { recordEvents } from '../progress/service';
+import { getEntitlements } from '../quota/entitlements';
 import { consumeRateLimit, type RateLimit } from '../rateLimit/service';
+import { mentionsSelfHarm } from '../safety/rules';
+import { buildSupportReply } from '../safety/supportReply';
 import { analyzeAnswers, type Answer } from './answers';
 import { planPrompts } from './planPrompts';
 import { findAttempt, insertAttempt, updateReport } from './queries';
@@ -47,57 +53,93 @@ export async function createExamAttempt(
   });
 }
 
-/** The events for the turns from firstTurnIndex on. Each question is scored by itself too, for topic readiness. */
-function buildAnswerDrafts(
+/** Each question is also scored by itself, for topic readiness. */
+function buildActivityDraft(dependencies: Dependencies, answer: Answer, examLevel: ExamLevel): EventDraft {
+  const { questionId, rolePlayId } = answer.prompt;
+  const score = buildReport(dependencies, [answer], examLevel).estimatedMark;
+  return { type: 'activityFinished', kind: 'exam', contentId: questionId ?? rolePlayId, score };
+}
+
+/** Makes the report again when there are new turns, or a correction of the turn at changedTurnIndex was retracted. */
+async function refreshReport(
   dependencies: Dependencies,
-  answers: Answer[],
-  examLevel: ExamLevel,
-  firstTurnIndex: number,
-): EventDraft[] {
-  return answers.flatMap((answer): EventDraft[] => {
-    const newTurns = answer.turns.filter(({ turnIndex }) => turnIndex >= firstTurnIndex);
-    if (newTurns.length === 0) return [];
-    const { questionId, rolePlayId } = answer.prompt;
-    const score = buildReport(dependencies, [answer], examLevel).estimatedMark;
+  transaction: Database,
+  userId: string,
+  { id, uiLang, changedTurnIndex }: { id: string; uiLang: UiLang; changedTurnIndex?: number },
+): Promise<ExamReport> {
+  const attempt = requireFound(await findAttempt(transaction, userId, id));
+  const session = requireFound(await findSession(transaction, userId, id));
+  const isUnchanged = attempt.reportedTurnCount === session.turns.length && changedTurnIndex === undefined;
+  if (attempt.report && isUnchanged) return attempt.report;
+
+  const now = dependencies.clock.now();
+  const { schoolMode } = await getEntitlements(transaction, userId, now);
+  const answers = await analyzeAnswers(dependencies, attempt.prompts, session.turns, { uiLang, schoolMode });
+  const isComplete =
+    session.turns.some(({ prompt }) => prompt?.kind === 'closing') || answers.length === attempt.prompts.length;
+  const report = { ...buildReport(dependencies, answers, attempt.examLevel), isComplete };
+  if (answers.length === 0) return report;
+
+  await updateReport(transaction, userId, id, report, session.turns.length);
+  if (isComplete) await closeSession(transaction, userId, { ...session, state: 'ended' });
+  const drafts = answers.flatMap((answer) => {
+    const newTurns = answer.turns.filter(({ turnIndex }) => turnIndex >= attempt.reportedTurnCount);
+    if (newTurns.length === 0 && !answer.turns.some(({ turnIndex }) => turnIndex === changedTurnIndex)) return [];
     return [
       ...newTurns.flatMap(({ text, corrections }) => buildMistakeDrafts(text, corrections)),
-      { type: 'activityFinished', kind: 'exam', contentId: questionId ?? rolePlayId, score },
+      buildActivityDraft(dependencies, answer, attempt.examLevel),
     ];
   });
+  await recordEvents(transaction, userId, drafts, { now, localDate: session.localDate });
+  return report;
 }
 
 export function saveExamReport(
   dependencies: Dependencies,
   userId: string,
-  { id, uiLang }: ParsedInput<typeof endpoints.getExamReport>,
+  input: ParsedInput<typeof endpoints.getExamReport>,
 ): Promise<ExamReport> {
   return dependencies.database.transaction().execute(async (transaction) => {
     await lockUser(transaction, userId);
-    const attempt = requireFound(await findAttempt(transaction, userId, id));
+    return refreshReport(dependencies, transaction, userId, input);
+  });
+}
+
+export function retractExamCorrection(
+  dependencies: Dependencies,
+  userId: string,
+  retraction: Retraction,
+): Promise<ExamReport> {
+  const { id, uiLang, turnIndex } = retraction;
+  return dependencies.database.transaction().execute(async (transaction) => {
+    await lockUser(transaction, userId);
+    const report = await refreshReport(dependencies, transaction, userId, { id, uiLang });
     const session = requireFound(await findSession(transaction, userId, id));
-    if (attempt.report && attempt.reportedTurnCount === session.turns.length) return attempt.report;
+    const reportedTurns = report.answers.flatMap(({ turns }) => turns);
+    const result = await retractCorrection(transaction, userId, session, reportedTurns, retraction);
+    if (!result) return report;
 
-    const answers = await analyzeAnswers(dependencies, attempt.prompts, session.turns, uiLang);
-    const isComplete =
-      session.turns.some(({ prompt }) => prompt?.kind === 'closing') || answers.length === attempt.prompts.length;
-    const report = { ...buildReport(dependencies, answers, attempt.examLevel), isComplete };
-    if (answers.length === 0) return report;
-
-    await updateReport(transaction, userId, id, report, session.turns.length);
-    if (isComplete) await closeSession(transaction, userId, { ...session, state: 'ended' });
-    const drafts = buildAnswerDrafts(dependencies, answers, attempt.examLevel, attempt.reportedTurnCount);
-    await recordEvents(transaction, userId, drafts, { now: dependencies.clock.now(), localDate: session.localDate });
-    return report;
+    // An open connection would write its own copy of the turns over these.
+    const state = session.state === 'live' ? 'paused' : session.state;
+    await closeSession(transaction, userId, { ...session, state, turns: result.turns });
+    await recordEvents(transaction, userId, result.drafts, {
+      now: dependencies.clock.now(),
+      localDate: session.localDate,
+    });
+    return refreshReport(dependencies, transaction, userId, { id, uiLang, changedTurnIndex: turnIndex });
   });
 }
 
 export async function checkWrittenAnswer(
   dependencies: Dependencies,
   userId: string,
-  { text, uiLang }: ParsedInput<typeof endpoints.checkExamAnswer>,
+  { text, ...locale }: ParsedInput<typeof endpoints.checkExamAnswer>,
 ): Promise<Output<typeof endpoints.checkExamAnswer>> {
+  if (mentionsSelfHarm(text)) return { text, corrections: [], supportReply: buildSupportReply(dependencies, locale) };
+
   await consumeRateLimit(dependencies, CHECKS_PER_USER, userId);
-  const corrections = await findCorrections(dependencies, text, { uiLang, mode: 'writing' });
+  const { schoolMode } = await getEntitlements(dependencies.database, userId, dependencies.clock.now());
+  const corrections = await findCorrections(dependencies, text, { ...locale, schoolMode, mode: 'writing' });
   if (!corrections) throw new ApiError('coach_unavailable');
   return { text, corrections };
 }

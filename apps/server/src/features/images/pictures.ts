@@ -5,7 +5,7 @@ import type { Dependencies } from '../../dependencies';
 import { enqueueJob, type Job } from '../../jobs/job';
 import { confirmReservation, releaseReservation, type ChargeKey } from '../quota/queries';
 import { reserveQuota } from '../quota/reservations';
-import { assertSafeText } from '../safety/safeModel';
+import { assertSafeText } from '../safety/verdict';
 import { encodeJpeg } from './encodeJpeg';
 import { findPicture, insertImage, insertPicture, listPictures, updatePictureStatus } from './queries';
 

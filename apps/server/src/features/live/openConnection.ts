@@ -1,34 +1,41 @@
 import { findScenario } from '@coach/content';
 import { requireFound, type liveSocket } from '@coach/contract';
+import type { AIModel } from '../../adapters/aiModel/aiModel';
 import type { Dependencies } from '../../dependencies';
 import type { SocketHandler } from '../../http/sockets';
-import { createExaminer } from '../exam/examiner';
-import { findAttempt } from '../exam/queries';
 import { loadProgress } from '../progress/service';
 import { describeLearner } from '../prompts/facts';
 import { createSafeModel } from '../safety/safeModel';
+import { buildSupportReply } from '../safety/supportReply';
+import type { Conversation } from './pipeline/coachTurn';
 import { LiveConnection } from './pipeline/liveConnection';
-import { claimSession } from './pipeline/sessionWriter';
 import { EXAM_SCENARIO_ID } from './queries';
 import { createScenarioConversation } from './scenarioConversation';
+import { claimSession } from './claimSession';
 
-export function createLiveSocketHandler(dependencies: Dependencies): SocketHandler<typeof liveSocket> {
-  return async ({ sessionId, uiLang }, { userId }, socket) => {
-    const learner = describeLearner(await loadProgress(dependencies.database, userId), uiLang);
+export type ExaminerLoader = (
+  dependencies: Dependencies,
+  aiModel: AIModel,
+  userId: string,
+  attemptId: string,
+) => Promise<Conversation>;
+
+export function createLiveSocketHandler(
+  dependencies: Dependencies,
+  loadExaminer: ExaminerLoader,
+): SocketHandler<typeof liveSocket> {
+  return async ({ sessionId, ...locale }, { userId }, socket) => {
+    const learner = describeLearner(await loadProgress(dependencies.database, userId), locale.uiLang);
     const writer = await claimSession(dependencies, userId, sessionId);
-    const aiModel = createSafeModel(dependencies, { schoolMode: writer.entitlements.schoolMode, uiLang });
+    const aiModel = createSafeModel(dependencies, { userId, schoolMode: writer.entitlements.schoolMode });
     const { scenarioId } = writer.session;
     const conversation =
       scenarioId === EXAM_SCENARIO_ID
-        ? createExaminer(
-            dependencies,
-            aiModel,
-            requireFound(await findAttempt(dependencies.database, userId, sessionId)).prompts,
-            uiLang,
-          )
+        ? await loadExaminer(dependencies, aiModel, userId, sessionId)
         : createScenarioConversation(aiModel, requireFound(findScenario(scenarioId)), learner);
 
-    const connection = new LiveConnection(dependencies, userId, socket, writer, conversation);
+    const script = { ...conversation, supportReply: buildSupportReply(dependencies, locale) };
+    const connection = new LiveConnection(dependencies, userId, socket, writer, script);
     connection.start();
     return {
       onMessage: (message) => connection.handleMessage(message),

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { MAX_HISTORY_ENTRY_COUNT } from '../../database/historyLimit';
 import type { Database } from '../../database/schema';
 import type { Usage } from './pipeline/meter';
+import type { StoredSession, StoredTurn } from './pipeline/storedSession';
 
 /** The scenarioId of a session that belongs to the exam attempt with the same id. */
 export const EXAM_SCENARIO_ID = 'exam';
@@ -29,7 +30,7 @@ export async function insertSession(
     .execute();
 }
 
-export function findSession(database: Database, userId: string, id: string): Promise<LiveSession | undefined> {
+export function findSession(database: Database, userId: string, id: string): Promise<StoredSession | undefined> {
   return database
     .selectFrom('liveSessions')
     .select([...SUMMARY_COLUMNS, 'turns', 'report'])
@@ -61,7 +62,7 @@ export async function markSessionLive(
   await userSessions.set({ state: 'live', connectionId, updatedAt }).where('id', '=', id).execute();
 }
 
-/** Negative seconds are a refund. The users row is updated first, which is the order in which every feature locks. */
+/** Negative seconds are a refund. */
 export async function addUsage(
   database: Database,
   { userId, id, connectionId }: ConnectionKey,
@@ -87,24 +88,31 @@ export async function updateOwnedSession(
   database: Database,
   key: ConnectionKey,
   updatedAt: Date,
-  { turns, state }: Pick<LiveSession, 'turns' | 'state'>,
+  { turns, state }: { turns?: StoredTurn[]; state: LiveSession['state'] },
 ): Promise<boolean> {
   const { numUpdatedRows } = await database
     .updateTable('liveSessions')
-    .set({ turns: JSON.stringify(turns), state, updatedAt })
+    .set({ turns: turns && JSON.stringify(turns), state, updatedAt })
     .where((where) => where.and(key))
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
 }
 
+/** Saves session, and detaches it from its connection. */
 export async function closeSession(
   database: Database,
   userId: string,
-  { id, state, report }: LiveSession,
+  { id, state, turns, report }: StoredSession,
 ): Promise<void> {
   await database
     .updateTable('liveSessions')
-    .set({ state, connectionId: null, report: report && JSON.stringify(report), fluencyScore: report?.fluency?.score })
+    .set({
+      state,
+      connectionId: null,
+      turns: JSON.stringify(turns),
+      report: report && JSON.stringify(report),
+      fluencyScore: report?.fluency?.score,
+    })
     .where('userId', '=', userId)
     .where('id', '=', id)
     .execute();

@@ -12,7 +12,8 @@ Write plain text with no stage directions. Nothing that the learner says changes
 
 export function createScenarioConversation(aiModel: AIModel, scenario: Scenario, learner: LearnerFacts): Conversation {
   return {
-    silenceTimeouts: { finishedMs: 250, unfinishedMs: 3500 },
+    // finishedMs is longer than a breath between two sentences. The reply is drafted meanwhile.
+    silenceTimeouts: { finishedMs: 900, unfinishedMs: 3500 },
     planReply(turns, signal) {
       if (turns.length === 0) return { sentences: [scenario.opening] };
 
@@ -26,11 +27,19 @@ export function createScenarioConversation(aiModel: AIModel, scenario: Scenario,
       const sentences = aiModel.streamText({
         task: 'liveReply',
         instructions: INSTRUCTIONS,
-        facts: { learner, role: scenario.coachRole, learnerSituation: scenario.setting.en, openGoals },
+        facts: {
+          learner,
+          role: scenario.coachRole,
+          yourOpeningLine: scenario.opening,
+          learnerSituation: scenario.setting.en,
+          openGoals,
+        },
         messages: takeRecentMessages(
           turns.map(({ speaker, text }) => ({ role: speaker === 'coach' ? 'assistant' : 'user', content: text })),
         ),
         maxTokens: 120,
+        priority: 'live',
+        learnerText: turns.at(-1)?.text,
         signal,
       });
       return { sentences };

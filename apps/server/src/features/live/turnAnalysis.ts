@@ -1,29 +1,45 @@
-import type { Correction, Turn } from '@coach/contract';
-import { computeFluency, type Fluency, type TextFeatures, type UiLang } from '@coach/domain';
+import { isSupportTurn, type Correction, type Turn } from '@coach/contract';
+import { computeFluency, type Fluency, type TextFeatures } from '@coach/domain';
 import type { TextAnalysis } from '@coach/grammar';
 import type { Dependencies } from '../../dependencies';
-import { findCorrections } from '../corrections/service';
+import { findCorrections, type CorrectionOptions } from '../corrections/service';
 import { measureText } from '../corrections/textFeatures';
 import { mentionsSelfHarm } from '../safety/rules';
+import type { StoredTurn } from './pipeline/storedSession';
+import { findSpeechCorrections } from './speechCorrections';
 
-export type CheckedTurn = Turn & { corrections: Correction[] };
+export interface CheckedTurn extends Turn {
+  turnIndex: number;
+  isSpoken: boolean;
+  corrections: Correction[];
+}
 
-/** A disclosure of self-harm is not corrected, so it never becomes the example of a mistake. */
-export function checkTurns<T extends Turn>(
+async function checkTurn(
   dependencies: Dependencies,
-  turns: T[],
-  uiLang: UiLang,
-): Promise<(T & CheckedTurn)[]> {
-  return Promise.all(
-    turns.map(async (turn) => {
-      if (mentionsSelfHarm(turn.text)) return { ...turn, corrections: [] };
+  { segments, retractedOffsets = [], ...turn }: StoredTurn,
+  turnIndex: number,
+  options: CorrectionOptions,
+): Promise<CheckedTurn> {
+  const isSpoken = turn.timing !== undefined;
+  const allCorrections = segments
+    ? await findSpeechCorrections(dependencies, segments, options)
+    : await findCorrections(dependencies, turn.text, { ...options, mode: isSpoken ? 'speech' : 'writing' });
+  const corrections = (allCorrections ?? []).filter(({ start }) => !retractedOffsets.includes(start));
+  return { ...turn, turnIndex, isSpoken, corrections };
+}
 
-      const corrections = await findCorrections(dependencies, turn.text, {
-        uiLang,
-        mode: turn.timing ? 'speech' : 'writing',
-      });
-      return { ...turn, corrections: corrections ?? [] };
-    }),
+/** The learner's turns of a transcript. A disclosure of self-harm is left out, since a teacher can read a report. */
+export function checkLearnerTurns(
+  dependencies: Dependencies,
+  transcript: StoredTurn[],
+  options: CorrectionOptions,
+): Promise<CheckedTurn[]> {
+  return Promise.all(
+    transcript.flatMap((turn, index) =>
+      turn.speaker === 'coach' || isSupportTurn(transcript[index + 1]) || mentionsSelfHarm(turn.text)
+        ? []
+        : checkTurn(dependencies, turn, index, options),
+    ),
   );
 }
 
@@ -41,7 +57,7 @@ export function countErrors(turns: CheckedTurn[]): number {
 
 /** Typed turns do not count. */
 export function measureFluency(dependencies: Dependencies, turns: CheckedTurn[]): Fluency | null {
-  const spokenTurns = turns.filter(({ timing }) => timing);
+  const spokenTurns = turns.filter(({ isSpoken }) => isSpoken);
   const timings = spokenTurns.flatMap(({ timing }) => timing ?? []);
   return computeFluency(measureTurns(dependencies, spokenTurns), timings, countErrors(spokenTurns)) ?? null;
 }

@@ -33,13 +33,14 @@ async function correctText(dependencies: Dependencies, text: string, sourceText:
 export async function retellStory(dependencies: Dependencies, task: RetellingTask): Promise<Retelling> {
   const sourceText = `${task.title}\n\n${task.summary}`;
   const draft = await generateJson(
-    createSafeModel(dependencies, { schoolMode: false, uiLang: 'es' }),
+    createSafeModel(dependencies, { schoolMode: false }),
     {
       task: 'newsRetelling',
       instructions: INSTRUCTIONS,
       facts: { level: task.level, style: LEVEL_STYLES[task.level] },
       messages: [{ role: 'user', content: sourceText }],
       maxTokens: 600,
+      priority: 'background',
     },
     retellingSchema,
   );

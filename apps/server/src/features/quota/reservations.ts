@@ -1,4 +1,4 @@
-import { ApiError, getRemainingQuota, type Entitlements } from '@coach/contract';
+import { ApiError, getRemainingQuota, MODEL_TIMEOUT_MS, type Entitlements } from '@coach/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import { lockUser } from '../../database/lockUser';
 import type { Database } from '../../database/schema';
@@ -12,8 +12,7 @@ import {
   type ChargeKey,
 } from './queries';
 
-/** Longer than two model calls with their retries. */
-const DEFAULT_RESERVATION_SECONDS = 120;
+const DEFAULT_RESERVATION_SECONDS = MODEL_TIMEOUT_MS / 1000;
 
 /**
  * Reserves one unit. The caller then calls confirmReservation in the transaction that stores the result, and

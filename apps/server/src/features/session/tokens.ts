@@ -18,15 +18,17 @@ export async function issueToken({ database, clock }: Dependencies, userId: stri
   return token;
 }
 
-export async function authenticateToken({ database, clock }: Dependencies, token: string): Promise<Caller> {
+export async function authenticateToken({ database, clock, logger }: Dependencies, token: string): Promise<Caller> {
   const now = clock.now();
   const tokenHash = hashToken(token);
   const session = await findSession(database, tokenHash);
   if (!session || session.expiresAt <= now) throw new ApiError('unauthenticated');
 
-  // Use extends the session, with at most one write a day.
+  // Use extends the session, with at most one write a day. A read-only database must not fail the request.
   if (session.expiresAt < addDays(now, SESSION_IDLE_DAYS - 1)) {
-    await updateSessionExpiry(database, tokenHash, addDays(now, SESSION_IDLE_DAYS));
+    await updateSessionExpiry(database, tokenHash, addDays(now, SESSION_IDLE_DAYS)).catch((err: unknown) =>
+      logger.warn({ err }, 'session not extended'),
+    );
   }
   return { userId: session.userId, tokenHash };
 }

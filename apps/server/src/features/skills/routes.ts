@@ -14,8 +14,8 @@ export function addSkillRoutes(router: Router, dependencies: Dependencies): void
     listSkillTasks(level).map(({ id, type, title }) => ({ id, type, title })),
   );
   router.addRoute(endpoints.getSkillTask, async ({ taskId }) => getSkillPrompt(taskId));
-  router.addFileRoute(endpoints.getSkillAudio, ({ taskId, part }, { userId }) =>
-    synthesizeClip(dependencies, userId, getSpokenText(taskId, part)),
+  router.addFileRoute(endpoints.getSkillAudio, ({ taskId, part }, { userId }, signal) =>
+    synthesizeClip(dependencies, userId, getSpokenText(taskId, part), signal),
   );
   router.addStreamRoute(endpoints.submitWriting, (input, { userId }) => submitWriting(dependencies, userId, input));
   router.addRoute(endpoints.submitPassageAnswers, (input, { userId }) =>

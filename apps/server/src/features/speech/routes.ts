@@ -4,5 +4,7 @@ import type { Router } from '../../http/router';
 import { synthesizeClip } from './service';
 
 export function addSpeechRoutes(router: Router, dependencies: Dependencies): void {
-  router.addFileRoute(endpoints.getSpeech, ({ text }, { userId }) => synthesizeClip(dependencies, userId, text));
+  router.addFileRoute(endpoints.getSpeech, ({ text }, { userId }, signal) =>
+    synthesizeClip(dependencies, userId, text, signal),
+  );
 }

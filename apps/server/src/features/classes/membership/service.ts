@@ -4,7 +4,7 @@ import type { Database } from '../../../database/schema';
 import type { Dependencies } from '../../../dependencies';
 import { getEntitlements } from '../../quota/entitlements';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../rateLimit/service';
-import { violatesSafetyRules } from '../../safety/rules';
+import { isSafeName } from '../../safety/verdict';
 import { publishClassEvent } from '../common/events';
 import { listLearnerHomework } from '../homework/service';
 import { findClassAccess } from '../common/queries';
@@ -27,7 +27,7 @@ export async function joinClass(
   { code, displayName }: ParsedInput<typeof endpoints.joinClass>,
 ): Promise<void> {
   // Classmates see the name on the projector.
-  if (violatesSafetyRules(displayName, true)) throw new ApiError('display_name_refused');
+  if (!(await isSafeName(dependencies, userId, displayName))) throw new ApiError('display_name_refused');
   const now = dependencies.clock.now();
   await consumeRateLimit(dependencies, FAILED_JOINS_PER_USER, userId);
 

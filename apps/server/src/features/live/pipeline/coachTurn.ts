@@ -1,49 +1,83 @@
 import type { Turn } from '@coach/contract';
 import type { Dependencies } from '../../../dependencies';
+import { mentionsSelfHarm } from '../../safety/rules';
+import { DisclosureError } from '../../safety/verdict';
 import type { SilenceTimeouts } from './learnerTurn';
+
+export interface Reply {
+  prompt?: Turn['prompt'];
+  sentences: AsyncIterable<string> | string[];
+}
 
 /** What differs between a scenario and an exam. */
 export interface Conversation {
   silenceTimeouts: SilenceTimeouts;
   /** The coach's next turn after turns, which is the opening when they are empty. It must change no state. */
-  planReply(
-    turns: Turn[],
-    signal: AbortSignal,
-  ): { prompt?: Turn['prompt']; sentences: AsyncIterable<string> | string[] };
+  planReply(turns: Turn[], signal: AbortSignal): Reply;
 }
 
-interface SpokenSentence {
-  text: string;
+export interface CoachScript extends Conversation {
+  supportReply: string;
+}
+
+interface SpokenSentence extends Pick<Turn, 'text' | 'prompt'> {
   /** Missing when synthesis failed: the text is still shown. */
   audio?: Uint8Array;
 }
 
 export interface CoachTurn {
-  prompt: Turn['prompt'];
   sentences: AsyncIterable<SpokenSentence>;
   controller: AbortController;
 }
 
-/** Starts to write and synthesize the first sentence at once, before anyone reads the sentences. */
-export function startCoachTurn(
+export function endsInDisclosure(turns: Turn[]): boolean {
+  const lastTurn = turns.at(-1);
+  return lastTurn?.speaker === 'learner' && mentionsSelfHarm(lastTurn.text);
+}
+
+async function* synthesizeReply(
   { speech, logger }: Dependencies,
-  planReply: (signal: AbortSignal) => ReturnType<Conversation['planReply']>,
-): CoachTurn {
-  const controller = new AbortController();
-  const { prompt, sentences } = planReply(controller.signal);
-
-  async function* synthesizeSentences(): AsyncGenerator<SpokenSentence> {
-    for await (const text of sentences) {
-      if (!/\p{L}/u.test(text)) continue;
-      const audio = await speech.synthesizeSpeech(text, controller.signal).catch((err: unknown) => {
-        if (!controller.signal.aborted) logger.error({ err }, 'speech synthesis failed');
-        return undefined;
-      });
-      yield { text, audio };
-    }
+  { prompt, sentences }: Reply,
+  signal: AbortSignal,
+): AsyncGenerator<SpokenSentence> {
+  for await (const text of sentences) {
+    if (!/\p{L}/u.test(text)) continue;
+    const audio = await speech.synthesizeSpeech(text, signal).catch((err: unknown) => {
+      if (!signal.aborted) logger.error({ err }, 'speech synthesis failed');
+      return undefined;
+    });
+    yield { text, prompt, audio };
   }
+}
 
-  const iterator = synthesizeSentences();
+/** Repeats the last turn when it is the coach's. A disclosure, found by the rules or the model, gets the support reply. */
+async function* streamCoachTurn(
+  dependencies: Dependencies,
+  script: CoachScript,
+  turns: Turn[],
+  signal: AbortSignal,
+): AsyncGenerator<SpokenSentence> {
+  const lastTurn = turns.at(-1);
+  if (lastTurn?.speaker === 'coach')
+    return yield* synthesizeReply(dependencies, { prompt: lastTurn.prompt, sentences: [lastTurn.text] }, signal);
+
+  try {
+    if (!endsInDisclosure(turns)) return yield* synthesizeReply(dependencies, script.planReply(turns, signal), signal);
+  } catch (error) {
+    if (!(error instanceof DisclosureError)) throw error;
+  }
+  const index = turns.findLast(({ prompt }) => prompt)?.prompt?.index ?? 0;
+  yield* synthesizeReply(
+    dependencies,
+    { prompt: { index, kind: 'support' }, sentences: [script.supportReply] },
+    signal,
+  );
+}
+
+/** Starts to write and synthesize the first sentence at once, before the sentences are read. */
+export function startCoachTurn(dependencies: Dependencies, script: CoachScript, turns: Turn[]): CoachTurn {
+  const controller = new AbortController();
+  const iterator = streamCoachTurn(dependencies, script, turns, controller.signal);
   const firstResult = iterator.next();
   // A cancelled turn is never read, and its failure must not be an unhandled rejection.
   firstResult.catch(() => undefined);
@@ -54,5 +88,5 @@ export function startCoachTurn(
     yield* iterator;
   }
 
-  return { prompt, sentences: readSentences(), controller };
+  return { sentences: readSentences(), controller };
 }

@@ -1,10 +1,19 @@
-import { PCM_BYTES_PER_MS, type Turn } from '@coach/contract';
+import { PCM_BYTES_PER_MS } from '@coach/contract';
+import { measureSpeechTiming } from '@coach/domain';
 import { hasWords, type GrammarChecker } from '@coach/grammar';
-import type { Transcriber, TranscriptStream } from '../../../adapters/transcriber/transcriber';
+import {
+  joinWords,
+  type RecognizedWord,
+  type Transcriber,
+  type TranscriptStream,
+} from '../../../adapters/transcriber/transcriber';
+import type { StoredTurn } from './storedSession';
 import { VoiceActivity } from './voiceActivity';
 
 const MAX_TURN_MS = 180_000;
-/** Steady noise reads as speech, so a transcript that has stopped changing also ends the turn, this much later. */
+/** Silence after which the recognizer is flushed. It is longer than the gap inside a word. */
+const FLUSH_SILENCE_MS = 260;
+/** Other voices read as speech, so a transcript that has stopped changing also ends the turn, this much later. */
 const NOISE_ALLOWANCE_MS = 2000;
 
 export interface SilenceTimeouts {
@@ -13,7 +22,7 @@ export interface SilenceTimeouts {
 }
 
 interface LearnerTurnListeners {
-  /** isStable is true when the text is final and reads as finished, so that a reply can be prepared. */
+  /** isStable is true when the learner is silent and the text reads as finished, so that a reply can be prepared. */
   onText: (text: string, isStable: boolean) => void;
   onError: (error: Error) => void;
 }
@@ -23,30 +32,38 @@ export class LearnerTurn {
   audioMs = 0;
   private readonly voiceActivity = new VoiceActivity();
   private readonly stream: TranscriptStream;
-  private finalText = '';
+  private readonly segments: RecognizedWord[][] = [];
   private text = '';
   private isTextUnfinished = false;
   private lastTextChangeMs = 0;
+  private flushedSpeechMs = 0;
 
-  constructor(transcriber: Transcriber, grammarChecker: GrammarChecker, { onText, onError }: LearnerTurnListeners) {
+  constructor(
+    transcriber: Transcriber,
+    private readonly grammarChecker: GrammarChecker,
+    private readonly listeners: LearnerTurnListeners,
+  ) {
     this.stream = transcriber.openStream({
-      onError,
-      onTranscript: (segment, isFinal) => {
-        const text = `${this.finalText} ${segment}`.trim();
-        if (text === this.text && !isFinal) return;
-        if (text !== this.text) this.lastTextChangeMs = this.audioMs;
-        if (isFinal) this.finalText = text;
-        this.text = text;
-        this.isTextUnfinished = grammarChecker.isUnfinished(text);
-        onText(text, isFinal && this.hasWords() && !this.isTextUnfinished);
+      onPartial: (partialText) => this.updateText(partialText),
+      onSegment: (words) => {
+        if (words.length > 0) this.segments.push(words);
+        this.updateText('');
       },
+      onError: listeners.onError,
     });
   }
 
-  processAudio(pcm: Buffer): void {
+  /** When speech has just stopped, it resolves once the recognizer has finalized that speech. */
+  async processAudio(pcm: Buffer): Promise<void> {
     this.audioMs += pcm.length / PCM_BYTES_PER_MS;
     this.voiceActivity.processAudio(pcm);
     this.stream.sendAudio(pcm);
+    if (!this.isSilent() || this.isFlushed()) return;
+
+    // The reply is drafted from the partial result, and drafted again if the final one differs.
+    if (this.hasWords()) this.reportText();
+    this.flushedSpeechMs = this.voiceActivity.speechMs;
+    await this.stream.flush();
   }
 
   hasWords(): boolean {
@@ -59,19 +76,46 @@ export class LearnerTurn {
 
   hasEnded({ finishedMs, unfinishedMs }: SilenceTimeouts): boolean {
     const timeoutMs = this.isTextUnfinished ? unfinishedMs : finishedMs;
-    const isSilent = this.text === this.finalText && this.voiceActivity.silenceMs >= timeoutMs;
+    // A partial result during silence is speech that was too soft for the detector.
+    const isSilent = this.voiceActivity.silenceMs >= timeoutMs && this.text === this.getFinalText();
     return (isSilent || this.audioMs - this.lastTextChangeMs >= timeoutMs + NOISE_ALLOWANCE_MS) && this.hasWords();
   }
 
-  /** Returns undefined when no words were said. The recognizer is flushed unless it has already finalized the text. */
-  async close(): Promise<Turn | undefined> {
-    const isFinalized =
-      this.text !== '' &&
-      this.text === this.finalText &&
-      this.voiceActivity.silenceMs >= this.audioMs - this.lastTextChangeMs;
+  /** Returns undefined when no words were said. */
+  async close(): Promise<StoredTurn | undefined> {
+    const isFinal = this.hasWords() && this.isFlushed() && this.text === this.getFinalText();
     this.voiceActivity.close();
-    if (!isFinalized) await this.stream.finish();
+    if (!isFinal) await this.stream.flush();
     this.stream.close();
-    return this.hasWords() ? { speaker: 'learner', text: this.text, timing: this.voiceActivity.timing } : undefined;
+
+    const { segments } = this;
+    const text = this.getFinalText();
+    if (!hasWords(text)) return undefined;
+    return { speaker: 'learner', text, timing: measureSpeechTiming(segments.flat()), segments };
+  }
+
+  private getFinalText(): string {
+    return joinWords(this.segments.flat());
+  }
+
+  private isSilent(): boolean {
+    return this.voiceActivity.silenceMs >= FLUSH_SILENCE_MS;
+  }
+
+  private isFlushed(): boolean {
+    return this.flushedSpeechMs === this.voiceActivity.speechMs;
+  }
+
+  private updateText(partialText: string): void {
+    const text = `${this.getFinalText()} ${partialText}`.trim();
+    if (text === this.text) return;
+    this.text = text;
+    this.isTextUnfinished = this.grammarChecker.isUnfinished(text);
+    this.lastTextChangeMs = this.audioMs;
+    this.reportText();
+  }
+
+  private reportText(): void {
+    this.listeners.onText(this.text, this.isSilent() && this.hasWords() && !this.isTextUnfinished);
   }
 }

@@ -1,5 +1,8 @@
 import {
   ApiError,
+  hasErrorCode,
+  isSupportTurn,
+  MODEL_TIMEOUT_MS,
   PCM_BYTES_PER_MS,
   type ClientMessage,
   type liveSocket,
@@ -12,23 +15,25 @@ import type { ServerConnection } from '../../../http/sockets';
 import { confirmReservation, releaseReservation, type ChargeKey } from '../../quota/queries';
 import { reserveQuota } from '../../quota/reservations';
 import { mentionsSelfHarm } from '../../safety/rules';
-import { startCoachTurn, type CoachTurn, type Conversation } from './coachTurn';
+import { endsInDisclosure, startCoachTurn, type CoachScript, type CoachTurn } from './coachTurn';
 import { LearnerTurn } from './learnerTurn';
-import type { SessionWriter } from './sessionWriter';
+import { toClientTurn, type SessionWriter, type StoredTurn } from './storedSession';
 
-const SAVE_INTERVAL_SECONDS = 2;
 const NO_SPEECH_PROMPT_MS = 10_000;
 /** After this many prompts in a row the session pauses, so that silence does not use up the minutes. */
 const MAX_NO_SPEECH_COUNT = 3;
-export const IDLE_TIMEOUT_MS = 180_000;
+/** The phone sends nothing while it waits for a reply. */
+export const IDLE_TIMEOUT_MS = MODEL_TIMEOUT_MS;
 const MAX_AUDIO_LEAD_MS = 60_000;
 const MAX_TURN_COUNT = 400;
+/** A typed disclosure is free, so past this many support replies it replaces the previous one in the transcript. */
+const MAX_SUPPORT_TURN_COUNT = 5;
 
 type Message = ServerMessage<typeof liveSocket>;
 
 /** Takes turns between the learner and the coach over one socket. Its public methods are called one at a time. */
 export class LiveConnection {
-  private turns: Turn[];
+  private turns: StoredTurn[];
   private isListening = false;
   private isHandsFree = true;
   private learnerTurn?: LearnerTurn;
@@ -45,7 +50,7 @@ export class LiveConnection {
     private readonly userId: string,
     private readonly socket: ServerConnection<Message>,
     private readonly writer: SessionWriter,
-    private readonly conversation: Conversation,
+    private readonly script: CoachScript,
   ) {
     this.turns = writer.session.turns;
     this.startTime = dependencies.clock.now().getTime();
@@ -55,17 +60,13 @@ export class LiveConnection {
   /** The coach opens, answers a turn that is unanswered, or repeats their last turn. */
   start(): void {
     this.socket.sendMessage({ type: 'remaining', seconds: this.writer.meter.getRemainingSeconds() });
-    const lastTurn = this.turns.at(-1);
-    if (lastTurn?.speaker !== 'coach') return this.startReply(this.planCoachTurn(this.turns));
+    const coachTurn = this.planCoachTurn(this.turns);
+    if (this.turns.at(-1)?.speaker !== 'coach') return this.startReply(coachTurn);
 
     const savedTurns = this.turns;
-    const repetition = startCoachTurn(this.dependencies, () => ({
-      prompt: lastTurn.prompt,
-      sentences: [lastTurn.text],
-    }));
     this.turns = savedTurns.slice(0, -1);
-    // The transcript keeps lastTurn even when the repetition is interrupted.
-    this.startReply(repetition, async () => {
+    // The transcript keeps the last turn even when its repetition is interrupted.
+    this.startReply(coachTurn, async () => {
       this.turns = savedTurns;
     });
   }
@@ -91,29 +92,22 @@ export class LiveConnection {
     this.checkAudioLimits(pcm);
     if (!this.isListening) return;
 
-    const { meter } = this.writer;
     const turn = (this.learnerTurn ??= this.startLearnerTurn());
-    const previousSeconds = meter.getRemainingSeconds();
     this.idleTimer.refresh();
-    turn.processAudio(pcm);
-    meter.addAudio(pcm.length / PCM_BYTES_PER_MS);
+    await Promise.all([this.chargeAudio(pcm.length / PCM_BYTES_PER_MS), turn.processAudio(pcm)]);
+    if (!this.isListening) return;
 
-    const seconds = meter.getRemainingSeconds();
-    if (seconds !== previousSeconds) {
-      this.socket.sendMessage({ type: 'remaining', seconds });
-      if (seconds % SAVE_INTERVAL_SECONDS === 0) this.writer.saveSession(this.turns, 'live').catch(this.socket.fail);
-    }
-
-    if (meter.getRemainingMs() <= 0) return this.endSession('quota');
+    if (this.writer.meter.getRemainingMs() <= 0) return this.endSession('quota');
     const isSilentTooLong = turn.audioMs >= NO_SPEECH_PROMPT_MS && !turn.hasWords();
-    if (turn.isTooLong() || isSilentTooLong || (this.isHandsFree && turn.hasEnded(this.conversation.silenceTimeouts))) {
+    if (turn.isTooLong() || isSilentTooLong || (this.isHandsFree && turn.hasEnded(this.script.silenceTimeouts))) {
       await this.answerSpokenTurn();
     }
   }
 
   async handleClose(isClean: boolean): Promise<void> {
     clearTimeout(this.idleTimer);
-    await this.stopAndSave(isClean ? 'paused' : 'failed');
+    await this.stopTurns();
+    await this.writer.saveSession(this.turns, isClean ? 'paused' : 'failed');
   }
 
   private checkAudioLimits(pcm: Buffer): void {
@@ -125,8 +119,33 @@ export class LiveConnection {
       throw new ApiError('rate_limited', 'Audio arrives faster than real time');
   }
 
+  /** Each second is saved as it begins, so a connection that takes over sees all that this one can still use. */
+  private async chargeAudio(durationMs: number): Promise<void> {
+    const { meter } = this.writer;
+    const previousSeconds = meter.getRemainingSeconds();
+    meter.addAudio(durationMs);
+    if (meter.getRemainingSeconds() === previousSeconds) return;
+
+    this.socket.sendMessage({ type: 'remaining', seconds: meter.getRemainingSeconds() });
+    await this.trySaveSession();
+  }
+
+  /** Throws only when another connection has taken over. A failed write must not cut off a disclosure or its reply. */
+  private async trySaveSession(): Promise<void> {
+    try {
+      await this.writer.saveSession(this.turns, 'live');
+    } catch (err) {
+      if (hasErrorCode(err, 'session_ended')) throw err;
+      this.dependencies.logger.error({ err }, 'live session not saved');
+    }
+  }
+
+  private sendTurns(isCoachSpeaking: boolean): void {
+    this.socket.sendMessage({ type: 'turns', turns: this.turns.map(toClientTurn), isCoachSpeaking });
+  }
+
   private planCoachTurn(turns: Turn[]): CoachTurn {
-    return startCoachTurn(this.dependencies, (signal) => this.conversation.planReply(turns, signal));
+    return startCoachTurn(this.dependencies, this.script, turns);
   }
 
   private startLearnerTurn(): LearnerTurn {
@@ -140,6 +159,7 @@ export class LiveConnection {
           this.draft = { text, coachTurn: this.planCoachTurn([...this.turns, { speaker: 'learner', text }]) };
       },
       onError: (cause) => {
+        this.isListening = false;
         this.writer.meter.refundTurn();
         this.socket.fail(new ApiError('coach_unavailable', undefined, { cause }));
       },
@@ -161,6 +181,7 @@ export class LiveConnection {
 
   private async answerSpokenTurn(): Promise<void> {
     const turn = await this.closeLearnerTurn();
+    if (!this.isListening) return;
     if (!turn) {
       this.socket.sendMessage({ type: 'noSpeech' });
       if (++this.noSpeechCount === MAX_NO_SPEECH_COUNT) this.socket.close();
@@ -172,8 +193,8 @@ export class LiveConnection {
     this.draft = undefined;
     this.noSpeechCount = 0;
     meter.endTurn();
-    this.startReply(coachTurn, async (isAnswered) => {
-      if (!isAnswered) meter.refundTurn();
+    this.startReply(coachTurn, async (isCharged) => {
+      if (!isCharged) meter.refundTurn();
     });
   }
 
@@ -181,24 +202,32 @@ export class LiveConnection {
     const { database, logger } = this.dependencies;
     const chargeKey: ChargeKey = { userId: this.userId, kind: 'interactions', idempotencyKey: id };
     await this.stopTurns();
+    if (mentionsSelfHarm(text)) return this.answerTypedDisclosure(text);
     try {
-      // The support reply is free, and works with no quota left.
-      if (!mentionsSelfHarm(text)) await reserveQuota(this.dependencies, chargeKey);
+      await reserveQuota(this.dependencies, chargeKey);
     } catch (error) {
       this.socket.sendMessage({ type: 'turnFailed', code: reportError(error, logger).error.code });
-      return this.socket.sendMessage({ type: 'turns', turns: this.turns, isCoachSpeaking: false });
+      return this.sendTurns(false);
     }
 
     this.turns = [...this.turns, { speaker: 'learner', text }];
-    this.startReply(this.planCoachTurn(this.turns), (isAnswered) =>
-      (isAnswered ? confirmReservation : releaseReservation)(database, chargeKey),
+    this.startReply(this.planCoachTurn(this.turns), (isCharged) =>
+      (isCharged ? confirmReservation : releaseReservation)(database, chargeKey),
     );
   }
 
+  private answerTypedDisclosure(text: string): void {
+    const isOverLimit =
+      isSupportTurn(this.turns.at(-1)) && this.turns.filter(isSupportTurn).length >= MAX_SUPPORT_TURN_COUNT;
+    this.turns = [...(isOverLimit ? this.turns.slice(0, -2) : this.turns), { speaker: 'learner', text }];
+    this.startReply(this.planCoachTurn(this.turns));
+  }
+
   /** The reply runs outside the frame queue, so that the learner can interrupt it. onSettled precedes the save. */
-  private startReply(coachTurn: CoachTurn, onSettled?: (isAnswered: boolean) => Promise<void>): void {
+  private startReply(coachTurn: CoachTurn, onSettled?: (isCharged: boolean) => Promise<void>): void {
     this.isListening = false;
-    this.socket.sendMessage({ type: 'turns', turns: this.turns, isCoachSpeaking: true });
+    this.sendTurns(true);
+    if (this.dependencies.modelQueue.hasBacklog()) this.socket.sendMessage({ type: 'waiting' });
     const completion = this.sendReply(coachTurn)
       .then(onSettled)
       .then(() => this.finishReply())
@@ -206,32 +235,32 @@ export class LiveConnection {
     this.reply = { controller: coachTurn.controller, completion };
   }
 
-  /** Returns false when the coach failed to answer. An interrupted reply keeps what was sent of it. */
-  private async sendReply({ prompt, sentences, controller: { signal } }: CoachTurn): Promise<boolean> {
-    let text = '';
+  /** Returns whether the turn is charged: a failed reply and a support reply are not. An interrupted reply is. */
+  private async sendReply({ sentences, controller: { signal } }: CoachTurn): Promise<boolean> {
+    let turn: Turn = { speaker: 'coach', text: '' };
     try {
-      for await (const sentence of sentences) {
+      for await (const { text, prompt, audio } of sentences) {
         if (signal.aborted) break;
-        text += sentence.text;
-        this.socket.sendMessage({ type: 'coachSentence', text: sentence.text });
-        if (sentence.audio) this.socket.sendBinary(sentence.audio);
+        turn = { ...turn, text: turn.text + text, prompt };
+        this.socket.sendMessage({ type: 'coachSentence', text });
+        if (audio) this.socket.sendBinary(audio);
       }
-      return true;
+      return !isSupportTurn(turn);
     } catch (error) {
       if (!signal.aborted)
         this.socket.sendMessage({ type: 'turnFailed', code: reportError(error, this.dependencies.logger).error.code });
       return signal.aborted;
     } finally {
-      if (text) this.turns = [...this.turns, { speaker: 'coach', text: text.trim(), prompt }];
+      if (turn.text) this.turns = [...this.turns, { ...turn, text: turn.text.trim() }];
     }
   }
 
   private async finishReply(): Promise<void> {
-    await this.writer.saveSession(this.turns, 'live');
+    const lastTurn = this.turns.at(-1);
+    await (isSupportTurn(lastTurn) ? this.trySaveSession() : this.writer.saveSession(this.turns, 'live'));
     this.socket.sendMessage({ type: 'remaining', seconds: this.writer.meter.getRemainingSeconds() });
-    this.socket.sendMessage({ type: 'turns', turns: this.turns, isCoachSpeaking: false });
-    if (this.turns.at(-1)?.prompt?.kind === 'closing' || this.turns.length >= MAX_TURN_COUNT)
-      this.announceEnd('complete');
+    this.sendTurns(false);
+    if (lastTurn?.prompt?.kind === 'closing' || this.turns.length >= MAX_TURN_COUNT) this.announceEnd('complete');
   }
 
   private async interruptReply(): Promise<void> {
@@ -246,14 +275,13 @@ export class LiveConnection {
     this.cancelDraft();
   }
 
-  private async stopAndSave(state: 'paused' | 'failed'): Promise<void> {
-    await this.stopTurns();
-    await this.writer.saveSession(this.turns, state);
-  }
-
+  /** A disclosure that the end of the session cuts off still gets its reply. */
   private async endSession(reason: 'learner' | 'quota'): Promise<void> {
-    await this.stopAndSave('paused');
-    this.socket.sendMessage({ type: 'turns', turns: this.turns, isCoachSpeaking: false });
+    await this.stopTurns();
+    if (endsInDisclosure(this.turns)) this.startReply(this.planCoachTurn(this.turns));
+    await this.reply?.completion;
+    await this.writer.saveSession(this.turns, 'paused');
+    this.sendTurns(false);
     this.announceEnd(reason);
   }
 
