@@ -20,6 +20,7 @@ export const ERROR_STATUSES = {
   payment_pending: 409,
   payload_too_large: 413,
   content_blocked: 422,
+  app_outdated: 426,
   rate_limited: 429,
   internal_error: 500,
   coach_busy: 503,
@@ -51,6 +52,11 @@ export class NetworkError extends Error {}
 
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
+}
+
+/** The same request can succeed later. */
+export function isTemporaryError(error: unknown): boolean {
+  return error instanceof NetworkError || (error instanceof ApiError && ERROR_STATUSES[error.code] >= 500);
 }
 
 export function requireFound<Value>(value: Value | undefined): Value {

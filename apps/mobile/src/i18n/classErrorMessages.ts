@@ -32,6 +32,11 @@ export const classErrorMessages = {
     es: 'Tú das esta clase. Para verla como estudiante, entra con otro correo.',
     pt: 'Você dá aula a esta turma. Para vê-la como estudante, entre com outro e-mail.',
   },
+  item_in_use: {
+    en: 'Students have already started that.',
+    es: 'Los estudiantes ya lo han empezado.',
+    pt: 'Os alunos já começaram isso.',
+  },
   question_closed: { en: "Time's up", es: 'Se acabó el tiempo', pt: 'O tempo acabou' },
   too_few_questions: {
     en: "There isn't enough material for a quiz.",

@@ -33,7 +33,8 @@ export const boardEndpoints = {
   getPostImage: {
     method: 'GET',
     path: '/classes/posts/image',
-    input: classItemKeySchema,
+    // createdAt only versions the client's cache: a replaced post keeps its id.
+    input: v.object({ ...classItemKeySchema.entries, createdAt: v.optional(v.string()) }),
     output: v.object({ dataUrl: v.string() }),
   },
 } satisfies Endpoints;

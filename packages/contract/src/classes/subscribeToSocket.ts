@@ -1,6 +1,6 @@
 import type * as v from 'valibot';
 import type { ApiClient } from '../client';
-import { ApiError, ERROR_STATUSES, NetworkError } from '../errors';
+import { ApiError, isTemporaryError, NetworkError } from '../errors';
 import type { ServerMessage, SocketEndpoint } from '../sockets';
 
 const FIRST_RETRY_DELAY_MS = 500;
@@ -29,7 +29,7 @@ export function subscribeToSocket<E extends SocketEndpoint>(
         listeners.onMessage(message);
       },
       onClose(error) {
-        if (error instanceof ApiError && ERROR_STATUSES[error.code] < 500) return listeners.onDisconnect(error);
+        if (error instanceof ApiError && !isTemporaryError(error)) return listeners.onDisconnect(error);
         // Jitter keeps a whole school from reconnecting in the same instant after a restart.
         retryTimer = setTimeout(() => (connection = openConnection()), retryDelayMs * (0.5 + Math.random()));
         retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);

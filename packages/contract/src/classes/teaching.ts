@@ -24,6 +24,8 @@ const classSummarySchema = v.object({
 const teacherClassSchema = v.object({
   ...classSummarySchema.entries,
   ...classContentSchema.entries,
+  /** Those who have left and still count against memberLimit. */
+  formerStudents: v.array(studentSchema),
   removedStudents: v.array(studentSchema),
   quizzes: v.array(v.object({ ...quizSummarySchema.entries, finishedCount: countSchema })),
   homework: v.array(v.object({ ...homeworkSchema.entries, finishedCount: countSchema })),

@@ -17,6 +17,11 @@ export const errors = {
     es: 'El servidor no lo ha aceptado. Actualiza la aplicación y vuelve a intentarlo.',
     pt: 'O servidor não aceitou. Atualize o aplicativo e tente de novo.',
   },
+  app_outdated: {
+    en: 'Update the app to use online features.',
+    es: 'Actualiza la aplicación para usar las funciones en línea.',
+    pt: 'Atualize o aplicativo para usar os recursos on-line.',
+  },
   code_incorrect: {
     en: "That code isn't right. Check the latest email.",
     es: 'El código no es correcto. Mira el último correo.',

@@ -22,7 +22,7 @@ it.each([
 it('stores and alerts once when a post is sent twice', async () => {
   const { teacher, student, key } = await createClassWithStudent(server);
   const token = 'ExponentPushToken[student]';
-  await student.registerPushToken({ token, uiLang: 'en' });
+  await student.registerPushToken({ token, uiLang: 'en', timeZone: 'Europe/Dublin' });
 
   await teacher.createPost({ ...key, body: 'Hola' });
   await teacher.createPost({ ...key, body: 'Hola' });

@@ -16,11 +16,11 @@ export async function listPosts(database: Database, classId: string): Promise<Bo
   return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }
 
-export async function findPostImage(database: Database, key: ClassItemKey): Promise<Buffer | undefined> {
+export async function findPostImage(database: Database, { classId, id }: ClassItemKey): Promise<Buffer | undefined> {
   const post = await database
     .selectFrom('classPosts')
     .select('jpeg')
-    .where((where) => where.and(key))
+    .where((where) => where.and({ classId, id }))
     .executeTakeFirst();
   return post?.jpeg ?? undefined;
 }

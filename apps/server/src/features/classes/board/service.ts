@@ -4,7 +4,7 @@ import { encodeJpeg } from '../../images/encodeJpeg';
 import type { ClassSocketListeners, Participant } from '../common/classRouter';
 import { alertStudents } from '../common/items';
 import { publishClassEvent, type ClassEvent } from '../common/events';
-import { insertItem } from '../common/queries';
+import { upsertItem } from '../common/queries';
 import type { ClassRole } from '../common/access';
 
 const REFETCH_EVENT_TYPES: Record<ClassRole, ClassEvent['type'][]> = {
@@ -19,8 +19,8 @@ export async function createPost(
   const { database, clock } = dependencies;
   const jpeg = imageBase64 === undefined ? null : await encodeJpeg(Buffer.from(imageBase64, 'base64'));
   const createdAt = clock.now();
-  const isNew = await insertItem(database, 'post', { classId, id, body, jpeg, createdAt });
-  if (!isNew) return;
+  const isNew = await upsertItem(database, 'post', { classId, id, body, jpeg, createdAt });
+  if (!isNew) return publishClassEvent(database, { type: 'contentChanged', classId });
 
   const post = { id, body, hasImage: jpeg !== null, createdAt: createdAt.toISOString() };
   await publishClassEvent(database, { type: 'postCreated', classId, post });

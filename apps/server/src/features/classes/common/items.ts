@@ -4,15 +4,15 @@ import type { Database } from '../../../database/schema';
 import type { Dependencies } from '../../../dependencies';
 import { notifyUsers } from '../../push/service';
 import { publishClassEvent } from './events';
-import { deleteItem, findClassName, insertItem, listStudents, type ItemKind, type ItemRow } from './queries';
+import { deleteItem, findClassName, listStudents, upsertItem, type ItemKind, type ItemRow } from './queries';
 
-/** Stores the item and tells the open sockets. Returns false for a repeated id. */
-export async function addClassItem<Kind extends ItemKind>(
+/** Stores the item and notifies the open sockets. Returns false when it replaces one. */
+export async function saveClassItem<Kind extends ItemKind>(
   database: Database,
   kind: Kind,
   row: ItemRow<Kind>,
 ): Promise<boolean> {
-  const isNew = await insertItem(database, kind, row);
+  const isNew = await upsertItem(database, kind, row);
   await publishClassEvent(database, { type: 'contentChanged', classId: row.classId });
   return isNew;
 }

@@ -1,5 +1,5 @@
-import type { ClassItemKey, Student } from '@coach/contract';
-import type { Insertable } from 'kysely';
+import { ApiError, type ClassItemKey, type Student } from '@coach/contract';
+import { sql, type Insertable } from 'kysely';
 import type { Database, Tables } from '../../../database/schema';
 import type { MemberState } from '../../../database/classTables';
 
@@ -11,6 +11,7 @@ const ITEM_TABLES = {
   game: 'classGames',
 } as const;
 
+export type LockMode = 'forShare' | 'forNoKeyUpdate';
 export type ItemKind = keyof typeof ITEM_TABLES;
 export type ItemRow<Kind extends ItemKind> = Insertable<Tables[(typeof ITEM_TABLES)[Kind]]> & ClassItemKey;
 
@@ -51,18 +52,21 @@ export async function lockClass(transaction: Database, classId: string): Promise
   await transaction.selectFrom('classes').select('id').where('id', '=', classId).forNoKeyUpdate().execute();
 }
 
-/** Returns false when the id is already stored. */
-export async function insertItem<Kind extends ItemKind>(
+/** Returns false when row replaces an item, as a retry after a lost response does. */
+export async function upsertItem<Kind extends ItemKind>(
   database: Database,
   kind: Kind,
   row: ItemRow<Kind>,
 ): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await database
-    .insertInto(ITEM_TABLES[kind as ItemKind])
+  const tableName = ITEM_TABLES[kind as ItemKind];
+  const { isNew } = await database
+    .insertInto(tableName)
     .values(row)
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  return numInsertedOrUpdatedRows === 1n;
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(row).where(`${tableName}.classId`, '=', row.classId))
+    // PostgreSQL leaves xmax at 0 in an inserted row.
+    .returning(sql<boolean>`xmax = 0`.as('isNew'))
+    .executeTakeFirstOrThrow(() => new ApiError('not_found'));
+  return isNew;
 }
 
 export async function deleteItem(database: Database, kind: ItemKind, { classId, id }: ClassItemKey): Promise<void> {

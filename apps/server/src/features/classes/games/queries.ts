@@ -1,6 +1,7 @@
 import { requireFound, type ClassItemKey, type ClassKey } from '@coach/contract';
 import { sql } from 'kysely';
 import type { Database, Tables } from '../../../database/schema';
+import type { LockMode } from '../common/queries';
 import type { Game, GameStep, Player } from './rules';
 
 export function findOpenGame(database: Database, classId: string): Promise<{ id: string; title: string } | undefined> {
@@ -12,20 +13,20 @@ export function findOpenGame(database: Database, classId: string): Promise<{ id:
     .executeTakeFirst();
 }
 
-export async function isGameStored(database: Database, id: string): Promise<boolean> {
-  return (await database.selectFrom('classGames').select('id').where('id', '=', id).execute()).length > 0;
-}
-
-export async function getGame(
+export function findGame(
   database: Database,
   { classId, id }: ClassItemKey,
-  lockMode?: 'forShare' | 'forNoKeyUpdate',
-): Promise<Game> {
+  lockMode?: LockMode,
+): Promise<Game | undefined> {
   const query = database
     .selectFrom('classGames')
     .selectAll()
     .where((where) => where.and({ classId, id }));
-  return requireFound(await (lockMode ? query[lockMode]() : query).executeTakeFirst());
+  return (lockMode ? query[lockMode]() : query).executeTakeFirst();
+}
+
+export async function getGame(database: Database, key: ClassItemKey, lockMode?: LockMode): Promise<Game> {
+  return requireFound(await findGame(database, key, lockMode));
 }
 
 export async function updateGameStep(database: Database, gameId: string, step: GameStep): Promise<void> {

@@ -1,21 +1,24 @@
+import { isDeepStrictEqual } from 'node:util';
 import { ApiError, type ClassAnswer, type ClassItemKey, type endpoints, type ParsedInput } from '@coach/contract';
 import type { Database } from '../../../database/schema';
 import type { Dependencies } from '../../../dependencies';
-import { addClassItem } from '../common/items';
+import { saveClassItem } from '../common/items';
 import { publishClassEvent } from '../common/events';
 import { lockClass } from '../common/queries';
 import { requireAnsweredQuestion } from '../quizzes/questions';
-import { finishGames, getGame, insertGameAnswer, insertPlayer, isGameStored, updateGameStep } from './queries';
+import { findGame, finishGames, getGame, insertGameAnswer, insertPlayer, updateGameStep } from './queries';
 import { computePoints, getNextStep, getRemainingMs } from './rules';
 
 export function createGame(database: Database, game: ParsedInput<typeof endpoints.createGame>): Promise<void> {
   const { classId } = game;
   return database.transaction().execute(async (transaction) => {
     await lockClass(transaction, classId);
-    if (await isGameStored(transaction, game.id)) return;
+    const storedGame = await findGame(transaction, game, 'forNoKeyUpdate');
+    if (storedGame && isDeepStrictEqual(storedGame, { ...storedGame, ...game })) return;
+    if (storedGame && storedGame.phase !== 'lobby') throw new ApiError('item_in_use');
 
-    await finishGames(transaction, { classId });
-    await addClassItem(transaction, 'game', { ...game, questions: JSON.stringify(game.questions) });
+    if (!storedGame) await finishGames(transaction, { classId });
+    await saveClassItem(transaction, 'game', { ...game, questions: JSON.stringify(game.questions) });
   });
 }
 

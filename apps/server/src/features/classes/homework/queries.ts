@@ -34,3 +34,19 @@ export function listHomeworkAttempts(
     .orderBy('examAttempts.sequence', 'desc')
     .execute();
 }
+
+/** Whether the stored homework has an attempt, and a topic other than topicId. */
+export async function hasAttemptOnOtherTopic(
+  database: Database,
+  { classId, id }: ClassItemKey,
+  topicId: string | null,
+): Promise<boolean> {
+  const attempt = await database
+    .selectFrom('classHomework')
+    .innerJoin('examAttempts', 'homeworkId', 'classHomework.id')
+    .select('examAttempts.id')
+    .where((where) => where.and({ classId, homeworkId: id }))
+    .where('classHomework.topicId', 'is distinct from', topicId)
+    .executeTakeFirst();
+  return attempt !== undefined;
+}

@@ -1,12 +1,12 @@
 import { findExamTopic, type LocalizedText } from '@coach/content';
-import { requireFound } from '@coach/contract';
+import { ApiError, requireFound } from '@coach/contract';
 import type { ClassItemKey, endpoints, LearnerClass, ParsedInput, StudentKey } from '@coach/contract';
 import type { StudentReports, TeacherClass } from '@coach/contract';
 import type { Database } from '../../../database/schema';
 import type { Dependencies } from '../../../dependencies';
-import { addClassItem, alertStudents } from '../common/items';
+import { saveClassItem, alertStudents } from '../common/items';
 import { listStudents } from '../common/queries';
-import { listHomeworkAttempts, listHomeworkRows } from './queries';
+import { hasAttemptOnOtherTopic, listHomeworkAttempts, listHomeworkRows } from './queries';
 
 const MOCK_TITLE = { en: 'Full mock', es: 'Simulacro completo', pt: 'Simulado completo' };
 const HOMEWORK_LABELS = { en: 'Oral homework', es: 'Deberes orales', pt: 'Tarefa oral' };
@@ -21,7 +21,8 @@ export async function createHomework(
 ): Promise<void> {
   const { classId, topicId } = homework;
   if (topicId) requireFound(findExamTopic(topicId));
-  const isNew = await addClassItem(dependencies.database, 'homework', homework);
+  if (await hasAttemptOnOtherTopic(dependencies.database, homework, topicId)) throw new ApiError('item_in_use');
+  const isNew = await saveClassItem(dependencies.database, 'homework', homework);
   if (!isNew) return;
   await alertStudents(dependencies, classId, (uiLang) => `${HOMEWORK_LABELS[uiLang]}: ${getTitle(topicId)[uiLang]}`);
 }

@@ -99,7 +99,6 @@ describe('joining', () => {
 describe('the end of a membership', () => {
   it.each([
     ['student', 'leaveClass'],
-    ['teacher', 'removeStudent'],
     ['teacher', 'closeClass'],
     ['teacher', 'deleteClass'],
   ])('ends school mode at once and the plan at the reset when the %s calls %s', async (callerName, name) => {
@@ -136,6 +135,48 @@ describe('the end of a membership', () => {
 
     expect(await student.getMyClass()).toEqual({ schoolClass: null });
   });
+});
+
+describe.each([
+  ['a member', () => undefined],
+  ['a learner who has left', ({ student, classId }) => student.leaveClass({ classId })],
+])('the removal of %s', (_, changeMembership) => {
+  async function removeOnlyStudent() {
+    const schoolClass = await createClassWithStudent(server, 1);
+    await changeMembership(schoolClass);
+    await schoolClass.teacher.removeStudent({ classId: schoolClass.classId, userId: schoolClass.student.userId });
+    return schoolClass;
+  }
+
+  it('ends the Class plan at once', async () => {
+    const { student } = await removeOnlyStudent();
+
+    expect(await student.getEntitlements()).toMatchObject({ plan: 'free', schoolMode: false });
+  });
+
+  it('admits another student to a full class at once', async () => {
+    const { code } = await removeOnlyStudent();
+
+    expect(await countOutcomes(1, () => createStudent(server, code))).toEqual({ ok: 1 });
+  });
+});
+
+it('lists a learner who has left for the teacher', async () => {
+  const { teacher, student, classId } = await createClassWithStudent(server);
+
+  await student.leaveClass({ classId });
+
+  expect((await teacher.getClass({ classId })).formerStudents).toMatchObject([{ userId: student.userId }]);
+});
+
+it("keeps the Class plan when another class's teacher sends a removal", async () => {
+  const { student, classId } = await createClassWithStudent(server);
+  const otherClass = await createSchoolClass(server);
+  await student.leaveClass({ classId });
+
+  await otherClass.teacher.removeStudent({ classId: otherClass.classId, userId: student.userId });
+
+  expect(await student.getEntitlements()).toMatchObject({ plan: 'class' });
 });
 
 describe('school mode', () => {

@@ -1,4 +1,4 @@
-import type { StudentKey } from '@coach/contract';
+import type { Student, StudentKey } from '@coach/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/schema';
 import type { MemberState } from '../../../database/classTables';
@@ -41,9 +41,20 @@ export async function countOtherMembers(
     .select(sql<number>`count(*)::integer`.as('count'))
     .where('classId', '=', classId)
     .where('userId', '<>', userId)
-    .where((where) => where('state', '=', 'active').or('countedUntil', '>', now))
+    .where((where) => where('state', '=', 'active').or(where('state', '=', 'left').and('countedUntil', '>', now)))
     .executeTakeFirstOrThrow();
   return count;
+}
+
+export function listCountedFormerMembers(database: Database, classId: string, now: Date): Promise<Student[]> {
+  return database
+    .selectFrom('classMembers')
+    .select(['userId', 'displayName'])
+    .where('classId', '=', classId)
+    .where('state', '=', 'left')
+    .where('countedUntil', '>', now)
+    .orderBy('joinedAt')
+    .execute();
 }
 
 export async function upsertMembership(
@@ -60,17 +71,18 @@ export async function upsertMembership(
     .execute();
 }
 
-/** Returns false when the membership is not in expectedState. */
+/** Returns false when the membership is in none of expectedStates. */
 export async function updateMembership(
   database: Database,
   key: StudentKey,
-  expectedState: MemberState,
-  changes: { state: MemberState; countedUntil?: Date },
+  expectedStates: MemberState[],
+  changes: { state: MemberState; countedUntil: Date | null },
 ): Promise<boolean> {
   const { numUpdatedRows } = await database
     .updateTable('classMembers')
     .set(changes)
-    .where((where) => where.and({ ...key, state: expectedState }))
+    .where((where) => where.and(key))
+    .where('state', 'in', expectedStates)
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
 }
@@ -81,4 +93,12 @@ export async function upsertPlanExtension(database: Database, userId: string, ex
     .values({ userId, expiresAt })
     .onConflict((conflict) => conflict.column('userId').doUpdateSet({ expiresAt }))
     .execute();
+}
+
+/** Keeps the extension while the user counts against the member limit of a class that they left. */
+export async function deleteUncountedPlanExtension(database: Database, userId: string, now: Date): Promise<void> {
+  await sql`
+    delete from class_plan_extensions where user_id = ${userId} and not exists (
+      select from class_members where user_id = ${userId} and state = 'left' and counted_until > ${now}
+    )`.execute(database);
 }

@@ -12,6 +12,7 @@ import { listLearnerQuizzes } from '../quizzes/queries';
 import { loadClassContent } from './content';
 import {
   countOtherMembers,
+  deleteUncountedPlanExtension,
   findActiveMembership,
   lockClassByCode,
   updateMembership,
@@ -52,31 +53,31 @@ export async function joinClass(
 }
 
 /** School mode ends at once, and the Class plan at the learner's next monthly reset. */
-export async function endMembership(
-  transaction: Database,
-  key: StudentKey,
-  state: 'left' | 'removed',
-  now: Date,
-): Promise<void> {
-  const wasActive = await updateMembership(transaction, key, 'active', { state });
-  if (!wasActive) return;
-
+export async function endMembership(transaction: Database, key: StudentKey, now: Date): Promise<void> {
   const { quotas } = await getEntitlements(transaction, key.userId, now);
   const resetTime = new Date(quotas.interactions.resetDate);
-  await updateMembership(transaction, key, state, { state, countedUntil: resetTime });
-  await upsertPlanExtension(transaction, key.userId, resetTime);
+  const wasActive = await updateMembership(transaction, key, ['active'], { state: 'left', countedUntil: resetTime });
+  if (wasActive) await upsertPlanExtension(transaction, key.userId, resetTime);
 }
 
 export function leaveClass({ database, clock }: Dependencies, key: StudentKey): Promise<void> {
-  return database.transaction().execute((transaction) => endMembership(transaction, key, 'left', clock.now()));
+  return database.transaction().execute((transaction) => endMembership(transaction, key, clock.now()));
 }
 
+/** Ends the Class plan and the count against the member limit at once, also for a learner who has left. */
 export function removeStudent({ database, clock }: Dependencies, key: StudentKey): Promise<void> {
-  return database.transaction().execute((transaction) => endMembership(transaction, key, 'removed', clock.now()));
+  return database.transaction().execute(async (transaction) => {
+    const wasMember = await updateMembership(transaction, key, ['active', 'left'], {
+      state: 'removed',
+      countedUntil: null,
+    });
+    if (!wasMember) return;
+    await deleteUncountedPlanExtension(transaction, key.userId, clock.now());
+  });
 }
 
 export async function allowRejoin({ database }: Dependencies, key: StudentKey): Promise<void> {
-  await updateMembership(database, key, 'removed', { state: 'left' });
+  await updateMembership(database, key, ['removed'], { state: 'left', countedUntil: null });
 }
 
 export async function findLearnerClass(database: Database, userId: string): Promise<LearnerClass | null> {

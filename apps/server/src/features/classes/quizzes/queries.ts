@@ -1,6 +1,7 @@
 import type { ClassItemKey, LearnerClass, QuizSummary, StudentKey, TeacherClass } from '@coach/contract';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../../../database/schema';
+import type { LockMode } from '../common/queries';
 
 export type Quiz = Pick<Selectable<Tables['classQuizzes']>, 'title' | 'dueDate' | 'questions'>;
 type QuizAnswer = Tables['classQuizAnswers'];
@@ -41,12 +42,24 @@ export function listTeacherQuizzes(database: Database, classId: string): Promise
   return selectQuizSummaries(database, classId).select(finishedCount.as('finishedCount')).execute();
 }
 
-export function findQuiz(database: Database, { classId, id }: ClassItemKey): Promise<Quiz | undefined> {
-  return database
+export function findQuiz(
+  database: Database,
+  { classId, id }: ClassItemKey,
+  lockMode?: LockMode,
+): Promise<Quiz | undefined> {
+  const query = database
     .selectFrom('classQuizzes')
     .select(['title', 'dueDate', 'questions'])
-    .where((where) => where.and({ classId, id }))
-    .executeTakeFirst();
+    .where((where) => where.and({ classId, id }));
+  return (lockMode ? query[lockMode]() : query).executeTakeFirst();
+}
+
+export async function regradeAnswers(database: Database, quizId: string, answerIndexes: number[]): Promise<void> {
+  await database
+    .updateTable('classQuizAnswers')
+    .set({ isCorrect: sql`option_index = (${answerIndexes}::integer[])[question_index + 1]` })
+    .where('quizId', '=', quizId)
+    .execute();
 }
 
 /** The oldest first. */

@@ -1,24 +1,43 @@
+import { isDeepStrictEqual } from 'node:util';
 import { fillGap, GAP } from '@coach/content';
-import { requireFound } from '@coach/contract';
+import { ApiError, requireFound } from '@coach/contract';
 import type { ClassItemKey, ClassQuestion, endpoints, LearnerQuiz, ParsedInput } from '@coach/contract';
 import { MAX_EVENT_TEXT_LENGTH, type EventDraft } from '@coach/domain';
 import { lockUser } from '../../../database/lockUser';
 import type { Database } from '../../../database/schema';
 import type { Dependencies } from '../../../dependencies';
 import { recordEvents } from '../../progress/service';
-import { addClassItem, alertStudents } from '../common/items';
+import { saveClassItem, alertStudents } from '../common/items';
 import { publishClassEvent } from '../common/events';
-import { findQuiz, insertQuizAnswer, listQuizAnswers } from './queries';
+import { findQuiz, insertQuizAnswer, listQuizAnswers, regradeAnswers } from './queries';
 import { omitAnswer, requireAnsweredQuestion } from './questions';
+
+type QuizInput = ParsedInput<typeof endpoints.createQuiz>;
 
 const NEW_QUIZ_LABELS = { en: 'New quiz', es: 'Nuevo cuestionario', pt: 'Novo quiz' };
 
-export async function createQuiz(
-  dependencies: Dependencies,
-  quiz: ParsedInput<typeof endpoints.createQuiz>,
-): Promise<void> {
-  const row = { ...quiz, questions: JSON.stringify(quiz.questions) };
-  const isNew = await addClassItem(dependencies.database, 'quiz', row);
+function isSameQuestion(a: ClassQuestion | undefined, b: ClassQuestion | undefined): boolean {
+  return a?.prompt === b?.prompt && isDeepStrictEqual(a?.options, b?.options);
+}
+
+/** A replacement can change the answerIndex of an answered question, but not its prompt or options. */
+async function requireAnswersPreserved(transaction: Database, quiz: QuizInput): Promise<void> {
+  const storedQuiz = await findQuiz(transaction, quiz, 'forNoKeyUpdate');
+  if (!storedQuiz) return;
+  for (const { questionIndex } of await listQuizAnswers(transaction, { quizId: quiz.id })) {
+    if (!isSameQuestion(storedQuiz.questions[questionIndex], quiz.questions[questionIndex]))
+      throw new ApiError('item_in_use');
+  }
+}
+
+export async function createQuiz(dependencies: Dependencies, quiz: QuizInput): Promise<void> {
+  const answerIndexes = quiz.questions.map(({ answerIndex }) => answerIndex);
+  const isNew = await dependencies.database.transaction().execute(async (transaction) => {
+    await requireAnswersPreserved(transaction, quiz);
+    const isInserted = await saveClassItem(transaction, 'quiz', { ...quiz, questions: JSON.stringify(quiz.questions) });
+    await regradeAnswers(transaction, quiz.id, answerIndexes);
+    return isInserted;
+  });
   if (isNew) await alertStudents(dependencies, quiz.classId, (uiLang) => `${NEW_QUIZ_LABELS[uiLang]}: ${quiz.title}`);
 }
 
@@ -55,12 +74,12 @@ export async function answerQuizQuestion(
   input: ParsedInput<typeof endpoints.answerQuizQuestion>,
 ): Promise<void> {
   const { classId, id: quizId, questionIndex, optionIndex, localDate } = input;
-  const { questions } = requireFound(await findQuiz(database, input));
-  const question = requireAnsweredQuestion(questions, input);
   const now = clock.now();
 
   await database.transaction().execute(async (transaction) => {
     await lockUser(transaction, userId);
+    const { questions } = requireFound(await findQuiz(transaction, input, 'forShare'));
+    const question = requireAnsweredQuestion(questions, input);
     const answers = await listQuizAnswers(transaction, { quizId, userId });
     if (answers.some((answer) => answer.questionIndex === questionIndex)) return;
 

@@ -2,7 +2,7 @@ import { ApiError, MAX_UPLOAD_BYTES } from '@coach/contract';
 import type { ClassResource, endpoints, ParsedInput, ResourceContent } from '@coach/contract';
 import type { Database } from '../../../database/schema';
 import { violatesSafetyRules } from '../../safety/rules';
-import { addClassItem } from '../common/items';
+import { saveClassItem } from '../common/items';
 
 /** Phones save a file under its name, so the name must be one path segment on every file system. */
 const UNSAFE_FILE_NAME_PATTERN = /^\.+|[/\\:*?"<>|%#\p{C}]/gu;
@@ -36,5 +36,5 @@ export async function createResource(
   { content, ...resource }: ParsedInput<typeof endpoints.createResource>,
 ): Promise<void> {
   const columns = buildColumns(content);
-  await addClassItem(database, 'resource', { ...resource, ...columns, summary: JSON.stringify(columns.summary) });
+  await saveClassItem(database, 'resource', { ...resource, ...columns, summary: JSON.stringify(columns.summary) });
 }

@@ -43,12 +43,15 @@ export function getClassSummary(database: Database, classId: string): Promise<Cl
     .executeTakeFirstOrThrow(() => new ApiError('not_found'));
 }
 
-export async function insertClass(database: Database, row: Insertable<Tables['classes']>): Promise<void> {
+export async function upsertClass(database: Database, row: Insertable<Tables['classes']>): Promise<void> {
   await database
     .insertInto('classes')
     .values(row)
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .execute();
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet({ name: row.name }).where('classes.userId', '=', row.userId),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new ApiError('forbidden'));
 }
 
 export async function updateClass(

@@ -19,7 +19,7 @@ export function addTeachingRoutes(router: ClassRouter, dependencies: Dependencie
     await createClass(dependencies, userId, input);
     return {};
   });
-  router.addClassQuery('teacher', endpoints.getClass, ({ classId }) => getTeacherClass(database, classId));
+  router.addClassQuery('teacher', endpoints.getClass, ({ classId }) => getTeacherClass(dependencies, classId));
   router.addClassQuery('teacher', endpoints.getClassProgress, ({ classId }) => getClassProgress(dependencies, classId));
   router.addClassQuery('teacher', endpoints.generateQuestions, (input) => generateQuestions(dependencies, input));
   router.addClassCommand('author', endpoints.replaceClassCode, ({ classId }) => replaceClassCode(database, classId));

@@ -7,9 +7,10 @@ import { finishGames } from '../games/queries';
 import { listTeacherHomework } from '../homework/service';
 import { listStudents } from '../common/queries';
 import { loadClassContent } from '../membership/content';
+import { listCountedFormerMembers } from '../membership/queries';
 import { endMembership } from '../membership/service';
 import { listTeacherQuizzes } from '../quizzes/queries';
-import { getClassSummary, insertClass, isCodeTaken, isTeacher, updateClass, upsertTeacher } from './queries';
+import { getClassSummary, upsertClass, isCodeTaken, isTeacher, updateClass, upsertTeacher } from './queries';
 
 export const DEFAULT_MEMBER_LIMIT = 40;
 
@@ -46,7 +47,7 @@ export async function createClass(
   input: { id: string; name: string },
 ): Promise<void> {
   await requireTeacher(database, userId);
-  await insertClass(database, { ...input, userId, code: await generateUnusedCode(database), createdAt: clock.now() });
+  await upsertClass(database, { ...input, userId, code: await generateUnusedCode(database), createdAt: clock.now() });
 }
 
 export async function replaceClassCode(database: Database, classId: string): Promise<void> {
@@ -58,15 +59,16 @@ export function closeClass({ database, clock }: Dependencies, classId: string): 
     await updateClass(transaction, classId, { isActive: false });
     await finishGames(transaction, { classId });
     for (const { userId } of await listStudents(transaction, classId)) {
-      await endMembership(transaction, { classId, userId }, 'left', clock.now());
+      await endMembership(transaction, { classId, userId }, clock.now());
     }
   });
 }
 
-export async function getTeacherClass(database: Database, classId: string): Promise<TeacherClass> {
+export async function getTeacherClass({ database, clock }: Dependencies, classId: string): Promise<TeacherClass> {
   return {
     ...(await getClassSummary(database, classId)),
     ...(await loadClassContent(database, classId)),
+    formerStudents: await listCountedFormerMembers(database, classId, clock.now()),
     removedStudents: await listStudents(database, classId, 'removed'),
     quizzes: await listTeacherQuizzes(database, classId),
     homework: await listTeacherHomework(database, classId),
