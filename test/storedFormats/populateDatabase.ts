@@ -11,8 +11,7 @@ export async function populateDatabase(server, learner) {
   await learner.askCoach({ id: randomUUID(), kind: 'quiz', focus: { text: 'El perro come.' }, uiLang: 'en' });
   await learner.recordPurchase(createTestCardReceipt(learner.userId, 'live_minutes_10', server.clock.now()));
   await learner.recordPurchase(createTestCardReceipt(learner.userId, 'premium_monthly', server.clock.now()));
-  await learner.registerPushToken({ token: 'ExponentPushToken[fixture]', uiLang: 'en' });
-  await learner.setReminder({ time: '18:30', timeZone: 'Europe/Dublin' });
+  await learner.registerPushToken({ token: 'ExponentPushToken[fixture]', uiLang: 'en', timeZone: 'Europe/Dublin' });
 
   const { teacher, classId, code } = await createSchoolClass(server);
   const key = { classId, id };

@@ -45,7 +45,12 @@ export async function startDevServer(databaseUrl: string, port: number): Promise
     database: connectDatabase(databaseUrl, logger),
     databaseUrl,
     logger,
-    settings: { secret: 'development-only', helpline: config.HELPLINE },
+    settings: {
+      secret: 'development-only',
+      termsUrl: 'https://example.com/terms',
+      privacyUrl: 'https://example.com/privacy',
+      helpline: config.HELPLINE,
+    },
     transcriber: createTranscriber(),
     paymentProviders: createPaymentProviders(process.env).set(TEST_CARD_STORE, testCardProvider),
     mailer: { sendMail: async ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`) },
@@ -54,6 +59,7 @@ export async function startDevServer(databaseUrl: string, port: number): Promise
         for (const { title, body } of messages) console.log(`Push: ${title}: ${body}`);
         return [];
       },
+      listUnregisteredReceiptIds: async () => [],
     },
   };
   if (dependencies.newsFeeds.length === 0) dependencies.newsFeeds = [sampleNewsFeed];

@@ -15,7 +15,6 @@ import { addLiveRoutes } from './features/live/routes';
 import { addMusicRoutes } from './features/music/routes';
 import { addNewsRoutes } from './features/news/routes';
 import { addPurchaseRoutes } from './features/purchases/routes';
-import { addPushRoutes } from './features/push/routes';
 import { addQuotaRoutes } from './features/quota/routes';
 import { addReminderRoutes } from './features/reminders/routes';
 import { addSafetyRoutes } from './features/safety/routes';
@@ -24,6 +23,8 @@ import { authenticateToken } from './features/session/tokens';
 import { addSkillRoutes } from './features/skills/routes';
 import { addSpeechRoutes } from './features/speech/routes';
 import { addSyncRoutes } from './features/sync/routes';
+import { addWebDeletionRoutes } from './features/webDeletion/routes';
+import { addAppVersionCheck } from './http/appVersion';
 import { sendError } from './http/errors';
 import { addOperationRoutes } from './http/operations';
 import { createRouter } from './http/router';
@@ -40,13 +41,14 @@ export async function buildServer(dependencies: Dependencies): Promise<FastifyIn
   const server = fastify({
     loggerInstance: dependencies.logger as FastifyBaseLogger,
     bodyLimit: MAX_BODY_BYTES,
-    trustProxy: dependencies.settings.trustedProxies ?? false,
+    trustProxy: dependencies.settings.trustedProxies ?? 'loopback',
     frameworkErrors: sendError,
   });
   server.setErrorHandler(sendError);
   server.setNotFoundHandler((request, reply) => sendError(new ApiError('not_found'), request, reply));
   await server.register(websocket, { options: SOCKET_OPTIONS });
   addOperationRoutes(server, dependencies);
+  addAppVersionCheck(server, dependencies.settings.minAppVersion);
 
   const router = createRouter(server, (token) => authenticateToken(dependencies, token));
   addAccountRoutes(router, dependencies);
@@ -61,7 +63,6 @@ export async function buildServer(dependencies: Dependencies): Promise<FastifyIn
   addMusicRoutes(router, dependencies);
   addNewsRoutes(router, dependencies);
   addPurchaseRoutes(router, dependencies);
-  addPushRoutes(router, dependencies);
   addQuotaRoutes(router, dependencies);
   addReminderRoutes(router, dependencies);
   addSafetyRoutes(router, dependencies);
@@ -69,6 +70,7 @@ export async function buildServer(dependencies: Dependencies): Promise<FastifyIn
   addSkillRoutes(router, dependencies);
   addSpeechRoutes(router, dependencies);
   addSyncRoutes(router, dependencies);
+  addWebDeletionRoutes(router, dependencies);
   await serveStudio(server);
   return server;
 }

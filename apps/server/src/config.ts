@@ -1,7 +1,14 @@
+import { emailSchema, LONG_CODE_LENGTH } from '@coach/contract';
 import * as v from 'valibot';
 
 const urlSchema = v.pipe(v.string(), v.url('must be a URL'));
 const textSchema = v.pipe(v.string(), v.nonEmpty('must not be empty'));
+const numberSchema = v.pipe(v.string(), v.digits('must be a number'), v.transform(Number));
+const emailSettingSchema = v.message(emailSchema, 'must be an email address');
+const listSchema = v.pipe(
+  v.string(),
+  v.transform((list) => list.split(/\s+/).filter(Boolean)),
+);
 
 /** The settings that are optional in production too. The dev entry point reads them as well. */
 const optionalEntries = {
@@ -16,14 +23,7 @@ const optionalEntries = {
   SPEECH_MODEL_NAME: v.optional(textSchema, 'tts-1'),
   SPEECH_VOICE: v.optional(textSchema),
   HELPLINE: v.optional(textSchema),
-  NEWS_FEED_URLS: v.optional(
-    v.pipe(
-      v.string(),
-      v.transform((urls) => urls.split(/\s+/).filter(Boolean)),
-      v.array(urlSchema),
-    ),
-    '',
-  ),
+  NEWS_FEED_URLS: v.optional(v.pipe(listSchema, v.array(urlSchema)), ''),
 };
 
 const configSchema = v.object(
@@ -38,8 +38,15 @@ const configSchema = v.object(
     EXPO_ACCESS_TOKEN: v.optional(textSchema),
     TERMS_URL: v.optional(urlSchema),
     PRIVACY_URL: v.optional(urlSchema),
+    REVIEW_EMAIL: v.optional(emailSettingSchema),
+    REVIEW_CODE: v.optional(
+      v.message(v.pipe(v.string(), v.digits(), v.length(LONG_CODE_LENGTH)), `must have ${LONG_CODE_LENGTH} digits`),
+    ),
+    SANDBOX_EMAILS: v.optional(v.pipe(listSchema, v.array(emailSettingSchema)), ''),
+    MIN_APP_VERSION: v.optional(v.pipe(v.string(), v.regex(/^\d+\.\d+\.\d+$/, 'must be MAJOR.MINOR.PATCH'))),
+    SHUTDOWN_TIMEOUT_SECONDS: v.optional(numberSchema, '25'),
     HOST: v.optional(textSchema, '0.0.0.0'),
-    PORT: v.optional(v.pipe(v.string(), v.digits('must be a port number'), v.transform(Number)), '3000'),
+    PORT: v.optional(numberSchema, '3000'),
     TRUSTED_PROXIES: v.optional(textSchema),
     METRICS_TOKEN: v.optional(textSchema),
     LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error']), 'info'),
@@ -48,15 +55,18 @@ const configSchema = v.object(
   'is required',
 );
 
+/** Both stores require these links in the app. */
+const legalEntries = { TERMS_URL: urlSchema, PRIVACY_URL: urlSchema };
+
 const appStoreSchema = v.object(
   {
     APP_STORE_BUNDLE_ID: textSchema,
-    APP_STORE_APP_ID: v.pipe(v.string(), v.digits('must be a number'), v.transform(Number)),
+    APP_STORE_APP_ID: numberSchema,
     APP_STORE_ISSUER_ID: textSchema,
     APP_STORE_KEY_ID: textSchema,
     APP_STORE_KEY_FILE: textSchema,
     APP_STORE_ROOT_CERTIFICATE_FILE: textSchema,
-    APP_STORE_ACCEPTS_SANDBOX: v.optional(v.picklist(['true', 'false']), 'true'),
+    ...legalEntries,
   },
   'is required',
 );
@@ -67,6 +77,7 @@ const googlePlaySchema = v.object(
     GOOGLE_PLAY_KEY_FILE: textSchema,
     GOOGLE_PLAY_PUSH_AUDIENCE: textSchema,
     GOOGLE_PLAY_PUSH_EMAIL: textSchema,
+    ...legalEntries,
   },
   'is required',
 );
@@ -89,7 +100,11 @@ function parseSettings<Schema extends v.GenericSchema>(
 }
 
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
-  return parseSettings(configSchema, environment);
+  const config = parseSettings(configSchema, environment);
+  if (Boolean(config.REVIEW_EMAIL) !== Boolean(config.REVIEW_CODE)) {
+    throw new Error('Invalid configuration: REVIEW_EMAIL and REVIEW_CODE require each other');
+  }
+  return config;
 }
 
 /** A store is off until one of its settings is given, and then it needs them all. */

@@ -15,15 +15,20 @@ import type { WorkQueue } from './workQueue';
 export interface Settings {
   /** The HMAC key of sign-in codes and rate limit keys. */
   secret: string;
-  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
+  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. Default: loopback. */
   trustedProxies?: string;
   /** The bearer token of /metrics. */
   metricsToken?: string;
   /** Replaces the helpline of the phone's region. */
   helpline?: string;
-  /** Linked beside the prices, as the stores require. */
   termsUrl?: string;
   privacyUrl?: string;
+  /** For store review: reviewEmail signs in with reviewCode and gets no mail. */
+  reviewEmail?: string;
+  reviewCode?: string;
+  /** The addresses, besides reviewEmail, whose sandbox purchases are credited. */
+  sandboxEmails?: string[];
+  minAppVersion?: string;
 }
 
 export interface Dependencies {

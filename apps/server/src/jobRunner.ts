@@ -5,6 +5,8 @@ import { drawPictureJob } from './features/images/pictures';
 import { failAbandonedSessionsJob } from './features/live/job';
 import { refreshNewsJob } from './features/news/job';
 import { renewSubscriptionsJob } from './features/purchases/renewalJob';
+import { reconcileVoidedPurchasesJob } from './features/purchases/voidedPurchasesJob';
+import { readPushReceiptsJob } from './features/push/receiptJob';
 import { sendRemindersJob } from './features/reminders/job';
 import type { Job } from './jobs/job';
 
@@ -12,6 +14,8 @@ const JOBS: Job[] = [
   deleteExpiredDataJob,
   drawPictureJob,
   failAbandonedSessionsJob,
+  readPushReceiptsJob,
+  reconcileVoidedPurchasesJob,
   refreshNewsJob,
   renewSubscriptionsJob,
   sendRemindersJob,

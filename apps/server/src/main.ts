@@ -11,6 +11,7 @@ import { migrateDatabase } from './database/migrate';
 import type { Dependencies } from './dependencies';
 import { startJobRunner } from './jobRunner';
 import { createLogger } from './logger';
+import { withTimeout } from './withTimeout';
 
 const config = parseConfig(process.env);
 const logger = createLogger(config.LOG_LEVEL);
@@ -27,12 +28,16 @@ const dependencies: Dependencies = {
     helpline: config.HELPLINE,
     termsUrl: config.TERMS_URL,
     privacyUrl: config.PRIVACY_URL,
+    reviewEmail: config.REVIEW_EMAIL,
+    reviewCode: config.REVIEW_CODE,
+    sandboxEmails: config.SANDBOX_EMAILS,
+    minAppVersion: config.MIN_APP_VERSION,
   },
   transcriber: createVoskTranscriber({ url: config.TRANSCRIBER_URL }),
   paymentProviders: createPaymentProviders(process.env),
   mailer: createSmtpMailer({ url: config.SMTP_URL, from: config.MAIL_FROM }),
   notifier: createExpoNotifier({
-    url: 'https://exp.host/--/api/v2/push/send',
+    url: 'https://exp.host/--/api/v2/push',
     accessToken: config.EXPO_ACCESS_TOKEN,
     logger,
   }),
@@ -45,9 +50,9 @@ const jobRunner = await startJobRunner(dependencies);
 const server = await buildServer(dependencies);
 await server.listen({ host: config.HOST, port: config.PORT });
 
-for (const signal of ['SIGINT', 'SIGTERM']) {
-  process.once(signal, async () => {
-    await Promise.all([server.close(), jobRunner.stop()]);
-    await dependencies.database.destroy();
-  });
-}
+// The listeners stay, so that a repeated signal does not end the process: npm forwards one that its group also gets.
+await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+await withTimeout(Promise.all([server.close(), jobRunner.stop()]), 1000 * config.SHUTDOWN_TIMEOUT_SECONDS).catch(
+  (err: unknown) => logger.warn({ err }, 'shutdown abandoned unfinished requests or jobs'),
+);
+logger.flush(() => process.exit());

@@ -16,7 +16,7 @@ export function createFakeMailer() {
   return {
     sentMessages,
     sendMail: async (message) => void sentMessages.push(message),
-    getLastCode: (email: string) => sentMessages.findLast(({ to }) => to === email)?.text.match(/\d{6}/)[0],
+    getLastCode: (email: string) => sentMessages.findLast(({ to }) => to === email)?.text.match(/\d{6,}/)[0],
   };
 }
 
@@ -58,6 +58,7 @@ export function createFakeNotifier() {
       sentMessages.push(...messages);
       return [];
     },
+    listUnregisteredReceiptIds: async () => [],
   };
 }
 

@@ -11,7 +11,6 @@ import { musicEndpoints } from './music';
 import { newsEndpoints } from './news';
 import { purchaseEndpoints } from './purchases';
 import { pushEndpoints } from './push';
-import { reminderEndpoints } from './reminders';
 import { sessionEndpoints } from './session';
 import { skillEndpoints } from './skills';
 import { speechEndpoints } from './speech';
@@ -31,7 +30,6 @@ export const endpoints = {
   ...newsEndpoints,
   ...purchaseEndpoints,
   ...pushEndpoints,
-  ...reminderEndpoints,
   ...sessionEndpoints,
   ...skillEndpoints,
   ...speechEndpoints,

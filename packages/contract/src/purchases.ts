@@ -38,8 +38,6 @@ export const purchaseEndpoints = {
       subscription: v.optional(subscriptionSchema),
       /** The stores whose purchases this server can verify. */
       stores: v.array(v.string()),
-      termsUrl: v.optional(v.string()),
-      privacyUrl: v.optional(v.string()),
     }),
   },
 } satisfies Endpoints;

@@ -11,6 +11,8 @@ export const pushEndpoints = {
     input: v.object({
       token: v.pipe(v.string(), v.regex(/^Expo(nent)?PushToken\[[\w-]{1,200}\]$/)),
       uiLang: v.picklist(UI_LANGS),
+      /** The daily reminder uses the time zone of the latest registration. */
+      timeZone: v.pipe(v.string(), v.regex(/^[A-Za-z][\w/+-]{0,63}$/)),
     }),
     output: emptySchema,
   },

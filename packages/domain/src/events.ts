@@ -7,7 +7,10 @@ import { GRADES } from './scheduler';
 
 export const MAX_EVENT_TEXT_LENGTH = 2000;
 export const MAX_CAPSULE_TEXT_LENGTH = 1000;
+export const MAX_REPORTED_TEXT_LENGTH = 8000;
 
+/** Where the app shows text or a picture that is not part of the course. */
+const OUTPUT_SOURCES = ['chat', 'coach', 'translation', 'writing', 'live', 'exam', 'news', 'picture', 'ad'] as const;
 const ACTIVITY_KINDS = ['lesson', 'review', 'drill', 'story', 'arcade', 'skill', 'live', 'exam'] as const;
 
 const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
@@ -72,6 +75,14 @@ export const eventSchema = v.variant('type', [
   v.strictObject({ ...envelope, type: v.literal('mistakeRetracted'), pattern, mistake: v.strictObject(envelope) }),
   v.strictObject({ ...envelope, type: v.literal('patternAnsweredCorrectly'), pattern }),
   v.strictObject({ ...envelope, type: v.literal('contentReported'), contentId, comment: text }),
+  v.strictObject({
+    ...envelope,
+    type: v.literal('outputReported'),
+    source: v.picklist(OUTPUT_SOURCES),
+    text: v.pipe(v.string(), v.maxLength(MAX_REPORTED_TEXT_LENGTH)),
+    imageId: v.optional(v.pipe(v.string(), v.uuid())),
+    comment: text,
+  }),
   v.strictObject({ ...envelope, type: v.literal('badgeEarned'), badgeId: contentId }),
   v.strictObject({ ...envelope, type: v.literal('snapshotTaken'), ...snapshotEntries }),
   v.strictObject({

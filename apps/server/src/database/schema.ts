@@ -28,7 +28,15 @@ export interface Tables extends ClassTables {
     extraLiveSeconds: Generated<number>;
   };
   sessions: { tokenHash: string; userId: string; expiresAt: Date };
-  pushTokens: { token: string; userId: string; sessionTokenHash: string; uiLang: UiLang };
+  pushTokens: {
+    token: string;
+    userId: string;
+    sessionTokenHash: string;
+    uiLang: UiLang;
+    /** Both are set while the delivery receipt of a message is unread. */
+    receiptId: string | null;
+    sentAt: Date | null;
+  };
   signInCodes: { email: string; codeHash: string; expiresAt: Date; attemptCount: number };
   rateLimits: { key: string; count: number; expiresAt: Date };
   events: {

@@ -14,6 +14,20 @@ it('is healthy but not ready without its database', async () => {
   expect([(await server.inject('/health')).statusCode, (await server.inject('/ready')).statusCode]).toEqual([200, 503]);
 });
 
+it('is ready with a writable database', async () => {
+  expect((await (await createTestServer()).inject('/ready')).statusCode).toBe(200);
+});
+
+it('is not ready with a read-only database', async () => {
+  const url = new URL(getDatabaseUrl('postgres'));
+  url.searchParams.set('options', '-c default_transaction_read_only=on');
+  const server = await createTestServer({ database: connectDatabase(url.href, logger) });
+
+  const response = await server.inject('/ready');
+
+  expect([response.statusCode, response.json()]).toEqual([503, { status: 'database read-only' }]);
+});
+
 it('counts requests by route', async () => {
   const server = await createTestServer({ settings });
   await server.inject('/ready');

@@ -3,10 +3,20 @@ import { ApiError } from '@coach/contract';
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import { Gauge, Histogram, register, Registry } from 'prom-client';
+import type { Database } from '../database/schema';
 import type { Dependencies } from '../dependencies';
 
 function isSameSecret(a: string, b: string): boolean {
   return timingSafeEqual(createHash('sha256').update(a).digest(), createHash('sha256').update(b).digest());
+}
+
+async function getDatabaseStatus(database: Database): Promise<string> {
+  try {
+    const { rows } = await sql<{ transactionReadOnly: string }>`show transaction_read_only`.execute(database);
+    return rows[0]?.transactionReadOnly === 'off' ? 'ok' : 'database read-only';
+  } catch {
+    return 'database unavailable';
+  }
 }
 
 function collectServerMetrics(server: FastifyInstance): Registry {
@@ -41,12 +51,10 @@ export function addOperationRoutes(
 ): void {
   server.get('/health', { logLevel: 'warn' }, async () => ({ status: 'ok' }));
 
-  server.get('/ready', { logLevel: 'warn' }, (_request, reply) =>
-    sql`select 1`.execute(database).then(
-      () => ({ status: 'ok' }),
-      () => reply.status(503).send({ status: 'database unavailable' }),
-    ),
-  );
+  server.get('/ready', { logLevel: 'warn' }, async (_request, reply) => {
+    const status = await getDatabaseStatus(database);
+    return reply.status(status === 'ok' ? 200 : 503).send({ status });
+  });
 
   if (!metricsToken) return;
   const registry = collectServerMetrics(server);

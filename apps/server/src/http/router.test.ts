@@ -33,6 +33,8 @@ it('requires a token everywhere but at sign-in', async () => {
   expect(names.filter((_, index) => codes[index] !== 'unauthenticated')).toEqual([
     'requestSignInCode',
     'verifySignInCode',
+    'deleteAccountWithCode',
+    'getLegalUrls',
   ]);
 });
 

@@ -13,6 +13,7 @@ const SECURITY_HEADERS = {
 
 /** Serves the output of the studio's Vite build. The studio routes by URL fragment, so it needs no fallback page. */
 export async function serveStudio(server: FastifyInstance): Promise<void> {
+  server.get('/delete-account', (_request, reply) => reply.redirect('/studio/#/delete-account'));
   await server.register(async (scope) => {
     scope.addHook('onRequest', async (_request, reply) => void reply.headers(SECURITY_HEADERS));
     await scope.register(fastifyStatic, { root: `${STUDIO_DIRECTORY}dist`, prefix: '/studio', redirect: true });

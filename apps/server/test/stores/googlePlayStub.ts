@@ -53,7 +53,7 @@ export async function startGooglePlayStub(resources = {}, missingStatus = 404) {
     scopes: GOOGLE_PLAY_SCOPE,
   });
   authClient.transporter.defaults.fetchImplementation = (url, options) =>
-    fetch(stub.url + new URL(url).pathname, options);
+    fetch(stub.url + new URL(url).pathname + new URL(url).search, options);
   const provider = createGooglePlayProvider({
     packageName: 'app.example',
     authClient,

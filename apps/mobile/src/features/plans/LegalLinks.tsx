@@ -6,7 +6,7 @@ import { LinkRow } from '@/ui/LinkRow';
 
 export function LegalLinks(): ReactElement {
   const { t } = useTranslation();
-  const { termsUrl, privacyUrl } = useApiQuery(endpoints.getBillingDetails, {}).data ?? {};
+  const { termsUrl, privacyUrl } = useApiQuery(endpoints.getLegalUrls, {}).data ?? {};
   return (
     <>
       {termsUrl && <LinkRow title={t('plans.terms')} url={termsUrl} />}

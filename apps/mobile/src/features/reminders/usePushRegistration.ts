@@ -1,4 +1,4 @@
-import { endpoints } from '@coach/contract';
+import { endpoints, isTemporaryError } from '@coach/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useApi } from '@/api/useApi';
@@ -6,11 +6,11 @@ import { useDevice } from '@/device/useDevice';
 import { useProfile, useProgress } from '@/store/useProgress';
 import { useNotificationPermission } from './useNotificationPermission';
 
-/** Asks for the permission after the first lesson, and keeps the server's push token and reminder current. */
+/** Asks for the permission after the first lesson, and keeps the server's push token and time zone current. */
 export function usePushRegistration(): void {
   const api = useApi();
   const { notifications, clock } = useDevice();
-  const { uiLang, reminderTime } = useProfile();
+  const { uiLang } = useProfile();
   const hasFinishedLesson = Object.values(useProgress('activityLog')).some((kinds) => kinds?.includes('lesson'));
   const { isGranted, hasAsked, requestPermission } = useNotificationPermission();
 
@@ -18,13 +18,14 @@ export function usePushRegistration(): void {
     if (hasFinishedLesson && !hasAsked) requestPermission();
   }, [hasFinishedLesson, hasAsked, requestPermission]);
 
-  // The query also runs when the app comes to the front, which picks up a new time zone or token.
+  // The query also runs on each return to the foreground, which registers a changed time zone or token.
   useQuery({
-    queryKey: ['pushRegistration', uiLang, reminderTime],
+    queryKey: ['pushRegistration', uiLang],
     enabled: isGranted === true,
+    retry: (_failureCount, error) => isTemporaryError(error),
     queryFn: async () => {
-      await api.call(endpoints.setReminder, { time: reminderTime, timeZone: clock.getTimeZone() });
-      return api.call(endpoints.registerPushToken, { token: await notifications.getPushToken(), uiLang });
+      const token = await notifications.getPushToken();
+      return api.call(endpoints.registerPushToken, { token, uiLang, timeZone: clock.getTimeZone() });
     },
   });
 }

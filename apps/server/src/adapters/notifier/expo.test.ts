@@ -5,6 +5,7 @@ import { createExpoNotifier } from './expo';
 
 const createMessages = (count) =>
   Array.from({ length: count }, (_, index) => ({ token: `token-${index}`, title: 'Title', body: 'Body', href: '/' }));
+const UNREGISTERED_RESULT = { status: 'error', details: { error: 'DeviceNotRegistered' } };
 const logger = createLogger('silent');
 
 it('sends at most 100 messages a request', async () => {
@@ -15,7 +16,7 @@ it('sends at most 100 messages a request', async () => {
   expect(requests.map(({ body }) => JSON.parse(body).length).sort()).toEqual([100, 100, 50]);
 });
 
-it("asks for immediate delivery, with a sound, on the app's Android channel", async () => {
+it("requests high priority, a sound and the app's Android channel", async () => {
   const { url, requests } = await startHttpStub(respondWithJson({ data: [] }));
 
   await createExpoNotifier({ url, logger }).sendMessages(createMessages(1));
@@ -23,7 +24,7 @@ it("asks for immediate delivery, with a sound, on the app's Android channel", as
   expect(JSON.parse(requests[0].body)).toMatchObject([{ priority: 'high', sound: 'default', channelId: 'default' }]);
 });
 
-it('cuts a long body at a whole character', async () => {
+it('truncates a long body at a code point boundary', async () => {
   const { url, requests } = await startHttpStub(respondWithJson({ data: [] }));
   const message = { token: 'token', title: 'Title', body: `a${'🎉'.repeat(999)}`, href: '/' };
 
@@ -43,12 +44,24 @@ it('logs a ticket that reports missing credentials', async () => {
   expect(warn).toHaveBeenCalledWith({ errorCode: 'InvalidCredentials' }, 'push messages refused');
 });
 
-it('returns the tokens of devices that are not registered', async () => {
+it('returns a ticket for each message', async () => {
   const { url } = await startHttpStub(
-    respondWithJson({ data: [{ status: 'ok' }, { status: 'error', details: { error: 'DeviceNotRegistered' } }] }),
+    respondWithJson({ data: [{ status: 'ok', id: 'receipt' }, UNREGISTERED_RESULT] }),
   );
 
-  expect(await createExpoNotifier({ url, logger }).sendMessages(createMessages(2))).toEqual(['token-1']);
+  expect(await createExpoNotifier({ url, logger }).sendMessages(createMessages(2))).toEqual([
+    { token: 'token-0', receiptId: 'receipt', isUnregistered: false },
+    { token: 'token-1', isUnregistered: true },
+  ]);
+});
+
+it('lists the receipts of devices that are not registered', async () => {
+  const { url, requests } = await startHttpStub(
+    respondWithJson({ data: { a: { status: 'ok' }, b: UNREGISTERED_RESULT } }),
+  );
+
+  expect(await createExpoNotifier({ url, logger }).listUnregisteredReceiptIds(['a', 'b', 'c'])).toEqual(['b']);
+  expect(requests).toMatchObject([{ url: '/getReceipts', body: '{"ids":["a","b","c"]}' }]);
 });
 
 it.each(FAILING_RESPONDERS)('drops the messages without a retry on %s', async (_, respond) => {

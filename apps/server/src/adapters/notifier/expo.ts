@@ -1,7 +1,8 @@
 import { ofetch } from 'ofetch';
+import PQueue from 'p-queue';
 import type { Logger } from 'pino';
 import * as v from 'valibot';
-import type { Notifier, PushMessage } from './notifier';
+import type { Notifier, PushMessage, PushTicket } from './notifier';
 import { createThrottle } from './throttle';
 
 const BATCH_SIZE = 100;
@@ -16,12 +17,18 @@ const DELIVERY_OPTIONS = { priority: 'high', channelId: 'default', sound: 'defau
 /** Keeps a message under the 4,096 bytes that APNs and FCM accept. */
 const MAX_BODY_LENGTH = 300;
 
-/** One ticket for each message, in order. */
-const responseSchema = v.object({
-  data: v.array(v.object({ details: v.optional(v.object({ error: v.optional(v.string()) })) })),
+const UNREGISTERED_ERROR_CODE = 'DeviceNotRegistered';
+
+const resultSchema = v.object({
+  id: v.optional(v.string()),
+  details: v.optional(v.object({ error: v.optional(v.string()) }), {}),
 });
+/** One ticket for each message, in order. */
+const ticketsSchema = v.object({ data: v.array(resultSchema) });
+const receiptsSchema = v.object({ data: v.record(v.string(), resultSchema) });
 
 interface ExpoNotifierOptions {
+  /** The parent of /send and /getReceipts. */
   url: string;
   accessToken?: string;
   logger: Logger;
@@ -34,20 +41,29 @@ function toExpoMessage({ token, title, body, href }: PushMessage): object {
 export function createExpoNotifier({ url, accessToken, logger }: ExpoNotifierOptions): Notifier {
   const waitForCapacity = createThrottle(MAX_MESSAGES_PER_SECOND);
 
-  async function sendBatch(messages: PushMessage[]): Promise<string[]> {
+  function postJson(path: string, body: object): Promise<unknown> {
+    return ofetch(path, {
+      baseURL: url,
+      method: 'POST',
+      headers: accessToken ? { authorization: `Bearer ${accessToken}` } : {},
+      body,
+      retry: 0,
+      signal: AbortSignal.timeout(TIMEOUT_MS),
+    });
+  }
+
+  async function sendBatch(messages: PushMessage[]): Promise<PushTicket[]> {
     await waitForCapacity(messages.length);
     try {
-      const response = await ofetch(url, {
-        method: 'POST',
-        headers: accessToken ? { authorization: `Bearer ${accessToken}` } : {},
-        body: messages.map(toExpoMessage),
-        retry: 0,
-        signal: AbortSignal.timeout(TIMEOUT_MS),
-      });
-      const errorCodes = v.parse(responseSchema, response).data.map(({ details }) => details?.error);
-      const errorCode = errorCodes.find((code) => code && code !== 'DeviceNotRegistered');
+      const { data: tickets } = v.parse(ticketsSchema, await postJson('/send', messages.map(toExpoMessage)));
+      const errorCodes = tickets.map(({ details }) => details.error);
+      const errorCode = errorCodes.find((code) => code && code !== UNREGISTERED_ERROR_CODE);
       if (errorCode) logger.warn({ errorCode }, 'push messages refused');
-      return messages.filter((_, index) => errorCodes[index] === 'DeviceNotRegistered').map(({ token }) => token);
+      return messages.map(({ token }, index) => ({
+        token,
+        receiptId: tickets[index]?.id,
+        isUnregistered: errorCodes[index] === UNREGISTERED_ERROR_CODE,
+      }));
     } catch (err) {
       logger.warn({ err }, 'push messages dropped');
       return [];
@@ -56,17 +72,15 @@ export function createExpoNotifier({ url, accessToken, logger }: ExpoNotifierOpt
 
   return {
     async sendMessages(messages) {
-      const unregisteredTokens: string[] = [];
-      let nextIndex = 0;
-      async function sendRemainingBatches(): Promise<void> {
-        while (nextIndex < messages.length) {
-          const batch = messages.slice(nextIndex, nextIndex + BATCH_SIZE);
-          nextIndex += BATCH_SIZE;
-          unregisteredTokens.push(...(await sendBatch(batch)));
-        }
-      }
-      await Promise.all(Array.from({ length: MAX_CONNECTION_COUNT }, sendRemainingBatches));
-      return unregisteredTokens;
+      const batches = Array.from({ length: Math.ceil(messages.length / BATCH_SIZE) }, (_, index) =>
+        messages.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+      );
+      const queue = new PQueue({ concurrency: MAX_CONNECTION_COUNT });
+      return (await queue.addAll(batches.map((batch) => () => sendBatch(batch)))).flat();
+    },
+    async listUnregisteredReceiptIds(ids) {
+      const { data: receipts } = v.parse(receiptsSchema, await postJson('/getReceipts', { ids }));
+      return ids.filter((id) => receipts[id]?.details.error === UNREGISTERED_ERROR_CODE);
     },
   };
 }

@@ -28,10 +28,11 @@ it('reads the product and the owner from the store', async () => {
     productId: 'live_minutes_10',
     accountId: 'account',
     quantity: 1,
+    isSandbox: false,
   });
 });
 
-it('sees a refund through a receipt that was signed before it', async () => {
+it('reports a refund for a receipt that was signed before it', async () => {
   const token = await store.setTransaction(MINUTES);
   await store.setTransaction({ ...MINUTES, revocationDate: APRIL });
 
@@ -69,13 +70,13 @@ it.each([
   });
 });
 
-it('asks the sandbox about a sandbox receipt', async () => {
+it('verifies a sandbox receipt with the sandbox API', async () => {
   const sandbox = await startAppStoreStub('Sandbox');
   const token = await sandbox.setTransaction(MINUTES);
 
   const purchase = await createAppStoreProvider([store.environment, sandbox.environment]).verifyPurchase({ token });
 
-  expect(purchase.quantity).toBe(1);
+  expect(purchase).toMatchObject({ quantity: 1, isSandbox: true });
 });
 
 it('reads the purchase that a notification names', async () => {

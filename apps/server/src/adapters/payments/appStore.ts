@@ -1,5 +1,10 @@
-import { AppStoreServerAPIClient, AutoRenewStatus, SignedDataVerifier, Status } from '@apple/app-store-server-library';
-import type { Environment } from '@apple/app-store-server-library';
+import {
+  AppStoreServerAPIClient,
+  AutoRenewStatus,
+  Environment,
+  SignedDataVerifier,
+  Status,
+} from '@apple/app-store-server-library';
 import { ApiError } from '@coach/contract';
 import { getPurchaseKind } from '@coach/domain';
 import * as v from 'valibot';
@@ -9,6 +14,7 @@ const transactionSchema = v.object({
   transactionId: v.string(),
   originalTransactionId: v.string(),
   productId: v.string(),
+  environment: v.string(),
   quantity: v.optional(v.number(), 1),
   appAccountToken: v.optional(v.string()),
   expiresDate: v.optional(v.number()),
@@ -51,9 +57,15 @@ async function decodeTransaction({ verifier }: AppStoreEnvironment, signedTransa
 
 function toPurchase(
   id: string,
-  { productId, appAccountToken, quantity, revocationDate }: Transaction,
+  { productId, appAccountToken, quantity, revocationDate, environment }: Transaction,
 ): VerifiedPurchase {
-  return { id, productId, accountId: appAccountToken, quantity: revocationDate ? 0 : quantity };
+  return {
+    id,
+    productId,
+    accountId: appAccountToken,
+    quantity: revocationDate ? 0 : quantity,
+    isSandbox: environment !== Environment.PRODUCTION,
+  };
 }
 
 function getSubscriptionStatus(status: Status, autoRenewStatus?: AutoRenewStatus): SubscriptionState['status'] {

@@ -22,9 +22,8 @@ function configureAppStore(config: AppStoreConfig): PaymentProvider {
     privateKey: readFileSync(config.APP_STORE_KEY_FILE, 'utf8'),
     rootCertificate: readFileSync(config.APP_STORE_ROOT_CERTIFICATE_FILE),
   };
-  const environments = [connectAppStore(credentials, Environment.PRODUCTION)];
-  if (config.APP_STORE_ACCEPTS_SANDBOX === 'true') environments.push(connectAppStore(credentials, Environment.SANDBOX));
-  return createAppStoreProvider(environments);
+  const environments = [Environment.PRODUCTION, Environment.SANDBOX];
+  return createAppStoreProvider(environments.map((environment) => connectAppStore(credentials, environment)));
 }
 
 function configureGooglePlay(config: GooglePlayConfig): PaymentProvider {

@@ -2,12 +2,13 @@ import { expect, it } from 'vitest';
 import { signPushToken, startGooglePlayStub } from '../../../test/stores/googlePlayStub';
 import { createGooglePlayProvider } from './googlePlay';
 
-async function verifyConsumable(purchaseState, refundableQuantity) {
+async function verifyConsumable(purchaseState, refundableQuantity, fields = {}) {
   const provider = await startGooglePlayStub({
     'productsv2/tokens/a%2Fb': {
       purchaseStateContext: { purchaseState },
       obfuscatedExternalAccountId: 'account',
       productLineItem: [{ productId: 'live_minutes_10', productOfferDetails: { quantity: 2, refundableQuantity } }],
+      ...fields,
     },
   });
   return provider.verifyPurchase({ kind: 'consumable', token: 'a/b' });
@@ -38,7 +39,28 @@ it('reads the product and the owner from the store', async () => {
     productId: 'live_minutes_10',
     accountId: 'account',
     quantity: 2,
+    isSandbox: false,
   });
+});
+
+it("marks a licence tester's consumable as sandbox", async () => {
+  const purchase = await verifyConsumable('PURCHASED', 2, { testPurchaseContext: { fopType: 'TEST' } });
+
+  expect(purchase.isSandbox).toBe(true);
+});
+
+it("marks a licence tester's subscription as sandbox", async () => {
+  expect((await verifySubscription({ testPurchase: {} })).purchase.isSandbox).toBe(true);
+});
+
+it('lists voided purchases from every page', async () => {
+  const path = 'voidedpurchases?type=1&includeQuantityBasedPartialRefund=true';
+  const provider = await startGooglePlayStub({
+    [path]: { voidedPurchases: [{ purchaseToken: 'a' }], tokenPagination: { nextPageToken: 'next' } },
+    [`${path}&token=next`]: { voidedPurchases: [{ purchaseToken: 'b' }] },
+  });
+
+  expect(await provider.listVoidedPurchaseIds()).toEqual(['a', 'b']);
 });
 
 it.each([

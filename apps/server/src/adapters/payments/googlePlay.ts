@@ -9,6 +9,8 @@ const API_URL = 'https://androidpublisher.googleapis.com/androidpublisher/v3/app
 /** The token is malformed, unknown, or expired too long ago to be looked up. */
 const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
 const VOIDED_SUBSCRIPTION_TYPE = 1;
+/** type 1 adds subscriptions to the default list of one-time products. */
+const VOIDED_LIST_FILTER = { type: 1, includeQuantityBasedPartialRefund: true };
 
 /** Every other state, such as paused or on hold, gives no access. */
 const SUBSCRIPTION_STATUSES: Partial<Record<string, SubscriptionState['status']>> = {
@@ -19,6 +21,7 @@ const SUBSCRIPTION_STATUSES: Partial<Record<string, SubscriptionState['status']>
 
 const productSchema = v.object({
   purchaseStateContext: v.object({ purchaseState: v.string() }),
+  testPurchaseContext: v.optional(v.object({})),
   obfuscatedExternalAccountId: v.optional(v.string()),
   productLineItem: v.tuple([
     v.object({
@@ -37,6 +40,7 @@ const accountSchema = v.optional(v.object({ obfuscatedExternalAccountId: v.optio
 const subscriptionSchema = v.object({
   subscriptionState: v.string(),
   acknowledgementState: v.optional(v.string()),
+  testPurchase: v.optional(v.object({})),
   linkedPurchaseToken: v.optional(v.string()),
   externalAccountIdentifiers: accountSchema,
   /** Present when an expired subscription was bought again in the Play Store app. */
@@ -52,6 +56,11 @@ const notificationSchema = v.object({
   subscriptionNotification: v.optional(v.object(tokenEntries)),
   oneTimeProductNotification: v.optional(v.object(tokenEntries)),
   voidedPurchaseNotification: v.optional(v.object({ ...tokenEntries, productType: v.number() })),
+});
+
+const voidedPageSchema = v.object({
+  voidedPurchases: v.optional(v.array(v.object(tokenEntries)), []),
+  tokenPagination: v.optional(v.object({ nextPageToken: v.optional(v.string()) }), {}),
 });
 
 const pubSubSchema = v.object({ message: v.object({ data: v.string() }) });
@@ -103,6 +112,7 @@ async function fetchConsumable(options: GooglePlayOptions, token: string): Promi
     productId,
     accountId: resource.obfuscatedExternalAccountId,
     quantity,
+    isSandbox: resource.testPurchaseContext !== undefined,
     acknowledgePurchase: isUnconsumed ? () => postAction(options, consumeUrl) : undefined,
   };
 }
@@ -120,6 +130,7 @@ async function fetchSubscription(options: GooglePlayOptions, token: string): Pro
     productId,
     accountId: account?.obfuscatedExternalAccountId,
     quantity: 1,
+    isSandbox: resource.testPurchase !== undefined,
     subscription: { status, renewsAt: new Date(expiryTime ?? 0) },
   };
   // A pending purchase that was cancelled also has a linkedPurchaseToken, and that subscription continues.
@@ -132,6 +143,18 @@ async function fetchSubscription(options: GooglePlayOptions, token: string): Pro
     replacedId: resource.linkedPurchaseToken,
     acknowledgePurchase: isUnacknowledged ? () => postAction(options, acknowledgeUrl) : undefined,
   };
+}
+
+/** With no startTime, the API lists the last 30 days. */
+async function listVoidedTokens(options: GooglePlayOptions, pageToken?: string): Promise<string[]> {
+  const { data } = await options.authClient.request({
+    url: `${API_URL}/${options.packageName}/purchases/voidedpurchases`,
+    params: { ...VOIDED_LIST_FILTER, ...(pageToken && { token: pageToken }) },
+  });
+  const { voidedPurchases, tokenPagination } = v.parse(voidedPageSchema, data);
+  const tokens = voidedPurchases.map(({ purchaseToken }) => purchaseToken);
+  const { nextPageToken } = tokenPagination;
+  return nextPageToken ? [...tokens, ...(await listVoidedTokens(options, nextPageToken))] : tokens;
 }
 
 function parseNotification(body: unknown): PurchaseReference | undefined {
@@ -154,6 +177,7 @@ export function createGooglePlayProvider(options: GooglePlayOptions): PaymentPro
   return {
     verifyPurchase: ({ kind, token }) =>
       kind === 'subscription' ? fetchSubscription(options, token) : fetchConsumable(options, token),
+    listVoidedPurchaseIds: () => listVoidedTokens(options),
     async readNotification({ body, authorization = '' }) {
       const idToken = authorization.replace(/^Bearer /i, '');
       const claims = (await authClient.verifyIdToken({ idToken, audience: pushAudience })).getPayload();

@@ -16,6 +16,8 @@ export interface VerifiedPurchase {
   accountId?: string;
   /** The units that are paid for and not refunded. */
   quantity: number;
+  /** Made in a store's test environment, with no payment. */
+  isSandbox?: boolean;
   subscription?: SubscriptionState;
   /** The id of the earlier subscription that this one has taken over. */
   replacedId?: string;
@@ -34,4 +36,6 @@ export interface PaymentProvider {
   verifyPurchase(reference: PurchaseReference): Promise<VerifiedPurchase>;
   /** Returns the purchase that has changed, if any. Throws when the notification is not from the store. */
   readNotification(notification: StoreNotification): Promise<PurchaseReference | undefined>;
+  /** The ids of recently refunded, revoked or charged-back purchases, for a store that lists them. */
+  listVoidedPurchaseIds?(): Promise<string[]>;
 }

@@ -38,8 +38,7 @@ async function dumpDatabase({ database }) {
 async function createActiveStudent(server, text = 'Hola') {
   const student = await createStudent(server, (await createSchoolClass(server)).code);
   await student.sendChatMessage(createChatMessage(text));
-  await student.registerPushToken({ token: `ExpoPushToken[${randomUUID()}]`, uiLang: 'en' });
-  await student.setReminder({ time: '19:00', timeZone: 'Europe/Dublin' });
+  await student.registerPushToken({ token: `ExpoPushToken[${randomUUID()}]`, uiLang: 'en', timeZone: 'Europe/Dublin' });
   await student.requestSignInCode({ email: student.email });
   await insertImage(server.database, student.userId, randomUUID(), Buffer.from('jpeg'));
   return student;
@@ -94,7 +93,7 @@ describe('export', () => {
 
     expect([...sessions, ...pushTokens].map(Object.keys)).toEqual([
       ['userId', 'expiresAt'],
-      ['userId', 'uiLang'],
+      ['userId', 'uiLang', 'receiptId', 'sentAt'],
     ]);
   });
 });

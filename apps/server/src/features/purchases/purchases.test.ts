@@ -5,6 +5,7 @@ import { startPooledServer } from '../../../test/createTestServer';
 import { createLearner } from '../../../test/fixtures';
 import { renewSubscriptionsJob } from './renewalJob';
 import { reconcilePurchase } from './service';
+import { reconcileVoidedPurchasesJob } from './voidedPurchasesJob';
 
 const [APRIL, MAY] = [new Date('2027-04-01'), new Date('2027-05-01')];
 const MINUTES = { productId: 'live_minutes_10' };
@@ -14,8 +15,12 @@ const purchasesByToken = new Map();
 const provider = {
   verifyPurchase: async ({ token }) => purchasesByToken.get(token) ?? Promise.reject(new Error('The store is down')),
   readNotification: async ({ body }) => (body.token ? body : Promise.reject(new Error('Not signed'))),
+  listVoidedPurchaseIds: async () => ['unknown', receipt.token],
 };
-const server = await startPooledServer({ paymentProviders: new Map([['store', provider]]) });
+const server = await startPooledServer({
+  settings: { secret: 'test-secret', reviewEmail: 'review@example.com', sandboxEmails: ['tester@example.com'] },
+  paymentProviders: new Map([['store', provider]]),
+});
 afterAll(server.stop);
 
 let learner;
@@ -82,7 +87,7 @@ describe('extra minutes', () => {
   it.each([
     [1000, 400],
     [200, 0],
-  ])('takes a refund, notified twice, from %i seconds and leaves %i', async (extraLiveSeconds, expected) => {
+  ])('deducts a refund, notified twice, from %i seconds and leaves %i', async (extraLiveSeconds, expected) => {
     await buyProduct(MINUTES);
     await server.database.updateTable('users').set({ extraLiveSeconds }).where('id', '=', learner.userId).execute();
     setPurchase({ ...MINUTES, quantity: 0 });
@@ -92,7 +97,7 @@ describe('extra minutes', () => {
     expect(await learner.getEntitlements()).toMatchObject({ extraLiveSeconds: expected });
   });
 
-  it('ignores an answer that the store gave before the stored one', async () => {
+  it('ignores a store response that is older than the stored one', async () => {
     await buyProduct({ ...MINUTES, quantity: 0 });
     setPurchase(MINUTES);
 
@@ -101,7 +106,7 @@ describe('extra minutes', () => {
     expect(await learner.getEntitlements()).toMatchObject({ extraLiveSeconds: 0 });
   });
 
-  it('rejects a product that the app does not sell', async () => {
+  it('rejects an unknown productId', async () => {
     await expect(buyProduct({ productId: 'constructor' })).rejects.toThrow('not_found');
   });
 });
@@ -136,7 +141,7 @@ describe('Premium', () => {
     expect(await newLearner.getEntitlements()).toMatchObject({ plan: 'premium' });
   });
 
-  it('leaves the first account when the store names another', async () => {
+  it('ends for the first account when the store reports another accountId', async () => {
     await buyProduct(PREMIUM);
     setPurchase({ ...PREMIUM, accountId: (await createLearner(server)).userId });
 
@@ -145,7 +150,7 @@ describe('Premium', () => {
     expect(await learner.getEntitlements()).toMatchObject({ plan: 'free' });
   });
 
-  it('leaves the first account when another account buys its replacement', async () => {
+  it('ends for the first account when another account buys its replacement', async () => {
     await buyProduct(PREMIUM);
     const replacedId = receipt.token;
     receipt = { ...receipt, token: randomUUID() };
@@ -156,7 +161,7 @@ describe('Premium', () => {
     expect(await learner.getEntitlements()).toMatchObject({ plan: 'free' });
   });
 
-  it('outlives the refund of a second subscription', async () => {
+  it('stays active after the refund of a second subscription', async () => {
     await buyProduct(PREMIUM);
     receipt = { ...receipt, token: randomUUID() };
 
@@ -164,6 +169,39 @@ describe('Premium', () => {
 
     expect(await findSubscription()).toEqual({ status: 'active', renewsAt: APRIL });
   });
+});
+
+describe('a sandbox purchase', () => {
+  it.each([
+    ['review@example.com', 'ok', 'premium'],
+    ['tester@example.com', 'ok', 'premium'],
+    ['learner@example.com', 'payment_declined', 'free'],
+  ])('by %s gives %s and the %s plan', async (email, outcome, plan) => {
+    learner = await createLearner(server, email);
+
+    expect(await countOutcomes(1, () => buyProduct({ ...PREMIUM, isSandbox: true }))).toEqual({ [outcome]: 1 });
+    expect(await learner.getEntitlements()).toMatchObject({ plan });
+  });
+
+  it('is not credited through a notification', async () => {
+    setPurchase({ ...MINUTES, isSandbox: true });
+
+    await sendNotification();
+
+    expect(await learner.getEntitlements()).toMatchObject({ extraLiveSeconds: 0 });
+  });
+});
+
+it.each([
+  [MINUTES, { quantity: 0 }],
+  [PREMIUM, { subscription: { status: 'expired', renewsAt: APRIL } }],
+])('revokes a voided $productId that had no notification', async (purchase, voidedState) => {
+  await buyProduct(purchase);
+  setPurchase({ ...purchase, ...voidedState });
+
+  await reconcileVoidedPurchasesJob.run(server);
+
+  expect(await learner.getEntitlements()).toMatchObject({ plan: 'free', extraLiveSeconds: 0 });
 });
 
 describe('the acknowledgement', () => {

@@ -19,9 +19,13 @@ export async function lockPurchase(
     .executeTakeFirst();
 }
 
-export async function findUserId(database: Database, id: string): Promise<string | undefined> {
-  const user = await database.selectFrom('users').select('id').where('id', '=', id).executeTakeFirst();
-  return user?.id;
+export function listPurchases(database: Database, store: string, ids: string[]): Promise<PurchaseRow[]> {
+  return database
+    .selectFrom('purchases')
+    .selectAll()
+    .where('store', '=', store)
+    .where(sql<boolean>`id = any(${ids})`)
+    .execute();
 }
 
 export async function upsertPurchase(database: Database, purchase: PurchaseRow): Promise<void> {

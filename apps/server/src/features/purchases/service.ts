@@ -4,21 +4,21 @@ import * as v from 'valibot';
 import type { StoreNotification, VerifiedPurchase } from '../../adapters/payments/paymentProvider';
 import { lockUser } from '../../database/lockUser';
 import type { Database } from '../../database/schema';
-import type { Dependencies } from '../../dependencies';
+import type { Dependencies, Settings } from '../../dependencies';
 import { withTimeout } from '../../withTimeout';
 import { consumeRateLimit, type RateLimit } from '../rateLimit/service';
+import { findUser } from '../session/queries';
 import {
   addExtraLiveSeconds,
   expirePurchase,
   findLongestSubscription,
-  findUserId,
   lockPurchase,
   replaceSubscription,
   upsertPurchase,
   type PurchaseRow,
 } from './queries';
 
-const STORE_TIMEOUT_MS = 20_000;
+export const STORE_TIMEOUT_MS = 20_000;
 /** Each receipt costs a call from the stores' own quotas. */
 const RECEIPTS_PER_USER: RateLimit = { name: 'receiptsPerUser', maxCount: 60, windowMinutes: 10 };
 
@@ -53,8 +53,18 @@ async function findOwnerId(
   { accountId, subscription }: VerifiedPurchase,
   claimantId: string | undefined,
 ): Promise<string | undefined> {
-  const buyerId = v.is(uuidSchema, accountId) ? await findUserId(database, accountId) : undefined;
-  return buyerId ?? (subscription ? claimantId : undefined);
+  const buyer = v.is(uuidSchema, accountId) ? await findUser(database, { id: accountId }) : undefined;
+  return buyer?.id ?? (subscription ? claimantId : undefined);
+}
+
+async function requireSandboxAccount(
+  database: Database,
+  { reviewEmail, sandboxEmails = [] }: Settings,
+  userId: string,
+): Promise<void> {
+  const user = await findUser(database, { id: userId });
+  if (user && [reviewEmail, ...sandboxEmails].includes(user.email)) return;
+  throw new ApiError('payment_declined', 'Test purchases are not enabled for this account.');
 }
 
 async function updateSubscriptions(transaction: Database, userIds: (string | undefined)[]): Promise<void> {
@@ -89,6 +99,7 @@ export async function reconcilePurchase(
     if (previous && previous.verifiedAt > verifiedAt) return previous.userId;
     const userId = await findOwnerId(transaction, purchase, previous?.userId ?? claimantId);
     if (!userId) return undefined;
+    if (purchase.isSandbox) await requireSandboxAccount(transaction, dependencies.settings, userId);
 
     const replaced = replacedId ? await lockPurchase(transaction, { store, id: replacedId }) : undefined;
     if (replaced) await expirePurchase(transaction, replaced);
@@ -128,14 +139,12 @@ export async function handleNotification(
 }
 
 export async function getBillingDetails(
-  { database, paymentProviders, settings }: Dependencies,
+  { database, paymentProviders }: Dependencies,
   userId: string,
 ): Promise<Output<typeof endpoints.getBillingDetails>> {
   const subscription = await findLongestSubscription(database, userId);
   return {
     subscription: subscription && { ...subscription, renewsAt: subscription.renewsAt.toISOString() },
     stores: [...paymentProviders.keys()],
-    termsUrl: settings.termsUrl,
-    privacyUrl: settings.privacyUrl,
   };
 }

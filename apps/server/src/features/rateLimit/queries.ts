@@ -18,6 +18,16 @@ export async function incrementCounter(database: Database, key: string, now: Dat
   return count;
 }
 
+export async function getCounter(database: Database, key: string, now: Date): Promise<number> {
+  const counter = await database
+    .selectFrom('rateLimits')
+    .select('count')
+    .where('key', '=', key)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+  return counter?.count ?? 0;
+}
+
 export async function decrementCounter(database: Database, key: string): Promise<void> {
   await database
     .updateTable('rateLimits')

@@ -1,4 +1,4 @@
-import { ApiError } from '@coach/contract';
+import type { Profile } from '@coach/domain';
 import { sql, type RawBuilder } from 'kysely';
 import pg from 'pg';
 import type { Database } from '../../database/schema';
@@ -15,38 +15,65 @@ function getNextDueTime(now: Date, lastDate: RawBuilder<unknown>): RawBuilder<Da
   return sql`case when ${time} > ${now} then ${time} else (${date} + 1 + local_time) at time zone time_zone end`;
 }
 
-export async function saveReminder(
+/** Locks the row. A changed time zone clears due_at, so that scheduleReminder sets it again. */
+export async function upsertTimeZone(transaction: Database, userId: string, timeZone: string): Promise<void> {
+  const dueAt = sql<Date | null>`case when reminders.time_zone = excluded.time_zone then reminders.due_at end`;
+  await transaction
+    .insertInto('reminders')
+    .values({ userId, timeZone })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ timeZone, dueAt }))
+    .execute();
+}
+
+export async function isKnownTimeZone(database: Database, timeZone: string): Promise<boolean> {
+  try {
+    await sql`select now() at time zone ${timeZone}`.execute(database);
+    return true;
+  } catch (error) {
+    if (error instanceof pg.DatabaseError && error.code === INVALID_PARAMETER_CODE) return false;
+    throw error;
+  }
+}
+
+/** Returns false when the user has no row. */
+export async function lockReminder(transaction: Database, userId: string): Promise<boolean> {
+  const rows = await transaction
+    .selectFrom('reminders')
+    .select('userId')
+    .where('userId', '=', userId)
+    .forUpdate()
+    .execute();
+  return rows.length > 0;
+}
+
+/** The latest profileUpdated event that sets reminderTime, in the order of compareEventStamps. */
+export async function findReminderSetting(
   database: Database,
-  reminder: { userId: string; localTime: string | null; timeZone: string },
+  userId: string,
+): Promise<Pick<Profile, 'reminderTime'> | undefined> {
+  const { rows } = await sql<Pick<Profile, 'reminderTime'>>`
+    with profile_events as materialized (
+      select id, payload from events where user_id = ${userId} and type = 'profileUpdated'
+    )
+    select payload -> 'changes' ->> 'reminderTime' as reminder_time from profile_events
+    where payload -> 'changes' -> 'reminderTime' is not null
+    order by (payload ->> 'occurredAt')::bigint desc, id desc limit 1`.execute(database);
+  return rows[0];
+}
+
+/** An unchanged reminder keeps its due_at, since computing it again would skip one that is due and not yet sent. */
+export async function scheduleReminder(
+  transaction: Database,
+  userId: string,
+  localTime: string | null,
   now: Date,
 ): Promise<void> {
-  try {
-    await database.transaction().execute(async (transaction) => {
-      const changedRow = await transaction
-        .insertInto('reminders')
-        .values(reminder)
-        .onConflict((conflict) =>
-          conflict
-            .column('userId')
-            .doUpdateSet(reminder)
-            .where(
-              sql<boolean>`(reminders.local_time, reminders.time_zone) is distinct from (excluded.local_time, excluded.time_zone)`,
-            ),
-        )
-        .returning('userId')
-        .executeTakeFirst();
-      // Scheduling an unchanged reminder again would skip one that is due and not yet sent.
-      if (!changedRow) return;
-      await transaction
-        .updateTable('reminders')
-        .set({ dueAt: getNextDueTime(now, sql`last_due_date`) })
-        .where('userId', '=', reminder.userId)
-        .execute();
-    });
-  } catch (error) {
-    const isUnknownTimeZone = error instanceof pg.DatabaseError && error.code === INVALID_PARAMETER_CODE;
-    throw isUnknownTimeZone ? new ApiError('invalid_request', 'timeZone is not an IANA time zone') : error;
-  }
+  const update = transaction.updateTable('reminders').where('userId', '=', userId);
+  await update.set({ localTime, dueAt: null }).where('localTime', 'is distinct from', localTime).execute();
+  await update
+    .set({ dueAt: getNextDueTime(now, sql`last_due_date`) })
+    .where('dueAt', 'is', null)
+    .execute();
 }
 
 interface ClaimedReminder {

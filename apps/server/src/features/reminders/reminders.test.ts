@@ -8,14 +8,19 @@ import { createFakeClock } from '../../../test/fakes';
 import { createLearner } from '../../../test/fixtures';
 import { sendRemindersJob } from './job';
 
-const timeZone = 'Europe/Dublin';
-
 async function createRemindedLearner(server, time) {
   const learner = await createLearner(server);
   const pushToken = `ExpoPushToken[${learner.userId}]`;
-  await learner.registerPushToken({ token: pushToken, uiLang: 'pt' });
-  await learner.setReminder({ time, timeZone });
-  return { ...learner, pushToken };
+  const registerPhone = (timeZone = 'Europe/Dublin') =>
+    learner.registerPushToken({ token: pushToken, uiLang: 'pt', timeZone });
+  const syncEvent = (event) =>
+    learner.sync({ cursor: 0, events: [{ id: randomUUID(), occurredAt: 1, localDate: '2027-03-01', ...event }] });
+  const syncSetting = (reminderTime, occurredAt = 3) =>
+    syncEvent({ type: 'profileUpdated', changes: { reminderTime }, occurredAt });
+
+  await syncSetting(time, 2);
+  await registerPhone();
+  return { ...learner, pushToken, registerPhone, syncEvent, syncSetting };
 }
 
 /** The clock starts at 10:00 in Dublin, and the reminder is set for 10:30. */
@@ -93,18 +98,14 @@ it.each([
   ['2027-02-28', 1],
 ])('on 1 March, after an activity on %s, sends %i', async (localDate, expectedCount) => {
   const { learner, runJobAfter } = await setUpReminder();
-  const event = { id: randomUUID(), occurredAt: 1, localDate, type: 'activityFinished', kind: 'review' };
-  await learner.sync({ cursor: 0, events: [event] });
+  await learner.syncEvent({ localDate, type: 'activityFinished', kind: 'review' });
 
   expect(await runJobAfter(30)).toHaveLength(expectedCount);
 });
 
 it.each([
-  ['is turned off', (learner) => learner.setReminder({ time: null, timeZone })],
-  [
-    'moves to a time zone where it is not yet due',
-    (learner) => learner.setReminder({ time: '10:30', timeZone: 'America/Sao_Paulo' }),
-  ],
+  ['a synced setting has turned off', (learner) => learner.syncSetting(null)],
+  ['moves to a time zone where it is not yet due', (learner) => learner.registerPhone('America/Sao_Paulo')],
   ['belongs to a phone that has signed out', (learner) => learner.revokeSession()],
 ])('sends no reminder that %s', async (_, applyChange) => {
   const { learner, runJobAfter } = await setUpReminder();
@@ -118,18 +119,36 @@ it('sends no second reminder when the time is moved later on the same day', asyn
   const { learner, runJobAfter } = await setUpReminder();
   await runJobAfter(30);
 
-  await learner.setReminder({ time: '11:00', timeZone });
+  await learner.syncSetting('11:00');
 
   expect(await runJobAfter(30)).toEqual([]);
 });
 
-it('keeps a due reminder when the phone repeats its setting', async () => {
+it('keeps a due reminder when the phone registers again', async () => {
   const { server, learner, runJobAfter } = await setUpReminder();
   server.clock.advanceMinutes(30);
 
-  await learner.setReminder({ time: '10:30', timeZone });
+  await learner.registerPhone();
 
   expect(await runJobAfter(0)).toHaveLength(1);
+});
+
+it('ignores an older setting that a second phone syncs later', async () => {
+  const { learner, runJobAfter } = await setUpReminder();
+
+  await learner.syncSetting(null, 1);
+
+  expect(await runJobAfter(30)).toHaveLength(1);
+});
+
+it('uses 19:00 for a learner who has set no time', async () => {
+  const server = await createTestServer();
+
+  await createRemindedLearner(server, undefined);
+
+  expect(await server.database.selectFrom('reminders').select('dueAt').execute()).toEqual([
+    { dueAt: new Date('2027-03-01T19:00Z') },
+  ]);
 });
 
 it('drops a reminder that is over an hour late', async () => {
@@ -141,5 +160,5 @@ it('drops a reminder that is over an hour late', async () => {
 it('rejects an unknown time zone', async () => {
   const { learner } = await setUpReminder();
 
-  await expect(learner.setReminder({ time: '10:30', timeZone: 'Europe/Nowhere' })).rejects.toThrow('invalid_request');
+  await expect(learner.registerPhone('Europe/Nowhere')).rejects.toThrow('invalid_request');
 });

@@ -1,11 +1,13 @@
 import { endpoints } from '@coach/contract';
 import type { Dependencies } from '../../dependencies';
 import type { Router } from '../../http/router';
-import { saveReminder } from './queries';
+import { replacePushToken } from '../push/queries';
+import { setReminderTimeZone } from './service';
 
-export function addReminderRoutes(router: Router, { database, clock }: Dependencies): void {
-  router.addRoute(endpoints.setReminder, async ({ time, timeZone }, { userId }) => {
-    await saveReminder(database, { userId, localTime: time, timeZone }, clock.now());
+export function addReminderRoutes(router: Router, dependencies: Dependencies): void {
+  router.addRoute(endpoints.registerPushToken, async ({ token, uiLang, timeZone }, { userId, tokenHash }) => {
+    await replacePushToken(dependencies.database, { token, uiLang, userId, sessionTokenHash: tokenHash });
+    await setReminderTimeZone(dependencies, userId, timeZone);
     return {};
   });
 }

@@ -45,6 +45,17 @@ export async function upsertUser(database: Database, email: string, createdAt: D
   return id;
 }
 
+export function findUser(
+  database: Database,
+  filter: { id: string } | { email: string },
+): Promise<{ id: string; email: string } | undefined> {
+  return database
+    .selectFrom('users')
+    .select(['id', 'email'])
+    .where((where) => where.and(filter))
+    .executeTakeFirst();
+}
+
 export async function insertSession(database: Database, session: Tables['sessions']): Promise<void> {
   await database.insertInto('sessions').values(session).execute();
 }

@@ -5,10 +5,10 @@ import { deleteSession } from './queries';
 import { requestSignInCode, verifySignInCode } from './service';
 
 export function addSessionRoutes(router: Router, dependencies: Dependencies): void {
-  router.addPublicRoute(endpoints.requestSignInCode, async (input, { ip }) => {
-    await requestSignInCode(dependencies, input, ip);
-    return {};
-  });
+  const { termsUrl, privacyUrl } = dependencies.settings;
+  router.addPublicRoute(endpoints.getLegalUrls, async () => ({ termsUrl, privacyUrl }));
+
+  router.addPublicRoute(endpoints.requestSignInCode, (input, { ip }) => requestSignInCode(dependencies, input, ip));
 
   router.addPublicRoute(endpoints.verifySignInCode, (input) => verifySignInCode(dependencies, input));
 

@@ -2,15 +2,17 @@ import type { endpoints, Output, ParsedInput } from '@coach/contract';
 import { eventSchema, type LearnerEvent } from '@coach/domain';
 import * as v from 'valibot';
 import type { Dependencies } from '../../dependencies';
+import { applyReminderSetting } from '../reminders/service';
 import { appendEvents, listEventsAfter } from './queries';
 
 const PAGE_SIZE = 2000;
 
 export async function syncEvents(
-  { database }: Dependencies,
+  dependencies: Dependencies,
   userId: string,
   { cursor, events }: ParsedInput<typeof endpoints.sync>,
 ): Promise<Output<typeof endpoints.sync>> {
+  const { database } = dependencies;
   const validEvents: LearnerEvent[] = [];
   const rejectedIndexes: number[] = [];
   for (const [index, event] of events.entries()) {
@@ -19,6 +21,7 @@ export async function syncEvents(
   }
 
   const latestSequence = await appendEvents(database, userId, validEvents);
+  await applyReminderSetting(dependencies, userId, validEvents);
   const previousSequence = latestSequence - validEvents.length;
   const hasLostEvents = cursor > previousSequence;
   const startSequence = hasLostEvents ? 0 : cursor;
