@@ -42,7 +42,7 @@ export async function startServerOnDatabase(databaseUrl: string, overrides = {})
     databaseUrl,
     logger,
     clock: createFakeClock('2027-03-01T10:00:00Z'),
-    settings: { secret: 'test-secret', helpline: 'the test helpline' },
+    settings: { secret: 'test-secret', minAppVersion: '1.0.0', termsUrl: 'https://example.com/terms', privacyUrl: 'https://example.com/privacy', helpline: 'the test helpline' },
     mailer: createFakeMailer(),
     notifier: createFakeNotifier(),
     aiModel: createFakeModel(),

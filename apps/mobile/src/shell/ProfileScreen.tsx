@@ -12,7 +12,7 @@ import { Screen } from '@/ui/Screen';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
-  const plan = useEntitlements().data?.plan;
+  const plan = useEntitlements().lastKnown?.plan;
   const badgeCount = Object.keys(useProgress('badgeDates')).length;
   return (
     <Screen isTab title={t('navigation.profile')}>

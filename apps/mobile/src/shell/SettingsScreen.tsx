@@ -1,3 +1,4 @@
+import { LegalLinks } from '@/common/session/LegalLinks';
 import type { Profile } from '@coach/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -78,6 +79,7 @@ export function SettingsScreen(): ReactElement {
       />
       <AccountSettings />
       <DataSettings />
+      <LegalLinks />
     </Screen>
   );
 }

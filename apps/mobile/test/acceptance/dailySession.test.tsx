@@ -55,7 +55,7 @@ it('acceptance check 5: extra minutes carry over', async () => {
   await renderSignedInApp(session);
   await openRoute('/plans');
   await pressControl(/^Buy 10 minutes/);
-  await screen.findByText('Extra minutes: 10');
+  await screen.findByText('Extra minutes: 10:00');
 
   await server.commands.advanceDays(31);
 

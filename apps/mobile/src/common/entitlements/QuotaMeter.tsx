@@ -8,7 +8,7 @@ import { Icon, type IconName } from '@/ui/Icon';
 import { Block } from '@/ui/Layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
-import { getDisplayAmount } from './getDisplayAmount';
+import { formatSeconds } from '@/i18n/formatSeconds';
 
 const QUOTA_ICONS: Record<QuotaKind, IconName> = {
   interactions: 'message-text-outline',
@@ -21,6 +21,7 @@ export function QuotaMeter({ kind, quota }: { kind: QuotaKind; quota: Quota }): 
   const { t } = useTranslation();
   const uiLang = useUiLang();
   const remaining = getRemainingQuota(quota);
+  const formatAmount = kind === 'liveSeconds' ? formatSeconds : String;
   return (
     <Block hasRule gap="xs" margin={<Icon name={QUOTA_ICONS[kind]} />}>
       <Text variant="label">{t(`plans.${kind}`)}</Text>
@@ -29,8 +30,8 @@ export function QuotaMeter({ kind, quota }: { kind: QuotaKind; quota: Quota }): 
         {quota.limit === null
           ? t('plans.unlimited')
           : t('plans.remaining', {
-              remaining: getDisplayAmount(kind, remaining),
-              limit: getDisplayAmount(kind, quota.limit),
+              remaining: formatAmount(remaining),
+              limit: formatAmount(quota.limit),
               date: formatDate(quota.resetDate, uiLang),
             })}
       </Text>

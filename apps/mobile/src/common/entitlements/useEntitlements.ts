@@ -7,7 +7,10 @@ import { useClockValue } from '@/device/useClockValue';
 import { findResponse } from '@/store/responses';
 import { useLearnerStore } from '@/store/useDocument';
 
-type EntitlementsQuery = Pick<UseQueryResult<Entitlements>, 'data' | 'error' | 'refetch' | 'isPaused'>;
+interface EntitlementsQuery extends Pick<UseQueryResult<Entitlements>, 'data' | 'error' | 'refetch' | 'isPaused'> {
+  /** The server's last response. data differs from it after 24 hours offline. */
+  lastKnown: Entitlements | undefined;
+}
 
 /** schoolMode is kept: it never lapses offline. */
 function toFreePlan(entitlements: Entitlements): Entitlements {
@@ -28,7 +31,7 @@ export function useEntitlements(): EntitlementsQuery {
     const response = findResponse(store, JSON.stringify(getQueryKey(endpoints.getEntitlements, {})));
     return Math.abs(clock.now().getTime() - (response?.receivedAt ?? 0)) > millisecondsInDay;
   });
-  // While the server is being asked the plan stands, so that a subscriber who was away for a day sees no ad at start.
+  // The plan does not lapse during a request, so that no ad shows at a subscriber's first start in over a day.
   const hasLapsed = isOutdated && !isFetching;
-  return { data: data && hasLapsed ? toFreePlan(data) : data, error, refetch, isPaused };
+  return { data: data && hasLapsed ? toFreePlan(data) : data, lastKnown: data, error, refetch, isPaused };
 }

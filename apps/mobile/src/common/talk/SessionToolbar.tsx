@@ -5,7 +5,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatSeconds } from './formatSeconds';
+import { formatSeconds } from '@/i18n/formatSeconds';
 import { INPUT_MODES, type SessionActor } from './sessionMachine';
 
 const MODE_ICONS = { handsFree: 'account-voice', pushToTalk: 'gesture-tap-hold', typing: 'keyboard-outline' } as const;

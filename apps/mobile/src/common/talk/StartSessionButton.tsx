@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@/ui/Icon';
 import { Inline } from '@/ui/Layout';
 import { MIN_TARGET_SIZE } from '@/ui/theme';
-import { formatSeconds } from './formatSeconds';
+import { formatSeconds } from '@/i18n/formatSeconds';
 import { useRemainingLiveSeconds } from '@/common/entitlements/useRemainingLiveSeconds';
 
 /** Shows the live time left, and says so in place of starting when there is no connection or no time. */

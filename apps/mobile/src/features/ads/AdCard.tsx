@@ -1,3 +1,4 @@
+import { ReportOutputButton } from '@/common/reports/ReportOutputButton';
 import { endpoints } from '@coach/contract';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -5,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api/useApiQuery';
 import { useEntitlements } from '@/common/entitlements/useEntitlements';
 import { useUiLang } from '@/i18n/LanguageProvider';
-import { SectionHeader } from '@/ui/Layout';
+import { Block, SectionHeader } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
 import { useOpenUrl } from '@/ui/useOpenUrl';
 
-/** One of the operator's ads, on the free plan only. Neither a view nor a tap is reported. */
+/** One of the operator's ads, on the free plan only. No view or tap is recorded. */
 export function AdCard(): ReactElement | null {
   const { t } = useTranslation();
   const uiLang = useUiLang();
@@ -31,6 +32,7 @@ export function AdCard(): ReactElement | null {
         subtitle={ad.body[uiLang]}
         onPress={() => (ad.url ? openUrl(ad.url) : router.navigate('/plans'))}
       />
+<Block><ReportOutputButton source="ad" text={[ad.title[uiLang], ad.body[uiLang], ad.url].join('\n')} /></Block>
     </>
   );
 }

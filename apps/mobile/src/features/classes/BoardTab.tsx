@@ -14,9 +14,9 @@ import { Block } from '@/ui/Layout';
 import { List } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
-function PostImage({ classId, id }: ClassItemKey): ReactElement {
+function PostImage(input: ClassItemKey & Pick<BoardPost, 'createdAt'>): ReactElement {
   const { t } = useTranslation();
-  const query = useApiQuery(endpoints.getPostImage, { classId, id }, { staleTime: Infinity });
+  const query = useApiQuery(endpoints.getPostImage, input, { staleTime: Infinity });
   return <QueryImage query={query} label={t('classes.postImage')} style={styles.image} />;
 }
 
@@ -30,7 +30,7 @@ function PostView({ classId, post }: { classId: string; post: BoardPost }): Reac
         {formatDate(date, uiLang, { weekday: 'long', day: 'numeric', month: 'long' })}
       </Text>
       <Text selectable>{post.body}</Text>
-      {post.hasImage && <PostImage classId={classId} id={post.id} />}
+      {post.hasImage && <PostImage classId={classId} id={post.id} createdAt={post.createdAt} />}
     </Block>
   );
 }

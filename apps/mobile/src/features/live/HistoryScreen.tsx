@@ -10,7 +10,7 @@ import { endpoints } from '@coach/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatSeconds } from '@/common/talk/formatSeconds';
+import { formatSeconds } from '@/i18n/formatSeconds';
 import { ScoreHistoryChart } from '@/common/talk/ScoreHistoryChart';
 
 export function HistoryScreen(): ReactElement {

@@ -1,3 +1,4 @@
+import { ReportOutputButton } from '@/common/reports/ReportOutputButton';
 import type { NewsStory } from '@coach/contract';
 import { LEVELS } from '@coach/domain';
 import { useLocalSearchParams } from 'expo-router';
@@ -36,6 +37,7 @@ function Article({ story }: { story: NewsStory }): ReactElement {
         {story.paragraphs.map((paragraph, index) => (
           <GlossedText key={index} text={paragraph} />
         ))}
+<ReportOutputButton source="news" text={[story.title, ...story.paragraphs].join('\n')} />
       </Block>
       <LinkRow title={t('news.original')} subtitle={t('news.disclaimer')} url={story.url} />
     </>

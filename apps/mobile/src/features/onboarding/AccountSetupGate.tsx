@@ -1,3 +1,4 @@
+import { NewAccountStep } from './NewAccountStep';
 import { hasFinishedOnboarding } from '@coach/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
@@ -11,7 +12,7 @@ import { useProgress, useRecordEvents } from '@/store/useProgress';
 import { Block } from '@/ui/Layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Screen } from '@/ui/Screen';
-import { onboardingDocument } from './onboardingDraft';
+import { onboardingDocument, useOnboarding } from './onboardingDraft';
 import { ProfileSteps } from './ProfileSteps';
 
 /**
@@ -26,6 +27,7 @@ export function AccountSetupGate({ syncQuery, children }: PropsWithChildren<{ sy
   const hasProfile = hasFinishedOnboarding(useProgress('profile'));
   const [{ cursor, latestSequence, hasRestored }] = useLearnerDocument(syncStateDocument);
   const [{ goal, level }, setDraft] = useDeviceDocument(onboardingDocument);
+  const { step, goToPreviousStep } = useOnboarding();
 
   useEffect(() => {
     if (hasProfile) setDraft(onboardingDocument.defaultValue);
@@ -33,7 +35,7 @@ export function AccountSetupGate({ syncQuery, children }: PropsWithChildren<{ sy
   }, [hasProfile, hasRestored, goal, level, uiLang, recordEvents, setDraft]);
 
   if (hasRestored && hasProfile) return children;
-  if (hasRestored && !level) return <ProfileSteps onLeave={signOut} />;
+  if (hasRestored && !level) return ['language', 'code'].includes(step) ? <NewAccountStep /> : <ProfileSteps onLeave={goToPreviousStep} />;
   return (
     <Screen title={t('onboarding.restoring')} onBack={signOut}>
       <Block>

@@ -1,4 +1,4 @@
-import { endpoints, signInCodeSchema, NetworkError } from '@coach/contract';
+import { CODE_LENGTH, endpoints, signInCodeSchema, NetworkError } from '@coach/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,14 @@ import { TextField } from '@/ui/TextField';
 import { useSessionControl } from '@/common/session/SessionProvider';
 import { useRequestCode } from './useRequestCode';
 
-export function CodeStep({ email, onBack }: { email: string; onBack: () => void }): ReactElement {
+interface CodeStepProps {
+  email: string;
+  codeLength: number | undefined;
+  onCodeSent: (codeLength: number) => void;
+  onBack: () => void;
+}
+
+export function CodeStep({ email, codeLength = CODE_LENGTH, onCodeSent, onBack }: CodeStepProps): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
   const { signIn } = useSessionControl();
@@ -29,7 +36,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
   function requestNewCode(): void {
     verification.reset();
     setCode('');
-    request.mutate(email);
+    request.mutate(email, { onSuccess: (response) => onCodeSent(response.codeLength) });
   }
 
   return (
@@ -48,7 +55,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
       <Block gap="lg">
         <Text color="muted">{t('session.codeBody', { email })}</Text>
         <TextField
-          label={t('session.codeLabel')}
+          label={t('session.codeLabel', { codeLength })}
           value={code}
           onChangeText={setCode}
           onSubmitEditing={() => isComplete && !verification.isPending && verification.mutate()}

@@ -1,3 +1,4 @@
+import { LegalLinks } from '@/common/session/LegalLinks';
 import { emailSchema } from '@coach/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,7 @@ import { useRequestCode } from './useRequestCode';
 interface EmailStepProps {
   email: string;
   onChangeEmail: (email: string) => void;
-  onCodeSent: (email: string) => void;
+  onCodeSent: (email: string, codeLength: number) => void;
   onBack: () => void;
 }
 
@@ -27,7 +28,7 @@ export function EmailStep({ email, onChangeEmail, onCodeSent, onBack }: EmailSte
   function submitEmail(): void {
     setHasSubmitted(true);
     if (!parsedEmail.success || request.isPending) return;
-    request.mutate(parsedEmail.output, { onSuccess: () => onCodeSent(parsedEmail.output) });
+    request.mutate(parsedEmail.output, { onSuccess: ({ codeLength }) => onCodeSent(parsedEmail.output, codeLength) });
   }
 
   return (
@@ -42,7 +43,7 @@ export function EmailStep({ email, onChangeEmail, onCodeSent, onBack }: EmailSte
         />
       }
     >
-      <Block gap="xl">
+      <Block hasRule gap="xl">
         <Text color="muted">{t('session.emailBody')}</Text>
         <TextField
           label={t('session.emailLabel')}
@@ -57,6 +58,7 @@ export function EmailStep({ email, onChangeEmail, onCodeSent, onBack }: EmailSte
           autoFocus
         />
       </Block>
+      <LegalLinks />
     </Screen>
   );
 }

@@ -9,18 +9,18 @@ export function OnboardingScreen(): ReactElement {
   const { draft, step, updateDraft, goToStep, goToPreviousStep } = useOnboarding();
   switch (step) {
     case 'language':
-      return <WelcomeStep onStart={() => goToStep('goal')} onSignIn={() => goToStep('email')} />;
+      return <WelcomeStep onStart={() => goToStep('goal')} onSignIn={(email = draft.email) => goToStep('email', { email })} />;
     case 'email':
       return (
         <EmailStep
           email={draft.email}
           onChangeEmail={(email) => updateDraft({ email })}
-          onCodeSent={(email) => goToStep('code', { email })}
+          onCodeSent={(email, codeLength) => goToStep('code', { email, codeLength })}
           onBack={goToPreviousStep}
         />
       );
     case 'code':
-      return <CodeStep email={draft.email} onBack={goToPreviousStep} />;
+      return <CodeStep email={draft.email} codeLength={draft.codeLength} onCodeSent={(codeLength) => updateDraft({ codeLength })} onBack={goToPreviousStep} />;
     default:
       return <ProfileSteps onLeave={goToPreviousStep} />;
   }

@@ -67,6 +67,7 @@ it('asks a new account that signed in first for its goal and level', async () =>
 
   await pressControl('I already have an account');
   await signInWithCode(createEmail());
+  await pressControl('Start with this address');
   await answerProfileSteps();
 
   expect(await screen.findByLabelText('Level: A1')).toBeOnTheScreen();

@@ -14,6 +14,7 @@ interface OnboardingDraft {
   /** Set when the learner accepts the result of the placement quiz. */
   level?: Level;
   email: string;
+  codeLength?: number;
 }
 
 export const onboardingDocument: StoredDocument<OnboardingDraft> = {

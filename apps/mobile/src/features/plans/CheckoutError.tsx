@@ -1,4 +1,4 @@
-import { hasErrorCode, NetworkError } from '@coach/contract';
+import { hasErrorCode } from '@coach/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestError } from '@/api/RequestStatus';
@@ -16,9 +16,5 @@ export function CheckoutError({ error }: { error: Error }): ReactElement {
       </Notice>
     );
   }
-  return error instanceof NetworkError ? (
-    <Notice tone="accent" title={t('plans.interrupted')} />
-  ) : (
-    <RequestError error={error} />
-  );
+  return <RequestError error={error} />;
 }

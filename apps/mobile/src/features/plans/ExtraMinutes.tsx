@@ -6,7 +6,8 @@ import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Block } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
-import { getDisplayAmount } from '@/common/entitlements/getDisplayAmount';
+import { secondsToMinutes } from 'date-fns/secondsToMinutes';
+import { formatSeconds } from '@/i18n/formatSeconds';
 import type { Checkout } from './useCheckout';
 
 export function ExtraMinutes({ seconds, checkout }: { seconds: number; checkout: Checkout }): ReactElement {
@@ -15,7 +16,7 @@ export function ExtraMinutes({ seconds, checkout }: { seconds: number; checkout:
   const packIds = MINUTE_PACK_IDS.filter((packId) => checkout.prices[packId]);
   return (
     <Block hasRule gap="sm" margin={<Icon name="timer-plus-outline" />}>
-      <Text variant="label">{t('plans.extraMinutes', { minutes: getDisplayAmount('liveSeconds', seconds) })}</Text>
+      <Text variant="label">{t('plans.extraMinutes', { minutes: formatSeconds(seconds) })}</Text>
       <Text variant="caption" color="muted">
         {t('plans.extraMinutesDetail')}
       </Text>
@@ -24,10 +25,10 @@ export function ExtraMinutes({ seconds, checkout }: { seconds: number; checkout:
           key={packId}
           variant="secondary"
           label={t('plans.buyMinutes', {
-            minutes: getDisplayAmount('liveSeconds', MINUTE_PACK_SECONDS[packId]),
+            minutes: secondsToMinutes(MINUTE_PACK_SECONDS[packId]),
             price: checkout.prices[packId],
           })}
-          isDisabled={checkout.isBusy || !isOnline}
+          isDisabled={checkout.isBusy || checkout.isDeliveryDelayed || !isOnline}
           onPress={() => checkout.buyProduct(packId)}
         />
       ))}

@@ -5,7 +5,7 @@ import { Figure } from '@/ui/Figure';
 import { Icon, type IconName } from '@/ui/Icon';
 import { Block, Inline } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
-import { getDisplayAmount } from '@/common/entitlements/getDisplayAmount';
+import { secondsToMinutes } from 'date-fns/secondsToMinutes';
 
 const PLAN_ICONS: Record<Plan, IconName> = {
   free: 'notebook-outline',
@@ -30,7 +30,7 @@ export function PlanSummary({ plan, isFeatured }: { plan: Plan; isFeatured?: boo
         {t(`plans.${plan}Detail`)} {t('plans.eachMonth')}
       </Text>
       <Inline gap="lg">
-        <Figure value={getDisplayAmount('liveSeconds', liveSeconds ?? 0)} label={t('plans.minutesShort')} />
+        <Figure value={secondsToMinutes(liveSeconds ?? 0)} label={t('plans.minutesShort')} />
         <Figure value={interactions ?? 0} label={t('plans.interactionsShort')} />
         <Figure value={images ?? 0} label={t('plans.images')} />
       </Inline>

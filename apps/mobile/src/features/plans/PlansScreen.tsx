@@ -12,7 +12,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckoutError } from './CheckoutError';
 import { ExtraMinutes } from './ExtraMinutes';
-import { LegalLinks } from './LegalLinks';
+import { LegalLinks } from '@/common/session/LegalLinks';
 import { ManageSubscriptionRow } from '@/common/entitlements/ManageSubscriptionRow';
 import { PlanSummary } from './PlanSummary';
 import { QuotaMeter } from '@/common/entitlements/QuotaMeter';
@@ -30,7 +30,8 @@ export function PlansScreen(): ReactElement {
   const isOnline = useIsOnline();
   const query = useEntitlements();
   const checkout = useCheckout();
-  const entitlements = query.data;
+  const entitlements = query.lastKnown;
+  const hasLapsed = query.data?.plan !== entitlements?.plan;
   const price = checkout.prices[PREMIUM_PRODUCT_ID];
   const exhaustedKind = entitlements && findExhaustedQuota(entitlements);
   // A class member already has more live talk and interactions than Premium gives.
@@ -40,13 +41,14 @@ export function PlansScreen(): ReactElement {
   return (
     <Screen
       title={t('plans.title')}
-      feedback={checkout.error && <CheckoutError error={checkout.error} />}
+      feedback={checkout.isDeliveryDelayed ? <Notice tone="accent" title={t('plans.interrupted')} /> : checkout.error && <CheckoutError error={checkout.error} />}
       footer={
         offersPremium && (
           <>
             <Button
               label={t('plans.buyPremium', { price })}
               isBusy={checkout.isBusy}
+isDisabled={checkout.isDeliveryDelayed}
               onPress={() => checkout.buyProduct(PREMIUM_PRODUCT_ID)}
             />
             <Text variant="caption" color="muted">
@@ -57,7 +59,7 @@ export function PlansScreen(): ReactElement {
       }
     >
       {entitlements && (!isOnline || query.error) && (
-        <Notice tone="accent" icon="wifi-off" title={t('common.showingSaved')} />
+        <Notice tone="accent" icon="wifi-off" title={t(hasLapsed ? 'plans.lapsed' : 'common.showingSaved')} />
       )}
       {entitlements ? (
         <>

@@ -1,10 +1,20 @@
-import { endpoints } from '@coach/contract';
+import { endpoints, hasErrorCode, type ErrorCode } from '@coach/contract';
 import { useApi } from '@/api/useApi';
 import { useInvalidateQuery } from '@/api/useApiQuery';
 import type { StorePurchase } from '@/device/billing';
 
-/** Has the server credit each purchase. One that fails stays unfinished, blocks no other, and is thrown at the end. */
-export function useDeliverPurchases(): (purchases: StorePurchase[]) => Promise<void> {
+/** Sending the receipt again would not change these answers. */
+const REFUSAL_CODES: ErrorCode[] = ['payment_declined', 'purchase_not_owned', 'not_found', 'invalid_request'];
+
+/** A purchase is paid, and the server has neither credited nor refused it. */
+export class DelayedDeliveryError extends Error {}
+
+function isRefusal(error: unknown): boolean {
+  return REFUSAL_CODES.some((code) => hasErrorCode(error, code));
+}
+
+/** Sends each receipt to the server. A purchase that fails stays unfinished, and blocks no other. */
+export function useDeliverPurchases(): (purchases: StorePurchase[]) => Promise<{ refusals: Error[] }> {
   const api = useApi();
   const invalidateQuery = useInvalidateQuery();
 
@@ -15,10 +25,11 @@ export function useDeliverPurchases(): (purchases: StorePurchase[]) => Promise<v
   }
 
   return async (purchases) => {
-    if (purchases.length === 0) return;
+    if (purchases.length === 0) return { refusals: [] };
     const results = await Promise.allSettled(purchases.map(deliverPurchase));
     await Promise.all([invalidateQuery(endpoints.getEntitlements), invalidateQuery(endpoints.getBillingDetails)]);
-    const failure = results.find((result) => result.status === 'rejected');
-    if (failure) throw failure.reason;
+    const errors = results.flatMap((result) => (result.status === 'rejected' ? [result.reason] : []));
+    if (!errors.every(isRefusal)) throw new DelayedDeliveryError('recordPurchase failed', { cause: errors });
+    return { refusals: errors };
   };
 }

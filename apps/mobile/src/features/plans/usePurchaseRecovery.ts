@@ -1,18 +1,22 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDevice } from '@/device/useDevice';
-import { useDeliverPurchases } from './useDeliverPurchases';
+import { DelayedDeliveryError, useDeliverPurchases } from './useDeliverPurchases';
 
-/** Completes interrupted purchases: at start, on reconnecting, and when the store reports one. Mount it once. */
-export function usePurchaseRecovery(): void {
+/** Delivers the unfinished purchases, and retries with backoff until the server has credited or refused each. */
+export function useRecoveryQuery(): UseQueryResult {
   const { billing } = useDevice();
   const deliverPurchases = useDeliverPurchases();
-  const { refetch } = useQuery({
+  return useQuery({
     queryKey: ['unfinishedPurchases'],
-    queryFn: async () => {
-      await deliverPurchases(await billing.listUnfinishedPurchases());
-      return null;
-    },
+    queryFn: async () => deliverPurchases(await billing.listUnfinishedPurchases()),
+    retry: (_failureCount, error) => error instanceof DelayedDeliveryError,
   });
+}
+
+/** Runs the recovery at start, on reconnecting, and when the store reports a purchase. Mount it once. */
+export function usePurchaseRecovery(): void {
+  const { billing } = useDevice();
+  const { refetch } = useRecoveryQuery();
   useEffect(() => billing.subscribeToPurchases(() => void refetch()), [billing, refetch]);
 }

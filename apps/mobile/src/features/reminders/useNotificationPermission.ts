@@ -7,7 +7,7 @@ import { useDeviceDocument } from '@/store/useDocument';
 const hasAskedDocument: StoredDocument<boolean> = { key: 'hasAskedForNotifications', defaultValue: false };
 
 interface NotificationPermission {
-  /** undefined until the system has answered. It is read again when the app comes to the front. */
+  /** undefined until the system has answered. It is read again on each return to the foreground. */
   isGranted: boolean | undefined;
   hasAsked: boolean;
   requestPermission: () => void;

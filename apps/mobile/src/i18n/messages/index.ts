@@ -27,6 +27,7 @@ export { notes } from './notes';
 export { onboarding } from './onboarding';
 export { patterns } from './patterns';
 export { plans } from './plans';
+export { reports } from './reports';
 export { review } from './review';
 export { rewards } from './rewards';
 export { score } from './score';

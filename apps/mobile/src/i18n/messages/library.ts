@@ -14,13 +14,6 @@ export const library = {
   latinAmerica: { en: 'In Latin America', es: 'En Latinoamérica', pt: 'Na América Latina' },
   falseFriend: { en: 'False friend', es: 'Falso amigo', pt: 'Falso amigo' },
   conjugate: { en: 'See every form', es: 'Ver todas las formas', pt: 'Ver todas as formas' },
-  report: { en: 'Report a mistake', es: 'Avisar de un error', pt: 'Informar um erro' },
-  reportLabel: { en: 'What looks wrong?', es: '¿Qué está mal?', pt: 'O que parece errado?' },
-  reportSaved: {
-    en: 'Thank you. Your report goes out with your next sync.',
-    es: 'Gracias. Tu aviso se enviará en la próxima sincronización.',
-    pt: 'Obrigado. Seu aviso será enviado na próxima sincronização.',
-  },
   noGloss: {
     en: "That word isn't in our dictionary. You can ask the coach about it.",
     es: 'Esa palabra no está en nuestro diccionario. Puedes preguntarle al tutor.',

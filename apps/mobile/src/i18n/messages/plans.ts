@@ -72,6 +72,11 @@ export const plans = {
     es: 'Tu compra está a salvo. Se añadirá en cuanto la aplicación conecte con el servidor.',
     pt: 'Sua compra está segura. Ela será adicionada assim que o aplicativo se conectar ao servidor.',
   },
+  lapsed: {
+    en: "You've been offline for over a day. Your plan's extra features are paused until you reconnect.",
+    es: 'Llevas más de un día sin conexión. Las ventajas de tu plan están en pausa hasta que te conectes.',
+    pt: 'Você está sem conexão há mais de um dia. As vantagens do seu plano ficam pausadas até você se conectar.',
+  },
   storeClosed: {
     en: "The store isn't available right now.",
     es: 'La tienda no está disponible ahora.',

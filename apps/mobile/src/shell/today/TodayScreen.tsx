@@ -1,3 +1,4 @@
+import { UpdateNotice } from './UpdateNotice';
 import { useToday } from '@/device/useToday';
 import { AdCard } from '@/features/ads/AdCard';
 import { CapsuleInvitation } from '@/features/capsule/CapsuleInvitation';
@@ -57,6 +58,7 @@ export function TodayScreen(): ReactElement {
         )
       }
     >
+      <UpdateNotice />
       <ProgressFigures />
       <ExamCountdown />
       {isInClass && <ClassLink />}

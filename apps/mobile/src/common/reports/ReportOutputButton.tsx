@@ -1,0 +1,38 @@
+import { MAX_REPORTED_TEXT_LENGTH, type EventOfType } from '@coach/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, IconButton } from '@/ui/Button';
+import { ReportSheet } from './ReportSheet';
+
+type ReportOutputButtonProps = Pick<EventOfType<'outputReported'>, 'source' | 'text' | 'imageId'> & {
+  isIconOnly?: boolean;
+};
+
+/** Reports an ad, or text or a picture from a model. */
+export function ReportOutputButton({ source, text, imageId, isIconOnly }: ReportOutputButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const [comment, setComment] = useState('');
+  const [reportedText, setReportedText] = useState<string>();
+  const isReported = text === reportedText;
+  const buttonProps = {
+    icon: isReported ? 'flag' : 'flag-outline',
+    label: t(isReported ? 'reports.done' : 'reports.outputReported'),
+    isDisabled: isReported,
+    onPress: () => setIsOpen(true),
+  } as const;
+
+  return (
+    <>
+      {isIconOnly ? <IconButton color="muted" {...buttonProps} /> : <Button variant="link" {...buttonProps} />}
+      {isOpen && (
+        <ReportSheet
+          report={{ type: 'outputReported', source, text: text.slice(0, MAX_REPORTED_TEXT_LENGTH), imageId, comment }}
+          onChangeComment={setComment}
+          onSent={() => setReportedText(text)}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
