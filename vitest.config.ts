@@ -14,8 +14,8 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'server',
-          include: ['apps/server/**/*.test.ts', 'test/**/*.test.ts'],
-          globalSetup: 'apps/server/test/globalSetup.ts',
+          include: ['apps/{server,studio}/**/*.test.ts', 'test/**/*.test.ts'],
+          globalSetup: ['apps/server/test/globalSetup.ts', 'apps/studio/test/buildStudio.ts'],
         },
       },
     ],

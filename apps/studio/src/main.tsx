@@ -1,7 +1,8 @@
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { SessionProvider } from './api/SessionProvider';
-import { App } from './App';
+import { RouterProvider } from 'react-router/dom';
+import { router } from './shell/router';
 import { initializeI18n } from './i18n/i18n';
 import './styles/theme.css';
 import './styles/controls.css';
@@ -15,7 +16,7 @@ initializeI18n();
 createRoot(rootElement).render(
   <StrictMode>
     <SessionProvider>
-      <App />
+      <RouterProvider router={router} />
     </SessionProvider>
   </StrictMode>,
 );

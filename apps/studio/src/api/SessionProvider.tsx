@@ -1,4 +1,4 @@
-import { createApiClient, NetworkError, sessionSchema, type ApiClient, type Session } from '@coach/contract';
+import { createApiClient, sessionSchema, type ApiClient, type Session } from '@coach/contract';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import * as v from 'valibot';
@@ -8,7 +8,8 @@ const storedSessionSchema = v.fallback(v.nullable(v.pipe(v.string(), v.parseJson
 
 const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { retry: (failureCount, error) => error instanceof NetworkError && failureCount === 0 },
+    // The API client retries.
+    queries: { retry: false },
     mutations: { networkMode: 'always' },
   },
 });

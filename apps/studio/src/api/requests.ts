@@ -6,7 +6,6 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { useSessionControl } from './SessionProvider';
 
 export function useApiQuery<E extends JsonEndpoint>(
@@ -26,21 +25,26 @@ export function useStaticApiQuery<E extends JsonEndpoint>(
   return useApiQuery(endpoint, input, 'static');
 }
 
-/**
- * A change on the server, after which the page's data is fetched again.
- * newId stays the same until a request succeeds, so trying again creates nothing twice.
- */
+export function useInvalidateQueries(): (changedEndpoints: JsonEndpoint[]) => void {
+  const queryClient = useQueryClient();
+  return (changedEndpoints) => {
+    for (const { path } of changedEndpoints) {
+      const filters = { queryKey: [path] };
+      // Invalidation alone keeps a first fetch that is in flight, whose response can predate the change.
+      void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
+    }
+  };
+}
+
+/** On success, the queries of changedEndpoints are fetched again. */
 export function useApiMutation<Input = void>(
-  sendRequest: (context: { api: ApiClient; newId: string }, input: Input) => Promise<unknown>,
+  sendRequest: (api: ApiClient, input: Input) => Promise<unknown>,
+  changedEndpoints: JsonEndpoint[] = [],
 ): UseMutationResult<unknown, Error, Input> {
   const { api } = useSessionControl();
-  const queryClient = useQueryClient();
-  const newIdRef = useRef<string>(undefined);
+  const invalidateQueries = useInvalidateQueries();
   return useMutation({
-    mutationFn: (input) => sendRequest({ api, newId: (newIdRef.current ??= crypto.randomUUID()) }, input),
-    onSuccess() {
-      newIdRef.current = undefined;
-      void queryClient.invalidateQueries();
-    },
+    mutationFn: (input) => sendRequest(api, input),
+    onSuccess: () => invalidateQueries(changedEndpoints),
   });
 }

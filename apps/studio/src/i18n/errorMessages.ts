@@ -48,6 +48,11 @@ export const errorMessages = {
     es: 'Esta clase está cerrada. No tiene estudiantes y nadie puede unirse.',
     pt: 'Esta turma está encerrada. Não tem alunos, e ninguém pode entrar.',
   },
+  item_in_use: {
+    en: 'The earlier version was saved, and students have started it. Send again to add this as a new one.',
+    es: 'La versión anterior se guardó y los estudiantes ya la han empezado. Envía otra vez para añadir esta como nueva.',
+    pt: 'A versão anterior foi salva e os alunos já começaram. Envie de novo para adicionar esta como nova.',
+  },
   payload_too_large: {
     en: 'That file is too large. The limit is {{megabytes}} MB.',
     es: 'El archivo es demasiado grande. El límite es {{megabytes}} MB.',

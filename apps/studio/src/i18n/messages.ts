@@ -4,6 +4,22 @@ export const messages = {
   language: { en: 'Language', es: 'Idioma', pt: 'Idioma' },
   loading: { en: 'Loading…', es: 'Cargando…', pt: 'Carregando…' },
   tryAgain: { en: 'Try again', es: 'Reintentar', pt: 'Tentar de novo' },
+  crashTitle: {
+    en: "This page couldn't be shown",
+    es: 'No se ha podido mostrar esta página',
+    pt: 'Não foi possível mostrar esta página',
+  },
+  crashBody: {
+    en: 'Your classes, and anything you were typing, are safe.',
+    es: 'Tus clases y lo que estabas escribiendo están a salvo.',
+    pt: 'Suas turmas e o que você estava digitando estão salvos.',
+  },
+  maybeSaved: {
+    en: 'This may already have been saved. Sending it again updates it.',
+    es: 'Puede que ya se haya guardado. Si lo envías otra vez, se actualiza.',
+    pt: 'Talvez isto já tenha sido salvo. Se você enviar de novo, será atualizado.',
+  },
+  sendAsNew: { en: 'Make it a separate one', es: 'Crear otro aparte', pt: 'Criar outro separado' },
   reconnecting: {
     en: "No connection. This page will catch up when it's back.",
     es: 'Sin conexión. La página se pondrá al día cuando vuelva.',
@@ -33,10 +49,36 @@ export const messages = {
     es: 'Hemos enviado un código a {{email}}.',
     pt: 'Enviamos um código para {{email}}.',
   },
-  signInCode: { en: '6-digit code', es: 'Código de 6 cifras', pt: 'Código de 6 dígitos' },
+  signInCode: {
+    en: '{{codeLength}}-digit code',
+    es: 'Código de {{codeLength}} cifras',
+    pt: 'Código de {{codeLength}} dígitos',
+  },
   requestNewCode: { en: 'Get a new code', es: 'Pedir otro código', pt: 'Pedir outro código' },
   signIn: { en: 'Sign in', es: 'Entrar', pt: 'Entrar' },
   signOut: { en: 'Sign out', es: 'Cerrar sesión', pt: 'Sair' },
+  deleteAccountTitle: { en: 'Delete your account', es: 'Elimina tu cuenta', pt: 'Exclua sua conta' },
+  deleteAccountBody: {
+    en: "Your progress, cards, chats, reports, unused minutes and any classes you teach are deleted at once. This can't be undone. We'll email you a code to confirm it's you.",
+    es: 'Tu progreso, tus tarjetas, tus chats, tus informes, los minutos sin usar y las clases que das se eliminan al instante. No se puede deshacer. Te enviaremos un código para confirmar que eres tú.',
+    pt: 'Seu progresso, cartões, conversas, relatórios, minutos não usados e as turmas em que você dá aula são excluídos na hora. Não é possível desfazer. Vamos enviar um código para confirmar que é você.',
+  },
+  deleteAccountSubscription: {
+    en: "This doesn't cancel Premium. Cancel it in the App Store or Google Play first.",
+    es: 'Esto no cancela Premium. Cancélalo antes en App Store o Google Play.',
+    pt: 'Isso não cancela o Premium. Cancele antes na App Store ou no Google Play.',
+  },
+  deleteAccount: { en: 'Delete my account', es: 'Eliminar mi cuenta', pt: 'Excluir minha conta' },
+  accountDeleted: {
+    en: 'Your account has been deleted.',
+    es: 'Tu cuenta se ha eliminado.',
+    pt: 'Sua conta foi excluída.',
+  },
+  noAccount: {
+    en: 'No account has that address.',
+    es: 'No hay ninguna cuenta con esa dirección.',
+    pt: 'Nenhuma conta tem esse endereço.',
+  },
   notTeacherTitle: {
     en: "This isn't a teacher's account yet",
     es: 'Esta cuenta aún no es de docente',
@@ -367,9 +409,14 @@ export const messages = {
   membership: { en: 'Place in class', es: 'Plaza', pt: 'Vaga' },
   remove: { en: 'Remove', es: 'Quitar', pt: 'Remover' },
   removeBody: {
-    en: "They leave the class now, and can't rejoin until you allow it.",
-    es: 'Sale de la clase ahora y no podrá volver hasta que lo permitas.',
-    pt: 'A pessoa sai da turma agora e só volta se você permitir.',
+    en: "They lose their place and the Class plan now, and can't rejoin until you allow it.",
+    es: 'Pierde ahora su plaza y el plan Clase, y no podrá volver hasta que lo permitas.',
+    pt: 'A pessoa perde agora a vaga e o plano Turma, e só volta se você permitir.',
+  },
+  formerStudents: {
+    en: 'Left, and still holding a place',
+    es: 'Se han ido y aún ocupan plaza',
+    pt: 'Saíram e ainda ocupam vaga',
   },
   removedStudents: { en: 'Removed students', es: 'Estudiantes dados de baja', pt: 'Alunos removidos' },
   noRemovedStudents: {

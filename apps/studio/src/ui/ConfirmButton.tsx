@@ -1,4 +1,4 @@
-import type { ApiClient } from '@coach/contract';
+import type { ApiClient, JsonEndpoint } from '@coach/contract';
 import { useId, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../api/requests';
@@ -10,15 +10,22 @@ interface ConfirmButtonProps {
   subject: string;
   consequence: string;
   sendRequest: (api: ApiClient) => Promise<unknown>;
+  changedEndpoints: JsonEndpoint[];
 }
 
 /** For an action that cannot be undone. */
-export function ConfirmButton({ label, subject, consequence, sendRequest }: ConfirmButtonProps): ReactElement {
+export function ConfirmButton({
+  label,
+  subject,
+  consequence,
+  sendRequest,
+  changedEndpoints,
+}: ConfirmButtonProps): ReactElement {
   const { t } = useTranslation();
   const headingId = useId();
   const dialogRef = useRef<HTMLDialogElement>(null);
   const closeDialog = (): void => dialogRef.current?.close();
-  const request = useApiMutation<FormData>(({ api }) => sendRequest(api).then(closeDialog));
+  const request = useApiMutation<FormData>((api) => sendRequest(api).then(closeDialog), changedEndpoints);
 
   return (
     <>

@@ -1,11 +1,29 @@
 import { MAX_TITLE_LENGTH } from '@coach/contract';
-import { useId, type ComponentProps, type PropsWithChildren, type ReactElement } from 'react';
+import { use, useId, type ChangeEvent, type ComponentProps, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DraftContext } from './draft';
 
 /** The pattern attribute of a required field, which would otherwise accept only spaces. */
 export const NOT_BLANK_PATTERN = '.*\\S.*';
 
 type FieldProps<Tag extends 'input' | 'select' | 'textarea'> = ComponentProps<Tag> & { label: string };
+
+type FieldElement = HTMLInputElement | HTMLSelectElement | HTMLTextAreaElement;
+
+/** Binds a named field to the form's draft. A value prop overrides the draft's value. */
+function useBoundProps<Props extends { name?: string; type?: string; value?: unknown; defaultValue?: unknown }>(
+  props: Props,
+): Props {
+  const draft = use(DraftContext);
+  const { name, type, value, defaultValue } = props;
+  if (!draft || !name || type === 'file') return props;
+  return {
+    ...props,
+    defaultValue: undefined,
+    value: value ?? draft.values[name] ?? defaultValue ?? '',
+    onChange: ({ target }: ChangeEvent<FieldElement>) => draft.updateValues({ [name]: target.value }),
+  };
+}
 
 function Field({ id, label, children }: PropsWithChildren<{ id: string; label: string }>): ReactElement {
   return (
@@ -20,7 +38,7 @@ export function InputField({ label, ...props }: FieldProps<'input'>): ReactEleme
   const id = useId();
   return (
     <Field id={id} label={label}>
-      <input id={id} autoComplete="off" {...props} />
+      <input id={id} autoComplete="off" {...useBoundProps(props)} />
     </Field>
   );
 }
@@ -29,7 +47,7 @@ export function TextAreaField({ label, ...props }: FieldProps<'textarea'>): Reac
   const id = useId();
   return (
     <Field id={id} label={label}>
-      <textarea id={id} rows={5} {...props} />
+      <textarea id={id} rows={5} {...useBoundProps(props)} />
     </Field>
   );
 }
@@ -38,7 +56,7 @@ export function SelectField({ label, ...props }: FieldProps<'select'>): ReactEle
   const id = useId();
   return (
     <Field id={id} label={label}>
-      <select id={id} {...props} />
+      <select id={id} {...useBoundProps(props)} />
     </Field>
   );
 }

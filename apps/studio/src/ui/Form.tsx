@@ -1,5 +1,7 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DraftContext, type Draft } from './draft';
 import type { PropsWithChildren, ReactElement, ReactNode, SubmitEvent } from 'react';
 import { RequestError } from './RequestStatus';
 
@@ -7,19 +9,22 @@ interface FormProps extends PropsWithChildren {
   title?: string;
   submitLabel: string;
   request: UseMutationResult<unknown, Error, FormData>;
+  draft?: Draft<Record<string, unknown>>;
   isSubmitDisabled?: boolean;
   otherActions?: ReactNode;
 }
 
-/** Keeps what was typed until the request has succeeded, and then mounts its fields afresh. */
+/** Remounts its fields after a successful request, which clears file inputs. */
 export function Form({
   title,
   submitLabel,
   request,
+  draft,
   isSubmitDisabled,
   otherActions,
   children,
 }: FormProps): ReactElement {
+  const { t } = useTranslation();
   const [successCount, setSuccessCount] = useState(0);
 
   function submitForm(event: SubmitEvent<HTMLFormElement>): void {
@@ -31,8 +36,18 @@ export function Form({
   return (
     <form className="stack" onSubmit={submitForm}>
       {title && <h2>{title}</h2>}
-      <Fragment key={successCount}>{children}</Fragment>
+      <DraftContext key={successCount} value={draft}>
+        {children}
+      </DraftContext>
       <RequestError error={request.error} />
+      {draft?.sentId && !request.isPending && (
+        <p role="status" className="notice">
+          {t('maybeSaved')}{' '}
+          <button type="button" className="link" onClick={() => draft.setSentId(undefined)}>
+            {t('sendAsNew')}
+          </button>
+        </p>
+      )}
       <div className="inline">
         <button className="primary" aria-busy={request.isPending} disabled={isSubmitDisabled}>
           {submitLabel}

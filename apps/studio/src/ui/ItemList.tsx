@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 
 interface ItemListProps {
   title: string;
-  emptyText: string;
+  emptyText?: string;
   children: ReactElement[];
 }
 

@@ -1,3 +1,4 @@
+import { Link, useNavigate } from 'react-router';
 import { endpoints } from '@coach/contract';
 import { UI_LANGS } from '@coach/domain';
 import { useEffect, useRef, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
@@ -8,6 +9,7 @@ const LANGUAGE_NAMES = { en: 'English', es: 'Español', pt: 'Português' };
 
 function AccountControls(): ReactElement {
   const { t, i18n } = useTranslation();
+  const navigate = useNavigate();
   const { session, api, changeSession } = useSessionControl();
 
   function signOut(): void {
@@ -15,7 +17,7 @@ function AccountControls(): ReactElement {
     api.call(endpoints.revokeSession, {}).catch((error) => console.warn('Revoking the session failed', error));
     changeSession(null);
     sessionStorage.clear();
-    location.hash = '/';
+    void navigate('/');
   }
 
   return (
@@ -42,26 +44,33 @@ function AccountControls(): ReactElement {
 
 interface PageProps extends PropsWithChildren {
   title: string;
+  /** For a page that learners open. */
+  isPublic?: boolean;
   actions?: ReactNode;
   /** Large type, and no account controls. */
   isProjected?: boolean;
 }
 
-export function Page({ title, actions, isProjected, children }: PageProps): ReactElement {
+export function Page({ title, actions, isPublic, isProjected, children }: PageProps): ReactElement {
   const headingRef = useRef<HTMLHeadingElement>(null);
+  const siteName = isPublic ? 'Spanish Coach' : 'Spanish Coach Studio';
   useEffect(() => {
-    document.title = `${title} · Spanish Coach Studio`;
-    // The control that opened this page is gone, so the keyboard continues from the heading.
+    document.title = `${title} · ${siteName}`;
+    // Navigation unmounts the focused control, so the focus moves to the heading.
     if (document.activeElement === document.body) headingRef.current?.focus();
-  }, [title]);
+  }, [title, siteName]);
 
   return (
     <div className={isProjected ? 'page projected' : 'page'}>
       {!isProjected && (
         <header className="band split">
-          <a href="#/" className="brand">
-            Spanish Coach Studio
-          </a>
+          {isPublic ? (
+            <span className="brand">{siteName}</span>
+          ) : (
+            <Link to="/" className="brand">
+              {siteName}
+            </Link>
+          )}
           <AccountControls />
         </header>
       )}

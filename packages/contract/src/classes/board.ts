@@ -45,7 +45,7 @@ export const classSocket = {
   input: classKeySchema,
   clientMessage: v.never(),
   serverMessage: v.variant('type', [
-    v.object({ type: v.literal('changed') }),
+    v.object({ type: v.literal('changed'), isContentOnly: v.optional(v.boolean()) }),
     v.object({ type: v.literal('post'), post: boardPostSchema }),
   ]),
 } satisfies SocketEndpoint;

@@ -1,34 +1,42 @@
-import { endpoints, MAX_POST_LENGTH, type ClassItemKey } from '@coach/contract';
-import { useState, type ReactElement } from 'react';
+import { useDraft } from '../../ui/draft';
+import { useCreateRequest } from '../../ui/useCreateRequest';
+import { endpoints, MAX_POST_LENGTH, type BoardPost, type ClassItemKey } from '@coach/contract';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation, useStaticApiQuery } from '../../api/requests';
+import { useStaticApiQuery } from '../../api/requests';
 import { readBase64 } from '../../files/uploads';
 import { useFormatDate } from '../../i18n/i18n';
 import { InputField, TextAreaField } from '../../ui/Fields';
 import { findFormFile, Form } from '../../ui/Form';
 import { ItemList, ItemRow } from '../../ui/ItemList';
 import { RequestError } from '../../ui/RequestStatus';
-import type { ClassProps } from '../classes/classProps';
-import { DeleteItemButton } from '../classes/DeleteItemButton';
+import type { ClassProps } from '../../common/classes/classContext';
+import { DeleteItemButton } from '../../common/classes/DeleteItemButton';
 
-function PostImage({ classId, id }: ClassItemKey): ReactElement {
+function PostImage(input: ClassItemKey & Pick<BoardPost, 'createdAt'>): ReactElement {
   const { t } = useTranslation();
-  const { data, error } = useStaticApiQuery(endpoints.getPostImage, { classId, id });
+  const { data, error } = useStaticApiQuery(endpoints.getPostImage, input);
   return data ? <img className="post-image" src={data.dataUrl} alt={t('postImage')} /> : <RequestError error={error} />;
 }
 
 function PostForm({ classId }: { classId: string }): ReactElement {
   const { t } = useTranslation();
-  const [body, setBody] = useState('');
+  const draft = useDraft('post', {});
+  const { body = '' } = draft.values;
   const isTooLong = body.length > MAX_POST_LENGTH;
-  const request = useApiMutation(async ({ api, newId }, formData: FormData) => {
+  const request = useCreateRequest(draft, async ({ api, id, formData }) => {
     const image = findFormFile(formData, 'image');
-    await api.call(endpoints.createPost, { classId, id: newId, body, imageBase64: image && (await readBase64(image)) });
-    setBody('');
+    await api.call(endpoints.createPost, { classId, id, body, imageBase64: image && (await readBase64(image)) });
   });
   return (
-    <Form title={t('newPost')} submitLabel={t('post')} request={request} isSubmitDisabled={isTooLong || !body.trim()}>
-      <TextAreaField label={t('message')} value={body} onChange={(event) => setBody(event.target.value)} />
+    <Form
+      title={t('newPost')}
+      submitLabel={t('post')}
+      request={request}
+      draft={draft}
+      isSubmitDisabled={isTooLong || !body.trim()}
+    >
+      <TextAreaField label={t('message')} name="body" />
       {isTooLong && (
         <p role="alert" className="notice error">
           {t('postTooLong', { length: body.length, limit: MAX_POST_LENGTH })}
@@ -60,7 +68,7 @@ export function BoardTab({ schoolClass: { id: classId, posts } }: ClassProps): R
             }
           >
             <p className="prose">{body}</p>
-            {hasImage && <PostImage classId={classId} id={id} />}
+            {hasImage && <PostImage classId={classId} id={id} createdAt={createdAt} />}
           </ItemRow>
         ))}
       </ItemList>

@@ -1,7 +1,10 @@
+import { Link, useNavigate } from 'react-router';
+import { useDraft } from '../../ui/draft';
+import { useCreateRequest } from '../../ui/useCreateRequest';
 import { endpoints, hasErrorCode, type ClassSummary } from '@coach/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation, useApiQuery } from '../../api/requests';
+import { useApiQuery } from '../../api/requests';
 import { useSessionControl } from '../../api/SessionProvider';
 import { TitleField } from '../../ui/Fields';
 import { Form, getFormText } from '../../ui/Form';
@@ -11,10 +14,16 @@ import { RequestStatus } from '../../ui/RequestStatus';
 
 function ClassList({ classes }: { classes: ClassSummary[] }): ReactElement {
   const { t } = useTranslation();
-  const request = useApiMutation(async ({ api, newId }, formData: FormData) => {
-    await api.call(endpoints.createClass, { id: newId, name: getFormText(formData, 'title') });
-    location.hash = `/classes/${newId}`;
-  });
+  const navigate = useNavigate();
+  const draft = useDraft('class', {});
+  const request = useCreateRequest(
+    draft,
+    async ({ api, id, formData }) => {
+      await api.call(endpoints.createClass, { id, name: getFormText(formData, 'title') });
+      await navigate(`/classes/${id}`);
+    },
+    endpoints.listClasses,
+  );
   return (
     <div className="band columns">
       <ItemList title={t('yourClasses')} emptyText={t('noClasses')}>
@@ -24,11 +33,11 @@ function ClassList({ classes }: { classes: ClassSummary[] }): ReactElement {
             detail={isActive ? t('studentCount', { count: memberCount }) : t('closed')}
             action={isActive && <span className="code">{code}</span>}
           >
-            <a href={`#/classes/${id}`}>{name}</a>
+            <Link to={`/classes/${id}`}>{name}</Link>
           </ItemRow>
         ))}
       </ItemList>
-      <Form title={t('newClass')} submitLabel={t('createClass')} request={request}>
+      <Form title={t('newClass')} submitLabel={t('createClass')} request={request} draft={draft}>
         <TitleField label={t('className')} />
       </Form>
     </div>

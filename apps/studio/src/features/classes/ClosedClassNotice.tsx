@@ -1,15 +1,17 @@
+import { useNavigate } from 'react-router';
 import { endpoints, type ApiClient } from '@coach/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '../../ui/ConfirmButton';
-import type { ClassProps } from './classProps';
+import type { ClassProps } from '../../common/classes/classContext';
 
 export function ClosedClassNotice({ schoolClass }: ClassProps): ReactElement {
   const { t } = useTranslation();
+  const navigate = useNavigate();
 
   async function deleteClass(api: ApiClient): Promise<void> {
     await api.call(endpoints.deleteClass, { classId: schoolClass.id });
-    location.hash = '/';
+    await navigate('/');
   }
 
   return (
@@ -19,6 +21,7 @@ export function ClosedClassNotice({ schoolClass }: ClassProps): ReactElement {
         label={t('deleteClass')}
         subject={schoolClass.name}
         consequence={t('deleteClassBody')}
+        changedEndpoints={[endpoints.listClasses]}
         sendRequest={deleteClass}
       />
     </div>

@@ -1,7 +1,7 @@
 import type { Standing } from '@coach/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { JoinInstructions } from '../classes/JoinInstructions';
+import { JoinInstructions } from '../../common/classes/JoinInstructions';
 
 export function GameLobby({ code, players }: { code: string; players: Standing[] }): ReactElement {
   const { t } = useTranslation();

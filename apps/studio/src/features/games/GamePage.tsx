@@ -1,10 +1,11 @@
+import { Link } from 'react-router';
 import { endpoints, type GameView } from '@coach/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '../../ui/ConfirmButton';
 import { Page } from '../../ui/Page';
 import { ConnectionNotice } from '../../ui/RequestStatus';
-import type { ClassItemProps } from '../classes/classProps';
+import { useClassContext } from '../../common/classes/classContext';
 import { GameLobby } from './GameLobby';
 import { GameQuestion } from './GameQuestion';
 import { GameResults, Leaderboards } from './Leaderboards';
@@ -37,8 +38,10 @@ function AdvanceButton({ label, onAdvance }: { label: string; onAdvance: () => v
   );
 }
 
-export function GamePage({ schoolClass: { id: classId, code }, itemId }: ClassItemProps): ReactElement {
+export function GamePage(): ReactElement {
   const { t } = useTranslation();
+  const { schoolClass, itemId } = useClassContext();
+  const { id: classId, code } = schoolClass;
   const gameKey = { classId, id: itemId };
   const { view, remainingMs, connectionError, requestError, advanceGame } = useHostedGame(gameKey);
 
@@ -49,12 +52,13 @@ export function GamePage({ schoolClass: { id: classId, code }, itemId }: ClassIt
           label={t('endGame')}
           subject={view.title}
           consequence={t('endGameBody')}
+          changedEndpoints={[endpoints.getClass]}
           sendRequest={(api) => api.call(endpoints.endGame, gameKey)}
         />
         <AdvanceButton label={t(getAdvanceLabel(view))} onAdvance={advanceGame} />
       </>
     ) : (
-      <a href={`#/classes/${classId}`}>{t('backToClass')}</a>
+      <Link to={`/classes/${classId}`}>{t('backToClass')}</Link>
     );
 
   return (

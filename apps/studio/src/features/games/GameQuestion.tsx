@@ -1,7 +1,7 @@
 import type { GameView } from '@coach/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OptionList } from '../quizzes/OptionList';
+import { OptionList } from '../../common/questions/OptionList';
 
 export function GameQuestion({ view, remainingMs }: { view: GameView; remainingMs: number }): ReactElement | null {
   const { t } = useTranslation();

@@ -1,9 +1,10 @@
+import { Link } from 'react-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ClassProps } from '../classes/classProps';
-import { SourceFields } from '../quizzes/SourceFields';
-import { useQuestionSources } from '../quizzes/useQuestionSources';
-import { NewGameForm } from './NewGameForm';
+import type { ClassProps } from '../../common/classes/classContext';
+import { SourceFields } from '../../common/questions/SourceFields';
+import { useQuestionSources } from '../../common/questions/useQuestionSources';
+import { NewGameForm } from '../../common/questions/NewGameForm';
 
 export function PlayTab({ schoolClass }: ClassProps): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ export function PlayTab({ schoolClass }: ClassProps): ReactElement {
       <section className="stack">
         {game && (
           <p className="notice">
-            {t('gameIsOpen')} <a href={`#/classes/${classId}/play/${game.id}`}>{game.title}</a>
+            {t('gameIsOpen')} <Link to={`/classes/${classId}/play/${game.id}`}>{game.title}</Link>
           </p>
         )}
         <h2>{t('howToPlay')}</h2>
@@ -26,7 +27,7 @@ export function PlayTab({ schoolClass }: ClassProps): ReactElement {
           <li>{t('howToPlayAnswers')}</li>
           <li>{t('howToPlayReconnect')}</li>
         </ol>
-        <a href={`#/classes/${classId}/resources`}>{t('addWeekWords')}</a>
+        <Link to={`/classes/${classId}/resources`}>{t('addWeekWords')}</Link>
       </section>
     </div>
   );

@@ -23,7 +23,7 @@ export function useHostedGame(key: ClassItemKey): HostedGame {
     setState({ view, deadline: receivedAt + remainingMs });
   });
   const { mutate: advanceFrom, error: requestError } = useApiMutation(
-    ({ api }, step: Pick<GameView, 'phase' | 'questionIndex'>) => api.call(endpoints.advanceGame, { ...key, ...step }),
+    (api, step: Pick<GameView, 'phase' | 'questionIndex'>) => api.call(endpoints.advanceGame, { ...key, ...step }),
   );
 
   const { view, deadline } = state;

@@ -1,3 +1,4 @@
+import { Link } from 'react-router';
 import { endpoints } from '@coach/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,18 +6,20 @@ import { useApiQuery } from '../../api/requests';
 import { useFormatDate, useUiLang } from '../../i18n/i18n';
 import { Page } from '../../ui/Page';
 import { RequestStatus } from '../../ui/RequestStatus';
-import type { ClassItemProps } from '../classes/classProps';
+import { useClassContext } from '../../common/classes/classContext';
 import { ReportView } from './ReportView';
 
-export function HomeworkReportsPage({ schoolClass: { id: classId, homework }, itemId }: ClassItemProps): ReactElement {
+export function HomeworkReportsPage(): ReactElement {
   const { t } = useTranslation();
+  const { schoolClass, itemId } = useClassContext();
+  const { id: classId, homework } = schoolClass;
   const uiLang = useUiLang();
   const formatDate = useFormatDate();
   const query = useApiQuery(endpoints.listHomeworkReports, { classId, id: itemId });
   const title = homework.find(({ id }) => id === itemId)?.title[uiLang] ?? t('homework');
 
   return (
-    <Page title={title} actions={<a href={`#/classes/${classId}/homework`}>{t('backToClass')}</a>}>
+    <Page title={title} actions={<Link to={`/classes/${classId}/homework`}>{t('backToClass')}</Link>}>
       {query.data ? (
         <p className="band muted">{t(query.data.length > 0 ? 'estimateNote' : 'noStudents')}</p>
       ) : (

@@ -1,25 +1,29 @@
+import { Link } from 'react-router';
+import { useDraft } from '../../ui/draft';
+import { useCreateRequest } from '../../ui/useCreateRequest';
 import { endpoints } from '@coach/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation, useStaticApiQuery } from '../../api/requests';
+import { useStaticApiQuery } from '../../api/requests';
 import { useUiLang } from '../../i18n/i18n';
 import { DueDateField, SelectField } from '../../ui/Fields';
 import { Form, getDueDate, getFormText } from '../../ui/Form';
 import { ItemList, ItemRow } from '../../ui/ItemList';
-import type { ClassProps } from '../classes/classProps';
-import { DeleteItemButton } from '../classes/DeleteItemButton';
-import { useDescribeTask } from '../classes/useDescribeTask';
+import type { ClassProps } from '../../common/classes/classContext';
+import { DeleteItemButton } from '../../common/classes/DeleteItemButton';
+import { useDescribeTask } from '../../common/classes/useDescribeTask';
 
 function NewHomeworkForm({ classId }: { classId: string }): ReactElement {
   const { t } = useTranslation();
   const uiLang = useUiLang();
   const topics = useStaticApiQuery(endpoints.getCourseCatalog, {}).data?.examTopics ?? [];
-  const request = useApiMutation(({ api, newId }, formData: FormData) => {
+  const draft = useDraft('homework', {});
+  const request = useCreateRequest(draft, ({ api, id, formData }) => {
     const topicId = getFormText(formData, 'topicId') || null;
-    return api.call(endpoints.createHomework, { classId, id: newId, topicId, dueDate: getDueDate(formData) });
+    return api.call(endpoints.createHomework, { classId, id, topicId, dueDate: getDueDate(formData) });
   });
   return (
-    <Form title={t('newHomework')} submitLabel={t('setHomework')} request={request}>
+    <Form title={t('newHomework')} submitLabel={t('setHomework')} request={request} draft={draft}>
       <SelectField label={t('homeworkTopic')} name="topicId">
         <option value="">{t('fullMock')}</option>
         {topics.map(({ id, title }) => (
@@ -48,7 +52,7 @@ export function HomeworkTab({ schoolClass }: ClassProps): ReactElement {
             detail={describeTask(task)}
             action={<DeleteItemButton kind="homework" classId={classId} id={id} title={title[uiLang]} />}
           >
-            <a href={`#/classes/${classId}/homework/${id}`}>{title[uiLang]}</a>
+            <Link to={`/classes/${classId}/homework/${id}`}>{title[uiLang]}</Link>
           </ItemRow>
         ))}
       </ItemList>

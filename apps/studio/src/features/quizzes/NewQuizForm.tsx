@@ -2,31 +2,33 @@ import { endpoints } from '@coach/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { MouseEvent, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '../../api/requests';
+import type { Draft } from '../../ui/draft';
+import { useCreateRequest } from '../../ui/useCreateRequest';
+import { EMPTY_QUESTION, type QuizValues } from './quizDraft';
 import { DueDateField } from '../../ui/Fields';
 import { Form, getDueDate } from '../../ui/Form';
 import { RequestError } from '../../ui/RequestStatus';
-import type { ClassProps } from '../classes/classProps';
-import { EMPTY_QUESTION } from './QuizEditor';
-import { SourceFields } from './SourceFields';
-import { useQuestionSources } from './useQuestionSources';
-import type { QuizDraft } from './useQuizDraft';
+import type { ClassProps } from '../../common/classes/classContext';
+import { SourceFields } from '../../common/questions/SourceFields';
+import { useQuestionSources } from '../../common/questions/useQuestionSources';
 
-export function NewQuizForm({
-  schoolClass,
-  onEdit,
-}: ClassProps & { onEdit: (draft: QuizDraft) => void }): ReactElement {
+export function NewQuizForm({ schoolClass, draft }: ClassProps & { draft: Draft<QuizValues> }): ReactElement {
   const { t } = useTranslation();
   const { groups, generateQuestions } = useQuestionSources(schoolClass);
 
-  async function generateDraft(formData: FormData): Promise<QuizDraft> {
-    return { ...(await generateQuestions(formData)), dueDate: getDueDate(formData) };
-  }
-
-  const preview = useMutation({ mutationFn: generateDraft, onSuccess: (draft) => onEdit(draft) });
-  const request = useApiMutation(async ({ api, newId }, formData: FormData) => {
+  const preview = useMutation({
+    mutationFn: generateQuestions,
+    onSuccess: (questionSet) => draft.updateValues(questionSet),
+  });
+  const request = useCreateRequest(draft, async ({ api, id, formData }) => {
     preview.reset();
-    await api.call(endpoints.createQuiz, { classId: schoolClass.id, id: newId, ...(await generateDraft(formData)) });
+    const questionSet = await generateQuestions(formData);
+    await api.call(endpoints.createQuiz, {
+      ...questionSet,
+      classId: schoolClass.id,
+      id,
+      dueDate: getDueDate(formData),
+    });
   });
 
   function previewQuiz({ currentTarget: { form } }: MouseEvent<HTMLButtonElement>): void {
@@ -39,16 +41,13 @@ export function NewQuizForm({
       title={t('newQuiz')}
       submitLabel={t('setQuiz')}
       request={request}
+      draft={draft}
       otherActions={
         <>
           <button type="button" aria-busy={preview.isPending} onClick={previewQuiz}>
             {t('editFirst')}
           </button>
-          <button
-            type="button"
-            className="link"
-            onClick={() => onEdit({ title: '', dueDate: null, questions: [EMPTY_QUESTION] })}
-          >
+          <button type="button" className="link" onClick={() => draft.updateValues({ questions: [EMPTY_QUESTION] })}>
             {t('writeOwn')}
           </button>
         </>

@@ -1,43 +1,34 @@
 import { endpoints, MAX_QUIZ_QUESTION_COUNT, type ClassQuestion } from '@coach/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '../../api/requests';
+import type { Draft } from '../../ui/draft';
+import { useCreateRequest } from '../../ui/useCreateRequest';
+import { EMPTY_QUESTION, type QuizValues } from './quizDraft';
 import { DueDateField, TitleField } from '../../ui/Fields';
-import { Form } from '../../ui/Form';
+import { Form, getDueDate } from '../../ui/Form';
 import { hasDuplicateOptions, QuestionEditor } from './QuestionEditor';
-import type { QuizDraft } from './useQuizDraft';
-
-export const EMPTY_QUESTION: ClassQuestion = { prompt: '', options: [], answerIndex: -1, spanishPart: 'both' };
 
 function removeBlankOptions(question: ClassQuestion): ClassQuestion {
   const options = question.options.filter((option) => option.trim());
   return { ...question, options, answerIndex: options.indexOf(question.options[question.answerIndex] ?? '') };
 }
 
-interface QuizEditorProps {
-  classId: string;
-  draft: QuizDraft;
-  onChange: (draft: QuizDraft) => void;
-  onClose: () => void;
-}
-
-export function QuizEditor({ classId, draft, onChange, onClose }: QuizEditorProps): ReactElement {
+export function QuizEditor({ classId, draft }: { classId: string; draft: Draft<QuizValues> }): ReactElement {
   const { t } = useTranslation();
-  const { title, dueDate, questions } = draft;
-  const setQuestions = (newQuestions: ClassQuestion[]): void => onChange({ ...draft, questions: newQuestions });
-  const request = useApiMutation<FormData>(async ({ api, newId }) => {
-    await api.call(endpoints.createQuiz, {
+  const { title = '', questions = [] } = draft.values;
+  const setQuestions = (newQuestions: ClassQuestion[]): void => draft.updateValues({ questions: newQuestions });
+  const request = useCreateRequest(draft, ({ api, id, formData }) =>
+    api.call(endpoints.createQuiz, {
       classId,
-      id: newId,
+      id,
       title,
-      dueDate,
+      dueDate: getDueDate(formData),
       questions: questions.map(removeBlankOptions),
-    });
-    onClose();
-  });
+    }),
+  );
 
   function discardDraft(): void {
-    if (questions.every(({ prompt }) => prompt === '') || confirm(t('discardQuiz'))) onClose();
+    if (questions.every(({ prompt }) => prompt === '') || confirm(t('discardQuiz'))) draft.resetDraft();
   }
 
   return (
@@ -46,6 +37,7 @@ export function QuizEditor({ classId, draft, onChange, onClose }: QuizEditorProp
         title={t('newQuiz')}
         submitLabel={t('setQuiz')}
         request={request}
+        draft={draft}
         isSubmitDisabled={questions.length === 0 || questions.some(hasDuplicateOptions)}
         otherActions={
           <>
@@ -63,11 +55,8 @@ export function QuizEditor({ classId, draft, onChange, onClose }: QuizEditorProp
         }
       >
         <div className="field-pair">
-          <TitleField value={title} onChange={({ target }) => onChange({ ...draft, title: target.value })} autoFocus />
-          <DueDateField
-            value={dueDate ?? ''}
-            onChange={({ target }) => onChange({ ...draft, dueDate: target.value || null })}
-          />
+          <TitleField autoFocus />
+          <DueDateField />
         </div>
         {questions.map((question, index) => (
           <QuestionEditor

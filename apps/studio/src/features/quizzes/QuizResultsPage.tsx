@@ -1,22 +1,25 @@
+import { Link } from 'react-router';
 import { endpoints } from '@coach/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/requests';
 import { Page } from '../../ui/Page';
 import { RequestStatus } from '../../ui/RequestStatus';
-import type { ClassItemProps } from '../classes/classProps';
-import { NewGameForm } from '../games/NewGameForm';
+import { useClassContext } from '../../common/classes/classContext';
+import { NewGameForm } from '../../common/questions/NewGameForm';
 import { ResultsByQuestion } from './ResultsByQuestion';
 import { ResultsByStudent } from './ResultsByStudent';
 
-export function QuizResultsPage({ schoolClass: { id: classId }, itemId }: ClassItemProps): ReactElement {
+export function QuizResultsPage(): ReactElement {
   const { t } = useTranslation();
+  const { schoolClass, itemId } = useClassContext();
+  const classId = schoolClass.id;
   const query = useApiQuery(endpoints.getQuizResults, { classId, id: itemId });
   const results = query.data;
   return (
     <Page
       title={results?.title ?? t('quizzes')}
-      actions={<a href={`#/classes/${classId}/quizzes`}>{t('backToClass')}</a>}
+      actions={<Link to={`/classes/${classId}/quizzes`}>{t('backToClass')}</Link>}
     >
       {results ? (
         <>

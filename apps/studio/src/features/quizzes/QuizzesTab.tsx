@@ -1,23 +1,25 @@
+import { Link } from 'react-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ItemList, ItemRow } from '../../ui/ItemList';
-import type { ClassProps } from '../classes/classProps';
-import { DeleteItemButton } from '../classes/DeleteItemButton';
-import { useDescribeTask } from '../classes/useDescribeTask';
+import type { ClassProps } from '../../common/classes/classContext';
+import { DeleteItemButton } from '../../common/classes/DeleteItemButton';
+import { useDescribeTask } from '../../common/classes/useDescribeTask';
 import { NewQuizForm } from './NewQuizForm';
 import { QuizEditor } from './QuizEditor';
-import { useQuizDraft } from './useQuizDraft';
+import { useDraft } from '../../ui/draft';
+import type { QuizValues } from './quizDraft';
 
 export function QuizzesTab({ schoolClass }: ClassProps): ReactElement {
   const { t } = useTranslation();
   const { id: classId, quizzes } = schoolClass;
   const describeTask = useDescribeTask(schoolClass);
-  const [draft, setDraft] = useQuizDraft(classId);
-  if (draft) return <QuizEditor classId={classId} draft={draft} onChange={setDraft} onClose={() => setDraft(null)} />;
+  const draft = useDraft<QuizValues>('quiz', {});
+  if (draft.values.questions) return <QuizEditor classId={classId} draft={draft} />;
 
   return (
     <div className="band columns">
-      <NewQuizForm schoolClass={schoolClass} onEdit={setDraft} />
+      <NewQuizForm schoolClass={schoolClass} draft={draft} />
       <ItemList title={t('setForClass')} emptyText={t('noQuizzes')}>
         {quizzes.map((quiz) => (
           <ItemRow
@@ -25,7 +27,7 @@ export function QuizzesTab({ schoolClass }: ClassProps): ReactElement {
             detail={describeTask(quiz)}
             action={<DeleteItemButton kind="quiz" classId={classId} id={quiz.id} title={quiz.title} />}
           >
-            <a href={`#/classes/${classId}/quizzes/${quiz.id}`}>{quiz.title}</a>
+            <Link to={`/classes/${classId}/quizzes/${quiz.id}`}>{quiz.title}</Link>
           </ItemRow>
         ))}
       </ItemList>

@@ -1,7 +1,7 @@
 import type { QuizResults } from '@coach/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OptionList } from './OptionList';
+import { OptionList } from '../../common/questions/OptionList';
 
 export function ResultsByQuestion({ questions, students }: QuizResults): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
+import { useDraft } from '../../ui/draft';
 import { MAX_UPLOAD_BYTES, requireFound } from '@coach/contract';
-import { Activity, useState, type ReactElement } from 'react';
+import { Activity, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readBase64 } from '../../files/uploads';
 import { InputField, TitleField } from '../../ui/Fields';
@@ -9,9 +10,13 @@ import { WordListForm } from './WordListForm';
 
 function LinkForm({ classId }: { classId: string }): ReactElement {
   const { t } = useTranslation();
-  const request = useCreateResource(classId, (formData) => ({ kind: 'link', url: getFormText(formData, 'url') }));
+  const draft = useDraft('link', {});
+  const request = useCreateResource(classId, draft, (formData) => ({
+    kind: 'link',
+    url: getFormText(formData, 'url'),
+  }));
   return (
-    <Form submitLabel={t('share')} request={request}>
+    <Form submitLabel={t('share')} request={request} draft={draft}>
       <TitleField />
       <InputField label={t('webAddress')} name="url" type="url" pattern="https?://.+" placeholder="https://" required />
     </Form>
@@ -20,12 +25,13 @@ function LinkForm({ classId }: { classId: string }): ReactElement {
 
 function FileForm({ classId }: { classId: string }): ReactElement {
   const { t } = useTranslation();
-  const request = useCreateResource(classId, async (formData) => {
+  const draft = useDraft('file', {});
+  const request = useCreateResource(classId, draft, async (formData) => {
     const file = requireFound(findFormFile(formData, 'file'));
     return { kind: 'file', fileName: file.name, base64: await readBase64(file) };
   });
   return (
-    <Form submitLabel={t('share')} request={request}>
+    <Form submitLabel={t('share')} request={request} draft={draft}>
       <TitleField />
       <InputField
         label={t('fileWithLimit', { megabytes: MAX_UPLOAD_BYTES / 1_000_000 })}
@@ -45,7 +51,8 @@ const FORMS = [
 
 export function ResourceForms({ classId }: { classId: string }): ReactElement {
   const { t } = useTranslation();
-  const [currentKind, setCurrentKind] = useState('wordList');
+  const draft = useDraft('resource', { kind: 'wordList' });
+  const currentKind = draft.values.kind;
   return (
     <section className="stack">
       <h2>{t('newResource')}</h2>
@@ -56,7 +63,7 @@ export function ResourceForms({ classId }: { classId: string }): ReactElement {
               type="radio"
               name="resourceKind"
               checked={kind === currentKind}
-              onChange={() => setCurrentKind(kind)}
+              onChange={() => draft.updateValues({ kind })}
             />
             {t(kind)}
           </label>

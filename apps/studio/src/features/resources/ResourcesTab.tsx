@@ -5,8 +5,8 @@ import { useApiMutation } from '../../api/requests';
 import { downloadCsv, downloadFile } from '../../files/downloads';
 import { ItemList, ItemRow } from '../../ui/ItemList';
 import { RequestError } from '../../ui/RequestStatus';
-import type { ClassProps } from '../classes/classProps';
-import { DeleteItemButton } from '../classes/DeleteItemButton';
+import type { ClassProps } from '../../common/classes/classContext';
+import { DeleteItemButton } from '../../common/classes/DeleteItemButton';
 import { ResourceForms } from './ResourceForms';
 
 function ResourceRow({
@@ -17,7 +17,7 @@ function ResourceRow({
   resource: ClassResource;
 }): ReactElement {
   const { t } = useTranslation();
-  const download = useApiMutation(async ({ api }) => {
+  const download = useApiMutation(async (api) => {
     if (summary.kind === 'file') {
       downloadFile(summary.fileName, new Uint8Array(await api.download(endpoints.getResourceFile, { classId, id })));
     } else {

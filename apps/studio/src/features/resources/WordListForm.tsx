@@ -1,6 +1,7 @@
+import { useDraft } from '../../ui/draft';
 import { MAX_LIST_WORD_COUNT } from '@coach/contract';
 import { useMutation } from '@tanstack/react-query';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readUtf8 } from '../../files/uploads';
 import { InputField, TextAreaField, TitleField } from '../../ui/Fields';
@@ -10,41 +11,11 @@ import { parseWordList } from './parseWordList';
 import { useCreateResource } from './useCreateResource';
 import { WordListPreview } from './WordListPreview';
 
-export function WordListForm({ classId }: { classId: string }): ReactElement {
+function UploadField({ hasWords, onRead }: { hasWords: boolean; onRead: (text: string) => void }): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const [swapsColumns, setSwapsColumns] = useState(false);
-  const { words, problems } = useMemo(() => parseWordList(text, swapsColumns), [text, swapsColumns]);
-  const fileReading = useMutation({ mutationFn: readUtf8, onSuccess: (fileText) => setText(fileText) });
-
-  function clearForm(): void {
-    setText('');
-    setSwapsColumns(false);
-    fileReading.reset();
-  }
-
-  const request = useCreateResource(classId, () => ({ kind: 'wordList', words }), clearForm);
+  const fileReading = useMutation({ mutationFn: readUtf8, onSuccess: onRead });
   return (
-    <Form
-      submitLabel={t('saveWords', { count: words.length })}
-      request={request}
-      isSubmitDisabled={words.length === 0 || words.length > MAX_LIST_WORD_COUNT}
-      otherActions={
-        words.length > 0 && (
-          <button type="button" onClick={() => setSwapsColumns(!swapsColumns)}>
-            {t('swapColumns')}
-          </button>
-        )
-      }
-    >
-      <TitleField />
-      <TextAreaField
-        label={t('pasteWords')}
-        placeholder={t('wordListExample')}
-        spellCheck={false}
-        value={text}
-        onChange={(event) => setText(event.target.value)}
-      />
+    <>
       <InputField
         label={t('uploadWords')}
         type="file"
@@ -58,11 +29,38 @@ export function WordListForm({ classId }: { classId: string }): ReactElement {
       ) : (
         <RequestError error={fileReading.error} />
       )}
-      {fileReading.isSuccess && words.length === 0 && (
+      {fileReading.isSuccess && !hasWords && (
         <p role="alert" className="notice error">
           {t('noWordsFound')}
         </p>
       )}
+    </>
+  );
+}
+
+export function WordListForm({ classId }: { classId: string }): ReactElement {
+  const { t } = useTranslation();
+  const draft = useDraft<{ text: string; swapsColumns: boolean }>('wordList', { text: '', swapsColumns: false });
+  const { text, swapsColumns } = draft.values;
+  const { words, problems } = useMemo(() => parseWordList(text, swapsColumns), [text, swapsColumns]);
+  const request = useCreateResource(classId, draft, () => ({ kind: 'wordList', words }));
+  return (
+    <Form
+      submitLabel={t('saveWords', { count: words.length })}
+      request={request}
+      draft={draft}
+      isSubmitDisabled={words.length === 0 || words.length > MAX_LIST_WORD_COUNT}
+      otherActions={
+        words.length > 0 && (
+          <button type="button" onClick={() => draft.updateValues({ swapsColumns: !swapsColumns })}>
+            {t('swapColumns')}
+          </button>
+        )
+      }
+    >
+      <TitleField />
+      <TextAreaField label={t('pasteWords')} placeholder={t('wordListExample')} spellCheck={false} name="text" />
+      <UploadField hasWords={words.length > 0} onRead={(fileText) => draft.updateValues({ text: fileText })} />
       <WordListPreview words={words} problems={problems} />
     </Form>
   );

@@ -1,16 +1,16 @@
 import { endpoints, type ResourceContent } from '@coach/contract';
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useApiMutation } from '../../api/requests';
+import type { Draft } from '../../ui/draft';
+import { useCreateRequest } from '../../ui/useCreateRequest';
 import { getFormText } from '../../ui/Form';
 
 export function useCreateResource(
   classId: string,
+  draft: Draft<unknown>,
   readContent: (formData: FormData) => ResourceContent | Promise<ResourceContent>,
-  onSaved?: () => void,
 ): UseMutationResult<unknown, Error, FormData> {
-  return useApiMutation(async ({ api, newId }, formData: FormData) => {
+  return useCreateRequest(draft, async ({ api, id, formData }) => {
     const content = await readContent(formData);
-    await api.call(endpoints.createResource, { classId, id: newId, title: getFormText(formData, 'title'), content });
-    onSaved?.();
+    await api.call(endpoints.createResource, { classId, id, title: getFormText(formData, 'title'), content });
   });
 }

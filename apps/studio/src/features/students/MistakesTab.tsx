@@ -5,7 +5,7 @@ import { useApiQuery } from '../../api/requests';
 import { useUiLang } from '../../i18n/i18n';
 import { RequestStatus } from '../../ui/RequestStatus';
 import { ExportButton, Table } from '../../ui/Table';
-import type { ClassProps } from '../classes/classProps';
+import type { ClassProps } from '../../common/classes/classContext';
 
 const SUGGESTED_PATTERN_COUNT = 3;
 const FREQUENT_MISTAKE_COUNT = 3;

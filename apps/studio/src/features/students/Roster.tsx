@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/requests';
 import { useFormatDate } from '../../i18n/i18n';
-import { ConfirmButton } from '../../ui/ConfirmButton';
+import { RemoveStudentButton } from './RemoveStudentButton';
 import { RequestStatus } from '../../ui/RequestStatus';
 import { ExportButton, Table } from '../../ui/Table';
-import type { ClassProps } from '../classes/classProps';
+import type { ClassProps } from '../../common/classes/classContext';
 
 export function Roster({ schoolClass: { id: classId, name } }: ClassProps): ReactElement {
   const { t } = useTranslation();
@@ -40,12 +40,7 @@ export function Roster({ schoolClass: { id: classId, name } }: ClassProps): Reac
             <td>{streak}</td>
             <td>{lastActiveDate ? formatDate(lastActiveDate) : '–'}</td>
             <td>
-              <ConfirmButton
-                label={t('remove')}
-                subject={displayName}
-                consequence={t('removeBody')}
-                sendRequest={(api) => api.call(endpoints.removeStudent, { classId, userId })}
-              />
+              <RemoveStudentButton classId={classId} userId={userId} displayName={displayName} />
             </td>
           </tr>
         ))}

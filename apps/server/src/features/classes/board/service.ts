@@ -32,7 +32,9 @@ export function watchClass({ role, connection }: Participant<ServerMessage<typeo
     onOpen: () => connection.sendMessage({ type: 'changed' }),
     onEvent(event) {
       if (event.type === 'postCreated') connection.sendMessage({ type: 'post', post: event.post });
-      if (REFETCH_EVENT_TYPES[role].includes(event.type)) connection.sendMessage({ type: 'changed' });
+      if (REFETCH_EVENT_TYPES[role].includes(event.type)) {
+        connection.sendMessage({ type: 'changed', isContentOnly: event.type === 'contentChanged' });
+      }
     },
   };
 }

@@ -1,14 +1,15 @@
 import { MAX_QUIZ_QUESTION_COUNT } from '@coach/contract';
 import { LEVELS } from '@coach/domain';
-import { useState, type ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InputField, SelectField } from '../../ui/Fields';
+import { DraftContext } from '../../ui/draft';
 import type { SourceGroup } from './useQuestionSources';
 
 /** Starts on the newest word list, or else the first topic: a new class has no mistakes yet. */
 export function SourceFields({ groups }: { groups: SourceGroup[] }): ReactElement {
   const { t } = useTranslation();
-  const [chosenValue, setChosenValue] = useState<string>();
+  const chosenValue = use(DraftContext)?.values.source;
   const values = groups.flatMap(({ options }) => options.map(({ value }) => value));
   const currentValue =
     values.find((value) => value === chosenValue) ?? values.find((value) => value !== 'mistakes') ?? 'mistakes';
@@ -16,12 +17,7 @@ export function SourceFields({ groups }: { groups: SourceGroup[] }): ReactElemen
 
   return (
     <>
-      <SelectField
-        label={t('questionSource')}
-        name="source"
-        value={currentValue}
-        onChange={(event) => setChosenValue(event.target.value)}
-      >
+      <SelectField label={t('questionSource')} name="source" value={currentValue}>
         {groups.map(({ label, options }) => (
           <optgroup key={label} label={label}>
             {options.map(({ value, title }) => (

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { seedDemoClass } from '../../dev/seedClass';
-import { createTestServer } from '../createTestServer';
+import { seedDemoClass } from './seedClass';
+import { createTestServer } from '../test/createTestServer';
 
 it('seeds the demo class once', async () => {
   const server = await createTestServer();

@@ -1,10 +1,12 @@
+import { useNavigate } from 'react-router';
 import { endpoints } from '@coach/contract';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '../../api/requests';
+import { useDraft } from '../../ui/draft';
+import { useCreateRequest } from '../../ui/useCreateRequest';
 import { SelectField } from '../../ui/Fields';
 import { Form } from '../../ui/Form';
-import type { QuestionSet } from '../quizzes/useQuestionSources';
+import type { QuestionSet } from './useQuestionSources';
 
 const TEAM_COUNTS = [0, 2, 3, 4];
 const QUESTION_SECONDS = [10, 20, 30, 60];
@@ -17,24 +19,26 @@ interface NewGameFormProps extends PropsWithChildren {
 
 export function NewGameForm({ classId, title, loadQuestions, children }: NewGameFormProps): ReactElement {
   const { t } = useTranslation();
-  const request = useApiMutation(async ({ api, newId }, formData: FormData) => {
+  const navigate = useNavigate();
+  const draft = useDraft('game', {});
+  const request = useCreateRequest(draft, async ({ api, id, formData }) => {
     const questionSet = await loadQuestions(formData);
     await api.call(endpoints.createGame, {
       classId,
-      id: newId,
+      id,
       title: questionSet.title,
       questions: questionSet.questions,
       questionSeconds: Number(formData.get('questionSeconds')),
       teamCount: Number(formData.get('teamCount')),
     });
-    location.hash = `/classes/${classId}/play/${newId}`;
+    await navigate(`/classes/${classId}/play/${id}`);
   });
 
   return (
-    <Form title={title} submitLabel={t('openLobby')} request={request}>
+    <Form title={title} submitLabel={t('openLobby')} request={request} draft={draft}>
       {children}
       <div className="field-pair">
-        <SelectField label={t('teams')} name="teamCount">
+        <SelectField label={t('teams')} name="teamCount" defaultValue={0}>
           {TEAM_COUNTS.map((teamCount) => (
             <option key={teamCount} value={teamCount}>
               {teamCount || t('noTeams')}

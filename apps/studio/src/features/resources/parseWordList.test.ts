@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { unparse } from 'papaparse';
 import { expect, it } from 'vitest';
-import { parseWordList } from '../../../studio/src/features/resources/parseWordList';
+import { parseWordList } from './parseWordList';
 
 const WORDS = [
   { es: 'el niño', meaning: 'boy' },

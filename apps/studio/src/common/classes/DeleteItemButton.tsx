@@ -12,6 +12,7 @@ export function DeleteItemButton({ title, ...item }: DeleteItemButtonProps): Rea
       label={t('delete')}
       subject={title}
       consequence={t('deleteItemBody')}
+      changedEndpoints={[endpoints.getClass]}
       sendRequest={(api) => api.call(endpoints.deleteClassItem, item)}
     />
   );
