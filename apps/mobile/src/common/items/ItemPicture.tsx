@@ -1,3 +1,4 @@
+import { ReportOutputButton } from '@/common/reports/ReportOutputButton';
 import { endpoints } from '@coach/contract';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,6 +40,7 @@ export function ItemPicture({ itemId }: { itemId: string }): ReactElement | null
     return (
       <Block hasRule>
         <StoredImage id={picture.id} label={t('images.picture')} />
+        <ReportOutputButton source="picture" text={itemId} imageId={picture.id} />
       </Block>
     );
   }

@@ -1,3 +1,4 @@
+import { ReportOpenContext } from '@/common/reports/ReportOutputButton';
 import { useNavigation } from 'expo-router';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
@@ -61,7 +62,9 @@ export function SessionScreen({ title, renderTurns, ...options }: SessionScreenP
       feedback={<SessionNotice actor={actor} />}
       footer={footer}
     >
-      {renderTurns(turns, partialTurn)}
+      <ReportOpenContext value={() => actor.send({ type: 'pause' })}>
+        {renderTurns(turns, partialTurn)}
+      </ReportOpenContext>
     </Screen>
   );
 }

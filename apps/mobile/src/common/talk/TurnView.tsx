@@ -1,7 +1,8 @@
+import { ReportOutputButton } from '@/common/reports/ReportOutputButton';
 import type { Turn } from '@coach/contract';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Icon } from '@/ui/Icon';
-import { Block } from '@/ui/Layout';
+import { Block, Split } from '@/ui/Layout';
 import { SpanishText } from '@/ui/Text';
 
 export function TurnView({
@@ -17,7 +18,9 @@ export function TurnView({
       background={isCoach ? 'accentSurface' : undefined}
       margin={<Icon name={isCoach ? 'account-voice' : 'account-outline'} color={isCoach ? 'accent' : 'muted'} />}
     >
-      <SpanishText color={isPartial && !isCoach ? 'muted' : 'text'}>{turn.text}</SpanishText>
+      <Split trailing={isCoach && !isPartial && <ReportOutputButton isIconOnly source="live" text={turn.text} />}>
+        <SpanishText color={isPartial && !isCoach ? 'muted' : 'text'}>{turn.text}</SpanishText>
+      </Split>
       {children}
     </Block>
   );

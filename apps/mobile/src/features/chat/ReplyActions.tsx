@@ -1,3 +1,4 @@
+import { ReportOutputButton } from '@/common/reports/ReportOutputButton';
 import { findKeyItems, findNote, type CoachContext } from '@coach/content';
 import type { ChatExchange } from '@coach/contract';
 import type { CardSource } from '@coach/domain';
@@ -70,6 +71,7 @@ export function ReplyActions({ exchange }: { exchange: ChatExchange }): ReactEle
           onPress={() => startQuiz(getExchangeCoachContext(exchange), QUESTION_COUNT)}
         />
         <PlayButtons source={exchange.reply} />
+        <ReportOutputButton isIconOnly source="chat" text={exchange.reply} corrections={exchange.corrections} />
       </Inline>
     </View>
   );

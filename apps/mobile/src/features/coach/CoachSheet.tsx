@@ -1,3 +1,4 @@
+import { ReportOutputButton } from '@/common/reports/ReportOutputButton';
 import type { CoachContext } from '@coach/content';
 import {
   COACH_REQUEST_KINDS,
@@ -74,6 +75,7 @@ export function CoachSheet({
         <Block hasRule background="accentSurface" margin={<Icon name="fountain-pen-tip" />}>
           {request.variables?.kind === 'tip' ? <Text>{answerText}</Text> : <SpanishText>{answerText}</SpanishText>}
           {request.variables?.kind === 'example' && <PlayButtons source={answerText} />}
+          <ReportOutputButton source="coach" text={answerText} />
         </Block>
       )}
       {isOnline ? (

@@ -1,3 +1,4 @@
+import { ReportOutputButton } from '@/common/reports/ReportOutputButton';
 import { findRolePlay } from '@coach/content';
 import { endpoints, type ExamPrompt, type RequestInput, type Turn } from '@coach/contract';
 import { useLocalSearchParams } from 'expo-router';
@@ -15,7 +16,7 @@ import { useLearnerStore } from '@/store/useDocument';
 import { useProfile } from '@/store/useProgress';
 import { useTrySave } from '@/store/useTrySave';
 import { Icon } from '@/ui/Icon';
-import { Block } from '@/ui/Layout';
+import { Block, Split } from '@/ui/Layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Row } from '@/ui/Row';
 import { SpanishText, Text } from '@/ui/Text';
@@ -35,7 +36,9 @@ function CurrentPrompt({ prompts, turn }: { prompts: ExamPrompt[]; turn: Turn })
   return (
     <>
       <Block hasRule background="accentSurface" margin={<Icon name="account-voice" />}>
-        <Text variant="heading">{label}</Text>
+        <Split trailing={<ReportOutputButton isIconOnly source="exam" text={turn.text} />}>
+          <Text variant="heading">{label}</Text>
+        </Split>
         <ProgressBar label={label} fraction={index / prompts.length} />
         {rolePlay && <Text color="muted">{rolePlay.setting[uiLang]}</Text>}
         {turn.prompt?.kind === 'support' ? text : <HiddenText label={t('exam.showQuestion')}>{text}</HiddenText>}

@@ -1,3 +1,4 @@
+import { ReportOutputButton } from '@/common/reports/ReportOutputButton';
 import { RequestStatus } from '@/api/RequestStatus';
 import { useApiQuery } from '@/api/useApiQuery';
 import { CorrectionList } from '@/common/corrections/CorrectionList';
@@ -66,6 +67,7 @@ export function ReportScreen(): ReactElement {
           {report.errors.map((error, index) => (
             <Block key={index} hasRule gap="xs">
               <CorrectionList {...error} hasActions />
+              <ReportOutputButton source="live" text={error.text} corrections={error.corrections} />
             </Block>
           ))}
           <SectionHeader title={t('skills.usefulPhrases')} />

@@ -1,3 +1,4 @@
+import { ReportOutputButton } from '@/common/reports/ReportOutputButton';
 import { describeError } from '@/api/RequestStatus';
 import { useApi } from '@/api/useApi';
 import { useMeaningLang, useUiLang } from '@/i18n/LanguageProvider';
@@ -51,6 +52,7 @@ function TurnHelp({
             onPress={translation.mutate}
           />
         )}
+        {translation.data && <ReportOutputButton source="translation" text={translation.data.text} />}
         {!isHintShown && <Button variant="link" label={t('live.hint')} onPress={() => setIsHintShown(true)} />}
       </Inline>
     </>

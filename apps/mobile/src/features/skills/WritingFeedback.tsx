@@ -1,3 +1,4 @@
+import { ReportOutputButton } from '@/common/reports/ReportOutputButton';
 import type { WritingResult } from '@coach/contract';
 import { LEVELS } from '@coach/domain';
 import { TENSES } from '@coach/spanish';
@@ -30,6 +31,7 @@ export function WritingFeedback({
         <Text color={comment ? 'text' : 'muted'}>
           {comment ?? t(isCommentPending ? 'chat.writing' : 'skills.commentFailed')}
         </Text>
+        {comment && <ReportOutputButton source="writing" text={comment} corrections={analysis?.corrections} />}
       </Block>
       {analysis && (
         <>

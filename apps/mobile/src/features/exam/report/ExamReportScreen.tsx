@@ -1,9 +1,10 @@
+import { ReportOutputButton } from '@/common/reports/ReportOutputButton';
 import { RequestStatus } from '@/api/RequestStatus';
 import { OutOfMinutesNotice } from '@/common/talk/OutOfMinutesNotice';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { EmptyState } from '@/ui/EmptyState';
 import { Figure } from '@/ui/Figure';
-import { Block, SectionHeader } from '@/ui/Layout';
+import { Block, SectionHeader, Split } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
@@ -53,6 +54,14 @@ function ReportDetails({ id, report }: { id: string; report: ExamReport }): Reac
           />
         );
       })}
+      {report.tips.length > 0 && (
+        <Block hasRule>
+          <ReportOutputButton
+            source="exam"
+            text={report.tips.map((tip) => describeTip(tip, t, uiLang).text).join('\n')}
+          />
+        </Block>
+      )}
       <SectionHeader title={t('exam.criteria')} />
       {report.criteria.map(({ name, score, evidence }) => (
         <Block key={name} hasRule gap="xs">
@@ -67,7 +76,18 @@ function ReportDetails({ id, report }: { id: string; report: ExamReport }): Reac
       <SectionHeader title={t('exam.yourAnswers')} />
       {report.answers.map((answer, index) => (
         <Block key={index} hasRule gap="xs" margin={<Text color="muted">{index + 1}</Text>}>
-          <SpanishText color="accent">{answer.prompt.text}</SpanishText>
+          <Split
+            trailing={
+              <ReportOutputButton
+                isIconOnly
+                source="exam"
+                text={answer.prompt.text}
+                corrections={answer.turns.flatMap(({ corrections }) => corrections)}
+              />
+            }
+          >
+            <SpanishText color="accent">{answer.prompt.text}</SpanishText>
+          </Split>
           <AnswerDetails attemptId={id} answer={answer} />
         </Block>
       ))}
