@@ -7,6 +7,7 @@ const ESM_PACKAGES = [
   '@expo',
   'standard-navigation',
   'tinybase',
+  '@noble',
   'ofetch',
   'p-limit',
   'yocto-queue',

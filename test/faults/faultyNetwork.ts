@@ -1,14 +1,12 @@
-import { createApiClient } from '@coach/contract';
-
-/** A client behind a load balancer that loses requests, loses responses, and delivers requests twice. */
-export function createFaultyClient(cluster, token: string, random: () => number) {
+/** A load balancer that loses requests, loses responses, and delivers requests twice. */
+export function createFaultyFetch(cluster, random: () => number) {
   async function deliverRequest(path: string, options) {
     const { url } = cluster.replicas[Math.floor(random() * cluster.replicas.length)];
     const response = await fetch(url + path, options);
     return new Response(await response.arrayBuffer(), response);
   }
 
-  async function fetchWithFaults(path: string, options) {
+  return async (path: string, options) => {
     const hasFault = () => cluster.hasNetworkFaults && random() < 0.15;
     const [isRequestLost, isRepeated, isResponseLost] = [hasFault(), hasFault(), hasFault()];
     if (isRequestLost) throw new Error('request lost');
@@ -17,7 +15,5 @@ export function createFaultyClient(cluster, token: string, random: () => number)
     await Promise.allSettled([response, isRepeated && deliverRequest(path, options)]);
     if (isResponseLost) throw new Error('response lost');
     return response;
-  }
-
-  return createApiClient({ apiUrl: '', fetch: fetchWithFaults, token });
+  };
 }

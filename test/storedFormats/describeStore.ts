@@ -1,4 +1,4 @@
-import { computeScore, computeStreak, getDueDate, getProfile, getSchedule } from '@coach/domain';
+import { computeScore, computeStreak, getDueDate, getProfile, getSchedule, listCapsuleEntries } from '@coach/domain';
 import { listWeakestCards } from '../../apps/mobile/src/store/cards';
 import { listEvents } from '../../apps/mobile/src/store/events';
 import { readProgress } from '../../apps/mobile/src/store/progress';
@@ -16,11 +16,11 @@ export function describeStore(store) {
     cards: listWeakestCards(store, 1000).map((card) => ({ id: card.id, due: getDueDate(card), ...getSchedule(card) })),
     profile: getProfile(progress.profile),
     streak: computeStreak(progress.activityLog, TODAY),
-    score: computeScore(progress.gradeCounts, progress.recentScores, TODAY),
+    score: computeScore(progress.activityLog, progress.recentScores, TODAY),
     completions: Object.keys(progress.completions).toSorted(),
     mistakePatterns: Object.keys(progress.mistakes).toSorted(),
-    badgeDates: progress.badgeDates,
-    capsuleTexts: progress.capsuleEntries.map(({ text }) => text),
+    badgeDates: Object.fromEntries(Object.entries(progress.earnedBadges).map(([id, { date }]) => [id, date])),
+    capsuleTexts: listCapsuleEntries(progress.capsuleEntries).map(({ text }) => text),
     recordings: listRecordingNames(store).map((name) => ({ name, bytes: [...findRecording(store, name)] })),
   };
 }

@@ -1,7 +1,10 @@
+// This registers its mocks, so it must load before expo-router.
+import 'expo-router/testing-library';
 import { join } from 'node:path';
 import type { Session } from '@coach/contract';
 import { router, type Href } from 'expo-router';
 import { act, fireEvent, getMockContext, render, screen } from 'expo-router/testing-library';
+import { AppState, type AppStateStatus, type NativeTouchEvent } from 'react-native';
 import { AppRoot } from '@/AppRoot';
 import type { Device } from '@/device/device';
 import { createAccount } from './accounts';
@@ -23,18 +26,24 @@ export async function openRoute(href: Href) {
 }
 
 /** Presses the last visible control with this text or label. */
-export async function pressControl(name: string | RegExp) {
+export async function pressControl(name: string | RegExp, event?: { nativeEvent: Partial<NativeTouchEvent> }) {
   const controls = await screen.findAllByRole(/button|radio|checkbox|tab|link/, { name, disabled: false });
-  await act(async () => void fireEvent.press(controls.at(-1)));
+  await act(async () => void fireEvent.press(controls.at(-1), event));
 }
 
-/** Presses a control twice, before the screen that it opens has covered it. */
-export async function doubleTapControl(name: string | RegExp) {
-  const control = await screen.findByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(control);
-    fireEvent.press(control);
-  });
+let tapTime = 0;
+
+/** Two taps at one position, 140 ms apart. secondName is the control that is there after the first tap. */
+export async function doubleTapControl(firstName: string | RegExp, secondName = firstName) {
+  const createTap = (delayMs: number) => ({ nativeEvent: { pageX: 200, pageY: 700, timestamp: (tapTime += delayMs) } });
+  await pressControl(firstName, createTap(1000));
+  await pressControl(secondName, createTap(140));
+}
+
+export async function emitAppState(state: AppStateStatus) {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const activeCalls = calls.filter((_, index) => results[index]?.value.remove.mock.calls.length === 0);
+  await act(async () => activeCalls.forEach(([, listener]) => listener(state)));
 }
 
 export async function typeText(label: string, text: string) {

@@ -102,3 +102,17 @@ export function createStallingDevice(path: string) {
   const failRequests = () => stalledRequests.forEach(({ reject }) => reject(new TypeError('Network request failed')));
   return { ...device, fetch, stalledRequests, failRequests };
 }
+
+/** A phone whose first request to path is processed by the server, and whose response is then lost. */
+export function createResponseLosingDevice(path: string): TestDevice {
+  const device = createTestDevice();
+  let hasLostResponse = false;
+  async function fetch(url: string, options: RequestInit) {
+    const response = await device.fetch(url, options);
+    if (hasLostResponse || !url.endsWith(path)) return response;
+    hasLostResponse = true;
+    await response.text();
+    throw new TypeError('Network request failed');
+  }
+  return { ...device, fetch };
+}

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import type { Dependencies } from '../src/dependencies';
 import { upsertUser } from '../src/features/session/queries';
-import { appendEvents } from '../src/features/sync/queries';
+import { appendEvents } from '../src/features/progress/eventQueries';
 import { simulateHistory } from './simulateHistory';
 
 export const PREMIUM_LEARNER_EMAIL = 'premium@example.com';

@@ -13,7 +13,7 @@ import { createResource } from '../src/features/classes/resources/service';
 import { getClassSummary, listClasses } from '../src/features/classes/teaching/queries';
 import { createClass, makeTeacher } from '../src/features/classes/teaching/service';
 import { upsertUser } from '../src/features/session/queries';
-import { appendEvents } from '../src/features/sync/queries';
+import { appendEvents } from '../src/features/progress/eventQueries';
 import { simulateHistory } from './simulateHistory';
 
 export const DEMO_TEACHER_EMAIL = 'teacher@example.com';

@@ -10,9 +10,14 @@ import {
   isCardEvent,
   KNOWN_INTERVAL_DAYS,
   listMilestoneDrafts,
+  listRoundSizeDrafts,
   stampEvents,
+  type Card,
+  type EventDraft,
+  type Grade,
+  type LearnerEvent,
+  type LocalDate,
 } from '@coach/domain';
-import type { Card, EventDraft, Grade, LearnerEvent, LocalDate } from '@coach/domain';
 import { addDays } from 'date-fns/addDays';
 
 const GRADE_CYCLE: Grade[] = ['good', 'good', 'easy', 'good', 'hard', 'good', 'again'];
@@ -39,9 +44,9 @@ function simulateDay(dayIndex: number, date: LocalDate, cards: Card[]): EventDra
       return { type: 'cardGraded', cardId: id, grade };
     });
   return [
+    ...listRoundSizeDrafts(undefined, grades.length),
     ...grades,
-    { type: 'activityFinished', kind: 'review' },
-    ...(lesson?.itemIds ?? []).map((cardId): EventDraft => ({ type: 'cardAdded', cardId })),
+    ...(lesson?.itemIds ?? []).map((cardId): EventDraft => ({ type: 'cardAdded', cardId, isFromLesson: true })),
     { type: 'activityFinished', kind: 'lesson', contentId: lesson?.id },
     ...(mistake ? [mistake] : []),
   ];
@@ -54,7 +59,7 @@ export function simulateHistory(startTime: Date, dayCount: number): LearnerEvent
   let progress = EMPTY_PROGRESS;
 
   function recordDrafts(drafts: EventDraft[], now: Date): void {
-    const { latestEventTime } = progress;
+    const latestEventTime = events.at(-1)?.occurredAt ?? 0;
     const newEvents = stampEvents(drafts, {
       now,
       localDate: formatLocalDate(now),

@@ -1,6 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError, connectSocket, endpoints } from '@coach/contract';
-import type { Chunk, JsonEndpoint, Output, RequestInput, StreamEndpoint } from '@coach/contract';
+import {
+  ApiError,
+  connectSocket,
+  endpoints,
+  type Chunk,
+  type JsonEndpoint,
+  type Output,
+  type RequestInput,
+  type StreamEndpoint,
+} from '@coach/contract';
 import { getPurchaseKind } from '@coach/domain';
 import * as v from 'valibot';
 import { WebSocket } from 'ws';
@@ -31,6 +39,7 @@ async function callEndpoint(
     body: isGet ? undefined : JSON.stringify(input),
   });
   if (!response.ok) throw new ApiError((await response.json()).error.code);
+  if (endpoint.contentType === 'application/json') return response.json();
   if (endpoint.contentType) return Buffer.from(await response.arrayBuffer());
   if (endpoint.output) return v.parse(endpoint.output, await response.json());
   const lines = (await response.text()).trim().split('\n');

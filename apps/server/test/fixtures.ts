@@ -44,3 +44,13 @@ export async function createStudent(server, code: string, displayName = 'Student
   await student.joinClass({ code, displayName });
   return student;
 }
+
+export async function listStoredEvents({ database }, userId: string) {
+  const rows = await database
+    .selectFrom('events')
+    .select('payload')
+    .where('userId', '=', userId)
+    .orderBy('sequence')
+    .execute();
+  return rows.map(({ payload }) => payload);
+}

@@ -23,7 +23,7 @@ export async function populateAccount(server, client, text: string) {
   });
   await client.sendChatMessage(message);
   await client.submitWriting({ ...message, taskId: CONTENT_IDS.writing });
-  await client.requestPicture({ id, itemId: CONTENT_IDS.item });
+  await client.requestPicture({ itemId: CONTENT_IDS.item });
   await client.createLiveSession({ id, localDate, scenarioId: CONTENT_IDS.scenario });
   await client.createExamAttempt({
     id: examId,

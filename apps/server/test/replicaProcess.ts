@@ -6,4 +6,5 @@ import { startServerOnDatabase } from './startTestServer';
 const server = await startServerOnDatabase(process.argv[2], { logger: createLogger('silent'), clock: systemClock });
 
 process.on('disconnect', () => process.exit());
+process.on('message', () => process.send(process.resourceUsage().maxRSS * 1024));
 process.send(server.url);

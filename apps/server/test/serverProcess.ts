@@ -1,11 +1,12 @@
 // The child process of one Jest worker. The phone's tests call the commands below over the IPC channel.
+import { json } from 'node:stream/consumers';
 import { applyCardEvents, getDueDate, getSchedule, isCardEvent } from '@coach/domain';
 import { createStandInModel } from '../dev/aiModel.fake';
 import { sampleNewsFeed } from '../dev/newsFeed.fake';
 import { systemClock } from '../src/adapters/clock';
-import { exportUserRows } from '../src/features/account/queries';
+import { writeExportDocument } from '../src/features/account/exportDocument';
 import { refreshNewsJob } from '../src/features/news/job';
-import { listEventsAfter } from '../src/features/sync/queries';
+import { backUpDatabase, restoreDatabase } from './backup';
 import { signIn } from './client';
 import { dropTemplateAndClones } from './databasePool';
 import * as fixtures from './fixtures';
@@ -13,10 +14,6 @@ import { createMigratedDatabase, startTestServer } from './startTestServer';
 
 const templateName = await createMigratedDatabase();
 let server: Awaited<ReturnType<typeof startTestServer>>;
-
-async function listEvents(userId: string) {
-  return (await listEventsAfter(server.database, userId, 0)).map(({ payload }) => payload);
-}
 
 /** Passes the running server as the first argument of helper. */
 function bindServer<Parameters extends unknown[], Result>(
@@ -36,15 +33,17 @@ const commands = {
   insertSubscription: bindServer(fixtures.insertSubscription),
   setExtraLiveSeconds: bindServer(fixtures.setExtraLiveSeconds),
   createSchoolClass: bindServer(fixtures.createSchoolClass),
-  listEvents,
+  listEvents: bindServer(fixtures.listStoredEvents),
+  backUpDatabase: bindServer(backUpDatabase),
+  restoreDatabase: bindServer(restoreDatabase),
   getSignInCode: (email: string) => server.mailer.getLastCode(email),
-  listUserRows: (userId: string) => exportUserRows(server.database, userId),
+  listUserRows: (userId: string) => json(writeExportDocument(server.database, userId)),
   advanceDays: (dayCount: number) => server.clock.advanceDays(dayCount),
   publishSampleNews: () =>
     refreshNewsJob.run({ ...server, clock: systemClock, newsFeeds: [sampleNewsFeed], aiModel: createStandInModel() }),
   setModelFailing: (isFailing: boolean) => (server.aiModel.isFailing = isFailing),
   async listCards(userId: string) {
-    const cards = applyCardEvents([], (await listEvents(userId)).filter(isCardEvent));
+    const cards = applyCardEvents([], (await fixtures.listStoredEvents(server, userId)).filter(isCardEvent));
     return cards.map((card) => ({ id: card.id, due: getDueDate(card), ...getSchedule(card) }));
   },
 };

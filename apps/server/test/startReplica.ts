@@ -12,5 +12,10 @@ export async function startReplica(databaseUrl: string) {
     await exit;
   }
 
-  return { url, kill };
+  async function getPeakMemoryBytes(): Promise<number> {
+    child.send('getPeakMemoryBytes');
+    return (await once(child, 'message'))[0];
+  }
+
+  return { url, kill, getPeakMemoryBytes };
 }

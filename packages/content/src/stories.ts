@@ -1,4 +1,4 @@
-import type { Completions, Level, LocalDate } from '@coach/domain';
+import { getMaxValidDate, LEVELS, type Completions, type Level, type LocalDate } from '@coach/domain';
 import a1 from '../data/stories/a1.json';
 import a2 from '../data/stories/a2.json';
 import b1 from '../data/stories/b1.json';
@@ -22,10 +22,21 @@ export function getStoryProgress({ chapters }: Story, completions: Completions, 
   const finishDates = chapters.map(({ id }) => completions[`story:${id}`]?.firstDate);
   const finishedCount = finishDates.findLastIndex((date) => date !== undefined) + 1;
   const lastFinishDate = finishDates[finishedCount - 1];
-  // After travel to the west, lastFinishDate may be later than today.
-  const isNextUnlocked = lastFinishDate === undefined || lastFinishDate < today;
+  const isNextUnlocked =
+    lastFinishDate === undefined || lastFinishDate < today || lastFinishDate > getMaxValidDate(today);
   return {
     finishedCount,
     unlockedCount: Math.min(isNextUnlocked ? finishedCount + 1 : finishedCount, chapters.length),
   };
+}
+
+/** A chapter id has the form story-LEVEL-NUMBER, so only that level's file is loaded. */
+export function findChapter(
+  chapterId: string,
+): { chapter: Story['chapters'][number]; chapterNumber: number } | undefined {
+  const level = LEVELS.find((candidate) => chapterId.startsWith(`story-${candidate.toLowerCase()}-`));
+  const chapters = level ? getStory(level).chapters : [];
+  const chapterIndex = chapters.findIndex(({ id }) => id === chapterId);
+  const chapter = chapters[chapterIndex];
+  return chapter && { chapter, chapterNumber: chapterIndex + 1 };
 }

@@ -2,9 +2,15 @@ import { createFetch, FetchError, type FetchOptions } from 'ofetch';
 import * as v from 'valibot';
 import type { Chunk, Endpoint, FileEndpoint, JsonEndpoint, Output, RequestInput, StreamEndpoint } from './endpoint';
 import { ApiError, errorBodySchema, NetworkError } from './errors';
-import { readBytes, readJsonLines } from './responseBody';
-import { connectSocket } from './sockets';
-import type { ClientMessage, ServerMessage, SocketConnection, SocketEndpoint, SocketListeners } from './sockets';
+import { readBytes, readJsonLines, readTextChunks } from './responseBody';
+import {
+  connectSocket,
+  type ClientMessage,
+  type ServerMessage,
+  type SocketConnection,
+  type SocketEndpoint,
+  type SocketListeners,
+} from './sockets';
 
 export const APP_VERSION_HEADER = 'x-app-version';
 
@@ -21,6 +27,8 @@ export interface ApiClient {
     onChunk: (chunk: Chunk<E>) => void,
   ): Promise<void>;
   download<E extends FileEndpoint>(endpoint: E, input: RequestInput<E>): Promise<Uint8Array>;
+  /** For a body that is too large for memory. */
+  downloadText<E extends FileEndpoint>(endpoint: E, input: RequestInput<E>): AsyncGenerator<string>;
   connect<E extends SocketEndpoint>(
     endpoint: E,
     input: v.InferInput<E['input']>,
@@ -28,13 +36,15 @@ export interface ApiClient {
   ): SocketConnection<ClientMessage<E>>;
 }
 
+export type SessionEndCode = 'unauthenticated' | 'account_deleted';
+
 interface ApiClientOptions {
   apiUrl: string;
   fetch: typeof fetch;
   WebSocket: typeof WebSocket;
   token?: string;
   appVersion?: string;
-  onUnauthenticated?: () => void;
+  onSessionEnd?: (code: SessionEndCode) => void;
 }
 
 function buildRequestOptions(
@@ -46,7 +56,7 @@ function buildRequestOptions(
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
-  const { apiUrl, fetch, WebSocket, token, appVersion, onUnauthenticated } = options;
+  const { apiUrl, fetch, WebSocket, token, appVersion, onSessionEnd } = options;
   const fetchFromApi = createFetch({ fetch }).create({
     baseURL: apiUrl,
     headers: {
@@ -66,8 +76,9 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
 
   function throwIfErrorBody(body: unknown): void {
     if (!v.is(errorBodySchema, body)) return;
-    if (body.error.code === 'unauthenticated') onUnauthenticated?.();
-    throw new ApiError(body.error.code, body.error.message);
+    const { code, message } = body.error;
+    if (code === 'unauthenticated' || code === 'account_deleted') onSessionEnd?.(code);
+    throw new ApiError(code, message);
   }
 
   function throwClientError(cause: Error): never {
@@ -91,6 +102,13 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     },
     download: (endpoint, input) =>
       fetchStream(endpoint.path, buildRequestOptions(endpoint, input)).then(readBytes).catch(throwClientError),
+    async *downloadText(endpoint, input) {
+      try {
+        yield* readTextChunks(await fetchStream(endpoint.path, buildRequestOptions(endpoint, input)));
+      } catch (error) {
+        throwClientError(error as Error);
+      }
+    },
     connect: (endpoint, input, listeners) =>
       connectSocket({ apiUrl, WebSocket, token: token ?? '' }, endpoint, input, listeners),
   };

@@ -32,7 +32,7 @@ export const imageEndpoints = {
   requestPicture: {
     method: 'POST',
     path: '/pictures',
-    input: v.object({ id: uuidSchema, itemId: contentIdSchema }),
+    input: v.object({ itemId: contentIdSchema }),
     output: emptySchema,
   },
   listPictures: {

@@ -1,7 +1,10 @@
-async function readChunks(response: Response, onChunk: (chunk: Uint8Array) => void): Promise<void> {
+export async function* readTextChunks(response: Response): AsyncGenerator<string> {
   if (!response.body) return;
   const reader = response.body.getReader();
-  for (let result = await reader.read(); !result.done; result = await reader.read()) onChunk(result.value);
+  const decoder = new TextDecoder();
+  for (let result = await reader.read(); !result.done; result = await reader.read()) {
+    yield decoder.decode(result.value, { stream: true });
+  }
 }
 
 /** When the connection drops, Expo's fetch on Android resolves with the bytes that had arrived. */
@@ -15,12 +18,11 @@ export async function readBytes(response: Response): Promise<Uint8Array> {
 
 /** Calls onValue for each line as soon as it has arrived whole. */
 export async function readJsonLines(response: Response, onValue: (value: unknown) => void): Promise<void> {
-  const decoder = new TextDecoder();
   let partialLine = '';
-  await readChunks(response, (chunk) => {
-    const lines = (partialLine + decoder.decode(chunk, { stream: true })).split('\n');
+  for await (const text of readTextChunks(response)) {
+    const lines = (partialLine + text).split('\n');
     partialLine = lines.pop() ?? '';
     for (const line of lines) onValue(JSON.parse(line));
-  });
+  }
   if (partialLine) throw new Error('The body ended inside a line');
 }

@@ -1,50 +1,67 @@
-import type { ActivityKind, LearnerEvent } from './events';
-import type { LocalDate } from './localDate';
+import { ACTIVITY_KINDS, type ActivityKind, type LearnerEvent } from './events';
+import { getMaxValidDate, type LocalDate } from './localDate';
+import type { RowUpdate, Table } from './rowUpdate';
+import type { Grade } from './scheduler';
 
-/** The kinds of activity finished on each date. */
-export type ActivityLog = Partial<Record<LocalDate, ActivityKind[]>>;
+/** This many grades count for the streak even when the day's round is unfinished. */
+const MIN_STREAK_GRADE_COUNT = 10;
 
-export interface Completion {
-  firstDate: LocalDate;
-  /** True when a lesson was skipped and never finished. */
-  isSkipped: boolean;
-  bestScore: number;
-  bestPoints: number;
+/** One local date. Each kind of activity that was finished on it is true. */
+export interface ActivityDay extends Partial<Record<ActivityKind, true>> {
+  recalledCount?: number;
+  forgottenCount?: number;
+  /** The number of grades that finishes the day's review: the lowest that any phone has asked for. */
+  roundSize?: number;
 }
 
-export type Completions = Partial<Record<`${ActivityKind}:${string}`, Completion>>;
+export type ActivityLog = Table<ActivityDay, LocalDate>;
 
-export function applyActivityEvent(log: ActivityLog, event: LearnerEvent): ActivityLog {
-  if (event.type !== 'activityFinished' || hasActivity(log, event.localDate, event.kind)) return log;
-  return { ...log, [event.localDate]: [...(log[event.localDate] ?? []), event.kind].sort() };
+function createGradeCountUpdate(date: LocalDate, grade: Grade, increment: number): RowUpdate<ActivityDay> {
+  const field = grade === 'again' ? 'forgottenCount' : 'recalledCount';
+  return { rowId: date, updateRow: (day) => ({ ...day, [field]: (day?.[field] ?? 0) + increment }) };
 }
 
-export function hasActivity(log: ActivityLog, date: LocalDate, kind: ActivityKind): boolean {
-  return log[date]?.includes(kind) ?? false;
-}
-
-function mergeCompletion(completions: Completions, key: keyof Completions, completion: Completion): Completions {
-  const previous = completions[key] ?? completion;
-  return {
-    ...completions,
-    [key]: {
-      firstDate: previous.firstDate < completion.firstDate ? previous.firstDate : completion.firstDate,
-      isSkipped: previous.isSkipped && completion.isSkipped,
-      bestScore: Math.max(previous.bestScore, completion.bestScore),
-      bestPoints: Math.max(previous.bestPoints, completion.bestPoints),
-    },
-  };
-}
-
-export function applyCompletionEvent(completions: Completions, event: LearnerEvent): Completions {
-  const firstDate = event.localDate;
-  if (event.type === 'lessonSkipped') {
-    const completion = { firstDate, isSkipped: true, bestScore: 0, bestPoints: 0 };
-    return mergeCompletion(completions, `lesson:${event.contentId}`, completion);
+export function listActivityUpdates(event: LearnerEvent): RowUpdate<ActivityDay>[] {
+  const rowId = event.localDate;
+  switch (event.type) {
+    case 'activityFinished':
+      return [{ rowId, updateRow: (day) => ({ ...day, [event.kind]: true }) }];
+    case 'reviewRoundSized':
+      return [
+        { rowId, updateRow: (day) => ({ ...day, roundSize: Math.min(day?.roundSize ?? Infinity, event.cardCount) }) },
+      ];
+    case 'cardGraded':
+      return [createGradeCountUpdate(event.localDate, event.grade, 1)];
+    case 'gradeUndone':
+      return [createGradeCountUpdate(event.gradeDate, event.grade, -1)];
+    default:
+      return [];
   }
-  if (event.type === 'activityFinished' && event.contentId) {
-    const completion = { firstDate, isSkipped: false, bestScore: event.score ?? 0, bestPoints: event.points ?? 0 };
-    return mergeCompletion(completions, `${event.kind}:${event.contentId}`, completion);
-  }
-  return completions;
+}
+
+/** A stored count is negative when an undo has arrived without its grade. */
+export function getGradeCounts(day: ActivityDay = {}): { recalledCount: number; gradeCount: number } {
+  const recalledCount = Math.max(day.recalledCount ?? 0, 0);
+  return { recalledCount, gradeCount: recalledCount + Math.max(day.forgottenCount ?? 0, 0) };
+}
+
+/** A review is finished by its grades. Format 1 stored an activityFinished event for it instead. */
+export function hasActivity(day: ActivityDay | undefined, kind: ActivityKind): boolean {
+  if (day?.[kind]) return true;
+  return kind === 'review' && getGradeCounts(day).gradeCount >= (day?.roundSize ?? Infinity);
+}
+
+/** Whether day counts for the streak. */
+export function isActiveDay(day: ActivityDay | undefined): boolean {
+  return (
+    getGradeCounts(day).gradeCount >= MIN_STREAK_GRADE_COUNT || ACTIVITY_KINDS.some((kind) => hasActivity(day, kind))
+  );
+}
+
+/** In date order, without dates from a wrong clock. */
+export function listActiveDates(log: ActivityLog, today: LocalDate): LocalDate[] {
+  const maxDate = getMaxValidDate(today);
+  return Object.keys(log)
+    .filter((date) => date <= maxDate && isActiveDay(log[date]))
+    .sort();
 }

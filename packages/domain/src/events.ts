@@ -11,9 +11,10 @@ export const MAX_REPORTED_TEXT_LENGTH = 8000;
 
 /** Where the app shows text or a picture that is not part of the course. */
 const OUTPUT_SOURCES = ['chat', 'coach', 'translation', 'writing', 'live', 'exam', 'news', 'picture', 'ad'] as const;
-const ACTIVITY_KINDS = ['lesson', 'review', 'drill', 'story', 'arcade', 'skill', 'live', 'exam'] as const;
+export const ACTIVITY_KINDS = ['lesson', 'review', 'drill', 'story', 'arcade', 'skill', 'live', 'exam'] as const;
 
 const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+const percentage = v.pipe(count, v.maxValue(100));
 const text = v.pipe(v.string(), v.maxLength(MAX_EVENT_TEXT_LENGTH));
 const eventId = v.pipe(v.string(), v.uuid());
 const contentId = v.pipe(v.string(), v.regex(/^[a-z0-9-]{1,80}$/));
@@ -52,7 +53,14 @@ const envelope = {
 // Objects are strict so that a server rejects, and the phone keeps, an event with a field that it would otherwise drop.
 export const eventSchema = v.variant('type', [
   v.strictObject({ ...envelope, type: v.literal('profileUpdated'), changes: v.partial(profileSchema) }),
-  v.strictObject({ ...envelope, type: v.literal('cardAdded'), cardId, ownCard: v.optional(ownCardSchema) }),
+  v.strictObject({
+    ...envelope,
+    type: v.literal('cardAdded'),
+    cardId,
+    ownCard: v.optional(ownCardSchema),
+    isFromLesson: v.optional(v.boolean()),
+  }),
+  v.strictObject({ ...envelope, type: v.literal('cardRemoved'), cardId }),
   v.strictObject({ ...envelope, type: v.literal('cardGraded'), cardId, grade }),
   v.strictObject({
     ...envelope,
@@ -67,9 +75,14 @@ export const eventSchema = v.variant('type', [
     type: v.literal('activityFinished'),
     kind: v.picklist(ACTIVITY_KINDS),
     contentId: v.optional(contentId),
-    score: v.optional(v.pipe(count, v.maxValue(100))),
+    score: v.optional(percentage),
     points: v.optional(count),
+    /** A later event with the same attemptId replaces this one's score. */
+    attemptId: v.optional(eventId),
+    /** Of an exam report. In a live talk, score is the fluency. */
+    fluency: v.optional(percentage),
   }),
+  v.strictObject({ ...envelope, type: v.literal('reviewRoundSized'), cardCount: v.pipe(count, v.minValue(1)) }),
   v.strictObject({ ...envelope, type: v.literal('lessonSkipped'), contentId }),
   v.strictObject({ ...envelope, type: v.literal('mistakeMade'), pattern, text, correctedText: text }),
   v.strictObject({ ...envelope, type: v.literal('mistakeRetracted'), pattern, mistake: v.strictObject(envelope) }),
@@ -136,4 +149,8 @@ export function compareEventStamps(a: EventStamp, b: EventStamp): number {
 
 export function insertInEventOrder<Entry extends EventStamp>(entries: Entry[], entry: Entry): Entry[] {
   return [...entries, entry].sort(compareEventStamps);
+}
+
+export function pickLaterEntry<Entry extends EventStamp>(storedEntry: Entry | undefined, entry: Entry): Entry {
+  return storedEntry && compareEventStamps(storedEntry, entry) > 0 ? storedEntry : entry;
 }

@@ -33,6 +33,11 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
   return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
+/** After travel to the west, a stored date can be one day ahead of today. A later one comes from a wrong clock. */
+export function getMaxValidDate(today: LocalDate): LocalDate {
+  return addLocalDays(today, 1);
+}
+
 // Constructing an Intl.DateTimeFormat costs far more than using one.
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { createEvent } from '../test/events';
 import { getEventStamp } from './events';
-import { applyMistakeEvent, getWeeklyMistakeCounts, isMistakeResolved, listPriorityPatterns } from './mistakes';
+import { getWeeklyMistakeCounts, isMistakeResolved, listPriorityPatterns } from './mistakes';
+import { applyProgressEvents, EMPTY_PROGRESS } from './progress';
 
 const createMistakes = (count, date, pattern = 'ser_estar') =>
   Array.from({ length: count }, () =>
@@ -12,7 +13,7 @@ const createAnswers = (count, date) =>
   Array.from({ length: count }, () => createEvent(date, { type: 'patternAnsweredCorrectly', pattern: 'ser_estar' }));
 const createRetraction = (mistake) =>
   createEvent('2027-03-20', { type: 'mistakeRetracted', pattern: mistake.pattern, mistake: getEventStamp(mistake) });
-const applyEvents = (...events) => events.flat().reduce(applyMistakeEvent, {});
+const applyEvents = (...events) => applyProgressEvents(EMPTY_PROGRESS, events.flat()).mistakes;
 
 it('gives priority to a pattern from its third occurrence', () => {
   const mistakes = applyEvents(createMistakes(3, '2027-03-01', 'gustar'), createMistakes(2, '2027-03-02', 'accent'));

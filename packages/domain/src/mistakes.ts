@@ -2,6 +2,7 @@ import { addDailyCount, sumDailyCounts, type DailyCounts } from './dailyCounts';
 import { compareEventStamps, getEventStamp, insertInEventOrder, type EventStamp, type LearnerEvent } from './events';
 import { addLocalDays, type LocalDate } from './localDate';
 import type { MistakePattern } from './mistakePatterns';
+import type { RowUpdate, Table } from './rowUpdate';
 
 const PRIORITY_MISTAKE_COUNT = 3;
 export const RESOLUTION_ANSWER_COUNT = 5;
@@ -20,7 +21,7 @@ export interface MistakeRecord {
   correctAnswers: EventStamp[];
 }
 
-export type Mistakes = Partial<Record<MistakePattern, MistakeRecord>>;
+export type Mistakes = Table<MistakeRecord, MistakePattern>;
 
 type PatternEvent = Extract<LearnerEvent, { pattern: MistakePattern }>;
 
@@ -68,10 +69,10 @@ function applyPatternEvent(record: MistakeRecord, event: PatternEvent): MistakeR
   }
 }
 
-export function applyMistakeEvent(mistakes: Mistakes, event: LearnerEvent): Mistakes {
-  if (!('pattern' in event)) return mistakes;
+export function listMistakeUpdates(event: LearnerEvent): RowUpdate<MistakeRecord>[] {
+  if (!('pattern' in event)) return [];
   const { pattern } = event;
-  return { ...mistakes, [pattern]: applyPatternEvent({ ...EMPTY_RECORD, ...mistakes[pattern], pattern }, event) };
+  return [{ rowId: pattern, updateRow: (record = { ...EMPTY_RECORD, pattern }) => applyPatternEvent(record, event) }];
 }
 
 export function listAnswersSinceMistake({ examples, correctAnswers }: MistakeRecord): EventStamp[] {

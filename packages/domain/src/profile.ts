@@ -1,10 +1,8 @@
-import { compareEventStamps, getEventStamp, type EventStamp, type LearnerEvent, type Profile } from './events';
+import { getEventStamp, pickLaterEntry, type EventStamp, type LearnerEvent, type Profile } from './events';
+import type { RowUpdate } from './rowUpdate';
 
-export interface ProfileState {
-  values: Partial<Profile>;
-  /** The event that set each value. */
-  stamps: Partial<Record<keyof Profile, EventStamp>>;
-}
+/** Each field that was set, with the event that set it. */
+export type ProfileState = { [Field in keyof Profile]?: EventStamp & { value: Profile[Field] } };
 
 export const DEFAULT_REMINDER_TIME = '19:00';
 
@@ -19,23 +17,19 @@ const DEFAULT_PROFILE: Profile = {
 };
 
 /** The latest event wins field by field, so two phones can change different settings offline. */
-export function applyProfileEvent(state: ProfileState, event: LearnerEvent): ProfileState {
-  if (event.type !== 'profileUpdated') return state;
-
-  let { values, stamps } = state;
-  for (const field of Object.keys(event.changes) as (keyof Profile)[]) {
-    const stamp = stamps[field];
-    if (stamp && compareEventStamps(stamp, event) > 0) continue;
-    values = { ...values, [field]: event.changes[field] };
-    stamps = { ...stamps, [field]: getEventStamp(event) };
-  }
-  return { values, stamps };
+export function listProfileUpdates(event: LearnerEvent): RowUpdate<EventStamp & { value: unknown }>[] {
+  if (event.type !== 'profileUpdated') return [];
+  return Object.entries(event.changes).map(([field, value]) => ({
+    rowId: field,
+    updateRow: (row) => pickLaterEntry(row, { ...getEventStamp(event), value }),
+  }));
 }
 
 export function getProfile(state: ProfileState): Profile {
-  return { ...DEFAULT_PROFILE, ...state.values };
+  const values = Object.entries(state).map(([field, { value }]) => [field, value]);
+  return { ...DEFAULT_PROFILE, ...Object.fromEntries(values) };
 }
 
 export function hasFinishedOnboarding(state: ProfileState): boolean {
-  return state.values.level !== undefined;
+  return state.level !== undefined;
 }

@@ -1,60 +1,64 @@
-import { applyActivityEvent, applyCompletionEvent, type ActivityLog, type Completions } from './activity';
-import { applyBadgeEvent, type BadgeDates } from './badges';
-import { applyCapsuleEvent, applySnapshotEvent, type CapsuleEntry, type Snapshot } from './capsule';
+import { listActivityUpdates, type ActivityLog } from './activity';
+import { listBadgeUpdates, type EarnedBadges } from './badges';
+import { listCapsuleUpdates, listSnapshotUpdates, type CapsuleEntries, type Snapshots } from './capsule';
+import { listCompletionUpdates, type Completions } from './completions';
 import type { LearnerEvent } from './events';
-import { applyMistakeEvent, type Mistakes } from './mistakes';
-import { applyProfileEvent, type ProfileState } from './profile';
-import { applyGradeCountEvent, applyScoreEvent, type GradeCounts, type RecentScores } from './score';
+import { listMistakeUpdates, type Mistakes } from './mistakes';
+import { listProfileUpdates, type ProfileState } from './profile';
+import { applyRowUpdates, type RowUpdate, type Table } from './rowUpdate';
+import { listScoreUpdates, type RecentScores } from './score';
 
 /** Increase when a reducer changes or an event type is added: stored state is then rebuilt from the events. */
-export const DERIVED_STATE_VERSION = 1;
+export const DERIVED_STATE_VERSION = 2;
 
-/** Everything derived from a learner's events except the cards. */
+/** The tables derived from a learner's events. Cards are derived separately. */
 export interface Progress {
   profile: ProfileState;
   activityLog: ActivityLog;
   completions: Completions;
-  gradeCounts: GradeCounts;
   recentScores: RecentScores;
   mistakes: Mistakes;
-  badgeDates: BadgeDates;
-  snapshots: Snapshot[];
-  capsuleEntries: CapsuleEntry[];
-  latestEventTime: number;
+  earnedBadges: EarnedBadges;
+  snapshots: Snapshots;
+  capsuleEntries: CapsuleEntries;
 }
 
-export const EMPTY_PROGRESS: Progress = {
-  profile: { values: {}, stamps: {} },
-  activityLog: {},
-  completions: {},
-  gradeCounts: { recalled: {}, forgotten: {} },
-  recentScores: { skills: [], arcade: [], fluency: [] },
-  mistakes: {},
-  badgeDates: {},
-  snapshots: [],
-  capsuleEntries: [],
-  latestEventTime: 0,
+export type ProgressTableId = keyof Progress;
+
+const UPDATE_LISTERS: Record<ProgressTableId, (event: LearnerEvent) => RowUpdate<object>[]> = {
+  profile: listProfileUpdates,
+  activityLog: listActivityUpdates,
+  completions: listCompletionUpdates,
+  recentScores: listScoreUpdates,
+  mistakes: listMistakeUpdates,
+  earnedBadges: listBadgeUpdates,
+  snapshots: listSnapshotUpdates,
+  capsuleEntries: listCapsuleUpdates,
 };
 
-function applyProgressEvent(progress: Progress, event: LearnerEvent): Progress {
-  return {
-    profile: applyProfileEvent(progress.profile, event),
-    activityLog: applyActivityEvent(progress.activityLog, event),
-    completions: applyCompletionEvent(progress.completions, event),
-    gradeCounts: applyGradeCountEvent(progress.gradeCounts, event),
-    recentScores: applyScoreEvent(progress.recentScores, event),
-    mistakes: applyMistakeEvent(progress.mistakes, event),
-    badgeDates: applyBadgeEvent(progress.badgeDates, event),
-    snapshots: applySnapshotEvent(progress.snapshots, event),
-    capsuleEntries: applyCapsuleEvent(progress.capsuleEntries, event),
-    latestEventTime: Math.max(progress.latestEventTime, event.occurredAt),
-  };
+export const PROGRESS_TABLE_IDS = Object.keys(UPDATE_LISTERS) as ProgressTableId[];
+
+export function buildProgress(buildTable: (tableId: ProgressTableId) => Table<object>): Progress {
+  const tables: Partial<Progress> = Object.fromEntries(
+    PROGRESS_TABLE_IDS.map((tableId) => [tableId, buildTable(tableId)]),
+  );
+  return tables as Progress;
 }
 
-/**
- * The result does not depend on the order of events. Each event must be applied once.
- * A part that no event changes keeps its identity, so callers can save and render only what changed.
- */
+export const EMPTY_PROGRESS = buildProgress(() => ({}));
+
+/** The rows of one table that events change. The result does not depend on their order. Apply each event once. */
+export function deriveChangedRows(
+  tableId: ProgressTableId,
+  events: LearnerEvent[],
+  readRow: (rowId: string) => object | undefined,
+): Record<string, object> {
+  return applyRowUpdates(events.flatMap(UPDATE_LISTERS[tableId]), readRow);
+}
+
 export function applyProgressEvents(progress: Progress, events: LearnerEvent[]): Progress {
-  return events.reduce(applyProgressEvent, progress);
+  return buildProgress((tableId) => {
+    const table: Table<object> = progress[tableId];
+    return { ...table, ...deriveChangedRows(tableId, events, (rowId) => table[rowId]) };
+  });
 }

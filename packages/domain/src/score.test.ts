@@ -1,5 +1,6 @@
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { createEvent } from '../test/events';
+import { createEvent, eventsArbitrary } from '../test/events';
 import { createUndoDraft } from './cards';
 import { applyProgressEvents, EMPTY_PROGRESS } from './progress';
 import { computeScore } from './score';
@@ -9,8 +10,8 @@ const createGrade = (date, grade) => createEvent(date, { type: 'cardGraded', car
 const createResult = (kind, score) => createEvent(TODAY, { type: 'activityFinished', kind, score });
 
 function getScore(events) {
-  const { gradeCounts, recentScores } = applyProgressEvents(EMPTY_PROGRESS, events);
-  return computeScore(gradeCounts, recentScores, TODAY);
+  const { activityLog, recentScores } = applyProgressEvents(EMPTY_PROGRESS, events);
+  return computeScore(activityLog, recentScores, TODAY);
 }
 
 it('is 0 with no data', () => {
@@ -49,4 +50,35 @@ it("counts only the day's best arcade round", () => {
 
 it('ignores an arcade round that would lower the mean', () => {
   expect(getScore([createResult('arcade', 10), createResult('skill', 50)]).skills).toBe(50);
+});
+
+it('takes fluency from an exam report that measured it', () => {
+  const events = [createResult('live', 40), { ...createResult('exam', 50), fluency: 70 }, createResult('exam', 90)];
+
+  expect(getScore(events).fluency).toBe(70);
+});
+
+it('counts only the latest score of a revised skill attempt', () => {
+  const events = [20, 80].map((score) => ({ ...createResult('skill', score), attemptId: 'attempt' }));
+
+  expect(getScore(events).skills).toBe(80);
+});
+
+it('ignores the undo of a grade that was never made', () => {
+  const undo = createEvent(TODAY, createUndoDraft(createGrade(TODAY, 'good')));
+
+  expect(getScore([createGrade(TODAY, 'again'), createGrade(TODAY, 'again'), undo]).total).toBe(0);
+});
+
+it('is from 0 to 1,000 for any events', () => {
+  fc.assert(
+    fc.property(eventsArbitrary, (events) => {
+      const { activityLog, recentScores } = applyProgressEvents(EMPTY_PROGRESS, events);
+
+      expect(computeScore(activityLog, recentScores, '2027-01-03').total).toSatisfy(
+        (total) => total >= 0 && total <= 1000,
+      );
+    }),
+    { seed: 1 },
+  );
 });

@@ -1,7 +1,15 @@
-import { addDailyCount, sumDailyCounts, type DailyCounts } from './dailyCounts';
-import { compareEventStamps, getEventStamp, insertInEventOrder, type EventStamp, type LearnerEvent } from './events';
+import { getGradeCounts, type ActivityLog } from './activity';
+import {
+  compareEventStamps,
+  getEventStamp,
+  insertInEventOrder,
+  pickLaterEntry,
+  type EventOfType,
+  type EventStamp,
+  type LearnerEvent,
+} from './events';
 import { addLocalDays, type LocalDate } from './localDate';
-import type { Grade } from './scheduler';
+import type { RowUpdate, Table } from './rowUpdate';
 
 const RETENTION_WINDOW_DAYS = 30;
 const SKILL_SCORE_COUNT = 10;
@@ -9,19 +17,11 @@ const SKILL_SCORE_COUNT = 10;
 /** The points of the total that one point of each part is worth. */
 export const SCORE_WEIGHTS = { retention: 4, skills: 3, fluency: 3 };
 
-type ScoreEntry = EventStamp & { score: number };
+type ScoreEntry = EventStamp & { score: number; attemptId?: string };
+type ScoreSeries = 'skills' | 'arcade' | 'fluency';
 
-export interface GradeCounts {
-  recalled: DailyCounts;
-  forgotten: DailyCounts;
-}
-
-export interface RecentScores {
-  skills: ScoreEntry[];
-  /** The best round of each of the latest dates, oldest first. */
-  arcade: ScoreEntry[];
-  fluency: ScoreEntry[];
-}
+/** The entries of each series that can still count, oldest first. */
+export type RecentScores = Table<{ entries: ScoreEntry[] }, ScoreSeries>;
 
 export interface Score {
   /** 0–1000. The three parts are each 0–100. */
@@ -31,38 +31,44 @@ export interface Score {
   fluency: number;
 }
 
-function countGrade(counts: GradeCounts, grade: Grade, date: LocalDate, increment: number): GradeCounts {
-  const outcome = grade === 'again' ? 'forgotten' : 'recalled';
-  return { ...counts, [outcome]: addDailyCount(counts[outcome], date, increment) };
+function insertSkillScore(entries: ScoreEntry[], entry: ScoreEntry): ScoreEntry[] {
+  const revisedEntry = entries.find(({ attemptId }) => attemptId !== undefined && attemptId === entry.attemptId);
+  const otherEntries = entries.filter((candidate) => candidate !== revisedEntry);
+  return insertInEventOrder(otherEntries, pickLaterEntry(revisedEntry, entry)).slice(-SKILL_SCORE_COUNT);
 }
 
-export function applyGradeCountEvent(counts: GradeCounts, event: LearnerEvent): GradeCounts {
-  if (event.type === 'cardGraded') return countGrade(counts, event.grade, event.localDate, 1);
-  if (event.type === 'gradeUndone') return countGrade(counts, event.grade, event.gradeDate, -1);
-  return counts;
+function insertFluencyScore([storedEntry]: ScoreEntry[], entry: ScoreEntry): ScoreEntry[] {
+  return [pickLaterEntry(storedEntry, entry)];
 }
 
+/** Keeps the best round of each of the latest dates. */
 function insertArcadeRound(rounds: ScoreEntry[], round: ScoreEntry): ScoreEntry[] {
-  const previous = rounds.find(({ localDate }) => localDate === round.localDate);
-  if (previous && (previous.score - round.score || compareEventStamps(previous, round)) > 0) return rounds;
-  return [...rounds.filter((other) => other !== previous), round]
+  const previousRound = rounds.find(({ localDate }) => localDate === round.localDate);
+  if (previousRound && (previousRound.score - round.score || compareEventStamps(previousRound, round)) > 0)
+    return rounds;
+  return [...rounds.filter((candidate) => candidate !== previousRound), round]
     .sort((a, b) => (a.localDate < b.localDate ? -1 : 1))
     .slice(-SKILL_SCORE_COUNT);
 }
 
-export function applyScoreEvent(scores: RecentScores, event: LearnerEvent): RecentScores {
-  if (event.type !== 'activityFinished' || event.score === undefined) return scores;
-  const entry = { ...getEventStamp(event), score: event.score };
-  switch (event.kind) {
-    case 'skill':
-      return { ...scores, skills: insertInEventOrder(scores.skills, entry).slice(-SKILL_SCORE_COUNT) };
-    case 'arcade':
-      return { ...scores, arcade: insertArcadeRound(scores.arcade, entry) };
-    case 'live':
-      return { ...scores, fluency: insertInEventOrder(scores.fluency, entry).slice(-1) };
-    default:
-      return scores;
-  }
+const SCORE_INSERTERS = { skills: insertSkillScore, arcade: insertArcadeRound, fluency: insertFluencyScore };
+
+function findScore({ kind, score, fluency }: EventOfType<'activityFinished'>): {
+  series?: ScoreSeries;
+  score?: number;
+} {
+  if (kind === 'skill') return { series: 'skills', score };
+  if (kind === 'arcade') return { series: 'arcade', score };
+  if (kind === 'live') return { series: 'fluency', score };
+  return kind === 'exam' ? { series: 'fluency', score: fluency } : {};
+}
+
+export function listScoreUpdates(event: LearnerEvent): RowUpdate<{ entries: ScoreEntry[] }>[] {
+  if (event.type !== 'activityFinished') return [];
+  const { series, score } = findScore(event);
+  if (!series || score === undefined) return [];
+  const entry = { ...getEventStamp(event), score, attemptId: event.attemptId };
+  return [{ rowId: series, updateRow: (row) => ({ entries: SCORE_INSERTERS[series](row?.entries ?? [], entry) }) }];
 }
 
 function computeMeanScore(entries: ScoreEntry[]): number {
@@ -70,25 +76,27 @@ function computeMeanScore(entries: ScoreEntry[]): number {
 }
 
 function computeSkills({ skills, arcade }: RecentScores): number {
-  let countedEntries = skills;
-  for (const round of [...arcade].sort((a, b) => b.score - a.score)) {
+  let countedEntries = skills?.entries ?? [];
+  for (const round of [...(arcade?.entries ?? [])].sort((a, b) => b.score - a.score)) {
     const entriesWithRound = insertInEventOrder(countedEntries, round).slice(-SKILL_SCORE_COUNT);
     if (computeMeanScore(entriesWithRound) > computeMeanScore(countedEntries)) countedEntries = entriesWithRound;
   }
   return computeMeanScore(countedEntries);
 }
 
-function computeRetention({ recalled, forgotten }: GradeCounts, today: LocalDate): number {
-  const startDate = addLocalDays(today, 1 - RETENTION_WINDOW_DAYS);
-  const recalledCount = sumDailyCounts(recalled, startDate, today);
-  const gradeCount = recalledCount + sumDailyCounts(forgotten, startDate, today);
-  return gradeCount <= 0 ? 0 : (100 * recalledCount) / gradeCount;
+function computeRetention(log: ActivityLog, today: LocalDate): number {
+  const days = Array.from({ length: RETENTION_WINDOW_DAYS }, (_, index) =>
+    getGradeCounts(log[addLocalDays(today, -index)]),
+  );
+  const recalledCount = days.reduce((sum, day) => sum + day.recalledCount, 0);
+  const gradeCount = days.reduce((sum, day) => sum + day.gradeCount, 0);
+  return gradeCount === 0 ? 0 : (100 * recalledCount) / gradeCount;
 }
 
-export function computeScore(gradeCounts: GradeCounts, recentScores: RecentScores, today: LocalDate): Score {
-  const retention = computeRetention(gradeCounts, today);
+export function computeScore(activityLog: ActivityLog, recentScores: RecentScores, today: LocalDate): Score {
+  const retention = computeRetention(activityLog, today);
   const skills = computeSkills(recentScores);
-  const fluency = computeMeanScore(recentScores.fluency);
+  const fluency = computeMeanScore(recentScores.fluency?.entries ?? []);
   return {
     total: Math.round(
       SCORE_WEIGHTS.retention * retention + SCORE_WEIGHTS.skills * skills + SCORE_WEIGHTS.fluency * fluency,

@@ -1,9 +1,13 @@
 import { expect, it } from 'vitest';
 import { createEvent } from '../test/events';
-import { applyActivityEvent } from './activity';
+import { applyProgressEvents, EMPTY_PROGRESS } from './progress';
 import { computeStreak } from './streak';
 
-const log = { '2027-02-25': ['review'], '2027-02-28': ['lesson', 'review'], '2027-03-01': ['drill'] };
+const log = {
+  '2027-02-25': { review: true },
+  '2027-02-28': { lesson: true, review: true },
+  '2027-03-01': { drill: true },
+};
 
 it.each([
   ['ends today', '2027-03-01', 2],
@@ -18,5 +22,16 @@ it("restores the run when another phone's activities arrive late", () => {
     createEvent(date, { type: 'activityFinished', kind: 'review' }),
   );
 
-  expect(computeStreak(lateEvents.reduce(applyActivityEvent, log), '2027-03-01')).toBe(5);
+  const { activityLog } = applyProgressEvents({ ...EMPTY_PROGRESS, activityLog: log }, lateEvents);
+
+  expect(computeStreak(activityLog, '2027-03-01')).toBe(5);
+});
+
+it.each([
+  [{ roundSize: 30, recalledCount: 9 }, 0],
+  [{ roundSize: 30, recalledCount: 9, forgottenCount: 1 }, 1],
+  [{ roundSize: 3, recalledCount: 3 }, 1],
+  [{ roundSize: 1, recalledCount: 0 }, 0],
+])('counts a day with only the grades %j as a streak of %i', (day, expected) => {
+  expect(computeStreak({ '2027-03-01': day }, '2027-03-01')).toBe(expected);
 });

@@ -1,15 +1,16 @@
-import type { ActivityLog } from './activity';
+import { isActiveDay, listActiveDates, type ActivityLog } from './activity';
 import { addLocalDays, countDaysBetween, type LocalDate } from './localDate';
 
 /** The run of consecutive active dates that ends today or yesterday. */
 export function computeStreak(log: ActivityLog, today: LocalDate): number {
+  const endDate = isActiveDay(log[today]) ? today : addLocalDays(today, -1);
   let streak = 0;
-  for (let date = log[today] ? today : addLocalDays(today, -1); log[date]; date = addLocalDays(date, -1)) streak++;
+  while (isActiveDay(log[addLocalDays(endDate, -streak)])) streak++;
   return streak;
 }
 
-export function computeLongestStreak(log: ActivityLog): number {
-  const dates = Object.keys(log).sort();
+export function computeLongestStreak(log: ActivityLog, today: LocalDate): number {
+  const dates = listActiveDates(log, today);
   let streak = 0;
   let longestStreak = 0;
   for (const [index, date] of dates.entries()) {

@@ -17,6 +17,15 @@ const createRecordArbitrary = (model) => fc.record(model, { noNullPrototype: tru
 export const eventDraftArbitrary = fc.oneof(
   createRecordArbitrary({ type: fc.constant('cardAdded'), cardId }),
   createRecordArbitrary({ type: fc.constant('cardGraded'), cardId, grade: fc.constantFrom(...GRADES) }),
+  createRecordArbitrary({ type: fc.constant('cardRemoved'), cardId }),
+  createRecordArbitrary({
+    type: fc.constant('gradeUndone'),
+    cardId,
+    gradeEventId: fc.uuid(),
+    grade: fc.constantFrom(...GRADES),
+    gradeDate: fc.constant('2027-01-01'),
+  }),
+  createRecordArbitrary({ type: fc.constant('reviewRoundSized'), cardCount: fc.integer({ min: 1, max: 5 }) }),
   createRecordArbitrary({
     type: fc.constant('profileUpdated'),
     changes: createRecordArbitrary({ level: fc.constantFrom(...LEVELS) }),

@@ -21,7 +21,7 @@ function LearnerStack(): ReactElement {
   const deviceUiLang = useUiLang();
 
   return (
-    <LanguageProvider uiLang={profileState.values.uiLang ?? deviceUiLang}>
+    <LanguageProvider uiLang={profileState.uiLang?.value ?? deviceUiLang}>
       <AccountSetupGate syncQuery={syncQuery}>
         <AudioProvider>
           <CoachButtonContext value={CoachButton}>

@@ -13,7 +13,7 @@ import { Screen } from '@/ui/Screen';
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const plan = useEntitlements().lastKnown?.plan;
-  const badgeCount = Object.keys(useProgress('badgeDates')).length;
+  const badgeCount = Object.keys(useProgress('earnedBadges')).length;
   return (
     <Screen isTab title={t('navigation.profile')}>
       <ProgressFigures />

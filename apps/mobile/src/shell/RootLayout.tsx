@@ -1,7 +1,7 @@
 import { QueryProvider, useQueryEventSources } from '@/api/QueryProvider';
 import { useDevice } from '@/device/useDevice';
 import { SessionProvider, useSessionControl } from '@/common/session/SessionProvider';
-import { DeletedAccountCleanup } from '@/features/settings/DeletedAccountCleanup';
+import { AccountCleanup } from '@/common/session/AccountCleanup';
 import { useDeviceUiLang } from '@/common/profile/useDeviceUiLang';
 import { LanguageProvider } from '@/i18n/LanguageProvider';
 import { openDeviceStore } from '@/store/openStores';
@@ -31,7 +31,7 @@ function RootStack(): ReactElement {
           </Stack.Protected>
         </Stack>
       </ThemeProvider>
-      <DeletedAccountCleanup />
+      <AccountCleanup />
       <JoinLinkSaver />
     </LanguageProvider>
   );

@@ -1,6 +1,7 @@
 import { Icon } from '@/ui/Icon';
 import { useColors } from '@/ui/theme';
-import { Tabs } from 'expo-router/js-tabs';
+import { Touchable } from '@/ui/Button';
+import { Tabs, type BottomTabBarButtonProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +16,21 @@ const TABS = [
   { name: 'profile', title: 'navigation.profile', icon: 'account-outline' },
 ] as const;
 
+/** A Touchable, so that a double tap on a screen's footer does not also press the tab that replaces it. */
+function TabButton({ onPress, style, children, ...props }: BottomTabBarButtonProps): ReactElement {
+  return (
+    <Touchable
+      role={props.role}
+      aria-label={props['aria-label']}
+      aria-selected={props['aria-selected']}
+      onPress={onPress}
+      style={style}
+    >
+      {children}
+    </Touchable>
+  );
+}
+
 export function TabLayout(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
@@ -23,6 +39,7 @@ export function TabLayout(): ReactElement {
     <Tabs
       screenOptions={{
         headerShown: false,
+        tabBarButton: (props) => <TabButton {...props} />,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.muted,
         // Five enlarged labels do not fit the bar, and would be cut to a few letters.

@@ -1,19 +1,33 @@
-import { DERIVED_STATE_VERSION, eventSchema, getLocalDate, isCardEvent, stampEvents } from '@coach/domain';
-import type { EventDraft, LearnerEvent } from '@coach/domain';
+import {
+  DERIVED_STATE_VERSION,
+  eventSchema,
+  getLocalDate,
+  isCardEvent,
+  stampEvents,
+  type EventDraft,
+  type LearnerEvent,
+} from '@coach/domain';
 import * as v from 'valibot';
 import type { Clock } from '@/device/clock';
 import { updateCards } from './cards';
 import { readDocument, writeDocument, type StoredDocument } from './documents';
-import { runTransaction, writeRowJson, type LocalStore } from './localStore';
-import { getProgressDocument, resetProgress, updateProgress } from './progress';
+import { runTransaction, type LocalStore } from './localStore';
+import { enqueueEvents } from './outbox';
+import { resetProgress, updateProgress } from './progress';
 
 export const derivedStateVersionDocument: StoredDocument<number> = { key: 'derivedStateVersion', defaultValue: 0 };
+
+export const latestEventTimeDocument: StoredDocument<number> = { key: 'latestEventTime', defaultValue: 0 };
 
 /** An event from a newer release stays in the log, and is applied when this app is upgraded. */
 function applyKnownEvents(store: LocalStore, events: unknown[]): void {
   const knownEvents = events.filter((event) => v.is(eventSchema, event));
+  if (knownEvents.length === 0) return;
   updateCards(store, knownEvents.filter(isCardEvent));
   updateProgress(store, knownEvents);
+  const previousTime = readDocument(store, latestEventTimeDocument);
+  const latestTime = knownEvents.reduce((time, { occurredAt }) => Math.max(time, occurredAt), previousTime);
+  writeDocument(store, latestEventTimeDocument, latestTime);
 }
 
 function queryEvents({ database }: LocalStore, statement: string, parameters: string[] = []): unknown[] {
@@ -38,12 +52,12 @@ export function recordEvents(
 ): LearnerEvent[] {
   const now = clock.now();
   const localDate = getLocalDate(now, clock.getTimeZone());
-  const latestEventTime = readDocument(store, getProgressDocument('latestEventTime'));
+  const latestEventTime = readDocument(store, latestEventTimeDocument);
   const events = stampEvents(drafts, { now, localDate, latestEventTime, createId });
 
   runTransaction(store, () => {
     mergeEvents(store, events);
-    for (const event of events) writeRowJson(store, 'outbox', event.id, JSON.stringify(event));
+    enqueueEvents(store, events);
   });
   return events;
 }

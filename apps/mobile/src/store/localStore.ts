@@ -1,16 +1,21 @@
-import { createStore, type Store } from 'tinybase/store';
+import type { ProgressTableId } from '@coach/domain';
+import { createStore, type Row, type Store } from 'tinybase/store';
 import type { SqlDatabase } from '@/device/database';
 import { migrateDatabase, runSqlTransaction, type Migrations } from './migrations';
 
-/** The tinybase tables. Every row is one JSON value. */
-export type TableId = 'documents' | 'outbox' | 'rejectedEvents';
+/** The tinybase tables that are saved in store_rows. */
+export type TableId = ProgressTableId | 'outbox' | 'rejectedEvents';
 
-/** One SQLite file. Its small tables are also in memory, in tinybase, which screens subscribe to. */
+/** What a screen can subscribe to. Cards are too many for memory, and are queried in SQLite. */
+export type RevisionId = TableId | 'cards';
+
+/** The table_id under which store_rows holds tinybase's values. */
+export const DOCUMENTS_TABLE_ID = 'documents';
+
+/** One SQLite file. Its small tables and its documents are also in memory, in tinybase. */
 export interface LocalStore {
   database: SqlDatabase;
   tables: Store;
-  /** By key, so that a document is parsed once for each change and not once for each read. */
-  parsedDocuments: Map<string, { json: string; value: unknown }>;
 }
 
 export function openLocalStore(database: SqlDatabase, migrations: Migrations): LocalStore {
@@ -20,13 +25,16 @@ export function openLocalStore(database: SqlDatabase, migrations: Migrations): L
   migrateDatabase(database, migrations);
 
   const tables = createStore();
-  const rows = database.query<{ table_id: string; row_id: string; json: string }>(
-    'select * from store_rows order by rowid',
+  const rows = database.query<{ tableId: string; rowId: string; json: string }>(
+    'select table_id as tableId, row_id as rowId, json from store_rows order by store_rows._rowid_',
   );
   tables.transaction(() => {
-    for (const row of rows) tables.setCell(row.table_id, row.row_id, 'json', row.json);
+    for (const { tableId, rowId, json } of rows) {
+      if (tableId === DOCUMENTS_TABLE_ID) tables.setValue(rowId, JSON.parse(json));
+      else tables.setRow(tableId, rowId, JSON.parse(json));
+    }
   });
-  return { database, tables, parsedDocuments: new Map() };
+  return { database, tables };
 }
 
 /** Commits to SQLite and then notifies subscribers. When operation or the commit throws, nothing changes. */
@@ -34,19 +42,23 @@ export function runTransaction<Result>({ database, tables }: LocalStore, operati
   return tables.transaction(() => runSqlTransaction(database, operation));
 }
 
-export function readRowJson({ tables }: LocalStore, tableId: TableId, rowId: string): string | undefined {
-  return tables.getCell(tableId, rowId, 'json') as string | undefined;
+/** Revisions are in memory only. They let a hook detect a change without comparing a whole table. */
+export function incrementRevision({ tables }: LocalStore, revisionId: RevisionId): void {
+  tables.setCell('revisions', revisionId, 'count', (count = 0) => Number(count) + 1);
 }
 
-export function writeRowJson({ database, tables }: LocalStore, tableId: TableId, rowId: string, json: string): void {
-  database.run('insert or replace into store_rows values (?, ?, ?)', [tableId, rowId, json]);
-  tables.setCell(tableId, rowId, 'json', json);
+export function writeRows(store: LocalStore, tableId: TableId, rows: Record<string, object>): void {
+  if (Object.keys(rows).length === 0) return;
+  const statement = 'insert or replace into store_rows select ?, key, value from json_each(?)';
+  store.database.run(statement, [tableId, JSON.stringify(rows)]);
+  for (const [rowId, row] of Object.entries(rows)) store.tables.setRow(tableId, rowId, row as Row);
+  incrementRevision(store, tableId);
 }
 
-export function deleteRows({ database, tables }: LocalStore, tableId: TableId, rowIds: string[]): void {
-  database.run('delete from store_rows where table_id = ? and row_id in (select value from json_each(?))', [
-    tableId,
-    JSON.stringify(rowIds),
-  ]);
-  for (const rowId of rowIds) tables.delRow(tableId, rowId);
+export function deleteRows(store: LocalStore, tableId: TableId, rowIds: string[]): void {
+  if (rowIds.length === 0) return;
+  const statement = 'delete from store_rows where table_id = ? and row_id in (select value from json_each(?))';
+  store.database.run(statement, [tableId, JSON.stringify(rowIds)]);
+  for (const rowId of rowIds) store.tables.delRow(tableId, rowId);
+  incrementRevision(store, tableId);
 }

@@ -1,28 +1,39 @@
-import { applyProgressEvents, EMPTY_PROGRESS, type LearnerEvent, type Progress } from '@coach/domain';
-import { readDocument, writeDocument, type StoredDocument } from './documents';
-import type { LocalStore } from './localStore';
+import {
+  buildProgress,
+  deriveChangedRows,
+  PROGRESS_TABLE_IDS,
+  type ActivityDay,
+  type LearnerEvent,
+  type LocalDate,
+  type Progress,
+  type ProgressTableId,
+} from '@coach/domain';
+import { deleteRows, writeRows, type LocalStore } from './localStore';
 
-const PART_NAMES = Object.keys(EMPTY_PROGRESS) as (keyof Progress)[];
-
-/** Each part of Progress is its own document, so an event rewrites and rerenders only the parts that it changes. */
-export function getProgressDocument<Name extends keyof Progress>(name: Name): StoredDocument<Progress[Name]> {
-  return { key: `progress.${name}`, defaultValue: EMPTY_PROGRESS[name] };
+function readRow({ tables }: LocalStore, tableId: ProgressTableId, rowId: string): object | undefined {
+  return tables.hasRow(tableId, rowId) ? tables.getRow(tableId, rowId) : undefined;
 }
 
-export function readProgress(store: LocalStore): Progress {
-  const parts = PART_NAMES.map((name) => [name, readDocument(store, getProgressDocument(name))]);
-  return Object.fromEntries(parts);
+export function readProgressTable<Id extends ProgressTableId>({ tables }: LocalStore, tableId: Id): Progress[Id] {
+  return tables.getTable(tableId) as Progress[Id];
 }
 
+export function readProgress({ tables }: LocalStore): Progress {
+  return buildProgress(tables.getTable);
+}
+
+export function readActivityDay(store: LocalStore, date: LocalDate): ActivityDay | undefined {
+  return readRow(store, 'activityLog', date);
+}
+
+/** Reads and writes only the rows that events change. */
 export function updateProgress(store: LocalStore, events: LearnerEvent[]): void {
-  if (events.length === 0) return;
-  const previousProgress = readProgress(store);
-  const progress = applyProgressEvents(previousProgress, events);
-  for (const name of PART_NAMES) {
-    if (progress[name] !== previousProgress[name]) writeDocument(store, getProgressDocument(name), progress[name]);
+  for (const tableId of PROGRESS_TABLE_IDS) {
+    const changedRows = deriveChangedRows(tableId, events, (rowId) => readRow(store, tableId, rowId));
+    writeRows(store, tableId, changedRows);
   }
 }
 
 export function resetProgress(store: LocalStore): void {
-  for (const name of PART_NAMES) writeDocument(store, getProgressDocument(name), EMPTY_PROGRESS[name]);
+  for (const tableId of PROGRESS_TABLE_IDS) deleteRows(store, tableId, store.tables.getRowIds(tableId));
 }

@@ -53,12 +53,12 @@ it("gives one state for any order, duplication or batching of two phones' events
   });
   const property = fc.asyncProperty(fc.array(operation), async (operations) => {
     const session = await createSession();
-    const [first, second, newPhone] = [createPhone(session), createPhone(session), createPhone(session)];
+    const [firstPhone, secondPhone, newPhone] = [createPhone(session), createPhone(session), createPhone(session)];
 
-    await runOperations([first, second], operations);
-    await syncInOrder(first, second, first, newPhone);
+    await runOperations([firstPhone, secondPhone], operations);
+    await syncInOrder(firstPhone, secondPhone, firstPhone, newPhone);
 
-    expect([readState(first), readState(second)]).toEqual([readState(newPhone), readState(newPhone)]);
+    expect([readState(firstPhone), readState(secondPhone)]).toEqual([readState(newPhone), readState(newPhone)]);
     expect(listEvents(newPhone.store)).toHaveLength(operations.flatMap(({ drafts }) => drafts).length);
   });
 
@@ -67,14 +67,14 @@ it("gives one state for any order, duplication or batching of two phones' events
 
 it('counts a streak over two phones', async () => {
   const session = await createSession();
-  const [first, second] = [createPhone(session), createPhone(session)];
-  second.device.setTime('2027-03-02T10:00:00Z');
-  first.record([{ type: 'activityFinished', kind: 'review' }]);
-  second.record([{ type: 'activityFinished', kind: 'review' }]);
+  const [firstPhone, secondPhone] = [createPhone(session), createPhone(session)];
+  secondPhone.device.setTime('2027-03-02T10:00:00Z');
+  firstPhone.record([{ type: 'activityFinished', kind: 'review' }]);
+  secondPhone.record([{ type: 'activityFinished', kind: 'review' }]);
 
-  await syncInOrder(second, first);
+  await syncInOrder(secondPhone, firstPhone);
 
-  expect(computeStreak(readProgress(first.store).activityLog, '2027-03-02')).toBe(2);
+  expect(computeStreak(readProgress(firstPhone.store).activityLog, '2027-03-02')).toBe(2);
 });
 
 it('keeps a rejected event and sends the one behind it', async () => {
@@ -98,16 +98,26 @@ it('splits an outbox that exceeds the request size limit', async () => {
   expect(await server.commands.listEvents(session.userId)).toHaveLength(500);
 });
 
-it('resends its log to a server that has lost events', async () => {
+it('recovers the events of both phones after a restore from backup', async () => {
   const session = await createSession();
-  const phone = createPhone(session);
-  const events = phone.record([{ type: 'cardAdded', cardId: 'perro' }]);
-  await phone.sync();
-  const emptyAccount = await createSession();
+  const [firstPhone, secondPhone] = [createPhone(session), createPhone(session)];
+  const createDrafts = (count) => Array(count).fill({ type: 'cardAdded', cardId: 'perro' });
+  firstPhone.record(createDrafts(100));
+  await syncInOrder(firstPhone, secondPhone);
+  await server.commands.backUpDatabase();
+  firstPhone.record(createDrafts(10));
+  secondPhone.record(createDrafts(20));
+  await syncInOrder(firstPhone, secondPhone);
 
-  await createPhone({ ...session, token: emptyAccount.token }, phone.device).sync();
+  await server.commands.restoreDatabase();
+  await syncInOrder(firstPhone, secondPhone, firstPhone);
 
-  expect(await server.commands.listEvents(emptyAccount.userId)).toEqual(events);
+  const logs = [
+    await server.commands.listEvents(session.userId),
+    listEvents(firstPhone.store),
+    listEvents(secondPhone.store),
+  ];
+  expect(logs.map((events) => events.length)).toEqual([130, 130, 130]);
 });
 
 it('reports a full disk and keeps no part of the failed save', async () => {

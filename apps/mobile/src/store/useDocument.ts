@@ -1,6 +1,7 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback } from 'react';
+import { useValue } from 'tinybase/ui-react';
 import { createRequiredContext } from '@/createRequiredContext';
-import { readDocument, writeDocument, type StoredDocument } from './documents';
+import { writeDocument, type StoredDocument } from './documents';
 import type { LocalStore } from './localStore';
 import { useTrySave } from './useTrySave';
 
@@ -8,18 +9,7 @@ export const [DeviceStoreContext, useDeviceStore] = createRequiredContext<LocalS
 export const [LearnerStoreContext, useLearnerStore] = createRequiredContext<LocalStore>('LearnerStoreContext');
 
 export function useDocumentValue<Value>(store: LocalStore, { key, defaultValue }: StoredDocument<Value>): Value {
-  const subscribe = useCallback(
-    (listener: () => void) => {
-      const listenerId = store.tables.addRowListener('documents', key, listener);
-      return () => void store.tables.delListener(listenerId);
-    },
-    [store, key],
-  );
-  // The snapshot leaves out defaultValue, which may be a new object on each render.
-  const value = useSyncExternalStore(subscribe, () =>
-    readDocument<Value | undefined>(store, { key, defaultValue: undefined }),
-  );
-  return value === undefined ? defaultValue : value;
+  return (useValue(key, store.tables) as Value | undefined) ?? defaultValue;
 }
 
 function useDocument<Value>(store: LocalStore, document: StoredDocument<Value>): [Value, (value: Value) => void] {

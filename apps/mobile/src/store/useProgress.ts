@@ -1,22 +1,56 @@
-import { getProfile, type EventDraft, type LearnerEvent, type Profile, type Progress } from '@coach/domain';
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import {
+  getProfile,
+  type ActivityDay,
+  type EventDraft,
+  type LearnerEvent,
+  type Profile,
+  type Progress,
+  type ProgressTableId,
+} from '@coach/domain';
 import { useIsFocused } from 'expo-router';
+import { useCallback, useMemo } from 'react';
+import { useCell } from 'tinybase/ui-react';
 import { useDevice } from '@/device/useDevice';
 import { useToday } from '@/device/useToday';
 import { countDueCards } from './cards';
 import { recordEvents } from './events';
-import type { LocalStore } from './localStore';
-import { getProgressDocument } from './progress';
-import { useDocumentValue, useLearnerStore } from './useDocument';
+import type { LocalStore, RevisionId } from './localStore';
+import { readActivityDay, readProgressTable } from './progress';
+import { useLearnerStore } from './useDocument';
 import { useTrySave } from './useTrySave';
 
-export function useProgress<Name extends keyof Progress>(name: Name): Progress[Name] {
-  return useDocumentValue(useLearnerStore(), getProgressDocument(name));
+/**
+ * The result of runQuery, which runs again when the table of revisionId or parameterKey changes.
+ * A covered screen is not subscribed, and catches up when it is focused again.
+ */
+export function useStoreQuery<Result>(
+  revisionId: RevisionId,
+  runQuery: (store: LocalStore) => Result,
+  parameterKey?: string,
+): Result {
+  const store = useLearnerStore();
+  useCell('revisions', revisionId, 'count', useIsFocused() ? store.tables : undefined);
+  const revision = store.tables.getCell('revisions', revisionId, 'count');
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- revision and parameterKey stand for what runQuery reads.
+  return useMemo(() => runQuery(store), [store, revisionId, revision, parameterKey]);
+}
+
+export function useProgress<Id extends ProgressTableId>(tableId: Id): Progress[Id] {
+  return useStoreQuery(tableId, (store) => readProgressTable(store, tableId));
 }
 
 export function useProfile(): Profile {
-  const profileState = useProgress('profile');
-  return useMemo(() => getProfile(profileState), [profileState]);
+  return useStoreQuery('profile', (store) => getProfile(readProgressTable(store, 'profile')));
+}
+
+export function useTodaysActivity(): ActivityDay | undefined {
+  const today = useToday();
+  return useStoreQuery('activityLog', (store) => readActivityDay(store, today), today);
+}
+
+export function useDueCardCount(): number {
+  const today = useToday();
+  return useStoreQuery('cards', (store) => countDueCards(store, today), today);
 }
 
 /** The returned function gives undefined when the save failed, and the screen must then not move on. */
@@ -25,23 +59,4 @@ export function useRecordEvents(): (drafts: EventDraft[]) => LearnerEvent[] | un
   const device = useDevice();
   const trySave = useTrySave();
   return useCallback((drafts) => trySave(() => recordEvents(store, device, drafts)), [trySave, store, device]);
-}
-
-/** Reads a number or a boolean from the store, again after each change while the screen is in view. */
-export function useStoreValue<Value extends number | boolean>(readValue: (store: LocalStore) => Value): Value {
-  const store = useLearnerStore();
-  const isFocused = useIsFocused();
-  const subscribe = useCallback(
-    (listener: () => void) => {
-      const listenerId = store.tables.addTablesListener(() => isFocused && listener());
-      return () => void store.tables.delListener(listenerId);
-    },
-    [store, isFocused],
-  );
-  return useSyncExternalStore(subscribe, () => readValue(store));
-}
-
-export function useDueCardCount(): number {
-  const today = useToday();
-  return useStoreValue((store) => countDueCards(store, today));
 }

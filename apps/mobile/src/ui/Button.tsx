@@ -1,18 +1,32 @@
 import type { ReactElement } from 'react';
-import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import {
+  ActivityIndicator,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { ignoreDoubleTap } from './doubleTap';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { CORNER_RADIUS, MIN_TARGET_SIZE, spacing, useColors, type ColorName } from './theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** True for a control such as a key, on which each of two quick taps counts. */
+  isRepeatable?: boolean;
 }
 
-/** The base of every control: a role, a 44-point target and a pressed state. */
-export function Touchable({ style, ...props }: TouchableProps): ReactElement {
+/** The base of every control: a role, a 44-point target, a pressed state, and one press for a double tap. */
+export function Touchable({ style, isRepeatable, onPress, ...props }: TouchableProps): ReactElement {
   return (
-    <Pressable role="button" style={({ pressed }) => [styles.target, style, pressed && styles.pressed]} {...props} />
+    <Pressable
+      role="button"
+      onPress={onPress && !isRepeatable ? ignoreDoubleTap(onPress) : onPress}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...props}
+    />
   );
 }
 

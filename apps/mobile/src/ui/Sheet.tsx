@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ignoreDoubleTap } from './doubleTap';
 import { IconButton } from './Button';
 import { Block, Split } from './Layout';
 import { MarginLine } from './PageLines';
@@ -26,7 +27,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={ignoreDoubleTap(onClose)}
           style={[styles.backdrop, { minHeight: insets.top + spacing.xxl }]}
         />
         <View style={[styles.sheet, { backgroundColor: colors.page, paddingBottom: insets.bottom + spacing.sm }]}>

@@ -52,7 +52,7 @@ export function SpanishField({ value, onChangeText, style, ...props }: SpanishFi
       {!props.readOnly && (
         <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false}>
           {ACCENT_KEYS.map((character) => (
-            <Touchable key={character} onPress={() => insertCharacter(character)} style={styles.key}>
+            <Touchable isRepeatable key={character} onPress={() => insertCharacter(character)} style={styles.key}>
               <SpanishText color="accent">{character}</SpanishText>
             </Touchable>
           ))}

@@ -24,6 +24,9 @@ export interface Tables extends ClassTables {
     createdAt: Date;
     /** The sequence number of the latest event. */
     eventSequence: Generated<number>;
+    eventByteCount: Generated<number>;
+    /** The greatest occurredAt of the user's events. */
+    latestEventTime: Generated<number>;
     /** Bought live talk. It never expires. */
     extraLiveSeconds: Generated<number>;
   };
@@ -46,7 +49,12 @@ export interface Tables extends ClassTables {
     type: LearnerEvent['type'];
     localDate: LocalDate;
     payload: JSONColumnType<LearnerEvent>;
+    /** Random, so it tells this row from one that has the same sequence number after a restore. */
+    proof: Generated<string>;
+    byteCount: Generated<number>;
   };
+  issuedTokens: { tokenHash: string; userId: string };
+  deletedAccountTokens: { tokenHash: string };
   progressCheckpoints: { userId: string; version: number; sequence: number; progress: JSONColumnType<Progress> };
   subscriptions: SubscriptionState & { userId: string };
   purchases: {
@@ -92,6 +100,8 @@ export interface Tables extends ClassTables {
     userId: string;
     title: JSONColumnType<SkillAttempt['title']>;
     result: JSONColumnType<SkillAttempt['result']>;
+    answerHash: string | null;
+    revisionCount: Generated<number>;
     createdAt: Date;
   };
   liveSessions: Pick<LiveSession, 'id' | 'scenarioId' | 'state' | 'localDate'> & {

@@ -12,6 +12,7 @@ import {
 } from '@coach/contract';
 import type { FastifyBaseLogger, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { AuthenticateToken, Caller } from './caller';
+import { createAccountLimiter } from './accountLimiter';
 import { reportError } from './errors';
 import { parseRequestValue } from './parseRequestValue';
 import { addSocketRoute, type SocketHandler } from './sockets';
@@ -30,7 +31,7 @@ export interface Router {
   /** signal aborts when the client disconnects. */
   addFileRoute<E extends FileEndpoint>(
     endpoint: E,
-    handler: (input: ParsedInput<E>, caller: Caller, signal: AbortSignal) => Promise<Uint8Array>,
+    handler: (input: ParsedInput<E>, caller: Caller, signal: AbortSignal) => Promise<Uint8Array | Readable>,
   ): void;
   addSocketRoute<E extends SocketEndpoint>(endpoint: E, handler: SocketHandler<E>): void;
   /** Releases what a feature holds when the server closes. */
@@ -59,6 +60,7 @@ async function writeChunks(output: Readable, chunks: AsyncIterable<unknown>, log
 
 export function createRouter(server: FastifyInstance, authenticateToken: AuthenticateToken): Router {
   const trackTask = createTaskTracker(server);
+  const acquireSlot = createAccountLimiter();
   server.decorateRequest('caller', null);
 
   function addAuthenticatedRoute<E extends Endpoint>(
@@ -69,10 +71,12 @@ export function createRouter(server: FastifyInstance, authenticateToken: Authent
       method: endpoint.method,
       url: endpoint.path,
       bodyLimit: endpoint.maxBodyBytes,
-      // Authentication precedes body parsing.
-      onRequest: async (request) => {
+      // Authentication and the account's limit precede body parsing.
+      onRequest: async (request, reply) => {
         const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-        request.setDecorator('caller', await authenticateToken(token));
+        const caller = await authenticateToken(token);
+        request.setDecorator('caller', caller);
+        await acquireSlot(caller.userId, reply.raw);
       },
       handler: (request, reply) => respond(parseInput(endpoint, request), request.getDecorator('caller'), reply),
     });

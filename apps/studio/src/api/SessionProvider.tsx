@@ -44,7 +44,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement {
       fetch,
       WebSocket,
       token: session?.token,
-      onUnauthenticated: () => changeSession(null),
+      onSessionEnd: () => changeSession(null),
     });
     return { session, api, changeSession };
   }, [session]);

@@ -9,7 +9,7 @@ export type RunExercise = Exercise & {
 
 export type Step = RunExercise | { kind: 'item'; itemId: string } | { kind: 'note'; noteId: string };
 
-/** A learner's way through a list of steps. It is plain data, so it can be saved and resumed. */
+/** A list of steps and the learner's position in it. It is plain data, so it can be saved and resumed. */
 export interface Run {
   steps: Step[];
   stepIndex: number;
@@ -46,6 +46,12 @@ export function advanceRun(run: Run, isCorrect: boolean): Run {
     correctCount: run.correctCount + Number(isCorrect),
     correctStreak: isCorrect ? run.correctStreak + 1 : 0,
   };
+}
+
+/** Continues run in another version of its steps, with as many first attempts left as it had. */
+export function replaceRunSteps(run: Run, steps: Step[]): Run {
+  const remainingSteps = run.steps.slice(run.stepIndex).filter((step) => !(isExercise(step) && step.isRepeat));
+  return { ...run, steps, stepIndex: Math.max(steps.length - Math.max(remainingSteps.length, 1), 0) };
 }
 
 export function isRunFinished({ steps, stepIndex }: Run): boolean {

@@ -10,8 +10,10 @@ const pauseEndDocument: StoredDocument<number> = { key: 'listeningPauseEndTime',
 export function useListeningPause(): { isListeningPaused: boolean; pauseListening: () => void } {
   const { clock } = useDevice();
   const [endTime, setEndTime] = useLearnerDocument(pauseEndDocument);
+  const remainingMs = endTime - clock.now().getTime();
   return {
-    isListeningPaused: clock.now().getTime() < endTime,
+    // A longer remainder comes from a wrong clock.
+    isListeningPaused: remainingMs > 0 && remainingMs <= PAUSE_DURATION_MS,
     pauseListening: () => setEndTime(clock.now().getTime() + PAUSE_DURATION_MS),
   };
 }

@@ -1,10 +1,10 @@
-import type { CardSource } from '@coach/domain';
+import { getContentKey, type CardSource } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/useDevice';
-import { listMissingCardIds } from '@/store/cards';
+import { buildAdditionDrafts, findCardIds } from '@/store/cards';
 import { useLearnerStore } from '@/store/useDocument';
-import { useRecordEvents, useStoreValue } from '@/store/useProgress';
+import { useRecordEvents, useStoreQuery } from '@/store/useProgress';
 import { Button, type ButtonProps } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Inline } from '@/ui/Layout';
@@ -22,14 +22,15 @@ export function AddToReviewButton({
   const device = useDevice();
   const recordEvents = useRecordEvents();
   const store = useLearnerStore();
-  const sourcesById = new Map(sources.map((source) => [source.cardId, source]));
-  const listNewSources = (): CardSource[] =>
-    listMissingCardIds(store, [...sourcesById.keys()]).flatMap((cardId) => sourcesById.get(cardId) ?? []);
-  const isAdded = useStoreValue(() => listNewSources().length === 0);
+  const contentKeys = [...new Set(sources.map(getContentKey))];
+  const isAdded = useStoreQuery(
+    'cards',
+    () => findCardIds(store, contentKeys).size === contentKeys.length,
+    contentKeys.join(),
+  );
 
   function addCards(): void {
-    if (recordEvents(listNewSources().map((source) => ({ type: 'cardAdded', ...source }))))
-      device.playHaptic('success');
+    if (recordEvents(buildAdditionDrafts(store, sources))) device.playHaptic('success');
   }
 
   if (!isAdded) return <Button variant={variant} icon="plus" label={t('review.add')} onPress={addCards} />;

@@ -1,5 +1,4 @@
 import type { LocalizedText } from '@coach/content';
-import { getOwnCardSource } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { PlayButtons } from '@/common/audio/PlayButtons';
 import { useMeaningLang } from '@/i18n/LanguageProvider';
@@ -19,7 +18,7 @@ export function PhraseBlock({ phrase }: { phrase: LocalizedText }): ReactElement
       <Split trailing={<PlayButtons source={phrase.es} />}>
         <AddToReviewButton
           variant="link"
-          sources={[getOwnCardSource({ source: 'word', prompt: phrase[lang], es: phrase.es })]}
+          sources={[{ ownCard: { source: 'word', prompt: phrase[lang], es: phrase.es } }]}
         />
       </Split>
     </Block>

@@ -1,3 +1,4 @@
+import { ignoreDoubleTap } from '@/ui/doubleTap';
 import type { Correction } from '@coach/contract';
 import { splitBySpans } from '@coach/domain';
 import { useState, type ReactElement } from 'react';
@@ -27,7 +28,7 @@ export function UnderlinedText({ text, corrections }: { text: string; correction
       <NativeText
         key={correction.start}
         role="link"
-        onPress={() => setOpenCorrection(correction)}
+        onPress={ignoreDoubleTap(() => setOpenCorrection(correction))}
         style={{
           color: colors[tone],
           backgroundColor: colors[`${tone}Surface`],

@@ -3,6 +3,9 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useRefreshAccount } from './useRefreshAccount';
 
+const MAX_RETRY_COUNT = 60;
+const RETRY_DELAY_MS = 1000;
+
 /** A request that draws on a quota. It opens Plans when the quota is used up, and refreshes quotas and events after. */
 export function useChargedMutation<Result, Input = void>(
   sendRequest: (input: Input) => Promise<Result>,
@@ -10,6 +13,9 @@ export function useChargedMutation<Result, Input = void>(
   const refreshAccount = useRefreshAccount();
   return useMutation({
     mutationFn: sendRequest,
+    // An earlier delivery of this request is still running. A repeat returns its result once that is stored.
+    retry: (failureCount, error) => hasErrorCode(error, 'request_in_progress') && failureCount < MAX_RETRY_COUNT,
+    retryDelay: RETRY_DELAY_MS,
     onError(error) {
       if (hasErrorCode(error, 'quota_exceeded')) router.navigate('/plans');
     },

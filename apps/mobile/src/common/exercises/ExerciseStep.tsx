@@ -18,8 +18,9 @@ const MAX_ANSWER_LENGTH = 200;
 interface ExerciseStepProps {
   exercise: RunExercise;
   screenProps: ScreenProps;
-  onAnswer: (isCorrect: boolean) => void;
-  onContinue: (isCorrect: boolean) => void;
+  /** Returns false when the save failed. */
+  onAnswer: (isCorrect: boolean) => boolean;
+  onContinue: () => void;
 }
 
 export function ExerciseStep({ exercise, screenProps, onAnswer, onContinue }: ExerciseStepProps): ReactElement {
@@ -33,16 +34,41 @@ export function ExerciseStep({ exercise, screenProps, onAnswer, onContinue }: Ex
   function submitAnswer(answer: string): void {
     const newJudgement = judgeAnswer(exercise, answer);
     if (!recordEvents(exercise.isRepeat ? [] : buildAnswerDrafts(exercise, newJudgement))) return;
+    if (!onAnswer(newJudgement.isCorrect)) return;
     Keyboard.dismiss();
     device.playHaptic(newJudgement.isCorrect ? 'success' : 'error');
     setJudgement(newJudgement);
-    onAnswer(newJudgement.isCorrect);
   }
 
   function renderAction(): ReactNode {
-    if (judgement) return <Button label={t('common.continue')} onPress={() => onContinue(judgement.isCorrect)} />;
+    if (judgement) return <Button label={t('common.continue')} onPress={onContinue} />;
     if (hasDraftAnswer) return <Button label={t('exercises.check')} onPress={() => submitAnswer(draftAnswer)} />;
     return <Button variant="secondary" label={t('exercises.dontKnow')} onPress={() => submitAnswer('')} />;
+  }
+
+  function renderInput(): ReactElement {
+    switch (exercise.kind) {
+      case 'choice':
+        return <OptionList exercise={exercise} chosenOption={judgement?.answer} onChoose={submitAnswer} />;
+      case 'build':
+        return <SentenceBuilder exercise={exercise} isDisabled={judgement !== undefined} onChange={setDraftAnswer} />;
+      case 'typed':
+        return (
+          <Block>
+            <SpanishField
+              label={t('exercises.answerLabel')}
+              isLabelHidden
+              value={draftAnswer}
+              onChangeText={setDraftAnswer}
+              onSubmitEditing={() => hasDraftAnswer && !judgement && submitAnswer(draftAnswer)}
+              readOnly={judgement !== undefined}
+              maxLength={MAX_ANSWER_LENGTH}
+              autoCapitalize="none"
+              autoFocus
+            />
+          </Block>
+        );
+    }
   }
 
   const prompt = <ExercisePrompt exercise={exercise} />;
@@ -55,27 +81,7 @@ export function ExerciseStep({ exercise, screenProps, onAnswer, onContinue }: Ex
     >
       {/* The keyboard takes the spare height of a typed exercise. */}
       {exercise.kind === 'typed' ? prompt : <PromptArea>{prompt}</PromptArea>}
-      {exercise.kind === 'choice' && (
-        <OptionList exercise={exercise} chosenOption={judgement?.answer} onChoose={submitAnswer} />
-      )}
-      {exercise.kind === 'build' && (
-        <SentenceBuilder exercise={exercise} isDisabled={judgement !== undefined} onChange={setDraftAnswer} />
-      )}
-      {exercise.kind === 'typed' && (
-        <Block>
-          <SpanishField
-            label={t('exercises.answerLabel')}
-            isLabelHidden
-            value={draftAnswer}
-            onChangeText={setDraftAnswer}
-            onSubmitEditing={() => hasDraftAnswer && !judgement && submitAnswer(draftAnswer)}
-            readOnly={judgement !== undefined}
-            maxLength={MAX_ANSWER_LENGTH}
-            autoCapitalize="none"
-            autoFocus
-          />
-        </Block>
-      )}
+      {renderInput()}
     </Screen>
   );
 }

@@ -3,15 +3,13 @@ import { NoteDetails } from '@/common/notes/NoteDetails';
 import { Button } from '@/ui/Button';
 import { goBack } from '@/ui/goBack';
 import { Icon } from '@/ui/Icon';
-import { Block } from '@/ui/Layout';
+import { Block, Inline } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
-import { SpanishText } from '@/ui/Text';
+import { SpanishText, Text } from '@/ui/Text';
 import { advanceRun, findItem, findNote, getRunScore, getStepCoachContext, isExercise, type Run } from '@coach/content';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CircledMark } from '@/ui/CircledMark';
-import { Inline } from '@/ui/Layout';
-import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 import { ExerciseStep } from './ExerciseStep';
 
@@ -44,21 +42,28 @@ function AnswerStreak({ count }: { count: number }): ReactElement {
 interface RunScreenProps {
   title: string;
   run: Run;
-  onChange: (run: Run) => void;
-  /** Receives, as soon as an answer is marked, the run that Continue will lead to. */
-  onAnswer?: (nextRun: Run) => void;
+  /** Called as soon as an answer is marked, before Continue. Returns false when the save failed. */
+  onChange: (run: Run) => boolean;
   /** Shown under the result when the run is finished. */
   summary?: ReactNode;
   onLeave?: () => void;
 }
 
 /** Takes the learner through a run, one step a page, and ends with the result. */
-export function RunScreen({ title, run, onChange, onAnswer, summary, onLeave = goBack }: RunScreenProps): ReactElement {
+export function RunScreen({ title, run: savedRun, onChange, summary, onLeave = goBack }: RunScreenProps): ReactElement {
   const { t } = useTranslation();
+  // The answered step stays on screen, with its feedback, until Continue.
+  const [answeredRun, setAnsweredRun] = useState<Run>();
+  const run = answeredRun ?? savedRun;
   const step = run.steps[run.stepIndex];
   const headerAction = run.correctStreak >= MIN_SHOWN_STREAK && <AnswerStreak count={run.correctStreak} />;
   const screenProps = { title, progress: run.stepIndex / run.steps.length, onBack: onLeave, headerAction };
-  const continueRun = (isCorrect: boolean): void => onChange(advanceRun(run, isCorrect));
+
+  function saveAnswer(isCorrect: boolean): boolean {
+    const isSaved = onChange(advanceRun(run, isCorrect));
+    if (isSaved) setAnsweredRun(run);
+    return isSaved;
+  }
 
   if (!step) {
     return (
@@ -79,8 +84,8 @@ export function RunScreen({ title, run, onChange, onAnswer, summary, onLeave = g
         key={run.stepIndex}
         exercise={step}
         screenProps={screenProps}
-        onAnswer={(isCorrect) => onAnswer?.(advanceRun(run, isCorrect))}
-        onContinue={continueRun}
+        onAnswer={saveAnswer}
+        onContinue={() => setAnsweredRun(undefined)}
       />
     );
 
@@ -91,7 +96,7 @@ export function RunScreen({ title, run, onChange, onAnswer, summary, onLeave = g
       coachContext={getStepCoachContext(step)}
       key={run.stepIndex}
       {...screenProps}
-      footer={<Button label={t('common.continue')} onPress={() => continueRun(true)} />}
+      footer={<Button label={t('common.continue')} onPress={() => onChange(advanceRun(run, true))} />}
     >
       {item && <ItemDetails item={item} label={t(`exercises.${item.kind}IsNew`)} playsOnMount />}
       {note && <NoteDetails note={note} />}

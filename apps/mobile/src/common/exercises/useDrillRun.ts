@@ -12,16 +12,17 @@ interface DrillRunOptions {
 /** Holds a run of exercises. Finishing it is an activity for the streak. */
 export function useDrillRun({ kind = 'drill', contentId, createInitialRun }: DrillRunOptions = {}): [
   Run | undefined,
-  (run: Run | undefined) => void,
+  (run: Run | undefined) => boolean,
 ] {
   const recordEvents = useRecordEvents();
   const [run, setRun] = useState(createInitialRun);
 
-  function changeRun(newRun: Run | undefined): void {
+  function changeRun(newRun: Run | undefined): boolean {
     const isFinished = newRun && isRunFinished(newRun);
     if (isFinished && !recordEvents([{ type: 'activityFinished', kind, contentId, score: getRunScore(newRun) }]))
-      return;
+      return false;
     setRun(newRun);
+    return true;
   }
 
   return [run, changeRun];

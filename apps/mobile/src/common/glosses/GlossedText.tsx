@@ -1,3 +1,4 @@
+import { ignoreDoubleTap } from '@/ui/doubleTap';
 import { findWordSpans } from '@coach/content';
 import { splitBySpans, type TextSpan } from '@coach/domain';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -18,7 +19,7 @@ export function GlossedText({ text }: { text: string }): ReactElement {
           span ? (
             <NativeText
               key={span.start}
-              onPress={() => setSelectedSpan(span)}
+              onPress={ignoreDoubleTap(() => setSelectedSpan(span))}
               style={span === selectedSpan && { backgroundColor: colors.highlight }}
             >
               {segmentText}

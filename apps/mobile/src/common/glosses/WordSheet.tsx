@@ -1,5 +1,5 @@
 import { findGlosses, getHeadword, getSpokenHeadword, type Gloss } from '@coach/content';
-import { getOwnCardSource } from '@coach/domain';
+import type { CardSource } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlayButtons } from '@/common/audio/PlayButtons';
@@ -14,8 +14,8 @@ function GlossView({ gloss: { entry, readings } }: { gloss: Gloss }): ReactEleme
   const { t } = useTranslation();
   const lang = useMeaningLang();
   const headword = getHeadword(entry);
-  const source =
-    'id' in entry ? { cardId: entry.id } : getOwnCardSource({ source: 'word', prompt: entry[lang], es: headword });
+  const source: CardSource =
+    'id' in entry ? { itemId: entry.id } : { ownCard: { source: 'word', prompt: entry[lang], es: headword } };
   const grammarLabels = [
     t(`words.${entry.partOfSpeech}`),
     ...readings.map((reading) => describeReading(reading, t).toLowerCase()),

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { RequestError } from '@/api/RequestStatus';
 import { useApi } from '@/api/useApi';
 import { useApiQuery } from '@/api/useApiQuery';
-import { useDevice } from '@/device/useDevice';
 import { useChargedMutation } from '@/common/entitlements/useChargedMutation';
 import { Button } from '@/ui/Button';
 import { Block } from '@/ui/Layout';
@@ -21,11 +20,8 @@ const STATUS_FRACTIONS = { queued: 0.15, drawing: 0.6 };
 export function ItemPicture({ itemId }: { itemId: string }): ReactElement | null {
   const { t } = useTranslation();
   const api = useApi();
-  const device = useDevice();
   const { data, refetch } = useApiQuery(endpoints.listPictures, {}, { staleTime: STALE_TIME_MS });
-  const request = useChargedMutation(() =>
-    api.call(endpoints.requestPicture, { id: device.createId(), itemId }).finally(() => void refetch()),
-  );
+  const request = useChargedMutation(() => api.call(endpoints.requestPicture, { itemId }).finally(refetch));
   const picture = data?.pictures.find((candidate) => candidate.itemId === itemId);
   const status = picture?.status;
   const isInProgress = status === 'queued' || status === 'drawing';

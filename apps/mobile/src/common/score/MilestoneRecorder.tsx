@@ -6,14 +6,16 @@ import { getToday } from '@/device/useToday';
 import { countKnownWords } from '@/store/cards';
 import { readProgress } from '@/store/progress';
 import { useLearnerStore } from '@/store/useDocument';
-import { useProgress, useRecordEvents } from '@/store/useProgress';
+import { useValue } from 'tinybase/ui-react';
+import { latestEventTimeDocument } from '@/store/events';
+import { useRecordEvents } from '@/store/useProgress';
 
 /** Records new badges and the weekly snapshot while its screen is in view, which keeps that work out of exercises. */
 export function MilestoneRecorder(): null {
   const { clock } = useDevice();
   const store = useLearnerStore();
   const isFocused = useIsFocused();
-  const latestEventTime = useProgress('latestEventTime');
+  const latestEventTime = useValue(latestEventTimeDocument.key, isFocused ? store.tables : undefined);
   const recordEvents = useRecordEvents();
 
   useEffect(() => {

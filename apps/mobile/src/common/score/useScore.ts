@@ -3,5 +3,5 @@ import { useToday } from '@/device/useToday';
 import { useProgress } from '@/store/useProgress';
 
 export function useScore(): Score {
-  return computeScore(useProgress('gradeCounts'), useProgress('recentScores'), useToday());
+  return computeScore(useProgress('activityLog'), useProgress('recentScores'), useToday());
 }

@@ -1,13 +1,14 @@
-import { endpoints, hasErrorCode, type Session, createApiClient } from '@coach/contract';
-import { useCallback, useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { ApiContext, useIsOnline } from '@/api/useApi';
+import { type Session, type SessionEndCode, createApiClient } from '@coach/contract';
+import { useCallback, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { ApiContext } from '@/api/useApi';
 import { createRequiredContext } from '@/createRequiredContext';
 import type { Device } from '@/device/device';
+import { writeDocument } from '@/store/documents';
+import { useDeviceStore } from '@/store/useDocument';
+import { addSignedOutAccount, deletedUserIdDocument } from './signedOutAccounts';
 import { useDevice } from '@/device/useDevice';
 
 const SESSION_KEY = 'session';
-/** The token of a session that has signed out and that the server has not yet revoked. */
-const SIGNED_OUT_TOKEN_KEY = 'signedOutToken';
 
 interface SessionControl {
   session: Session | undefined;
@@ -23,24 +24,10 @@ function readSession({ keychain }: Device): Session | undefined {
   return json ? JSON.parse(json) : undefined;
 }
 
-async function revokeSignedOutToken(device: Device): Promise<void> {
-  const { keychain } = device;
-  const token = keychain.getItem(SIGNED_OUT_TOKEN_KEY);
-  if (!token) return;
-  const isRevoked = await createApiClient({ ...device, token })
-    .call(endpoints.revokeSession, {})
-    .then(
-      () => true,
-      (error: unknown) => hasErrorCode(error, 'unauthenticated'),
-    );
-  if (isRevoked) await keychain.deleteItem(SIGNED_OUT_TOKEN_KEY);
-}
-
 export function SessionProvider({ children }: PropsWithChildren): ReactElement {
   const device = useDevice();
-  const isOnline = useIsOnline();
+  const deviceStore = useDeviceStore();
   const [session, setSession] = useState(() => readSession(device));
-  const token = session?.token;
 
   const signIn = useCallback(
     async (newSession: Session) => {
@@ -52,20 +39,19 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement {
 
   const signOut = useCallback(async () => {
     // A late 401 for an earlier session must not end the current one.
-    if (!token || readSession(device)?.token !== token) return;
-    await device.keychain.setItem(SIGNED_OUT_TOKEN_KEY, token);
+    if (!session || readSession(device)?.token !== session.token) return;
+    await addSignedOutAccount({ device, deviceStore }, session);
     await device.keychain.deleteItem(SESSION_KEY);
     setSession(undefined);
-  }, [device, token]);
+  }, [device, deviceStore, session]);
 
-  useEffect(() => {
-    if (isOnline) void revokeSignedOutToken(device);
-  }, [device, isOnline, token]);
-
-  const api = useMemo(
-    () => createApiClient({ ...device, token, onUnauthenticated: signOut }),
-    [device, token, signOut],
-  );
+  const api = useMemo(() => {
+    function handleSessionEnd(code: SessionEndCode): void {
+      if (code === 'account_deleted' && session) writeDocument(deviceStore, deletedUserIdDocument, session.userId);
+      void signOut();
+    }
+    return createApiClient({ ...device, token: session?.token, onSessionEnd: handleSessionEnd });
+  }, [device, deviceStore, session, signOut]);
   const control = useMemo(() => ({ session, signIn, signOut }), [session, signIn, signOut]);
 
   return (

@@ -1,4 +1,4 @@
-import { getNextCapsuleDate } from '@coach/domain';
+import { getNextCapsuleDate, listCapsuleEntries } from '@coach/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { Row } from '@/ui/Row';
 export function CapsuleInvitation(): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
-  const entries = useProgress('capsuleEntries');
+  const entries = listCapsuleEntries(useProgress('capsuleEntries'));
   if (getNextCapsuleDate(entries, today) > today) return null;
 
   const stage = entries.length === 0 ? 'start' : 'reopen';

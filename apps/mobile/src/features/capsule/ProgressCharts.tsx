@@ -5,7 +5,7 @@ import { useScore } from '@/common/score/useScore';
 import { formatDate, SHORT_DATE_FORMAT } from '@/i18n/formatDate';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { countKnownWords } from '@/store/cards';
-import { useStoreValue } from '@/store/useProgress';
+import { useStoreQuery } from '@/store/useProgress';
 import { BarChart } from '@/ui/BarChart';
 import { Block } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
@@ -21,7 +21,7 @@ export function ProgressCharts({ snapshots }: { snapshots: Snapshot[] }): ReactE
     ...snapshots
       .filter((_, index) => index % stride === 0)
       .map((snapshot) => ({ ...snapshot, label: formatDate(snapshot.localDate, uiLang, SHORT_DATE_FORMAT) })),
-    { label: t('navigation.today'), score: useScore().total, knownWordCount: useStoreValue(countKnownWords) },
+    { label: t('navigation.today'), score: useScore().total, knownWordCount: useStoreQuery('cards', countKnownWords) },
   ];
   return (
     <>

@@ -9,7 +9,8 @@ import { useScore } from '@/common/score/useScore';
 import { countKnownWords } from '@/store/cards';
 import { readDocument, type StoredDocument } from '@/store/documents';
 import { deleteRecording, saveRecording } from '@/store/recordings';
-import { useLearnerDocument, useLearnerStore } from '@/store/useDocument';
+import { useLearnerStore } from '@/store/useDocument';
+import { useDraft } from '@/store/useDraft';
 import { useRecordEvents } from '@/store/useProgress';
 import { useTrySave } from '@/store/useTrySave';
 import { goBack } from '@/ui/goBack';
@@ -40,7 +41,7 @@ export function useCapsuleDraft(): CapsuleDraft {
   const score = useScore().total;
   const trySave = useTrySave();
   const recordEvents = useRecordEvents();
-  const [draft, setDraft] = useLearnerDocument(draftDocument);
+  const [draft, setDraft] = useDraft(draftDocument);
   // A recording and its transcript arrive later than the render that started them, so changes apply to the stored draft.
   const readDraft = (): Draft => readDocument(store, draftDocument);
   const updateDraft = (changes: Partial<Draft>): void => setDraft({ ...readDraft(), ...changes });

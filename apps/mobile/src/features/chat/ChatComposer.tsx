@@ -1,7 +1,8 @@
 import { PhotoPicker } from './PhotoPicker';
 import { useEntitlements } from '@/common/entitlements/useEntitlements';
 import { readDocument } from '@/store/documents';
-import { useLearnerDocument, useLearnerStore } from '@/store/useDocument';
+import { useLearnerStore } from '@/store/useDocument';
+import { useDraft } from '@/store/useDraft';
 import { Button, IconButton } from '@/ui/Button';
 import { SpanishField } from '@/ui/SpanishField';
 import { MAX_CHAT_MESSAGE_LENGTH } from '@coach/contract';
@@ -20,7 +21,7 @@ export function ChatComposer({
 }): ReactElement {
   const { t } = useTranslation();
   const store = useLearnerStore();
-  const [draft, setDraft] = useLearnerDocument(chatDraftDocument);
+  const [draft, setDraft] = useDraft(chatDraftDocument);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const canAddPhoto = useEntitlements().data?.schoolMode === false && !draft.photoId;
   const text = draft.text.trim();

@@ -31,7 +31,7 @@ function listCardSources({ text, corrections, sources, reply }: ChatExchange): C
     return corrections.map((correction) => getCorrectionCardSource(text, corrections, correction));
   const itemIds =
     sources.itemIds.length > 0 ? sources.itemIds : findKeyItems(reply, MAX_ITEM_CARD_COUNT).map(({ id }) => id);
-  return itemIds.slice(0, MAX_ITEM_CARD_COUNT).map((cardId) => ({ cardId }));
+  return itemIds.slice(0, MAX_ITEM_CARD_COUNT).map((itemId) => ({ itemId }));
 }
 
 export function ReplyActions({ exchange }: { exchange: ChatExchange }): ReactElement {

@@ -1,4 +1,4 @@
-import { getOwnCardSource } from '@coach/domain';
+import type { CardSource } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlayButtons } from '@/common/audio/PlayButtons';
@@ -15,7 +15,9 @@ export function WordListScreen(): ReactElement {
   const listKey = useClassItemKey();
   const { query, practiceWords } = useWordList(listKey);
   const list = query.data;
-  const cardSources = practiceWords.map(({ es, meaning }) => getOwnCardSource({ source: 'word', prompt: meaning, es }));
+  const cardSources = practiceWords.map(({ es, meaning }): CardSource => ({
+    ownCard: { source: 'word', prompt: meaning, es },
+  }));
 
   return (
     <Screen

@@ -12,7 +12,7 @@ import { useLessonRun } from './useLessonRun';
 function LessonRun({ lesson }: { lesson: Lesson }): ReactElement {
   const { t } = useTranslation();
   const uiLang = useUiLang();
-  const { run, changeRun, saveCheckpoint } = useLessonRun(lesson);
+  const [run, changeRun] = useLessonRun(lesson);
   const summary = (
     <>
       <SectionHeader title={t('lesson.addedToReview')} />
@@ -21,15 +21,7 @@ function LessonRun({ lesson }: { lesson: Lesson }): ReactElement {
       ))}
     </>
   );
-  return (
-    <RunScreen
-      title={lesson.title[uiLang]}
-      run={run}
-      onChange={changeRun}
-      onAnswer={saveCheckpoint}
-      summary={summary}
-    />
-  );
+  return <RunScreen title={lesson.title[uiLang]} run={run} onChange={changeRun} summary={summary} />;
 }
 
 export function LessonScreen(): ReactElement {

@@ -1,7 +1,15 @@
+import {
+  doubleTapControl,
+  getLearnerDatabase,
+  openRoute,
+  pressControl,
+  renderSignedInApp,
+  restartApp,
+  typeText,
+} from '@test/app';
 import { listLessons } from '@coach/content';
 import { act, screen } from 'expo-router/testing-library';
 import { createAccount } from '@test/accounts';
-import { getLearnerDatabase, openRoute, pressControl, renderSignedInApp, restartApp, typeText } from '@test/app';
 import { setUpServer } from '@test/server';
 
 setUpServer();
@@ -18,7 +26,7 @@ function readSavedStep(device, session) {
   const [row] = getLearnerDatabase(device, session).query(
     "select json from store_rows where row_id like 'lessonRun.%'",
   );
-  const run = JSON.parse(row.json);
+  const run = JSON.parse(row.json)?.run;
   return run?.steps[run.stepIndex];
 }
 
@@ -45,15 +53,17 @@ async function finishLesson(device, session) {
   await pressControl('Finish');
 }
 
-it('turns the items of a lesson taken offline into cards and starts the streak', async () => {
+it("turns the items of a lesson taken offline into tomorrow's cards and starts the streak", async () => {
   const session = await createAccount();
   const device = await renderSignedInApp(session);
   act(() => device.setOnline(false));
 
   await pressControl('Start lesson');
   await finishLesson(device, session);
+  device.setTime('2027-03-02T10:00:00Z');
+  restartApp(device);
 
-  expect(screen.getByText('10 cards due')).toBeOnTheScreen();
+  expect(await screen.findByText('10 cards due')).toBeOnTheScreen();
   expect(screen.getByLabelText('Day streak: 1')).toBeOnTheScreen();
 });
 
@@ -112,4 +122,28 @@ it('hides the earlier lessons of the path until they are asked for', async () =>
   await pressControl(/Earlier lessons/);
 
   expect(screen.getByText(lessons[0].title.en)).toBeOnTheScreen();
+});
+
+it('resumes a lesson after a change of language', async () => {
+  await renderSignedInApp(await createAccount());
+  await pressControl('Start lesson');
+  await pressControl('Continue');
+  const expected = screen.getByRole('progressbar').props['aria-valuenow'];
+  await pressControl('Back');
+
+  await openRoute('/settings');
+  await pressControl(/language/i);
+  await pressControl(/Português/);
+  await openRoute(`/lesson/${listLessons('A1')[0].id}`);
+
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: expected });
+});
+
+it('keeps the explanation on screen after a double tap on the answer button', async () => {
+  await renderSignedInApp(await createAccount(Array(3).fill(MISTAKE)));
+  await pressControl('Start lesson');
+
+  await doubleTapControl("I don't know", 'Continue');
+
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
 });

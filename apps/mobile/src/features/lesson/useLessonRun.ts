@@ -1,46 +1,63 @@
-import { buildLessonSteps, getRunScore, isRunFinished, startRun, type Lesson, type Run } from '@coach/content';
-import type { EventDraft } from '@coach/domain';
+import {
+  buildLessonSteps,
+  getRunScore,
+  isRunFinished,
+  replaceRunSteps,
+  startRun,
+  type Lesson,
+  type MeaningLang,
+  type Run,
+} from '@coach/content';
 import { useState } from 'react';
 import { useMeaningLang } from '@/i18n/LanguageProvider';
-import { useLearnerDocument } from '@/store/useDocument';
-import { useProfile, useProgress } from '@/store/useProgress';
+import { buildAdditionDrafts } from '@/store/cards';
+import { readDocument, writeDocument, type StoredDocument } from '@/store/documents';
+import { readProgressTable } from '@/store/progress';
+import { useLearnerStore } from '@/store/useDocument';
+import { useProfile } from '@/store/useProgress';
+import { useTrySave } from '@/store/useTrySave';
 import { useCloseLesson } from './useCloseLesson';
 
-interface LessonRun {
-  run: Run;
-  changeRun: (run: Run) => void;
-  /** Saves where to resume without moving on, so that a marked answer is not asked and counted again. */
-  saveCheckpoint: (nextRun: Run) => void;
+/** lang is the language of the translations in run. */
+function getRunDocument({ id }: Lesson): StoredDocument<{ lang: MeaningLang; run: Run } | null> {
+  return { key: `lessonRun.${id}`, defaultValue: null };
 }
 
 /** The run is saved after every step, so a lesson that was left, or an app that was closed, resumes there. */
-export function useLessonRun(lesson: Lesson): LessonRun {
+export function useLessonRun(lesson: Lesson): [Run, (run: Run) => boolean] {
+  const store = useLearnerStore();
   const lang = useMeaningLang();
-  const learner = { goal: useProfile().goal, mistakes: useProgress('mistakes') };
+  const { goal } = useProfile();
+  const trySave = useTrySave();
   const closeLesson = useCloseLesson();
-  const [savedRun, saveRun] = useLearnerDocument<Run | null>({
-    key: `lessonRun.${lesson.id}.${lang}`,
-    defaultValue: null,
-  });
-  const [run, setRun] = useState(
-    () => savedRun ?? startRun(buildLessonSteps(lesson, learner, { lang, random: Math.random })),
-  );
+  const [run, setRun] = useState(loadRun);
 
-  function changeRun(newRun: Run): void {
-    if (isRunFinished(newRun)) {
-      const isSaved = closeLesson(lesson, [
-        ...lesson.itemIds.map((cardId): EventDraft => ({ type: 'cardAdded', cardId })),
-        { type: 'activityFinished', kind: 'lesson', contentId: lesson.id, score: getRunScore(newRun) },
-      ]);
-      if (!isSaved) return;
-    }
-    saveRun(isRunFinished(newRun) ? null : newRun);
+  function loadRun(): Run {
+    const saved = readDocument(store, getRunDocument(lesson));
+    if (saved?.lang === lang) return saved.run;
+    const learner = { goal, mistakes: readProgressTable(store, 'mistakes') };
+    const steps = buildLessonSteps(lesson, learner, { lang, random: Math.random });
+    return saved ? replaceRunSteps(saved.run, steps) : startRun(steps);
+  }
+
+  function finishLesson(score: number): boolean {
+    const cardDrafts = buildAdditionDrafts(
+      store,
+      lesson.itemIds.map((itemId) => ({ itemId })),
+    );
+    return closeLesson(lesson, [
+      ...cardDrafts.map((draft) => ({ ...draft, isFromLesson: true })),
+      { type: 'activityFinished', kind: 'lesson', contentId: lesson.id, score },
+    ]);
+  }
+
+  function changeRun(newRun: Run): boolean {
+    const isFinished = isRunFinished(newRun);
+    if (isFinished && !finishLesson(getRunScore(newRun))) return false;
+    trySave(() => writeDocument(store, getRunDocument(lesson), isFinished ? null : { lang, run: newRun }));
     setRun(newRun);
+    return true;
   }
 
-  function saveCheckpoint(nextRun: Run): void {
-    if (!isRunFinished(nextRun)) saveRun(nextRun);
-  }
-
-  return { run, changeRun, saveCheckpoint };
+  return [run, changeRun];
 }

@@ -25,7 +25,7 @@ export function ItemScreen(): ReactElement {
           onPress={() => router.navigate(`/verb/${item.es}`)}
         />
       )}
-      <AddToReviewButton sources={[{ cardId: item.id }]} />
+      <AddToReviewButton sources={[{ itemId: item.id }]} />
     </>
   );
   return (

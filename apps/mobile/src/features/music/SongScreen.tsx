@@ -48,7 +48,7 @@ function SongDetails({ song }: { song: Song }): ReactElement {
         <ItemRow key={item.id} item={item} />
       ))}
       <Block>
-        <AddToReviewButton sources={items.map(({ id }) => ({ cardId: id }))} />
+        <AddToReviewButton sources={items.map(({ id }) => ({ itemId: id }))} />
       </Block>
     </>
   );

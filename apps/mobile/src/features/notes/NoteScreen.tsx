@@ -20,7 +20,7 @@ export function NoteScreen(): ReactElement {
   if (!note) return <NotFoundScreen />;
   if (run) return <RunScreen title={t('notes.title')} run={run} onChange={setRun} onLeave={() => setRun(undefined)} />;
 
-  const startPractice = (): void =>
+  const startPractice = (): boolean =>
     setRun(startRun(buildNoteExercises([note], EXERCISE_COUNT, { lang, random: Math.random })));
   return (
     <Screen

@@ -1,3 +1,4 @@
+import type { Level } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GoalOptions, LevelOptions } from '@/common/profile/ProfileOptions';
@@ -8,10 +9,16 @@ import { useOnboarding } from './onboardingDraft';
 import { PlacementQuiz } from './PlacementQuiz';
 import { startPlacement } from './placementState';
 
-/** Goal, self-rated level and the placement quiz. onLeave is the way back from the first of them. */
+/** Goal, self-rated level and the placement quiz. Back on the first step calls onLeave. */
 export function ProfileSteps({ onLeave }: { onLeave: () => void }): ReactElement {
   const { t } = useTranslation();
   const { draft, step, updateDraft, goToStep, goToPreviousStep } = useOnboarding();
+
+  /** The same startLevel resumes the quiz. */
+  function openPlacement(startLevel: Level): void {
+    const placement = draft.placement?.startLevel === startLevel ? draft.placement : startPlacement(startLevel);
+    goToStep('placement', { placement, level: undefined });
+  }
 
   if (step === 'placement' && draft.placement) {
     return (
@@ -30,10 +37,7 @@ export function ProfileSteps({ onLeave }: { onLeave: () => void }): ReactElement
         <Block hasRule>
           <Text color="muted">{t('onboarding.levelBody')}</Text>
         </Block>
-        <LevelOptions
-          selectedValue={draft.placement?.startLevel}
-          onSelect={(level) => goToStep('placement', { placement: startPlacement(level), level: undefined })}
-        />
+        <LevelOptions selectedValue={draft.placement?.startLevel} onSelect={openPlacement} />
       </Screen>
     );
   }

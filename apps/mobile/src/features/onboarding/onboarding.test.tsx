@@ -1,7 +1,15 @@
+import {
+  doubleTapControl,
+  openRoute,
+  pressControl,
+  renderApp,
+  renderSignedInApp,
+  restartApp,
+  typeText,
+} from '@test/app';
 import { endpoints } from '@coach/contract';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { createAccount, createEmail } from '@test/accounts';
-import { openRoute, pressControl, renderApp, renderSignedInApp, restartApp, typeText } from '@test/app';
 import { createStallingDevice, createTestDevice } from '@test/createTestDevice';
 import { answerProfileSteps, enterCode, requestCode, signInWithCode, skipPlacementQuestions } from '@test/flows';
 import { createApi, server, setUpServer } from '@test/server';
@@ -36,6 +44,39 @@ it('resumes the placement quiz after a restart', async () => {
   restartApp(device);
 
   expect(await screen.findByText('Question 4 of 10')).toBeOnTheScreen();
+});
+
+it('resumes the placement quiz after Back', async () => {
+  renderApp(createTestDevice());
+  await pressControl('Get started');
+  await pressControl(/Travel/);
+  await pressControl(/B1/);
+  await skipPlacementQuestions(3);
+
+  await pressControl('Back');
+  await pressControl(/B1/);
+
+  expect(screen.getByText('Question 4 of 10')).toBeOnTheScreen();
+});
+
+it('resumes a retake of the placement quiz after Back', async () => {
+  await renderSignedInApp(await createAccount());
+  await openRoute('/placement');
+  await skipPlacementQuestions(3);
+
+  await pressControl('Back');
+  await openRoute('/placement');
+
+  expect(screen.getByText('Question 4 of 10')).toBeOnTheScreen();
+});
+
+it('answers one step on a double tap', async () => {
+  renderApp(createTestDevice());
+  await pressControl('Get started');
+
+  await doubleTapControl(/Travel/, /A1/);
+
+  expect(screen.getByRole('radio', { name: /B2/ })).toBeOnTheScreen();
 });
 
 it('restores progress with a code that was requested before a restart', async () => {

@@ -1,3 +1,4 @@
+import { listCompletions } from '@coach/domain';
 import { endpoints, isTemporaryError } from '@coach/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -11,7 +12,7 @@ export function usePushRegistration(): void {
   const api = useApi();
   const { notifications, clock } = useDevice();
   const { uiLang } = useProfile();
-  const hasFinishedLesson = Object.values(useProgress('activityLog')).some((kinds) => kinds?.includes('lesson'));
+  const hasFinishedLesson = listCompletions(useProgress('completions'), 'lesson').length > 0;
   const { isGranted, hasAsked, requestPermission } = useNotificationPermission();
 
   useEffect(() => {

@@ -1,15 +1,38 @@
-import { act, screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
+import { screen } from 'expo-router/testing-library';
+import { listItems } from '@coach/content';
 import { createAccount } from '@test/accounts';
-import { doubleTapControl, getLearnerDatabase, pressControl, renderSignedInApp } from '@test/app';
+import {
+  doubleTapControl,
+  emitAppState,
+  restartApp,
+  typeText,
+  getLearnerDatabase,
+  pressControl,
+  renderSignedInApp,
+} from '@test/app';
 import { gradeCard } from '@test/flows';
 import { setUpServer } from '@test/server';
 
 setUpServer();
 afterEach(() => jest.restoreAllMocks());
 
-async function startReview() {
-  const session = await createAccount([{ type: 'cardAdded', cardId: 'perro' }]);
+const BANK_CARD = {
+  type: 'cardAdded',
+  cardId: 'word:el banco',
+  ownCard: { source: 'word', es: 'el banco', prompt: 'bank' },
+};
+
+const createCardDrafts = (count) =>
+  listItems('A1')
+    .slice(0, count)
+    .map(({ id }) => ({ type: 'cardAdded', cardId: id }));
+
+async function gradeCards(count) {
+  for (let index = 0; index < count; index++) await gradeCard('Good');
+}
+
+async function startReview(eventDrafts = [{ type: 'cardAdded', cardId: 'perro' }]) {
+  const session = await createAccount(eventDrafts);
   const device = await renderSignedInApp(session);
   await pressControl('Start review');
   return { device, session };
@@ -17,7 +40,7 @@ async function startReview() {
 
 function resumeAppAt(device, time: string) {
   device.setTime(time);
-  return act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+  return emitAppState('active');
 }
 
 it('shows the interval on each grade', async () => {
@@ -75,12 +98,67 @@ it('counts a card that was forgotten twice once in the summary', async () => {
   expect(screen.getByLabelText('Remembered: 0/1')).toBeOnTheScreen();
 });
 
-it('opens one queue on a double tap, so that no card is graded twice', async () => {
-  await renderSignedInApp(await createAccount([{ type: 'cardAdded', cardId: 'perro' }]));
+it('does not grade a card on a double tap of "Show answer"', async () => {
+  await startReview();
 
-  await doubleTapControl('Start review');
+  await doubleTapControl('Show answer', /^Good/);
+
+  expect(screen.getByRole('button', { name: /^Good/ })).toBeOnTheScreen();
+});
+
+it("finishes the day's round across a restart", async () => {
+  const { device } = await startReview(createCardDrafts(25));
+  await gradeCards(19);
+
+  restartApp(device);
+  await pressControl('Start review');
   await gradeCard('Good');
   await pressControl('Finish');
 
-  expect(screen.getByText("Today's plan")).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /20 cards reviewed/ })).toHaveTextContent(/Done/);
+});
+
+it("reopens the day's round when its only grade is undone", async () => {
+  await startReview();
+  await gradeCard('Good');
+
+  await pressControl('Undo last grade');
+  await pressControl('Back');
+
+  expect(screen.getByLabelText('Day streak: 0')).toBeOnTheScreen();
+});
+
+it('shows a card that a wrong clock added in the future', async () => {
+  await renderSignedInApp(await createAccount([{ type: 'cardAdded', cardId: 'perro', localDate: '2030-01-01' }]));
+
+  expect(screen.getByText('1 card due')).toBeOnTheScreen();
+});
+
+it('removes a card', async () => {
+  await startReview();
+
+  await pressControl('This card');
+  await pressControl('Remove from review');
+  await pressControl('Remove the card');
+
+  expect(screen.getByText('No cards due')).toBeOnTheScreen();
+});
+
+it('edits an own card', async () => {
+  await startReview([BANK_CARD]);
+
+  await pressControl('This card');
+  await typeText('Meaning', 'bench');
+  await pressControl('Save card');
+
+  expect(screen.getByText('bench')).toBeOnTheScreen();
+});
+
+it('runs no card query for the covered Today screen on a grade', async () => {
+  const { device, session } = await startReview(createCardDrafts(2));
+  const query = jest.spyOn(getLearnerDatabase(device, session), 'query');
+
+  await gradeCard('Good');
+
+  expect(query).not.toHaveBeenCalledWith(expect.stringContaining('count(*)'), expect.anything());
 });

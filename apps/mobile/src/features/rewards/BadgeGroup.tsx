@@ -3,7 +3,7 @@ import { useUiLang } from '@/i18n/LanguageProvider';
 import { Block, Inline } from '@/ui/Layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
-import { BADGES, type BadgeDates, type BadgeMetric } from '@coach/domain';
+import { BADGES, type EarnedBadges, type BadgeMetric } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,15 +12,15 @@ import { BadgeStamp, describeBadge } from './BadgeStamp';
 interface BadgeGroupProps {
   metric: BadgeMetric;
   value: number;
-  badgeDates: BadgeDates;
+  earnedBadges: EarnedBadges;
 }
 
 /** The badges of one metric, and how far it is to the next. */
-export function BadgeGroup({ metric, value, badgeDates }: BadgeGroupProps): ReactElement {
+export function BadgeGroup({ metric, value, earnedBadges }: BadgeGroupProps): ReactElement {
   const { t } = useTranslation();
   const uiLang = useUiLang();
   const badges = BADGES.filter((badge) => badge.metric === metric);
-  const nextBadge = badges.find(({ id }) => !badgeDates[id]);
+  const nextBadge = badges.find(({ id }) => !earnedBadges[id]);
   return (
     <Block hasRule gap="sm">
       <Text role="heading" variant="label">
@@ -28,7 +28,7 @@ export function BadgeGroup({ metric, value, badgeDates }: BadgeGroupProps): Reac
       </Text>
       <Inline>
         {badges.map((badge) => {
-          const date = badgeDates[badge.id];
+          const date = earnedBadges[badge.id]?.date;
           const status = date ? formatDate(date, uiLang, { day: 'numeric', month: 'short' }) : t('rewards.notYet');
           return (
             <View key={badge.id} accessible aria-label={`${describeBadge(badge, t)}: ${status}`} style={styles.badge}>

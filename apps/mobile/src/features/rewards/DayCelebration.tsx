@@ -1,3 +1,4 @@
+import { computeStreak, isActiveDay, type LocalDate } from '@coach/domain';
 import { useDevice } from '@/device/useDevice';
 import { useToday } from '@/device/useToday';
 import { WeekStrip } from './WeekStrip';
@@ -8,7 +9,6 @@ import { Button } from '@/ui/Button';
 import { Block } from '@/ui/Layout';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { computeStreak, type LocalDate } from '@coach/domain';
 import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,7 @@ export function DayCelebration(): ReactElement | null {
   const today = useToday();
   const activityLog = useProgress('activityLog');
   const [celebratedDate, setCelebratedDate] = useLearnerDocument(celebratedDateDocument);
-  const isOpen = useIsFocused() && today in activityLog && celebratedDate !== today;
+  const isOpen = useIsFocused() && isActiveDay(activityLog[today]) && celebratedDate !== today;
 
   useEffect(() => {
     if (isOpen) device.playHaptic('success');

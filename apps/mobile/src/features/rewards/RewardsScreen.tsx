@@ -1,10 +1,17 @@
+import {
+  BADGE_METRICS,
+  BADGES,
+  computeBadgeMetrics,
+  computeLongestStreak,
+  computeStreak,
+  listActiveDates,
+} from '@coach/domain';
 import { useToday } from '@/device/useToday';
 import { countKnownWords } from '@/store/cards';
-import { useProgress, useStoreValue } from '@/store/useProgress';
+import { useProgress, useStoreQuery } from '@/store/useProgress';
 import { Figure } from '@/ui/Figure';
 import { Block, Inline, SectionHeader } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
-import { BADGE_METRICS, BADGES, computeBadgeMetrics, computeStreak } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BadgeGroup } from './BadgeGroup';
@@ -15,7 +22,7 @@ export function RewardsScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const activityLog = useProgress('activityLog');
-  const badgeDates = useProgress('badgeDates');
+  const earnedBadges = useProgress('earnedBadges');
   const metrics = computeBadgeMetrics(
     {
       activityLog,
@@ -23,7 +30,8 @@ export function RewardsScreen(): ReactElement {
       mistakes: useProgress('mistakes'),
       capsuleEntries: useProgress('capsuleEntries'),
     },
-    useStoreValue(countKnownWords),
+    useStoreQuery('cards', countKnownWords),
+    today,
   );
 
   return (
@@ -32,16 +40,16 @@ export function RewardsScreen(): ReactElement {
       <Block hasRule>
         <Inline gap="lg">
           <Figure value={computeStreak(activityLog, today)} label={t('home.streak')} />
-          <Figure value={metrics.streak} label={t('rewards.longestStreak')} />
-          <Figure value={Object.keys(activityLog).length} label={t('rewards.totalDays')} />
+          <Figure value={computeLongestStreak(activityLog, today)} label={t('rewards.longestStreak')} />
+          <Figure value={listActiveDates(activityLog, today).length} label={t('rewards.totalDays')} />
         </Inline>
       </Block>
       <StreakCalendar activityLog={activityLog} today={today} />
       <SectionHeader
-        title={t('rewards.badgeCount', { earned: Object.keys(badgeDates).length, total: BADGES.length })}
+        title={t('rewards.badgeCount', { earned: Object.keys(earnedBadges).length, total: BADGES.length })}
       />
       {BADGE_METRICS.map((metric) => (
-        <BadgeGroup key={metric} metric={metric} value={metrics[metric]} badgeDates={badgeDates} />
+        <BadgeGroup key={metric} metric={metric} value={metrics[metric]} earnedBadges={earnedBadges} />
       ))}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { formatLocalDate, type ActivityLog, type LocalDate } from '@coach/domain';
+import { formatLocalDate, isActiveDay, listActiveDates, type ActivityLog, type LocalDate } from '@coach/domain';
 import { addMonths } from 'date-fns/addMonths';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
@@ -23,7 +23,7 @@ export function StreakCalendar({ activityLog, today }: { activityLog: ActivityLo
   const start = addMonths(startOfMonth(parseISO(today)), monthOffset);
   const startDate = formatLocalDate(start);
   const dates = eachDayOfInterval({ start, end: endOfMonth(start) }).map(formatLocalDate);
-  const hasEarlierActivity = Object.keys(activityLog).some((date) => date < startDate);
+  const hasEarlierActivity = listActiveDates(activityLog, today).some((date) => date < startDate);
 
   return (
     <Block hasRule gap="xs">
@@ -62,12 +62,12 @@ export function StreakCalendar({ activityLog, today }: { activityLog: ActivityLo
           <View
             key={date}
             accessible
-            aria-label={t(date in activityLog ? 'rewards.activeDay' : 'rewards.inactiveDay', {
+            aria-label={t(isActiveDay(activityLog[date]) ? 'rewards.activeDay' : 'rewards.inactiveDay', {
               date: formatDate(date, uiLang),
             })}
             style={styles.cell}
           >
-            <DayMark label={String(index + 1)} isActive={date in activityLog} isToday={date === today} />
+            <DayMark label={String(index + 1)} isActive={isActiveDay(activityLog[date])} isToday={date === today} />
           </View>
         ))}
       </View>

@@ -11,8 +11,8 @@ import { BadgeStamp, describeBadge } from './BadgeStamp';
 export function TodaysBadges(): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
-  const badgeDates = useProgress('badgeDates');
-  const badges = BADGES.filter(({ id }) => badgeDates[id] === today);
+  const earnedBadges = useProgress('earnedBadges');
+  const badges = BADGES.filter(({ id }) => earnedBadges[id]?.date === today);
   if (badges.length === 0) return null;
 
   return (

@@ -1,4 +1,4 @@
-import { addLocalDays, getWeeklyPeriod, type ActivityLog, type LocalDate } from '@coach/domain';
+import { addLocalDays, getWeeklyPeriod, isActiveDay, type ActivityLog, type LocalDate } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DayMark, WEEKDAY_INITIALS } from './DayMark';
@@ -10,7 +10,9 @@ export function WeekStrip({ activityLog, today }: { activityLog: ActivityLog; to
     <View aria-hidden style={styles.week}>
       {WEEKDAY_INITIALS.map((initial, dayIndex) => {
         const date = addLocalDays(startDate, dayIndex);
-        return <DayMark key={date} label={initial} isActive={date in activityLog} isToday={date === today} />;
+        return (
+          <DayMark key={date} label={initial} isActive={isActiveDay(activityLog[date])} isToday={date === today} />
+        );
       })}
     </View>
   );

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSessionControl } from '@/common/session/SessionProvider';
-import { useStoreValue } from '@/store/useProgress';
+import { useRowCount } from 'tinybase/ui-react';
+import { useLearnerStore } from '@/store/useDocument';
 import { SectionHeader } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
 import { SchoolModeStatus } from './SchoolModeStatus';
@@ -9,9 +10,8 @@ import { SchoolModeStatus } from './SchoolModeStatus';
 export function AccountSettings(): ReactElement {
   const { t } = useTranslation();
   const { session, signOut } = useSessionControl();
-  const unsyncedCount = useStoreValue(
-    ({ tables }) => tables.getRowCount('outbox') + tables.getRowCount('rejectedEvents'),
-  );
+  const { tables } = useLearnerStore();
+  const unsyncedCount = useRowCount('outbox', tables) + useRowCount('rejectedEvents', tables);
   return (
     <>
       <SectionHeader title={t('settings.account')} />

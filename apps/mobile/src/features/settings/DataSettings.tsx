@@ -1,4 +1,3 @@
-import { endpoints } from '@coach/contract';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -8,7 +7,9 @@ import { useApi } from '@/api/useApi';
 import type { SharedFile } from '@/device/sharing';
 import { useDevice } from '@/device/useDevice';
 import { useLearnerStore } from '@/store/useDocument';
-import { useRequestSync } from '@/common/sync/useSync';
+import { useMeaningLang } from '@/i18n/LanguageProvider';
+import { listCards } from '@/store/cards';
+import { buildAnkiText } from './anki';
 import type { IconName } from '@/ui/Icon';
 import { SectionHeader } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
@@ -18,23 +19,17 @@ interface ExportRowProps {
   icon: IconName;
   title: string;
   subtitle: string;
-  buildFile: () => Promise<SharedFile>;
+  buildFile: () => SharedFile;
 }
 
 function ExportRow({ buildFile, ...props }: ExportRowProps): ReactElement {
   const { t } = useTranslation();
   const { sharing } = useDevice();
-  const requestSync = useRequestSync();
   const {
     mutate: exportFile,
     isPending,
     error,
-  } = useMutation({
-    async mutationFn() {
-      await requestSync();
-      await sharing.shareFile(await buildFile());
-    },
-  });
+  } = useMutation({ mutationFn: async () => sharing.shareFile(buildFile()) });
   return (
     <>
       {isPending ? <Row {...props} detail={t('common.loading')} /> : <Row {...props} onPress={exportFile} />}
@@ -47,13 +42,14 @@ export function DataSettings(): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
   const store = useLearnerStore();
+  const lang = useMeaningLang();
 
-  async function buildAccountFile(): Promise<SharedFile> {
+  function buildAccountFile(): SharedFile {
     return { name: 'spanish-coach.json', mimeType: 'application/json', chunks: buildExportChunks(store, api) };
   }
 
-  async function buildCardsFile(): Promise<SharedFile> {
-    const { ankiText } = await api.call(endpoints.exportCards, {});
+  function buildCardsFile(): SharedFile {
+    const ankiText = buildAnkiText(listCards(store), lang);
     return { name: 'spanish-coach-cards.txt', mimeType: 'text/plain', chunks: [ankiText] };
   }
 

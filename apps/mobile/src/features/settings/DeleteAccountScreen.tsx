@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestError } from '@/api/RequestStatus';
+import { useRequestSync } from '@/common/sync/useSync';
 import { useApi } from '@/api/useApi';
 import { ManageSubscriptionRow } from '@/common/entitlements/ManageSubscriptionRow';
 import { useSessionControl } from '@/common/session/SessionProvider';
@@ -13,11 +14,12 @@ import { Block } from '@/ui/Layout';
 import { SelectionRow } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { deletedUserIdDocument } from './DeletedAccountCleanup';
+import { deletedUserIdDocument } from '@/common/session/signedOutAccounts';
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
+  const requestSync = useRequestSync();
   const { session } = useSessionControl();
   const [, setDeletedUserId] = useDeviceDocument(deletedUserIdDocument);
   const [isConfirmed, setIsConfirmed] = useState(false);
@@ -28,6 +30,8 @@ export function DeleteAccountScreen(): ReactElement {
   } = useMutation({
     mutationFn: () => api.call(endpoints.deleteAccount, {}),
     onSuccess: () => setDeletedUserId(session?.userId ?? null),
+    // When only the response was lost, the next request learns of the deletion.
+    onError: () => void requestSync(),
   });
 
   return (

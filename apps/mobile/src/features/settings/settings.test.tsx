@@ -31,7 +31,7 @@ it("exports the learner's photos", async () => {
   await pressControl(/^Export everything/);
 
   await waitFor(() => expect(device.sharedFiles).toHaveLength(1));
-  expect(JSON.parse(device.sharedFiles[0].text).images).toEqual([
+  expect(JSON.parse(device.sharedFiles[0].text).server.images).toMatchObject([
     { id, dataUrl: expect.stringContaining('data:image/jpeg;base64,') },
   ]);
 });

@@ -1,8 +1,10 @@
+import { endpoints } from '@coach/contract';
+import { createResponseLosingDevice } from '@test/createTestDevice';
+import { openRoute, openScreen, pressControl, renderSignedInApp, reopenScreen, typeText } from '@test/app';
+import { createApi, setUpServer } from '@test/server';
 import { listSkillTasks } from '@coach/content/skills';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { createAccount } from '@test/accounts';
-import { openRoute, pressControl, renderSignedInApp, reopenScreen, typeText } from '@test/app';
-import { setUpServer } from '@test/server';
 
 setUpServer();
 
@@ -31,4 +33,18 @@ it('applies the fix of a tapped match', async () => {
   await pressControl('Apply the fix');
 
   expect(screen.getByText('Mi casa es bonita.')).toBeOnTheScreen();
+});
+
+it('marks the edited text after a lost response, and charges one task', async () => {
+  const session = await createAccount();
+  await openScreen(href, session, createResponseLosingDevice(endpoints.submitWriting.path));
+  await typeText('Your text', 'Mi casa es bonita.');
+  await pressControl('Check my writing');
+  await screen.findByRole('button', { name: 'Check my writing', busy: false });
+
+  await typeText('Your text', 'Mi piso es grande.');
+  await pressControl('Check my writing');
+
+  expect(await screen.findByText('Mi piso es grande.')).toBeOnTheScreen();
+  expect((await createApi(session).getEntitlements()).quotas.skillTasks.used).toBe(1);
 });

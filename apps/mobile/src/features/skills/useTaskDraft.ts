@@ -1,8 +1,8 @@
 import { useDevice } from '@/device/useDevice';
-import { useLearnerDocument } from '@/store/useDocument';
+import { useDraft } from '@/store/useDraft';
 
 interface TaskDraft {
-  /** The idempotency key. It changes with the draft, so only an unchanged submission counts as a retry. */
+  /** The idempotency key. It lasts until a result is shown, so a retry after an edit is not charged again. */
   attemptId: string;
   text: string;
   answers: string[];
@@ -16,10 +16,10 @@ export function useTaskDraft(taskId: string): {
   clearDraft: () => void;
 } {
   const device = useDevice();
-  const [draft, setDraft] = useLearnerDocument({ key: `skillDraft.${taskId}`, defaultValue: EMPTY_DRAFT });
+  const [draft, setDraft] = useDraft({ key: `skillDraft.${taskId}`, defaultValue: EMPTY_DRAFT });
   return {
     draft,
-    updateDraft: (changes) => setDraft({ ...draft, ...changes, attemptId: device.createId() }),
+    updateDraft: (changes) => setDraft({ ...draft, ...changes, attemptId: draft.attemptId || device.createId() }),
     clearDraft: () => setDraft(EMPTY_DRAFT),
   };
 }

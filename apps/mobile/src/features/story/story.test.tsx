@@ -1,6 +1,6 @@
+import { openRoute, openScreen, pressControl, restartApp } from '@test/app';
 import { getStory } from '@coach/content';
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { openScreen, pressControl } from '@test/app';
 import { setUpServer } from '@test/server';
 
 setUpServer();
@@ -26,5 +26,19 @@ it('locks the next chapter until tomorrow', async () => {
   await pressControl('Continue');
   await pressControl('Finish');
 
-  expect(screen.getByRole('button', { name: 'The next chapter unlocks tomorrow' })).toHaveTextContent(/Done/);
+  await openRoute('/story/A1/2');
+
+  expect(screen.queryByText('Answer two questions')).toBeNull();
+});
+
+it('saves a chapter at its last answer, before Continue', async () => {
+  const device = await openScreen('/story/A1/1');
+  await pressControl('Answer two questions');
+  await pressControl(chapter.questions[0].answer);
+  await pressControl('Continue');
+  await pressControl(chapter.questions[1].answer);
+
+  restartApp(device);
+
+  expect(await screen.findByRole('button', { name: `1. ${chapter.title.en}` })).toHaveTextContent(/Done/);
 });

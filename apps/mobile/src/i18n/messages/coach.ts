@@ -5,5 +5,10 @@ export const coach = {
   example: { en: 'Give me an example', es: 'Dame un ejemplo', pt: 'Quero um exemplo' },
   quiz: { en: 'Quiz me', es: 'Hazme tres preguntas', pt: 'Quero três perguntas' },
   tip: { en: 'Give me a tip', es: 'Dame un consejo', pt: 'Quero uma dica' },
+  resume: {
+    en: 'See the answer you asked for',
+    es: 'Ver la respuesta que pediste',
+    pt: 'Ver a resposta que você pediu',
+  },
   cost: { en: '1 interaction', es: '1 interacción', pt: '1 interação' },
 } satisfies MessageGroup;

@@ -32,6 +32,16 @@ export const errors = {
     es: 'El código ha caducado. Pide uno nuevo.',
     pt: 'O código expirou. Peça um novo.',
   },
+  account_deleted: {
+    en: 'This account has been deleted.',
+    es: 'Esta cuenta se ha eliminado.',
+    pt: 'Esta conta foi excluída.',
+  },
+  storage_full: {
+    en: 'Your account is full. New progress stays on this phone.',
+    es: 'Tu cuenta está llena. El progreso nuevo se queda en este teléfono.',
+    pt: 'Sua conta está cheia. O novo progresso fica neste celular.',
+  },
   unauthenticated: {
     en: 'Please sign in again. Your progress is safe.',
     es: 'Vuelve a iniciar sesión. Tu progreso está a salvo.',

@@ -12,7 +12,11 @@ export const lesson = {
     es: 'Has terminado todas las lecciones',
     pt: 'Você concluiu todas as lições',
   },
-  addedToReview: { en: 'Added to your review', es: 'Añadido a tu repaso', pt: 'Adicionado à sua revisão' },
+  addedToReview: {
+    en: 'In your review from tomorrow',
+    es: 'En tu repaso desde mañana',
+    pt: 'Na sua revisão a partir de amanhã',
+  },
   levelUp: {
     en: 'Level finished. Welcome to {{level}}!',
     es: 'Nivel terminado. ¡Ya estás en {{level}}!',

@@ -59,4 +59,32 @@ export const review = {
     es: 'Una ronda de {{count}} basta por hoy.',
     pt: 'Uma rodada de {{count}} já basta por hoje.',
   },
+  reviewed_one: { en: '{{count}} card reviewed', es: '{{count}} tarjeta repasada', pt: '{{count}} cartão revisado' },
+  reviewed_other: {
+    en: '{{count}} cards reviewed',
+    es: '{{count}} tarjetas repasadas',
+    pt: '{{count}} cartões revisados',
+  },
+  roundRemainder: {
+    en: "{{count}} more to finish today's round",
+    es: '{{count}} más para terminar la ronda de hoy',
+    pt: 'Mais {{count}} para concluir a rodada de hoje',
+  },
+  cardOptions: { en: 'This card', es: 'Esta tarjeta', pt: 'Este cartão' },
+  spanishLabel: { en: 'Spanish', es: 'Español', pt: 'Espanhol' },
+  meaningLabel: { en: 'Meaning', es: 'Significado', pt: 'Significado' },
+  frontLabel: { en: 'Front of the card', es: 'Anverso de la tarjeta', pt: 'Frente do cartão' },
+  saveCard: { en: 'Save card', es: 'Guardar la tarjeta', pt: 'Salvar cartão' },
+  duplicate: {
+    en: 'You already have a card that says this.',
+    es: 'Ya tienes una tarjeta igual.',
+    pt: 'Você já tem um cartão igual.',
+  },
+  remove: { en: 'Remove from review', es: 'Quitar del repaso', pt: 'Remover da revisão' },
+  removeWarning: {
+    en: 'If you add this card again later, it starts from the beginning.',
+    es: 'Si vuelves a añadir esta tarjeta, empezará desde el principio.',
+    pt: 'Se você adicionar este cartão de novo, ele recomeça do zero.',
+  },
+  confirmRemove: { en: 'Remove the card', es: 'Quitar la tarjeta', pt: 'Remover o cartão' },
 } satisfies MessageGroup;

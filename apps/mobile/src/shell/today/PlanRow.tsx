@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FeaturedRow } from '@/ui/FeaturedRow';
 import { Row } from '@/ui/Row';
-import type { PlanEntry } from './useDailyPlan';
+import type { PlanEntry } from './planEntry';
 
 const STATUS_MARKS = {
   open: { icon: 'checkbox-blank-outline', iconColor: 'border' },

@@ -1,10 +1,10 @@
+import { computeStreak, isActiveDay } from '@coach/domain';
 import { useToday } from '@/device/useToday';
 import { useScore } from '@/common/score/useScore';
 import { useProfile, useProgress } from '@/store/useProgress';
 import { Touchable } from '@/ui/Button';
 import { Figure } from '@/ui/Figure';
 import { Block, Inline } from '@/ui/Layout';
-import { computeStreak } from '@coach/domain';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +20,10 @@ export function ProgressFigures(): ReactElement {
   const streak = useMemo(() => computeStreak(activityLog, today), [activityLog, today]);
   const score = useScore();
   return (
-    <Block hasRule margin={<Icon name="fire" size={32} color={today in activityLog ? 'accent' : 'border'} />}>
+    <Block
+      hasRule
+      margin={<Icon name="fire" size={32} color={isActiveDay(activityLog[today]) ? 'accent' : 'border'} />}
+    >
       <Inline gap="md" style={styles.figures}>
         <Touchable onPress={() => router.navigate('/rewards')}>
           <Figure value={streak} label={t('home.streak')} />

@@ -1,88 +1,88 @@
-import { getStory, getStoryProgress, listLessons, listNextLessons } from '@coach/content';
-import { buildDailyPlan, computeRoundSize, type PlanPart } from '@coach/domain';
+import { findChapter, findLesson, getStory, getStoryProgress, listNextLessons } from '@coach/content';
+import { countRoundCards, findNewContentId, getGradeCounts, hasActivity, type Completions } from '@coach/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/device/useToday';
-import { useDueCardCount, useProfile, useProgress } from '@/store/useProgress';
-import type { FeaturedRowProps } from '@/ui/FeaturedRow';
-import { useExamPlanEntry } from './useExamPlanEntry';
 import { describeLesson } from '@/features/lesson/describeLesson';
+import { useDueCardCount, useProfile, useProgress, useTodaysActivity } from '@/store/useProgress';
+import type { PlanEntry } from './planEntry';
+import { useExamPlanEntry } from './useExamPlanEntry';
 
-export interface PlanEntry extends Omit<FeaturedRowProps, 'onPress'> {
-  /** The label of Home's main button while this entry is next. */
-  actionLabel: string;
-  href: string;
-  status: PlanPart['status'];
-}
-
-interface PartDetails extends Omit<PlanEntry, 'label' | 'actionLabel' | 'status'> {
-  isAvailable: boolean;
-}
-
-function useReviewDetails(): PartDetails {
+function useReviewEntry(): PlanEntry {
   const { t } = useTranslation();
+  const day = useTodaysActivity();
   const dueCount = useDueCardCount();
-  const roundSize = computeRoundSize(dueCount);
-  return {
-    title: t('review.due', { count: dueCount }),
-    subtitle: dueCount > roundSize ? t('review.oneRound', { count: roundSize }) : undefined,
+  const { gradeCount } = getGradeCounts(day);
+  const roundSize = countRoundCards(day, dueCount);
+  const entry = {
+    label: t('home.review'),
+    actionLabel: t('home.reviewAction'),
     icon: 'cards-outline',
     href: '/review',
-    isAvailable: dueCount > 0,
+  } as const;
+
+  if (hasActivity(day, 'review'))
+    return { ...entry, status: 'done', title: t('review.reviewed', { count: gradeCount }) };
+  const roundHint = t(gradeCount > 0 ? 'review.roundRemainder' : 'review.oneRound', { count: roundSize });
+  return {
+    ...entry,
+    status: dueCount > 0 ? 'open' : 'empty',
+    title: t('review.due', { count: dueCount }),
+    subtitle: dueCount > roundSize ? roundHint : undefined,
   };
 }
 
-function useLessonDetails(): PartDetails {
+/** Repeating a lesson does not finish this entry. */
+function useLessonEntry(completions: Completions): PlanEntry {
   const { t } = useTranslation();
-  const today = useToday();
   const { level, goal, uiLang } = useProfile();
-  const completions = useProgress('completions');
   const [nextLesson] = useMemo(() => listNextLessons(level, goal, completions, 1), [level, goal, completions]);
-  const finishedLesson = listLessons(level).find(({ id }) => {
-    const completion = completions[`lesson:${id}`];
-    return completion?.firstDate === today && !completion.isSkipped;
-  });
+  const finishedId = findNewContentId(completions, 'lesson', useToday());
+  const finishedLesson = finishedId && findLesson(finishedId);
+  const entry = { label: t('home.lesson'), actionLabel: t('home.lessonAction'), href: '/path' } as const;
 
-  if (finishedLesson) return { ...describeLesson(finishedLesson, uiLang), href: '/path', isAvailable: false };
-  if (!nextLesson)
-    return { title: t('lesson.allFinished'), icon: 'notebook-outline', href: '/path', isAvailable: false };
-  return { ...describeLesson(nextLesson, uiLang), href: `/lesson/${nextLesson.id}`, isAvailable: true };
+  if (finishedLesson) return { ...entry, ...describeLesson(finishedLesson, uiLang), status: 'done' };
+  if (!nextLesson) return { ...entry, status: 'empty', title: t('lesson.allFinished'), icon: 'notebook-outline' };
+  return { ...entry, ...describeLesson(nextLesson, uiLang), status: 'open', href: `/lesson/${nextLesson.id}` };
 }
 
-function useStoryDetails(): PartDetails {
+/** Rereading a chapter does not finish this entry. */
+function useStoryEntry(completions: Completions): PlanEntry {
   const { t } = useTranslation();
+  const today = useToday();
   const { level, uiLang } = useProfile();
-  const story = getStory(level);
-  const { finishedCount, unlockedCount } = getStoryProgress(story, useProgress('completions'), useToday());
-  const chapter = story.chapters[finishedCount];
-  const icon = 'book-open-variant-outline';
+  const finishedId = findNewContentId(completions, 'story', today);
+  const finished = finishedId && findChapter(finishedId);
+  const entry = {
+    label: t('home.story'),
+    actionLabel: t('home.storyAction'),
+    icon: 'book-open-variant-outline',
+    href: '/story',
+  } as const;
+  if (finished)
+    return { ...entry, status: 'done', title: `${finished.chapterNumber}. ${finished.chapter.title[uiLang]}` };
 
-  if (!chapter) return { title: t('story.allFinished'), icon, href: '/story', isAvailable: false };
-  if (finishedCount === unlockedCount)
-    return { title: t('story.unlocksTomorrow'), icon, href: '/story', isAvailable: false };
+  const story = getStory(level);
+  const { finishedCount, unlockedCount } = getStoryProgress(story, completions, today);
+  const chapter = story.chapters[finishedCount];
+  if (!chapter) return { ...entry, status: 'empty', title: t('story.allFinished') };
+  if (finishedCount === unlockedCount) return { ...entry, status: 'empty', title: t('story.unlocksTomorrow') };
   return {
+    ...entry,
+    status: 'open',
     title: `${unlockedCount}. ${chapter.title[uiLang]}`,
     spanishPreview: chapter.paragraphs[0]?.es,
-    icon,
     href: `/story/${level}/${unlockedCount}`,
-    isAvailable: true,
   };
 }
 
 export function useDailyPlan(): PlanEntry[] {
-  const { t } = useTranslation();
-  const details: Record<PlanPart['kind'], PartDetails> = {
-    review: useReviewDetails(),
-    lesson: useLessonDetails(),
-    story: useStoryDetails(),
-  };
-  const parts = buildDailyPlan(useProgress('activityLog'), useToday(), details);
-  const entries = parts.map(({ kind, status }) => ({
-    ...details[kind],
-    status,
-    label: t(`home.${kind}`),
-    actionLabel: t(`home.${kind}Action`),
-  }));
-  const examEntry = useExamPlanEntry();
-  return examEntry ? [...entries, examEntry] : entries;
+  const completions = useProgress('completions');
+  const entries = [
+    useReviewEntry(),
+    useLessonEntry(completions),
+    useStoryEntry(completions),
+    useExamPlanEntry(completions),
+  ];
+  return entries.filter((entry) => entry !== undefined);
 }

@@ -1,8 +1,16 @@
 import { useToday } from '@/device/useToday';
-import type { PlanEntry } from './useDailyPlan';
-import { useProfile, useProgress } from '@/store/useProgress';
+import type { PlanEntry } from './planEntry';
+import { useProfile, useTodaysActivity } from '@/store/useProgress';
 import { computeExamReadiness, findExamTopic, TIME_FRAME_TENSES } from '@coach/content';
-import { countDaysBetween, hasActivity, pickExamTask, TIME_FRAMES, type ExamTask, type UiLang } from '@coach/domain';
+import {
+  countDaysBetween,
+  hasActivity,
+  pickExamTask,
+  TIME_FRAMES,
+  type Completions,
+  type ExamTask,
+  type UiLang,
+} from '@coach/domain';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useRemainingLiveSeconds } from '@/common/entitlements/useRemainingLiveSeconds';
@@ -27,12 +35,11 @@ function describeTask(task: ExamTask, t: TFunction, uiLang: UiLang): TaskDetails
 }
 
 /** The exam's part of today's plan, while an exam date lies ahead. */
-export function useExamPlanEntry(): PlanEntry | undefined {
+export function useExamPlanEntry(completions: Completions): PlanEntry | undefined {
   const { t } = useTranslation();
   const today = useToday();
   const { examDate, uiLang } = useProfile();
-  const completions = useProgress('completions');
-  const activityLog = useProgress('activityLog');
+  const day = useTodaysActivity();
   const remainingSeconds = useRemainingLiveSeconds();
   if (!examDate || examDate < today) return undefined;
 
@@ -42,8 +49,7 @@ export function useExamPlanEntry(): PlanEntry | undefined {
     remainingSeconds === 0
       ? { kind: 'timeFrame', timeFrame: TIME_FRAMES[daysLeft % TIME_FRAMES.length] ?? 'present' }
       : pickExamTask(daysLeft, computeExamReadiness(completions));
-  const isDone =
-    hasActivity(activityLog, today, 'exam') || (task.kind === 'timeFrame' && hasActivity(activityLog, today, 'drill'));
+  const isDone = hasActivity(day, 'exam') || (task.kind === 'timeFrame' && hasActivity(day, 'drill'));
   const entry = { label: t('exam.planTitle'), actionLabel: t('exam.planAction'), icon: 'school-outline' } as const;
 
   // The answers just given have changed the weakest topic, so task no longer names what was done.

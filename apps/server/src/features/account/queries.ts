@@ -4,17 +4,27 @@ import type { Database } from '../../database/schema';
 /** Session hashes, push tokens and store receipts are credentials, and an export is made to be shared. */
 const SECRET_COLUMN_PATTERN = '(^|_)(token|hash|secret)$';
 
-type Row = Record<string, unknown>;
-
-interface UserTable {
+export interface UserTable {
   tableName: string;
+  /** Without secret and binary columns. */
   columnNames: string[];
+  keyColumnNames: string[];
+}
+
+export interface ExportedRow {
+  json: string;
+  /** The values of the primary key, as text. */
+  key: string[];
 }
 
 /** users, and every table that has a user_id or a class_id, so that a new table is exported with no change here. */
-async function listUserTables(database: Database): Promise<UserTable[]> {
+export async function listUserTables(database: Database): Promise<UserTable[]> {
   const { rows } = await sql<UserTable>`
-    select table_name, array_agg(column_name::text order by ordinal_position) as column_names
+    select table_name, array_agg(column_name::text order by ordinal_position) as column_names, array(
+      select attname::text from pg_index, unnest(indkey) with ordinality as key (number, position), pg_attribute
+      where indrelid = to_regclass(table_name) and indisprimary and (attrelid, attnum) = (indrelid, number)
+      order by position
+    ) as key_column_names
     from information_schema.columns
     where table_schema = current_schema() and column_name !~ ${SECRET_COLUMN_PATTERN} and data_type <> 'bytea'
     group by table_name having table_name = 'users' or bool_or(column_name in ('user_id', 'class_id'))
@@ -29,21 +39,37 @@ function buildOwnerCondition({ tableName, columnNames }: UserTable, userId: stri
   return sql`class_id in (select id from classes where user_id = ${userId})`;
 }
 
-/** Leaves out binary columns, which can exceed memory. The phone downloads each image by its id. */
-export async function exportUserRows(database: Database, userId: string): Promise<Record<string, Row[]>> {
-  const rowsByTable: Record<string, Row[]> = {};
-  for (const { tableName, columnNames } of await listUserTables(database)) {
-    const { rows } = await sql<Row>`
-      select ${sql.join(columnNames.map((name) => sql.id(name)))} from ${sql.id(tableName)}
-      where ${buildOwnerCondition({ tableName, columnNames }, userId)}`.execute(database);
-    rowsByTable[tableName] = rows;
-  }
-  return rowsByTable;
+function toCamelCase(columnName: string): string {
+  return columnName.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase());
 }
 
-/** Every table with a user_id cascades from users. Sign-in codes are stored by address. */
+/** The user's rows after afterKey, in primary key order. PostgreSQL writes the JSON, so this process parses none. */
+export async function listExportPage(
+  database: Database,
+  table: UserTable,
+  userId: string,
+  { afterKey, rowCount }: { afterKey: string[] | undefined; rowCount: number },
+): Promise<ExportedRow[]> {
+  const keyColumns = table.keyColumnNames.map((name) => sql.id(name));
+  const fields = table.columnNames.map((name) => sql`${sql.lit(toCamelCase(name))}, ${sql.id(name)}`);
+  const { rows } = await sql<ExportedRow>`
+    select json_build_object(${sql.join(fields)})::text as json, array[${sql.join(keyColumns)}]::text[] as key
+    from ${sql.id(table.tableName)}
+    where ${buildOwnerCondition(table, userId)}
+    and ${afterKey ? sql`(${sql.join(keyColumns)}) > (${sql.join(afterKey)})` : sql`true`}
+    order by ${sql.join(keyColumns)} limit ${rowCount}`.execute(database);
+  return rows;
+}
+
+/**
+ * Every table with a user_id cascades from users. Sign-in codes are stored by address.
+ * Only the hashes of the account's tokens remain, so that each of its phones can be told to erase its copy.
+ */
 export async function deleteUser(database: Database, userId: string): Promise<void> {
   await sql`
-    with deleted_user as (delete from users where id = ${userId} returning email)
+    with markers as (
+      insert into deleted_account_tokens select token_hash from issued_tokens where user_id = ${userId}
+      on conflict do nothing
+    ), deleted_user as (delete from users where id = ${userId} returning email)
     delete from sign_in_codes where email in (select email from deleted_user)`.execute(database);
 }

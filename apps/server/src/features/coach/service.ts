@@ -15,7 +15,7 @@ import { findCorrections } from '../corrections/service';
 import { loadProgress } from '../progress/service';
 import { describeLearner } from '../prompts/facts';
 import { describeReferences, type References } from '../prompts/referenceFacts';
-import { runCharged } from '../quota/reservations';
+import { chargeForResult } from '../quota/reservations';
 import { createSafeModel } from '../safety/safeModel';
 import { findAnswer, insertAnswer } from './queries';
 
@@ -89,7 +89,7 @@ export async function answerCoachRequest(
   const storedAnswer = await findAnswer(dependencies.database, userId, request.id);
   if (storedAnswer) return storedAnswer;
 
-  return runCharged(
+  return chargeForResult(
     dependencies,
     { userId, kind: 'interactions', idempotencyKey: request.id },
     ({ schoolMode }) => buildAnswer(dependencies, userId, request, schoolMode),

@@ -1,3 +1,4 @@
+import { measureFluency } from '../live/turnAnalysis';
 import { findExamQuestion } from '@coach/content';
 import {
   ApiError,
@@ -53,11 +54,16 @@ export async function createExamAttempt(
   });
 }
 
-/** Each question is also scored by itself, for topic readiness. */
-function buildActivityDraft(dependencies: Dependencies, answer: Answer, examLevel: ExamLevel): EventDraft {
+/** Each question is also scored by itself, for topic readiness. fluency is that of the whole report. */
+function buildActivityDraft(
+  dependencies: Dependencies,
+  answer: Answer,
+  examLevel: ExamLevel,
+  fluency: number | undefined,
+): EventDraft {
   const { questionId, rolePlayId } = answer.prompt;
   const score = buildReport(dependencies, [answer], examLevel).estimatedMark;
-  return { type: 'activityFinished', kind: 'exam', contentId: questionId ?? rolePlayId, score };
+  return { type: 'activityFinished', kind: 'exam', contentId: questionId ?? rolePlayId, score, fluency };
 }
 
 /** Makes the report again when there are new turns, or a correction of the turn at changedTurnIndex was retracted. */
@@ -82,12 +88,14 @@ async function refreshReport(
 
   await updateReport(transaction, userId, id, report, session.turns.length);
   if (isComplete) await closeSession(transaction, userId, { ...session, state: 'ended' });
+  const allTurns = answers.flatMap(({ turns }) => turns);
+  const fluency = measureFluency(dependencies, allTurns)?.score;
   const drafts = answers.flatMap((answer) => {
     const newTurns = answer.turns.filter(({ turnIndex }) => turnIndex >= attempt.reportedTurnCount);
     if (newTurns.length === 0 && !answer.turns.some(({ turnIndex }) => turnIndex === changedTurnIndex)) return [];
     return [
       ...newTurns.flatMap(({ text, corrections }) => buildMistakeDrafts(text, corrections)),
-      buildActivityDraft(dependencies, answer, attempt.examLevel),
+      buildActivityDraft(dependencies, answer, attempt.examLevel, fluency),
     ];
   });
   await recordEvents(transaction, userId, drafts, { now, localDate: session.localDate });

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { countOutcomes, createChatMessage, signIn } from '../../../test/client';
@@ -7,7 +6,6 @@ import { createTestImage } from '../../../test/fakes';
 import { runQueuedJobs } from '../../jobRunner';
 
 describe('a picture', () => {
-  const createRequest = () => ({ id: randomUUID(), itemId: 'perro' });
   const getState = async (client) => [
     (await client.listPictures()).pictures[0].status,
     (await client.getEntitlements()).quotas.images.used,
@@ -16,7 +14,7 @@ describe('a picture', () => {
   it('is ready and charged after its job has run', async () => {
     const server = await createTestServer();
     const client = await signIn(server);
-    await client.requestPicture(createRequest());
+    await client.requestPicture({ itemId: 'perro' });
 
     await runQueuedJobs(server);
     server.clock.advanceDays(1);
@@ -29,7 +27,7 @@ describe('a picture', () => {
       imageGen: { generateImage: () => Promise.reject(new Error('out of memory')) },
     });
     const client = await signIn(server);
-    await client.requestPicture(createRequest());
+    await client.requestPicture({ itemId: 'perro' });
 
     await runQueuedJobs(server);
 
@@ -39,7 +37,7 @@ describe('a picture', () => {
   it('is not charged when its job never finishes', async () => {
     const server = await createTestServer();
     const client = await signIn(server);
-    await client.requestPicture(createRequest());
+    await client.requestPicture({ itemId: 'perro' });
 
     server.clock.advanceMinutes(10);
 
@@ -54,7 +52,7 @@ describe('a picture', () => {
       return createTestImage().png().toBuffer();
     };
 
-    await client.requestPicture(createRequest());
+    await client.requestPicture({ itemId: 'perro' });
     await runQueuedJobs(server);
 
     expect(await getState(client)).toEqual(['failed', 0]);
@@ -63,19 +61,31 @@ describe('a picture', () => {
   it("replaces the item's earlier pictures in the list", async () => {
     const server = await createTestServer();
     const client = await signIn(server);
-    const latestRequest = createRequest();
-    await client.requestPicture(createRequest());
+    await client.requestPicture({ itemId: 'perro' });
     server.clock.advanceMinutes(10);
 
-    await client.requestPicture(latestRequest);
+    await client.requestPicture({ itemId: 'perro' });
 
-    expect((await client.listPictures()).pictures).toMatchObject([latestRequest]);
+    expect((await client.listPictures()).pictures).toMatchObject([{ status: 'queued' }]);
   });
 
   it('is limited to three a month on the free plan', async () => {
     const client = await signIn(await createTestServer());
 
-    expect(await countOutcomes(5, () => client.requestPicture(createRequest()))).toEqual({ ok: 3, quota_exceeded: 2 });
+    const itemIds = ['perro', 'gato', 'casa', 'agua', 'pan'];
+
+    expect(await countOutcomes(5, (index) => client.requestPicture({ itemId: itemIds[index] }))).toEqual({
+      ok: 3,
+      quota_exceeded: 2,
+    });
+  });
+
+  it('is charged once for two simultaneous requests', async () => {
+    const client = await signIn(await createTestServer());
+
+    await Promise.all([client.requestPicture({ itemId: 'perro' }), client.requestPicture({ itemId: 'perro' })]);
+
+    expect(await getState(client)).toEqual(['queued', 1]);
   });
 });
 

@@ -1,13 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { findItem } from '@coach/content';
 import { ApiError, requireFound, type endpoints, type Output } from '@coach/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Dependencies } from '../../dependencies';
+import { lockUser } from '../../database/lockUser';
 import { enqueueJob, type Job } from '../../jobs/job';
 import { confirmReservation, releaseReservation, type ChargeKey } from '../quota/queries';
-import { reserveQuota } from '../quota/reservations';
+import { reserveQuotaInTransaction } from '../quota/reservations';
 import { assertSafeText } from '../safety/verdict';
 import { encodeJpeg } from './encodeJpeg';
-import { findPicture, insertImage, insertPicture, listPictures, updatePictureStatus } from './queries';
+import { findQueuedPicture, insertImage, insertPicture, listPictures, updatePictureStatus } from './queries';
 
 /** A picture that is not ready by then has failed, and is not charged. */
 const PICTURE_TIMEOUT_SECONDS = 600;
@@ -20,12 +22,15 @@ function hasTimedOut(createdAt: Date, now: Date): boolean {
   return addSeconds(createdAt, PICTURE_TIMEOUT_SECONDS) <= now;
 }
 
-export const drawPictureJob: Job<{ userId: string; id: string }> = {
+/** The payload has no user id, since a queued job outlives the deletion of its account. */
+export const drawPictureJob: Job<{ id: string }> = {
   name: 'drawPicture',
-  async run(dependencies, { userId, id }) {
+  async run(dependencies, { id }) {
     const { database, clock, imageGen, logger } = dependencies;
+    const picture = await findQueuedPicture(database, id);
+    if (!picture) return;
+    const { userId, itemId, createdAt } = picture;
     try {
-      const { itemId, createdAt } = requireFound(await findPicture(database, userId, id));
       if (hasTimedOut(createdAt, clock.now())) throw new Error('The picture timed out in the queue');
       await updatePictureStatus(database, userId, id, 'drawing');
 
@@ -49,20 +54,25 @@ export const drawPictureJob: Job<{ userId: string; id: string }> = {
   },
 };
 
+/** An item has one picture, so a second tap or a second phone starts and charges nothing. */
 export async function requestPicture(
   dependencies: Dependencies,
   userId: string,
-  { id, itemId }: { id: string; itemId: string },
+  { itemId }: { itemId: string },
 ): Promise<void> {
   const { database, clock, imageGen } = dependencies;
   if (!imageGen) throw new ApiError('not_found', 'No image generator is configured');
   requireFound(findItem(itemId));
-  if (await findPicture(database, userId, id)) return;
 
-  await reserveQuota(dependencies, getChargeKey(userId, id), PICTURE_TIMEOUT_SECONDS);
   await database.transaction().execute(async (transaction) => {
+    await lockUser(transaction, userId);
+    const { pictures } = await getPictures({ ...dependencies, database: transaction }, userId);
+    if (pictures.some((picture) => picture.itemId === itemId && picture.status !== 'failed')) return;
+
+    const id = randomUUID();
+    await reserveQuotaInTransaction(transaction, getChargeKey(userId, id), clock.now(), PICTURE_TIMEOUT_SECONDS);
     await insertPicture(transaction, { userId, id, itemId, status: 'queued', createdAt: clock.now() });
-    await enqueueJob(transaction, drawPictureJob, { userId, id });
+    await enqueueJob(transaction, drawPictureJob, { id });
   });
 }
 

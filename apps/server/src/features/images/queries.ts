@@ -20,12 +20,12 @@ export async function insertPicture(database: Database, picture: PictureRow): Pr
   await database.insertInto('pictures').values(picture).execute();
 }
 
-export function findPicture(database: Database, userId: string, id: string): Promise<PictureRow | undefined> {
+export function findQueuedPicture(database: Database, id: string): Promise<PictureRow | undefined> {
   return database
     .selectFrom('pictures')
     .selectAll()
-    .where('userId', '=', userId)
     .where('id', '=', id)
+    .where('status', '=', 'queued')
     .executeTakeFirst();
 }
 

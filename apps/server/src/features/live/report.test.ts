@@ -72,7 +72,7 @@ describe('retracting a correction', () => {
 
     const progress = applyProgressEvents(EMPTY_PROGRESS, await listEvents());
     expect(listMistakes(progress.mistakes)).toEqual([]);
-    expect(progress.recentScores.fluency).toMatchObject([{ score: report.fluency.score }]);
+    expect(progress.recentScores.fluency.entries).toMatchObject([{ score: report.fluency.score }]);
   });
 
   it('records one event for two parallel requests', async () => {

@@ -27,6 +27,7 @@ async function countBlockedQueries() {
 
 it('applies each event once across a checkpoint', async () => {
   const { userId } = await createLearnerWith50Mistakes();
+  await loadProgress(server.database, userId);
 
   await recordEvents(server.database, userId, [MISTAKE], CONTEXT);
 
@@ -47,4 +48,15 @@ it("does not deadlock with a transaction that holds the user's lock", async () =
   await concurrentTransaction;
 
   expect((await loadProgress(server.database, userId)).mistakes.ser_estar.count).toBe(52);
+});
+
+it('applies a history of several pages, and bounds completions with made-up ids', async () => {
+  const { userId } = await createLearner(server);
+  const drafts = Array.from({ length: 2500 }, (_, index) => ({ type: 'lessonSkipped', contentId: `lesson-${index}` }));
+  await recordEvents(server.database, userId, [MISTAKE, ...drafts, MISTAKE], CONTEXT);
+
+  const { mistakes, completions } = await loadProgress(server.database, userId);
+
+  expect(mistakes.ser_estar.count).toBe(2);
+  expect(Object.keys(completions)).toHaveLength(2000);
 });

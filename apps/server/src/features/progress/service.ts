@@ -1,34 +1,61 @@
 import { randomUUID } from 'node:crypto';
-import { applyProgressEvents, DERIVED_STATE_VERSION, EMPTY_PROGRESS, stampEvents } from '@coach/domain';
-import type { EventDraft, LocalDate, Progress } from '@coach/domain';
-import { lockUser } from '../../database/lockUser';
+import {
+  applyProgressEvents,
+  DERIVED_STATE_VERSION,
+  EMPTY_PROGRESS,
+  stampEvents,
+  type EventDraft,
+  type LocalDate,
+  type Progress,
+  type Table,
+} from '@coach/domain';
 import type { Database } from '../../database/schema';
-import { appendEvents } from '../sync/queries';
-import { listProgressSources, upsertCheckpoint, type ProgressSource } from './queries';
+import { appendEvents, listEventPage, lockEventLog, type EventRow } from './eventQueries';
+import { findCheckpoint, upsertCheckpoint, type Checkpoint } from './queries';
 
 /** Applying fewer events than this again costs less than writing a checkpoint. */
 const MIN_CHECKPOINT_EVENT_COUNT = 50;
 
-async function deriveProgress(database: Database, source: ProgressSource): Promise<Progress> {
-  const { userId, events, sequence } = source;
-  const progress = applyProgressEvents(source.progress ?? EMPTY_PROGRESS, events);
-  if (events.length >= MIN_CHECKPOINT_EVENT_COUNT) {
-    await upsertCheckpoint(database, userId, DERIVED_STATE_VERSION, { sequence, progress });
-  }
-  return progress;
+/** These bound a checkpoint whatever dates and content ids a phone sends: 11 years, and more than the course has. */
+const MAX_DAY_COUNT = 4000;
+const MAX_COMPLETION_COUNT = 2000;
+
+function keepNewestRows<Row>(table: Table<Row>, maxCount: number): Table<Row> {
+  const rowIds = Object.keys(table);
+  if (rowIds.length <= maxCount) return table;
+  return Object.fromEntries(rowIds.slice(-maxCount).map((rowId) => [rowId, table[rowId]]));
 }
 
-/** Sync only appends events. They are applied here, from the last checkpoint, when a feature needs the result. */
-export async function loadProgressByUserId(database: Database, userIds: string[]): Promise<Map<string, Progress>> {
-  const progressByUserId = new Map<string, Progress>();
-  for (const source of await listProgressSources(database, userIds, DERIVED_STATE_VERSION)) {
-    progressByUserId.set(source.userId, await deriveProgress(database, source));
-  }
-  return progressByUserId;
+function applyEventPage(checkpoint: Checkpoint, rows: EventRow[]): Checkpoint {
+  const events = rows.flatMap(({ payload }) => payload ?? []);
+  const progress = applyProgressEvents(checkpoint.progress, events);
+  return {
+    sequence: rows.at(-1)?.sequence ?? checkpoint.sequence,
+    progress: {
+      ...progress,
+      activityLog: keepNewestRows(progress.activityLog, MAX_DAY_COUNT),
+      completions: keepNewestRows(progress.completions, MAX_COMPLETION_COUNT),
+      // No server feature reads the time capsule.
+      snapshots: {},
+      capsuleEntries: {},
+    },
+  };
 }
 
+/** Sync only appends events. They are applied here, a page at a time from the last checkpoint. */
 export async function loadProgress(database: Database, userId: string): Promise<Progress> {
-  return (await loadProgressByUserId(database, [userId])).get(userId) ?? EMPTY_PROGRESS;
+  const storedCheckpoint = await findCheckpoint(database, userId, DERIVED_STATE_VERSION);
+  let checkpoint = storedCheckpoint ?? { sequence: 0, progress: EMPTY_PROGRESS };
+  let latestSequence = Infinity;
+  while (checkpoint.sequence < latestSequence) {
+    const rows = await listEventPage(database, userId, checkpoint.sequence + 1);
+    if (!rows[0]) break;
+    latestSequence = rows[0].latestSequence;
+    checkpoint = applyEventPage(checkpoint, rows);
+    const isWorthSaving = rows.length >= MIN_CHECKPOINT_EVENT_COUNT || checkpoint.sequence < latestSequence;
+    if (isWorthSaving) await upsertCheckpoint(database, userId, DERIVED_STATE_VERSION, checkpoint);
+  }
+  return checkpoint.progress;
 }
 
 /** Records what the server observed, such as a mistake in a chat message. Phones receive it at their next sync. */
@@ -39,8 +66,6 @@ export async function recordEvents(
   context: { now: Date; localDate: LocalDate },
 ): Promise<void> {
   if (drafts.length === 0) return;
-  // loadProgress can lock the checkpoint row, and every transaction must lock the users row before that one.
-  await lockUser(database, userId);
-  const { latestEventTime } = await loadProgress(database, userId);
+  const { latestEventTime } = await lockEventLog(database, userId);
   await appendEvents(database, userId, stampEvents(drafts, { ...context, latestEventTime, createId: randomUUID }));
 }

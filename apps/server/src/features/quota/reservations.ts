@@ -18,27 +18,31 @@ const DEFAULT_RESERVATION_SECONDS = MODEL_TIMEOUT_MS / 1000;
  * Reserves one unit. The caller then calls confirmReservation in the transaction that stores the result, and
  * releaseReservation on failure. When the process dies first, the reservation expires and nothing is charged.
  */
-export function reserveQuota(
-  { database, clock }: Dependencies,
+export async function reserveQuotaInTransaction(
+  transaction: Database,
   key: ChargeKey,
-  reservationSeconds: number = DEFAULT_RESERVATION_SECONDS,
+  now: Date,
+  reservationSeconds: number,
 ): Promise<Entitlements> {
-  const now = clock.now();
-  return database.transaction().execute(async (transaction) => {
-    await lockUser(transaction, key.userId);
-    if (await hasEffectiveCharge(transaction, key, now)) throw new ApiError('request_in_progress');
+  await lockUser(transaction, key.userId);
+  if (await hasEffectiveCharge(transaction, key, now)) throw new ApiError('request_in_progress');
 
-    const entitlements = await getEntitlements(transaction, key.userId, now);
-    if (getRemainingQuota(entitlements.quotas[key.kind]) === 0) {
-      throw new ApiError('quota_exceeded', `The ${key.kind} quota is used up`);
-    }
-    await upsertReservation(transaction, key, now, addSeconds(now, reservationSeconds));
-    return entitlements;
-  });
+  const entitlements = await getEntitlements(transaction, key.userId, now);
+  if (getRemainingQuota(entitlements.quotas[key.kind]) === 0) {
+    throw new ApiError('quota_exceeded', `The ${key.kind} quota is used up`);
+  }
+  await upsertReservation(transaction, key, now, addSeconds(now, reservationSeconds));
+  return entitlements;
+}
+
+export function reserveQuota({ database, clock }: Dependencies, key: ChargeKey): Promise<Entitlements> {
+  return database
+    .transaction()
+    .execute((transaction) => reserveQuotaInTransaction(transaction, key, clock.now(), DEFAULT_RESERVATION_SECONDS));
 }
 
 /** Charges one unit if, and only if, the result of produceResult is stored. */
-export async function runCharged<Result>(
+export async function chargeForResult<Result>(
   dependencies: Dependencies,
   key: ChargeKey,
   produceResult: (entitlements: Entitlements) => Promise<Result>,

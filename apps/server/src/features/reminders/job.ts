@@ -1,10 +1,11 @@
-import type { UiLang } from '@coach/domain';
+import { isActiveDay, type UiLang } from '@coach/domain';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { runExclusively } from '../../database/runExclusively';
 import type { Dependencies } from '../../dependencies';
 import type { Job } from '../../jobs/job';
 import { notifyUsers } from '../push/service';
-import { claimDueReminders } from './queries';
+import { loadProgress } from '../progress/service';
+import { claimDueReminders, type ClaimedReminder } from './queries';
 
 const BATCH_SIZE = 5000;
 /** After an outage, a reminder that is later than this is dropped, so that none arrives in the night. */
@@ -16,15 +17,27 @@ const REMINDER_TEXTS: Record<UiLang, { title: string; body: string }> = {
   pt: { title: '¿Cinco minutos de español?', body: 'Seu plano de hoje está pronto.' },
 };
 
+/** Progress is loaded only for a day with grades and no finished activity. */
+async function hasPractised(
+  { database }: Dependencies,
+  { userId, localDate, eventTypes }: ClaimedReminder,
+): Promise<boolean> {
+  if (eventTypes.includes('activityFinished')) return true;
+  return (
+    eventTypes.includes('cardGraded') && isActiveDay((await loadProgress(database, userId)).activityLog[localDate])
+  );
+}
+
 /** A reminder is claimed before it is sent, so a failed send is dropped and none is sent twice. */
 async function sendDueReminders(dependencies: Dependencies): Promise<void> {
   const now = dependencies.clock.now();
   let hasMore = true;
   while (hasMore) {
     const reminders = await claimDueReminders(dependencies.database, now, BATCH_SIZE);
-    const userIds = reminders
-      .filter(({ dueAt, isDayDone }) => !isDayDone && differenceInMinutes(now, dueAt) <= MAX_DELAY_MINUTES)
-      .map(({ userId }) => userId);
+    const userIds: string[] = [];
+    for (const reminder of reminders.filter(({ dueAt }) => differenceInMinutes(now, dueAt) <= MAX_DELAY_MINUTES)) {
+      if (!(await hasPractised(dependencies, reminder))) userIds.push(reminder.userId);
+    }
     await notifyUsers(dependencies, userIds, (uiLang) => ({ ...REMINDER_TEXTS[uiLang], href: '/' }));
     hasMore = reminders.length === BATCH_SIZE;
   }

@@ -1,4 +1,4 @@
-import type { Profile } from '@coach/domain';
+import type { LocalDate } from '@coach/domain';
 import { sql, type RawBuilder } from 'kysely';
 import pg from 'pg';
 import type { Database } from '../../database/schema';
@@ -46,21 +46,6 @@ export async function lockReminder(transaction: Database, userId: string): Promi
   return rows.length > 0;
 }
 
-/** The latest profileUpdated event that sets reminderTime, in the order of compareEventStamps. */
-export async function findReminderSetting(
-  database: Database,
-  userId: string,
-): Promise<Pick<Profile, 'reminderTime'> | undefined> {
-  const { rows } = await sql<Pick<Profile, 'reminderTime'>>`
-    with profile_events as materialized (
-      select id, payload from events where user_id = ${userId} and type = 'profileUpdated'
-    )
-    select payload -> 'changes' ->> 'reminderTime' as reminder_time from profile_events
-    where payload -> 'changes' -> 'reminderTime' is not null
-    order by (payload ->> 'occurredAt')::bigint desc, id desc limit 1`.execute(database);
-  return rows[0];
-}
-
 /** An unchanged reminder keeps its due_at, since computing it again would skip one that is due and not yet sent. */
 export async function scheduleReminder(
   transaction: Database,
@@ -76,10 +61,12 @@ export async function scheduleReminder(
     .execute();
 }
 
-interface ClaimedReminder {
+export interface ClaimedReminder {
   userId: string;
   dueAt: Date;
-  isDayDone: boolean;
+  localDate: LocalDate;
+  /** The types of the user's events on localDate that can count for the streak. */
+  eventTypes: string[];
 }
 
 /** Moves up to limit due reminders to their next day and returns them. No other process gets the same ones. */
@@ -91,9 +78,9 @@ export async function claimDueReminders(database: Database, now: Date, limit: nu
     )
     update reminders set last_due_date = due.local_date, due_at = ${getNextDueTime(now, sql`due.local_date`)}
     from due where reminders.user_id = due.user_id
-    returning due.user_id, due.due_at, exists (
-      select from events
-      where events.user_id = due.user_id and type = 'activityFinished' and events.local_date = due.local_date
-    ) as is_day_done`.execute(database);
+    returning due.user_id, due.due_at, due.local_date, array(
+      select distinct type from events where events.user_id = due.user_id and events.local_date = due.local_date
+      and type in ('activityFinished', 'cardGraded')
+    ) as event_types`.execute(database);
   return rows;
 }

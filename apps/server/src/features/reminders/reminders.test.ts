@@ -104,6 +104,17 @@ it.each([
 });
 
 it.each([
+  [1, 0],
+  [2, 1],
+])('after one grade in a round of %i, sends %i', async (cardCount, expectedCount) => {
+  const { learner, runJobAfter } = await setUpReminder();
+  await learner.syncEvent({ localDate: '2027-03-01', type: 'reviewRoundSized', cardCount });
+  await learner.syncEvent({ localDate: '2027-03-01', type: 'cardGraded', cardId: 'perro', grade: 'good' });
+
+  expect(await runJobAfter(30)).toHaveLength(expectedCount);
+});
+
+it.each([
   ['a synced setting has turned off', (learner) => learner.syncSetting(null)],
   ['moves to a time zone where it is not yet due', (learner) => learner.registerPhone('America/Sao_Paulo')],
   ['belongs to a phone that has signed out', (learner) => learner.revokeSession()],

@@ -1,12 +1,13 @@
 import { ApiError } from '@coach/contract';
-import { DEFAULT_REMINDER_TIME, type LearnerEvent } from '@coach/domain';
+import { getProfile, type LearnerEvent } from '@coach/domain';
 import type { Database } from '../../database/schema';
 import type { Dependencies } from '../../dependencies';
-import { findReminderSetting, isKnownTimeZone, lockReminder, scheduleReminder, upsertTimeZone } from './queries';
+import { loadProgress } from '../progress/service';
+import { isKnownTimeZone, lockReminder, scheduleReminder, upsertTimeZone } from './queries';
 
 /** The caller holds the reminder's row lock, so the last transaction reads the latest setting. */
 async function deriveReminder(transaction: Database, userId: string, now: Date): Promise<void> {
-  const { reminderTime = DEFAULT_REMINDER_TIME } = (await findReminderSetting(transaction, userId)) ?? {};
+  const { reminderTime } = getProfile((await loadProgress(transaction, userId)).profile);
   await scheduleReminder(transaction, userId, reminderTime, now);
 }
 

@@ -3,6 +3,7 @@ import { ApiError } from '@coach/contract';
 import { addDays } from 'date-fns/addDays';
 import type { Dependencies } from '../../dependencies';
 import type { Caller } from '../../http/caller';
+import { insertIssuedToken, isDeletedAccountToken } from './issuedTokens';
 import { findSession, insertSession, updateSessionExpiry } from './queries';
 
 const SESSION_IDLE_DAYS = 180;
@@ -14,6 +15,7 @@ function hashToken(token: string): string {
 export async function issueToken({ database, clock }: Dependencies, userId: string): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   const expiresAt = addDays(clock.now(), SESSION_IDLE_DAYS);
+  await insertIssuedToken(database, hashToken(token), userId);
   await insertSession(database, { tokenHash: hashToken(token), userId, expiresAt });
   return token;
 }
@@ -22,6 +24,7 @@ export async function authenticateToken({ database, clock, logger }: Dependencie
   const now = clock.now();
   const tokenHash = hashToken(token);
   const session = await findSession(database, tokenHash);
+  if (!session && (await isDeletedAccountToken(database, tokenHash))) throw new ApiError('account_deleted');
   if (!session || session.expiresAt <= now) throw new ApiError('unauthenticated');
 
   // Use extends the session, with at most one write a day. A read-only database must not fail the request.

@@ -1,36 +1,58 @@
+import { createHash } from 'node:crypto';
 import type { SkillAttempt } from '@coach/contract';
 import type { EventDraft } from '@coach/domain';
+import type { Database } from '../../database/schema';
 import type { Dependencies } from '../../dependencies';
 import { recordEvents } from '../progress/service';
-import { runCharged } from '../quota/reservations';
-import { findAttempt, upsertAttempt } from './queries';
+import { chargeForResult } from '../quota/reservations';
+import { findAttempt, findRevision, updateRevision, upsertAttempt } from './queries';
 
-/** Charges one skill task and stores the attempt with its events. A repeated id returns the stored attempt. */
+/** One charge covers a submission and this many edits of it. */
+const FREE_REVISION_COUNT = 3;
+
+interface MarkedAttempt {
+  attempt: SkillAttempt;
+  mistakeDrafts?: EventDraft[];
+}
+
+/**
+ * Charges one skill task and stores the attempt with its events. A phone repeats an id until it has shown a result:
+ * with the same answer that returns the stored attempt, and with an edited answer it replaces the attempt.
+ */
 export async function chargeAndSaveAttempt(
   dependencies: Dependencies,
   userId: string,
-  id: string,
-  createAttempt: () => Promise<{ attempt: SkillAttempt; mistakeDrafts?: EventDraft[] }>,
+  { id, answer }: { id: string; answer: unknown },
+  markAttempt: () => Promise<MarkedAttempt>,
 ): Promise<SkillAttempt> {
-  const storedAttempt = await findAttempt(dependencies.database, userId, id);
+  const { database, clock } = dependencies;
+  const answerHash = createHash('sha256').update(JSON.stringify(answer)).digest('hex');
+  const revision = await findRevision(database, userId, id);
+  const storedAttempt = revision?.answerHash === answerHash && (await findAttempt(database, userId, id));
   if (storedAttempt) return storedAttempt;
 
-  const key = { userId, kind: 'skillTasks', idempotencyKey: id } as const;
-  const result = await runCharged(
-    dependencies,
-    key,
-    createAttempt,
-    async (transaction, { attempt, mistakeDrafts = [] }) => {
-      const now = dependencies.clock.now();
-      const activity: EventDraft = {
-        type: 'activityFinished',
-        kind: 'skill',
-        contentId: attempt.taskId,
-        score: attempt.score ?? undefined,
-      };
-      await recordEvents(transaction, userId, [...mistakeDrafts, activity], { now, localDate: attempt.localDate });
-      await upsertAttempt(transaction, userId, attempt, now);
-    },
-  );
-  return result.attempt;
+  const revisionCount = revision?.revisionCount ?? 0;
+  async function saveAttempt(transaction: Database, { attempt, mistakeDrafts = [] }: MarkedAttempt): Promise<void> {
+    const { taskId, score, localDate } = attempt;
+    const activityDraft: EventDraft = {
+      type: 'activityFinished',
+      kind: 'skill',
+      contentId: taskId,
+      score: score ?? undefined,
+      attemptId: id,
+    };
+    // The first submission has counted the mistakes.
+    const drafts = revisionCount === 0 ? [...mistakeDrafts, activityDraft] : [activityDraft];
+    await recordEvents(transaction, userId, drafts, { now: clock.now(), localDate });
+    await upsertAttempt(transaction, userId, attempt, clock.now());
+    await updateRevision(transaction, userId, id, { answerHash, revisionCount: revisionCount + 1 });
+  }
+
+  if (revisionCount === 0 || revisionCount > FREE_REVISION_COUNT) {
+    const key = { userId, kind: 'skillTasks', idempotencyKey: `${id}:${revisionCount}` } as const;
+    return (await chargeForResult(dependencies, key, markAttempt, saveAttempt)).attempt;
+  }
+  const markedAttempt = await markAttempt();
+  await database.transaction().execute((transaction) => saveAttempt(transaction, markedAttempt));
+  return markedAttempt.attempt;
 }

@@ -42,7 +42,8 @@ export async function submitPassageAnswers(
 ): Promise<SkillAttempt> {
   const task = findSkillTask(submission.taskId);
   if (!task || task.type === 'writing') throw new ApiError('not_found', 'taskId is not a reading or listening task');
-  return chargeAndSaveAttempt(dependencies, userId, submission.id, async () => ({
+  const { id, answers, dictation } = submission;
+  return chargeAndSaveAttempt(dependencies, userId, { id, answer: { answers, dictation } }, async () => ({
     attempt: markAnswers(task, submission),
   }));
 }

@@ -33,6 +33,30 @@ export async function upsertAttempt(
   await database
     .insertInto('skillAttempts')
     .values({ ...attempt, userId, title: JSON.stringify(attempt.title), result, createdAt })
-    .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet({ result }))
+    .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet({ result, score: attempt.score }))
     .execute();
+}
+
+interface Revision {
+  answerHash: string | null;
+  /** The number of submissions that were marked under this attempt's id. */
+  revisionCount: number;
+}
+
+export function findRevision(database: Database, userId: string, id: string): Promise<Revision | undefined> {
+  return database
+    .selectFrom('skillAttempts')
+    .select(['answerHash', 'revisionCount'])
+    .where('userId', '=', userId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+}
+
+export async function updateRevision(
+  database: Database,
+  userId: string,
+  id: string,
+  revision: Revision,
+): Promise<void> {
+  await database.updateTable('skillAttempts').set(revision).where('userId', '=', userId).where('id', '=', id).execute();
 }

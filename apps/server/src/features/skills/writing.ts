@@ -90,7 +90,7 @@ export async function* submitWriting(
     return yield supportAttempt;
   }
 
-  const attempt = await chargeAndSaveAttempt(dependencies, userId, id, async () => {
+  const attempt = await chargeAndSaveAttempt(dependencies, userId, { id, answer: text }, async () => {
     const { schoolMode } = await getEntitlements(database, userId, clock.now());
     const corrections = await findCorrections(dependencies, text, { uiLang, schoolMode, mode: 'writing' });
     if (!corrections) {

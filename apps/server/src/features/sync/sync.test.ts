@@ -1,4 +1,5 @@
-import { expect, it } from 'vitest';
+import { MAX_EVENT_LOG_BYTES } from './service';
+import { describe, expect, it } from 'vitest';
 import { createEvent } from '../../../../../packages/domain/test/events';
 import { signIn } from '../../../test/client';
 import { createTestServer } from '../../../test/createTestServer';
@@ -71,4 +72,46 @@ it("returns none of another learner's events", async () => {
   await (await signIn(server, 'first@example.com')).sync({ cursor: 0, events: [createGrade()] });
 
   expect(await downloadEvents(await signIn(server, 'second@example.com'))).toEqual([]);
+});
+
+it('reports lost events when the event at the cursor has another proof', async () => {
+  const client = await signIn(await createTestServer());
+  const { cursor } = await client.sync({ cursor: 0, events: createGrades(2) });
+
+  const response = await client.sync({ cursor, cursorProof: 'another proof', events: [] });
+
+  expect(response).toMatchObject({ hasLostEvents: true, cursor: 0 });
+});
+
+it('limits a page of large events by its size', async () => {
+  const client = await signIn(await createTestServer());
+  const draft = { type: 'cardAdded', cardId: 'a'.repeat(2000) };
+  await client.sync({ cursor: 0, events: Array.from({ length: 500 }, () => createEvent('2027-03-01', draft)) });
+
+  const { events } = await client.sync({ cursor: 0, events: [] });
+
+  expect(JSON.stringify(events).length).toBeLessThan(300_000);
+});
+
+describe('an account at the storage limit', () => {
+  async function createFullAccount(events) {
+    const server = await createTestServer();
+    const client = await signIn(server);
+    await client.sync({ cursor: 0, events });
+    await server.database.updateTable('users').set({ eventByteCount: MAX_EVENT_LOG_BYTES }).execute();
+    return client;
+  }
+
+  it('cannot store a new event', async () => {
+    const client = await createFullAccount([]);
+
+    await expect(client.sync({ cursor: 0, events: [createGrade()] })).rejects.toThrow('storage_full');
+  });
+
+  it('can send a stored event again', async () => {
+    const events = [createGrade()];
+    const client = await createFullAccount(events);
+
+    expect(await client.sync({ cursor: 0, events })).toMatchObject({ cursor: 1 });
+  });
 });

@@ -4,8 +4,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotFoundScreen } from '@/ui/NotFoundScreen';
-import { useLearnerDocument, useLearnerStore } from '@/store/useDocument';
-import { useRecordEvents } from '@/store/useProgress';
+import { useDraft } from '@/store/useDraft';
+import { useRecordEvents, useStoreQuery } from '@/store/useProgress';
 import { Button } from '@/ui/Button';
 import { Block } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
@@ -16,14 +16,14 @@ import { createAnswerDraft, listSavedAnswers } from './savedAnswers';
 
 export function MyAnswerScreen(): ReactElement {
   const { t } = useTranslation();
-  const store = useLearnerStore();
   const recordEvents = useRecordEvents();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const [draft, setDraft] = useLearnerDocument<string | null>({ key: `answerDraft.${id}`, defaultValue: null });
+  const [draft, setDraft] = useDraft<{ text: string } | null>({ key: `answerDraft.${id}`, defaultValue: null });
   const question = findExamQuestion(id);
+  const savedText = useStoreQuery('cards', (store) => question && listSavedAnswers(store, [question])[0]?.text, id);
   if (!question) return <NotFoundScreen />;
 
-  const text = draft ?? listSavedAnswers(store, [question])[0]?.text ?? '';
+  const text = draft?.text ?? savedText ?? '';
   const isEditing = draft !== null || text === '';
   const isValid = text.trim() !== '' && text.length <= MAX_EVENT_TEXT_LENGTH;
   const footer = isEditing ? (
@@ -33,14 +33,18 @@ export function MyAnswerScreen(): ReactElement {
       onPress={() => recordEvents([createAnswerDraft(question, text.trim())]) && setDraft(null)}
     />
   ) : (
-    <Button variant="secondary" label={t('exam.editAnswer')} onPress={() => setDraft(text)} />
+    <Button variant="secondary" label={t('exam.editAnswer')} onPress={() => setDraft({ text })} />
   );
   return (
     <Screen title={t('exam.myAnswers')} coachContext={{ text: text || question.sampleAnswer }} footer={footer}>
       <Block hasRule>
         <SpanishText variant="heading">{question.es}</SpanishText>
       </Block>
-      {isEditing ? <AnswerEditor text={text} isValid={isValid} onChange={setDraft} /> : <Rehearsal text={text} />}
+      {isEditing ? (
+        <AnswerEditor text={text} isValid={isValid} onChange={(newText) => setDraft({ text: newText })} />
+      ) : (
+        <Rehearsal text={text} />
+      )}
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
-import { useLearnerStore } from '@/store/useDocument';
+import { useStoreQuery } from '@/store/useProgress';
 import { EmptyState } from '@/ui/EmptyState';
 import { Row } from '@/ui/Row';
 import { List, Screen } from '@/ui/Screen';
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SharePdfButton, type DocumentBlock } from '@/features/exam/SharePdfButton';
@@ -10,9 +10,7 @@ import { listSavedAnswers } from './savedAnswers';
 
 export function MyAnswersScreen(): ReactElement {
   const { t } = useTranslation();
-  // Renders again, and so reads the store again, on return from an edit.
-  useIsFocused();
-  const answers = listSavedAnswers(useLearnerStore());
+  const answers = useStoreQuery('cards', listSavedAnswers);
   const listBlocks = (): DocumentBlock[] => [
     ['h1', t('exam.myAnswers')],
     ...answers.flatMap(({ question, text }): DocumentBlock[] => [

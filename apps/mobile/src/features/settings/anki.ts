@@ -5,6 +5,9 @@ import Papa from 'papaparse';
 /** With html off, Anki shows the learner's text as text. */
 const FILE_HEADERS = ['#separator:tab', '#html:false', '#deck:Spanish Coach', '#tags column:3'];
 
+/** What a spreadsheet would evaluate, except a suffix such as -mente. */
+const FORMULA_PATTERN = /^([=+@\t\r]|-.*[(|!\d])/s;
+
 type Note = [front: string, back: string, tags: string];
 
 function buildNote({ id, added }: Card, lang: MeaningLang): Note | undefined {
@@ -19,6 +22,6 @@ function buildNote({ id, added }: Card, lang: MeaningLang): Note | undefined {
 /** A text file for Anki's File > Import. Fields are quoted, or a front that starts with "#" would be a comment. */
 export function buildAnkiText(cards: Card[], lang: MeaningLang): string {
   const notes = cards.map((card) => buildNote(card, lang)).filter((note) => note !== undefined);
-  const rows = Papa.unparse(notes, { delimiter: '\t', newline: '\n', quotes: true, escapeFormulae: true });
+  const rows = Papa.unparse(notes, { delimiter: '\t', newline: '\n', quotes: true, escapeFormulae: FORMULA_PATTERN });
   return [...FILE_HEADERS, rows].join('\n');
 }
