@@ -37,7 +37,9 @@ export function useCheckout(): Checkout {
   const action = useMutation({
     mutationFn: (runAction: () => Promise<void>) => runAction(),
     onError(error) {
-      if (error instanceof DelayedDeliveryError) void recovery.refetch();
+      // A store notification can credit and finish the purchase first, which leaves the recovery nothing to send.
+      if (error instanceof DelayedDeliveryError)
+        void recovery.refetch().then(() => invalidateQuery(endpoints.getEntitlements));
     },
   });
   const isActionDelayed = action.error instanceof DelayedDeliveryError;
@@ -46,9 +48,8 @@ export function useCheckout(): Checkout {
   async function recoverEarlierPayment(kind: Receipt['kind']): Promise<boolean> {
     const purchases = (await billing.listUnfinishedPurchases()).filter(({ receipt }) => receipt.kind === kind);
     const { refusals } = await deliverPurchases(purchases);
-    if (refusals.length < purchases.length) return true;
     const { plan } = await api.call(endpoints.getEntitlements, {});
-    return kind === 'subscription' && plan === 'premium';
+    return kind === 'subscription' ? plan === 'premium' : refusals.length < purchases.length;
   }
 
   async function buyProduct(productId: ProductId): Promise<void> {
@@ -79,7 +80,8 @@ export function useCheckout(): Checkout {
     prices: (canVerifyPurchases && pricesQuery.data) || {},
     isLoading: detailsQuery.isLoading || pricesQuery.isLoading,
     isBusy: action.isPending,
-    isDeliveryDelayed: recovery.failureReason instanceof DelayedDeliveryError || (isActionDelayed && recovery.fetchStatus !== 'idle'),
+    isDeliveryDelayed:
+      recovery.failureReason instanceof DelayedDeliveryError || (isActionDelayed && recovery.fetchStatus !== 'idle'),
     error: isActionDelayed ? null : action.error,
     reloadPrices: () => void Promise.all([detailsQuery.refetch(), pricesQuery.refetch()]),
     buyProduct: (productId) => action.mutate(() => buyProduct(productId)),
