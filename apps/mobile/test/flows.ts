@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { pressControl, typeText } from './app';
+import { openRoute, pressControl, typeText } from './app';
 import type { TestDevice } from './createTestDevice';
 import { server } from './server';
 
@@ -40,4 +40,11 @@ export async function recordCapsuleAnswer({ microphone }: TestDevice) {
   await screen.findByText(/^Stop/);
   await microphone.emitSpeech(1);
   await pressControl(/^Stop/);
+}
+
+export async function joinWithCode(code: string) {
+  await openRoute('/class');
+  await typeText('Class code', code);
+  await typeText('Your name in class', 'Student 1');
+  await pressControl('Join class');
 }

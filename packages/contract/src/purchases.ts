@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { LONG_TIMEOUT_MS, type Endpoints } from './endpoint';
 import { emptySchema } from './fields';
 
-/** It names no product, price or owner: the server asks the store for those. */
+/** Has no product, price or owner: the server queries the store for those. */
 const receiptSchema = v.object({
   store: v.string(),
   /** Selects the store's lookup. With the wrong kind, the store finds nothing. */

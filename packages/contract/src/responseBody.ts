@@ -16,7 +16,7 @@ export async function readBytes(response: Response): Promise<Uint8Array> {
   return bytes;
 }
 
-/** Calls onValue for each line as soon as it has arrived whole. */
+/** Calls onValue for each line as soon as it is complete. */
 export async function readJsonLines(response: Response, onValue: (value: unknown) => void): Promise<void> {
   let partialLine = '';
   for await (const text of readTextChunks(response)) {

@@ -7,6 +7,7 @@ import type {
   ExamPrompt,
   ExamReport,
   LiveSession,
+  NewsStory,
   Picture,
   SkillAttempt,
 } from '@coach/contract';
@@ -15,7 +16,8 @@ import type { Generated, JSONColumnType, Kysely } from 'kysely';
 import type { FeedStory } from '../adapters/newsFeed/newsFeed';
 import type { SubscriptionState } from '../adapters/payments/paymentProvider';
 import type { ClassTables } from './classTables';
-import type { Retelling } from '../features/news/queries';
+
+export type Retelling = Pick<NewsStory, 'title' | 'paragraphs'>;
 
 export interface Tables extends ClassTables {
   users: {

@@ -11,7 +11,7 @@ const SECURITY_HEADERS = {
   'X-Content-Type-Options': 'nosniff',
 };
 
-/** Serves the output of the studio's Vite build. The studio routes by URL fragment, so it needs no fallback page. */
+/** Serves the output of the studio's Vite build. */
 export async function serveStudio(server: FastifyInstance): Promise<void> {
   server.get('/delete-account', (_request, reply) => reply.redirect('/studio/#/delete-account'));
   await server.register(async (scope) => {

@@ -2,7 +2,7 @@ import { subscribeToSocket, type ServerMessage, type SocketEndpoint } from '@coa
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useSessionControl } from './SessionProvider';
 
-/** Holds a class socket, and returns why it is disconnected, if it is. */
+/** Subscribes to a class socket. Returns the error while it is disconnected. */
 export function useSubscription<E extends SocketEndpoint>(
   endpoint: E,
   { classId, id }: { classId: string; id?: string },

@@ -36,7 +36,7 @@ export function ConfirmButton({
         <Form
           submitLabel={label}
           request={request}
-          otherActions={
+          secondaryActions={
             <button type="button" onClick={closeDialog}>
               {t('cancel')}
             </button>

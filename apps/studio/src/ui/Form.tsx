@@ -11,7 +11,7 @@ interface FormProps extends PropsWithChildren {
   request: UseMutationResult<unknown, Error, FormData>;
   draft?: Draft<Record<string, unknown>>;
   isSubmitDisabled?: boolean;
-  otherActions?: ReactNode;
+  secondaryActions?: ReactNode;
 }
 
 /** Remounts its fields after a successful request, which clears file inputs. */
@@ -21,7 +21,7 @@ export function Form({
   request,
   draft,
   isSubmitDisabled,
-  otherActions,
+  secondaryActions,
   children,
 }: FormProps): ReactElement {
   const { t } = useTranslation();
@@ -52,7 +52,7 @@ export function Form({
         <button className="primary" aria-busy={request.isPending} disabled={isSubmitDisabled}>
           {submitLabel}
         </button>
-        {otherActions}
+        {secondaryActions}
       </div>
     </form>
   );

@@ -20,7 +20,7 @@ export function RequestError({ error }: { error: Error | null | undefined }): Re
   );
 }
 
-/** What a page shows in place of a query's data while it has none: offline, failed or loading. */
+/** The offline, error or loading state of a query that has no data. */
 export function RequestStatus({ query }: { query: UseQueryResult }): ReactElement {
   const { t } = useTranslation();
   return (

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { downloadCsv, type CsvRow } from '../files/downloads';
 
-/** Scrolls sideways, by keyboard too, when it is wider than the page. */
+/** Scrolls horizontally, by keyboard too, when it is wider than the page. */
 export function Table({
   label,
   headings,

@@ -5,7 +5,7 @@ import { MAX_IMAGE_BODY_BYTES } from '../images';
 import type { SocketEndpoint } from '../sockets';
 import { classItemKeySchema, classKeySchema } from './fields';
 
-/** A post travels in one NOTIFY payload of under 8,000 bytes, and JSON takes up to 6 bytes a character. */
+/** A post is sent in one NOTIFY payload of under 8,000 bytes, and JSON takes up to 6 bytes a character. */
 export const MAX_POST_LENGTH = 1200;
 
 export const boardPostSchema = v.object({

@@ -51,7 +51,7 @@ export const gameEndpoints = {
     }),
     output: emptySchema,
   },
-  /** Names the step to leave, so a repeated request skips nothing. */
+  /** phase and questionIndex identify the current step, so the request is idempotent. */
   advanceGame: {
     method: 'POST',
     path: '/classes/game/advance',

@@ -47,7 +47,7 @@ const classProgressSchema = v.object({
   patterns: v.array(v.object({ pattern: patternSchema, title: localizedTextSchema, studentCount: countSchema })),
 });
 
-/** The names that the studio needs from the course, which is too large to bundle with it. */
+/** The titles that the studio needs from the course, which is too large to bundle with it. */
 const catalogSchema = v.object({
   topics: v.array(topicSchema),
   examTopics: v.array(topicSchema),

@@ -5,7 +5,7 @@ import { RequestStatus } from '@/api/RequestStatus';
 import { EmptyState } from '@/ui/EmptyState';
 import { useEntitlements } from './useEntitlements';
 
-/** Shows children on the Premium and Class plans, and description with a way to Plans on the free plan. */
+/** Shows children on the Premium and Class plans, and otherwise description with a link to Plans. */
 export function PaidPlanGate({ description, children }: PropsWithChildren<{ description: string }>): ReactNode {
   const { t } = useTranslation();
   const query = useEntitlements();

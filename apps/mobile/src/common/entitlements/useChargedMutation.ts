@@ -6,7 +6,7 @@ import { useRefreshAccount } from './useRefreshAccount';
 const MAX_RETRY_COUNT = 60;
 const RETRY_DELAY_MS = 1000;
 
-/** A request that draws on a quota. It opens Plans when the quota is used up, and refreshes quotas and events after. */
+/** A request that consumes quota. It opens Plans on quota_exceeded, and refreshes quotas and events when settled. */
 export function useChargedMutation<Result, Input = void>(
   sendRequest: (input: Input) => Promise<Result>,
 ): UseMutationResult<Result, Error, Input> {

@@ -36,7 +36,7 @@ async function listUnfinishedPurchases(): Promise<StorePurchase[]> {
   return purchases.filter((purchase) => isPaid(purchase) && !isAcknowledged(purchase)).map(toStorePurchase);
 }
 
-/** Google Play sells a subscription through one of its offers. */
+/** Google Play requires an offerToken for a subscription. */
 async function listSubscriptionOffers(sku: string): Promise<Iap.AndroidSubscriptionOfferInput[]> {
   const [product] = (await Iap.fetchProducts({ skus: [sku], type: 'subs' })) ?? [];
   const offerToken = product?.subscriptionOffers?.[0]?.offerTokenAndroid;

@@ -9,7 +9,7 @@ jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(), getNetwor
 globalThis.WebSocket = ReactNativeWebSocket;
 const { NativeWebSocket, subscribeToNetwork } = jest.requireActual('./nativeNetwork');
 
-it('reads the network state again when the app comes to the front', async () => {
+it('reads the network state again on a return to the foreground', async () => {
   getNetworkStateAsync.mockResolvedValueOnce({ isConnected: false }).mockResolvedValueOnce({ isConnected: true });
   const listener = jest.fn();
   subscribeToNetwork(listener);

@@ -43,7 +43,7 @@ function playTwoClips() {
   return Promise.all([player.playClip(Uint8Array.of(1), options), player.playClip(Uint8Array.of(2), options)]);
 }
 
-it('plays clips one after another on one context', async () => {
+it('plays clips sequentially on one context', async () => {
   const calls = mockAudioContext();
 
   await playTwoClips();

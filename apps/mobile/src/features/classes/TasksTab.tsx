@@ -23,7 +23,7 @@ interface Task {
   href: string;
 }
 
-/** What is still to do comes first, the earliest due date at the top. */
+/** Sorts unfinished tasks first, and then by dueDate. */
 function compareTasks(a: Task, b: Task): number {
   return (
     Number(a.isDone) - Number(b.isDone) || (a.isDone ? 0 : (a.dueDate ?? '9999').localeCompare(b.dueDate ?? '9999'))

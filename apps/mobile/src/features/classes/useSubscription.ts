@@ -6,8 +6,8 @@ import { useApi, useIsOnline } from '@/api/useApi';
 import { useRefreshMembership } from './useRefreshMembership';
 
 /**
- * Holds a class socket while its screen is in view and online, and returns why it is disconnected, if it is.
- * A locked phone's socket dies without a close event, so coming to the front always opens a new one.
+ * Subscribes to a class socket while the screen is focused and online. Returns the error while it is disconnected.
+ * A locked phone's socket ends without a close event, so each return to the foreground opens a new one.
  */
 export function useSubscription<E extends SocketEndpoint>(
   endpoint: E,
@@ -16,8 +16,8 @@ export function useSubscription<E extends SocketEndpoint>(
 ): Error | undefined {
   const api = useApi();
   const isOnline = useIsOnline();
-  const isInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  const isEnabled = useIsFocused() && isInFront && isOnline;
+  const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isEnabled = useIsFocused() && isForeground && isOnline;
   const refreshMembership = useRefreshMembership();
   const [error, setError] = useState<Error>();
   const handleMessage = useEffectEvent(onMessage);

@@ -20,7 +20,7 @@ export function useDeliverPurchases(): (purchases: StorePurchase[]) => Promise<{
 
   async function deliverPurchase(purchase: StorePurchase): Promise<void> {
     await api.call(endpoints.recordPurchase, purchase.receipt);
-    // The learner has the product by now. A purchase that stays unfinished is sent again, and credited no further.
+    // The purchase is credited. If it stays unfinished it is sent again, and recordPurchase is idempotent.
     await purchase.finish().catch((error: unknown) => console.warn('Finishing a purchase failed', error));
   }
 

@@ -1,7 +1,7 @@
 import { createTransport } from 'nodemailer';
 import type { Mailer } from './mailer';
 
-/** nodemailer's defaults are minutes long, and the learner is waiting on the sign-in screen. */
+/** nodemailer's default timeouts are minutes long, and exceed that of the sign-in request. */
 const SMTP_TIMEOUT_MS = 10_000;
 
 export function createSmtpMailer({ url, from }: { url: string; from: string }): Mailer {

@@ -11,7 +11,7 @@ const TIMEOUT_MS = 10_000;
 const MAX_CONNECTION_COUNT = 6;
 /** Expo refuses more than 600 a second for a project, and a refused message is not retried. */
 const MAX_MESSAGES_PER_SECOND = 500;
-/** Without these, a sleeping Android phone delays the message, it misses the app's channel, and iOS is silent. */
+/** By default, Android delays a message in Doze mode and uses a fallback channel, and iOS plays no sound. */
 const DELIVERY_OPTIONS = { priority: 'high', channelId: 'default', sound: 'default' };
 
 /** Keeps a message under the 4,096 bytes that APNs and FCM accept. */

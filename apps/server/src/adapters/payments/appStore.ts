@@ -95,7 +95,7 @@ async function fetchSubscription(environment: AppStoreEnvironment, id: string): 
   };
 }
 
-/** Signed data verifies in the one environment that issued it, which selects the API to ask. */
+/** Signed data verifies in the one environment that issued it, which selects the API to query. */
 export function createAppStoreProvider(environments: AppStoreEnvironment[]): PaymentProvider {
   return {
     async verifyPurchase({ token }) {

@@ -161,7 +161,7 @@ it.each([
   await expect(readNotification({ testNotification: {} }, claims)).rejects.toThrow(message);
 });
 
-it('leaves the purchase token out of a network error', async () => {
+it('redacts the purchase token in a network error', async () => {
   const authClient = { request: ({ url }) => Promise.reject(new Error(`request to ${url} failed`)) };
   const provider = createGooglePlayProvider({ packageName: 'app.example', authClient });
 

@@ -19,7 +19,7 @@ export interface VerifiedPurchase {
   /** Made in a store's test environment, with no payment. */
   isSandbox?: boolean;
   subscription?: SubscriptionState;
-  /** The id of the earlier subscription that this one has taken over. */
+  /** The id of the earlier subscription that this one replaces. */
   replacedId?: string;
   /** Confirms the delivery. Present while the store waits for that, and would otherwise refund the purchase. */
   acknowledgePurchase?: () => Promise<void>;
@@ -32,7 +32,7 @@ export interface StoreNotification {
 }
 
 export interface PaymentProvider {
-  /** Throws the ApiError payment_declined or payment_pending. Any other error means that the store gave no answer. */
+  /** Throws the ApiError payment_declined or payment_pending. Any other error means that the store did not respond. */
   verifyPurchase(reference: PurchaseReference): Promise<VerifiedPurchase>;
   /** Returns the purchase that has changed, if any. Throws when the notification is not from the store. */
   readNotification(notification: StoreNotification): Promise<PurchaseReference | undefined>;

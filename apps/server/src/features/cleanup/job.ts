@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import type { Job } from '../../jobs/job';
 import { deleteExpiredRows, deleteUnsentPhotos } from './queries';
 
-/** A photo waits this long in a draft message. */
+/** The retention of a photo that only a draft message refers to. */
 const UNSENT_PHOTO_LIFETIME_DAYS = 7;
 
 export const deleteExpiredDataJob: Job = {

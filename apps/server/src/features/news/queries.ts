@@ -2,12 +2,10 @@ import type { NewsStory } from '@coach/contract';
 import { LEVELS, type Level } from '@coach/domain';
 import { sql } from 'kysely';
 import type { FeedStory } from '../../adapters/newsFeed/newsFeed';
-import type { Database } from '../../database/schema';
+import type { Database, Retelling } from '../../database/schema';
 
 const MAX_ATTEMPT_COUNT = 3;
 const MAX_LISTED_STORY_COUNT = 40;
-
-export type Retelling = Pick<NewsStory, 'title' | 'paragraphs'>;
 
 export interface RetellingTask extends Pick<FeedStory, 'title' | 'summary'> {
   storyId: string;

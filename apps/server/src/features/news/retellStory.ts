@@ -4,7 +4,8 @@ import { generateJson } from '../../adapters/aiModel/aiModel';
 import type { Dependencies } from '../../dependencies';
 import { findCorrections } from '../corrections/service';
 import { createSafeModel } from '../safety/safeModel';
-import type { Retelling, RetellingTask } from './queries';
+import type { Retelling } from '../../database/schema';
+import type { RetellingTask } from './queries';
 
 const INSTRUCTIONS = `Retell the news story in the user message, in Spanish and in your own words, for a learner at the given level.
 Follow the given style. Keep names and numbers exact, and add no fact or opinion. Write plain text, with a short title.

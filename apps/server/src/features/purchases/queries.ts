@@ -36,7 +36,7 @@ export async function upsertPurchase(database: Database, purchase: PurchaseRow):
     .execute();
 }
 
-/** seconds is negative for a refund, which takes back only what is still unused. */
+/** seconds is negative for a refund, and the balance stops at 0. */
 export async function addExtraLiveSeconds(database: Database, userId: string, seconds: number): Promise<void> {
   await database
     .updateTable('users')
@@ -45,7 +45,7 @@ export async function addExtraLiveSeconds(database: Database, userId: string, se
     .execute();
 }
 
-/** Of the user's subscriptions in any store, the one that gives access for longest. */
+/** Of the user's subscriptions in any store, the one whose access ends last. */
 export function findLongestSubscription(
   database: Database,
   userId: string,

@@ -3,7 +3,7 @@ import type { Job } from '../../jobs/job';
 import { expireLapsedSubscriptions, expirePurchase, listLapsedPurchases } from './queries';
 import { reconcilePurchase } from './service';
 
-/** Asks the store about each lapsed subscription, which covers a renewal whose notification was lost. */
+/** Queries the store for each lapsed subscription, which covers a renewal whose notification was lost. */
 export const renewSubscriptionsJob: Job = {
   name: 'renewSubscriptions',
   schedule: '*/10 * * * *',

@@ -19,7 +19,7 @@ import {
 } from './queries';
 
 export const STORE_TIMEOUT_MS = 20_000;
-/** Each receipt costs a call from the stores' own quotas. */
+/** Each receipt uses one request of a store's API quota. */
 const RECEIPTS_PER_USER: RateLimit = { name: 'receiptsPerUser', maxCount: 60, windowMinutes: 10 };
 
 async function verifyReceipt({ paymentProviders, logger }: Dependencies, receipt: Receipt): Promise<VerifiedPurchase> {
@@ -82,7 +82,7 @@ async function acknowledgePurchase({ logger }: Dependencies, purchase: VerifiedP
   );
 }
 
-/** Stores the purchase's current state and grants the difference, so it is safe to repeat. Returns the owner's id. */
+/** Stores the purchase's current state and grants the difference, so it is idempotent. Returns the owner's id. */
 export async function reconcilePurchase(
   dependencies: Dependencies,
   receipt: Receipt,
@@ -119,7 +119,7 @@ export async function recordPurchase(dependencies: Dependencies, userId: string,
   if (ownerId !== userId) throw new ApiError('purchase_not_owned');
 }
 
-/** A notification only names a purchase to look up, so late, repeated and reordered ones do no harm. */
+/** A notification only identifies a purchase to query, so its delay, order and repetition have no effect. */
 export async function handleNotification(
   dependencies: Dependencies,
   store: string,

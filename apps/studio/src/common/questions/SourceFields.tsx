@@ -6,7 +6,7 @@ import { InputField, SelectField } from '../../ui/Fields';
 import { DraftContext } from '../../ui/draft';
 import type { SourceGroup } from './useQuestionSources';
 
-/** Starts on the newest word list, or else the first topic: a new class has no mistakes yet. */
+/** Defaults to the newest word list, or else the first topic: a new class has no mistakes yet. */
 export function SourceFields({ groups }: { groups: SourceGroup[] }): ReactElement {
   const { t } = useTranslation();
   const chosenValue = use(DraftContext)?.values.source;

@@ -58,7 +58,7 @@ function CodeForm({
     <Form
       submitLabel={submitLabel}
       request={request}
-      otherActions={
+      secondaryActions={
         <button type="button" className="link" onClick={() => draft.updateValues({ codeLength: undefined })}>
           {t('requestNewCode')}
         </button>

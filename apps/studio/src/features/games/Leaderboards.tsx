@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExportButton } from '../../ui/Table';
 
-/** The projector shows only the leaders. The export has every player. */
+/** The page lists only the top ranks. The export has every player. */
 const SHOWN_PLAYER_COUNT = 5;
 
 function Leaderboard({ title, standings }: { title: string; standings: Standing[] }): ReactElement | null {

@@ -42,7 +42,7 @@ export function NewQuizForm({ schoolClass, draft }: ClassProps & { draft: Draft<
       submitLabel={t('setQuiz')}
       request={request}
       draft={draft}
-      otherActions={
+      secondaryActions={
         <>
           <button type="button" aria-busy={preview.isPending} onClick={previewQuiz}>
             {t('editFirst')}

@@ -39,7 +39,7 @@ export function QuizEditor({ classId, draft }: { classId: string; draft: Draft<Q
         request={request}
         draft={draft}
         isSubmitDisabled={questions.length === 0 || questions.some(hasDuplicateOptions)}
-        otherActions={
+        secondaryActions={
           <>
             <button
               type="button"

@@ -20,7 +20,7 @@ async function writeQuiz(page) {
   await page.getByLabel('Option 2 is right').check();
 }
 
-it('sets a quiz that was written by hand and shows its result', async () => {
+it('creates a quiz in the editor and shows its result', async () => {
   const { page, student, classId } = await openClass('quizzes');
   await writeQuiz(page);
   await clickButton(page, 'Set quiz');

@@ -50,7 +50,7 @@ export function WordListForm({ classId }: { classId: string }): ReactElement {
       request={request}
       draft={draft}
       isSubmitDisabled={words.length === 0 || words.length > MAX_LIST_WORD_COUNT}
-      otherActions={
+      secondaryActions={
         words.length > 0 && (
           <button type="button" onClick={() => draft.updateValues({ swapsColumns: !swapsColumns })}>
             {t('swapColumns')}

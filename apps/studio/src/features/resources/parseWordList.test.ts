@@ -44,7 +44,7 @@ it('gives a word that is listed twice both meanings', () => {
   expect(parseWordList('el banco,bank\nel banco,bench').words).toEqual([{ es: 'el banco', meaning: 'bank; bench' }]);
 });
 
-it('reads back any list that a spreadsheet saves', () => {
+it('round-trips any list through CSV', () => {
   const cell = fc.stringMatching(/^[aáb][aé,;:"]{0,8}$/);
   const words = fc.uniqueArray(fc.record({ es: cell, meaning: cell }), { selector: ({ es }) => es, minLength: 1 });
   const property = fc.property(words, fc.constantFrom(',', ';', '\t'), (expected, delimiter) => {

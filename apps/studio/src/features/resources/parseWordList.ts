@@ -20,14 +20,14 @@ interface RowProblem {
 
 export interface ParsedWordList {
   words: ListWord[];
-  /** Every row that was left out, other than empty rows and headings. */
+  /** Every rejected row, other than empty rows and headings. */
   problems: RowProblem[];
 }
 
 interface Columns {
   esIndex: number;
   meaningIndex: number;
-  /** A cell beyond these means that a delimiter stands inside a text. */
+  /** A non-empty cell past columnCount indicates an unquoted delimiter. */
   columnCount: number;
 }
 
@@ -45,7 +45,7 @@ function scoreAsSpanish(rows: Row[], columnIndex: number): number {
   return countMatches(SPANISH_MARKER_PATTERN) - countMatches(MEANING_MARKER_PATTERN);
 }
 
-/** The first two columns that hold anything, row numbers aside. Spanish is the first, unless the second looks it. */
+/** Takes the first two non-empty columns after any row numbers. esIndex has the higher score, or is first in a tie. */
 function inferColumns(rows: Row[]): Columns {
   const wordRows = rows.filter(({ filledCells }) => filledCells.length > 1);
   const filledIndexes = new Set(wordRows.flatMap(({ cells }) => cells.flatMap((cell, index) => (cell ? index : []))));

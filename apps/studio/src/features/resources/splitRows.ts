@@ -13,8 +13,8 @@ export interface Row {
 
 function splitByDelimiter(text: string, delimiter: string): Row[] {
   // Typed lists have a space between the delimiter and an opening quote, where the parser allows none.
-  const tightText = text.replaceAll(`${delimiter} "`, `${delimiter}"`).replace(/^ +(?=")/gm, '');
-  const { data, errors } = parse<string[]>(tightText, { delimiter, newline: '\n' });
+  const compactText = text.replaceAll(`${delimiter} "`, `${delimiter}"`).replace(/^ +(?=")/gm, '');
+  const { data, errors } = parse<string[]>(compactText, { delimiter, newline: '\n' });
   const errorIndexes = new Set(errors.map(({ row }) => row));
   return data
     .map((rawCells, index) => {

@@ -7,7 +7,7 @@ export type ClassRole = 'teacher' | 'student';
 /** "author" is the teacher of a class that is still open, and "participant" is the teacher or a current student. */
 export type Audience = ClassRole | 'author' | 'participant';
 
-/** A class that does not exist gets the same error as somebody else's. */
+/** Throws forbidden for an unknown classId too. */
 export async function requireClassRole(
   database: Database,
   audience: Audience,

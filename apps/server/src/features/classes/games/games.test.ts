@@ -32,7 +32,7 @@ async function startGame(teamCount = 0) {
   return { ...schoolClass, socket, connectToGame, advanceFrom, sendAnswer };
 }
 
-it("gives points by the server's clock", async () => {
+it("computes points by the server's clock", async () => {
   const { socket, advanceFrom, sendAnswer } = await startGame();
 
   server.clock.advanceMinutes(1);
@@ -68,7 +68,7 @@ it('refuses an answer after the deadline', async () => {
   await expect(sendAnswer(1)).rejects.toMatchObject({ code: 'question_closed' });
 });
 
-it('brings a phone that reconnects back as the same player', async () => {
+it('keeps the player of a phone that reconnects', async () => {
   const { student, socket, connectToGame, advanceFrom, sendAnswer } = await startGame();
   await sendAnswer(1);
 
@@ -91,7 +91,7 @@ it('skips no step when the teacher advances twice', async () => {
   await expectView(await connectToGame(teacher), { phase: 'reveal', questionIndex: 0 });
 });
 
-it('fills teams in turn and scores each by its mean', async () => {
+it('assigns teams round-robin and scores each by its mean', async () => {
   const { code, socket, connectToGame, advanceFrom, sendAnswer } = await startGame(2);
   await connectToGame(await createStudent(server, code, 'Student 2'));
   await connectToGame(await createStudent(server, code, 'Student 3'));
@@ -125,7 +125,7 @@ it('keeps the open game when the request that created an earlier one is repeated
   expect((await teacher.getClass(key)).game).toMatchObject({ id });
 });
 
-it('gives a correct answer 500 to 1,000 points, and never fewer for being earlier', () => {
+it('gives a correct answer 500 to 1,000 points, non-increasing with the elapsed time', () => {
   const property = fc.property(
     fc.nat(200_000),
     fc.nat(5000),

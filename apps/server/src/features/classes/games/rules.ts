@@ -21,7 +21,7 @@ export interface Player {
   userId: string;
   name: string;
   joinIndex: number;
-  /** Leaves out the question that is still open, whose points would reveal its answer. */
+  /** Excludes the open question, whose points would reveal its answer. */
   points: number;
   /** The answer to the current question. */
   optionIndex: number | null;
@@ -39,12 +39,12 @@ export function getRemainingMs({ deadline }: GameStep, now: Date): number {
   return deadline ? Math.max(deadline.getTime() - now.getTime(), 0) : 0;
 }
 
-/** For a correct answer: 1,000 at once, falling evenly to 500 at the deadline. */
+/** For a correct answer: 1,000 at the start, decreasing linearly to 500 at the deadline. */
 export function computePoints(remainingMs: number, questionSeconds: number): number {
   return BASE_POINTS + Math.round(MAX_SPEED_POINTS * Math.min(remainingMs / (1000 * questionSeconds), 1));
 }
 
-/** The most points first. Equal points share a rank. */
+/** Sorts by points, descending. Equal points share a rank. */
 export function rankByPoints<Entry extends { points: number }>(entries: Entry[]): (Entry & { rank: number })[] {
   const sortedEntries = entries.toSorted((a, b) => b.points - a.points);
   const sortedPoints = sortedEntries.map(({ points }) => points);
@@ -55,7 +55,7 @@ export function getTeamName({ joinIndex }: Player, teamCount: number): string | 
   return teamCount === 0 ? null : (TEAM_NAMES[joinIndex % teamCount] ?? null);
 }
 
-/** A team scores the mean of its players, so a smaller team is at no disadvantage. */
+/** A team's points are the mean of its players', so they do not depend on its size. */
 export function rankTeams(players: Player[], teamCount: number): Standing[] {
   const teams = TEAM_NAMES.slice(0, teamCount).map((name) => {
     const members = players.filter((player) => getTeamName(player, teamCount) === name);

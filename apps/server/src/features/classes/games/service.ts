@@ -69,6 +69,6 @@ export async function answerGameQuestion(
     const points = optionIndex === answerIndex ? computePoints(remainingMs, game.questionSeconds) : 0;
     await insertGameAnswer(transaction, { gameId, userId, questionIndex, optionIndex, points });
   });
-  // PostgreSQL serializes the commits of transactions that notify, so a room's answers must notify outside theirs.
+  // PostgreSQL serializes the commits of transactions that notify, so concurrent answers notify outside theirs.
   await publishClassEvent(database, { type: 'gameChanged', classId });
 }

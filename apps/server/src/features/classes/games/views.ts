@@ -24,7 +24,7 @@ function buildSharedView({ game, teams }: GameSnapshot): Omit<GameView, 'standin
   };
 }
 
-/** Goes on the projector, so it too hides the answer until the reveal. */
+/** The host's view is projected, so it too omits answerIndex until the reveal phase. */
 export function buildHostView(snapshot: GameSnapshot): GameView {
   const view = buildSharedView(snapshot);
   const answers = snapshot.players.flatMap(({ optionIndex }) => optionIndex ?? []);

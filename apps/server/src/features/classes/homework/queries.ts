@@ -2,7 +2,7 @@ import type { ClassItemKey, ExamReport, Homework } from '@coach/contract';
 import { sql, type NotNull } from 'kysely';
 import type { Database } from '../../../database/schema';
 
-/** finishedUserIds holds the current members who have a complete report on what was set. */
+/** finishedUserIds holds the current members who have a complete report for topicId. */
 type HomeworkRow = Omit<Homework, 'title'> & { finishedUserIds: string[] };
 
 export function listHomeworkRows(database: Database, classId: string): Promise<HomeworkRow[]> {

@@ -19,7 +19,7 @@ it('generates codes without 0, O, 1 or I', () => {
 });
 
 describe('joining', () => {
-  it('gives the Class plan and school mode, and keeps what was used', async () => {
+  it('gives the Class plan and school mode, and keeps the used quota', async () => {
     const { code } = await createSchoolClass(server);
     const learner = await createLearner(server);
     await insertCharge(server, learner.userId, 'interactions', 30);
@@ -45,7 +45,7 @@ describe('joining', () => {
     });
   });
 
-  it('limits guessing to 10 wrong codes', async () => {
+  it('rate-limits after 10 incorrect codes', async () => {
     const learner = await createLearner(server);
 
     const outcomes = await countOutcomes(12, () => learner.joinClass({ code: 'OOOOOO', displayName }));
@@ -53,7 +53,7 @@ describe('joining', () => {
     expect(outcomes).toEqual({ class_not_found: 10, rate_limited: 2 });
   });
 
-  it('admits no more than the member limit when learners join together', async () => {
+  it('admits no more than the member limit for concurrent joins', async () => {
     const { code } = await createSchoolClass(server, 3);
 
     expect(await countOutcomes(8, () => createStudent(server, code))).toEqual({ ok: 3, class_full: 5 });

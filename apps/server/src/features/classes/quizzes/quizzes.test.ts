@@ -34,7 +34,7 @@ it('keeps the first answer', async () => {
   expect((await answerQuestion(0, 1)).questions[0].result.optionIndex).toBe(0);
 });
 
-it('counts a wrong answer as one mistake, even when it is sent twice', async () => {
+it('counts an incorrect answer as one mistake, even when it is sent twice', async () => {
   const { student, answerQuestion } = await createQuiz();
 
   await Promise.all([answerQuestion(0, 0), answerQuestion(0, 0)]);
@@ -46,7 +46,7 @@ it('counts a wrong answer as one mistake, even when it is sent twice', async () 
 });
 
 describe('the teacher', () => {
-  it('sees each answer of a student', async () => {
+  it('receives each answer of a student', async () => {
     const { teacher, key, answerQuestion } = await createQuiz();
 
     await answerQuestion(1, 0);
@@ -54,7 +54,7 @@ describe('the teacher', () => {
     expect((await teacher.getQuizResults(key)).students).toMatchObject([{ optionIndexes: [null, 0], correctCount: 1 }]);
   });
 
-  it("sees activity and mistake counts, and none of the student's sentences", async () => {
+  it("receives activity and mistake counts, and none of the student's sentences", async () => {
     const { teacher, student, key, answerQuestion } = await createQuiz();
 
     await answerQuestion(0, 0);
@@ -73,7 +73,7 @@ describe('the teacher', () => {
     ]);
   });
 
-  it.each(['getQuizResults', 'getClassProgress'])('sees nothing of a former member in %s', async (name) => {
+  it.each(['getQuizResults', 'getClassProgress'])('receives no data of a former member in %s', async (name) => {
     const { teacher, student, key, answerQuestion } = await createQuiz();
     await answerQuestion(0, 0);
 
@@ -84,7 +84,7 @@ describe('the teacher', () => {
 });
 
 describe('generated questions', () => {
-  it('come from a topic', async () => {
+  it('are generated from a topic', async () => {
     const { generateQuestions } = await createQuiz();
 
     expect(await generateQuestions({ kind: 'topic', topicId: listTopics()[0].id, level: 'A1' })).toHaveLength(5);
@@ -99,7 +99,7 @@ describe('generated questions', () => {
     expect(forms).toContain(options[answerIndex]);
   });
 
-  it("practise the class's mistakes", async () => {
+  it("cover the class's mistake patterns", async () => {
     const { answerQuestion, generateQuestions } = await createQuiz();
     await answerQuestion(0, 0);
 

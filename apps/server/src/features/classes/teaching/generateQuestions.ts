@@ -69,7 +69,7 @@ function toClassQuestion(exercise: ChoiceExercise): ClassQuestion {
   };
 }
 
-/** Gives fewer than questionCount questions when the source has no more. */
+/** Returns fewer than questionCount questions when the source has no more. */
 export async function generateQuestions(
   dependencies: Dependencies,
   request: QuestionRequest,

@@ -14,7 +14,7 @@ import { getClassSummary, upsertClass, isCodeTaken, isTeacher, updateClass, upse
 
 export const DEFAULT_MEMBER_LIMIT = 40;
 
-/** Leaves out 0, O, 1 and I, which look alike on a projector. */
+/** Excludes 0, O, 1 and I, which look alike on a projector. */
 const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 
 export function generateClassCode(): string {
