@@ -56,7 +56,7 @@ describe('messages', () => {
   });
 });
 
-describe('text that is left alone', () => {
+describe('dialects, names and other languages', () => {
   it.each([
     'Vos tenés razón, así que decime qué querés.',
     'Vosotros sois muy amables.',

@@ -2,6 +2,7 @@ import type { UiLang } from '@coach/domain';
 import { parseSentences } from './analysis/sentences';
 import { summarizeSentences } from './analysis/summary';
 import { tagTokens } from './analysis/tagger';
+import { formatMessage } from './data/reasons';
 import { findCorrections, preparePassage, type Correction } from './engine';
 import { createLexicon } from './lexicon/lexicon';
 import { isUnfinishedUtterance } from './speech/completeness';
@@ -11,18 +12,12 @@ import { warmUpChecker } from './warmUp';
 
 const EARLIER_PASSAGE_COUNT = 10;
 
-const MESSAGE_FORMATS: Record<UiLang, (original: string, replacement: string, reason: string) => string> = {
-  en: (original, replacement, reason) => `Use “${replacement}” instead of “${original}”: ${reason}.`,
-  es: (original, replacement, reason) => `Usa “${replacement}” en lugar de “${original}”: ${reason}.`,
-  pt: (original, replacement, reason) => `Use “${replacement}” em vez de “${original}”: ${reason}.`,
-};
-
 function createMatch(
   text: string,
   { start, end, replacements, pattern, reason }: Correction,
   uiLang: UiLang,
 ): GrammarMatch {
-  const message = MESSAGE_FORMATS[uiLang](text.slice(start, end), replacements[0].trim(), reason[uiLang]);
+  const message = formatMessage(text.slice(start, end), replacements[0].trim(), reason, uiLang);
   return { message, offset: start, length: end - start, replacements, pattern };
 }
 

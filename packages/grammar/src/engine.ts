@@ -1,8 +1,12 @@
 import type { MistakePattern } from '@coach/domain';
+import { isSentenceInitial } from './analysis/boundaries';
 import { chooseTag, tagTokens } from './analysis/tagger';
-import { isSentenceInitial, listTokens, type Tag, type Token } from './analysis/token';
+import { isForeign, isName, isUnknown } from './analysis/tags';
+import { listTokens, type Token } from './analysis/token';
+import { groupBy } from './collections';
+import type { Reason } from './data/reasons';
 import { GRAMMAR_RULES, WORD_RULES } from './rules';
-import type { Finding, Reason, Rule, RuleContext } from './rules/rule';
+import type { Finding, Rule, RuleContext } from './rules/rule';
 import { isAudibleError } from './speech/audibility';
 import { isMisreadList } from './speech/lists';
 import { copyCase, isCapitalized } from './text/orthography';
@@ -20,29 +24,33 @@ export interface Correction {
 
 type CorrectionsByToken = Map<Token, Correction>;
 
-function isWord(text: string): boolean {
-  return /^\p{L}+$/u.test(text);
-}
+const SINGLE_WORD = /^\p{L}+$/u;
 
-function createCorrection(finding: Finding, replacement: string): Correction {
-  const { pattern, reason, first, last = first, alternatives = [] } = finding;
-  const keepsCase = pattern === 'capitalization' || (first.tag === 'name' && !isSentenceInitial(first));
-  const applyCase = (text: string): string => (keepsCase ? text : copyCase(first.text, text));
+function createCorrection({
+  pattern,
+  reason,
+  firstToken,
+  lastToken,
+  replacement,
+  alternatives = [],
+}: Finding): Correction {
+  const keepsCase = pattern === 'capitalization' || (isName(firstToken) && !isSentenceInitial(firstToken));
+  const applyCase = (text: string): string => (keepsCase ? text : copyCase(firstToken.text, text));
   return {
-    tokens: listTokens(first, last),
-    start: first.start,
-    end: last.end,
+    tokens: listTokens(firstToken, lastToken),
+    start: firstToken.start,
+    end: lastToken.end,
     replacements: [applyCase(replacement), ...alternatives.map(applyCase)],
     pattern,
     reason,
-    isSingleWord: first === last && isWord(replacement),
+    isSingleWord: firstToken === lastToken && SINGLE_WORD.test(replacement),
   };
 }
 
 /** Writes a word-for-word replacement into its tokens, so that later rules see the corrected sentence. */
 function applyCorrection({ tokens, pattern, replacements: [replacement] }: Correction, { lexicon }: RuleContext): void {
   const words = replacement.split(' ');
-  if (words.length !== tokens.length || !words.every(isWord)) return;
+  if (words.length !== tokens.length || !words.every((word) => SINGLE_WORD.test(word))) return;
 
   tokens.forEach((token, index) => {
     token.text = words[index] ?? token.text;
@@ -53,12 +61,12 @@ function applyCorrection({ tokens, pattern, replacements: [replacement] }: Corre
     if (pattern === 'capitalization' && !isSentenceInitial(token)) {
       token.tag = isCapitalized(token.text) ? 'name' : 'unknown';
     }
-    if (token.tag !== 'unknown' && token.tag !== 'name') token.tag = chooseTag(token);
+    if (!isUnknown(token) && !isName(token)) token.tag = chooseTag(token);
   }
 }
 
-/** Explains the cause when correction only follows from an earlier one inside its span. */
-function keepExplanation(correction: Correction, corrections: CorrectionsByToken): Correction {
+/** Gives correction the reason of an earlier one inside its span, when it only follows from that one. */
+function inheritReason(correction: Correction, corrections: CorrectionsByToken): Correction {
   const { pattern, tokens, replacements } = correction;
   const [firstCorrection, secondCorrection] = tokens.map((token) => corrections.get(token));
   if (firstCorrection && (pattern === 'punctuation' || pattern === 'capitalization')) {
@@ -79,10 +87,9 @@ function keepExplanation(correction: Correction, corrections: CorrectionsByToken
   return correction;
 }
 
-/** A correction replaces the single-word ones inside its span, since it includes them. Any other overlap discards it. */
+/** A correction absorbs the single-word corrections inside its span. Any other overlap discards it. */
 function recordFinding(finding: Finding, context: RuleContext, corrections: CorrectionsByToken): void {
-  if (!finding.replacement) return;
-  const correction = keepExplanation(createCorrection(finding, finding.replacement), corrections);
+  const correction = inheritReason(createCorrection(finding), corrections);
   const { tokens, pattern, replacements } = correction;
   const isSpeech = context.mode === 'speech';
   if (tokens.some((token) => corrections.get(token)?.isSingleWord === false)) return;
@@ -94,16 +101,6 @@ function recordFinding(finding: Finding, context: RuleContext, corrections: Corr
   applyCorrection(correction, context);
 }
 
-function groupByTag(tokens: Token[]): Map<Tag, Token[]> {
-  const tokensByTag = new Map<Tag, Token[]>();
-  for (const token of tokens) {
-    const group = tokensByTag.get(token.tag);
-    if (group) group.push(token);
-    else tokensByTag.set(token.tag, [token]);
-  }
-  return tokensByTag;
-}
-
 function runCheck(check: Rule['check'], tokens: Token[], context: RuleContext, corrections: CorrectionsByToken): void {
   for (const token of tokens) {
     const finding = check(token, context);
@@ -112,8 +109,8 @@ function runCheck(check: Rule['check'], tokens: Token[], context: RuleContext, c
 }
 
 function runRules(rules: Rule[], context: RuleContext, corrections: CorrectionsByToken): void {
-  const tokens = context.passage.tokens.filter((token) => token.tag !== 'foreign');
-  const tokensByTag = groupByTag(tokens);
+  const tokens = context.passage.tokens.filter((token) => !isForeign(token));
+  const tokensByTag = groupBy(tokens, (token) => token.tag);
   for (const { check, tags } of rules) {
     if (!tags) {
       runCheck(check, tokens, context, corrections);
@@ -138,5 +135,5 @@ export function preparePassage(context: RuleContext): CorrectionsByToken {
 export function findCorrections(context: RuleContext): Correction[] {
   const corrections = preparePassage(context);
   runRules(GRAMMAR_RULES, context, corrections);
-  return [...new Set(corrections.values())].sort((first, second) => first.start - second.start);
+  return [...new Set(corrections.values())].sort((left, right) => left.start - right.start);
 }

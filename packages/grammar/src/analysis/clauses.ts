@@ -1,27 +1,54 @@
-import { createWordSet } from '../text/wordLists';
-import { findNextToken, findPreviousToken, hasNextToken, hasPreviousToken } from './patterns';
-import { isClauseBoundary, type Token } from './token';
-import { isFiniteVerb, isFormOfAny } from './verbs';
+import { CONJUNCTIONS, MARKERS, PRONOUNS, VERBS } from '../data/wordClasses';
+import { isClauseBoundary, isDelimiter } from './boundaries';
+import { anyOf, findNextToken, findPreviousToken, hasNextToken, hasPreviousToken, isIn } from './patterns';
+import { isConjunction, isPunctuation, isUnknown, isVerb } from './tags';
+import type { Token } from './token';
+import { isFiniteVerb } from './verbs';
 
-const QUESTION_VERBS = createWordSet(
-  'saber debatir discutir entender contar explicar confirmar mirar consultar importar ignorar preguntar decir ver decidir dudar averiguar comprobar recordar pensar imaginar',
-);
+export function isVerbOrClauseBoundary(token: Token): boolean {
+  return isFiniteVerb(token) || isClauseBoundary(token);
+}
+
+/** Returns the conjugated verb before origin in its clause, or else the boundary of that clause. */
+export function findPreviousClauseVerb(origin: Token): Token {
+  return findPreviousToken(origin, isVerbOrClauseBoundary);
+}
+
+export function followsClauseVerb(token: Token): boolean {
+  return isFiniteVerb(findPreviousClauseVerb(token));
+}
+
+/** Returns the first conjugated verb after origin, unless another clause may begin first. */
+export function findNextClauseVerb(origin: Token): Token | undefined {
+  const opensOtherClause = (token: Token): boolean =>
+    (isConjunction(token) && token.word !== 'y') || isIn(token, PRONOUNS.personalRelative);
+  const token = findNextToken(origin, anyOf(isVerb, isPunctuation, isUnknown, opensOtherClause));
+  return isFiniteVerb(token) ? token : undefined;
+}
+
+/** Returns the verb of the clause that follows an opening adverbial, which ends at lastToken or at a comma after it. */
+export function findVerbAfterAdverbial(lastToken: Token): Token | undefined {
+  return findNextClauseVerb(lastToken.next.word === ',' ? lastToken.next : lastToken);
+}
 
 /** Returns the verb of the clause that the one from conjunction to verb depends on. */
 export function findMainVerb(conjunction: Token, verb: Token): Token {
-  const opensSentence = isClauseBoundary(conjunction.previous);
-  const isVerbOrLink = (token: Token): boolean => isFiniteVerb(token) || /^(que|porque|pero|y)$/.test(token.word);
-  return opensSentence ? findNextToken(verb, isVerbOrLink) : findPreviousToken(conjunction, isVerbOrLink);
+  const isVerbOrLink = anyOf(isFiniteVerb, 'que', CONJUNCTIONS.chaining);
+  return isClauseBoundary(conjunction.previous)
+    ? findNextToken(verb, isVerbOrLink)
+    : findPreviousToken(conjunction, isVerbOrLink);
+}
+
+/** Returns the subordinator of the clause of token. Such a clause may end right before the main verb. */
+export function findSubordinator(token: Token): Token | undefined {
+  const opener = findPreviousToken(token, anyOf(isDelimiter, CONJUNCTIONS.subordinators));
+  return isDelimiter(opener) ? undefined : opener;
 }
 
 /** Whether conjunction may open an indirect question, which takes any tense: no sé si vendrá. */
 export function mayOpenQuestion(conjunction: Token): boolean {
   return (
-    hasPreviousToken(
-      conjunction,
-      (token) =>
-        isFormOfAny(token, QUESTION_VERBS) || /^(segur[oa]s?|claro|duda|idea|pregunta|cuestión|¿|de)$/.test(token.word),
-      4,
-    ) || hasNextToken(conjunction, ({ word }) => word === '?')
+    hasPreviousToken(conjunction, anyOf(VERBS.questionTaking, MARKERS.indirectQuestion), 4) ||
+    hasNextToken(conjunction, '?')
   );
 }

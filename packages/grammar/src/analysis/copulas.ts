@@ -1,58 +1,45 @@
 import { REFLEXIVE_PRONOUNS } from '@coach/spanish';
-import { PERSONAL_ADJECTIVES } from '../lexicon/wordClasses';
-import { createWordSet } from '../text/wordLists';
-import { isCoordinator } from './nounPhrases';
-import { findNextToken, findPreviousToken, isFormOf } from './patterns';
-import { getLemma, type Token } from './token';
-import { findConjugatedVerb, getFiniteReading, hasAttachedPronoun, isFiniteVerb, isFormOfAny } from './verbs';
+import { ADJECTIVES, ADVERBS, VERBS } from '../data/wordClasses';
+import { isListSeparator } from './boundaries';
+import { isAnyOf, isFormOf, isIn, skipBackward, skipForward } from './patterns';
+import { canBeDeterminer } from './readings';
+import { isAdjective, isAdverb, isClitic } from './tags';
+import { BOUNDARY, type Token } from './token';
+import { findConjugatedVerb, getPerson, hasAttachedPronoun, isFiniteVerb } from './verbs';
 
-const COPULAS = createWordSet('ser estar parecer quedar resultar permanecer');
-const CONTINUATION_VERBS = createWordSet('seguir continuar');
-const REFLEXIVE_COPULAS = createWordSet('sentir poner volver ver hacer encontrar mantener');
-/** Verbs that are often followed by the state of their subject. */
-const STATE_VERBS = createWordSet(
-  'vivir llegar regresar volver salir venir entrar terminar acabar seguir andar nacer sentir',
-);
-const MOOD_ADJECTIVES = createWordSet(
-  'feliz triste cansado agotado mareado asustado entusiasmado satisfecho tranquilo borracho herido mojado cómodo',
-);
+/** Whether the reflexive pronoun of its own person precedes verb. */
+export function isReflexive(verb: Token): boolean {
+  const person = getPerson(verb);
+  return person !== undefined && verb.previous.word === REFLEXIVE_PRONOUNS[person];
+}
 
 function isCopula(verb: Token): boolean {
   // With an object, seguir means "to follow".
-  if (isFormOfAny(verb, CONTINUATION_VERBS)) return isFiniteVerb(verb) && verb.previous.tag !== 'clitic';
-  if (isFormOfAny(verb, COPULAS) || /^sentir(me|te|se|nos)$/.test(verb.word)) return true;
-  const conjugatedVerb = isFormOfAny(verb, REFLEXIVE_COPULAS) ? findConjugatedVerb(verb) : undefined;
-  const person = conjugatedVerb && getFiniteReading(conjugatedVerb)?.person;
-  return person !== undefined && conjugatedVerb?.previous.word === REFLEXIVE_PRONOUNS[person];
+  if (isIn(verb, VERBS.continuative)) return isFiniteVerb(verb) && !isClitic(verb.previous);
+  if (isAnyOf(verb, VERBS.copula, VERBS.pronominalCopulaInfinitive)) return true;
+  return isIn(verb, VERBS.reflexiveCopula) && isReflexive(findConjugatedVerb(verb) ?? BOUNDARY);
 }
 
 export function isInsidePredicate(token: Token): boolean {
-  const isSeparator = token.word === ',' || isCoordinator(token);
-  const followsAdjective = token.previous.tag === 'adjective' || (token.previous.word === ',' && token.word !== ',');
-  return (
-    token.tag === 'adverb' || token.tag === 'adjective' || token.word === 'ni' || (isSeparator && followsAdjective)
-  );
+  const followsAdjective = isAdjective(token.previous) || (token.previous.word === ',' && token.word !== ',');
+  return isAnyOf(token, isAdverb, isAdjective, 'ni') || (isListSeparator(token) && followsAdjective);
 }
 
-/** llegó cansada, viven felices. With an object, the adjective may describe that instead: la sentí triste. */
+/** Whether adjective is the state in which the subject acts (llegó cansada), and cannot describe an object. */
 function isStateOfSubject(adjective: Token, verb: Token): boolean {
-  const lemma = getLemma(adjective);
-  if (!(PERSONAL_ADJECTIVES.has(lemma) || MOOD_ADJECTIVES.has(lemma)) || !isFormOfAny(verb, STATE_VERBS)) return false;
-  const hasPronoun = (findConjugatedVerb(verb) ?? verb).previous.tag === 'clitic' || hasAttachedPronoun(verb);
-  return (
-    !hasPronoun &&
-    !adjective.next.entry.determiner &&
-    adjective.next.word !== 'o' &&
-    !(isFormOf(verb, 'sentir') && adjective.next.word === 'a')
-  );
+  if (!isAnyOf(adjective, ADJECTIVES.personal, ADJECTIVES.mood) || !isIn(verb, VERBS.depictive)) return false;
+  const hasPronoun = isClitic((findConjugatedVerb(verb) ?? verb).previous) || hasAttachedPronoun(verb);
+  const precedesPersonObject = isFormOf(verb, 'sentir') && adjective.next.word === 'a';
+  return !hasPronoun && !precedesPersonObject && !isAnyOf(adjective.next, canBeDeterminer, 'o');
 }
 
 /** Returns the verb that links adjective to a subject. */
 export function findCopula(adjective: Token): Token | undefined {
-  const verb = findPreviousToken(adjective, (token) => !isInsidePredicate(token));
+  const verb = skipBackward(adjective, isInsidePredicate);
   return isCopula(verb) || isStateOfSubject(adjective, verb) ? verb : undefined;
 }
 
-export function findAfterPredicate(copula: Token): Token {
-  return findNextToken(copula, (token) => !isInsidePredicate(token));
+/** Returns the first token of the complement of copula, after any adverbs that grade it. */
+export function findCopulaComplement(copula: Token): Token {
+  return skipForward(copula, (token) => isAdverb(token) && isIn(token, ADVERBS.beforeComplement));
 }

@@ -1,102 +1,115 @@
+import { ADJECTIVES, ADVERBS, CONJUNCTIONS, DETERMINERS, PRONOUNS } from '../data/wordClasses';
 import type { Nominal } from '../lexicon/inflection';
-import { createWordSet } from '../text/wordLists';
+import { isDelimiter, isFirstToken } from './boundaries';
+import { ANY_TOKEN, anyOf, isAnyOf, isFollowedBy, isIn, matchAfter } from './patterns';
 import {
-  ADVERB_HOMOGRAPHS,
-  agreesWithNominal,
+  canBeAdjective,
+  canBeCoreVerb,
+  canBeDeterminer,
+  canBeFinite,
+  canBeInfinitive,
   canBeNominal,
-  followsCopula,
-  followsSubjectPronoun,
+  canBeNumeral,
+  hasTense,
+  isInflectionOf,
+  isInvariable,
   isLikelyNoun,
-  precedesClauseVerb,
-  PREVERBAL_ADVERBS,
-} from './taggingCues';
-import { isDelimiter, type Tag, type Token } from './token';
-import { canBeFinite, hasTense, isOnlyFinite } from './verbs';
+  isListed,
+  isOnlyFinite,
+  isRare,
+  isUnrecognized,
+} from './readings';
+import { agreesWithNominal, followsCopula, followsSubjectPronoun, precedesClauseVerb } from './taggingCues';
+import { isAdverb, isClitic, isConjunction, isDeterminer, isName, isPreposition, isVerb } from './tags';
+import { BOUNDARY, isWord, type Tag, type Token } from './token';
 
-const ARTICLES_OR_CLITICS = createWordSet('la los las');
-/** Determiners that cannot stand for a noun phrase. */
-const BOUND_DETERMINERS = createWordSet('el al del un mi mis tu tus su sus cada cualquier algún ningún');
-const ADVERBIAL_QUANTIFIERS = createWordSet('mucho poco demasiado bastante tanto');
-/** Determiners that are as often the subject or object of the next word. */
-const FREQUENT_PRONOUNS = createWordSet('todo uno cuánto');
+/** Whether the word after token fits as the verb of a subordinate clause that opens right before token. */
+function precedesSubordinateVerb(token: Token): boolean {
+  if (token.previous.word !== 'que')
+    return isIn(token.previous, CONJUNCTIONS.subordinators) && token.previous.word !== 'como';
+  return isFollowedBy(token, ANY_TOKEN, isDelimiter) || hasTense(token.next, 'presentSubjunctive');
+}
 
-/** Tells the pronoun in "la ayuda mucho" from the article in "la ayuda llegó". */
+/** Distinguishes the pronoun in "la ayuda mucho" from the article in "la ayuda llegó". */
 function isObjectClitic(token: Token, article: Nominal): boolean {
-  const { previous, next } = token;
-  if (!canBeFinite(next) || next.tag === 'name' || previous.tag === 'preposition') return false;
-  if (previous.tag === 'clitic') return true;
-  if (next.entry.determiner) return false;
-  if (!canBeNominal(next)) return true;
-  const isConcession = hasTense(next.next, 'presentSubjunctive') && previous.tag === 'boundary';
-  if (previous.tag === 'determiner' || (isOnlyFinite(next.next) && !isConcession)) return false;
-  if (previous.tag === 'boundary' && next.entry.isListed && precedesClauseVerb(next)) return false;
-  if (!next.entry.isListed && next.entry.frequency !== 'rare' && !agreesWithNominal(article, next)) return true;
-  if (previous.tag === 'verb') return false;
+  const { previous, next: homograph } = token;
+  if (!canBeFinite(homograph) || isName(homograph) || isPreposition(previous)) return false;
+  if (isClitic(previous)) return true;
+  if (canBeDeterminer(homograph)) return false;
+  if (!canBeNominal(homograph)) return true;
+
+  const [, laterVerb] = matchAfter(token, canBeNominal, isOnlyFinite);
+  const isConcession = isFirstToken(token) && hasTense(laterVerb ?? BOUNDARY, 'presentSubjunctive');
+  if (isDeterminer(previous) || (laterVerb && !isConcession)) return false;
+  if (isFirstToken(token) && isListed(homograph) && precedesClauseVerb(homograph)) return false;
+
+  const disagrees = !agreesWithNominal(article, homograph);
+  if (!isListed(homograph) && !isRare(homograph) && disagrees) return true;
+  if (isVerb(previous)) return false;
   if (previous.word === 'no' || followsSubjectPronoun(token)) return true;
-  if (!next.entry.hasCoreVerb) {
-    const isShortClause = previous.word === 'que' && (isDelimiter(next.next) || hasTense(next, 'presentSubjunctive'));
-    const fitsClause = isShortClause || /^(cuando|si|donde|quien)$/.test(previous.word);
-    return fitsClause && !agreesWithNominal(article, next);
-  }
-  return PREVERBAL_ADVERBS.has(previous.word) || !agreesWithNominal(article, next);
+  if (canBeCoreVerb(homograph)) return disagrees || isIn(previous, ADVERBS.preverbal);
+  return disagrees && precedesSubordinateVerb(token);
 }
 
 function isPlainNoun(token: Token): boolean {
-  return isLikelyNoun(token) && !token.entry.adjective && !ADVERB_HOMOGRAPHS.has(token.word);
+  return isLikelyNoun(token) && !canBeAdjective(token) && !isIn(token, ADVERBS.homograph);
 }
 
-/** muchas más cosas, mucha buena gente */
+/** Whether "un" opens an adverb of degree, which learners may inflect: un poco triste, un poca triste. */
+function opensDegreeAdverb(token: Token): boolean {
+  if (isIn(token.next, ADVERBS.smallDegree)) return !isFollowedBy(token, ANY_TOKEN, 'de');
+  return isInflectionOf(token.next, 'poco') && !isFollowedBy(token, ANY_TOKEN, isLikelyNoun);
+}
+
+/** Whether a form of "mucho" quantifies a noun across another modifier: muchas más cosas. */
 function quantifiesModifiedNoun(token: Token): boolean {
+  return (
+    isInflectionOf(token, 'mucho') &&
+    isFollowedBy(token, anyOf('más', ADJECTIVES.afterQuantifier), isPlainNoun) &&
+    !followsCopula(token)
+  );
+}
+
+/** Whether a quantifier modifies a verb or an adjective, and no noun: trabajo mucho, poco amable. */
+function isAdverbialQuantifier(token: Token): boolean {
   const { word, next } = token;
-  if (!word.startsWith('much') || !/^(más|buen[oa]?s?|nuev[oa]s?|diferentes)$/.test(next.word)) return false;
-  return isPlainNoun(next.next) && !followsCopula(token);
+  if (!isIn(token, DETERMINERS.adverbial)) return false;
+  if (!isLikelyNoun(next) || canBeInfinitive(next) || isIn(next, ADVERBS.homograph)) return true;
+  return canBeAdjective(next) && (word !== 'mucho' || isIn(next, ADJECTIVES.sizeComparative));
 }
 
-/** trabajo mucho, poco amable, mucho mayor */
-function isAdverbialQuantifier({ word, next }: Token): boolean {
-  if (!ADVERBIAL_QUANTIFIERS.has(word)) return false;
-  if (!isLikelyNoun(next) || hasTense(next, 'infinitive') || ADVERB_HOMOGRAPHS.has(next.word)) return true;
-  return next.entry.adjective !== undefined && (word !== 'mucho' || /^(mayor|menor)/.test(next.word));
+/** Whether token is a pronoun that the next word modifies: todos juntos, uno nuevo. */
+function isPronounBeforeModifier(token: Token): boolean {
+  const { word, next } = token;
+  if (next.word === 'solo') return !isFollowedBy(token, 'solo', isLikelyNoun);
+  return word === 'cuanto' || isInflectionOf(next, 'junto') || (word === 'uno' && canBeAdjective(next));
 }
 
-/** todos juntos, uno nuevo, algunos solo miran, todo cuanto */
-function isPronounBeforeModifier({ word, next }: Token): boolean {
-  const { adjective } = next.entry;
-  if (next.word === 'solo') return !isLikelyNoun(next.next);
-  return word === 'cuanto' || adjective?.lemma === 'junto' || (word === 'uno' && adjective !== undefined);
-}
-
-/** The next word is a noun or a verb, and as a noun it would not agree: todo ayuda, este cuenta chistes. */
-function precedesVerbHomograph({ word, previous, next }: Token, determiner: Nominal): boolean {
+/** Whether the next word is a noun or a verb, and as a noun would not agree: todo ayuda, este cuenta chistes. */
+function precedesVerbHomograph(token: Token, determiner: Nominal): boolean {
+  const { previous, next } = token;
   if (!canBeFinite(next) || agreesWithNominal(determiner, next)) return false;
   // A conjugated verb after it shows that it is the noun: este lucha es larga.
-  if (next.entry.isListed && isOnlyFinite(next.next) && previous.tag !== 'conjunction') return false;
-  if (!next.entry.isListed || FREQUENT_PRONOUNS.has(word)) return true;
-  return next.entry.hasCoreVerb && previous.tag !== 'preposition' && previous.tag !== 'verb';
+  if (isFollowedBy(token, isListed, isOnlyFinite) && !isConjunction(previous)) return false;
+  if (!isListed(next) || isIn(token, DETERMINERS.pronominal)) return true;
+  return canBeCoreVerb(next) && !isAnyOf(previous, isPreposition, isVerb);
+}
+
+function precedesNoun(token: Token, determiner: Nominal): boolean {
+  const { next } = token;
+  if (isFollowedBy(token, 'muy', canBeAdjective, (noun) => isPlainNoun(noun) && !canBeCoreVerb(noun))) return true;
+  if (isAnyOf(next, canBeDeterminer, canBeNumeral, isName) || (isWord(next) && isUnrecognized(next))) return true;
+  if (!canBeNominal(next) || isOnlyFinite(next) || (isInvariable(next) && !canBeAdjective(next))) return false;
+  return !precedesVerbHomograph(token, determiner);
 }
 
 /** Tags a word that can be a determiner, and may also be a clitic, a pronoun or an adverb. */
 export function tagDeterminer(token: Token, determiner: Nominal): Tag {
-  const { word, previous, next } = token;
-  if (ARTICLES_OR_CLITICS.has(word)) return isObjectClitic(token, determiner) ? 'clitic' : 'determiner';
-  if (word === 'un' && /^(poco|poquito|tanto)$/.test(next.word) && next.next.word !== 'de') return 'adverb';
-  if (word === 'un' && /^poc(a|os|as)$/.test(next.word) && !isLikelyNoun(next.next)) return 'adverb';
-  if (BOUND_DETERMINERS.has(word) || quantifiesModifiedNoun(token)) return 'determiner';
-  if (previous.word === 'un' && ADVERBIAL_QUANTIFIERS.has(word)) {
-    return previous.tag === 'adverb' ? 'adverb' : 'pronoun';
-  }
+  const { word, previous } = token;
+  if (isIn(token, PRONOUNS.accusative)) return isObjectClitic(token, determiner) ? 'clitic' : 'determiner';
+  if (word === 'un' && opensDegreeAdverb(token)) return 'adverb';
+  if (isIn(token, DETERMINERS.bound) || quantifiesModifiedNoun(token)) return 'determiner';
+  if (previous.word === 'un' && isIn(token, DETERMINERS.adverbial)) return isAdverb(previous) ? 'adverb' : 'pronoun';
   if (isAdverbialQuantifier(token)) return 'adverb';
-  if (isPronounBeforeModifier(token)) return 'pronoun';
-  if (
-    next.word === 'muy' &&
-    next.next.entry.adjective &&
-    isPlainNoun(next.next.next) &&
-    !next.next.next.entry.hasCoreVerb
-  )
-    return 'determiner';
-
-  if (next.entry.determiner || next.entry.wordClass === 'numeral' || next.tag === 'numeral') return 'determiner';
-  if (next.tag === 'name' || (next.kind === 'word' && next.entry.frequency === 'unknown')) return 'determiner';
-  if (!canBeNominal(next) || isOnlyFinite(next) || (next.entry.wordClass && !next.entry.adjective)) return 'pronoun';
-  return precedesVerbHomograph(token, determiner) ? 'pronoun' : 'determiner';
+  return !isPronounBeforeModifier(token) && precedesNoun(token, determiner) ? 'determiner' : 'pronoun';
 }

@@ -1,188 +1,180 @@
-import {
-  DEFINITE_ARTICLES,
-  DEGREE_ADVERBS,
-  DEMONSTRATIVES,
-  INDEFINITE_ARTICLES,
-  POSSESSIVES,
-  STRESSED_A_NOUNS,
-} from '../lexicon/functionWords';
-import type { Features, Gender } from '../lexicon/inflection';
+import { ADJECTIVES, ADVERBS, CONJUNCTIONS, DETERMINERS, NOUNS, PHRASES, VERBS } from '../data/wordClasses';
 import { isPluralPerson } from '../lexicon/pronouns';
-import { COLORS, GUSTAR_VERBS, LANGUAGES, TIME_NOUNS } from '../lexicon/wordClasses';
-import { createWordSet } from '../text/wordLists';
-import { findNextToken, findPreviousToken } from './patterns';
-import { getLemma, getNominal, isClauseBoundary, type Token } from './token';
-import { findClauseVerb, getFiniteReading, hasTense, isFormOfAny } from './verbs';
+import { isClauseBoundary, isCoordinator } from './boundaries';
+import { findNextClauseVerb } from './clauses';
+import {
+  ANY_TOKEN,
+  findNextToken,
+  findRunStart,
+  isAnyOf,
+  isFollowedBy,
+  isIn,
+  matchAfter,
+  matchPhrase,
+  noneOf,
+  skipBackward,
+  type TokenPattern,
+} from './patterns';
+import { canBeDeterminer, canBeParticiple, isInflectionOf } from './readings';
+import {
+  isAdjective,
+  isAdverb,
+  isDeterminer,
+  isForeign,
+  isName,
+  isNoun,
+  isNumeral,
+  isPreposition,
+  isPronoun,
+  isUnknown,
+} from './tags';
+import { getLemma, isDigits, isPersonNoun, type Token } from './token';
+import { getPerson } from './verbs';
 
 export interface NounPhrase {
-  first: Token;
+  firstToken: Token;
   /** A noun, a pronoun or a name. */
   head: Token;
 }
 
-/** Adjectives that commonly precede a noun with no determiner. */
-const PRENOMINAL_ADJECTIVES = createWordSet(
-  'bueno malo grande nuevo mejor peor diferente pequeño hermoso largo suficiente distinto bonito feliz cierto querido estimado',
-);
-const INTENSIFIERS = createWordSet(
-  'realmente totalmente completamente extremadamente increíblemente absolutamente relativamente verdaderamente',
-);
-const COORDINATORS = createWordSet('y e o u ni pero');
-/** These follow a noun as an adjective does: la costa oeste. */
-const COMPASS_POINTS = createWordSet('norte sur oeste');
-/** What "el parte", a report, is about. */
-const REPORT_TOPICS = createWordSet('tiempo guerra accidente baja alta lesiones incidencias trabajo noticias');
 const MAX_MODIFIER_COUNT = 5;
 
-export function isCoordinator(token: Token): boolean {
-  return COORDINATORS.has(token.word);
-}
-
 /** Whether head is followed by "y yo", which makes it part of a subject: vamos mi hermana y yo. */
-export function isJoinedToSpeaker({ next }: Token): boolean {
-  return next.word === 'y' && next.next.word === 'yo' && !findClauseVerb(next.next);
+export function isJoinedToSpeaker(head: Token): boolean {
+  const [, speaker] = matchAfter(head, 'y', 'yo');
+  return speaker !== undefined && !findNextClauseVerb(speaker);
 }
 
-/** Whether todos may be the subject of the verb before it, and the bare noun after it the object: tienen todos coches. */
-export function mayQuantifySubject({ word, previous, next }: Token): boolean {
-  if (!/^tod[oa]s$/.test(word) || next.tag !== 'noun' || TIME_NOUNS.has(getLemma(next))) return false;
-  const person = getFiniteReading(previous)?.person;
-  return person !== undefined && isPluralPerson(person) && !isFormOfAny(previous, GUSTAR_VERBS);
+/** Whether "todos" may be the subject of the verb before it, and the noun after it the object: tienen todos coches. */
+export function mayQuantifySubject(token: Token): boolean {
+  const { previous: verb, next: noun } = token;
+  if (!isIn(token, DETERMINERS.allPlural) || !isNoun(noun) || isIn(noun, NOUNS.time)) return false;
+  return isPluralPerson(getPerson(verb)) && !isIn(verb, VERBS.experiencer);
 }
 
-/** Whether token is a determiner that only todo may precede. */
-export function isCentralDeterminer({ word }: Token): boolean {
-  return (
-    DEFINITE_ARTICLES.has(word) || INDEFINITE_ARTICLES.has(word) || POSSESSIVES.has(word) || DEMONSTRATIVES.has(word)
-  );
+/** Whether token grades a modifier between a determiner and its noun: una muy buena idea. */
+function isInnerDegreeAdverb(token: Token): boolean {
+  return isIn(token, ADVERBS.innerDegree) && isDeterminer(token.previous);
 }
 
-/** una muy buena idea, muchas más cosas */
-function isInnerDegreeAdverb({ word, previous }: Token): boolean {
-  return (word === 'muy' || word === 'más') && previous.tag === 'determiner';
+function determinesNextToken(determiner: Token): boolean {
+  const { word, next } = determiner;
+  if (!isDeterminer(next)) return word !== 'todo' || !isNumeral(next);
+  if (!isIn(next, DETERMINERS.central)) return !isIn(next, DETERMINERS.phraseInitial);
+  return getLemma(determiner) === 'todo' && !isIn(next, DETERMINERS.contracted);
+}
+
+function isPrenominalAdjective(adjective: Token): boolean {
+  const { previous, next } = adjective;
+  if (isAnyOf(previous, isDeterminer, isNumeral, isInnerDegreeAdverb)) return true;
+  if (isAnyOf(previous, isNoun, 'lo') || matchPhrase(previous, PHRASES.adverbialWithAdjective)) return false;
+  return isNoun(next) && isIn(adjective, ADJECTIVES.prenominal);
 }
 
 /** Whether token modifies the same noun as the token after it. */
-function attachesToNext(token: Token): boolean {
-  const { tag, word, previous, next } = token;
-  if (tag === 'determiner') {
-    if (next.tag !== 'determiner') return word !== 'todo' || next.tag !== 'numeral';
-    return isCentralDeterminer(next)
-      ? getLemma(token) === 'todo' && !/^(al|del)$/.test(next.word)
-      : !/^(cada|tod|cuy)/.test(next.word);
-  }
-  if (word === 'muy' || word === 'más') return isInnerDegreeAdverb(token);
-  if (next.tag === 'determiner') return tag === 'numeral' && getLemma(next) === 'otro';
-  if (tag !== 'adjective') return tag === 'numeral';
-  if (previous.tag === 'determiner' || previous.tag === 'numeral' || isInnerDegreeAdverb(previous)) return true;
-  return (
-    next.tag === 'noun' &&
-    previous.tag !== 'noun' &&
-    previous.word !== 'lo' &&
-    !/^(de nuevo|de pequeño|por cierto)$/.test(`${previous.word} ${word}`) &&
-    PRENOMINAL_ADJECTIVES.has(getLemma(token))
-  );
+function isPremodifier(token: Token): boolean {
+  if (isDeterminer(token)) return determinesNextToken(token);
+  if (isIn(token, ADVERBS.innerDegree)) return isInnerDegreeAdverb(token);
+  if (isDeterminer(token.next)) return isNumeral(token) && getLemma(token.next) === 'otro';
+  return isAdjective(token) ? isPrenominalAdjective(token) : isNumeral(token);
 }
 
 /** Returns the noun that token is or stands before as a modifier. */
 export function findHeadNoun(token: Token): Token | undefined {
-  if (token.tag === 'noun') return token;
-  if (!attachesToNext(token)) return undefined;
-  const head = findNextToken(token, (candidate) => !attachesToNext(candidate), MAX_MODIFIER_COUNT);
-  return head.tag === 'noun' ? head : undefined;
+  if (isNoun(token)) return token;
+  if (!isPremodifier(token)) return undefined;
+  const head = findNextToken(token, noneOf(isPremodifier), MAX_MODIFIER_COUNT);
+  return isNoun(head) ? head : undefined;
+}
+
+/** Returns the noun of the phrase right after origin, when the first token of that phrase matches openerPattern. */
+export function findFollowingNoun(origin: Token, openerPattern: TokenPattern): Token | undefined {
+  return isFollowedBy(origin, openerPattern) ? findHeadNoun(origin.next) : undefined;
+}
+
+/** Whether token is a determiner that contains no preposition, unlike "al" and "del". */
+export function isPlainDeterminer(token: Token): boolean {
+  return isDeterminer(token) && !isIn(token, DETERMINERS.contracted);
 }
 
 /** Returns the first of the modifiers before head, or head when it has none. */
 export function findPhraseStart(head: Token): Token {
-  let first = head;
-  for (let count = 0; count < MAX_MODIFIER_COUNT && attachesToNext(first.previous); count++) first = first.previous;
-  return first;
+  let token = head;
+  for (let count = 0; count < MAX_MODIFIER_COUNT && isPremodifier(token.previous); count++) token = token.previous;
+  return token;
+}
+
+function separatesAdjectives(token: Token): boolean {
+  // Languages and colours may be nouns in apposition: dos lenguas difíciles, ruso y chino.
+  const isListComma =
+    token.word === ',' &&
+    isFollowedBy(token, noneOf(ADJECTIVES.language, ADJECTIVES.color), CONJUNCTIONS.additive, isAdjective);
+  return isAdjective(token.previous) && (isCoordinator(token) || isListComma);
+}
+
+function modifiesAdjective(token: Token): boolean {
+  if (token.word === 'no') return isNoun(token.previous) && isFollowedBy(token, ANY_TOKEN, isClauseBoundary);
+  if (isAnyOf(token, ADVERBS.evaluative, 'recién')) return canBeParticiple(token.next);
+  return isIn(token, ADVERBS.degree) || (isAdverb(token) && isAnyOf(token, 'un', ADVERBS.intensifier));
 }
 
 function isInsideAdjectivePhrase(token: Token): boolean {
-  const { tag, word, previous, next } = token;
-  if (tag === 'adjective') return true;
-  const precedesAdjective = next.tag === 'adjective' || DEGREE_ADVERBS.has(next.word) || next.word === 'bien';
-  const isDegree = DEGREE_ADVERBS.has(word) || (tag === 'adverb' && (word === 'un' || INTENSIFIERS.has(word)));
-  const isManner = /^(bien|mal|recién)$/.test(word) && hasTense(next, 'pastParticiple');
-  // Languages and colours are also nouns: dos lenguas difíciles, ruso y chino.
-  const separatesList =
-    word === ',' &&
-    !LANGUAGES.has(next.word) &&
-    !COLORS.has(next.word) &&
-    /^[ye]$/.test(next.next.word) &&
-    next.next.next.tag === 'adjective';
-  const joinsAdjectives = (isCoordinator(token) || separatesList) && previous.tag === 'adjective';
-  const isNegation = word === 'no' && previous.tag === 'noun' && isClauseBoundary(next.next);
-  return precedesAdjective && (isDegree || isManner || isNegation || joinsAdjectives);
+  if (isAdjective(token)) return true;
+  return (
+    isAnyOf(token.next, isAdjective, ADVERBS.degree, 'bien') && (modifiesAdjective(token) || separatesAdjectives(token))
+  );
 }
 
-/** Returns the noun phrase whose last token, adjectives included, is last. */
-export function findPhraseEndingAt(last: Token): NounPhrase | undefined {
-  const head = last.tag === 'adjective' ? findPreviousToken(last, (token) => !isInsideAdjectivePhrase(token)) : last;
-  if (COMPASS_POINTS.has(head.word) && head.previous.tag === 'noun') return findPhraseEndingAt(head.previous);
-  if (head.tag === 'noun') return { head, first: findPhraseStart(head) };
-  // A year, a loanword or a name with no capital letter: la versión de 1990.
-  const isOpaque = head.tag === 'unknown' || head.tag === 'foreign' || head.kind === 'number';
-  if (isOpaque && head.previous.word === 'de') return { head, first: head };
-  if (head.tag === 'pronoun') {
-    if (head.previous.entry.determiner?.lemma === 'todo') return { head, first: head.previous };
-    return { head, first: head.entry.determiner ? findPhraseStart(head) : head };
-  }
-  if (head.tag !== 'name') return undefined;
-
-  const firstName =
-    head.previous.tag === 'name' ? findPreviousToken(head, (token) => token.previous.tag !== 'name') : head;
-  const title = firstName.previous;
-  return title.tag === 'noun' && title.entry.noun?.isPerson
-    ? { head: title, first: findPhraseStart(title) }
-    : { head, first: findPhraseStart(firstName) };
+function createPhrase(head: Token): NounPhrase {
+  return { head, firstToken: findPhraseStart(head) };
 }
 
-/** Returns the token that holds the preposition of phrase: its first token in the case of al and del. */
-export function findPreposition({ first }: NounPhrase): Token | undefined {
-  if (first.word === 'al' || first.word === 'del') return first;
-  return first.previous.tag === 'preposition' ? first.previous : undefined;
+/** A noun for a person before the name is the head: mi amiga Ana. */
+function findNamePhrase(lastName: Token): NounPhrase {
+  const firstName = findRunStart(lastName, isName);
+  return isPersonNoun(firstName.previous)
+    ? createPhrase(firstName.previous)
+    : { head: lastName, firstToken: findPhraseStart(firstName) };
+}
+
+/** Returns the noun phrase that ends at lastToken, its adjectives included. */
+export function findPhraseEndingAt(lastToken: Token): NounPhrase | undefined {
+  const head = isAdjective(lastToken) ? skipBackward(lastToken, isInsideAdjectivePhrase) : lastToken;
+  if (isIn(head, NOUNS.compassPoint) && isNoun(head.previous)) return findPhraseEndingAt(head.previous);
+  if (isNoun(head)) return createPhrase(head);
+  // A year, a loanword or a name with no capital letter may complement a noun: la versión de 1990.
+  if (isAnyOf(head, isUnknown, isForeign, isDigits) && head.previous.word === 'de') return { head, firstToken: head };
+  if (isName(head)) return findNamePhrase(head);
+  if (!isPronoun(head)) return undefined;
+  if (isInflectionOf(head.previous, 'todo')) return { head, firstToken: head.previous };
+  return canBeDeterminer(head) ? createPhrase(head) : { head, firstToken: head };
+}
+
+/** Returns the token that holds the preposition of phrase: its first token in the case of "al" and "del". */
+export function findPreposition({ firstToken }: NounPhrase): Token | undefined {
+  if (isIn(firstToken, DETERMINERS.contracted)) return firstToken;
+  return isPreposition(firstToken.previous) ? firstToken.previous : undefined;
+}
+
+export function hasPreposition(phrase: NounPhrase, pattern: TokenPattern): boolean {
+  const preposition = findPreposition(phrase);
+  return preposition !== undefined && isAnyOf(preposition, pattern);
 }
 
 /** Lists phrase and the phrases that it may complement, nearest first: madera, then la casa, in "la casa de madera". */
 export function listPhraseChain(phrase: NounPhrase): NounPhrase[] {
   const chain: NounPhrase[] = [];
-  let current: NounPhrase | undefined = phrase;
-  while (current && chain.length < MAX_MODIFIER_COUNT) {
-    chain.push(current);
-    const preposition = findPreposition(current);
-    current = preposition && findPhraseEndingAt(preposition.previous);
+  let currentPhrase: NounPhrase | undefined = phrase;
+  while (currentPhrase && chain.length < MAX_MODIFIER_COUNT) {
+    chain.push(currentPhrase);
+    const preposition = findPreposition(currentPhrase);
+    currentPhrase = preposition && findPhraseEndingAt(preposition.previous);
   }
   return chain;
 }
 
-/** Parte is masculine only as a report, and arte is masculine in the singular and feminine in the plural. */
-function getUsualGender({ word, next }: Token): Gender | undefined {
-  if (word === 'parte' || word === 'partes') {
-    const hasTopic = /^del?$/.test(next.word) && REPORT_TOPICS.has(next.next.word);
-    return hasTopic || /^(médico|meteorológico|policial|oficial)/.test(next.word) ? undefined : 'feminine';
-  }
-  if (word === 'artes') return next.word === 'de' ? undefined : 'feminine';
-  return word === 'arte' && next.word !== 'poética' ? 'masculine' : undefined;
-}
-
-/** The features of a noun phrase. Where the noun has either gender or number, the modifier next to it decides. */
-export function getPhraseFeatures(head: Token): Features {
-  const noun = getNominal(head);
-  const modifier = findPhraseStart(head) === head || head.word === 'azúcar' ? undefined : getNominal(head.previous);
-  // El mañana is the future.
-  const isFuture =
-    head.word === 'mañana' &&
-    (head.previous.word === 'del' || (head.previous.word === 'el' && head.previous.previous.word !== 'por'));
-  if (isFuture) return { number: 'singular' };
-  return { gender: noun?.gender ?? getUsualGender(head) ?? modifier?.gender, number: noun?.number ?? modifier?.number };
-}
-
-/** Returns the definite article of a noun, or an empty string when its gender is not known. */
-export function getDefiniteArticle(noun: Token): string {
-  const { gender, number } = (noun.tag === 'noun' && getNominal(noun)) || {};
-  if (!gender) return '';
-  if (number === 'plural') return gender === 'feminine' ? 'las' : 'los';
-  return gender === 'feminine' && !STRESSED_A_NOUNS.has(noun.word) ? 'la' : 'el';
+/** Returns the last phrase in the chain of the one that ends at lastToken. */
+export function findOutermostPhrase(lastToken: Token): NounPhrase | undefined {
+  const phrase = findPhraseEndingAt(lastToken);
+  return phrase && listPhraseChain(phrase).at(-1);
 }

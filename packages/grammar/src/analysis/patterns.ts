@@ -8,7 +8,7 @@ export type TokenPattern = string | WordClass | TokenPredicate;
 /** One token for each pattern. */
 type MatchedTokens<Patterns extends TokenPattern[]> = { [Index in keyof Patterns]: Token };
 
-export interface PhraseMatch {
+interface PhraseMatch {
   text: string;
   lastToken: Token;
 }
@@ -27,13 +27,15 @@ export function isIn(token: Token, wordClass: WordClass): boolean {
   }
 }
 
-/** Whether token has a reading as one of verbs, whatever its tag. */
-export function canBeFormOf({ entry }: Token, verbs: WordClass): boolean {
-  return entry.verbs.some(({ infinitive }) => verbs.has(infinitive));
+/** Whether token has a reading as verbs, which is one infinitive or a class of them, whatever its tag. */
+export function canBeFormOf({ entry }: Token, verbs: string | WordClass): boolean {
+  return entry.verbs.some(({ infinitive }) =>
+    typeof verbs === 'string' ? infinitive === verbs : verbs.has(infinitive),
+  );
 }
 
 export function isFormOf(token: Token, infinitive: string): boolean {
-  return isVerb(token) && token.entry.verbs.some((reading) => reading.infinitive === infinitive);
+  return isVerb(token) && canBeFormOf(token, infinitive);
 }
 
 function matchesPattern(token: Token, pattern: TokenPattern): boolean {
@@ -41,16 +43,23 @@ function matchesPattern(token: Token, pattern: TokenPattern): boolean {
   return typeof pattern === 'function' ? pattern(token) : isIn(token, pattern);
 }
 
+function matchesAny(token: Token, patterns: TokenPattern[]): boolean {
+  for (const pattern of patterns) {
+    if (matchesPattern(token, pattern)) return true;
+  }
+  return false;
+}
+
 export function isAnyOf(token: Token, ...patterns: TokenPattern[]): boolean {
-  return patterns.some((pattern) => matchesPattern(token, pattern));
+  return matchesAny(token, patterns);
 }
 
 export function anyOf(...patterns: TokenPattern[]): TokenPredicate {
-  return (token) => isAnyOf(token, ...patterns);
+  return (token) => matchesAny(token, patterns);
 }
 
 export function noneOf(...patterns: TokenPattern[]): TokenPredicate {
-  return (token) => !isAnyOf(token, ...patterns);
+  return (token) => !matchesAny(token, patterns);
 }
 
 export const ANY_TOKEN: TokenPredicate = () => true;
@@ -111,6 +120,12 @@ export function matchPhrase(firstToken: Token, phrases: PhraseClass): PhraseMatc
   return undefined;
 }
 
+/** Whether one of phrases ends at lastToken. */
+export function endsPhraseOf(lastToken: Token, phrases: PhraseClass): boolean {
+  const startsPhrase = (token: Token): boolean => matchPhrase(token, phrases)?.lastToken === lastToken;
+  return startsPhrase(lastToken) || hasPreviousToken(lastToken, startsPhrase);
+}
+
 function scanTokens(origin: Token, direction: 'previous' | 'next', pattern: TokenPattern, maxDistance: number): Token {
   let token = origin[direction];
   for (let distance = 0; distance < maxDistance && token !== BOUNDARY; distance++) {
@@ -146,4 +161,10 @@ export function skipForward(origin: Token, ...skippedPatterns: TokenPattern[]): 
 /** Returns the nearest token before origin that matches none of skippedPatterns. */
 export function skipBackward(origin: Token, ...skippedPatterns: TokenPattern[]): Token {
   return findPreviousToken(origin, noneOf(...skippedPatterns));
+}
+
+/** Returns the first of the consecutive tokens that match pattern right before origin, or origin when none does. */
+export function findRunStart(origin: Token, pattern: TokenPattern): Token {
+  const startsRun = (token: Token): boolean => !matchesPattern(token.previous, pattern);
+  return startsRun(origin) ? origin : findPreviousToken(origin, startsRun);
 }

@@ -1,10 +1,13 @@
+import { readMap } from '../data/tables';
 import { UNKNOWN_ENTRY, type Lexicon } from '../lexicon/lexicon';
-import { getGivenNameGender } from '../lexicon/names';
 import { isCapitalized, isUpperCase } from '../text/orthography';
 import { tokenizeSentences, type RawToken } from '../text/tokenizer';
-import { createWordMap } from '../text/wordLists';
-import { isEnglishMarker, isForeignText } from './language';
-import { createToken, isSentenceInitial, linkTokens, type Token } from './token';
+import { isSentenceInitial } from './boundaries';
+import { isForeignText, isOnlyEnglish } from './language';
+import { isPrecededBy } from './patterns';
+import { canBePreposition, isGivenName, isUnrecognized } from './readings';
+import { isForeign, isName } from './tags';
+import { createToken, isWord, linkTokens, type Token } from './token';
 
 /** A run of Spanish tokens that the rules check as a unit. */
 export interface Passage {
@@ -21,7 +24,8 @@ export interface Sentence {
   passages: Passage[];
 }
 
-const CLOSING_QUOTES = createWordMap(`":" “:” «:» ‘:’ ':' *:*`);
+const CLOSING_QUOTES = readMap('tables/quotation-marks.tsv', 'opening', 'closing');
+const INNER_CAPITAL = /\p{Ll}\p{Lu}/u;
 /** A shorter quotation mentions words and does not use them. */
 const MIN_QUOTATION_WORD_COUNT = 3;
 const MAX_ABBREVIATION_LENGTH = 3;
@@ -50,50 +54,34 @@ function splitQuotations(tokens: Token[]): { frame: Token[]; quotations: Token[]
   return { frame, quotations };
 }
 
-function isWord(token: Token): boolean {
-  return token.kind === 'word';
-}
-
 function markForeign(token: Token): void {
   token.tag = 'foreign';
   token.entry = UNKNOWN_ENTRY;
 }
 
-function isName(token: Token, lexicon: Lexicon): boolean {
-  if (!isCapitalized(token.text)) {
-    return (
-      getGivenNameGender(token.word) !== undefined &&
-      (token.entry.frequency === 'unknown' || token.previous.entry.wordClass === 'preposition')
-    );
-  }
-  const followsAbbreviation = token.previous.word === '.' && isWord(token.previous.previous);
-  if (!isSentenceInitial(token) || followsAbbreviation) return true;
+function isLikelyName(token: Token, lexicon: Lexicon): boolean {
+  const { text, entry, previous, next } = token;
+  if (INNER_CAPITAL.test(text)) return true;
+  if (!isCapitalized(text)) return isGivenName(token) && (isUnrecognized(token) || canBePreposition(previous));
+  const followsAbbreviation = isPrecededBy(token, isWord, '.');
+  if (!isSentenceInitial(token) || followsAbbreviation || isGivenName(token)) return true;
 
-  const { frequency } = token.entry;
-  const isPartOfName = frequency === 'unknown' && (isCapitalized(token.next.text) || isUpperCase(token.text));
-  return (
-    isPartOfName ||
-    getGivenNameGender(token.word) !== undefined ||
-    (frequency !== 'core' && lexicon.isProperName(token.text))
-  );
+  const isPartOfName = isUnrecognized(token) && (isCapitalized(next.text) || isUpperCase(text));
+  return isPartOfName || (entry.frequency !== 'core' && lexicon.isProperName(text));
 }
 
 function markNames(words: Token[], lexicon: Lexicon): void {
   const isAllCapitals = words.length > 1 && words.every((token) => token.text === token.text.toUpperCase());
   for (const token of words) {
-    if (token.tag === 'foreign') continue;
-    const isBrandName = /\p{Ll}\p{Lu}/u.test(token.text);
-    if (isAllCapitals ? token.entry.frequency === 'unknown' : isBrandName || isName(token, lexicon)) token.tag = 'name';
+    if (!isForeign(token) && (isAllCapitals ? isUnrecognized(token) : isLikelyName(token, lexicon))) token.tag = 'name';
   }
 }
 
 /** Marks runs of two or more English words, such as an unquoted title. */
 function markEnglishPhrases(words: Token[], lexicon: Lexicon): void {
-  const isEnglish = ({ kind, word, entry }: Token): boolean =>
-    kind === 'word' && (isEnglishMarker(word) || (entry.frequency === 'unknown' && lexicon.isEnglishWord(word)));
-  const isPhraseWord = (token: Token): boolean => token.tag !== 'name' && isEnglish(token);
+  const isEnglish = (token: Token): boolean => isOnlyEnglish(token, lexicon);
   words
-    .filter((token) => isPhraseWord(token) && (isEnglish(token.previous) || isEnglish(token.next)))
+    .filter((token) => !isName(token) && isEnglish(token) && (isEnglish(token.previous) || isEnglish(token.next)))
     .forEach(markForeign);
 }
 

@@ -1,38 +1,41 @@
 import type { PersonOrVos } from '@coach/spanish';
-import { ACCUSATIVE_CLITICS, DEFINITE_ARTICLES, INDEFINITE_ARTICLES, POSSESSIVES } from '../lexicon/functionWords';
-import type { Features } from '../lexicon/inflection';
+import { ADJECTIVES, CONJUNCTIONS, DETERMINERS, NOUNS, PRONOUNS, VERBS } from '../data/wordClasses';
+import { MASCULINE_SINGULAR, type Features } from '../lexicon/inflection';
 import { getGivenNameGender } from '../lexicon/names';
-import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
-import { PARTITIVE_NOUNS, PERSONAL_ADJECTIVES, QUALITY_PARTICIPLES, TIME_NOUNS } from '../lexicon/wordClasses';
-import { createWordSet } from '../text/wordLists';
+import { getThirdPerson, isFirstPerson, isThirdPerson, SUBJECT_PRONOUNS } from '../lexicon/pronouns';
+import { isClauseBoundary, isDelimiter } from './boundaries';
 import { followsMainClause, startsClause, startsRunOnClause } from './clauseStarts';
+import { getPhraseFeatures } from './nounFeatures';
+import { findOutermostPhrase, findPhraseEndingAt, findPreposition, type NounPhrase } from './nounPhrases';
 import {
-  findPhraseEndingAt,
-  findPreposition,
-  getPhraseFeatures,
-  listPhraseChain,
-  type NounPhrase,
-} from './nounPhrases';
-import { findNextToken, findPreviousToken, hasPreviousToken, isFormOf } from './patterns';
+  ANY_TOKEN,
+  anyOf,
+  findNextToken,
+  findPreviousToken,
+  hasPreviousToken,
+  isAnyOf,
+  isFormOf,
+  isIn,
+  isPrecededBy,
+  matchBefore,
+  skipBackward,
+  skipForward,
+} from './patterns';
+import { canBeParticiple, canBeThirdPerson, hasPerson, isFiniteReading, isSubjectPronoun } from './readings';
 import {
-  getLemma,
-  getNominal,
-  isClauseBoundary,
-  isDelimiter,
-  isPersonNoun,
-  listTokens,
-  skipAdverbsAfter,
-  skipCommaBefore,
-  type Token,
-} from './token';
-import {
-  findBeforeVerbGroup,
-  findConjugatedVerb,
-  getFiniteReading,
-  hasTense,
-  isFiniteVerb,
-  isFormOfAny,
-} from './verbs';
+  isAdjective,
+  isAdverb,
+  isBoundary,
+  isClitic,
+  isDeterminer,
+  isName,
+  isNoun,
+  isPreposition,
+  isPronoun,
+  isVerb,
+} from './tags';
+import { BOUNDARY, getFeatures, getLemma, getNominal, isPersonNoun, listTokens, type Token } from './token';
+import { findConjugatedVerb, findPreverbalToken, getPerson, isFiniteVerb } from './verbs';
 
 export interface Subject extends NounPhrase, Features {
   person: PersonOrVos;
@@ -42,196 +45,174 @@ export interface Subject extends NounPhrase, Features {
   mayBeCoordinated: boolean;
 }
 
-/** Nouns that take a clause with its own subject: es una pena que estén cansados. */
-const CLAUSE_NOUNS = createWordSet(
-  'pena lástima verdad cuenta hecho idea suerte razón manera forma modo sorpresa milagro',
-);
-/** These take no clause as their object, so que after their prepositional complement is a relative. */
-const CLAUSELESS_VERBS = createWordSet('vivir trabajar viajar salir ir venir estar jugar cenar estudiar casar');
-const NEUTER_PRONOUNS = createWordSet('esto eso aquello');
-const PERSON_PRONOUNS = createWordSet('nadie alguien');
-const NON_SUBJECT_DETERMINERS = createWordSet('cuánto cuanto tanto cuyo');
 const MAX_RELATIVE_CLAUSE_LENGTH = 9;
 
-/** Returns the phrase that governs the one ending at last, unless a preposition introduces it too. */
-function findTopPhrase(last: Token): NounPhrase | undefined {
-  const nearest = /^(quien|cual)/.test(last.word) ? undefined : findPhraseEndingAt(last);
-  const top = nearest && listPhraseChain(nearest).at(-1);
-  return top && !findPreposition(top) ? top : undefined;
+/** Returns the outermost phrase that ends at lastToken, unless a preposition introduces it. */
+function findIndependentPhrase(lastToken: Token): NounPhrase | undefined {
+  const phrase = isIn(lastToken, PRONOUNS.inflectedRelative) ? undefined : findOutermostPhrase(lastToken);
+  return phrase && !findPreposition(phrase) ? phrase : undefined;
 }
 
-function createSubject({ first, head }: NounPhrase, { gender, number }: Features, isHuman: boolean): Subject {
-  const person = SUBJECT_PRONOUNS.get(head.word)?.person ?? (number === 'plural' ? '3p' : '3s');
-  return { first, head, gender, number, person, isHuman, isCoordinated: false, mayBeCoordinated: false };
+function createSubject({ firstToken, head }: NounPhrase, { gender, number }: Features, isHuman: boolean): Subject {
+  const person = SUBJECT_PRONOUNS.get(head.word)?.person ?? getThirdPerson(number);
+  return { firstToken, head, gender, number, person, isHuman, isCoordinated: false, mayBeCoordinated: false };
 }
 
 /** Returns the features that phrase would have as a subject. */
-export function describePhrase(phrase: NounPhrase): Subject | undefined {
-  const { head, first } = phrase;
+export function analyzeSubject(phrase: NounPhrase): Subject | undefined {
+  const { head, firstToken } = phrase;
   const pronoun = SUBJECT_PRONOUNS.get(head.word);
   if (pronoun) return createSubject(phrase, pronoun, true);
-  if (NEUTER_PRONOUNS.has(head.word)) return createSubject(phrase, { gender: 'masculine', number: 'singular' }, false);
-  if (PERSON_PRONOUNS.has(head.word)) return createSubject(phrase, { number: 'singular' }, true);
-  if (head.tag === 'name') {
-    const gender = first === head ? getGivenNameGender(head.word) : undefined;
+  if (isIn(head, PRONOUNS.neuter)) return createSubject(phrase, MASCULINE_SINGULAR, false);
+  if (isIn(head, PRONOUNS.indefinitePerson)) return createSubject(phrase, { number: 'singular' }, true);
+  if (isName(head)) {
+    const gender = firstToken === head ? getGivenNameGender(head.word) : undefined;
     return createSubject(phrase, { gender, number: gender && 'singular' }, gender !== undefined);
   }
-  if (!getNominal(head) || NON_SUBJECT_DETERMINERS.has(getLemma(first))) return undefined;
+  if (!getNominal(head) || isIn(firstToken, DETERMINERS.correlative)) return undefined;
   return createSubject(phrase, getPhraseFeatures(head), isPersonNoun(head));
 }
 
-function coordinateSubjects(left: Subject, right: Subject): Subject {
-  const persons = [left.person, right.person];
-  const genders = [left.gender, right.gender];
+function coordinateSubjects(leftSubject: Subject, rightSubject: Subject): Subject {
+  const hasMasculine = leftSubject.gender === 'masculine' || rightSubject.gender === 'masculine';
   return {
-    ...right,
-    first: left.first,
-    person: persons.some((person) => person.startsWith('1')) ? '1p' : '3p',
+    ...rightSubject,
+    firstToken: leftSubject.firstToken,
+    person: isFirstPerson(leftSubject.person) || isFirstPerson(rightSubject.person) ? '1p' : '3p',
     number: 'plural',
-    gender: genders.includes('masculine') ? 'masculine' : left.gender && right.gender,
+    gender: hasMasculine ? 'masculine' : leftSubject.gender && rightSubject.gender,
     isCoordinated: true,
   };
 }
 
+function opensCoordinatedSubject({ firstToken, head }: Subject): boolean {
+  const mayEndObjectList = firstToken.previous.word === ',' && hasPreviousToken(firstToken, isVerb);
+  return startsClause(firstToken) && !mayEndObjectList && !isIn(head, NOUNS.time);
+}
+
+/** Decides whether the "y" before subject joins it to another noun phrase or opens its clause. */
 function resolveCoordination(subject: Subject): Subject | undefined {
-  const conjunction = subject.first.previous;
-  if (hasPreviousToken(conjunction, ({ word }) => word === 'entre', 5)) return undefined;
+  const conjunction = subject.firstToken.previous;
+  if (hasPreviousToken(conjunction, 'entre', 5)) return undefined;
 
-  const leftEnd = skipCommaBefore(conjunction);
-  const leftPhrase = findTopPhrase(leftEnd);
-  const left = leftPhrase && describePhrase(leftPhrase);
-  const mayEndObjectList =
-    left?.first.previous.word === ',' && hasPreviousToken(left.first, (token) => token.tag === 'verb');
-  if (left && startsClause(left.first) && !mayEndObjectList && !TIME_NOUNS.has(getLemma(left.head))) {
-    // The conjunction may join two complements instead: el comercio entre Irlanda y España.
-    const mayJoinComplements = findPhraseEndingAt(leftEnd)?.head !== left.head && subject.head.tag !== 'pronoun';
-    return mayJoinComplements ? undefined : coordinateSubjects(left, subject);
+  const leftEnd = skipBackward(conjunction, ',');
+  const leftPhrase = findIndependentPhrase(leftEnd);
+  const leftSubject = leftPhrase && analyzeSubject(leftPhrase);
+  if (leftSubject && opensCoordinatedSubject(leftSubject)) {
+    // The conjunction may join two complements instead: el comercio de Irlanda y España.
+    const mayJoinComplements = findPhraseEndingAt(leftEnd)?.head !== leftSubject.head && !isPronoun(subject.head);
+    return mayJoinComplements ? undefined : coordinateSubjects(leftSubject, subject);
   }
+  if (isNoun(subject.firstToken) || !hasPreviousToken(conjunction, isFiniteVerb)) return undefined;
 
-  const followsClause = subject.first.tag !== 'noun' && hasPreviousToken(conjunction, isFiniteVerb);
-  const followsPredicate = ['adjective', 'verb', 'adverb'].includes(leftEnd.tag) && !findPhraseEndingAt(leftEnd);
+  const followsPredicate = isAnyOf(leftEnd, isAdjective, isVerb, isAdverb) && !findPhraseEndingAt(leftEnd);
   // Two people may open a sentence that runs on from the one before: hace sol mi hermano y yo salimos.
-  const joinsPeople = left?.isHuman === true && subject.isHuman && left.first.previous.tag !== 'verb';
-  const mayBeCoordinated = joinsPeople || (!followsPredicate && !followsMainClause(conjunction));
-  return followsClause ? { ...subject, mayBeCoordinated } : undefined;
+  const joinsPeople = leftSubject?.isHuman === true && subject.isHuman && !isVerb(leftSubject.firstToken.previous);
+  return { ...subject, mayBeCoordinated: joinsPeople || (!followsPredicate && !followsMainClause(conjunction)) };
 }
 
-function mayOpenRelativeClause(token: Token): boolean {
-  return isClauseBoundary(token) || (/^(qu[ié]|cu[aá]l|cuánto|cómo|dónde)/.test(token.word) && token.tag !== 'verb');
+/** Returns the token before relative, or before the preposition and article that introduce it: con la que. */
+function findAntecedentEnd(relative: Token): Token {
+  if (relative.word !== 'que') return relative.previous;
+  const preposition =
+    matchBefore(relative, DETERMINERS.contracted)[0] ?? matchBefore(relative, isPreposition, DETERMINERS.definite)[0];
+  return (preposition ?? relative).previous;
 }
 
-/** Returns the token before que, donde, or a preposition with its relative: con la que. */
-function findAntecedentEnd({ word, previous }: Token): Token {
-  if (word === 'que' && /^(al|del)$/.test(previous.word)) return previous.previous;
-  const hasArticle = word === 'que' && DEFINITE_ARTICLES.has(previous.word) && previous.previous.tag === 'preposition';
-  return hasArticle ? previous.previous.previous : previous;
+/** Whether "que" after head is surely a relative, and opens no complement or time clause. */
+function canBeAntecedent(head: Token): boolean {
+  return isNoun(head) && !isAnyOf(head, NOUNS.clauseTaking, NOUNS.time);
 }
 
-/** Returns the phrase that is described by a relative clause ending at last: la fruta que compré ayer. */
-function findPhraseBeforeRelativeClause(last: Token): NounPhrase | undefined {
-  const relative = findPreviousToken(last.next, mayOpenRelativeClause, MAX_RELATIVE_CLAUSE_LENGTH);
-  if (relative.word !== 'que' && relative.word !== 'donde') return undefined;
-  if (listTokens(relative, last).filter(isFiniteVerb).length !== 1) return undefined;
-  const phrase = findTopPhrase(findAntecedentEnd(relative));
-  const isDescribed = phrase?.head.tag === 'noun' && phrase.first.tag === 'determiner';
-  return isDescribed && !CLAUSE_NOUNS.has(getLemma(phrase.head)) && !TIME_NOUNS.has(getLemma(phrase.head))
-    ? phrase
-    : undefined;
+/** Returns the antecedent of a relative clause that ends at lastToken: la fruta que compré ayer. */
+function findPhraseBeforeRelativeClause(lastToken: Token): NounPhrase | undefined {
+  const mayOpenClause = anyOf(isClauseBoundary, PRONOUNS.interrogative, PRONOUNS.inflectedRelative);
+  const relative = findPreviousToken(lastToken.next, mayOpenClause, MAX_RELATIVE_CLAUSE_LENGTH);
+  if (!isAnyOf(relative, 'que', 'donde') || listTokens(relative, lastToken).filter(isFiniteVerb).length !== 1)
+    return undefined;
+  const phrase = findIndependentPhrase(findAntecedentEnd(relative));
+  return phrase && isDeterminer(phrase.firstToken) && canBeAntecedent(phrase.head) ? phrase : undefined;
 }
 
 /** Returns the person that is named or described between two commas: mi tía, que vive en Lima, … */
 function findPhraseBeforeAside(closingComma: Token): NounPhrase | undefined {
+  if (closingComma.word !== ',') return undefined;
   const openingComma = findPreviousToken(closingComma, isDelimiter);
-  if (closingComma.word !== ',' || openingComma.word !== ',') return undefined;
-  const isName = listTokens(openingComma.next, closingComma.previous).every(
-    ({ tag, word }) => tag === 'name' || word === 'y',
-  );
-  const phrase =
-    isName || /^(que|quien|quienes)$/.test(openingComma.next.word) ? findTopPhrase(openingComma.previous) : undefined;
-  return phrase?.first.tag === 'determiner' && isPersonNoun(phrase.head) ? phrase : undefined;
+  if (openingComma.word !== ',') return undefined;
+  const givesName = listTokens(openingComma.next, closingComma.previous).every(anyOf(isName, 'y'));
+  if (!givesName && !isAnyOf(openingComma.next, 'que', PRONOUNS.personalRelative)) return undefined;
+  const phrase = findIndependentPhrase(openingComma.previous);
+  return phrase && isDeterminer(phrase.firstToken) && isPersonNoun(phrase.head) ? phrase : undefined;
 }
 
-/** Como mi casa es pequeña, … With another verb form, como may compare: como mi padre soy alto. */
-function startsCausalClause({ first, person }: Subject, verb: Token): boolean {
-  const { word, previous } = first.previous;
-  if (word !== 'como' || previous.tag !== 'boundary' || first.tag !== 'determiner') return false;
-  return getFiniteReading(verb)?.person === person && findNextToken(verb, isDelimiter).word === ',';
+/** Whether an opening "como" gives a cause (Como mi casa es pequeña, …) and not a comparison. */
+function startsCausalClause({ firstToken, person }: Subject, verb: Token): boolean {
+  if (!isPrecededBy(firstToken, isBoundary, 'como') || !isDeterminer(firstToken)) return false;
+  return getPerson(verb) === person && findNextToken(verb, isDelimiter).word === ',';
 }
 
 /** Returns the phrase before verb in subject position, even when the grammar gives it another role. */
 export function findPreverbalPhrase(verb: Token): Subject | undefined {
-  const last = findBeforeVerbGroup(verb);
-  // Hace opens a time phrase inside the relative clause: los libros que compré hace un año.
-  const mayBeMainVerb = isFiniteVerb(verb) && !/^hac(e|ía)$/.test(verb.word);
-  const isThirdPerson = verb.entry.verbs[0]?.person?.startsWith('3');
+  const lastToken = findPreverbalToken(verb);
+  // "Hace" opens a time phrase inside the relative clause: los libros que compré hace un año.
+  const mayBeMainVerb = isFiniteVerb(verb) && !isIn(verb, VERBS.elapsedTime);
   const phrase =
-    (mayBeMainVerb && findPhraseBeforeRelativeClause(last)) ||
-    (isThirdPerson && findPhraseBeforeAside(last)) ||
-    findTopPhrase(last);
-  const subject = phrase && describePhrase(phrase);
+    (mayBeMainVerb ? findPhraseBeforeRelativeClause(lastToken) : undefined) ??
+    (isThirdPerson(verb.entry.verbs[0]?.person) ? findPhraseBeforeAside(lastToken) : undefined) ??
+    findIndependentPhrase(lastToken);
+  const subject = phrase && analyzeSubject(phrase);
   if (!subject) return undefined;
 
-  const { previous } = subject.first;
-  if (previous.word === 'y' || previous.word === 'e') return resolveCoordination(subject);
-  if (!startsClause(subject.first) && !startsRunOnClause(subject, verb) && !startsCausalClause(subject, verb))
+  const { firstToken } = subject;
+  if (isIn(firstToken.previous, CONJUNCTIONS.additive)) return resolveCoordination(subject);
+  if (!startsClause(firstToken) && !startsRunOnClause(subject, verb) && !startsCausalClause(subject, verb))
     return undefined;
-  const mayEndList = previous.word === ',' && findTopPhrase(previous.previous) !== undefined;
-  return { ...subject, mayBeCoordinated: mayEndList };
+  const [earlierItemEnd = BOUNDARY] = matchBefore(firstToken, ANY_TOKEN, ',');
+  return { ...subject, mayBeCoordinated: findIndependentPhrase(earlierItemEnd) !== undefined };
 }
 
 /** A time noun is the subject of ser when the verb or its adjective agrees with it: los días es largos. */
 function isDescribedPeriod(subject: Subject, verb: Token): boolean {
   if (!isFormOf(verb, 'ser') || getLemma(subject.head) === 'vez') return false;
-  const predicate = skipAdverbsAfter(verb);
-  // The phrase may only date what is said of a person: esa noche fue detenido.
-  const lemma = getLemma(predicate);
-  const isPassive = hasTense(predicate, 'pastParticiple') && !QUALITY_PARTICIPLES.has(lemma) && lemma !== 'aburrido';
-  if (isPassive || PERSONAL_ADJECTIVES.has(lemma)) return false;
-  const hasAgreeingAdjective =
-    predicate.tag === 'adjective' &&
-    getNominal(predicate)?.number === subject.number &&
-    verb.entry.verbs[0]?.person?.startsWith('3');
-  return hasAgreeingAdjective || verb.entry.verbs.some(({ person }) => person === subject.person);
+  const predicate = skipForward(verb, isAdverb);
+  // Before a predicate about a person, the phrase is an adverbial: esa noche fue detenido.
+  const isPassive =
+    canBeParticiple(predicate) && !isIn(predicate, ADJECTIVES.qualityParticiple) && getLemma(predicate) !== 'aburrido';
+  if (isPassive || isIn(predicate, ADJECTIVES.personal)) return false;
+  const hasAgreeingAdjective = isAdjective(predicate) && getFeatures(predicate).number === subject.number;
+  return (hasAgreeingAdjective && isThirdPerson(getPerson(verb))) || hasPerson(verb, subject.person);
 }
 
-/** Returns the explicit subject before verb, when the sentence leaves little doubt about it. */
+function isPartitive({ firstToken, head }: Subject): boolean {
+  return isIn(head, NOUNS.partitive) && head.word !== 'clase' && !isIn(firstToken, DETERMINERS.possessive);
+}
+
+/** Returns the explicit subject before verb, unless the phrase has another plausible role. */
 export function findSubject(verb: Token): Subject | undefined {
   const subject = findPreverbalPhrase(verb);
-  if (!subject || SUBJECT_PRONOUNS.has(subject.head.word)) return subject;
+  if (!subject || isSubjectPronoun(subject.head)) return subject;
 
-  const lemma = getLemma(subject.head);
-  const mayBeFrontedObject =
-    !subject.isHuman && verb.previous.tag === 'clitic' && ACCUSATIVE_CLITICS.has(verb.previous.word);
+  const mayBeFrontedObject = !subject.isHuman && isClitic(verb.previous) && isIn(verb.previous, PRONOUNS.accusative);
   const mayBeAdverbial =
-    subject.head.word === 'gracias' || (TIME_NOUNS.has(lemma) && !isDescribedPeriod(subject, verb));
-  const isPartitive =
-    PARTITIVE_NOUNS.has(lemma) &&
-    subject.number === 'singular' &&
-    lemma !== 'clase' &&
-    !POSSESSIVES.has(subject.first.word);
-  return mayBeFrontedObject || mayBeAdverbial || isPartitive ? undefined : subject;
+    subject.head.word === 'gracias' || (isIn(subject.head, NOUNS.time) && !isDescribedPeriod(subject, verb));
+  return mayBeFrontedObject || mayBeAdverbial || isPartitive(subject) ? undefined : subject;
 }
 
 export function hasHumanSubject(verbForm: Token): boolean {
   const verb = findConjugatedVerb(verbForm);
   if (!verb) return false;
-  const readings = verb.entry.verbs.filter(({ person }) => person !== undefined);
-  return (
-    (readings.length > 0 && readings.every(({ person }) => !person?.startsWith('3'))) ||
-    findSubject(verb)?.isHuman === true
-  );
+  return (verb.entry.verbs.some(isFiniteReading) && !canBeThirdPerson(verb)) || findSubject(verb)?.isHuman === true;
 }
 
-/** Returns the noun that a relative clause describes: las personas que son famosas. */
+/** Returns the antecedent of the relative "que" before verb: las personas que son famosas. */
 export function findAntecedent(verb: Token): Subject | undefined {
-  const relative = findBeforeVerbGroup(verb);
+  const relative = findPreverbalToken(verb);
   const phrase = relative.word === 'que' ? findPhraseEndingAt(relative.previous) : undefined;
   // The clause may describe either noun of a compound: un coche bomba.
-  if (phrase?.head.tag !== 'noun' || phrase.head.previous.tag === 'noun') return undefined;
+  if (!phrase || !canBeAntecedent(phrase.head) || isNoun(phrase.head.previous)) return undefined;
   const preposition = findPreposition(phrase);
-  // After a definite place, que may give a reason: vamos a la mesa que está listo.
-  const takesRelativeClause = preposition?.word === 'con' || INDEFINITE_ARTICLES.has(phrase.first.word);
-  if (preposition && !(takesRelativeClause && isFormOfAny(preposition.previous, CLAUSELESS_VERBS))) return undefined;
-  const lemma = getLemma(phrase.head);
-  return CLAUSE_NOUNS.has(lemma) || TIME_NOUNS.has(lemma) ? undefined : describePhrase(phrase);
+  // After a definite place, "que" may give a reason: vamos a la mesa que está listo.
+  const takesRelativeClause = preposition?.word === 'con' || isIn(phrase.firstToken, DETERMINERS.indefinite);
+  if (preposition && !(takesRelativeClause && isIn(preposition.previous, VERBS.clauseless))) return undefined;
+  return analyzeSubject(phrase);
 }

@@ -10,7 +10,7 @@ describe('analyzeText', () => {
     ]);
   });
 
-  it('does not take random letters for Spanish', () => {
+  it('marks a sentence of random letters as not Spanish', () => {
     expect(checker.analyzeText('asdf qwer zxcv hjkl').sentences).toMatchObject([{ isSpanish: false }]);
   });
 

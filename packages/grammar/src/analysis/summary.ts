@@ -1,10 +1,13 @@
 import type { Tense } from '@coach/spanish';
 import type { AnalyzedWord, TextAnalysis } from '../types';
+import { isDelimiter } from './boundaries';
 import { findConnectors } from './connectors';
-import { findPreviousToken } from './patterns';
+import { skipBackward } from './patterns';
+import { hasTense } from './readings';
 import type { Sentence } from './sentences';
-import { getLemma, isDelimiter, type Token } from './token';
-import { getFiniteReading, hasTense, isPerfectParticiple } from './verbs';
+import { isClitic } from './tags';
+import { getLemma, isWord, type Token } from './token';
+import { getFiniteReading, getTense, isPerfectParticiple } from './verbs';
 
 const COMPOUND_TENSES: Partial<Record<Tense, Tense>> = {
   present: 'presentPerfect',
@@ -17,12 +20,12 @@ const COMPOUND_TENSES: Partial<Record<Tense, Tense>> = {
 
 /** A tú command that is spelled like the present (habla) counts as the present. */
 function findTense(token: Token): Tense | undefined {
-  const tense = getFiniteReading(token)?.tense;
+  const tense = getTense(token);
   if (tense && isPerfectParticiple(token.next)) return COMPOUND_TENSES[tense];
   if (tense !== 'presentSubjunctive') return tense;
 
   if (isDelimiter(token.previous) && hasTense(token, 'imperativeAffirmative')) return 'imperativeAffirmative';
-  const opener = findPreviousToken(token, (other) => other.tag !== 'clitic');
+  const opener = skipBackward(token, isClitic);
   return opener.word === 'no' && isDelimiter(opener.previous) ? 'imperativeNegative' : tense;
 }
 
@@ -53,7 +56,7 @@ export function summarizeSentences(text: string, sentences: Sentence[]): TextAna
   const tokens = sentences.flatMap((sentence) => sentence.tokens);
   return {
     sentences: sentences
-      .filter((sentence) => sentence.tokens.some((token) => token.kind === 'word'))
+      .filter((sentence) => sentence.tokens.some(isWord))
       .map((sentence) => {
         const offset = sentence.tokens[0]?.start ?? 0;
         return { text: text.slice(offset, sentence.tokens.at(-1)?.end), offset, isSpanish: sentence.isSpanish };

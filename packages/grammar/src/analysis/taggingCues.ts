@@ -1,51 +1,32 @@
-import { agreesWith, type Nominal } from '../lexicon/inflection';
-import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
-import { LINKING_VERBS } from '../lexicon/wordClasses';
-import { createWordSet } from '../text/wordLists';
-import { findNextToken, findPreviousToken } from './patterns';
-import { isDelimiter, type Token } from './token';
-import { canBeFinite, hasTense, isOnlyFinite } from './verbs';
+import { PRONOUNS, VERBS } from '../data/wordClasses';
+import { agreesWith, type Features } from '../lexicon/inflection';
+import { isDelimiter } from './boundaries';
+import { anyOf, findNextToken, isAnyOf, isIn, isPrecededBy, noneOf, skipBackward } from './patterns';
+import { canBeConjunction, hasTense, isInflectionOf, isOnlyFinite, isSubjectPronoun } from './readings';
+import { isAdverb, isPreposition, isVerb } from './tags';
+import type { Token } from './token';
 
-/** Adjectives and nouns that are adverbs unless a determiner precedes them. */
-export const ADVERB_HOMOGRAPHS = createWordSet('solo tarde mañana justo');
-export const PREVERBAL_ADVERBS = createWordSet('no nunca siempre también tampoco ya');
-
-export function canBeNominal({ entry, tag }: Token): boolean {
-  return tag !== 'name' && !entry.determiner && (entry.noun ?? entry.adjective) !== undefined;
-}
-
-export function isLikelyNoun(token: Token): boolean {
-  const { noun, isListed, wordClass, adjective } = token.entry;
-  return canBeNominal(token) && noun !== undefined && !wordClass && (isListed || (!adjective && !canBeFinite(token)));
-}
-
-export function agreesWithNominal(modifier: Nominal, { entry }: Token): boolean {
+export function agreesWithNominal(modifier: Features, { entry }: Token): boolean {
   return [entry.noun, entry.adjective].some((nominal) => nominal && agreesWith(modifier, nominal));
 }
 
 export function followsCopula(token: Token): boolean {
-  const { tag, entry } = findPreviousToken(token, (other) => other.tag !== 'adverb' && other.word !== 'ni');
-  return tag === 'verb' && entry.verbs.some((reading) => LINKING_VERBS.has(reading.infinitive));
+  return isIn(skipBackward(token, isAdverb, 'ni'), VERBS.linking);
 }
 
-export function followsSubjectPronoun({ previous }: Token): boolean {
-  return (
-    SUBJECT_PRONOUNS.has(previous.word) && previous.previous.tag !== 'preposition' && previous.previous.tag !== 'verb'
-  );
+export function followsSubjectPronoun(token: Token): boolean {
+  return isPrecededBy(token, noneOf(isPreposition, isVerb), isSubjectPronoun);
 }
 
 export function mayOpenClause(token: Token): boolean {
-  const { word, entry } = token;
-  return (
-    isDelimiter(token) ||
-    entry.wordClass === 'conjunction' ||
-    /^(qué|qui[eé]n(es)?|cu[aá](l|nt|nd).*|cuy.+|cómo|dónde|hace)$/.test(word)
-  );
+  const isQuestionWordOrRelative =
+    isAnyOf(token, PRONOUNS.interrogative, PRONOUNS.unaccentedInterrogative) || isInflectionOf(token, 'cuyo');
+  return isQuestionWordOrRelative || isAnyOf(token, isDelimiter, canBeConjunction) || token.word === 'hace';
 }
 
 /** Whether a word that can only be a conjugated verb comes after token in the same clause. */
 export function precedesClauseVerb(token: Token): boolean {
-  const verb = findNextToken(token, (other) => isOnlyFinite(other) || mayOpenClause(other));
+  const verb = findNextToken(token, anyOf(isOnlyFinite, mayOpenClause));
   // A subjunctive may open a clause with no conjunction: los apoyo hagan lo que hagan.
   return isOnlyFinite(verb) && !mayOpenClause(verb) && !hasTense(verb, 'presentSubjunctive');
 }

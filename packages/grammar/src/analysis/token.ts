@@ -1,8 +1,7 @@
-import type { Nominal } from '../lexicon/inflection';
+import type { Features, Nominal } from '../lexicon/inflection';
 import { UNKNOWN_ENTRY, type LexiconEntry } from '../lexicon/lexicon';
 import type { RawToken } from '../text/tokenizer';
 import type { PartOfSpeech } from '../types';
-import { findNextToken, findPreviousToken } from './patterns';
 
 export type Tag = PartOfSpeech | 'punctuation' | 'boundary';
 
@@ -12,7 +11,7 @@ export interface Token extends RawToken {
   word: string;
   entry: LexiconEntry;
   tag: Tag;
-  /** Beyond either end of the sentence these are BOUNDARY, so rules can chain them without checks. */
+  /** Beyond either end of the sentence these are BOUNDARY, so they are never undefined. */
   previous: Token;
   next: Token;
 }
@@ -51,38 +50,20 @@ export function linkTokens(tokens: Token[]): void {
 
 export type TokenPredicate = (token: Token) => boolean;
 
-/** Lists the tokens from first to last, both included. */
-export function listTokens(first: Token, last: Token): Token[] {
-  const tokens = [first];
-  for (let token = first; token !== last && token.next !== BOUNDARY; token = token.next) tokens.push(token.next);
+/** Lists the tokens from firstToken to lastToken, both included. */
+export function listTokens(firstToken: Token, lastToken: Token): Token[] {
+  const tokens = [firstToken];
+  for (let token = firstToken; token !== lastToken && token.next !== BOUNDARY; token = token.next)
+    tokens.push(token.next);
   return tokens;
 }
 
-export function skipAdverbsAfter(origin: Token): Token {
-  return findNextToken(origin, (token) => token.tag !== 'adverb');
+export function isWord(token: Token): boolean {
+  return token.kind === 'word';
 }
 
-export function skipAdverbsBefore(origin: Token): Token {
-  return findPreviousToken(origin, (token) => token.tag !== 'adverb');
-}
-
-export function skipCommaBefore({ previous }: Token): Token {
-  return previous.word === ',' ? previous.previous : previous;
-}
-
-/** Whether token is punctuation or lies beyond the sentence. */
-export function isDelimiter(token: Token): boolean {
-  return token.kind === 'symbol';
-}
-
-export function isClauseBoundary(token: Token): boolean {
-  return isDelimiter(token) || token.tag === 'conjunction';
-}
-
-/** Whether a capital letter on token is explained by its position. */
-export function isSentenceInitial({ previous }: Token): boolean {
-  if (previous.word === '(') return previous.previous === BOUNDARY;
-  return isDelimiter(previous) && !/[,;/&]/.test(previous.word);
+export function isDigits(token: Token): boolean {
+  return token.kind === 'number';
 }
 
 /** Returns the reading that carries the gender and number of token under its tag. */
@@ -90,6 +71,23 @@ export function getNominal({ tag, entry }: Token): Nominal | undefined {
   if (tag === 'noun') return entry.noun ?? entry.adjective;
   if (tag === 'adjective') return entry.adjective;
   return tag === 'determiner' || tag === 'pronoun' ? entry.determiner : undefined;
+}
+
+/** A token with no nominal reading has no features, and so agrees with any other. */
+export function getFeatures(token: Token): Features {
+  return getNominal(token) ?? {};
+}
+
+export function isSingular(token: Token): boolean {
+  return getNominal(token)?.number === 'singular';
+}
+
+export function isPlural(token: Token): boolean {
+  return getNominal(token)?.number === 'plural';
+}
+
+export function isFeminine(token: Token): boolean {
+  return getNominal(token)?.gender === 'feminine';
 }
 
 export function getLemma(token: Token): string {

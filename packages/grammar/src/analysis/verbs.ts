@@ -1,83 +1,91 @@
-import { attachPronouns, getVerbForms, type PersonOrVos, type Tense, type VerbReading } from '@coach/spanish';
-import { MODAL_VERBS } from '../lexicon/wordClasses';
-import { findNextToken, findPreviousToken, hasPreviousToken, isFormOf } from './patterns';
-import { isClauseBoundary, type Token } from './token';
-
-export interface FiniteReading extends VerbReading {
-  tense: Tense;
-  person: PersonOrVos;
-}
-
-export function isFiniteReading(reading: VerbReading): reading is FiniteReading {
-  return reading.person !== undefined;
-}
-
-/** Whether token has a conjugated reading, whatever its tag. */
-export function canBeFinite({ entry }: Token): boolean {
-  return entry.isUnanalyzedVerb || entry.verbs.some(isFiniteReading);
-}
-
-/** Whether token has no reading but that of a conjugated verb, which is known before tagging. */
-export function isOnlyFinite({ entry, tag }: Token): boolean {
-  const hasOtherReading = entry.isListed || (!entry.hasCoreVerb && (entry.noun ?? entry.adjective) !== undefined);
-  return tag !== 'name' && !hasOtherReading && entry.verbs.some(isFiniteReading);
-}
-
-export function hasTense({ entry }: Token, tense: VerbReading['tense']): boolean {
-  return entry.verbs.some((reading) => reading.tense === tense);
-}
+import { attachPronouns, getVerbForms, type PersonOrVos, type Tense } from '@coach/spanish';
+import { PREPOSITIONS, PRONOUNS, VERBS } from '../data/wordClasses';
+import { isAnyOf, isFormOf, isIn, matchBefore, skipBackward } from './patterns';
+import {
+  canBeFinite,
+  canBeGerund,
+  canBeInfinitive,
+  canBePerfectParticiple,
+  isFiniteReading,
+  isOnlyFinite,
+  isRare,
+  type FiniteReading,
+} from './readings';
+import { isAdverb, isClitic, isVerb } from './tags';
+import type { Token } from './token';
 
 /** Returns the most likely reading of a token tagged as a conjugated verb. */
 export function getFiniteReading(token: Token): FiniteReading | undefined {
-  if (token.tag !== 'verb' || isPerfectParticiple(token)) return undefined;
+  if (!isVerb(token) || isPerfectParticiple(token)) return undefined;
   // Ser and ir share their preterite, and only ir is followed by "a".
-  const isIr = (token.next.word === 'a' || token.next.word === 'al') && isFormOf(token, 'ir');
+  const isIr = isIn(token.next, PREPOSITIONS.formsOfA) && isFormOf(token, 'ir');
   return token.entry.verbs.find(
     (reading): reading is FiniteReading => isFiniteReading(reading) && (!isIr || reading.infinitive === 'ir'),
   );
 }
 
+export function getPerson(verb: Token): PersonOrVos | undefined {
+  return getFiniteReading(verb)?.person;
+}
+
+export function getTense(verb: Token): Tense | undefined {
+  return getFiniteReading(verb)?.tense;
+}
+
 export function isFiniteVerb(token: Token): boolean {
-  return token.tag === 'verb' && canBeFinite(token) && !isPerfectParticiple(token);
+  return isVerb(token) && canBeFinite(token) && !isPerfectParticiple(token);
+}
+
+/** Whether token is a conjugated form of a frequent verb, and has no other reading. */
+export function isUnambiguousFiniteVerb(token: Token): boolean {
+  return isFiniteVerb(token) && isOnlyFinite(token) && !isRare(token);
 }
 
 export function isInfinitive(token: Token): boolean {
-  return token.tag === 'verb' && hasTense(token, 'infinitive');
+  return isVerb(token) && canBeInfinitive(token);
 }
 
 export function isGerund(token: Token): boolean {
-  return token.tag === 'verb' && hasTense(token, 'gerund');
+  return isVerb(token) && canBeGerund(token);
+}
+
+export function isPerfectAuxiliary(token: Token): boolean {
+  return isFormOf(token, 'haber') && token.word !== 'hay';
 }
 
 /** Whether token is the participle of a compound tense. */
 export function isPerfectParticiple(token: Token): boolean {
-  const { previous, word } = token;
-  return (
-    hasTense(token, 'pastParticiple') && word.endsWith('o') && isFormOf(previous, 'haber') && previous.word !== 'hay'
-  );
+  return isPerfectAuxiliary(token.previous) && canBePerfectParticiple(token);
 }
 
-export function isFormOfAny(token: Token, infinitives: ReadonlySet<string>): boolean {
-  return token.tag === 'verb' && token.entry.verbs.some((reading) => infinitives.has(reading.infinitive));
-}
-
-/** Whether token is a form of ser that ir does not share. */
+/** Whether token is a form of ser that neither ir nor saber shares. */
 export function isUnambiguousSer(token: Token): boolean {
   return isFormOf(token, 'ser') && !isFormOf(token, 'ir') && token.word !== 'sé';
 }
 
+export function isSerOrEstar(token: Token): boolean {
+  return isUnambiguousSer(token) || isFormOf(token, 'estar');
+}
+
 export function isPastTense(token: Token): boolean {
-  const tense = getFiniteReading(token)?.tense;
+  const tense = getTense(token);
   return tense === 'preterite' || tense === 'imperfect';
 }
 
-export function hasAttachedPronoun({ entry }: Token): boolean {
-  return (entry.verbs[0]?.pronouns.length ?? 0) > 0;
+export function listAttachedPronouns({ entry }: Token): string[] {
+  return entry.verbs[0]?.pronouns ?? [];
 }
 
-/** Whether lo, la, le or one of their plurals leads the verb group of verb. */
-export function followsThirdPersonClitic(verb: Token): boolean {
-  return hasPreviousToken(verb, ({ word, tag }) => tag === 'clitic' && word.startsWith('l'), 3);
+export function hasAttachedPronoun(verb: Token): boolean {
+  return listAttachedPronouns(verb).length > 0;
+}
+
+export function hasObjectPronoun(verb: Token): boolean {
+  return isClitic(verb.previous) || hasAttachedPronoun(verb);
+}
+
+export function isThirdPersonClitic(token: Token): boolean {
+  return isClitic(token) && isAnyOf(token, PRONOUNS.accusative, PRONOUNS.thirdPersonDative);
 }
 
 type VerbChanges = Partial<Pick<FiniteReading, 'infinitive' | 'tense' | 'person'>>;
@@ -96,42 +104,20 @@ export function substituteVerb(token: Token, infinitive: string): string | undef
   return reading && reconjugateVerb(reading, { infinitive });
 }
 
-/** Keeps the pronouns that are attached to verb. */
+/** Returns the infinitive of verb, with the pronouns that are attached to verb. */
 export function getInfinitiveForm(verb: Token): string | undefined {
   const [reading] = verb.entry.verbs;
   return reading && attachPronouns(reading.infinitive, reading.pronouns);
 }
 
-/** Returns the conjugated verb before origin in its clause, or else the boundary of that clause. */
-export function findClauseVerbBefore(origin: Token): Token {
-  return findPreviousToken(origin, (token) => isFiniteVerb(token) || isClauseBoundary(token));
-}
-
 /** Returns the token before verb and the pronouns and adverbs that lead it. */
-export function findBeforeVerbGroup(verb: Token): Token {
-  return findPreviousToken(verb, ({ tag }) => tag !== 'clitic' && tag !== 'adverb');
-}
-
-/** Returns the first conjugated verb after origin, unless another clause begins first. */
-export function findClauseVerb(origin: Token): Token | undefined {
-  const token = findNextToken(
-    origin,
-    (candidate) =>
-      candidate.tag === 'verb' ||
-      candidate.tag === 'punctuation' ||
-      candidate.tag === 'unknown' ||
-      (candidate.tag === 'conjunction' && candidate.word !== 'y') ||
-      candidate.word.startsWith('quien'),
-  );
-  return isFiniteVerb(token) ? token : undefined;
+export function findPreverbalToken(verb: Token): Token {
+  return skipBackward(verb, isClitic, isAdverb);
 }
 
 /** Returns the conjugated verb of the group that ends in verb: han sido, pueden ser, van a estar. */
 export function findConjugatedVerb(verb: Token): Token | undefined {
-  const { previous } = verb;
-  if (isPerfectParticiple(verb)) return previous;
+  if (isPerfectParticiple(verb)) return verb.previous;
   if (!isInfinitive(verb)) return verb;
-  if (isFormOfAny(previous, MODAL_VERBS)) return previous;
-  const auxiliary = previous.word === 'a' ? 'ir' : previous.word === 'que' ? 'tener' : '';
-  return isFormOf(previous.previous, auxiliary) ? previous.previous : undefined;
+  return matchBefore(verb, VERBS.modal)[0] ?? matchBefore(verb, 'ir', 'a')[0] ?? matchBefore(verb, 'tener', 'que')[0];
 }

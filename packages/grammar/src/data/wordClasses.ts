@@ -7,7 +7,10 @@ import nouns from '../../data/classes/nouns.json';
 import phrases from '../../data/classes/phrases.json';
 import prepositions from '../../data/classes/prepositions.json';
 import pronouns from '../../data/classes/pronouns.json';
+import punctuation from '../../data/classes/punctuation.json';
 import verbs from '../../data/classes/verbs.json';
+import { groupBy, mapValues } from '../collections';
+import { parseField, resolveField } from './tables';
 
 const MATCH_MODES = ['form', 'lemma', 'infinitive'] as const;
 
@@ -26,38 +29,21 @@ interface WordClassEntry {
   includes?: string[];
 }
 
-function mapEntries<Name extends string, Entry, Result>(
-  entries: Record<Name, Entry>,
-  convertEntry: (entry: Entry) => Result,
-): Record<Name, Result> {
-  const results = Object.entries<Entry>(entries).map(([name, entry]) => [name, convertEntry(entry)]);
-  return Object.fromEntries(results) as Record<Name, Result>;
-}
-
 function listClassWords({ words, includes = [] }: WordClassEntry, entries: Record<string, WordClassEntry>): string[] {
-  const includedWords = includes.flatMap((name) => {
-    if (!entries[name]) throw new Error(`includes must name a class of the same file, received "${name}"`);
-    return listClassWords(entries[name], entries);
-  });
-  return [...words, ...includedWords];
+  return [...words, ...includes.flatMap((name) => listClassWords(resolveField(name, entries), entries))];
 }
 
-export function createWordClasses<Name extends string>(entries: Record<Name, WordClassEntry>): Record<Name, WordClass> {
-  return mapEntries(entries, (entry) => {
-    const matchBy = MATCH_MODES.find((mode) => mode === entry.matchBy);
-    if (!matchBy) throw new Error(`matchBy must be one of ${MATCH_MODES.join(', ')}, received "${entry.matchBy}"`);
-    return Object.assign(new Set(listClassWords(entry, entries)), { matchBy });
-  });
+function createWordClasses<Name extends string>(entries: Record<Name, WordClassEntry>): Record<Name, WordClass> {
+  return mapValues(entries, (entry) =>
+    Object.assign(new Set(listClassWords(entry, entries)), { matchBy: parseField(entry.matchBy, MATCH_MODES) }),
+  );
 }
 
 function createPhraseClass(entry: { phrases: string[] }): PhraseClass {
-  const phrasesByFirstWord = new Map<string, string[][]>();
-  for (const phrase of entry.phrases.toSorted((left, right) => right.length - left.length)) {
-    const words = phrase.split(' ');
-    const [firstWord = ''] = words;
-    phrasesByFirstWord.set(firstWord, [...(phrasesByFirstWord.get(firstWord) ?? []), words]);
-  }
-  return phrasesByFirstWord;
+  const phrasesByLength = entry.phrases
+    .map((phrase) => phrase.split(' '))
+    .sort((left, right) => right.length - left.length);
+  return groupBy(phrasesByLength, ([firstWord = '']) => firstWord);
 }
 
 export const ADJECTIVES = createWordClasses(adjectives);
@@ -69,5 +55,6 @@ export const MARKERS = createWordClasses(markers);
 export const NOUNS = createWordClasses(nouns);
 export const PREPOSITIONS = createWordClasses(prepositions);
 export const PRONOUNS = createWordClasses(pronouns);
+export const PUNCTUATION = createWordClasses(punctuation);
 export const VERBS = createWordClasses(verbs);
-export const PHRASES = mapEntries(phrases, createPhraseClass);
+export const PHRASES = mapValues(phrases, createPhraseClass);

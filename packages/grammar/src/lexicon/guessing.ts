@@ -1,5 +1,5 @@
-import type { Derivation } from '../spelling/hunspell';
-import { createWordMap } from '../text/wordLists';
+import { readTable } from '../data/tables';
+import type { Derivation } from './hunspell';
 import { createNominal, createParadigm, type Gender } from './inflection';
 import type { Readings } from './listedWords';
 
@@ -53,37 +53,37 @@ export function guessReadings(word: string, derivations: Derivation[]): Readings
   return readings;
 }
 
-/** Bases that lose their accent before a suffix. */
-const ACCENTED_BASES = createWordMap('dificil:difícil facil:fácil util:útil debil:débil');
+const STEM_CHANGES = readTable('tables/derived-stems.tsv', ['derivedEnding', 'baseEnding']);
+const BASE_ENDINGS = ['o', 'a', 'e', 'é', ''];
+const DIMINUTIVE_INFIX = /e?c$/;
+const UNACCENTED_ON_SUFFIX = /on$/;
+const DERIVED_ADVERB = /^(.{3,})mente$/;
+const PREFIXED_WORD = /^(?:super|mini|ex|mega|hiper|ultra|multi|eco|bio|micro|ciber|neuro)(.{4,})$/;
+const SUPERLATIVE_OR_DIMINUTIVE = /^(.{3,})(ísim|it)[oa]s?$/;
 
 /** The words that may underlie a stem before -ito or -ísimo: poqu → poco, cafec → café, felic → feliz. */
 function listBaseCandidates(stem: string): string[] {
-  const stems = [
-    stem,
-    stem.replace(/qu$/, 'c'),
-    stem.replace(/gu$/, 'g'),
-    stem.replace(/c$/, 'z'),
-    ACCENTED_BASES.get(stem) ?? stem,
-  ];
-  const shortStem = stem.replace(/e?c$/, '');
-  return [...stems, shortStem, shortStem.replace(/on$/, 'ón')].flatMap((base) =>
-    ['o', 'a', 'e', 'é', ''].map((ending) => base + ending),
+  const changedStems = STEM_CHANGES.filter(({ derivedEnding }) => stem.endsWith(derivedEnding)).map(
+    ({ derivedEnding, baseEnding }) => stem.slice(0, -derivedEnding.length) + baseEnding,
   );
+  const shortStem = stem.replace(DIMINUTIVE_INFIX, '');
+  const stems = [stem, ...changedStems, shortStem, shortStem.replace(UNACCENTED_ON_SUFFIX, 'ón')];
+  return stems.flatMap((baseStem) => BASE_ENDINGS.map((ending) => baseStem + ending));
 }
 
 /** Reads the productive forms that no dictionary lists in full: adverbs, superlatives, diminutives and prefixes. */
 export function deriveReadings(word: string, findReadings: (base: string) => Readings): Readings | undefined {
-  const [, adverbBase] = /^(.{3,})mente$/.exec(word) ?? [];
+  const [, adverbBase] = DERIVED_ADVERB.exec(word) ?? [];
   if (adverbBase) {
     const { adjective } = findReadings(adverbBase);
-    return adjective?.paradigm[1] === adverbBase ? { wordClass: 'adverb' } : undefined;
+    return adjective?.paradigm[1] === adverbBase ? { partOfSpeech: 'adverb' } : undefined;
   }
 
-  const [, prefixBase] = /^(?:super|mini|ex|mega|hiper|ultra|multi|eco|bio|micro|ciber|neuro)(.{4,})$/.exec(word) ?? [];
-  const { noun, adjective } = prefixBase ? findReadings(prefixBase) : ({} as Readings);
+  const [, prefixBase] = PREFIXED_WORD.exec(word) ?? [];
+  const { noun, adjective }: Readings = prefixBase ? findReadings(prefixBase) : {};
   if (word.startsWith('ex') ? noun?.isPerson : (noun ?? adjective)) return { noun, adjective };
 
-  const [, stem, suffix] = /^(.{3,})(ísim|it)[oa]s?$/.exec(word) ?? [];
+  const [, stem, suffix] = SUPERLATIVE_OR_DIMINUTIVE.exec(word) ?? [];
   if (!stem) return undefined;
   const bases = listBaseCandidates(stem).map(findReadings);
   const nominal = createNominal(word, createParadigm(`${stem}${suffix}o`));

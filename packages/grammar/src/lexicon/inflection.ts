@@ -1,6 +1,7 @@
 import { getFeminine, getPlural } from '@coach/spanish';
 
-export type Gender = 'masculine' | 'feminine';
+export const GENDERS = ['masculine', 'feminine'] as const;
+export type Gender = (typeof GENDERS)[number];
 export type GrammaticalNumber = 'singular' | 'plural';
 
 /** An undefined feature agrees with either value. */
@@ -8,6 +9,9 @@ export interface Features {
   gender?: Gender;
   number?: GrammaticalNumber;
 }
+
+/** The features that agree with a clause, an infinitive or a neuter pronoun. */
+export const MASCULINE_SINGULAR: Features = { gender: 'masculine', number: 'singular' };
 
 export type Paradigm = readonly [masculine: string, feminine: string, masculinePlural: string, femininePlural: string];
 
@@ -48,14 +52,18 @@ export function inflectNominal(
   return gender === 'feminine' ? feminine : masculine;
 }
 
-export function differsInGender(first: Features, second: Features): boolean {
-  return first.gender !== undefined && second.gender !== undefined && first.gender !== second.gender;
+export function inflectsForGender({ paradigm: [masculine, feminine] }: Nominal): boolean {
+  return masculine !== feminine;
 }
 
-export function differsInNumber(first: Features, second: Features): boolean {
-  return first.number !== undefined && second.number !== undefined && first.number !== second.number;
+export function differsInGender(left: Features, right: Features): boolean {
+  return left.gender !== undefined && right.gender !== undefined && left.gender !== right.gender;
 }
 
-export function agreesWith(first: Features, second: Features): boolean {
-  return !differsInGender(first, second) && !differsInNumber(first, second);
+export function differsInNumber(left: Features, right: Features): boolean {
+  return left.number !== undefined && right.number !== undefined && left.number !== right.number;
+}
+
+export function agreesWith(left: Features, right: Features): boolean {
+  return !differsInGender(left, right) && !differsInNumber(left, right);
 }

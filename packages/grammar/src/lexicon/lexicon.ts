@@ -1,12 +1,13 @@
 import { analyzeVerbForm, listVerbs, type VerbReading } from '@coach/spanish';
 import englishFiles from 'dictionary-en';
 import spanishFiles from 'dictionary-es';
+import { readLines } from '../data/tables';
 import { memoize } from '../memoize';
-import { parseDictionary } from '../spelling/hunspell';
 import { removeDiacritics } from '../text/orthography';
 import { CONJUGATION_FLAGS, deriveReadings, guessArInfinitive, guessReadings, isConjugatedForm } from './guessing';
+import { parseDictionary } from './hunspell';
 import { createNominal, createParadigm } from './inflection';
-import { loadListedWords, readWordList, type Readings } from './listedWords';
+import { loadListedWords, type Readings } from './listedWords';
 
 /** Core lemmas are in core-words.txt, common ones in the other data files, and rare ones only in the dictionary. */
 export type Frequency = 'core' | 'common' | 'rare' | 'unknown';
@@ -44,7 +45,7 @@ export const UNKNOWN_ENTRY: LexiconEntry = {
   noun: undefined,
   adjective: undefined,
   determiner: undefined,
-  wordClass: undefined,
+  partOfSpeech: undefined,
   verbs: [],
   isUnanalyzedVerb: false,
   hasCoreVerb: false,
@@ -54,18 +55,25 @@ export const UNKNOWN_ENTRY: LexiconEntry = {
 
 const COMMON_VERB_COUNT = 1100;
 const MAX_WORD_LENGTH = 30;
+const CAPITALIZED_WORD = /^\p{Lu}\p{Ll}+$/u;
+const INFINITIVE_WITH_PRONOUN = /^(.+r)(?:me|te|se|nos|os|l[aeo]s?)$/;
+const VERBAL_ADJECTIVE_SUFFIX = /ables?$/;
+const SPECIALIST_SUFFIX = /ólog[oa]s?$/;
+const SHOP_SUFFIX = /erías?$/;
+const UNACCENTED_IA_SUFFIX = /ia$/;
+const GENDER_AND_NUMBER_SUFFIX = /[oa]s?$/;
 
 export function createLexicon(): Lexicon {
   const spanish = parseDictionary(spanishFiles);
   const english = parseDictionary(englishFiles);
-  const names = [...spanish.flagsByStem.keys()].filter((stem) => /^\p{Lu}\p{Ll}+$/u.test(stem));
+  const names = [...spanish.flagsByStem.keys()].filter((stem) => CAPITALIZED_WORD.test(stem));
   const namesByPlainForm = new Map(names.map((name) => [removeDiacritics(name.toLowerCase()), name]));
   const listedWords = loadListedWords();
-  const coreLemmas = new Set(readWordList('core-words'));
-  const acceptedWords = new Set(readWordList('accepted-words'));
-  const obscureWords = new Set(readWordList('obscure-words'));
-  const regionalWords = new Set(readWordList('regional-words').flatMap((lemma) => createParadigm(lemma)));
-  const regionalVerbs = new Set(readWordList('regional-verbs'));
+  const coreLemmas = new Set(readLines('lexicon/core-words.txt'));
+  const acceptedWords = new Set(readLines('lexicon/accepted-words.txt'));
+  const obscureWords = new Set(readLines('lexicon/obscure-words.txt'));
+  const regionalWords = new Set(readLines('lexicon/regional-words.txt').flatMap((lemma) => createParadigm(lemma)));
+  const regionalVerbs = new Set(readLines('lexicon/regional-verbs.txt'));
   const infinitives = listVerbs().map((verb) => verb.infinitive);
   const commonVerbs = new Set(infinitives.filter((verb, rank) => rank < COMMON_VERB_COUNT || coreLemmas.has(verb)));
 
@@ -89,25 +97,19 @@ export function createLexicon(): Lexicon {
   function getListedFrequency(listed: Readings | undefined, verbs: VerbReading[]): Frequency | undefined {
     const verbLemmas = verbs.filter((verb) => verb.person !== 'vos').map((verb) => verb.infinitive);
     const lemmas = [listed?.noun?.lemma ?? '', listed?.adjective?.lemma ?? '', ...verbLemmas];
-    if (listed?.wordClass || listed?.determiner || lemmas.some((lemma) => coreLemmas.has(lemma))) return 'core';
+    if (listed?.partOfSpeech || listed?.determiner || lemmas.some((lemma) => coreLemmas.has(lemma))) return 'core';
     return listed || verbLemmas.some((lemma) => commonVerbs.has(lemma)) ? 'common' : undefined;
   }
 
   /** Whether word is correct although the dictionary lacks it. */
   function isAcceptedForm(word: string): boolean {
-    const [, infinitive = ''] = /^(.+r)(?:me|te|se|nos|os|l[aeo]s?)$/.exec(word) ?? [];
-    const isVerbalAdjective = word.includes('able') && commonVerbs.has(word.replace(/ables?$/, 'ar'));
+    const [, infinitive = ''] = INFINITIVE_WITH_PRONOUN.exec(word) ?? [];
+    const isVerbalAdjective = word.includes('able') && commonVerbs.has(word.replace(VERBAL_ADJECTIVE_SUFFIX, 'ar'));
     const hasAttachedPronoun = CONJUGATION_FLAGS.test(spanish.flagsByStem.get(infinitive) ?? '');
-    const isSpecialist = word.includes('ólog') && spanish.flagsByStem.has(word.replace(/ólog[oa]s?$/, 'ología'));
-    const isShop = word.includes('ería') && spanish.flagsByStem.has(word.replace(/erías?$/, 'ero'));
-    return (
-      isShop ||
-      isSpecialist ||
-      isVerbalAdjective ||
-      hasAttachedPronoun ||
-      regionalWords.has(word) ||
-      regionalVerbs.has(guessArInfinitive(word))
-    );
+    const isSpecialist = word.includes('ólog') && spanish.flagsByStem.has(word.replace(SPECIALIST_SUFFIX, 'ología'));
+    const isShop = word.includes('ería') && spanish.flagsByStem.has(word.replace(SHOP_SUFFIX, 'ero'));
+    const isRegional = regionalWords.has(word) || regionalVerbs.has(guessArInfinitive(word));
+    return isShop || isSpecialist || isVerbalAdjective || hasAttachedPronoun || isRegional;
   }
 
   function createEntry(word: string): LexiconEntry {
@@ -117,25 +119,27 @@ export function createLexicon(): Lexicon {
     // Unlike filter, toSorted always returns a packed array, so V8 need not recompile the rules that read it.
     const verbs = findVerbReadings(word)
       .filter((reading) => reading.form === word)
-      .toSorted((first, second) => rankReading(first) - rankReading(second));
+      .toSorted((left, right) => rankReading(left) - rankReading(right));
     const derivations =
       listed || obscureWords.has(word)
         ? []
         : spanish.findDerivations(word).filter(({ stem }) => !obscureWords.has(stem));
     const isInDictionary = verbs.length > 0 || derivations.length > 0 || isAcceptedForm(word);
-    // Biologia is a listed word without its accent, not bio + logia.
-    const lacksAccent = listedWords.has(word.replace(/ia$/, 'ía'));
+    // A listed word without its accent is not a prefixed form: biologia is not bio + logia.
+    const lacksAccent = listedWords.has(word.replace(UNACCENTED_IA_SUFFIX, 'ía'));
     const mayBeDerived = !listed && !lacksAccent && verbs.length === 0 && (!isInDictionary || word.endsWith('mente'));
     const derived = mayBeDerived ? deriveReadings(word, findReadings) : undefined;
-    const { noun, adjective, determiner, wordClass } = listed ?? derived ?? guessReadings(word, derivations);
+    const { noun, adjective, determiner, partOfSpeech } = listed ?? derived ?? guessReadings(word, derivations);
     const isParticiple = !listed?.noun && verbs.some((verb) => verb.tense === 'pastParticiple');
 
     return {
       // The article before an invariant adjective may refer to an omitted noun of either gender: el azul, la azul.
       noun: noun && adjective && !adjective.gender ? { ...noun, gender: undefined } : noun,
-      adjective: isParticiple ? createNominal(word, createParadigm(word.replace(/[oa]s?$/, 'o'))) : adjective,
+      adjective: isParticiple
+        ? createNominal(word, createParadigm(word.replace(GENDER_AND_NUMBER_SUFFIX, 'o')))
+        : adjective,
       determiner,
-      wordClass,
+      partOfSpeech,
       verbs,
       isUnanalyzedVerb: verbs.length === 0 && derivations.some(isConjugatedForm),
       hasCoreVerb: verbs.some((verb) => verb.person !== undefined && rankReading(verb) === 0),

@@ -1,37 +1,53 @@
-import type { PersonOrVos } from '@coach/spanish';
-import type { Features } from './inflection';
+import { PERSONS, type PersonOrVos } from '@coach/spanish';
+import { parseField, readMap, readTable } from '../data/tables';
+import { GENDERS, type Features, type GrammaticalNumber } from './inflection';
 
 interface SubjectPronoun extends Features {
   person: PersonOrVos;
+  dative: string;
 }
 
-export const SUBJECT_PRONOUNS: ReadonlyMap<string, SubjectPronoun> = new Map<string, SubjectPronoun>([
-  ['yo', { person: '1s', number: 'singular' }],
-  ['tú', { person: '2s', number: 'singular' }],
-  ['vos', { person: 'vos', number: 'singular' }],
-  ['usted', { person: '3s', number: 'singular' }],
-  ['él', { person: '3s', number: 'singular', gender: 'masculine' }],
-  ['ella', { person: '3s', number: 'singular', gender: 'feminine' }],
-  // Women also say nosotros of themselves in many regions, so it has no gender here.
-  ['nosotros', { person: '1p', number: 'plural' }],
-  ['nosotras', { person: '1p', number: 'plural', gender: 'feminine' }],
-  ['vosotros', { person: '2p', number: 'plural', gender: 'masculine' }],
-  ['vosotras', { person: '2p', number: 'plural', gender: 'feminine' }],
-  ['ustedes', { person: '3p', number: 'plural' }],
-  ['ellos', { person: '3p', number: 'plural', gender: 'masculine' }],
-  ['ellas', { person: '3p', number: 'plural', gender: 'feminine' }],
-]);
+const PRONOUN_TABLE = 'lexicon/personal-pronouns.tsv';
+const PRONOUN_ROWS = readTable(PRONOUN_TABLE, ['subject', 'person', 'gender', 'stressed', 'dative', 'comitative']);
 
-export const DATIVE_PRONOUNS: Record<PersonOrVos, string> = {
-  '1s': 'me',
-  '2s': 'te',
-  vos: 'te',
-  '3s': 'le',
-  '1p': 'nos',
-  '2p': 'os',
-  '3p': 'les',
-};
+export const SUBJECT_PRONOUNS: ReadonlyMap<string, SubjectPronoun> = new Map(
+  PRONOUN_ROWS.map((row): [string, SubjectPronoun] => {
+    const person = parseField(row.person, [...PERSONS, 'vos'] as const);
+    const gender = row.gender ? parseField(row.gender, GENDERS) : undefined;
+    return [
+      row.subject,
+      { person, number: isPluralPerson(person) ? 'plural' : 'singular', gender, dative: row.dative },
+    ];
+  }),
+);
 
-export function isPluralPerson(person: PersonOrVos): boolean {
-  return person.endsWith('p');
+export const DATIVES_BY_PERSON = readMap(PRONOUN_TABLE, 'person', 'dative');
+/** A stressed pronoun is the form that follows a preposition. */
+export const STRESSED_PRONOUNS_BY_SUBJECT = readMap(PRONOUN_TABLE, 'subject', 'stressed');
+export const DATIVES_BY_STRESSED_PRONOUN = readMap(PRONOUN_TABLE, 'stressed', 'dative');
+export const ACCUSATIVES_BY_STRESSED_PRONOUN = readMap(PRONOUN_TABLE, 'stressed', 'accusative');
+
+export function getDativePerson(clitic: string): PersonOrVos | undefined {
+  return [...SUBJECT_PRONOUNS.values()].find(({ dative }) => dative === clitic)?.person;
+}
+
+/** Returns the forms after a preposition of "yo" or "tú", given any form of either. */
+export function findSpecialForms(word: string): { stressed: string; comitative: string } | undefined {
+  return PRONOUN_ROWS.find((row) => row.comitative !== '' && [row.subject, row.dative, row.stressed].includes(word));
+}
+
+export function getThirdPerson(number: GrammaticalNumber | undefined): PersonOrVos {
+  return number === 'plural' ? '3p' : '3s';
+}
+
+export function isFirstPerson(person: PersonOrVos | undefined): boolean {
+  return person === '1s' || person === '1p';
+}
+
+export function isThirdPerson(person: PersonOrVos | undefined): boolean {
+  return person === '3s' || person === '3p';
+}
+
+export function isPluralPerson(person: PersonOrVos | undefined): boolean {
+  return person?.endsWith('p') === true;
 }

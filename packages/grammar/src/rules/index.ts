@@ -1,55 +1,60 @@
-import { accentRules } from './accents';
-import { adjacentVerbRules } from './adjacentVerbs';
-import { adjectiveAgreementRules } from './adjectiveAgreement';
-import { apocopeRules } from './apocope';
-import { articleRules } from './articles';
-import { bienBuenoRules } from './bienBueno';
-import { calqueRules } from './calques';
-import { capitalizationRules, sentenceCapitalRules } from './capitalization';
-import { cliticAgreementRules } from './cliticAgreement';
-import { clockTimeRules } from './clockTime';
-import { commaRules } from './commas';
-import { comparisonRules } from './comparisons';
-import { conditionRules } from './conditions';
-import { conjunctionRules } from './conjunctions';
-import { contractionRules } from './contractions';
-import { degreeRules } from './degree';
-import { elapsedTimeRules } from './elapsedTime';
-import { foreignWordRules } from './foreignWords';
-import { gerundRules } from './gerunds';
-import { gustarRules } from './gustar';
-import { homophoneRules } from './homophones';
-import { infinitiveRules } from './infinitives';
-import { interrogativeRules } from './interrogatives';
-import { missingArticleRules } from './missingArticles';
-import { missingPrepositionRules } from './missingPrepositions';
-import { negationRules } from './negation';
-import { nounNumberRules } from './nounNumber';
-import { nounPhraseAgreementRules } from './nounPhraseAgreement';
-import { objectPronounRules } from './objectPronouns';
-import { personalARules } from './personalA';
-import { porParaRules } from './porPara';
-import { postposedSubjectRules } from './postposedSubjects';
-import { predicateAdjectiveRules } from './predicateAgreement';
-import { predicateNounRules } from './predicateNouns';
-import { prepositionRules } from './prepositions';
-import { preteriteAccentRules } from './preteriteAccents';
-import { pronounAgreementRules } from './pronounAgreement';
-import { pronounRules, pronounSpellingRules } from './pronouns';
-import { punctuationRules } from './punctuation';
-import { quantifierRules, quantifierSpellingRules } from './quantifiers';
-import { reflexiveRules } from './reflexives';
-import { relativeRules } from './relatives';
+import { adjectiveAgreementRules } from './agreement/adjectiveAgreement';
+import { cliticAgreementRules } from './agreement/cliticAgreement';
+import { clockTimeRules } from './agreement/clockTime';
+import { gustarRules } from './agreement/gustar';
+import { nounNumberRules } from './agreement/nounNumber';
+import { nounPhraseAgreementRules } from './agreement/nounPhraseAgreement';
+import { postposedSubjectRules } from './agreement/postposedSubjects';
+import { predicateAdjectiveRules } from './agreement/predicateAgreement';
+import { predicateNounRules } from './agreement/predicateNouns';
+import { pronounAgreementRules } from './agreement/pronounAgreement';
+import { quantifierRules, quantifierSpellingRules } from './agreement/quantifiers';
+import { secondaryPredicateRules } from './agreement/secondaryPredicates';
+import { subjectVerbRules } from './agreement/subjectVerb';
+import { writerGenderRules } from './agreement/writerGender';
+import { apocopeRules } from './functionWords/apocope';
+import { articleRules } from './functionWords/articles';
+import { comparisonRules } from './functionWords/comparisons';
+import { conjunctionRules } from './functionWords/conjunctions';
+import { contractionRules } from './functionWords/contractions';
+import { degreeRules } from './functionWords/degree';
+import { extraPrepositionRules } from './functionWords/extraPrepositions';
+import { missingArticleRules } from './functionWords/missingArticles';
+import { missingPrepositionRules } from './functionWords/missingPrepositions';
+import { negationRules } from './functionWords/negation';
+import { objectPronounRules } from './functionWords/objectPronouns';
+import { personalARules } from './functionWords/personalA';
+import { porParaRules } from './functionWords/porPara';
+import { prepositionRules } from './functionWords/prepositions';
+import { pronounPositionRules } from './functionWords/pronounPosition';
+import { pronounRules, pronounSpellingRules } from './functionWords/pronouns';
+import { relativeRules } from './functionWords/relatives';
+import { wordOrderRules } from './functionWords/wordOrder';
+import { accentRules } from './orthography/accents';
+import { capitalizationRules, sentenceCapitalRules } from './orthography/capitalization';
+import { commaRules } from './orthography/commas';
+import { homophoneRules } from './orthography/homophones';
+import { interrogativeRules } from './orthography/interrogatives';
+import { preteriteAccentRules } from './orthography/preteriteAccents';
+import { punctuationRules } from './orthography/punctuation';
+import { spellingRules } from './orthography/spelling';
 import type { Rule } from './rule';
-import { serEstarRules } from './serEstar';
-import { spellingRules } from './spelling';
-import { subjectVerbRules } from './subjectVerb';
-import { subjunctiveRules } from './subjunctive';
-import { tenerHacerHayRules } from './tenerHacerHay';
-import { tenseRules } from './tenses';
-import { compoundTenseRules, verbSpellingRules } from './verbForms';
-import { wordOrderRules } from './wordOrder';
-import { writerGenderRules } from './writerGender';
+import { adjacentVerbRules } from './verbs/adjacentVerbs';
+import { conditionRules } from './verbs/conditions';
+import { elapsedTimeRules } from './verbs/elapsedTime';
+import { estarForSerRules } from './verbs/estarForSer';
+import { existentialRules } from './verbs/existentials';
+import { gerundRules } from './verbs/gerunds';
+import { infinitiveRules } from './verbs/infinitives';
+import { reflexiveRules } from './verbs/reflexives';
+import { serForEstarRules } from './verbs/serForEstar';
+import { subjunctiveRules } from './verbs/subjunctive';
+import { tenerHacerRules } from './verbs/tenerHacer';
+import { tenseRules } from './verbs/tenses';
+import { compoundTenseRules, verbSpellingRules } from './verbs/verbForms';
+import { bienBuenoRules } from './vocabulary/bienBueno';
+import { calqueRules } from './vocabulary/calques';
+import { foreignWordRules } from './vocabulary/foreignWords';
 
 /** These run before tagging, and correct single words so that the tagger can read them. */
 export const WORD_RULES: Rule[] = [
@@ -71,7 +76,8 @@ export const WORD_RULES: Rule[] = [
 export const GRAMMAR_RULES: Rule[] = [
   ...preteriteAccentRules,
   ...calqueRules,
-  ...tenerHacerHayRules,
+  ...tenerHacerRules,
+  ...existentialRules,
   ...elapsedTimeRules,
   ...clockTimeRules,
   ...degreeRules,
@@ -92,19 +98,23 @@ export const GRAMMAR_RULES: Rule[] = [
   ...gustarRules,
   ...subjectVerbRules,
   ...postposedSubjectRules,
-  ...serEstarRules,
+  ...serForEstarRules,
+  ...estarForSerRules,
   ...tenseRules,
   ...subjunctiveRules,
   ...conditionRules,
   ...predicateAdjectiveRules,
+  ...secondaryPredicateRules,
   ...writerGenderRules,
   ...comparisonRules,
   ...conjunctionRules,
   ...wordOrderRules,
   ...pronounRules,
+  ...pronounPositionRules,
   ...objectPronounRules,
   ...relativeRules,
   ...reflexiveRules,
+  ...extraPrepositionRules,
   ...prepositionRules,
   ...missingPrepositionRules,
   ...contractionRules,

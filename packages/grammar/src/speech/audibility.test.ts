@@ -5,6 +5,7 @@ describe('speech mode', () => {
   it.each([
     'voy ha estudiar',
     'he echo los deberes',
+    'yo e echo la cama',
     'mi madre visita ana',
     'mañana va hacer sol',
     'vamos haber una película',

@@ -2,6 +2,7 @@ import { isComparativeQue } from '../analysis/clauseStarts';
 import { findHeadNoun } from '../analysis/nounPhrases';
 import {
   anyOf,
+  endsPhraseOf,
   findPreviousToken,
   hasNextToken,
   hasPreviousToken,
@@ -11,6 +12,7 @@ import {
   matchPhrase,
   skipBackward,
 } from '../analysis/patterns';
+import { canBeAdjectiveOf, hasTense, isSubjectPronoun } from '../analysis/readings';
 import {
   isAdjective,
   isBoundary,
@@ -23,14 +25,7 @@ import {
   isVerb,
 } from '../analysis/tags';
 import { BOUNDARY, isPersonNoun, listTokens, type Token } from '../analysis/token';
-import {
-  findBeforeVerbGroup,
-  findConjugatedVerb,
-  getFiniteReading,
-  hasAttachedPronoun,
-  hasTense,
-  isFiniteVerb,
-} from '../analysis/verbs';
+import { findConjugatedVerb, findPreverbalToken, getPerson, hasAttachedPronoun, isFiniteVerb } from '../analysis/verbs';
 import {
   ADJECTIVES,
   ADVERBS,
@@ -42,9 +37,8 @@ import {
   PREPOSITIONS,
   PRONOUNS,
   VERBS,
-  type PhraseClass,
 } from '../data/wordClasses';
-import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
+import { isThirdPerson } from '../lexicon/pronouns';
 
 /** A longer run of words with no verb more likely holds a misheard verb than awaits one. */
 const MAX_FRAGMENT_WORD_COUNT = 7;
@@ -52,11 +46,6 @@ const MAX_FRAGMENT_WORD_COUNT = 7;
 /** False for an empty transcript, and for one of hesitation sounds alone. */
 export function hasWords(transcript: string): boolean {
   return transcript.split(' ').some((word) => word !== '' && !MARKERS.hesitation.has(word));
-}
-
-function endsPhraseOf(lastToken: Token, phrases: PhraseClass): boolean {
-  const startsPhrase = (token: Token): boolean => matchPhrase(token, phrases)?.lastToken === lastToken;
-  return startsPhrase(lastToken) || hasPreviousToken(lastToken, startsPhrase);
 }
 
 function requiresNextWord(token: Token): boolean {
@@ -70,7 +59,7 @@ function requiresNextWord(token: Token): boolean {
 
 /** Whether token is an adjective whose noun is still to come. A definite object or predicate may omit its noun. */
 function awaitsNoun(token: Token): boolean {
-  if (!ADJECTIVES.prenominalAfterDeterminer.has(token.entry.adjective?.lemma ?? '')) return false;
+  if (!canBeAdjectiveOf(token, ADJECTIVES.prenominalAfterDeterminer)) return false;
   const determiner = skipBackward(token, ADVERBS.proclitic);
   return (
     isAnyOf(determiner, DETERMINERS.indefinite, DETERMINERS.possessive) ||
@@ -91,7 +80,7 @@ function followsComplement(verb: Token): boolean {
   const conjugatedVerb = findConjugatedVerb(verb) ?? verb;
   if (isIn(conjugatedVerb.previous, PRONOUNS.accusative)) return true;
 
-  const preverbalToken = findBeforeVerbGroup(conjugatedVerb);
+  const preverbalToken = findPreverbalToken(conjugatedVerb);
   const followsTheme = isAnyOf(preverbalToken, isNoun, PRONOUNS.neuter) && !hasPreviousToken(preverbalToken, 'a', 3);
   if (isIn(verb, VERBS.liking) && followsTheme) return !isIn(preverbalToken, NOUNS.time);
 
@@ -100,11 +89,11 @@ function followsComplement(verb: Token): boolean {
     anyOf(isQuestionWord, PRONOUNS.relative, isFiniteVerb, isConjunction),
   );
   const isEmbedded = hasPreviousToken(opener, isFiniteVerb);
-  const isThirdPerson = getFiniteReading(conjugatedVerb)?.person.startsWith('3') === true;
+  const hasThirdPerson = isThirdPerson(getPerson(conjugatedVerb));
   // A copula right after a question word awaits its subject: dónde está.
-  if (isQuestionWord(opener)) return !(isThirdPerson && isIn(verb, VERBS.neverFinal) && opener.next === verb);
+  if (isQuestionWord(opener)) return !(hasThirdPerson && isIn(verb, VERBS.neverFinal) && opener.next === verb);
   // A relative after a noun may be the subject: una amiga que tiene.
-  const mayBeSubject = isThirdPerson && preverbalToken === opener && isAnyOf(opener.previous, isNoun, isAdjective);
+  const mayBeSubject = hasThirdPerson && preverbalToken === opener && isAnyOf(opener.previous, isNoun, isAdjective);
   const isRelative =
     isIn(opener, PRONOUNS.relative) && (opener.word !== 'que' || isAnyOf(opener.previous, isNoun, isPronoun));
   return isRelative && isEmbedded && !mayBeSubject;
@@ -129,7 +118,7 @@ function awaitsComplement(verb: Token): boolean {
 
 /** Whether the phrase at firstToken is a subject or a setting, which announces a verb, and not a short answer. */
 function announcesVerb(firstToken: Token): boolean {
-  if (matchPhrase(firstToken, PHRASES.opening) || SUBJECT_PRONOUNS.has(firstToken.word)) return true;
+  if (matchPhrase(firstToken, PHRASES.opening) || isSubjectPronoun(firstToken)) return true;
   const isSetting = isIn(firstToken, PREPOSITIONS.setting);
   const phraseStart = isSetting ? firstToken.next : firstToken;
   if (isIn(phraseStart, DETERMINERS.possessive)) return true;

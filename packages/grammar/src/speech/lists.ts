@@ -1,15 +1,12 @@
 import type { MistakePattern } from '@coach/domain';
+import { isCourseName } from '../analysis/nounFeatures';
 import { findNextToken, findPreviousToken, hasPreviousToken, isAnyOf, isIn } from '../analysis/patterns';
 import { getLemma, listTokens, type Token } from '../analysis/token';
-import { ADJECTIVES, CONJUNCTIONS, NOUNS } from '../data/wordClasses';
+import { ADJECTIVES, CONJUNCTIONS } from '../data/wordClasses';
 
 const MIN_ITEM_COUNT = 3;
 /** One school subject never modifies another, so two of them already make a list. */
 const MIN_COURSE_NAME_COUNT = 2;
-
-function isCourseName(token: Token): boolean {
-  return isAnyOf(token, ADJECTIVES.language, NOUNS.schoolSubject);
-}
 
 /** Whether token can name a thing with no determiner. A colour does so only after the noun "color". */
 function canBeListItem(token: Token): boolean {

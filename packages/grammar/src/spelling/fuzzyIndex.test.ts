@@ -11,11 +11,11 @@ describe('findMatches', () => {
     ['letters that sound alike', 'bentana', 'ventana', 5],
     ['a transposition', 'vetnana', 'ventana', 7],
     ['any other letter', 'venpana', 'ventana', 10],
-  ])('weighs %s', (_, misspelling, word, cost) => {
+  ])('computes the edit cost of %s', (_, misspelling, word, cost) => {
     expect(index.findMatches(misspelling, 10)).toEqual([{ word, cost }]);
   });
 
-  it('leaves out words beyond maxCost', () => {
+  it('excludes words whose cost exceeds maxCost', () => {
     expect(index.findMatches('venpana', 9)).toEqual([]);
   });
 });

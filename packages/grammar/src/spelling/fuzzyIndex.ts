@@ -1,3 +1,4 @@
+import { readTable } from '../data/tables';
 import { removeDiacritics } from '../text/orthography';
 
 export interface FuzzyMatch {
@@ -24,23 +25,18 @@ const UNREACHABLE_COST = 1000;
 const MAX_WORD_LENGTH = 24;
 const ROW_SIZE = MAX_WORD_LENGTH + 1;
 const ASCII_SIZE = 128;
+const BASIC_LETTERS = /^[a-z]+$/;
 
-/** Letters that learners swap because they sound alike, or differ in the English or Portuguese cognate. */
-const CONFUSED_PAIRS: [cost: number, pairs: string[]][] = [
-  [5, ['bv', 'cs', 'cz', 'sz', 'gj', 'iy', 'cq', 'ck', 'mn', 'ei']],
-  [6, ['ae', 'ou', 'ct', 'jx', 'hj', 'sx']],
-  [7, ['ao', 'eo', 'ai', 'dt']],
-  [8, ['au', 'eu', 'io', 'iu', 'cg', 'fp']],
-];
+function isIndexable(key: string): boolean {
+  return key.length <= MAX_WORD_LENGTH && BASIC_LETTERS.test(key);
+}
 
 function createSubstitutionCosts(): Uint8Array {
   const costs = new Uint8Array(ASCII_SIZE * ASCII_SIZE).fill(EDIT_COST);
   for (let code = 0; code < ASCII_SIZE; code++) costs[code * ASCII_SIZE + code] = 0;
-  for (const [cost, pairs] of CONFUSED_PAIRS) {
-    for (const pair of pairs) {
-      costs[pair.charCodeAt(0) * ASCII_SIZE + pair.charCodeAt(1)] = cost;
-      costs[pair.charCodeAt(1) * ASCII_SIZE + pair.charCodeAt(0)] = cost;
-    }
+  for (const { letters, cost } of readTable('tables/confused-letters.tsv', ['letters', 'cost'])) {
+    costs[letters.charCodeAt(0) * ASCII_SIZE + letters.charCodeAt(1)] = Number(cost);
+    costs[letters.charCodeAt(1) * ASCII_SIZE + letters.charCodeAt(0)] = Number(cost);
   }
   return costs;
 }
@@ -69,8 +65,8 @@ interface Trie {
 
 function buildTrie(vocabulary: Iterable<string>): Trie {
   const entries = Array.from(vocabulary, (word) => ({ word, key: removeDiacritics(word) }))
-    .filter(({ key }) => key.length <= MAX_WORD_LENGTH && /^[a-z]+$/.test(key))
-    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)));
+    .filter(({ key }) => isIndexable(key))
+    .sort((left, right) => (left.key < right.key ? -1 : Number(left.key > right.key)));
   const capacity = entries.reduce((sum, { key }) => sum + key.length, 1);
   const [letters, depths, gapCosts] = [new Uint8Array(capacity), new Uint8Array(capacity), new Uint8Array(capacity)];
   const [subtreeEnds, wordStarts] = [new Uint32Array(capacity), new Uint32Array(capacity)];
@@ -158,7 +154,7 @@ export function createFuzzyIndex(vocabulary: Iterable<string>): FuzzyIndex {
   return {
     findMatches(word, maxCost) {
       const key = removeDiacritics(word);
-      return key.length <= MAX_WORD_LENGTH && /^[a-z]+$/.test(key) ? searchTrie(trie, table, key, maxCost) : [];
+      return isIndexable(key) ? searchTrie(trie, table, key, maxCost) : [];
     },
   };
 }

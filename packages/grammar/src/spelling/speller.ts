@@ -1,6 +1,7 @@
 import { conjugateVerb, getVerb, type Tense } from '@coach/spanish';
+import { isCommandReading, isSubjunctiveReading } from '../analysis/readings';
+import { readLines, readTable } from '../data/tables';
 import type { Frequency, Lexicon } from '../lexicon/lexicon';
-import { readWordList } from '../lexicon/listedWords';
 import { memoize } from '../memoize';
 import { addAccent, removeDiacritics } from '../text/orthography';
 import { createFuzzyIndex, EDIT_COST, type FuzzyMatch } from './fuzzyIndex';
@@ -20,43 +21,18 @@ const FAR_COST = 17;
 const MIN_FAR_WORD_LENGTH = 6;
 const MAX_WORD_LENGTH = 24;
 
+const ACCENTED_VOWEL = /[áéíóú]/;
+const LETTERS_THAT_TAKE_A_MARK = /n(?=[aeiou])|(?<=g)u(?=[ei])/g;
+const ADVERB_SUFFIX = /mente$/;
+const INFLECTION_SUFFIX = /([aeo]?s|a|a?mente|simo)$/;
+const WORD_WITH_UNINDEXED_SUFFIX = /^(.{3,})(mente|(?<=r)(?:me|te|se|nos|l[aeo]s?))$/;
 const ACCENTED_SUFFIX = /(ísim|ólog|erí)[oa]s?$/;
 
 const SUGGESTED_TENSES: Tense[] = ['present', 'preterite', 'imperfect', 'future', 'conditional', 'presentSubjunctive'];
 
-/** Regular correspondences from English and Portuguese spelling, and plurals formed by adding a bare -s. */
-const COGNATE_REWRITES: [RegExp, string][] = [
-  [/(ti[oó]ne?s|ções)$/, 'ciones'],
-  [/(ti[oó]n|ção)$/, 'ción'],
-  [/ssão$|são$/, 'sión'],
-  [/(ty|dade)$/, 'dad'],
-  [/ties$/, 'dades'],
-  [/ous$/, 'oso'],
-  [/ll?y$/, 'lmente'],
-  [/agem?$/, 'aje'],
-  [/vel$/, 'ble'],
-  [/([ae])nc[ey]$/, '$1ncia'],
-  [/(ic|ism)$/, '$1o'],
-  [/ive$/, 'ivo'],
-  [/ist$/, 'ista'],
-  [/ze?s$/, 'ces'],
-  [/^sc(?=[ei])/, 'c'],
-  [/^s(?=[cptk])/, 'es'],
-  [/^dis(?=[aeh])/, 'des'],
-  [/^un(?=[cfnprt])/, 'in'],
-  [/ical$/, 'ico'],
-  [/ary$/, 'ario'],
-  [/eir([oa]s?)$/, 'er$1'],
-  [/ph/g, 'f'],
-  [/th/g, 't'],
-  [/nh/g, 'ñ'],
-  [/lh/g, 'j'],
-  [/ç/g, 'z'],
-  [/qu(?=[ao])/g, 'cu'],
-  [/z(?=[eéií])/g, 'c'],
-  [/^imm/, 'inm'],
-  [/([bdfgmpst])\1/g, '$1'],
-];
+const COGNATE_REWRITES = readTable('tables/cognate-spellings.tsv', ['regex', 'replacement']).map(
+  ({ regex, replacement }) => ({ spelling: new RegExp(regex, 'g'), replacement }),
+);
 
 function listVerbForms(infinitive: string): string[] {
   const table = getVerb(infinitive)?.isVulgar ? undefined : conjugateVerb(infinitive);
@@ -70,7 +46,7 @@ function listVerbForms(infinitive: string): string[] {
 /** Lists the spellings of word with at most one acute accent and at most one ñ or ü. */
 function listDiacriticSpellings(word: string): string[] {
   const plainWord = removeDiacritics(word);
-  const bases = [...plainWord.matchAll(/n(?=[aeiou])|(?<=g)u(?=[ei])/g)].map(
+  const bases = [...plainWord.matchAll(LETTERS_THAT_TAKE_A_MARK)].map(
     ({ 0: letter, index }) => plainWord.slice(0, index) + (letter === 'n' ? 'ñ' : 'ü') + plainWord.slice(index + 1),
   );
   return [plainWord, ...bases].flatMap((base) => [
@@ -80,7 +56,7 @@ function listDiacriticSpellings(word: string): string[] {
 }
 
 export function createSpeller(lexicon: Lexicon): Speller {
-  const unsuggestedWords = new Set(readWordList('unsuggested-words'));
+  const unsuggestedWords = new Set(readLines('lexicon/unsuggested-words.txt'));
   const verbForms = [...lexicon.commonVerbs].flatMap(listVerbForms);
   const index = createFuzzyIndex(new Set([...lexicon.listedForms, ...lexicon.listDictionaryStems(), ...verbForms]));
   const frequentIndex = createFuzzyIndex(
@@ -88,13 +64,13 @@ export function createSpeller(lexicon: Lexicon): Speller {
   );
 
   function getPenalty(word: string): number {
-    const { frequency, isListed, verbs, noun, wordClass } = lexicon.getEntry(word);
+    const { frequency, isListed, verbs, noun, partOfSpeech } = lexicon.getEntry(word);
     if (unsuggestedWords.has(noun?.lemma ?? word)) return Infinity;
     // An adverb is as frequent as its adjective.
-    if (wordClass === 'adverb' && word.endsWith('mente')) return getPenalty(word.replace(/mente$/, ''));
+    if (partOfSpeech === 'adverb' && word.endsWith('mente')) return getPenalty(word.replace(ADVERB_SUFFIX, ''));
     const [reading] = verbs;
     const isUnusualForm =
-      !isListed && reading && (/ubjunctive|imperative/.test(reading.tense) || reading.person === '2s');
+      !isListed && reading && (isSubjunctiveReading(reading) || isCommandReading(reading) || reading.person === '2s');
     return FREQUENCY_PENALTIES[frequency] + (isUnusualForm ? UNUSUAL_VERB_FORM_PENALTY : 0);
   }
 
@@ -104,17 +80,17 @@ export function createSpeller(lexicon: Lexicon): Speller {
     return matches
       .map((match) => ({ word: match.word, cost: match.cost + getPenalty(match.word) + getTieBreaker(match) }))
       .filter((match) => match.word !== word && match.cost < Infinity)
-      .sort((first, second) => first.cost - second.cost);
+      .sort((left, right) => left.cost - right.cost);
   }
 
   /** Looking up a new word is slow, so an accent is tried only where the lemma or the suffix has one. */
   function listInflectedSpellings(word: string): string[] {
-    const stem = word.replace(/([aeo]?s|a|a?mente|simo)$/, '');
+    const stem = word.replace(INFLECTION_SUFFIX, '');
     if (stem === word) return [];
     const lemmas = ['', 'o', 'a', 'e'].flatMap((ending) => index.findMatches(stem + ending, 0));
     return listDiacriticSpellings(word).filter(
       (spelling) =>
-        !/[áéíóú]/.test(spelling.replace(ACCENTED_SUFFIX, '')) ||
+        !ACCENTED_VOWEL.test(spelling.replace(ACCENTED_SUFFIX, '')) ||
         lemmas.some((lemma) => spelling.startsWith(lemma.word.slice(0, stem.length))),
     );
   }
@@ -136,13 +112,16 @@ export function createSpeller(lexicon: Lexicon): Speller {
 
   /** Corrects the base of the forms that the index does not hold: adverbs, and infinitives with a pronoun. */
   function findBaseMatches(word: string): FuzzyMatch[] {
-    const [, base, suffix] = /^(.{3,})(mente|(?<=r)(?:me|te|se|nos|l[aeo]s?))$/.exec(word) ?? [];
+    const [, base, suffix] = WORD_WITH_UNINDEXED_SUFFIX.exec(word) ?? [];
     const matches = base ? index.findMatches(base, NEAR_COST) : [];
     return matches.map((match) => ({ word: match.word + suffix, cost: match.cost }));
   }
 
   const findSuggestions = memoize((word) => {
-    const cognate = COGNATE_REWRITES.reduce((result, [pattern, text]) => result.replace(pattern, text), word);
+    const cognate = COGNATE_REWRITES.reduce(
+      (result, { spelling, replacement }) => result.replace(spelling, replacement),
+      word,
+    );
     const cognateMatches =
       cognate === word ? [] : [{ word: cognate, cost: 0 }, ...index.findMatches(cognate, NEAR_COST)];
     const extraMatches = [
@@ -154,7 +133,7 @@ export function createSpeller(lexicon: Lexicon): Speller {
     if (hasCloseMatch || word.length < MIN_FAR_WORD_LENGTH) return nearMatches;
     // At this distance only a frequent word is a likely correction.
     const farMatches = rankMatches(word, frequentIndex.findMatches(word, FAR_COST));
-    return [...nearMatches, ...farMatches].sort((first, second) => first.cost - second.cost);
+    return [...nearMatches, ...farMatches].sort((left, right) => left.cost - right.cost);
   });
 
   return {

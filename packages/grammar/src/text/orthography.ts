@@ -1,9 +1,29 @@
 const BASE_LETTERS: Record<string, string> = { á: 'a', é: 'e', í: 'i', ó: 'o', ú: 'u', ü: 'u', ñ: 'n' };
 const ACCENTED_VOWELS: Record<string, string> = { a: 'á', e: 'é', i: 'í', o: 'ó', u: 'ú' };
+const NON_BASIC_LETTERS = /[^a-z]/g;
+const COMBINING_MARKS = /\p{M}/gu;
+const TWO_CAPITALS = /\p{Lu}.*\p{Lu}/u;
+const LETTER = /\p{L}/u;
 
 /** Removes every diacritic from a lower-case word, the tilde of ñ included. */
 export function removeDiacritics(word: string): string {
-  return word.replace(/[^a-z]/g, (letter) => BASE_LETTERS[letter] ?? letter.normalize('NFD').replace(/\p{M}/gu, ''));
+  return word.replace(
+    NON_BASIC_LETTERS,
+    (letter) => BASE_LETTERS[letter] ?? letter.normalize('NFD').replace(COMBINING_MARKS, ''),
+  );
+}
+
+export function hasDiacritics(word: string): boolean {
+  return word !== removeDiacritics(word);
+}
+
+export function hasSameLetters(leftWord: string, rightWord: string): boolean {
+  return removeDiacritics(leftWord) === removeDiacritics(rightWord);
+}
+
+/** Maps the spelling of each word without its diacritics to the word. */
+export function indexByPlainForm(words: Iterable<string>): Map<string, string> {
+  return new Map(Array.from(words, (word) => [removeDiacritics(word), word]));
 }
 
 /** Returns word with an acute accent at index, or undefined when that letter is not a plain vowel. */
@@ -13,16 +33,16 @@ export function addAccent(word: string, index: number): string | undefined {
 }
 
 export function isCapitalized(text: string): boolean {
-  const first = text.charAt(0);
-  return first !== first.toLowerCase();
+  const firstCharacter = text.charAt(0);
+  return firstCharacter !== firstCharacter.toLowerCase();
 }
 
 export function isUpperCase(text: string): boolean {
-  return text.length > 1 && text === text.toUpperCase() && /\p{Lu}.*\p{Lu}/u.test(text);
+  return text.length > 1 && text === text.toUpperCase() && TWO_CAPITALS.test(text);
 }
 
 export function capitalize(text: string): string {
-  return text.replace(/\p{L}/u, (letter) => letter.toUpperCase());
+  return text.replace(LETTER, (letter) => letter.toUpperCase());
 }
 
 /** Gives replacement the capitalization of original. */

@@ -1,4 +1,4 @@
-import { createWordSet } from './wordLists';
+import { MARKERS, PUNCTUATION } from '../data/wordClasses';
 
 export interface RawToken {
   kind: 'word' | 'number' | 'symbol';
@@ -14,12 +14,10 @@ const NUMBER = String.raw`\p{N}+(?:[.,:/]\p{N}+)*[\p{L}\p{N}]*`;
 const WORD = String.raw`\p{L}[\p{L}\p{M}\p{N}\u00ad]*(?:['’@]\p{L}[\p{L}\p{M}]*)*`;
 const TOKEN_PATTERN = new RegExp(`${ADDRESS}|(${NUMBER})|(${WORD})|[^\\s\\u200b]`, 'gu');
 
-const TERMINATORS = createWordSet('. ! ? …');
-const CLOSING_MARKS = createWordSet(`. ! ? … " ' ” ’ » ) ] ,`);
-const ABBREVIATIONS = createWordSet('sr sra srta dr dra ud uds prof lic av ee uu pág mr mrs ms st vs ej jr');
+const LINE_BREAK = /[\r\n]/;
 
 function isAbbreviation(token: RawToken | undefined): boolean {
-  return token?.kind === 'word' && (token.text.length === 1 || ABBREVIATIONS.has(token.text.toLowerCase()));
+  return token?.kind === 'word' && (token.text.length === 1 || MARKERS.abbreviation.has(token.text.toLowerCase()));
 }
 
 function createRawToken(match: RegExpExecArray): RawToken {
@@ -37,16 +35,17 @@ export function tokenizeSentences(text: string): RawToken[][] {
 
   for (const match of text.matchAll(TOKEN_PATTERN)) {
     const token = createRawToken(match);
-    const previous = sentence.at(-1);
-    const gap = text.slice(previous?.end ?? token.start, token.start);
-    const closesSentence = gap === '' && CLOSING_MARKS.has(token.text);
-    if (/[\r\n]/.test(gap) || (isTerminated && !closesSentence)) {
+    const previousToken = sentence.at(-1);
+    const gap = text.slice(previousToken?.end ?? token.start, token.start);
+    const closesSentence = gap === '' && PUNCTUATION.trailing.has(token.text);
+    if (LINE_BREAK.test(gap) || (isTerminated && !closesSentence)) {
       sentences.push(sentence);
       sentence = [];
       isTerminated = false;
     }
     sentence.push(token);
-    if (TERMINATORS.has(token.text)) isTerminated = token.text !== '.' || !isAbbreviation(previous);
+    if (PUNCTUATION.terminalOrEllipsis.has(token.text))
+      isTerminated = token.text !== '.' || !isAbbreviation(previousToken);
     if (token.text === ',') isTerminated = false;
   }
   return sentence.length > 0 ? [...sentences, sentence] : sentences;

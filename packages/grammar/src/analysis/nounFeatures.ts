@@ -1,0 +1,57 @@
+import { ADJECTIVES, NOUNS, PREPOSITIONS } from '../data/wordClasses';
+import { agreesWith, type Features, type Gender } from '../lexicon/inflection';
+import { findPhraseStart } from './nounPhrases';
+import { isAnyOf, isFollowedBy, isIn, isPrecededBy, noneOf } from './patterns';
+import { isName, isNoun } from './tags';
+import { getFeatures, getLemma, isPersonNoun, type Token } from './token';
+
+/** "Parte" is masculine only as a report, and "arte" is masculine in the singular and feminine in the plural. */
+function getUsualGender(noun: Token): Gender | undefined {
+  const { word, next } = noun;
+  if (getLemma(noun) === 'parte') {
+    const isReport = isIn(next, ADJECTIVES.reportKind) || isFollowedBy(noun, PREPOSITIONS.formsOfDe, NOUNS.reportTopic);
+    return isReport ? undefined : 'feminine';
+  }
+  if (word === 'artes') return next.word === 'de' ? undefined : 'feminine';
+  return word === 'arte' && next.word !== 'poética' ? 'masculine' : undefined;
+}
+
+/** "El mañana" is the future, but "por el mañana" is an error for the morning. */
+function meansFuture(noun: Token): boolean {
+  return noun.word === 'mañana' && (isPrecededBy(noun, 'del') || isPrecededBy(noun, noneOf('por'), 'el'));
+}
+
+/** The features of a noun phrase. Where the noun has either gender or number, the modifier next to it decides. */
+export function getPhraseFeatures(head: Token): Features {
+  if (meansFuture(head)) return { number: 'singular' };
+  const noun = getFeatures(head);
+  // "El azúcar" takes adjectives of either gender.
+  const modifier = findPhraseStart(head) === head || head.word === 'azúcar' ? {} : getFeatures(head.previous);
+  return { gender: noun.gender ?? getUsualGender(head) ?? modifier.gender, number: noun.number ?? modifier.number };
+}
+
+/** Returns undefined when token is not a noun of known gender. */
+export function getDefiniteArticle(token: Token): string | undefined {
+  const { gender, number } = getFeatures(token);
+  if (!isNoun(token) || !gender) return undefined;
+  if (number === 'plural') return gender === 'feminine' ? 'las' : 'los';
+  return gender === 'feminine' && !isIn(token, NOUNS.stressedA) ? 'la' : 'el';
+}
+
+export function areInAgreement(leftToken: Token, rightToken: Token): boolean {
+  return agreesWith(getFeatures(leftToken), getFeatures(rightToken));
+}
+
+/** Whether token names a person, and its grammatical gender is that person's own. */
+export function hasNaturalGender(token: Token): boolean {
+  return isPersonNoun(token) && !isIn(token, NOUNS.epicene);
+}
+
+/** Whether a pronoun with pronounFeatures may refer to token. */
+export function canBeReferent(token: Token, pronounFeatures: Features): boolean {
+  return isName(token) || (isNoun(token) && agreesWith(pronounFeatures, getFeatures(token)));
+}
+
+export function isCourseName(token: Token): boolean {
+  return isAnyOf(token, ADJECTIVES.language, NOUNS.schoolSubject);
+}

@@ -1,0 +1,127 @@
+import { isClauseBoundary, isCoordinator, isListSeparator } from '../../analysis/boundaries';
+import { areInAgreement, getPhraseFeatures } from '../../analysis/nounFeatures';
+import {
+  findHeadNoun,
+  findPhraseEndingAt,
+  findPreposition,
+  listPhraseChain,
+  type NounPhrase,
+} from '../../analysis/nounPhrases';
+import {
+  ANY_TOKEN,
+  anyOf,
+  hasPreviousToken,
+  isAnyOf,
+  isFollowedBy,
+  isFormOf,
+  isIn,
+  isPrecededBy,
+  matchAfter,
+  matchBefore,
+  skipBackward,
+} from '../../analysis/patterns';
+import { findController } from '../../analysis/predicates';
+import { canBeCoreVerb, canBeFinite, isListed } from '../../analysis/readings';
+import { isAdjective, isAdverb, isNoun, isPreposition } from '../../analysis/tags';
+import { getFeatures, getLemma, getNominal, isFeminine, isPlural, isSingular, type Token } from '../../analysis/token';
+import { ADJECTIVES, ADVERBS, DETERMINERS, NOUNS } from '../../data/wordClasses';
+import { agreesWith, differsInGender } from '../../lexicon/inflection';
+import type { Finding, Rule, RuleContext } from '../rule';
+import { mayModifyClause, mayModifyOuterNoun } from './adjectiveAttachment';
+import { createNounController, requireAgreement } from './findings';
+
+function isCoordinatedPhrase({ firstToken }: NounPhrase): boolean {
+  const conjunction = skipBackward(firstToken, isPreposition);
+  return isCoordinator(conjunction) && findPhraseEndingAt(conjunction.previous) !== undefined;
+}
+
+/** A plural adjective may describe several coordinated nouns: camisa y falda rojas. */
+function mayModifyCoordination(adjective: Token, phrase: NounPhrase): boolean {
+  const isFeminineAfterMasculine = isFeminine(adjective) && getPhraseFeatures(phrase.head).gender === 'masculine';
+  return isPlural(adjective) && !isFeminineAfterMasculine && listPhraseChain(phrase).some(isCoordinatedPhrase);
+}
+
+/** Coordinated singular adjectives may divide a plural noun: las lenguas inglesa y francesa. */
+function isDistributive(adjective: Token, { head }: NounPhrase): boolean {
+  const conjunct = isCoordinator(adjective.previous)
+    ? matchBefore(adjective, isAdjective, isCoordinator)[0]
+    : matchAfter(adjective, 'y', isAdjective)[1];
+  if (!conjunct || !isSingular(conjunct) || !isSingular(adjective) || isAdverb(adjective.previous)) return false;
+  return !differsInGender(getFeatures(adjective), getPhraseFeatures(head));
+}
+
+/** A colour with a shade after it is invariable: ojos azul claro. */
+export function opensCompoundColor(token: Token): boolean {
+  return isIn(token, ADJECTIVES.color) && isAnyOf(token.next, isAdjective, isNoun);
+}
+
+/** The noun may measure the adjective (dos años mayor), or open an absolute clause (una vez terminado). */
+function followsAdverbialNoun(adjective: Token, { head }: NounPhrase): boolean {
+  const isComparative = isIn(adjective, ADJECTIVES.sizeComparative) || isIn(adjective.previous, ADVERBS.comparative);
+  const isMeasured = isIn(head, NOUNS.measure) && (isComparative || isPrecededBy(head, 'y', ANY_TOKEN));
+  return isMeasured || (getLemma(head) === 'vez' && head.previous.word !== 'la');
+}
+
+/** A compound colour and a reduplication (cara a cara) do not inflect. */
+function isInInvariablePhrase(adjective: Token): boolean {
+  return (
+    isIn(adjective.previous, ADJECTIVES.color) ||
+    opensCompoundColor(adjective) ||
+    isFollowedBy(adjective, 'a', adjective.word)
+  );
+}
+
+function mayModifyNextNoun(adjective: Token): boolean {
+  return isNoun(adjective.next) && areInAgreement(adjective, adjective.next);
+}
+
+/** A list of predicates may include a prepositional phrase: es alto, de ojos verdes y delgado. */
+function mayContinuePredicate(adjective: Token, phrase: NounPhrase): boolean {
+  if (!hasPreviousToken(adjective, isListSeparator, 2) || !findPreposition(phrase)) return false;
+  return hasPreviousToken(phrase.firstToken, anyOf(isAdjective, 'ser', 'estar'));
+}
+
+const AGREEMENT_EXCEPTIONS = [
+  isInInvariablePhrase,
+  followsAdverbialNoun,
+  isDistributive,
+  mayModifyNextNoun,
+  mayModifyCoordination,
+  mayContinuePredicate,
+  mayModifyOuterNoun,
+  mayModifyClause,
+];
+
+/** With no capitals or punctuation, a word may be a name or the verb of another sentence. */
+function isAmbiguousInSpeech(token: Token): boolean {
+  return !isListed(token) || canBeCoreVerb(token) || (canBeFinite(token) && token.entry.frequency !== 'core');
+}
+
+/** An adjective agrees with the noun before it: una casa bonito. */
+function checkAdjectiveAfterNoun(adjective: Token, { mode }: RuleContext): Finding | undefined {
+  const phrase = isAdjective(adjective) && !findHeadNoun(adjective) ? findPhraseEndingAt(adjective) : undefined;
+  if (!phrase || !isNoun(phrase.head) || (mode === 'speech' && isAmbiguousInSpeech(adjective))) return undefined;
+  const finding = requireAgreement(adjective, getNominal(adjective), createNounController(phrase.head));
+  return finding && AGREEMENT_EXCEPTIONS.some((isException) => isException(adjective, phrase)) ? undefined : finding;
+}
+
+/** A superlative with no noun agrees with its article: la más alto. */
+function checkSuperlativeWithoutNoun(adjective: Token): Finding | undefined {
+  const { entry, next } = adjective;
+  const [article] = matchBefore(adjective, DETERMINERS.definite, ADVERBS.comparative);
+  const endsPhrase = isAnyOf(next, isClauseBoundary, isPreposition, 'del') && !isCoordinator(next);
+  if (!article?.entry.determiner || !entry.adjective || !endsPhrase) return undefined;
+  if (agreesWith(entry.adjective, article.entry.determiner)) return undefined;
+
+  // Where the subject agrees with the adjective, the article is the wrong word: esta playa es el más bonita.
+  const copula = skipBackward(article, isAdverb);
+  const subject = isFormOf(copula, 'ser') ? findController(copula) : undefined;
+  if (subject?.gender && agreesWith(entry.adjective, subject))
+    return requireAgreement(article, article.entry.determiner, subject);
+  return requireAgreement(adjective, entry.adjective, { ...article.entry.determiner, head: article });
+}
+
+export const adjectiveAgreementRules: Rule[] = [
+  { check: checkAdjectiveAfterNoun, tags: ['adjective'] },
+  { check: checkSuperlativeWithoutNoun, tags: ['adjective'] },
+];

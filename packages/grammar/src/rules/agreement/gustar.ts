@@ -1,0 +1,197 @@
+import { isClauseBoundary, isDelimiter } from '../../analysis/boundaries';
+import { getDefiniteArticle } from '../../analysis/nounFeatures';
+import { findHeadNoun, findPhraseEndingAt, findPreposition, type NounPhrase } from '../../analysis/nounPhrases';
+import {
+  anyOf,
+  findNextToken,
+  hasPreviousToken,
+  isAnyOf,
+  isIn,
+  skipBackward,
+  skipForward,
+} from '../../analysis/patterns';
+import { isSubjectPronoun, type FiniteReading } from '../../analysis/readings';
+import { findPreverbalPhrase, type Subject } from '../../analysis/subjects';
+import { isAdverb, isClitic, isName, isPreposition, isPronoun, isUnknown, isVerb } from '../../analysis/tags';
+import { getFeatures, isPersonNoun, isPlural, listTokens, type Token } from '../../analysis/token';
+import { findPreverbalToken, getFiniteReading, getPerson, isInfinitive, reconjugateVerb } from '../../analysis/verbs';
+import { CONJUNCTIONS, DETERMINERS, NOUNS, PREPOSITIONS, PRONOUNS, VERBS } from '../../data/wordClasses';
+import type { GrammaticalNumber } from '../../lexicon/inflection';
+import {
+  DATIVES_BY_PERSON,
+  DATIVES_BY_STRESSED_PRONOUN,
+  getThirdPerson,
+  isFirstPerson,
+  isThirdPerson,
+  STRESSED_PRONOUNS_BY_SUBJECT,
+} from '../../lexicon/pronouns';
+import { getInlineText, prependWord, replaceToken, replaceTokens } from '../edits';
+import { createFinding, type Finding, type Rule } from '../rule';
+
+/** The cause of the feeling, which is the subject of the verb. The person who feels it is the experiencer. */
+interface Theme {
+  head: Token;
+  number: GrammaticalNumber;
+}
+
+function precedesBareInfinitive(head: Token): boolean {
+  const verb = findNextToken(head, anyOf(isVerb, isClauseBoundary));
+  return isInfinitive(verb) && !isPreposition(verb.previous);
+}
+
+/** A phrase after the verb may say when or how much: me duele todos los días, me gusta un montón. */
+function mayBeAdverbial({ firstToken, head }: NounPhrase): boolean {
+  const isLikedPeriod =
+    isIn(firstToken.previous, VERBS.liking) &&
+    isIn(firstToken, DETERMINERS.definitePlural) &&
+    !precedesBareInfinitive(head);
+  return isIn(head, NOUNS.extent) || (isIn(head, NOUNS.time) && !isLikedPeriod);
+}
+
+function findThemeAfter(origin: Token): Theme | undefined {
+  const firstToken = skipForward(origin, isAdverb);
+  if (isInfinitive(firstToken)) return { head: firstToken, number: 'singular' };
+  // A loanword has no readings, so its article gives the number: el rugby.
+  const isSingularLoanword = isUnknown(firstToken.next) && !firstToken.next.word.endsWith('s');
+  if (isIn(firstToken, DETERMINERS.definiteSingular) && isSingularLoanword)
+    return { head: firstToken.next, number: 'singular' };
+
+  const head = findHeadNoun(firstToken);
+  if (!head || isIn(firstToken, DETERMINERS.contracted) || mayBeAdverbial({ firstToken, head })) return undefined;
+  const { number } = getFeatures(head);
+  return number && { head, number };
+}
+
+function conjugateForTheme(reading: FiniteReading, theme: Theme): string | undefined {
+  return reconjugateVerb(reading, { person: getThirdPerson(theme.number) });
+}
+
+function mayFollowTheme(verb: Token): boolean {
+  const opener = findPreverbalToken(verb);
+  if (opener.word === 'qué' || (opener.word === 'que' && !isVerb(opener.previous))) return true;
+  const phrase = findPreverbalPhrase(verb);
+  return phrase !== undefined && !phrase.isHuman && phrase.person === getPerson(verb);
+}
+
+/** The verb agrees with its theme: me gusta los perros, me gustan bailar. */
+function checkThemeAgreement(verb: Token): Finding | undefined {
+  if (!isIn(verb, VERBS.experiencer) || !isIn(verb.previous, PRONOUNS.dative)) return undefined;
+  const reading = getFiniteReading(verb);
+  const theme = findThemeAfter(verb);
+  if (!reading || !theme || conjugateForTheme(reading, theme) === verb.word) return undefined;
+
+  const opensList =
+    !isInfinitive(theme.head) && isAnyOf(findNextToken(theme.head, isClauseBoundary), ',', CONJUNCTIONS.additive);
+  const precedesMeasure = reading.infinitive === 'importar' && verb.next.word === 'un';
+  const isTransitiveUse = !isThirdPerson(reading.person) && !VERBS.liking.has(reading.infinitive);
+  if ((reading.person === '3p' && opensList) || precedesMeasure || isTransitiveUse || mayFollowTheme(verb))
+    return undefined;
+  const edit = replaceToken(verb, conjugateForTheme(reading, theme));
+  return createFinding('themeAgreement', edit, { verb: reading.infinitive, theme: theme.head });
+}
+
+function getStressedForm(token: Token): string {
+  return STRESSED_PRONOUNS_BY_SUBJECT.get(token.word) ?? getInlineText(token);
+}
+
+/** The experiencer is not the subject, and needs an indirect object pronoun: yo gusto el café, gusto de bailar. */
+function checkPersonalConstruction(verb: Token): Finding | undefined {
+  const reading = isIn(verb, VERBS.liking) && !isClitic(verb.previous) ? getFiniteReading(verb) : undefined;
+  if (!reading) return undefined;
+  const phrase = findPreverbalPhrase(verb);
+  const experiencer = phrase?.isHuman ? phrase : undefined;
+  const { person } = experiencer ?? reading;
+
+  // "Gustar de" is correct but literary; in the first person it is a transfer from Portuguese.
+  const complementStart = skipForward(verb, isAdverb);
+  const lastToken = complementStart.word === 'de' && isFirstPerson(person) ? complementStart : verb;
+  const theme = findThemeAfter(lastToken);
+  if (!theme || (isThirdPerson(person) && !experiencer)) return undefined;
+
+  const firstToken = experiencer && experiencer.firstToken === experiencer.head ? experiencer.head : verb;
+  const words = listTokens(firstToken, lastToken).map((token) => {
+    if (token === verb) return `${DATIVES_BY_PERSON.get(person)} ${conjugateForTheme(reading, theme)}`;
+    if (token === firstToken) return `a ${getStressedForm(token)}`;
+    if (token !== lastToken) return token.word;
+    return token.next === theme.head ? getDefiniteArticle(theme.head) : undefined;
+  });
+  const edit = replaceTokens(firstToken, lastToken, words.join(' ').trim());
+  return createFinding('gustarConstruction', edit, { verb: reading.infinitive });
+}
+
+function isExperiencer(phrase: Subject, verb: Token): boolean {
+  const isSentient = phrase.isHuman || isAnyOf(phrase.head, isName, NOUNS.sentient);
+  const hasTheme = findThemeAfter(verb) !== undefined;
+  const matchesClitic = verb.previous.word === DATIVES_BY_PERSON.get(phrase.person) && isThirdPerson(getPerson(verb));
+  if (matchesClitic) return isSentient && (hasTheme || !isThirdPerson(phrase.person));
+  return phrase.isHuman && hasTheme && isIn(verb, VERBS.liking) && !isClitic(verb.previous);
+}
+
+/** An experiencer before the verb takes "a": yo me gusta, mi hermano le gusta. */
+function checkExperiencerPreposition(verb: Token): Finding | undefined {
+  const reading = isIn(verb, VERBS.experiencer) ? getFiniteReading(verb) : undefined;
+  const phrase = reading && findPreverbalPhrase(verb);
+  if (!reading || !phrase || !isExperiencer(phrase, verb)) return undefined;
+
+  const { firstToken, head } = phrase;
+  const maySharePreposition = phrase.mayBeCoordinated && hasPreviousToken(firstToken, PREPOSITIONS.formsOfA, 6);
+  if (isPronoun(head) ? phrase.isCoordinated : maySharePreposition) return undefined;
+  const edit = isSubjectPronoun(firstToken)
+    ? replaceToken(firstToken, `a ${getStressedForm(firstToken)}`)
+    : prependWord('a', firstToken);
+  return createFinding('gustarConstruction', edit, { verb: reading.infinitive });
+}
+
+/** With the theme after verb, a phrase before it is the experiencer even without "a": mis padres le gusta viajar. */
+function findCliticOfBarePhrase(verb: Token): string | undefined {
+  if (!isIn(verb.previous, PRONOUNS.thirdPersonDative) || !findThemeAfter(verb)) return undefined;
+  const phrase = findPreverbalPhrase(verb);
+  if (!phrase || phrase.mayBeCoordinated) return undefined;
+  return phrase.isHuman || isIn(phrase.head, NOUNS.collective) ? DATIVES_BY_PERSON.get(phrase.person) : undefined;
+}
+
+function findExpectedClitic(experiencer: NounPhrase, verb: Token): string | undefined {
+  const { head } = experiencer;
+  const preposition = findPreposition(experiencer);
+  if (!preposition) return findCliticOfBarePhrase(verb);
+
+  const opensClause = isAnyOf(skipBackward(preposition, isAdverb), isDelimiter, 'que', CONJUNCTIONS.contrastOrCause);
+  if (!isIn(preposition, PREPOSITIONS.formsOfA) || !opensClause) return undefined;
+  if (isPronoun(head)) return DATIVES_BY_STRESSED_PRONOUN.get(head.word);
+  if (isPersonNoun(head)) return isPlural(head) ? 'les' : 'le';
+  const endsList = hasPreviousToken(preposition, 'a', 5);
+  return isIn(head, NOUNS.collective) && !endsList ? 'le' : undefined;
+}
+
+/** Returns the indirect object pronoun for a direct or reflexive one, which the verb cannot take. */
+function convertToDative(clitic: Token): string | undefined {
+  const isImpossible =
+    clitic.word === 'se' ? findThemeAfter(clitic.next) !== undefined : !isIn(clitic, PRONOUNS.dative);
+  if (!isImpossible || isClitic(clitic.previous)) return undefined;
+  return clitic.word.endsWith('s') ? 'les' : 'le';
+}
+
+/** The pronoun is an indirect object that matches the experiencer: a mis padres le gusta, se gusta bailar. */
+function checkExperiencerClitic(clitic: Token): Finding | undefined {
+  const verb = clitic.next;
+  const reading = isIn(verb, VERBS.liking) ? getFiniteReading(verb) : undefined;
+  if (!reading) return undefined;
+  // The speaker or the listener may be one of the group: a los niños nos gusta.
+  const phraseEnd = findPreverbalToken(verb);
+  if (isAnyOf(clitic, 'nos', 'os') && !isPronoun(phraseEnd)) return undefined;
+
+  const experiencer = findPhraseEndingAt(phraseEnd);
+  const expectedClitic = experiencer && findExpectedClitic(experiencer, verb);
+  if (expectedClitic === clitic.word) return undefined;
+  const edit = replaceToken(clitic, expectedClitic ?? convertToDative(clitic));
+  return expectedClitic && findPreposition(experiencer)
+    ? createFinding('experiencerClitic', edit, { experiencer: experiencer.head })
+    : createFinding('gustarConstruction', edit, { verb: reading.infinitive });
+}
+
+export const gustarRules: Rule[] = [
+  { check: checkExperiencerClitic, tags: ['clitic'] },
+  { check: checkThemeAgreement, tags: ['verb'] },
+  { check: checkPersonalConstruction, tags: ['verb'] },
+  { check: checkExperiencerPreposition, tags: ['verb'] },
+];

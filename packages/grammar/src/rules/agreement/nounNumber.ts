@@ -1,0 +1,90 @@
+import { findPhraseStart } from '../../analysis/nounPhrases';
+import { ANY_TOKEN, anyOf, isAnyOf, isIn, isPrecededBy, matchBefore } from '../../analysis/patterns';
+import { canBeAdjective, isListed } from '../../analysis/readings';
+import { isAdjective, isDeterminer, isName, isNoun, isNumeral } from '../../analysis/tags';
+import {
+  getFeatures,
+  getLemma,
+  isDigits,
+  isPersonNoun,
+  isPlural,
+  isSingular,
+  listTokens,
+  type Token,
+} from '../../analysis/token';
+import { getPerson } from '../../analysis/verbs';
+import { readMap } from '../../data/tables';
+import { DETERMINERS, NOUNS, VERBS } from '../../data/wordClasses';
+import { differsInGender } from '../../lexicon/inflection';
+import { isPluralPerson } from '../../lexicon/pronouns';
+import { replaceToken } from '../edits';
+import { createFinding, type Finding, type Rule } from '../rule';
+import { requireAgreement } from './findings';
+
+const COMPOUND_COMPLEMENTS = readMap('tables/compound-nouns.tsv', 'head', 'complement');
+/** Up to two digits, since a longer number may be a year, and not ending in 1. */
+const PLURAL_COUNT_DIGITS = /^([2-9]|\d[02-9])$/;
+const NOUN_SUFFIX = /(ción|dad|miento)$/;
+
+function isPluralNumeral(token: Token): boolean {
+  if (!isNumeral(token)) return false;
+  // After these words a number may be a label, a date or an hour: la línea dos, el tres.
+  const followsArticle =
+    isAnyOf(token.previous, DETERMINERS.definite, DETERMINERS.contracted) && token.previous.word !== 'los';
+  if (followsArticle || isAnyOf(token.previous, isNoun, isName, isNumeral, 'y')) return false;
+  return isDigits(token) ? PLURAL_COUNT_DIGITS.test(token.word) : !isIn(token, DETERMINERS.nonPluralNumeral);
+}
+
+/** Returns the modifier that shows a singular head to be meant as a plural: dos gato, mis amigo son. */
+function findPluralEvidence(head: Token): Token | undefined {
+  const modifiers = listTokens(findPhraseStart(head), head).slice(0, -1);
+  const [firstModifier] = modifiers;
+  if (!firstModifier || !modifiers.every(anyOf(isPluralNumeral, isPlural))) return undefined;
+  if (isIn(head, NOUNS.mass) && !isAnyOf(firstModifier, isNumeral, DETERMINERS.pluralOnly)) return undefined;
+
+  const precedesPlural = isPluralPerson(getPerson(head.next)) || (isAdjective(head.next) && isPlural(head.next));
+  const isQuantified = isAnyOf(firstModifier, isNumeral, DETERMINERS.quantifier);
+  return isQuantified || precedesPlural || modifiers.length > 1 ? firstModifier : undefined;
+}
+
+/** Returns the noun that counts the people in head: un montón de turista. */
+function findQuantityNoun(head: Token): Token | undefined {
+  const isCountable = isPersonNoun(head) && !canBeAdjective(head) && !isName(head.next);
+  return isCountable ? matchBefore(head, NOUNS.quantity, 'de')[0] : undefined;
+}
+
+/** Returns the determiner before a plural head, when a second word confirms its singular: una casas bonita. */
+function findSingularEvidence(head: Token): Token | undefined {
+  const { previous: determiner, next } = head;
+  if (isIn(determiner, DETERMINERS.singularOnly)) return determiner;
+  if (!isDeterminer(determiner) || !isSingular(determiner) || head.word === 'vacaciones') return undefined;
+  // A masculine singular before a feminine noun is the learner's default form, and shows no number.
+  if (differsInGender(getFeatures(determiner), getFeatures(head))) return undefined;
+  const isSingularPredicate = isPrecededBy(head, VERBS.serSingular, DETERMINERS.indefiniteSingular);
+  return isSingularPredicate || (isAdjective(next) && isSingular(next)) ? determiner : undefined;
+}
+
+/** A noun takes the number that the words around it establish: dos gato, cada días. */
+function checkNounNumber(token: Token): Finding | undefined {
+  const { noun } = token.entry;
+  const isCertainNoun = isNoun(token) && (isListed(token) || NOUN_SUFFIX.test(token.word));
+  if (!isCertainNoun || !noun?.number || isIn(token, NOUNS.month)) return undefined;
+  const evidence = isPlural(token)
+    ? findSingularEvidence(token)
+    : (findPluralEvidence(token) ?? findQuantityNoun(token));
+  return evidence && requireAgreement(token, noun, { head: evidence, number: isPlural(token) ? 'singular' : 'plural' });
+}
+
+/** The complement of a compound noun stays singular: los fines de semanas. */
+function checkCompoundComplement(noun: Token): Finding | undefined {
+  const [head] = matchBefore(noun, ANY_TOKEN, 'de');
+  const singular = head && COMPOUND_COMPLEMENTS.get(getLemma(head));
+  if (!head || singular !== getLemma(noun) || singular === noun.word || isAdjective(noun.next)) return undefined;
+  return createFinding('compoundComplement', replaceToken(noun, singular), { head });
+}
+
+/** Runs before noun phrase agreement, so that the modifiers of a corrected noun follow it. */
+export const nounNumberRules: Rule[] = [
+  { check: checkNounNumber, tags: ['noun'] },
+  { check: checkCompoundComplement, tags: ['noun'] },
+];

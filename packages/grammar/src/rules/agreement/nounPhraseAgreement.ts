@@ -1,0 +1,147 @@
+import { findNextClauseVerb, followsClauseVerb } from '../../analysis/clauses';
+import { getPhraseFeatures } from '../../analysis/nounFeatures';
+import { findHeadNoun, mayQuantifySubject } from '../../analysis/nounPhrases';
+import {
+  anyOf,
+  endsPhraseOf,
+  hasNextToken,
+  isAnyOf,
+  isFollowedBy,
+  isFormOf,
+  isIn,
+  isPrecededBy,
+} from '../../analysis/patterns';
+import type { Controller } from '../../analysis/predicates';
+import { canBeParticiple, isListed } from '../../analysis/readings';
+import { isAdjective, isDeterminer, isNoun, isNumeral, isVerb } from '../../analysis/tags';
+import {
+  getFeatures,
+  getLemma,
+  getNominal,
+  isDigits,
+  isFeminine,
+  isPlural,
+  isSingular,
+  listTokens,
+  type Token,
+} from '../../analysis/token';
+import { getPerson } from '../../analysis/verbs';
+import { DETERMINERS, MARKERS, NOUNS, PHRASES, VERBS } from '../../data/wordClasses';
+import { SHORT_FORMS } from '../../lexicon/functionWords';
+import {
+  agreesWith,
+  differsInGender,
+  inflectNominal,
+  inflectsForGender,
+  type Features,
+  type Nominal,
+} from '../../lexicon/inflection';
+import { isPluralPerson } from '../../lexicon/pronouns';
+import { replaceToken, replaceTokens } from '../edits';
+import { createFinding, type Finding, type Rule, type RuleContext } from '../rule';
+import { createAgreementFinding, createNounController } from './findings';
+
+/** Returns the form that modifier takes before nextToken, where some are shortened: un buen día, el agua. */
+function inflectBeforeNoun(modifier: Nominal, features: Features, nextToken: Token): string {
+  const takesMasculineForm =
+    DETERMINERS.masculineBeforeStressedA.has(modifier.lemma) && isNoun(nextToken) && isIn(nextToken, NOUNS.stressedA);
+  const form = inflectNominal(modifier, takesMasculineForm ? { ...features, gender: 'masculine' } : features);
+  return SHORT_FORMS.get(form) ?? form;
+}
+
+/** Whether "todo" may be the object of a verb, before a phrase that dates it: terminé todo la semana pasada. */
+function precedesDate(quantifier: Token, head: Token): boolean {
+  const isDate = listTokens(quantifier, head.next).some(anyOf(MARKERS.date));
+  return isIn(head, NOUNS.time) && ((isVerb(quantifier.previous) && isDate) || isPrecededBy(quantifier, 'lo', isVerb));
+}
+
+/** Whether a form of "todo" may be a pronoun or part of an adverbial: es todo mentira, sobre todo fruta. */
+function isIndependentTodo(quantifier: Token, head: Token): boolean {
+  const { word, previous, next } = quantifier;
+  if (word === 'todo')
+    return (
+      endsPhraseOf(quantifier, PHRASES.adverbialWithTodo) || isFormOf(previous, 'ser') || precedesDate(quantifier, head)
+    );
+  // It may agree with the subject instead: soy toda oídos.
+  if (word === 'toda' && next === head && isAnyOf(previous, ',', 'ser')) return true;
+  const mayReferToPeople = isSingular(head) && (previous.word === 'a' || isPluralPerson(getPerson(previous)));
+  return mayReferToPeople || isIn(next, DETERMINERS.indefiniteSingular) || mayQuantifySubject(quantifier);
+}
+
+/** Whether token only seems to modify head: me gusta mucho gente así, tanto hombres como mujeres. */
+function isIndependentQuantifier(token: Token, head: Token): boolean {
+  const { word, previous } = token;
+  if (head.word === 'gracias' && getLemma(token) !== 'mucho') return true;
+  if (word === 'tanto') return hasNextToken(head, 'como') || endsPhraseOf(token, PHRASES.connector);
+  if (word === 'medio') return getLemma(head) === 'hermano';
+  if (word === 'mucho') return isIn(previous, VERBS.experiencer);
+  if (getLemma(token) === 'uno') return isPrecededBy(token, isNumeral, 'y') || previous.word === 'cada';
+  return getLemma(token) === 'todo' && isIndependentTodo(token, head);
+}
+
+/** In a transcript, "todo" may end one sentence and head open the next: lo entendí todo la clase fue fácil. */
+function mayEndSentence(token: Token, head: Token): boolean {
+  return getLemma(token) === 'todo' && followsClauseVerb(token) && findNextClauseVerb(head) !== undefined;
+}
+
+/** The modifier may belong to a date or a label, and not to the noun after it. */
+function mayModifyNumeral(token: Token, noun: Features): boolean {
+  return isNumeral(token.next) && (noun.number === 'singular' || (isDigits(token.next) && isSingular(token)));
+}
+
+/** A plural modifier may cover coordinated nouns: los mismos padre y madre. */
+function mayModifyCoordination(token: Token, noun: Controller): boolean {
+  return isPlural(token) && !differsInGender(getFeatures(token), noun) && isFollowedBy(noun.head, 'y', isNoun);
+}
+
+/** Learners use the masculine singular by default, so after a marked modifier the noun is usually the wrong word. */
+function isNounLikelyWrong(modifier: Token, head: Token): boolean {
+  if (differsInGender(getFeatures(modifier), getPhraseFeatures(head)))
+    return isFeminine(modifier) && isSingular(modifier);
+  const precedesSingular = isAdjective(head.next) ? isSingular(head.next) : getPerson(head.next) === '3s';
+  return isIn(modifier, DETERMINERS.deliberatePlural) && !precedesSingular;
+}
+
+/** Offers to change either word when the noun can also inflect, the likelier change first: los libro, una hermano. */
+function createTwoWayFinding(token: Token, agreeingForm: string, controller: Controller): Finding | undefined {
+  const { head } = controller;
+  if (!head.entry.noun || !isListed(head) || token.next !== head) return undefined;
+  const modifier = getFeatures(token);
+  const noun = { ...head.entry.noun, ...getPhraseFeatures(head) };
+  const canInflect = differsInGender(modifier, noun)
+    ? noun.isPerson && inflectsForGender(noun)
+    : isPlural(token) && !isIn(head, NOUNS.mass);
+  if (!canInflect) return undefined;
+
+  const modifierChange = `${agreeingForm} ${head.word}`;
+  const nounChange = `${token.word} ${inflectNominal(noun, modifier)}`;
+  return isNounLikelyWrong(token, head)
+    ? createAgreementFinding(replaceTokens(token, head, nounChange, [modifierChange]), noun, {
+        ...modifier,
+        head: token,
+      })
+    : createAgreementFinding(replaceTokens(token, head, modifierChange, [nounChange]), modifier, controller);
+}
+
+/** A determiner or an adjective agrees with the noun after it: la problema, la agua. */
+function checkModifierBeforeNoun(token: Token, { mode }: RuleContext): Finding | undefined {
+  const modifier = isDeterminer(token) || isAdjective(token) ? getNominal(token) : undefined;
+  const head = modifier && findHeadNoun(token);
+  // A noun that is only guessed from a participle is more likely a wrong word than the head: la comido.
+  if (!modifier || !head || (!isListed(head) && canBeParticiple(head))) return undefined;
+
+  const noun = createNounController(head);
+  const agreeingForm = inflectBeforeNoun(modifier, noun, token.next);
+  const precedesStressedA = token.word === 'la' && agreeingForm === 'el' && noun.gender !== 'masculine';
+  if (!agreeingForm || agreeingForm === token.word || (agreesWith(modifier, noun) && !precedesStressedA))
+    return undefined;
+  if (mayModifyNumeral(token, noun) || mayModifyCoordination(token, noun) || isIndependentQuantifier(token, head))
+    return undefined;
+  if (mode === 'speech' && mayEndSentence(token, head)) return undefined;
+
+  const edit = replaceToken(token, agreeingForm);
+  if (precedesStressedA) return createFinding('stressedA', edit, { noun: head });
+  return createTwoWayFinding(token, agreeingForm, noun) ?? createAgreementFinding(edit, modifier, noun);
+}
+
+export const nounPhraseAgreementRules: Rule[] = [{ check: checkModifierBeforeNoun, tags: ['determiner', 'adjective'] }];

@@ -1,0 +1,101 @@
+import { isClauseBoundary, isSentenceEnd } from '../../analysis/boundaries';
+import { findPhraseEndingAt, findPreposition } from '../../analysis/nounPhrases';
+import { hasPreviousToken, isAnyOf, isIn } from '../../analysis/patterns';
+import {
+  canBeAdjective,
+  canBeAdjectiveOf,
+  canBeNoun,
+  canBeParticiple,
+  isInflectionOf,
+  isListed,
+  isListedNoun,
+} from '../../analysis/readings';
+import { isAdjective, isDeterminer, isName, isNoun, isVerb } from '../../analysis/tags';
+import { getLemma, type Token } from '../../analysis/token';
+import { getPerson, isInfinitive } from '../../analysis/verbs';
+import { ADJECTIVES, ADVERBS, DETERMINERS, MARKERS, NOUNS, VERBS } from '../../data/wordClasses';
+import { createNominal, createParadigm, inflectNominal } from '../../lexicon/inflection';
+import { isPluralPerson } from '../../lexicon/pronouns';
+import { deleteLeadingToken, replaceToken } from '../edits';
+import { createFinding, type Finding, type Rule } from '../rule';
+
+const INFLECTION_SUFFIX = /(a|os|as)$/;
+
+function gradesAdjective({ word, previous, next: adjective }: Token): boolean {
+  if (!canBeAdjective(adjective) || isAnyOf(adjective, isName, isVerb, MARKERS.comparative)) return false;
+  if (canBeAdjectiveOf(adjective, ADJECTIVES.takingMucho) || isNoun(adjective.next)) return false;
+  if (isIn(previous, VERBS.linking)) return word === 'mucho' || !canBeNoun(adjective);
+  return word === 'mucho' && isNoun(previous) && isAdjective(adjective);
+}
+
+/** After hacer, "bien" and "mal" are nouns: hace mucho bien. */
+function gradesAdverb(token: Token): boolean {
+  return token.word === 'mucho' && isIn(token.next, ADVERBS.gradable) && !hasPreviousToken(token, 'hacer', 3);
+}
+
+/** An adjective or an adverb takes "muy": es mucho bonito, mucho bien. */
+function checkMuchoBeforeAdjective(token: Token): Finding | undefined {
+  if (!isInflectionOf(token, 'mucho') || !isAnyOf(token, gradesAdjective, gradesAdverb)) return undefined;
+  return createFinding('muy', replaceToken(token, 'muy'), { nextWord: token.next });
+}
+
+function precedesObjectNoun({ previous: verb, next: noun }: Token): boolean {
+  if (isIn(noun, NOUNS.gradedWithMuy) && isAnyOf(verb, 'tener', 'hacer') && !isDeterminer(noun.next)) return true;
+  const isCertainNoun = isNoun(noun) && isListed(noun) && !isAnyOf(noun, canBeAdjective, canBeParticiple);
+  return isCertainNoun && isAnyOf(verb, 'tener', 'haber');
+}
+
+/** A noun, a verb or a comparative takes "mucho": tengo muy hambre, me gusta muy, muy mejor. */
+function checkMuyWithoutAdjective(token: Token): Finding | undefined {
+  const { word, previous, next } = token;
+  if (word !== 'muy') return undefined;
+  if (isInflectionOf(next, 'mucho')) return createFinding('mucho', deleteLeadingToken(token));
+  if (precedesObjectNoun(token)) {
+    const quantifier = createNominal('mucho', createParadigm('mucho'));
+    return createFinding('mucho', replaceToken(token, inflectNominal(quantifier, next.entry.noun ?? {})));
+  }
+  const gradesVerb = isVerb(previous) && isAnyOf(next, isSentenceEnd, DETERMINERS.definite);
+  if (!gradesVerb && !isIn(next, ADVERBS.irregularComparative)) return undefined;
+  return createFinding('mucho', replaceToken(token, 'mucho'));
+}
+
+function isInDegreePosition(token: Token): boolean {
+  if (token.previous.word === 'un') return isInflectionOf(token, 'poco');
+  return (
+    (isInflectionOf(token, 'demasiado') || isInflectionOf(token, 'bastante')) && isAnyOf(token.previous, 'ser', 'estar')
+  );
+}
+
+/** A quantifier that grades an adjective is invariable: está demasiada cansada, un poca triste. */
+function checkInflectedAdverb(token: Token): Finding | undefined {
+  const adjective = token.next;
+  if (getLemma(token) === token.word || !isInDegreePosition(token)) return undefined;
+  if (!canBeAdjective(adjective) || isListedNoun(adjective) || isNoun(adjective.next)) return undefined;
+  return createFinding('invariableBeforeAdjective', replaceToken(token, getLemma(token)), { adjective });
+}
+
+/** Returns the verb that quantifier modifies, unless it may stand for the object or the subject of that verb. */
+function findQuantifiedVerb({ word, previous, next }: Token): Token | undefined {
+  if (isInfinitive(next)) return isIn(previous, VERBS.liking) ? previous : undefined;
+  if (!isClauseBoundary(next)) return undefined;
+
+  const isPluralForm = word.endsWith('s');
+  const complement = isPluralForm ? undefined : findPhraseEndingAt(previous);
+  const verb = complement ? (findPreposition(complement) ?? complement.firstToken).previous : previous;
+  const mayBeSubject = isPluralForm && isPluralPerson(getPerson(verb));
+  return isIn(verb, VERBS.gradable) && !mayBeSubject ? verb : undefined;
+}
+
+/** A quantifier that grades a verb is invariable: me gusta mucha, me encanta muchísima bailar. */
+function checkInflectedMucho(token: Token): Finding | undefined {
+  const adverb = token.word.replace(INFLECTION_SUFFIX, 'o');
+  const verb = adverb !== token.word && ADVERBS.largeQuantity.has(adverb) ? findQuantifiedVerb(token) : undefined;
+  return verb && createFinding('invariableAfterVerb', replaceToken(token, adverb), { verb });
+}
+
+export const degreeRules: Rule[] = [
+  { check: checkMuchoBeforeAdjective, tags: ['adverb', 'determiner', 'pronoun'] },
+  { check: checkMuyWithoutAdjective, tags: ['adverb'] },
+  { check: checkInflectedAdverb, tags: ['determiner'] },
+  { check: checkInflectedMucho, tags: ['pronoun', 'determiner', 'adjective', 'noun'] },
+];

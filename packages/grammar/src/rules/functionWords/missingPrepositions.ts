@@ -1,0 +1,126 @@
+import { isFirstToken } from '../../analysis/boundaries';
+import { isReflexive } from '../../analysis/copulas';
+import { findFollowingNoun, isPlainDeterminer } from '../../analysis/nounPhrases';
+import {
+  anyOf,
+  hasPreviousToken,
+  isAnyOf,
+  isFollowedBy,
+  isFormOf,
+  isIn,
+  isPrecededBy,
+  noneOf,
+  skipBackward,
+} from '../../analysis/patterns';
+import { canBeAdjective, isInflectionOf, isListed } from '../../analysis/readings';
+import { findSubject, hasHumanSubject } from '../../analysis/subjects';
+import { isAdverb, isClitic, isNoun, isPreposition, isPronoun, isVerb } from '../../analysis/tags';
+import { getLemma, isPersonNoun, type Token } from '../../analysis/token';
+import { findConjugatedVerb, getPerson, isFiniteVerb, isInfinitive, listAttachedPronouns } from '../../analysis/verbs';
+import { readMap } from '../../data/tables';
+import { ADVERBS, DETERMINERS, NOUNS, VERBS } from '../../data/wordClasses';
+import { PREPOSITIONS_BEFORE_INFINITIVE, PREPOSITIONS_BEFORE_NOUN } from '../../lexicon/functionWords';
+import { appendWord, prependWord } from '../edits';
+import { createFinding, type Finding, type Rule } from '../rule';
+
+const DE_QUE_EXPRESSIONS = readMap('tables/de-que-expressions.tsv', 'word', 'precedingWord');
+
+function requirePreposition(governor: Token, preposition: string): Finding | undefined {
+  return createFinding('government', prependWord(preposition, governor.next), { governor, preposition });
+}
+
+function findDefiniteComplement(governor: Token): Token | undefined {
+  const head = findFollowingNoun(governor, DETERMINERS.identifying);
+  return head && !isIn(head, NOUNS.time) && !isFiniteVerb(head.next) ? head : undefined;
+}
+
+/** The infinitive after verb may be its predicate or its subject: mi error fue salir, me ayuda dormir bien. */
+function mayTakeBareInfinitive(verb: Token): boolean {
+  const conjugatedVerb = findConjugatedVerb(verb) ?? verb;
+  const lacksSubject = getPerson(conjugatedVerb) === '3s' && !findSubject(conjugatedVerb);
+  return isIn(verb, VERBS.irHomograph) || (isFormOf(verb, 'ayudar') && lacksSubject);
+}
+
+/** Some verbs take a preposition before an infinitive: voy comer, trato estudiar. */
+function checkVerbBeforeInfinitive(verb: Token): Finding | undefined {
+  if (!isVerb(verb) || !isInfinitive(verb.next)) return undefined;
+  const reading = verb.entry.verbs.find(({ infinitive }) => PREPOSITIONS_BEFORE_INFINITIVE.has(infinitive));
+  const preposition = reading && PREPOSITIONS_BEFORE_INFINITIVE.get(reading.infinitive);
+  if (!preposition || mayTakeBareInfinitive(verb)) return undefined;
+  return createFinding('government', appendWord(verb, preposition), { governor: reading.infinitive, preposition });
+}
+
+/** An adverb of place takes "de" before its complement: vivo cerca la playa. */
+function checkPlaceAdverb(adverb: Token): Finding | undefined {
+  if (!isIn(adverb, ADVERBS.relativePlace) || !findDefiniteComplement(adverb)) return undefined;
+  // The noun can be neither subject nor object when an intransitive verb already has a subject.
+  const verb = skipBackward(adverb, isAdverb);
+  const hasAllArguments = isAnyOf(verb, 'estar', 'vivir') && (hasHumanSubject(verb) || findSubject(verb) !== undefined);
+  return hasAllArguments ? requirePreposition(adverb, 'de') : undefined;
+}
+
+function opensAdverbialWithNoun(adverb: Token): boolean {
+  const isDefinite = anyOf(DETERMINERS.identifying, (token) => isInflectionOf(token, 'este'));
+  const head = isFirstToken(adverb) ? findFollowingNoun(adverb, isDefinite) : undefined;
+  return head !== undefined && !isPersonNoun(head) && isFollowedBy(head, ',', anyOf(isVerb, isClitic, isPronoun));
+}
+
+/** "Antes" and "después" take "de" before their complement: después comer, Después la cena, salimos. */
+function checkTimeAdverb(adverb: Token): Finding | undefined {
+  if (!isIn(adverb, ADVERBS.relativeTime)) return undefined;
+  const mayContinueList = hasPreviousToken(adverb, isInfinitive) || isAnyOf(adverb.previous, isPreposition, isVerb);
+  const hasComplement = opensAdverbialWithNoun(adverb) || (isInfinitive(adverb.next) && !mayContinueList);
+  return hasComplement ? requirePreposition(adverb, 'de') : undefined;
+}
+
+/** The noun may instead be the subject (vamos la familia), or the predicate of a preterite of ser (fui el primero). */
+function isDestination(noun: Token, verb: Token): boolean {
+  if (isIn(noun, NOUNS.place)) return true;
+  if (getLemma(noun) === 'clase') return !isAnyOf(verb, 'fuimos', 'vamos');
+  const mayBeSubject = isAnyOf(noun, isPersonNoun, NOUNS.partitive, NOUNS.humanGroup);
+  return isListed(noun) && !canBeAdjective(noun) && !mayBeSubject && !isFormOf(verb, 'ser');
+}
+
+/** A destination takes "a": voy la playa, asisto la clase. */
+function checkDestination(verb: Token): Finding | undefined {
+  const noun = isAnyOf(verb, 'asistir', VERBS.irWithoutNounSubject) ? findDefiniteComplement(verb) : undefined;
+  return noun && isDestination(noun, verb) ? requirePreposition(verb, 'a') : undefined;
+}
+
+/** Some expressions take "de" before a clause: me di cuenta que. */
+function checkDeBeforeQue(token: Token): Finding | undefined {
+  if (token.next.word !== 'que') return undefined;
+  // "Se acordó que" is the impersonal of acordar, "it was agreed that".
+  const isPronominalVerb = isIn(token, VERBS.takingDeQue) && isReflexive(token) && token.previous.word !== 'se';
+  const precedingWord = DE_QUE_EXPRESSIONS.get(token.word);
+  const endsExpression = precedingWord !== undefined && isPrecededBy(token, precedingWord);
+  return isPronominalVerb || endsExpression ? requirePreposition(token, 'de') : undefined;
+}
+
+/** "Un poco" takes "de" before a noun: tengo un poco miedo. */
+function checkDeAfterUnPoco(token: Token): Finding | undefined {
+  const noun = token.next;
+  if (token.word !== 'poco' || !isPrecededBy(token, noneOf(VERBS.linking), 'un')) return undefined;
+  return isNoun(noun) && isListed(noun) && !canBeAdjective(noun) ? requirePreposition(token, 'de') : undefined;
+}
+
+/** Some verbs take a preposition before a place or a role: salgo mi casa, quiero convertirme un médico. */
+function checkVerbBeforeNoun(verb: Token): Finding | undefined {
+  const preposition = PREPOSITIONS_BEFORE_NOUN.get(getLemma(verb));
+  const noun = preposition && findFollowingNoun(verb, isPlainDeterminer);
+  if (!preposition || !noun) return undefined;
+  const isComplement = isFormOf(verb, 'convertir')
+    ? listAttachedPronouns(verb).includes('me') && isPersonNoun(noun)
+    : isIn(noun, NOUNS.enclosure) && hasHumanSubject(verb);
+  return isComplement ? requirePreposition(verb, preposition) : undefined;
+}
+
+export const missingPrepositionRules: Rule[] = [
+  { check: checkVerbBeforeInfinitive, tags: ['verb'] },
+  { check: checkPlaceAdverb, tags: ['adverb'] },
+  { check: checkTimeAdverb, tags: ['adverb'] },
+  { check: checkDestination, tags: ['verb'] },
+  { check: checkDeBeforeQue },
+  { check: checkDeAfterUnPoco },
+  { check: checkVerbBeforeNoun, tags: ['verb'] },
+];

@@ -1,0 +1,82 @@
+import { isDelimiter } from '../../analysis/boundaries';
+import {
+  findRunStart,
+  hasNextToken,
+  hasPreviousToken,
+  isAnyOf,
+  isFormOf,
+  isIn,
+  matchAfter,
+  matchBefore,
+  noneOf,
+  skipBackward,
+  skipForward,
+} from '../../analysis/patterns';
+import { canBeInfinitive, canBeParticiple } from '../../analysis/readings';
+import { isAdjective, isClitic, isPreposition, isVerb } from '../../analysis/tags';
+import type { Token } from '../../analysis/token';
+import {
+  getFiniteReading,
+  getTense,
+  isFiniteVerb,
+  isInfinitive,
+  isPerfectParticiple,
+  isSerOrEstar,
+} from '../../analysis/verbs';
+import { ADJECTIVES, ADVERBS, MARKERS } from '../../data/wordClasses';
+import { deleteToken, prependWord, replaceTokens } from '../edits';
+import { createFinding, type Finding, type Rule } from '../rule';
+
+/** A negative word may belong to what follows it: nada más, decidí nunca volver, nadie vino. */
+function negatesNextWord(token: Token): boolean {
+  return (
+    isAnyOf(token.next, ADVERBS.comparative, isFiniteVerb, isClitic) ||
+    (isIn(token, ADVERBS.never) && isInfinitive(token.next))
+  );
+}
+
+/** A negative word after the verb needs "no" before the verb: tengo nada, veo a nadie. */
+function checkMissingNo(negativeWord: Token): Finding | undefined {
+  if (!isIn(negativeWord, MARKERS.negative) || isVerb(negativeWord) || negatesNextWord(negativeWord)) return undefined;
+  const mainVerb = skipBackward(negativeWord, 'a');
+  const verb = isPerfectParticiple(mainVerb) ? mainVerb.previous : mainVerb;
+  const isLicensed = hasPreviousToken(verb, MARKERS.negativeLicensor) || hasNextToken(negativeWord, '?');
+  if (!getFiniteReading(verb) || isFormOf(verb, 'ser') || isLicensed) return undefined;
+  return createFinding('missingNo', prependWord('no', findRunStart(verb, isClitic)), { negativeWord });
+}
+
+/** A negative word before the verb takes no "no": nadie no viene. */
+function checkExtraNo(token: Token): Finding | undefined {
+  if (token.word !== 'no' || isDelimiter(token.next)) return undefined;
+  const [, negativeWord] = matchBefore(token, noneOf(isVerb, isPreposition, 'que'), MARKERS.preverbalNegative);
+  return negativeWord && createFinding('extraNo', deleteToken(token), { negativeWord });
+}
+
+/** The negative of "también" is "tampoco": también no quiero. */
+function checkTambienNo(token: Token): Finding | undefined {
+  if (token.word !== 'también' || isVerb(token.previous)) return undefined;
+  const [negation] = matchAfter(token, 'no', noneOf(canBeInfinitive));
+  return negation && createFinding('tampoco', replaceTokens(token, negation, 'tampoco'));
+}
+
+function separatesVerbFromComplement(negation: Token): boolean {
+  const { previous: verb, next } = negation;
+  if (isFormOf(verb, 'haber')) return canBeParticiple(next);
+  const precedesAdjective = isAdjective(skipForward(negation, 'muy')) && !isIn(next, ADJECTIVES.negatedCategory);
+  return isSerOrEstar(verb) && getTense(verb) === 'present' && precedesAdjective;
+}
+
+/** "No" precedes the conjugated verb, unless "sino" contrasts what follows it: estoy no cansado, he no comido. */
+function checkNoPosition(token: Token): Finding | undefined {
+  const verb = token.previous;
+  if (token.word !== 'no' || !getFiniteReading(verb) || isClitic(verb.previous)) return undefined;
+  if (!separatesVerbFromComplement(token) || hasNextToken(token, 'sino')) return undefined;
+  return createFinding('noPosition', replaceTokens(verb, token, `no ${verb.word}`));
+}
+
+export const negationRules: Rule[] = [
+  { check: checkMissingNo, tags: ['adverb', 'determiner', 'pronoun'] },
+  { check: checkExtraNo, tags: ['adverb'] },
+  { check: checkTambienNo, tags: ['adverb'] },
+  { check: checkNoPosition, tags: ['adverb'] },
+];

@@ -1,0 +1,59 @@
+import { attachPronouns } from '@coach/spanish';
+import { ANY_TOKEN, anyOf, hasPreviousToken, isAnyOf, isIn, matchAfter } from '../../analysis/patterns';
+import { findSubject } from '../../analysis/subjects';
+import { isClitic, isDeterminer, isVerb } from '../../analysis/tags';
+import type { Token } from '../../analysis/token';
+import {
+  findConjugatedVerb,
+  getFiniteReading,
+  hasAttachedPronoun,
+  hasObjectPronoun,
+  isInfinitive,
+  isPerfectParticiple,
+  reconjugateVerb,
+} from '../../analysis/verbs';
+import { PRONOUNS, VERBS } from '../../data/wordClasses';
+import { ACCUSATIVES_BY_STRESSED_PRONOUN, isFirstPerson } from '../../lexicon/pronouns';
+import { prependWord, replaceToken, replaceTokens } from '../edits';
+import { createFinding, type Finding, type Rule } from '../rule';
+
+/** A stressed object pronoun needs its clitic too: vi a ella. "Ve a" may be a command of ir. */
+function checkMissingClitic(verb: Token): Finding | undefined {
+  const [, pronoun] = matchAfter(verb, 'a', ANY_TOKEN);
+  const clitic = pronoun && ACCUSATIVES_BY_STRESSED_PRONOUN.get(pronoun.word);
+  if (!clitic || !isIn(verb, VERBS.personObject) || !getFiniteReading(verb)) return undefined;
+  if (hasObjectPronoun(verb) || verb.word === 've') return undefined;
+  return createFinding('missingClitic', prependWord(clitic, verb), { pronoun, clitic });
+}
+
+/** After a verb in the first person, a third-person pronoun is the object and must be a clitic: vi él. */
+function checkSubjectPronounAsObject(verb: Token): Finding | undefined {
+  const pronoun = verb.next;
+  const clitic = isIn(pronoun, PRONOUNS.thirdPersonSubject) && ACCUSATIVES_BY_STRESSED_PRONOUN.get(pronoun.word);
+  if (!clitic || !isIn(verb, VERBS.personObject) || isAnyOf(verb, isPerfectParticiple, hasAttachedPronoun))
+    return undefined;
+  const conjugatedVerb = findConjugatedVerb(verb);
+  if (!conjugatedVerb?.entry.verbs.every(({ person }) => isFirstPerson(person))) return undefined;
+  const mayOpenNextClause = isAnyOf(pronoun.next, isVerb, isClitic, 'no');
+  if (mayOpenNextClause || isClitic(conjugatedVerb.previous)) return undefined;
+  const replacement = isInfinitive(verb) ? attachPronouns(verb.word, [clitic]) : `${clitic} ${verb.word}`;
+  return createFinding('subjectPronounAsObject', replaceTokens(verb, pronoun, replacement), { pronoun, clitic });
+}
+
+/** In a statement, a pronoun precedes the conjugated verb: mi madre ayúdame. */
+function checkPronounOnStatement(verb: Token): Finding | undefined {
+  const reading = hasAttachedPronoun(verb) ? getFiniteReading(verb) : undefined;
+  const subject = reading && findSubject(verb);
+  if (!reading || !subject?.isHuman || subject.person !== '3s') return undefined;
+  // A vocative before a command has no determiner.
+  const mayBeVocative = !isDeterminer(subject.firstToken) && !isIn(subject.head, PRONOUNS.thirdSingularSubject);
+  if (mayBeVocative || hasPreviousToken(verb, anyOf('¡', 'favor'))) return undefined;
+  const form = reconjugateVerb(reading, { tense: 'present', person: '3s' });
+  return createFinding('pronounOnStatement', replaceToken(verb, form && [...reading.pronouns, form].join(' ')));
+}
+
+export const objectPronounRules: Rule[] = [
+  { check: checkMissingClitic, tags: ['verb'] },
+  { check: checkSubjectPronounAsObject, tags: ['verb'] },
+  { check: checkPronounOnStatement, tags: ['verb'] },
+];

@@ -1,0 +1,80 @@
+import { findHeadNoun, isJoinedToSpeaker, type NounPhrase } from '../../analysis/nounPhrases';
+import { anyOf, hasPreviousToken, isAnyOf, isFormOf, isIn, isPrecededBy, skipForward } from '../../analysis/patterns';
+import { canBeAdjective, canBeThirdPerson, hasPerson, isGivenName } from '../../analysis/readings';
+import { findSubject } from '../../analysis/subjects';
+import { isClitic, isDeterminer, isName, isPronoun } from '../../analysis/tags';
+import { getFeatures, isPersonNoun, type Token } from '../../analysis/token';
+import { getFiniteReading, hasObjectPronoun, isFiniteVerb, isPerfectParticiple } from '../../analysis/verbs';
+import { DETERMINERS, NOUNS, PRONOUNS, VERBS } from '../../data/wordClasses';
+import { getThirdPerson } from '../../lexicon/pronouns';
+import { deleteToken, prependWord } from '../edits';
+import { createFinding, type Finding, type Rule } from '../rule';
+
+/** An infinitive may precede its subject after "al", or when its object comes first as a pronoun or a question word. */
+function mayInvertInfinitive(verb: Token): boolean {
+  const followsObjectPronoun = !isIn(verb.previous, VERBS.liking) && hasPreviousToken(verb, isClitic, 4);
+  const isInQuestion = hasPreviousToken(verb, anyOf(PRONOUNS.interrogative, '¿'), 4);
+  return (
+    isPrecededBy(verb, 'al') || followsObjectPronoun || isInQuestion || isPrecededBy(verb, 'que', canBeThirdPerson)
+  );
+}
+
+/** Whether head may be the subject of verb (ayer llamó mi madre) or of a later verb. */
+function mayBeSubject(head: Token, verb: Token): boolean {
+  if (isJoinedToSpeaker(head) || isFiniteVerb(skipForward(head, isClitic, 'no'))) return true;
+  const conjugatedVerb = isPerfectParticiple(verb) ? verb.previous : verb;
+  if (!getFiniteReading(conjugatedVerb)) return mayInvertInfinitive(verb);
+  return hasPerson(conjugatedVerb, getThirdPerson(getFeatures(head).number)) && !findSubject(conjugatedVerb)?.isHuman;
+}
+
+/** Returns the phrase after verb that has no preposition and can only be its object. */
+function findDirectObject(verb: Token): NounPhrase | undefined {
+  const firstToken = skipForward(verb, 'mucho');
+  const head = isAnyOf(firstToken, isPronoun, isName) ? firstToken : findHeadNoun(firstToken);
+  if (!head || isIn(firstToken, DETERMINERS.contracted) || hasObjectPronoun(verb)) return undefined;
+  return mayBeSubject(head, verb) ? undefined : { firstToken, head };
+}
+
+function isPersonPronoun({ word }: Token, verb: Token): boolean {
+  if (word === 'alguien') return !isIn(verb, VERBS.seeking);
+  if (word === 'otros') return verb.word === 'ayudar' && isAnyOf(verb.previous, 'para', 'quiero', VERBS.liking);
+  return word === 'nadie';
+}
+
+function isSpecificPerson({ firstToken, head }: NounPhrase, verb: Token): boolean {
+  const takesOnlyPeople = isIn(verb, VERBS.onlyWithPersonObject);
+  if (isPronoun(head)) return isPersonPronoun(head, verb);
+  if (isName(head)) return takesOnlyPeople || isGivenName(head);
+
+  const isSpecific =
+    isIn(firstToken, DETERMINERS.specific) ||
+    (isIn(firstToken, DETERMINERS.allPlural) && isDeterminer(firstToken.next));
+  if (!isSpecific && !isFormOf(verb, 'ayudar')) return false;
+  if (isIn(head, NOUNS.humanGroup)) return takesOnlyPeople || isIn(firstToken, DETERMINERS.possessive);
+  return isPersonNoun(head) && !isAnyOf(head, NOUNS.personOrThing, canBeAdjective);
+}
+
+/** A direct object that is a specific person takes "a": visito mi abuela. */
+function checkMissingA(verb: Token): Finding | undefined {
+  const object = isIn(verb, VERBS.oftenWithPersonObject) ? findDirectObject(verb) : undefined;
+  if (!object || !isSpecificPerson(object, verb)) return undefined;
+  return createFinding('missingPersonalA', prependWord('a', object.firstToken), { verb });
+}
+
+/** After most verbs, a place with "a" may be a destination: fui a ver a la playa el atardecer. */
+function isInanimateObject(noun: Token, verb: Token): boolean {
+  return isIn(noun, NOUNS.perceivedThing) || (isFormOf(verb, 'visitar') && isIn(noun, NOUNS.visitedPlace));
+}
+
+/** An inanimate direct object takes no "a": escucho a música. */
+function checkExtraA(preposition: Token): Finding | undefined {
+  const { word, previous: verb, next } = preposition;
+  const noun = word === 'a' && isIn(verb, VERBS.perception) ? findHeadNoun(next) : undefined;
+  if (!noun || hasObjectPronoun(verb) || !isInanimateObject(noun, verb)) return undefined;
+  return createFinding('extraPersonalA', deleteToken(preposition), { noun });
+}
+
+export const personalARules: Rule[] = [
+  { check: checkMissingA, tags: ['verb'] },
+  { check: checkExtraA, tags: ['preposition'] },
+];

@@ -1,0 +1,45 @@
+import { isDelimiter } from '../../analysis/boundaries';
+import { hasPreviousToken, isAnyOf, isIn } from '../../analysis/patterns';
+import { canBeClitic, canBePerfectParticiple } from '../../analysis/readings';
+import { isName } from '../../analysis/tags';
+import type { Token } from '../../analysis/token';
+import { readTable, resolveField } from '../../data/tables';
+import { MARKERS, VERBS } from '../../data/wordClasses';
+import { hasSameLetters } from '../../text/orthography';
+import { replaceToken } from '../edits';
+import { createFinding, type Finding, type Rule } from '../rule';
+import { HOMOPHONE_CONTEXTS } from './homophoneContexts';
+
+const HOMOPHONE_ROWS = readTable('tables/homophones.tsv', ['word', 'replacement', 'context', 'en', 'es', 'pt']);
+const HOMOPHONES_BY_WORD = new Map(
+  HOMOPHONE_ROWS.map(({ word, replacement, context, ...meaning }) => [
+    word,
+    { replacement, meaning, isInContext: resolveField(context, HOMOPHONE_CONTEXTS) },
+  ]),
+);
+
+/** Of two words that differ in a diacritic or a letter, the context decides which one is correct: el tiene. */
+function checkHomophone(token: Token): Finding | undefined {
+  const homophone = HOMOPHONES_BY_WORD.get(token.word);
+  if (!homophone || isName(token)) return undefined;
+  const isMention = isDelimiter(token.previous) && isDelimiter(token.next) && token.word !== 'si';
+  if (isMention || !homophone.isInContext(token)) return undefined;
+
+  const { replacement, meaning } = homophone;
+  const changesLetter = replacement.includes('ñ') || !hasSameLetters(replacement, token.word);
+  const finding = createFinding('homophone', replaceToken(token, replacement), { meaning });
+  return finding && changesLetter ? { ...finding, pattern: 'spelling' } : finding;
+}
+
+/** Before a participle, "a" and "e" are forms of haber that lack their "h": me a dicho, e comido. */
+function checkAuxiliarySpelling(token: Token): Finding | undefined {
+  const { word, previous, next: participle } = token;
+  if (!isIn(token, VERBS.haberWithoutH) || !canBePerfectParticiple(participle) || isName(participle)) return undefined;
+  const auxiliary = `h${word}`;
+  const continuesPerfect = previous.word === 'y' && hasPreviousToken(token, auxiliary);
+  const isVerbPosition = continuesPerfect || isAnyOf(previous, canBeClitic, MARKERS.beforeAuxiliary);
+  if (!isVerbPosition && !isIn(participle, VERBS.perfectOnlyParticiple)) return undefined;
+  return createFinding('auxiliarySpelling', replaceToken(token, auxiliary), { participle });
+}
+
+export const homophoneRules: Rule[] = [{ check: checkHomophone }, { check: checkAuxiliarySpelling }];

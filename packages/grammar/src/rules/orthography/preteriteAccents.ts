@@ -1,0 +1,81 @@
+import type { PersonOrVos } from '@coach/spanish';
+import { isDelimiter, isFirstToken } from '../../analysis/boundaries';
+import { anyOf, hasNextToken, hasPreviousToken, isAnyOf, isIn, isPrecededBy, noneOf } from '../../analysis/patterns';
+import type { FiniteReading } from '../../analysis/readings';
+import { findSubject } from '../../analysis/subjects';
+import { isClitic, isNoun } from '../../analysis/tags';
+import type { Token } from '../../analysis/token';
+import { findPreverbalToken, getFiniteReading, getTense, isPastTense, reconjugateVerb } from '../../analysis/verbs';
+import { ADVERBS, MARKERS, PRONOUNS, VERBS } from '../../data/wordClasses';
+import { hasSameLetters } from '../../text/orthography';
+import { replaceToken } from '../edits';
+import { createFinding, type Finding, type Rule } from '../rule';
+
+function hasPastContext(token: Token): boolean {
+  const isPast = anyOf(isPastTense, ADVERBS.pastDay, 'pasado', 'pasada');
+  return hasPreviousToken(token, isPast) || hasNextToken(token, isPast);
+}
+
+function hasThirdSingularSubject(verb: Token): boolean {
+  const subject = findSubject(verb);
+  if (subject?.person !== '3s' || subject.mayBeCoordinated) return false;
+  return subject.isHuman || !isNoun(subject.head) || isFirstToken(subject.firstToken);
+}
+
+/** After "lo que" or "qué", pasar means "to happen" and has no first person. */
+function meansHappened(verb: Token): boolean {
+  return (
+    verb.word === 'paso' &&
+    isIn(findPreverbalToken(verb), PRONOUNS.formsOfQue) &&
+    hasPreviousToken(verb, anyOf('lo', 'qué'), 3)
+  );
+}
+
+/** The first person of the present cannot follow "se", or have a third-person subject: se enojo, el viaje duro. */
+function isThirdPersonMeant(verb: Token): boolean {
+  const { previous } = verb;
+  if (previous.word === 'se' || isPrecededBy(verb, 'se', PRONOUNS.dative))
+    return findPreverbalToken(verb).word !== 'yo';
+  if (isIn(verb, VERBS.liking)) return isClitic(previous) && hasPastContext(verb);
+  return (
+    (isAnyOf(previous, 'me', 'nos') || hasPastContext(verb)) && (hasThirdSingularSubject(verb) || meansHappened(verb))
+  );
+}
+
+/** A time clause whose main verb is a preterite is past too: Cuando llegue, comí. */
+function isInPastTimeClause(verb: Token): boolean {
+  const opener = findPreverbalToken(verb);
+  if (opener.word !== 'cuando' || !isDelimiter(opener.previous)) return false;
+  return hasNextToken(verb, (token) => getTense(token) === 'preterite') && !hasNextToken(verb, 'que');
+}
+
+function isLicensedSubjunctive(verb: Token): boolean {
+  const isLicensor = (token: Token): boolean =>
+    isIn(token, MARKERS.subjunctiveLicensor) && token.previous.word !== 'así';
+  return hasPreviousToken(verb, isLicensor, 8) || isIn(verb.next, MARKERS.afterIndependentSubjunctive);
+}
+
+/** A present subjunctive with no licensor, and that cannot be a command, is a preterite: ayer me quede, yo llegue. */
+function isFirstPersonMeant(verb: Token): boolean {
+  if (isInPastTimeClause(verb)) return true;
+  if (isLicensedSubjunctive(verb)) return false;
+  if (findPreverbalToken(verb).word === 'yo' || hasPreviousToken(verb, ADVERBS.pastDay, 4)) return true;
+  const mayBeCoordinated = hasPreviousToken(verb, (token) => getTense(token) === 'presentSubjunctive');
+  return isPrecededBy(verb, noneOf(ADVERBS.negative), 'me') && !mayBeCoordinated && !findSubject(verb);
+}
+
+function findPreteritePerson(verb: Token, { tense, person }: FiniteReading): PersonOrVos | undefined {
+  if (tense === 'present' && person === '1s') return isThirdPersonMeant(verb) ? '3s' : undefined;
+  return tense === 'presentSubjunctive' && isFirstPersonMeant(verb) ? '1s' : undefined;
+}
+
+/** The singular preterite of an -ar verb has a final accent, which distinguishes it from the present. */
+function checkPreteriteAccent(verb: Token): Finding | undefined {
+  const reading = getFiniteReading(verb);
+  const person = reading?.infinitive.endsWith('ar') ? findPreteritePerson(verb, reading) : undefined;
+  const preterite = reading && person && reconjugateVerb(reading, { tense: 'preterite', person });
+  if (!preterite || !hasSameLetters(preterite, verb.word)) return undefined;
+  return createFinding('preteriteAccent', replaceToken(verb, preterite));
+}
+
+export const preteriteAccentRules: Rule[] = [{ check: checkPreteriteAccent, tags: ['verb'] }];

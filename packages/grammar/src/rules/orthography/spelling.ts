@@ -1,0 +1,119 @@
+import { isDelimiter, isSentenceInitial } from '../../analysis/boundaries';
+import { anyOf, isAnyOf, isFollowedBy, isIn, isPrecededBy, matchPhrase, noneOf } from '../../analysis/patterns';
+import {
+  canBeAdjective,
+  canBeCoreVerb,
+  canBeFinite,
+  canBeNoun,
+  canBePersonNoun,
+  canBePreposition,
+  hasPerson,
+  isDerivedAdverb,
+  isListed,
+  isRare,
+} from '../../analysis/readings';
+import { isName } from '../../analysis/tags';
+import type { Token } from '../../analysis/token';
+import { readMap } from '../../data/tables';
+import { DETERMINERS, MARKERS, PHRASES } from '../../data/wordClasses';
+import { agreesWith } from '../../lexicon/inflection';
+import type { Lexicon } from '../../lexicon/lexicon';
+import { getContextPenalty, isMisspelled } from '../../spelling/context';
+import { capitalize, isCapitalized } from '../../text/orthography';
+import { replaceToken, replaceTokens } from '../edits';
+import { createFinding, type Finding, type Rule, type RuleContext } from '../rule';
+
+const MAX_REPLACEMENT_COUNT = 3;
+/** A word farther from every known one is more likely a regional word or a loanword than a misspelling. */
+const MAX_COST = 17.5;
+/** The limit for a word is this plus its length, up to MAX_COST. */
+const BASE_COST = 9;
+/** A word that may be a name or a deliberate English word is corrected only to a very close Spanish one. */
+const MAX_NAME_COST = 10;
+const MAX_ENGLISH_COST = 15;
+const MIN_AMBIGUOUS_WORD_LENGTH = 5;
+const GENDER_NEUTRAL_SUFFIX = /[^aeiou]xs?$/;
+
+const PHRASES_BY_FUSED_WORD = readMap('tables/fused-words.tsv', 'misspelling', 'phrase');
+
+/** A name that opens a sentence is usually its subject or a vocative. */
+function isInNamePosition({ next }: Token): boolean {
+  return isAnyOf(next, isDelimiter, MARKERS.afterSubject) || (hasPerson(next, '3s') && !isListed(next));
+}
+
+function getMaxCost(token: Token, lexicon: Lexicon): number {
+  const { word } = token;
+  const mayBeName = isCapitalized(token.text) && isSentenceInitial(token) && !isDerivedAdverb(token);
+  if (!mayBeName && !lexicon.isEnglishWord(word)) return Math.min(MAX_COST, BASE_COST + word.length);
+  if (word.length < MIN_AMBIGUOUS_WORD_LENGTH) return 0;
+  if (!mayBeName) return MAX_ENGLISH_COST;
+  return isInNamePosition(token) || word.length === MIN_AMBIGUOUS_WORD_LENGTH ? MAX_NAME_COST / 2 : MAX_NAME_COST;
+}
+
+/** A set phrase is written as separate words: porfavor. */
+function checkFusedWords(token: Token): Finding | undefined {
+  const phrase = PHRASES_BY_FUSED_WORD.get(token.word);
+  return phrase && !isName(token) ? createFinding('fusedWords', replaceToken(token, phrase)) : undefined;
+}
+
+/** "Ex" stays apart only from a base of several words: ex primer ministro, ex jefe de Estado. */
+function isDetachedPrefix(token: Token): boolean {
+  return token.word === 'ex' && isFollowedBy(token, canBePersonNoun, noneOf('de', canBeAdjective));
+}
+
+/** A compound or a prefixed word is written as one word: al rededor, ex novio. */
+function checkSplitWord(token: Token): Finding | undefined {
+  const { word, next } = token;
+  if (isName(next) || !(isDetachedPrefix(token) || matchPhrase(token, PHRASES.splitWord))) return undefined;
+  return createFinding('splitWord', replaceTokens(token, next, word + next.word));
+}
+
+/** An unknown word close to a known one is a misspelling of it: professor. */
+function checkSpelling(token: Token, { lexicon, speller, mode }: RuleContext): Finding | undefined {
+  if (mode === 'speech' || !isMisspelled(token) || GENDER_NEUTRAL_SUFFIX.test(token.word)) return undefined;
+  if (lexicon.isProperName(capitalize(token.word)) && !lexicon.isEnglishWord(token.word)) return undefined;
+
+  const maxCost = getMaxCost(token, lexicon);
+  const suggestions = speller
+    .findSuggestions(token.word)
+    .filter(({ cost }) => cost <= maxCost)
+    .map(({ word, cost }) => ({ word, cost: cost + getContextPenalty(token, lexicon.getEntry(word)) }))
+    .sort((left, right) => left.cost - right.cost)
+    .map(({ word }) => word);
+  const [replacement, ...alternatives] = [...new Set(suggestions)].slice(0, MAX_REPLACEMENT_COUNT);
+  return createFinding('misspelling', replaceToken(token, replacement, alternatives));
+}
+
+/** Whether the word before token cannot be a pronoun, and so needs a noun after it. */
+function requiresNoun(token: Token): boolean {
+  const { previous, next } = token;
+  if (isIn(previous, MARKERS.beforeNoun) || (isRare(token) && isIn(previous, DETERMINERS.pronounHomograph)))
+    return true;
+  const endsPhrase = previous.word === 'el' && isDelimiter(next);
+  return (
+    isPrecededBy(token, canBePreposition, anyOf(DETERMINERS.definite, 'mi')) && (!canBeCoreVerb(token) || endsPhrase)
+  );
+}
+
+/** A conjugated verb where a noun must stand is a misspelling of that noun: un trabaje. */
+function checkVerbAfterDeterminer(token: Token, { lexicon, speller, mode }: RuleContext): Finding | undefined {
+  const { previous } = token;
+  const modifier = previous.entry.determiner ?? previous.entry.adjective;
+  if (mode === 'speech' || !modifier || isAnyOf(token, isListed, canBeNoun, canBeAdjective, isName)) return undefined;
+  // The dictionary leaves out some nouns that are spelled like a verb form.
+  const mayBeUnlistedNoun = token.word.endsWith('o') && !canBeCoreVerb(token);
+  if (!canBeFinite(token) || mayBeUnlistedNoun || !requiresNoun(token)) return undefined;
+
+  const suggestion = speller.findSuggestions(token.word).find(({ word, cost }) => {
+    const entry = lexicon.getEntry(word);
+    return cost <= MAX_COST && entry.isListed && entry.noun && agreesWith(modifier, entry.noun);
+  });
+  return createFinding('verbAfterDeterminer', replaceToken(token, suggestion?.word), { determiner: previous });
+}
+
+export const spellingRules: Rule[] = [
+  { check: checkFusedWords },
+  { check: checkSplitWord },
+  { check: checkSpelling },
+  { check: checkVerbAfterDeterminer },
+];

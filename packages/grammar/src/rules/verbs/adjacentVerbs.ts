@@ -1,0 +1,61 @@
+import { findSubordinator } from '../../analysis/clauses';
+import { findPhraseEndingAt } from '../../analysis/nounPhrases';
+import { hasPreviousToken, isAnyOf, isFormOf, isIn } from '../../analysis/patterns';
+import { canBeCoreVerb, canBeNoun } from '../../analysis/readings';
+import { isClitic } from '../../analysis/tags';
+import { getLemma, type Token } from '../../analysis/token';
+import {
+  findPreverbalToken,
+  getPerson,
+  isFiniteVerb,
+  isUnambiguousFiniteVerb,
+  isUnambiguousSer,
+  substituteVerb,
+} from '../../analysis/verbs';
+import { DETERMINERS, PRONOUNS, VERBS } from '../../data/wordClasses';
+import { DATIVES_BY_PERSON } from '../../lexicon/pronouns';
+import { appendWord, replaceTokens } from '../edits';
+import { createFinding, type Finding, type Rule, type RuleContext } from '../rule';
+
+function isMainVerb(token: Token): boolean {
+  return isFiniteVerb(token) && !isIn(token, VERBS.elapsedTime) && !findSubordinator(token);
+}
+
+function hasOwnObject(verb: Token): boolean {
+  return (
+    isClitic(verb.previous) ||
+    isAnyOf(verb.next, PRONOUNS.interrogative, PRONOUNS.unaccentedInterrogative, DETERMINERS.contracted)
+  );
+}
+
+/** A verb of belief needs "que" before its clause: pensé ella era mayor. A transcript hides where a sentence ends. */
+function checkMissingQue(secondVerb: Token, { mode }: RuleContext): Finding | undefined {
+  if (mode === 'speech' || !isUnambiguousFiniteVerb(secondVerb) || !hasPreviousToken(secondVerb, VERBS.belief, 6))
+    return undefined;
+  const preverbalToken = findPreverbalToken(secondVerb);
+  const verb = findPhraseEndingAt(preverbalToken)?.firstToken.previous ?? preverbalToken;
+  if (!isIn(verb, VERBS.belief) || hasOwnObject(verb) || !isMainVerb(verb) || !isMainVerb(secondVerb)) return undefined;
+  return createFinding('missingQue', appendWord(verb, 'que'), { verb });
+}
+
+/** Returns verb in the person of the copula before it. */
+function mergeVerbs(copula: Token, verb: Token): string | undefined {
+  if (isFormOf(verb, 'ser')) return copula.word;
+  if (isIn(verb, VERBS.liking)) return `${DATIVES_BY_PERSON.get(getPerson(copula) ?? '3s')} ${verb.word}`;
+  return substituteVerb(copula, getLemma(verb));
+}
+
+/** Ser is no auxiliary of a conjugated verb: soy tengo doce años. */
+function checkRedundantSer(copula: Token, { mode }: RuleContext): Finding | undefined {
+  const verb = copula.next;
+  if (mode === 'speech' || !isUnambiguousFiniteVerb(verb) || !canBeCoreVerb(verb) || !isMainVerb(verb))
+    return undefined;
+  const mayBePredicate = canBeNoun(verb) && !isFormOf(verb, 'ser');
+  if (mayBePredicate || !isUnambiguousSer(copula) || !isMainVerb(copula) || copula.word === 'sea') return undefined;
+  return createFinding('redundantSer', replaceTokens(copula, verb, mergeVerbs(copula, verb)), { copula, verb });
+}
+
+export const adjacentVerbRules: Rule[] = [
+  { check: checkMissingQue, tags: ['verb'] },
+  { check: checkRedundantSer, tags: ['verb'] },
+];

@@ -1,0 +1,56 @@
+import type { Tense } from '@coach/spanish';
+import { isFirstToken } from '../../analysis/boundaries';
+import { findMainVerb, findNextClauseVerb, mayOpenQuestion } from '../../analysis/clauses';
+import { hasPreviousToken, isIn, matchPhrase } from '../../analysis/patterns';
+import { hasPerson, type FiniteReading } from '../../analysis/readings';
+import { findSubject } from '../../analysis/subjects';
+import type { Token } from '../../analysis/token';
+import { getFiniteReading, getPerson, getTense, isPerfectParticiple, reconjugateVerb } from '../../analysis/verbs';
+import { PHRASES, VERBS } from '../../data/wordClasses';
+import { replaceToken } from '../edits';
+import { createFinding, type Finding, type Rule, type RuleContext } from '../rule';
+
+/** Whether the speaker opens the sentence with a condition whose result is a true conditional, and not advice. */
+function isOwnHypothesis(conjunction: Token, verb: Token, mainVerb: Token): boolean {
+  const isAboutSpeaker = getPerson(verb) === '1s' || verb.previous.word === 'yo';
+  return isAboutSpeaker && isFirstToken(conjunction) && !isIn(mainVerb, VERBS.polite);
+}
+
+/** Returns the tense that verb must change to, or undefined when its own may be correct. */
+function findRequiredTense(conjunction: Token, verb: Token): Tense | undefined {
+  const tense = getTense(verb);
+  if (conjunction.previous.word === 'como' && !hasPreviousToken(conjunction, 'tanto')) {
+    return tense === 'imperfectSubjunctive' ? undefined : 'imperfectSubjunctive';
+  }
+  const mainVerb = findMainVerb(conjunction, verb);
+  if (mayOpenQuestion(conjunction) || !getTense(mainVerb)) return undefined;
+
+  const isNeverInCondition = tense === 'future' || tense === 'presentSubjunctive';
+  if (getTense(mainVerb) !== 'conditional') return isNeverInCondition ? 'present' : undefined;
+  const isIndicativeHypothesis =
+    (tense === 'present' || tense === 'imperfect') && isOwnHypothesis(conjunction, verb, mainVerb);
+  return isNeverInCondition || tense === 'conditional' || isIndicativeHypothesis ? 'imperfectSubjunctive' : undefined;
+}
+
+function conjugateCondition(conjunction: Token, verb: Token, reading: FiniteReading): string | undefined {
+  // "Tenga" is both the first and the third person, so the subject or the main verb decides.
+  const mainPerson = isIn(verb, VERBS.sameSubject) ? getPerson(findMainVerb(conjunction, verb)) : undefined;
+  const isAboutSpeaker = (findSubject(verb)?.person ?? mainPerson) === '1s' && hasPerson(verb, '1s');
+  const form = reconjugateVerb(reading, isAboutSpeaker ? { person: '1s' } : {});
+  return form === 'ha' && !isPerfectParticiple(verb.next) ? 'hay' : form;
+}
+
+/** A real condition takes the present, and an unreal one the imperfect subjunctive: si tendría dinero. */
+function checkCondition(conjunction: Token, { mode }: RuleContext): Finding | undefined {
+  if (conjunction.word !== 'si' || matchPhrase(conjunction, PHRASES.nonConditionalSi)) return undefined;
+  // A transcript lacks the comma of "si no,", which means "otherwise".
+  if (mode === 'speech' && conjunction.next.word === 'no') return undefined;
+  const verb = findNextClauseVerb(conjunction);
+  const reading = verb && getFiniteReading(verb);
+  const tense = reading && findRequiredTense(conjunction, verb);
+  if (!verb || !reading || !tense) return undefined;
+  const edit = replaceToken(verb, conjugateCondition(conjunction, verb, { ...reading, tense }));
+  return createFinding(tense === 'present' ? 'realCondition' : 'unrealCondition', edit);
+}
+
+export const conditionRules: Rule[] = [{ check: checkCondition, tags: ['conjunction'] }];

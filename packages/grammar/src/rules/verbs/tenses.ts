@@ -1,0 +1,90 @@
+import type { Tense } from '@coach/spanish';
+import { isClauseBoundary, isFirstToken, isSentenceEnd } from '../../analysis/boundaries';
+import { findNextClauseVerb, findVerbAfterAdverbial } from '../../analysis/clauses';
+import {
+  anyOf,
+  findNextToken,
+  findPreviousToken,
+  hasNextToken,
+  isAnyOf,
+  isFormOf,
+  isIn,
+  isPrecededBy,
+  matchPhrase,
+} from '../../analysis/patterns';
+import { canBeParticiple, hasTense } from '../../analysis/readings';
+import {
+  isAdjective,
+  isBoundary,
+  isConjunction,
+  isDeterminer,
+  isNoun,
+  isPreposition,
+  isVerb,
+} from '../../analysis/tags';
+import type { Token } from '../../analysis/token';
+import { getFiniteReading, getTense, isPastTense, isPerfectAuxiliary, reconjugateVerb } from '../../analysis/verbs';
+import { NOUNS, PHRASES, PREPOSITIONS, VERBS } from '../../data/wordClasses';
+import { replaceToken } from '../edits';
+import { createFinding, type Finding, type Rule } from '../rule';
+
+/** A time phrase modifies no verb beyond a clause boundary or another time adverb. */
+function endsTimeScope(token: Token): boolean {
+  return isAnyOf(token, isVerb, isClauseBoundary, 'hoy', 'ahora');
+}
+
+/** Returns the verb that a time phrase at the start or the end of a clause modifies. */
+function findModifiedVerb(firstToken: Token, lastToken: Token): Token | undefined {
+  if (isAnyOf(firstToken.previous, isBoundary, 'pero')) {
+    return findNextToken(lastToken.next.word === ',' ? lastToken.next : lastToken, endsTimeScope, 7);
+  }
+  if (!isSentenceEnd(lastToken.next) || isAnyOf(firstToken.previous, isPreposition, isConjunction, isDeterminer))
+    return undefined;
+  // The phrase may date a participle: tengo el libro comprado ayer.
+  if (isPrecededBy(firstToken, isNoun, (token) => isAdjective(token) && canBeParticiple(token))) return undefined;
+  const verb = findPreviousToken(firstToken, anyOf(endsTimeScope, PREPOSITIONS.formsOfDe), 6);
+  return isIn(verb, VERBS.timeObjectTaking) ? undefined : verb;
+}
+
+function requireTense(verb: Token, tense: Tense, phrase: string): Finding | undefined {
+  const reading = getFiniteReading(verb);
+  if (!reading || isPerfectAuxiliary(verb)) return undefined;
+  const edit = replaceToken(verb, reconjugateVerb(reading, { tense }));
+  return createFinding(tense === 'future' ? 'futureTime' : 'pastTime', edit, { phrase });
+}
+
+/** A past time phrase takes a past tense: ayer voy al cine. */
+function checkPastTimePhrase(token: Token): Finding | undefined {
+  const phrase = matchPhrase(token, PHRASES.pastTime);
+  const verb = phrase && findModifiedVerb(token, phrase.lastToken);
+  if (!phrase || !verb || hasTense(verb, 'preterite') || verb.next.word === 'haber') return undefined;
+  const tense = getTense(verb);
+  return tense === 'present' || tense === 'future' ? requireTense(verb, 'preterite', phrase.text) : undefined;
+}
+
+/** A future time phrase takes no preterite: mañana fui al cine. */
+function checkFutureTimePhrase(token: Token): Finding | undefined {
+  const phrase = matchPhrase(token, PHRASES.futureTime);
+  const verb = phrase && findModifiedVerb(token, phrase.lastToken);
+  if (!phrase || !verb || getTense(verb) !== 'preterite' || hasTense(verb, 'present')) return undefined;
+  return requireTense(verb, 'future', phrase.text);
+}
+
+/** A clause set in a past age of life takes the imperfect: Cuando era niño, juego mucho. */
+function checkPresentAfterPastPeriod(conjunction: Token): Finding | undefined {
+  const copula =
+    conjunction.word === 'cuando' && isFirstToken(conjunction) ? findNextClauseVerb(conjunction) : undefined;
+  if (!copula || !isFormOf(copula, 'ser') || !hasTense(copula, 'imperfect')) return undefined;
+  const age = findNextToken(copula, NOUNS.youth, 3);
+  const verb = findVerbAfterAdverbial(age);
+  if (!verb || getTense(verb) !== 'present' || hasTense(verb, 'preterite')) return undefined;
+  // The present may comment on the memory: cuando era niño, recuerdo que…
+  if (isIn(verb, VERBS.framing) || hasNextToken(verb, isPastTense)) return undefined;
+  return requireTense(verb, 'imperfect', `cuando ${copula.word} ${age.word}`);
+}
+
+export const tenseRules: Rule[] = [
+  { check: checkPastTimePhrase },
+  { check: checkFutureTimePhrase },
+  { check: checkPresentAfterPastPeriod, tags: ['conjunction'] },
+];

@@ -1,0 +1,287 @@
+import { describe, expect, it } from 'vitest';
+import { correctText, findMatches } from '../../../test/correctText';
+
+describe('identity takes ser, and a state or a location estar', () => {
+  it.each([
+    ['Hoy soy muy cansado.', 'Hoy estoy muy cansado.'],
+    ['Mi padre es enfermo.', 'Mi padre está enfermo.'],
+    ['Sevilla es en Andalucía.', 'Sevilla está en Andalucía.'],
+    ['¿Dónde es mi mochila?', '¿Dónde está mi mochila?'],
+    ['Soy leyendo una novela.', 'Estoy leyendo una novela.'],
+    ['Mi tío está dentista.', 'Mi tío es dentista.'],
+    ['Estoy de Brasil.', 'Soy de Brasil.'],
+    ['La boda está en Toledo.', 'La boda es en Toledo.'],
+    ['La ventana es abierta.', 'La ventana está abierta.'],
+    ['Mis padres ya no son juntos.', 'Mis padres ya no están juntos.'],
+    ['Cuando era en el colegio, leía más.', 'Cuando estaba en el colegio, leía más.'],
+    ['Ella está una de mis amigas.', 'Ella es una de mis amigas.'],
+    ['Estar un actor es difícil.', 'Ser un actor es difícil.'],
+    ['Estoy irlandés.', 'Soy irlandés.'],
+    ['Mi padre está médico.', 'Mi padre es médico.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['ser_estar'] });
+  });
+
+  it.each([
+    'La cena es en mi casa.',
+    'El viaje es cansado.',
+    'Es aquí donde vivo.',
+    'Estoy un poco nervioso.',
+    'Estuve una semana en Quito.',
+    '¿Cuántas sois en el equipo?',
+    '¿Cómo eres en el trabajo?',
+    'Todo fue bien.',
+    'Somos juntos más fuertes.',
+    'La reunión es dentro de una hora.',
+    'Soy en el fondo tímido.',
+    'Estábamos mis padres y yo en la playa.',
+    'Hoy estás muy español.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('age and sensations take tener, and weather and elapsed time hacer', () => {
+  it.each([
+    ['Soy 30 años.', 'Tengo 30 años.'],
+    ['Mi sobrino es cinco años.', 'Mi sobrino tiene cinco años.'],
+    ['Estamos hambre.', 'Tenemos hambre.'],
+    ['Hoy es calor.', 'Hoy hace calor.'],
+    ['Llegué hay tres días.', 'Llegué hace tres días.'],
+    ['Hacen dos años que estudio.', 'Hace dos años que estudio.'],
+    ['Dos meses pasados fui a Quito.', 'Hace dos meses fui a Quito.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['tener_hacer'] });
+  });
+
+  it.each([
+    'Es dos años menor.',
+    'Estuve tres años en Lyon.',
+    'El café está frío.',
+    'Para decidir hay tres días.',
+    'Los niños hacen dos horas de deporte.',
+    'Dos años pasados en Quito lo cambiaron.',
+    'Lo que necesito es sol.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('existence takes a singular haber and an indefinite noun', () => {
+  it.each([
+    ['Hay mi abrigo en la silla.', 'Está mi abrigo en la silla.'],
+    ['Habían muchos turistas.', 'Había muchos turistas.'],
+    ['En mi barrio están muchos bares.', 'En mi barrio hay muchos bares.'],
+    ['En mi ciudad tiene muchos parques.', 'En mi ciudad hay muchos parques.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['hay_estar'] });
+  });
+
+  it.each([
+    'Habían llegado muchos turistas.',
+    'Hay un abrigo en la silla.',
+    'En mi ciudad tiene muchos amigos.',
+    'En total son muchos euros.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('an irregular verb keeps its irregular forms', () => {
+  it.each([
+    ['No sabo nadar.', 'No sé nadar.'],
+    ['Anoche tení fiebre.', 'Anoche tuve fiebre.'],
+    ['Ayer andé mucho.', 'Ayer anduve mucho.'],
+    ['He escribido un poema.', 'He escrito un poema.'],
+    ['Habemos comido ya.', 'Hemos comido ya.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['verb.irregular'] });
+  });
+
+  it.each(['Ayer teñí la camisa.', 'Habemos muchos aquí.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('a stem changes only in the forms that its model requires', () => {
+  it.each([
+    ['Yo penso en ti.', 'Yo pienso en ti.'],
+    ['Nosotros puedemos esperar.', 'Nosotros podemos esperar.'],
+    ['Yo jugo al tenis.', 'Yo juego al tenis.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['verb.stem_change'] });
+  });
+
+  it.each(['Quiero un jugo de piña.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('a stem is respelled to keep its sound', () => {
+  it.each([['Ayer buscé las gafas.', 'Ayer busqué las gafas.']])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['verb.spelling_change'] });
+  });
+});
+
+describe('a verb after a preposition or a modal is an infinitive', () => {
+  it.each([
+    ['Como fruta antes de saliendo.', 'Como fruta antes de salir.'],
+    ['No puedo duermo.', 'No puedo dormir.'],
+    ['Tengo que escribo un correo.', 'Tengo que escribir un correo.'],
+    ['Quiero que aprender ruso.', 'Quiero aprender ruso.'],
+    ['Voy a me ducho.', 'Voy a ducharme.'],
+    ['Voy a compra pan.', 'Voy a comprar pan.'],
+    ['Tengo que trabajo mañana.', 'Tengo que trabajar mañana.'],
+    ['Me gusta leer y escribiendo.', 'Me gusta leer y escribir.'],
+    ['Salimos para comermos.', 'Salimos para comer.'],
+    ['Después cenando, leo.', 'Después de cenar, leo.'],
+    ['Me gusta compra ropa.', 'Me gusta comprar ropa.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['infinitive'] });
+  });
+
+  it.each([
+    'Si quieres podemos salir.',
+    'Es una foto de hace años.',
+    'Según dicen, lloverá.',
+    'Me gusta viajar despacio y mirando el paisaje.',
+    'Tengo más deudas que trabajo.',
+    'Fui primero andando y después corriendo.',
+    'Lo que a mi hermana más le gusta es bailar.',
+    'Lo logré estudiando mucho.',
+    'El único amigo que tengo que vive lejos es Luis.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('a gerund follows a progressive auxiliary and is never a subject', () => {
+  it.each([
+    ['Corriendo es sano.', 'Correr es sano.'],
+    ['Estoy cocinar arroz.', 'Estoy cocinando arroz.'],
+    ['Yo aprendiendo alemán.', 'Yo estoy aprendiendo alemán.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['gerund'] });
+  });
+
+  it.each(['Practicando es como se aprende.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('a compound tense is haber and an invariable participle', () => {
+  it.each([
+    ['Hemos comer ya.', 'Hemos comido ya.'],
+    ['Ellas han llegadas tarde.', 'Ellas han llegado tarde.'],
+    ['Yo nunca estado en Perú.', 'Yo nunca he estado en Perú.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['tense.compound'] });
+  });
+
+  it.each(['Había comida para todos.', 'Yo encantado.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('a main verb has the indicative ending of its conjugation', () => {
+  it.each([
+    ['Ayer yo comé paella.', 'Ayer yo comí paella.'],
+    ['Mi madre trabaje en un banco.', 'Mi madre trabaja en un banco.'],
+    ['Cenamos juntos y hablar mucho.', 'Cenamos juntos y hablamos mucho.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['verb.ending'] });
+  });
+
+  it.each(['Quizá mi madre trabaje hoy.', 'Quiero paz y dormir bien.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('a pronominal verb takes the pronoun of its subject', () => {
+  it.each([
+    ['Hoy siento muy triste.', 'Hoy me siento muy triste.'],
+    ['Yo se levanto temprano.', 'Yo me levanto temprano.'],
+    ['Quiero relajarse un rato.', 'Quiero relajarme un rato.'],
+    ['Voy a mudar a Lima.', 'Voy a mudarme a Lima.'],
+    ['Me gusta relajar en casa.', 'Me gusta relajarme en casa.'],
+    ['Ellos burlan de mí.', 'Ellos se burlan de mí.'],
+    ['Corro para relajarse.', 'Corro para relajarme.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['verb.reflexive'] });
+  });
+
+  it.each([
+    'Siento mucho el retraso.',
+    'Levanto pesas.',
+    'Se lo dije ayer.',
+    'Me voy a mudar a Lima.',
+    'Necesito relajar los hombros.',
+    'Convirtió en vino el agua.',
+    'Busco un lugar para relajarse.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('a clause of wish, doubt, evaluation or purpose takes the subjunctive', () => {
+  it.each([
+    ['Quiero que vienes pronto.', 'Quiero que vengas pronto.'],
+    ['Es necesario que descansas.', 'Es necesario que descanses.'],
+    ['No creo que llueve.', 'No creo que llueva.'],
+    ['Te llamé para que lo sabes.', 'Te llamé para que lo supieras.'],
+    ['Cuando termino, te llamaré.', 'Cuando termine, te llamaré.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['subjunctive'] });
+  });
+
+  it.each([
+    'Creo que llueve.',
+    'No dudo que tienes razón.',
+    'Cuando termino, me voy a casa.',
+    'Es tan raro que nadie lo entiende.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('a condition takes the present or the imperfect subjunctive', () => {
+  it.each([
+    ['Si tendría tiempo, leería más.', 'Si tuviera tiempo, leería más.'],
+    ['Si yo tenía coche, viajaría.', 'Si yo tuviera coche, viajaría.'],
+    ['Si podré, iré contigo.', 'Si puedo, iré contigo.'],
+    ['Habla como si es el jefe.', 'Habla como si fuera el jefe.'],
+    ['Si tenga tiempo, iré.', 'Si tengo tiempo, iré.'],
+    ['Si habrá sitio, iremos.', 'Si hay sitio, iremos.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['si_clause'] });
+  });
+
+  it.each([
+    'No sé si vendrá.',
+    'Me preguntó si tendría tiempo.',
+    'Si tienes fiebre, deberías descansar.',
+    'Actúa como si nada y se va.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('the tense of a verb matches its time phrase', () => {
+  it.each([
+    ['Anoche ceno con mis tíos.', 'Anoche cené con mis tíos.'],
+    ['Mañana fui al dentista.', 'Mañana iré al dentista.'],
+    ['Cuando era niño, juego en la calle.', 'Cuando era niño, jugaba en la calle.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['tense.choice'] });
+  });
+
+  it.each([
+    'El periódico de ayer trae la noticia.',
+    'Ayer hablamos mucho.',
+    'Mañana tenía una cita.',
+    'Cuando era niño, recuerdo que llovía más.',
+    'Tengo el libro comprado ayer.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});

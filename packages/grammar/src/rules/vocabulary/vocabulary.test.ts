@@ -1,0 +1,77 @@
+import { describe, expect, it } from 'vitest';
+import { correctText, findMatches } from '../../../test/correctText';
+
+describe('a literal translation is replaced with the Spanish idiom', () => {
+  it.each([
+    ['Ayer hice una decisión.', 'Ayer tomé una decisión.'],
+    ['Eso no hace sentido.', 'Eso no tiene sentido.'],
+    ['Mi hija juega el piano.', 'Mi hija toca el piano.'],
+    ['Vivo aquí desde dos años.', 'Vivo aquí desde hace dos años.'],
+    ['Me llamo es Rita.', 'Me llamo Rita.'],
+    ['Leí todos de las páginas.', 'Leí todas las páginas.'],
+    ['Hay muchos de personas.', 'Hay muchas personas.'],
+    ['Es más alta de que yo.', 'Es más alta que yo.'],
+    ['No conozco nadar.', 'No sé nadar.'],
+    ['Hice un error.', 'Cometí un error.'],
+    ['Atiendo a un colegio mixto.', 'Asisto a un colegio mixto.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['calque'] });
+  });
+
+  it.each([
+    'Mi hija juega al tenis.',
+    'Vivo aquí desde 2020.',
+    'Salieron todos de sus casas.',
+    'Me gusta todo de las fiestas.',
+    'Hablé con todos de mis problemas.',
+    'Hay fotos de paisajes y muchas de personas.',
+    'Dame otro sobre de azúcar.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('a false friend is replaced where its context shows the foreign sense', () => {
+  it.each([
+    ['Realicé que era tarde.', 'Comprendí que era tarde.'],
+    ['Anoche asistí una película.', 'Anoche vi una película.'],
+    ['Siempre pego el autobús.', 'Siempre tomo el autobús.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['false_friend'] });
+  });
+
+  it.each(['Realicé un experimento.', 'Asistí a una conferencia.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('an English or Portuguese word is translated', () => {
+  it.each([
+    ['Tengo muito trabajo.', 'Tengo mucho trabajo.'],
+    ['Voy a la beach con mi perro.', 'Voy a la playa con mi perro.'],
+    ['Vivo in una isla.', 'Vivo en una isla.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['word_choice'] });
+  });
+
+  it.each(['Me gusta el jazz.', 'Lo estudian in situ.', 'Vi una boa.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('ser takes neither an adverb nor a conjugated verb as its predicate', () => {
+  it.each([
+    ['El plan es mal.', 'El plan es malo.'],
+    ['La película es muy bien.', 'La película es muy buena.'],
+    ['Soy tengo un perro.', 'Tengo un perro.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['word_choice'] });
+  });
+
+  it.each(['La película está muy bien.', 'Lo que soy depende de mí.', 'Todo el camino es cuesta abajo.'])(
+    'accepts %s',
+    async (text) => {
+      expect(await findMatches(text)).toEqual([]);
+    },
+  );
+});
