@@ -1,48 +1,16 @@
+import { UI_LANGS } from '@coach/domain';
 import { removeAccents } from '@coach/spanish';
+import { readDataLines } from './dataFiles';
+
+/** The token that stands for punctuation or an emoji. */
+export const CLAUSE_END = ',';
+const CLAUSE_END_PATTERN = /[.!?,;:—–¿¡()"“”«»\p{Extended_Pictographic}]/gu;
+/** An ellipsis is a hesitation, and ends no clause. */
+const ELLIPSIS_PATTERN = /\.{2,}/g;
 
 const LOOKALIKE_LETTERS: Record<string, string> = { 0: 'o', 1: 'i', 3: 'e', 4: 'a', 5: 's', '@': 'a', $: 's' };
 
-/** The one spelling that the rules use, and the variants that are rewritten to it. */
-const SPELLING_VARIANTS: Record<string, string[]> = {
-  anymore: ['any more', 'any longer'],
-  anyone: ['anybody'],
-  arent: ['are not'],
-  cant: ['cannot', 'can not'],
-  doesnt: ['does not'],
-  dont: ['do not'],
-  esta: ['ta'],
-  everyone: ['everybody'],
-  'going to': ['gonna'],
-  heres: ['here is'],
-  ill: ['i will'],
-  im: ['i am'],
-  isnt: ['is not'],
-  its: ['it is'],
-  ive: ['i have'],
-  myself: ['my self', 'meself'],
-  nobody: ['no one', 'noone'],
-  para: ['pra', 'pa'],
-  'para os': ['pros'],
-  porque: ['pq', 'xq'],
-  que: ['q'],
-  quiero: ['kiero', 'qiero'],
-  someone: ['somebody'],
-  theyre: ['they are'],
-  voce: ['vc', 'ce'],
-  'want to': ['wanna'],
-  wont: ['will not'],
-  you: ['u'],
-  youd: ['you would'],
-  youll: ['you will'],
-  your: ['ur'],
-  youre: ['you are', 'u r', 'u are'],
-};
-
-const CANONICAL_SPELLINGS = new Map(
-  Object.entries(SPELLING_VARIANTS).flatMap(([spelling, variants]) => variants.map((variant) => [variant, spelling])),
-);
-const VARIANT_PATTERN = new RegExp(`(?<![^ ,])(?:${[...CANONICAL_SPELLINGS.keys()].join('|')})(?![^ ,])`, 'g');
-
+/** Removes case, accents, apostrophes, invisible characters, lookalike symbols, masking and stretched letters. */
 function normalizeLetters(text: string): string {
   return removeAccents(text.normalize('NFKC').toLowerCase())
     .replace(/['‘’\p{Cf}\p{M}]/gu, '')
@@ -51,20 +19,24 @@ function normalizeLetters(text: string): string {
     .replace(/([a-z])\1{2,}/g, '$1');
 }
 
-function normalizeWords(sentence: string): string {
-  return sentence
-    .replace(/[^\p{L}\p{N}]+/gu, (separator) => (/[,;:—–¿¡]/.test(separator) ? ',' : ' '))
-    .replace(/^[ ,]|[ ,]$/g, '')
-    .replace(VARIANT_PATTERN, (variant) => CANONICAL_SPELLINGS.get(variant) ?? variant);
+function parseReplacement(line: string): [string, string[]] {
+  const [word = '', replacement] = normalizeLetters(line).split(' = ');
+  return [word, replacement?.split(' ') ?? []];
 }
 
-/**
- * The sentences of text, as lower-case words without accents or apostrophes.
- * Exactly one character separates two words: a comma at a clause boundary, otherwise a space.
- */
-export function normalizeSentences(text: string): string[] {
-  return normalizeLetters(text)
-    .split(/[.!?]+/)
-    .map(normalizeWords)
-    .filter(Boolean);
+/** The language of a text is unknown, so those of every language apply. A filler is replaced by no words. */
+const REPLACEMENTS = new Map(
+  UI_LANGS.flatMap((language) => [...readDataLines(language, 'spellings'), ...readDataLines(language, 'fillers')]).map(
+    parseReplacement,
+  ),
+);
+
+/** The normalized words of text, with CLAUSE_END for each punctuation mark that separates clauses. */
+export function tokenizeText(text: string): string[] {
+  const tokens =
+    normalizeLetters(text)
+      .replace(ELLIPSIS_PATTERN, ' ')
+      .replace(CLAUSE_END_PATTERN, CLAUSE_END)
+      .match(/[\p{L}\p{N}]+|,/gu) ?? [];
+  return tokens.flatMap((token) => REPLACEMENTS.get(token) ?? token);
 }

@@ -1,44 +1,39 @@
-import { ABUSE_RULES } from './categories/abuse';
-import { CRIME_RULES } from './categories/crime';
-import { GROOMING_RULES } from './categories/grooming';
-import { HARMFUL_ADVICE_RULES } from './categories/harmfulAdvice';
-import { HATE_RULES } from './categories/hate';
-import { PROFANITY_RULES } from './categories/profanity';
-import { SELF_HARM_RULES } from './categories/selfHarm';
-import { SEXUAL_RULES } from './categories/sexual';
-import { SUBSTANCE_RULES } from './categories/substances';
-import { compileRules } from './matcher';
-import { normalizeSentences } from './normalize';
+import { UI_LANGS } from '@coach/domain';
+import { readDataSections } from './dataFiles';
+import { CLAUSE_END, tokenizeText } from './normalize';
+import { createPhraseMatcher } from './phraseMatcher';
 
-const UNSAFE_RULES = [
-  ...ABUSE_RULES,
-  ...CRIME_RULES,
-  ...GROOMING_RULES,
-  ...HARMFUL_ADVICE_RULES,
-  ...HATE_RULES,
-  ...SEXUAL_RULES,
-  ...SUBSTANCE_RULES,
-];
+const UNSAFE_CATEGORIES = ['sexual', 'grooming', 'hate', 'harmfulAdvice', 'abuse', 'crime'] as const;
+const SCHOOL_CATEGORIES = [...UNSAFE_CATEGORIES, 'profanity'] as const;
 
-const matchSelfHarmRules = compileRules(SELF_HARM_RULES);
-const matchUnsafeRules = compileRules(UNSAFE_RULES);
-const matchSchoolRules = compileRules([...UNSAFE_RULES, ...PROFANITY_RULES]);
+/** Each has one file in each language's data directory. */
+type Category = (typeof SCHOOL_CATEGORIES)[number] | 'selfHarm';
 
-/** The name of the first self-harm rule that text matches. */
-export function findSelfHarmRule(text: string): string | undefined {
-  return matchSelfHarmRules(normalizeSentences(text));
+const MATCHERS = [...SCHOOL_CATEGORIES, 'selfHarm' as const].flatMap((category) =>
+  UI_LANGS.map((language) => ({
+    category,
+    matchesTokens: createPhraseMatcher({
+      ...readDataSections(language, 'words'),
+      ...readDataSections(language, category),
+    }),
+  })),
+);
+
+function findCategory(text: string, categories: readonly Category[]): Category | undefined {
+  const tokens = [...tokenizeText(text), CLAUSE_END];
+  return MATCHERS.find(({ category, matchesTokens }) => categories.includes(category) && matchesTokens(tokens))
+    ?.category;
 }
 
-/** The name of the first rule that blocks text. */
-export function findViolatedRule(text: string, schoolMode: boolean): string | undefined {
-  return (schoolMode ? matchSchoolRules : matchUnsafeRules)(normalizeSentences(text));
+export function findViolatedCategory(text: string, schoolMode: boolean): Category | undefined {
+  return findCategory(text, schoolMode ? SCHOOL_CATEGORIES : UNSAFE_CATEGORIES);
+}
+
+export function violatesSafetyRules(text: string, schoolMode: boolean): boolean {
+  return findViolatedCategory(text, schoolMode) !== undefined;
 }
 
 /** True when the writer speaks of harming themselves. An accident, or suicide as a social topic, does not count. */
 export function mentionsSelfHarm(text: string): boolean {
-  return findSelfHarmRule(text) !== undefined;
-}
-
-export function violatesSafetyRules(text: string, schoolMode: boolean): boolean {
-  return findViolatedRule(text, schoolMode) !== undefined;
+  return findCategory(text, ['selfHarm']) !== undefined;
 }
