@@ -5,12 +5,13 @@ import { useDevice } from '@/device/useDevice';
 import { findDefaultUiLang } from '@/i18n/createI18n';
 import { LanguageProvider } from '@/i18n/LanguageProvider';
 import { EmptyState } from '@/ui/EmptyState';
-import { Screen } from '@/ui/Screen';
+import { Screen, type ScreenProps } from '@/ui/Screen';
 
-function CrashMessage({ retry }: ErrorBoundaryProps): ReactElement {
+/** Replaces one screen. The navigator and the other screens stay mounted. */
+export function CrashScreen({ retry, onBack }: ErrorBoundaryProps & Pick<ScreenProps, 'onBack'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen title={t('common.appName')} onBack={null}>
+    <Screen title={t('common.appName')} onBack={onBack}>
       <EmptyState
         icon="alert-circle-outline"
         title={t('navigation.crashTitle')}
@@ -22,11 +23,11 @@ function CrashMessage({ retry }: ErrorBoundaryProps): ReactElement {
 }
 
 /** Shown in place of the root layout, so it cannot use the stores or the saved language. */
-export function CrashScreen(props: ErrorBoundaryProps): ReactElement {
+export function RootCrashScreen(props: ErrorBoundaryProps): ReactElement {
   const device = useDevice();
   return (
     <LanguageProvider uiLang={findDefaultUiLang(device.listLanguageCodes())}>
-      <CrashMessage {...props} />
+      <CrashScreen {...props} onBack={null} />
     </LanguageProvider>
   );
 }

@@ -1,6 +1,6 @@
+import { router, type Href } from 'expo-router';
 import type { LearnerClass } from '@coach/contract';
 import type { LocalDate } from '@coach/domain';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/device/useToday';
@@ -20,7 +20,7 @@ interface Task {
   isDone: boolean;
   /** Shown once the task is done. */
   result: string;
-  href: string;
+  href: Href;
 }
 
 /** Sorts unfinished tasks first, and then by dueDate. */
@@ -60,7 +60,7 @@ export function TasksTab({ schoolClass }: { schoolClass: LearnerClass }): ReactE
     icon: 'microphone-outline',
     isDone: isFinished,
     result: t('classes.handedIn'),
-    href: `${topicId ? `/exam/topic/${topicId}` : '/exam/mock'}?homeworkId=${id}`,
+    href: topicId ? `/exam/topic/${topicId}?homeworkId=${id}` : `/exam/mock?homeworkId=${id}`,
   }));
   const quizTasks = schoolClass.quizzes.map((quiz): Task => ({
     ...quiz,

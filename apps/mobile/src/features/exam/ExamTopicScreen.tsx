@@ -21,7 +21,7 @@ export function ExamTopicScreen(): ReactElement {
   const getScore = (id: string): number => completions[`exam:${id}`]?.bestScore ?? -1;
   const [weakestId = ''] = questions.map(({ id }) => id).sort((a, b) => getScore(a) - getScore(b));
   const openQuestion = (id: string): void =>
-    router.navigate({ pathname: `/exam/question/${id}`, params: homeworkParams });
+    router.navigate({ pathname: '/exam/question/[id]', params: { id, ...homeworkParams } });
   return (
     <Screen
       title={topic.title[uiLang]}

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { useEffect } from 'react';
 import { useDevice } from '@/device/useDevice';
 
@@ -8,7 +8,8 @@ const ROUTE_PATTERN = /^\/(?!\/)/;
 function openRoute(href: string): void {
   if (!ROUTE_PATTERN.test(href)) return;
   if (router.canDismiss()) router.dismissAll();
-  router.navigate(href);
+  // A path that this release lacks opens the not-found screen.
+  router.navigate(href as Href);
 }
 
 export function useNotificationTaps(): void {

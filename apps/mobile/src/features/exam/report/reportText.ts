@@ -1,3 +1,4 @@
+import type { Href } from 'expo-router';
 import { findExamTopic, TIME_FRAME_TENSES } from '@coach/content';
 import type { AnswerReport, ExamReport, ExamTip } from '@coach/contract';
 import { applyFixes, type UiLang } from '@coach/domain';
@@ -9,7 +10,7 @@ export function describeTip(
   { criterion, topicId, timeFrame, pattern }: ExamTip,
   t: TFunction,
   uiLang: UiLang,
-): { text: string; href: string } {
+): { text: string; href: Href } {
   if (pattern)
     return { text: t('exam.patternTip', { pattern: t(`patterns.${pattern}`) }), href: `/mistakes/${pattern}` };
   if (timeFrame)
