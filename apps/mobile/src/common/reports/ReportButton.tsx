@@ -17,7 +17,13 @@ export function ReportButton({ contentId }: { contentId: string }): ReactElement
           {t('reports.contentReported')}
         </Text>
       </Touchable>
-      {isOpen && <ReportSheet report={{ type: 'contentReported', contentId, comment }} onChangeComment={setComment} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <ReportSheet
+          report={{ type: 'contentReported', contentId, comment }}
+          onChangeComment={setComment}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </Block>
   );
 }

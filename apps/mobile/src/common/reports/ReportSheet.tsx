@@ -43,7 +43,9 @@ export function ReportSheet({ report, onChangeComment, onSent, onClose }: Report
         {report.type === 'outputReported' && (
           <>
             <Text>{t('reports.explanation')}</Text>
-            <Text color="muted" numberOfLines={EXCERPT_LINE_COUNT}>{report.text}</Text>
+            <Text color="muted" numberOfLines={EXCERPT_LINE_COUNT}>
+              {report.text}
+            </Text>
           </>
         )}
         <TextField

@@ -9,7 +9,10 @@ export function LegalLinks(): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
   // useApiQuery needs a learner's store, which does not exist before sign-in.
-  const query = useQuery({ queryKey: [endpoints.getLegalUrls.path], queryFn: () => api.call(endpoints.getLegalUrls, {}) });
+  const query = useQuery({
+    queryKey: [endpoints.getLegalUrls.path],
+    queryFn: () => api.call(endpoints.getLegalUrls, {}),
+  });
   const { termsUrl, privacyUrl } = query.data ?? {};
   return (
     <>

@@ -5,7 +5,7 @@ import { createRequiredContext } from '@/createRequiredContext';
 import type { Device } from '@/device/device';
 import { writeDocument } from '@/store/documents';
 import { useDeviceStore } from '@/store/useDocument';
-import { addSignedOutAccount, deletedUserIdDocument } from './signedOutAccounts';
+import { addSignedOutAccount, deletedUserIdDocument, expiredEmailDocument } from './signedOutAccounts';
 import { useDevice } from '@/device/useDevice';
 
 const SESSION_KEY = 'session';
@@ -24,6 +24,10 @@ function readSession({ keychain }: Device): Session | undefined {
   return json ? JSON.parse(json) : undefined;
 }
 
+function isStoredSession(device: Device, { token }: Session): boolean {
+  return readSession(device)?.token === token;
+}
+
 export function SessionProvider({ children }: PropsWithChildren): ReactElement {
   const device = useDevice();
   const deviceStore = useDeviceStore();
@@ -33,13 +37,14 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement {
     async (newSession: Session) => {
       await device.keychain.setItem(SESSION_KEY, JSON.stringify(newSession));
       setSession(newSession);
+      writeDocument(deviceStore, expiredEmailDocument, null);
     },
-    [device],
+    [device, deviceStore],
   );
 
   const signOut = useCallback(async () => {
     // A late 401 for an earlier session must not end the current one.
-    if (!session || readSession(device)?.token !== session.token) return;
+    if (!session || !isStoredSession(device, session)) return;
     await addSignedOutAccount({ device, deviceStore }, session);
     await device.keychain.deleteItem(SESSION_KEY);
     setSession(undefined);
@@ -47,7 +52,9 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement {
 
   const api = useMemo(() => {
     function handleSessionEnd(code: SessionEndCode): void {
-      if (code === 'account_deleted' && session) writeDocument(deviceStore, deletedUserIdDocument, session.userId);
+      if (!session) return;
+      if (code === 'account_deleted') writeDocument(deviceStore, deletedUserIdDocument, session.userId);
+      else if (isStoredSession(device, session)) writeDocument(deviceStore, expiredEmailDocument, session.email);
       void signOut();
     }
     return createApiClient({ ...device, token: session?.token, onSessionEnd: handleSessionEnd });

@@ -20,6 +20,9 @@ const accountsDocument: StoredDocument<SignedOutAccount[]> = { key: 'signedOutAc
 /** An account that the server has deleted and whose files are still on this phone. */
 export const deletedUserIdDocument: StoredDocument<string | null> = { key: 'deletedUserId', defaultValue: null };
 
+/** The address of the session that the server last refused, until the next sign-in. */
+export const expiredEmailDocument: StoredDocument<string | null> = { key: 'expiredEmail', defaultValue: null };
+
 /** Format 1 kept one unrevoked token, without its account. */
 const FORMAT_1_TOKEN_KEY = 'signedOutToken';
 
@@ -42,6 +45,7 @@ export async function addSignedOutAccount(
 /** Removes the account's store and token from this phone. */
 export async function eraseAccount({ device, deviceStore }: Phone, userId: string): Promise<void> {
   deleteLearnerStore(device, userId);
+  writeDocument(deviceStore, expiredEmailDocument, null);
   writeDocument(deviceStore, accountsDocument, listOtherAccounts(deviceStore, userId));
   await device.keychain.deleteItem(getTokenKey(userId));
 }

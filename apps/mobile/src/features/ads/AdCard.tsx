@@ -32,7 +32,9 @@ export function AdCard(): ReactElement | null {
         subtitle={ad.body[uiLang]}
         onPress={() => (ad.url ? openUrl(ad.url) : router.navigate('/plans'))}
       />
-<Block><ReportOutputButton source="ad" text={[ad.title[uiLang], ad.body[uiLang], ad.url].join('\n')} /></Block>
+      <Block>
+        <ReportOutputButton source="ad" text={[ad.title[uiLang], ad.body[uiLang], ad.url].join('\n')} />
+      </Block>
     </>
   );
 }

@@ -37,7 +37,7 @@ function Article({ story }: { story: NewsStory }): ReactElement {
         {story.paragraphs.map((paragraph, index) => (
           <GlossedText key={index} text={paragraph} />
         ))}
-<ReportOutputButton source="news" text={[story.title, ...story.paragraphs].join('\n')} />
+        <ReportOutputButton source="news" text={[story.title, ...story.paragraphs].join('\n')} />
       </Block>
       <LinkRow title={t('news.original')} subtitle={t('news.disclaimer')} url={story.url} />
     </>

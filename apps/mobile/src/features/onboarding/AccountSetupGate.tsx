@@ -35,7 +35,8 @@ export function AccountSetupGate({ syncQuery, children }: PropsWithChildren<{ sy
   }, [hasProfile, hasRestored, goal, level, uiLang, recordEvents, setDraft]);
 
   if (hasRestored && hasProfile) return children;
-  if (hasRestored && !level) return ['language', 'code'].includes(step) ? <NewAccountStep /> : <ProfileSteps onLeave={goToPreviousStep} />;
+  if (hasRestored && !level)
+    return ['language', 'code'].includes(step) ? <NewAccountStep /> : <ProfileSteps onLeave={goToPreviousStep} />;
   return (
     <Screen title={t('onboarding.restoring')} onBack={signOut}>
       <Block>

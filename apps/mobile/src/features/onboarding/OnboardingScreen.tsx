@@ -9,7 +9,12 @@ export function OnboardingScreen(): ReactElement {
   const { draft, step, updateDraft, goToStep, goToPreviousStep } = useOnboarding();
   switch (step) {
     case 'language':
-      return <WelcomeStep onStart={() => goToStep('goal')} onSignIn={(email = draft.email) => goToStep('email', { email })} />;
+      return (
+        <WelcomeStep
+          onStart={() => goToStep('goal')}
+          onSignIn={(email = draft.email) => goToStep('email', { email })}
+        />
+      );
     case 'email':
       return (
         <EmailStep
@@ -20,7 +25,14 @@ export function OnboardingScreen(): ReactElement {
         />
       );
     case 'code':
-      return <CodeStep email={draft.email} codeLength={draft.codeLength} onCodeSent={(codeLength) => updateDraft({ codeLength })} onBack={goToPreviousStep} />;
+      return (
+        <CodeStep
+          email={draft.email}
+          codeLength={draft.codeLength}
+          onCodeSent={(codeLength) => updateDraft({ codeLength })}
+          onBack={goToPreviousStep}
+        />
+      );
     default:
       return <ProfileSteps onLeave={goToPreviousStep} />;
   }

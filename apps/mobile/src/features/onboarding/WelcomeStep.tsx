@@ -1,4 +1,4 @@
-import { expiredEmailDocument } from '@/common/session/expiredEmail';
+import { expiredEmailDocument } from '@/common/session/signedOutAccounts';
 import { useDeviceDocument } from '@/store/useDocument';
 import { Notice } from '@/ui/Notice';
 import type { ReactElement } from 'react';
@@ -29,13 +29,17 @@ export function WelcomeStep({ onStart, onSignIn }: WelcomeStepProps): ReactEleme
       title={t('common.appName')}
       onBack={null}
       footer={
-expiredEmail ? <>
-<Button label={t('session.signInAgain')} onPress={() => onSignIn(expiredEmail)} />
-<Button variant="secondary" label={t('session.useOtherEmail')} onPress={() => onSignIn('')} />
-</> : <>
-          <Button label={t('onboarding.start')} onPress={onStart} />
-          <Button variant="secondary" label={t('onboarding.haveAccount')} onPress={onSignIn} />
-        </>
+        expiredEmail ? (
+          <>
+            <Button label={t('session.signInAgain')} onPress={() => onSignIn(expiredEmail)} />
+            <Button variant="secondary" label={t('session.useOtherEmail')} onPress={() => onSignIn('')} />
+          </>
+        ) : (
+          <>
+            <Button label={t('onboarding.start')} onPress={onStart} />
+            <Button variant="secondary" label={t('onboarding.haveAccount')} onPress={onSignIn} />
+          </>
+        )
       }
     >
       {expiredEmail && (

@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 import { createAccount, createEmail } from '@test/accounts';
 import { openScreen, pressControl, renderApp, typeText } from '@test/app';
 import { createTestDevice } from '@test/createTestDevice';
-import { signInWithCode } from '@test/flows';
+import { enterCode, signInWithCode } from '@test/flows';
 import { createApi, server, setUpServer } from '@test/server';
 
 setUpServer();
@@ -12,13 +12,11 @@ async function openEmailStep() {
   await pressControl('I already have an account');
 }
 
-async function failTwentyGuesses(session) {
-  const api = createApi(session);
-  const { email } = session;
-  for (let guessCount = 0; guessCount < 20; guessCount++) {
-    if (guessCount % 5 === 0) await api.requestSignInCode({ email });
-    await api.verifySignInCode({ email, code: '0123456789' }).catch(() => undefined);
-  }
+/** Requests a code, and fails its five attempts. */
+async function exhaustCode({ token, email }) {
+  const api = createApi({ token });
+  await api.requestSignInCode({ email });
+  await Promise.allSettled(Array.from({ length: 5 }, () => api.verifySignInCode({ email, code: '0123456789' })));
 }
 
 it.each([
@@ -32,7 +30,10 @@ it.each([
 
 it('signs in with a 10-digit code after 20 failed guesses', async () => {
   const session = await createAccount();
-  await failTwentyGuesses(session);
+  await exhaustCode(session);
+  await exhaustCode(session);
+  await exhaustCode(session);
+  await exhaustCode(session);
   await server.commands.advanceDays(0.5);
   await openEmailStep();
   await typeText('Email address', session.email);
@@ -41,6 +42,22 @@ it('signs in with a 10-digit code after 20 failed guesses', async () => {
 
   await typeText('10-digit code', await server.commands.getSignInCode(session.email));
   await pressControl('Sign in');
+
+  expect(await screen.findByText("Today's plan")).toBeOnTheScreen();
+});
+
+it('explains an expired session, and signs in again with its address', async () => {
+  const session = await createAccount();
+  const device = createTestDevice();
+  await device.keychain.setItem('session', JSON.stringify(session));
+  await createApi(session).revokeSession();
+  renderApp(device);
+  await screen.findByText('Your sign-in has expired');
+
+  await pressControl('Sign in again');
+  await pressControl('Send code');
+  await screen.findByLabelText('6-digit code');
+  await enterCode(session.email);
 
   expect(await screen.findByText("Today's plan")).toBeOnTheScreen();
 });

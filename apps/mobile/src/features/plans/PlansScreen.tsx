@@ -41,14 +41,20 @@ export function PlansScreen(): ReactElement {
   return (
     <Screen
       title={t('plans.title')}
-      feedback={checkout.isDeliveryDelayed ? <Notice tone="accent" title={t('plans.interrupted')} /> : checkout.error && <CheckoutError error={checkout.error} />}
+      feedback={
+        checkout.isDeliveryDelayed ? (
+          <Notice tone="accent" title={t('plans.interrupted')} />
+        ) : (
+          checkout.error && <CheckoutError error={checkout.error} />
+        )
+      }
       footer={
         offersPremium && (
           <>
             <Button
               label={t('plans.buyPremium', { price })}
               isBusy={checkout.isBusy}
-isDisabled={checkout.isDeliveryDelayed}
+              isDisabled={checkout.isDeliveryDelayed}
               onPress={() => checkout.buyProduct(PREMIUM_PRODUCT_ID)}
             />
             <Text variant="caption" color="muted">

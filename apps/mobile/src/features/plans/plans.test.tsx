@@ -46,7 +46,9 @@ it("shows the provider's message for a decline", async () => {
 describe('a purchase whose request fails', () => {
   async function buyDuringOutage(buttonName) {
     const device = createTestDevice();
-    const fetch = jest.fn((url, options) => (url.endsWith('/purchases') ? Promise.reject(new TypeError()) : device.fetch(url, options)));
+    const fetch = jest.fn((url, options) =>
+      url.endsWith('/purchases') ? Promise.reject(new TypeError()) : device.fetch(url, options),
+    );
     await openScreen('/plans', undefined, { ...device, fetch });
     await pressControl(buttonName);
     await screen.findByText(/^Your purchase is safe/);
@@ -113,13 +115,16 @@ it('shows the seconds of a balance under one minute', async () => {
 it.each([
   ['2027-03-02T09:59:00Z', 0],
   ['2027-03-02T10:01:00Z', 1],
-])('offline since 10:00 on 1 March, at %s names Premium with %i notices of paused features', async (time, noticeCount) => {
-  const device = await openScreen('/plans', await createPremiumAccount());
-  await screen.findByText('Premium · your plan');
-  await act(async () => device.setOnline(false));
+])(
+  'offline since 10:00 on 1 March, at %s names Premium with %i notices of paused features',
+  async (time, noticeCount) => {
+    const device = await openScreen('/plans', await createPremiumAccount());
+    await screen.findByText('Premium · your plan');
+    await act(async () => device.setOnline(false));
 
-  await reopenScreen({ ...device, clock: { ...device.clock, now: () => new Date(time) } }, '/plans');
+    await reopenScreen({ ...device, clock: { ...device.clock, now: () => new Date(time) } }, '/plans');
 
-  expect(await screen.findByText('Premium · your plan')).toBeOnTheScreen();
-  expect(screen.queryAllByText(/features are paused/)).toHaveLength(noticeCount);
-});
+    expect(await screen.findByText('Premium · your plan')).toBeOnTheScreen();
+    expect(screen.queryAllByText(/features are paused/)).toHaveLength(noticeCount);
+  },
+);

@@ -4,7 +4,11 @@ export const reports = {
   contentReported: { en: 'Report a mistake', es: 'Avisar de un error', pt: 'Informar um erro' },
   outputReported: { en: 'Report this', es: 'Denunciar', pt: 'Denunciar' },
   contentReportedLabel: { en: 'What looks wrong?', es: '¿Qué está mal?', pt: 'O que parece errado?' },
-  outputReportedLabel: { en: "What's wrong? (optional)", es: '¿Qué está mal? (opcional)', pt: 'Qual é o problema? (opcional)' },
+  outputReportedLabel: {
+    en: "What's wrong? (optional)",
+    es: '¿Qué está mal? (opcional)',
+    pt: 'Qual é o problema? (opcional)',
+  },
   explanation: {
     en: 'Offensive, unsafe or wrong? We will receive this with your report:',
     es: '¿Es ofensivo, peligroso o incorrecto? Recibiremos esto con tu aviso:',

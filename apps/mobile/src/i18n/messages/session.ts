@@ -20,7 +20,11 @@ export const session = {
     es: 'Hemos enviado un código a {{email}}. Caduca en 10 minutos.',
     pt: 'Enviamos um código para {{email}}. Ele vale por 10 minutos.',
   },
-  codeLabel: { en: '{{codeLength}}-digit code', es: 'Código de {{codeLength}} cifras', pt: 'Código de {{codeLength}} dígitos' },
+  codeLabel: {
+    en: '{{codeLength}}-digit code',
+    es: 'Código de {{codeLength}} cifras',
+    pt: 'Código de {{codeLength}} dígitos',
+  },
   signIn: { en: 'Sign in', es: 'Iniciar sesión', pt: 'Entrar' },
   resend: { en: 'Send a new code', es: 'Enviar otro código', pt: 'Enviar outro código' },
   resent: {

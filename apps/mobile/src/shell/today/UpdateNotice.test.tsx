@@ -7,6 +7,7 @@ setUpServer();
 
 it('asks an outdated app to update', async () => {
   const device = await renderSignedInApp(await createAccount());
+  await screen.findByText('Advertisement');
 
   restartApp({ ...device, appVersion: '0.9.0' });
 
