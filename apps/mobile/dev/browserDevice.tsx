@@ -22,6 +22,7 @@ export async function createBrowserDevice(): Promise<Device> {
     clock,
     createId,
     listLanguageCodes: () => navigator.languages.map((languageTag) => languageTag.slice(0, 2)),
+    getRegion: () => new Intl.Locale(navigator.language).region,
     keychain: {
       getItem: (key) => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),

@@ -42,6 +42,7 @@ export function createTestDevice(overrides = {}) {
     clock,
     createId: randomUUID,
     listLanguageCodes: () => ['en'],
+    getRegion: () => 'IE',
     keychain: {
       getItem: (key) => keychainItems.get(key) ?? null,
       setItem: async (key, value) => void keychainItems.set(key, value),

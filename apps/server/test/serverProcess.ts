@@ -3,6 +3,7 @@ import { json } from 'node:stream/consumers';
 import { applyCardEvents, getDueDate, getSchedule, isCardEvent } from '@coach/domain';
 import { createStandInModel } from '../dev/aiModel.fake';
 import { sampleNewsFeed } from '../dev/newsFeed.fake';
+import { createScriptedTranscriber } from '../dev/transcriber.fake';
 import { systemClock } from '../src/adapters/clock';
 import { writeExportDocument } from '../src/features/account/exportDocument';
 import { refreshNewsJob } from '../src/features/news/job';
@@ -41,6 +42,7 @@ const commands = {
   advanceDays: (dayCount: number) => server.clock.advanceDays(dayCount),
   publishSampleNews: () =>
     refreshNewsJob.run({ ...server, clock: systemClock, newsFeeds: [sampleNewsFeed], aiModel: createStandInModel() }),
+  setTranscript: (line: string) => void Object.assign(server.transcriber, createScriptedTranscriber([line])),
   setModelFailing: (isFailing: boolean) => (server.aiModel.isFailing = isFailing),
   async listCards(userId: string) {
     const cards = applyCardEvents([], (await fixtures.listStoredEvents(server, userId)).filter(isCardEvent));

@@ -41,6 +41,8 @@ export interface Device {
   createId: () => string;
   /** The phone's languages, the preferred one first. */
   listLanguageCodes(): string[];
+  /** The ISO 3166-1 alpha-2 code of the phone's region setting. */
+  getRegion(): string | undefined;
   keychain: Keychain;
   openDatabase(fileName: string): SqlDatabase;
   /** Closes the database and removes its file. */

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { createContext, useContext, useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,9 @@ import { Block, Split } from './Layout';
 import { MarginLine } from './PageLines';
 import { MAX_SCALED_FONT_SIZE, MaxFontSizeContext, Text } from './Text';
 import { spacing, useColors } from './theme';
+
+/** Called when a Sheet below the provider opens, so that the covered screen can pause. */
+export const SheetOpenContext = createContext<(() => void) | undefined>(undefined);
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -21,6 +24,8 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const onOpen = useContext(SheetOpenContext);
+  useEffect(() => onOpen?.(), [onOpen]);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>

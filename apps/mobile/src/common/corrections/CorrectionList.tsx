@@ -1,5 +1,5 @@
 import type { Correction } from '@coach/contract';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { NoteLink } from '@/common/notes/NoteLink';
 import { AddToReviewButton } from '@/common/cards/AddToReviewButton';
 import { Text } from '@/ui/Text';
@@ -11,18 +11,28 @@ interface CorrectionListProps {
   corrections: Correction[];
   /** Adds "Add to review" and the links to the grammar notes. */
   hasActions?: boolean;
+  /** Shown under the reason for each correction. */
+  renderCorrectionAction?: (correction: Correction) => ReactNode;
 }
 
 /** The learner's text with its fixes, and the reason for each. */
-export function CorrectionList({ text, corrections, hasActions }: CorrectionListProps): ReactElement {
+export function CorrectionList({
+  text,
+  corrections,
+  hasActions,
+  renderCorrectionAction,
+}: CorrectionListProps): ReactElement {
   const patterns = [...new Set(corrections.map(({ pattern }) => pattern))];
   return (
     <>
       <CorrectedText text={text} fixes={corrections} />
-      {corrections.map(({ start, message }) => (
-        <Text key={start} variant="caption" color="muted">
-          {message}
-        </Text>
+      {corrections.map((correction) => (
+        <Fragment key={correction.start}>
+          <Text variant="caption" color="muted">
+            {correction.message}
+          </Text>
+          {renderCorrectionAction?.(correction)}
+        </Fragment>
       ))}
       {hasActions && patterns.map((pattern) => <NoteLink key={pattern} pattern={pattern} />)}
       {hasActions && corrections.length > 0 && (

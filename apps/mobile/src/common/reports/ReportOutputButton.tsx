@@ -1,12 +1,9 @@
 import type { Correction } from '@coach/contract';
 import { MAX_REPORTED_TEXT_LENGTH, type EventOfType } from '@coach/domain';
-import { createContext, use, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/ui/Button';
 import { ReportSheet } from './ReportSheet';
-
-/** Called when a report sheet opens. A spoken session pauses on it. */
-export const ReportOpenContext = createContext<(() => void) | undefined>(undefined);
 
 type ReportOutputButtonProps = Pick<EventOfType<'outputReported'>, 'source' | 'text' | 'imageId'> & {
   /** Reported with text. */
@@ -26,17 +23,13 @@ export function ReportOutputButton({
   const [isOpen, setIsOpen] = useState(false);
   const [comment, setComment] = useState('');
   const [reportedText, setReportedText] = useState<string>();
-  const onOpen = use(ReportOpenContext);
   const fullText = [text, ...corrections.map(({ fix, message }) => `${fix}: ${message}`)].join('\n');
   const isReported = text === reportedText;
   const buttonProps = {
     icon: isReported ? 'flag' : 'flag-outline',
     label: t(isReported ? 'reports.done' : 'reports.outputReported'),
     isDisabled: isReported,
-    onPress() {
-      onOpen?.();
-      setIsOpen(true);
-    },
+    onPress: () => setIsOpen(true),
   } as const;
 
   return (

@@ -1,3 +1,4 @@
+import { WaitingNotice } from '@/api/WaitingNotice';
 import { useDevice } from '@/device/useDevice';
 import { Button, IconButton, Touchable } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
@@ -30,17 +31,17 @@ function TalkButton({ actor }: { actor: SessionActor }): ReactElement {
   );
 }
 
-/** It unmounts when the coach starts to answer, so text that the server refused stays in the field. */
+/** It unmounts when the coach starts to answer, so each turn gets a new id. */
 function TypedTurnField({ actor }: { actor: SessionActor }): ReactElement {
   const { t } = useTranslation();
   const [id] = useState(useDevice().createId);
-  const [text, setText] = useState('');
+  const text = useSelector(actor, ({ context }) => context.draftText);
   const canSend = useSelector(actor, (snapshot) => snapshot.can({ type: 'typedTurn', id, text }));
   return (
     <SpanishField
       label={t('live.typedTurnLabel')}
       value={text}
-      onChangeText={setText}
+      onChangeText={(draftText) => actor.send({ type: 'editDraft', draftText })}
       maxLength={MAX_TYPED_TURN_LENGTH}
       trailing={
         <IconButton
@@ -58,9 +59,10 @@ function TypedTurnField({ actor }: { actor: SessionActor }): ReactElement {
 export function SessionControls({ actor }: { actor: SessionActor }): ReactElement {
   const { t } = useTranslation();
   const inputMode = useSelector(actor, ({ context }) => context.inputMode);
+  const isQueued = useSelector(actor, ({ context }) => context.isQueued);
   const status = useSelector(actor, (snapshot) => {
     if (snapshot.matches({ connected: 'learner' })) return 'yourTurn';
-    if (snapshot.matches({ connected: { coach: 'speaking' } })) return 'speaking';
+    if (snapshot.hasTag('coachAudible')) return 'speaking';
     return snapshot.matches({ connected: 'coach' }) && snapshot.context.turns.length > 0 ? 'thinking' : 'connecting';
   });
 
@@ -70,6 +72,7 @@ export function SessionControls({ actor }: { actor: SessionActor }): ReactElemen
         <Text variant="label" color="muted">
           {t(`live.${status}`)}
         </Text>
+        {status === 'thinking' && <WaitingNotice isQueued={isQueued} />}
         <Button
           variant="secondary"
           label={t('live.interrupt')}

@@ -2,8 +2,10 @@ import { hasErrorCode } from '@coach/contract';
 import { useSelector } from '@xstate/react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HelplineLink } from '@/common/support/HelplineLink';
 import { RequestError } from '@/api/RequestStatus';
 import { MicrophoneBusyNotice, MicrophoneDeniedNotice } from '@/common/audio/MicrophoneNotices';
+import { Block } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
 import { OutOfMinutesNotice } from './OutOfMinutesNotice';
 import type { SessionActor } from './sessionMachine';
@@ -19,8 +21,21 @@ export function SessionNotice({ actor }: { actor: SessionActor }): ReactElement 
   if (isDenied) return <MicrophoneDeniedNotice />;
   if (isBusy) return <MicrophoneBusyNotice onRetry={() => actor.send({ type: 'resume' })} />;
   if (hasErrorCode(error, 'quota_exceeded')) return <OutOfMinutesNotice />;
-  if (error instanceof Error) return <RequestError error={error} />;
+  if (error instanceof Error) {
+    return (
+      <>
+        <RequestError error={error} />
+        <Block>
+          <HelplineLink />
+        </Block>
+      </>
+    );
+  }
   if (isPaused) return <Notice tone="accent" icon="pause" title={t('live.paused')} />;
   if (notice === 'noSpeech') return <Notice tone="accent" title={t('live.noSpeech')} />;
-  return notice ? <Notice tone="error" title={t(`errors.${notice}`)} /> : null;
+  return notice ? (
+    <Notice tone="error" title={t(`errors.${notice}`)}>
+      <HelplineLink />
+    </Notice>
+  ) : null;
 }

@@ -1,10 +1,10 @@
-import { ReportOpenContext } from '@/common/reports/ReportOutputButton';
 import { useNavigation } from 'expo-router';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
+import { SheetOpenContext } from '@/ui/Sheet';
 import type { Turn } from '@coach/contract';
 import { useSelector } from '@xstate/react';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/ui/theme';
@@ -28,6 +28,7 @@ export function SessionScreen({ title, renderTurns, ...options }: SessionScreenP
   const partialTurn = useSelector(actor, ({ context }) => context.partialTurn);
 
   const canResume = useSelector(actor, (snapshot) => snapshot.can({ type: 'resume' }));
+  const pauseSession = useCallback(() => actor.send({ type: 'pause' }), [actor]);
   const endSession = (): void => actor.send({ type: 'end' });
 
   // The back swipe of iOS does not call onBack, and would leave the session without its report.
@@ -48,24 +49,24 @@ export function SessionScreen({ title, renderTurns, ...options }: SessionScreenP
     </>
   );
   return (
-    <Screen
-      title={title}
-      onBack={endSession}
-      coachContext={{ text: turns.at(-1)?.text }}
-      headerAction={
-        !canResume && (
-          <View style={styles.endButton}>
-            <Button variant="link" label={t('live.end')} onPress={endSession} />
-          </View>
-        )
-      }
-      feedback={<SessionNotice actor={actor} />}
-      footer={footer}
-    >
-      <ReportOpenContext value={() => actor.send({ type: 'pause' })}>
+    <SheetOpenContext value={pauseSession}>
+      <Screen
+        title={title}
+        onBack={endSession}
+        coachContext={{ text: turns.at(-1)?.text }}
+        headerAction={
+          !canResume && (
+            <View style={styles.endButton}>
+              <Button variant="link" label={t('live.end')} onPress={endSession} />
+            </View>
+          )
+        }
+        feedback={<SessionNotice actor={actor} />}
+        footer={footer}
+      >
         {renderTurns(turns, partialTurn)}
-      </ReportOpenContext>
-    </Screen>
+      </Screen>
+    </SheetOpenContext>
   );
 }
 

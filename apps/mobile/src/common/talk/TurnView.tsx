@@ -1,5 +1,6 @@
+import { SupportReply } from '@/common/support/SupportReply';
 import { ReportOutputButton } from '@/common/reports/ReportOutputButton';
-import type { Turn } from '@coach/contract';
+import { isSupportTurn, type Turn } from '@coach/contract';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Icon } from '@/ui/Icon';
 import { Block, Split } from '@/ui/Layout';
@@ -10,6 +11,8 @@ export function TurnView({
   isPartial,
   children,
 }: PropsWithChildren<{ turn: Turn; isPartial?: boolean }>): ReactElement {
+  if (isSupportTurn(turn)) return <SupportReply text={turn.text} />;
+
   const isCoach = turn.speaker === 'coach';
   return (
     <Block

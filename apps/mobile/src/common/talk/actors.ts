@@ -1,6 +1,6 @@
 import { liveSocket, type ApiClient, type ClientMessage, type ServerMessage } from '@coach/contract';
-import type { UiLang } from '@coach/domain';
 import { fromCallback, fromPromise } from 'xstate';
+import type { Locale } from '@/common/support/useLocale';
 import type { Device } from '@/device/device';
 import { createPcmConverter, measureLevel } from '@/common/audio/pcm';
 
@@ -8,7 +8,7 @@ export interface SessionInput {
   api: ApiClient;
   device: Device;
   sessionId: string;
-  uiLang: UiLang;
+  locale: Locale;
   /** Creates the session on the server. It is called before every connection, so it must be idempotent. */
   createSession: () => Promise<unknown>;
   /** Receives the audio of each spoken turn, for a feature that keeps it on the phone. */
@@ -30,10 +30,10 @@ export const sessionActors = {
 
   createSession: fromPromise<unknown, SessionInput>(({ input }) => input.createSession()),
 
-  runSocket: fromCallback<SocketCommand, SessionInput>(({ input: { api, sessionId, uiLang }, sendBack, receive }) => {
+  runSocket: fromCallback<SocketCommand, SessionInput>(({ input: { api, sessionId, locale }, sendBack, receive }) => {
     const connection = api.connect(
       liveSocket,
-      { sessionId, uiLang },
+      { sessionId, ...locale },
       {
         onMessage: sendBack,
         onBinary: (clip) => sendBack({ type: 'clip', clip }),

@@ -1,7 +1,7 @@
 import { NetworkError } from '@coach/contract';
 import { createActor, SimulatedClock, waitFor } from 'xstate';
 import { createTestDevice } from '@test/createTestDevice';
-import { END_TIMEOUT_MS, REPLY_TIMEOUT_MS, sessionMachine } from './sessionMachine';
+import { ECHO_DELAY_MS, END_TIMEOUT_MS, REPLY_TIMEOUT_MS, sessionMachine } from './sessionMachine';
 
 const QUESTION = { speaker: 'coach', text: '¿Cómo te llamas?' };
 const ANSWER = { speaker: 'learner', text: 'me llamo Ana', timing: { durationMs: 900, pauseCount: 0 } };
@@ -101,6 +101,41 @@ describe('a server that does not answer', () => {
   });
 });
 
+it('extends the reply timeout while the reply is queued', async () => {
+  const { actor, clock } = await startLearnerTurn();
+  actor.send({ type: 'turns', turns: [QUESTION, ANSWER], isCoachSpeaking: true });
+
+  actor.send({ type: 'waiting' });
+  clock.increment(REPLY_TIMEOUT_MS);
+
+  expect(actor.getSnapshot().value).toEqual({ connected: { coach: 'thinking' } });
+});
+
+it("sends audio only from ECHO_DELAY_MS after the coach's last clip", async () => {
+  const { actor, clock, socket } = await connectSession();
+  actor.send({ type: 'turns', turns: [], isCoachSpeaking: true });
+  actor.send({ type: 'clip', clip: Uint8Array.of(1) });
+  actor.send({ type: 'turns', turns: [QUESTION], isCoachSpeaking: false });
+  actor.getSnapshot().context.input.device.player.playbacks[0].finish();
+  await waitFor(actor, (snapshot) => snapshot.matches({ connected: { coach: 'echoDelay' } }));
+
+  actor.send(AUDIO);
+  clock.increment(ECHO_DELAY_MS);
+  actor.send(AUDIO);
+
+  expect(socket.sendBinary).toHaveBeenCalledTimes(1);
+});
+
+it('pauses on a support reply that arrives while the session is ending', async () => {
+  const { actor } = await startLearnerTurn();
+  const turns = [QUESTION, ANSWER, { speaker: 'coach', text: 'Helpline', prompt: { index: 0, kind: 'support' } }];
+
+  actor.send({ type: 'end' });
+  actor.send({ type: 'turns', turns, isCoachSpeaking: false });
+
+  expect(actor.getSnapshot()).toMatchObject({ value: 'paused', context: { turns } });
+});
+
 it('pauses while the session is being created', async () => {
   const { actor } = startSession(() => new Promise(() => undefined));
   await waitFor(actor, (snapshot) => snapshot.matches('creatingSession'));
@@ -125,6 +160,15 @@ describe('a typed turn', () => {
     actor.send(TYPED_TURN);
 
     expect(socket.sendMessage.mock.calls).toEqual([[TYPED_TURN]]);
+  });
+
+  it('leaves the field once it is in the transcript', async () => {
+    const { actor } = await sendTypedTurn();
+    actor.send({ type: 'editDraft', draftText: 'Hola ' });
+
+    actor.send({ type: 'turns', turns: [QUESTION, { speaker: 'learner', text: 'Hola' }], isCoachSpeaking: true });
+
+    expect(actor.getSnapshot().context.draftText).toBe('');
   });
 
   it('can be sent again after the server has refused it', async () => {

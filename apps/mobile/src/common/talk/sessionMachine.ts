@@ -1,4 +1,4 @@
-import { NetworkError, type ErrorCode, type Turn } from '@coach/contract';
+import { isSupportTurn, MAX_MODEL_WAIT_MS, NetworkError, type ErrorCode, type Turn } from '@coach/contract';
 import { assign, sendTo, setup, type ActorRefFrom } from 'xstate';
 import { PLAYBACK_RATES } from '@/common/audio/usePlayback';
 import { sessionActors, type ActorEvent, type SessionInput } from './actors';
@@ -6,6 +6,8 @@ import { sessionActors, type ActorEvent, type SessionInput } from './actors';
 /** Longer than the server's two attempts at the model and its speech synthesis together. */
 export const REPLY_TIMEOUT_MS = 75_000;
 export const END_TIMEOUT_MS = 5000;
+/** A player reports the end of a clip before its last samples have left the speaker and the microphone's buffer. */
+export const ECHO_DELAY_MS = 300;
 
 export const INPUT_MODES = ['handsFree', 'pushToTalk', 'typing'] as const;
 type InputMode = (typeof INPUT_MODES)[number];
@@ -17,6 +19,10 @@ interface SessionContext {
   turns: Turn[];
   /** The turn in progress: the learner's interim words, or the coach's sentences so far. */
   partialTurn?: Turn;
+  /** The typed turn, until it is in the server's transcript. */
+  draftText: string;
+  /** True while the reply waits in the model's queue. */
+  isQueued: boolean;
   /** The audio of the coach's current turn, one clip a sentence. */
   clips: Uint8Array[];
   clipIndex: number;
@@ -34,6 +40,7 @@ interface SessionContext {
 type SessionEvent =
   | ActorEvent
   | { type: 'setInputMode'; inputMode: InputMode }
+  | { type: 'editDraft'; draftText: string }
   | { type: 'typedTurn'; id: string; text: string }
   | { type: 'pressTalk' }
   | { type: 'endTurn' }
@@ -41,6 +48,11 @@ type SessionEvent =
   | { type: 'replaySlowly' }
   | { type: 'resume' }
   | { type: 'end' };
+
+function applyTurns(context: SessionContext, turns: Turn[]): Partial<SessionContext> {
+  const hasDraft = turns.slice(context.turns.length).some(({ text }) => text === context.draftText.trim());
+  return { turns, partialTurn: undefined, isQueued: false, draftText: hasDraft ? '' : context.draftText };
+}
 
 /**
  * A spoken session, for live talk and for the exam. The socket and the microphone run only in the connected state,
@@ -51,7 +63,7 @@ export const sessionMachine = setup({
   actors: sessionActors,
   actions: {
     forwardToSocket: sendTo('socket', ({ event }) => event),
-    setTimeoutError: assign({ error: () => new NetworkError(`The server sent no reply in ${REPLY_TIMEOUT_MS} ms`) }),
+    setTimeoutError: assign({ error: () => new NetworkError('The server sent no reply before replyTimeout') }),
     // The server saves an answer that a pause cuts short, and the session may never be resumed to confirm it.
     reportPartialRecording: ({ context: { input, turns, partialTurn, pcmChunks } }) => {
       if (partialTurn?.speaker === 'learner' && pcmChunks.length > 0) input.onTurnRecorded?.(turns.length, pcmChunks);
@@ -63,12 +75,15 @@ export const sessionMachine = setup({
     },
   },
   guards: { hasServerEnded: ({ context }) => context.endReason !== undefined },
+  delays: { replyTimeout: ({ context }) => REPLY_TIMEOUT_MS + (context.isQueued ? MAX_MODEL_WAIT_MS : 0) },
 }).createMachine({
   id: 'session',
   context: ({ input }) => ({
     input,
     inputMode: 'handsFree',
     turns: [],
+    draftText: '',
+    isQueued: false,
     clips: [],
     clipIndex: 0,
     playbackRate: PLAYBACK_RATES.normal,
@@ -77,7 +92,7 @@ export const sessionMachine = setup({
     level: 0,
   }),
   initial: 'requestingPermission',
-  on: { end: '.ended' },
+  on: { end: '.ended', editDraft: { actions: assign({ draftText: ({ event }) => event.draftText }) } },
   states: {
     // It ignores pause, since Android reports its permission dialog as the app going to the background.
     requestingPermission: {
@@ -85,6 +100,7 @@ export const sessionMachine = setup({
         clips: [],
         clipIndex: 0,
         hasAllClips: false,
+        isQueued: false,
         partialTurn: undefined,
         notice: undefined,
         error: undefined,
@@ -117,14 +133,18 @@ export const sessionMachine = setup({
             target: '.coach',
             actions: [
               'reportRecording',
-              assign(({ event }) => ({ turns: event.turns, partialTurn: undefined, notice: undefined, pcmChunks: [] })),
+              assign(({ context, event }) => ({
+                ...applyTurns(context, event.turns),
+                notice: undefined,
+                pcmChunks: [],
+              })),
               assign({ clips: [], clipIndex: 0, playbackRate: PLAYBACK_RATES.normal, hasAllClips: false }),
             ],
           },
           {
             actions: [
               'reportRecording',
-              assign(({ event }) => ({ turns: event.turns, partialTurn: undefined, hasAllClips: true })),
+              assign(({ context, event }) => ({ ...applyTurns(context, event.turns), hasAllClips: true })),
             ],
           },
         ],
@@ -137,6 +157,7 @@ export const sessionMachine = setup({
         coachSentence: {
           actions: assign(({ context, event }) => ({
             partialTurn: { speaker: 'coach', text: (context.partialTurn?.text ?? '') + event.text },
+            isQueued: false,
           })),
         },
         clip: { actions: assign({ clips: ({ context, event }) => [...context.clips, event.clip] }) },
@@ -159,7 +180,7 @@ export const sessionMachine = setup({
       initial: 'connecting',
       states: {
         connecting: {
-          after: { [REPLY_TIMEOUT_MS]: { target: '#session.paused', actions: 'setTimeoutError' } },
+          after: { replyTimeout: { target: '#session.paused', actions: 'setTimeoutError' } },
           // A socket that is not yet open would drop the end message.
           on: { end: '#session.ended' },
         },
@@ -172,14 +193,17 @@ export const sessionMachine = setup({
           initial: 'thinking',
           states: {
             thinking: {
-              after: { [REPLY_TIMEOUT_MS]: { target: '#session.paused', actions: 'setTimeoutError' } },
+              after: { replyTimeout: { target: '#session.paused', actions: 'setTimeoutError' } },
+              on: { waiting: { target: 'thinking', reenter: true, actions: assign({ isQueued: true }) } },
               always: [
                 { guard: ({ context }) => context.clipIndex < context.clips.length, target: 'speaking' },
                 { guard: 'hasServerEnded', target: '#session.ended' },
+                { guard: ({ context }) => context.hasAllClips && context.clips.length > 0, target: 'echoDelay' },
                 { guard: ({ context }) => context.hasAllClips, target: '#session.connected.learner' },
               ],
             },
             speaking: {
+              tags: 'coachAudible',
               exit: assign({ clipIndex: ({ context }) => context.clipIndex + 1 }),
               invoke: {
                 src: 'playClip',
@@ -191,6 +215,11 @@ export const sessionMachine = setup({
                 onDone: 'thinking',
                 onError: 'thinking',
               },
+            },
+            echoDelay: {
+              tags: 'coachAudible',
+              always: { guard: 'hasServerEnded', target: '#session.ended' },
+              after: { [ECHO_DELAY_MS]: '#session.connected.learner' },
             },
           },
         },
@@ -234,7 +263,20 @@ export const sessionMachine = setup({
         // Waits for the server to save the last turn, so that the report includes it.
         ending: {
           after: { [END_TIMEOUT_MS]: '#session.ended' },
-          on: { turns: { actions: 'reportRecording' }, disconnected: '#session.ended', end: {} },
+          on: {
+            turns: [
+              {
+                // A support reply to the last words must be seen, so the session pauses on it.
+                guard: ({ context, event }) =>
+                  event.turns.length > context.turns.length && isSupportTurn(event.turns.at(-1)),
+                target: '#session.paused',
+                actions: assign(({ context, event }) => applyTurns(context, event.turns)),
+              },
+              { actions: 'reportRecording' },
+            ],
+            disconnected: '#session.ended',
+            end: {},
+          },
         },
       },
     },

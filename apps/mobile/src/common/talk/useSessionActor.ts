@@ -6,7 +6,7 @@ import { AppState } from 'react-native';
 import { useApi, useIsOnline } from '@/api/useApi';
 import { useDevice } from '@/device/useDevice';
 import { useRefreshAccount } from '@/common/entitlements/useRefreshAccount';
-import { useUiLang } from '@/i18n/LanguageProvider';
+import { useLocale } from '@/common/support/useLocale';
 import type { SessionInput } from './actors';
 import { sessionMachine, type EndReason, type SessionActor } from './sessionMachine';
 
@@ -19,7 +19,7 @@ export function useSessionActor({ onEnd, ...options }: SessionOptions): SessionA
   const isOnline = useIsOnline();
   const refreshAccount = useRefreshAccount();
   const actor = useActorRef(sessionMachine, {
-    input: { ...options, api: useApi(), device: useDevice(), uiLang: useUiLang() },
+    input: { ...options, api: useApi(), device: useDevice(), locale: useLocale() },
   });
 
   const handleEnd = useEffectEvent(() => {

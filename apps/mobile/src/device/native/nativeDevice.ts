@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { deleteDatabaseSync, openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
-import { getLocales } from 'react-native-localize';
+import { getCountry, getLocales } from 'react-native-localize';
 import type { SqlDatabase } from '@/device/database';
 import type { Device, HapticKind } from '@/device/device';
 import { nativeBilling } from './nativeBilling';
@@ -58,6 +58,7 @@ export function createNativeDevice(): Device {
     clock: nativeClock,
     createId: randomUUID,
     listLanguageCodes: () => getLocales().map(({ languageCode }) => languageCode),
+    getRegion: getCountry,
     keychain: nativeKeychain,
     openDatabase,
     deleteDatabase,

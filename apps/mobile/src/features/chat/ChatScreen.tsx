@@ -1,4 +1,5 @@
 import type { ChatExchange } from '@coach/contract';
+import { HelplineLink } from '@/common/support/HelplineLink';
 import { OfflineNotice, RequestStatus } from '@/api/RequestStatus';
 import { useIsOnline } from '@/api/useApi';
 import { EmptyState } from '@/ui/EmptyState';
@@ -18,17 +19,18 @@ export function ChatScreen(): ReactElement {
   const isOnline = useIsOnline();
   const history = useChatHistory();
   const outbox = useChatOutbox(history);
-  const { query, exchanges, loadOlderExchanges } = history;
-  const { unsentMessages, partialExchange } = outbox;
+  const { query, loadOlderExchanges } = history;
+  const { exchanges, unsentMessages, partialExchange } = outbox;
   const entries: (ChatExchange | UnsentMessage)[] = [
     ...unsentMessages.map((message) => (message.id === partialExchange?.id ? partialExchange : message)),
     ...exchanges,
   ];
+  const studyExchange = exchanges.find(({ isSupport }) => !isSupport);
   const composer = <ChatComposer canSend={isOnline && !partialExchange} onSend={outbox.sendMessage} />;
 
   if (entries.length === 0) {
     return (
-      <Screen isTab title={t('navigation.coach')} footer={composer}>
+      <Screen isTab title={t('navigation.coach')} headerAction={<HelplineLink />} footer={composer}>
         {isOnline && query.data ? (
           <>
             <EmptyState icon="fountain-pen-tip" title={t('chat.emptyTitle')} body={t('chat.emptyBody')} />
@@ -45,8 +47,9 @@ export function ChatScreen(): ReactElement {
     <Screen
       isTab
       title={t('navigation.coach')}
+      headerAction={<HelplineLink />}
       footer={composer}
-      coachContext={exchanges[0] && getExchangeCoachContext(exchanges[0])}
+      coachContext={studyExchange && getExchangeCoachContext(studyExchange)}
       isScrollable={false}
     >
       <OfflineNotice />
@@ -56,7 +59,11 @@ export function ChatScreen(): ReactElement {
         onEndReached={loadOlderExchanges}
         renderItem={({ item }) =>
           'reply' in item ? (
-            <ExchangeView exchange={item} isStreaming={item === partialExchange} />
+            <ExchangeView
+              exchange={item}
+              isStreaming={item === partialExchange}
+              isQueued={item === partialExchange && outbox.isQueued}
+            />
           ) : (
             <UnsentMessageView message={item} outbox={outbox} />
           )

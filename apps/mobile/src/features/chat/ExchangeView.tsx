@@ -2,6 +2,8 @@ import type { ChatExchange } from '@coach/contract';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { WaitingNotice } from '@/api/WaitingNotice';
+import { SupportReply } from '@/common/support/SupportReply';
 import { CorrectionList } from '@/common/corrections/CorrectionList';
 import { GlossedText } from '@/common/glosses/GlossedText';
 import { StoredImage } from '@/common/images/StoredImage';
@@ -13,9 +15,11 @@ import { ReplyActions } from './ReplyActions';
 export const ExchangeView = memo(function ExchangeView({
   exchange,
   isStreaming,
+  isQueued,
 }: {
   exchange: ChatExchange;
   isStreaming?: boolean;
+  isQueued?: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const { text, corrections, reply, photoId } = exchange;
@@ -25,10 +29,15 @@ export const ExchangeView = memo(function ExchangeView({
         {photoId && <StoredImage id={photoId} label={t('images.yourPhoto')} />}
         <CorrectionList text={text} corrections={corrections} />
       </Block>
-      <Block hasRule gap="xs" background="accentSurface" margin={<Icon name="fountain-pen-tip" />}>
-        {reply ? <GlossedText text={reply} /> : <Text color="muted">{t('chat.writing')}</Text>}
-        {!isStreaming && <ReplyActions exchange={exchange} />}
-      </Block>
+      {exchange.isSupport ? (
+        <SupportReply text={reply} />
+      ) : (
+        <Block hasRule gap="xs" background="accentSurface" margin={<Icon name="fountain-pen-tip" />}>
+          {reply ? <GlossedText text={reply} /> : <Text color="muted">{t('chat.writing')}</Text>}
+          {!reply && <WaitingNotice isQueued={isQueued} />}
+          {!isStreaming && <ReplyActions exchange={exchange} />}
+        </Block>
+      )}
     </View>
   );
 });

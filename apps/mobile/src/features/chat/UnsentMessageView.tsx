@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HelplineLink } from '@/common/support/HelplineLink';
 import { describeError } from '@/api/RequestStatus';
 import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
@@ -25,6 +26,7 @@ export function UnsentMessageView({ message, outbox }: { message: UnsentMessage;
           onPress={() => resendMessage(message)}
         />
         <Button variant="link" label={t('common.delete')} onPress={() => removeMessage(message)} />
+        <HelplineLink />
       </Inline>
     </Block>
   );

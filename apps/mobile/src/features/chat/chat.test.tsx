@@ -112,3 +112,22 @@ it('removes from the outbox a message that was answered while the app was closed
 
   await waitFor(() => expect(readDocument(openLearnerStore(device, session.userId), outboxDocument)).toEqual([]));
 });
+
+it('shows the support reply with no study action', async () => {
+  await renderSignedInApp(await createAccount());
+
+  await sendMessage('Quiero morirme');
+
+  await screen.findByText(/the test helpline/);
+  expect(screen.queryByRole('button', { name: /Practise|Add to review/ })).toBeNull();
+});
+
+it("shows the helpline of the phone's region offline", async () => {
+  const device = await renderSignedInApp(await createAccount(), createTestDevice({ getRegion: () => 'BR' }));
+  act(() => device.setOnline(false));
+  await pressControl('Coach');
+
+  await pressControl('Need to talk?');
+
+  expect(screen.getByRole('button', { name: 'Call 188' })).toBeOnTheScreen();
+});

@@ -4,7 +4,7 @@ import { useApi } from '@/api/useApi';
 import { useDevice } from '@/device/useDevice';
 import { useToday } from '@/device/useToday';
 import { useChargedMutation } from '@/common/entitlements/useChargedMutation';
-import { useUiLang } from '@/i18n/LanguageProvider';
+import { useLocale } from '@/common/support/useLocale';
 import type { StoredDocument } from '@/store/documents';
 import { useLearnerDocument } from '@/store/useDocument';
 import type { ChatHistory } from './useChatHistory';
@@ -16,22 +16,29 @@ export type UnsentMessage = MessageContent & { id: string };
 const unsentMessagesDocument: StoredDocument<UnsentMessage[]> = { key: 'unsentChatMessages', defaultValue: [] };
 
 export interface ChatOutbox {
+  /** The history, after the latest support reply if the server did not store it. Newest first. */
+  exchanges: ChatExchange[];
   unsentMessages: UnsentMessage[];
   /** The message in flight, with as much of its reply as has arrived. */
   partialExchange: ChatExchange | undefined;
+  /** True when the message in flight has had to wait in the model's queue. */
+  isQueued: boolean;
   failure: { messageId: string; error: Error } | undefined;
   sendMessage: (content: MessageContent) => void;
   resendMessage: (message: UnsentMessage) => void;
   removeMessage: (message: UnsentMessage) => void;
 }
 
-export function useChatOutbox({ exchanges, addExchange }: ChatHistory): ChatOutbox {
+export function useChatOutbox({ exchanges: storedExchanges, addExchange }: ChatHistory): ChatOutbox {
   const api = useApi();
   const device = useDevice();
-  const uiLang = useUiLang();
+  const locale = useLocale();
   const localDate = useToday();
   const [savedMessages, saveMessages] = useLearnerDocument(unsentMessagesDocument);
   const [partialExchange, setPartialExchange] = useState<ChatExchange>();
+  const [isQueued, setIsQueued] = useState(false);
+  const hasUnstoredReply = partialExchange?.isSupport && !storedExchanges.some(({ id }) => id === partialExchange.id);
+  const exchanges = hasUnstoredReply ? [partialExchange, ...storedExchanges] : storedExchanges;
   const unsentMessages = savedMessages.filter((message) => !exchanges.some(({ id }) => id === message.id));
 
   // A message leaves the outbox when the history has its reply, which may have been written while the app was closed.
@@ -49,8 +56,10 @@ export function useChatOutbox({ exchanges, addExchange }: ChatHistory): ChatOutb
     };
     let isComplete = false;
     setPartialExchange(exchange);
-    await api.stream(endpoints.sendChatMessage, { ...message, uiLang, localDate }, (chunk) => {
+    setIsQueued(false);
+    await api.stream(endpoints.sendChatMessage, { ...message, ...locale, localDate }, (chunk) => {
       if (chunk.type === 'corrections') exchange = { ...exchange, corrections: chunk.corrections };
+      if (chunk.type === 'waiting') setIsQueued(true);
       if (chunk.type === 'delta') exchange = { ...exchange, reply: exchange.reply + chunk.text };
       if (chunk.type === 'exchange') exchange = chunk.exchange;
       isComplete = chunk.type === 'exchange';
@@ -63,7 +72,9 @@ export function useChatOutbox({ exchanges, addExchange }: ChatHistory): ChatOutb
   const mutation = useChargedMutation(streamReply);
 
   return {
+    exchanges,
     unsentMessages,
+    isQueued,
     partialExchange: mutation.isPending ? partialExchange : undefined,
     failure: mutation.isError ? { messageId: mutation.variables.id, error: mutation.error } : undefined,
     sendMessage(content) {

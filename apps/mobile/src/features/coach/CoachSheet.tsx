@@ -1,3 +1,4 @@
+import { WaitingNotice } from '@/api/WaitingNotice';
 import { ReportOutputButton } from '@/common/reports/ReportOutputButton';
 import type { CoachContext } from '@coach/content';
 import { COACH_REQUEST_KINDS, hasErrorCode, MAX_CONTEXT_TEXT_LENGTH, type CoachRequestKind } from '@coach/contract';
@@ -52,7 +53,14 @@ export function CoachSheet({
 
   return (
     <Sheet title={t('coach.title')} onClose={onClose}>
-      {request.isPending && <LoadingState />}
+      {request.isPending && (
+        <>
+          <LoadingState />
+          <Block>
+            <WaitingNotice />
+          </Block>
+        </>
+      )}
       {request.error && <RequestError error={request.error} />}
       {answerText && (
         <Block hasRule background="accentSurface" margin={<Icon name="fountain-pen-tip" />}>

@@ -12,6 +12,7 @@ import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { SearchField } from '@/ui/TextField';
 import { recentVerbsDocument } from './recentVerbs';
+import { useVerbFilter } from './useVerbFilter';
 
 const MAX_RESULT_COUNT = 15;
 const MAX_SUGGESTION_COUNT = 5;
@@ -44,7 +45,8 @@ function VerbSection({ title, infinitives }: { title: string; infinitives: strin
 
 const SearchResults = memo(function SearchResults({ query }: { query: string }) {
   const { t } = useTranslation();
-  const results = searchVerbs(query, MAX_RESULT_COUNT);
+  const isVerbAllowed = useVerbFilter();
+  const results = searchVerbs(query, MAX_RESULT_COUNT).filter(({ verb }) => isVerbAllowed(verb.infinitive));
   if (results.length > 0) {
     return results.map(({ verb, readings }) => (
       <VerbRow
@@ -70,6 +72,7 @@ export function ConjugatorScreen(): ReactElement {
   const [query, setQuery] = useState(useLocalSearchParams<{ query?: string }>().query ?? '');
   const deferredQuery = useDeferredValue(query).trim();
   const [recentVerbs] = useLearnerDocument(recentVerbsDocument);
+  const isVerbAllowed = useVerbFilter();
   return (
     <Screen title={t('conjugator.title')}>
       <SearchField label={t('conjugator.search')} value={query} onChangeText={setQuery} autoFocus />
@@ -78,7 +81,7 @@ export function ConjugatorScreen(): ReactElement {
         <SearchResults query={deferredQuery} />
       ) : (
         <>
-          <VerbSection title={t('conjugator.recent')} infinitives={recentVerbs} />
+          <VerbSection title={t('conjugator.recent')} infinitives={recentVerbs.filter(isVerbAllowed)} />
           <VerbSection title={t('drill.frequent')} infinitives={listVerbSet('frequent').slice(0, MAX_RESULT_COUNT)} />
         </>
       )}

@@ -1,4 +1,4 @@
-import { createAccount } from '@test/accounts';
+import { createAccount, joinNewClass } from '@test/accounts';
 import { screen } from 'expo-router/testing-library';
 import { openScreen } from '@test/app';
 import { setUpServer } from '@test/server';
@@ -22,3 +22,16 @@ it('shows vos forms when the setting is on', async () => {
 
   expect(screen.getByText('tenés')).toBeOnTheScreen();
 });
+
+it.each(['/conjugator?query=joder', '/verb/joder'] as const)(
+  'shows no vulgar verb at %s in school mode',
+  async (href) => {
+    const session = await createAccount();
+    await joinNewClass(session);
+
+    await openScreen(href, session);
+
+    await screen.findByText('Did you mean');
+    expect(screen.queryByText('joder')).toBeNull();
+  },
+);

@@ -1,6 +1,6 @@
 import { ReportOutputButton } from '@/common/reports/ReportOutputButton';
 import { findRolePlay } from '@coach/content';
-import { endpoints, type ExamPrompt, type RequestInput, type Turn } from '@coach/contract';
+import { endpoints, isSupportTurn, type ExamPrompt, type RequestInput, type Turn } from '@coach/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +32,7 @@ function CurrentPrompt({ prompts, turn }: { prompts: ExamPrompt[]; turn: Turn })
   const { rolePlayId, turnIndex = -1 } = prompts[index] ?? {};
   const rolePlay = findRolePlay(rolePlayId);
   const label = t('onboarding.questionNumber', { number: index + 1, total: prompts.length });
-  const text = <SpanishText>{turn.text}</SpanishText>;
+  if (isSupportTurn(turn)) return <TurnView turn={turn} />;
   return (
     <>
       <Block hasRule background="accentSurface" margin={<Icon name="account-voice" />}>
@@ -41,7 +41,9 @@ function CurrentPrompt({ prompts, turn }: { prompts: ExamPrompt[]; turn: Turn })
         </Split>
         <ProgressBar label={label} fraction={index / prompts.length} />
         {rolePlay && <Text color="muted">{rolePlay.setting[uiLang]}</Text>}
-        {turn.prompt?.kind === 'support' ? text : <HiddenText label={t('exam.showQuestion')}>{text}</HiddenText>}
+        <HiddenText label={t('exam.showQuestion')}>
+          <SpanishText>{turn.text}</SpanishText>
+        </HiddenText>
       </Block>
       {rolePlay?.turns[turnIndex]?.points.map(({ instruction }) => (
         <Row key={instruction.en} icon="arrow-right-bold" title={instruction[uiLang]} />

@@ -1,6 +1,9 @@
 import { ReportOutputButton } from '@/common/reports/ReportOutputButton';
 import { RequestStatus } from '@/api/RequestStatus';
 import { useApiQuery } from '@/api/useApiQuery';
+import { useApi } from '@/api/useApi';
+import { useReplaceResponse } from '@/api/useReplaceResponse';
+import { MisheardButton } from '@/common/talk/MisheardButton';
 import { CorrectionList } from '@/common/corrections/CorrectionList';
 import { useRefreshAccount } from '@/common/entitlements/useRefreshAccount';
 import { PhraseBlock } from '@/common/cards/PhraseBlock';
@@ -46,11 +49,24 @@ export function ReportScreen(): ReactElement {
   const { t } = useTranslation();
   const { id, reason } = useLocalSearchParams<{ id: string; reason?: string }>();
   const refreshAccount = useRefreshAccount();
-  const query = useApiQuery(endpoints.endLiveSession, { id, uiLang: useUiLang() }, { staleTime: Infinity });
+  const api = useApi();
+  const input = { id, uiLang: useUiLang() };
+  const query = useApiQuery(endpoints.endLiveSession, input);
+  const replaceSession = useReplaceResponse(endpoints.endLiveSession, input);
   const { report, scenarioId = '', turns = [] } = query.data ?? {};
   const scenario = findScenario(scenarioId);
   const phrases: LocalizedText[] = scenario?.goals.map(({ example }) => example) ?? [];
   useEffect(refreshAccount, [refreshAccount, report]);
+
+  function renderMisheardButton(turnIndex: number | undefined, start: number): ReactElement | null {
+    if (turnIndex === undefined || !turns[turnIndex]?.timing) return null;
+    const retraction = { ...input, turnIndex, start };
+    return (
+      <MisheardButton
+        retractCorrection={() => api.call(endpoints.retractLiveCorrection, retraction).then(replaceSession)}
+      />
+    );
+  }
 
   return (
     <Screen
@@ -65,8 +81,12 @@ export function ReportScreen(): ReactElement {
           {scenario && <GoalList scenario={scenario} reachedIndexes={report.reachedGoalIndexes} />}
           {report.errors.length > 0 && <SectionHeader title={t('live.errors')} />}
           {report.errors.map((error, index) => (
-            <Block key={index} hasRule gap="xs">
-              <CorrectionList {...error} hasActions />
+            <Block key={error.turnIndex ?? index} hasRule gap="xs">
+              <CorrectionList
+                {...error}
+                hasActions
+                renderCorrectionAction={({ start }) => renderMisheardButton(error.turnIndex, start)}
+              />
               <ReportOutputButton source="live" text={error.text} corrections={error.corrections} />
             </Block>
           ))}

@@ -1,3 +1,4 @@
+import { WaitingNotice } from '@/api/WaitingNotice';
 import { ReportOutputButton } from '@/common/reports/ReportOutputButton';
 import { describeError } from '@/api/RequestStatus';
 import { useApi } from '@/api/useApi';
@@ -6,7 +7,7 @@ import { Button } from '@/ui/Button';
 import { Inline } from '@/ui/Layout';
 import { SpanishText, Text } from '@/ui/Text';
 import { listReachedGoalIndexes, type LocalizedText, type Scenario } from '@coach/content';
-import { endpoints, listLearnerTurns, type Turn } from '@coach/contract';
+import { endpoints, isSupportTurn, listLearnerTurns, type Turn } from '@coach/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,6 +41,7 @@ function TurnHelp({
   return (
     <>
       {translation.data && <Text color="muted">{translation.data.text}</Text>}
+      {translation.isPending && <WaitingNotice />}
       {translation.error && <Text color="error">{describeError(translation.error, t)}</Text>}
       {isHintShown && <SpanishText color="accent">{hint.es}</SpanishText>}
       {isHintShown && <Text color="muted">{hint[lang]}</Text>}
@@ -81,11 +83,13 @@ export function ScenarioTranscript({ scenario, sessionId, turns, partialTurn }: 
     <>
       {turns.map((turn, index) => (
         <TurnView key={index} turn={turn}>
-          {index === lastCoachIndex && <TurnHelp sessionId={sessionId} turnIndex={index} hint={hint} />}
+          {index === lastCoachIndex && !isSupportTurn(turn) && (
+            <TurnHelp sessionId={sessionId} turnIndex={index} hint={hint} />
+          )}
         </TurnView>
       ))}
       {partialTurn && partialTurn.text !== '' && <TurnView turn={partialTurn} isPartial />}
-      <NextGoal scenario={scenario} reachedIndexes={reachedIndexes} />
+      {!isSupportTurn(turns.at(-1)) && <NextGoal scenario={scenario} reachedIndexes={reachedIndexes} />}
     </>
   );
 }

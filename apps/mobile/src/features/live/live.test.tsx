@@ -1,9 +1,9 @@
 import { listPatternNotes } from '@coach/content';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { createAccount } from '@test/accounts';
 import { openRoute, pressControl, renderSignedInApp, typeText } from '@test/app';
 import { createTestDevice } from '@test/createTestDevice';
-import { setUpServer } from '@test/server';
+import { server, setUpServer } from '@test/server';
 import { speakTurn, startScenario, takeTurn } from '@test/speaking';
 
 setUpServer();
@@ -114,4 +114,39 @@ it("links a report's correction to its grammar note", async () => {
   await pressControl('End');
 
   expect(await screen.findByRole('button', { name: note.title.en })).toBeOnTheScreen();
+});
+
+it('pauses when the coach sheet opens', async () => {
+  await startScenario(await createAccount());
+  await takeTurn();
+
+  await pressControl('Ask the coach');
+  await pressControl('Close');
+
+  expect(screen.getByText('Resume')).toBeOnTheScreen();
+});
+
+it('keeps a typed turn through a pause', async () => {
+  await startScenario(await createAccount());
+  await takeTurn();
+  await pressControl('Type');
+  await typeText('Your turn (1 interaction)', 'Quiero una');
+
+  await pressControl('Pause');
+  await pressControl('Resume');
+  await pressControl('Interrupt');
+
+  expect(await screen.findByDisplayValue('Quiero una')).toBeOnTheScreen();
+});
+
+it('removes a misheard correction from the report', async () => {
+  const session = await createAccount();
+  await server.commands.setTranscript('quiero un sopa');
+  await speakTurn(await startScenario(session), 1);
+  await screen.findByText('¡Muy bien! ¿Y tú?');
+  await pressControl('End');
+
+  await pressControl("That's not what I said");
+
+  await waitFor(() => expect(screen.queryByText("That's not what I said")).toBeNull());
 });

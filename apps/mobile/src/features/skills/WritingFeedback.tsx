@@ -1,3 +1,5 @@
+import { WaitingNotice } from '@/api/WaitingNotice';
+import { SupportReply } from '@/common/support/SupportReply';
 import { ReportOutputButton } from '@/common/reports/ReportOutputButton';
 import type { WritingResult } from '@coach/contract';
 import { LEVELS } from '@coach/domain';
@@ -8,10 +10,10 @@ import { UnderlinedText } from '@/common/corrections/UnderlinedText';
 import { Icon } from '@/ui/Icon';
 import { Block, SectionHeader } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
-import { Text } from '@/ui/Text';
+import { SpanishText, Text } from '@/ui/Text';
 
 export function WritingFeedback({
-  result: { text, analysis, comment },
+  result: { text, analysis, comment, isSupport },
   isCommentPending,
 }: {
   result: WritingResult;
@@ -19,6 +21,16 @@ export function WritingFeedback({
 }): ReactElement {
   const { t } = useTranslation();
   const formatList = (values: string[]): string => values.join(', ') || t('skills.noneUsed');
+  if (isSupport && comment) {
+    return (
+      <>
+        <SupportReply text={comment} />
+        <Block hasRule>
+          <SpanishText>{text}</SpanishText>
+        </Block>
+      </>
+    );
+  }
   return (
     <>
       <Block hasRule>
@@ -31,6 +43,7 @@ export function WritingFeedback({
         <Text color={comment ? 'text' : 'muted'}>
           {comment ?? t(isCommentPending ? 'chat.writing' : 'skills.commentFailed')}
         </Text>
+        {!comment && isCommentPending && <WaitingNotice />}
         {comment && <ReportOutputButton source="writing" text={comment} corrections={analysis?.corrections} />}
       </Block>
       {analysis && (

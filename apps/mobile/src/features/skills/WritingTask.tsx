@@ -2,11 +2,12 @@ import { findWordSpans } from '@coach/content';
 import { endpoints, MAX_WRITING_LENGTH, type SkillAttempt, type SkillPrompt } from '@coach/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLocale } from '@/common/support/useLocale';
 import { RequestError } from '@/api/RequestStatus';
 import { useApi } from '@/api/useApi';
 import { useToday } from '@/device/useToday';
 import { useChargedMutation } from '@/common/entitlements/useChargedMutation';
-import { useMeaningLang, useUiLang } from '@/i18n/LanguageProvider';
+import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { Button } from '@/ui/Button';
 import { EssayField } from '@/ui/EssayField';
 import { Block, SectionHeader } from '@/ui/Layout';
@@ -19,7 +20,7 @@ import { useTaskDraft } from './useTaskDraft';
 export function WritingTask({ task }: { task: Extract<SkillPrompt, { type: 'writing' }> }): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
-  const uiLang = useUiLang();
+  const { uiLang, region } = useLocale();
   const lang = useMeaningLang();
   const localDate = useToday();
   const { draft, updateDraft, clearDraft } = useTaskDraft(task.id);
@@ -27,10 +28,11 @@ export function WritingTask({ task }: { task: Extract<SkillPrompt, { type: 'writ
   const submission = useChargedMutation(() =>
     api.stream(
       endpoints.submitWriting,
-      { id: draft.attemptId, taskId: task.id, text: draft.text, uiLang, localDate },
+      { id: draft.attemptId, taskId: task.id, text: draft.text, uiLang, region, localDate },
       (storedAttempt) => {
         setAttempt(storedAttempt);
-        clearDraft();
+        // The server may not have stored a text that got the support reply.
+        if (storedAttempt.result.type === 'writing' && !storedAttempt.result.isSupport) clearDraft();
       },
     ),
   );

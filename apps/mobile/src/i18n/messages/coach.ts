@@ -10,5 +10,10 @@ export const coach = {
     es: 'Ver la respuesta que pediste',
     pt: 'Ver a resposta que você pediu',
   },
+  waiting: {
+    en: 'Waiting for the coach. At busy times this can take up to two minutes.',
+    es: 'Esperando al tutor. Si hay mucha gente, puede tardar hasta dos minutos.',
+    pt: 'Esperando o tutor. Com muita gente, pode levar até dois minutos.',
+  },
   cost: { en: '1 interaction', es: '1 interacción', pt: '1 interação' },
 } satisfies MessageGroup;

@@ -35,5 +35,6 @@ export { session } from './session';
 export { settings } from './settings';
 export { skills } from './skills';
 export { story } from './story';
+export { support } from './support';
 export { tenses } from './tenses';
 export { words } from './words';

@@ -75,6 +75,7 @@ export const live = {
     es: 'Di unas frases más la próxima vez para obtener una nota de fluidez.',
     pt: 'Fale mais algumas frases da próxima vez para receber uma nota de fluência.',
   },
+  misheard: { en: "That's not what I said", es: 'Yo no he dicho eso', pt: 'Não foi isso que eu disse' },
   errors: { en: 'To fix', es: 'Para corregir', pt: 'Para corrigir' },
   transcript: { en: 'Transcript', es: 'Transcripción', pt: 'Transcrição' },
   emptyHistory: {

@@ -8,6 +8,7 @@ import {
   type Output,
   type ParsedInput,
 } from '@coach/contract';
+import { getVerb } from '@coach/spanish';
 import type { Dependencies } from '../../dependencies';
 import { addModelCorrections } from '../corrections/modelCorrections';
 import { buildMistakeDrafts, findCorrections } from '../corrections/service';
@@ -46,6 +47,8 @@ async function* streamExchange(
     listExchanges(database, userId, MAX_HISTORY_EXCHANGE_COUNT),
   ]);
   const references = findReferences(text, corrections);
+  if (schoolMode)
+    references.infinitives = references.infinitives.filter((infinitive) => !getVerb(infinitive)?.isVulgar);
   const aiModel = createSafeModel(dependencies, { userId, schoolMode });
   if (!modelQueue.hasFreeSlot()) yield { type: 'waiting' };
 

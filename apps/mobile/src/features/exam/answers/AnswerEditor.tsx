@@ -3,10 +3,11 @@ import { applyFixes, MAX_EVENT_TEXT_LENGTH } from '@coach/domain';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SupportReply } from '@/common/support/SupportReply';
+import { useLocale } from '@/common/support/useLocale';
 import { RequestError } from '@/api/RequestStatus';
 import { useApi } from '@/api/useApi';
 import { CorrectionList } from '@/common/corrections/CorrectionList';
-import { useUiLang } from '@/i18n/LanguageProvider';
 import { Button } from '@/ui/Button';
 import { EssayField } from '@/ui/EssayField';
 import { Block } from '@/ui/Layout';
@@ -23,8 +24,8 @@ export function AnswerEditor({
 }): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
-  const uiLang = useUiLang();
-  const check = useMutation({ mutationFn: () => api.call(endpoints.checkExamAnswer, { text, uiLang }) });
+  const locale = useLocale();
+  const check = useMutation({ mutationFn: () => api.call(endpoints.checkExamAnswer, { text, ...locale }) });
   const result = check.data?.text === text.trim() ? check.data : undefined;
   return (
     <>
@@ -44,7 +45,10 @@ export function AnswerEditor({
         />
       </Block>
       {check.error && <RequestError error={check.error} />}
-      {result?.corrections.length === 0 && <Notice tone="success" title={t('skills.correctionCount', { count: 0 })} />}
+      {result?.supportReply && <SupportReply text={result.supportReply} />}
+      {result?.corrections.length === 0 && !result.supportReply && (
+        <Notice tone="success" title={t('skills.correctionCount', { count: 0 })} />
+      )}
       {result && result.corrections.length > 0 && (
         <Block hasRule gap="xs">
           <CorrectionList {...result} />

@@ -1,7 +1,10 @@
-import type { AnswerReport } from '@coach/contract';
+import { endpoints, type AnswerReport } from '@coach/contract';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordingPlayer } from '@/common/audio/RecordingPlayer';
+import { useApi } from '@/api/useApi';
+import { useReplaceResponse } from '@/api/useReplaceResponse';
+import { MisheardButton } from '@/common/talk/MisheardButton';
 import { CorrectionList } from '@/common/corrections/CorrectionList';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { Text } from '@/ui/Text';
@@ -11,12 +14,23 @@ import { describeAnswer } from './reportText';
 export function AnswerDetails({ attemptId, answer }: { attemptId: string; answer: AnswerReport }): ReactElement {
   const { t } = useTranslation();
   const uiLang = useUiLang();
+  const api = useApi();
+  const replaceReport = useReplaceResponse(endpoints.getExamReport, { id: attemptId, uiLang });
+  const retractCorrection = (turnIndex: number, start: number): Promise<void> =>
+    api.call(endpoints.retractExamCorrection, { id: attemptId, turnIndex, start, uiLang }).then(replaceReport);
   const isTimeFrameMissed = answer.askedTimeFrame && !answer.usedTimeFrames.includes(answer.askedTimeFrame);
   return (
     <>
-      {answer.turns.map(({ turnIndex, text, corrections }) => (
+      {answer.turns.map(({ turnIndex, text, corrections, isSpoken }) => (
         <Fragment key={turnIndex}>
-          <CorrectionList text={text} corrections={corrections} hasActions />
+          <CorrectionList
+            text={text}
+            corrections={corrections}
+            hasActions
+            renderCorrectionAction={({ start }) =>
+              isSpoken && <MisheardButton retractCorrection={() => retractCorrection(turnIndex, start)} />
+            }
+          />
           <RecordingPlayer fileName={getRecordingName(attemptId, turnIndex)} />
         </Fragment>
       ))}
