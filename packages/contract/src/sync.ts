@@ -9,6 +9,7 @@ export const syncEndpoints = {
     method: 'POST',
     path: '/sync',
     timeoutMs: LONG_TIMEOUT_MS,
+    maxBodyBytes: 512 * 1024,
     // Each side validates events one by one, so that an event it does not understand blocks no other.
     input: v.object({
       cursor: countSchema,

@@ -3,7 +3,7 @@ import type { LearnerEvent } from '@coach/domain';
 import { deleteRows, runTransaction, writeRows, type LocalStore, type TableId } from './localStore';
 
 /** In UTF-16 code units. At 3 bytes each, a batch stays under the body limit of /sync. */
-const MAX_BATCH_LENGTH = 200_000;
+const MAX_BATCH_LENGTH = 150_000;
 
 /** The outbox holds the id and type of each event that the server lacks. The event itself is in the log. */
 export function enqueueEvents(store: LocalStore, events: { id: string; type: string }[]): void {

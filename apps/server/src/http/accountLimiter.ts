@@ -1,7 +1,7 @@
 import type { ServerResponse } from 'node:http';
 import { finished } from 'node:stream/promises';
 import { ApiError } from '@coach/contract';
-import PQueue from 'p-queue';
+import { createKeyedQueues } from '../keyedQueues';
 
 const MAX_RUNNING_COUNT = 2;
 export const MAX_WAITING_COUNT = 200;
@@ -13,16 +13,9 @@ type AcquireSlot = (userId: string, response: ServerResponse) => Promise<void>;
 
 /** Runs an account's requests a few at a time, so that it cannot take the event loop or the connection pool. */
 export function createAccountLimiter(): AcquireSlot {
-  const queuesByUserId = new Map<string, PQueue>();
-
-  function createQueue(userId: string): PQueue {
-    const queue = new PQueue({ concurrency: MAX_RUNNING_COUNT }).on('idle', () => queuesByUserId.delete(userId));
-    queuesByUserId.set(userId, queue);
-    return queue;
-  }
-
+  const getQueue = createKeyedQueues(MAX_RUNNING_COUNT);
   return async (userId, response) => {
-    const queue = queuesByUserId.get(userId) ?? createQueue(userId);
+    const queue = getQueue(userId);
     if (queue.size >= MAX_WAITING_COUNT) {
       throw new ApiError('rate_limited', `An account may have ${MAX_WAITING_COUNT} requests waiting`);
     }

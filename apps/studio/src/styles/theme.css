@@ -1,4 +1,4 @@
-/* The values of LOOK.md. */
+/* The values of docs/look.md. */
 
 @font-face {
   font-family: Literata;

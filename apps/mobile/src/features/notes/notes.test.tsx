@@ -12,5 +12,5 @@ it('starts the exercises of a note that was opened from the list', async () => {
   await pressControl(title.en);
   await pressControl('Practise this');
 
-  expect(screen.getByRole('progressbar', { name: title.en })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: "I don't know" })).toBeOnTheScreen();
 });

@@ -10,6 +10,7 @@ import {
   type Table,
 } from '@coach/domain';
 import type { Database } from '../../database/schema';
+import { createKeyedQueues } from '../../keyedQueues';
 import { appendEvents, listEventPage, lockEventLog, type EventRow } from './eventQueries';
 import { findCheckpoint, upsertCheckpoint, type Checkpoint } from './queries';
 
@@ -19,6 +20,8 @@ const MIN_CHECKPOINT_EVENT_COUNT = 50;
 /** These bound a checkpoint whatever dates and content ids a phone sends: 11 years, and more than the course has. */
 const MAX_DAY_COUNT = 4000;
 const MAX_COMPLETION_COUNT = 2000;
+
+const EMPTY_CHECKPOINT: Checkpoint = { sequence: 0, progress: EMPTY_PROGRESS };
 
 function keepNewestRows<Row>(table: Table<Row>, maxCount: number): Table<Row> {
   const rowIds = Object.keys(table);
@@ -42,20 +45,27 @@ function applyEventPage(checkpoint: Checkpoint, rows: EventRow[]): Checkpoint {
   };
 }
 
-/** Sync only appends events. They are applied here, a page at a time from the last checkpoint. */
-export async function loadProgress(database: Database, userId: string): Promise<Progress> {
-  const storedCheckpoint = await findCheckpoint(database, userId, DERIVED_STATE_VERSION);
-  let checkpoint = storedCheckpoint ?? { sequence: 0, progress: EMPTY_PROGRESS };
-  let latestSequence = Infinity;
-  while (checkpoint.sequence < latestSequence) {
-    const rows = await listEventPage(database, userId, checkpoint.sequence + 1);
-    if (!rows[0]) break;
-    latestSequence = rows[0].latestSequence;
+async function advanceCheckpoint(database: Database, userId: string): Promise<Progress> {
+  const storedCheckpoint = (await findCheckpoint(database, userId, DERIVED_STATE_VERSION)) ?? EMPTY_CHECKPOINT;
+  let checkpoint = storedCheckpoint;
+  let rows: EventRow[];
+  do {
+    rows = await listEventPage(database, userId, checkpoint.sequence + 1);
     checkpoint = applyEventPage(checkpoint, rows);
-    const isWorthSaving = rows.length >= MIN_CHECKPOINT_EVENT_COUNT || checkpoint.sequence < latestSequence;
-    if (isWorthSaving) await upsertCheckpoint(database, userId, DERIVED_STATE_VERSION, checkpoint);
+  } while (checkpoint.sequence < (rows[0]?.latestSequence ?? 0));
+
+  if (checkpoint.sequence - storedCheckpoint.sequence >= MIN_CHECKPOINT_EVENT_COUNT) {
+    await upsertCheckpoint(database, userId, DERIVED_STATE_VERSION, checkpoint);
   }
   return checkpoint.progress;
+}
+
+/** One call at a time for a user, so that concurrent requests do not each replay a long history. */
+const getUserQueue = createKeyedQueues(1);
+
+/** Sync only appends events. They are applied here, a page at a time from the last checkpoint. */
+export function loadProgress(database: Database, userId: string): Promise<Progress> {
+  return getUserQueue(userId).add(() => advanceCheckpoint(database, userId));
 }
 
 /** Records what the server observed, such as a mistake in a chat message. Phones receive it at their next sync. */
