@@ -26,7 +26,7 @@ export function ReportOutputButton({
   const fullText = [text, ...corrections.map(({ fix, message }) => `${fix}: ${message}`)].join('\n');
   const isReported = text === reportedText;
   const buttonProps = {
-    icon: isReported ? 'flag' : 'flag-outline',
+    icon: isReported ? 'message-alert' : 'message-alert-outline',
     label: t(isReported ? 'reports.done' : 'reports.outputReported'),
     isDisabled: isReported,
     onPress: () => setIsOpen(true),
