@@ -58,6 +58,6 @@ export function findIrregularSpans(
 
   const [regularForm] = conjugateCell(parsed, tense, person, [
     createRegularizedParadigm(parsed.entry.verb.infinitive),
-  ]).sort((first, second) => distance(form, first) - distance(form, second));
+  ]).sort((left, right) => distance(form, left) - distance(form, right));
   return regularForm === undefined ? [] : groupIntoSpans(findChangedIndexes(form, regularForm));
 }

@@ -21,7 +21,7 @@ export interface Paradigm {
   join: JoinEnding;
 }
 
-function replaceLast(text: string, from: string | undefined, to: string | undefined): string {
+function replaceLastOccurrence(text: string, from: string | undefined, to: string | undefined): string {
   if (from === undefined || to === undefined) return text;
   const index = text.lastIndexOf(from);
   return text.slice(0, index) + to + text.slice(index + from.length);
@@ -37,38 +37,48 @@ function joinToNonSyllabicStem(stem: string, ending: string): string {
 
 function createParadigm(infinitive: string, model: VerbModel, respell = respellStem): Paradigm {
   const group = getVerbGroup(infinitive);
-  const base = infinitive.slice(0, -2);
-  const prefix = base.slice(0, base.length - (model.root?.length ?? 0));
-  const stressed = replaceLast(base, model.stemChange?.from, model.stemChange?.stressed);
-  const raised = replaceLast(base, model.stemChange?.from, model.stemChange?.raised);
+  const baseStem = infinitive.slice(0, -2);
+  const prefix = baseStem.slice(0, baseStem.length - (model.root?.length ?? 0));
+  const stressedStem = replaceLastOccurrence(baseStem, model.stemChange?.from, model.stemChange?.stressed);
+  const raisedStem = replaceLastOccurrence(baseStem, model.stemChange?.from, model.stemChange?.raised);
 
-  const irregularSubjunctive = model.subjunctiveStem && prefix + model.subjunctiveStem;
-  const subjunctive = irregularSubjunctive ?? respell(stressed, group);
-  const unstressedSubjunctive = irregularSubjunctive ?? respell(raised, group);
-  const firstPresent = group === 'ar' ? stressed : subjunctive;
-  const firstPreterite = group === 'ar' ? unstressedSubjunctive : base;
-  const strong = model.preteriteStem && prefix + model.preteriteStem;
-  const future = repeatStem(model.futureStem ? prefix + model.futureStem : base + group);
+  const irregularSubjunctiveStem = model.subjunctiveStem && prefix + model.subjunctiveStem;
+  const subjunctiveStem = irregularSubjunctiveStem ?? respell(stressedStem, group);
+  const unstressedSubjunctiveStem = irregularSubjunctiveStem ?? respell(raisedStem, group);
+  const firstPresentStem = group === 'ar' ? stressedStem : subjunctiveStem;
+  const firstPreteriteStem = group === 'ar' ? unstressedSubjunctiveStem : baseStem;
+  const strongStem = model.preteriteStem && prefix + model.preteriteStem;
+  const futureStems = repeatStem(model.futureStem ? prefix + model.futureStem : baseStem + group);
 
   const stems = {
-    present: [firstPresent, stressed, stressed, base, base, stressed, base],
-    preterite: strong ? repeatStem(strong) : [firstPreterite, base, raised, base, base, raised],
-    imperfect: repeatStem(base),
-    future,
-    conditional: future,
+    present: [firstPresentStem, stressedStem, stressedStem, baseStem, baseStem, stressedStem, baseStem],
+    preterite: strongStem
+      ? repeatStem(strongStem)
+      : [firstPreteriteStem, baseStem, raisedStem, baseStem, baseStem, raisedStem],
+    imperfect: repeatStem(baseStem),
+    future: futureStems,
+    conditional: futureStems,
     presentSubjunctive: [
-      subjunctive,
-      subjunctive,
-      subjunctive,
-      unstressedSubjunctive,
-      unstressedSubjunctive,
-      subjunctive,
+      subjunctiveStem,
+      subjunctiveStem,
+      subjunctiveStem,
+      unstressedSubjunctiveStem,
+      unstressedSubjunctiveStem,
+      subjunctiveStem,
     ],
-    imperfectSubjunctive: repeatStem(strong ?? raised),
-    imperativeAffirmative: [base, stressed, subjunctive, unstressedSubjunctive, base, subjunctive, base],
+    imperfectSubjunctive: repeatStem(strongStem ?? raisedStem),
+    imperativeAffirmative: [
+      baseStem,
+      stressedStem,
+      subjunctiveStem,
+      unstressedSubjunctiveStem,
+      baseStem,
+      subjunctiveStem,
+      baseStem,
+    ],
   };
-  const join = isNonSyllabicStem(base) || isNonSyllabicStem(raised) ? joinToNonSyllabicStem : joinEnding;
-  return { model, group, prefix, baseStem: base, stressedStem: stressed, raisedStem: raised, stems, join };
+  const join = isNonSyllabicStem(baseStem) || isNonSyllabicStem(raisedStem) ? joinToNonSyllabicStem : joinEnding;
+  return { model, group, prefix, baseStem, stressedStem, raisedStem, stems, join };
 }
 
 export function createParadigms({ verb, models }: VerbEntry): Paradigm[] {

@@ -1,3 +1,4 @@
+import wordLists from '../../data/wordLists.json';
 import { addSuffix } from '../text/stress';
 import type { PersonOrVos } from '../types';
 
@@ -11,8 +12,7 @@ export const REFLEXIVE_PRONOUNS: Record<PersonOrVos, string> = {
   vos: 'te',
 };
 
-/** In the order in which they combine: se me, te lo. */
-export const OBJECT_PRONOUNS = ['se', 'te', 'os', 'me', 'nos', 'le', 'les', 'lo', 'la', 'los', 'las'];
+export const OBJECT_PRONOUNS = wordLists.objectPronouns.words;
 
 /** Whether pronoun may directly precede nextPronoun. Le and les become se before another third person. */
 export function canPrecedePronoun(pronoun: string, nextPronoun: string | undefined): boolean {
@@ -35,7 +35,8 @@ export function attachPronouns(form: string, pronouns: string[], person?: Person
   const [firstPronoun] = pronouns;
   if (firstPronoun === undefined) return form;
 
-  const dropsFinalS = person === '1p' && (firstPronoun === 'nos' || firstPronoun === 'se'); // vámonos, démoselo
-  const dropsFinalD = person === '2p' && firstPronoun === 'os' && form !== 'id'; // levantaos, but idos
+  // A plural imperative loses its last consonant before some pronouns: vámonos, démoselo, levantaos.
+  const dropsFinalS = person === '1p' && (firstPronoun === 'nos' || firstPronoun === 'se');
+  const dropsFinalD = person === '2p' && firstPronoun === 'os' && form !== 'id';
   return addSuffix(form, pronouns.join(''), dropsFinalS || dropsFinalD ? 1 : 0);
 }

@@ -6,18 +6,20 @@ export interface SpellingChange {
   to: string;
 }
 
+/** An -ar stem is respelled before e: busqué, llegué, crucé, averigüé. */
 const CHANGES_BEFORE_E: SpellingChange[] = [
-  { from: 'c', to: 'qu' }, // busqué
-  { from: 'g', to: 'gu' }, // llegué
-  { from: 'z', to: 'c' }, // crucé
-  { from: 'gu', to: 'gü' }, // averigüé
+  { from: 'c', to: 'qu' },
+  { from: 'g', to: 'gu' },
+  { from: 'z', to: 'c' },
+  { from: 'gu', to: 'gü' },
 ];
 
+/** An -er or -ir stem is respelled before a or o: venzo, cojo, sigo, delinco. */
 const CHANGES_BEFORE_A_OR_O: SpellingChange[] = [
-  { from: 'c', to: 'z' }, // venzo
-  { from: 'g', to: 'j' }, // cojo
-  { from: 'gu', to: 'g' }, // sigo
-  { from: 'qu', to: 'c' }, // delinco
+  { from: 'c', to: 'z' },
+  { from: 'g', to: 'j' },
+  { from: 'gu', to: 'g' },
+  { from: 'qu', to: 'c' },
 ];
 
 /** The changes that keep the sound of a stem's last consonant before a vowel unlike that of the infinitive. */
@@ -29,6 +31,9 @@ export const CONSONANT_CHANGES: Record<VerbGroup, SpellingChange[]> = {
 
 /** An ending that starts with an unstressed i before a vowel. */
 const GLIDE_ENDING_PATTERN = /^i[eéó]/;
+const GLIDE_ABSORBING_STEM_PATTERN = /(ñ|ll|[iy])$/;
+const GLIDE_ABSORBING_STRONG_STEM_PATTERN = /[ju]$/;
+const FINAL_STRONG_VOWEL_PATTERN = /[aeo]$/;
 const NON_SYLLABIC_STEM_PATTERN = /^(gu|[^aeiouáéíóú]+)[iu]?$/;
 const ACCENTED_MONOSYLLABLE_PATTERN = /^(gu|[^aeiouáéíóú]+)[iu]?[áéíó]i?s?$/;
 
@@ -51,14 +56,17 @@ export function joinEnding(stem: string, ending: string): string {
   if (ending[0] !== 'i') return stem + ending;
 
   const isGlide = GLIDE_ENDING_PATTERN.test(ending);
-  if (isGlide && /(ñ|ll|[iy])$/.test(stem)) return stem + ending.slice(1); // gruñó, riendo, huyó
-  if (/[aeo]$/.test(stem)) return stem + (isGlide ? 'y' : 'í') + ending.slice(1); // leyó, leíste
+  // A palatal sound absorbs the glide: gruñó, riendo, huyó.
+  if (isGlide && GLIDE_ABSORBING_STEM_PATTERN.test(stem)) return stem + ending.slice(1);
+  // After a strong vowel, a glide is spelled y, and a stressed i takes an accent: leyó, leíste.
+  if (FINAL_STRONG_VOWEL_PATTERN.test(stem)) return stem + (isGlide ? 'y' : 'í') + ending.slice(1);
   return stem + ending;
 }
 
 /** An irregular preterite stem in j or u absorbs the i of -ieron and -iera: dijeron, fuera. */
 export function joinStrongEnding(stem: string, ending: string): string {
-  return /[ju]$/.test(stem) && GLIDE_ENDING_PATTERN.test(ending) ? stem + ending.slice(1) : stem + ending;
+  const absorbsGlide = GLIDE_ABSORBING_STRONG_STEM_PATTERN.test(stem) && GLIDE_ENDING_PATTERN.test(ending);
+  return absorbsGlide ? stem + ending.slice(1) : stem + ending;
 }
 
 /** Lists the spellings, accents aside, that ending can have once joined to a stem: -ió, -ó, -yó. */

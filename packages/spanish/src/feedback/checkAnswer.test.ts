@@ -49,7 +49,7 @@ describe('explainAnswer', () => {
     expect(explainAnswer('hablo', ['habló']).otherReading).toMatchObject({ tense: 'present', person: '1s' });
   });
 
-  it('picks the accepted answer closest to a wrong one', () => {
+  it('selects the accepted answer closest to a wrong one', () => {
     expect(explainAnswer('caro', ['coche', 'carro']).expected).toBe('carro');
   });
 });

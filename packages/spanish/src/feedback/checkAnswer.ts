@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import wordLists from '../../data/wordLists.json';
 import { analyzeVerbForm } from '../lookup/analyze';
 import { composeAccents, normalizeWords, removeAccents } from '../text/normalize';
 import type { VerbReading } from '../types';
@@ -11,12 +12,9 @@ export interface AnswerExplanation {
   expected: string;
   /** Indexes into expected of the letters whose accent differs. Empty when anything but accents differs. */
   accentIndexes: number[];
-  /** What the learner wrote instead, when the accents make it another form of the same verb. */
+  /** The reading of the answer, when its accents make it another form of the same verb. */
   otherReading?: VerbReading;
 }
-
-/** Verb forms that are far more often nouns or adjectives: "hace frio" is not a wrong tense of freír. */
-const NOUN_HOMOGRAPHS = ['bebé', 'crío', 'frío', 'lío', 'mamá', 'pío', 'río', 'tomás'];
 
 function findClosestAnswer(typedText: string, acceptedAnswers: readonly string[]): string | undefined {
   const rankedAnswers = acceptedAnswers.map((answer) => {
@@ -27,7 +25,9 @@ function findClosestAnswer(typedText: string, acceptedAnswers: readonly string[]
       exactDistance: distance(text, typedText),
     };
   });
-  rankedAnswers.sort((a, b) => a.letterDistance - b.letterDistance || a.exactDistance - b.exactDistance);
+  rankedAnswers.sort(
+    (left, right) => left.letterDistance - right.letterDistance || left.exactDistance - right.exactDistance,
+  );
   return rankedAnswers[0]?.answer;
 }
 
@@ -43,7 +43,7 @@ function findAccentIndexes(typedText: string, expected: string): number[] {
 
 /** A vos form does not count: levantate for levántate is a missing accent far more often than a wrong person. */
 function findOtherReading(typedWord: string, expectedWord: string): VerbReading | undefined {
-  if (typedWord === expectedWord || NOUN_HOMOGRAPHS.includes(expectedWord)) return undefined;
+  if (typedWord === expectedWord || wordLists.nounHomographs.words.includes(expectedWord)) return undefined;
 
   const expectedInfinitives = analyzeVerbForm(expectedWord)
     .filter((reading) => reading.isExact)
@@ -53,7 +53,7 @@ function findOtherReading(typedWord: string, expectedWord: string): VerbReading 
   );
 }
 
-/** Judges a typed answer as checkAnswer does, and gives what a screen needs to say why. */
+/** Judges a typed answer as checkAnswer does, and adds the closest accepted answer and the differing accents. */
 export function explainAnswer(answer: string, acceptedAnswers: readonly string[]): AnswerExplanation {
   const typedText = normalizeWords(answer);
   const expected = composeAccents(findClosestAnswer(typedText, acceptedAnswers) ?? '');

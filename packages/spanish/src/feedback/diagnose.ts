@@ -95,7 +95,7 @@ function hasStemOf(word: string, infinitive: string): boolean {
   return stems.some((stem) => stem !== '' && removeAccents(word).startsWith(removeAccents(stem)));
 }
 
-/** Ignores pronouns and negation; prompt.infinitive has no "se". Returns undefined when the letters are right. */
+/** Ignores pronouns and negation; prompt.infinitive has no "se". Returns undefined when only accents differ. */
 function diagnoseVerbForm(typed: VerbPhrase, prompt: ConjugationPrompt): ConjugationDiagnosis | undefined {
   const formatVerb = (phrase: VerbPhrase): string =>
     formatVerbPhrase({ ...phrase, isNegated: false, leadingPronouns: [] });
@@ -146,7 +146,7 @@ function detachPronouns(phrase: VerbPhrase, prompt: ConjugationPrompt): VerbPhra
 }
 
 /**
- * Says why answer is not the form that prompt asks for; an error in the verb takes precedence over one in the
+ * Classifies how answer differs from the form of prompt; an error in the verb takes precedence over one in the
  * pronoun. Returns undefined for a correct answer, and throws when the prompt has no form.
  */
 export function diagnoseConjugation(answer: string, prompt: ConjugationPrompt): ConjugationDiagnosis | undefined {

@@ -6,7 +6,7 @@ import { findCandidates, type Candidate } from '../lookup/candidates';
 import { removeAccents } from '../text/normalize';
 import type { VerbEntry } from '../verbs/lexicon';
 
-/** What a wrong form fails to do. In a stem change, from is the vowel of the infinitive. */
+/** The rule that a wrong form breaks. In a stem change, from is the vowel of the infinitive. */
 export type Irregularity =
   | { kind: 'spellingChange'; pattern: 'verb.spelling_change'; from: string; to: string }
   | { kind: 'missingStemChange'; pattern: 'verb.stem_change'; from: string; to: string }
@@ -34,11 +34,12 @@ function differsByReplacement(source: string, target: string, from: string, to: 
   return false;
 }
 
-/** Erases accents and spelling changes, so that empeze and empiece differ only in the stem vowel. */
+const RESPELLED_C_PATTERN = /z|qu/g;
+const RESPELLED_G_PATTERN = /j|gu(?=e(s|n|mos|is)?$)/g;
+
+/** Removes accents and spelling changes, so that empeze and empiece differ only in the stem vowel. */
 function foldSpelling(word: string): string {
-  return removeAccents(word)
-    .replace(/z|qu/g, 'c')
-    .replace(/j|gu(?=e(s|n|mos|is)?$)/g, 'g');
+  return removeAccents(word).replace(RESPELLED_C_PATTERN, 'c').replace(RESPELLED_G_PATTERN, 'g');
 }
 
 function findStemChangeError(entry: VerbEntry, word: string, correctForm: string): Irregularity | undefined {
@@ -65,7 +66,8 @@ function findStemChangeError(entry: VerbEntry, word: string, correctForm: string
 
 function classifyIrregularity(entry: VerbEntry, word: string, correctForm: string): Irregularity {
   const requiredChanges = CONSONANT_CHANGES[getVerbGroup(entry.verb.infinitive)];
-  const reversedChanges = requiredChanges.map(({ from, to }) => ({ from: to, to: from })); // cojemos
+  // A change may also be applied where the ending does not require it: cojemos.
+  const reversedChanges = requiredChanges.map(({ from, to }) => ({ from: to, to: from }));
   const spellingChange = [...requiredChanges, ...reversedChanges, ...GLIDE_CHANGES].find(({ from, to }) =>
     differsByReplacement(removeAccents(word), removeAccents(correctForm), from, to),
   );

@@ -23,7 +23,7 @@ export function findRegularizedForms(word: string): RegularizedForm[] {
   // An ending with a wrong accent is a second error, assumed only when nothing simpler explains the word.
   const forms = exactForms.length > 0 || readings.length > 0 ? exactForms : allForms;
   return forms
-    .sort((first, second) => first.candidate.entry.rank - second.candidate.entry.rank)
+    .sort((left, right) => left.candidate.entry.rank - right.candidate.entry.rank)
     .map(({ candidate: { entry, tense, person }, correctForm, irregularity }) => ({
       infinitive: entry.verb.infinitive,
       tense,

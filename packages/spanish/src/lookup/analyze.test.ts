@@ -104,7 +104,7 @@ describe('analyzeVerbForm', () => {
     ]);
   });
 
-  it('leaves out rare verbs by default', () => {
+  it('excludes rare verbs by default', () => {
     expect(analyzeVerbForm('pero')).toEqual([]);
   });
 });

@@ -14,6 +14,7 @@ export interface AnalyzeOptions {
   includeRare?: boolean;
 }
 
+const N_IN_LAST_WORD_PATTERN = /n(?=\S{1,20}$)/g;
 const TENSE_ORDER: VerbReading['tense'][] = ['infinitive', 'gerund', 'pastParticiple', ...TENSES];
 
 function matchSimpleTense({ isNegated, leadingPronouns, mainWord }: VerbPhrase): VerbMatch[] {
@@ -61,11 +62,11 @@ function matchPerfectNonFinite({ leadingPronouns, auxiliary, mainWord }: VerbPhr
     .map(({ entry, form }) => ({ ...auxiliaryMatch, entry, form: `${auxiliaryMatch.form} ${form}` }));
 }
 
-function compareMatches(first: VerbMatch, second: VerbMatch): number {
+function compareMatches(left: VerbMatch, right: VerbMatch): number {
   return (
-    first.entry.rank - second.entry.rank ||
-    TENSE_ORDER.indexOf(first.tense) - TENSE_ORDER.indexOf(second.tense) ||
-    ROW_PERSONS.indexOf(first.person ?? '1s') - ROW_PERSONS.indexOf(second.person ?? '1s')
+    left.entry.rank - right.entry.rank ||
+    TENSE_ORDER.indexOf(left.tense) - TENSE_ORDER.indexOf(right.tense) ||
+    ROW_PERSONS.indexOf(left.person ?? '1s') - ROW_PERSONS.indexOf(right.person ?? '1s')
   );
 }
 
@@ -101,7 +102,7 @@ export function analyzeSearchQuery(query: string, options?: AnalyzeOptions): Ver
   if (readings.length > 0) return readings;
 
   const text = normalizeWords(query);
-  return [...text.matchAll(/n(?=\S{1,20}$)/g)]
+  return [...text.matchAll(N_IN_LAST_WORD_PATTERN)]
     .flatMap(({ index }) => analyzeVerbForm(`${text.slice(0, index)}ñ${text.slice(index + 1)}`, options))
     .map((reading) => ({ ...reading, isExact: false }));
 }

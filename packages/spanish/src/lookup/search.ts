@@ -17,10 +17,11 @@ interface SearchEntry {
   meanings: string[];
 }
 
+const ENGLISH_INFINITIVE_MARKER_PATTERN = /^to /;
 const NOTE_PATTERN = /\(.*?\)/g;
 
 function normalizeMeaning(meaning: string): string {
-  return normalizeForSearch(meaning).replace(/^to /, '');
+  return normalizeForSearch(meaning).replace(ENGLISH_INFINITIVE_MARKER_PATTERN, '');
 }
 
 export const listSearchEntries = createLazyGetter((): SearchEntry[] =>

@@ -7,13 +7,14 @@ import { getVerb } from '../verbs/lexicon';
 import { listWordSplits } from './candidates';
 import { listSearchEntries } from './search';
 
+const REFLEXIVE_INFINITIVE_PATTERN = /rse$/;
 const MAX_EDIT_DISTANCE = 2;
 /** A shorter word is two edits away from too many verbs. */
 const MIN_LENGTH_FOR_MAX_DISTANCE = 5;
 
 /** Lists the verbs that a misspelled infinitive or form may belong to, the closest and most frequent first. */
 export function suggestVerbs(word: string, limit: number): Verb[] {
-  const text = normalizeForSearch(word).replace(/rse$/, 'r');
+  const text = normalizeForSearch(word).replace(REFLEXIVE_INFINITIVE_PATTERN, 'r');
   if (text === '') return [];
 
   const maxDistance = text.length < MIN_LENGTH_FOR_MAX_DISTANCE ? 1 : MAX_EDIT_DISTANCE;
@@ -21,10 +22,10 @@ export function suggestVerbs(word: string, limit: number): Verb[] {
   const nearVerbs = listSearchEntries()
     .map(({ verb, infinitive }) => ({
       verb,
-      editDistance: Math.min(...possibleInfinitives.map((possible) => distance(possible, infinitive))),
+      editDistance: Math.min(...possibleInfinitives.map((candidate) => distance(candidate, infinitive))),
     }))
     .filter(({ editDistance }) => editDistance <= maxDistance)
-    .sort((first, second) => first.editDistance - second.editDistance)
+    .sort((left, right) => left.editDistance - right.editDistance)
     .map(({ verb }) => verb);
 
   const regularizedVerbs = findRegularizedForms(word).flatMap(({ infinitive }) => getVerb(infinitive) ?? []);

@@ -18,7 +18,7 @@ describe('getPlural', () => {
     ['fin de semana', 'fines de semana'],
     ['tarjeta postal', 'tarjetas postales'],
     ['Navidad', 'Navidades'],
-  ])('turns %s into %s', (word, expected) => {
+  ])('gives %s the plural %s', (word, expected) => {
     expect(getPlural(word)).toBe(expected);
   });
 });
@@ -34,7 +34,7 @@ describe('getFeminine', () => {
     ['mejor', 'mejor'],
     ['cortés', 'cortés'],
     ['verde', 'verde'],
-  ])('turns %s into %s', (word, expected) => {
+  ])('gives %s the feminine %s', (word, expected) => {
     expect(getFeminine(word)).toBe(expected);
   });
 });

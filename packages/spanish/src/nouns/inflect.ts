@@ -1,15 +1,22 @@
+import wordLists from '../../data/wordLists.json';
 import { removeDuplicates } from '../collections';
 import { composeAccents } from '../text/normalize';
 import { addSuffix, hasFinalStress } from '../text/stress';
-import { GENDER_INVARIANT_PATTERN, IRREGULAR_FEMININES, IRREGULAR_PLURALS } from './exceptions';
+import { IRREGULAR_FEMININES, IRREGULAR_PLURALS, isGenderInvariant } from './exceptions';
 
-const PREPOSITION_PATTERN = / (de|del|a|al|en|con|sin|para|por) /;
+const PREPOSITION_PATTERN = new RegExp(` (${wordLists.complementPrepositions.words.join('|')}) `);
+/** A word of one letter is a conjunction. */
+const INFLECTABLE_WORD_PATTERN = /\S{2,}/g;
+const FINAL_STRESSED_HIGH_VOWEL_PATTERN = /[íú]$/;
+const FINAL_SIBILANT_PATTERN = /[sx]$/;
+const NATIVE_FINAL_CONSONANT_PATTERN = /[aeiouáéíóú][djlnry]$/;
+const MASCULINE_CONSONANT_SUFFIX_PATTERN = /(or|[áíó]n|és)$/;
 
 /** Applies inflectWord to each word before the first preposition (fines de semana), keeping initial capitals. */
 function inflectPhrase(phrase: string, inflectWord: (word: string) => string): string {
   const text = composeAccents(phrase);
   const headLength = PREPOSITION_PATTERN.exec(text)?.index ?? text.length;
-  const head = text.slice(0, headLength).replace(/\S{2,}/g, (word) => {
+  const head = text.slice(0, headLength).replace(INFLECTABLE_WORD_PATTERN, (word) => {
     const lowerCaseWord = word.toLowerCase();
     const inflected = inflectWord(lowerCaseWord);
     return word === lowerCaseWord ? inflected : inflected.charAt(0).toUpperCase() + inflected.slice(1);
@@ -20,19 +27,19 @@ function inflectPhrase(phrase: string, inflectWord: (word: string) => string): s
 function listWordPlurals(word: string): string[] {
   const irregularPlurals = IRREGULAR_PLURALS.get(word);
   if (irregularPlurals) return irregularPlurals;
-  if (/[íú]$/.test(word)) return [`${word}es`, `${word}s`];
+  if (FINAL_STRESSED_HIGH_VOWEL_PATTERN.test(word)) return [`${word}es`, `${word}s`];
   if (word.endsWith('z')) return [addSuffix(word, 'ces', 1)];
-  if (/[sx]$/.test(word)) return [hasFinalStress(word) ? addSuffix(word, 'es') : word];
-  if (/[aeiouáéíóú][djlnry]$/.test(word)) return [addSuffix(word, 'es')];
+  if (FINAL_SIBILANT_PATTERN.test(word)) return [hasFinalStress(word) ? addSuffix(word, 'es') : word];
+  if (NATIVE_FINAL_CONSONANT_PATTERN.test(word)) return [addSuffix(word, 'es')];
   return [`${word}s`];
 }
 
 function getWordFeminine(word: string): string {
   const irregularFeminine = IRREGULAR_FEMININES.get(word);
   if (irregularFeminine) return irregularFeminine;
-  if (GENDER_INVARIANT_PATTERN.test(word)) return word;
+  if (isGenderInvariant(word)) return word;
   if (word.endsWith('o')) return `${word.slice(0, -1)}a`;
-  return /(or|[áíó]n|és)$/.test(word) ? addSuffix(word, 'a') : word;
+  return MASCULINE_CONSONANT_SUFFIX_PATTERN.test(word) ? addSuffix(word, 'a') : word;
 }
 
 export function getPlural(word: string): string {
@@ -43,7 +50,7 @@ function getAlternativePlural(word: string): string {
   return inflectPhrase(word, (headWord) => listWordPlurals(headWord)[1] ?? getPlural(headWord));
 }
 
-/** word must be an adjective or a noun that has a feminine: the rules cannot tell libro from niño. */
+/** word must be an adjective or a noun that has a feminine: its spelling does not show that libro has none. */
 export function getFeminine(word: string): string {
   return inflectPhrase(word, getWordFeminine);
 }

@@ -11,11 +11,11 @@ describe('findLemmaCandidates', () => {
     ['caracteres', 'carácter'],
     ['actrices', 'actor'],
     ['lunes', 'lunes'],
-  ])('traces %s back to %s', (form, expected) => {
+  ])('lists for %s the lemma %s', (form, expected) => {
     expect(findLemmaCandidates(form)).toContain(expected);
   });
 
-  it('leaves out a word that does not inflect to the form', () => {
+  it('excludes a word that does not inflect to the form', () => {
     expect(findLemmaCandidates('sala')).not.toContain('sal');
   });
 });

@@ -9,7 +9,7 @@ describe('normalizeForSearch', () => {
     [' ¿Qué   tal? ', 'que tal'],
     ['I’m', 'im'],
     ['guarda-chuva', 'guarda chuva'],
-  ])('turns "%s" into "%s"', (text, expected) => {
+  ])('normalizes "%s" to "%s"', (text, expected) => {
     expect(normalizeForSearch(text)).toBe(expected);
   });
 });

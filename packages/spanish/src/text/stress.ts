@@ -8,16 +8,16 @@ const PENULTIMATE_STRESS_PATTERN = /[aeiou][ns]?$/;
 /** Returns the index of the main vowel of each syllable. An h does not break a diphthong. */
 function findSyllableNuclei(word: string): number[] {
   const nucleusIndexes: number[] = [];
-  let previous: 'consonant' | 'weakNucleus' | 'strongNucleus' = 'consonant';
+  let previousSound: 'consonant' | 'weakNucleus' | 'strongNucleus' = 'consonant';
   for (let index = 0; index < word.length; index++) {
     const letter = word.charAt(index);
     const isStrong = STRONG_VOWELS.includes(letter);
     if (!isStrong && !WEAK_VOWELS.includes(letter)) {
-      if (letter !== 'h') previous = 'consonant';
-    } else if (isStrong || previous !== 'strongNucleus') {
-      if (previous === 'weakNucleus') nucleusIndexes.pop();
+      if (letter !== 'h') previousSound = 'consonant';
+    } else if (isStrong || previousSound !== 'strongNucleus') {
+      if (previousSound === 'weakNucleus') nucleusIndexes.pop();
       nucleusIndexes.push(index);
-      previous = isStrong ? 'strongNucleus' : 'weakNucleus';
+      previousSound = isStrong ? 'strongNucleus' : 'weakNucleus';
     }
   }
   return nucleusIndexes;
