@@ -1,7 +1,5 @@
 import type { UiLang } from '@coach/domain';
-import { parseSentences } from './analysis/sentences';
-import { summarizeSentences } from './analysis/summary';
-import { tagTokens } from './analysis/tagger';
+import { parseSentences, summarizeSentences, tagTokens } from './analysis';
 import { formatMessage } from './data/reasons';
 import { findCorrections, preparePassage, type Correction } from './engine';
 import { createLexicon } from './lexicon/lexicon';

@@ -1,8 +1,14 @@
 import type { MistakePattern } from '@coach/domain';
-import { isSentenceInitial } from './analysis/boundaries';
-import { chooseTag, tagTokens } from './analysis/tagger';
-import { isForeign, isName, isUnknown } from './analysis/tags';
-import { listTokens, type Token } from './analysis/token';
+import {
+  chooseTag,
+  isForeign,
+  isName,
+  isSentenceInitial,
+  isUnknown,
+  listTokens,
+  tagTokens,
+  type Token,
+} from './analysis';
 import { groupBy } from './collections';
 import type { Reason } from './data/reasons';
 import { GRAMMAR_RULES, WORD_RULES } from './rules';

@@ -4,7 +4,7 @@ import type { GrammarChecker } from './types';
 const SAMPLE_TEXT = readLines('warm-up.txt').join('\n');
 
 const INSIDE_LONG_WORDS = /(?<= \p{L}{3})(?=\p{L}{4})/gu;
-const TYPO_LETTERS = 'abcdefghijlmnopqrstuvz';
+const TYPO_LETTERS = 'acdeilmnorst';
 
 /** Makes V8 compile the rules and the spelling search, which otherwise slows the first texts severalfold. */
 export async function warmUpChecker(checker: GrammarChecker): Promise<void> {

@@ -94,8 +94,8 @@ export function matchBefore<Patterns extends TokenPattern[]>(
 ): MatchedTokens<Patterns> | [] {
   const tokens: Token[] = [];
   let token = origin.previous;
-  for (const pattern of patterns.toReversed()) {
-    if (!matchesPattern(token, pattern)) return [];
+  for (let index = patterns.length - 1; index >= 0; index--) {
+    if (!matchesPattern(token, patterns[index] ?? ANY_TOKEN)) return [];
     tokens.unshift(token);
     token = token.previous;
   }

@@ -14,9 +14,14 @@ import { parseField, resolveField } from './tables';
 
 const MATCH_MODES = ['form', 'lemma', 'infinitive'] as const;
 
-export interface WordClass extends ReadonlySet<string> {
-  /** The property of a token that is looked up: its lower-case text, its lemma, or the infinitive of any reading. */
-  matchBy: (typeof MATCH_MODES)[number];
+export class WordClass extends Set<string> {
+  /** matchBy names what is looked up for a token: its lower-case text, its lemma, or the infinitive of any reading. */
+  constructor(
+    words: string[],
+    readonly matchBy: (typeof MATCH_MODES)[number],
+  ) {
+    super(words);
+  }
 }
 
 /** The words of each phrase, indexed by its first word, with the longest phrase first. */
@@ -34,8 +39,9 @@ function listClassWords({ words, includes = [] }: WordClassEntry, entries: Recor
 }
 
 function createWordClasses<Name extends string>(entries: Record<Name, WordClassEntry>): Record<Name, WordClass> {
-  return mapValues(entries, (entry) =>
-    Object.assign(new Set(listClassWords(entry, entries)), { matchBy: parseField(entry.matchBy, MATCH_MODES) }),
+  return mapValues(
+    entries,
+    (entry) => new WordClass(listClassWords(entry, entries), parseField(entry.matchBy, MATCH_MODES)),
   );
 }
 

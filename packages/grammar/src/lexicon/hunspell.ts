@@ -23,6 +23,8 @@ interface Dictionary {
 }
 
 const WHITE_SPACE = /\s+/;
+/** Every line but the first, which holds the count, is a stem with optional flags after a slash. */
+const STEM_LINES = /\n([^/\r\n]+)\/?(\S*)/g;
 const EMPTY_AFFIX = /^0/;
 
 function parseAffixes(affixFile: string, type: 'PFX' | 'SFX'): AffixIndex {
@@ -44,9 +46,8 @@ function parseAffixes(affixFile: string, type: 'PFX' | 'SFX'): AffixIndex {
 
 function parseStems(dictionaryFile: string): Map<string, string> {
   const flagsByStem = new Map<string, string>();
-  for (const line of dictionaryFile.split('\n').slice(1)) {
-    const [stem, flags = ''] = line.trim().split('/');
-    if (stem) flagsByStem.set(stem, (flagsByStem.get(stem) ?? '') + flags);
+  for (const [, stem = '', flags = ''] of dictionaryFile.matchAll(STEM_LINES)) {
+    flagsByStem.set(stem, (flagsByStem.get(stem) ?? '') + flags);
   }
   return flagsByStem;
 }
@@ -66,7 +67,10 @@ export function parseDictionary(files: { aff: Uint8Array; dic: Uint8Array }): Di
 
   function visitSuffixRules(word: string, visit: (stem: string, rules: AffixRule[]) => void): void {
     for (let index = Math.max(word.length - maxSuffixLength, 0); index <= word.length; index++) {
-      suffixes.get(word.slice(index))?.forEach((rules, stripped) => visit(word.slice(0, index) + stripped, rules));
+      const rulesByStripped = suffixes.get(word.slice(index));
+      if (!rulesByStripped) continue;
+      const base = word.slice(0, index);
+      for (const [stripped, rules] of rulesByStripped) visit(base + stripped, rules);
     }
   }
 

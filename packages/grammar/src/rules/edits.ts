@@ -1,7 +1,4 @@
-import { isIn } from '../analysis/patterns';
-import { isForeign, isName } from '../analysis/tags';
-import { listTokens, type Token } from '../analysis/token';
-import { substituteVerb } from '../analysis/verbs';
+import { isForeign, isIn, isName, listTokens, substituteVerb, type Token } from '../analysis';
 import { DETERMINERS } from '../data/wordClasses';
 import { CONTRACTIONS } from '../lexicon/functionWords';
 

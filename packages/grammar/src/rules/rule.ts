@@ -1,6 +1,5 @@
 import type { MistakePattern } from '@coach/domain';
-import type { Passage } from '../analysis/sentences';
-import type { Tag, Token } from '../analysis/token';
+import type { Passage, Tag, Token } from '../analysis';
 import { mapValues } from '../collections';
 import { PATTERNS_BY_REASON, type Reason, type ReasonId, type Translations } from '../data/reasons';
 import type { Lexicon } from '../lexicon/lexicon';
@@ -34,10 +33,11 @@ type ReasonValues = Record<string, string | Translations | Token>;
 
 /** Returns undefined when edit has no replacement, as when a verb lacks the required form. */
 export function createFinding(reasonId: ReasonId, edit: Edit, reasonValues: ReasonValues = {}): Finding | undefined {
-  const { replacement } = edit;
+  const { firstToken, lastToken, replacement, alternatives } = edit;
   if (!replacement) return undefined;
   const values = mapValues(reasonValues, (value) =>
     typeof value === 'object' && 'tag' in value ? getInlineText(value) : value,
   );
-  return { ...edit, replacement, pattern: PATTERNS_BY_REASON[reasonId], reason: { id: reasonId, values } };
+  const pattern = PATTERNS_BY_REASON[reasonId];
+  return { firstToken, lastToken, replacement, alternatives, pattern, reason: { id: reasonId, values } };
 }

@@ -1,5 +1,5 @@
 import type { MistakePattern } from '@coach/domain';
-import type { Token } from '../analysis/token';
+import type { Token } from '../analysis';
 import { isHomophone } from './pronunciation';
 
 const WRITING_ONLY_PATTERNS = new Set<MistakePattern>(['spelling', 'accent', 'capitalization', 'punctuation']);

@@ -1,31 +1,41 @@
-import { isComparativeQue } from '../analysis/clauseStarts';
-import { findHeadNoun } from '../analysis/nounPhrases';
 import {
   anyOf,
+  BOUNDARY,
+  canBeAdjectiveOf,
   endsPhraseOf,
+  findConjugatedVerb,
+  findHeadNoun,
+  findPreverbalToken,
   findPreviousToken,
+  getLemma,
+  getPerson,
+  hasAttachedPronoun,
   hasNextToken,
   hasPreviousToken,
-  isAnyOf,
-  isIn,
-  isPrecededBy,
-  matchPhrase,
-  skipBackward,
-} from '../analysis/patterns';
-import { canBeAdjectiveOf, hasTense, isSubjectPronoun } from '../analysis/readings';
-import {
+  hasTense,
   isAdjective,
+  isAnyOf,
   isBoundary,
   isClitic,
+  isComparativeQue,
   isConjunction,
+  isFiniteVerb,
+  isIn,
   isNoun,
+  isNumeral,
+  isPersonNoun,
+  isPlainDeterminer,
+  isPrecededBy,
   isPreposition,
   isPronoun,
+  isSubjectPronoun,
   isUnknown,
   isVerb,
-} from '../analysis/tags';
-import { BOUNDARY, isPersonNoun, listTokens, type Token } from '../analysis/token';
-import { findConjugatedVerb, findPreverbalToken, getPerson, hasAttachedPronoun, isFiniteVerb } from '../analysis/verbs';
+  listTokens,
+  matchPhrase,
+  skipBackward,
+  type Token,
+} from '../analysis';
 import {
   ADJECTIVES,
   ADVERBS,
@@ -91,7 +101,8 @@ function followsComplement(verb: Token): boolean {
   const isEmbedded = hasPreviousToken(opener, isFiniteVerb);
   const hasThirdPerson = isThirdPerson(getPerson(conjugatedVerb));
   // A copula right after a question word awaits its subject: dónde está.
-  if (isQuestionWord(opener)) return !(hasThirdPerson && isIn(verb, VERBS.neverFinal) && opener.next === verb);
+  const awaitsSubject = hasThirdPerson && isIn(verb, VERBS.neverFinal) && opener.next === verb;
+  if (isQuestionWord(opener)) return !awaitsSubject || isAnyOf(opener, 'cuánto', 'cuanto');
   // A relative after a noun may be the subject: una amiga que tiene.
   const mayBeSubject = hasThirdPerson && preverbalToken === opener && isAnyOf(opener.previous, isNoun, isAdjective);
   const isRelative =
@@ -111,8 +122,11 @@ function isEllipticalAnswer(verb: Token): boolean {
 }
 
 function awaitsComplement(verb: Token): boolean {
+  if (!isVerb(verb)) return false;
+  // Only the likeliest reading counts: "sé" is a form of saber far more often than of ser.
+  const infinitive = getLemma(verb);
   const takesComplement =
-    isIn(verb, VERBS.complementTaking) || (isFiniteVerb(verb) && isIn(verb, VERBS.complementTakingWhenFinite));
+    VERBS.complementTaking.has(infinitive) || (isFiniteVerb(verb) && VERBS.complementTakingWhenFinite.has(infinitive));
   return takesComplement && !isAnyOf(verb, hasAttachedPronoun, followsComplement, isCommand, isEllipticalAnswer);
 }
 
@@ -133,13 +147,20 @@ function opensClause(token: Token): boolean {
   return isConjunction(token) && !isComparison && !isAnyOf(token, CONJUNCTIONS.listing, 'ni');
 }
 
+/** An object or a predicate right after another noun phrase shows that the verb between them was misheard. */
+function opensComplement(token: Token): boolean {
+  const opensPhrase = isAnyOf(token, isPlainDeterminer, isNumeral, isPronoun);
+  const mayBeSubject = isAnyOf(token, DETERMINERS.possessive, isSubjectPronoun);
+  return opensPhrase && !mayBeSubject && isAnyOf(token.previous, isNoun, isAdjective, isPronoun);
+}
+
 /** Whether the clause that ends at lastToken has only its subject or its setting so far. */
 function awaitsVerb(lastToken: Token): boolean {
   const startsClause = ({ previous }: Token): boolean => isAnyOf(previous, isBoundary, opensClause);
   const clauseStart = startsClause(lastToken)
     ? lastToken
     : findPreviousToken(lastToken, startsClause, MAX_FRAGMENT_WORD_COUNT - 1);
-  if (listTokens(clauseStart, lastToken).some(anyOf(isFiniteVerb, isUnknown))) return false;
+  if (listTokens(clauseStart, lastToken).some(anyOf(isFiniteVerb, isUnknown, opensComplement))) return false;
   return announcesVerb(clauseStart.word === 'y' ? clauseStart.next : clauseStart);
 }
 
@@ -166,7 +187,8 @@ export function isUnfinishedUtterance(tokens: Token[]): boolean {
   const lastToken = tokens.at(-1) ?? BOUNDARY;
   if (isIn(lastToken, MARKERS.hesitation)) return true;
   if (endsPhraseOf(lastToken, PHRASES.closing) || tokens.every(({ word }) => word === 'si')) return false;
-  if (awaitsMainClause(tokens)) return true;
+  const isTimePhrase = matchPhrase(tokens[0] ?? BOUNDARY, PHRASES.futureTime)?.lastToken === lastToken;
+  if (isTimePhrase || awaitsMainClause(tokens)) return true;
   if (lastToken.word === 'poco') return isPrecededBy(lastToken, anyOf(isNoun, VERBS.neverFinal), 'un');
   if (!isIn(lastToken, ADVERBS.optionalModifier)) return awaitsContinuation(lastToken);
 

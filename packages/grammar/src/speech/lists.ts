@@ -1,7 +1,15 @@
 import type { MistakePattern } from '@coach/domain';
-import { isCourseName } from '../analysis/nounFeatures';
-import { findNextToken, findPreviousToken, hasPreviousToken, isAnyOf, isIn } from '../analysis/patterns';
-import { getLemma, listTokens, type Token } from '../analysis/token';
+import {
+  findNextToken,
+  findPreviousToken,
+  getLemma,
+  hasPreviousToken,
+  isAnyOf,
+  isCourseName,
+  isIn,
+  listTokens,
+  type Token,
+} from '../analysis';
 import { ADJECTIVES, CONJUNCTIONS } from '../data/wordClasses';
 
 const MIN_ITEM_COUNT = 3;

@@ -1,14 +1,15 @@
-import { isFollowedBy, isIn } from '../analysis/patterns';
 import {
   canBeClitic,
   canBeCoreVerb,
   canBePreposition,
   isFiniteReading,
+  isFollowedBy,
+  isIn,
   isListed,
+  isUnknown,
   isUnrecognized,
-} from '../analysis/readings';
-import { isUnknown } from '../analysis/tags';
-import type { Token } from '../analysis/token';
+  type Token,
+} from '../analysis';
 import { ADVERBS } from '../data/wordClasses';
 import { agreesWith } from '../lexicon/inflection';
 import type { LexiconEntry } from '../lexicon/lexicon';

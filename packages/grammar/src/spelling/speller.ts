@@ -1,5 +1,5 @@
-import { conjugateVerb, getVerb, type Tense } from '@coach/spanish';
-import { isCommandReading, isSubjunctiveReading } from '../analysis/readings';
+import { conjugateVerb, getVerb, PERSONS, type Tense } from '@coach/spanish';
+import { isCommandReading, isSubjunctiveReading } from '../analysis';
 import { readLines, readTable } from '../data/tables';
 import type { Frequency, Lexicon } from '../lexicon/lexicon';
 import { memoize } from '../memoize';
@@ -30,6 +30,8 @@ const ACCENTED_SUFFIX = /(ísim|ólog|erí)[oa]s?$/;
 
 const SUGGESTED_TENSES: Tense[] = ['present', 'preterite', 'imperfect', 'future', 'conditional', 'presentSubjunctive'];
 
+const SUGGESTED_PERSONS = PERSONS.filter((person) => person !== '2p');
+
 const COGNATE_REWRITES = readTable('tables/cognate-spellings.tsv', ['regex', 'replacement']).map(
   ({ regex, replacement }) => ({ spelling: new RegExp(regex, 'g'), replacement }),
 );
@@ -37,10 +39,12 @@ const COGNATE_REWRITES = readTable('tables/cognate-spellings.tsv', ['regex', 're
 function listVerbForms(infinitive: string): string[] {
   const table = getVerb(infinitive)?.isVulgar ? undefined : conjugateVerb(infinitive);
   if (!table) return [];
-  const finiteForms = SUGGESTED_TENSES.flatMap((tense) =>
-    Object.entries(table.tenses[tense]).flatMap(([person, forms]) => (person === '2p' ? [] : forms)),
-  );
-  return [...finiteForms, ...table.gerund, ...table.pastParticiple];
+  // This runs for every common verb at start-up, where loops are much faster than nested flatMap calls.
+  const forms: string[] = [];
+  for (const tense of SUGGESTED_TENSES) {
+    for (const person of SUGGESTED_PERSONS) forms.push(...(table.tenses[tense][person] ?? []));
+  }
+  return forms.concat(table.gerund, table.pastParticiple);
 }
 
 /** Lists the spellings of word with at most one acute accent and at most one ñ or ü. */
@@ -57,11 +61,10 @@ function listDiacriticSpellings(word: string): string[] {
 
 export function createSpeller(lexicon: Lexicon): Speller {
   const unsuggestedWords = new Set(readLines('lexicon/unsuggested-words.txt'));
-  const verbForms = [...lexicon.commonVerbs].flatMap(listVerbForms);
-  const index = createFuzzyIndex(new Set([...lexicon.listedForms, ...lexicon.listDictionaryStems(), ...verbForms]));
-  const frequentIndex = createFuzzyIndex(
-    new Set([...lexicon.listedForms, ...lexicon.coreVerbs.flatMap(listVerbForms)]),
-  );
+  const getForms = memoize(listVerbForms);
+  const verbForms = [...lexicon.commonVerbs].flatMap(getForms);
+  const index = createFuzzyIndex(new Set(lexicon.listedForms.concat(lexicon.listDictionaryStems(), verbForms)));
+  const frequentIndex = createFuzzyIndex(new Set(lexicon.listedForms.concat(lexicon.coreVerbs.flatMap(getForms))));
 
   function getPenalty(word: string): number {
     const { frequency, isListed, verbs, noun, partOfSpeech } = lexicon.getEntry(word);

@@ -7,6 +7,7 @@ const LETTER = /\p{L}/u;
 
 /** Removes every diacritic from a lower-case word, the tilde of ñ included. */
 export function removeDiacritics(word: string): string {
+  if (word.search(NON_BASIC_LETTERS) < 0) return word;
   return word.replace(
     NON_BASIC_LETTERS,
     (letter) => BASE_LETTERS[letter] ?? letter.normalize('NFD').replace(COMBINING_MARKS, ''),

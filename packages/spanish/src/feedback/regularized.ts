@@ -13,12 +13,13 @@ export type RegularizedForm = Pick<VerbReading, 'infinitive' | 'tense' | 'person
  */
 export function findRegularizedForms(word: string): RegularizedForm[] {
   const typedWord = normalizeWords(word);
-  const readings = analyzeVerbForm(typedWord);
-  if (readings.some((reading) => reading.isExact)) return [];
-
   const allForms = findMisderivedForms(typedWord).filter(
     ({ candidate }) => !candidate.entry.verb.isRare && candidate.person !== 'vos',
   );
+  if (allForms.length === 0) return [];
+  const readings = analyzeVerbForm(typedWord);
+  if (readings.some((reading) => reading.isExact)) return [];
+
   const exactForms = allForms.filter(({ candidate }) => typedWord.endsWith(candidate.ending));
   // An ending with a wrong accent is a second error, assumed only when nothing simpler explains the word.
   const forms = exactForms.length > 0 || readings.length > 0 ? exactForms : allForms;

@@ -1,29 +1,41 @@
-import { isClauseBoundary, isCoordinator, isListSeparator } from '../../analysis/boundaries';
-import { areInAgreement, getPhraseFeatures } from '../../analysis/nounFeatures';
-import {
-  findHeadNoun,
-  findPhraseEndingAt,
-  findPreposition,
-  listPhraseChain,
-  type NounPhrase,
-} from '../../analysis/nounPhrases';
 import {
   ANY_TOKEN,
   anyOf,
+  areInAgreement,
+  canBeCoreVerb,
+  canBeFinite,
+  findController,
+  findHeadNoun,
+  findPhraseEndingAt,
+  findPreposition,
+  getFeatures,
+  getLemma,
+  getNominal,
+  getPhraseFeatures,
   hasPreviousToken,
+  isAdjective,
+  isAdverb,
   isAnyOf,
+  isClauseBoundary,
+  isCoordinator,
+  isFeminine,
   isFollowedBy,
   isFormOf,
   isIn,
+  isListed,
+  isListSeparator,
+  isNoun,
+  isPlural,
   isPrecededBy,
+  isPreposition,
+  isSingular,
+  listPhraseChain,
   matchAfter,
   matchBefore,
   skipBackward,
-} from '../../analysis/patterns';
-import { findController } from '../../analysis/predicates';
-import { canBeCoreVerb, canBeFinite, isListed } from '../../analysis/readings';
-import { isAdjective, isAdverb, isNoun, isPreposition } from '../../analysis/tags';
-import { getFeatures, getLemma, getNominal, isFeminine, isPlural, isSingular, type Token } from '../../analysis/token';
+  type NounPhrase,
+  type Token,
+} from '../../analysis';
 import { ADJECTIVES, ADVERBS, DETERMINERS, NOUNS } from '../../data/wordClasses';
 import { agreesWith, differsInGender } from '../../lexicon/inflection';
 import type { Finding, Rule, RuleContext } from '../rule';

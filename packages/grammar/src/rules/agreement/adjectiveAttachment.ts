@@ -1,29 +1,37 @@
-import { isDelimiter, isFirstToken } from '../../analysis/boundaries';
-import { areInAgreement } from '../../analysis/nounFeatures';
-import { findPreposition, hasPreposition, listPhraseChain, type NounPhrase } from '../../analysis/nounPhrases';
 import {
   anyOf,
+  areInAgreement,
+  BOUNDARY,
+  canBeParticiple,
+  findController,
+  findPreposition,
   findPreviousToken,
+  getFeatures,
+  getLemma,
+  hasAttachedPronoun,
+  hasPreposition,
   hasPreviousToken,
-  isAnyOf,
-  isIn,
-  isPrecededBy,
-  skipBackward,
-} from '../../analysis/patterns';
-import { findController } from '../../analysis/predicates';
-import { canBeParticiple } from '../../analysis/readings';
-import {
   isAdverb,
+  isAnyOf,
   isClitic,
+  isDelimiter,
   isDeterminer,
+  isFirstToken,
+  isIn,
   isNoun,
   isNumeral,
+  isPersonNoun,
+  isPlural,
+  isPrecededBy,
   isPreposition,
+  isSingular,
   isUnknown,
   isVerb,
-} from '../../analysis/tags';
-import { BOUNDARY, getFeatures, getLemma, isPersonNoun, isPlural, isSingular, type Token } from '../../analysis/token';
-import { hasAttachedPronoun } from '../../analysis/verbs';
+  listPhraseChain,
+  skipBackward,
+  type NounPhrase,
+  type Token,
+} from '../../analysis';
 import { ADJECTIVES, DETERMINERS, NOUNS, PREPOSITIONS, VERBS } from '../../data/wordClasses';
 import { agreesWith } from '../../lexicon/inflection';
 

@@ -1,10 +1,27 @@
-import { isFirstToken } from '../../analysis/boundaries';
-import { canBeReferent, hasNaturalGender } from '../../analysis/nounFeatures';
-import { findHeadNoun, findPhraseEndingAt, findPreposition, type NounPhrase } from '../../analysis/nounPhrases';
-import { isAnyOf, isFormOf, isIn, matchAfter, skipBackward } from '../../analysis/patterns';
-import { isAdverb, isDeterminer, isNoun } from '../../analysis/tags';
-import { getLemma, isPersonNoun, isPlural, type Token } from '../../analysis/token';
-import { isFiniteVerb, isInfinitive, listAttachedPronouns } from '../../analysis/verbs';
+import {
+  canBeReferent,
+  findHeadNoun,
+  findPhraseEndingAt,
+  findPreposition,
+  getLemma,
+  hasNaturalGender,
+  isAdverb,
+  isAnyOf,
+  isDeterminer,
+  isFiniteVerb,
+  isFirstToken,
+  isFormOf,
+  isIn,
+  isInfinitive,
+  isNoun,
+  isPersonNoun,
+  isPlural,
+  listAttachedPronouns,
+  matchAfter,
+  skipBackward,
+  type NounPhrase,
+  type Token,
+} from '../../analysis';
 import { readTable } from '../../data/tables';
 import { DETERMINERS, MARKERS, NOUNS, PREPOSITIONS, PRONOUNS, VERBS } from '../../data/wordClasses';
 import { createNominal, createParadigm } from '../../lexicon/inflection';

@@ -1,8 +1,18 @@
-import { isDelimiter } from '../../analysis/boundaries';
-import { isAnyOf, isFollowedBy, matchAfter, matchPhrase } from '../../analysis/patterns';
-import { isAdverb, isNumeral, isPreposition } from '../../analysis/tags';
-import type { Token } from '../../analysis/token';
-import { getFiniteReading, isSerOrEstar, isUnambiguousSer, reconjugateVerb } from '../../analysis/verbs';
+import {
+  getFiniteReading,
+  isAdverb,
+  isAnyOf,
+  isDelimiter,
+  isFollowedBy,
+  isNumeral,
+  isPreposition,
+  isSerOrEstar,
+  isUnambiguousSer,
+  matchAfter,
+  matchPhrase,
+  reconjugateVerb,
+  type Token,
+} from '../../analysis';
 import { DETERMINERS, MARKERS, PHRASES } from '../../data/wordClasses';
 import { isThirdPerson } from '../../lexicon/pronouns';
 import { replaceToken, replaceTokens } from '../edits';

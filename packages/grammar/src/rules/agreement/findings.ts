@@ -1,7 +1,4 @@
-import { getPhraseFeatures } from '../../analysis/nounFeatures';
-import type { Controller } from '../../analysis/predicates';
-import type { Subject } from '../../analysis/subjects';
-import type { Token } from '../../analysis/token';
+import { getPhraseFeatures, type Controller, type Subject, type Token } from '../../analysis';
 import type { ReasonId } from '../../data/reasons';
 import {
   agreesWith,

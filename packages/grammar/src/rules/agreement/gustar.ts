@@ -1,20 +1,40 @@
-import { isClauseBoundary, isDelimiter } from '../../analysis/boundaries';
-import { getDefiniteArticle } from '../../analysis/nounFeatures';
-import { findHeadNoun, findPhraseEndingAt, findPreposition, type NounPhrase } from '../../analysis/nounPhrases';
 import {
   anyOf,
+  findHeadNoun,
   findNextToken,
+  findPhraseEndingAt,
+  findPreposition,
+  findPreverbalPhrase,
+  findPreverbalToken,
+  getDefiniteArticle,
+  getFeatures,
+  getFiniteReading,
+  getPerson,
   hasPreviousToken,
+  isAdverb,
   isAnyOf,
+  isClauseBoundary,
+  isClitic,
+  isDelimiter,
   isIn,
+  isInfinitive,
+  isName,
+  isPersonNoun,
+  isPlural,
+  isPreposition,
+  isPronoun,
+  isSubjectPronoun,
+  isUnknown,
+  isVerb,
+  listTokens,
+  reconjugateVerb,
   skipBackward,
   skipForward,
-} from '../../analysis/patterns';
-import { isSubjectPronoun, type FiniteReading } from '../../analysis/readings';
-import { findPreverbalPhrase, type Subject } from '../../analysis/subjects';
-import { isAdverb, isClitic, isName, isPreposition, isPronoun, isUnknown, isVerb } from '../../analysis/tags';
-import { getFeatures, isPersonNoun, isPlural, listTokens, type Token } from '../../analysis/token';
-import { findPreverbalToken, getFiniteReading, getPerson, isInfinitive, reconjugateVerb } from '../../analysis/verbs';
+  type FiniteReading,
+  type NounPhrase,
+  type Subject,
+  type Token,
+} from '../../analysis';
 import { CONJUNCTIONS, DETERMINERS, NOUNS, PREPOSITIONS, PRONOUNS, VERBS } from '../../data/wordClasses';
 import type { GrammaticalNumber } from '../../lexicon/inflection';
 import {

@@ -1,18 +1,28 @@
-import { findPhraseStart } from '../../analysis/nounPhrases';
-import { ANY_TOKEN, anyOf, isAnyOf, isIn, isPrecededBy, matchBefore } from '../../analysis/patterns';
-import { canBeAdjective, isListed } from '../../analysis/readings';
-import { isAdjective, isDeterminer, isName, isNoun, isNumeral } from '../../analysis/tags';
 import {
+  ANY_TOKEN,
+  anyOf,
+  canBeAdjective,
+  findPhraseStart,
   getFeatures,
   getLemma,
+  getPerson,
+  isAdjective,
+  isAnyOf,
+  isDeterminer,
   isDigits,
+  isIn,
+  isListed,
+  isName,
+  isNoun,
+  isNumeral,
   isPersonNoun,
   isPlural,
+  isPrecededBy,
   isSingular,
   listTokens,
+  matchBefore,
   type Token,
-} from '../../analysis/token';
-import { getPerson } from '../../analysis/verbs';
+} from '../../analysis';
 import { readMap } from '../../data/tables';
 import { DETERMINERS, NOUNS, VERBS } from '../../data/wordClasses';
 import { differsInGender } from '../../lexicon/inflection';

@@ -1,31 +1,36 @@
-import { findNextClauseVerb, followsClauseVerb } from '../../analysis/clauses';
-import { getPhraseFeatures } from '../../analysis/nounFeatures';
-import { findHeadNoun, mayQuantifySubject } from '../../analysis/nounPhrases';
 import {
   anyOf,
+  canBeParticiple,
   endsPhraseOf,
-  hasNextToken,
-  isAnyOf,
-  isFollowedBy,
-  isFormOf,
-  isIn,
-  isPrecededBy,
-} from '../../analysis/patterns';
-import type { Controller } from '../../analysis/predicates';
-import { canBeParticiple, isListed } from '../../analysis/readings';
-import { isAdjective, isDeterminer, isNoun, isNumeral, isVerb } from '../../analysis/tags';
-import {
+  findHeadNoun,
+  findNextClauseVerb,
+  followsClauseVerb,
   getFeatures,
   getLemma,
   getNominal,
+  getPerson,
+  getPhraseFeatures,
+  hasNextToken,
+  isAdjective,
+  isAnyOf,
+  isDeterminer,
   isDigits,
   isFeminine,
+  isFollowedBy,
+  isFormOf,
+  isIn,
+  isListed,
+  isNoun,
+  isNumeral,
   isPlural,
+  isPrecededBy,
   isSingular,
+  isVerb,
   listTokens,
+  mayQuantifySubject,
+  type Controller,
   type Token,
-} from '../../analysis/token';
-import { getPerson } from '../../analysis/verbs';
+} from '../../analysis';
 import { DETERMINERS, MARKERS, NOUNS, PHRASES, VERBS } from '../../data/wordClasses';
 import { SHORT_FORMS } from '../../lexicon/functionWords';
 import {

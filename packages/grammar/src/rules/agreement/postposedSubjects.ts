@@ -1,11 +1,19 @@
-import { isDelimiter } from '../../analysis/boundaries';
-import { findNextClauseVerb } from '../../analysis/clauses';
-import { findHeadNoun } from '../../analysis/nounPhrases';
-import { isIn } from '../../analysis/patterns';
-import { analyzeSubject, findPreverbalPhrase } from '../../analysis/subjects';
-import { isDeterminer, isPreposition } from '../../analysis/tags';
-import { getLemma, isPersonNoun, type Token } from '../../analysis/token';
-import { findPreverbalToken, getFiniteReading, reconjugateVerb } from '../../analysis/verbs';
+import {
+  analyzeSubject,
+  findHeadNoun,
+  findNextClauseVerb,
+  findPreverbalPhrase,
+  findPreverbalToken,
+  getFiniteReading,
+  getLemma,
+  isDelimiter,
+  isDeterminer,
+  isIn,
+  isPersonNoun,
+  isPreposition,
+  reconjugateVerb,
+  type Token,
+} from '../../analysis';
 import { ADVERBS, DETERMINERS, NOUNS, PRONOUNS, VERBS } from '../../data/wordClasses';
 import { replaceToken } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';

@@ -1,32 +1,47 @@
-import { isCoordinator, isDelimiter } from '../../analysis/boundaries';
-import { findCopula, isInsidePredicate } from '../../analysis/copulas';
-import { findHeadNoun, findPhraseEndingAt, findPreposition } from '../../analysis/nounPhrases';
 import {
+  analyzeSubject,
   ANY_TOKEN,
   anyOf,
-  findNextToken,
-  isAnyOf,
-  isFollowedBy,
-  isFormOf,
-  isIn,
-  isPrecededBy,
-  matchAfter,
-  noneOf,
-  skipBackward,
-} from '../../analysis/patterns';
-import { findController, type Controller } from '../../analysis/predicates';
-import {
+  BOUNDARY,
   canBeAdjective,
   canBePerfectParticiple,
   canBePersonNoun,
+  findController,
+  findCopula,
+  findHeadNoun,
+  findNextToken,
+  findPhraseEndingAt,
+  findPreposition,
+  findPreverbalToken,
+  getFeatures,
+  getLemma,
+  getNominal,
+  getPerson,
+  isAdjective,
+  isAdverb,
+  isAnyOf,
+  isCoordinator,
+  isDelimiter,
+  isDeterminer,
+  isFeminine,
+  isFollowedBy,
+  isFormOf,
+  isIn,
+  isInfinitive,
   isInflectionOf,
+  isInsidePredicate,
   isListed,
   isListedNoun,
-} from '../../analysis/readings';
-import { analyzeSubject } from '../../analysis/subjects';
-import { isAdjective, isAdverb, isDeterminer, isNoun } from '../../analysis/tags';
-import { BOUNDARY, getFeatures, getLemma, getNominal, isFeminine, type Token } from '../../analysis/token';
-import { findPreverbalToken, getPerson, isInfinitive, isSerOrEstar, isUnambiguousSer } from '../../analysis/verbs';
+  isNoun,
+  isPrecededBy,
+  isSerOrEstar,
+  isUnambiguousSer,
+  matchAfter,
+  noneOf,
+  skipBackward,
+  type Controller,
+  type Token,
+} from '../../analysis';
 import { ADJECTIVES, CONJUNCTIONS, DETERMINERS, NOUNS, PREPOSITIONS } from '../../data/wordClasses';
 import {
   createNominal,

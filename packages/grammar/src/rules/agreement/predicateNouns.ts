@@ -1,21 +1,34 @@
-import { isCoordinator, isListSeparator, isSentenceEnd } from '../../analysis/boundaries';
-import { findNextClauseVerb } from '../../analysis/clauses';
-import { hasNaturalGender } from '../../analysis/nounFeatures';
-import { findHeadNoun, findPhraseStart, findPreposition } from '../../analysis/nounPhrases';
 import {
   anyOf,
+  canBeAdjective,
+  findController,
+  findHeadNoun,
+  findNextClauseVerb,
+  findPhraseStart,
+  findPreposition,
+  getFeatures,
+  getNominal,
+  hasNaturalGender,
+  isAdverb,
   isAnyOf,
+  isCoordinator,
   isFollowedBy,
   isFormOf,
   isIn,
+  isInflectionOf,
+  isListSeparator,
+  isName,
+  isPersonNoun,
+  isPlural,
+  isSentenceEnd,
+  isSubjectPronoun,
+  listTokens,
   matchAfter,
   matchBefore,
   skipBackward,
-} from '../../analysis/patterns';
-import { findController, type Controller } from '../../analysis/predicates';
-import { canBeAdjective, isInflectionOf, isSubjectPronoun } from '../../analysis/readings';
-import { isAdverb, isName } from '../../analysis/tags';
-import { getFeatures, getNominal, isPersonNoun, isPlural, listTokens, type Token } from '../../analysis/token';
+  type Controller,
+  type Token,
+} from '../../analysis';
 import { ADJECTIVES, ADVERBS, CONJUNCTIONS, DETERMINERS, NOUNS, PREPOSITIONS } from '../../data/wordClasses';
 import { SHORT_FORMS } from '../../lexicon/functionWords';
 import { agreesWith, inflectNominal, inflectsForGender } from '../../lexicon/inflection';

@@ -1,48 +1,52 @@
-import { isClauseBoundary, isFirstToken } from '../../analysis/boundaries';
-import { areInAgreement, canBeReferent } from '../../analysis/nounFeatures';
-import {
-  findHeadNoun,
-  findPhraseEndingAt,
-  isPlainDeterminer,
-  listPhraseChain,
-  type NounPhrase,
-} from '../../analysis/nounPhrases';
 import {
   ANY_TOKEN,
   anyOf,
-  findNextToken,
-  hasPreviousToken,
-  isAnyOf,
-  isFollowedBy,
-  isFormOf,
-  isIn,
-  matchAfter,
-  matchBefore,
-  skipForward,
-} from '../../analysis/patterns';
-import {
+  areInAgreement,
   canBeAdjective,
   canBeAdjectiveOf,
   canBeCoreVerb,
   canBeFinite,
   canBeParticiple,
-  isInflectionOf,
-  isListed,
-} from '../../analysis/readings';
-import { findSubject } from '../../analysis/subjects';
-import { precedesClauseVerb } from '../../analysis/taggingCues';
-import { isAdverb, isDeterminer, isNoun, isNumeral, isPreposition, isPronoun, isVerb } from '../../analysis/tags';
-import {
+  canBeReferent,
+  findHeadNoun,
+  findNextToken,
+  findPhraseEndingAt,
+  findSubject,
   getFeatures,
   getLemma,
   getNominal,
+  getPerson,
+  hasObjectPronoun,
+  hasPreviousToken,
+  isAdverb,
+  isAnyOf,
+  isClauseBoundary,
+  isDeterminer,
   isFeminine,
+  isFiniteVerb,
+  isFirstToken,
+  isFollowedBy,
+  isFormOf,
+  isIn,
+  isInflectionOf,
+  isListed,
+  isNoun,
+  isNumeral,
   isPersonNoun,
+  isPlainDeterminer,
   isPlural,
+  isPreposition,
+  isPronoun,
   isSingular,
+  isVerb,
+  listPhraseChain,
+  matchAfter,
+  matchBefore,
+  precedesClauseVerb,
+  skipForward,
+  type NounPhrase,
   type Token,
-} from '../../analysis/token';
-import { getPerson, hasObjectPronoun, isFiniteVerb } from '../../analysis/verbs';
+} from '../../analysis';
 import { readMap } from '../../data/tables';
 import { ADJECTIVES, DETERMINERS, NOUNS, PRONOUNS, VERBS } from '../../data/wordClasses';
 import {

@@ -1,11 +1,32 @@
-import { isClauseBoundary, isDelimiter } from '../../analysis/boundaries';
-import { findNextClauseVerb } from '../../analysis/clauses';
-import { findHeadNoun } from '../../analysis/nounPhrases';
-import { ANY_TOKEN, hasPreviousToken, isAnyOf, isIn, isPrecededBy, matchAfter } from '../../analysis/patterns';
-import { canBeAdjective, isInflectionOf } from '../../analysis/readings';
-import { isBoundary, isClitic, isConjunction, isNoun, isNumeral, isVerb } from '../../analysis/tags';
-import { BOUNDARY, getFeatures, getLemma, isFeminine, isPlural, isSingular, type Token } from '../../analysis/token';
-import { getPerson, listAttachedPronouns } from '../../analysis/verbs';
+import {
+  ANY_TOKEN,
+  BOUNDARY,
+  canBeAdjective,
+  findHeadNoun,
+  findNextClauseVerb,
+  getFeatures,
+  getLemma,
+  getPerson,
+  hasPreviousToken,
+  isAnyOf,
+  isBoundary,
+  isClauseBoundary,
+  isClitic,
+  isConjunction,
+  isDelimiter,
+  isFeminine,
+  isIn,
+  isInflectionOf,
+  isNoun,
+  isNumeral,
+  isPlural,
+  isPrecededBy,
+  isSingular,
+  isVerb,
+  listAttachedPronouns,
+  matchAfter,
+  type Token,
+} from '../../analysis';
 import { readMap } from '../../data/tables';
 import { DETERMINERS, NOUNS, VERBS } from '../../data/wordClasses';
 import { inflectNominal } from '../../lexicon/inflection';

@@ -1,26 +1,42 @@
-import { isClauseBoundary, isSentenceEnd } from '../../analysis/boundaries';
-import { isInsidePredicate, isReflexive } from '../../analysis/copulas';
-import { findPhraseEndingAt } from '../../analysis/nounPhrases';
 import {
+  analyzeSubject,
   ANY_TOKEN,
   anyOf,
+  findController,
+  findPhraseEndingAt,
   findPreviousToken,
   hasPreviousToken,
+  isAdverb,
   isAnyOf,
+  isBoundary,
+  isClauseBoundary,
+  isClitic,
+  isDerivedAdverb,
+  isDeterminer,
+  isFeminine,
   isFollowedBy,
   isFormOf,
   isIn,
+  isInfinitive,
+  isInflectionOf,
+  isInsidePredicate,
+  isName,
+  isNoun,
   isPrecededBy,
+  isPronoun,
+  isReflexive,
+  isSentenceEnd,
+  isSerOrEstar,
+  isThirdPersonClitic,
+  isVerb,
+  listAttachedPronouns,
+  listTokens,
   matchBefore,
   noneOf,
   skipBackward,
-} from '../../analysis/patterns';
-import { findController, type Controller } from '../../analysis/predicates';
-import { isDerivedAdverb, isInflectionOf } from '../../analysis/readings';
-import { analyzeSubject } from '../../analysis/subjects';
-import { isAdverb, isBoundary, isClitic, isDeterminer, isName, isNoun, isPronoun, isVerb } from '../../analysis/tags';
-import { isFeminine, listTokens, type Token } from '../../analysis/token';
-import { isInfinitive, isSerOrEstar, isThirdPersonClitic, listAttachedPronouns } from '../../analysis/verbs';
+  type Controller,
+  type Token,
+} from '../../analysis';
 import { ADJECTIVES, DETERMINERS, NOUNS, PRONOUNS, VERBS } from '../../data/wordClasses';
 import type { Finding, Rule } from '../rule';
 import { requireAgreement } from './findings';

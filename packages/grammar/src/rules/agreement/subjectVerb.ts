@@ -1,42 +1,45 @@
 import { REFLEXIVE_PRONOUNS, type PersonOrVos } from '@coach/spanish';
-import { isDelimiter, isListSeparator } from '../../analysis/boundaries';
-import { findFollowingNoun } from '../../analysis/nounPhrases';
 import {
-  hasNextToken,
-  hasPreviousToken,
-  isAnyOf,
-  isFollowedBy,
-  isFormOf,
-  isIn,
-  skipBackward,
-  skipForward,
-} from '../../analysis/patterns';
-import { isSubjectPronoun, type FiniteReading } from '../../analysis/readings';
-import { analyzeSubject, findAntecedent, findSubject, type Subject } from '../../analysis/subjects';
-import {
-  isAdjective,
-  isAdverb,
-  isClitic,
-  isDeterminer,
-  isName,
-  isNoun,
-  isNumeral,
-  isPreposition,
-  isPronoun,
-  isVerb,
-} from '../../analysis/tags';
-import { isPersonNoun, isSingular, type Token } from '../../analysis/token';
-import {
+  analyzeSubject,
+  findAntecedent,
+  findFollowingNoun,
   findPreverbalToken,
+  findSubject,
   getFiniteReading,
   getPerson,
   getTense,
   hasAttachedPronoun,
+  hasNextToken,
+  hasPreviousToken,
+  isAdjective,
+  isAdverb,
+  isAnyOf,
+  isClitic,
+  isDelimiter,
+  isDeterminer,
   isFiniteVerb,
+  isFollowedBy,
+  isFormOf,
+  isIn,
   isInfinitive,
+  isListSeparator,
+  isName,
+  isNoun,
+  isNumeral,
+  isPersonNoun,
+  isPreposition,
+  isPronoun,
+  isSingular,
+  isSubjectPronoun,
   isThirdPersonClitic,
+  isVerb,
   reconjugateVerb,
-} from '../../analysis/verbs';
+  skipBackward,
+  skipForward,
+  type FiniteReading,
+  type Subject,
+  type Token,
+} from '../../analysis';
 import { CONJUNCTIONS, DETERMINERS, NOUNS, PUNCTUATION, VERBS } from '../../data/wordClasses';
 import { isPluralPerson, isThirdPerson } from '../../lexicon/pronouns';
 import { hasSameLetters } from '../../text/orthography';

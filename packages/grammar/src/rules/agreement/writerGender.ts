@@ -1,10 +1,23 @@
-import { findCopula } from '../../analysis/copulas';
-import { findHeadNoun, findPhraseStart } from '../../analysis/nounPhrases';
-import { hasPreviousToken, isAnyOf, isFormOf, isIn } from '../../analysis/patterns';
-import { findController } from '../../analysis/predicates';
-import type { Passage } from '../../analysis/sentences';
-import { isAdjective, isName, isVerb } from '../../analysis/tags';
-import { BOUNDARY, getFeatures, getLemma, isFeminine, isPersonNoun, type Token } from '../../analysis/token';
+import {
+  BOUNDARY,
+  findController,
+  findCopula,
+  findHeadNoun,
+  findPhraseStart,
+  getFeatures,
+  getLemma,
+  hasPreviousToken,
+  isAdjective,
+  isAnyOf,
+  isFeminine,
+  isFormOf,
+  isIn,
+  isName,
+  isPersonNoun,
+  isVerb,
+  type Passage,
+  type Token,
+} from '../../analysis';
 import { ADJECTIVES, ADVERBS, NOUNS, PUNCTUATION, VERBS } from '../../data/wordClasses';
 import { inflectNominal } from '../../lexicon/inflection';
 import { replaceToken } from '../edits';

@@ -1,9 +1,26 @@
-import { isDelimiter } from '../../analysis/boundaries';
-import { findHeadNoun } from '../../analysis/nounPhrases';
-import { anyOf, isAnyOf, isFollowedBy, isIn, matchAfter, noneOf } from '../../analysis/patterns';
-import { canBeAdjective, canBeCoreVerb, isListed } from '../../analysis/readings';
-import { isAdjective, isDeterminer, isName, isNoun, isPreposition, isPronoun } from '../../analysis/tags';
-import { getFeatures, isFeminine, isSingular, type Token } from '../../analysis/token';
+import {
+  anyOf,
+  canBeAdjective,
+  canBeCoreVerb,
+  findHeadNoun,
+  getFeatures,
+  isAdjective,
+  isAnyOf,
+  isDelimiter,
+  isDeterminer,
+  isFeminine,
+  isFollowedBy,
+  isIn,
+  isListed,
+  isName,
+  isNoun,
+  isPreposition,
+  isPronoun,
+  isSingular,
+  matchAfter,
+  noneOf,
+  type Token,
+} from '../../analysis';
 import { ADJECTIVES, CONJUNCTIONS, DETERMINERS, MARKERS, PUNCTUATION } from '../../data/wordClasses';
 import { SHORT_FORMS } from '../../lexicon/functionWords';
 import { inflectNominal } from '../../lexicon/inflection';
@@ -63,7 +80,7 @@ function checkShortFormBeforeDe(token: Token): Finding | undefined {
 }
 
 export const apocopeRules: Rule[] = [
-  { check: checkFullFormBeforeNoun },
+  { check: checkFullFormBeforeNoun, tags: ['determiner', 'adjective', 'numeral', 'pronoun', 'adverb'] },
   { check: checkShortFormBeforeDe, tags: ['determiner'] },
   { check: checkShortFormWithoutNoun, tags: ['adjective', 'noun'] },
 ];

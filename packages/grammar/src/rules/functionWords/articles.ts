@@ -1,9 +1,22 @@
-import { isSentenceInitial } from '../../analysis/boundaries';
-import { findFollowingNoun } from '../../analysis/nounPhrases';
-import { isAnyOf, isFollowedBy, isIn, matchAfter, noneOf, skipForward } from '../../analysis/patterns';
-import { isBoundary, isDeterminer, isName, isNumeral, isPreposition } from '../../analysis/tags';
-import { BOUNDARY, getLemma, type Token } from '../../analysis/token';
-import { isInfinitive } from '../../analysis/verbs';
+import {
+  BOUNDARY,
+  findFollowingNoun,
+  getLemma,
+  isAnyOf,
+  isBoundary,
+  isDeterminer,
+  isFollowedBy,
+  isIn,
+  isInfinitive,
+  isName,
+  isNumeral,
+  isPreposition,
+  isSentenceInitial,
+  matchAfter,
+  noneOf,
+  skipForward,
+  type Token,
+} from '../../analysis';
 import { ADJECTIVES, DETERMINERS, NOUNS, VERBS } from '../../data/wordClasses';
 import { deleteLeadingToken, deleteToken, replaceToken, replaceTokens } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';

@@ -1,18 +1,24 @@
-import { isDelimiter } from '../../analysis/boundaries';
 import {
   anyOf,
+  canBeCoreVerb,
   hasNextToken,
   hasPreviousToken,
+  isAdjective,
   isAnyOf,
+  isDelimiter,
+  isDeterminer,
+  isFiniteVerb,
   isFollowedBy,
   isIn,
+  isName,
+  isNumeral,
   isPrecededBy,
+  isPreposition,
+  isPronoun,
+  isUnknown,
   matchBefore,
-} from '../../analysis/patterns';
-import { canBeCoreVerb } from '../../analysis/readings';
-import { isAdjective, isDeterminer, isName, isNumeral, isPreposition, isPronoun, isUnknown } from '../../analysis/tags';
-import type { Token } from '../../analysis/token';
-import { isFiniteVerb } from '../../analysis/verbs';
+  type Token,
+} from '../../analysis';
 import { ADJECTIVES, ADVERBS, MARKERS, PRONOUNS, VERBS } from '../../data/wordClasses';
 import { deleteLeadingToken, replaceToken } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';

@@ -1,38 +1,36 @@
-import { isDelimiter, isSentenceInitial } from '../../analysis/boundaries';
 import {
   anyOf,
-  findPreviousToken,
-  hasNextToken,
-  isAnyOf,
-  isFollowedBy,
-  isFormOf,
-  isIn,
-  isPrecededBy,
-  skipBackward,
-  skipForward,
-} from '../../analysis/patterns';
-import {
   canBeAdjectiveOf,
   canBeCoreVerb,
   canBeDeterminer,
-  isListed,
-  isSubjectPronoun,
-  isUnrecognized,
-} from '../../analysis/readings';
-import {
+  findPreviousToken,
+  hasNextToken,
   isAdverb,
+  isAnyOf,
   isBoundary,
   isClitic,
+  isDelimiter,
   isDeterminer,
+  isFiniteVerb,
+  isFollowedBy,
+  isFormOf,
+  isIn,
+  isInfinitive,
+  isListed,
   isName,
   isNoun,
+  isPrecededBy,
   isPreposition,
   isPronoun,
+  isSentenceInitial,
+  isSubjectPronoun,
   isUnknown,
+  isUnrecognized,
   isVerb,
-} from '../../analysis/tags';
-import type { Token } from '../../analysis/token';
-import { isFiniteVerb, isInfinitive } from '../../analysis/verbs';
+  skipBackward,
+  skipForward,
+  type Token,
+} from '../../analysis';
 import { ADJECTIVES, ADVERBS, MARKERS, VERBS } from '../../data/wordClasses';
 import { capitalize } from '../../text/orthography';
 import { appendWord, replaceToken } from '../edits';

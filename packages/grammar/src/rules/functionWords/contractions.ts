@@ -1,6 +1,4 @@
-import { isIn, matchAfter, noneOf } from '../../analysis/patterns';
-import { isDeterminer, isVerb } from '../../analysis/tags';
-import type { Token } from '../../analysis/token';
+import { isDeterminer, isIn, isVerb, matchAfter, noneOf, type Token } from '../../analysis';
 import { NOUNS } from '../../data/wordClasses';
 import { CONTRACTIONS } from '../../lexicon/functionWords';
 import { replaceTokens } from '../edits';

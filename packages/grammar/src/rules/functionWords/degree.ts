@@ -1,18 +1,28 @@
-import { isClauseBoundary, isSentenceEnd } from '../../analysis/boundaries';
-import { findPhraseEndingAt, findPreposition } from '../../analysis/nounPhrases';
-import { hasPreviousToken, isAnyOf, isIn } from '../../analysis/patterns';
 import {
   canBeAdjective,
   canBeAdjectiveOf,
   canBeNoun,
   canBeParticiple,
+  findPhraseEndingAt,
+  findPreposition,
+  getLemma,
+  getPerson,
+  hasPreviousToken,
+  isAdjective,
+  isAnyOf,
+  isClauseBoundary,
+  isDeterminer,
+  isIn,
+  isInfinitive,
   isInflectionOf,
   isListed,
   isListedNoun,
-} from '../../analysis/readings';
-import { isAdjective, isDeterminer, isName, isNoun, isVerb } from '../../analysis/tags';
-import { getLemma, type Token } from '../../analysis/token';
-import { getPerson, isInfinitive } from '../../analysis/verbs';
+  isName,
+  isNoun,
+  isSentenceEnd,
+  isVerb,
+  type Token,
+} from '../../analysis';
 import { ADJECTIVES, ADVERBS, DETERMINERS, MARKERS, NOUNS, VERBS } from '../../data/wordClasses';
 import { createNominal, createParadigm, inflectNominal } from '../../lexicon/inflection';
 import { isPluralPerson } from '../../lexicon/pronouns';
@@ -88,6 +98,7 @@ function findQuantifiedVerb({ word, previous, next }: Token): Token | undefined 
 
 /** A quantifier that grades a verb is invariable: me gusta mucha, me encanta muchísima bailar. */
 function checkInflectedMucho(token: Token): Finding | undefined {
+  if (!token.word.startsWith('much')) return undefined;
   const adverb = token.word.replace(INFLECTION_SUFFIX, 'o');
   const verb = adverb !== token.word && ADVERBS.largeQuantity.has(adverb) ? findQuantifiedVerb(token) : undefined;
   return verb && createFinding('invariableAfterVerb', replaceToken(token, adverb), { verb });

@@ -1,8 +1,17 @@
-import { findFollowingNoun } from '../../analysis/nounPhrases';
-import { anyOf, hasPreviousToken, isAnyOf, isFormOf, isIn, matchPhrase } from '../../analysis/patterns';
-import { isClitic, isPronoun } from '../../analysis/tags';
-import type { Token } from '../../analysis/token';
-import { hasAttachedPronoun, isInfinitive } from '../../analysis/verbs';
+import {
+  anyOf,
+  findFollowingNoun,
+  hasAttachedPronoun,
+  hasPreviousToken,
+  isAnyOf,
+  isClitic,
+  isFormOf,
+  isIn,
+  isInfinitive,
+  isPronoun,
+  matchPhrase,
+  type Token,
+} from '../../analysis';
 import { ADJECTIVES, DETERMINERS, NOUNS, PHRASES, PRONOUNS, VERBS } from '../../data/wordClasses';
 import { deleteToken } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';

@@ -1,29 +1,45 @@
-import { isDelimiter, isFirstToken, isSentenceInitial } from '../../analysis/boundaries';
-import { findVerbAfterAdverbial } from '../../analysis/clauses';
-import { getDefiniteArticle, isCourseName } from '../../analysis/nounFeatures';
-import { findPhraseEndingAt, mayQuantifySubject } from '../../analysis/nounPhrases';
 import {
   ANY_TOKEN,
   anyOf,
+  canBeAdjective,
+  canBeCoreVerb,
   canBeFormOf,
+  findPhraseEndingAt,
+  findSubject,
+  findVerbAfterAdverbial,
+  getDefiniteArticle,
+  getFeatures,
+  getPerson,
   hasNextToken,
   hasPreviousToken,
+  isAdjective,
+  isAdverb,
   isAnyOf,
+  isBoundary,
+  isCourseName,
+  isDelimiter,
+  isDeterminer,
+  isFiniteVerb,
+  isFirstToken,
   isFollowedBy,
   isFormOf,
   isIn,
+  isInflectionOf,
+  isListed,
+  isName,
+  isNoun,
+  isPlural,
   isPrecededBy,
+  isSentenceInitial,
+  isVerb,
   matchAfter,
   matchBefore,
+  mayQuantifySubject,
   noneOf,
   skipBackward,
   skipForward,
-} from '../../analysis/patterns';
-import { canBeAdjective, canBeCoreVerb, isInflectionOf, isListed } from '../../analysis/readings';
-import { findSubject } from '../../analysis/subjects';
-import { isAdjective, isAdverb, isBoundary, isDeterminer, isName, isNoun, isVerb } from '../../analysis/tags';
-import { getFeatures, isPlural, type Token } from '../../analysis/token';
-import { getPerson, isFiniteVerb } from '../../analysis/verbs';
+  type Token,
+} from '../../analysis';
 import {
   ADJECTIVES,
   ADVERBS,

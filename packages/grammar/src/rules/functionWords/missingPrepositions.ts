@@ -1,22 +1,37 @@
-import { isFirstToken } from '../../analysis/boundaries';
-import { isReflexive } from '../../analysis/copulas';
-import { findFollowingNoun, isPlainDeterminer } from '../../analysis/nounPhrases';
 import {
   anyOf,
+  canBeAdjective,
+  findConjugatedVerb,
+  findFollowingNoun,
+  findSubject,
+  getLemma,
+  getPerson,
+  hasHumanSubject,
   hasPreviousToken,
+  isAdverb,
   isAnyOf,
+  isClitic,
+  isFiniteVerb,
+  isFirstToken,
   isFollowedBy,
   isFormOf,
   isIn,
+  isInfinitive,
+  isInflectionOf,
+  isListed,
+  isNoun,
+  isPersonNoun,
+  isPlainDeterminer,
   isPrecededBy,
+  isPreposition,
+  isPronoun,
+  isReflexive,
+  isVerb,
+  listAttachedPronouns,
   noneOf,
   skipBackward,
-} from '../../analysis/patterns';
-import { canBeAdjective, isInflectionOf, isListed } from '../../analysis/readings';
-import { findSubject, hasHumanSubject } from '../../analysis/subjects';
-import { isAdverb, isClitic, isNoun, isPreposition, isPronoun, isVerb } from '../../analysis/tags';
-import { getLemma, isPersonNoun, type Token } from '../../analysis/token';
-import { findConjugatedVerb, getPerson, isFiniteVerb, isInfinitive, listAttachedPronouns } from '../../analysis/verbs';
+  type Token,
+} from '../../analysis';
 import { readMap } from '../../data/tables';
 import { ADVERBS, DETERMINERS, NOUNS, VERBS } from '../../data/wordClasses';
 import { PREPOSITIONS_BEFORE_INFINITIVE, PREPOSITIONS_BEFORE_NOUN } from '../../lexicon/functionWords';
@@ -120,7 +135,7 @@ export const missingPrepositionRules: Rule[] = [
   { check: checkPlaceAdverb, tags: ['adverb'] },
   { check: checkTimeAdverb, tags: ['adverb'] },
   { check: checkDestination, tags: ['verb'] },
-  { check: checkDeBeforeQue },
-  { check: checkDeAfterUnPoco },
+  { check: checkDeBeforeQue, tags: ['noun', 'verb'] },
+  { check: checkDeAfterUnPoco, tags: ['adverb'] },
   { check: checkVerbBeforeNoun, tags: ['verb'] },
 ];

@@ -1,28 +1,30 @@
-import { isDelimiter } from '../../analysis/boundaries';
 import {
+  canBeInfinitive,
+  canBeParticiple,
   findRunStart,
+  getFiniteReading,
+  getTense,
   hasNextToken,
   hasPreviousToken,
+  isAdjective,
   isAnyOf,
+  isClitic,
+  isDelimiter,
+  isFiniteVerb,
   isFormOf,
   isIn,
+  isInfinitive,
+  isPerfectParticiple,
+  isPreposition,
+  isSerOrEstar,
+  isVerb,
   matchAfter,
   matchBefore,
   noneOf,
   skipBackward,
   skipForward,
-} from '../../analysis/patterns';
-import { canBeInfinitive, canBeParticiple } from '../../analysis/readings';
-import { isAdjective, isClitic, isPreposition, isVerb } from '../../analysis/tags';
-import type { Token } from '../../analysis/token';
-import {
-  getFiniteReading,
-  getTense,
-  isFiniteVerb,
-  isInfinitive,
-  isPerfectParticiple,
-  isSerOrEstar,
-} from '../../analysis/verbs';
+  type Token,
+} from '../../analysis';
 import { ADJECTIVES, ADVERBS, MARKERS } from '../../data/wordClasses';
 import { deleteToken, prependWord, replaceTokens } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';

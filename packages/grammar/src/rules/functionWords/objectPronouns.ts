@@ -1,17 +1,24 @@
 import { attachPronouns } from '@coach/spanish';
-import { ANY_TOKEN, anyOf, hasPreviousToken, isAnyOf, isIn, matchAfter } from '../../analysis/patterns';
-import { findSubject } from '../../analysis/subjects';
-import { isClitic, isDeterminer, isVerb } from '../../analysis/tags';
-import type { Token } from '../../analysis/token';
 import {
+  ANY_TOKEN,
+  anyOf,
   findConjugatedVerb,
+  findSubject,
   getFiniteReading,
   hasAttachedPronoun,
   hasObjectPronoun,
+  hasPreviousToken,
+  isAnyOf,
+  isClitic,
+  isDeterminer,
+  isIn,
   isInfinitive,
   isPerfectParticiple,
+  isVerb,
+  matchAfter,
   reconjugateVerb,
-} from '../../analysis/verbs';
+  type Token,
+} from '../../analysis';
 import { PRONOUNS, VERBS } from '../../data/wordClasses';
 import { ACCUSATIVES_BY_STRESSED_PRONOUN, isFirstPerson } from '../../lexicon/pronouns';
 import { prependWord, replaceToken, replaceTokens } from '../edits';

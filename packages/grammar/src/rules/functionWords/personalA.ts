@@ -1,10 +1,31 @@
-import { findHeadNoun, isJoinedToSpeaker, type NounPhrase } from '../../analysis/nounPhrases';
-import { anyOf, hasPreviousToken, isAnyOf, isFormOf, isIn, isPrecededBy, skipForward } from '../../analysis/patterns';
-import { canBeAdjective, canBeThirdPerson, hasPerson, isGivenName } from '../../analysis/readings';
-import { findSubject } from '../../analysis/subjects';
-import { isClitic, isDeterminer, isName, isPronoun } from '../../analysis/tags';
-import { getFeatures, isPersonNoun, type Token } from '../../analysis/token';
-import { getFiniteReading, hasObjectPronoun, isFiniteVerb, isPerfectParticiple } from '../../analysis/verbs';
+import {
+  anyOf,
+  canBeAdjective,
+  canBeThirdPerson,
+  findHeadNoun,
+  findSubject,
+  getFeatures,
+  getFiniteReading,
+  hasObjectPronoun,
+  hasPerson,
+  hasPreviousToken,
+  isAnyOf,
+  isClitic,
+  isDeterminer,
+  isFiniteVerb,
+  isFormOf,
+  isGivenName,
+  isIn,
+  isJoinedToSpeaker,
+  isName,
+  isPerfectParticiple,
+  isPersonNoun,
+  isPrecededBy,
+  isPronoun,
+  skipForward,
+  type NounPhrase,
+  type Token,
+} from '../../analysis';
 import { DETERMINERS, NOUNS, PRONOUNS, VERBS } from '../../data/wordClasses';
 import { getThirdPerson } from '../../lexicon/pronouns';
 import { deleteToken, prependWord } from '../edits';

@@ -1,19 +1,25 @@
-import { isDelimiter } from '../../analysis/boundaries';
 import {
   anyOf,
   findPreviousToken,
+  getLemma,
+  isAdjective,
   isAnyOf,
+  isDelimiter,
+  isDeterminer,
+  isFiniteVerb,
   isFollowedBy,
   isFormOf,
   isIn,
+  isInfinitive,
+  isNumeral,
+  isPlural,
   isPrecededBy,
+  isVerb,
   matchPhrase,
   noneOf,
   skipForward,
-} from '../../analysis/patterns';
-import { isAdjective, isDeterminer, isNumeral, isVerb } from '../../analysis/tags';
-import { getLemma, isPlural, type Token } from '../../analysis/token';
-import { isFiniteVerb, isInfinitive } from '../../analysis/verbs';
+  type Token,
+} from '../../analysis';
 import { ADJECTIVES, ADVERBS, DETERMINERS, MARKERS, NOUNS, PHRASES, PREPOSITIONS, VERBS } from '../../data/wordClasses';
 import { replaceToken } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';

@@ -1,31 +1,35 @@
-import { isClauseBoundary } from '../../analysis/boundaries';
-import { isReflexive } from '../../analysis/copulas';
-import { findHeadNoun, findPhraseEndingAt, findPreposition } from '../../analysis/nounPhrases';
 import {
   ANY_TOKEN,
   anyOf,
+  BOUNDARY,
+  canBeAdjectiveOf,
+  findHeadNoun,
+  findPhraseEndingAt,
+  findPreposition,
+  getLemma,
   hasPreviousToken,
+  isAdjective,
+  isAdverb,
   isAnyOf,
+  isClauseBoundary,
+  isClitic,
+  isDeterminer,
   isFollowedBy,
   isFormOf,
   isIn,
-  isPrecededBy,
-  matchPhrase,
-  skipBackward,
-} from '../../analysis/patterns';
-import { canBeAdjectiveOf, isInflectionOf } from '../../analysis/readings';
-import {
-  isAdjective,
-  isAdverb,
-  isClitic,
-  isDeterminer,
+  isInfinitive,
+  isInflectionOf,
   isName,
+  isPersonNoun,
+  isPrecededBy,
   isPreposition,
   isPronoun,
+  isReflexive,
   isVerb,
-} from '../../analysis/tags';
-import { BOUNDARY, getLemma, isPersonNoun, type Token } from '../../analysis/token';
-import { isInfinitive } from '../../analysis/verbs';
+  matchPhrase,
+  skipBackward,
+  type Token,
+} from '../../analysis';
 import { readTable } from '../../data/tables';
 import {
   ADJECTIVES,

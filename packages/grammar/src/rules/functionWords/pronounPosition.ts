@@ -1,10 +1,26 @@
 import { attachPronouns } from '@coach/spanish';
-import { isDelimiter } from '../../analysis/boundaries';
-import { findRunStart, isAnyOf, isIn, matchAfter, skipBackward } from '../../analysis/patterns';
-import { canBeFinite, canBeParticiple } from '../../analysis/readings';
-import { isClitic, isName, isPreposition, isUnknown, isVerb } from '../../analysis/tags';
-import { listTokens, type Token } from '../../analysis/token';
-import { getFiniteReading, hasAttachedPronoun, isGerund, isInfinitive, isPerfectAuxiliary } from '../../analysis/verbs';
+import {
+  canBeFinite,
+  canBeParticiple,
+  findRunStart,
+  getFiniteReading,
+  hasAttachedPronoun,
+  isAnyOf,
+  isClitic,
+  isDelimiter,
+  isGerund,
+  isIn,
+  isInfinitive,
+  isName,
+  isPerfectAuxiliary,
+  isPreposition,
+  isUnknown,
+  isVerb,
+  listTokens,
+  matchAfter,
+  skipBackward,
+  type Token,
+} from '../../analysis';
 import { PRONOUNS, PUNCTUATION } from '../../data/wordClasses';
 import { getInlineText, replaceTokens } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';

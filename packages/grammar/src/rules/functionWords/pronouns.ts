@@ -1,20 +1,24 @@
-import { isClauseBoundary } from '../../analysis/boundaries';
-import { canBeFormOf, isAnyOf, isFollowedBy, isIn } from '../../analysis/patterns';
 import {
   canBeAdjective,
   canBeCoreVerb,
+  canBeFormOf,
   canBeNoun,
   canBePreposition,
   canBeThirdPerson,
   canBeVerb,
   hasPerson,
+  isAnyOf,
+  isClauseBoundary,
+  isClitic,
+  isFollowedBy,
+  isIn,
+  isInfinitive,
   isInvariable,
   isListed,
+  isName,
   isOnlyFinite,
-} from '../../analysis/readings';
-import { isClitic, isName } from '../../analysis/tags';
-import type { Token } from '../../analysis/token';
-import { isInfinitive } from '../../analysis/verbs';
+  type Token,
+} from '../../analysis';
 import { DETERMINERS, PREPOSITIONS, PRONOUNS, PUNCTUATION } from '../../data/wordClasses';
 import { findSpecialForms } from '../../lexicon/pronouns';
 import { replaceToken, replaceTokens } from '../edits';

@@ -1,9 +1,21 @@
-import { findPhraseEndingAt, hasPreposition, type NounPhrase } from '../../analysis/nounPhrases';
-import { findPreviousToken, hasNextToken, hasPreviousToken, isAnyOf, isIn, skipForward } from '../../analysis/patterns';
-import { hasTense } from '../../analysis/readings';
-import { isAdverb, isClitic, isVerb } from '../../analysis/tags';
-import { isPersonNoun, type Token } from '../../analysis/token';
-import { isFiniteVerb } from '../../analysis/verbs';
+import {
+  findPhraseEndingAt,
+  findPreviousToken,
+  hasNextToken,
+  hasPreposition,
+  hasPreviousToken,
+  hasTense,
+  isAdverb,
+  isAnyOf,
+  isClitic,
+  isFiniteVerb,
+  isIn,
+  isPersonNoun,
+  isVerb,
+  skipForward,
+  type NounPhrase,
+  type Token,
+} from '../../analysis';
 import { DETERMINERS, PREPOSITIONS, PRONOUNS } from '../../data/wordClasses';
 import { prependWord, replaceToken } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';

@@ -1,17 +1,27 @@
-import { isDelimiter } from '../../analysis/boundaries';
-import { anyOf, isAnyOf, isIn, isPrecededBy } from '../../analysis/patterns';
 import {
+  anyOf,
   canBeAdjective,
   canBeAdjectiveOf,
   canBeCoreVerb,
   canBeNationality,
   canBeVerb,
+  getFeatures,
+  getLemma,
+  isAdjective,
+  isAnyOf,
+  isClitic,
+  isDelimiter,
+  isDeterminer,
+  isFiniteVerb,
+  isIn,
   isInflectionOf,
   isListed,
-} from '../../analysis/readings';
-import { isAdjective, isClitic, isDeterminer, isNoun, isVerb } from '../../analysis/tags';
-import { getFeatures, getLemma, isPersonNoun, type Token } from '../../analysis/token';
-import { isFiniteVerb } from '../../analysis/verbs';
+  isNoun,
+  isPersonNoun,
+  isPrecededBy,
+  isVerb,
+  type Token,
+} from '../../analysis';
 import { ADJECTIVES, DETERMINERS, NOUNS } from '../../data/wordClasses';
 import { inflectNominal } from '../../lexicon/inflection';
 import { replaceTokens } from '../edits';

@@ -1,22 +1,28 @@
 import { getVerbForms } from '@coach/spanish';
-import { isDelimiter } from '../../analysis/boundaries';
-import { anyOf, canBeFormOf, hasPreviousToken, isAnyOf, isIn, isPrecededBy } from '../../analysis/patterns';
 import {
+  anyOf,
   canBeAdjective,
   canBeClitic,
   canBeCoreVerb,
   canBeDeterminer,
   canBeFinite,
+  canBeFormOf,
   canBeNoun,
   canBePreposition,
   canBeVerb,
+  hasAttachedPronoun,
+  hasPreviousToken,
+  isAnyOf,
+  isDelimiter,
   isDerivedAdverb,
+  isIn,
   isListed,
+  isName,
+  isPrecededBy,
   isRare,
-} from '../../analysis/readings';
-import { isName, isUnknown } from '../../analysis/tags';
-import type { Token } from '../../analysis/token';
-import { hasAttachedPronoun } from '../../analysis/verbs';
+  isUnknown,
+  type Token,
+} from '../../analysis';
 import { ADVERBS, DETERMINERS, MARKERS, NOUNS, PRONOUNS } from '../../data/wordClasses';
 import type { LexiconEntry } from '../../lexicon/lexicon';
 import { getContextPenalty, isMisspelled } from '../../spelling/context';

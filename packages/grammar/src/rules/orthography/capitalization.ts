@@ -1,9 +1,20 @@
-import { isFirstToken, isSentenceInitial } from '../../analysis/boundaries';
-import { canBeFormOf, isAnyOf, isIn, isPrecededBy, noneOf, skipForward } from '../../analysis/patterns';
-import { canBeNationality, canBeNoun } from '../../analysis/readings';
-import { isName } from '../../analysis/tags';
-import { isDigits, isWord, type Token } from '../../analysis/token';
-import { isFiniteVerb } from '../../analysis/verbs';
+import {
+  canBeFormOf,
+  canBeNationality,
+  canBeNoun,
+  isAnyOf,
+  isDigits,
+  isFiniteVerb,
+  isFirstToken,
+  isIn,
+  isName,
+  isPrecededBy,
+  isSentenceInitial,
+  isWord,
+  noneOf,
+  skipForward,
+  type Token,
+} from '../../analysis';
 import { ADJECTIVES, MARKERS, NOUNS, VERBS } from '../../data/wordClasses';
 import { isMisspelled } from '../../spelling/context';
 import { capitalize, indexByPlainForm, isCapitalized, isUpperCase } from '../../text/orthography';

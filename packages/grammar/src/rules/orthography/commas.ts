@@ -1,31 +1,33 @@
-import { isDelimiter, isFirstToken } from '../../analysis/boundaries';
-import { findPreviousClauseVerb, isVerbOrClauseBoundary } from '../../analysis/clauses';
 import {
   anyOf,
   findNextToken,
+  findPreviousClauseVerb,
   findPreviousToken,
   hasNextToken,
   hasPreviousToken,
-  isAnyOf,
-  isFollowedBy,
-  isIn,
-  isPrecededBy,
-  matchPhrase,
-  skipForward,
-} from '../../analysis/patterns';
-import { isInflectionOf } from '../../analysis/readings';
-import {
   isAdjective,
   isAdverb,
+  isAnyOf,
   isBoundary,
+  isDelimiter,
   isDeterminer,
+  isFiniteVerb,
+  isFirstToken,
+  isFollowedBy,
+  isIn,
+  isInfinitive,
+  isInflectionOf,
   isName,
   isNoun,
+  isPersonNoun,
+  isPrecededBy,
   isPreposition,
   isUnknown,
-} from '../../analysis/tags';
-import { isPersonNoun, type Token } from '../../analysis/token';
-import { isFiniteVerb, isInfinitive } from '../../analysis/verbs';
+  isVerbOrClauseBoundary,
+  matchPhrase,
+  skipForward,
+  type Token,
+} from '../../analysis';
 import { ADVERBS, CONJUNCTIONS, PHRASES, PREPOSITIONS, PUNCTUATION, VERBS } from '../../data/wordClasses';
 import { deleteToken, getInlineText, replaceToken, replaceTokens, type Edit } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';

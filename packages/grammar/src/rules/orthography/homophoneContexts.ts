@@ -1,40 +1,43 @@
 import type { PersonOrVos } from '@coach/spanish';
-import { isDelimiter, isSentenceEnd, isSentenceInitial } from '../../analysis/boundaries';
 import {
   ANY_TOKEN,
   anyOf,
-  canBeFormOf,
-  findPreviousToken,
-  isAnyOf,
-  isFollowedBy,
-  isIn,
-  isPrecededBy,
-  noneOf,
-} from '../../analysis/patterns';
-import {
   canBeAdjective,
   canBeAdverb,
   canBeClitic,
   canBeCoreVerb,
   canBeDeterminer,
+  canBeFormOf,
   canBeGerund,
   canBeInfinitive,
   canBePersonNoun,
   canBePreposition,
   canBeSingularNoun,
+  findPreviousToken,
   hasPerson,
   hasTense,
+  isAnyOf,
+  isBoundary,
   isCommandReading,
+  isDelimiter,
+  isFollowedBy,
+  isIn,
   isInflectionOf,
   isInvariable,
   isListed,
+  isName,
   isOnlyFinite,
+  isPrecededBy,
   isRare,
+  isSentenceEnd,
+  isSentenceInitial,
   isSubjectPronoun,
-} from '../../analysis/readings';
-import { mayOpenClause, precedesClauseVerb } from '../../analysis/taggingCues';
-import { isBoundary, isName } from '../../analysis/tags';
-import type { Token, TokenPredicate } from '../../analysis/token';
+  mayOpenClause,
+  noneOf,
+  precedesClauseVerb,
+  type Token,
+  type TokenPredicate,
+} from '../../analysis';
 import { ADVERBS, DETERMINERS, MARKERS, NOUNS, PREPOSITIONS, PUNCTUATION, VERBS } from '../../data/wordClasses';
 import { isOnlyNoun, isPlausibleNoun, lacksNoun, opensVerbGroup } from './homophoneCues';
 import { VERB_CONTEXTS } from './verbHomophones';

@@ -1,4 +1,3 @@
-import { isAnyOf, isIn, matchPhrase } from '../../analysis/patterns';
 import {
   canBeAdjective,
   canBeClitic,
@@ -7,13 +6,18 @@ import {
   canBeInfinitive,
   canBeNoun,
   canBePreposition,
+  isAnyOf,
+  isBoundary,
+  isForeign,
+  isIn,
   isInvariable,
   isListed,
   isListedNoun,
+  isName,
   isOnlyFinite,
-} from '../../analysis/readings';
-import { isBoundary, isForeign, isName } from '../../analysis/tags';
-import type { Token } from '../../analysis/token';
+  matchPhrase,
+  type Token,
+} from '../../analysis';
 import { DETERMINERS, MARKERS, PHRASES, PUNCTUATION } from '../../data/wordClasses';
 
 // Homophones are resolved before tagging, so these predicates read only lexicon entries.

@@ -1,8 +1,13 @@
-import { isDelimiter } from '../../analysis/boundaries';
-import { hasPreviousToken, isAnyOf, isIn } from '../../analysis/patterns';
-import { canBeClitic, canBePerfectParticiple } from '../../analysis/readings';
-import { isName } from '../../analysis/tags';
-import type { Token } from '../../analysis/token';
+import {
+  canBeClitic,
+  canBePerfectParticiple,
+  hasPreviousToken,
+  isAnyOf,
+  isDelimiter,
+  isIn,
+  isName,
+  type Token,
+} from '../../analysis';
 import { readTable, resolveField } from '../../data/tables';
 import { MARKERS, VERBS } from '../../data/wordClasses';
 import { hasSameLetters } from '../../text/orthography';
@@ -34,7 +39,7 @@ function checkHomophone(token: Token): Finding | undefined {
 /** Before a participle, "a" and "e" are forms of haber that lack their "h": me a dicho, e comido. */
 function checkAuxiliarySpelling(token: Token): Finding | undefined {
   const { word, previous, next: participle } = token;
-  if (!isIn(token, VERBS.haberWithoutH) || !canBePerfectParticiple(participle) || isName(participle)) return undefined;
+  if (!canBePerfectParticiple(participle) || !isIn(token, VERBS.haberWithoutH) || isName(participle)) return undefined;
   const auxiliary = `h${word}`;
   const continuesPerfect = previous.word === 'y' && hasPreviousToken(token, auxiliary);
   const isVerbPosition = continuesPerfect || isAnyOf(previous, canBeClitic, MARKERS.beforeAuxiliary);

@@ -1,36 +1,36 @@
-import { isDelimiter, isFirstToken } from '../../analysis/boundaries';
 import {
   ANY_TOKEN,
   anyOf,
-  canBeFormOf,
-  findNextToken,
-  hasNextToken,
-  hasPreviousToken,
-  isAnyOf,
-  isFollowedBy,
-  isIn,
-  isPrecededBy,
-  noneOf,
-  skipBackward,
-} from '../../analysis/patterns';
-import {
   canBeAdjective,
   canBeClitic,
   canBeCoreVerb,
   canBeDeterminer,
   canBeFinite,
+  canBeFormOf,
   canBeInfinitive,
   canBeNoun,
   canBePreposition,
+  findNextToken,
+  hasNextToken,
+  hasPreviousToken,
+  isAnyOf,
+  isBoundary,
+  isDelimiter,
+  isFirstToken,
+  isFollowedBy,
+  isIn,
   isLikelySubjunctive,
   isListed,
+  isName,
   isOnlyFinite,
+  isPrecededBy,
   isSubjectPronoun,
-} from '../../analysis/readings';
-import { mayOpenClause } from '../../analysis/taggingCues';
-import { isBoundary, isName } from '../../analysis/tags';
-import type { Token } from '../../analysis/token';
-import { listAttachedPronouns } from '../../analysis/verbs';
+  listAttachedPronouns,
+  mayOpenClause,
+  noneOf,
+  skipBackward,
+  type Token,
+} from '../../analysis';
 import { DETERMINERS, MARKERS, NOUNS, PRONOUNS, VERBS } from '../../data/wordClasses';
 import { indexByPlainForm, removeDiacritics } from '../../text/orthography';
 import { replaceToken, replaceTokens } from '../edits';

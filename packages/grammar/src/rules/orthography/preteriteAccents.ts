@@ -1,11 +1,25 @@
 import type { PersonOrVos } from '@coach/spanish';
-import { isDelimiter, isFirstToken } from '../../analysis/boundaries';
-import { anyOf, hasNextToken, hasPreviousToken, isAnyOf, isIn, isPrecededBy, noneOf } from '../../analysis/patterns';
-import type { FiniteReading } from '../../analysis/readings';
-import { findSubject } from '../../analysis/subjects';
-import { isClitic, isNoun } from '../../analysis/tags';
-import type { Token } from '../../analysis/token';
-import { findPreverbalToken, getFiniteReading, getTense, isPastTense, reconjugateVerb } from '../../analysis/verbs';
+import {
+  anyOf,
+  findPreverbalToken,
+  findSubject,
+  getFiniteReading,
+  getTense,
+  hasNextToken,
+  hasPreviousToken,
+  isAnyOf,
+  isClitic,
+  isDelimiter,
+  isFirstToken,
+  isIn,
+  isNoun,
+  isPastTense,
+  isPrecededBy,
+  noneOf,
+  reconjugateVerb,
+  type FiniteReading,
+  type Token,
+} from '../../analysis';
 import { ADVERBS, MARKERS, PRONOUNS, VERBS } from '../../data/wordClasses';
 import { hasSameLetters } from '../../text/orthography';
 import { replaceToken } from '../edits';

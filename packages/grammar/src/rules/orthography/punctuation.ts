@@ -1,7 +1,17 @@
-import { isDelimiter, isFirstToken } from '../../analysis/boundaries';
-import { ANY_TOKEN, anyOf, isAnyOf, isFollowedBy, isIn } from '../../analysis/patterns';
-import { isBoundary, isForeign, isPreposition } from '../../analysis/tags';
-import { isWord, type Token } from '../../analysis/token';
+import {
+  ANY_TOKEN,
+  anyOf,
+  isAnyOf,
+  isBoundary,
+  isDelimiter,
+  isFirstToken,
+  isFollowedBy,
+  isForeign,
+  isIn,
+  isPreposition,
+  isWord,
+  type Token,
+} from '../../analysis';
 import { readMap } from '../../data/tables';
 import { MARKERS, PRONOUNS, PUNCTUATION } from '../../data/wordClasses';
 import { replaceToken, replaceTokens } from '../edits';

@@ -1,6 +1,5 @@
-import { isDelimiter, isSentenceInitial } from '../../analysis/boundaries';
-import { anyOf, isAnyOf, isFollowedBy, isIn, isPrecededBy, matchPhrase, noneOf } from '../../analysis/patterns';
 import {
+  anyOf,
   canBeAdjective,
   canBeCoreVerb,
   canBeFinite,
@@ -8,12 +7,20 @@ import {
   canBePersonNoun,
   canBePreposition,
   hasPerson,
+  isAnyOf,
+  isDelimiter,
   isDerivedAdverb,
+  isFollowedBy,
+  isIn,
   isListed,
+  isName,
+  isPrecededBy,
   isRare,
-} from '../../analysis/readings';
-import { isName } from '../../analysis/tags';
-import type { Token } from '../../analysis/token';
+  isSentenceInitial,
+  matchPhrase,
+  noneOf,
+  type Token,
+} from '../../analysis';
 import { readMap } from '../../data/tables';
 import { DETERMINERS, MARKERS, PHRASES } from '../../data/wordClasses';
 import { agreesWith } from '../../lexicon/inflection';

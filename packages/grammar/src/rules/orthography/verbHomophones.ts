@@ -1,31 +1,29 @@
-import { isDelimiter } from '../../analysis/boundaries';
 import {
   ANY_TOKEN,
   anyOf,
-  canBeFormOf,
-  findNextToken,
-  hasPreviousToken,
-  isAnyOf,
-  isFollowedBy,
-  isIn,
-  isPrecededBy,
-} from '../../analysis/patterns';
-import {
   canBeAdjective,
   canBeClitic,
   canBeConjunction,
   canBeCoreVerb,
   canBeDeterminer,
+  canBeFormOf,
   canBeGerund,
   canBeInfinitive,
   canBePreposition,
+  findNextToken,
+  hasPreviousToken,
+  isAnyOf,
+  isDelimiter,
   isDerivedAdverb,
+  isFollowedBy,
+  isIn,
+  isName,
   isOnlyFinite,
+  isPrecededBy,
   isSubjectPronoun,
   isUnrecognized,
-} from '../../analysis/readings';
-import { isName } from '../../analysis/tags';
-import type { Token } from '../../analysis/token';
+  type Token,
+} from '../../analysis';
 import { ADJECTIVES, ADVERBS, DETERMINERS, MARKERS, PREPOSITIONS, PRONOUNS, VERBS } from '../../data/wordClasses';
 import { isPhraseBoundary, isPlausibleNoun } from './homophoneCues';
 

@@ -1,17 +1,22 @@
-import { findSubordinator } from '../../analysis/clauses';
-import { findPhraseEndingAt } from '../../analysis/nounPhrases';
-import { hasPreviousToken, isAnyOf, isFormOf, isIn } from '../../analysis/patterns';
-import { canBeCoreVerb, canBeNoun } from '../../analysis/readings';
-import { isClitic } from '../../analysis/tags';
-import { getLemma, type Token } from '../../analysis/token';
 import {
+  canBeCoreVerb,
+  canBeNoun,
+  findPhraseEndingAt,
   findPreverbalToken,
+  findSubordinator,
+  getLemma,
   getPerson,
+  hasPreviousToken,
+  isAnyOf,
+  isClitic,
   isFiniteVerb,
+  isFormOf,
+  isIn,
   isUnambiguousFiniteVerb,
   isUnambiguousSer,
   substituteVerb,
-} from '../../analysis/verbs';
+  type Token,
+} from '../../analysis';
 import { DETERMINERS, PRONOUNS, VERBS } from '../../data/wordClasses';
 import { DATIVES_BY_PERSON } from '../../lexicon/pronouns';
 import { appendWord, replaceTokens } from '../edits';

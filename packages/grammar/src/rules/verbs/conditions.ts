@@ -1,11 +1,22 @@
 import type { Tense } from '@coach/spanish';
-import { isFirstToken } from '../../analysis/boundaries';
-import { findMainVerb, findNextClauseVerb, mayOpenQuestion } from '../../analysis/clauses';
-import { hasPreviousToken, isIn, matchPhrase } from '../../analysis/patterns';
-import { hasPerson, type FiniteReading } from '../../analysis/readings';
-import { findSubject } from '../../analysis/subjects';
-import type { Token } from '../../analysis/token';
-import { getFiniteReading, getPerson, getTense, isPerfectParticiple, reconjugateVerb } from '../../analysis/verbs';
+import {
+  findMainVerb,
+  findNextClauseVerb,
+  findSubject,
+  getFiniteReading,
+  getPerson,
+  getTense,
+  hasPerson,
+  hasPreviousToken,
+  isFirstToken,
+  isIn,
+  isPerfectParticiple,
+  matchPhrase,
+  mayOpenQuestion,
+  reconjugateVerb,
+  type FiniteReading,
+  type Token,
+} from '../../analysis';
 import { PHRASES, VERBS } from '../../data/wordClasses';
 import { replaceToken } from '../edits';
 import { createFinding, type Finding, type Rule, type RuleContext } from '../rule';

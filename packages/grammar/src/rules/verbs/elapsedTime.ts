@@ -1,9 +1,22 @@
-import { isClauseBoundary, isDelimiter, isFirstToken } from '../../analysis/boundaries';
-import { findPreviousClauseVerb, findVerbAfterAdverbial } from '../../analysis/clauses';
-import { findPreviousToken, isAnyOf, isIn, matchAfter } from '../../analysis/patterns';
-import { isConjunction, isNumeral, isPreposition } from '../../analysis/tags';
-import { BOUNDARY, getLemma, type Token } from '../../analysis/token';
-import { isFiniteVerb, isPastTense } from '../../analysis/verbs';
+import {
+  BOUNDARY,
+  findPreviousClauseVerb,
+  findPreviousToken,
+  findVerbAfterAdverbial,
+  getLemma,
+  isAnyOf,
+  isClauseBoundary,
+  isConjunction,
+  isDelimiter,
+  isFiniteVerb,
+  isFirstToken,
+  isIn,
+  isNumeral,
+  isPastTense,
+  isPreposition,
+  matchAfter,
+  type Token,
+} from '../../analysis';
 import { DETERMINERS, NOUNS } from '../../data/wordClasses';
 import { replaceToken, replaceTokens } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';

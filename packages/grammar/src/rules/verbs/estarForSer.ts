@@ -1,19 +1,29 @@
-import { findCopulaComplement } from '../../analysis/copulas';
-import { findHeadNoun, isJoinedToSpeaker } from '../../analysis/nounPhrases';
 import {
   ANY_TOKEN,
+  BOUNDARY,
+  canBeAdjective,
+  canBeNationality,
+  canBeParticiple,
+  findCopulaComplement,
+  findHeadNoun,
+  findSubject,
+  getLemma,
+  hasHumanSubject,
   hasPreviousToken,
+  isAdjective,
   isAnyOf,
+  isBoundary,
   isFollowedBy,
   isFormOf,
   isIn,
+  isJoinedToSpeaker,
+  isName,
+  isNumeral,
+  isPersonNoun,
   matchAfter,
   noneOf,
-} from '../../analysis/patterns';
-import { canBeAdjective, canBeNationality, canBeParticiple } from '../../analysis/readings';
-import { findSubject, hasHumanSubject } from '../../analysis/subjects';
-import { isAdjective, isBoundary, isName, isNumeral } from '../../analysis/tags';
-import { BOUNDARY, getLemma, isPersonNoun, type Token } from '../../analysis/token';
+  type Token,
+} from '../../analysis';
 import { ADJECTIVES, DETERMINERS, MARKERS, NOUNS, VERBS } from '../../data/wordClasses';
 import { getPhraseText, replaceVerb } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';

@@ -1,18 +1,31 @@
-import { isDelimiter, isFirstToken, isSentenceEnd } from '../../analysis/boundaries';
-import { findHeadNoun, findPhraseEndingAt } from '../../analysis/nounPhrases';
-import { anyOf, hasNextToken, hasPreviousToken, isAnyOf, isIn, matchAfter, matchBefore } from '../../analysis/patterns';
-import { canBePerfectParticiple, isInflectionOf } from '../../analysis/readings';
-import { hasHumanSubject } from '../../analysis/subjects';
-import { isClitic, isNoun } from '../../analysis/tags';
-import { isPersonNoun, isPlural, type Token } from '../../analysis/token';
 import {
+  anyOf,
+  canBePerfectParticiple,
+  findHeadNoun,
+  findPhraseEndingAt,
   findPreverbalToken,
   getFiniteReading,
   getTense,
+  hasHumanSubject,
+  hasNextToken,
+  hasPreviousToken,
+  isAnyOf,
+  isClitic,
+  isDelimiter,
+  isFirstToken,
+  isIn,
+  isInflectionOf,
+  isNoun,
+  isPersonNoun,
+  isPlural,
+  isSentenceEnd,
   isSerOrEstar,
   isUnambiguousSer,
+  matchAfter,
+  matchBefore,
   reconjugateVerb,
-} from '../../analysis/verbs';
+  type Token,
+} from '../../analysis';
 import { ADVERBS, DETERMINERS, NOUNS, PREPOSITIONS, PRONOUNS, VERBS } from '../../data/wordClasses';
 import { replaceToken } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';

@@ -1,17 +1,25 @@
 import { attachPronouns, conjugateVerb, getVerbForms } from '@coach/spanish';
-import { isDelimiter, isFirstToken, isSentenceInitial } from '../../analysis/boundaries';
 import {
   anyOf,
   findNextToken,
+  getInfinitiveForm,
+  getLemma,
   hasNextToken,
   hasPreviousToken,
+  isAdjective,
+  isAdverb,
   isAnyOf,
+  isDelimiter,
+  isFiniteVerb,
+  isFirstToken,
+  isGerund,
   isIn,
+  isInfinitive,
+  isSentenceInitial,
+  listAttachedPronouns,
   skipForward,
-} from '../../analysis/patterns';
-import { isAdjective, isAdverb } from '../../analysis/tags';
-import { getLemma, type Token } from '../../analysis/token';
-import { getInfinitiveForm, isFiniteVerb, isGerund, isInfinitive, listAttachedPronouns } from '../../analysis/verbs';
+  type Token,
+} from '../../analysis';
 import { CONJUNCTIONS, PRONOUNS, VERBS } from '../../data/wordClasses';
 import { SUBJECT_PRONOUNS } from '../../lexicon/pronouns';
 import { prependWord, replaceToken } from '../edits';

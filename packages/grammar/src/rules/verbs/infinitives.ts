@@ -1,35 +1,41 @@
 import { attachPronouns } from '@coach/spanish';
-import { isSentenceInitial } from '../../analysis/boundaries';
-import { findSubordinator } from '../../analysis/clauses';
-import { isPlainDeterminer } from '../../analysis/nounPhrases';
 import {
   ANY_TOKEN,
   anyOf,
+  canBeCoreVerb,
+  canBeSubjunctive,
   findNextToken,
   findPreviousToken,
-  hasNextToken,
-  hasPreviousToken,
-  isAnyOf,
-  isFormOf,
-  isIn,
-  isPrecededBy,
-  matchBefore,
-  skipForward,
-} from '../../analysis/patterns';
-import { canBeCoreVerb, canBeSubjunctive } from '../../analysis/readings';
-import { isAdverb, isClitic, isNoun, isPreposition, isPunctuation, isUnknown, isVerb } from '../../analysis/tags';
-import { getLemma, type Token } from '../../analysis/token';
-import {
+  findSubordinator,
   getFiniteReading,
   getInfinitiveForm,
+  getLemma,
   getPerson,
   hasAttachedPronoun,
+  hasNextToken,
+  hasPreviousToken,
+  isAdverb,
+  isAnyOf,
+  isClitic,
   isFiniteVerb,
+  isFormOf,
   isGerund,
+  isIn,
   isInfinitive,
+  isNoun,
+  isPlainDeterminer,
+  isPrecededBy,
+  isPreposition,
+  isPunctuation,
+  isSentenceInitial,
   isUnambiguousFiniteVerb,
+  isUnknown,
+  isVerb,
+  matchBefore,
+  skipForward,
   substituteVerb,
-} from '../../analysis/verbs';
+  type Token,
+} from '../../analysis';
 import { ADJECTIVES, ADVERBS, CONJUNCTIONS, NOUNS, PREPOSITIONS, PRONOUNS, VERBS } from '../../data/wordClasses';
 import { deleteToken, getPhraseText, replaceToken, replaceTokens } from '../edits';
 import { createFinding, type Finding, type Rule, type RuleContext } from '../rule';

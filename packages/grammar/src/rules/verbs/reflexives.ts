@@ -1,42 +1,41 @@
 import { attachPronouns, REFLEXIVE_PRONOUNS, type PersonOrVos } from '@coach/spanish';
-import { isDelimiter } from '../../analysis/boundaries';
 import {
   ANY_TOKEN,
   anyOf,
+  canBeThirdPerson,
+  findConjugatedVerb,
   findNextToken,
   findPreviousToken,
+  findSubject,
+  getFiniteReading,
+  getLemma,
+  getPerson,
+  hasHumanSubject,
+  hasObjectPronoun,
   hasPreviousToken,
+  isAdjective,
   isAnyOf,
+  isClitic,
+  isDelimiter,
+  isDeterminer,
   isFollowedBy,
   isFormOf,
   isIn,
+  isInfinitive,
+  isName,
+  isNoun,
+  isNumeral,
+  isPlural,
+  isPreposition,
+  isPronoun,
+  isVerb,
+  listAttachedPronouns,
   matchBefore,
   matchPhrase,
   noneOf,
   skipForward,
-} from '../../analysis/patterns';
-import { canBeThirdPerson } from '../../analysis/readings';
-import { findSubject, hasHumanSubject } from '../../analysis/subjects';
-import {
-  isAdjective,
-  isClitic,
-  isDeterminer,
-  isName,
-  isNoun,
-  isNumeral,
-  isPreposition,
-  isPronoun,
-  isVerb,
-} from '../../analysis/tags';
-import { getLemma, isPlural, type Token } from '../../analysis/token';
-import {
-  findConjugatedVerb,
-  getFiniteReading,
-  getPerson,
-  hasObjectPronoun,
-  isInfinitive,
-  listAttachedPronouns,
-} from '../../analysis/verbs';
+  type Token,
+} from '../../analysis';
 import { ADVERBS, NOUNS, PHRASES, PRONOUNS, VERBS } from '../../data/wordClasses';
 import { PRONOMINAL_PREPOSITIONS, removeContractedArticle } from '../../lexicon/functionWords';
 import { getDativePerson, isFirstPerson } from '../../lexicon/pronouns';

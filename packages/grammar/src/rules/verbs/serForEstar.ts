@@ -1,23 +1,35 @@
-import { isClauseBoundary } from '../../analysis/boundaries';
-import { findCopulaComplement } from '../../analysis/copulas';
-import { findHeadNoun, isPlainDeterminer } from '../../analysis/nounPhrases';
 import {
   ANY_TOKEN,
+  BOUNDARY,
+  canBeParticiple,
+  findCopulaComplement,
+  findHeadNoun,
   findPreviousToken,
+  findSubject,
+  getLemma,
+  hasHumanSubject,
   hasNextToken,
+  hasTense,
+  isAdjective,
   isAnyOf,
+  isBoundary,
+  isClauseBoundary,
   isFollowedBy,
   isFormOf,
+  isGerund,
   isIn,
+  isInflectionOf,
+  isName,
+  isNumeral,
+  isPersonNoun,
+  isPlainDeterminer,
   isPrecededBy,
+  isPreposition,
+  isUnambiguousSer,
   matchAfter,
   noneOf,
-} from '../../analysis/patterns';
-import { canBeParticiple, hasTense, isInflectionOf } from '../../analysis/readings';
-import { findSubject, hasHumanSubject } from '../../analysis/subjects';
-import { isAdjective, isBoundary, isName, isNumeral, isPreposition } from '../../analysis/tags';
-import { BOUNDARY, getLemma, isPersonNoun, type Token } from '../../analysis/token';
-import { isGerund, isUnambiguousSer } from '../../analysis/verbs';
+  type Token,
+} from '../../analysis';
 import { readMap } from '../../data/tables';
 import { ADJECTIVES, ADVERBS, DETERMINERS, MARKERS, NOUNS, PREPOSITIONS, PRONOUNS } from '../../data/wordClasses';
 import { replaceVerb } from '../edits';

@@ -1,25 +1,36 @@
 import type { Tense } from '@coach/spanish';
-import { isDelimiter } from '../../analysis/boundaries';
-import { findMainVerb, findNextClauseVerb, mayOpenQuestion } from '../../analysis/clauses';
 import {
   anyOf,
+  canBeSubjunctive,
+  findMainVerb,
+  findNextClauseVerb,
   findPreviousToken,
+  findSubject,
+  getFiniteReading,
+  getTense,
   hasPreviousToken,
+  hasTense,
+  isAdverb,
   isAnyOf,
+  isBoundary,
+  isDelimiter,
+  isDeterminer,
+  isFiniteVerb,
   isFollowedBy,
   isFormOf,
   isIn,
+  isName,
+  isNoun,
   isPrecededBy,
   matchPhrase,
+  mayOpenQuestion,
   noneOf,
+  reconjugateVerb,
   skipBackward,
   skipForward,
-} from '../../analysis/patterns';
-import { canBeSubjunctive, hasTense, type FiniteReading } from '../../analysis/readings';
-import { findSubject } from '../../analysis/subjects';
-import { isAdverb, isBoundary, isDeterminer, isName, isNoun } from '../../analysis/tags';
-import type { Token } from '../../analysis/token';
-import { getFiniteReading, getTense, isFiniteVerb, reconjugateVerb } from '../../analysis/verbs';
+  type FiniteReading,
+  type Token,
+} from '../../analysis';
 import { ADJECTIVES, ADVERBS, MARKERS, PHRASES, PRONOUNS, VERBS } from '../../data/wordClasses';
 import { getPhraseText, replaceToken } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';

@@ -1,18 +1,26 @@
 import type { Tense } from '@coach/spanish';
-import { isDelimiter } from '../../analysis/boundaries';
-import { anyOf, isAnyOf, isFollowedBy, isFormOf, isIn, skipForward } from '../../analysis/patterns';
-import { findSubject, hasHumanSubject } from '../../analysis/subjects';
-import { isAdjective, isName, isNumeral } from '../../analysis/tags';
-import type { Token } from '../../analysis/token';
 import {
+  anyOf,
   findPreverbalToken,
+  findSubject,
   getFiniteReading,
   getTense,
+  hasHumanSubject,
+  isAdjective,
+  isAnyOf,
+  isDelimiter,
   isFiniteVerb,
+  isFollowedBy,
+  isFormOf,
+  isIn,
+  isName,
+  isNumeral,
   isSerOrEstar,
   isUnambiguousSer,
   reconjugateVerb,
-} from '../../analysis/verbs';
+  skipForward,
+  type Token,
+} from '../../analysis';
 import { ADJECTIVES, MARKERS, NOUNS, VERBS } from '../../data/wordClasses';
 import { replaceToken, replaceVerb } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';

@@ -1,29 +1,35 @@
 import type { Tense } from '@coach/spanish';
-import { isClauseBoundary, isFirstToken, isSentenceEnd } from '../../analysis/boundaries';
-import { findNextClauseVerb, findVerbAfterAdverbial } from '../../analysis/clauses';
 import {
   anyOf,
+  canBeParticiple,
+  findNextClauseVerb,
   findNextToken,
   findPreviousToken,
+  findVerbAfterAdverbial,
+  getFiniteReading,
+  getTense,
   hasNextToken,
-  isAnyOf,
-  isFormOf,
-  isIn,
-  isPrecededBy,
-  matchPhrase,
-} from '../../analysis/patterns';
-import { canBeParticiple, hasTense } from '../../analysis/readings';
-import {
+  hasTense,
   isAdjective,
+  isAnyOf,
   isBoundary,
+  isClauseBoundary,
   isConjunction,
   isDeterminer,
+  isFirstToken,
+  isFormOf,
+  isIn,
   isNoun,
+  isPastTense,
+  isPerfectAuxiliary,
+  isPrecededBy,
   isPreposition,
+  isSentenceEnd,
   isVerb,
-} from '../../analysis/tags';
-import type { Token } from '../../analysis/token';
-import { getFiniteReading, getTense, isPastTense, isPerfectAuxiliary, reconjugateVerb } from '../../analysis/verbs';
+  matchPhrase,
+  reconjugateVerb,
+  type Token,
+} from '../../analysis';
 import { NOUNS, PHRASES, PREPOSITIONS, VERBS } from '../../data/wordClasses';
 import { replaceToken } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
@@ -84,7 +90,7 @@ function checkPresentAfterPastPeriod(conjunction: Token): Finding | undefined {
 }
 
 export const tenseRules: Rule[] = [
-  { check: checkPastTimePhrase },
-  { check: checkFutureTimePhrase },
+  { check: checkPastTimePhrase, tags: ['adverb', 'determiner'] },
+  { check: checkFutureTimePhrase, tags: ['adverb', 'determiner', 'noun', 'adjective'] },
   { check: checkPresentAfterPastPeriod, tags: ['conjunction'] },
 ];

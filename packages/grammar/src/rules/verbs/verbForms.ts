@@ -1,21 +1,31 @@
 import { conjugateVerb, findRegularizedForms, getVerbForms, type RegularizedForm } from '@coach/spanish';
-import { isFirstToken, isSentenceInitial } from '../../analysis/boundaries';
-import { ANY_TOKEN, anyOf, hasNextToken, hasPreviousToken, isIn, isPrecededBy } from '../../analysis/patterns';
 import {
+  ANY_TOKEN,
+  anyOf,
   canBeGerund,
   canBeNoun,
   canBeParticiple,
   canBePerfectParticiple,
   canBePreposition,
   canBeVerb,
+  findSubject,
+  hasAttachedPronoun,
+  hasNextToken,
+  hasPreviousToken,
   isCommandReading,
+  isFiniteVerb,
+  isFirstToken,
+  isIn,
+  isInfinitive,
   isListed,
+  isName,
   isOnlyFinite,
-} from '../../analysis/readings';
-import { findSubject } from '../../analysis/subjects';
-import { isName, isVerb } from '../../analysis/tags';
-import type { Token } from '../../analysis/token';
-import { hasAttachedPronoun, isFiniteVerb, isInfinitive, isPerfectAuxiliary } from '../../analysis/verbs';
+  isPerfectAuxiliary,
+  isPrecededBy,
+  isSentenceInitial,
+  isVerb,
+  type Token,
+} from '../../analysis';
 import { DETERMINERS, VERBS } from '../../data/wordClasses';
 import { getContextPenalty, isMisspelled } from '../../spelling/context';
 import { hasDiacritics, isCapitalized } from '../../text/orthography';

@@ -125,6 +125,7 @@ describe('a stem is respelled to keep its sound', () => {
 
 describe('a verb after a preposition or a modal is an infinitive', () => {
   it.each([
+    ['¿Dónde puedo compro pan?', '¿Dónde puedo comprar pan?'],
     ['Como fruta antes de saliendo.', 'Como fruta antes de salir.'],
     ['No puedo duermo.', 'No puedo dormir.'],
     ['Tengo que escribo un correo.', 'Tengo que escribir un correo.'],

@@ -1,12 +1,16 @@
-import { isClauseBoundary } from '../../analysis/boundaries';
-import { getPhraseFeatures } from '../../analysis/nounFeatures';
-import { findPhraseEndingAt } from '../../analysis/nounPhrases';
-import { isAnyOf, isIn, skipBackward } from '../../analysis/patterns';
-import { findController } from '../../analysis/predicates';
-import { hasHumanSubject } from '../../analysis/subjects';
-import { isAdverb } from '../../analysis/tags';
-import type { Token } from '../../analysis/token';
-import { isUnambiguousSer } from '../../analysis/verbs';
+import {
+  findController,
+  findPhraseEndingAt,
+  getPhraseFeatures,
+  hasHumanSubject,
+  isAdverb,
+  isAnyOf,
+  isClauseBoundary,
+  isIn,
+  isUnambiguousSer,
+  skipBackward,
+  type Token,
+} from '../../analysis';
 import { ADVERBS } from '../../data/wordClasses';
 import { inflectNominal } from '../../lexicon/inflection';
 import { replaceToken } from '../edits';

@@ -1,18 +1,21 @@
 import { getVerb } from '@coach/spanish';
-import { isDelimiter } from '../../analysis/boundaries';
 import {
   anyOf,
+  canBeDeterminer,
+  getLemma,
   isAnyOf,
+  isDelimiter,
   isFollowedBy,
+  isInfinitive,
+  isName,
   isPrecededBy,
+  isVerb,
   matchSequence,
   noneOf,
+  substituteVerb,
+  type Token,
   type TokenPattern,
-} from '../../analysis/patterns';
-import { canBeDeterminer } from '../../analysis/readings';
-import { isName } from '../../analysis/tags';
-import { getLemma, type Token } from '../../analysis/token';
-import { isInfinitive, substituteVerb } from '../../analysis/verbs';
+} from '../../analysis';
 import { groupBy } from '../../collections';
 import type { Reason } from '../../data/reasons';
 import { readTable, resolveField } from '../../data/tables';
@@ -77,7 +80,8 @@ function matchCalque(firstToken: Token, { before, phrase, after, replacement, re
 
 /** A listed literal translation or false friend is replaced with its Spanish equivalent: hacer una decisión. */
 function checkCalque(token: Token): Finding | undefined {
-  const calques = CALQUES_BY_FIRST_WORD.get(token.word) ?? CALQUES_BY_FIRST_WORD.get(getLemma(token));
+  const calques =
+    CALQUES_BY_FIRST_WORD.get(token.word) ?? (isVerb(token) ? CALQUES_BY_FIRST_WORD.get(getLemma(token)) : undefined);
   return calques?.map((calque) => matchCalque(token, calque)).find((finding) => finding !== undefined);
 }
 

@@ -1,7 +1,15 @@
-import { isAnyOf, isIn } from '../../analysis/patterns';
-import { canBeCoreVerb, canBeDeterminer, isGivenName, isRare, isUnrecognized } from '../../analysis/readings';
-import { isName } from '../../analysis/tags';
-import { isWord, type Token } from '../../analysis/token';
+import {
+  canBeCoreVerb,
+  canBeDeterminer,
+  isAnyOf,
+  isGivenName,
+  isIn,
+  isName,
+  isRare,
+  isUnrecognized,
+  isWord,
+  type Token,
+} from '../../analysis';
 import { readMap } from '../../data/tables';
 import { MARKERS } from '../../data/wordClasses';
 import { replaceToken } from '../edits';
