@@ -30,7 +30,8 @@ const request = {
   messages: [{ role: 'user', content: '¿Qué tal?' }],
   maxTokens: 1000,
 };
-const schema = v.object({ isSafe: v.boolean(), text: v.string(), level: v.picklist(['A1', 'B2']) });
+// At temperature 0 random weights never end a free string, so the schema has none.
+const schema = v.object({ isSafe: v.boolean(), level: v.picklist(['A1', 'B2']) });
 
 it('streams text up to the token limit', async () => {
   assert.match(await generateText(aiModel, { ...request, maxTokens: 20 }), /^.{1,20}$/);

@@ -106,8 +106,7 @@ export class LiveConnection {
 
   async handleClose(isClean: boolean): Promise<void> {
     clearTimeout(this.idleTimer);
-    await this.stopTurns();
-    await this.writer.saveSession(this.turns, isClean ? 'paused' : 'failed');
+    await this.stopAndSave(isClean ? 'paused' : 'failed');
   }
 
   private checkAudioLimits(pcm: Buffer): void {
@@ -275,12 +274,16 @@ export class LiveConnection {
     this.cancelDraft();
   }
 
-  /** A disclosure that the end of the session cuts off still gets its reply. */
-  private async endSession(reason: 'learner' | 'quota'): Promise<void> {
+  /** A disclosure that the stop cuts off still gets its reply, at least in the transcript. */
+  private async stopAndSave(state: 'paused' | 'failed'): Promise<void> {
     await this.stopTurns();
     if (endsInDisclosure(this.turns)) this.startReply(this.planCoachTurn(this.turns));
     await this.reply?.completion;
-    await this.writer.saveSession(this.turns, 'paused');
+    await this.writer.saveSession(this.turns, state);
+  }
+
+  private async endSession(reason: 'learner' | 'quota'): Promise<void> {
+    await this.stopAndSave('paused');
     this.sendTurns(false);
     this.announceEnd(reason);
   }
