@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { getStory, listLessons } from '@coach/content';
+import { getStory, buildPath } from '@coach/content';
 import type { Session } from '@coach/contract';
 import type { EventDraft, EventStamp } from '@coach/domain';
 import { createApi, server } from './server';
 
-export const FIRST_LESSON_EVENT = { type: 'activityFinished', kind: 'lesson', contentId: listLessons('A1')[0]?.id };
+export const FIRST_LESSON_EVENT = {
+  type: 'activityFinished',
+  kind: 'lesson',
+  contentId: buildPath('A1', 'general')[0]?.id,
+};
 export const FIRST_CHAPTER_EVENT = {
   type: 'activityFinished',
   kind: 'story',

@@ -8,7 +8,7 @@ export async function skipPlacementQuestions(questionCount: number) {
 }
 
 export async function answerProfileSteps() {
-  await pressControl(/Travel/);
+  await pressControl(/Work/);
   await pressControl(/A2/);
   await skipPlacementQuestions(10);
   await pressControl('Start at A1');

@@ -1,28 +1,49 @@
-import { findInfinitives, findLemmaCandidates, normalizeForSearch } from '@coach/spanish';
-import { findWordSpans } from './glosses';
+import { analyzeVerbForm, findInfinitives, findLemmaCandidates, normalizeForSearch } from '@coach/spanish';
+import wordClasses from '../data/language/wordClasses.json';
+import { spellNumbers } from './numbers';
 
-const NUMBER_WORDS = `cero uno dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce quince
-  dieciséis diecisiete dieciocho diecinueve veinte`.split(/\s+/);
+const TOKEN_PATTERN = /[\p{L}\p{M}]+|[,.;:!?]/gu;
 
-/** Cues spell numbers out, as the recognizer does, and a typed turn can have digits. */
-function listNumberWords(text: string): string[] {
-  return (text.match(/\d+/g) ?? []).flatMap((digits) => NUMBER_WORDS[Number(digits)] ?? []);
+/** Each word of a text and every dictionary form that it can have, without accents. */
+export interface ClauseForms {
+  allForms: Set<string>;
+  /** Those that occur outside the scope of a negation. */
+  affirmedForms: Set<string>;
 }
 
-/** Each word of text and every dictionary form that it can have, without accents. */
-export function listWordForms(text: string): Set<string> {
-  const words = new Set(findWordSpans(text).map(({ start, end }) => text.slice(start, end).toLowerCase()));
-  return new Set(
-    [...words, ...listNumberWords(text)]
-      .flatMap((word) => [word, ...findInfinitives(word), ...findLemmaCandidates(word)])
-      .map(normalizeForSearch),
-  );
+function isFirstPersonVerb(word: string): boolean {
+  return analyzeVerbForm(word).some(({ isExact, person }) => isExact && person === '1s');
 }
 
-export function matchesAnyCue(wordForms: Set<string>, cues: string[]): boolean {
-  return cues.some((cue) =>
-    normalizeForSearch(cue)
-      .split(' ')
-      .every((word) => wordForms.has(word)),
-  );
+/** A negation lasts until punctuation or a new clause. A transcript has no commas, so a second "yo" verb also ends it. */
+export function listClauseForms(text: string): ClauseForms {
+  const forms: ClauseForms = { allForms: new Set(), affirmedForms: new Set() };
+  let negatedWordCount: number | undefined;
+  for (const token of spellNumbers(text).toLowerCase().match(TOKEN_PATTERN) ?? []) {
+    const word = normalizeForSearch(token);
+    if (word === '' || wordClasses.clauseOpeners.includes(word)) negatedWordCount = undefined;
+    else if (wordClasses.negators.includes(token)) negatedWordCount = 0;
+    else if (negatedWordCount && isFirstPersonVerb(token)) negatedWordCount = undefined;
+    else if (negatedWordCount !== undefined && !wordClasses.clitics.includes(word)) negatedWordCount++;
+
+    for (const form of [token, ...findInfinitives(token), ...findLemmaCandidates(token)].map(normalizeForSearch)) {
+      forms.allForms.add(form);
+      if (negatedWordCount === undefined) forms.affirmedForms.add(form);
+    }
+  }
+  return forms;
+}
+
+/** A cue matches when each of its words was used, in any form or order. Only a negative cue matches negated words. */
+export function matchesAnyCue({ allForms, affirmedForms }: ClauseForms, cues: string[]): boolean {
+  return cues.some((cue) => {
+    const words = normalizeForSearch(cue).split(' ');
+    const isNegative = words.some((word) => wordClasses.negators.includes(word));
+    return words.every((word) => (isNegative ? allForms : affirmedForms).has(word));
+  });
+}
+
+/** Like matchesAnyCue, for words that show a topic whether they are affirmed or denied. */
+export function mentionsAnyKeyword({ allForms }: ClauseForms, keywords: string[]): boolean {
+  return matchesAnyCue({ allForms, affirmedForms: allForms }, keywords);
 }

@@ -3,6 +3,7 @@ import { LEVELS, type Level } from '@coach/domain';
 interface LevelData<Entry> {
   listByLevel: (level: Level) => Entry[];
   listAll: () => Entry[];
+  /** An id that names its level, such as unit-b1-news, loads only that level's file. */
   findById: (id: string) => Entry | undefined;
 }
 
@@ -11,7 +12,8 @@ interface LevelData<Entry> {
  * The content check validates the files against their schemas; nothing is validated at run time.
  */
 export function createLevelData<Entry extends { id: string }>(loaders: Record<Level, () => unknown>): LevelData<Entry> {
-  const listByLevel = (level: Level): Entry[] => loaders[level]() as Entry[];
+  const entriesByLevel: Partial<Record<Level, Entry[]>> = {};
+  const listByLevel = (level: Level): Entry[] => (entriesByLevel[level] ??= loaders[level]() as Entry[]);
   const indexes: Partial<Record<Level, Map<string, Entry>>> = {};
   let allEntries: Entry[] | undefined;
 
@@ -19,7 +21,8 @@ export function createLevelData<Entry extends { id: string }>(loaders: Record<Le
     listByLevel,
     listAll: () => (allEntries ??= LEVELS.flatMap(listByLevel)),
     findById(id) {
-      for (const level of LEVELS) {
+      const namedLevel = LEVELS.find((level) => id.split('-').includes(level.toLowerCase()));
+      for (const level of namedLevel ? [namedLevel] : LEVELS) {
         const index = (indexes[level] ??= new Map(listByLevel(level).map((entry) => [entry.id, entry])));
         if (index.has(id)) return index.get(id);
       }

@@ -1,3 +1,5 @@
+import feminineForms from '../data/language/feminineForms.json';
+import wordClasses from '../data/language/wordClasses.json';
 import type { UiLang } from '@coach/domain';
 import { getFeminine, normalizeForSearch } from '@coach/spanish';
 import { listAllItems } from './items';
@@ -42,38 +44,68 @@ export function hasSharedMeaning(a: Item, b: Item): boolean {
   return listMeaningKeys(b).some((key) => keys.includes(key));
 }
 
-function findNoun(word: string): Item | undefined {
-  return listAllItems().find(({ es, partOfSpeech }) => es === word && partOfSpeech === 'noun');
+const INDEFINITE_ARTICLES: Record<string, string> = { el: 'un', la: 'una', los: 'unos', las: 'unas' };
+
+/** An equivalent with no article of its own takes that of item. isGenderOpen adds the feminine of a noun for a person. */
+function listNounSpellings(equivalent: string, item: Item, isGenderOpen: boolean): string[] {
+  const noun = equivalent.replace(ARTICLE_PATTERN, '');
+  const article = ARTICLE_PATTERN.exec(equivalent)?.[1] ?? item.article;
+  const addArticles = (definiteArticle: string, word: string): string[] => [
+    `${definiteArticle} ${word}`,
+    `${INDEFINITE_ARTICLES[definiteArticle]} ${word}`,
+    word,
+  ];
+  if (!article) return [noun];
+  if (article === 'el/la')
+    return [
+      `el/la ${noun}`,
+      ...addArticles('el', noun),
+      ...addArticles('la', noun === item.es ? noun : getFeminine(noun)),
+    ];
+  return [
+    ...addArticles(article, noun),
+    ...(isGenderOpen && article === 'el' ? addArticles('la', getFeminine(noun)) : []),
+  ];
 }
 
-/** An equivalent with no article of its own takes that of item. Where that is "el/la", it has a feminine form too. */
-function listNounSpellings(word: string, { es, article }: Item): string[] {
-  if (ARTICLE_PATTERN.test(word)) return [word, word.replace(ARTICLE_PATTERN, '')];
-  if (!article) return [word];
-  if (article !== 'el/la') return [`${article} ${word}`, word];
-  const feminine = word === es ? word : getFeminine(word);
-  return [`el ${word}`, `la ${feminine}`, word, feminine, `el/la ${es}`];
-}
-
-function listSpellings(item: Item): string[] {
-  return listEquivalents(item).flatMap((word) => {
-    if (item.partOfSpeech === 'adjective') return [word, getFeminine(word)];
-    if (item.partOfSpeech !== 'noun') return [word];
-    // An equivalent that the library teaches may differ from item in gender or number.
-    const libraryNoun = word === item.es || item.article === 'el/la' ? undefined : findNoun(word);
-    return listNounSpellings(word, libraryNoun ?? item);
-  });
-}
-
-/** Every correct way to type the item's meaning in Spanish, its own headword first. */
+/** Every way to type the item or one of its listed equivalents. An English prompt leaves a person's gender open. */
 export function listAcceptedAnswers(item: Item, lang: MeaningLang): string[] {
-  const [mainSense = ''] = item[lang].split('; ');
-  const equivalents = listEquivalents(item);
-  const synonymItems = listAllItems().filter(
-    (other) =>
-      other.partOfSpeech === item.partOfSpeech &&
-      (equivalents.includes(other.es) ||
-        (other[lang].includes(mainSense) && other[lang].split('; ').includes(mainSense))),
-  );
-  return [...new Set([item, ...synonymItems].flatMap(listSpellings))];
+  const spellings = listEquivalents(item).flatMap((equivalent) => {
+    if (item.partOfSpeech === 'noun')
+      return listNounSpellings(equivalent, item, lang === 'en' && wordClasses.personNouns.includes(item.es));
+    return item.partOfSpeech === 'adjective'
+      ? [equivalent, getFeminine(equivalent)]
+      : [equivalent, ...listFeminineForm(equivalent)];
+  });
+  return [...new Set(spellings)];
+}
+
+function listFeminineForm(word: string): string[] {
+  return Object.entries(feminineForms).flatMap(([masculine, feminine]) => (masculine === word ? feminine : []));
+}
+
+/** Whether a learner could answer by copying a sense of the item's meaning. */
+export function isSpelledAsMeaning(item: Item, lang: MeaningLang): boolean {
+  const senses = listSenses(item[lang]);
+  return listAcceptedAnswers(item, lang).some((answer) => senses.includes(normalizeForSearch(answer)));
+}
+
+/** Two items are synonyms when they share a sense in both languages. One shared gloss can be two senses of that gloss. */
+function isSynonym(item: Item, candidate: Item): boolean {
+  const sharesSense = (lang: MeaningLang): boolean =>
+    candidate[lang].split('; ').some((sense) => item[lang].split('; ').includes(sense));
+  return MEANING_LANGS.every(sharesSense);
+}
+
+/** The library's other answers to prompt, which is a meaning of item: synonyms, and items with the same prompt. */
+export function listSynonymAnswers(item: Item, prompt: string): string[] {
+  const lang = item.en === prompt ? 'en' : 'pt';
+  const senses = prompt.split('; ');
+  return listAllItems()
+    .filter((candidate) => senses.some((sense) => candidate[lang].includes(sense)))
+    .filter(
+      (candidate) =>
+        (candidate.partOfSpeech === item.partOfSpeech && candidate[lang] === prompt) || isSynonym(item, candidate),
+    )
+    .flatMap((synonym) => listAcceptedAnswers(synonym, lang));
 }

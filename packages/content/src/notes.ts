@@ -1,12 +1,11 @@
-import type { Goal, MistakePattern } from '@coach/domain';
+import type { MistakePattern } from '@coach/domain';
 import { normalizeForSearch } from '@coach/spanish';
 import a1 from '../data/notes/a1.json';
 import a2 from '../data/notes/a2.json';
 import b1 from '../data/notes/b1.json';
 import b2 from '../data/notes/b2.json';
-import { buildPath } from './lessons';
 import { createLevelData } from './levelData';
-import type { GrammarNote, Lesson } from './schemas';
+import type { GrammarNote } from './schemas';
 
 export const {
   listByLevel: listNotes,
@@ -17,14 +16,6 @@ export const {
 /** The notes whose exercises train pattern. The first is the general one, which a correction links to. */
 export function listPatternNotes(pattern: MistakePattern): GrammarNote[] {
   return listAllNotes().filter(({ patterns }) => patterns[0] === pattern);
-}
-
-/** A level's notes are spread evenly, in order, over its path. The first lesson has none. */
-export function findLessonNote(lesson: Lesson, goal: Goal): GrammarNote | undefined {
-  const path = buildPath(lesson.level, goal);
-  const notes = listNotes(lesson.level);
-  const lessonIndex = path.indexOf(lesson);
-  return notes.find((_, noteIndex) => 1 + Math.floor((noteIndex * (path.length - 1)) / notes.length) === lessonIndex);
 }
 
 let searchEntries: { note: GrammarNote; title: string; keywords: string }[] | undefined;

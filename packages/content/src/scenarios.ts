@@ -1,5 +1,9 @@
+import { findCharacter } from './cast';
+import type { Scene } from './courseSchemas';
+import { findScene } from './scenes';
+import { findUnit, type Unit } from './units';
 import scenarios from '../data/scenarios.json';
-import { listWordForms, matchesAnyCue } from './cues';
+import { listClauseForms, matchesAnyCue } from './cues';
 import { findDialogue } from './dialogues';
 import { findKeyItems } from './exercises/coachContext';
 import type { Dialogue } from './schemas';
@@ -37,14 +41,34 @@ export function listScenarios(): Scenario[] {
   return scenarios as Scenario[];
 }
 
-/** Every On the go dialogue is a scenario too, under its own id. */
+function createSceneScenario({ id, level, title }: Unit, { character, setting, turns }: Scene): Scenario {
+  const goals = turns.flatMap(({ task, branches }) =>
+    branches.slice(0, 1).map(({ example }) => ({ title: task, example, cues: branches.flatMap(({ cues }) => cues) })),
+  );
+  return {
+    id,
+    level,
+    learnerGoals: [],
+    title,
+    setting,
+    coachRole: findCharacter(character)?.description ?? '',
+    opening: turns[0]?.line.es ?? '',
+    goals: goals.slice(0, GOAL_COUNT),
+  };
+}
+
+/** Every On the go dialogue and every guided scene is a scenario too, under its own id. */
 export function findScenario(id: string): Scenario | undefined {
+  const unit = findUnit(id);
+  const scene = unit && findScene(id);
+  if (scene) return createSceneScenario(unit, scene);
+
   const dialogue = findDialogue(id);
   return dialogue ? createDialogueScenario(dialogue) : listScenarios().find((scenario) => scenario.id === id);
 }
 
 export function listReachedGoalIndexes({ goals }: Scenario, learnerTexts: string[]): number[] {
-  const turnForms = learnerTexts.map(listWordForms);
+  const turnForms = learnerTexts.map(listClauseForms);
   return goals.flatMap(({ cues }, index) =>
     turnForms.some((wordForms) => matchesAnyCue(wordForms, cues)) ? index : [],
   );

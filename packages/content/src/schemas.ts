@@ -60,7 +60,7 @@ export const itemSchema = v.strictObject({
   falseFriend: v.optional(v.strictObject({ en: v.optional(text), pt: v.optional(text) })),
 });
 
-export const lessonSchema = v.strictObject({
+export const wordPackSchema = v.strictObject({
   id,
   level,
   topic: id,
@@ -76,6 +76,8 @@ export const grammarNoteSchema = v.strictObject({
   title: localizedText,
   /** Paragraphs. Spanish forms are marked *like this*. */
   body: v.pipe(v.array(localizedText), v.nonEmpty()),
+  /** Rows of Spanish forms. */
+  table: v.optional(v.array(v.array(text))),
   examples: v.pipe(v.array(localizedText), v.minLength(2)),
   /** The first pattern is the one that the exercises train. */
   patterns: v.tupleWithRest([v.picklist(MISTAKE_PATTERNS)], v.picklist(MISTAKE_PATTERNS)),
@@ -160,7 +162,7 @@ export const skillTaskSchema = v.variant('type', [writingTaskSchema, readingTask
 export type LocalizedText = v.InferOutput<typeof localizedText>;
 export type Topic = v.InferOutput<typeof topicSchema>;
 export type Item = v.InferOutput<typeof itemSchema>;
-export type Lesson = v.InferOutput<typeof lessonSchema>;
+export type Lesson = v.InferOutput<typeof wordPackSchema>;
 export type PlacementQuestion = v.InferOutput<typeof placementQuestionSchema>;
 export type GrammarNote = v.InferOutput<typeof grammarNoteSchema>;
 export type Chapter = v.InferOutput<typeof chapterSchema>;

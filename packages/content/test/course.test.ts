@@ -19,7 +19,7 @@ import { listSongs } from '../src/songs';
 import * as speakingSchemas from '../src/speakingSchemas';
 
 const items = course.listAllItems();
-const lessons = LEVELS.flatMap(course.listLessons);
+const wordPacks = LEVELS.flatMap(course.listWordPacks);
 const notes = course.listAllNotes();
 const stories = LEVELS.map(course.getStory);
 const chapters = stories.flatMap((story) => story.chapters);
@@ -56,7 +56,7 @@ describe('structure', () => {
   it.each([
     ['topics', schemas.topicSchema, course.listTopics()],
     ['items', schemas.itemSchema, items],
-    ['lessons', schemas.lessonSchema, lessons],
+    ['word packs', schemas.wordPackSchema, wordPacks],
     ['placement questions', schemas.placementQuestionSchema, placementQuestions],
     ['notes', schemas.grammarNoteSchema, notes],
     ['stories', schemas.storySchema, stories],
@@ -75,7 +75,8 @@ describe('structure', () => {
 
   const ids = listIds([
     ...items,
-    ...lessons,
+    ...wordPacks,
+    ...LEVELS.flatMap(course.listUnits).flatMap((unit) => [unit, ...unit.lessons]),
     ...notes,
     ...chapters,
     ...dialogues,
@@ -99,8 +100,8 @@ describe('structure', () => {
   });
 
   it('refers only to items and topics that exist', () => {
-    expect(lessons.flatMap(({ itemIds }) => itemIds).filter((id) => !course.findItem(id))).toEqual([]);
-    expect(listIds([...items, ...lessons].filter(({ topic }) => !course.findTopic(topic)))).toEqual([]);
+    expect(wordPacks.flatMap(({ itemIds }) => itemIds).filter((id) => !course.findItem(id))).toEqual([]);
+    expect(listIds([...items, ...wordPacks].filter(({ topic }) => !course.findTopic(topic)))).toEqual([]);
   });
 
   it('gives every noun a gender', () => {
@@ -160,7 +161,7 @@ it('has only Spanish that passes the grammar checker', async () => {
   const checker = await createGrammarChecker();
   const texts = [
     ...listSpanish([...items, ...TENSES.map(course.getTenseNote)].map(({ example }) => example)),
-    ...listSpanish([...lessons, ...stories, ...chapters, ...dialogues, ...skillTasks].map(({ title }) => title)),
+    ...listSpanish([...wordPacks, ...stories, ...chapters, ...dialogues, ...skillTasks].map(({ title }) => title)),
     ...listSpanish(notes.flatMap(({ examples }) => examples)),
     ...listSpanish(chapters.flatMap(({ paragraphs }) => paragraphs)),
     ...listSpanish(dialogues.flatMap(({ setting, lines }) => [setting, ...lines])),

@@ -26,16 +26,7 @@ const coachContextSchema = v.partial(
 
 const quizQuestionSchema = v.object({
   kind: v.literal('choice'),
-  instruction: v.picklist([
-    'chooseMeaning',
-    'chooseSpanish',
-    'chooseAnswer',
-    'chooseHeard',
-    'fillGap',
-    'typeSpanish',
-    'buildSentence',
-    'conjugate',
-  ]),
+  instruction: v.picklist(['chooseMeaning', 'chooseSpanish', 'chooseAnswer', 'chooseHeard', 'fillGap', 'conjugate']),
   spanishPrompt: v.optional(v.string()),
   translatedPrompt: v.optional(v.string()),
   options: v.array(v.string()),

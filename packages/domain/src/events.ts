@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { EXAM_LEVELS } from './exam';
-import { GOALS, LEVELS, UI_LANGS } from './learner';
+import { GOALS, LEVELS, UI_LANGS, VARIETIES } from './learner';
 import { localDateSchema, localTimeSchema } from './localDate';
 import { MISTAKE_PATTERNS } from './mistakePatterns';
 import { GRADES } from './scheduler';
@@ -28,6 +28,8 @@ const profileSchema = v.strictObject({
   level: v.picklist(LEVELS),
   examDate: v.nullable(localDateSchema),
   examLevel: v.picklist(EXAM_LEVELS),
+  tripDate: v.nullable(localDateSchema),
+  variety: v.picklist(VARIETIES),
   showsVos: v.boolean(),
   /** null is off. */
   reminderTime: v.nullable(localTimeSchema),

@@ -6,3 +6,6 @@ export type Level = (typeof LEVELS)[number];
 
 export const GOALS = ['travel', 'work', 'exam', 'general'] as const;
 export type Goal = (typeof GOALS)[number];
+
+export const VARIETIES = ['spain', 'latinAmerica'] as const;
+export type Variety = (typeof VARIETIES)[number];

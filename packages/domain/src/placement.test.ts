@@ -23,3 +23,15 @@ it.each(LEVELS.flatMap((startLevel) => LEVELS.map((actualLevel) => [startLevel, 
     expect(estimateLevel(startLevel, simulateQuiz(startLevel, actualLevel))).toBe(actualLevel);
   },
 );
+
+it('places at most one in fifty beginners who guess among four options above A1', () => {
+  const allResults = Array.from({ length: 2 ** PLACEMENT_QUESTION_COUNT }, (_, bits) =>
+    Array.from({ length: PLACEMENT_QUESTION_COUNT }, (_, index) => Boolean((bits >> index) & 1)),
+  );
+
+  const probability = allResults
+    .filter((results) => estimateLevel('A1', results) !== 'A1')
+    .reduce((sum, results) => sum + results.reduce((product, isCorrect) => product * (isCorrect ? 0.25 : 0.75), 1), 0);
+
+  expect(probability).toBeLessThan(1 / 50);
+});

@@ -12,6 +12,8 @@ const DEFAULT_PROFILE: Profile = {
   level: 'A1',
   examDate: null,
   examLevel: 'higher',
+  tripDate: null,
+  variety: 'spain',
   showsVos: false,
   reminderTime: DEFAULT_REMINDER_TIME,
 };

@@ -10,6 +10,6 @@ export { searchVerbs, type VerbSearchResult } from './lookup/search';
 export { suggestVerbs } from './lookup/suggest';
 export { getFeminine, getPlural, listInflections } from './nouns/inflect';
 export { findLemmaCandidates } from './nouns/lemmas';
-export { normalizeForSearch, removeAccents } from './text/normalize';
+export { normalizeForSearch, normalizeWords, removeAccents } from './text/normalize';
 export * from './types';
 export { getDictionaryForm, getVerb, isDrillable, listVerbs } from './verbs/lexicon';

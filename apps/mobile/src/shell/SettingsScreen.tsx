@@ -12,8 +12,8 @@ import { Row, SelectionRow } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { AccountSettings } from '@/features/settings/AccountSettings';
 import { DataSettings } from '@/features/settings/DataSettings';
-import { ExamDateSetting } from '@/common/profile/ExamDateSetting';
-import { GoalOptions, LanguageOptions, LevelOptions } from '@/common/profile/ProfileOptions';
+import { DateSetting } from '@/common/profile/DateSetting';
+import { GoalOptions, LanguageOptions, LevelOptions, VarietyOptions } from '@/common/profile/ProfileOptions';
 import { SettingRow } from '@/features/settings/SettingRow';
 import { useSetDeviceUiLang } from '@/common/profile/useDeviceUiLang';
 
@@ -61,7 +61,16 @@ export function SettingsScreen(): ReactElement {
         title={t('settings.retakeQuiz')}
         onPress={() => router.navigate('/placement')}
       />
-      <ExamDateSetting />
+      <DateSetting field="examDate" />
+      <DateSetting field="tripDate" />
+      <SettingRow
+        icon="earth"
+        title={t('settings.variety')}
+        value={t(`learner.${profile.variety}`)}
+        renderEditor={(close) => (
+          <VarietyOptions selectedValue={profile.variety} onSelect={(variety) => updateProfile({ variety }, close)} />
+        )}
+      />
       <SelectionRow
         role="checkbox"
         title={t('settings.vos')}

@@ -1,3 +1,4 @@
+import { findLesson } from '../units';
 import type { Card, Level, MistakePattern } from '@coach/domain';
 import { findGlosses, findWordSpans } from '../glosses';
 import { findItems, listItems } from '../items';
@@ -5,8 +6,7 @@ import { findNote } from '../notes';
 import { shuffleList } from '../random';
 import type { Item } from '../schemas';
 import { createConjugationChoice, LEVEL_TENSES } from './drill';
-import type { ChoiceExercise } from './exercise';
-import { type ExerciseContext } from './exercise';
+import type { ChoiceExercise, ExerciseContext } from './exercise';
 import { createGapExercise, createMeaningChoice, createSpanishChoice } from './itemExercises';
 import { buildNoteExercises, buildPatternExercises } from './noteExercises';
 import type { Step } from './run';
@@ -24,7 +24,9 @@ export interface CoachContext {
 }
 
 export function getStepCoachContext(step: Step): CoachContext {
-  if (step.kind === 'note') return { noteIds: [step.noteId] };
+  if (step.kind === 'note') return { noteIds: step.noteId ? [step.noteId] : [] };
+  if (step.kind === 'dialogue') return { itemIds: findLesson(step.lessonId)?.itemIds };
+  if (step.kind === 'cognates') return { itemIds: step.itemIds };
   if (step.kind === 'item') return { itemIds: [step.itemId] };
   if (step.itemId) return { itemIds: [step.itemId] };
   if (step.conjugation) return { infinitives: [step.conjugation.infinitive] };
@@ -47,9 +49,9 @@ export function findKeyItems(text: string, count: number): Item[] {
 }
 
 function buildItemQuestions(item: Item, context: ExerciseContext): ChoiceExercise[] {
-  return [createSpanishChoice, createGapExercise, createMeaningChoice].map((createExercise) =>
-    createExercise(item, context),
-  );
+  return [createSpanishChoice, createGapExercise, createMeaningChoice]
+    .map((createExercise) => createExercise(item, context))
+    .filter((exercise) => exercise.kind === 'choice');
 }
 
 /**

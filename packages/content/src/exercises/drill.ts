@@ -1,5 +1,4 @@
-import type { Level, MistakePattern } from '@coach/domain';
-import type { ConjugationPrompt, PersonOrVos, Tense } from '@coach/spanish';
+import type { Level, MistakePattern, Variety } from '@coach/domain';
 import {
   findIrregularSpans,
   getDictionaryForm,
@@ -8,10 +7,12 @@ import {
   isDrillable,
   listVerbs,
   PERSONS,
+  type ConjugationPrompt,
+  type PersonOrVos,
+  type Tense,
 } from '@coach/spanish';
 import { shuffleList } from '../random';
-import type { TypedExercise } from './exercise';
-import { OPTION_COUNT, type ChoiceExercise, type ExerciseContext } from './exercise';
+import { OPTION_COUNT, type ChoiceExercise, type ExerciseContext, type TypedExercise } from './exercise';
 
 export const VERB_SETS = ['frequent', 'regular', 'irregular'] as const;
 export type VerbSet = (typeof VERB_SETS)[number];
@@ -76,8 +77,20 @@ function getTrainedPattern({ infinitive, tense, person }: ConjugationPrompt, for
   return findIrregularSpans(infinitive, tense, person, form).length > 0 ? 'verb.irregular' : 'verb.ending';
 }
 
-function listPrompts(infinitive: string, { tenses, showsVos }: DrillOptions): ConjugationPrompt[] {
-  const persons: readonly PersonOrVos[] = showsVos ? [...PERSONS, 'vos'] : PERSONS;
+/** The persons that a learner sees in tables and drills. Latin America has no vosotros. */
+export function listPersons({ showsVos, variety }: { showsVos: boolean; variety?: Variety }): PersonOrVos[] {
+  return PERSONS.flatMap((person): PersonOrVos[] => {
+    if (person === '2s' && showsVos) return [person, 'vos'];
+    return person === '2p' && variety === 'latinAmerica' ? [] : [person];
+  });
+}
+
+function listPrompts(
+  infinitive: string,
+  { tenses, showsVos }: DrillOptions,
+  { variety }: ExerciseContext,
+): ConjugationPrompt[] {
+  const persons = listPersons({ showsVos, variety });
   return tenses
     .filter((tense) => !(tense.startsWith('imperative') && VERBS_WITHOUT_COMMANDS.includes(infinitive)))
     .flatMap((tense) => persons.map((person) => ({ infinitive, tense, person })))
@@ -109,7 +122,7 @@ export function buildDrill(options: DrillOptions, context: ExerciseContext): Typ
   const infinitives = shuffleList(drillableInfinitives, context.random).slice(0, 2 * options.exerciseCount);
   const countPerVerb = Math.ceil(options.exerciseCount / infinitives.length);
   const prompts = infinitives.flatMap((infinitive) =>
-    shuffleList(listPrompts(infinitive, options), context.random).slice(0, countPerVerb),
+    shuffleList(listPrompts(infinitive, options, context), context.random).slice(0, countPerVerb),
   );
   return shuffleList(prompts, context.random)
     .slice(0, options.exerciseCount)
@@ -127,7 +140,9 @@ export function createConjugationChoice(
 
   const { acceptedAnswers, ...prompt } = exercise;
   const { tense } = exercise.conjugation;
-  const otherForms = PERSONS.flatMap((person) => getVerbForms(infinitive, tense, person)[0] ?? []);
+  const otherForms = listPersons({ ...context, showsVos: false }).flatMap(
+    (person) => getVerbForms(infinitive, tense, person)[0] ?? [],
+  );
   const distractors = shuffleList([...new Set(otherForms)], context.random).filter(
     (form) => !acceptedAnswers.includes(form),
   );
@@ -135,6 +150,7 @@ export function createConjugationChoice(
   return {
     ...prompt,
     kind: 'choice',
+    instruction: 'conjugate',
     answer,
     options: shuffleList([answer, ...distractors.slice(0, OPTION_COUNT - 1)], context.random),
     hasSpanishOptions: true,

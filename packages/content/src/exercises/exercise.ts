@@ -1,4 +1,5 @@
-import type { MistakePattern } from '@coach/domain';
+import type { SentenceKey } from '../judging/words';
+import type { MistakePattern, Variety } from '@coach/domain';
 import type { ConjugationPrompt } from '@coach/spanish';
 import { type MeaningLang } from '../meanings';
 import { shuffleList, type Random } from '../random';
@@ -9,22 +10,29 @@ export const OPTION_COUNT = 4;
 export interface ExerciseContext {
   lang: MeaningLang;
   random: Random;
+  /** The default is Spain. */
+  variety?: Variety;
 }
+
+type ChoiceInstruction = 'chooseMeaning' | 'chooseSpanish' | 'chooseAnswer' | 'chooseHeard' | 'fillGap' | 'conjugate';
 
 interface ExerciseBase {
   instruction:
-    | 'chooseMeaning'
-    | 'chooseSpanish'
-    | 'chooseAnswer'
-    | 'chooseHeard'
-    | 'fillGap'
+    | ChoiceInstruction
     | 'typeSpanish'
     | 'buildSentence'
-    | 'conjugate';
+    | 'translate'
+    | 'transform'
+    | 'answerQuestion'
+    | 'reproduce'
+    | 'playPart'
+    | 'fixSentence';
   /** Shown in Spanish. It may hold a GAP. */
   spanishPrompt?: string;
   /** Shown in the learner's language. */
   translatedPrompt?: string;
+  /** The form of "you" that the answer must use. */
+  address?: string;
   /** Played and not shown. */
   audioPrompt?: string;
   /** Shown after the answer. */
@@ -32,12 +40,17 @@ interface ExerciseBase {
   /** The pattern that the answer counts toward. */
   pattern?: MistakePattern;
   itemId?: string;
+  /** The lesson whose sentence this is. */
+  lessonId?: string;
+  /** Makes every right translation of the prompt acceptable. */
+  sentenceKey?: SentenceKey;
   /** The cell that is asked for. spanishPrompt is then the infinitive. */
   conjugation?: ConjugationPrompt;
 }
 
 export interface ChoiceExercise extends ExerciseBase {
   kind: 'choice';
+  instruction: ChoiceInstruction;
   options: string[];
   answer: string;
   hasSpanishOptions: boolean;
@@ -48,13 +61,19 @@ export interface TypedExercise extends ExerciseBase {
   acceptedAnswers: string[];
 }
 
+/** Said aloud. It is judged as a typed exercise when the learner types instead. */
+export interface SpokenExercise extends ExerciseBase {
+  kind: 'spoken';
+  acceptedAnswers: string[];
+}
+
 export interface BuildExercise extends ExerciseBase {
   kind: 'build';
   tiles: string[];
   answer: string;
 }
 
-export type Exercise = ChoiceExercise | TypedExercise | BuildExercise;
+export type Exercise = ChoiceExercise | TypedExercise | SpokenExercise | BuildExercise;
 
 /** The exercise for an authored multiple choice question. */
 export function createQuestionExercise(
@@ -75,4 +94,18 @@ export function createQuestionExercise(
 
 export function fillGap(prompt: string, text: string): string {
   return prompt.split(GAP).join(text);
+}
+
+/** The index at which phrase stands as whole words in text, or -1. */
+export function findPhraseIndex(text: string, phrase: string): number {
+  const isLetter = (index: number): boolean => /\p{L}/u.test(text.charAt(index));
+  let index = text.indexOf(phrase);
+  while (index >= 0 && (isLetter(index - 1) || isLetter(index + phrase.length)))
+    index = text.indexOf(phrase, index + 1);
+  return index;
+}
+
+export function replaceWithGap(text: string, phrase: string): string {
+  const index = findPhraseIndex(text, phrase);
+  return index < 0 ? text : text.slice(0, index) + GAP + text.slice(index + phrase.length);
 }

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createContext } from '../../test/random';
 import { findItem, listAllItems } from '../items';
-import { listLessons } from '../lessons';
+import { listWordPacks } from '../wordPacks';
 import { listSenses } from '../meanings';
 import { selectGameItems } from './arcade';
 import { buildDrill, createConjugationChoice, listVerbSet } from './drill';
@@ -33,6 +33,7 @@ describe('item exercises', () => {
     ['coche', true],
     [' El coche. ', true],
     ['carro', true],
+    ['un coche', true],
     ['la coche', false],
   ])('judge "%s" for "car" as %s', (answer, expected) => {
     expect(judgeAnswer(createTypedExercise(findItem('coche'), createContext()), answer).isCorrect).toBe(expected);
@@ -47,8 +48,23 @@ describe('item exercises', () => {
   });
 });
 
-describe('a lesson', () => {
-  const steps = buildLessonSteps(listLessons('A1')[5], { goal: 'general', mistakes: {} }, createContext());
+it.each([
+  ['amigo', 'amiga', true],
+  ['tras', 'detrás de', true],
+  ['saber', 'conocer', false],
+])('judges the item %s typed as "%s" as %s', (itemId, answer, expected) => {
+  expect(judgeAnswer(createTypedExercise(findItem(itemId), createContext()), answer).isCorrect).toBe(expected);
+});
+
+it('dictates a word that a Portuguese speaker could copy', () => {
+  expect(createTypedExercise(findItem('casa'), createContext('pt'))).toMatchObject({
+    audioPrompt: 'la casa',
+    instruction: 'reproduce',
+  });
+});
+
+describe('a word pack', () => {
+  const steps = buildLessonSteps(listWordPacks('A1')[5], { goal: 'general', mistakes: {} }, createContext());
 
   it('introduces each item before it asks about it', () => {
     expect(

@@ -1,18 +1,22 @@
 import { getHeadword, getSpokenHeadword, listItems } from '../items';
-import { hasSharedMeaning, listAcceptedAnswers } from '../meanings';
-import { shuffleList, type Random } from '../random';
+import { inflectLike } from '../judging/inflection';
+import { hasSharedMeaning, isSpelledAsMeaning, listAcceptedAnswers } from '../meanings';
+import { shuffleList } from '../random';
+import { getRegionalItem } from '../regional';
 import type { Item } from '../schemas';
 import {
-  createQuestionExercise,
-  GAP,
+  findPhraseIndex,
   OPTION_COUNT,
   type BuildExercise,
   type ChoiceExercise,
   type ExerciseContext,
   type TypedExercise,
 } from './exercise';
+import { createSentenceGap, createTileExercise } from './sentenceExercises';
+import { isGuessable, measureSimilarity } from './similarity';
 
-const MAX_TILE_COUNT = 5;
+/** One distractor is the look-alike among this many candidates. */
+const CANDIDATE_COUNT = 24;
 
 export function areItemsConfusable(a: Item, b: Item): boolean {
   return hasSharedMeaning(a, b) || a.exampleForm.toLowerCase() === b.exampleForm.toLowerCase();
@@ -32,39 +36,51 @@ export function selectDistinctEntries<Entry>(
   return selectedEntries;
 }
 
-/** The item and its distractors, which are as like it as the level allows. */
-function selectOptionItems(item: Item, random: Random): Item[] {
+/** Items of the same part of speech, those of the same topic first. */
+function listSimilarItems(item: Item, { random }: ExerciseContext): Item[] {
   const sameKind = listItems(item.level).filter(({ kind }) => kind === item.kind);
   const samePartOfSpeech = shuffleList(
     sameKind.filter(({ partOfSpeech }) => partOfSpeech === item.partOfSpeech),
     random,
   );
-  const sameTopic = samePartOfSpeech.filter(({ topic }) => topic === item.topic);
-  return selectDistinctEntries(
-    [item, ...sameTopic, ...samePartOfSpeech, ...sameKind],
-    OPTION_COUNT,
-    areItemsConfusable,
-  );
+  return [...samePartOfSpeech.filter(({ topic }) => topic === item.topic), ...samePartOfSpeech, ...sameKind];
 }
 
 function createItemChoice(
   item: Item,
-  { lang, random }: ExerciseContext,
+  context: ExerciseContext,
   hasSpanishOptions: boolean,
 ): Omit<ChoiceExercise, 'instruction'> {
-  const getLabel = (option: Item): string => (hasSpanishOptions ? getHeadword(option) : option[lang]);
+  const { lang, random, variety } = context;
+  const getSpanish = (option: Item): string => getHeadword(getRegionalItem(option, variety));
+  const getLabel = (option: Item): string => (hasSpanishOptions ? getSpanish(option) : option[lang]);
+  const prompt = hasSpanishOptions ? item[lang] : getSpanish(item);
+
+  const candidates = listSimilarItems(item, context);
+  const lookAlikes = candidates
+    .slice(0, CANDIDATE_COUNT)
+    .filter((candidate) => candidate !== item)
+    .map((candidate) => ({ candidate, similarity: measureSimilarity(getLabel(candidate), prompt) }))
+    .sort((a, b) => b.similarity - a.similarity)
+    .map(({ candidate }) => candidate);
+  const optionItems = selectDistinctEntries(
+    [item, ...lookAlikes.slice(0, 1), ...candidates],
+    OPTION_COUNT,
+    areItemsConfusable,
+  );
   return {
     kind: 'choice',
     itemId: item.id,
-    options: shuffleList(selectOptionItems(item, random).map(getLabel), random),
+    options: shuffleList(optionItems.map(getLabel), random),
     answer: getLabel(item),
     hasSpanishOptions,
-    solution: { es: getHeadword(item), translation: item[lang] },
+    solution: { es: getSpanish(item), translation: item[lang] },
   };
 }
 
 export function createMeaningChoice(item: Item, context: ExerciseContext): ChoiceExercise {
-  return { ...createItemChoice(item, context, false), instruction: 'chooseMeaning', spanishPrompt: getHeadword(item) };
+  const choice = createItemChoice(item, context, false);
+  return { ...choice, instruction: 'chooseMeaning', spanishPrompt: choice.solution.es };
 }
 
 export function createSpanishChoice(item: Item, context: ExerciseContext): ChoiceExercise {
@@ -76,66 +92,73 @@ export function createSpanishChoice(item: Item, context: ExerciseContext): Choic
 }
 
 export function createListeningChoice(item: Item, context: ExerciseContext): ChoiceExercise {
-  return {
-    ...createItemChoice(item, context, false),
-    instruction: 'chooseHeard',
-    audioPrompt: getSpokenHeadword(item),
-  };
+  const audioPrompt = getSpokenHeadword(getRegionalItem(item, context.variety));
+  return { ...createItemChoice(item, context, false), instruction: 'chooseHeard', audioPrompt };
 }
 
-export function createTypedExercise(item: Item, { lang }: ExerciseContext): TypedExercise {
+function createWordDictation(item: Item, { lang, variety }: ExerciseContext): TypedExercise {
+  const regionalItem = getRegionalItem(item, variety);
+  const audioPrompt = getSpokenHeadword(regionalItem);
+  const solution = { es: getHeadword(regionalItem), translation: item[lang] };
   return {
     kind: 'typed',
+    instruction: 'reproduce',
+    itemId: item.id,
+    audioPrompt,
+    acceptedAnswers: [audioPrompt, regionalItem.es],
+    solution,
+  };
+}
+
+/** A word that is spelled as its meaning is tested by ear, since copying the prompt would pass. */
+export function createTypedExercise(item: Item, context: ExerciseContext): TypedExercise {
+  const dictation = createWordDictation(item, context);
+  if (isSpelledAsMeaning(item, context.lang)) return dictation;
+  const acceptedAnswers = [...new Set([dictation.solution.es, ...listAcceptedAnswers(item, context.lang)])];
+  return {
+    ...dictation,
     instruction: 'typeSpanish',
-    itemId: item.id,
-    translatedPrompt: item[lang],
-    acceptedAnswers: listAcceptedAnswers(item, lang),
-    solution: { es: getHeadword(item), translation: item[lang] },
+    audioPrompt: undefined,
+    translatedPrompt: item[context.lang],
+    acceptedAnswers,
   };
 }
 
-/** The index at which exampleForm stands as whole words in the example, or -1. */
+/** A choice in one of three directions, by index. A word whose look would give the choice away is dictated. */
+export function createRecognition(item: Item, index: number, context: ExerciseContext): ChoiceExercise | TypedExercise {
+  const createChoice =
+    [createMeaningChoice, createListeningChoice, createSpanishChoice][index % 3] ?? createMeaningChoice;
+  const choice = createChoice(item, context);
+  return isGuessable(choice, choice.translatedPrompt ?? choice.solution.es)
+    ? createWordDictation(item, context)
+    : choice;
+}
+
 export function findExampleFormIndex({ example, exampleForm }: Item): number {
-  const isLetter = (index: number): boolean => /\p{L}/u.test(example.es.charAt(index));
-  let index = example.es.indexOf(exampleForm);
-  while (index >= 0 && (isLetter(index - 1) || isLetter(index + exampleForm.length))) {
-    index = example.es.indexOf(exampleForm, index + 1);
-  }
-  return index;
+  return findPhraseIndex(example.es, exampleForm);
 }
 
-export function createGapExercise(item: Item, { lang, random }: ExerciseContext): ChoiceExercise {
-  const { example, exampleForm } = item;
-  const index = findExampleFormIndex(item);
-  const prompt = example.es.slice(0, index) + GAP + example.es.slice(index + exampleForm.length);
-  // A capital that only marks the start of a sentence would give the answer away.
-  const [answer = '', ...distractors] = selectOptionItems(item, random).map((option) =>
-    option.es === option.es.toLowerCase() ? option.exampleForm.toLowerCase() : option.exampleForm,
-  );
+/** Distractors have the gender, number, person and tense of the gap, so that only meaning decides. */
+export function createGapExercise(item: Item, context: ExerciseContext): ChoiceExercise | TypedExercise {
+  const form = item.exampleForm.toLowerCase();
+  const inflectOption = (option: Item): string | undefined =>
+    inflectLike(form, item.es.toLowerCase(), option.es, item.partOfSpeech !== 'noun');
+  const candidates = listSimilarItems(item, context)
+    .filter(
+      ({ partOfSpeech, article, es }) =>
+        partOfSpeech === item.partOfSpeech && article === item.article && !es.includes(' '),
+    )
+    .slice(0, OPTION_COUNT * 2);
+  const optionItems = form.includes(' ')
+    ? []
+    : selectDistinctEntries([item, ...candidates], OPTION_COUNT, areItemsConfusable);
+  const distractors = optionItems.slice(1).flatMap((option) => inflectOption(option) ?? []);
   return {
-    ...createQuestionExercise({ prompt, answer, distractors }, random),
+    ...createSentenceGap({ ...item.example, gap: [item.exampleForm, ...distractors] }, context),
     itemId: item.id,
-    translatedPrompt: example[lang],
-    solution: { es: example.es },
   };
 }
 
-/** Tiles are few, and keep their capitals and punctuation, so that the example is the only sentence they make. */
-export function createBuildExercise({ id, example }: Item, { lang, random }: ExerciseContext): BuildExercise {
-  const words = example.es.split(' ');
-  const tileCount = Math.min(words.length, MAX_TILE_COUNT);
-  const getStartIndex = (tileIndex: number): number => Math.round((tileIndex * words.length) / tileCount);
-  const orderedTiles = Array.from({ length: tileCount }, (_, tileIndex) =>
-    words.slice(getStartIndex(tileIndex), getStartIndex(tileIndex + 1)).join(' '),
-  );
-  const tiles = shuffleList(orderedTiles, random);
-  return {
-    kind: 'build',
-    instruction: 'buildSentence',
-    itemId: id,
-    translatedPrompt: example[lang],
-    tiles: tiles.join(' ') === example.es ? tiles.reverse() : tiles,
-    answer: example.es,
-    solution: { es: example.es },
-  };
+export function createBuildExercise({ id, example }: Item, context: ExerciseContext): BuildExercise {
+  return { ...createTileExercise(example, context), itemId: id };
 }

@@ -1,67 +1,151 @@
-import { listPriorityPatterns, type Goal, type Mistakes } from '@coach/domain';
+import type { LessonScript, LessonSentence } from '../courseSchemas';
 import { findItems } from '../items';
-import { findLessonNote } from '../notes';
+import { getRegionalText } from '../judging/regionalText';
+import { findItemSentence, findLessonScript } from '../lessonScripts';
+import { isSpelledAsMeaning } from '../meanings';
+import { findNote } from '../notes';
 import { shuffleList } from '../random';
 import type { Item, Lesson } from '../schemas';
-import type { Exercise } from './exercise';
-import { type ExerciseContext } from './exercise';
-import {
-  createBuildExercise,
-  createGapExercise,
-  createListeningChoice,
-  createMeaningChoice,
-  createSpanishChoice,
-  createTypedExercise,
-} from './itemExercises';
-import { buildNoteExercises, buildPatternExercises } from './noteExercises';
+import type { Unit } from '../units';
+import type { ChoiceExercise, Exercise, ExerciseContext } from './exercise';
+import { createBuildExercise, createGapExercise, createRecognition, createTypedExercise } from './itemExercises';
 import type { Step } from './run';
+import {
+  createDictation,
+  createProduction,
+  createSentenceGap,
+  createTileExercise,
+  createTranslation,
+  toSpokenExercise,
+} from './sentenceExercises';
+import { buildMistakeSteps, buildWarmUp, type Learner } from './warmUp';
 
-const INTRODUCTION_GROUP_COUNT = 3;
-const MAX_PATTERN_COUNT = 3;
-const EXERCISES_PER_PATTERN = 2;
-const EXERCISES_PER_NOTE = 3;
-/** This item is practised by building its example, so that a lesson with no phrase has one such exercise. */
-const BUILD_EXERCISE_INDEX = 4;
+const ITEM_GROUP_SIZE = 4;
+const MAX_PART_LINE_COUNT = 3;
+export const UNIT_TEST_SENTENCE_COUNT = 10;
+export const UNIT_TEST_PASS_COUNT = 8;
 
-function createRecognitionExercise(item: Item, index: number, context: ExerciseContext): Exercise {
-  if (index % 3 === 0) return createMeaningChoice(item, context);
-  return index % 3 === 1 ? createListeningChoice(item, context) : createSpanishChoice(item, context);
+/** Items are met in small groups and recognized once. Portuguese speakers get identical words on one page instead. */
+function buildItemSteps(lesson: Lesson, context: ExerciseContext): Step[] {
+  const allItems = findItems(lesson.itemIds);
+  const cognates = allItems.filter(
+    (item) =>
+      context.lang === 'pt' &&
+      !item.falseFriend?.pt &&
+      isSpelledAsMeaning({ ...item, variants: [], synonyms: [] }, 'pt'),
+  );
+  const items = allItems.filter((item) => !cognates.includes(item));
+
+  const steps: Step[] = cognates.length > 0 ? [{ kind: 'cognates', itemIds: cognates.map(({ id }) => id) }] : [];
+  for (let startIndex = 0; startIndex < items.length; startIndex += ITEM_GROUP_SIZE) {
+    const group = items.slice(startIndex, startIndex + ITEM_GROUP_SIZE);
+    steps.push(
+      ...group.map((item): Step => ({ kind: 'item', itemId: item.id, example: findItemSentence(lesson.id, item) })),
+      ...shuffleList(group, context.random).map((item, index) => createRecognition(item, index, context)),
+    );
+  }
+  return steps;
 }
 
-function createProductionExercise(item: Item, index: number, context: ExerciseContext): Exercise {
-  if (item.kind === 'phrase' || index === BUILD_EXERCISE_INDEX) return createBuildExercise(item, context);
+function createItemProduction(item: Item, index: number, context: ExerciseContext): Exercise {
+  if (item.kind === 'phrase') return createBuildExercise(item, context);
   return index % 2 === 0 ? createTypedExercise(item, context) : createGapExercise(item, context);
 }
 
-/** Items are introduced and recognized in small groups, and then each is produced once. */
-function buildItemSteps(lesson: Lesson, context: ExerciseContext): Step[] {
-  const items = findItems(lesson.itemIds);
-  const groupSize = Math.ceil(items.length / INTRODUCTION_GROUP_COUNT);
-  const steps: Step[] = [];
-  for (let startIndex = 0; startIndex < items.length; startIndex += groupSize) {
-    const group = items.slice(startIndex, startIndex + groupSize);
-    steps.push(
-      ...group.map(({ id }): Step => ({ kind: 'item', itemId: id })),
-      ...shuffleList(group, context.random).map((item, index) => createRecognitionExercise(item, index, context)),
-    );
-  }
-  const productionExercises = items.map((item, index) => createProductionExercise(item, index, context));
-  return [...steps, ...shuffleList(productionExercises, context.random)];
+function buildWordPackSteps(pack: Lesson, learner: Learner, context: ExerciseContext): Step[] {
+  const productions = findItems(pack.itemIds).map((item, index) => createItemProduction(item, index, context));
+  return [
+    ...buildMistakeSteps(pack, learner, context),
+    ...buildItemSteps(pack, context),
+    ...shuffleList(productions, context.random),
+  ];
 }
 
-/** The learner's priority patterns come first, then the items, then the lesson's grammar note when it has one. */
-export function buildLessonSteps(
-  lesson: Lesson,
-  learner: { goal: Goal; mistakes: Mistakes },
+function createGistQuestion({ gist }: LessonScript, { lang, random }: ExerciseContext): ChoiceExercise {
+  const options = gist.options.map((option) => option[lang]);
+  const [answer = ''] = options;
+  return {
+    kind: 'choice',
+    instruction: 'chooseAnswer',
+    translatedPrompt: gist.question[lang],
+    options: shuffleList(options, random),
+    answer,
+    hasSpanishOptions: false,
+    solution: { es: '', translation: answer },
+  };
+}
+
+/** Exercises with support and then without. Each takes another sentence, at random, so a repeated lesson differs. */
+function buildSentenceExercises(
+  { sentences, pattern: { noteId } }: LessonScript,
   context: ExerciseContext,
-): Step[] {
-  const mistakeSteps = listPriorityPatterns(learner.mistakes)
-    .slice(0, MAX_PATTERN_COUNT)
-    .flatMap((pattern) => buildPatternExercises(pattern, lesson.level, EXERCISES_PER_PATTERN, context))
-    .map((exercise) => ({ ...exercise, isFromMistakes: true }));
-  const note = findLessonNote(lesson, learner.goal);
-  const noteSteps: Step[] = note
-    ? [{ kind: 'note', noteId: note.id }, ...buildNoteExercises([note], EXERCISES_PER_NOTE, context)]
-    : [];
-  return [...mistakeSteps, ...buildItemSteps(lesson, context), ...noteSteps];
+): Exercise[] {
+  const remainingSentences = shuffleList(sentences, context.random);
+  function takeSentences(count: number, isSuitable: (sentence: LessonSentence) => unknown = Boolean): LessonSentence[] {
+    const takenSentences = remainingSentences.filter(isSuitable).slice(0, count);
+    for (const sentence of takenSentences) remainingSentences.splice(remainingSentences.indexOf(sentence), 1);
+    return takenSentences;
+  }
+
+  const pattern = noteId ? findNote(noteId)?.patterns[0] : undefined;
+  const transformations = takeSentences(1, ({ source }) => source).map((sentence) =>
+    createProduction(sentence, context),
+  );
+  const answers = takeSentences(1, ({ question }) => question).map((sentence) => createProduction(sentence, context));
+  return [
+    ...takeSentences(2, ({ gap }) => gap).map((sentence) => ({ ...createSentenceGap(sentence, context), pattern })),
+    ...takeSentences(1).map((sentence) => createTileExercise(sentence, context)),
+    ...takeSentences(1).map((sentence) => toSpokenExercise(createDictation(sentence, context))),
+    ...takeSentences(1).map((sentence) => createDictation(sentence, context)),
+    ...transformations,
+    ...takeSentences(2).map((sentence) => createTranslation(sentence, context)),
+    ...answers.map(toSpokenExercise),
+  ];
+}
+
+/** The learner sees the line before each of their own, can play theirs, and says it. */
+function buildPartExercises({ dialogue, learnerPart }: LessonScript, context: ExerciseContext): Exercise[] {
+  return dialogue
+    .flatMap((line, index): Exercise[] => {
+      if (line.speaker !== learnerPart) return [];
+      const cue = dialogue[index - 1];
+      const spanishPrompt = cue && getRegionalText(cue.es, context.variety);
+      return [
+        {
+          ...toSpokenExercise(createDictation(line, context)),
+          instruction: 'playPart',
+          spanishPrompt,
+          translatedPrompt: line[context.lang],
+        },
+      ];
+    })
+    .slice(0, MAX_PART_LINE_COUNT);
+}
+
+export function buildLessonSteps(lesson: Lesson, learner: Learner, context: ExerciseContext): Step[] {
+  const script = findLessonScript(lesson.id);
+  if (!script) return buildWordPackSteps(lesson, learner, context);
+
+  const lessonId = lesson.id;
+  return [
+    ...buildWarmUp(lesson, learner, context),
+    { kind: 'dialogue', lessonId },
+    createGistQuestion(script, context),
+    ...buildItemSteps(lesson, context),
+    { kind: 'note', noteId: script.pattern.noteId, lessonId },
+    ...[...buildSentenceExercises(script, context), ...buildPartExercises(script, context)].map((exercise) => ({
+      ...exercise,
+      lessonId,
+    })),
+  ];
+}
+
+/** With the unit's scene, these sentences let a learner test out of its lessons. */
+export function buildUnitTest({ lessons }: Unit, context: ExerciseContext): Exercise[] {
+  const entries = lessons.flatMap(({ id }) =>
+    (findLessonScript(id)?.sentences ?? []).map((sentence) => ({ lessonId: id, sentence })),
+  );
+  return shuffleList(entries, context.random)
+    .slice(0, UNIT_TEST_SENTENCE_COUNT)
+    .map(({ lessonId, sentence }) => ({ ...createTranslation(sentence, context), lessonId }));
 }

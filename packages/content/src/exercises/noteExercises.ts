@@ -21,13 +21,13 @@ export function buildNoteExercises(
     }));
 }
 
-/** Draws on the pattern's general note, and on its other notes up to level. */
+/** Draws on the pattern's notes up to level. */
 export function buildPatternExercises(
   pattern: MistakePattern,
   level: Level,
   count: number,
   context: ExerciseContext,
 ): ChoiceExercise[] {
-  const notes = listPatternNotes(pattern).filter((note, index) => index === 0 || note.level <= level);
+  const notes = listPatternNotes(pattern).filter((note) => note.level <= level);
   return buildNoteExercises(notes, count, context);
 }

@@ -1,3 +1,4 @@
+import type { LocalizedText } from '../schemas';
 import type { Exercise } from './exercise';
 
 export type RunExercise = Exercise & {
@@ -7,7 +8,16 @@ export type RunExercise = Exercise & {
   isFromMistakes?: boolean;
 };
 
-export type Step = RunExercise | { kind: 'item'; itemId: string } | { kind: 'note'; noteId: string };
+export type TeachingStep =
+  /** example is the lesson's own sentence with the item. */
+  | { kind: 'item'; itemId: string; example?: LocalizedText }
+  /** Items that are spelled as in the learner's language, on one page. */
+  | { kind: 'cognates'; itemIds: string[] }
+  | { kind: 'dialogue'; lessonId: string }
+  /** The pattern of the lesson with lessonId or, without one, the whole note. */
+  | { kind: 'note'; noteId?: string; lessonId?: string };
+
+export type Step = RunExercise | TeachingStep;
 
 /** A list of steps and the learner's position in it. It is plain data, so it can be saved and resumed. */
 export interface Run {
@@ -18,9 +28,11 @@ export interface Run {
   correctCount: number;
   /** Correct first attempts since the last incorrect answer. */
   correctStreak: number;
+  /** A test repeats no exercise, and takes no self-marked answer. */
+  isTest?: boolean;
 }
 
-/** An exercise that was answered incorrectly returns after this many other steps, or last. */
+/** An exercise that was answered incorrectly returns once, after this many other steps, or last. */
 const REPEAT_DISTANCE = 3;
 
 export function startRun(steps: Step[]): Run {
@@ -37,9 +49,11 @@ export function advanceRun(run: Run, isCorrect: boolean): Run {
   if (!step || !isExercise(step)) return { ...run, stepIndex };
 
   const steps = [...run.steps];
-  if (!isCorrect) steps.splice(stepIndex + REPEAT_DISTANCE, 0, { ...step, isRepeat: true });
+  if (!isCorrect && !step.isRepeat && !run.isTest)
+    steps.splice(stepIndex + REPEAT_DISTANCE, 0, { ...step, isRepeat: true });
   if (step.isRepeat) return { ...run, steps, stepIndex, correctStreak: isCorrect ? run.correctStreak : 0 };
   return {
+    ...run,
     steps,
     stepIndex,
     answerCount: run.answerCount + 1,

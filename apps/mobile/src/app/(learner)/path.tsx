@@ -1,1 +1,1 @@
-export { PathScreen as default } from '@/features/lesson/PathScreen';
+export { PathScreen as default } from '@/features/lesson/path/PathScreen';

@@ -1,6 +1,8 @@
 import {
   findItem,
   findItems,
+  findLessonScript,
+  getRegionalText,
   getSpokenHeadword,
   getStory,
   getStoryProgress,
@@ -24,8 +26,8 @@ function listItemTexts(item: Item): string[] {
 /** The Spanish that the learner is likely to play next, the most urgent first. */
 export function listUpcomingTexts(store: LocalStore, today: LocalDate): string[] {
   const { profile, completions } = readProgress(store);
-  const { level, goal } = getProfile(profile);
-  const lessons = listNextLessons(level, goal, completions, LESSON_COUNT);
+  const { level, variety } = getProfile(profile);
+  const lessons = listNextLessons(getProfile(profile), completions, LESSON_COUNT);
   const cardTexts = listDueCards(store, addLocalDays(today, CARD_HORIZON_DAYS), MAX_CARD_COUNT).flatMap((card) => {
     const item = findItem(card.id);
     return item ? listItemTexts(item) : (card.added?.ownCard?.es ?? []);
@@ -37,6 +39,10 @@ export function listUpcomingTexts(store: LocalStore, today: LocalDate): string[]
     ...emergencyTexts,
     ...(nextChapter?.paragraphs.map(({ es }) => es) ?? []),
     ...findItems(lessons.flatMap(({ itemIds }) => itemIds)).flatMap(listItemTexts),
+    ...lessons
+      .flatMap(({ id }) => findLessonScript(id) ?? [])
+      .flatMap(({ dialogue, sentences }) => [...dialogue, ...sentences])
+      .map(({ es }) => getRegionalText(es, variety)),
     ...cardTexts,
   ];
 }

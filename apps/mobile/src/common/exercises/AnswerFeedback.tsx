@@ -1,45 +1,72 @@
-import { PlayButtons } from '@/common/audio/PlayButtons';
-import { Split } from '@/ui/Layout';
-import { Notice } from '@/ui/Notice';
-import { HighlightedText, Text } from '@/ui/Text';
-import type { Exercise, Judgement } from '@coach/content';
+import type { Exercise, Fault, Judgement } from '@coach/content';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PlayButtons } from '@/common/audio/PlayButtons';
+import { CorrectedText } from '@/common/corrections/CorrectedText';
 import { describeDiagnosis, describeReading } from '@/common/verbs/describeDiagnosis';
+import { Button } from '@/ui/Button';
+import { Split } from '@/ui/Layout';
+import { Notice } from '@/ui/Notice';
+import { HighlightedText, Text } from '@/ui/Text';
 
-function describeResult({ isCorrect, explanation }: Judgement, t: TFunction): string {
-  if (explanation?.result === 'accentError') return t('exercises.accentError');
-  return t(isCorrect ? 'exercises.correct' : 'exercises.incorrect');
+function describeResult({ isCorrect, explanation, fixes = [], faults = [] }: Judgement, t: TFunction): string {
+  if (!isCorrect) return t(faults.length > 0 ? 'exercises.nearly' : 'exercises.incorrect');
+  if (fixes.length > 0) return t('exercises.slip');
+  return t(explanation?.result === 'accentError' ? 'exercises.accentError' : 'exercises.correct');
 }
 
-function describeCause(
+function describeFault(fault: Fault, t: TFunction): string | undefined {
+  const { actual, expected, pattern } = fault;
+  if (fault.kind === 'verbForm') return describeDiagnosis(fault.diagnosis, fault.prompt, t);
+  if (fault.kind !== 'otherWord') return t(`faults.${fault.kind}`, { actual, expected });
+  return pattern && t('faults.otherWord', { actual, expected, pattern: t(`patterns.${pattern}`) });
+}
+
+function listCauses(
   { conjugation }: Exercise,
-  { explanation, diagnosis }: Judgement,
+  { explanation, diagnosis, faults = [] }: Judgement,
   t: TFunction,
-): string | undefined {
+): (string | undefined)[] {
   const reading = explanation?.otherReading;
   if (reading)
-    return t('diagnosis.accentChangesForm', { form: reading.form, reading: describeReading(reading, t).toLowerCase() });
-  return diagnosis && conjugation && describeDiagnosis(diagnosis, conjugation, t);
+    return [
+      t('diagnosis.accentChangesForm', { form: reading.form, reading: describeReading(reading, t).toLowerCase() }),
+    ];
+  return diagnosis && conjugation
+    ? [describeDiagnosis(diagnosis, conjugation, t)]
+    : faults.map((fault) => describeFault(fault, t));
 }
 
-export function AnswerFeedback({ exercise, judgement }: { exercise: Exercise; judgement: Judgement }): ReactElement {
+interface AnswerFeedbackProps {
+  exercise: Exercise;
+  judgement: Judgement;
+  onDispute?: (answer: string) => void;
+}
+
+export function AnswerFeedback({ exercise, judgement, onDispute }: AnswerFeedbackProps): ReactElement {
   const { t } = useTranslation();
-  const { accentIndexes = [], expected = '' } = judgement.explanation ?? {};
+  const { answer, isCorrect, explanation, fixes = [], faults = [] } = judgement;
+  const { accentIndexes = [], expected = '' } = explanation ?? {};
   const solution = accentIndexes.length > 0 ? expected : exercise.solution.es;
-  const cause = describeCause(exercise, judgement, t);
+  const showsFixes = fixes.length > 0 && (isCorrect || faults.length > 0);
   return (
     <Notice
-      tone={judgement.isCorrect ? 'success' : 'error'}
-      icon={judgement.isCorrect ? 'check-bold' : 'close-thick'}
+      tone={isCorrect ? 'success' : 'error'}
+      icon={isCorrect ? 'check-bold' : 'close-thick'}
       title={describeResult(judgement, t)}
     >
-      <Split trailing={<PlayButtons source={solution} playsOnMount={!exercise.audioPrompt} />}>
-        <HighlightedText text={solution} spans={accentIndexes.map((index) => ({ start: index, end: index + 1 }))} />
-      </Split>
+      {showsFixes && <CorrectedText text={answer} fixes={fixes} />}
+      {listCauses(exercise, judgement, t).map((cause, index) => cause && <Text key={index}>{cause}</Text>)}
+      {solution !== '' && (
+        <Split trailing={<PlayButtons source={solution} playsOnMount={!exercise.audioPrompt} />}>
+          <HighlightedText text={solution} spans={accentIndexes.map((index) => ({ start: index, end: index + 1 }))} />
+        </Split>
+      )}
       {exercise.solution.translation && <Text variant="caption">{exercise.solution.translation}</Text>}
-      {cause && <Text>{cause}</Text>}
+      {onDispute && !isCorrect && fixes.length > 0 && (
+        <Button variant="link" label={t('exercises.dispute')} onPress={() => onDispute(answer)} />
+      )}
     </Notice>
   );
 }

@@ -1,11 +1,10 @@
-import { Choice, type ChoiceState } from '@/ui/Choice';
+import { Choice, ChoicePlaceholder, type ChoiceState } from '@/ui/Choice';
 import { Block, Inline } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import type { BuildExercise, ChoiceExercise } from '@coach/content';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ChoicePlaceholder } from '@/ui/Choice';
 
 interface OptionListProps {
   exercise: Pick<ChoiceExercise, 'options' | 'answer' | 'hasSpanishOptions'>;
@@ -40,7 +39,6 @@ export function OptionList({ exercise, chosenOption, onChoose }: OptionListProps
 interface SentenceBuilderProps {
   exercise: BuildExercise;
   isDisabled: boolean;
-  /** Receives the sentence once every tile is in it, and an empty string until then. */
   onChange: (sentence: string) => void;
 }
 
@@ -53,7 +51,7 @@ export function SentenceBuilder({ exercise: { tiles }, isDisabled, onChange }: S
       ? usedIndexes.filter((index) => index !== tileIndex)
       : [...usedIndexes, tileIndex];
     setUsedIndexes(indexes);
-    onChange(indexes.length === tiles.length ? indexes.map((index) => tiles[index]).join(' ') : '');
+    onChange(indexes.map((index) => tiles[index]).join(' '));
   }
 
   function renderTile(index: number, state: ChoiceState): ReactElement {

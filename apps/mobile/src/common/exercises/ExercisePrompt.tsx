@@ -10,7 +10,7 @@ const MAX_DISPLAY_LENGTH = 16;
 
 export function ExercisePrompt({ exercise }: { exercise: RunExercise }): ReactElement {
   const { t } = useTranslation();
-  const { instruction, spanishPrompt, translatedPrompt, audioPrompt, conjugation, pattern } = exercise;
+  const { instruction, spanishPrompt, translatedPrompt, audioPrompt, conjugation, pattern, address } = exercise;
   const isHeadword = instruction === 'chooseMeaning' && spanishPrompt && spanishPrompt.length <= MAX_DISPLAY_LENGTH;
   const origin = exercise.isRepeat
     ? t('exercises.repeat')
@@ -33,10 +33,17 @@ export function ExercisePrompt({ exercise }: { exercise: RunExercise }): ReactEl
       )}
       {translatedPrompt &&
         (spanishPrompt ? (
-          <Text color="muted">{translatedPrompt}</Text>
+          <Text color={instruction === 'fillGap' || exercise.kind === 'choice' ? 'muted' : 'text'}>
+            {translatedPrompt}
+          </Text>
         ) : (
           <Text variant="heading">{translatedPrompt}</Text>
         ))}
+      {address && (
+        <Text variant="caption" color="accent">
+          {t('exercises.address', { address })}
+        </Text>
+      )}
     </Block>
   );
 }

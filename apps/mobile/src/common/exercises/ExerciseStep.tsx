@@ -1,10 +1,18 @@
+import {
+  buildAnswerDrafts,
+  buildDisputeDrafts,
+  getStepCoachContext,
+  judgeAnswer,
+  type Judgement,
+  type RunExercise,
+} from '@coach/content';
+import type { LearnerEvent } from '@coach/domain';
 import { useDevice } from '@/device/useDevice';
 import { useRecordEvents } from '@/store/useProgress';
 import { Button } from '@/ui/Button';
 import { Block } from '@/ui/Layout';
 import { Screen, type ScreenProps } from '@/ui/Screen';
 import { SpanishField } from '@/ui/SpanishField';
-import { buildAnswerDrafts, getStepCoachContext, judgeAnswer, type Judgement, type RunExercise } from '@coach/content';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -18,26 +26,40 @@ const MAX_ANSWER_LENGTH = 200;
 interface ExerciseStepProps {
   exercise: RunExercise;
   screenProps: ScreenProps;
+  allowsSelfMarking: boolean;
   /** Returns false when the save failed. */
   onAnswer: (isCorrect: boolean) => boolean;
   onContinue: () => void;
 }
 
-export function ExerciseStep({ exercise, screenProps, onAnswer, onContinue }: ExerciseStepProps): ReactElement {
+export function ExerciseStep({
+  exercise,
+  screenProps,
+  allowsSelfMarking,
+  onAnswer,
+  onContinue,
+}: ExerciseStepProps): ReactElement {
   const { t } = useTranslation();
   const device = useDevice();
   const recordEvents = useRecordEvents();
   const [draftAnswer, setDraftAnswer] = useState('');
   const [judgement, setJudgement] = useState<Judgement>();
+  const [answerEvents, setAnswerEvents] = useState<LearnerEvent[]>([]);
   const hasDraftAnswer = draftAnswer.trim() !== '';
 
   function submitAnswer(answer: string): void {
     const newJudgement = judgeAnswer(exercise, answer);
-    if (!recordEvents(exercise.isRepeat ? [] : buildAnswerDrafts(exercise, newJudgement))) return;
-    if (!onAnswer(newJudgement.isCorrect)) return;
+    const events = recordEvents(exercise.isRepeat ? [] : buildAnswerDrafts(exercise, newJudgement));
+    if (!events || !onAnswer(newJudgement.isCorrect)) return;
+    setAnswerEvents(events);
     Keyboard.dismiss();
     device.playHaptic(newJudgement.isCorrect ? 'success' : 'error');
     setJudgement(newJudgement);
+  }
+
+  function disputeJudgement(answer: string): void {
+    if (recordEvents(buildDisputeDrafts(exercise, answer, answerEvents)) && onAnswer(true))
+      setJudgement({ answer, isCorrect: true });
   }
 
   function renderAction(): ReactNode {
@@ -53,6 +75,7 @@ export function ExerciseStep({ exercise, screenProps, onAnswer, onContinue }: Ex
       case 'build':
         return <SentenceBuilder exercise={exercise} isDisabled={judgement !== undefined} onChange={setDraftAnswer} />;
       case 'typed':
+      case 'spoken':
         return (
           <Block>
             <SpanishField
@@ -77,10 +100,18 @@ export function ExerciseStep({ exercise, screenProps, onAnswer, onContinue }: Ex
       coachContext={getStepCoachContext(exercise)}
       {...screenProps}
       footer={renderAction()}
-      feedback={judgement && <AnswerFeedback exercise={exercise} judgement={judgement} />}
+      feedback={
+        judgement && (
+          <AnswerFeedback
+            exercise={exercise}
+            judgement={judgement}
+            onDispute={allowsSelfMarking ? disputeJudgement : undefined}
+          />
+        )
+      }
     >
       {/* The keyboard takes the spare height of a typed exercise. */}
-      {exercise.kind === 'typed' ? prompt : <PromptArea>{prompt}</PromptArea>}
+      {'acceptedAnswers' in exercise ? prompt : <PromptArea>{prompt}</PromptArea>}
       {renderInput()}
     </Screen>
   );

@@ -1,12 +1,11 @@
-import { ItemDetails } from '@/common/items/ItemDetails';
-import { NoteDetails } from '@/common/notes/NoteDetails';
+import { TeachingPage } from './TeachingPage';
 import { Button } from '@/ui/Button';
 import { goBack } from '@/ui/goBack';
 import { Icon } from '@/ui/Icon';
 import { Block, Inline } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
 import { SpanishText, Text } from '@/ui/Text';
-import { advanceRun, findItem, findNote, getRunScore, getStepCoachContext, isExercise, type Run } from '@coach/content';
+import { advanceRun, getRunScore, getStepCoachContext, isExercise, type Run } from '@coach/content';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CircledMark } from '@/ui/CircledMark';
@@ -83,14 +82,13 @@ export function RunScreen({ title, run: savedRun, onChange, summary, onLeave = g
       <ExerciseStep
         key={run.stepIndex}
         exercise={step}
+        allowsSelfMarking={!run.isTest}
         screenProps={screenProps}
         onAnswer={saveAnswer}
         onContinue={() => setAnsweredRun(undefined)}
       />
     );
 
-  const item = step.kind === 'item' && findItem(step.itemId);
-  const note = step.kind === 'note' && findNote(step.noteId);
   return (
     <Screen
       coachContext={getStepCoachContext(step)}
@@ -98,8 +96,7 @@ export function RunScreen({ title, run: savedRun, onChange, summary, onLeave = g
       {...screenProps}
       footer={<Button label={t('common.continue')} onPress={() => onChange(advanceRun(run, true))} />}
     >
-      {item && <ItemDetails item={item} label={t(`exercises.${item.kind}IsNew`)} playsOnMount />}
-      {note && <NoteDetails note={note} />}
+      <TeachingPage step={step} />
     </Screen>
   );
 }

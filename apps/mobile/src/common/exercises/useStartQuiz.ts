@@ -1,6 +1,6 @@
+import { useExerciseContext } from './useExerciseContext';
 import { buildQuiz, type Exercise, type CoachContext } from '@coach/content';
 import { router } from 'expo-router';
-import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { writeDocument, type StoredDocument } from '@/store/documents';
 import { useLearnerStore } from '@/store/useDocument';
 import { useProfile } from '@/store/useProgress';
@@ -23,10 +23,9 @@ export function useSaveQuiz(): (questions: Exercise[]) => boolean {
 /** Builds a quiz on the phone, so it is free and works offline. */
 export function useStartQuiz(): (coachContext: CoachContext, questionCount: number) => void {
   const saveQuiz = useSaveQuiz();
-  const lang = useMeaningLang();
+  const context = useExerciseContext();
   const { level } = useProfile();
   return (coachContext, questionCount) => {
-    if (saveQuiz(buildQuiz(coachContext, level, questionCount, { lang, random: Math.random })))
-      router.navigate('/quiz');
+    if (saveQuiz(buildQuiz(coachContext, level, questionCount, context))) router.navigate('/quiz');
   };
 }

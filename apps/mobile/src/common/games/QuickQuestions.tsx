@@ -1,10 +1,10 @@
+import { useExerciseContext } from '@/common/exercises/useExerciseContext';
 import { createGameQuestion, type Game, type GameItem } from '@coach/content';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionList } from '@/common/exercises/AnswerInputs';
 import { describeReading } from '@/common/verbs/describeDiagnosis';
 import { ExercisePrompt } from '@/common/exercises/ExercisePrompt';
-import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { useProfile } from '@/store/useProgress';
 import type { AnswerHandler } from './useArcadeRound';
 
@@ -20,14 +20,14 @@ export function QuickQuestions({
   onAnswer: AnswerHandler;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const lang = useMeaningLang();
+  const context = useExerciseContext();
   const { level } = useProfile();
   const [{ questionIndex, chosenOption }, setState] = useState<{ questionIndex: number; chosenOption?: string }>({
     questionIndex: 0,
   });
   const exercise = useMemo(
-    () => createGameQuestion(game, items, questionIndex, level, { lang, random: Math.random }),
-    [game, items, questionIndex, level, lang],
+    () => createGameQuestion(game, items, questionIndex, level, context),
+    [game, items, questionIndex, level, context],
   );
 
   useEffect(() => {

@@ -1,9 +1,10 @@
+import { ItemUsageRows } from './ItemUsageRows';
+import { useRegionalItem } from './useRegionalItem';
 import { PlayButtons } from '@/common/audio/PlayButtons';
 import { ItemPicture } from './ItemPicture';
 import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { Icon } from '@/ui/Icon';
 import { Block, Split } from '@/ui/Layout';
-import { Row } from '@/ui/Row';
 import { SpanishText, Text } from '@/ui/Text';
 import { getHeadword, getSpokenHeadword, type Item } from '@coach/content';
 import type { ReactElement } from 'react';
@@ -19,11 +20,10 @@ interface ItemDetailsProps {
   playsOnMount?: boolean;
 }
 
-export function ItemDetails({ item, label, playsOnMount }: ItemDetailsProps): ReactElement {
+export function ItemDetails({ item: libraryItem, label, playsOnMount }: ItemDetailsProps): ReactElement {
   const { t } = useTranslation();
   const lang = useMeaningLang();
-
-  const falseFriendNote = item.falseFriend?.[lang];
+  const item = useRegionalItem(libraryItem);
   const grammarLabels = [t(`words.${item.partOfSpeech}`), item.gender && t(`words.${item.gender}`)].filter(Boolean);
 
   const headword = (
@@ -52,12 +52,7 @@ export function ItemDetails({ item, label, playsOnMount }: ItemDetailsProps): Re
           <Text color="muted">{item.example[lang]}</Text>
         </Split>
       </Block>
-      {item.variants && (
-        <Row isSpanish icon="earth" title={item.variants.join(', ')} subtitle={t('library.latinAmerica')} />
-      )}
-      {falseFriendNote && (
-        <Row icon="alert-outline" iconColor="error" title={t('library.falseFriend')} subtitle={falseFriendNote} />
-      )}
+      <ItemUsageRows item={libraryItem} />
       <ItemPicture key={item.id} itemId={item.id} />
       <ReportButton contentId={item.id} />
     </>

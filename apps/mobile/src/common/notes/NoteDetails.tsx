@@ -1,3 +1,4 @@
+import { FormTable } from './FormTable';
 import type { GrammarNote } from '@coach/content';
 import type { ReactElement } from 'react';
 import { PlayButtons } from '@/common/audio/PlayButtons';
@@ -9,7 +10,7 @@ import { Block, Split } from '@/ui/Layout';
 import { SpanishText, Text } from '@/ui/Text';
 
 /** Text between asterisks is Spanish. */
-function NoteParagraph({ text }: { text: string }): ReactElement {
+export function NoteParagraph({ text }: { text: string }): ReactElement {
   return (
     <Text>
       {text.split('*').map((part, index) =>
@@ -37,6 +38,7 @@ export function NoteDetails({ note }: { note: GrammarNote }): ReactElement {
         {note.body.map((paragraph) => (
           <NoteParagraph key={paragraph.en} text={paragraph[uiLang]} />
         ))}
+        {note.table && <FormTable rows={note.table} />}
       </Block>
       {note.examples.map((example) => (
         <Block key={example.es} hasRule gap="xs" margin={<Icon name="format-quote-open" color="muted" />}>

@@ -1,4 +1,4 @@
-import { GOALS, LEVELS, UI_LANGS, type Goal, type Level, type UiLang } from '@coach/domain';
+import { GOALS, LEVELS, UI_LANGS, VARIETIES, type Goal, type Level, type UiLang, type Variety } from '@coach/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGE_NAMES } from '@/i18n/LanguageProvider';
@@ -20,17 +20,32 @@ export function LanguageOptions({ selectedValue, onSelect }: OptionsProps<UiLang
   ));
 }
 
-export function GoalOptions({ selectedValue, onSelect }: OptionsProps<Goal>): ReactNode {
+function DetailedOptions<Value extends Goal | Variety>({
+  values,
+  selectedValue,
+  onSelect,
+}: OptionsProps<Value> & { values: readonly Value[] }): ReactNode {
   const { t } = useTranslation();
-  return GOALS.map((goal) => (
-    <SelectionRow
-      key={goal}
-      title={t(`learner.${goal}`)}
-      subtitle={t(`learner.${goal}Detail`)}
-      isChecked={goal === selectedValue}
-      onPress={() => onSelect(goal)}
-    />
-  ));
+  return values.map((value) => {
+    const key: Goal | Variety = value;
+    return (
+      <SelectionRow
+        key={key}
+        title={t(`learner.${key}`)}
+        subtitle={t(`learner.${key}Detail`)}
+        isChecked={value === selectedValue}
+        onPress={() => onSelect(value)}
+      />
+    );
+  });
+}
+
+export function GoalOptions(props: OptionsProps<Goal>): ReactNode {
+  return <DetailedOptions values={GOALS} {...props} />;
+}
+
+export function VarietyOptions(props: OptionsProps<Variety>): ReactNode {
+  return <DetailedOptions values={VARIETIES} {...props} />;
 }
 
 export function LevelOptions({ selectedValue, onSelect }: OptionsProps<Level>): ReactNode {

@@ -1,4 +1,4 @@
-import { findItem, getHeadword, listLessons } from '@coach/content';
+import { findItem, getHeadword, listWordPacks } from '@coach/content';
 import { act, screen } from 'expo-router/testing-library';
 import { createAccount } from '@test/accounts';
 import { openRoute, pressControl, renderSignedInApp } from '@test/app';
@@ -7,7 +7,7 @@ import { setUpServer } from '@test/server';
 setUpServer();
 afterEach(() => jest.useRealTimers());
 
-const { itemIds } = listLessons('A1')[0];
+const { itemIds } = listWordPacks('A1')[0];
 const cardEvents = itemIds.map((cardId) => ({ type: 'cardAdded', cardId }));
 
 async function startRoundWithFakeTimers() {

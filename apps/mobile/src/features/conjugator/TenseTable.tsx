@@ -1,4 +1,4 @@
-import { getSubject, getTenseNote } from '@coach/content';
+import { getSubject, getTenseNote, listPersons } from '@coach/content';
 import { findIrregularSpans, type PersonOrVos, type Tense, type VerbTable } from '@coach/spanish';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +8,6 @@ import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { useProfile } from '@/store/useProgress';
 import { Block, Inline, Split } from '@/ui/Layout';
 import { HighlightedText, SpanishText, Text } from '@/ui/Text';
-
-const ROW_PERSONS: PersonOrVos[] = ['1s', '2s', 'vos', '3s', '1p', '2p', '3p'];
 
 interface FormLineProps {
   label: string;
@@ -44,11 +42,11 @@ export function TenseTable({
   tense: Tense;
 }): ReactElement {
   const { t } = useTranslation();
-  const { uiLang, showsVos } = useProfile();
+  const profile = useProfile();
   const lang = useMeaningLang();
   const { usage, example } = getTenseNote(tense);
-  const rows = ROW_PERSONS.flatMap((person) => {
-    const forms = person === 'vos' ? showsVos && table.vos[tense] : table.tenses[tense][person];
+  const rows = listPersons(profile).flatMap((person) => {
+    const forms = person === 'vos' ? table.vos[tense] : table.tenses[tense][person];
     return forms ? { person, forms } : [];
   });
 
@@ -71,7 +69,7 @@ export function TenseTable({
           />
         ))}
       </View>
-      <Text variant="caption">{usage[uiLang]}</Text>
+      <Text variant="caption">{usage[profile.uiLang]}</Text>
       <Text variant="caption" color="muted">
         <SpanishText variant="caption" color="accent">
           {example.es}

@@ -1,14 +1,13 @@
+import { EmergencyNumbers } from './EmergencyNumbers';
 import { NotFoundScreen } from '@/ui/NotFoundScreen';
 import { useMeaningLang, useUiLang } from '@/i18n/LanguageProvider';
 import { SectionHeader } from '@/ui/Layout';
-import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { listDialogues, type LocalizedText } from '@coach/content';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LinkRow } from '@/ui/LinkRow';
 import { CATEGORIES } from './categories';
 import { FullScreenPhrase } from './FullScreenPhrase';
 
@@ -25,12 +24,7 @@ export function CategoryScreen(): ReactElement {
   const keyPhrases = dialogues.flatMap(({ lines }) => lines.filter(({ isKeyPhrase }) => isKeyPhrase));
   return (
     <Screen title={t(`dialogues.${category}`)}>
-      {category === 'emergencies' && (
-        <>
-          <Notice tone="error" icon="phone-outline" title={t('dialogues.emergencyNumber')} />
-          <LinkRow title={t('dialogues.call')} url="tel:112" />
-        </>
-      )}
+      {category === 'emergencies' && <EmergencyNumbers />}
       {dialogues.map(({ id, level, title }) => (
         <Row key={id} marginText={level} title={title[uiLang]} onPress={() => router.navigate(`/dialogue/${id}`)} />
       ))}

@@ -13,3 +13,12 @@ it("hides the learner's part of a dialogue", async () => {
 
   expect(screen.queryByText(dialogue.lines.find(({ speaker }) => speaker === 'learner').es)).toBeNull();
 });
+
+it('gives the emergency number of the chosen country', async () => {
+  await openScreen('/on-the-go/emergencies');
+
+  await pressControl(/Change country/);
+  await pressControl('Colombia');
+
+  expect(screen.getByText('Call 123')).toBeOnTheScreen();
+});

@@ -1,3 +1,4 @@
+import { useExerciseContext } from '@/common/exercises/useExerciseContext';
 import { buildDrill, listVerbSet, startRun, VERB_SETS, type VerbSet } from '@coach/content';
 import { TENSES, type Tense } from '@coach/spanish';
 import { useLocalSearchParams } from 'expo-router';
@@ -6,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { MOODS, TENSE_GROUPS } from '@/common/verbs/tenseGroups';
 import { RunScreen } from '@/common/exercises/RunScreen';
 import { useDrillRun } from '@/common/exercises/useDrillRun';
-import { useMeaningLang } from '@/i18n/LanguageProvider';
 import type { StoredDocument } from '@/store/documents';
 import { useLearnerDocument } from '@/store/useDocument';
 import { useProfile } from '@/store/useProgress';
@@ -25,7 +25,7 @@ const drillSettingsDocument: StoredDocument<{ verbSet: VerbSet; tenses: Tense[] 
 
 export function DrillScreen(): ReactElement {
   const { t } = useTranslation();
-  const lang = useMeaningLang();
+  const context = useExerciseContext();
   const showToast = useShowToast();
   const { showsVos } = useProfile();
   const { infinitive, ...params } = useLocalSearchParams<{ infinitive?: string; tense?: string }>();
@@ -46,10 +46,7 @@ export function DrillScreen(): ReactElement {
   function startDrill(): void {
     saveSettings({ verbSet, tenses });
     const infinitives = infinitive ? [infinitive] : listVerbSet(verbSet);
-    const exercises = buildDrill(
-      { infinitives, tenses, showsVos, exerciseCount: EXERCISE_COUNT },
-      { lang, random: Math.random },
-    );
+    const exercises = buildDrill({ infinitives, tenses, showsVos, exerciseCount: EXERCISE_COUNT }, context);
     if (exercises.length === 0) showToast(t('conjugator.missingTense'));
     else setRun(startRun(exercises));
   }

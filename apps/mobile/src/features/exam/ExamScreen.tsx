@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineNotice } from '@/api/RequestStatus';
-import { ExamDateSetting } from '@/common/profile/ExamDateSetting';
+import { DateSetting } from '@/common/profile/DateSetting';
 import { useProfile, useProgress, useRecordEvents } from '@/store/useProgress';
 import { Button, IconButton } from '@/ui/Button';
 import type { IconName } from '@/ui/Icon';
@@ -35,7 +35,7 @@ export function ExamScreen(): ReactElement {
         getLabel={(value) => t(`exam.${value}`)}
         onSelect={(value) => recordEvents([{ type: 'profileUpdated', changes: { examLevel: value } }])}
       />
-      <ExamDateSetting />
+      <DateSetting field="examDate" />
       <Row icon="text-box-edit-outline" title={t('exam.myAnswers')} onPress={() => router.navigate('/exam/answers')} />
       <SectionHeader title={t('exam.topics')} />
       {listExamTopics().map(({ id, icon, title }) => (

@@ -9,14 +9,16 @@ import {
   type Run,
 } from '@coach/content';
 import { useState } from 'react';
-import { useMeaningLang } from '@/i18n/LanguageProvider';
-import { buildAdditionDrafts } from '@/store/cards';
+import { useExerciseContext } from '@/common/exercises/useExerciseContext';
+import { buildAdditionDrafts, listWeakestCards } from '@/store/cards';
 import { readDocument, writeDocument, type StoredDocument } from '@/store/documents';
 import { readProgressTable } from '@/store/progress';
 import { useLearnerStore } from '@/store/useDocument';
 import { useProfile } from '@/store/useProgress';
 import { useTrySave } from '@/store/useTrySave';
-import { useCloseLesson } from './useCloseLesson';
+import { useRecordPathEvents } from './useRecordPathEvents';
+
+const WEAK_CARD_COUNT = 3;
 
 /** lang is the language of the translations in run. */
 function getRunDocument({ id }: Lesson): StoredDocument<{ lang: MeaningLang; run: Run } | null> {
@@ -26,17 +28,19 @@ function getRunDocument({ id }: Lesson): StoredDocument<{ lang: MeaningLang; run
 /** The run is saved after every step, so a lesson that was left, or an app that was closed, resumes there. */
 export function useLessonRun(lesson: Lesson): [Run, (run: Run) => boolean] {
   const store = useLearnerStore();
-  const lang = useMeaningLang();
+  const context = useExerciseContext();
+  const { lang } = context;
   const { goal } = useProfile();
   const trySave = useTrySave();
-  const closeLesson = useCloseLesson();
+  const recordPathEvents = useRecordPathEvents();
   const [run, setRun] = useState(loadRun);
 
   function loadRun(): Run {
     const saved = readDocument(store, getRunDocument(lesson));
     if (saved?.lang === lang) return saved.run;
-    const learner = { goal, mistakes: readProgressTable(store, 'mistakes') };
-    const steps = buildLessonSteps(lesson, learner, { lang, random: Math.random });
+    const weakItemIds = listWeakestCards(store, WEAK_CARD_COUNT).map(({ id }) => id);
+    const learner = { goal, mistakes: readProgressTable(store, 'mistakes'), weakItemIds };
+    const steps = buildLessonSteps(lesson, learner, context);
     return saved ? replaceRunSteps(saved.run, steps) : startRun(steps);
   }
 
@@ -45,7 +49,7 @@ export function useLessonRun(lesson: Lesson): [Run, (run: Run) => boolean] {
       store,
       lesson.itemIds.map((itemId) => ({ itemId })),
     );
-    return closeLesson(lesson, [
+    return recordPathEvents([
       ...cardDrafts.map((draft) => ({ ...draft, isFromLesson: true })),
       { type: 'activityFinished', kind: 'lesson', contentId: lesson.id, score },
     ]);

@@ -1,8 +1,11 @@
+import { useExerciseContext } from '@/common/exercises/useExerciseContext';
+import { buildMistakePractice, listPatternNotes } from '@coach/content';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useProfile, useProgress } from '@/store/useProgress';
 import { useToday } from '@/device/useToday';
-import { useStartQuiz } from '@/common/exercises/useStartQuiz';
+import { useSaveQuiz } from '@/common/exercises/useStartQuiz';
 import { NotFoundScreen } from '@/ui/NotFoundScreen';
 import { NoteLink } from '@/common/notes/NoteLink';
-import { useProgress } from '@/store/useProgress';
 import { BarChart } from '@/ui/BarChart';
 import { Button } from '@/ui/Button';
 import { Block, SectionHeader } from '@/ui/Layout';
@@ -18,7 +21,6 @@ import {
   RESOLUTION_ANSWER_COUNT,
   type MistakeRecord,
 } from '@coach/domain';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CorrectedText } from '@/common/corrections/CorrectedText';
@@ -44,11 +46,18 @@ function ResolutionProgress({ record }: { record: MistakeRecord }): ReactElement
 export function MistakeScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const startQuiz = useStartQuiz();
+  const saveQuiz = useSaveQuiz();
+  const { level } = useProfile();
+  const context = useExerciseContext();
   const params = useLocalSearchParams<{ pattern: string }>();
   const record = listMistakes(useProgress('mistakes')).find(({ pattern }) => pattern === params.pattern);
   if (!record) return <NotFoundScreen />;
 
+  const startPractice = (): void => {
+    const exercises = buildMistakePractice(record, level, RESOLUTION_ANSWER_COUNT, context);
+    if (exercises.length === 0) router.navigate(`/notes/${listPatternNotes(record.pattern)[0]?.id}`);
+    else if (saveQuiz(exercises)) router.navigate('/quiz');
+  };
   const coachContext = { patterns: [record.pattern] };
   const bars = getWeeklyMistakeCounts(record, today).map((value, index, counts) => ({
     value,
@@ -58,7 +67,7 @@ export function MistakeScreen(): ReactElement {
     <Screen
       title={t(`patterns.${record.pattern}`)}
       coachContext={coachContext}
-      footer={<Button label={t('notes.practise')} onPress={() => startQuiz(coachContext, RESOLUTION_ANSWER_COUNT)} />}
+      footer={<Button label={t('notes.practise')} onPress={startPractice} />}
     >
       <ResolutionProgress record={record} />
       <Block hasRule>

@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import { createAccount } from '@test/accounts';
-import { getLearnerDatabase, openRoute, pressControl, renderSignedInApp } from '@test/app';
+import { typeText, openRoute, pressControl, renderSignedInApp } from '@test/app';
 import { setUpServer } from '@test/server';
 
 setUpServer();
@@ -18,12 +18,12 @@ it('announces the answer that resolves a pattern', async () => {
     localDate: '2027-02-28',
   });
   const session = await createAccount([mistake, ...earlierAnswers]);
-  const device = await renderSignedInApp(session);
+  await renderSignedInApp(session);
   await openRoute('/mistakes/gustar');
   await pressControl('Practise this');
-  const [{ json }] = getLearnerDatabase(device, session).query("select json from store_rows where row_id = 'quiz'");
 
-  await pressControl(JSON.parse(json)[0].answer);
+  await typeText('Your answer', 'Me gustan los gatos');
+  await pressControl('Check');
 
   expect(screen.getByText('Resolved: Verbs like gustar. Well done!')).toBeOnTheScreen();
 });

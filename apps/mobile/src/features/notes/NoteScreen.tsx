@@ -1,3 +1,4 @@
+import { useExerciseContext } from '@/common/exercises/useExerciseContext';
 import { buildNoteExercises, findNote, startRun } from '@coach/content';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -5,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { RunScreen } from '@/common/exercises/RunScreen';
 import { useDrillRun } from '@/common/exercises/useDrillRun';
 import { NotFoundScreen } from '@/ui/NotFoundScreen';
-import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { NoteDetails } from '@/common/notes/NoteDetails';
@@ -14,14 +14,13 @@ const EXERCISE_COUNT = 8;
 
 export function NoteScreen(): ReactElement {
   const { t } = useTranslation();
-  const lang = useMeaningLang();
+  const context = useExerciseContext();
   const note = findNote(useLocalSearchParams<{ id: string }>().id);
   const [run, setRun] = useDrillRun();
   if (!note) return <NotFoundScreen />;
   if (run) return <RunScreen title={t('notes.title')} run={run} onChange={setRun} onLeave={() => setRun(undefined)} />;
 
-  const startPractice = (): boolean =>
-    setRun(startRun(buildNoteExercises([note], EXERCISE_COUNT, { lang, random: Math.random })));
+  const startPractice = (): boolean => setRun(startRun(buildNoteExercises([note], EXERCISE_COUNT, context)));
   return (
     <Screen
       coachContext={{ noteIds: [note.id] }}

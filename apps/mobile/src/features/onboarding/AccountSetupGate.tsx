@@ -26,13 +26,14 @@ export function AccountSetupGate({ syncQuery, children }: PropsWithChildren<{ sy
   const recordEvents = useRecordEvents();
   const hasProfile = hasFinishedOnboarding(useProgress('profile'));
   const [{ cursor, latestSequence, hasRestored }] = useLearnerDocument(syncStateDocument);
-  const [{ goal, level }, setDraft] = useDeviceDocument(onboardingDocument);
+  const [{ goal, level, dates }, setDraft] = useDeviceDocument(onboardingDocument);
   const { step, goToPreviousStep } = useOnboarding();
 
   useEffect(() => {
     if (hasProfile) setDraft(onboardingDocument.defaultValue);
-    else if (hasRestored && goal && level) recordEvents([{ type: 'profileUpdated', changes: { uiLang, goal, level } }]);
-  }, [hasProfile, hasRestored, goal, level, uiLang, recordEvents, setDraft]);
+    else if (hasRestored && goal && level)
+      recordEvents([{ type: 'profileUpdated', changes: { uiLang, goal, level, ...dates } }]);
+  }, [hasProfile, hasRestored, goal, level, dates, uiLang, recordEvents, setDraft]);
 
   if (hasRestored && hasProfile) return children;
   if (hasRestored && !level)

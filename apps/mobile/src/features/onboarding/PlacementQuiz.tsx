@@ -1,10 +1,11 @@
+import { estimateLevel, LEVELS, PLACEMENT_QUESTION_COUNT, type Level } from '@coach/domain';
+import { Block, SectionHeader } from '@/ui/Layout';
+import { Row } from '@/ui/Row';
 import { useDevice } from '@/device/useDevice';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
-import { Block } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
 import { SpanishText, Text } from '@/ui/Text';
-import { estimateLevel, PLACEMENT_QUESTION_COUNT, type Level } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CircledMark } from '@/ui/CircledMark';
@@ -42,6 +43,15 @@ export function PlacementQuiz({ state, onChange, onAcceptLevel, onBack }: Placem
         <Block>
           <Text color="muted">{t('onboarding.resultBody')}</Text>
         </Block>
+        {level !== 'A1' && <SectionHeader title={t('onboarding.startLower')} />}
+        {LEVELS.filter((lowerLevel) => lowerLevel < level).map((lowerLevel) => (
+          <Row
+            key={lowerLevel}
+            marginText={lowerLevel}
+            title={t(`learner.level${lowerLevel}`)}
+            onPress={() => onAcceptLevel(lowerLevel)}
+          />
+        ))}
       </Screen>
     );
   }

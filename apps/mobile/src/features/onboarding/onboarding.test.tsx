@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import {
   doubleTapControl,
   openRoute,
@@ -37,7 +38,7 @@ it('resumes the placement quiz after a restart', async () => {
   const device = createTestDevice();
   renderApp(device);
   await pressControl('Get started');
-  await pressControl(/Travel/);
+  await pressControl(/Work/);
   await pressControl(/B1/);
   await skipPlacementQuestions(3);
 
@@ -49,7 +50,7 @@ it('resumes the placement quiz after a restart', async () => {
 it('resumes the placement quiz after Back', async () => {
   renderApp(createTestDevice());
   await pressControl('Get started');
-  await pressControl(/Travel/);
+  await pressControl(/Work/);
   await pressControl(/B1/);
   await skipPlacementQuestions(3);
 
@@ -74,9 +75,23 @@ it('answers one step on a double tap', async () => {
   renderApp(createTestDevice());
   await pressControl('Get started');
 
-  await doubleTapControl(/Travel/, /A1/);
+  await doubleTapControl(/Work/, /A1/);
 
   expect(screen.getByRole('radio', { name: /B2/ })).toBeOnTheScreen();
+});
+
+it('takes a complete beginner with a trip date to Today without the quiz', async () => {
+  renderApp(createTestDevice({ DatePicker: (props) => <View testID="date-picker" {...props} /> }));
+  await pressControl('Get started');
+  await pressControl(/Travel/);
+  await pressControl(/Trip date/);
+  fireEvent(screen.getByTestId('date-picker'), 'change', '2027-04-26');
+  await pressControl('Continue');
+
+  await pressControl(/starting from zero/);
+  await signInWithCode(createEmail());
+
+  expect(await screen.findByText('56 days to your trip')).toBeOnTheScreen();
 });
 
 it('restores progress with a code that was requested before a restart', async () => {

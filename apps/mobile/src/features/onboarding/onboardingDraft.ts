@@ -1,15 +1,17 @@
-import type { Goal, Level } from '@coach/domain';
+import type { Goal, Level, Profile } from '@coach/domain';
 import type { StoredDocument } from '@/store/documents';
 import { useDeviceDocument } from '@/store/useDocument';
 import type { PlacementState } from './placementState';
 
-type OnboardingStep = 'language' | 'goal' | 'level' | 'placement' | 'email' | 'code';
+type OnboardingStep = 'language' | 'goal' | 'date' | 'level' | 'placement' | 'email' | 'code';
 
 /** Saved after every answer, so it survives the trip to the mail app and a restart. */
 interface OnboardingDraft {
   /** The steps visited. The last is the current one. */
   steps: OnboardingStep[];
   goal?: Goal;
+  /** The date of the goal's trip or exam. */
+  dates?: Partial<Pick<Profile, 'examDate' | 'tripDate'>>;
   placement?: PlacementState;
   /** Set when the learner accepts the result of the placement quiz. */
   level?: Level;

@@ -162,3 +162,14 @@ it('runs no card query for the covered Today screen on a grade', async () => {
 
   expect(query).not.toHaveBeenCalledWith(expect.stringContaining('count(*)'), expect.anything());
 });
+
+it.each([
+  [['2027-02-01'], 'How do you say this in Spanish?'],
+  [['2027-02-01', '2027-02-04'], 'Fill the gap'],
+])('after Good on %j, asks "%s"', async (dates, expected) => {
+  const gradeDrafts = dates.map((localDate) => ({ type: 'cardGraded', cardId: 'perro', grade: 'good', localDate }));
+
+  await startReview([{ type: 'cardAdded', cardId: 'perro' }, ...gradeDrafts]);
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});

@@ -8,11 +8,6 @@ export const dialogues = {
   hotels: { en: 'Hotels', es: 'Hoteles', pt: 'Hotéis' },
   transport: { en: 'Transport', es: 'Transporte', pt: 'Transporte' },
   doctors: { en: 'Doctors', es: 'Médicos', pt: 'Médicos' },
-  emergencyNumber: {
-    en: 'In Spain and the rest of the EU, call 112.',
-    es: 'En España y el resto de la UE, llama al 112.',
-    pt: 'Na Espanha e no resto da UE, ligue para o 112.',
-  },
   keyPhrases: {
     en: 'Key phrases to show someone',
     es: 'Frases clave para enseñar a alguien',
@@ -21,5 +16,16 @@ export const dialogues = {
   showFullScreen: { en: 'Show full screen', es: 'Mostrar en pantalla completa', pt: 'Mostrar em tela cheia' },
   hideMyPart: { en: 'Hide my part', es: 'Ocultar mi parte', pt: 'Ocultar a minha fala' },
   reveal: { en: 'Say it, then tap to check', es: 'Dilo y toca para comprobar', pt: 'Diga e toque para conferir' },
-  call: { en: 'Call 112', es: 'Llamar al 112', pt: 'Ligar para o 112' },
+  call: { en: 'Call {{number}}', es: 'Llamar al {{number}}', pt: 'Ligar para o {{number}}' },
+  callPolice: {
+    en: 'Call the police: {{number}}',
+    es: 'Llamar a la policía: {{number}}',
+    pt: 'Ligar para a polícia: {{number}}',
+  },
+  callAmbulance: {
+    en: 'Call an ambulance: {{number}}',
+    es: 'Llamar a una ambulancia: {{number}}',
+    pt: 'Chamar uma ambulância: {{number}}',
+  },
+  changeCountry: { en: 'Change country', es: 'Cambiar de país', pt: 'Mudar de país' },
 } satisfies MessageGroup;

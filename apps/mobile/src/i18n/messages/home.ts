@@ -30,4 +30,15 @@ export const home = {
     pt: 'Faltam {{count}} dias para o seu exame',
   },
   topMistake: { en: 'To work on', es: 'Para mejorar', pt: 'Para melhorar' },
+  tripCountdown_zero: {
+    en: 'Your trip is today. ¡Buen viaje!',
+    es: 'Tu viaje es hoy. ¡Buen viaje!',
+    pt: 'Sua viagem é hoje. ¡Buen viaje!',
+  },
+  tripCountdown_one: { en: 'Your trip is tomorrow', es: 'Tu viaje es mañana', pt: 'Sua viagem é amanhã' },
+  tripCountdown_other: {
+    en: '{{count}} days to your trip',
+    es: 'Faltan {{count}} días para tu viaje',
+    pt: 'Faltam {{count}} dias para a sua viagem',
+  },
 } satisfies MessageGroup;

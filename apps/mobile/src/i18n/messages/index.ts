@@ -38,3 +38,5 @@ export { story } from './story';
 export { support } from './support';
 export { tenses } from './tenses';
 export { words } from './words';
+export { faults } from './faults';
+export { scene } from './scene';

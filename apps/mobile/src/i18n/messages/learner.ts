@@ -24,9 +24,9 @@ export const learner = {
   generalDetail: { en: 'A bit of everything', es: 'Un poco de todo', pt: 'Um pouco de tudo' },
   levelA1: { en: 'Beginner', es: 'Principiante', pt: 'Iniciante' },
   levelA1Detail: {
-    en: 'I know a few words, or none',
-    es: 'Sé unas pocas palabras, o ninguna',
-    pt: 'Sei poucas palavras, ou nenhuma',
+    en: 'I know a few words',
+    es: 'Sé unas pocas palabras',
+    pt: 'Sei algumas palavras',
   },
   levelA2: { en: 'Elementary', es: 'Básico', pt: 'Básico' },
   levelA2Detail: {
@@ -45,5 +45,24 @@ export const learner = {
     en: 'I can discuss most things with ease',
     es: 'Hablo con soltura de casi todo',
     pt: 'Converso com facilidade sobre quase tudo',
+  },
+  pt: { en: 'For Portuguese speakers', es: 'Para lusohablantes', pt: 'Para quem fala português' },
+  spain: { en: 'Spain', es: 'España', pt: 'Espanha' },
+  spainDetail: {
+    en: 'coche, zumo, móvil, vosotros',
+    es: 'coche, zumo, móvil, vosotros',
+    pt: 'coche, zumo, móvil, vosotros',
+  },
+  latinAmerica: { en: 'Latin America', es: 'América Latina', pt: 'América Latina' },
+  latinAmericaDetail: {
+    en: 'carro, jugo, celular, ustedes',
+    es: 'carro, jugo, celular, ustedes',
+    pt: 'carro, jugo, celular, ustedes',
+  },
+  inSpain: { en: 'In Spain', es: 'En España', pt: 'Na Espanha' },
+  vulgarInLatinAmerica: {
+    en: 'Avoid “{{word}}” in Latin America: in many countries it is vulgar.',
+    es: 'Evita «{{word}}» en América Latina: en muchos países es vulgar.',
+    pt: 'Evite “{{word}}” na América Latina: em muitos países é palavrão.',
   },
 } satisfies MessageGroup;

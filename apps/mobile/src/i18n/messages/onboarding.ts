@@ -34,4 +34,19 @@ export const onboarding = {
   },
   startAt: { en: 'Start at {{level}}', es: 'Empezar en {{level}}', pt: 'Começar no {{level}}' },
   restoring: { en: 'Getting your progress', es: 'Recuperando tu progreso', pt: 'Buscando seu progresso' },
+  fromZero: { en: "I'm starting from zero", es: 'Empiezo de cero', pt: 'Estou começando do zero' },
+  fromZeroDetail: {
+    en: 'No quiz. Go straight to lesson 1',
+    es: 'Sin prueba: directo a la lección 1',
+    pt: 'Sem teste: direto para a lição 1',
+  },
+  tripDateTitle: { en: 'When is your trip?', es: '¿Cuándo es tu viaje?', pt: 'Quando é a sua viagem?' },
+  examDateTitle: { en: 'When is your exam?', es: '¿Cuándo es tu examen?', pt: 'Quando é o seu exame?' },
+  dateBody: {
+    en: "We'll count down to it with you. You can set it later, too.",
+    es: 'Contaremos los días contigo. También puedes ponerla más tarde.',
+    pt: 'Vamos contar os dias com você. Também dá para definir depois.',
+  },
+  noDate: { en: "I don't know yet", es: 'Todavía no lo sé', pt: 'Ainda não sei' },
+  startLower: { en: 'Or start lower', es: 'O empieza más abajo', pt: 'Ou comece mais abaixo' },
 } satisfies MessageGroup;

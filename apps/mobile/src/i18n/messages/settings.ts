@@ -117,4 +117,7 @@ export const settings = {
   },
   deleteNow: { en: 'Delete my account', es: 'Eliminar mi cuenta', pt: 'Excluir minha conta' },
   deleted: { en: 'Your account has been deleted.', es: 'Tu cuenta se ha eliminado.', pt: 'Sua conta foi excluída.' },
+  tripDate: { en: 'Trip date', es: 'Fecha del viaje', pt: 'Data da viagem' },
+  removeTripDate: { en: 'Remove the trip date', es: 'Quitar la fecha del viaje', pt: 'Remover a data da viagem' },
+  variety: { en: 'Which Spanish', es: 'Qué español', pt: 'Qual espanhol' },
 } satisfies MessageGroup;

@@ -1,3 +1,5 @@
+import { FittingUnitOffer } from '@/features/lesson/path/FittingUnitOffer';
+import { PathRow } from './PathRow';
 import { UpdateNotice } from './UpdateNotice';
 import { useToday } from '@/device/useToday';
 import { AdCard } from '@/features/ads/AdCard';
@@ -25,7 +27,7 @@ import { SuggestedScene } from '@/features/live/SuggestedScene';
 import { useRemainingLiveSeconds } from '@/common/entitlements/useRemainingLiveSeconds';
 import { MistakeRow } from '@/features/mistakes/MistakeRow';
 import { useEntitlements } from '@/common/entitlements/useEntitlements';
-import { ExamCountdown } from './ExamCountdown';
+import { GoalCountdown } from '@/common/profile/GoalCountdown';
 import { PlanRow } from './PlanRow';
 import { ProgressFigures } from './ProgressFigures';
 import { useDailyPlan } from './useDailyPlan';
@@ -60,7 +62,7 @@ export function TodayScreen(): ReactElement {
     >
       <UpdateNotice />
       <ProgressFigures />
-      <ExamCountdown />
+      <GoalCountdown />
       {isInClass && <ClassLink />}
       <SectionHeader title={t('home.plan')} />
       {plan.map((entry) => (
@@ -69,6 +71,8 @@ export function TodayScreen(): ReactElement {
       {!nextPart && <Notice tone="success" icon="star-outline" title={t('home.planDone')} />}
       {!nextPart && <DayCelebration />}
       {!nextPart && remainingLiveSeconds !== 0 && <SuggestedScene />}
+      <PathRow />
+      <FittingUnitOffer />
       <MilestoneRecorder />
       <TodaysBadges />
       {topMistake && <SectionHeader title={t('home.topMistake')} />}
@@ -76,7 +80,6 @@ export function TodayScreen(): ReactElement {
       <WordOfTheDay />
       <SectionHeader title={t('home.shortcuts')} />
       <CapsuleInvitation />
-      <Row icon="map-marker-path" title={t('lesson.path')} onPress={() => router.navigate('/path')} />
       <Row
         icon="alarm-light-outline"
         iconColor="error"

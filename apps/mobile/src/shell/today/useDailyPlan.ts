@@ -1,9 +1,9 @@
-import { findChapter, findLesson, getStory, getStoryProgress, listNextLessons } from '@coach/content';
+import { findChapter, findLesson, getStory, getStoryProgress, findUnit, listNextEntries } from '@coach/content';
 import { countRoundCards, findNewContentId, getGradeCounts, hasActivity, type Completions } from '@coach/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/device/useToday';
-import { describeLesson } from '@/features/lesson/describeLesson';
+import { describePathEntry } from '@/features/lesson/describePathEntry';
 import { useDueCardCount, useProfile, useProgress, useTodaysActivity } from '@/store/useProgress';
 import type { PlanEntry } from './planEntry';
 import { useExamPlanEntry } from './useExamPlanEntry';
@@ -35,15 +35,21 @@ function useReviewEntry(): PlanEntry {
 /** Repeating a lesson does not finish this entry. */
 function useLessonEntry(completions: Completions): PlanEntry {
   const { t } = useTranslation();
-  const { level, goal, uiLang } = useProfile();
-  const [nextLesson] = useMemo(() => listNextLessons(level, goal, completions, 1), [level, goal, completions]);
+  const profile = useProfile();
+  const [nextEntry] = useMemo(() => listNextEntries(profile, completions, 1), [profile, completions]);
   const finishedId = findNewContentId(completions, 'lesson', useToday());
-  const finishedLesson = finishedId && findLesson(finishedId);
-  const entry = { label: t('home.lesson'), actionLabel: t('home.lessonAction'), href: '/path' } as const;
+  const finishedTitle = finishedId && (findUnit(finishedId) ?? findLesson(finishedId))?.title[profile.uiLang];
+  const entry = {
+    label: t('home.lesson'),
+    actionLabel: t('home.lessonAction'),
+    icon: 'notebook-outline',
+    href: '/path',
+  } as const;
 
-  if (finishedLesson) return { ...entry, ...describeLesson(finishedLesson, uiLang), status: 'done' };
-  if (!nextLesson) return { ...entry, status: 'empty', title: t('lesson.allFinished'), icon: 'notebook-outline' };
-  return { ...entry, ...describeLesson(nextLesson, uiLang), status: 'open', href: `/lesson/${nextLesson.id}` };
+  if (finishedTitle) return { ...entry, status: 'done', title: finishedTitle };
+  if (!nextEntry) return { ...entry, status: 'empty', title: t('lesson.allFinished') };
+  const labels = nextEntry.lesson ? entry : { label: t('scene.title'), actionLabel: t('scene.start') };
+  return { ...labels, ...describePathEntry(nextEntry, profile), status: 'open' };
 }
 
 /** Rereading a chapter does not finish this entry. */

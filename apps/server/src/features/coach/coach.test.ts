@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buildLessonSteps, listLessons } from '@coach/content';
+import { buildLessonSteps, buildPath } from '@coach/content';
 import { listSkillTasks } from '@coach/content/skills';
 import { applyProgressEvents, EMPTY_PROGRESS } from '@coach/domain';
 import { describe, expect, it } from 'vitest';
@@ -73,7 +73,7 @@ describe('a mistake made in chat, in writing and in a drill', () => {
     const { mistakes } = applyProgressEvents(EMPTY_PROGRESS, (await client.sync({ cursor: 0, events: [] })).events);
 
     const [firstStep] = buildLessonSteps(
-      listLessons('A1')[0],
+      buildPath('A1', 'general')[0],
       { goal: 'general', mistakes },
       { lang: 'en', random: () => 0.5 },
     );

@@ -36,17 +36,17 @@ function listReferences(
   { patterns = [], noteIds = [], infinitives = [], itemIds = [], text = '' }: CoachContext,
   progress: Progress,
 ): References {
-  const { level, goal } = getProfile(progress.profile);
+  const profile = getProfile(progress.profile);
   const patternNoteIds = patterns.flatMap((pattern) => listPatternNotes(pattern)[0]?.id ?? []);
   const allItemIds = [...itemIds, ...findKeyItems(text, MAX_REFERENCE_COUNT).map(({ id }) => id)];
   const hasSubject = [patterns, noteIds, infinitives, allItemIds].some((list) => list.length > 0);
   const subjectItemIds = hasSubject
     ? allItemIds
-    : (listNextLessons(level, goal, progress.completions, 1)[0]?.itemIds ?? []);
+    : (listNextLessons(profile, progress.completions, 1)[0]?.itemIds ?? []);
   return {
     noteIds: [...new Set([...patternNoteIds, ...noteIds])].slice(0, MAX_REFERENCE_COUNT),
     infinitives: infinitives.slice(0, MAX_REFERENCE_COUNT),
-    tenses: LEVEL_TENSES[level],
+    tenses: LEVEL_TENSES[profile.level],
     itemIds: subjectItemIds.slice(0, MAX_REFERENCE_COUNT),
   };
 }

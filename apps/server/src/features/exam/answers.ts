@@ -2,8 +2,10 @@ import {
   findExamQuestion,
   findExamTopic,
   findRolePlay,
-  listWordForms,
+  listClauseForms,
   matchesAnyCue,
+  mentionsAnyKeyword,
+  type ClauseForms,
   TIME_FRAME_TENSES,
 } from '@coach/content';
 import type { AnswerReport, ExamPrompt } from '@coach/contract';
@@ -44,11 +46,11 @@ function listUsedTimeFrames(text: string, tenses: string[]): TimeFrame[] {
   );
 }
 
-function isRelevantAnswer({ questionId }: ExamPrompt, wordForms: Set<string>): boolean {
+function isRelevantAnswer({ questionId }: ExamPrompt, wordForms: ClauseForms): boolean {
   const question = findExamQuestion(questionId);
-  if (!question || matchesAnyCue(wordForms, question.keywords)) return true;
+  if (!question || mentionsAnyKeyword(wordForms, question.keywords)) return true;
   const topicKeywords = findExamTopic(question.topic)?.keywords ?? [];
-  return topicKeywords.filter((keyword) => matchesAnyCue(wordForms, [keyword])).length >= MIN_TOPIC_KEYWORD_COUNT;
+  return topicKeywords.filter((keyword) => mentionsAnyKeyword(wordForms, [keyword])).length >= MIN_TOPIC_KEYWORD_COUNT;
 }
 
 /** One answer for each prompt that the candidate answered, with its follow-up. */
@@ -66,7 +68,7 @@ export async function analyzeAnswers(
     if (!prompt) continue;
 
     const text = turns.map((turn) => turn.text).join(' ');
-    const wordForms = listWordForms(text);
+    const wordForms = listClauseForms(text);
     const analysis = analyzeTurns(dependencies, turns);
     const sequences = listWordSequences(analysis);
     const previousSequenceCount = usedSequences.size;

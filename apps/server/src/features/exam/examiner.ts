@@ -1,4 +1,4 @@
-import { findExamQuestion, listWordForms, matchesAnyCue, type ExamQuestion } from '@coach/content';
+import { findExamQuestion, listClauseForms, matchesAnyCue, type ExamQuestion } from '@coach/content';
 import { requireFound, type Turn } from '@coach/contract';
 import { normalizeForSearch } from '@coach/spanish';
 import { generateText, type AIModel } from '../../adapters/aiModel/aiModel';
@@ -104,7 +104,7 @@ export async function loadExaminer(
     if (!question || prompts.length === 1) return askPrompt(index + 1);
 
     // The examiner follows up on every other answer, and on any that is very short.
-    const wordForms = listWordForms(answer);
+    const wordForms = listClauseForms(answer);
     const followUp = question.followUps.find(({ cues }) => !cues || matchesAnyCue(wordForms, cues));
     const isShort = answer.split(' ').length < SHORT_ANSWER_WORD_COUNT;
     if (!followUp || (index % 2 === 0 && !isShort)) return askPrompt(index + 1);

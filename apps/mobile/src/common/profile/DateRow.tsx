@@ -4,45 +4,46 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/useDevice';
 import { useToday } from '@/device/useToday';
 import { formatDate } from '@/i18n/formatDate';
-import { useProfile, useRecordEvents } from '@/store/useProgress';
+import { useUiLang } from '@/i18n/LanguageProvider';
 import { IconButton } from '@/ui/Button';
 import { Block } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
 
-export function ExamDateSetting(): ReactElement {
+export type DateField = 'examDate' | 'tripDate';
+
+const REMOVE_LABELS = { examDate: 'settings.removeExamDate', tripDate: 'settings.removeTripDate' } as const;
+
+interface DateRowProps {
+  field: DateField;
+  date: LocalDate | null | undefined;
+  onChange: (date: LocalDate | null) => void;
+}
+
+export function DateRow({ field, date, onChange }: DateRowProps): ReactElement {
   const { t } = useTranslation();
   const { DatePicker } = useDevice();
   const today = useToday();
-  const { examDate, uiLang } = useProfile();
-  const recordEvents = useRecordEvents();
+  const uiLang = useUiLang();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-
-  function setExamDate(date: LocalDate | null): void {
-    recordEvents([{ type: 'profileUpdated', changes: { examDate: date } }]);
-  }
-
+  const label = t(`settings.${field}`);
   return (
     <>
       <Row
         icon="calendar-outline"
-        title={t('settings.examDate')}
+        title={label}
         subtitle={
-          examDate
-            ? formatDate(examDate, uiLang, { day: 'numeric', month: 'long', year: 'numeric' })
-            : t('settings.notSet')
+          date ? formatDate(date, uiLang, { day: 'numeric', month: 'long', year: 'numeric' }) : t('settings.notSet')
         }
         onPress={() => setIsPickerOpen(!isPickerOpen)}
-        trailing={
-          examDate && <IconButton icon="close" label={t('settings.removeExamDate')} onPress={() => setExamDate(null)} />
-        }
+        trailing={date && <IconButton icon="close" label={t(REMOVE_LABELS[field])} onPress={() => onChange(null)} />}
       />
       {isPickerOpen && (
         <Block hasRule>
           <DatePicker
-            label={t('settings.examDate')}
-            value={examDate ?? today}
+            label={label}
+            value={date ?? today}
             minimumDate={today}
-            onChange={setExamDate}
+            onChange={onChange}
             onClose={() => setIsPickerOpen(false)}
           />
         </Block>

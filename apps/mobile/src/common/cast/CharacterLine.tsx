@@ -1,0 +1,32 @@
+import { findCharacter, getRegionalText, type LocalizedText } from '@coach/content';
+import type { ReactElement } from 'react';
+import { PlayButtons } from '@/common/audio/PlayButtons';
+import { GlossedText } from '@/common/glosses/GlossedText';
+import { useMeaningLang } from '@/i18n/LanguageProvider';
+import { useProfile } from '@/store/useProgress';
+import { Block, Split } from '@/ui/Layout';
+import { Text } from '@/ui/Text';
+import { Avatar } from './Avatar';
+
+interface CharacterLineProps {
+  characterId: string;
+  line: LocalizedText;
+  showsTranslation: boolean;
+}
+
+export function CharacterLine({ characterId, line, showsTranslation }: CharacterLineProps): ReactElement {
+  const lang = useMeaningLang();
+  const { uiLang, variety } = useProfile();
+  const text = getRegionalText(line.es, variety);
+  return (
+    <Block hasRule gap="xs" margin={<Avatar characterId={characterId} />}>
+      <Split trailing={<PlayButtons source={text} />}>
+        <Text variant="caption" color="muted">
+          {findCharacter(characterId)?.name[uiLang]}
+        </Text>
+        <GlossedText text={text} />
+      </Split>
+      {showsTranslation && <Text color="muted">{line[lang]}</Text>}
+    </Block>
+  );
+}

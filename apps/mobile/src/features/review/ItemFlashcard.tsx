@@ -1,0 +1,89 @@
+import {
+  createTypedGap,
+  findTopic,
+  getHeadword,
+  getSpokenHeadword,
+  isSpelledAsMeaning,
+  judgeAnswer,
+  type Item,
+} from '@coach/content';
+import { KNOWN_INTERVAL_DAYS } from '@coach/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListeningPrompt } from '@/common/audio/ListeningPrompt';
+import { AnswerFeedback } from '@/common/exercises/AnswerFeedback';
+import { ExercisePrompt } from '@/common/exercises/ExercisePrompt';
+import { useExerciseContext } from '@/common/exercises/useExerciseContext';
+import { ItemDetails } from '@/common/items/ItemDetails';
+import { useRegionalItem } from '@/common/items/useRegionalItem';
+import { useMeaningLang, useUiLang } from '@/i18n/LanguageProvider';
+import { Block } from '@/ui/Layout';
+import { PromptArea } from '@/ui/PromptArea';
+import { SpanishField } from '@/ui/SpanishField';
+import { SpanishText, Text } from '@/ui/Text';
+
+/** The interval after a first grade of Good. */
+const SPANISH_RECALL_INTERVAL_DAYS = 3;
+const MAX_ANSWER_LENGTH = 100;
+
+interface ItemFlashcardProps {
+  item: Item;
+  intervalDays: number;
+  isRevealed: boolean;
+}
+
+/** A word that is spelled as its meaning is tested by ear. */
+function RecallPrompt({ item, intervalDays }: Omit<ItemFlashcardProps, 'isRevealed'>): ReactElement {
+  const { t } = useTranslation();
+  const lang = useMeaningLang();
+  const regionalItem = useRegionalItem(item);
+  const writtenDirection = intervalDays < SPANISH_RECALL_INTERVAL_DAYS ? 'recallMeaning' : 'recallSpanish';
+  const direction = isSpelledAsMeaning(item, lang) ? 'recallHeard' : writtenDirection;
+  return (
+    <PromptArea>
+      <Block gap="sm">
+        <Text variant="label" color="accent">
+          {t(`review.${direction}`)}
+        </Text>
+        {direction === 'recallMeaning' && <SpanishText variant="display">{getHeadword(regionalItem)}</SpanishText>}
+        {direction === 'recallSpanish' && <Text variant="heading">{item[lang]}</Text>}
+        {direction === 'recallHeard' && <ListeningPrompt text={getSpokenHeadword(regionalItem)} />}
+      </Block>
+    </PromptArea>
+  );
+}
+
+/** A new card asks for the meaning. As it matures it asks for the Spanish, and then for a typed gap in a sentence. */
+export function ItemFlashcard({ item, intervalDays, isRevealed }: ItemFlashcardProps): ReactElement {
+  const { t } = useTranslation();
+  const uiLang = useUiLang();
+  const context = useExerciseContext();
+  const [answer, setAnswer] = useState('');
+  const exercise = createTypedGap(item.example, item.exampleForm, context);
+  const hasAnswer = answer.trim() !== '';
+
+  if (isRevealed) {
+    return (
+      <>
+        {hasAnswer && <AnswerFeedback exercise={exercise} judgement={judgeAnswer(exercise, answer)} />}
+        <ItemDetails item={item} label={findTopic(item.topic)?.title[uiLang]} playsOnMount={!hasAnswer} />
+      </>
+    );
+  }
+  if (intervalDays < KNOWN_INTERVAL_DAYS) return <RecallPrompt item={item} intervalDays={intervalDays} />;
+  return (
+    <>
+      <ExercisePrompt exercise={exercise} />
+      <Block>
+        <SpanishField
+          label={t('exercises.answerLabel')}
+          isLabelHidden
+          value={answer}
+          onChangeText={setAnswer}
+          maxLength={MAX_ANSWER_LENGTH}
+          autoCapitalize="none"
+        />
+      </Block>
+    </>
+  );
+}

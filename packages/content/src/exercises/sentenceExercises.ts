@@ -1,0 +1,127 @@
+import { getVerbForms, PERSONS, TENSES } from '@coach/spanish';
+import type { LessonSentence } from '../courseSchemas';
+import { getRegionalText } from '../judging/regionalText';
+import { listFiniteReadings, splitWords, type SentenceKey } from '../judging/words';
+import { shuffleList } from '../random';
+import decoyWords from '../../data/language/decoys.json';
+import {
+  createQuestionExercise,
+  GAP,
+  replaceWithGap,
+  type BuildExercise,
+  type ChoiceExercise,
+  type ExerciseContext,
+  type SpokenExercise,
+  type TypedExercise,
+} from './exercise';
+import { isGuessable } from './similarity';
+
+const DECOY_COUNT = 3;
+
+function createSentenceKey(
+  { es, en, alternatives = [], address }: LessonSentence,
+  { lang, variety }: ExerciseContext,
+): SentenceKey {
+  const wordings = [...new Set([getRegionalText(es, variety), es, ...alternatives])];
+  return { wordings, english: en, isGenderOpen: lang === 'en', isAddressOpen: !address };
+}
+
+export function createTranslation(sentence: LessonSentence, context: ExerciseContext): TypedExercise {
+  const es = getRegionalText(sentence.es, context.variety);
+  return {
+    kind: 'typed',
+    instruction: 'translate',
+    translatedPrompt: sentence[context.lang],
+    address: sentence.address,
+    acceptedAnswers: [es],
+    sentenceKey: createSentenceKey(sentence, context),
+    solution: { es },
+  };
+}
+
+/** The sentence as the answer to its question, as a change to its source, or else as a translation. */
+export function createProduction(sentence: LessonSentence, context: ExerciseContext): TypedExercise {
+  const exercise = createTranslation(sentence, context);
+  const prompt = sentence.question ?? sentence.source;
+  if (!prompt) return exercise;
+  return {
+    ...exercise,
+    instruction: sentence.question ? 'answerQuestion' : 'transform',
+    spanishPrompt: getRegionalText(prompt, context.variety),
+  };
+}
+
+export function createDictation(sentence: LessonSentence, { lang, variety }: ExerciseContext): TypedExercise {
+  const es = getRegionalText(sentence.es, variety);
+  return {
+    kind: 'typed',
+    instruction: 'reproduce',
+    audioPrompt: es,
+    acceptedAnswers: [es],
+    solution: { es, translation: sentence[lang] },
+  };
+}
+
+export function toSpokenExercise(exercise: TypedExercise): SpokenExercise {
+  return { ...exercise, kind: 'spoken' };
+}
+
+/** A typed answer is put into the gap, and the whole sentence is judged. */
+export function createTypedGap(sentence: LessonSentence, phrase: string, context: ExerciseContext): TypedExercise {
+  const exercise = createTranslation(sentence, context);
+  const answer = getRegionalText(phrase, context.variety);
+  const spanishPrompt = replaceWithGap(exercise.solution.es, answer);
+  return spanishPrompt.includes(GAP)
+    ? { ...exercise, instruction: 'fillGap', spanishPrompt, acceptedAnswers: [answer] }
+    : exercise;
+}
+
+/** The gap has options, unless there are too few or the translation would give the right one away. */
+export function createSentenceGap(sentence: LessonSentence, context: ExerciseContext): ChoiceExercise | TypedExercise {
+  const typedGap = createTypedGap(sentence, sentence.gap?.[0] ?? sentence.es, context);
+  const [answer = '', ...distractors] = (sentence.gap ?? []).map((option) =>
+    getRegionalText(option, context.variety).toLowerCase(),
+  );
+  const { spanishPrompt: prompt, translatedPrompt = '', address, solution } = typedGap;
+  if (!prompt || distractors.length < 2) return typedGap;
+
+  const choice = {
+    ...createQuestionExercise({ prompt, answer, distractors }, context.random),
+    translatedPrompt,
+    address,
+    solution,
+  };
+  return isGuessable(choice, translatedPrompt) ? typedGap : choice;
+}
+
+/** Other persons of the sentence's verbs, and the usual confusions of its grammar words. */
+function listDecoys(words: string[]): string[] {
+  return words.flatMap((word, index) => {
+    const [reading] = listFiniteReadings(words, index);
+    const tense = TENSES.find((candidate) => candidate === reading?.tense);
+    const verbForms =
+      reading && tense ? PERSONS.slice(0, 3).flatMap((person) => getVerbForms(reading.infinitive, tense, person)) : [];
+    return decoyWords.find((group) => group.includes(word)) ?? verbForms;
+  });
+}
+
+/** Tiles are single words with no capitals or punctuation, and include decoys. */
+export function createTileExercise(sentence: LessonSentence, context: ExerciseContext): BuildExercise {
+  const { translatedPrompt, address, sentenceKey, solution } = createTranslation(sentence, context);
+  const words = splitWords(solution.es);
+  const candidates = [(sentence.gap ?? []).flatMap(splitWords), listDecoys(words), decoyWords.flat()].flatMap((group) =>
+    shuffleList(group, context.random),
+  );
+  const decoys = [...new Set(candidates)].filter((word) => !words.includes(word)).slice(0, DECOY_COUNT);
+  const tiles = shuffleList([...words, ...decoys], context.random);
+  return {
+    kind: 'build',
+    instruction: 'buildSentence',
+    translatedPrompt,
+    address,
+    tiles,
+    answer: words.join(' '),
+    sentenceKey,
+    solution,
+  };
+}

@@ -1,0 +1,55 @@
+import { attachPronouns, type PersonOrVos, type VerbReading } from '@coach/spanish';
+import addressForms from '../../data/language/addressForms.json';
+import { getBareForm } from './inflection';
+import { isInClass, listFiniteReadings, listVerbReadings, type SentenceKey } from './words';
+
+type AddressForm = (typeof addressForms)[number];
+
+/** An English clause that starts with a third-person pronoun. Its verb looks like a tú imperative in Spanish. */
+const THIRD_PERSON_SUBJECT = /\b(he|she)\b|(^|[,.] |\b(and|but|does|is) )it\b/i;
+
+function findTuReading(words: string[], index: number, key: SentenceKey): VerbReading | undefined {
+  const canBeImperative =
+    (index === 0 || isInClass(words[index - 1], 'clauseOpeners')) && !THIRD_PERSON_SUBJECT.test(key.english);
+  return listFiniteReadings(words, index).find(
+    ({ person, tense, pronouns }) =>
+      person === '2s' && (tense !== 'imperativeAffirmative' || canBeImperative || pronouns.length > 0),
+  );
+}
+
+function convertAddress(words: string[], key: SentenceKey, address: AddressForm, objectPronoun: string): string[] {
+  const person = address.person as PersonOrVos;
+  const tuReadings = words.map((_, index) => findTuReading(words, index, key));
+  const convertClitic = (clitic: string, isReflexive: boolean): string =>
+    clitic === 'te' ? (isReflexive ? address.reflexivePronoun : objectPronoun) : clitic;
+
+  return words.map((word, index) => {
+    if (word === 'te') return convertClitic(word, Boolean(tuReadings[index + 1] ?? tuReadings[index + 2]));
+
+    const tuReading = tuReadings[index];
+    const reading = tuReading
+      ? { ...tuReading, person }
+      : listVerbReadings(word).find(({ pronouns }) => pronouns.includes('te'));
+    if (!reading) return (address.words as Record<string, string>)[word] ?? word;
+
+    const hasTuSubject = tuReadings.slice(0, index + 1).some(Boolean);
+    const clitics = reading.pronouns.map((clitic) => convertClitic(clitic, hasTuSubject));
+    return attachPronouns(getBareForm(reading) || word, clitics, reading.person);
+  });
+}
+
+/** "You" can be tú, usted, vos or a plural, unless a predicate shows that it is one person. */
+export function rewriteAddress(words: string[], key: SentenceKey): string[][] {
+  if (!key.isAddressOpen) return [];
+  const hasPredicate = words.some(
+    (_, index) =>
+      isInClass(findTuReading(words, index, key)?.infinitive, 'copulas') &&
+      index + 1 < words.length &&
+      !isInClass(words[index + 1], 'prepositions'),
+  );
+  return addressForms
+    .filter(({ isPlural }) => !(isPlural && hasPredicate))
+    .flatMap((address) =>
+      address.objectPronouns.map((objectPronoun) => convertAddress(words, key, address, objectPronoun)),
+    );
+}

@@ -1,0 +1,93 @@
+import { getFeminine, getPlural } from '@coach/spanish';
+import feminineForms from '../../data/language/feminineForms.json';
+import wordClasses from '../../data/language/wordClasses.json';
+import { findGlosses } from '../glosses';
+import { hasEnglishWord, isInClass, listFiniteReadings, listVerbReadings, type SentenceKey } from './words';
+
+type GenderPair = [masculine: string, feminine: string];
+
+function listGenderPairs(lemma: string): GenderPair[] {
+  const feminine = getFeminine(lemma);
+  return [
+    [lemma, feminine],
+    [getPlural(lemma), getPlural(feminine)],
+  ];
+}
+
+function findOppositeForm(word: string, pairs: GenderPair[]): string | undefined {
+  const pair = pairs.find((forms) => forms.includes(word));
+  return pair && (pair[0] === word ? pair[1] : pair[0]);
+}
+
+const DETERMINER_PAIRS: GenderPair[] = Object.entries(feminineForms);
+const PERSON_NOUN_PAIRS = wordClasses.personNouns.flatMap(listGenderPairs);
+
+function hasPartOfSpeech(word: string, partOfSpeech: string): boolean {
+  return findGlosses(word).some(({ entry }) => entry.partOfSpeech === partOfSpeech);
+}
+
+/** A determiner, an adjective or a noun for a person in the other gender. Undefined for any other word. */
+export function findOppositeGender(word: string): string | undefined {
+  const listAdjectivePairs = (): GenderPair[] =>
+    findGlosses(word).flatMap(({ entry }) => (entry.partOfSpeech === 'adjective' ? listGenderPairs(entry.es) : []));
+  return (
+    findOppositeForm(word, DETERMINER_PAIRS) ??
+    findOppositeForm(word, PERSON_NOUN_PAIRS) ??
+    findOppositeForm(word, listAdjectivePairs())
+  );
+}
+
+function isCopula(word: string | undefined): boolean {
+  return listVerbReadings(word).some(({ infinitive }) => isInClass(infinitive, 'copulas'));
+}
+
+/** Changes the gender of the modifiers and the predicate from startIndex on. A noun with its own gender ends them. */
+function flipFollowingWords(words: string[], startIndex: number): string[] {
+  const result = [...words];
+  for (const [offset, word] of words.slice(startIndex).entries()) {
+    const index = startIndex + offset;
+    const oppositeWord = findOppositeGender(word);
+    const startsOtherNounPhrase =
+      findOppositeForm(word, DETERMINER_PAIRS) && !findOppositeGender(words[index + 1] ?? '');
+    if (startsOtherNounPhrase || !(oppositeWord || word === 'y' || isCopula(word) || hasPartOfSpeech(word, 'adverb')))
+      break;
+    result[index] = oppositeWord ?? word;
+  }
+  return result;
+}
+
+/** Changes the gender of every word that agrees with the noun at nounIndex. The result has the indexes of words. */
+export function flipAgreement(words: string[], nounIndex: number, nounLength = 1): string[] {
+  const result = flipFollowingWords(words, nounIndex + nounLength);
+  for (let index = nounIndex - 1; index >= 0; index--) {
+    const oppositeWord = findOppositeGender(words[index] ?? '');
+    if (!oppositeWord) break;
+    result[index] = oppositeWord;
+  }
+  return result;
+}
+
+/** The speaker and the listener can have either gender. So can a third person whose gender the prompt does not show. */
+export function rewriteGender(words: string[], key: SentenceKey): string[][] {
+  const isThirdPersonOpen = key.isGenderOpen && !hasEnglishWord(key, 'he|him|his|she|her');
+  const isSpeakerOrListener = (index: number): boolean =>
+    listFiniteReadings(words, index).some(
+      ({ person, tense }) => !person?.startsWith('3') && tense !== 'imperativeAffirmative',
+    );
+
+  return words.flatMap((word, index) => {
+    if (isCopula(word))
+      return [index, index - 1, index - 2].some(isSpeakerOrListener) && hasEnglishWord(key, 'i|you|we')
+        ? [flipFollowingWords(words, index + 1)]
+        : [];
+
+    const oppositeNoun = findOppositeForm(word, PERSON_NOUN_PAIRS);
+    const isPredicate = words
+      .slice(Math.max(index - 3, 0), index)
+      .some((earlierWord) => listVerbReadings(earlierWord)[0]?.infinitive === 'ser');
+    if (!oppositeNoun || !isThirdPersonOpen || isPredicate) return [];
+    return [
+      flipAgreement(words, index).map((agreeingWord, wordIndex) => (wordIndex === index ? oppositeNoun : agreeingWord)),
+    ];
+  });
+}

@@ -1,0 +1,110 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { buildAnswerDrafts, judgeAnswer } from '../exercises/judge';
+import { createDictation, createTranslation } from '../exercises/sentenceExercises';
+import { getRegionalText } from './regionalText';
+import { expandWording } from './wordings';
+
+const createExercise = (sentence, lang = 'en') =>
+  createTranslation({ pt: '', ...sentence }, { lang, random: Math.random });
+const judge = (en, es, answer) => judgeAnswer(createExercise({ en, es }), answer);
+
+describe('a right translation', () => {
+  it.each([
+    ["I don't have time.", 'No tengo tiempo.', 'yo no tengo tiempo'],
+    ['She lives here.', 'Ella vive aquí.', 'Vive acá'],
+    ['I like tea.', 'Me gusta el té.', 'A mí me gusta el té.'],
+    ["I'm very tired.", 'Estoy muy cansado.', 'Estoy muy cansada.'],
+    ['My friend is tall.', 'Mi amigo es alto.', 'Mi amiga es alta.'],
+    ["What's your name?", '¿Cómo te llamas?', '¿Cómo se llama usted?'],
+    ['Do you like your job?', '¿Te gusta tu trabajo?', '¿Le gusta su trabajo?'],
+    ['Do you have a map?', '¿Tienes un mapa?', '¿Tenés un mapa?'],
+    ['Sit down here, please.', 'Siéntate aquí, por favor.', 'Por favor, siéntese aquí.'],
+    ['I want to buy it.', 'Quiero comprarlo.', 'Lo quiero comprar.'],
+    ['I have to get up early.', 'Me tengo que levantar temprano.', 'Tengo que levantarme temprano.'],
+    ['The new computer is expensive.', 'El ordenador nuevo es caro.', 'La computadora nueva es cara.'],
+    ['It starts at eight.', 'Empieza a las ocho.', 'Comienza a las 8'],
+    ['I am 21.', 'Tengo veintiún años.', 'tengo 21 años'],
+    ["I'll call tomorrow.", 'Llamaré mañana.', 'Mañana voy a llamar.'],
+    ['If I had time, I would go.', 'Si tuviera tiempo, iría.', 'Yo iría si tuviese tiempo.'],
+    ['I never eat meat.', 'Nunca como carne.', 'No como carne nunca.'],
+    ['I want a window.', 'Quiero una ventana.', 'Quiero una vebtana'],
+  ])('of "%s" (%s) can be "%s"', (en, es, answer) => {
+    expect(judge(en, es, answer).isCorrect).toBe(true);
+  });
+});
+
+describe('a wrong translation', () => {
+  it.each([
+    ['I like tea.', 'Me gusta el té.', 'Yo me gusta el té.', { kind: 'extraWord' }],
+    ['Lucía is tired.', 'Lucía está cansada.', 'Lucía está cansado.', { pattern: 'agreement.gender' }],
+    ['My friend is tall.', 'Mi amigo es alto.', 'Mi amigo es alta.', { pattern: 'agreement.gender' }],
+    ['The houses are big.', 'Las casas son grandes.', 'Las casas son grande.', { pattern: 'agreement.number' }],
+    ["I'm at home.", 'Estoy en casa.', 'Soy en casa.', { pattern: 'ser_estar' }],
+    ['I want a tea.', 'Quiero un té.', 'Quero un té.', { pattern: 'verb.stem_change' }],
+    ['I want a tea.', 'Quiero un té.', 'Yo quiere un té.', { diagnosis: { kind: 'otherPerson' } }],
+    ['I ate yesterday.', 'Ayer comí pan.', 'Ayer comía pan.', { diagnosis: { kind: 'otherTense' } }],
+    ['I see Ana.', 'Veo a Ana.', 'Veo Ana.', { kind: 'missingWord', expected: 'a' }],
+    ['I am ten.', 'Tengo diez años.', 'Tengo diez anos.', { kind: 'enye' }],
+    ['I speak English.', 'Yo hablo inglés.', 'Yo hablo inglês.', { kind: 'portuguese' }],
+    ['I have a red car.', 'Tengo un coche rojo.', 'Tengo un rojo coche.', { kind: 'order' }],
+    ["I don't know.", 'No lo sé.', 'No yo lo sé.', { kind: 'extraWord' }],
+    ['I have a dog.', 'Tengo un perro.', 'Tengo un pero.', { kind: 'otherWord' }],
+  ])('of "%s" (%s) as "%s" is diagnosed as %j', (en, es, answer, expected) => {
+    expect(judge(en, es, answer)).toMatchObject({ isCorrect: false, faults: [expected] });
+  });
+
+  it('counts under its pattern with the nearest accepted answer', () => {
+    const exercise = createExercise({ en: "I'm tired.", es: 'Estoy cansado.' });
+
+    expect(buildAnswerDrafts(exercise, judgeAnswer(exercise, 'Yo soy cansada.'))).toEqual([
+      { type: 'mistakeMade', pattern: 'ser_estar', text: 'Yo soy cansada.', correctedText: 'Yo estoy cansada.' },
+    ]);
+  });
+});
+
+it('keeps the gender that a Portuguese prompt shows', () => {
+  const exercise = createExercise({ en: 'My friend is tall.', es: 'Mi amigo es alto.' }, 'pt');
+
+  expect(judgeAnswer(exercise, 'Mi amiga es alta.').isCorrect).toBe(false);
+});
+
+it('keeps the form of address that the prompt names', () => {
+  const exercise = createExercise({ en: 'Do you have a map?', es: '¿Tienes un mapa?', address: 'tú' });
+
+  expect(judgeAnswer(exercise, '¿Tiene un mapa?').isCorrect).toBe(false);
+});
+
+it.each([
+  ['Son 2 euros', true],
+  ['Ellos son dos euros', false],
+])('judges the dictation "%s" as %s', (answer, expected) => {
+  expect(judgeAnswer(createDictation({ es: 'Son dos euros.' }, { lang: 'en' }), answer).isCorrect).toBe(expected);
+});
+
+it('gives fixes that lie inside any answer', () => {
+  const exercise = createExercise({ en: 'I want a tea.', es: 'Quiero un té.' });
+  const words = fc.oneof(fc.constantFrom('quiero', 'un', 'té', '12', '¿'), fc.string({ unit: 'grapheme' }));
+
+  fc.assert(
+    fc.property(fc.array(words), (answerWords) => {
+      const { answer, fixes = [] } = judgeAnswer(exercise, answerWords.join(' '));
+
+      expect(fixes.filter(({ start, end }) => start < 0 || end < start || end > answer.length)).toEqual([]);
+    }),
+    { seed: 1 },
+  );
+});
+
+it('expands nested and optional choices', () => {
+  expect(expandWording('(Quiero|Me (pone|da)) un té( solo|)')).toEqual(
+    expect.arrayContaining(['Quiero un té', 'Me pone un té solo', 'Me da un té']),
+  );
+});
+
+it.each([
+  ['El ordenador nuevo está en el coche.', 'La computadora nueva está en el carro.'],
+  ['Cojo el autobús y te echo de menos.', 'Tomo el autobús y te extraño.'],
+])('writes "%s" for Latin America as "%s"', (text, expected) => {
+  expect(getRegionalText(text, 'latinAmerica')).toBe(expected);
+});

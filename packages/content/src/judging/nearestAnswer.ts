@@ -1,0 +1,85 @@
+import { removeAccents } from '@coach/spanish';
+import { distance } from 'fastest-levenshtein';
+import { rewriteAddress } from './addressRewrites';
+import { rewriteEquivalents } from './equivalents';
+import { rewriteGender } from './genderRewrites';
+import { rewriteAdverbialOrder, rewriteClauseOrder, rewriteNegationOrder } from './orderRewrites';
+import { rewriteCliticPosition, rewriteOptionalPronouns } from './pronounRewrites';
+import { rewriteTenses } from './tenseRewrites';
+import { expandWording } from './wordings';
+import { splitWords, type Rewrite, type SentenceKey } from './words';
+
+interface Candidate {
+  sentence: string;
+  distance: number;
+  isExpanded: boolean;
+}
+
+const REWRITES: Rewrite[] = [
+  rewriteOptionalPronouns,
+  rewriteCliticPosition,
+  rewriteAddress,
+  rewriteGender,
+  rewriteEquivalents,
+  rewriteTenses,
+  rewriteAdverbialOrder,
+  rewriteClauseOrder,
+  rewriteNegationOrder,
+];
+
+/** Bounds the time for an incorrect answer. A correct one needs about one step for each difference from a wording. */
+const MAX_STEP_COUNT = 12;
+
+/** The two parts of a sentence with one comma can change places: a name, a condition, "por favor". */
+function listCommaOrders(wording: string): string[] {
+  const [firstPart, secondPart, thirdPart] = wording.split(',');
+  const isReversible =
+    secondPart &&
+    !thirdPart &&
+    !/^ (pero|y|sino|así que|por eso|que) /.test(secondPart) &&
+    !/^(sí|no)$/i.test(firstPart ?? '');
+  return isReversible ? [wording, `${secondPart} ${firstPart}`] : [wording];
+}
+
+/** The edit distance from answer in words, plus the words that answer lacks. The distance in letters breaks ties. */
+function createDistanceFunction(answer: string): (sentence: string) => number {
+  const symbols = new Map<string, string>();
+  function getSymbol(word: string): string {
+    if (!symbols.has(word)) symbols.set(word, String.fromCharCode(symbols.size + 1));
+    return symbols.get(word) ?? '';
+  }
+  const encodeWords = (text: string): string => removeAccents(text).split(' ').map(getSymbol).join('');
+  const encodedAnswer = encodeWords(answer);
+  return (sentence) => {
+    const encodedSentence = encodeWords(sentence);
+    const absentWordCount = [...encodedSentence].filter((symbol) => !encodedAnswer.includes(symbol)).length;
+    const letterFraction = distance(sentence, answer) / (sentence.length + answer.length + 1);
+    return distance(encodedSentence, encodedAnswer) + absentWordCount + letterFraction;
+  };
+}
+
+/**
+ * The accepted sentence nearest to answer, in lower case and without punctuation. Rewrites combine into too many
+ * sentences to list, so this is a best-first search from the author's wordings toward answer.
+ */
+export function findNearestAnswer(key: SentenceKey, answer: string): string {
+  const measureDistance = createDistanceFunction(splitWords(answer).join(' '));
+  const candidates = new Map<string, Candidate>();
+  function addCandidates(sentences: string[][]): void {
+    for (const sentence of sentences.map((words) => words.filter(Boolean).join(' '))) {
+      if (!candidates.has(sentence))
+        candidates.set(sentence, { sentence, distance: measureDistance(sentence), isExpanded: false });
+    }
+  }
+  const rankCandidates = (): Candidate[] => [...candidates.values()].sort((a, b) => a.distance - b.distance);
+
+  addCandidates(key.wordings.flatMap(expandWording).flatMap(listCommaOrders).map(splitWords));
+  for (let stepIndex = 0; stepIndex < MAX_STEP_COUNT; stepIndex++) {
+    const candidate = rankCandidates().find(({ isExpanded }) => !isExpanded);
+    if (!candidate || candidate.distance === 0) break;
+    candidate.isExpanded = true;
+    const words = candidate.sentence.split(' ');
+    addCandidates(REWRITES.flatMap((rewrite) => rewrite(words, key)));
+  }
+  return rankCandidates()[0]?.sentence ?? '';
+}

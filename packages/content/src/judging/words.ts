@@ -1,0 +1,66 @@
+import { analyzeVerbForm, normalizeWords, type VerbReading } from '@coach/spanish';
+import wordClasses from '../../data/language/wordClasses.json';
+
+/** What the prompt of a sentence says about its translation. */
+export interface SentenceKey {
+  /** The author's wordings, with their choices unexpanded. */
+  wordings: string[];
+  /** The English prompt, which shows the subject and the aspect whatever the learner's language is. */
+  english: string;
+  /** False for a Portuguese prompt, which shows the gender of other people. */
+  isGenderOpen: boolean;
+  isAddressOpen: boolean;
+}
+
+/**
+ * Lists the sentences that differ from words by one mechanical change and are as right as words.
+ * An element of a result may be empty or hold several words.
+ */
+export type Rewrite = (words: string[], key: SentenceKey) => string[][];
+
+const MAX_CACHED_WORD_COUNT = 5000;
+const readingsByText = new Map<string, VerbReading[]>();
+
+export function splitWords(text: string): string[] {
+  return normalizeWords(text).split(' ').filter(Boolean);
+}
+
+export function isInClass(word: string | undefined, ...classNames: (keyof typeof wordClasses)[]): boolean {
+  return word !== undefined && classNames.some((className) => wordClasses[className].includes(word));
+}
+
+export function listVerbReadings(text: string = ''): VerbReading[] {
+  if (readingsByText.size > MAX_CACHED_WORD_COUNT) readingsByText.clear();
+  const readings = readingsByText.get(text) ?? analyzeVerbForm(text).filter(({ isExact }) => isExact);
+  readingsByText.set(text, readings);
+  return readings;
+}
+
+/** The finite readings of the word at index, unless its position shows that it is not a verb. */
+export function listFiniteReadings(words: string[], index: number): VerbReading[] {
+  if (isInClass(words[index], 'nonVerbs') || isInClass(words[index - 1], 'determiners', 'prepositions')) return [];
+  return listVerbReadings(words[index]).filter(({ person }) => person);
+}
+
+/** The index of the first of the object pronouns before the verb at verbIndex. */
+export function findCliticStart(words: string[], verbIndex: number): number {
+  return isInClass(words[verbIndex - 1], 'clitics') ? findCliticStart(words, verbIndex - 1) : verbIndex;
+}
+
+/** The indexes before a verb at which a subject or an adverbial can stand. Nothing separates "no" from its verb. */
+export function listPreverbalIndexes(words: string[], verbIndex: number): number[] {
+  const indexes = [findCliticStart(words, verbIndex)];
+  for (let index = findCliticStart(words, verbIndex); isInClass(words[index - 1], 'preverbalAdverbs'); index--)
+    indexes.push(index - 1);
+  return indexes.filter((index) => words[index - 1] !== 'no' || words[index] === 'no');
+}
+
+export function spliceWords(words: string[], index: number, deleteCount: number, ...newWords: string[]): string[] {
+  return [...words.slice(0, index), ...newWords, ...words.slice(index + deleteCount)];
+}
+
+/** alternatives is a list of lower-case words, separated by "|". */
+export function hasEnglishWord({ english }: SentenceKey, alternatives: string): boolean {
+  const englishWords = english.toLowerCase().split(/[^a-z]+/);
+  return alternatives.split('|').some((word) => englishWords.includes(word));
+}
