@@ -1,3 +1,4 @@
+import type { Item } from '../schemas';
 import type { SentenceKey } from '../judging/words';
 import type { MistakePattern, Variety } from '@coach/domain';
 import type { ConjugationPrompt } from '@coach/spanish';
@@ -12,6 +13,8 @@ export interface ExerciseContext {
   random: Random;
   /** The default is Spain. */
   variety?: Variety;
+  /** Distractors come from these first, so that the one familiar option does not give an answer away. */
+  lessonItems?: Item[];
 }
 
 type ChoiceInstruction = 'chooseMeaning' | 'chooseSpanish' | 'chooseAnswer' | 'chooseHeard' | 'fillGap' | 'conjugate';

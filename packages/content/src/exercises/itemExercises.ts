@@ -56,8 +56,9 @@ function createItemChoice(
   const getLabel = (option: Item): string => (hasSpanishOptions ? getSpanish(option) : option[lang]);
   const prompt = hasSpanishOptions ? item[lang] : getSpanish(item);
 
-  const candidates = listSimilarItems(item, context);
-  const lookAlikes = candidates
+  const lessonItems = shuffleList(context.lessonItems ?? [], random);
+  const candidates = [...lessonItems, ...listSimilarItems(item, context)];
+  const lookAlikes = (lessonItems.length > 0 ? lessonItems : candidates)
     .slice(0, CANDIDATE_COUNT)
     .filter((candidate) => candidate !== item)
     .map((candidate) => ({ candidate, similarity: measureSimilarity(getLabel(candidate), prompt) }))
