@@ -41,7 +41,9 @@ function buildItemSteps(lesson: Lesson, context: ExerciseContext): Step[] {
     const group = items.slice(startIndex, startIndex + ITEM_GROUP_SIZE);
     steps.push(
       ...group.map((item): Step => ({ kind: 'item', itemId: item.id, example: findItemSentence(lesson.id, item) })),
-      ...shuffleList(group, context.random).map((item, index) => createRecognition(item, index, { ...context, lessonItems: allItems })),
+      ...shuffleList(group, context.random).map((item, index) =>
+        createRecognition(item, index, { ...context, lessonItems: allItems }),
+      ),
     );
   }
   return steps;

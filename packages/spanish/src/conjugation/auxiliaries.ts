@@ -1,5 +1,5 @@
 import type { Tense } from '../types';
-import { parseRow, type Row, type SimpleTense } from './endings';
+import { parseRow, type Row, type SimpleTense } from '../verbs/endings';
 
 type CompoundTense = Exclude<Tense, SimpleTense | 'imperativeNegative'>;
 

@@ -2,7 +2,7 @@ import { removeDuplicates } from '../collections';
 import { TENSES, type Person, type PersonOrVos, type Tense, type VerbTable } from '../types';
 import { parseInfinitive, type ParsedInfinitive } from '../verbs/lexicon';
 import { AUXILIARIES, isCompoundTense } from './auxiliaries';
-import { ROW_PERSONS, type Row } from './endings';
+import { ROW_PERSONS, type Row } from '../verbs/endings';
 import {
   createParadigms,
   deriveAllParticiples,

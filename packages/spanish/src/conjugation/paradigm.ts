@@ -2,7 +2,15 @@ import { removeDuplicates } from '../collections';
 import { addPrefix } from '../text/stress';
 import type { VerbEntry } from '../verbs/lexicon';
 import type { VerbModel } from '../verbs/models';
-import { ENDINGS, getVerbGroup, parseRow, STRONG_ENDINGS, type Row, type SimpleTense, type VerbGroup } from './endings';
+import {
+  ENDINGS,
+  getVerbGroup,
+  parseRow,
+  STRONG_ENDINGS,
+  type Row,
+  type SimpleTense,
+  type VerbGroup,
+} from '../verbs/endings';
 import { isNonSyllabicStem, joinEnding, joinStrongEnding, removeMonosyllableAccent, respellStem } from './spelling';
 
 type JoinEnding = (stem: string, ending: string) => string;

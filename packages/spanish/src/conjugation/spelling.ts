@@ -1,5 +1,5 @@
 import { removeAccents } from '../text/normalize';
-import type { VerbGroup } from './endings';
+import type { VerbGroup } from '../verbs/endings';
 
 export interface SpellingChange {
   from: string;

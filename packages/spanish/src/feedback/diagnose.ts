@@ -7,7 +7,7 @@ import { removeAccents } from '../text/normalize';
 import type { PersonOrVos, Tense, VerbReading } from '../types';
 import { getVerb, parseInfinitive } from '../verbs/lexicon';
 import { explainAnswer } from './checkAnswer';
-import { findMisderivedForms, type Irregularity } from './irregularity';
+import { findMisderivedForms, type Irregularity } from '../lookup/irregularity';
 
 export interface ConjugationPrompt {
   infinitive: string;

@@ -1,7 +1,7 @@
 import { removeDuplicates } from '../collections';
 import { AUXILIARIES, isCompoundTense } from '../conjugation/auxiliaries';
 import { conjugateCell } from '../conjugation/conjugate';
-import { ROW_PERSONS } from '../conjugation/endings';
+import { ROW_PERSONS } from '../verbs/endings';
 import { REFLEXIVE_PRONOUNS } from '../conjugation/pronouns';
 import { normalizeWords, removeAccents } from '../text/normalize';
 import { PERSONS, TENSES, type VerbReading } from '../types';

@@ -9,7 +9,7 @@ import {
   type Row,
   type SimpleTense,
   type VerbGroup,
-} from '../conjugation/endings';
+} from '../verbs/endings';
 import {
   createParadigms,
   deriveAllParticiples,

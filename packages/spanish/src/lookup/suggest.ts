@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { removeDuplicates } from '../collections';
-import { findRegularizedForms } from '../feedback/regularized';
+import { findRegularizedForms } from './regularized';
 import { normalizeForSearch } from '../text/normalize';
 import type { Verb } from '../types';
 import { getVerb } from '../verbs/lexicon';

@@ -1,4 +1,4 @@
-import type { SimpleTense } from '../conjugation/endings';
+import type { SimpleTense } from './endings';
 import type { Tense } from '../types';
 
 /** Replaces the last occurrence of `from` in the stem. */

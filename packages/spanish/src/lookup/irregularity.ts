@@ -1,8 +1,8 @@
-import { ENDINGS, getVerbGroup, STRONG_ENDINGS } from '../conjugation/endings';
+import { ENDINGS, getVerbGroup, STRONG_ENDINGS } from '../verbs/endings';
 import { createParadigms } from '../conjugation/paradigm';
 import { CONSONANT_CHANGES, listSourceStems, type SpellingChange } from '../conjugation/spelling';
-import { conjugateCandidate } from '../lookup/analyzeWord';
-import { findCandidates, type Candidate } from '../lookup/candidates';
+import { conjugateCandidate } from './analyzeWord';
+import { findCandidates, type Candidate } from './candidates';
 import { removeAccents } from '../text/normalize';
 import type { VerbEntry } from '../verbs/lexicon';
 

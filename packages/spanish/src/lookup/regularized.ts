@@ -1,4 +1,4 @@
-import { analyzeVerbForm } from '../lookup/analyze';
+import { analyzeVerbForm } from './analyze';
 import { normalizeWords } from '../text/normalize';
 import type { VerbReading } from '../types';
 import { findMisderivedForms, type Irregularity } from './irregularity';
