@@ -55,7 +55,7 @@ function TypedTurnField({ actor }: { actor: SessionActor }): ReactElement {
   );
 }
 
-/** Whose turn it is, and the one control that fits it. */
+/** The session's status, and the control for that status. */
 export function SessionControls({ actor }: { actor: SessionActor }): ReactElement {
   const { t } = useTranslation();
   const inputMode = useSelector(actor, ({ context }) => context.inputMode);

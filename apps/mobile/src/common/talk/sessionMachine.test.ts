@@ -29,8 +29,8 @@ async function startLearnerTurn(turns = [QUESTION]) {
   return session;
 }
 
-describe('the closing words', () => {
-  async function playClosingWords() {
+describe("the coach's final reply", () => {
+  async function playFinalReply() {
     const { actor } = await connectSession();
     actor.send({ type: 'turns', turns: [QUESTION, ANSWER], isCoachSpeaking: true });
     actor.send({ type: 'clip', clip: Uint8Array.of(1) });
@@ -39,22 +39,22 @@ describe('the closing words', () => {
     return actor;
   }
 
-  it('go on after the socket has closed', async () => {
-    const actor = await playClosingWords();
+  it('keeps playing after the socket has closed', async () => {
+    const actor = await playFinalReply();
 
     expect(actor.getSnapshot().value).toEqual({ connected: { coach: 'speaking' } });
   });
 
-  it.each(['end', 'interrupt'])('end the session on %s', async (type) => {
-    const actor = await playClosingWords();
+  it.each(['end', 'interrupt'])('ends the session on %s', async (type) => {
+    const actor = await playFinalReply();
 
     actor.send({ type });
 
     expect(actor.getSnapshot()).toMatchObject({ value: 'ended', context: { endReason: 'complete' } });
   });
 
-  it('need no new connection after a pause', async () => {
-    const actor = await playClosingWords();
+  it('needs no new connection after a pause', async () => {
+    const actor = await playFinalReply();
 
     actor.send({ type: 'pause' });
     actor.send({ type: 'resume' });

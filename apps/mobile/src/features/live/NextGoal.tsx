@@ -5,7 +5,7 @@ import { useUiLang } from '@/i18n/LanguageProvider';
 import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
 
-/** One goal at a time, which leaves the page to the conversation. */
+/** Shows only the first unmet goal, so that the transcript keeps most of the screen. */
 export function NextGoal({
   scenario: { goals },
   reachedIndexes,

@@ -97,7 +97,7 @@ it('pauses on a phone call and resumes the same conversation', async () => {
   expect(screen.getByText('¡Muy bien! ¿Y tú?')).toBeOnTheScreen();
 });
 
-it('ticks off a goal that a typed turn reaches', async () => {
+it('marks a goal as met after a typed turn', async () => {
   await startScenario(await createAccount());
 
   await sendTypedTurn('La cuenta, por favor.');

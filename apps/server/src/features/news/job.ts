@@ -7,7 +7,7 @@ import { claimRetellingTask, deleteStoriesBefore, insertStory, saveRetelling } f
 import { retellStory } from './retellStory';
 
 const MAX_STORY_AGE_DAYS = 14;
-/** For each feed and run. Each story costs four calls to the model that also serves the learners. */
+/** For each feed and run. Each story costs a retelling and a verdict for each level, from the model that serves learners. */
 const MAX_STORY_COUNT = 3;
 const RETRY_DELAY_MINUTES = 30;
 /** A run ends before the next one starts. */

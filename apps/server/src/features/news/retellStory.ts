@@ -24,7 +24,7 @@ const retellingSchema = v.object({ title: v.string(), paragraphs: v.array(v.stri
 async function correctText(dependencies: Dependencies, text: string, sourceText: string): Promise<string> {
   const corrections = await findCorrections(dependencies, text, { uiLang: 'es', mode: 'writing' });
   if (!corrections) throw new Error('The grammar checker failed');
-  // The news has names and terms that the checker's dictionary lacks. The source's spelling of those stands.
+  // The checker's dictionary lacks many names, so a word that occurs in sourceText gets no spelling fix.
   const fixes = corrections.filter(
     ({ start, end, fix, pattern }) => fix && !(pattern === 'spelling' && sourceText.includes(text.slice(start, end))),
   );

@@ -25,8 +25,8 @@ export function AnswerEditor({
   const { t } = useTranslation();
   const api = useApi();
   const locale = useLocale();
-  const check = useMutation({ mutationFn: () => api.call(endpoints.checkExamAnswer, { text, ...locale }) });
-  const result = check.data?.text === text.trim() ? check.data : undefined;
+  const checkMutation = useMutation({ mutationFn: () => api.call(endpoints.checkExamAnswer, { text, ...locale }) });
+  const result = checkMutation.data?.text === text.trim() ? checkMutation.data : undefined;
   return (
     <>
       <Block hasRule>
@@ -40,11 +40,11 @@ export function AnswerEditor({
           variant="secondary"
           label={t('skills.submitWriting')}
           isDisabled={!isValid}
-          isBusy={check.isPending}
-          onPress={check.mutate}
+          isBusy={checkMutation.isPending}
+          onPress={checkMutation.mutate}
         />
       </Block>
-      {check.error && <RequestError error={check.error} />}
+      {checkMutation.error && <RequestError error={checkMutation.error} />}
       {result?.supportReply && <SupportReply text={result.supportReply} />}
       {result?.corrections.length === 0 && !result.supportReply && (
         <Notice tone="success" title={t('skills.correctionCount', { count: 0 })} />
