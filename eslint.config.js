@@ -49,7 +49,7 @@ export default defineConfig(
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
   {
-    files: ['apps/mobile/src/**', 'packages/{content,contract,domain,spanish}/src/**'],
+    files: ['apps/mobile/src/**', 'packages/{content,contract,dictionary,domain,lists,spanish}/src/**'],
     ignores: TEST_FILES,
     rules: {
       'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
@@ -58,8 +58,13 @@ export default defineConfig(
   },
   restrictImports(['apps/server/src/**']),
   restrictImports(['apps/{mobile,studio}/src/**'], NO_SERVER_MODULES),
-  restrictImports(['packages/domain/src/**'], NO_SERVER_MODULES, allowPackages()),
-  restrictImports(['packages/spanish/src/**'], NO_SERVER_MODULES, allowPackages('domain')),
-  restrictImports(['packages/{content,contract}/src/**'], NO_SERVER_MODULES, allowPackages('domain', 'spanish')),
-  restrictImports(['packages/grammar/src/**'], allowPackages('domain', 'spanish')),
+  restrictImports(['packages/{dictionary,domain}/src/**'], NO_SERVER_MODULES, allowPackages()),
+  restrictImports(['packages/spanish/src/**'], NO_SERVER_MODULES, allowPackages('dictionary', 'domain')),
+  restrictImports(
+    ['packages/{content,contract}/src/**'],
+    NO_SERVER_MODULES,
+    allowPackages('dictionary', 'domain', 'spanish'),
+  ),
+  restrictImports(['packages/lists/src/**'], NO_SERVER_MODULES, allowPackages('contract', 'dictionary', 'spanish')),
+  restrictImports(['packages/grammar/src/**'], allowPackages('dictionary', 'domain', 'spanish')),
 );

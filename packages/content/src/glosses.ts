@@ -1,72 +1,112 @@
+import { findEntries, type EntryTag, type PartOfSpeech } from '@coach/dictionary';
 import type { Level, TextSpan } from '@coach/domain';
 import {
   analyzeVerbForm,
   findLemmaCandidates,
-  getDictionaryForm,
-  getPlural,
-  getVerb,
+  hasReflexivePronoun,
+  listInflections,
   type VerbReading,
 } from '@coach/spanish';
-import glossary from '../data/glossary.json';
-import { listAllItems } from './items';
-import type { GlossaryEntry, Item } from './schemas';
+import { listBaseCandidates, type Derivation } from './lookup/derivations';
+import { findWords, getFrequencyBand, type Word } from './lookup/words';
 
 const WORD_PATTERN = /[\p{L}\p{M}]+/gu;
-const PARTS_OF_SPEECH_WITH_GENDER = ['adjective', 'determiner', 'pronoun', 'number'];
+const MAX_WORD_LENGTH = 60;
+const INFLECTED_PARTS_OF_SPEECH: PartOfSpeech[] = ['noun', 'adjective', 'determiner', 'pronoun', 'number'];
+const INFREQUENT_TENSES: VerbReading['tense'][] = ['presentSubjunctive', 'imperativeAffirmative'];
+
+/** In frequency bands. A verb's uses are spread over its many forms, so each form is rarer than the verb. */
+const VERB_FORM_PENALTY = 1.5;
+const INFREQUENT_FORM_PENALTY = 4.5;
 
 export interface Gloss {
-  /** The dictionary entry. It has an id when it is a library item. */
-  entry: GlossaryEntry | Item;
+  /** It has an id when it is a library item. */
+  entry: Word;
   /** For a verb, what the word is as a form of it. */
   readings: VerbReading[];
+  /** Set when the word has no entry of its own, and a rule derives it from entry. */
+  derivation?: Derivation;
 }
 
-let entriesByForm: Map<string, Gloss['entry'][]> | undefined;
-
-function findEntries(form: string): Gloss['entry'][] {
-  if (!entriesByForm) {
-    entriesByForm = new Map();
-    for (const entry of [...listAllItems(), ...(glossary as GlossaryEntry[])]) {
-      const forms = [entry.es, ...(('forms' in entry && entry.forms) || [])];
-      for (const key of forms) entriesByForm.set(key, [...(entriesByForm.get(key) ?? []), entry]);
-    }
-  }
-  return entriesByForm.get(form) ?? [];
+function hasTag({ es }: Word, tag: EntryTag): boolean {
+  return findEntries(es).some(({ tags }) => tags.includes(tag));
 }
 
-/** A noun inflects for number only: "casa" is not a form of "caso". */
-function findInflectedEntries(form: string): Gloss['entry'][] {
-  return findLemmaCandidates(form)
-    .flatMap(findEntries)
-    .filter(({ es, partOfSpeech }) =>
-      partOfSpeech === 'noun' ? getPlural(es) === form : PARTS_OF_SPEECH_WITH_GENDER.includes(partOfSpeech),
-    );
+/** Only a paired noun has a feminine: "casa" is not a form of "caso". */
+function hasInflection(word: Word, form: string): boolean {
+  if (!INFLECTED_PARTS_OF_SPEECH.includes(word.partOfSpeech)) return false;
+  const hasFeminine = word.partOfSpeech !== 'noun' || hasTag(word, 'paired');
+  return listInflections(word.es, { hasFeminine }).includes(form);
 }
 
-/** The library's items for the verb and its reflexive form, with the conjugator's meaning where the plain one is missing. */
-function findVerbEntries(infinitive: string): Gloss['entry'][] {
-  const verb = getVerb(infinitive);
-  const entries = [infinitive, `${infinitive}se`]
-    .flatMap(findEntries)
-    .filter(({ partOfSpeech }) => partOfSpeech === 'verb');
-  if (!verb || entries.some(({ es }) => es === getDictionaryForm(verb))) return entries;
-  return [{ es: getDictionaryForm(verb), en: verb.en, pt: verb.pt, partOfSpeech: 'verb' }, ...entries];
+function findNonVerbGlosses(word: string): Gloss[] {
+  const form = word.toLowerCase();
+  return [...new Set([word, ...findLemmaCandidates(form)])]
+    .flatMap((headword) =>
+      findWords(headword).filter((entry) => headword === word || headword === form || hasInflection(entry, form)),
+    )
+    .filter(({ es, partOfSpeech }) => partOfSpeech !== 'verb' || es.includes(' '))
+    .map((entry) => ({ entry, readings: [] }));
 }
 
-function findVerbGlosses(form: string): Gloss[] {
+/** One group for each verb. Its pronominal entry is first when the form has a reflexive pronoun. */
+function findVerbGlossGroups(form: string): Gloss[][] {
   const allReadings = analyzeVerbForm(form).filter(({ isExact }) => isExact);
-  return [...new Set(allReadings.map(({ infinitive }) => infinitive))].flatMap((infinitive) => {
+  return [...new Set(allReadings.map(({ infinitive }) => infinitive))].map((infinitive) => {
     const readings = allReadings.filter((reading) => reading.infinitive === infinitive);
-    return findVerbEntries(infinitive).map((entry) => ({ entry, readings }));
+    const headwords = [infinitive, `${infinitive}se`];
+    return (readings.some(hasReflexivePronoun) ? headwords.reverse() : headwords)
+      .flatMap(findWords)
+      .filter(({ partOfSpeech }) => partOfSpeech === 'verb')
+      .map((entry) => ({ entry, readings }));
   });
 }
 
-/** Every word that a written form can be, without regard to its sentence: "vino" is wine and a form of venir. */
+/** Lower is likelier. */
+function rankGloss({ entry, readings }: Gloss): number {
+  const band = getFrequencyBand(entry);
+  if (readings.every(({ tense }) => tense === 'infinitive')) return band;
+  const isInfrequent = readings.every(({ tense, person }) => INFREQUENT_TENSES.includes(tense) || person === 'vos');
+  return band + (isInfrequent ? INFREQUENT_FORM_PENALTY : VERB_FORM_PENALTY);
+}
+
+function findListedGlosses(word: string): Gloss[] {
+  return [...findNonVerbGlosses(word).map((gloss) => [gloss]), ...findVerbGlossGroups(word)]
+    .map((glosses) => ({ glosses, rank: Math.min(...glosses.map(rankGloss)) }))
+    .sort((left, right) => left.rank - right.rank)
+    .flatMap(({ glosses }) => glosses);
+}
+
+function isAdjectival({ entry, readings }: Gloss): boolean {
+  return entry.partOfSpeech === 'adjective' || readings.some(({ tense }) => tense === 'pastParticiple');
+}
+
+const BASE_CONDITIONS: Record<Derivation, (base: Gloss) => boolean> = {
+  variant: () => true,
+  adverb: isAdjectival,
+  superlative: (base) => isAdjectival(base) || base.entry.partOfSpeech === 'adverb',
+  diminutive: (base) => isAdjectival(base) || ['noun', 'adverb', 'determiner'].includes(base.entry.partOfSpeech),
+  former: ({ entry }) => entry.partOfSpeech === 'noun' && hasTag(entry, 'person'),
+};
+
+function findDerivedGlosses(form: string): Gloss[] {
+  for (const { base, derivation } of listBaseCandidates(form)) {
+    const glosses = findListedGlosses(base).filter(BASE_CONDITIONS[derivation]);
+    // An adjective with an entry of its own says more than the verb whose participle it is.
+    const [firstGloss] = glosses;
+    const nonVerbGlosses = glosses.filter(({ readings }) => readings.length === 0);
+    if (firstGloss)
+      return (nonVerbGlosses.length > 0 ? nonVerbGlosses : [firstGloss]).map((gloss) => ({ ...gloss, derivation }));
+  }
+  return [];
+}
+
+/** Every word that a written form can be, the most frequent first: "vino" is wine and a form of venir. */
 export function findGlosses(word: string): Gloss[] {
-  const form = word.normalize().toLowerCase();
-  const entries = [...findEntries(word.normalize()), ...findEntries(form), ...findInflectedEntries(form)];
-  const otherEntries = [...new Set(entries)].filter(({ partOfSpeech }) => partOfSpeech !== 'verb');
-  return [...otherEntries.map((entry) => ({ entry, readings: [] })), ...findVerbGlosses(form)];
+  if (word.length > MAX_WORD_LENGTH) return [];
+  const composedWord = word.normalize();
+  const glosses = findListedGlosses(composedWord);
+  return glosses.length > 0 ? glosses : findDerivedGlosses(composedWord.toLowerCase());
 }
 
 export function findWordSpans(text: string): TextSpan[] {
@@ -75,5 +115,5 @@ export function findWordSpans(text: string): TextSpan[] {
 
 /** The level at which the course first teaches lemma. */
 export function findLemmaLevel(lemma: string): Level | undefined {
-  return [lemma, `${lemma}se`].flatMap(findEntries).find((entry) => 'level' in entry)?.level;
+  return [lemma, `${lemma}se`].flatMap(findWords).find((word) => 'level' in word)?.level;
 }

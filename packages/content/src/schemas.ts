@@ -1,3 +1,4 @@
+import { PARTS_OF_SPEECH } from '@coach/dictionary';
 import { GOALS, MISTAKE_PATTERNS } from '@coach/domain';
 import * as v from 'valibot';
 import { id, level, localizedEntries, localizedText, text } from './schemaFields';
@@ -7,20 +8,7 @@ const sentenceIndex = v.pipe(v.number(), v.integer(), v.minValue(0));
 const wordEntries = {
   /** es is the dictionary form with no article. en and pt separate senses with "; ". */
   ...localizedEntries,
-  partOfSpeech: v.picklist([
-    'noun',
-    'verb',
-    'adjective',
-    'adverb',
-    'pronoun',
-    'determiner',
-    'preposition',
-    'conjunction',
-    'number',
-    'interjection',
-    'phrase',
-    'name',
-  ]),
+  partOfSpeech: v.picklist(PARTS_OF_SPEECH),
   /** Required for a noun. */
   gender: v.optional(v.picklist(['m', 'f', 'mf'])),
   /** Shown before a noun. It is not derived from gender because of "el agua", "las gafas" and "enero". */
@@ -102,13 +90,6 @@ export const storySchema = v.strictObject({
   chapters: v.array(chapterSchema),
 });
 
-/** A word that texts use and that is neither an item nor a verb of the conjugator. */
-export const glossaryEntrySchema = v.strictObject({
-  ...wordEntries,
-  /** Forms that regular inflection does not produce. */
-  forms: v.optional(v.array(text)),
-});
-
 export const dialogueSchema = v.strictObject({
   id,
   level,
@@ -167,7 +148,6 @@ export type PlacementQuestion = v.InferOutput<typeof placementQuestionSchema>;
 export type GrammarNote = v.InferOutput<typeof grammarNoteSchema>;
 export type Chapter = v.InferOutput<typeof chapterSchema>;
 export type Story = v.InferOutput<typeof storySchema>;
-export type GlossaryEntry = v.InferOutput<typeof glossaryEntrySchema>;
 export type Dialogue = v.InferOutput<typeof dialogueSchema>;
 export type WritingTask = v.InferOutput<typeof writingTaskSchema>;
 export type ReadingTask = v.InferOutput<typeof readingTaskSchema>;

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { searchNotes } from './notes';
-import { searchItems } from './search';
+import { searchItems } from './lookup/wordSearch';
+import { searchLibrary } from './search';
 
 const searchSpanish = (query) => searchItems(query, 3).map(({ es }) => es);
 
@@ -20,6 +21,15 @@ it.each([
   ['canciones', 'canción'],
   ['bonitas', 'bonito'],
   ['me levanto', 'levantarse'],
+  ['desahucio', 'desahucio'],
+  ['eviction', 'desahucio'],
+  ['eggs', 'huevo'],
+  ['children', 'niño'],
+  ['cities', 'ciudad'],
+  ['swimming', 'nadar'],
+  ['limões', 'limón'],
+  ['cafecito', 'café'],
+  ['me di cuenta', 'darse cuenta'],
 ])('finds for "%s" the item %s', (query, expected) => {
   expect(searchSpanish(query)).toContain(expected);
 });
@@ -33,4 +43,53 @@ it('returns at most limit items for any query', () => {
 
 it('finds a grammar note by the start of its words', () => {
   expect(searchNotes('SER est')[0].id).toBe('note-ser-estar');
+});
+
+const search = (query, schoolMode = false) => searchLibrary(query, { schoolMode });
+
+it('puts the pronominal verb first for a reflexive form', () => {
+  expect(search('me llamo').words[0].es).toBe('llamarse');
+});
+
+it.each(["I don't understand", 'i don’t understand'])('finds the phrase for %s', (query) => {
+  expect(search(query).words[0].es).toMatch(/no entiendo/i);
+});
+
+it.each(['I need an ambulance', 'need ambulance', 'necesito una ambulancia'])('finds a line for "%s"', (query) => {
+  expect(search(query).lines[0].line.es).toContain('ambulancia');
+});
+
+it.each(['ser and estar', 'ser vs estar', 'diferença entre ser e estar'])('finds the note for "%s"', (query) => {
+  expect(search(query).notes[0].id).toBe('note-ser-estar');
+});
+
+it('names the tense of a verb form', () => {
+  expect(search('supiste').verbs).toMatchObject([{ headword: 'saber', readings: [{ tense: 'preterite' }] }]);
+});
+
+it.each([
+  ['desaucio', 'desahucio'],
+  ['viblioteca', 'biblioteca'],
+])('offers for %s the spelling %s', (query, expected) => {
+  expect(search(query).spellings[0]).toBe(expected);
+});
+
+it('does not list the vulgar sense of a word that was found by another sense', () => {
+  expect(search('egg').words.filter(({ en }) => en.includes('vulgar'))).toEqual([]);
+});
+
+it.each([
+  ['mierda', false, true],
+  ['mierda', true, false],
+  ['shit', true, false],
+  ['mierd', false, false],
+])('for %s with schoolMode %s, shows the vulgar word: %s', (query, schoolMode, expected) => {
+  expect(JSON.stringify(search(query, schoolMode)).includes('mierda')).toBe(expected);
+});
+
+it('answers any query', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'binary' }), (query) => search(query).words.length <= 30),
+    { seed: 1 },
+  );
 });

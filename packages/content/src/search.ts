@@ -1,58 +1,76 @@
-import { findInfinitives, findLemmaCandidates, normalizeForSearch } from '@coach/spanish';
-import { listAllItems } from './items';
-import { listSenses } from './meanings';
-import type { Item } from './schemas';
+import { createLazyGetter, findVerbsByForm, normalizeForSearch, type VerbSearchResult } from '@coach/spanish';
+import queryWords from '../data/lookup/queryWords.json';
+import { listDialogues } from './dialogues';
+import { censorWord } from './lookup/schoolMode';
+import { buildTermIndex, findRows, normalizeTerm } from './lookup/termIndex';
+import { getWordIndexes, searchItems, suggestSpellings } from './lookup/wordSearch';
+import type { Word } from './lookup/words';
+import { searchNotes } from './notes';
+import type { Dialogue, GrammarNote } from './schemas';
 
-const MAX_QUERY_LENGTH = 100;
-const LEADING_PARTICLE_PATTERN = /^(the|an?|to|el|la|los|las|una?|os?|as|uma?) /;
+const MAX_WORD_COUNT = 30;
+const MAX_SECTION_LENGTH = 5;
+/** A shorter query starts a word of nearly every note and line. */
+const MIN_TEXT_QUERY_LENGTH = 3;
 
-interface SearchEntry {
-  item: Item;
-  spanish: string;
-  /** Meanings and variants as "|dog|cachorro|cao|", so that one substring search covers all of them. */
-  otherTerms: string;
+export interface LineMatch {
+  dialogue: Dialogue;
+  line: Dialogue['lines'][number];
 }
 
-let searchIndex: SearchEntry[] | undefined;
-
-function removeLeadingParticle(text: string): string {
-  return text.replace(LEADING_PARTICLE_PATTERN, '');
+export interface SearchResults {
+  words: Word[];
+  /** The verbs that the query is a conjugated form of. */
+  verbs: VerbSearchResult[];
+  notes: GrammarNote[];
+  lines: LineMatch[];
+  /** Near spellings, when there is no other result. */
+  spellings: string[];
 }
 
-/** The first call builds the index. A screen can call this before the first keystroke. */
-export function loadSearchIndex(): SearchEntry[] {
-  return (searchIndex ??= listAllItems().map((item) => {
-    const terms = listSenses([item.en, item.pt, ...(item.variants ?? [])].join(';')).map(removeLeadingParticle);
-    return { item, spanish: removeLeadingParticle(normalizeForSearch(item.es)), otherTerms: `|${terms.join('|')}|` };
-  }));
+const getLineIndex = createLazyGetter(() => {
+  const matches = listDialogues().flatMap((dialogue) => dialogue.lines.map((line) => ({ dialogue, line })));
+  return { matches, index: buildTermIndex(matches.map(({ line: { es, en, pt } }) => `${es};${en};${pt}`)) };
+});
+
+/** Lines that have query word for word, then lines that have each of its longer words. */
+function searchLines(query: string): LineMatch[] {
+  const { matches, index } = getLineIndex();
+  const findLines = (text: string): number[] => [';', ' '].flatMap((start) => findRows(index, start + text, Infinity));
+  const term = normalizeTerm(query);
+  const [firstRows = [], ...otherRows] = term
+    .split(' ')
+    .filter((word) => word !== term && word.length >= MIN_TEXT_QUERY_LENGTH)
+    .map(findLines);
+  const sharedRows = firstRows.filter((rowIndex) => otherRows.every((rows) => rows.includes(rowIndex)));
+  return [...new Set([...findLines(term), ...(otherRows.length > 0 ? sharedRows : [])])]
+    .slice(0, MAX_SECTION_LENGTH)
+    .flatMap((rowIndex) => matches[rowIndex] ?? []);
 }
 
-function findLemmas(term: string): Set<string> {
-  const infinitives = findInfinitives(term).flatMap((infinitive) => [infinitive, `${infinitive}se`]);
-  return new Set([...infinitives, ...findLemmaCandidates(term)].map(normalizeForSearch));
+/** "ser and estar" names the same note as "ser estar". */
+function searchNotesByTopic(query: string): GrammarNote[] {
+  const words = normalizeForSearch(query).split(' ');
+  const topicWords = words.filter((word) => !queryWords.connectors.includes(word));
+  return searchNotes((topicWords.length > 0 ? topicWords : words).join(' ')).slice(0, MAX_SECTION_LENGTH);
 }
 
-/** Matches Spanish in any inflection, English and Portuguese, with or without accents. The best match is first. */
-export function searchItems(query: string, limit: number): Item[] {
-  const typedText = query.slice(0, MAX_QUERY_LENGTH).normalize().trim().toLowerCase();
-  const term = removeLeadingParticle(normalizeForSearch(typedText));
-  if (!term) return [];
+export function searchLibrary(query: string, { schoolMode }: { schoolMode: boolean }): SearchResults {
+  const searchesTexts = normalizeForSearch(normalizeTerm(query)).length >= MIN_TEXT_QUERY_LENGTH;
+  const results = {
+    words: searchItems(query, MAX_WORD_COUNT).flatMap((word) => (schoolMode ? (censorWord(word) ?? []) : word)),
+    verbs: findVerbsByForm(query).filter(
+      ({ verb, readings }) => !(schoolMode && verb.isVulgar) && readings.some(({ tense }) => tense !== 'infinitive'),
+    ),
+    notes: searchesTexts ? searchNotesByTopic(query) : [],
+    lines: searchesTexts ? searchLines(query) : [],
+  };
+  const isMiss = Object.values(results).every(({ length }) => length === 0);
+  return { ...results, spellings: isMiss ? suggestSpellings(query, MAX_SECTION_LENGTH) : [] };
+}
 
-  const lemmas = findLemmas(term);
-  const [wholeTerm, termPrefix, wordPrefix] = [`|${term}|`, `|${term}`, ` ${term}`];
-  const matchers: ((entry: SearchEntry) => boolean)[] = [
-    ({ item }) => item.es === typedText,
-    ({ spanish }) => spanish === term,
-    ({ otherTerms }) => otherTerms.includes(wholeTerm),
-    ({ spanish }) => lemmas.has(spanish),
-    ({ spanish }) => spanish.startsWith(term),
-    ({ otherTerms }) => otherTerms.includes(termPrefix),
-    ({ spanish, otherTerms }) => spanish.includes(wordPrefix) || otherTerms.includes(wordPrefix),
-  ];
-
-  const candidates = loadSearchIndex().filter(
-    ({ spanish, otherTerms }) => spanish.includes(term) || otherTerms.includes(term) || lemmas.has(spanish),
-  );
-  const rankedEntries = new Set(matchers.flatMap((isMatch) => candidates.filter(isMatch).slice(0, limit)));
-  return [...rankedEntries].slice(0, limit).map(({ item }) => item);
+/** Builds what the first search would build. A screen can call this before the first keystroke. */
+export function loadSearchIndex(): void {
+  getWordIndexes();
+  getLineIndex();
 }

@@ -10,7 +10,6 @@ import {
 } from '@coach/spanish';
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
-import glossary from '../data/glossary.json';
 import placementQuestions from '../data/placement.json';
 import * as course from '../src';
 import * as schemas from '../src/schemas';
@@ -60,7 +59,6 @@ describe('structure', () => {
     ['placement questions', schemas.placementQuestionSchema, placementQuestions],
     ['notes', schemas.grammarNoteSchema, notes],
     ['stories', schemas.storySchema, stories],
-    ['glossary entries', schemas.glossaryEntrySchema, glossary],
     ['dialogues', schemas.dialogueSchema, dialogues],
     ['skill tasks', schemas.skillTaskSchema, skillTasks],
     ['scenarios', speakingSchemas.scenarioSchema, [...scenarios, ...listIds(dialogues).map(course.findScenario)]],

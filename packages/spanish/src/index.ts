@@ -1,3 +1,4 @@
+export { createLazyGetter } from './collections';
 export { conjugateVerb, getVerbForms } from './conjugation/conjugate';
 export { findIrregularSpans, type Span } from './conjugation/irregularSpans';
 export { attachPronouns, REFLEXIVE_PRONOUNS } from './conjugation/pronouns';
@@ -5,11 +6,12 @@ export { checkAnswer, explainAnswer, type AnswerExplanation, type AnswerResult }
 export { diagnoseConjugation, type ConjugationDiagnosis, type ConjugationPrompt } from './feedback/diagnose';
 export type { Irregularity } from './lookup/irregularity';
 export { findRegularizedForms, type RegularizedForm } from './lookup/regularized';
-export { analyzeVerbForm, findInfinitives, type AnalyzeOptions } from './lookup/analyze';
-export { searchVerbs, type VerbSearchResult } from './lookup/search';
+export { analyzeVerbForm, findInfinitives, hasReflexivePronoun, type AnalyzeOptions } from './lookup/analyze';
+export { findVerbsByForm, searchVerbs, type VerbSearchResult } from './lookup/search';
 export { suggestVerbs } from './lookup/suggest';
 export { getFeminine, getPlural, listInflections } from './nouns/inflect';
 export { findLemmaCandidates } from './nouns/lemmas';
 export { normalizeForSearch, normalizeWords, removeAccents } from './text/normalize';
 export * from './types';
 export { getDictionaryForm, getVerb, isDrillable, listVerbs } from './verbs/lexicon';
+export { getVerbMeaning } from './verbs/meanings';

@@ -35,10 +35,6 @@ export interface VerbTable {
 export interface Verb {
   /** Never ends in "se"; getDictionaryForm adds it for a pronominal verb. */
   infinitive: string;
-  /** English meanings, separated by "; ". */
-  en: string;
-  /** Portuguese meanings, separated by "; ". */
-  pt: string;
   /** False for a verb whose only changes are in spelling (buscar, leer). */
   isIrregular: boolean;
   /** Vulgar or sexual in its main sense. */

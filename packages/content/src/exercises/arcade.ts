@@ -1,6 +1,8 @@
 import type { Level } from '@coach/domain';
 import { getVerb, isDrillable } from '@coach/spanish';
 import { getHeadword } from '../items';
+import { hasVulgarWord } from '../lookup/schoolMode';
+import { normalizeTerm } from '../lookup/termIndex';
 import { listSenses, type MeaningLang } from '../meanings';
 import { shuffleList, type Random } from '../random';
 import type { Item } from '../schemas';
@@ -26,9 +28,11 @@ export function toGameItem(libraryItem: Item, lang: MeaningLang): GameItem {
   return { es: getHeadword(libraryItem), meaning: libraryItem[lang], libraryItem };
 }
 
-/** Teachers separate senses with commas and slashes as well as semicolons. */
+/** Teachers separate senses with commas and slashes as well as semicolons, and write them with or without an article. */
 function hasSharedSense(a: string, b: string): boolean {
-  const [senses = [], otherSenses = []] = [a, b].map((text) => listSenses(text.replace(/[,/]/g, ';')));
+  const [senses = [], otherSenses = []] = [a, b].map((text) =>
+    listSenses(text.replace(/[,/]/g, ';')).map(normalizeTerm),
+  );
   return senses.some((sense) => otherSenses.includes(sense));
 }
 
@@ -41,8 +45,8 @@ function areGameItemsConfusable(a: GameItem, b: GameItem): boolean {
 export function selectGameItems(game: Game, seenItems: GameItem[]): GameItem[] {
   const items = seenItems.filter(({ es, libraryItem }) => {
     const verb = !libraryItem || libraryItem.kind === 'verb' ? getVerb(es) : undefined;
-    // A learner can look up a vulgar verb and keep it as a card.
-    return game === 'sprint' ? verb && isDrillable(verb) : !verb?.isVulgar;
+    // A learner can look up a vulgar word and keep it as a card.
+    return game === 'sprint' ? verb && isDrillable(verb) : libraryItem || !hasVulgarWord(es);
   });
   return items.length >= MIN_ITEM_COUNTS[game] ? items : [];
 }

@@ -1,4 +1,5 @@
-import { parseField, readLines, readTable } from '../data/tables';
+import { listEntries, type DictionaryEntry } from '@coach/dictionary';
+import { parseField, readTable } from '../data/tables';
 import type { PartOfSpeech } from '../types';
 import { SHORT_FORMS } from './functionWords';
 import { createNominal, createParadigm, type Nominal, type Paradigm } from './inflection';
@@ -25,36 +26,19 @@ const INVARIABLE_PARTS_OF_SPEECH: PartOfSpeech[] = [
   'preposition',
   'pronoun',
 ];
-/** Both are in order of precedence, for a form that several nouns share. */
-const NOUN_CATEGORIES = ['thing', 'person'] as const;
-const NOUN_GENDERS = ['either', 'feminine', 'masculine', 'paired'] as const;
+/** For a form that several nouns share, things come before persons, and genders come in this order. */
+const GENDER_TAGS = ['mf', 'f', 'm', 'paired'] as const;
 
-interface NounRow {
-  lemma: string;
-  gender: (typeof NOUN_GENDERS)[number];
-  category: (typeof NOUN_CATEGORIES)[number];
+function rankNoun({ tags }: DictionaryEntry): number {
+  return (tags.includes('person') ? GENDER_TAGS.length : 0) + GENDER_TAGS.findIndex((tag) => tags.includes(tag));
 }
 
-function readNounRows(): NounRow[] {
-  const getRank = ({ category, gender }: NounRow): number =>
-    NOUN_CATEGORIES.indexOf(category) * NOUN_GENDERS.length + NOUN_GENDERS.indexOf(gender);
-  return readTable('lexicon/nouns.tsv', ['lemma', 'gender', 'category'])
-    .map(({ lemma, gender, category }) => ({
-      lemma,
-      gender: parseField(gender, NOUN_GENDERS),
-      category: parseField(category, NOUN_CATEGORIES),
-    }))
-    .sort((left, right) => getRank(left) - getRank(right));
+function createNounParadigm({ es, tags }: DictionaryEntry): Paradigm {
+  if (tags.includes('paired')) return createParadigm(es);
+  return tags.includes('f') && tags.includes('plural') ? ['', '', es, es] : createParadigm(es, es);
 }
 
-function createNounParadigm({ lemma, gender }: NounRow): Paradigm {
-  if (gender === 'paired') return createParadigm(lemma);
-  // Masculine nouns in -as are compounds that have a singular (el paraguas).
-  const isPluralOnly = gender === 'feminine' && lemma.endsWith('as');
-  return isPluralOnly ? ['', '', lemma, lemma] : createParadigm(lemma, lemma);
-}
-
-/** Returns the readings of every form of the words in data/lexicon. */
+/** Returns the readings of every form of the function words, and of the dictionary's common nouns and adjectives. */
 export function loadListedWords(): Map<string, Readings> {
   const readingsByForm = new Map<string, Readings>();
 
@@ -63,11 +47,12 @@ export function loadListedWords(): Map<string, Readings> {
     if (form !== '') readingsByForm.set(form, { ...readings, ...readingsByForm.get(form) });
   }
 
-  function addNoun(row: NounRow): void {
-    const paradigm = createNounParadigm(row);
+  function addNoun(entry: DictionaryEntry): void {
+    const paradigm = createNounParadigm(entry);
     for (const form of new Set(paradigm)) {
-      const noun: Noun = { ...createNominal(form, paradigm), lemma: row.lemma, isPerson: row.category === 'person' };
-      if (row.gender === 'masculine' || row.gender === 'feminine') noun.gender = row.gender;
+      const noun: Noun = { ...createNominal(form, paradigm), lemma: entry.es, isPerson: entry.tags.includes('person') };
+      if (entry.tags.includes('m')) noun.gender = 'masculine';
+      if (entry.tags.includes('f')) noun.gender = 'feminine';
       addReadings(form, { noun });
     }
   }
@@ -91,7 +76,11 @@ export function loadListedWords(): Map<string, Readings> {
   ])) {
     addModifier('determiner', [row.masculine, row.feminine, row.masculinePlural, row.femininePlural]);
   }
-  readLines('lexicon/adjectives.txt').forEach((lemma) => addModifier('adjective', createParadigm(lemma)));
-  readNounRows().forEach(addNoun);
+
+  const entries = listEntries().filter(({ tags }) => tags.includes('common'));
+  const adjectives = entries.filter(({ partOfSpeech }) => partOfSpeech === 'adjective');
+  const nouns = entries.filter(({ partOfSpeech }) => partOfSpeech === 'noun');
+  adjectives.forEach(({ es }) => addModifier('adjective', createParadigm(es)));
+  nouns.sort((left, right) => rankNoun(left) - rankNoun(right)).forEach(addNoun);
   return readingsByForm;
 }

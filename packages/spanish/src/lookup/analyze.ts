@@ -107,9 +107,13 @@ export function analyzeSearchQuery(query: string, options?: AnalyzeOptions): Ver
     .map((reading) => ({ ...reading, isExact: false }));
 }
 
-function isReflexiveReading({ infinitive, person, pronouns }: VerbReading): boolean {
+export function hasReflexivePronoun({ person, pronouns }: VerbReading): boolean {
   const reflexivePronouns = person ? [REFLEXIVE_PRONOUNS[person]] : Object.values(REFLEXIVE_PRONOUNS);
-  return pronouns.some((pronoun) => reflexivePronouns.includes(pronoun)) || getVerb(infinitive)?.isPronominal === true;
+  return pronouns.some((pronoun) => reflexivePronouns.includes(pronoun));
+}
+
+function isReflexiveReading(reading: VerbReading): boolean {
+  return hasReflexivePronoun(reading) || getVerb(reading.infinitive)?.isPronominal === true;
 }
 
 /** Returns the infinitives that form may belong to. A reflexive form gives both levantar and levantarse. */

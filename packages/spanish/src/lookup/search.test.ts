@@ -11,8 +11,21 @@ describe('searchVerbs', () => {
     ['esquecer', 'olvidar'],
     ['almocar', 'almorzar'],
     ['ojalar', 'ojalar'],
+    ['yo soy', 'ser'],
+    ['ella no ha dicho', 'decir'],
+    ['estoy hablando', 'hablar'],
+    ['vamos a comer', 'comer'],
   ])('ranks first for "%s" the verb %s', (query, expected) => {
     expect(searchVerbs(query, 5)[0]?.verb.infinitive).toBe(expected);
+  });
+
+  it.each([
+    ['me llamo', 'llamarse'],
+    ['te llamo', 'llamar'],
+    ['me estoy duchando', 'ducharse'],
+    ['say goodbye', 'despedirse'],
+  ])('gives "%s" the headword %s', (query, expected) => {
+    expect(searchVerbs(query, 5)[0]?.headword).toBe(expected);
   });
 
   it('gives the readings of a form', () => {

@@ -25,13 +25,11 @@ const REGULAR_MODELS: VerbModel[] = [{}];
 const INFINITIVE_PATTERN = /^(.*r)(se)?(l[aeo]s?)?$/;
 
 function parseVerbRow(row: string[], rank: number): VerbEntry {
-  const tags = row[3]?.split(' ') ?? [];
+  const tags = row[1]?.split(' ') ?? [];
   const models = tags.flatMap((tag) => VERB_MODELS[tag] ?? []);
   const isDefective = models.some((model) => model.missingTenses);
   const verb: Verb = {
     infinitive: row[0] ?? '',
-    en: row[1] ?? '',
-    pt: row[2] ?? '',
     isIrregular: models.length > 0 && tags[0] !== 'regular',
     isVulgar: tags.includes('vulgar'),
     isSensitive: tags.includes('sensitive'),

@@ -1,5 +1,5 @@
 import { listVerbSet } from '@coach/content';
-import { getDictionaryForm, getVerb, searchVerbs, suggestVerbs, type VerbReading } from '@coach/spanish';
+import { getDictionaryForm, getVerbMeaning, searchVerbs, suggestVerbs, type VerbReading } from '@coach/spanish';
 import { router, useLocalSearchParams } from 'expo-router';
 import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +25,7 @@ function VerbRow({ infinitive, readings = [] }: { infinitive: string; readings?:
     <Row
       isSpanish
       title={infinitive}
-      subtitle={[getVerb(infinitive)?.[lang], ...readingLines].join('\n')}
+      subtitle={[getVerbMeaning(infinitive, lang), ...readingLines].join('\n')}
       onPress={() => router.navigate(`/verb/${infinitive}`)}
     />
   );
@@ -48,12 +48,8 @@ const SearchResults = memo(function SearchResults({ query }: { query: string }) 
   const isVerbAllowed = useVerbFilter();
   const results = searchVerbs(query, MAX_RESULT_COUNT).filter(({ verb }) => isVerbAllowed(verb.infinitive));
   if (results.length > 0) {
-    return results.map(({ verb, readings }) => (
-      <VerbRow
-        key={verb.infinitive}
-        infinitive={readings.find(({ form }) => form === `${verb.infinitive}se`)?.form ?? getDictionaryForm(verb)}
-        readings={readings.filter(({ tense }) => tense !== 'infinitive')}
-      />
+    return results.map(({ headword, readings }) => (
+      <VerbRow key={headword} infinitive={headword} readings={readings.filter(({ tense }) => tense !== 'infinitive')} />
     ));
   }
   return (

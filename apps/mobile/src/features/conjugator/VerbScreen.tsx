@@ -1,4 +1,4 @@
-import { conjugateVerb, getVerb, isDrillable } from '@coach/spanish';
+import { conjugateVerb, getVerb, getVerbMeaning, isDrillable } from '@coach/spanish';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,7 @@ export function VerbScreen(): ReactElement {
   const header = (
     <>
       <Block hasRule gap="xs">
-        <Text variant="label">{verb[lang]}</Text>
+        <Text variant="label">{getVerbMeaning(infinitive, lang)}</Text>
         <Text variant="caption" color="muted">
           {t(verb.isIrregular ? 'conjugator.irregular' : 'conjugator.regular')}
         </Text>

@@ -24,7 +24,7 @@ function ReferenceLinks(): ReactElement {
 
 function SearchResults({ query }: { query: string }): ReactElement {
   const { t } = useTranslation();
-  const items = useMemo(() => searchItems(query, MAX_RESULT_COUNT), [query]);
+  const items = useMemo(() => searchItems(query, MAX_RESULT_COUNT).filter((word) => 'id' in word), [query]);
   return (
     <List
       data={items}

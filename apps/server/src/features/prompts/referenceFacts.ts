@@ -1,6 +1,6 @@
 import { findItems, findNote, getHeadword, getMeaningLang, getSubject } from '@coach/content';
 import type { UiLang } from '@coach/domain';
-import { getVerb, getVerbForms, PERSONS, type Tense } from '@coach/spanish';
+import { getVerbMeaning, getVerbForms, PERSONS, type Tense } from '@coach/spanish';
 
 export interface References {
   noteIds: string[];
@@ -38,11 +38,11 @@ export function describeReferences(
         example: examples[0]?.es,
       })),
     verbs: infinitives.flatMap((infinitive) => {
-      const verb = getVerb(infinitive);
-      if (!verb) return [];
+      const meaning = getVerbMeaning(infinitive, lang);
+      if (!meaning) return [];
       return {
         infinitive,
-        meaning: verb[lang],
+        meaning,
         tenses: Object.fromEntries(tenses.map((tense) => [tense, describeTense(infinitive, tense)])),
       };
     }),

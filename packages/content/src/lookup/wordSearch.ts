@@ -1,0 +1,125 @@
+import { listEntryLines, parseEntry } from '@coach/dictionary';
+import { createLazyGetter, findLemmaCandidates, findVerbsByForm } from '@coach/spanish';
+import { distance } from 'fastest-levenshtein';
+import queryWords from '../../data/lookup/queryWords.json';
+import { findGlosses } from '../glosses';
+import { listAllItems } from '../items';
+import { censorWord } from './schoolMode';
+import { buildTermIndex, findRows, getFirstTerm, normalizeTerm } from './termIndex';
+import { findTextGlosses } from './textGlosses';
+import { findWords, getFrequencyBand, isTaught, omitTaughtSenses, type Word } from './words';
+
+const MAX_QUERY_LENGTH = 100;
+const MIN_STEM_LENGTH = 2;
+const MAX_EDIT_DISTANCE = 2;
+/** A shorter word is two edits away from too many words. */
+const MIN_LENGTH_FOR_MAX_DISTANCE = 6;
+const IRREGULAR_FORMS = new Map(Object.entries(queryWords.irregularForms));
+const DOUBLED_CONSONANT_PATTERN = /([^aeiou])\1$/;
+
+/** The rows are the course's items, then the dictionary's entries. */
+export const getWordIndexes = createLazyGetter(() => {
+  const headwords = listAllItems().map(({ es, variants }) => (variants ? `${es};${variants.join(';')}` : es));
+  const meanings = listAllItems().map(({ en, pt }) => `${en};${pt}`);
+  for (const line of listEntryLines()) {
+    const fields = line.split('|');
+    headwords.push(fields[0] ?? '');
+    meanings.push(`${fields[3]};${fields[4]}`);
+  }
+  return { spanish: buildTermIndex(headwords), meanings: buildTermIndex(meanings) };
+});
+
+function getRowWord(rowIndex: number): Word | undefined {
+  const items = listAllItems();
+  return items[rowIndex] ?? omitTaughtSenses(parseEntry(listEntryLines()[rowIndex - items.length] ?? ''));
+}
+
+/** True for the other senses of a word that the course teaches, when fragment matched only a taught sense. */
+function isMatchOnlyInItem(word: Word, fragment: string): boolean {
+  return !('id' in word) && isTaught(word.es) && !buildTermIndex([`${word.en};${word.pt}`]).text.includes(fragment);
+}
+
+function findIndexedWords(indexName: 'spanish' | 'meanings', fragment: string, limit: number): Word[] {
+  return findRows(getWordIndexes()[indexName], fragment, limit)
+    .flatMap((rowIndex) => getRowWord(rowIndex) ?? [])
+    .filter((word) => indexName === 'spanish' || !isMatchOnlyInItem(word, fragment))
+    .map((word) => ({ word, band: getFrequencyBand(word) }))
+    .sort((left, right) => left.band - right.band)
+    .map(({ word }) => word);
+}
+
+/** Without regard to accents, which people leave out. */
+function listSpanishLemmas(term: string): string[] {
+  const lemmas = [...findVerbsByForm(term).map(({ headword }) => headword), ...findLemmaCandidates(term).slice(1)];
+  return lemmas.map(normalizeTerm);
+}
+
+/** What term would be without an English or Portuguese inflection. Most are not words, and match nothing. */
+function listMeaningLemmas(term: string): string[] {
+  const irregularLemma = IRREGULAR_FORMS.get(term);
+  if (irregularLemma) return [irregularLemma];
+  const lemmas = queryWords.endings
+    .filter(([ending = '']) => term.endsWith(ending) && term.length - ending.length >= MIN_STEM_LENGTH)
+    .map(([ending = '', lemmaEnding]) => term.slice(0, -ending.length) + lemmaEnding);
+  return [...new Set(lemmas.flatMap((lemma) => [lemma, lemma.replace(DOUBLED_CONSONANT_PATTERN, '$1')]))];
+}
+
+/** The words that a rule derives text from, or the set phrase that text ends in: "me di cuenta". */
+function findDerivedWords(text: string): Word[] {
+  const start = text.lastIndexOf(' ') + 1;
+  if (start === 0) return findGlosses(text).map(({ entry }) => entry);
+  const { glosses } = findTextGlosses(text, { start, end: text.length });
+  return glosses.map(({ entry }) => entry).filter(({ es }) => es.includes(' '));
+}
+
+/**
+ * Searches the course and the dictionary for Spanish, English or Portuguese, in any inflection and with or without
+ * accents. The best match is first. A prefix never completes to a vulgar word.
+ */
+export function searchItems(query: string, limit: number): Word[] {
+  const typedText = query.slice(0, MAX_QUERY_LENGTH).normalize().trim().toLowerCase();
+  const term = normalizeTerm(typedText);
+  if (!term) return [];
+
+  const findWhole = (indexName: 'spanish' | 'meanings', terms: string[]): Word[] =>
+    terms.flatMap((wholeTerm) => findIndexedWords(indexName, `;${wholeTerm};`, limit));
+  const findPartial = (indexName: 'spanish' | 'meanings', fragment: string): Word[] =>
+    findIndexedWords(indexName, fragment, limit).filter(censorWord);
+  const matchers = [
+    () => {
+      const words = [...findWords(typedText), ...findWhole('spanish', [term]), ...findWhole('meanings', [term])];
+      return [...words.filter((word) => 'id' in word), ...words];
+    },
+    () => findWhole('spanish', listSpanishLemmas(term)),
+    () => findDerivedWords(typedText),
+    () => findWhole('meanings', listMeaningLemmas(term)),
+    () => findPartial('spanish', `;${term}`),
+    () => findPartial('meanings', `;${term}`),
+    () => findPartial('spanish', ` ${term}`),
+    () => findPartial('meanings', ` ${term}`),
+  ];
+
+  const wordsByKey = new Map<string, Word>();
+  for (const findMatches of matchers) {
+    if (wordsByKey.size >= limit) break;
+    for (const word of findMatches()) wordsByKey.set(`${word.es}|${word.en}`, word);
+  }
+  return [...wordsByKey.values()].slice(0, limit);
+}
+
+/** The Spanish headwords nearest to a misspelled query. They share its first two letters or its last three. */
+export function suggestSpellings(query: string, limit: number): string[] {
+  const term = normalizeTerm(query.slice(0, MAX_QUERY_LENGTH));
+  const maxDistance = term.length < MIN_LENGTH_FOR_MAX_DISTANCE ? 1 : MAX_EDIT_DISTANCE;
+  const index = getWordIndexes().spanish;
+  const fragments = term.length > MIN_STEM_LENGTH ? [`;${term.slice(0, 2)}`, `${term.slice(-3)};`] : [];
+  const matches = [...new Set(fragments.flatMap((fragment) => findRows(index, fragment, Infinity)))].flatMap(
+    (rowIndex) => {
+      const editDistance = distance(term, getFirstTerm(index, rowIndex));
+      const word = editDistance <= maxDistance ? getRowWord(rowIndex) : undefined;
+      return word && censorWord(word) ? { es: word.es, editDistance, band: getFrequencyBand(word) } : [];
+    },
+  );
+  matches.sort((left, right) => left.editDistance - right.editDistance || left.band - right.band);
+  return [...new Set(matches.map(({ es }) => es))].slice(0, limit);
+}
