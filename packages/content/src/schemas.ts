@@ -19,7 +19,7 @@ const choiceEntries = {
   /** Spanish text: a question, or a sentence with one "___". */
   prompt: text,
   answer: text,
-  distractors: v.pipe(v.array(text), v.minLength(1), v.maxLength(3)),
+  distractors: v.pipe(v.array(text), v.minLength(2), v.maxLength(3)),
 };
 
 export const topicSchema = v.strictObject({
