@@ -3,7 +3,7 @@ import type { Player } from '@/device/player';
 
 /** Reports no Spanish voice, so the preview plays the server's speech. */
 export const browserPlayer: Player = {
-  findSpanishVoice: async () => undefined,
+  listSpanishVoices: async () => [],
   speakText: () => Promise.reject(new Error('The preview has no voice')),
   playClip: (bytes, { rate, signal }) =>
     new Promise((resolve, reject) => {
@@ -15,6 +15,10 @@ export const browserPlayer: Player = {
     }),
 };
 
+function toggleScriptedNotice(isVisible: boolean): void {
+  document.getElementById('scripted-notice')?.toggleAttribute('hidden', !isVisible);
+}
+
 export const browserMicrophone: Microphone = {
   requestPermission: async () => (await navigator.permissions.query({ name: 'microphone' })).state !== 'denied',
   async captureAudio({ onSamples }, signal) {
@@ -23,7 +27,9 @@ export const browserMicrophone: Microphone = {
     const processor = context.createScriptProcessor(2048, 1, 1);
     processor.onaudioprocess = ({ inputBuffer }) => onSamples(inputBuffer.getChannelData(0), context.sampleRate);
     context.createMediaStreamSource(stream).connect(processor).connect(context.destination);
+    toggleScriptedNotice(!process.env.EXPO_PUBLIC_TRANSCRIBER_URL);
     if (!signal.aborted) await new Promise((resolve) => signal.addEventListener('abort', resolve));
+    toggleScriptedNotice(false);
     stream.getTracks().forEach((track) => track.stop());
     await context.close();
   },

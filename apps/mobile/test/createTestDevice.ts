@@ -8,7 +8,7 @@ import { server } from './server';
 import { openSqliteDatabase } from './sqlite';
 
 /** Playback lasts until it is stopped or the test finishes it. */
-export function createFakePlayer(voiceId: string | undefined) {
+export function createFakePlayer(voices = [{ id: 'spanish-voice', language: 'es-ES' }]) {
   const playbacks = [];
   const startPlayback = (playback) =>
     new Promise<void>((resolve) => {
@@ -17,8 +17,8 @@ export function createFakePlayer(voiceId: string | undefined) {
     });
   return {
     playbacks,
-    findSpanishVoice: async () => voiceId,
-    speakText: (text, _voiceId, options) => startPlayback({ text, ...options }),
+    listSpanishVoices: async () => voices,
+    speakText: (text, voiceId, options) => startPlayback({ text, voiceId, ...options }),
     playClip: (bytes, options) => startPlayback({ clip: Buffer.from(bytes).toString(), ...options }),
   };
 }
@@ -58,7 +58,7 @@ export function createTestDevice(overrides = {}) {
       return () => (networkListener = undefined);
     },
     playHaptic: jest.fn(),
-    player: createFakePlayer('spanish-voice'),
+    player: createFakePlayer(),
     microphone: createFakeMicrophone(),
     sharePdf: jest.fn(async () => undefined),
     DatePicker: () => null,

@@ -1,5 +1,6 @@
 import { screen, waitFor } from 'expo-router/testing-library';
 import { openRoute, pressControl, renderSignedInApp } from './app';
+import { server } from './server';
 
 export async function startScenario(session, testDevice?) {
   const device = await renderSignedInApp(session, testDevice);
@@ -34,4 +35,14 @@ export async function answerExaminer(device) {
     await pressControl("I've finished");
     await waitFor(() => expect(device.player.playbacks.length).toBeGreaterThan(playbackCount));
   }
+}
+
+/** Says one utterance into the speaking control. The server recognizes it as transcript. */
+export async function speakUtterance({ microphone }, transcript: string, buttonLabel = 'Tap and speak') {
+  await screen.findByText(buttonLabel);
+  await server.commands.setTranscript(transcript);
+  await pressControl(buttonLabel);
+  await screen.findByText('Listening. Tap to stop');
+  await microphone.emitSpeech(1);
+  await microphone.emitSilence(2);
 }

@@ -11,7 +11,17 @@ const FOLLOW_UP_QUESTIONS = [
   '¿Adónde te gustaría viajar?',
 ];
 
-type Facts = Partial<ReferenceFacts> & { findings?: Finding[]; level?: Level };
+type Facts = Partial<ReferenceFacts> & {
+  findings?: Finding[];
+  level?: Level;
+  openGoals?: string[];
+  suggestedLine?: string;
+  yourOpeningLine?: string;
+};
+
+function continueScene({ openGoals = [], suggestedLine, yourOpeningLine = '' }: Facts): string {
+  return openGoals.length > 0 ? (suggestedLine ?? yourOpeningLine) : 'Muy bien, eso es todo. ¡Hasta pronto!';
+}
 
 function describeFindings({ findings = [] }: Facts): string {
   const fixes = findings.map(({ fix }) => `«${fix}»`).join(', ');
@@ -47,7 +57,7 @@ function buildReply({ task, facts, messages }: ModelRequest<Facts>): string {
     case 'chat':
       return (!facts.findings?.length && describeReferences(facts)) || `${describeFindings(facts)} ${followUpQuestion}`;
     case 'liveReply':
-      return `Muy bien. ${followUpQuestion}`;
+      return continueScene(facts);
     case 'translation':
       return translateWordByWord(messages.at(-1)?.content ?? '');
     case 'newsRetelling':

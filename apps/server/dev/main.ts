@@ -37,7 +37,7 @@ const { result } = concurrently(
     {
       name: 'preview',
       command: `expo start dev --port ${Number(PREVIEW_PORT)}`,
-      env: { ...expoEnvironment, EXPO_PUBLIC_API_PORT: PORT },
+      env: { ...expoEnvironment, EXPO_PUBLIC_API_PORT: PORT, EXPO_PUBLIC_TRANSCRIBER_URL: process.env.TRANSCRIBER_URL },
     },
   ],
   { cwd: fileURLToPath(new URL('../../mobile', import.meta.url)), killOthersOn: ['failure', 'success'] },

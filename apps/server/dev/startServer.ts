@@ -18,7 +18,7 @@ import { sampleNewsFeed } from './newsFeed.fake';
 import { TEST_CARD_STORE, testCardProvider } from './payments.fake';
 import { seedDatabase } from './seed';
 import { prepareStudio } from './studio';
-import { createScriptedTranscriber } from './transcriber.fake';
+import { createStandInTranscriber } from './transcriber.fake';
 
 function createModels(config: OptionalConfig): Pick<Dependencies, 'aiModel' | 'safetyModel' | 'modelQueue'> {
   const { AI_MODEL_URL: url, AI_MODEL_NAME: modelName } = process.env;
@@ -32,8 +32,8 @@ function createModels(config: OptionalConfig): Pick<Dependencies, 'aiModel' | 's
 
 function createTranscriber(): Dependencies['transcriber'] {
   if (process.env.TRANSCRIBER_URL) return createVoskTranscriber({ url: process.env.TRANSCRIBER_URL });
-  console.log('TRANSCRIBER_URL is not set: live talk and exam transcripts are scripted, whatever is said.');
-  return createScriptedTranscriber();
+  console.log('TRANSCRIBER_URL is not set: transcripts are scripted, whatever is said.');
+  return createStandInTranscriber();
 }
 
 export async function startDevServer(databaseUrl: string, port: number): Promise<void> {

@@ -1,12 +1,9 @@
 import { PCM_BYTES_PER_MS } from '@coach/contract';
+import { normalizeWords } from '@coach/spanish';
 import { joinWords, type RecognizedWord, type Transcriber } from '../src/adapters/transcriber/transcriber';
 
-const DEFAULT_SCRIPT = [
-  'hola buenas tardes quiero un paella para dos personas por favor',
-  'para beber quiero agua porque hoy hace mucho calor',
-  'el fin de semana pasado fui al cine con mis amigos y la película fue muy divertido',
-  'me trae la cuenta por favor',
-];
+const DEFAULT_LINE = 'me llamo alex y vivo en una ciudad pequeña con mi familia';
+const WRONG_ARTICLES: Record<string, string> = { la: 'el', una: 'un' };
 
 const MIN_SOUND_AMPLITUDE = 1000;
 /** A shorter sound, such as a click or the end of the coach's voice, is no word. */
@@ -37,7 +34,7 @@ function spreadWords(line: string, startMs: number, endMs: number): RecognizedWo
  * Recognizes nothing: each segment with sound is the next line of script. As with Vosk, a partial result lags the
  * audio, and a segment stays open until a flush or a long silence. A word that ends in "?" gets a low confidence.
  */
-export function createScriptedTranscriber(script: string[] = DEFAULT_SCRIPT, linesPerStream = 1): Transcriber {
+export function createScriptedTranscriber(script: string[], linesPerStream = 1): Transcriber {
   let nextLineIndex = 0;
   return {
     openStream({ onPartial, onSegment }) {
@@ -72,6 +69,18 @@ export function createScriptedTranscriber(script: string[] = DEFAULT_SCRIPT, lin
         flush: async () => closeSegment(),
         close: () => undefined,
       };
+    },
+  };
+}
+
+/** Recognizes nothing: any sound is the stream's expectedText, with its first feminine article in the wrong gender. */
+export function createStandInTranscriber(): Transcriber {
+  return {
+    openStream(options) {
+      const words = normalizeWords(options.expectedText || DEFAULT_LINE).split(' ');
+      const articleIndex = words.findIndex((word) => Object.hasOwn(WRONG_ARTICLES, word));
+      const line = words.map((word, index) => (index === articleIndex ? WRONG_ARTICLES[word] : word)).join(' ');
+      return createScriptedTranscriber([line]).openStream(options);
     },
   };
 }

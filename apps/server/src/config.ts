@@ -22,6 +22,7 @@ const optionalEntries = {
   SPEECH_URL: v.optional(urlSchema),
   SPEECH_MODEL_NAME: v.optional(textSchema, 'tts-1'),
   SPEECH_VOICE: v.optional(textSchema),
+  SPEECH_VOICE_LATIN_AMERICA: v.optional(textSchema),
   HELPLINE: v.optional(textSchema),
   NEWS_FEED_URLS: v.optional(v.pipe(listSchema, v.array(urlSchema)), ''),
 };

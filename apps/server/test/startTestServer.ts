@@ -18,6 +18,13 @@ import {
   createFakeSpeech,
 } from './fakes';
 
+const DEFAULT_SCRIPT = [
+  'hola buenas tardes quiero un paella para dos personas por favor',
+  'para beber quiero agua porque hoy hace mucho calor',
+  'el fin de semana pasado fui al cine con mis amigos y la película fue muy divertido',
+  'me trae la cuenta por favor',
+];
+
 const createDatabaseName = () => `spanish_coach_test_${randomBytes(6).toString('hex')}`;
 
 let sharedGrammarChecker;
@@ -55,7 +62,7 @@ export async function startServerOnDatabase(databaseUrl: string, overrides = {})
     modelQueue: createModelQueue(Infinity),
     grammarChecker: await (sharedGrammarChecker ??= createGrammarChecker()),
     imageGen: createFakeImageGen(),
-    transcriber: createScriptedTranscriber(),
+    transcriber: createScriptedTranscriber(DEFAULT_SCRIPT),
     speech: createFakeSpeech(),
     clipQueue: createClipQueue(),
     paymentProviders: new Map([[TEST_CARD_STORE, testCardProvider]]),

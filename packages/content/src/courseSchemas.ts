@@ -101,6 +101,19 @@ export const sceneSchema = v.strictObject({
   ),
 });
 
+export const soundLessonSchema = v.strictObject({
+  id,
+  /** The letters that the lesson is about, for its tile. */
+  symbol: text,
+  title: localizedText,
+  /** Each language has advice for its own speakers, not a translation. */
+  tip: localizedText,
+  /** Texts that differ in one sound in every variety. */
+  pairs: v.pipe(v.array(v.pipe(v.array(text), v.length(2))), v.minLength(4)),
+  phrases: v.pipe(v.array(localizedText), v.minLength(4)),
+});
+
+export type SoundLesson = v.InferOutput<typeof soundLessonSchema>;
 export type Character = v.InferOutput<typeof characterSchema>;
 export type UnitOutline = v.InferOutput<typeof unitSchema>;
 export type LessonSentence = v.InferOutput<typeof sentenceSchema>;

@@ -46,3 +46,7 @@ export * from './judging/regionalText';
 export * from './judging/wordings';
 export * from './regional';
 export * from './emergencyNumbers';
+export * from './exercises/speaking';
+export * from './sentences';
+export * from './soundLessons';
+export { compareSpeech } from './judging/compareSpeech';

@@ -26,14 +26,17 @@ function createDialogueScenario({ id, level, title, setting, partnerRole, lines 
     setting,
     coachRole: partnerRole.en,
     opening: lines[0]?.speaker === 'partner' ? lines[0].es : 'Hola, dígame.',
-    goals: learnerLines
-      .filter((line) => goalLines.includes(line))
-      .map(({ es, en, pt }) => ({
+    goals: lines.flatMap((line, index) => {
+      if (!goalLines.includes(line)) return [];
+      const { es, en, pt } = line;
+      return {
         // A Spanish title would be the answer itself.
         title: { es: en, en, pt },
+        prompt: lines.slice(0, index).findLast(({ speaker }) => speaker === 'partner')?.es,
         example: { es, en, pt },
         cues: [es, ...findKeyItems(es, 2).map((item) => item.es)],
-      })),
+      };
+    }),
   };
 }
 
@@ -42,8 +45,10 @@ export function listScenarios(): Scenario[] {
 }
 
 function createSceneScenario({ id, level, title }: Unit, { character, setting, turns }: Scene): Scenario {
-  const goals = turns.flatMap(({ task, branches }) =>
-    branches.slice(0, 1).map(({ example }) => ({ title: task, example, cues: branches.flatMap(({ cues }) => cues) })),
+  const goals = turns.flatMap(({ task, line, branches }) =>
+    branches
+      .slice(0, 1)
+      .map(({ example }) => ({ title: task, prompt: line.es, example, cues: branches.flatMap(({ cues }) => cues) })),
   );
   return {
     id,

@@ -16,7 +16,18 @@ export const scenarioSchema = v.strictObject({
   /** In English, for the model. */
   coachRole: text,
   opening: text,
-  goals: v.pipe(v.array(v.strictObject({ title: localizedText, example: localizedText, cues })), v.length(3)),
+  goals: v.pipe(
+    v.array(
+      v.strictObject({
+        title: localizedText,
+        /** A line with which the coach leads to the goal. The opening leads to the first. */
+        prompt: v.optional(text),
+        example: localizedText,
+        cues,
+      }),
+    ),
+    v.length(3),
+  ),
 });
 
 export const examTopicSchema = v.strictObject({

@@ -26,7 +26,15 @@ const coachContextSchema = v.partial(
 
 const quizQuestionSchema = v.object({
   kind: v.literal('choice'),
-  instruction: v.picklist(['chooseMeaning', 'chooseSpanish', 'chooseAnswer', 'chooseHeard', 'fillGap', 'conjugate']),
+  instruction: v.picklist([
+    'chooseMeaning',
+    'chooseSpanish',
+    'chooseAnswer',
+    'chooseHeard',
+    'chooseSound',
+    'fillGap',
+    'conjugate',
+  ]),
   spanishPrompt: v.optional(v.string()),
   translatedPrompt: v.optional(v.string()),
   options: v.array(v.string()),

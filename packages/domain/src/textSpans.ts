@@ -6,6 +6,7 @@ export interface TextSpan {
 
 interface TextSegment<Span> {
   text: string;
+  start: number;
   span?: Span;
 }
 
@@ -14,11 +15,11 @@ export function splitBySpans<Span extends TextSpan>(text: string, spans: Span[])
   const segments: TextSegment<Span>[] = [];
   let offset = 0;
   for (const span of spans) {
-    if (span.start > offset) segments.push({ text: text.slice(offset, span.start) });
-    segments.push({ text: text.slice(span.start, span.end), span });
+    if (span.start > offset) segments.push({ text: text.slice(offset, span.start), start: offset });
+    segments.push({ text: text.slice(span.start, span.end), start: span.start, span });
     offset = span.end;
   }
-  if (offset < text.length) segments.push({ text: text.slice(offset) });
+  if (offset < text.length) segments.push({ text: text.slice(offset), start: offset });
   return segments;
 }
 

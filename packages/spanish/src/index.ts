@@ -12,6 +12,8 @@ export { suggestVerbs } from './lookup/suggest';
 export { getFeminine, getPlural, listInflections } from './nouns/inflect';
 export { findLemmaCandidates } from './nouns/lemmas';
 export { normalizeForSearch, normalizeWords, removeAccents } from './text/normalize';
+export { isHomophone, transcribeSounds } from './text/sounds';
+export { splitSyllables } from './text/syllables';
 export * from './types';
 export { getDictionaryForm, getVerb, isDrillable, listVerbs } from './verbs/lexicon';
 export { getVerbMeaning } from './verbs/meanings';

@@ -19,9 +19,19 @@
         height: min(844px, 100dvh);
         overflow: hidden;
       }
+      #scripted-notice {
+        position: fixed;
+        top: 0;
+        margin: 0;
+        padding: 4px 12px;
+        font: 13px system-ui;
+        background: #fceba4;
+        pointer-events: none;
+      }
     </style>
   </head>
   <body>
     <div id="root"></div>
+    <p id="scripted-notice" hidden>Preview: the transcript is scripted, whatever you say.</p>
   </body>
 </html>

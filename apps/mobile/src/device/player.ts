@@ -5,10 +5,16 @@ export interface PlaybackOptions {
   signal: AbortSignal;
 }
 
+export interface Voice {
+  id: string;
+  /** A BCP 47 tag, such as es-MX. */
+  language: string;
+}
+
 /** speakText and playClip resolve when the audio has ended or was stopped. */
 export interface Player {
-  /** The identifier of a Spanish voice that works offline. */
-  findSpanishVoice(): Promise<string | undefined>;
+  /** The Spanish voices that work offline, the best first. */
+  listSpanishVoices(): Promise<Voice[]>;
   speakText(text: string, voiceId: string, options: PlaybackOptions): Promise<void>;
   playClip(encodedAudio: Uint8Array, options: PlaybackOptions): Promise<void>;
 }

@@ -1,6 +1,7 @@
 import { AdCard } from '@/features/ads/AdCard';
 import { useEntitlements } from '@/common/entitlements/useEntitlements';
 import { useDueCardCount } from '@/store/useProgress';
+import { useStartSpeakRound } from '@/features/lesson/useStartSpeakRound';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { router } from 'expo-router';
@@ -13,9 +14,22 @@ export function PracticeScreen(): ReactElement {
   const { t } = useTranslation();
   const dueCount = useDueCardCount();
   const schoolMode = useEntitlements().data?.schoolMode;
+  const startSpeakRound = useStartSpeakRound();
   return (
     <Screen isTab title={t('navigation.practice')}>
       <SuggestedScene />
+      <Row
+        icon="account-voice"
+        title={t('speaking.round')}
+        subtitle={t('speaking.roundSummary')}
+        onPress={startSpeakRound}
+      />
+      <Row
+        icon="ear-hearing"
+        title={t('sounds.title')}
+        subtitle={t('sounds.summary')}
+        onPress={() => router.navigate('/sounds')}
+      />
       <Row
         icon="microphone-outline"
         title={t('live.title')}

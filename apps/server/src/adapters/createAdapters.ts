@@ -15,11 +15,16 @@ function createSpeech({
   SPEECH_URL: url,
   SPEECH_MODEL_NAME: modelName,
   SPEECH_VOICE: voice,
+  SPEECH_VOICE_LATIN_AMERICA: latinAmericanVoice,
 }: OptionalConfig): Dependencies['speech'] {
   if (!url) return createEspeakSpeech();
   // Speech servers default to an English voice, and have no Spanish voice name in common.
   if (!voice) throw new Error('Invalid configuration: SPEECH_VOICE is required when SPEECH_URL is set');
-  return createOpenAiCompatibleSpeech({ url, modelName, voice });
+  return createOpenAiCompatibleSpeech({
+    url,
+    modelName,
+    voices: { spain: voice, latinAmerica: latinAmericanVoice ?? voice },
+  });
 }
 
 /** The adapters that need no required setting, and so are real in development too. */

@@ -17,7 +17,8 @@ export interface ExerciseContext {
   lessonItems?: Item[];
 }
 
-type ChoiceInstruction = 'chooseMeaning' | 'chooseSpanish' | 'chooseAnswer' | 'chooseHeard' | 'fillGap' | 'conjugate';
+type ChoiceInstruction =
+  'chooseMeaning' | 'chooseSpanish' | 'chooseAnswer' | 'chooseHeard' | 'chooseSound' | 'fillGap' | 'conjugate';
 
 interface ExerciseBase {
   instruction:
@@ -29,6 +30,7 @@ interface ExerciseBase {
     | 'answerQuestion'
     | 'reproduce'
     | 'playPart'
+    | 'readAloud'
     | 'fixSentence';
   /** Shown in Spanish. It may hold a GAP. */
   spanishPrompt?: string;
@@ -62,12 +64,13 @@ export interface ChoiceExercise extends ExerciseBase {
 export interface TypedExercise extends ExerciseBase {
   kind: 'typed';
   acceptedAnswers: string[];
+  /** The fields that make a dictation a translation, while the learner cannot listen. */
+  textVersion?: Pick<ExerciseBase, 'instruction' | 'translatedPrompt' | 'address' | 'sentenceKey'>;
 }
 
 /** Said aloud. It is judged as a typed exercise when the learner types instead. */
-export interface SpokenExercise extends ExerciseBase {
+export interface SpokenExercise extends Omit<TypedExercise, 'kind'> {
   kind: 'spoken';
-  acceptedAnswers: string[];
 }
 
 export interface BuildExercise extends ExerciseBase {

@@ -11,6 +11,7 @@ import type { ChoiceExercise, Exercise, ExerciseContext } from './exercise';
 import { createBuildExercise, createGapExercise, createRecognition, createTypedExercise } from './itemExercises';
 import type { Step } from './run';
 import {
+  createComprehension,
   createDictation,
   createProduction,
   createSentenceGap,
@@ -18,6 +19,7 @@ import {
   createTranslation,
   toSpokenExercise,
 } from './sentenceExercises';
+import { createPartExercise } from './speaking';
 import { buildMistakeSteps, buildWarmUp, type Learner } from './warmUp';
 
 const ITEM_GROUP_SIZE = 4;
@@ -96,6 +98,7 @@ function buildSentenceExercises(
   const answers = takeSentences(1, ({ question }) => question).map((sentence) => createProduction(sentence, context));
   return [
     ...takeSentences(2, ({ gap }) => gap).map((sentence) => ({ ...createSentenceGap(sentence, context), pattern })),
+    ...takeSentences(1).map((sentence) => createComprehension(sentence, sentences, context)),
     ...takeSentences(1).map((sentence) => createTileExercise(sentence, context)),
     ...takeSentences(1).map((sentence) => toSpokenExercise(createDictation(sentence, context))),
     ...takeSentences(1).map((sentence) => createDictation(sentence, context)),
@@ -105,22 +108,10 @@ function buildSentenceExercises(
   ];
 }
 
-/** The learner sees the line before each of their own, can play theirs, and says it. */
 function buildPartExercises({ dialogue, learnerPart }: LessonScript, context: ExerciseContext): Exercise[] {
+  const cues = dialogue.map(({ es }) => getRegionalText(es, context.variety));
   return dialogue
-    .flatMap((line, index): Exercise[] => {
-      if (line.speaker !== learnerPart) return [];
-      const cue = dialogue[index - 1];
-      const spanishPrompt = cue && getRegionalText(cue.es, context.variety);
-      return [
-        {
-          ...toSpokenExercise(createDictation(line, context)),
-          instruction: 'playPart',
-          spanishPrompt,
-          translatedPrompt: line[context.lang],
-        },
-      ];
-    })
+    .flatMap((line, index) => (line.speaker === learnerPart ? createPartExercise(line, cues[index - 1], context) : []))
     .slice(0, MAX_PART_LINE_COUNT);
 }
 

@@ -7,6 +7,7 @@ import decoyWords from '../../data/language/decoys.json';
 import {
   createQuestionExercise,
   GAP,
+  OPTION_COUNT,
   replaceWithGap,
   type BuildExercise,
   type ChoiceExercise,
@@ -51,14 +52,38 @@ export function createProduction(sentence: LessonSentence, context: ExerciseCont
   };
 }
 
-export function createDictation(sentence: LessonSentence, { lang, variety }: ExerciseContext): TypedExercise {
-  const es = getRegionalText(sentence.es, variety);
+export function createDictation(sentence: LessonSentence, context: ExerciseContext): TypedExercise {
+  const { instruction, translatedPrompt, address, sentenceKey, solution } = createTranslation(sentence, context);
   return {
     kind: 'typed',
     instruction: 'reproduce',
+    audioPrompt: solution.es,
+    textVersion: { instruction, translatedPrompt, address, sentenceKey },
+    acceptedAnswers: [solution.es],
+    solution: { es: solution.es, translation: translatedPrompt },
+  };
+}
+
+/** The options are the translations of sentence and of the lessonSentences that share most words with it. */
+export function createComprehension(
+  sentence: LessonSentence,
+  lessonSentences: LessonSentence[],
+  { lang, variety, random }: ExerciseContext,
+): ChoiceExercise {
+  const [es, answer] = [getRegionalText(sentence.es, variety), sentence[lang]];
+  const words = splitWords(sentence.es);
+  const countSharedWords = (text: string): number => splitWords(text).filter((word) => words.includes(word)).length;
+  const translations = [...lessonSentences]
+    .sort((a, b) => countSharedWords(b.es) - countSharedWords(a.es))
+    .map((candidate) => candidate[lang]);
+  return {
+    kind: 'choice',
+    instruction: 'chooseHeard',
     audioPrompt: es,
-    acceptedAnswers: [es],
-    solution: { es, translation: sentence[lang] },
+    options: shuffleList([...new Set([answer, ...translations])].slice(0, OPTION_COUNT), random),
+    answer,
+    hasSpanishOptions: false,
+    solution: { es, translation: answer },
   };
 }
 

@@ -1,6 +1,6 @@
 import type { MistakePattern } from '@coach/domain';
+import { isHomophone } from '@coach/spanish';
 import type { Token } from '../analysis';
-import { isHomophone } from './pronunciation';
 
 const WRITING_ONLY_PATTERNS = new Set<MistakePattern>(['spelling', 'accent', 'capitalization', 'punctuation']);
 

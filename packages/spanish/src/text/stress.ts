@@ -6,7 +6,7 @@ const WRITTEN_ACCENT_PATTERN = /[áéíóú]/;
 const PENULTIMATE_STRESS_PATTERN = /[aeiou][ns]?$/;
 
 /** Returns the index of the main vowel of each syllable. An h does not break a diphthong. */
-function findSyllableNuclei(word: string): number[] {
+export function findSyllableNuclei(word: string): number[] {
   const nucleusIndexes: number[] = [];
   let previousSound: 'consonant' | 'weakNucleus' | 'strongNucleus' = 'consonant';
   for (let index = 0; index < word.length; index++) {
@@ -24,7 +24,7 @@ function findSyllableNuclei(word: string): number[] {
 }
 
 /** Returns the index of the stressed vowel of a lower-case word, or -1 when it has no vowel. */
-function findStressIndex(word: string): number {
+export function findStressIndex(word: string): number {
   const accentIndex = word.search(WRITTEN_ACCENT_PATTERN);
   if (accentIndex >= 0) return accentIndex;
 

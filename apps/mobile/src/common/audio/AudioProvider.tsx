@@ -17,12 +17,12 @@ export function AudioProvider({ children }: PropsWithChildren): ReactElement {
   const store = useLearnerStore();
   const api = useApi();
   const today = useToday();
-  const { level, goal } = useProfile();
+  const { level, goal, variety } = useProfile();
   const completionCount = Object.keys(useProgress('completions')).length;
-  const service = useMemo(() => createAudioService(player, store, api), [player, store, api]);
+  const service = useMemo(() => createAudioService(player, store, api, variety), [player, store, api, variety]);
 
   useQuery({
-    queryKey: ['prefetchClips', today, level, goal, completionCount],
+    queryKey: ['prefetchClips', today, level, goal, variety, completionCount],
     queryFn: async ({ signal }) => {
       await service.prefetchClips(() => listUpcomingTexts(store, today), signal);
       return null;

@@ -1,22 +1,27 @@
-import { Button } from '@/ui/Button';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Inline } from '@/ui/Layout';
 import { SpanishText } from '@/ui/Text';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { PlayButtons } from './PlayButtons';
-import { useListeningPause } from './useListeningPause';
+import { SkillPauseButton } from './SkillPauseButton';
+import { useSkillPause } from './useSkillPause';
 
-/** Plays text without showing it, unless the learner cannot listen now. */
-export function ListeningPrompt({ text }: { text: string }): ReactElement {
-  const { t } = useTranslation();
-  const { isListeningPaused, pauseListening } = useListeningPause();
-  if (isListeningPaused) return <SpanishText variant="heading">{text}</SpanishText>;
+/** Plays text without showing it. While listening is paused it shows text instead, unless isTextHidden. */
+export function ListeningPrompt({ text, isTextHidden }: { text: string; isTextHidden?: boolean }): ReactElement {
+  const { isPaused } = useSkillPause('listening');
+  if (isPaused) {
+    return (
+      <>
+        {!isTextHidden && <SpanishText variant="heading">{text}</SpanishText>}
+        <SkillPauseButton skill="listening" />
+      </>
+    );
+  }
   return (
     <Inline gap="md">
       <PlayButtons source={text} playsOnMount isProminent />
       <View style={styles.link}>
-        <Button variant="link" label={t('audio.cannotListen')} onPress={pauseListening} />
+        <SkillPauseButton skill="listening" />
       </View>
     </Inline>
   );

@@ -1,31 +1,29 @@
-import { IconButton } from '@/ui/Button';
+import { IconButton, RoundButton } from '@/ui/Button';
 import { Inline } from '@/ui/Layout';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { RoundButton } from '@/ui/Button';
 import { useHasLargeText } from '@/ui/theme';
-import type { AudioSource } from './audioService';
-import { useListeningPause } from './useListeningPause';
+import type { AudioSource, LineOptions } from './audioService';
+import { useSkillPause } from './useSkillPause';
 import { usePlayback, type PlaybackSpeed } from './usePlayback';
 
 const SPEED_ICONS = { normal: 'volume-high', slow: 'tortoise' } as const;
 
-interface PlayButtonsProps {
+interface PlayButtonsProps extends LineOptions {
   source: AudioSource;
   playsOnMount?: boolean;
   /** Enlarges the button for normal speed, where the audio is the question. */
   isProminent?: boolean;
 }
 
-export function PlayButtons({ source, playsOnMount, isProminent }: PlayButtonsProps): ReactElement {
+export function PlayButtons({ source, playsOnMount, isProminent, ...lineOptions }: PlayButtonsProps): ReactElement {
   const { t } = useTranslation();
   const { activeSpeed, playSource, stopPlayback } = usePlayback();
-  const { isListeningPaused } = useListeningPause();
-
+  const listening = useSkillPause('listening');
   const hasLargeText = useHasLargeText();
   const playAutomatically = useEffectEvent(() => {
-    if (playsOnMount && !isListeningPaused) playSource(source, { isAutomatic: true });
+    if (playsOnMount && !listening.isPaused) playSource(source, { ...lineOptions, isAutomatic: true });
   });
   useEffect(() => {
     playAutomatically();
@@ -40,7 +38,7 @@ export function PlayButtons({ source, playsOnMount, isProminent }: PlayButtonsPr
       <SpeedButton
         icon={SPEED_ICONS[speed]}
         label={t(`audio.${speed}`)}
-        onPress={() => playSource(source, { speed })}
+        onPress={() => playSource(source, { ...lineOptions, speed })}
       />
     );
   }

@@ -3,7 +3,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowToast } from '@/ui/Toast';
 import { useAudioService } from './AudioProvider';
-import type { AudioSource } from './audioService';
+import type { AudioSource, LineOptions } from './audioService';
 
 export const PLAYBACK_RATES = { normal: 1, slow: 0.7 };
 
@@ -13,7 +13,7 @@ export interface Playback {
   /** The speed of this component's audio while it plays. */
   activeSpeed: PlaybackSpeed | undefined;
   /** Audio that the learner did not ask for (isAutomatic) fails without a message. */
-  playSource: (source: AudioSource, options?: { speed?: PlaybackSpeed; isAutomatic?: boolean }) => void;
+  playSource: (source: AudioSource, options?: LineOptions & { speed?: PlaybackSpeed; isAutomatic?: boolean }) => void;
   stopPlayback: () => void;
 }
 
@@ -29,17 +29,19 @@ export function usePlayback(): Playback {
   useFocusEffect(useCallback(() => stopPlayback, [stopPlayback]));
 
   const playSource = useCallback<Playback['playSource']>(
-    (source, { speed = 'normal', isAutomatic = false } = {}) => {
+    (source, { speed = 'normal', isAutomatic = false, ...lineOptions } = {}) => {
       const controller = new AbortController();
       controllerRef.current = controller;
       setActiveSpeed(speed);
       service
-        .playSource(source, PLAYBACK_RATES[speed], controller)
+        .playSource(source, { ...lineOptions, rate: PLAYBACK_RATES[speed] }, controller)
         .catch(() => {
           if (!isAutomatic && !controller.signal.aborted) showToast(t('audio.failed'));
         })
         .finally(() => {
-          if (controllerRef.current === controller) setActiveSpeed(undefined);
+          if (controllerRef.current !== controller) return;
+          setActiveSpeed(undefined);
+          lineOptions.onLineChange?.(undefined);
         });
     },
     [service, showToast, t],

@@ -12,19 +12,28 @@ interface CharacterLineProps {
   characterId: string;
   line: LocalizedText;
   showsTranslation: boolean;
+  speakerIndex?: number;
+  /** The whole dialogue is playing, and has reached this line. */
+  isPlaying?: boolean;
 }
 
-export function CharacterLine({ characterId, line, showsTranslation }: CharacterLineProps): ReactElement {
+export function CharacterLine({
+  characterId,
+  line,
+  showsTranslation,
+  speakerIndex = 0,
+  isPlaying,
+}: CharacterLineProps): ReactElement {
   const lang = useMeaningLang();
   const { uiLang, variety } = useProfile();
   const text = getRegionalText(line.es, variety);
   return (
     <Block hasRule gap="xs" margin={<Avatar characterId={characterId} />}>
-      <Split trailing={<PlayButtons source={text} />}>
+      <Split trailing={<PlayButtons source={text} speakerIndexes={[speakerIndex]} />}>
         <Text variant="caption" color="muted">
           {findCharacter(characterId)?.name[uiLang]}
         </Text>
-        <GlossedText text={text} />
+        <GlossedText text={text} playingSpan={isPlaying ? { start: 0, end: text.length } : undefined} />
       </Split>
       {showsTranslation && <Text color="muted">{line[lang]}</Text>}
     </Block>

@@ -2,13 +2,26 @@ import { ListeningPrompt } from '@/common/audio/ListeningPrompt';
 import { Block } from '@/ui/Layout';
 import { SpanishText, Text } from '@/ui/Text';
 import { getSubject, type RunExercise } from '@coach/content';
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 /** A longer prompt is a sentence, and is set smaller. */
 const MAX_DISPLAY_LENGTH = 16;
 
-export function ExercisePrompt({ exercise }: { exercise: RunExercise }): ReactElement {
+function describeTask({ instruction, conjugation }: RunExercise, isSpoken: boolean, t: TFunction): string {
+  if (conjugation) return t(`tenses.${conjugation.tense}`);
+  const hasSpokenWording = instruction === 'reproduce' || instruction === 'translate' || instruction === 'readAloud';
+  return t(isSpoken && hasSpokenWording ? `speaking.${instruction}` : `exercises.${instruction}`);
+}
+
+export function ExercisePrompt({
+  exercise,
+  isSpoken = false,
+}: {
+  exercise: RunExercise;
+  isSpoken?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const { instruction, spanishPrompt, translatedPrompt, audioPrompt, conjugation, pattern, address } = exercise;
   const isHeadword = instruction === 'chooseMeaning' && spanishPrompt && spanishPrompt.length <= MAX_DISPLAY_LENGTH;
@@ -23,9 +36,8 @@ export function ExercisePrompt({ exercise }: { exercise: RunExercise }): ReactEl
         </Text>
       )}
       <Text role="heading" variant="label" color="accent">
-        {conjugation ? t(`tenses.${conjugation.tense}`) : t(`exercises.${instruction}`)}
+        {describeTask(exercise, isSpoken, t)}
       </Text>
-      {audioPrompt && <ListeningPrompt text={audioPrompt} />}
       {spanishPrompt && (
         <SpanishText variant={isHeadword ? 'display' : 'heading'}>
           {conjugation ? `${getSubject(conjugation.person, conjugation.tense)} · ${spanishPrompt}` : spanishPrompt}
@@ -39,6 +51,7 @@ export function ExercisePrompt({ exercise }: { exercise: RunExercise }): ReactEl
         ) : (
           <Text variant="heading">{translatedPrompt}</Text>
         ))}
+      {audioPrompt && <ListeningPrompt text={audioPrompt} isTextHidden={'textVersion' in exercise} />}
       {address && (
         <Text variant="caption" color="accent">
           {t('exercises.address', { address })}

@@ -1,118 +1,19 @@
-import {
-  buildAnswerDrafts,
-  buildDisputeDrafts,
-  getStepCoachContext,
-  judgeAnswer,
-  type Judgement,
-  type RunExercise,
-} from '@coach/content';
-import type { LearnerEvent } from '@coach/domain';
-import { useDevice } from '@/device/useDevice';
-import { useRecordEvents } from '@/store/useProgress';
-import { Button } from '@/ui/Button';
-import { Block } from '@/ui/Layout';
-import { Screen, type ScreenProps } from '@/ui/Screen';
-import { SpanishField } from '@/ui/SpanishField';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
-import { PromptArea } from '@/ui/PromptArea';
-import { AnswerFeedback } from './AnswerFeedback';
-import { OptionList, SentenceBuilder } from './AnswerInputs';
-import { ExercisePrompt } from './ExercisePrompt';
+import type { ReactElement } from 'react';
+import { useSkillPause } from '@/common/audio/useSkillPause';
+import { SpokenStep } from './SpokenStep';
+import type { StepProps } from './stepProps';
+import { WrittenStep } from './WrittenStep';
 
-const MAX_ANSWER_LENGTH = 200;
-
-interface ExerciseStepProps {
-  exercise: RunExercise;
-  screenProps: ScreenProps;
-  allowsSelfMarking: boolean;
-  /** Returns false when the save failed. */
-  onAnswer: (isCorrect: boolean) => boolean;
-  onContinue: () => void;
-}
-
-export function ExerciseStep({
-  exercise,
-  screenProps,
-  allowsSelfMarking,
-  onAnswer,
-  onContinue,
-}: ExerciseStepProps): ReactElement {
-  const { t } = useTranslation();
-  const device = useDevice();
-  const recordEvents = useRecordEvents();
-  const [draftAnswer, setDraftAnswer] = useState('');
-  const [judgement, setJudgement] = useState<Judgement>();
-  const [answerEvents, setAnswerEvents] = useState<LearnerEvent[]>([]);
-  const hasDraftAnswer = draftAnswer.trim() !== '';
-
-  function submitAnswer(answer: string): void {
-    const newJudgement = judgeAnswer(exercise, answer);
-    const events = recordEvents(exercise.isRepeat ? [] : buildAnswerDrafts(exercise, newJudgement));
-    if (!events || !onAnswer(newJudgement.isCorrect)) return;
-    setAnswerEvents(events);
-    Keyboard.dismiss();
-    device.playHaptic(newJudgement.isCorrect ? 'success' : 'error');
-    setJudgement(newJudgement);
-  }
-
-  function disputeJudgement(answer: string): void {
-    if (recordEvents(buildDisputeDrafts(exercise, answer, answerEvents)) && onAnswer(true))
-      setJudgement({ answer, isCorrect: true });
-  }
-
-  function renderAction(): ReactNode {
-    if (judgement) return <Button label={t('common.continue')} onPress={onContinue} />;
-    if (hasDraftAnswer) return <Button label={t('exercises.check')} onPress={() => submitAnswer(draftAnswer)} />;
-    return <Button variant="secondary" label={t('exercises.dontKnow')} onPress={() => submitAnswer('')} />;
-  }
-
-  function renderInput(): ReactElement {
-    switch (exercise.kind) {
-      case 'choice':
-        return <OptionList exercise={exercise} chosenOption={judgement?.answer} onChoose={submitAnswer} />;
-      case 'build':
-        return <SentenceBuilder exercise={exercise} isDisabled={judgement !== undefined} onChange={setDraftAnswer} />;
-      case 'typed':
-      case 'spoken':
-        return (
-          <Block>
-            <SpanishField
-              label={t('exercises.answerLabel')}
-              isLabelHidden
-              value={draftAnswer}
-              onChangeText={setDraftAnswer}
-              onSubmitEditing={() => hasDraftAnswer && !judgement && submitAnswer(draftAnswer)}
-              readOnly={judgement !== undefined}
-              maxLength={MAX_ANSWER_LENGTH}
-              autoCapitalize="none"
-              autoFocus
-            />
-          </Block>
-        );
-    }
-  }
-
-  const prompt = <ExercisePrompt exercise={exercise} />;
-  return (
-    <Screen
-      coachContext={getStepCoachContext(exercise)}
-      {...screenProps}
-      footer={renderAction()}
-      feedback={
-        judgement && (
-          <AnswerFeedback
-            exercise={exercise}
-            judgement={judgement}
-            onDispute={allowsSelfMarking ? disputeJudgement : undefined}
-          />
-        )
-      }
-    >
-      {/* The keyboard takes the spare height of a typed exercise. */}
-      {'acceptedAnswers' in exercise ? prompt : <PromptArea>{prompt}</PromptArea>}
-      {renderInput()}
-    </Screen>
+export function ExerciseStep({ exercise: originalExercise, ...props }: StepProps): ReactElement {
+  const listening = useSkillPause('listening');
+  const speaking = useSkillPause('speaking');
+  const exercise =
+    listening.isPaused && 'textVersion' in originalExercise
+      ? { ...originalExercise, ...originalExercise.textVersion }
+      : originalExercise;
+  return exercise.kind === 'spoken' && !speaking.isPaused ? (
+    <SpokenStep exercise={exercise} {...props} />
+  ) : (
+    <WrittenStep exercise={exercise} {...props} />
   );
 }

@@ -12,11 +12,23 @@ export function LessonDialogue({ script: { setting, dialogue } }: { script: Less
   const { t } = useTranslation();
   const { uiLang, variety } = useProfile();
   const [showsTranslation, setShowsTranslation] = useState(false);
+  const [playingIndex, setPlayingIndex] = useState<number>();
+  const speakers = [...new Set(dialogue.map(({ speaker }) => speaker))];
+  const speakerIndexes = dialogue.map(({ speaker }) => speakers.indexOf(speaker));
   const spokenText = dialogue.map(({ es }) => getRegionalText(es, variety)).join('\n');
   return (
     <>
       <Block hasRule gap="xs" background="accentSurface">
-        <Split trailing={<PlayButtons source={spokenText} playsOnMount />}>
+        <Split
+          trailing={
+            <PlayButtons
+              source={spokenText}
+              speakerIndexes={speakerIndexes}
+              onLineChange={setPlayingIndex}
+              playsOnMount
+            />
+          }
+        >
           <Text role="heading" variant="label" color="accent">
             {t('exercises.listenToDialogue')}
           </Text>
@@ -24,7 +36,14 @@ export function LessonDialogue({ script: { setting, dialogue } }: { script: Less
         <Text>{setting[uiLang]}</Text>
       </Block>
       {dialogue.map((line, index) => (
-        <CharacterLine key={index} characterId={line.speaker} line={line} showsTranslation={showsTranslation} />
+        <CharacterLine
+          key={index}
+          characterId={line.speaker}
+          line={line}
+          showsTranslation={showsTranslation}
+          speakerIndex={speakerIndexes[index]}
+          isPlaying={index === playingIndex}
+        />
       ))}
       <SelectionRow
         role="checkbox"

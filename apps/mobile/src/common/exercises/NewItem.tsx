@@ -1,3 +1,4 @@
+import { Syllables } from '@/common/items/Syllables';
 import {
   getHeadword,
   getRegionalText,
@@ -54,6 +55,7 @@ export function NewItem({
             {t(`exercises.${item.kind}IsNew`)}
           </Text>
           <SpanishText variant={item.kind === 'phrase' ? 'title' : 'display'}>{getHeadword(item)}</SpanishText>
+          <Syllables word={item.es} />
           <Text variant="label">{item[lang]}</Text>
           <PlayButtons source={getSpokenHeadword(item)} playsOnMount isProminent />
         </Block>

@@ -1,6 +1,7 @@
 import { useExerciseContext } from './useExerciseContext';
 import { buildQuiz, type Exercise, type CoachContext } from '@coach/content';
 import { router } from 'expo-router';
+import { useSkillPause } from '@/common/audio/useSkillPause';
 import { writeDocument, type StoredDocument } from '@/store/documents';
 import { useLearnerStore } from '@/store/useDocument';
 import { useProfile } from '@/store/useProgress';
@@ -18,6 +19,16 @@ export function useSaveQuiz(): (questions: Exercise[]) => boolean {
       writeDocument(store, quizDocument, questions);
       return true;
     }) ?? false;
+}
+
+/** Opens exercises that the learner chose to say aloud, which ends a pause of speaking. */
+export function useStartSpeaking(): (exercises: Exercise[]) => void {
+  const saveQuiz = useSaveQuiz();
+  const speaking = useSkillPause('speaking');
+  return (exercises) => {
+    speaking.setPaused(false);
+    if (saveQuiz(exercises)) router.navigate('/quiz');
+  };
 }
 
 /** Builds a quiz on the phone, so it is free and works offline. */

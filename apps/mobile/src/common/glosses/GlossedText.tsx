@@ -7,27 +7,30 @@ import { SpanishText } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
 import { WordSheet } from './WordSheet';
 
+interface GlossedTextProps {
+  text: string;
+  /** The sentence that is being played. */
+  playingSpan?: TextSpan;
+}
+
 /** Spanish text in which a tap on any word opens its meaning. */
-export function GlossedText({ text }: { text: string }): ReactElement {
+export function GlossedText({ text, playingSpan }: GlossedTextProps): ReactElement {
   const colors = useColors();
   const [selectedSpan, setSelectedSpan] = useState<TextSpan>();
   const segments = useMemo(() => splitBySpans(text, findWordSpans(text)), [text]);
+  const { start: markStart = 0, end: markEnd = 0 } = selectedSpan ?? playingSpan ?? {};
   return (
     <>
       <SpanishText>
-        {segments.map(({ text: segmentText, span }) =>
-          span ? (
-            <NativeText
-              key={span.start}
-              onPress={ignoreDoubleTap(() => setSelectedSpan(span))}
-              style={span === selectedSpan && { backgroundColor: colors.highlight }}
-            >
-              {segmentText}
-            </NativeText>
-          ) : (
-            segmentText
-          ),
-        )}
+        {segments.map(({ text: segmentText, start, span }) => (
+          <NativeText
+            key={start}
+            onPress={span && ignoreDoubleTap(() => setSelectedSpan(span))}
+            style={start >= markStart && start < markEnd && { backgroundColor: colors.highlight }}
+          >
+            {segmentText}
+          </NativeText>
+        ))}
       </SpanishText>
       {selectedSpan && (
         <WordSheet word={text.slice(selectedSpan.start, selectedSpan.end)} onClose={() => setSelectedSpan(undefined)} />

@@ -1,3 +1,4 @@
+import { Syllables } from './Syllables';
 import { ItemUsageRows } from './ItemUsageRows';
 import { useRegionalItem } from './useRegionalItem';
 import { PlayButtons } from '@/common/audio/PlayButtons';
@@ -34,6 +35,7 @@ export function ItemDetails({ item: libraryItem, label, playsOnMount }: ItemDeta
         </Text>
       ) : null}
       <SpanishText variant={item.kind === 'phrase' ? 'title' : 'display'}>{getHeadword(item)}</SpanishText>
+      <Syllables word={item.es} />
       <Split trailing={<PlayButtons source={getSpokenHeadword(item)} playsOnMount={playsOnMount} />}>
         <Text variant="label">{item[lang]}</Text>
         <Text variant="caption" color="muted">

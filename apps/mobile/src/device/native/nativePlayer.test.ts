@@ -62,16 +62,16 @@ it('replaces a context that cannot resume', async () => {
 it('finds no voice when the speech engine cannot list them', async () => {
   getAvailableVoicesAsync.mockRejectedValue(new Error('Unable to get voices'));
 
-  expect(await createNativePlayer().findSpanishVoice()).toBeUndefined();
+  expect(await createNativePlayer().listSpanishVoices()).toEqual([]);
 });
 
 it('lists the voices again after a return to the foreground', async () => {
   getAvailableVoicesAsync.mockResolvedValueOnce([{ identifier: 'monica', language: 'es-ES' }]).mockResolvedValue([]);
   const player = createNativePlayer();
-  await player.findSpanishVoice();
+  await player.listSpanishVoices();
   const [, appStateListener] = AppState.addEventListener.mock.lastCall;
 
   appStateListener('active');
 
-  expect(await player.findSpanishVoice()).toBeUndefined();
+  expect(await player.listSpanishVoices()).toEqual([]);
 });

@@ -2,21 +2,21 @@ import * as Speech from 'expo-speech';
 import pLimit from 'p-limit';
 import { AppState } from 'react-native';
 import { AudioContext, type AudioBuffer } from 'react-native-audio-api';
-import type { PlaybackOptions, Player } from '@/device/player';
+import type { PlaybackOptions, Player, Voice } from '@/device/player';
 import { runInPlaybackSession } from './audioSession';
 
-/** Prefers Spain, then quality. The "eloquence" voices of iOS are robotic. */
-function rankVoice({ identifier, language, quality }: Speech.Voice): number {
-  if (identifier.includes('eloquence')) return -1;
-  return (language === 'es-ES' ? 2 : 0) + (quality === Speech.VoiceQuality.Enhanced ? 1 : 0);
-}
-
-async function findSpanishVoice(): Promise<string | undefined> {
+async function listSpanishVoices(): Promise<Voice[]> {
   // Android rejects when its speech engine gives no list.
-  const voices = await Speech.getAvailableVoicesAsync().catch(() => []);
-  return voices
-    .filter(({ identifier, language }) => /^es\b/.test(language) && !identifier.endsWith('-network'))
-    .sort((a, b) => rankVoice(b) - rankVoice(a))[0]?.identifier;
+  const allVoices = await Speech.getAvailableVoicesAsync().catch(() => []);
+  const voices = allVoices.filter(
+    ({ identifier, language }) => /^es\b/.test(language) && !identifier.endsWith('-network'),
+  );
+  // The "eloquence" voices of iOS are robotic.
+  const naturalVoices = voices.filter(({ identifier }) => !identifier.includes('eloquence'));
+  const rankVoice = ({ quality }: Speech.Voice): number => Number(quality === Speech.VoiceQuality.Enhanced);
+  return (naturalVoices.length > 0 ? naturalVoices : voices)
+    .sort((a, b) => rankVoice(b) - rankVoice(a))
+    .map(({ identifier, language }) => ({ id: identifier, language }));
 }
 
 function speakText(text: string, voice: string, { rate, signal }: PlaybackOptions): Promise<void> {
@@ -63,9 +63,9 @@ async function playBuffer(
 }
 
 export function createNativePlayer(): Player {
-  let voiceId: string | undefined;
+  let voices: Voice[] = [];
   // A voice can be removed while the app is in the background, and Speech.speak would then never call back.
-  AppState.addEventListener('change', () => (voiceId = undefined));
+  AppState.addEventListener('change', () => (voices = []));
 
   let context: AudioContext | undefined;
   // The previous clip must suspend the context before the next one resumes it.
@@ -81,7 +81,10 @@ export function createNativePlayer(): Player {
   }
 
   return {
-    findSpanishVoice: async () => (voiceId ??= await findSpanishVoice()),
+    async listSpanishVoices() {
+      if (voices.length === 0) voices = await listSpanishVoices();
+      return voices;
+    },
     speakText,
     playClip: (encodedAudio, options) => enqueueTask(() => runInPlaybackSession(() => playClip(encodedAudio, options))),
   };

@@ -1,7 +1,7 @@
+import { useState, type ReactElement } from 'react';
 import { MAX_CAPSULE_RECORDING_SECONDS } from '@coach/contract';
 import { MAX_CAPSULE_TEXT_LENGTH } from '@coach/domain';
 import { useKeepAwake } from 'expo-keep-awake';
-import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MicrophoneBusyNotice, MicrophoneDeniedNotice } from '@/common/audio/MicrophoneNotices';
 import { RecordingPlayer } from '@/common/audio/RecordingPlayer';
@@ -13,13 +13,21 @@ import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { CAPSULE_PROMPT, CapsulePrompt } from './CapsulePrompt';
 import { useCapsuleDraft } from './useCapsuleDraft';
-import { useRecorder } from './useRecorder';
+import { useRecorder } from '@/common/audio/useRecorder';
 
 export function NewEntryScreen(): ReactElement {
   const { t } = useTranslation();
   const draft = useCapsuleDraft();
-  const { isRecording, isDenied, hasFailed, seconds, startRecording, stopRecording } = useRecorder(
-    draft.attachRecording,
+  const [seconds, setSeconds] = useState(0);
+  const { isRecording, isDenied, hasFailed, startRecording, stopRecording } = useRecorder(
+    MAX_CAPSULE_RECORDING_SECONDS,
+    () => ({
+      onChunk: ({ endMs }) => setSeconds(Math.floor(endMs / 1000)),
+      onEnd(pcmChunks) {
+        setSeconds(0);
+        if (pcmChunks.length > 0) draft.attachRecording(pcmChunks);
+      },
+    }),
   );
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 

@@ -14,9 +14,18 @@ interface DialogueLineProps {
   speakerName: string;
   /** The Spanish stays covered until the learner asks for it. */
   isCovered: boolean;
+  speakerIndex?: number;
+  /** The whole dialogue is playing, and has reached this line. */
+  isPlaying?: boolean;
 }
 
-export function DialogueLine({ line, speakerName, isCovered }: DialogueLineProps): ReactElement {
+export function DialogueLine({
+  line,
+  speakerName,
+  isCovered,
+  speakerIndex = 0,
+  isPlaying,
+}: DialogueLineProps): ReactElement {
   const { t } = useTranslation();
   const lang = useMeaningLang();
   const [isRevealed, setIsRevealed] = useState(!isCovered);
@@ -26,7 +35,7 @@ export function DialogueLine({ line, speakerName, isCovered }: DialogueLineProps
       {line.isKeyPhrase && (
         <IconButton icon="fullscreen" label={t('dialogues.showFullScreen')} onPress={() => setIsFullScreen(true)} />
       )}
-      <PlayButtons source={line.es} />
+      <PlayButtons source={line.es} speakerIndexes={[speakerIndex]} />
     </>
   );
   return (
@@ -37,7 +46,7 @@ export function DialogueLine({ line, speakerName, isCovered }: DialogueLineProps
         </Text>
       </Split>
       {isRevealed ? (
-        <GlossedText text={line.es} />
+        <GlossedText text={line.es} playingSpan={isPlaying ? { start: 0, end: line.es.length } : undefined} />
       ) : (
         <Button variant="secondary" label={t('dialogues.reveal')} onPress={() => setIsRevealed(true)} />
       )}

@@ -1,4 +1,12 @@
-import { buildPath, createTranslation, findLessonScript, findUnit, listUnits, startRun } from '@coach/content';
+import {
+  buildPath,
+  createTranslation,
+  findLessonScript,
+  findScene,
+  findUnit,
+  listUnits,
+  startRun,
+} from '@coach/content';
 import { act, screen, waitFor } from 'expo-router/testing-library';
 import { createAccount } from '@test/accounts';
 import {
@@ -12,6 +20,7 @@ import {
 } from '@test/app';
 import { createTestDevice } from '@test/createTestDevice';
 import { server, setUpServer } from '@test/server';
+import { speakUtterance } from '@test/speaking';
 import { writeDocument } from '@/store/documents';
 import { openLearnerStore } from '@/store/openStores';
 
@@ -37,6 +46,7 @@ async function checkAnswer(answer) {
 }
 
 async function answerStep(step) {
+  if (screen.queryByText("Can't speak now")) await pressControl("Can't speak now");
   if (step.kind === 'choice') await pressControl(step.answer);
   if (step.acceptedAnswers) await checkAnswer(step.acceptedAnswers[0]);
   if (step.kind === 'build') for (const name of [...step.answer.split(' '), 'Check']) await pressControl(name);
@@ -155,7 +165,7 @@ describe('the path', () => {
     await pressControl(/Meet someone/);
     await pressControl('Order a coffee');
 
-    expect(screen.getByText('Listen for the gist')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Order a coffee')).toBeOnTheScreen();
   });
 
   it("skips to the unit that fits a learner's cards", async () => {
@@ -177,6 +187,7 @@ describe('a guided scene', () => {
 
   async function passScene(session) {
     await openScreen(`/scene/${unit.id}`, session);
+    await pressControl("Can't speak now");
     for (const answer of ['Me llamo Aoife', 'Soy de Cork', 'Muy bien', 'No, gracias']) {
       await typeText('Your answer', answer);
       await pressControl('Send');
@@ -198,6 +209,14 @@ describe('a guided scene', () => {
     await passScene(await createAccount(otherEntries.map(({ id }) => ({ type: 'lessonSkipped', contentId: id }))));
 
     expect(screen.getByText('Level finished. Welcome to A2!')).toBeOnTheScreen();
+  });
+
+  it('takes a spoken answer', async () => {
+    const device = await openScreen(`/scene/${unit.id}`);
+
+    await speakUtterance(device, 'me llamo ana');
+
+    expect(await screen.findByText(findScene(unit.id).turns[1].task.en)).toBeOnTheScreen();
   });
 
   it('offers the same scene in live talk', async () => {

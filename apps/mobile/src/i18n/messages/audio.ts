@@ -10,4 +10,5 @@ export const audio = {
     es: 'No se ha podido reproducir. Conéctate a internet o añade una voz en español en los ajustes del móvil.',
     pt: 'Não foi possível reproduzir. Conecte-se à internet ou adicione uma voz em espanhol nas configurações do celular.',
   },
+  canListen: { en: 'I can listen now', es: 'Ya puedo escuchar', pt: 'Já posso ouvir' },
 } satisfies MessageGroup;

@@ -53,4 +53,6 @@ export const exercises = {
     es: 'Ya conoces estas palabras. Escucha cómo suenan.',
     pt: 'Você já conhece estas palavras. Ouça como elas soam.',
   },
+  readAloud: { en: 'Write the sentence', es: 'Escribe la frase', pt: 'Escreva a frase' },
+  chooseSound: { en: 'Which one do you hear?', es: '¿Cuál oyes?', pt: 'Qual você ouve?' },
 } satisfies MessageGroup;

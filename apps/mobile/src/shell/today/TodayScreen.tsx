@@ -1,4 +1,5 @@
 import { FittingUnitOffer } from '@/features/lesson/path/FittingUnitOffer';
+import { NextSoundRow } from '@/features/sounds/NextSoundRow';
 import { PathRow } from './PathRow';
 import { UpdateNotice } from './UpdateNotice';
 import { useToday } from '@/device/useToday';
@@ -72,6 +73,7 @@ export function TodayScreen(): ReactElement {
       {!nextPart && <DayCelebration />}
       {!nextPart && remainingLiveSeconds !== 0 && <SuggestedScene />}
       <PathRow />
+      <NextSoundRow />
       <FittingUnitOffer />
       <MilestoneRecorder />
       <TodaysBadges />

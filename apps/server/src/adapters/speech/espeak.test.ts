@@ -18,9 +18,15 @@ it('speaks ten words in two to six seconds', async () => {
 });
 
 it('returns no audio after an abort', async () => {
-  await expect(speech.synthesizeSpeech('Hola', AbortSignal.abort())).rejects.toThrow('aborted');
+  await expect(speech.synthesizeSpeech('Hola', { signal: AbortSignal.abort() })).rejects.toThrow('aborted');
 });
 
 it('removes markup and emoji', () => {
   expect(removeUnspeakableText('**¡Hola!** 👋🏽 <break time="60s"/> [[a]] ¿Qué tal?')).toBe('¡Hola! a ¿Qué tal?');
+});
+
+it('pronounces z differently for Latin America', async () => {
+  expect(await speech.synthesizeSpeech('zumo', { variety: 'latinAmerica' })).not.toEqual(
+    await speech.synthesizeSpeech('zumo'),
+  );
 });

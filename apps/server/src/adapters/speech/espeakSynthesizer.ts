@@ -4,12 +4,16 @@ import { createMp3Encoder } from 'wasm-media-encoders';
 const WORDS_PER_MINUTE = 150;
 
 const synthesizer = new (await loadEspeak()).eSpeakNGWorker();
-synthesizer.set_voice('es');
-synthesizer.set_rate(WORDS_PER_MINUTE);
-
 const encoder = await createMp3Encoder();
 
-export function synthesizeMp3(text: string): Uint8Array {
+export interface SynthesisRequest {
+  text: string;
+  voiceName: string;
+}
+
+export function synthesizeMp3({ text, voiceName }: SynthesisRequest): Uint8Array {
+  synthesizer.set_voice(voiceName);
+  synthesizer.set_rate(WORDS_PER_MINUTE);
   encoder.configure({ sampleRate: synthesizer.get_samplerate(), channels: 1, bitrate: 32 });
 
   // The encoder reuses the buffer that it returns, so each result is copied.

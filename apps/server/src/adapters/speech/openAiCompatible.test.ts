@@ -10,8 +10,8 @@ it('requests MP3 for the text without markup', async () => {
   const audio = await createOpenAiCompatibleSpeech({
     url: `${url}/v1`,
     modelName: 'model',
-    voice: 'voice',
-  }).synthesizeSpeech('**Hola** 👋');
+    voices: { spain: 'other', latinAmerica: 'voice' },
+  }).synthesizeSpeech('**Hola** 👋', { variety: 'latinAmerica' });
 
   expect(requests).toMatchObject([
     { url: '/v1/audio/speech', body: '{"model":"model","voice":"voice","input":"Hola","response_format":"mp3"}' },
@@ -23,6 +23,11 @@ it.each(FAILING_RESPONDERS)('fails on %s', async (_, respond) => {
   const { url } = await startHttpStub(respond);
 
   await expect(
-    createOpenAiCompatibleSpeech({ url, modelName: 'model', voice: 'voice', timeoutMs: 200 }).synthesizeSpeech('Hola'),
+    createOpenAiCompatibleSpeech({
+      url,
+      modelName: 'model',
+      voices: { spain: 'voice' },
+      timeoutMs: 200,
+    }).synthesizeSpeech('Hola'),
   ).rejects.toThrow();
 });

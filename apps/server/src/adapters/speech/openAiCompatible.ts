@@ -1,3 +1,4 @@
+import type { Variety } from '@coach/domain';
 import { ofetch } from 'ofetch';
 import { removeUnspeakableText, type Speech } from './speech';
 
@@ -5,23 +6,23 @@ interface SpeechServerOptions {
   /** The base URL, such as http://localhost:8880/v1. */
   url: string;
   modelName: string;
-  voice: string;
+  voices: Record<Variety, string>;
   timeoutMs?: number;
 }
 
 export function createOpenAiCompatibleSpeech({
   url,
   modelName,
-  voice,
+  voices,
   timeoutMs = 15_000,
 }: SpeechServerOptions): Speech {
   return {
-    async synthesizeSpeech(text, signal) {
+    async synthesizeSpeech(text, { variety = 'spain', signal } = {}) {
       const timeoutSignal = AbortSignal.timeout(timeoutMs);
       const audio = await ofetch('/audio/speech', {
         baseURL: url,
         method: 'POST',
-        body: { model: modelName, voice, input: removeUnspeakableText(text), response_format: 'mp3' },
+        body: { model: modelName, voice: voices[variety], input: removeUnspeakableText(text), response_format: 'mp3' },
         responseType: 'blob',
         signal: signal ? AbortSignal.any([timeoutSignal, signal]) : timeoutSignal,
       });

@@ -1,6 +1,14 @@
+import type { Variety } from '@coach/domain';
+
+export interface SpeechOptions {
+  /** The default is Spain. */
+  variety?: Variety;
+  signal?: AbortSignal;
+}
+
 export interface Speech {
   /** Returns Spanish speech as MP3. */
-  synthesizeSpeech(text: string, signal?: AbortSignal): Promise<Uint8Array>;
+  synthesizeSpeech(text: string, options?: SpeechOptions): Promise<Uint8Array>;
 }
 
 /** A synthesizer reads markup characters and emoji aloud by name. */

@@ -7,7 +7,9 @@ export interface RecognizedWord {
   confidence: number;
 }
 
-interface TranscriptListeners {
+interface StreamOptions {
+  /** What the speaker is likely to say. A recognizer may ignore it, and must still transcribe other speech. */
+  expectedText?: string;
   /** The text of the open segment, which replaces the previous one. It lags the audio, and can be empty. */
   onPartial?: (text: string) => void;
   /** Closes the open segment. words is empty for silence or noise. A turn can have several segments. */
@@ -28,7 +30,7 @@ export interface TranscriptStream {
 }
 
 export interface Transcriber {
-  openStream(listeners: TranscriptListeners): TranscriptStream;
+  openStream(options: StreamOptions): TranscriptStream;
 }
 
 export function joinWords(words: RecognizedWord[]): string {

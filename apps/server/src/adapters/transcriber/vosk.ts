@@ -32,7 +32,10 @@ const resultSchema = v.pipe(
   ]),
 );
 
-/** A stream fails when a frame is outstanding and the server has sent no result for timeoutMs. */
+/**
+ * A stream fails when a frame is outstanding and the server has sent no result for timeoutMs.
+ * expectedText is not sent as a phrase_list, which would force other speech into its words.
+ */
 export function createVoskTranscriber({ url, timeoutMs = 4000 }: { url: string; timeoutMs?: number }): Transcriber {
   return {
     openStream({ onPartial, onSegment, onError }) {

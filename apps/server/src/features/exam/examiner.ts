@@ -1,4 +1,4 @@
-import { findExamQuestion, listClauseForms, matchesAnyCue, type ExamQuestion } from '@coach/content';
+import { findExamQuestion, findRolePlay, listClauseForms, matchesAnyCue, type ExamQuestion } from '@coach/content';
 import { requireFound, type Turn } from '@coach/contract';
 import { normalizeForSearch } from '@coach/spanish';
 import { generateText, type AIModel } from '../../adapters/aiModel/aiModel';
@@ -111,6 +111,11 @@ export async function loadExaminer(
     return { prompt: { index, kind: 'followUp' }, sentences: askFollowUp(question, answer, followUp.es, signal) };
   }
 
+  function findExpectedAnswer(turns: Turn[]): string | undefined {
+    const { questionId, rolePlayId, turnIndex = 0 } = prompts[turns.at(-1)?.prompt?.index ?? 0] ?? {};
+    return (findExamQuestion(questionId) ?? findRolePlay(rolePlayId)?.turns[turnIndex])?.sampleAnswer;
+  }
+
   // Candidates pause for two or three seconds to think, also between sentences.
-  return { silenceTimeouts: { finishedMs: 3000, unfinishedMs: 5000 }, planReply };
+  return { silenceTimeouts: { finishedMs: 3000, unfinishedMs: 5000 }, planReply, findExpectedAnswer };
 }

@@ -1,5 +1,6 @@
 import { findScenario } from '@coach/content';
 import { requireFound, type liveSocket } from '@coach/contract';
+import { getProfile } from '@coach/domain';
 import type { AIModel } from '../../adapters/aiModel/aiModel';
 import type { Dependencies } from '../../dependencies';
 import type { SocketHandler } from '../../http/sockets';
@@ -25,7 +26,8 @@ export function createLiveSocketHandler(
   loadExaminer: ExaminerLoader,
 ): SocketHandler<typeof liveSocket> {
   return async ({ sessionId, ...locale }, { userId }, socket) => {
-    const learner = describeLearner(await loadProgress(dependencies.database, userId), locale.uiLang);
+    const progress = await loadProgress(dependencies.database, userId);
+    const learner = describeLearner(progress, locale.uiLang);
     const writer = await claimSession(dependencies, userId, sessionId);
     const aiModel = createSafeModel(dependencies, { userId, schoolMode: writer.entitlements.schoolMode });
     const { scenarioId } = writer.session;
@@ -34,7 +36,8 @@ export function createLiveSocketHandler(
         ? await loadExaminer(dependencies, aiModel, userId, sessionId)
         : createScenarioConversation(aiModel, requireFound(findScenario(scenarioId)), learner);
 
-    const script = { ...conversation, supportReply: buildSupportReply(dependencies, locale) };
+    const { variety } = getProfile(progress.profile);
+    const script = { ...conversation, variety, supportReply: buildSupportReply(dependencies, locale) };
     const connection = new LiveConnection(dependencies, userId, socket, writer, script);
     connection.start();
     return {

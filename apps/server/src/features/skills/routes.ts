@@ -15,7 +15,7 @@ export function addSkillRoutes(router: Router, dependencies: Dependencies): void
   );
   router.addRoute(endpoints.getSkillTask, async ({ taskId }) => getSkillPrompt(taskId));
   router.addFileRoute(endpoints.getSkillAudio, ({ taskId, part }, { userId }, signal) =>
-    synthesizeClip(dependencies, userId, getSpokenText(taskId, part), signal),
+    synthesizeClip(dependencies, userId, { text: getSpokenText(taskId, part) }, signal),
   );
   router.addStreamRoute(endpoints.submitWriting, (input, { userId }) => submitWriting(dependencies, userId, input));
   router.addRoute(endpoints.submitPassageAnswers, (input, { userId }) =>

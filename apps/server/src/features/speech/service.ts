@@ -1,3 +1,4 @@
+import type { endpoints, ParsedInput } from '@coach/contract';
 import type { Dependencies } from '../../dependencies';
 import { consumeRateLimit, type RateLimit } from '../rateLimit/service';
 
@@ -9,11 +10,11 @@ const MAX_SHORT_CLIP_LENGTH = 200;
 export async function synthesizeClip(
   dependencies: Dependencies,
   userId: string,
-  text: string,
+  { text, variety }: ParsedInput<typeof endpoints.getSpeech>,
   signal: AbortSignal,
 ): Promise<Uint8Array> {
   const { speech, clipQueue } = dependencies;
   await consumeRateLimit(dependencies, CLIPS_PER_USER, userId);
   const kind = text.length > MAX_SHORT_CLIP_LENGTH ? 'longClip' : 'shortClip';
-  return clipQueue.runTask(() => speech.synthesizeSpeech(text, signal), { kind, userId, signal });
+  return clipQueue.runTask(() => speech.synthesizeSpeech(text, { variety, signal }), { kind, userId, signal });
 }

@@ -1,3 +1,6 @@
+import { buildReadAloud } from '@coach/content';
+import { useStartSpeaking } from '@/common/exercises/useStartQuiz';
+import { Button } from '@/ui/Button';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlayButtons } from '@/common/audio/PlayButtons';
@@ -22,13 +25,21 @@ function hideWords(text: string, hiddenCountPerGroup: number): string {
 export function Rehearsal({ text }: { text: string }): ReactElement {
   const { t } = useTranslation();
   const [stage, setStage] = useState<(typeof STAGES)[number]>(STAGES[0]);
+  const startSpeaking = useStartSpeaking();
+  const getPrompt = (sentences: string): string => hideWords(sentences.normalize(), STAGES.indexOf(stage));
   return (
     <>
       <SectionHeader title={t('exam.rehearse')} />
       <SegmentedControl values={STAGES} selectedValue={stage} getLabel={String} onSelect={setStage} />
       <Block hasRule>
-        <SpanishText>{hideWords(text.normalize(), STAGES.indexOf(stage))}</SpanishText>
+        <SpanishText>{getPrompt(text)}</SpanishText>
         <PlayButtons source={text} />
+        <Button
+          variant="secondary"
+          icon="microphone"
+          label={t('speaking.readAloud')}
+          onPress={() => startSpeaking(buildReadAloud(text, getPrompt))}
+        />
       </Block>
     </>
   );

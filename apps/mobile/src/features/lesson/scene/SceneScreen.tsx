@@ -37,18 +37,18 @@ function GuidedScene({ unit, scene }: { unit: Unit; scene: Scene }): ReactElemen
   function buildControls(): Pick<ScreenProps, 'feedback' | 'footer'> {
     const turn = scene.turns[state.turnIndex];
     if (turn) {
-      const hint = state.hintedTurnIndexes.includes(state.turnIndex) && turn.branches[0]?.example.es;
+      const exampleAnswer = getRegionalText(turn.branches[0]?.example.es ?? '', variety);
       return {
         feedback: (
           <Notice tone="accent" icon="arrow-right-bold" title={turn.task[uiLang]}>
-            {hint ? (
-              <SpanishText>{getRegionalText(hint, variety)}</SpanishText>
+            {state.hintedTurnIndexes.includes(state.turnIndex) ? (
+              <SpanishText>{exampleAnswer}</SpanishText>
             ) : (
               <Button variant="link" icon="lightbulb-outline" label={t('scene.hint')} onPress={showHint} />
             )}
           </Notice>
         ),
-        footer: <SceneComposer onSubmit={submitAnswer} />,
+        footer: <SceneComposer exampleAnswer={exampleAnswer} onSubmit={submitAnswer} />,
       };
     }
     if (!isScenePassed(scene, state)) {

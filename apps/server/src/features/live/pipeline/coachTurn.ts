@@ -1,4 +1,6 @@
 import type { Turn } from '@coach/contract';
+import type { Variety } from '@coach/domain';
+import type { SpeechOptions } from '../../../adapters/speech/speech';
 import type { Dependencies } from '../../../dependencies';
 import { mentionsSelfHarm } from '../../safety/rules';
 import { DisclosureError } from '../../safety/verdict';
@@ -14,10 +16,13 @@ export interface Conversation {
   silenceTimeouts: SilenceTimeouts;
   /** The coach's next turn after turns, which is the opening when they are empty. It must change no state. */
   planReply(turns: Turn[], signal: AbortSignal): Reply;
+  /** A model answer to the last of turns, as a hint for the recognizer. */
+  findExpectedAnswer(turns: Turn[]): string | undefined;
 }
 
 export interface CoachScript extends Conversation {
   supportReply: string;
+  variety: Variety;
 }
 
 interface SpokenSentence extends Pick<Turn, 'text' | 'prompt'> {
@@ -38,12 +43,12 @@ export function endsInDisclosure(turns: Turn[]): boolean {
 async function* synthesizeReply(
   { speech, logger }: Dependencies,
   { prompt, sentences }: Reply,
-  signal: AbortSignal,
+  options: SpeechOptions,
 ): AsyncGenerator<SpokenSentence> {
   for await (const text of sentences) {
     if (!/\p{L}/u.test(text)) continue;
-    const audio = await speech.synthesizeSpeech(text, signal).catch((err: unknown) => {
-      if (!signal.aborted) logger.error({ err }, 'speech synthesis failed');
+    const audio = await speech.synthesizeSpeech(text, options).catch((err: unknown) => {
+      if (!options.signal?.aborted) logger.error({ err }, 'speech synthesis failed');
       return undefined;
     });
     yield { text, prompt, audio };
@@ -57,21 +62,18 @@ async function* streamCoachTurn(
   turns: Turn[],
   signal: AbortSignal,
 ): AsyncGenerator<SpokenSentence> {
+  const speakReply = (reply: Reply): AsyncGenerator<SpokenSentence> =>
+    synthesizeReply(dependencies, reply, { variety: script.variety, signal });
   const lastTurn = turns.at(-1);
-  if (lastTurn?.speaker === 'coach')
-    return yield* synthesizeReply(dependencies, { prompt: lastTurn.prompt, sentences: [lastTurn.text] }, signal);
+  if (lastTurn?.speaker === 'coach') return yield* speakReply({ prompt: lastTurn.prompt, sentences: [lastTurn.text] });
 
   try {
-    if (!endsInDisclosure(turns)) return yield* synthesizeReply(dependencies, script.planReply(turns, signal), signal);
+    if (!endsInDisclosure(turns)) return yield* speakReply(script.planReply(turns, signal));
   } catch (error) {
     if (!(error instanceof DisclosureError)) throw error;
   }
   const index = turns.findLast(({ prompt }) => prompt)?.prompt?.index ?? 0;
-  yield* synthesizeReply(
-    dependencies,
-    { prompt: { index, kind: 'support' }, sentences: [script.supportReply] },
-    signal,
-  );
+  yield* speakReply({ prompt: { index, kind: 'support' }, sentences: [script.supportReply] });
 }
 
 /** Starts to write and synthesize the first sentence at once, before the sentences are read. */

@@ -41,9 +41,11 @@ export class LearnerTurn {
   constructor(
     transcriber: Transcriber,
     private readonly grammarChecker: GrammarChecker,
+    expectedText: string | undefined,
     private readonly listeners: LearnerTurnListeners,
   ) {
     this.stream = transcriber.openStream({
+      expectedText,
       onPartial: (partialText) => this.updateText(partialText),
       onSegment: (words) => {
         if (words.length > 0) this.segments.push(words);

@@ -149,7 +149,8 @@ export class LiveConnection {
 
   private startLearnerTurn(): LearnerTurn {
     this.writer.meter.startTurn();
-    return new LearnerTurn(this.dependencies.transcriber, this.dependencies.grammarChecker, {
+    const { transcriber, grammarChecker } = this.dependencies;
+    return new LearnerTurn(transcriber, grammarChecker, this.script.findExpectedAnswer(this.turns), {
       onText: (text, isStable) => {
         this.socket.sendMessage({ type: 'interim', text });
         if (this.draft?.text === text) return;

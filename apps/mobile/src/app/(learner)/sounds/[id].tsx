@@ -1,0 +1,1 @@
+export { SoundLessonScreen as default } from '@/features/sounds/SoundLessonScreen';

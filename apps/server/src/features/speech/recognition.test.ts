@@ -1,0 +1,91 @@
+import { PCM_BYTES_PER_MS, recognitionSocket } from '@coach/contract';
+import { expect, it, vi } from 'vitest';
+import { createScriptedTranscriber } from '../../../dev/transcriber.fake';
+import { SPEECH_FRAME } from '../../../test/audio';
+import { openSocket, signIn } from '../../../test/client';
+import { createTestServer } from '../../../test/createTestServer';
+import { isLimitReached, recordUse } from '../rateLimit/service';
+import { UTTERANCES_PER_USER } from './recognition';
+
+async function setUpLearner(transcriber = createScriptedTranscriber(['quiero un café']), usedCount = 0) {
+  const server = await createTestServer({ transcriber });
+  const client = await signIn(server);
+  await Promise.all(Array.from({ length: usedCount }, () => recordUse(server, UTTERANCES_PER_USER, client.userId)));
+  const connect = () => openSocket(server, client.token, recognitionSocket, { expectedText: 'Quiero un café.' });
+  return { server, client, connect };
+}
+
+const waitUntilReady = (socket) => vi.waitUntil(() => socket.messages.length > 0, { timeout: 20_000 });
+
+async function sendUtterance(socket, frames = Array(5).fill(SPEECH_FRAME)) {
+  await waitUntilReady(socket);
+  frames.forEach((frame) => socket.sendBinary(frame));
+  socket.sendMessage({ type: 'end' });
+  return { error: await socket.closePromise, transcript: socket.messages[1]?.text };
+}
+
+const createStream = () => ({ sendAudio: vi.fn(), flush: async () => undefined, close: vi.fn() });
+
+it('transcribes an utterance', async () => {
+  const { connect } = await setUpLearner();
+
+  expect(await sendUtterance(connect())).toEqual({ transcript: 'quiero un café' });
+});
+
+it('uses no quota', async () => {
+  const { client, connect } = await setUpLearner();
+  const { quotas } = await client.getEntitlements();
+
+  await sendUtterance(connect());
+
+  expect((await client.getEntitlements()).quotas).toEqual(quotas);
+});
+
+it('refuses the 201st utterance of a day', async () => {
+  const { connect } = await setUpLearner(undefined, 199);
+  await sendUtterance(connect());
+
+  expect(await connect().closePromise).toMatchObject({ code: 'rate_limited' });
+});
+
+it('transcribes again a day after the limit', async () => {
+  const { server, connect } = await setUpLearner(undefined, 200);
+
+  server.clock.advanceDays(1);
+
+  expect(await sendUtterance(connect())).toEqual({ transcript: 'quiero un café' });
+});
+
+it('drops audio after 20 s', async () => {
+  const stream = createStream();
+  const { connect } = await setUpLearner({ openStream: () => stream });
+
+  await sendUtterance(connect(), Array(210).fill(SPEECH_FRAME));
+
+  expect(Buffer.concat(stream.sendAudio.mock.calls.flat())).toHaveLength(20_000 * PCM_BYTES_PER_MS);
+});
+
+it('refuses a frame with half a sample', async () => {
+  const { connect } = await setUpLearner();
+
+  expect(await sendUtterance(connect(), [Buffer.alloc(3)])).toMatchObject({ error: { code: 'invalid_request' } });
+});
+
+it("closes the recognizer's stream when the client leaves", async () => {
+  const stream = createStream();
+  const socket = (await setUpLearner({ openStream: () => stream })).connect();
+  await waitUntilReady(socket);
+
+  socket.close();
+
+  await expect.poll(() => stream.close.mock.calls, { timeout: 10_000 }).toHaveLength(1);
+});
+
+it('does not count an utterance on which the recognizer failed', async () => {
+  const openStream = ({ onError }) => ({ ...createStream(), sendAudio: () => onError(new Error('closed')) });
+  const { server, client, connect } = await setUpLearner({ openStream }, 199);
+
+  await sendUtterance(connect());
+
+  await expect.poll(() => isLimitReached(server, UTTERANCES_PER_USER, client.userId), { timeout: 10_000 }).toBe(false);
+});
