@@ -10,7 +10,7 @@ const [chapter] = getStory('A1').chapters;
 it('adds a tapped word to review', async () => {
   await openScreen('/story/A1/1');
 
-  fireEvent.press(screen.getAllByText('y')[0]);
+  fireEvent.press(screen.getAllByText('Hola')[0]);
   await pressControl('Add to review');
 
   expect(screen.getByText('In your review')).toBeOnTheScreen();
