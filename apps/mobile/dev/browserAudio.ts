@@ -13,6 +13,8 @@ export const browserPlayer: Player = {
       signal.addEventListener('abort', () => audio.pause());
       audio.play().catch(reject);
     }),
+  playEffect: (bytes) =>
+    void browserPlayer.playClip(bytes, { rate: 1, signal: new AbortController().signal }).catch(console.warn),
 };
 
 function toggleScriptedNotice(isVisible: boolean): void {

@@ -17,6 +17,7 @@ export function createFakePlayer(voices = [{ id: 'spanish-voice', language: 'es-
     });
   return {
     playbacks,
+    playEffect: jest.fn(),
     listSpanishVoices: async () => voices,
     speakText: (text, voiceId, options) => startPlayback({ text, voiceId, ...options }),
     playClip: (bytes, options) => startPlayback({ clip: Buffer.from(bytes).toString(), ...options }),

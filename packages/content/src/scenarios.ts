@@ -24,6 +24,7 @@ function createDialogueScenario({ id, level, title, setting, partnerRole, lines 
     learnerGoals: ['travel'],
     title,
     setting,
+    portrait: 'coach',
     coachRole: partnerRole.en,
     opening: lines[0]?.speaker === 'partner' ? lines[0].es : 'Hola, dígame.',
     goals: lines.flatMap((line, index) => {
@@ -56,6 +57,7 @@ function createSceneScenario({ id, level, title }: Unit, { character, setting, t
     learnerGoals: [],
     title,
     setting,
+    portrait: character,
     coachRole: findCharacter(character)?.description ?? '',
     opening: turns[0]?.line.es ?? '',
     goals: goals.slice(0, GOAL_COUNT),

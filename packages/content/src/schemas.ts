@@ -25,8 +25,6 @@ const choiceEntries = {
 export const topicSchema = v.strictObject({
   id,
   title: localizedText,
-  /** A Material Design Icons name. */
-  icon: text,
   /** The goals for which the topic's lessons come earlier in the path. */
   goals: v.array(v.picklist(GOALS)),
 });

@@ -13,6 +13,8 @@ export const scenarioSchema = v.strictObject({
   title: localizedText,
   /** The situation, addressed to the learner. */
   setting: localizedText,
+  /** The id of the partner's portrait in the app. */
+  portrait: id,
   /** In English, for the model. */
   coachRole: text,
   opening: text,

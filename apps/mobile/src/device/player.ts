@@ -17,4 +17,6 @@ export interface Player {
   listSpanishVoices(): Promise<Voice[]>;
   speakText(text: string, voiceId: string, options: PlaybackOptions): Promise<void>;
   playClip(encodedAudio: Uint8Array, options: PlaybackOptions): Promise<void>;
+  /** A short sound that stops no other audio, and whose failure is not reported. */
+  playEffect(encodedAudio: Uint8Array): void;
 }

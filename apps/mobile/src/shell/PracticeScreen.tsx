@@ -1,93 +1,67 @@
-import { AdCard } from '@/features/ads/AdCard';
-import { useEntitlements } from '@/common/entitlements/useEntitlements';
-import { useDueCardCount } from '@/store/useProgress';
-import { useStartSpeakRound } from '@/features/lesson/useStartSpeakRound';
-import { Row } from '@/ui/Row';
-import { Screen } from '@/ui/Screen';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionHeader } from '@/ui/Layout';
+import { useEntitlements } from '@/common/entitlements/useEntitlements';
+import { AdCard } from '@/features/ads/AdCard';
+import { useStartSpeakRound } from '@/features/lesson/useStartSpeakRound';
 import { SuggestedScene } from '@/features/live/SuggestedScene';
+import { useDueCardCount, useProfile } from '@/store/useProgress';
+import { SectionHeader } from '@/ui/Layout';
+import { Screen } from '@/ui/Screen';
+import { AreaTile } from './AreaTile';
+import { Tile, TileGrid } from '@/ui/Tile';
+import { AREA_PICTURES } from '@/common/pictures/pictures';
+
+function ReviewTile(): ReactElement {
+  const { t } = useTranslation();
+  const dueCount = useDueCardCount();
+  return (
+    <Tile
+      picture={AREA_PICTURES.review}
+      title={t('review.title')}
+      subtitle={t('review.due', { count: dueCount })}
+      background="sandSurface"
+      onPress={() => router.navigate('/review')}
+    />
+  );
+}
 
 export function PracticeScreen(): ReactElement {
   const { t } = useTranslation();
-  const dueCount = useDueCardCount();
+  const hasExamGoal = useProfile().goal === 'exam';
   const schoolMode = useEntitlements().data?.schoolMode;
   const startSpeakRound = useStartSpeakRound();
+  const examTile = <AreaTile area="exam" background="lilacSurface" />;
   return (
-    <Screen isTab title={t('navigation.practice')}>
+    <Screen isTab isFullWidth title={t('navigation.practice')}>
       <SuggestedScene />
-      <Row
-        icon="account-voice"
-        title={t('speaking.round')}
-        subtitle={t('speaking.roundSummary')}
-        onPress={startSpeakRound}
-      />
-      <Row
-        icon="ear-hearing"
-        title={t('sounds.title')}
-        subtitle={t('sounds.summary')}
-        onPress={() => router.navigate('/sounds')}
-      />
-      <Row
-        icon="microphone-outline"
-        title={t('live.title')}
-        subtitle={t('live.summary')}
-        onPress={() => router.navigate('/live')}
-      />
-      <Row
-        icon="school-outline"
-        title={t('exam.title')}
-        subtitle={t('exam.summary')}
-        onPress={() => router.navigate('/exam')}
-      />
-      <SectionHeader title={t('navigation.wordsAndGrammar')} />
-      <Row
-        icon="cards-outline"
-        title={t('review.title')}
-        subtitle={t('review.due', { count: dueCount })}
-        onPress={() => router.navigate('/review')}
-      />
-      <Row
-        icon="eraser"
-        title={t('mistakes.title')}
-        subtitle={t('mistakes.summary')}
-        onPress={() => router.navigate('/mistakes')}
-      />
-      <Row
-        icon="timer-sand"
-        title={t('drill.title')}
-        subtitle={t('drill.summary')}
-        onPress={() => router.navigate('/drill')}
-      />
-      <Row
-        icon="gamepad-variant-outline"
-        title={t('arcade.title')}
-        subtitle={t('arcade.summary')}
-        onPress={() => router.navigate('/arcade')}
-      />
-      <SectionHeader title={t('navigation.realSpanish')} />
-      <Row
-        icon="pencil-outline"
-        title={t('skills.title')}
-        subtitle={t('skills.summary')}
-        onPress={() => router.navigate('/skills')}
-      />
-      <Row
-        icon="music-note-outline"
-        title={t('music.title')}
-        subtitle={t('music.summary')}
-        onPress={() => router.navigate('/music')}
-      />
-      {schoolMode === false && (
-        <Row
-          icon="newspaper-variant-outline"
-          title={t('news.title')}
-          subtitle={t('news.summary')}
-          onPress={() => router.navigate('/news')}
+      <SectionHeader title={t('navigation.speaking')} />
+      <TileGrid>
+        {hasExamGoal && examTile}
+        <Tile
+          picture={AREA_PICTURES.speak}
+          title={t('speaking.round')}
+          subtitle={t('speaking.roundSummary')}
+          background="roseSurface"
+          onPress={startSpeakRound}
         />
-      )}
+        <AreaTile area="live" background="roseSurface" />
+        <AreaTile area="sounds" background="roseSurface" />
+      </TileGrid>
+      <SectionHeader title={t('navigation.wordsAndGrammar')} />
+      <TileGrid>
+        <ReviewTile />
+        <AreaTile area="mistakes" background="sandSurface" />
+        <AreaTile area="drill" background="sandSurface" />
+        <AreaTile area="arcade" background="sandSurface" />
+      </TileGrid>
+      <SectionHeader title={t('navigation.realSpanish')} />
+      <TileGrid>
+        <AreaTile area="skills" background="sageSurface" />
+        <AreaTile area="music" background="sageSurface" />
+        {schoolMode === false && <AreaTile area="news" background="sageSurface" />}
+      </TileGrid>
+      {!hasExamGoal && <TileGrid>{examTile}</TileGrid>}
       <AdCard />
     </Screen>
   );

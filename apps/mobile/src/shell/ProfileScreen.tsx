@@ -1,3 +1,7 @@
+import { Tile, TileGrid } from '@/ui/Tile';
+import { AREA_PICTURES } from '@/common/pictures/pictures';
+import { AreaTile } from './AreaTile';
+import { CanDoList } from '@/features/lesson/CanDoList';
 import { BADGES } from '@coach/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -15,26 +19,20 @@ export function ProfileScreen(): ReactElement {
   const plan = useEntitlements().lastKnown?.plan;
   const badgeCount = Object.keys(useProgress('earnedBadges')).length;
   return (
-    <Screen isTab title={t('navigation.profile')}>
+    <Screen isTab isFullWidth title={t('navigation.profile')}>
+      <CanDoList />
       <ProgressFigures />
-      <Row
-        icon="seal-variant"
-        title={t('rewards.title')}
-        subtitle={t('rewards.badgeCount', { earned: badgeCount, total: BADGES.length })}
-        onPress={() => router.navigate('/rewards')}
-      />
-      <Row
-        icon="chart-bar"
-        title={t('score.title')}
-        subtitle={t('score.summary')}
-        onPress={() => router.navigate('/score')}
-      />
-      <Row
-        icon="email-seal-outline"
-        title={t('capsule.title')}
-        subtitle={t('capsule.summary')}
-        onPress={() => router.navigate('/capsule')}
-      />
+      <TileGrid>
+        <Tile
+          picture={AREA_PICTURES.rewards}
+          title={t('rewards.title')}
+          subtitle={t('rewards.badgeCount', { earned: badgeCount, total: BADGES.length })}
+          background="sandSurface"
+          onPress={() => router.navigate('/rewards')}
+        />
+        <AreaTile area="score" background="accentSurface" />
+        <AreaTile area="capsule" background="roseSurface" />
+      </TileGrid>
       <ClassLink />
       <SectionHeader title={t('settings.account')} />
       <Row

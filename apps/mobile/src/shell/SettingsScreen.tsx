@@ -1,3 +1,6 @@
+import { soundEffectsDocument } from '@/common/audio/usePlayFeedback';
+import { useLearnerDocument } from '@/store/useDocument';
+import { Text } from '@/ui/Text';
 import { LegalLinks } from '@/common/session/LegalLinks';
 import type { Profile } from '@coach/domain';
 import { router } from 'expo-router';
@@ -7,7 +10,7 @@ import { ReminderSetting } from '@/features/reminders/ReminderSetting';
 import { WidgetHelp } from '@/features/widget/WidgetHelp';
 import { LANGUAGE_NAMES } from '@/i18n/LanguageProvider';
 import { useProfile, useRecordEvents } from '@/store/useProgress';
-import { SectionHeader } from '@/ui/Layout';
+import { Block, SectionHeader } from '@/ui/Layout';
 import { Row, SelectionRow } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { AccountSettings } from '@/features/settings/AccountSettings';
@@ -22,6 +25,7 @@ export function SettingsScreen(): ReactElement {
   const profile = useProfile();
   const recordEvents = useRecordEvents();
   const setDeviceUiLang = useSetDeviceUiLang();
+  const [hasSoundEffects, setHasSoundEffects] = useLearnerDocument(soundEffectsDocument);
 
   function updateProfile(changes: Partial<Profile>, closeEditor?: () => void): void {
     closeEditor?.();
@@ -38,6 +42,12 @@ export function SettingsScreen(): ReactElement {
         renderEditor={(close) => (
           <LanguageOptions selectedValue={profile.uiLang} onSelect={(uiLang) => updateProfile({ uiLang }, close)} />
         )}
+      />
+      <SelectionRow
+        role="checkbox"
+        title={t('settings.soundEffects')}
+        isChecked={hasSoundEffects}
+        onPress={() => setHasSoundEffects(!hasSoundEffects)}
       />
       <SectionHeader title={t('settings.learning')} />
       <SettingRow
@@ -89,6 +99,11 @@ export function SettingsScreen(): ReactElement {
       <AccountSettings />
       <DataSettings />
       <LegalLinks />
+      <Block>
+        <Text variant="caption" color="muted">
+          {t('settings.pictureCredits')}
+        </Text>
+      </Block>
     </Screen>
   );
 }

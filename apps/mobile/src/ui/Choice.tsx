@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Touchable } from './Button';
 import { Icon } from './Icon';
 import { SpanishText, Text } from './Text';
@@ -20,10 +20,11 @@ interface ChoiceProps {
   state?: ChoiceState;
   isSpanish?: boolean;
   isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** An answer option or a word tile. */
-export function Choice({ label, onPress, state = 'idle', isSpanish, isDisabled }: ChoiceProps): ReactElement {
+export function Choice({ label, onPress, state = 'idle', isSpanish, isDisabled, style }: ChoiceProps): ReactElement {
   const colors = useColors();
   const { border, background } = STATE_COLORS[state];
   const Label = isSpanish ? SpanishText : Text;
@@ -33,7 +34,7 @@ export function Choice({ label, onPress, state = 'idle', isSpanish, isDisabled }
       aria-selected={state === 'selected' || undefined}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.choice, { borderColor: colors[border], backgroundColor: colors[background] }]}
+      style={[styles.choice, style, { borderColor: colors[border], backgroundColor: colors[background] }]}
     >
       <Label style={styles.label}>{label}</Label>
       {state === 'correct' && <Icon name="check" color="success" size={20} />}
@@ -60,6 +61,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     borderWidth: 1,
+    borderBottomWidth: 3,
     borderRadius: CORNER_RADIUS,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Touchable } from './Button';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Block, Split } from './Layout';
-import { Stamp } from './Stamp';
+import { Picture } from './Picture';
 import { SpanishText, Text } from './Text';
 import { useHasLargeText } from './theme';
 
@@ -10,7 +10,8 @@ export interface FeaturedRowProps {
   /** What kind of thing it is, shown above the title. */
   label: string;
   title: string;
-  icon: IconName;
+  /** The name of a Picture. */
+  picture: string | undefined;
   subtitle?: string;
   /** A sample of the Spanish that it leads to. It is cut after two lines. */
   spanishPreview?: string;
@@ -18,17 +19,19 @@ export interface FeaturedRowProps {
 }
 
 /** The row of a list that the learner should take next. A screen has one at most. */
-export function FeaturedRow({ label, title, icon, subtitle, spanishPreview, onPress }: FeaturedRowProps): ReactElement {
+export function FeaturedRow({
+  label,
+  title,
+  picture,
+  subtitle,
+  spanishPreview,
+  onPress,
+}: FeaturedRowProps): ReactElement {
   const hasLargeText = useHasLargeText();
-  const stamp = (
-    <Stamp size={64} isInked>
-      <Icon name={icon} size={28} />
-    </Stamp>
-  );
   return (
     <Touchable aria-label={[label, title, subtitle].filter(Boolean).join('. ')} onPress={() => onPress()}>
       <Block hasRule gap="xs" background="accentSurface" margin={<Icon name="arrow-right-bold" />}>
-        <Split trailing={!hasLargeText && stamp}>
+        <Split trailing={!hasLargeText && <Picture name={picture} size={80} />}>
           <Text variant="label" color="accent">
             {label}
           </Text>

@@ -1,7 +1,8 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { FullWidthContext, useMarginWidth } from './fullWidth';
+import { useContext, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Text } from './Text';
-import { MARGIN_WIDTH, spacing, useColors, type ColorName } from './theme';
+import { spacing, useColors, type ColorName } from './theme';
 
 interface BlockProps extends PropsWithChildren {
   /** A mark in the margin, such as an icon. Never a control. */
@@ -11,23 +12,25 @@ interface BlockProps extends PropsWithChildren {
   gap?: keyof typeof spacing;
 }
 
-/** A stretch of the page: content to the right of the margin line. */
+/** A full-width section whose content starts to the right of the margin. */
 export function Block({ margin, hasRule, background, gap = 'md', children }: BlockProps): ReactElement {
   const colors = useColors();
+  const isFullWidth = useContext(FullWidthContext);
+  const marginWidth = useMarginWidth(Boolean(margin));
+  const backgroundStyle = background && { backgroundColor: colors[background] };
   return (
     <View style={[styles.block, hasRule && { borderBottomWidth: 1, borderColor: colors.rule }]}>
-      <View style={styles.margin}>{margin}</View>
-      <View style={[styles.content, { gap: spacing[gap] }, background && { backgroundColor: colors[background] }]}>
-        {children}
-      </View>
+      <View style={[styles.margin, { width: marginWidth }, isFullWidth && backgroundStyle]}>{margin}</View>
+      <View style={[styles.content, { gap: spacing[gap] }, backgroundStyle]}>{children}</View>
     </View>
   );
 }
 
 export function SectionHeader({ title }: { title: string }): ReactElement {
   const colors = useColors();
+  const paddingLeft = useMarginWidth() + spacing.md;
   return (
-    <View style={[styles.sectionHeader, { borderColor: colors.rule }]}>
+    <View style={[styles.sectionHeader, { paddingLeft, borderColor: colors.rule }]}>
       <Text role="heading" variant="caption" color="muted" style={styles.sectionTitle}>
         {title}
       </Text>
@@ -57,10 +60,9 @@ export function Split({ trailing, children }: PropsWithChildren<{ trailing: Reac
 
 const styles = StyleSheet.create({
   block: { flexDirection: 'row' },
-  margin: { width: MARGIN_WIDTH, alignItems: 'center', paddingTop: spacing.md + 2 },
+  margin: { alignItems: 'center', paddingTop: spacing.md + 2 },
   content: { flex: 1, paddingVertical: spacing.md, paddingLeft: spacing.md, paddingRight: spacing.lg },
   sectionHeader: {
-    paddingLeft: MARGIN_WIDTH + spacing.md,
     paddingRight: spacing.lg,
     paddingTop: spacing.xl,
     paddingBottom: spacing.sm,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useColors, type ColorName } from './theme';
 
 interface ProgressBarProps {
@@ -12,6 +13,7 @@ interface ProgressBarProps {
 export function ProgressBar({ label, fraction, color = 'accent' }: ProgressBarProps): ReactElement {
   const colors = useColors();
   const percent = Math.round(100 * Math.min(Math.max(fraction, 0), 1));
+  const fillStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%` as const) }));
   return (
     <View
       accessible
@@ -22,7 +24,7 @@ export function ProgressBar({ label, fraction, color = 'accent' }: ProgressBarPr
       aria-valuenow={percent}
       style={[styles.bar, { backgroundColor: colors.rule }]}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+      <Animated.View style={[styles.bar, { backgroundColor: colors[color] }, fillStyle]} />
     </View>
   );
 }

@@ -1,11 +1,27 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CORNER_RADIUS, spacing, useColors, useHasLargeText } from './theme';
 
-/** The height that the header, four options, their feedback and the footer need. */
-const RESERVED_HEIGHT = 640;
+export const ILLUSTRATION_SIZE = 136;
+/** A shorter window has no height left beside the header, four options, their feedback and the footer. */
+const MIN_ILLUSTRATED_HEIGHT = 740;
 
-/** A question. On a tall phone it takes the spare height, which brings the answers below it within a thumb's reach. */
-export function PromptArea({ children }: PropsWithChildren): ReactElement {
+/** A question. It takes the spare height, which brings the answers below it within a thumb's reach. */
+export function PromptArea({ illustration, children }: PropsWithChildren<{ illustration?: ReactNode }>): ReactElement {
+  const colors = useColors();
   const { height } = useWindowDimensions();
-  return <View style={{ minHeight: Math.max(height - RESERVED_HEIGHT, 0), justifyContent: 'center' }}>{children}</View>;
+  if (useHasLargeText() || height < MIN_ILLUSTRATED_HEIGHT) return <View style={styles.area}>{children}</View>;
+  return (
+    <View style={[styles.area, styles.illustratedArea, { backgroundColor: colors.sandSurface }]}>
+      <View style={styles.illustration}>{illustration}</View>
+      <View style={[styles.card, { backgroundColor: colors.page, borderColor: colors.text }]}>{children}</View>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  area: { flexGrow: 1, justifyContent: 'center' },
+  illustratedArea: { gap: spacing.md, padding: spacing.lg },
+  illustration: { alignItems: 'center' },
+  card: { borderWidth: 1.5, borderRadius: 2 * CORNER_RADIUS },
+});

@@ -1,3 +1,4 @@
+import { useMarginWidth } from './fullWidth';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from './Button';
@@ -39,6 +40,7 @@ export function Row({
 }: RowProps): ReactElement {
   const colors = useColors();
   const hasLargeText = useHasLargeText();
+  const bodyStyle = [styles.body, { paddingLeft: useMarginWidth(Boolean(icon ?? marginText)) + spacing.md }];
   const detailText = detail ? (
     <Text variant="caption" color="muted" style={!hasLargeText && styles.detail}>
       {detail}
@@ -70,12 +72,12 @@ export function Row({
         )}
       </View>
       {onPress ? (
-        <Touchable role={role} aria-checked={isChecked} onPress={() => onPress()} style={styles.body}>
+        <Touchable role={role} aria-checked={isChecked} onPress={() => onPress()} style={bodyStyle}>
           {content}
           {role === 'button' && !trailing && !hasLargeText && <Icon name="chevron-right" color="border" size={20} />}
         </Touchable>
       ) : (
-        <View accessible style={styles.body}>
+        <View accessible style={bodyStyle}>
           {content}
         </View>
       )}
@@ -111,7 +113,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.sm,
-    paddingLeft: MARGIN_WIDTH + spacing.md,
     paddingRight: spacing.sm,
   },
   texts: { flex: 1 },

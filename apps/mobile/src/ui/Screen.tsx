@@ -1,23 +1,37 @@
 import type { CoachContext } from '@coach/content';
 import { useFocusEffect } from 'expo-router';
-import type { ComponentType, PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { createContext, useCallback, useContext, useRef } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useRef,
+  type ComponentType,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FlatListProps } from 'react-native';
-import { BackHandler, FlatList, KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  FlatList,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+  type FlatListProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { FullWidthContext, useMarginWidth } from './fullWidth';
 import { goBack } from './goBack';
 import { BlankLines, MarginLine } from './PageLines';
 import { ProgressBar } from './ProgressBar';
 import { MaxFontSizeContext, Text } from './Text';
-import { MARGIN_WIDTH, MAX_BAR_FONT_SIZE, MIN_TARGET_SIZE, spacing, useColors } from './theme';
+import { MARGIN_WIDTH, MAX_BAR_FONT_SIZE, spacing, useColors } from './theme';
 
 /** The coach button. The signed-in layout provides it, and every Screen below that shows it. */
 export const CoachButtonContext = createContext<ComponentType<{ coachContext?: CoachContext }> | undefined>(undefined);
-
-/** The blank space under the last row, which lets it scroll clear of the coach button. */
-const COACH_BUTTON_CLEARANCE = MIN_TARGET_SIZE + spacing.xl;
 
 export interface ScreenProps extends PropsWithChildren {
   title: string;
@@ -27,6 +41,10 @@ export interface ScreenProps extends PropsWithChildren {
   progress?: number;
   /** A tab has no back arrow, and the tab bar keeps it clear of the home indicator. */
   isTab?: boolean;
+  /** Removes the margin and the ruled lines, for exercises, games, talk and tiles. */
+  isFullWidth?: boolean;
+  /** Stays under the header while children scroll. */
+  banner?: ReactNode;
   /** null hides the back arrow. */
   onBack?: (() => void) | null;
   headerAction?: ReactNode;
@@ -52,13 +70,14 @@ function HardwareBackHandler({ onBack }: { onBack: () => void }): null {
   return null;
 }
 
-export function Screen({
+function Page({
   title,
   coachContext,
   progress,
   isTab,
   onBack = goBack,
   headerAction,
+  banner,
   footer,
   isScrollable = true,
   feedback,
@@ -69,6 +88,8 @@ export function Screen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const CoachButton = useContext(CoachButtonContext);
+  const marginWidth = useMarginWidth();
+  const hasBackArrow = !isTab && onBack !== null;
   const bottomInset = isTab ? 0 : insets.bottom;
 
   return (
@@ -76,8 +97,8 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
         <MaxFontSizeContext value={MAX_BAR_FONT_SIZE}>
           <View style={[styles.header, { borderColor: colors.rule }]}>
-            <View style={styles.back}>
-              {!isTab && onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
+            <View style={[styles.back, { width: hasBackArrow ? MARGIN_WIDTH : marginWidth }]}>
+              {hasBackArrow && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
             </View>
             <View style={styles.title}>
               {progress === undefined ? (
@@ -89,7 +110,9 @@ export function Screen({
               )}
             </View>
             {headerAction}
+            {CoachButton && <CoachButton coachContext={coachContext} />}
           </View>
+          {banner}
         </MaxFontSizeContext>
         {isScrollable ? (
           <ScrollView
@@ -99,7 +122,7 @@ export function Screen({
             onContentSizeChange={() => feedback && scrollViewRef.current?.scrollToEnd()}
           >
             {children}
-            <BlankLines minHeight={footer ? spacing.lg : COACH_BUTTON_CLEARANCE} />
+            <BlankLines />
             {feedback}
           </ScrollView>
         ) : (
@@ -107,18 +130,23 @@ export function Screen({
         )}
         {footer && (
           <MaxFontSizeContext value={MAX_BAR_FONT_SIZE}>
-            <View style={[styles.footer, { borderColor: colors.rule }]}>{footer}</View>
+            <View style={[styles.footer, { paddingLeft: marginWidth + spacing.md, borderColor: colors.rule }]}>
+              {footer}
+            </View>
           </MaxFontSizeContext>
         )}
       </KeyboardAvoidingView>
       <MarginLine />
-      {CoachButton && (
-        <View style={[styles.coachButton, { bottom: bottomInset + spacing.lg }]}>
-          <CoachButton coachContext={coachContext} />
-        </View>
-      )}
       {Platform.OS === 'android' && onBack && onBack !== goBack && <HardwareBackHandler onBack={onBack} />}
     </View>
+  );
+}
+
+export function Screen({ isFullWidth = false, ...props }: ScreenProps): ReactElement {
+  return (
+    <FullWidthContext value={isFullWidth}>
+      <Page {...props} />
+    </FullWidthContext>
   );
 }
 
@@ -130,7 +158,7 @@ export function List<Entry>(props: FlatListProps<Entry>): ReactElement {
       initialNumToRender={14}
       windowSize={7}
       contentContainerStyle={styles.content}
-      ListFooterComponent={props.inverted ? null : <BlankLines minHeight={COACH_BUTTON_CLEARANCE} />}
+      ListFooterComponent={props.inverted ? null : <BlankLines />}
       ListFooterComponentStyle={styles.content}
       {...props}
     />
@@ -140,15 +168,12 @@ export function List<Entry>(props: FlatListProps<Entry>): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm, borderBottomWidth: 2 },
-  back: { width: MARGIN_WIDTH, alignItems: 'center' },
+  back: { alignItems: 'center' },
   title: { flex: 1, paddingLeft: spacing.md, paddingRight: spacing.sm, paddingVertical: spacing.sm },
   content: { flexGrow: 1 },
-
-  coachButton: { position: 'absolute', left: (MARGIN_WIDTH - MIN_TARGET_SIZE) / 2 },
   footer: {
     gap: spacing.sm,
     paddingVertical: spacing.md,
-    paddingLeft: MARGIN_WIDTH + spacing.md,
     paddingRight: spacing.lg,
     borderTopWidth: 1,
   },

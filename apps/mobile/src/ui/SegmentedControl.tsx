@@ -1,8 +1,9 @@
+import { useMarginWidth } from './fullWidth';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Touchable } from './Button';
 import { Text } from './Text';
-import { MARGIN_WIDTH, MAX_BAR_FONT_SIZE, spacing, typography, useColors } from './theme';
+import { MAX_BAR_FONT_SIZE, spacing, typography, useColors } from './theme';
 
 interface SegmentedControlProps<Value extends string> {
   values: readonly Value[];
@@ -18,8 +19,9 @@ export function SegmentedControl<Value extends string>({
   onSelect,
 }: SegmentedControlProps<Value>): ReactElement {
   const colors = useColors();
+  const paddingLeft = useMarginWidth();
   return (
-    <View style={[styles.container, { borderColor: colors.rule }]}>
+    <View style={[styles.container, { paddingLeft, borderColor: colors.rule }]}>
       <ScrollView role="tablist" horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
         {values.map((value) => (
           <Touchable
@@ -45,6 +47,6 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1 },
-  container: { paddingLeft: MARGIN_WIDTH, borderBottomWidth: 1 },
+  container: { borderBottomWidth: 1 },
   tab: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.xs + 2, minHeight: 48, borderBottomWidth: 3 },
 });

@@ -9,8 +9,8 @@ import { MarginLine } from './PageLines';
 import { MAX_SCALED_FONT_SIZE, MaxFontSizeContext, Text } from './Text';
 import { spacing, useColors } from './theme';
 
-/** Called when a Sheet below the provider opens, so that the covered screen can pause. */
-export const SheetOpenContext = createContext<(() => void) | undefined>(undefined);
+/** Called when a Sheet below the provider opens or closes, so that the covered screen can pause. */
+export const SheetOpenContext = createContext<((isOpen: boolean) => void) | undefined>(undefined);
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -24,8 +24,11 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const onOpen = useContext(SheetOpenContext);
-  useEffect(() => onOpen?.(), [onOpen]);
+  const onOpenChange = useContext(SheetOpenContext);
+  useEffect(() => {
+    onOpenChange?.(true);
+    return () => onOpenChange?.(false);
+  }, [onOpenChange]);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>

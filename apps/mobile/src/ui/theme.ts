@@ -16,6 +16,18 @@ const LIGHT_COLORS = {
   successSurface: '#E4F2E8',
   highlight: '#FCEBA4',
   backdrop: '#1E243380',
+  roseSurface: '#FAEBE2',
+  sandSurface: '#F9F1D8',
+  sageSurface: '#E9F1E1',
+  lilacSurface: '#F0EAF8',
+  rose: '#EC9A8F',
+  apricot: '#F4BE85',
+  sand: '#F5DE94',
+  sage: '#A9CF9F',
+  sky: '#AEC8F0',
+  lilac: '#C7B3E4',
+  clay: '#C9A385',
+  stone: '#D5D7DC',
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS;
@@ -37,6 +49,18 @@ const DARK_COLORS: Colors = {
   successSurface: '#1B3228',
   highlight: '#50461C',
   backdrop: '#000000A0',
+  roseSurface: '#352622',
+  sandSurface: '#302B1B',
+  sageSurface: '#222D23',
+  lilacSurface: '#2A263B',
+  rose: '#A2524A',
+  apricot: '#A3682F',
+  sand: '#8F7930',
+  sage: '#467549',
+  sky: '#3F5C96',
+  lilac: '#675293',
+  clay: '#75553C',
+  stone: '#4E5567',
 };
 
 export const PALETTES = { light: LIGHT_COLORS, dark: DARK_COLORS };

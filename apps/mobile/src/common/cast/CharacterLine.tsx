@@ -6,7 +6,7 @@ import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { useProfile } from '@/store/useProgress';
 import { Block, Split } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
-import { Avatar } from './Avatar';
+import { Portrait } from '@/ui/Portrait';
 
 interface CharacterLineProps {
   characterId: string;
@@ -28,7 +28,7 @@ export function CharacterLine({
   const { uiLang, variety } = useProfile();
   const text = getRegionalText(line.es, variety);
   return (
-    <Block hasRule gap="xs" margin={<Avatar characterId={characterId} />}>
+    <Block hasRule gap="xs" margin={<Portrait id={characterId} size={42} />}>
       <Split trailing={<PlayButtons source={text} speakerIndexes={[speakerIndex]} />}>
         <Text variant="caption" color="muted">
           {findCharacter(characterId)?.name[uiLang]}

@@ -1,3 +1,6 @@
+import { Portrait } from '@/ui/Portrait';
+import { Picture } from '@/ui/Picture';
+import { findPictureName } from '@/common/pictures/pictures';
 import { Syllables } from '@/common/items/Syllables';
 import {
   getHeadword,
@@ -20,7 +23,7 @@ import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { useProfile } from '@/store/useProgress';
 import { Icon } from '@/ui/Icon';
 import { Block } from '@/ui/Layout';
-import { PromptArea } from '@/ui/PromptArea';
+import { ILLUSTRATION_SIZE, PromptArea } from '@/ui/PromptArea';
 import { SpanishText, Text } from '@/ui/Text';
 
 function PresentForms({ infinitive }: { infinitive: string }): ReactElement {
@@ -47,9 +50,18 @@ export function NewItem({
   const lang = useMeaningLang();
   const { variety } = useProfile();
   const item = useRegionalItem(libraryItem);
+  const pictureName = findPictureName('items', item.id);
   return (
     <>
-      <PromptArea>
+      <PromptArea
+        illustration={
+          pictureName ? (
+            <Picture name={pictureName} size={ILLUSTRATION_SIZE} />
+          ) : (
+            <Portrait id="coach" size={ILLUSTRATION_SIZE} />
+          )
+        }
+      >
         <Block gap="sm">
           <Text variant="label" color="accent">
             {t(`exercises.${item.kind}IsNew`)}

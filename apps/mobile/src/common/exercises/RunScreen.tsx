@@ -10,6 +10,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CircledMark } from '@/ui/CircledMark';
 import { spacing } from '@/ui/theme';
+import { FinishedSound } from '@/common/audio/FinishedSound';
 import { ExerciseStep } from './ExerciseStep';
 
 const HIGH_SCORE = 70;
@@ -56,7 +57,13 @@ export function RunScreen({ title, run: savedRun, onChange, summary, onLeave = g
   const run = answeredRun ?? savedRun;
   const step = run.steps[run.stepIndex];
   const headerAction = run.correctStreak >= MIN_SHOWN_STREAK && <AnswerStreak count={run.correctStreak} />;
-  const screenProps = { title, progress: run.stepIndex / run.steps.length, onBack: onLeave, headerAction };
+  const screenProps = {
+    title,
+    isFullWidth: true,
+    progress: run.stepIndex / run.steps.length,
+    onBack: onLeave,
+    headerAction,
+  };
 
   function saveAnswer(isCorrect: boolean): boolean {
     const isSaved = onChange(advanceRun(run, isCorrect));
@@ -73,6 +80,7 @@ export function RunScreen({ title, run: savedRun, onChange, summary, onLeave = g
           </CircledMark>
         </Block>
         {summary}
+        <FinishedSound />
       </Screen>
     );
   }

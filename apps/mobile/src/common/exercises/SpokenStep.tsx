@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SkillPauseButton } from '@/common/audio/SkillPauseButton';
 import { SpeakingControl, type Utterance } from '@/common/speaking/SpeakingControl';
-import { useDevice } from '@/device/useDevice';
+import { usePlayFeedback } from '@/common/audio/usePlayFeedback';
 import { Button } from '@/ui/Button';
 import { Inline } from '@/ui/Layout';
 import { PromptArea } from '@/ui/PromptArea';
 import { Screen } from '@/ui/Screen';
+import { ExerciseIllustration } from './ExerciseIllustration';
 import { ExercisePrompt } from './ExercisePrompt';
 import { SpeechFeedback, type SpeechAttempt } from './SpeechFeedback';
 import type { StepProps } from './stepProps';
@@ -16,7 +17,7 @@ import type { StepProps } from './stepProps';
 /** A transcript can be wrong, so a spoken answer never records a mistake, and the learner can overrule its result. */
 export function SpokenStep({ exercise, screenProps, onAnswer, onContinue }: StepProps<SpokenExercise>): ReactElement {
   const { t } = useTranslation();
-  const device = useDevice();
+  const playFeedback = usePlayFeedback();
   const [attempt, setAttempt] = useState<SpeechAttempt>();
   const [isSolutionRequested, setIsSolutionRequested] = useState(false);
 
@@ -25,7 +26,7 @@ export function SpokenStep({ exercise, screenProps, onAnswer, onContinue }: Step
     const judgement = transcript ? judgeSpeech(exercise, transcript) : undefined;
     if (judgement?.isUnderstood) {
       if (!onAnswer(!isSolutionRequested)) return;
-      device.playHaptic('success');
+      playFeedback('correct');
     }
     setAttempt({ utterance, judgement });
   }
@@ -73,7 +74,7 @@ export function SpokenStep({ exercise, screenProps, onAnswer, onContinue }: Step
       footer={renderFooter()}
       feedback={attempt && <SpeechFeedback exercise={exercise} attempt={attempt} />}
     >
-      <PromptArea>
+      <PromptArea illustration={<ExerciseIllustration exercise={exercise} />}>
         <ExercisePrompt exercise={exercise} isSpoken />
       </PromptArea>
     </Screen>

@@ -6,7 +6,7 @@ import {
   type Judgement,
 } from '@coach/content';
 import type { LearnerEvent } from '@coach/domain';
-import { useDevice } from '@/device/useDevice';
+import { usePlayFeedback } from '@/common/audio/usePlayFeedback';
 import { useRecordEvents } from '@/store/useProgress';
 import { Button } from '@/ui/Button';
 import { Block } from '@/ui/Layout';
@@ -18,6 +18,7 @@ import { Keyboard } from 'react-native';
 import { PromptArea } from '@/ui/PromptArea';
 import { AnswerFeedback } from './AnswerFeedback';
 import { OptionList, SentenceBuilder } from './AnswerInputs';
+import { ExerciseIllustration } from './ExerciseIllustration';
 import { ExercisePrompt } from './ExercisePrompt';
 import type { StepProps } from './stepProps';
 import { SkillPauseButton } from '@/common/audio/SkillPauseButton';
@@ -32,7 +33,7 @@ export function WrittenStep({
   onContinue,
 }: StepProps): ReactElement {
   const { t } = useTranslation();
-  const device = useDevice();
+  const playFeedback = usePlayFeedback();
   const recordEvents = useRecordEvents();
   const [draftAnswer, setDraftAnswer] = useState('');
   const [judgement, setJudgement] = useState<Judgement>();
@@ -45,7 +46,7 @@ export function WrittenStep({
     if (!events || !onAnswer(newJudgement.isCorrect)) return;
     setAnswerEvents(events);
     Keyboard.dismiss();
-    device.playHaptic(newJudgement.isCorrect ? 'success' : 'error');
+    playFeedback(newJudgement.isCorrect ? 'correct' : 'incorrect');
     setJudgement(newJudgement);
   }
 
@@ -104,7 +105,11 @@ export function WrittenStep({
       }
     >
       {/* The keyboard takes the spare height of a typed exercise. */}
-      {'acceptedAnswers' in exercise ? prompt : <PromptArea>{prompt}</PromptArea>}
+      {'acceptedAnswers' in exercise ? (
+        prompt
+      ) : (
+        <PromptArea illustration={<ExerciseIllustration exercise={exercise} />}>{prompt}</PromptArea>
+      )}
       {renderInput()}
     </Screen>
   );

@@ -1,22 +1,16 @@
 import type { Game, GameItem } from '@coach/content';
-import { ARCADE_ROUND_SECONDS, getComboMultiplier } from '@coach/domain';
+import { ARCADE_ROUND_SECONDS } from '@coach/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/Button';
-import { Figure } from '@/ui/Figure';
-import type { IconName } from '@/ui/Icon';
-import { Block, Inline } from '@/ui/Layout';
+import { SheetOpenContext } from '@/ui/Sheet';
+import { FinishedSound } from '@/common/audio/FinishedSound';
+import { Scoreboard } from './Scoreboard';
 import { Screen } from '@/ui/Screen';
 import { MatchBoard } from './MatchBoard';
 import { QuickQuestions } from './QuickQuestions';
 import { RoundResult } from './RoundResult';
 import { useArcadeRound } from './useArcadeRound';
-
-export const GAME_ICONS: Record<Game, IconName> = {
-  match: 'swap-horizontal',
-  sprint: 'run-fast',
-  listening: 'headphones',
-};
 
 interface ArcadeGameProps {
   game: Game;
@@ -25,31 +19,33 @@ interface ArcadeGameProps {
 
 function GameRound({ game, items, onReplay }: ArcadeGameProps & { onReplay: () => void }): ReactElement {
   const { t } = useTranslation();
-  const round = useArcadeRound(game);
-  const { secondsLeft, tally, recordAnswer } = round;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const round = useArcadeRound(game, isSheetOpen);
+  const { secondsLeft, recordAnswer } = round;
 
   if (secondsLeft <= 0) {
     return (
       <Screen title={t(`arcade.${game}`)} footer={<Button label={t('arcade.playAgain')} onPress={onReplay} />}>
         <RoundResult round={round} />
+        <FinishedSound />
       </Screen>
     );
   }
   return (
-    <Screen title={t(`arcade.${game}`)} progress={secondsLeft / ARCADE_ROUND_SECONDS}>
-      <Block hasRule>
-        <Inline gap="xxl">
-          <Figure value={secondsLeft} label={t('arcade.seconds')} />
-          <Figure value={`×${getComboMultiplier(tally.combo)}`} label={t('arcade.combo')} />
-          <Figure value={tally.points} label={t('arcade.points')} />
-        </Inline>
-      </Block>
-      {game === 'match' ? (
-        <MatchBoard items={items} onAnswer={recordAnswer} />
-      ) : (
-        <QuickQuestions game={game} items={items} onAnswer={recordAnswer} />
-      )}
-    </Screen>
+    <SheetOpenContext value={setIsSheetOpen}>
+      <Screen
+        isFullWidth
+        title={t(`arcade.${game}`)}
+        progress={secondsLeft / ARCADE_ROUND_SECONDS}
+        banner={<Scoreboard round={round} />}
+      >
+        {game === 'match' ? (
+          <MatchBoard items={items} onAnswer={recordAnswer} />
+        ) : (
+          <QuickQuestions game={game} items={items} onAnswer={recordAnswer} />
+        )}
+      </Screen>
+    </SheetOpenContext>
   );
 }
 

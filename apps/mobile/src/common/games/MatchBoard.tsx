@@ -1,5 +1,4 @@
 import { Choice, type ChoiceState } from '@/ui/Choice';
-import { Block } from '@/ui/Layout';
 import { spacing } from '@/ui/theme';
 import { selectBoardItems, shuffleList, type GameItem } from '@coach/content';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -48,30 +47,30 @@ export function MatchBoard({ items, onAnswer }: { items: GameItem[]; onAnswer: A
   }
 
   return (
-    <Block>
-      <MaxFontSizeContext value={MAX_TILE_FONT_SIZE}>
-        <View style={styles.board}>
-          {columns.map((tiles, columnIndex) => (
-            <View key={columnIndex} style={styles.column}>
-              {tiles.map((tile) => (
-                <Choice
-                  key={tile.item.es}
-                  label={tile.isSpanish ? tile.item.es : tile.item.meaning}
-                  isSpanish={tile.isSpanish}
-                  state={getTileState(tile)}
-                  isDisabled={matchedItems.includes(tile.item)}
-                  onPress={() => pressTile(tile)}
-                />
-              ))}
-            </View>
-          ))}
-        </View>
-      </MaxFontSizeContext>
-    </Block>
+    <MaxFontSizeContext value={MAX_TILE_FONT_SIZE}>
+      <View style={styles.board}>
+        {columns.map((tiles, columnIndex) => (
+          <View key={columnIndex} style={styles.column}>
+            {tiles.map((tile) => (
+              <Choice
+                key={tile.item.es}
+                label={tile.isSpanish ? tile.item.es : tile.item.meaning}
+                isSpanish={tile.isSpanish}
+                state={getTileState(tile)}
+                isDisabled={matchedItems.includes(tile.item)}
+                style={styles.tile}
+                onPress={() => pressTile(tile)}
+              />
+            ))}
+          </View>
+        ))}
+      </View>
+    </MaxFontSizeContext>
   );
 }
 
 const styles = StyleSheet.create({
-  board: { flexDirection: 'row', gap: spacing.sm },
+  tile: { flexGrow: 1, justifyContent: 'center' },
+  board: { flexGrow: 1, padding: spacing.lg, flexDirection: 'row', gap: spacing.sm },
   column: { flex: 1, gap: spacing.sm },
 });

@@ -1,3 +1,6 @@
+import { Picture } from '@/ui/Picture';
+import { AREA_PICTURES } from '@/common/pictures/pictures';
+import { ILLUSTRATION_SIZE, PromptArea } from '@/ui/PromptArea';
 import { useExerciseContext } from '@/common/exercises/useExerciseContext';
 import { createGameQuestion, type Game, type GameItem } from '@coach/content';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
@@ -48,7 +51,9 @@ export function QuickQuestions({
   };
   return (
     <>
-      <ExercisePrompt exercise={exercise} />
+      <PromptArea illustration={<Picture name={AREA_PICTURES[game]} size={ILLUSTRATION_SIZE} />}>
+        <ExercisePrompt exercise={exercise} />
+      </PromptArea>
       <OptionList exercise={exercise} chosenOption={chosenOption} onChoose={chooseOption} />
     </>
   );

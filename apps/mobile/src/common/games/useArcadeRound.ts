@@ -9,7 +9,7 @@ import {
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
-import { useDevice } from '@/device/useDevice';
+import { usePlayFeedback } from '@/common/audio/usePlayFeedback';
 import { useProgress, useRecordEvents } from '@/store/useProgress';
 
 export type AnswerHandler = (isCorrect: boolean, solution: Exercise['solution']) => void;
@@ -22,8 +22,9 @@ export interface ArcadeRound {
   recordAnswer: AnswerHandler;
 }
 
-export function useArcadeRound(game: Game): ArcadeRound {
-  const device = useDevice();
+/** The clock stops while isPaused, under another screen and in the background. */
+export function useArcadeRound(game: Game, isPaused: boolean): ArcadeRound {
+  const playFeedback = usePlayFeedback();
   const recordEvents = useRecordEvents();
   const isFocused = useIsFocused();
   const completions = useProgress('completions');
@@ -51,15 +52,15 @@ export function useArcadeRound(game: Game): ArcadeRound {
   }, [isOver]);
 
   useEffect(() => {
-    if (isOver || !isFocused) return undefined;
+    if (isOver || isPaused || !isFocused) return undefined;
     const timer = setInterval(() => {
       if (AppState.currentState !== 'background') setSecondsLeft((seconds) => seconds - 1);
     }, 1000);
     return () => clearInterval(timer);
-  }, [isOver, isFocused]);
+  }, [isOver, isPaused, isFocused]);
 
   const recordAnswer: AnswerHandler = (isCorrect, solution) => {
-    device.playHaptic(isCorrect ? 'success' : 'error');
+    playFeedback(isCorrect ? 'correct' : 'incorrect');
     setTally(applyArcadeAnswer(tally, isCorrect));
     if (!isCorrect && !missedSolutions.some(({ es }) => es === solution.es))
       setMissedSolutions([...missedSolutions, solution]);

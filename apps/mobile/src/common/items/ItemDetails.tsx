@@ -1,3 +1,5 @@
+import { Picture } from '@/ui/Picture';
+import { findPictureName } from '@/common/pictures/pictures';
 import { Syllables } from './Syllables';
 import { ItemUsageRows } from './ItemUsageRows';
 import { useRegionalItem } from './useRegionalItem';
@@ -34,8 +36,10 @@ export function ItemDetails({ item: libraryItem, label, playsOnMount }: ItemDeta
           {label}
         </Text>
       ) : null}
-      <SpanishText variant={item.kind === 'phrase' ? 'title' : 'display'}>{getHeadword(item)}</SpanishText>
-      <Syllables word={item.es} />
+      <Split trailing={<Picture name={findPictureName('items', item.id)} size={72} />}>
+        <SpanishText variant={item.kind === 'phrase' ? 'title' : 'display'}>{getHeadword(item)}</SpanishText>
+        <Syllables word={item.es} />
+      </Split>
       <Split trailing={<PlayButtons source={getSpokenHeadword(item)} playsOnMount={playsOnMount} />}>
         <Text variant="label">{item[lang]}</Text>
         <Text variant="caption" color="muted">

@@ -13,7 +13,7 @@ export function ReportButton({ contentId }: { contentId: string }): ReactElement
   return (
     <Block>
       <Touchable onPress={() => setIsOpen(true)}>
-        <Text variant="caption" color="accent">
+        <Text variant="caption" color="muted">
           {t('reports.contentReported')}
         </Text>
       </Touchable>

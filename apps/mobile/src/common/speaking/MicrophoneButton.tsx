@@ -1,57 +1,60 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { ActivityIndicator, StyleSheet, View, type PressableProps } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 import { Touchable } from '@/ui/Button';
-import { Icon } from '@/ui/Icon';
+import { Icon, type IconName } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { spacing, useColors } from '@/ui/theme';
 
-const SIZE = 80;
+const SIZE = 76;
 const MAX_HALO_GROWTH = 0.5;
 
-export type MicrophoneState = 'idle' | 'retry' | 'recording' | 'recognizing';
-
-interface MicrophoneButtonProps {
-  state: MicrophoneState;
+interface MicrophoneButtonProps extends Pick<PressableProps, 'onPressIn' | 'onPressOut'> {
+  label: string;
+  icon?: IconName;
+  isBusy?: boolean;
   /** From 0 to 1. It scales the halo on the UI thread, so a microphone buffer causes no render. */
   level: SharedValue<number>;
-  onPress: () => void;
+  onPress?: () => void;
 }
 
-export function MicrophoneButton({ state, level, onPress }: MicrophoneButtonProps): ReactElement {
-  const { t } = useTranslation();
+export function MicrophoneButton({
+  label,
+  icon = 'microphone',
+  isBusy,
+  level,
+  onPress,
+  ...props
+}: MicrophoneButtonProps): ReactElement {
   const colors = useColors();
-  const haloStyle = useAnimatedStyle(() => ({ transform: [{ scale: 1 + MAX_HALO_GROWTH * level.get() }] }));
-  const backgroundColor = state === 'recording' ? colors.error : colors.accent;
-  const isBusy = state === 'recognizing';
+  const haloStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: withTiming(1 + MAX_HALO_GROWTH * level.get(), { duration: 80 }) }],
+  }));
+  const backgroundColor = isBusy ? colors.border : colors.accent;
   return (
     <Touchable
-      aria-label={t(`speaking.${state}`)}
+      aria-label={label}
       aria-busy={isBusy}
       disabled={isBusy}
-      onPress={() => onPress()}
+      onPress={() => onPress?.()}
       style={styles.button}
+      {...props}
     >
       <View>
         <Animated.View style={[styles.circle, styles.halo, { backgroundColor }, haloStyle]} />
         <View style={[styles.circle, { backgroundColor }]}>
-          {isBusy ? (
-            <ActivityIndicator color={colors.page} />
-          ) : (
-            <Icon name={state === 'recording' ? 'stop' : 'microphone'} color="page" size={40} />
-          )}
+          {isBusy ? <ActivityIndicator color={colors.page} /> : <Icon name={icon} color="page" size={38} />}
         </View>
       </View>
-      <Text variant="label" color="accent">
-        {t(`speaking.${state}`)}
+      <Text variant="label" color={isBusy ? 'muted' : 'accent'}>
+        {label}
       </Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm },
+  button: { alignSelf: 'center', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm },
   circle: { width: SIZE, height: SIZE, borderRadius: SIZE / 2, alignItems: 'center', justifyContent: 'center' },
   halo: { position: 'absolute', opacity: 0.22 },
 });

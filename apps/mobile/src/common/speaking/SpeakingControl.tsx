@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
-import { useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 import { useApi } from '@/api/useApi';
 import type { AudioSource } from '@/common/audio/audioService';
 import { encodeWav } from '@/common/audio/pcm';
@@ -11,10 +11,8 @@ import { useRecorder } from '@/common/audio/useRecorder';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 import { createEndDetector } from './endDetector';
-import { MicrophoneButton, type MicrophoneState } from './MicrophoneButton';
+import { MicrophoneButton } from './MicrophoneButton';
 import { startRecognition, type RecognitionResult } from './recognition';
-
-const LEVEL_TRANSITION_MS = 80;
 
 /** The recording exists only in memory. */
 export type Utterance = RecognitionResult & { recording: AudioSource };
@@ -42,7 +40,7 @@ export function SpeakingControl({ expectedText, isRetry, onUtterance }: Speaking
     return {
       onChunk(chunk) {
         recognition.sendAudio(chunk.pcm);
-        level.set(withTiming(chunk.level, { duration: LEVEL_TRANSITION_MS }));
+        level.set(chunk.level);
         if (hasEnded(chunk.level, chunk.endMs)) stopRecording();
       },
       onEnd(pcmChunks) {
@@ -54,16 +52,18 @@ export function SpeakingControl({ expectedText, isRetry, onUtterance }: Speaking
     };
   });
 
-  function getState(): MicrophoneState {
-    if (transcription.isPending) return 'recognizing';
-    if (recorder.isRecording) return 'recording';
-    return isRetry ? 'retry' : 'idle';
+  function getLabel(): string {
+    if (transcription.isPending) return t('speaking.recognizing');
+    if (recorder.isRecording) return t('speaking.recording');
+    return t(isRetry ? 'speaking.retry' : 'speaking.idle');
   }
 
   return (
     <View style={styles.control}>
       <MicrophoneButton
-        state={getState()}
+        label={getLabel()}
+        icon={recorder.isRecording ? 'stop' : 'microphone'}
+        isBusy={transcription.isPending}
         level={level}
         onPress={recorder.isRecording ? recorder.stopRecording : recorder.startRecording}
       />

@@ -1,35 +1,14 @@
 import { WaitingNotice } from '@/api/WaitingNotice';
 import { useDevice } from '@/device/useDevice';
-import { Button, IconButton, Touchable } from '@/ui/Button';
-import { Icon } from '@/ui/Icon';
+import { IconButton } from '@/ui/Button';
 import { SpanishField } from '@/ui/SpanishField';
-import { Text } from '@/ui/Text';
-import { CORNER_RADIUS, spacing, useColors } from '@/ui/theme';
 import { MAX_TYPED_TURN_LENGTH } from '@coach/contract';
 import { useSelector } from '@xstate/react';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Split } from '@/ui/Layout';
-import { LevelMeter } from './LevelMeter';
+import { MicrophoneButton } from '@/common/speaking/MicrophoneButton';
+import { useMicrophoneLevel, useSessionStatus } from './useSessionStatus';
 import type { SessionActor } from './sessionMachine';
-
-function TalkButton({ actor }: { actor: SessionActor }): ReactElement {
-  const { t } = useTranslation();
-  const colors = useColors();
-  return (
-    <Touchable
-      onPressIn={() => actor.send({ type: 'pressTalk' })}
-      onPressOut={() => actor.send({ type: 'endTurn' })}
-      style={[styles.talkButton, { backgroundColor: colors.accent }]}
-    >
-      <Icon name="microphone" color="page" />
-      <Text variant="label" color="page">
-        {t('live.holdToTalk')}
-      </Text>
-    </Touchable>
-  );
-}
 
 /** It unmounts when the coach starts to answer, so each turn gets a new id. */
 function TypedTurnField({ actor }: { actor: SessionActor }): ReactElement {
@@ -55,56 +34,41 @@ function TypedTurnField({ actor }: { actor: SessionActor }): ReactElement {
   );
 }
 
-/** The session's status, and the control for that status. */
+/** One microphone, whose action depends on the session's status. */
 export function SessionControls({ actor }: { actor: SessionActor }): ReactElement {
   const { t } = useTranslation();
   const inputMode = useSelector(actor, ({ context }) => context.inputMode);
   const isQueued = useSelector(actor, ({ context }) => context.isQueued);
-  const status = useSelector(actor, (snapshot) => {
-    if (snapshot.matches({ connected: 'learner' })) return 'yourTurn';
-    if (snapshot.hasTag('coachAudible')) return 'speaking';
-    return snapshot.matches({ connected: 'coach' }) && snapshot.context.turns.length > 0 ? 'thinking' : 'connecting';
-  });
+  const status = useSessionStatus(actor);
+  const level = useMicrophoneLevel(actor);
+  const endTurn = (): void => actor.send({ type: 'endTurn' });
 
   if (status !== 'yourTurn') {
     return (
       <>
-        <Text variant="label" color="muted">
-          {t(`live.${status}`)}
-        </Text>
         {status === 'thinking' && <WaitingNotice isQueued={isQueued} />}
-        <Button
-          variant="secondary"
-          label={t('live.interrupt')}
-          isDisabled={status !== 'speaking'}
+        <MicrophoneButton
+          label={t(status === 'speaking' ? 'live.interrupt' : 'speaking.recognizing')}
+          isBusy={status !== 'speaking'}
+          level={level}
           onPress={() => actor.send({ type: 'interrupt' })}
         />
       </>
     );
   }
-  if (inputMode === 'typing') return <TypedTurnField actor={actor} />;
-  return (
-    <>
-      <Split trailing={<LevelMeter actor={actor} />}>
-        <Text variant="label" color="success">
-          {t('live.yourTurn')}
-        </Text>
-      </Split>
-      {inputMode === 'pushToTalk' ? (
-        <TalkButton actor={actor} />
-      ) : (
-        <Button icon="microphone" label={t('live.endTurn')} onPress={() => actor.send({ type: 'endTurn' })} />
-      )}
-    </>
-  );
+  switch (inputMode) {
+    case 'typing':
+      return <TypedTurnField actor={actor} />;
+    case 'pushToTalk':
+      return (
+        <MicrophoneButton
+          label={t('live.holdToTalk')}
+          level={level}
+          onPressIn={() => actor.send({ type: 'pressTalk' })}
+          onPressOut={endTurn}
+        />
+      );
+    case 'handsFree':
+      return <MicrophoneButton label={t('live.endTurn')} level={level} onPress={endTurn} />;
+  }
 }
-
-const styles = StyleSheet.create({
-  talkButton: {
-    minHeight: 72,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    borderRadius: CORNER_RADIUS,
-  },
-});

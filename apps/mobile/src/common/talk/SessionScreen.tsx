@@ -8,6 +8,7 @@ import { useCallback, useEffect, type ReactElement, type ReactNode } from 'react
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/ui/theme';
+import { PartnerStage } from './PartnerStage';
 import { SessionControls } from './SessionControls';
 import { SessionNotice } from './SessionNotice';
 import { SessionToolbar } from './SessionToolbar';
@@ -15,12 +16,21 @@ import { useSessionActor, type SessionOptions } from './useSessionActor';
 
 interface SessionScreenProps extends SessionOptions {
   title: string;
+  portraitId: string;
+  /** With a transcript the partner stays in a banner above it. Without one, they fill the screen. */
+  hasTranscript: boolean;
   /** partialTurn is the turn in progress. */
   renderTurns: (turns: Turn[], partialTurn: Turn | undefined) => ReactNode;
 }
 
 /** The frame of a spoken session. The feature decides how its turns are shown. */
-export function SessionScreen({ title, renderTurns, ...options }: SessionScreenProps): ReactElement {
+export function SessionScreen({
+  title,
+  portraitId,
+  hasTranscript,
+  renderTurns,
+  ...options
+}: SessionScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const actor = useSessionActor(options);
@@ -28,7 +38,7 @@ export function SessionScreen({ title, renderTurns, ...options }: SessionScreenP
   const partialTurn = useSelector(actor, ({ context }) => context.partialTurn);
 
   const canResume = useSelector(actor, (snapshot) => snapshot.can({ type: 'resume' }));
-  const pauseSession = useCallback(() => actor.send({ type: 'pause' }), [actor]);
+  const pauseUnderSheet = useCallback((isOpen: boolean) => isOpen && actor.send({ type: 'pause' }), [actor]);
   const endSession = (): void => actor.send({ type: 'end' });
 
   // The back swipe of iOS does not call onBack, and would leave the session without its report.
@@ -37,6 +47,7 @@ export function SessionScreen({ title, renderTurns, ...options }: SessionScreenP
     return () => navigation.setOptions({ gestureEnabled: true });
   }, [navigation]);
 
+  const stage = <PartnerStage actor={actor} portraitId={portraitId} isLarge={!hasTranscript} />;
   const footer = canResume ? (
     <>
       <Button icon="play" label={t('live.resume')} onPress={() => actor.send({ type: 'resume' })} />
@@ -49,9 +60,11 @@ export function SessionScreen({ title, renderTurns, ...options }: SessionScreenP
     </>
   );
   return (
-    <SheetOpenContext value={pauseSession}>
+    <SheetOpenContext value={pauseUnderSheet}>
       <Screen
+        isFullWidth
         title={title}
+        banner={hasTranscript && stage}
         onBack={endSession}
         coachContext={{ text: turns.at(-1)?.text }}
         headerAction={
@@ -64,6 +77,7 @@ export function SessionScreen({ title, renderTurns, ...options }: SessionScreenP
         feedback={<SessionNotice actor={actor} />}
         footer={footer}
       >
+        {!hasTranscript && stage}
         {renderTurns(turns, partialTurn)}
       </Screen>
     </SheetOpenContext>

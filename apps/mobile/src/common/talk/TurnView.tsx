@@ -2,8 +2,9 @@ import { SupportReply } from '@/common/support/SupportReply';
 import { ReportOutputButton } from '@/common/reports/ReportOutputButton';
 import { isSupportTurn, type Turn } from '@coach/contract';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Icon } from '@/ui/Icon';
-import { Block, Split } from '@/ui/Layout';
+import { StyleSheet, View } from 'react-native';
+import { CORNER_RADIUS, spacing, useColors } from '@/ui/theme';
+import { Split } from '@/ui/Layout';
 import { SpanishText } from '@/ui/Text';
 
 export function TurnView({
@@ -11,20 +12,39 @@ export function TurnView({
   isPartial,
   children,
 }: PropsWithChildren<{ turn: Turn; isPartial?: boolean }>): ReactElement {
+  const colors = useColors();
   if (isSupportTurn(turn)) return <SupportReply text={turn.text} />;
 
   const isCoach = turn.speaker === 'coach';
   return (
-    <Block
-      hasRule
-      gap="xs"
-      background={isCoach ? 'accentSurface' : undefined}
-      margin={<Icon name={isCoach ? 'account-voice' : 'account-outline'} color={isCoach ? 'accent' : 'muted'} />}
+    <View
+      style={[
+        styles.bubble,
+        isCoach ? styles.coachBubble : styles.learnerBubble,
+        { backgroundColor: isCoach ? colors.surface : colors.accentSurface },
+      ]}
     >
-      <Split trailing={isCoach && !isPartial && <ReportOutputButton isIconOnly source="live" text={turn.text} />}>
-        <SpanishText color={isPartial && !isCoach ? 'muted' : 'text'}>{turn.text}</SpanishText>
-      </Split>
+      {isCoach ? (
+        <Split trailing={!isPartial && <ReportOutputButton isIconOnly source="live" text={turn.text} />}>
+          <SpanishText>{turn.text}</SpanishText>
+        </Split>
+      ) : (
+        <SpanishText color={isPartial ? 'muted' : 'text'}>{turn.text}</SpanishText>
+      )}
       {children}
-    </Block>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  bubble: {
+    gap: spacing.xs,
+    marginTop: spacing.sm,
+    marginHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: 2 * CORNER_RADIUS,
+  },
+  coachBubble: { marginRight: spacing.xxl, borderTopLeftRadius: 0 },
+  learnerBubble: { alignSelf: 'flex-end', marginLeft: spacing.xxl, borderBottomRightRadius: 0 },
+});

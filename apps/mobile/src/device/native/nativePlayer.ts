@@ -80,12 +80,20 @@ export function createNativePlayer(): Player {
     }
   }
 
+  const enqueueClip: Player['playClip'] = (encodedAudio, options) =>
+    enqueueTask(() => runInPlaybackSession(() => playClip(encodedAudio, options)));
+
   return {
     async listSpanishVoices() {
       if (voices.length === 0) voices = await listSpanishVoices();
       return voices;
     },
     speakText,
-    playClip: (encodedAudio, options) => enqueueTask(() => runInPlaybackSession(() => playClip(encodedAudio, options))),
+    playClip: enqueueClip,
+    playEffect(encodedAudio) {
+      enqueueClip(encodedAudio, { rate: 1, signal: new AbortController().signal }).catch((error: unknown) =>
+        console.warn('Playing a sound effect failed', error),
+      );
+    },
   };
 }

@@ -15,7 +15,7 @@ export function EntryView({ entry }: { entry: CapsuleEntry }): ReactElement {
     <>
       <Text variant="label">{formatDate(entry.localDate, uiLang, ENTRY_DATE_FORMAT)}</Text>
       <Text variant="caption" color="muted">
-        {t('capsule.figures', { score: entry.score, count: entry.knownWordCount })}
+        {t('capsule.figures', { count: entry.knownWordCount })}
       </Text>
       {entry.text ? <SpanishText>{entry.text}</SpanishText> : <Text color="muted">{t('capsule.spokenOnly')}</Text>}
       {entry.recordingName && <RecordingPlayer fileName={entry.recordingName} />}

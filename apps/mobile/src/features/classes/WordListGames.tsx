@@ -4,7 +4,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestStatus } from '@/api/RequestStatus';
-import { GAME_ICONS } from '@/common/games/ArcadeGame';
 import { Block } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
@@ -27,7 +26,7 @@ export function WordListGames({ classId, id }: ClassItemKey): ReactElement | Rea
   return games.map((game) => (
     <Row
       key={game}
-      icon={GAME_ICONS[game]}
+      icon="gamepad-variant-outline"
       title={t(`arcade.${game}`)}
       onPress={() => router.navigate(`/class/${classId}/list/${id}/${game}`)}
     />

@@ -1,6 +1,7 @@
 import { Touchable } from '@/ui/Button';
-import { Icon } from '@/ui/Icon';
-import { MIN_TARGET_SIZE, useColors } from '@/ui/theme';
+import { Portrait } from '@/ui/Portrait';
+import { Text } from '@/ui/Text';
+import { CORNER_RADIUS, spacing, useColors } from '@/ui/theme';
 import type { CoachContext } from '@coach/content';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,16 +11,19 @@ import { CoachSheet } from './CoachSheet';
 export function CoachButton({ coachContext = {} }: { coachContext?: CoachContext }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Touchable
-        aria-label={t('coach.title')}
-        onPress={() => setIsOpen(true)}
-        style={[styles.button, { backgroundColor: colors.accentSurface, borderColor: colors.accent }]}
-      >
-        <Icon name="fountain-pen-tip" />
+      <Touchable aria-label={t('coach.title')} onPress={() => setIsOpen(true)} style={styles.button}>
+        <Portrait id="coach" size={40} />
+        <Text
+          variant="label"
+          color="page"
+          maxFontSizeMultiplier={1}
+          style={[styles.label, { backgroundColor: colors.accent }]}
+        >
+          {t('navigation.coach')}
+        </Text>
       </Touchable>
       {isOpen && <CoachSheet coachContext={coachContext} onClose={() => setIsOpen(false)} />}
     </>
@@ -27,9 +31,13 @@ export function CoachButton({ coachContext = {} }: { coachContext?: CoachContext
 }
 
 const styles = StyleSheet.create({
-  button: {
-    alignItems: 'center',
-    borderRadius: MIN_TARGET_SIZE / 2,
-    borderWidth: 1.5,
+  button: { alignItems: 'center' },
+  label: {
+    marginTop: -spacing.xs,
+    paddingHorizontal: spacing.xs,
+    fontSize: 11,
+    lineHeight: 15,
+    borderRadius: CORNER_RADIUS,
+    overflow: 'hidden',
   },
 });

@@ -15,7 +15,6 @@ import { saveRecording } from '@/store/recordings';
 import { useLearnerStore } from '@/store/useDocument';
 import { useProfile } from '@/store/useProgress';
 import { useTrySave } from '@/store/useTrySave';
-import { Icon } from '@/ui/Icon';
 import { Block, Split } from '@/ui/Layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Row } from '@/ui/Row';
@@ -35,9 +34,9 @@ function CurrentPrompt({ prompts, turn }: { prompts: ExamPrompt[]; turn: Turn })
   if (isSupportTurn(turn)) return <TurnView turn={turn} />;
   return (
     <>
-      <Block hasRule background="accentSurface" margin={<Icon name="account-voice" />}>
+      <Block gap="sm">
         <Split trailing={<ReportOutputButton isIconOnly source="exam" text={turn.text} />}>
-          <Text variant="heading">{label}</Text>
+          <Text variant="label">{label}</Text>
         </Split>
         <ProgressBar label={label} fraction={index / prompts.length} />
         {rolePlay && <Text color="muted">{rolePlay.setting[uiLang]}</Text>}
@@ -81,6 +80,8 @@ export function ExamSession({ title, attempt, onEnd }: ExamSessionProps): ReactE
   return (
     <SessionScreen
       title={title}
+      portraitId="examiner"
+      hasTranscript={false}
       sessionId={attempt.id}
       createSession={async () =>
         setPrompts(

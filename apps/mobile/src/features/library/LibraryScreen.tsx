@@ -49,7 +49,7 @@ export function LibraryScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query).trim();
   return (
-    <Screen isTab title={t('navigation.library')} isScrollable={false}>
+    <Screen isTab isFullWidth title={t('navigation.library')} isScrollable={false}>
       <SearchField label={t('library.search')} value={query} onChangeText={setQuery} onFocus={loadSearchIndex} />
 
       {deferredQuery ? <SearchResults query={deferredQuery} /> : <TopicList header={<ReferenceLinks />} />}

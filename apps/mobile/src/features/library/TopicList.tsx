@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUiLang } from '@/i18n/LanguageProvider';
-import type { IconName } from '@/ui/Icon';
-import { Row } from '@/ui/Row';
+import { getTileBackground, Tile, TileGrid } from '@/ui/Tile';
+import { findPictureName } from '@/common/pictures/pictures';
 import { List } from '@/ui/Screen';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 
@@ -23,9 +23,11 @@ export function TopicList({ header }: { header: ReactElement }): ReactElement {
   const uiLang = useUiLang();
   const [kind, setKind] = useState<Item['kind']>('word');
   const counts = useMemo(() => countItemsByTopic(kind), [kind]);
+  const topics = listTopics().filter(({ id }) => counts.has(id));
   return (
     <List
-      data={listTopics().filter(({ id }) => counts.has(id))}
+      data={topics.flatMap((_, index) => (index % 2 === 0 ? [topics.slice(index, index + 2)] : []))}
+      initialNumToRender={4}
       ListHeaderComponent={
         <>
           {header}
@@ -37,13 +39,19 @@ export function TopicList({ header }: { header: ReactElement }): ReactElement {
           />
         </>
       }
-      renderItem={({ item: topic }) => (
-        <Row
-          icon={topic.icon as IconName}
-          title={topic.title[uiLang]}
-          detail={String(counts.get(topic.id))}
-          onPress={() => router.navigate(`/topic/${topic.id}?kind=${kind}`)}
-        />
+      renderItem={({ item: rowTopics, index: rowIndex }) => (
+        <TileGrid isRow>
+          {rowTopics.map(({ id, title }, columnIndex) => (
+            <Tile
+              key={id}
+              picture={findPictureName('topics', id)}
+              title={title[uiLang]}
+              subtitle={String(counts.get(id))}
+              background={getTileBackground(2 * rowIndex + columnIndex)}
+              onPress={() => router.navigate(`/topic/${id}?kind=${kind}`)}
+            />
+          ))}
+        </TileGrid>
       )}
     />
   );

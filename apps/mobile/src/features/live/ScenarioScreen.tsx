@@ -1,10 +1,13 @@
+import { Picture } from '@/ui/Picture';
+import { Portrait } from '@/ui/Portrait';
+import { findPictureName } from '@/common/pictures/pictures';
 import { useApi } from '@/api/useApi';
 import { useDevice } from '@/device/useDevice';
 import { useToday } from '@/device/useToday';
 import { NotFoundScreen } from '@/ui/NotFoundScreen';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { goBack } from '@/ui/goBack';
-import { Block, SectionHeader } from '@/ui/Layout';
+import { Block, Inline, SectionHeader } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { findScenario } from '@coach/content';
@@ -34,6 +37,8 @@ export function ScenarioScreen(): ReactElement {
     return (
       <SessionScreen
         title={scenario.title[uiLang]}
+        portraitId={scenario.portrait}
+        hasTranscript
         sessionId={sessionId}
         createSession={async () => {
           await api.call(endpoints.createLiveSession, { id: sessionId, scenarioId, localDate });
@@ -54,7 +59,11 @@ export function ScenarioScreen(): ReactElement {
       coachContext={{ text: scenario.goals.map(({ example }) => example.es).join(' ') }}
       footer={<StartSessionButton label={t('live.start')} onPress={() => setSessionId(device.createId())} />}
     >
-      <Block>
+      <Block background="sandSurface">
+        <Inline>
+          <Portrait id={scenario.portrait} size={96} />
+          <Picture name={findPictureName('scenes', scenario.id)} size={96} />
+        </Inline>
         <Text variant="heading">{scenario.setting[uiLang]}</Text>
       </Block>
       <SectionHeader title={t('live.goals')} />

@@ -11,7 +11,7 @@ import { endpoints, isSupportTurn, listLearnerTurns, type Turn } from '@coach/co
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NextGoal } from './NextGoal';
+import { GoalChecklist } from './GoalChecklist';
 import { TurnView } from '@/common/talk/TurnView';
 
 const HINT_AFTER_GOALS = {
@@ -89,7 +89,7 @@ export function ScenarioTranscript({ scenario, sessionId, turns, partialTurn }: 
         </TurnView>
       ))}
       {partialTurn && partialTurn.text !== '' && <TurnView turn={partialTurn} isPartial />}
-      {!isSupportTurn(turns.at(-1)) && <NextGoal scenario={scenario} reachedIndexes={reachedIndexes} />}
+      {!isSupportTurn(turns.at(-1)) && <GoalChecklist scenario={scenario} reachedIndexes={reachedIndexes} />}
     </>
   );
 }

@@ -2,10 +2,11 @@ import { OfflineNotice } from '@/api/RequestStatus';
 import { useProfile, useProgress } from '@/store/useProgress';
 import { IconButton } from '@/ui/Button';
 import { SectionHeader } from '@/ui/Layout';
-import { Row } from '@/ui/Row';
+import { getTileBackground, Tile, TileGrid } from '@/ui/Tile';
+import { findPictureName } from '@/common/pictures/pictures';
 import { Screen } from '@/ui/Screen';
 import { SegmentedControl } from '@/ui/SegmentedControl';
-import { listDialogues, listScenarios, type Scenario } from '@coach/content';
+import { listDialogues, listScenarios, type Dialogue, type Scenario } from '@coach/content';
 import { LEVELS } from '@coach/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -16,24 +17,31 @@ function ScenarioSection({
   scenarios,
 }: {
   title: string;
-  scenarios: Pick<Scenario, 'id' | 'title' | 'setting'>[];
+  scenarios: (Scenario | Dialogue)[];
 }): ReactElement | null {
+  const { t } = useTranslation();
   const { uiLang } = useProfile();
   const completions = useProgress('completions');
   if (scenarios.length === 0) return null;
   return (
     <>
       <SectionHeader title={title} />
-      {scenarios.map(({ id, title: scenarioTitle, setting }) => (
-        <Row
-          key={id}
-          icon={completions[`live:${id}`] ? 'check-bold' : 'microphone-outline'}
-          iconColor={completions[`live:${id}`] ? 'success' : 'muted'}
-          title={scenarioTitle[uiLang]}
-          subtitle={setting[uiLang]}
-          onPress={() => router.navigate(`/live/scenario/${id}`)}
-        />
-      ))}
+      <TileGrid>
+        {scenarios.map((scenario, index) => (
+          <Tile
+            key={scenario.id}
+            picture={
+              'category' in scenario
+                ? findPictureName('dialogueCategories', scenario.category)
+                : findPictureName('scenes', scenario.id)
+            }
+            title={scenario.title[uiLang]}
+            subtitle={completions[`live:${scenario.id}`] && t('common.done')}
+            background={getTileBackground(index)}
+            onPress={() => router.navigate(`/live/scenario/${scenario.id}`)}
+          />
+        ))}
+      </TileGrid>
     </>
   );
 }
@@ -46,6 +54,7 @@ export function ScenariosScreen(): ReactElement {
   const goalScenarios = scenarios.filter(({ learnerGoals }) => learnerGoals.includes(profile.goal));
   return (
     <Screen
+      isFullWidth
       title={t('live.title')}
       headerAction={
         <IconButton icon="history" label={t('common.history')} onPress={() => router.navigate('/live/history')} />

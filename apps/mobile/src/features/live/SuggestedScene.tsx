@@ -1,3 +1,4 @@
+import { findPictureName } from '@/common/pictures/pictures';
 import { listScenarios } from '@coach/content';
 import { countDaysBetween } from '@coach/domain';
 import { router } from 'expo-router';
@@ -25,7 +26,7 @@ export function SuggestedScene(): ReactElement | null {
     <FeaturedRow
       label={t('live.suggested')}
       title={scenario.title[uiLang]}
-      icon="microphone-outline"
+      picture={findPictureName('scenes', scenario.id)}
       spanishPreview={`—${scenario.opening}`}
       onPress={() => router.navigate(`/live/scenario/${scenario.id}`)}
     />

@@ -1,3 +1,4 @@
+import { Portrait } from '@/ui/Portrait';
 import { estimateLevel, LEVELS, PLACEMENT_QUESTION_COUNT, type Level } from '@coach/domain';
 import { Block, SectionHeader } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
@@ -9,7 +10,7 @@ import { SpanishText, Text } from '@/ui/Text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CircledMark } from '@/ui/CircledMark';
-import { PromptArea } from '@/ui/PromptArea';
+import { ILLUSTRATION_SIZE, PromptArea } from '@/ui/PromptArea';
 import { answerPlacement, type PlacementState } from './placementState';
 
 interface PlacementQuizProps {
@@ -59,11 +60,12 @@ export function PlacementQuiz({ state, onChange, onAcceptLevel, onBack }: Placem
   return (
     <Screen
       title={t('onboarding.quizTitle')}
+      isFullWidth
       progress={results.length / PLACEMENT_QUESTION_COUNT}
       onBack={onBack}
       footer={<Button variant="secondary" label={t('exercises.dontKnow')} onPress={submitAnswer} />}
     >
-      <PromptArea>
+      <PromptArea illustration={<Portrait id="coach" size={ILLUSTRATION_SIZE} />}>
         <Block gap="sm">
           <Text variant="caption" color="muted">
             {t('onboarding.questionNumber', { number: results.length + 1, total: PLACEMENT_QUESTION_COUNT })}

@@ -1,3 +1,5 @@
+import { Picture } from '@/ui/Picture';
+import { AREA_PICTURES, findPictureName } from '@/common/pictures/pictures';
 import {
   createTypedGap,
   findTopic,
@@ -18,7 +20,7 @@ import { ItemDetails } from '@/common/items/ItemDetails';
 import { useRegionalItem } from '@/common/items/useRegionalItem';
 import { useMeaningLang, useUiLang } from '@/i18n/LanguageProvider';
 import { Block } from '@/ui/Layout';
-import { PromptArea } from '@/ui/PromptArea';
+import { ILLUSTRATION_SIZE, PromptArea } from '@/ui/PromptArea';
 import { SpanishField } from '@/ui/SpanishField';
 import { SpanishText, Text } from '@/ui/Text';
 
@@ -39,8 +41,10 @@ function RecallPrompt({ item, intervalDays }: Omit<ItemFlashcardProps, 'isReveal
   const regionalItem = useRegionalItem(item);
   const writtenDirection = intervalDays < SPANISH_RECALL_INTERVAL_DAYS ? 'recallMeaning' : 'recallSpanish';
   const direction = isSpelledAsMeaning(item, lang) ? 'recallHeard' : writtenDirection;
+  // The item's own picture would give its meaning away.
+  const pictureName = (direction === 'recallSpanish' && findPictureName('items', item.id)) || AREA_PICTURES.review;
   return (
-    <PromptArea>
+    <PromptArea illustration={<Picture name={pictureName} size={ILLUSTRATION_SIZE} />}>
       <Block gap="sm">
         <Text variant="label" color="accent">
           {t(`review.${direction}`)}

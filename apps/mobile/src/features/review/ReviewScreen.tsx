@@ -38,6 +38,7 @@ export function ReviewScreen(): ReactElement {
     <Screen
       coachContext={getCardCoachContext(currentEntry.card)}
       title={t('review.title')}
+      isFullWidth
       progress={entryIndex / entryCount}
       headerAction={
         <>

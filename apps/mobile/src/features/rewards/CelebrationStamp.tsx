@@ -1,6 +1,7 @@
 import { formatDate } from '@/i18n/formatDate';
 import { Icon } from '@/ui/Icon';
-import { SpanishText } from '@/ui/Text';
+import { useUiLang } from '@/i18n/LanguageProvider';
+import { SpanishText, Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
 import type { LocalDate } from '@coach/domain';
 import { useEffect, type ReactElement } from 'react';
@@ -19,6 +20,7 @@ const DROP_MS = 300;
 /** The stamp drops onto the page, and then pen strokes burst from it. Reduced motion shows the end state at once. */
 export function CelebrationStamp({ date }: { date: LocalDate }): ReactElement {
   const colors = useColors();
+  const uiLang = useUiLang();
   const dropProgress = useSharedValue(0);
   const burstProgress = useSharedValue(0);
   const stampStyle = useAnimatedStyle(() => ({
@@ -58,9 +60,9 @@ export function CelebrationStamp({ date }: { date: LocalDate }): ReactElement {
           <SpanishText variant="heading" color="accent" maxFontSizeMultiplier={1}>
             ¡Muy bien!
           </SpanishText>
-          <SpanishText color="accent" maxFontSizeMultiplier={1}>
-            {formatDate(date, 'es', { day: 'numeric', month: 'short' })}
-          </SpanishText>
+          <Text color="accent" maxFontSizeMultiplier={1}>
+            {formatDate(date, uiLang, { day: 'numeric', month: 'short' })}
+          </Text>
         </Stamp>
       </Animated.View>
     </View>

@@ -3,10 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
 
-/** As on a Spanish calendar, where X is miércoles. */
-export const WEEKDAY_INITIALS = ['L', 'M', 'X', 'J', 'V', 'S', 'D'];
-
-/** A day in a ring, inked in when it has an activity. */
+/** A day in a ring, filled when it has an activity. */
 export function DayMark({
   label,
   isActive,

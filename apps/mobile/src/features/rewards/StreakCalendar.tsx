@@ -12,9 +12,9 @@ import { formatDate } from '@/i18n/formatDate';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { IconButton } from '@/ui/Button';
 import { Block, Split } from '@/ui/Layout';
-import { SpanishText, Text } from '@/ui/Text';
+import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
-import { DayMark, WEEKDAY_INITIALS } from './DayMark';
+import { DayMark } from './DayMark';
 
 export function StreakCalendar({ activityLog, today }: { activityLog: ActivityLog; today: LocalDate }): ReactElement {
   const { t } = useTranslation();
@@ -45,11 +45,13 @@ export function StreakCalendar({ activityLog, today }: { activityLog: ActivityLo
           </>
         }
       >
-        <SpanishText role="heading">{formatDate(startDate, 'es', { month: 'long', year: 'numeric' })}</SpanishText>
+        <Text role="heading" variant="label">
+          {formatDate(startDate, uiLang, { month: 'long', year: 'numeric' })}
+        </Text>
       </Split>
       <View style={styles.grid}>
-        {WEEKDAY_INITIALS.map((initial) => (
-          <View key={initial} aria-hidden style={styles.cell}>
+        {[...t('rewards.weekdayInitials')].map((initial, index) => (
+          <View key={index} aria-hidden style={styles.cell}>
             <Text variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
               {initial}
             </Text>

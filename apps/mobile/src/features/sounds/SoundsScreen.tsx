@@ -13,7 +13,7 @@ export function SoundsScreen(): ReactElement {
   const uiLang = useUiLang();
   const completions = useProgress('completions');
   return (
-    <Screen title={t('sounds.title')}>
+    <Screen isFullWidth title={t('sounds.title')}>
       <TileGrid>
         {listSoundLessons().map(({ id, symbol, title }) => (
           <Tile

@@ -1,6 +1,8 @@
+import { Picture } from '@/ui/Picture';
+import { findPictureName } from '@/common/pictures/pictures';
 import { useToday } from '@/device/useToday';
 import { useProfile, useProgress } from '@/store/useProgress';
-import { Block } from '@/ui/Layout';
+import { Block, Split } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
 import { List, Screen } from '@/ui/Screen';
 import { SegmentedControl } from '@/ui/SegmentedControl';
@@ -54,7 +56,9 @@ export function StoryScreen(): ReactElement {
         renderItem={renderChapter}
         ListHeaderComponent={
           <Block hasRule gap="sm">
-            <SpanishText variant="title">{story.title.es}</SpanishText>
+            <Split trailing={<Picture name={findPictureName('stories', level)} size={88} />}>
+              <SpanishText variant="title">{story.title.es}</SpanishText>
+            </Split>
             <Text color="muted">{story.synopsis[profile.uiLang]}</Text>
             <ProgressBar label={progressLabel} fraction={finishedCount / story.chapters.length} />
             <Text variant="caption" color="muted">

@@ -30,7 +30,6 @@ export const arcade = {
     es: 'Escucha y elige el significado',
     pt: 'Ouça e escolha o significado',
   },
-  bestPoints: { en: 'Best {{points}}', es: 'Récord: {{points}}', pt: 'Recorde: {{points}}' },
   best: { en: 'Your best', es: 'Tu récord', pt: 'Seu recorde' },
   newBest: { en: 'A new personal best!', es: '¡Nuevo récord personal!', pt: 'Novo recorde pessoal!' },
   points: { en: 'Points', es: 'Puntos', pt: 'Pontos' },

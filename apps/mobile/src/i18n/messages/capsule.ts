@@ -52,20 +52,20 @@ export const capsule = {
     es: 'Aquí irá tu próxima respuesta.',
     pt: 'Sua próxima resposta fica aqui.',
   },
-  figures_zero: { en: '{{score}} pts · 0 words', es: '{{score}} pts · 0 palabras', pt: '{{score}} pts · 0 palavras' },
-  figures_one: {
-    en: '{{score}} pts · {{count}} word',
-    es: '{{score}} pts · {{count}} palabra',
-    pt: '{{score}} pts · {{count}} palavra',
-  },
-  figures_other: {
-    en: '{{score}} pts · {{count}} words',
-    es: '{{score}} pts · {{count}} palabras',
-    pt: '{{score}} pts · {{count}} palavras',
-  },
   knownWordsDetail: {
     en: 'A word counts once its reviews are a week or more apart.',
     es: 'Una palabra cuenta cuando pasa una semana o más entre sus repasos.',
     pt: 'Uma palavra conta quando há uma semana ou mais entre as revisões dela.',
+  },
+  figures_zero: { en: 'At the very start', es: 'Justo al empezar', pt: 'Bem no começo' },
+  figures_one: {
+    en: 'When you knew {{count}} word',
+    es: 'Cuando sabías {{count}} palabra',
+    pt: 'Quando você sabia {{count}} palavra',
+  },
+  figures_other: {
+    en: 'When you knew {{count}} words',
+    es: 'Cuando sabías {{count}} palabras',
+    pt: 'Quando você sabia {{count}} palavras',
   },
 } satisfies MessageGroup;

@@ -28,4 +28,5 @@ export const dialogues = {
     pt: 'Chamar uma ambulância: {{number}}',
   },
   changeCountry: { en: 'Change country', es: 'Cambiar de país', pt: 'Mudar de país' },
+  count: { en: '{{count}} dialogues', es: '{{count}} diálogos', pt: '{{count}} diálogos' },
 } satisfies MessageGroup;

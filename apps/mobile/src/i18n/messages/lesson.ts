@@ -40,4 +40,5 @@ export const lesson = {
     pt: 'Seus cartões já cobrem as primeiras unidades.',
   },
   startAtUnit: { en: 'Skip to “{{title}}”', es: 'Saltar a «{{title}}»', pt: 'Pular para “{{title}}”' },
+  soonCanDo: { en: 'In five minutes you can', es: 'En cinco minutos podrás', pt: 'Em cinco minutos você vai poder' },
 } satisfies MessageGroup;

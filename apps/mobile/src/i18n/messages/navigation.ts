@@ -21,4 +21,5 @@ export const navigation = {
   },
   wordsAndGrammar: { en: 'Words and grammar', es: 'Palabras y gramática', pt: 'Palavras e gramática' },
   realSpanish: { en: 'Read, listen and write', es: 'Leer, escuchar y escribir', pt: 'Ler, ouvir e escrever' },
+  speaking: { en: 'Say it out loud', es: 'En voz alta', pt: 'Em voz alta' },
 } satisfies MessageGroup;

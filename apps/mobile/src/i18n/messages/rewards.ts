@@ -28,4 +28,5 @@ export const rewards = {
   },
   newBadge_one: { en: 'New badge', es: 'Nueva insignia', pt: 'Nova medalha' },
   newBadge_other: { en: 'New badges', es: 'Nuevas insignias', pt: 'Novas medalhas' },
+  weekdayInitials: { en: 'MTWTFSS', es: 'LMXJVSD', pt: 'STQQSSD' },
 } satisfies MessageGroup;

@@ -120,4 +120,10 @@ export const settings = {
   tripDate: { en: 'Trip date', es: 'Fecha del viaje', pt: 'Data da viagem' },
   removeTripDate: { en: 'Remove the trip date', es: 'Quitar la fecha del viaje', pt: 'Remover a data da viagem' },
   variety: { en: 'Which Spanish', es: 'Qué español', pt: 'Qual espanhol' },
+  soundEffects: { en: 'Sound effects', es: 'Efectos de sonido', pt: 'Efeitos sonoros' },
+  pictureCredits: {
+    en: 'Pictures: OpenMoji (openmoji.org, CC BY-SA 4.0), recoloured. Portraits: Open Peeps by Pablo Stanley (CC0).',
+    es: 'Dibujos: OpenMoji (openmoji.org, CC BY-SA 4.0), con otros colores. Retratos: Open Peeps, de Pablo Stanley (CC0).',
+    pt: 'Desenhos: OpenMoji (openmoji.org, CC BY-SA 4.0), com outras cores. Retratos: Open Peeps, de Pablo Stanley (CC0).',
+  },
 } satisfies MessageGroup;

@@ -10,12 +10,13 @@ import { DayCelebration } from '@/features/rewards/DayCelebration';
 import { MilestoneRecorder } from '@/common/score/MilestoneRecorder';
 import { TodaysBadges } from '@/features/rewards/TodaysBadges';
 import { formatDate } from '@/i18n/formatDate';
+import { useUiLang } from '@/i18n/LanguageProvider';
 import { Button } from '@/ui/Button';
 import { SectionHeader } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
-import { SpanishText } from '@/ui/Text';
+import { Text } from '@/ui/Text';
 import { listActiveMistakes } from '@coach/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -37,6 +38,7 @@ import { WordOfTheDay } from './WordOfTheDay';
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const uiLang = useUiLang();
   const plan = useDailyPlan();
   const nextPart = plan.find(({ status }) => status === 'open');
   const [topMistake] = listActiveMistakes(useProgress('mistakes'));
@@ -49,9 +51,9 @@ export function TodayScreen(): ReactElement {
       isTab
       title={t('navigation.today')}
       headerAction={
-        <SpanishText variant="caption" color="muted" maxFontSizeMultiplier={1.2} style={styles.date}>
-          {formatDate(today, 'es', { weekday: 'long', day: 'numeric', month: 'long' }).replace(', ', ',\n')}
-        </SpanishText>
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.2} style={styles.date}>
+          {`${formatDate(today, uiLang, { weekday: 'long' })}\n${formatDate(today, uiLang)}`}
+        </Text>
       }
       footer={
         nextPart ? (

@@ -1,3 +1,4 @@
+import { AREA_PICTURES, findPictureName } from '@/common/pictures/pictures';
 import { findChapter, findLesson, getStory, getStoryProgress, findUnit, listNextEntries } from '@coach/content';
 import { countRoundCards, findNewContentId, getGradeCounts, hasActivity, type Completions } from '@coach/domain';
 import { useMemo } from 'react';
@@ -17,7 +18,7 @@ function useReviewEntry(): PlanEntry {
   const entry = {
     label: t('home.review'),
     actionLabel: t('home.reviewAction'),
-    icon: 'cards-outline',
+    picture: AREA_PICTURES.review,
     href: '/review',
   } as const;
 
@@ -42,7 +43,7 @@ function useLessonEntry(completions: Completions): PlanEntry {
   const entry = {
     label: t('home.lesson'),
     actionLabel: t('home.lessonAction'),
-    icon: 'notebook-outline',
+    picture: AREA_PICTURES.notes,
     href: '/path',
   } as const;
 
@@ -58,15 +59,19 @@ function useStoryEntry(completions: Completions): PlanEntry {
   const today = useToday();
   const { level, uiLang } = useProfile();
   const finishedId = findNewContentId(completions, 'story', today);
-  const finished = finishedId && findChapter(finishedId);
+  const finishedChapter = finishedId && findChapter(finishedId);
   const entry = {
     label: t('home.story'),
     actionLabel: t('home.storyAction'),
-    icon: 'book-open-variant-outline',
+    picture: findPictureName('stories', level),
     href: '/story',
   } as const;
-  if (finished)
-    return { ...entry, status: 'done', title: `${finished.chapterNumber}. ${finished.chapter.title[uiLang]}` };
+  if (finishedChapter)
+    return {
+      ...entry,
+      status: 'done',
+      title: `${finishedChapter.chapterNumber}. ${finishedChapter.chapter.title[uiLang]}`,
+    };
 
   const story = getStory(level);
   const { finishedCount, unlockedCount } = getStoryProgress(story, completions, today);

@@ -1,3 +1,4 @@
+import { AREA_PICTURES } from '@/common/pictures/pictures';
 import { useToday } from '@/device/useToday';
 import type { PlanEntry } from './planEntry';
 import { useProfile, useTodaysActivity } from '@/store/useProgress';
@@ -50,7 +51,7 @@ export function useExamPlanEntry(completions: Completions): PlanEntry | undefine
       ? { kind: 'timeFrame', timeFrame: TIME_FRAMES[daysLeft % TIME_FRAMES.length] ?? 'present' }
       : pickExamTask(daysLeft, computeExamReadiness(completions));
   const isDone = hasActivity(day, 'exam') || (task.kind === 'timeFrame' && hasActivity(day, 'drill'));
-  const entry = { label: t('exam.planTitle'), actionLabel: t('exam.planAction'), icon: 'school-outline' } as const;
+  const entry = { label: t('exam.planTitle'), actionLabel: t('exam.planAction'), picture: AREA_PICTURES.exam } as const;
 
   // The answers just given have changed the weakest topic, so task no longer names what was done.
   if (isDone) return { ...entry, status: 'done', title: t('exam.summary'), href: '/exam' };

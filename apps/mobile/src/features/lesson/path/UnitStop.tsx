@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { getTopicIcon } from '@/features/lesson/describePathEntry';
+import { Picture } from '@/ui/Picture';
+import { findUnitPicture } from '@/common/pictures/pictures';
 import { formatDate } from '@/i18n/formatDate';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { Touchable } from '@/ui/Button';
-import { Icon } from '@/ui/Icon';
 import { Stamp } from '@/ui/Stamp';
 import { Text } from '@/ui/Text';
 import { CORNER_RADIUS, MARGIN_WIDTH, spacing, useColors } from '@/ui/theme';
@@ -71,7 +71,7 @@ export function UnitStop({ unit, index, isNext, completions, onPress }: UnitStop
         style={[styles.body, isOnRight && styles.reversed, isNext && { backgroundColor: colors.accentSurface }]}
       >
         <Stamp size={STAMP_SIZE} isInked={isStamped}>
-          <Icon name={getTopicIcon(unit.topic)} size={32} color={isStamped || isNext ? 'accent' : 'border'} />
+          <Picture name={findUnitPicture(unit)} size={50} />
         </Stamp>
         <View style={styles.texts}>
           <Text variant="caption" color={isNext ? 'accent' : 'muted'}>

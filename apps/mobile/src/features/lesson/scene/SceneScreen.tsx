@@ -77,6 +77,7 @@ function GuidedScene({ unit, scene }: { unit: Unit; scene: Scene }): ReactElemen
   if (isTesting) return <UnitTest unit={unit} onPass={finishUnit} passSummary={<UnitStampSummary unit={unit} />} />;
   return (
     <Screen
+      isFullWidth
       title={unit.title[uiLang]}
       coachContext={{ text: scene.turns[state.turnIndex]?.line.es }}
       {...buildControls()}

@@ -2,7 +2,8 @@ import type { Unit } from '@coach/content';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getTopicIcon } from '@/features/lesson/describePathEntry';
+import { Picture } from '@/ui/Picture';
+import { findUnitPicture } from '@/common/pictures/pictures';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { Icon } from '@/ui/Icon';
 import { Block, Split } from '@/ui/Layout';
@@ -26,7 +27,7 @@ export function UnitStampSummary({ unit }: { unit: Unit }): ReactElement {
   const uiLang = useUiLang();
   const stamp = (
     <Stamp size={88} isInked>
-      <Icon name={getTopicIcon(unit.topic)} size={38} />
+      <Picture name={findUnitPicture(unit)} size={56} />
     </Stamp>
   );
   return (
