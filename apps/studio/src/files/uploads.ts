@@ -14,8 +14,7 @@ export function readBase64(file: File): Promise<string> {
   });
 }
 
-/** Rejects with a TypeError when the file is not UTF-8. */
-export async function readUtf8(file: File): Promise<string> {
+export async function readBytes(file: File): Promise<Uint8Array> {
   requireUploadSize(file);
-  return new TextDecoder('utf-8', { fatal: true }).decode(await file.arrayBuffer());
+  return new Uint8Array(await file.arrayBuffer());
 }

@@ -168,8 +168,10 @@ header.band {
   overflow: auto;
 }
 
-.preview .table {
+.preview .table,
+ul.preview {
   max-height: 280px;
+  overflow-y: auto;
 }
 
 table {

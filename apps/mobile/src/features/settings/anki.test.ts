@@ -1,3 +1,4 @@
+import { parseWordList } from '@coach/lists';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { buildAnkiText } from './anki';
@@ -22,4 +23,20 @@ it.each([
   ['-mente', '-mente'],
 ])('exports %s as %s', (prompt, expected) => {
   expect(parseNotes(buildAnkiText([createOwnCard(prompt, 'dos')], 'en'))).toEqual([[expected, 'dos', 'word']]);
+});
+
+it('can be imported again', () => {
+  const text = buildAnkiText(
+    [{ id: 'perro' }, createOwnCard('eviction', 'el desahucio'), createOwnCard('=1+1', 'dos')],
+    'en',
+  );
+
+  expect(parseWordList(text)).toMatchObject({
+    words: [
+      { es: 'el perro', meaning: 'dog' },
+      { es: 'el desahucio', meaning: 'eviction' },
+      { es: 'dos', meaning: '=1+1' },
+    ],
+    problems: [],
+  });
 });

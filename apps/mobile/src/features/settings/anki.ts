@@ -1,9 +1,10 @@
 import { findItem, getHeadword, type MeaningLang } from '@coach/content';
 import type { Card } from '@coach/domain';
+import { ANKI_DECK_HEADER } from '@coach/lists';
 import Papa from 'papaparse';
 
 /** With html off, Anki shows the learner's text as text. */
-const FILE_HEADERS = ['#separator:tab', '#html:false', '#deck:Spanish Coach', '#tags column:3'];
+const FILE_HEADERS = ['#separator:tab', '#html:false', ANKI_DECK_HEADER, '#tags column:3'];
 
 /** What a spreadsheet would evaluate, except a suffix such as -mente. */
 const FORMULA_PATTERN = /^([=+@\t\r]|-.*[(|!\d])/s;

@@ -47,6 +47,48 @@ it('returns only web links and valid dates, whatever an entry holds', () => {
   );
 });
 
+const parseDescription = (html) => parseStories(buildRss().replace(/<p>.*<\/p>/, html), FEED_URL);
+
+it.each(['<a href="/1">Ver más</a>', '<img src="a.jpg">&nbsp;<a href="/1">Abrir la noticia</a>...'])(
+  'skips an item whose description is %s',
+  (html) => {
+    expect(parseDescription(html)).toEqual([]);
+  },
+);
+
+it.each([
+  ['Caf&amp;eacute; solo', 'Café solo'],
+  ['Llueve.&nbsp;<a href="/1">Leer la noticia completa</a>', 'Llueve.'],
+])('reads the description %s as %s', (html, summary) => {
+  expect(parseDescription(html)).toMatchObject([{ summary }]);
+});
+
+it.each([
+  ['vie, 08 ene 2027 09:00:00 +0100', '2027-01-08T08:00:00Z'],
+  ['Fri, 08 Jan 2027 09:00:00 CET', '2027-01-08T08:00:00Z'],
+  ['mar., 10 ago. 2027 10:00:00 CEST', '2027-08-10T08:00:00Z'],
+  ['miércoles, 8 de diciembre de 2027 05:00 -0300', '2027-12-08T08:00:00Z'],
+])('reads the date %s', (date, expected) => {
+  expect(parseStories(buildRss({ date }), FEED_URL)).toMatchObject([{ publishedAt: new Date(expected) }]);
+});
+
+it.each([
+  ['<guid>https://example.com/2</guid>', ['https://example.com/2']],
+  ['<guid isPermaLink="false">https://example.com/2</guid>', []],
+  ['<guid>1234</guid>', []],
+])('reads an item with no link and %s', (guid, expected) => {
+  const stories = parseStories(buildRss().replace(/<link>.*<\/link>/, guid), FEED_URL);
+
+  expect(stories.map(({ url }) => url)).toEqual(expected);
+});
+
+it('reads the quotes and the euro sign of Windows-1252', async () => {
+  const xml = `<?xml version="1.0" encoding="windows-1252"?>${buildRss().replace('Sol &amp; playa', '\x93Sí\x94 a 5 \x80')}`;
+  const { url } = await startHttpStub((response) => response.end(xml, 'latin1'));
+
+  expect(await createHttpFeed(url).fetchStories()).toMatchObject([{ title: '“Sí” a 5 €' }]);
+});
+
 it('fetches a feed', async () => {
   const { url } = await startHttpStub((response) => response.end(buildRss()));
 

@@ -1,24 +1,37 @@
 import { parseFeed } from 'feedsmith';
-import { compile } from 'html-to-text';
+import { decode } from 'html-entities';
+import { compile, type SelectorDefinition } from 'html-to-text';
+import iconv from 'iconv-lite';
 import { ofetch } from 'ofetch';
 import * as v from 'valibot';
+import { parseFeedDate } from './feedDates';
 import type { FeedStory, NewsFeed } from './newsFeed';
 
 /** Keeps the prompt within a small model's context. */
 const MAX_TEXT_LENGTH = 4000;
+const READ_MORE_LINK_PATTERN =
+  /<a\b[^<>]*>\s*(?:Leer|Ver más|Seguir leyendo|Sigue leyendo|Continuar leyendo)[^<>]{0,30}<\/a>/g;
 
-const convertHtml = compile({
-  wordwrap: false,
-  selectors: [
-    { selector: 'a', options: { ignoreHref: true } },
-    { selector: 'img', format: 'skip' },
-    { selector: 'figure', format: 'skip' },
-  ],
-});
+function createHtmlConverter(linkSelector: SelectorDefinition): (html: string) => string {
+  const skippedSelectors = ['img', 'figure'].map((selector) => ({ selector, format: 'skip' }));
+  const convertHtml = compile({ wordwrap: false, selectors: [linkSelector, ...skippedSelectors] });
+  // Many feeds escape their entities twice.
+  return (html) => decode(convertHtml(html), { scope: 'strict' });
+}
+
+const convertHtml = createHtmlConverter({ selector: 'a', options: { ignoreHref: true } });
+const convertHtmlWithoutLinks = createHtmlConverter({ selector: 'a', format: 'skip' });
+
+/** The first of htmlTexts that has words outside its links. A description can be only a "Ver más" link. */
+function findStoryHtml(...htmlTexts: (string | undefined)[]): string | undefined {
+  return htmlTexts.find((html) => html && /\p{L}/u.test(convertHtmlWithoutLinks(html)));
+}
 
 const plainTextSchema = v.pipe(
   v.string(),
-  v.transform((html) => convertHtml(html).replaceAll('\0', '').slice(0, MAX_TEXT_LENGTH)),
+  v.transform((html) =>
+    convertHtml(html.replace(READ_MORE_LINK_PATTERN, '')).replaceAll('\0', '').slice(0, MAX_TEXT_LENGTH),
+  ),
   v.trim(),
   v.nonEmpty(),
 );
@@ -28,8 +41,14 @@ const storySchema = v.object({
   source: plainTextSchema,
   title: plainTextSchema,
   summary: plainTextSchema,
-  publishedAt: v.pipe(v.string(), v.toDate()),
+  publishedAt: v.pipe(v.string(), v.transform(parseFeedDate), v.date()),
 });
+
+/** isPermaLink defaults to true, and feeds omit it on ids that are not addresses. */
+function findPermalink({ value = '', isPermaLink = true }: { value?: string; isPermaLink?: boolean } = {}):
+  string | undefined {
+  return isPermaLink && URL.canParse(value) ? value : undefined;
+}
 
 function listEntries(xml: string): Partial<Record<keyof FeedStory, string>>[] {
   const { format, feed } = parseFeed(xml);
@@ -39,15 +58,15 @@ function listEntries(xml: string): Partial<Record<keyof FeedStory, string>>[] {
       url: entry.links?.find(({ rel = 'alternate' }) => rel === 'alternate')?.href,
       source: feed.title?.value,
       title: entry.title?.value,
-      summary: entry.content?.value ?? entry.summary?.value,
+      summary: findStoryHtml(entry.content?.value, entry.summary?.value),
       publishedAt: entry.published ?? entry.updated,
     }));
   }
   return (feed.items ?? []).map((item) => ({
-    url: item.link,
+    url: item.link ?? ('guid' in item ? findPermalink(item.guid) : undefined),
     source: feed.title,
     title: item.title,
-    summary: item.content?.encoded ?? item.description,
+    summary: findStoryHtml(item.content?.encoded, item.description),
     publishedAt: 'pubDate' in item ? item.pubDate : item.dc?.dates?.[0],
   }));
 }
@@ -65,7 +84,9 @@ function decodeXml(bytes: Buffer, contentType: string | null): string {
   const encoding =
     contentType?.match(/charset="?([\w-]+)/i)?.[1] ??
     bytes.toString('latin1').match(/^\s*<\?xml[^>]*encoding=["']([\w-]+)/)?.[1];
-  return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+  const decoder = new TextDecoder(encoding, { fatal: true });
+  // Node 20 decodes Windows-1252 as Latin-1, which has no curly quotes and no euro sign.
+  return decoder.encoding === 'windows-1252' ? iconv.decode(bytes, decoder.encoding) : decoder.decode(bytes);
 }
 
 export function createHttpFeed(url: string, timeoutMs: number = 20_000): NewsFeed {

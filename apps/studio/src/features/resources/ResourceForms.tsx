@@ -1,12 +1,14 @@
 import { useDraft } from '../../ui/draft';
 import { MAX_UPLOAD_BYTES, requireFound } from '@coach/contract';
-import { Activity, type ReactElement } from 'react';
+import { Activity, lazy, Suspense, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readBase64 } from '../../files/uploads';
 import { InputField, TitleField } from '../../ui/Fields';
 import { findFormFile, Form, getFormText } from '../../ui/Form';
 import { useCreateResource } from './useCreateResource';
-import { WordListForm } from './WordListForm';
+
+/** The list parser brings the dictionary and a spreadsheet reader, which no other page needs. */
+const WordListForm = lazy(() => import('./WordListForm'));
 
 function LinkForm({ classId }: { classId: string }): ReactElement {
   const { t } = useTranslation();
@@ -71,7 +73,9 @@ export function ResourceForms({ classId }: { classId: string }): ReactElement {
       </div>
       {FORMS.map(({ kind, KindForm }) => (
         <Activity key={kind} mode={kind === currentKind ? 'visible' : 'hidden'}>
-          <KindForm classId={classId} />
+          <Suspense fallback={<p className="caption">{t('loading')}</p>}>
+            <KindForm classId={classId} />
+          </Suspense>
         </Activity>
       ))}
     </section>

@@ -2,10 +2,9 @@ import { MAX_LIST_CELL_LENGTH, MAX_LIST_WORD_COUNT } from '@coach/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Table } from '../../ui/Table';
-import type { ParsedWordList } from './parseWordList';
+import type { ParsedWordList } from '@coach/lists';
 
 const MAX_SHOWN_WORD_COUNT = 100;
-const MAX_SHOWN_PROBLEM_COUNT = 20;
 const MAX_QUOTED_LENGTH = 60;
 
 export function WordListPreview({ words, problems }: ParsedWordList): ReactElement {
@@ -21,8 +20,8 @@ export function WordListPreview({ words, problems }: ParsedWordList): ReactEleme
       {problems.length > 0 && (
         <div className={hasErrors ? 'notice error' : 'notice'}>
           <strong role="status">{t('skippedRows', { count: problems.length })}</strong>
-          <ul>
-            {problems.slice(0, MAX_SHOWN_PROBLEM_COUNT).map(({ rowNumber, cause, text }) => (
+          <ul className="preview" tabIndex={0}>
+            {problems.slice(0, MAX_LIST_WORD_COUNT).map(({ rowNumber, cause, text }) => (
               <li key={rowNumber}>
                 {t('rowText', { rowNumber, text: text.slice(0, MAX_QUOTED_LENGTH) })}{' '}
                 {t(`${cause}Row`, { limit: MAX_LIST_CELL_LENGTH })}

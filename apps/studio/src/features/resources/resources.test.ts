@@ -25,11 +25,19 @@ describe('list import', () => {
 
   it.each([
     ['5,001 rows', createCsv(5001), 'a list holds 5,000'],
-    ['Windows-1252', Buffer.from('niño,boy', 'latin1'), 'save it as “CSV UTF-8”'],
+    ['Windows-1252', Buffer.from('niño,boy', 'latin1'), 'save it as .xlsx or “CSV UTF-8”'],
   ])('explains the refusal of %s', async (_, buffer, expected) => {
     const { page } = await uploadList(buffer);
 
     expect(await page.getByRole('alert').innerText()).toContain(expected);
+  });
+
+  it('previews the columns that the teacher chooses', async () => {
+    const { page } = await uploadList(Buffer.from('Español,English,Português\nel perro,dog,cachorro'));
+
+    await page.getByLabel('Meaning column').selectOption('Português');
+
+    expect(await page.getByRole('row').last().innerText()).toMatch(/el perro\s+cachorro/);
   });
 
   it('names the row of an error in a pasted list', async () => {
