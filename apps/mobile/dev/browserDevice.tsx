@@ -14,6 +14,14 @@ const clock: Device['clock'] = {
 };
 const createId = (): string => crypto.randomUUID();
 
+function pickFile(): Promise<File | undefined> {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), { type: 'file' });
+    input.onchange = input.oncancel = () => resolve(input.files?.[0]);
+    input.click();
+  });
+}
+
 export async function createBrowserDevice(): Promise<Device> {
   return {
     apiUrl: `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT}`,
@@ -37,6 +45,7 @@ export async function createBrowserDevice(): Promise<Device> {
     playHaptic: () => undefined,
     player: browserPlayer,
     microphone: browserMicrophone,
+    pickFile,
     pickPhoto,
     sharePdf: async (html) => void open(URL.createObjectURL(new Blob([html], { type: 'text/html' }))),
     billing: createTestCardBilling({

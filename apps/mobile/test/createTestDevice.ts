@@ -61,6 +61,7 @@ export function createTestDevice(overrides = {}) {
     playHaptic: jest.fn(),
     player: createFakePlayer(),
     microphone: createFakeMicrophone(),
+    pickFile: jest.fn(async () => undefined),
     sharePdf: jest.fn(async () => undefined),
     DatePicker: () => null,
     TimePicker: (props) => createElement(View, { testID: 'time-picker', ...props }),

@@ -1,8 +1,15 @@
-import { createLazyGetter, findVerbsByForm, normalizeForSearch, type VerbSearchResult } from '@coach/spanish';
+import {
+  buildTermIndex,
+  findRows,
+  normalizeTerm,
+  createLazyGetter,
+  findVerbsByForm,
+  normalizeForSearch,
+  type VerbSearchResult,
+} from '@coach/spanish';
 import queryWords from '../data/lookup/queryWords.json';
 import { listDialogues } from './dialogues';
 import { censorWord } from './lookup/schoolMode';
-import { buildTermIndex, findRows, normalizeTerm } from './lookup/termIndex';
 import { getWordIndexes, searchItems, suggestSpellings } from './lookup/wordSearch';
 import type { Word } from './lookup/words';
 import { searchNotes } from './notes';

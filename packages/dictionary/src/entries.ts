@@ -62,6 +62,19 @@ export function listEntries(): DictionaryEntry[] {
   return lines.map(parseEntry);
 }
 
+/** This and listMeanings read one field of every entry, in the order of listEntryLines, without parsing the others. */
+export function listHeadwords(): string[] {
+  return lines.map((line) => line.slice(0, line.indexOf(FIELD_SEPARATOR)));
+}
+
+/** The English and the Portuguese senses, which ";" separates. */
+export function listMeanings(): string[] {
+  return lines.map((line) => {
+    const startIndex = line.lastIndexOf(FIELD_SEPARATOR, line.lastIndexOf(FIELD_SEPARATOR) - 1) + 1;
+    return line.slice(startIndex).replace(FIELD_SEPARATOR, ';');
+  });
+}
+
 /** A binary search, so that the first lookup builds no index. */
 export function findEntries(headword: string): DictionaryEntry[] {
   const prefix = headword + FIELD_SEPARATOR;

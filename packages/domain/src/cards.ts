@@ -22,7 +22,7 @@ const CONTENT_HASH_LENGTH = 16;
 export type CardEvent = EventOfType<'cardAdded' | 'cardRemoved' | 'cardGraded' | 'gradeUndone'>;
 
 /** What a card is made from: a library item, or the learner's own text. */
-export type CardSource = { itemId: string } | { ownCard: OwnCard };
+export type CardSource = { itemId: string; sentence?: string } | { ownCard: OwnCard };
 
 type GradeEntry = EventStamp & { grade: Grade };
 
@@ -30,7 +30,7 @@ export interface Card {
   /** Never changes. For a library item it is the item's id. */
   id: string;
   /** The latest cardAdded event, so that an own card can be edited. It is missing until one has arrived. */
-  added?: EventStamp & { ownCard?: OwnCard; isFromLesson?: boolean };
+  added?: EventStamp & { ownCard?: OwnCard; isFromLesson?: boolean; sentence?: string };
   /** The latest cardRemoved event. It cancels the additions and grades before it. */
   removed?: EventStamp;
   grades: GradeEntry[];
@@ -61,8 +61,8 @@ function applyCardEvent(card: Card, event: CardEvent): Card {
   const stamp = getEventStamp(event);
   switch (event.type) {
     case 'cardAdded': {
-      const { ownCard, isFromLesson } = event;
-      return { ...card, added: pickLaterEntry(card.added, { ...stamp, ownCard, isFromLesson }) };
+      const { ownCard, isFromLesson, sentence } = event;
+      return { ...card, added: pickLaterEntry(card.added, { ...stamp, ownCard, isFromLesson, sentence }) };
     }
     case 'cardRemoved':
       return { ...card, removed: pickLaterEntry(card.removed, stamp) };

@@ -8,6 +8,10 @@ import { GRADES } from './scheduler';
 export const MAX_EVENT_TEXT_LENGTH = 2000;
 export const MAX_CAPSULE_TEXT_LENGTH = 1000;
 export const MAX_REPORTED_TEXT_LENGTH = 8000;
+export const MAX_SAVED_TEXT_LENGTH = 50_000;
+
+/** JSON writes each of these in 6 bytes, with which a saved text could exceed a page of /sync. */
+export const UNSTORABLE_CHARACTER_PATTERN = /(?!\n)[\p{Cc}\p{Cs}]/gu;
 
 /** Where the app shows text or a picture that is not part of the course. */
 const OUTPUT_SOURCES = ['chat', 'coach', 'translation', 'writing', 'live', 'exam', 'news', 'picture', 'ad'] as const;
@@ -61,6 +65,8 @@ export const eventSchema = v.variant('type', [
     cardId,
     ownCard: v.optional(ownCardSchema),
     isFromLesson: v.optional(v.boolean()),
+    /** Where the learner met a library item. An own card has this as its note. */
+    sentence: v.optional(text),
   }),
   v.strictObject({ ...envelope, type: v.literal('cardRemoved'), cardId }),
   v.strictObject({ ...envelope, type: v.literal('cardGraded'), cardId, grade }),
@@ -98,6 +104,16 @@ export const eventSchema = v.variant('type', [
     imageId: v.optional(v.pipe(v.string(), v.uuid())),
     comment: text,
   }),
+  v.strictObject({
+    ...envelope,
+    type: v.literal('textSaved'),
+    text: v.pipe(
+      v.string(),
+      v.maxLength(MAX_SAVED_TEXT_LENGTH),
+      v.check((savedText) => savedText.search(UNSTORABLE_CHARACTER_PATTERN) < 0),
+    ),
+  }),
+  v.strictObject({ ...envelope, type: v.literal('textRemoved'), textId: eventId }),
   v.strictObject({ ...envelope, type: v.literal('badgeEarned'), badgeId: contentId }),
   v.strictObject({ ...envelope, type: v.literal('snapshotTaken'), ...snapshotEntries }),
   v.strictObject({

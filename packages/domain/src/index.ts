@@ -22,6 +22,7 @@ export * from './profile';
 export * from './progress';
 export * from './reviewRound';
 export * from './rowUpdate';
+export * from './savedTexts';
 export * from './scheduler';
 export * from './score';
 export * from './streak';

@@ -6,10 +6,11 @@ import type { LearnerEvent } from './events';
 import { listMistakeUpdates, type Mistakes } from './mistakes';
 import { listProfileUpdates, type ProfileState } from './profile';
 import { applyRowUpdates, type RowUpdate, type Table } from './rowUpdate';
+import { listSavedTextUpdates, type SavedTexts } from './savedTexts';
 import { listScoreUpdates, type RecentScores } from './score';
 
 /** Increase when a reducer changes or an event type is added: stored state is then rebuilt from the events. */
-export const DERIVED_STATE_VERSION = 2;
+export const DERIVED_STATE_VERSION = 3;
 
 /** The tables derived from a learner's events. Cards are derived separately. */
 export interface Progress {
@@ -21,6 +22,7 @@ export interface Progress {
   earnedBadges: EarnedBadges;
   snapshots: Snapshots;
   capsuleEntries: CapsuleEntries;
+  savedTexts: SavedTexts;
 }
 
 export type ProgressTableId = keyof Progress;
@@ -34,6 +36,7 @@ const UPDATE_LISTERS: Record<ProgressTableId, (event: LearnerEvent) => RowUpdate
   earnedBadges: listBadgeUpdates,
   snapshots: listSnapshotUpdates,
   capsuleEntries: listCapsuleUpdates,
+  savedTexts: listSavedTextUpdates,
 };
 
 export const PROGRESS_TABLE_IDS = Object.keys(UPDATE_LISTERS) as ProgressTableId[];

@@ -14,6 +14,7 @@ export { findLemmaCandidates } from './nouns/lemmas';
 export { normalizeForSearch, normalizeWords, removeAccents } from './text/normalize';
 export { isHomophone, transcribeSounds } from './text/sounds';
 export { splitSyllables } from './text/syllables';
+export * from './text/termIndex';
 export * from './types';
 export { getDictionaryForm, getVerb, isDrillable, listVerbs } from './verbs/lexicon';
 export { getVerbMeaning } from './verbs/meanings';

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { SqlDatabase } from './database';
+import type { PickedFile } from './files';
 import type { Microphone } from './microphone';
 import type { Notifications } from './notifications';
 import type { PhotoSource, PickedPhoto } from './photos';
@@ -52,6 +53,8 @@ export interface Device {
   playHaptic(kind: HapticKind): void;
   player: Player;
   microphone: Microphone;
+  /** Opens the system's file picker. Undefined when it is cancelled. */
+  pickFile(): Promise<PickedFile | undefined>;
   pickPhoto(source: PhotoSource): Promise<PickedPhoto>;
   /** Prints html to a PDF and opens the share sheet. */
   sharePdf(html: string): Promise<void>;

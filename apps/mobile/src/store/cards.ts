@@ -40,6 +40,26 @@ export function listCards(store: LocalStore): Card[] {
   return selectCards(store, 'where due is not null');
 }
 
+export interface CardSummary {
+  id: string;
+  /** Both are null for a library item. */
+  es: string | null;
+  prompt: string | null;
+  /** Never before today. */
+  dueDate: LocalDate;
+  intervalDays: number;
+}
+
+/** Every card in review without its grades, which are most of its size. The soonest due first. */
+export function listCardSummaries({ database }: LocalStore, today: LocalDate): CardSummary[] {
+  return database.query<CardSummary>(
+    `select id, json ->> '$.added.ownCard.es' as es, json ->> '$.added.ownCard.prompt' as prompt,
+      iif(${IS_DUE}, ?, due) as dueDate, interval_days as intervalDays
+    from cards where due is not null order by dueDate, json ->> '$.added.occurredAt' desc`,
+    [today, getMaxValidDate(today), today],
+  );
+}
+
 /** The ids of the cards in review that have one of contentKeys, by content key. */
 export function findCardIds({ database }: LocalStore, contentKeys: string[]): Map<string, string> {
   const statement =
@@ -66,7 +86,7 @@ export function buildAdditionDrafts(
     .filter(([contentKey]) => !cardIds.has(contentKey))
     .map(([contentKey, source]) =>
       'itemId' in source
-        ? { type: 'cardAdded', cardId: source.itemId }
+        ? { type: 'cardAdded', cardId: source.itemId, sentence: source.sentence }
         : { type: 'cardAdded', cardId: allocateCardId(store, contentKey), ownCard: source.ownCard },
     );
 }

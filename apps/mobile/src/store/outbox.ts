@@ -23,8 +23,8 @@ export function readOutboxBatch(store: LocalStore): LearnerEvent[] {
   const events: LearnerEvent[] = [];
   let batchLength = 0;
   for (const json of readEventTexts(store, store.tables.getRowIds('outbox').slice(0, MAX_SYNC_EVENT_COUNT))) {
-    if (batchLength > MAX_BATCH_LENGTH) break;
     batchLength += json.length;
+    if (batchLength > MAX_BATCH_LENGTH && events.length > 0) break;
     events.push(JSON.parse(json));
   }
   return events;

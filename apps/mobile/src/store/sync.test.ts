@@ -139,3 +139,15 @@ it('rebuilds the same state from the log after an upgrade', async () => {
 
   expect(readState(createPhone(session, phone.device))).toEqual(expected);
 });
+
+it('syncs several texts of the largest size', async () => {
+  const session = await createSession();
+  const [firstPhone, secondPhone] = [createPhone(session), createPhone(session)];
+  firstPhone.record(
+    [49_000, 49_000, 50_000, 50_000].map((length) => ({ type: 'textSaved', text: '€'.repeat(length) })),
+  );
+
+  await syncInOrder(firstPhone, secondPhone);
+
+  expect(Object.keys(readProgress(secondPhone.store).savedTexts)).toHaveLength(4);
+});

@@ -1,8 +1,7 @@
 import type { Level } from '@coach/domain';
-import { getVerb, isDrillable } from '@coach/spanish';
+import { getVerb, isDrillable, normalizeTerm } from '@coach/spanish';
 import { getHeadword } from '../items';
 import { hasVulgarWord } from '../lookup/schoolMode';
-import { normalizeTerm } from '../lookup/termIndex';
 import { listSenses, type MeaningLang } from '../meanings';
 import { shuffleList, type Random } from '../random';
 import type { Item } from '../schemas';

@@ -3,7 +3,7 @@ import { analyzeVerbForm, findLemmaCandidates } from '@coach/spanish';
 import wordClasses from '../../data/language/wordClasses.json';
 import contexts from '../../data/lookup/contexts.json';
 import { findGlosses, findWordSpans, type Gloss } from '../glosses';
-import { findWords, type Word } from './words';
+import { findWords, getPhraseTails, type Word } from './words';
 
 const MAX_PHRASE_WORD_COUNT = 7;
 const CONTEXT_LENGTH = 80;
@@ -43,23 +43,25 @@ function listPhraseHeads(form: string): string[] {
   return [...new Set([...(form.length > 3 ? findLemmaCandidates(form) : [form]), ...infinitives])];
 }
 
-function findPhraseWords(heads: string[], tail: Token[]): Word[] {
+function findPhraseWords(firstToken: Token, tail: Token[]): Word[] {
   const forms = tail.map(({ form }) => form);
   // A word of degree can follow the verb: "te echo mucho de menos".
   const hasDegreeWord = forms.length > 1 && contexts.degreeWords.includes(forms[0] ?? '');
   const endings = (hasDegreeWord ? [forms, forms.slice(1)] : [forms]).map((words) => ` ${words.join(' ')}`);
   const spellings = new Set(endings.flatMap((ending) => [ending, ending.replace(FINAL_CONTRACTION_PATTERN, ' $1')]));
-  return [...spellings].flatMap((ending) => heads.flatMap((head) => findWords(head + ending)));
+  return [...spellings]
+    .filter((ending) => getPhraseTails().has(ending))
+    .flatMap((ending) => listPhraseHeads(firstToken.form).flatMap((head) => findWords(head + ending)));
 }
 
 /** The longest phrase that holds the token at tokenIndex. */
 function findPhrase(tokens: Token[], tokenIndex: number): TextGlosses | undefined {
   const phrases = tokens.flatMap((firstToken, startIndex) => {
     if (startIndex > tokenIndex || startIndex <= tokenIndex - MAX_PHRASE_WORD_COUNT) return [];
-    const heads = listPhraseHeads(firstToken.form);
     const followers = tokens.slice(startIndex + 1, startIndex + MAX_PHRASE_WORD_COUNT);
     return followers.flatMap(({ end }, index) => {
-      const words = startIndex + 1 + index < tokenIndex ? [] : findPhraseWords(heads, followers.slice(0, index + 1));
+      const words =
+        startIndex + 1 + index < tokenIndex ? [] : findPhraseWords(firstToken, followers.slice(0, index + 1));
       const glosses = words.map((entry) => ({ entry, readings: [] }));
       return glosses.length > 0 ? { span: { start: firstToken.start, end }, glosses } : [];
     });

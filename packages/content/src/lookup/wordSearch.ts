@@ -1,13 +1,21 @@
-import { listEntryLines, parseEntry } from '@coach/dictionary';
-import { createLazyGetter, findLemmaCandidates, findVerbsByForm } from '@coach/spanish';
+import { listEntryLines, listHeadwords, listMeanings, parseEntry } from '@coach/dictionary';
+import {
+  buildTermIndex,
+  findRows,
+  getFirstTerm,
+  hasFragment,
+  normalizeTerm,
+  createLazyGetter,
+  findLemmaCandidates,
+  findVerbsByForm,
+} from '@coach/spanish';
 import { distance } from 'fastest-levenshtein';
 import queryWords from '../../data/lookup/queryWords.json';
 import { findGlosses } from '../glosses';
 import { listAllItems } from '../items';
 import { censorWord } from './schoolMode';
-import { buildTermIndex, findRows, getFirstTerm, normalizeTerm } from './termIndex';
 import { findTextGlosses } from './textGlosses';
-import { findWords, getFrequencyBand, isTaught, omitTaughtSenses, type Word } from './words';
+import { findWords, getFrequencyBand, omitTaughtSenses, type Word } from './words';
 
 const MAX_QUERY_LENGTH = 100;
 const MIN_STEM_LENGTH = 2;
@@ -21,12 +29,10 @@ const DOUBLED_CONSONANT_PATTERN = /([^aeiou])\1$/;
 export const getWordIndexes = createLazyGetter(() => {
   const headwords = listAllItems().map(({ es, variants }) => (variants ? `${es};${variants.join(';')}` : es));
   const meanings = listAllItems().map(({ en, pt }) => `${en};${pt}`);
-  for (const line of listEntryLines()) {
-    const fields = line.split('|');
-    headwords.push(fields[0] ?? '');
-    meanings.push(`${fields[3]};${fields[4]}`);
-  }
-  return { spanish: buildTermIndex(headwords), meanings: buildTermIndex(meanings) };
+  return {
+    spanish: buildTermIndex(headwords.concat(listHeadwords())),
+    meanings: buildTermIndex(meanings.concat(listMeanings())),
+  };
 });
 
 function getRowWord(rowIndex: number): Word | undefined {
@@ -34,15 +40,11 @@ function getRowWord(rowIndex: number): Word | undefined {
   return items[rowIndex] ?? omitTaughtSenses(parseEntry(listEntryLines()[rowIndex - items.length] ?? ''));
 }
 
-/** True for the other senses of a word that the course teaches, when fragment matched only a taught sense. */
-function isMatchOnlyInItem(word: Word, fragment: string): boolean {
-  return !('id' in word) && isTaught(word.es) && !buildTermIndex([`${word.en};${word.pt}`]).text.includes(fragment);
-}
-
+/** A match in a row's meanings can lie in a note, or in a sense that is left to the course's item. */
 function findIndexedWords(indexName: 'spanish' | 'meanings', fragment: string, limit: number): Word[] {
   return findRows(getWordIndexes()[indexName], fragment, limit)
     .flatMap((rowIndex) => getRowWord(rowIndex) ?? [])
-    .filter((word) => indexName === 'spanish' || !isMatchOnlyInItem(word, fragment))
+    .filter((word) => indexName === 'spanish' || hasFragment(`${word.en};${word.pt}`, fragment))
     .map((word) => ({ word, band: getFrequencyBand(word) }))
     .sort((left, right) => left.band - right.band)
     .map(({ word }) => word);

@@ -1,4 +1,10 @@
-import { findEntries, SENSE_SEPARATOR, type DictionaryEntry, type PartOfSpeech } from '@coach/dictionary';
+import {
+  findEntries,
+  listHeadwords,
+  SENSE_SEPARATOR,
+  type DictionaryEntry,
+  type PartOfSpeech,
+} from '@coach/dictionary';
 import { LEVELS } from '@coach/domain';
 import { createLazyGetter, getVerb, listVerbs, normalizeWords } from '@coach/spanish';
 import { listAllItems } from '../items';
@@ -21,9 +27,11 @@ const getItemIndex = createLazyGetter(() => {
   return itemsByHeadword;
 });
 
-export function isTaught(headword: string): boolean {
-  return getItemIndex().has(headword);
-}
+/** What follows the first word of each phrase, such as " de menos". */
+export const getPhraseTails = createLazyGetter(() => {
+  const phrases = [...getItemIndex().keys(), ...listHeadwords()].filter((headword) => headword.includes(' '));
+  return new Set(phrases.map((phrase) => phrase.slice(phrase.indexOf(' '))));
+});
 
 function omitSenses(meaning: string, omittedMeaning: string): string {
   const omittedSenses = omittedMeaning.replace(NOTE_PATTERN, '').split(SENSE_SEPARATOR);

@@ -1,7 +1,8 @@
 import { createLazyGetter } from '../collections';
-import { normalizeForSearch } from '../text/normalize';
+import { listEntryLines, parseEntry, removeVulgarSenses } from '@coach/dictionary';
+import { buildTermIndex, findRows, normalizeTerm, type TermIndex } from '../text/termIndex';
 import type { Verb, VerbReading } from '../types';
-import { getDictionaryForm, getVerb, listVerbs } from '../verbs/lexicon';
+import { getDictionaryForm, getVerb, parseInfinitive } from '../verbs/lexicon';
 import { listVerbEntries } from '../verbs/meanings';
 import { hasReflexivePronoun } from './analyze';
 import { analyzeClause } from './clause';
@@ -14,33 +15,25 @@ export interface VerbSearchResult {
   readings: VerbReading[];
 }
 
-interface SearchEntry extends VerbSearchResult {
-  /** headword without accents. */
-  infinitive: string;
-  /** English, without "to", and Portuguese, as "|speak|talk|falar|". */
-  meanings: string;
-}
-
-const ENGLISH_INFINITIVE_MARKER_PATTERN = /^to /;
-const NOTE_PATTERN = /\(.*?\)/g;
-
-function normalizeMeaning(meaning: string): string {
-  return normalizeForSearch(meaning).replace(ENGLISH_INFINITIVE_MARKER_PATTERN, '');
-}
-
-export const listSearchEntries = createLazyGetter((): SearchEntry[] =>
-  listVerbs()
-    .filter((verb) => !verb.isRare)
-    .flatMap((verb) =>
-      listVerbEntries(verb.infinitive).map(({ es, en, pt }) => ({
-        verb,
-        headword: es,
-        readings: [],
-        infinitive: normalizeForSearch(es),
-        meanings: `|${`${en};${pt}`.replace(NOTE_PATTERN, '').split(';').map(normalizeMeaning).join('|')}|`,
-      })),
-    ),
-);
+/** The dictionary's verbs, the most frequent first, and an index of each one's headword and of its meanings. */
+const getVerbIndexes = createLazyGetter(() => {
+  const rows = listEntryLines()
+    .filter((line) => line.includes('|verb|'))
+    .map(parseEntry)
+    .flatMap((dictionaryEntry) => {
+      const entry = parseInfinitive(dictionaryEntry.es)?.entry;
+      const { es, en, pt } = removeVulgarSenses(dictionaryEntry) ?? dictionaryEntry;
+      return entry && !entry.verb.isRare
+        ? { verb: entry.verb, rank: entry.rank, headword: es, meaning: `${en};${pt}` }
+        : [];
+    })
+    .sort((left, right) => left.rank - right.rank || left.headword.length - right.headword.length);
+  return {
+    rows,
+    headwords: buildTermIndex(rows.map(({ headword }) => headword)),
+    meanings: buildTermIndex(rows.map(({ meaning }) => meaning)),
+  };
+});
 
 /** The verbs that query is a form of, with or without a subject and an auxiliary. */
 export function findVerbsByForm(query: string): VerbSearchResult[] {
@@ -59,28 +52,29 @@ export function findVerbsByForm(query: string): VerbSearchResult[] {
  * A rare verb is found only by its infinitive, and a vulgar one never by a prefix.
  */
 export function searchVerbs(query: string, limit: number): VerbSearchResult[] {
-  const text = normalizeForSearch(query);
-  if (text === '') return [];
+  const term = normalizeTerm(query);
+  if (term === '') return [];
 
-  const meaning = normalizeMeaning(text);
-  const [wholeMeaning, meaningPrefix, wordPrefix] = [`|${meaning}|`, `|${meaning}`, ` ${meaning}`];
-  const candidates = listSearchEntries().filter(
-    ({ infinitive, meanings }) => infinitive.startsWith(text) || meanings.includes(meaning),
-  );
-  const completions = candidates.filter(({ verb }) => !verb.isVulgar);
-  const translations = candidates.filter(({ meanings }) => meanings.includes(wholeMeaning));
+  const { rows, headwords, meanings } = getVerbIndexes();
+  const findVerbs = (index: TermIndex, fragment: string): typeof rows =>
+    findRows(index, fragment, 2 * limit).flatMap((rowIndex) => rows[rowIndex] ?? []);
+  const translations = findVerbs(meanings, `;${term};`);
+  const completions = [
+    ...findVerbs(headwords, `;${term}`),
+    ...findVerbs(meanings, `;${term}`),
+    ...findVerbs(meanings, ` ${term}`),
+  ];
   const entries = new Set([
     // A verb's rank is that of its usual form, so dejarse does not come before olvidar.
     ...translations.filter(({ verb, headword }) => headword === getDictionaryForm(verb)),
     ...translations,
-    ...completions.filter(({ infinitive }) => infinitive.startsWith(text)),
-    ...completions.filter(({ meanings }) => meanings.includes(meaningPrefix) || meanings.includes(wordPrefix)),
+    ...completions.filter(({ verb }) => !verb.isVulgar),
   ]);
 
   const formResults = findVerbsByForm(query);
   const otherResults = [...entries]
     .slice(0, limit)
     .filter((entry) => !formResults.some(({ headword }) => headword === entry.headword))
-    .map(({ verb, headword, readings }) => ({ verb, headword, readings }));
+    .map(({ verb, headword }) => ({ verb, headword, readings: [] }));
   return [...formResults, ...otherResults].slice(0, limit);
 }

@@ -1,57 +1,12 @@
-import { getContentKey, MAX_EVENT_TEXT_LENGTH, type Card, type OwnCard } from '@coach/domain';
+import type { Card, OwnCard } from '@coach/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { findCardIds } from '@/store/cards';
-import { useLearnerStore } from '@/store/useDocument';
 import { Button } from '@/ui/Button';
 import { Block } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
-import { SpanishField } from '@/ui/SpanishField';
 import { Text } from '@/ui/Text';
-import { TextField } from '@/ui/TextField';
-
-interface OwnCardFormProps {
-  cardId: string;
-  ownCard: OwnCard;
-  onSave: (ownCard: OwnCard) => void;
-}
-
-function OwnCardForm({ cardId, ownCard, onSave }: OwnCardFormProps): ReactElement {
-  const { t } = useTranslation();
-  const store = useLearnerStore();
-  const [es, setEs] = useState(ownCard.es);
-  const [prompt, setPrompt] = useState(ownCard.prompt);
-  const [isDuplicate, setIsDuplicate] = useState(false);
-  const editedCard = { ...ownCard, es: es.trim(), prompt: prompt.trim() };
-
-  function saveCard(): void {
-    const [matchingId = cardId] = findCardIds(store, [getContentKey({ ownCard: editedCard })]).values();
-    setIsDuplicate(matchingId !== cardId);
-    if (matchingId === cardId) onSave(editedCard);
-  }
-
-  return (
-    <Block hasRule>
-      <SpanishField
-        label={t('review.spanishLabel')}
-        value={es}
-        onChangeText={setEs}
-        maxLength={MAX_EVENT_TEXT_LENGTH}
-        multiline
-      />
-      <TextField
-        label={t(ownCard.source === 'word' ? 'review.meaningLabel' : 'review.frontLabel')}
-        value={prompt}
-        onChangeText={setPrompt}
-        maxLength={MAX_EVENT_TEXT_LENGTH}
-        error={isDuplicate ? t('review.duplicate') : undefined}
-        multiline
-      />
-      <Button label={t('review.saveCard')} isDisabled={!editedCard.es || !editedCard.prompt} onPress={saveCard} />
-    </Block>
-  );
-}
+import { OwnCardForm } from './OwnCardForm';
 
 interface CardSheetProps {
   card: Card;

@@ -1,51 +1,40 @@
-import { findGlosses, getHeadword, getSpokenHeadword, type Gloss } from '@coach/content';
-import type { CardSource } from '@coach/domain';
-import type { ReactElement } from 'react';
+import { censorWord, type Gloss } from '@coach/content';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PlayButtons } from '@/common/audio/PlayButtons';
-import { describeReading } from '@/common/verbs/describeDiagnosis';
-import { AddToReviewButton } from '@/common/cards/AddToReviewButton';
-import { useMeaningLang } from '@/i18n/LanguageProvider';
-import { Block, Split } from '@/ui/Layout';
+import { NewCardForm } from '@/common/cards/NewCardForm';
+import { useHidesVulgarWords } from '@/common/entitlements/useHidesVulgarWords';
+import { Block } from '@/ui/Layout';
 import { Sheet } from '@/ui/Sheet';
-import { SpanishText, Text } from '@/ui/Text';
+import { Text } from '@/ui/Text';
+import { GlossView } from './GlossView';
 
-function GlossView({ gloss: { entry, readings } }: { gloss: Gloss }): ReactElement {
-  const { t } = useTranslation();
-  const lang = useMeaningLang();
-  const headword = getHeadword(entry);
-  const source: CardSource =
-    'id' in entry ? { itemId: entry.id } : { ownCard: { source: 'word', prompt: entry[lang], es: headword } };
-  const grammarLabels = [
-    t(`words.${entry.partOfSpeech}`),
-    ...readings.map((reading) => describeReading(reading, t).toLowerCase()),
-  ];
-  return (
-    <Block hasRule gap="xs">
-      <Split trailing={<PlayButtons source={getSpokenHeadword(entry)} />}>
-        <SpanishText variant="heading">{headword}</SpanishText>
-      </Split>
-      <Text variant="label">{entry[lang]}</Text>
-      <Text variant="caption" color="muted">
-        {grammarLabels.join(' · ')}
-      </Text>
-      {entry.partOfSpeech !== 'name' && <AddToReviewButton variant="link" sources={[source]} />}
-    </Block>
-  );
+interface WordSheetProps {
+  word: string;
+  glosses: Gloss[];
+  sentence?: string;
+  footer?: ReactNode;
+  onClose: () => void;
 }
 
-export function WordSheet({ word, onClose }: { word: string; onClose: () => void }): ReactElement {
+export function WordSheet({ word, glosses, sentence, footer, onClose }: WordSheetProps): ReactElement {
   const { t } = useTranslation();
-  const glosses = findGlosses(word);
+  const hidesVulgarWords = useHidesVulgarWords();
+  const visibleGlosses = glosses.flatMap((gloss) => {
+    const entry = hidesVulgarWords ? censorWord(gloss.entry) : gloss.entry;
+    return entry ? { ...gloss, entry } : [];
+  });
   return (
-    <Sheet title={word} onClose={onClose}>
-      {glosses.map((gloss, index) => (
-        <GlossView key={index} gloss={gloss} />
+    <Sheet title={word} footer={footer} onClose={onClose}>
+      {visibleGlosses.map((gloss, index) => (
+        <GlossView key={index} gloss={gloss} sentence={sentence} />
       ))}
-      {glosses.length === 0 && (
-        <Block>
-          <Text color="muted">{t('library.noGloss')}</Text>
-        </Block>
+      {visibleGlosses.length === 0 && (
+        <>
+          <Block>
+            <Text color="muted">{t('library.noGloss')}</Text>
+          </Block>
+          <NewCardForm es={word} note={sentence} onAdded={onClose} />
+        </>
       )}
     </Sheet>
   );

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
+import { File } from 'expo-file-system';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { deleteDatabaseSync, openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
 import { getCountry, getLocales } from 'react-native-localize';
@@ -66,6 +67,7 @@ export function createNativeDevice(): Device {
     playHaptic,
     player: createNativePlayer(),
     microphone: createNativeMicrophone(),
+    pickFile: async () => (await File.pickFileAsync()).result ?? undefined,
     pickPhoto,
     sharePdf,
     DatePicker: NativeDatePicker,

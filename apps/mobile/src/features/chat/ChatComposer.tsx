@@ -9,7 +9,7 @@ import { MAX_CHAT_MESSAGE_LENGTH } from '@coach/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { chatDraftDocument } from './chatDraft';
+import { chatDraftDocument } from '@/common/coach/chatDraft';
 import type { MessageContent } from './useChatOutbox';
 
 export function ChatComposer({

@@ -5,7 +5,7 @@ import { useLearnerDocument } from '@/store/useDocument';
 import { useProfile } from '@/store/useProgress';
 import { SectionHeader } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
-import { chatDraftDocument } from './chatDraft';
+import { chatDraftDocument } from '@/common/coach/chatDraft';
 
 const SPANISH_STARTERS: Record<Level, string> = {
   A1: '¡Hola! ¿Cómo estás?',

@@ -1,8 +1,8 @@
 import { getVerb } from '@coach/spanish';
-import { useEntitlements } from '@/common/entitlements/useEntitlements';
+import { useHidesVulgarWords } from '@/common/entitlements/useHidesVulgarWords';
 
 /** Returns a predicate that is false for a vulgar verb in school mode. */
 export function useVerbFilter(): (infinitive: string) => boolean {
-  const schoolMode = useEntitlements().data?.schoolMode;
-  return (infinitive) => !(schoolMode && getVerb(infinitive)?.isVulgar);
+  const hidesVulgarWords = useHidesVulgarWords();
+  return (infinitive) => !(hidesVulgarWords && getVerb(infinitive)?.isVulgar);
 }

@@ -29,3 +29,49 @@ it('sends a report of a mistake to the server', async () => {
     }),
   );
 });
+
+async function search(query) {
+  await openScreen('/library');
+  await typeText('Search in any language', query);
+}
+
+it('adds a dictionary word to review', async () => {
+  await search('eviction');
+
+  await pressControl(/el desahucio/);
+  await pressControl('Add to review');
+
+  expect(screen.getByText('In your review')).toBeOnTheScreen();
+});
+
+it('opens the table of a verb form', async () => {
+  await search('me despedí');
+
+  await pressControl(/me despedí: preterite/);
+
+  expect(screen.getByRole('heading', { name: 'despedirse' })).toBeOnTheScreen();
+});
+
+it('searches for a near spelling', async () => {
+  await search('desaucio');
+
+  await pressControl('desahucio');
+
+  expect(screen.getByText('eviction')).toBeOnTheScreen();
+});
+
+it('starts a card from a miss', async () => {
+  await search('zarandaja');
+
+  await pressControl('Add my own card');
+
+  expect(screen.getByLabelText('Spanish')).toHaveDisplayValue('zarandaja');
+});
+
+it('types a question for the coach from a miss', async () => {
+  await search('zarandaja');
+
+  await pressControl(/What does “zarandaja” mean/);
+
+  expect(await screen.findByDisplayValue('What does “zarandaja” mean?')).toBeOnTheScreen();
+});

@@ -40,5 +40,17 @@ export function Flashcard({ card, isRevealed }: { card: Card; isRevealed: boolea
 
   const item = findItem(card.id);
   if (!item) return <Notice tone="accent" title={t('review.needsUpdate')} />;
-  return <ItemFlashcard item={item} intervalDays={getSchedule(card).intervalDays} isRevealed={isRevealed} />;
+  return (
+    <>
+      <ItemFlashcard item={item} intervalDays={getSchedule(card).intervalDays} isRevealed={isRevealed} />
+      {isRevealed && card.added?.sentence && (
+        <Block gap="xs">
+          <Text variant="caption" color="muted">
+            {t('cards.sentence')}
+          </Text>
+          <SpanishText>{card.added.sentence}</SpanishText>
+        </Block>
+      )}
+    </>
+  );
 }

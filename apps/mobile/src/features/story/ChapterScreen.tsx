@@ -50,6 +50,7 @@ export function ChapterScreen(): ReactElement {
     <Screen
       coachContext={{ text: chapter.paragraphs.map(({ es }) => es).join(' ') }}
       title={title}
+      isScrollable={false}
       footer={<Button label={t('story.answerQuestions')} onPress={startQuestions} />}
     >
       <ChapterText chapter={chapter} />

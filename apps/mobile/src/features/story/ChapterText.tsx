@@ -7,9 +7,9 @@ import { GlossedText } from '@/common/glosses/GlossedText';
 import { ReportButton } from '@/common/reports/ReportButton';
 import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { Button } from '@/ui/Button';
-import { Block, Split } from '@/ui/Layout';
+import { Reader } from '@/common/glosses/Reader';
 import { SelectionRow } from '@/ui/Row';
-import { SpanishText, Text } from '@/ui/Text';
+import { Text } from '@/ui/Text';
 
 export function ChapterText({ chapter }: { chapter: Chapter }): ReactElement {
   const { t } = useTranslation();
@@ -22,43 +22,34 @@ export function ChapterText({ chapter }: { chapter: Chapter }): ReactElement {
   );
   const playingSentence = sentences[playingIndex ?? -1];
   return (
-    <>
-      <Block hasRule gap="xs">
-        <SpanishText role="heading" variant="title">
-          {chapter.title.es}
-        </SpanishText>
-        <Split
-          trailing={
-            <PlayButtons source={sentences.map(({ text }) => text).join('\n')} onLineChange={setPlayingIndex} />
-          }
-        >
-          <Text variant="caption" color="muted">
-            {t('story.tapHint')}
-          </Text>
-        </Split>
-      </Block>
-      <SelectionRow
-        role="checkbox"
-        title={t('common.showTranslation')}
-        isChecked={isTranslated}
-        onPress={() => setIsTranslated(!isTranslated)}
-      />
-      {chapter.paragraphs.map((paragraph, index) => (
-        <Block key={index} gap="xs">
+    <Reader
+      title={chapter.title.es}
+      paragraphs={chapter.paragraphs.map(({ es }) => es)}
+      controls={<PlayButtons source={sentences.map(({ text }) => text).join('\n')} onLineChange={setPlayingIndex} />}
+      header={
+        <SelectionRow
+          role="checkbox"
+          title={t('common.showTranslation')}
+          isChecked={isTranslated}
+          onPress={() => setIsTranslated(!isTranslated)}
+        />
+      }
+      renderParagraph={(text, index) => (
+        <>
           <GlossedText
-            text={paragraph.es}
+            text={text}
             playingSpan={playingSentence?.paragraphIndex === index ? playingSentence : undefined}
           />
-          {isTranslated && <Text color="muted">{paragraph[lang]}</Text>}
+          {isTranslated && <Text color="muted">{chapter.paragraphs[index]?.[lang]}</Text>}
           <Button
             variant="link"
             icon="microphone-outline"
             label={t('speaking.readParagraph')}
-            onPress={() => startSpeaking(buildReadAloud(paragraph.es))}
+            onPress={() => startSpeaking(buildReadAloud(text))}
           />
-        </Block>
-      ))}
-      <ReportButton contentId={chapter.id} />
-    </>
+        </>
+      )}
+      footer={<ReportButton contentId={chapter.id} />}
+    />
   );
 }

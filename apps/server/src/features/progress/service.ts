@@ -41,6 +41,7 @@ function applyEventPage(checkpoint: Checkpoint, rows: EventRow[]): Checkpoint {
       // No server feature reads the time capsule.
       snapshots: {},
       capsuleEntries: {},
+      savedTexts: {},
     },
   };
 }

@@ -1,3 +1,6 @@
+import wordLists from '../../data/wordLists.json';
+import { composeAccents } from './normalize';
+
 /**
  * The search terms of many rows in one string, so that a query is a native substring search, and building it is a few
  * native passes. A loop over 20,000 rows would take several frames in an interpreter.
@@ -8,22 +11,45 @@ export interface TermIndex {
   rowOffsets: number[];
 }
 
-const IGNORED_PATTERN = / ?\([^)\n]*\)|[\u0300-\u036f'’¿?¡!.,:…]/g;
-const TERM_START_PATTERN = /; ?(?:to|the|an?|el|la|los|las|una?|os?|as|uma?) |; /g;
-const WORD_JOINER_PATTERN = /[-/]/g;
+const NOTE_PATTERN = / ?\([^)]*\)/g;
 
-/** Removes case, accents, punctuation, notes in brackets, and the article or "to" that starts a term. */
+/** In order. Over a megabyte of text, these literal replacements are several times as fast as interpreted patterns. */
+const REPLACEMENTS: [searchTexts: string[], replacement: string][] = [
+  [[..."'’¿?¡!.,:…"], ''],
+  [[...'áàâã'], 'a'],
+  [[...'éê'], 'e'],
+  [['í'], 'i'],
+  [[...'óôõ'], 'o'],
+  [[...'úü'], 'u'],
+  [['ñ'], 'n'],
+  [['ç'], 'c'],
+  [[...'-/'], ' '],
+  // A note becomes a term of its own, which no query starts like.
+  [[' ('], ';('],
+  [['; ', ...wordLists.termParticles.words.map((particle) => `;${particle} `)], ';'],
+];
+
+/** Removes case, accents, punctuation, and the article or "to" that starts a term. */
 function normalizeTerms(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(IGNORED_PATTERN, '')
-    .replace(WORD_JOINER_PATTERN, ' ')
-    .replace(TERM_START_PATTERN, ';');
+  let result = text.toLowerCase();
+  for (const [searchTexts, replacement] of REPLACEMENTS) {
+    for (const searchText of searchTexts) result = result.replaceAll(searchText, replacement);
+  }
+  return result;
+}
+
+/** Whether row has fragment outside its notes in brackets. findRows also finds the words of a note. */
+export function hasFragment(row: string, fragment: string): boolean {
+  return normalizeTerms(`;${row.replace(NOTE_PATTERN, '')};`).includes(fragment);
 }
 
 export function normalizeTerm(query: string): string {
-  return normalizeTerms(`;${query.replace(/[\s;]+/g, ' ').trim()}`)
+  return normalizeTerms(
+    `;${composeAccents(query)
+      .replace(NOTE_PATTERN, '')
+      .replace(/[\s;(]+/g, ' ')
+      .trim()}`,
+  )
     .slice(1)
     .trim();
 }

@@ -1,0 +1,1 @@
+export { TextsScreen as default } from '@/features/reader/TextsScreen';

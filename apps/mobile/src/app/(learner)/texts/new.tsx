@@ -1,0 +1,1 @@
+export { NewTextScreen as default } from '@/features/reader/NewTextScreen';
