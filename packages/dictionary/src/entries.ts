@@ -70,8 +70,8 @@ export function listHeadwords(): string[] {
 /** The English and the Portuguese senses, which ";" separates. */
 export function listMeanings(): string[] {
   return lines.map((line) => {
-    const startIndex = line.lastIndexOf(FIELD_SEPARATOR, line.lastIndexOf(FIELD_SEPARATOR) - 1) + 1;
-    return line.slice(startIndex).replace(FIELD_SEPARATOR, ';');
+    const tagsOffset = line.indexOf(FIELD_SEPARATOR, line.indexOf(FIELD_SEPARATOR) + 1) + 1;
+    return line.slice(line.indexOf(FIELD_SEPARATOR, tagsOffset) + 1).replace(FIELD_SEPARATOR, ';');
   });
 }
 

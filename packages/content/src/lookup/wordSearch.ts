@@ -40,11 +40,11 @@ function getRowWord(rowIndex: number): Word | undefined {
   return items[rowIndex] ?? omitTaughtSenses(parseEntry(listEntryLines()[rowIndex - items.length] ?? ''));
 }
 
-/** A match in a row's meanings can lie in a note, or in a sense that is left to the course's item. */
+/** A match in a row's meanings can lie in a sense that is left to the course's item. */
 function findIndexedWords(indexName: 'spanish' | 'meanings', fragment: string, limit: number): Word[] {
   return findRows(getWordIndexes()[indexName], fragment, limit)
     .flatMap((rowIndex) => getRowWord(rowIndex) ?? [])
-    .filter((word) => indexName === 'spanish' || hasFragment(`${word.en};${word.pt}`, fragment))
+    .filter((word) => indexName === 'spanish' || 'id' in word || hasFragment(`${word.en};${word.pt}`, fragment))
     .map((word) => ({ word, band: getFrequencyBand(word) }))
     .sort((left, right) => left.band - right.band)
     .map(({ word }) => word);

@@ -1,5 +1,4 @@
 import wordLists from '../../data/wordLists.json';
-import { composeAccents } from './normalize';
 
 /**
  * The search terms of many rows in one string, so that a query is a native substring search, and building it is a few
@@ -11,45 +10,29 @@ export interface TermIndex {
   rowOffsets: number[];
 }
 
-const NOTE_PATTERN = / ?\([^)]*\)/g;
+const NOTE_PATTERN = / \([^)\n]*\)/g;
+const IGNORED_PATTERN = /[\u0300-\u036f'’¿?¡!.,:…]/g;
+const WORD_JOINER_PATTERN = /-/g;
+const TERM_START_PATTERN = new RegExp(`; ?(?:(?:${wordLists.termParticles.words.join('|')}) )|; `, 'g');
 
-/** In order. Over a megabyte of text, these literal replacements are several times as fast as interpreted patterns. */
-const REPLACEMENTS: [searchTexts: string[], replacement: string][] = [
-  [[..."'’¿?¡!.,:…"], ''],
-  [[...'áàâã'], 'a'],
-  [[...'éê'], 'e'],
-  [['í'], 'i'],
-  [[...'óôõ'], 'o'],
-  [[...'úü'], 'u'],
-  [['ñ'], 'n'],
-  [['ç'], 'c'],
-  [[...'-/'], ' '],
-  // A note becomes a term of its own, which no query starts like.
-  [[' ('], ';('],
-  [['; ', ...wordLists.termParticles.words.map((particle) => `;${particle} `)], ';'],
-];
-
-/** Removes case, accents, punctuation, and the article or "to" that starts a term. */
+/** Removes case, accents, punctuation, notes in brackets, and the article or "to" that starts a term. */
 function normalizeTerms(text: string): string {
-  let result = text.toLowerCase();
-  for (const [searchTexts, replacement] of REPLACEMENTS) {
-    for (const searchText of searchTexts) result = result.replaceAll(searchText, replacement);
-  }
-  return result;
+  return text
+    .replace(NOTE_PATTERN, '')
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(IGNORED_PATTERN, '')
+    .replace(WORD_JOINER_PATTERN, ' ')
+    .replace(TERM_START_PATTERN, ';');
 }
 
-/** Whether row has fragment outside its notes in brackets. findRows also finds the words of a note. */
+/** Whether findRows would find row by fragment. */
 export function hasFragment(row: string, fragment: string): boolean {
-  return normalizeTerms(`;${row.replace(NOTE_PATTERN, '')};`).includes(fragment);
+  return normalizeTerms(`;${row};`).includes(fragment);
 }
 
 export function normalizeTerm(query: string): string {
-  return normalizeTerms(
-    `;${composeAccents(query)
-      .replace(NOTE_PATTERN, '')
-      .replace(/[\s;(]+/g, ' ')
-      .trim()}`,
-  )
+  return normalizeTerms(`;${query.replace(/[\s;]+/g, ' ').trim()}`)
     .slice(1)
     .trim();
 }
@@ -75,7 +58,9 @@ function findRowIndex(rowOffsets: number[], offset: number): number {
 /** The indexes of the first limit rows that contain fragment. */
 export function findRows({ text, rowOffsets }: TermIndex, fragment: string, limit: number): number[] {
   const rowIndexes: number[] = [];
-  let offset = text.indexOf(fragment);
+  // A fragment starts with a separator, which is everywhere, so a miss is found much sooner without it.
+  const firstOffset = text.indexOf(fragment.slice(1));
+  let offset = firstOffset < 0 ? -1 : text.indexOf(fragment, firstOffset - 1);
   while (offset >= 0 && rowIndexes.length < limit) {
     const rowIndex = findRowIndex(rowOffsets, offset);
     rowIndexes.push(rowIndex);
