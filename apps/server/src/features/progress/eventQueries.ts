@@ -67,7 +67,10 @@ export async function appendEvents(
   return rows.length > 0;
 }
 
-/** One page of the events from startSequence on. The caller already has the events of omittedIds. */
+/**
+ * One page of the events from startSequence on. The caller already has the events of omittedIds.
+ * A page always reaches past startSequence, or a cursor between two large events would never advance.
+ */
 export async function listEventPage(
   database: Database,
   userId: string,
@@ -85,6 +88,7 @@ export async function listEventPage(
         order by sequence limit ${MAX_PAGE_EVENT_COUNT + omittedIds.length}
       ) as candidates
     ) as page
-    where total_byte_count <= ${MAX_PAGE_BYTES} order by sequence`.execute(database);
+    where total_byte_count <= ${MAX_PAGE_BYTES} or sequence <= ${startSequence}::bigint + 1
+    order by sequence`.execute(database);
   return rows;
 }
