@@ -18,6 +18,8 @@ export function describeStore(store) {
     streak: computeStreak(progress.activityLog, TODAY),
     score: computeScore(progress.activityLog, progress.recentScores, TODAY),
     completions: Object.keys(progress.completions).toSorted(),
+    examRecords: progress.examRecords,
+    ownRolePlays: progress.ownRolePlays,
     mistakePatterns: Object.keys(progress.mistakes).toSorted(),
     badgeDates: Object.fromEntries(Object.entries(progress.earnedBadges).map(([id, { date }]) => [id, date])),
     capsuleTexts: listCapsuleEntries(progress.capsuleEntries).map(({ text }) => text),

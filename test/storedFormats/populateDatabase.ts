@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createTestCardReceipt } from '../../apps/server/test/client';
 import { createSchoolClass } from '../../apps/server/test/fixtures';
 import { populateAccount } from '../../apps/server/test/populateAccount';
+import { ROLE_PLAY_CARD } from '../../apps/server/test/rolePlayCard';
 
 /** Uses each feature that stores data, and returns the requests that read it back, as [client, endpoint, input]. */
 export async function populateDatabase(server, learner) {
@@ -21,6 +22,8 @@ export async function populateDatabase(server, learner) {
   await teacher.createPost({ ...key, body: 'Mañana hay examen.' });
   await teacher.createResource({ ...key, title: 'El instituto', content });
   await teacher.createHomework({ ...key, topicId: 'exam-family', dueDate: '2027-03-08' });
+  await teacher.saveHomeworkComment({ ...key, userId: learner.userId, comment: 'Añade una razón.' });
+  await teacher.saveClassRolePlay({ ...key, card: ROLE_PLAY_CARD });
   await teacher.createGame({ ...key, title: 'Animales', questions, questionSeconds: 20, teamCount: 0 });
   await teacher.createQuiz({ ...key, title: 'Animales', dueDate: '2027-03-08', questions });
   await learner.answerQuizQuestion({ ...key, questionIndex: 0, optionIndex: 0, localDate: '2027-03-01' });

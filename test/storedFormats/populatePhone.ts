@@ -4,6 +4,7 @@ import { recordEvents } from '../../apps/mobile/src/store/events';
 import { saveRecording } from '../../apps/mobile/src/store/recordings';
 import { syncStore } from '../../apps/mobile/src/store/sync';
 import { simulateHistory } from '../../apps/server/dev/simulateHistory';
+import { ROLE_PLAY_CARD } from '../../apps/server/test/rolePlayCard';
 
 const DAY_COUNT = 3;
 
@@ -23,6 +24,9 @@ export async function populatePhone(server, learner, store) {
     { type: 'profileUpdated', changes: { uiLang: 'pt', examDate: '2027-04-05', reminderTime: '18:30' } },
     { type: 'activityFinished', kind: 'arcade', contentId: 'match', score: 90, points: 1200 },
     { type: 'lessonSkipped', contentId: 'a1-food-1' },
+    { type: 'examTextLearned', contentId: 'exam-family-01' },
+    { type: 'rolePlaySaved', rolePlayId: randomUUID(), card: ROLE_PLAY_CARD },
+    { type: 'rolePlayRemoved', rolePlayId: randomUUID() },
     { type: 'patternAnsweredCorrectly', pattern: 'ser_estar' },
     { type: 'capsuleEntrySaved', score: 300, knownWordCount: 12, text: 'Me llamo Ana.', recordingName: 'capsule.wav' },
   ]);

@@ -51,6 +51,21 @@ function shortenStory(story: string, { level = 'A1' }: Facts): string {
   return JSON.stringify({ title, paragraphs: paragraphs.map((paragraph) => paragraph.join(' ')) });
 }
 
+/** Puts a connector before the second and third sentences, or an opinion before a lone one. */
+function suggestOpeners(answer: string): string {
+  const [firstSentence = '', ...sentences] = answer.split(/(?<=[.!?])\s+/);
+  const suggest = (sentence: string, opener: string, kind: string): object => {
+    const original = sentence.split(' ', 2).join(' ');
+    return { original, replacement: `${opener} ${original.charAt(0).toLowerCase()}${original.slice(1)}`, kind };
+  };
+  const suggestions = sentences
+    .slice(0, 2)
+    .map((sentence, index) => suggest(sentence, index === 0 ? 'Además,' : 'Por otro lado,', 'connector'));
+  return JSON.stringify({
+    suggestions: suggestions.length > 0 ? suggestions : [suggest(firstSentence, 'La verdad es que', 'opinion')],
+  });
+}
+
 function buildReply({ task, facts, messages }: ModelRequest<Facts>): string {
   const followUpQuestion = FOLLOW_UP_QUESTIONS[Math.floor(messages.length / 2) % FOLLOW_UP_QUESTIONS.length];
   switch (task) {
@@ -64,6 +79,8 @@ function buildReply({ task, facts, messages }: ModelRequest<Facts>): string {
       return shortenStory(messages.at(-1)?.content ?? '', facts);
     case 'writingComment':
       return describeFindings(facts);
+    case 'examImprovement':
+      return suggestOpeners(messages.at(-1)?.content ?? '');
     case 'tip':
       return describeReferences(facts);
     case 'example':

@@ -41,7 +41,7 @@ async function seedContent(dependencies: Dependencies, classId: string): Promise
   const key = createKey();
   const dueDate = formatLocalDate(addDays(dependencies.clock.now(), 7));
   await createQuiz(dependencies, { ...key, title: 'El pretérito', dueDate, questions });
-  await createHomework(dependencies, { ...createKey(), topicId: 'exam-family', dueDate });
+  await createHomework(dependencies, { ...createKey(), topicId: 'exam-family', unitId: null, answerCount: 3, dueDate });
   return { key, questions };
 }
 

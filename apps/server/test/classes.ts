@@ -20,7 +20,7 @@ export function setUpSharedServer() {
 /** A class with one student. key identifies an item that the test may create. */
 export async function createClassWithStudent(server, memberLimit?: number) {
   const schoolClass = await createSchoolClass(server, memberLimit);
-  const student = await createStudent(server, schoolClass.code);
+  const student = await createStudent(server, schoolClass.code, 'Student 1');
   return { ...schoolClass, student, key: { classId: schoolClass.classId, id: randomUUID() } };
 }
 

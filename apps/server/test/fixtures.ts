@@ -39,7 +39,9 @@ export async function createSchoolClass(server, memberLimit?: number) {
   return { teacher, classId, code };
 }
 
-export async function createStudent(server, code: string, displayName = 'Student 1') {
+let classmateCount = 0;
+
+export async function createStudent(server, code: string, displayName = `Classmate ${++classmateCount}`) {
   const student = await createLearner(server);
   await student.joinClass({ code, displayName });
   return student;

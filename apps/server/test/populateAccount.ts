@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { listExamQuestions } from '@coach/content';
 import { listSkillTasks } from '@coach/content/skills';
+import { insertImprovement } from '../src/features/exam/queries';
 import { createChatMessage } from './client';
 import { createTestImage } from './fakes';
 
@@ -33,6 +34,7 @@ export async function populateAccount(server, client, text: string) {
     examLevel: 'higher',
   });
 
+  await insertImprovement(server.database, client.userId, id, { text, changes: [] });
   const turns = [
     { speaker: 'coach', text: 'Hola.', prompt: { index: 0, kind: 'question' } },
     { speaker: 'learner', text },

@@ -43,6 +43,7 @@ const commands = {
   publishSampleNews: () =>
     refreshNewsJob.run({ ...server, clock: systemClock, newsFeeds: [sampleNewsFeed], aiModel: createStandInModel() }),
   setTranscript: (line: string) => void Object.assign(server.transcriber, createScriptedTranscriber([line])),
+  switchToStandInModel: () => void Object.assign(server.aiModel, createStandInModel()),
   setModelFailing: (isFailing: boolean) => (server.aiModel.isFailing = isFailing),
   async listCards(userId: string) {
     const cards = applyCardEvents([], (await fixtures.listStoredEvents(server, userId)).filter(isCardEvent));

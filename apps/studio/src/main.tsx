@@ -7,6 +7,7 @@ import { initializeI18n } from './i18n/i18n';
 import './styles/theme.css';
 import './styles/controls.css';
 import './styles/layout.css';
+import './styles/results.css';
 import './styles/projector.css';
 
 const rootElement = document.getElementById('root');

@@ -11,6 +11,8 @@ it.each([
 
 it.each([
   ['No quiero café.', 'café', false],
+  ['no he visto el anuncio', 'ver anuncio', false],
+  ['no quiero una habitación libre', 'libre', false],
   ['No, un café.', 'café', true],
   ['no quiero té quiero café', 'café', true],
   ['no me gusta el té pero sí el café', 'café', true],

@@ -11,20 +11,28 @@ export interface ClauseForms {
   affirmedForms: Set<string>;
 }
 
-function isFirstPersonVerb(word: string): boolean {
-  return analyzeVerbForm(word).some(({ isExact, person }) => isExact && person === '1s');
+/** Not "anuncio" after an article, "visto" after "he", or "libre", which could only be a subjunctive. */
+function isFirstPersonVerb(word: string, previousWord: string): boolean {
+  const { determiners, prepositions } = wordClasses;
+  if (determiners.includes(previousWord) || prepositions.includes(previousWord)) return false;
+  if (findInfinitives(previousWord).includes('haber')) return false;
+  return analyzeVerbForm(word).some(
+    ({ isExact, person, tense }) => isExact && person === '1s' && tense !== 'presentSubjunctive',
+  );
 }
 
 /** A negation lasts until punctuation or a new clause. A transcript has no commas, so a second "yo" verb also ends it. */
 export function listClauseForms(text: string): ClauseForms {
   const forms: ClauseForms = { allForms: new Set(), affirmedForms: new Set() };
   let negatedWordCount: number | undefined;
+  let previousToken = '';
   for (const token of spellNumbers(text).toLowerCase().match(TOKEN_PATTERN) ?? []) {
     const word = normalizeForSearch(token);
     if (word === '' || wordClasses.clauseOpeners.includes(word)) negatedWordCount = undefined;
     else if (wordClasses.negators.includes(token)) negatedWordCount = 0;
-    else if (negatedWordCount && isFirstPersonVerb(token)) negatedWordCount = undefined;
+    else if (negatedWordCount && isFirstPersonVerb(token, previousToken)) negatedWordCount = undefined;
     else if (negatedWordCount !== undefined && !wordClasses.clitics.includes(word)) negatedWordCount++;
+    previousToken = token;
 
     for (const form of [token, ...findInfinitives(token), ...findLemmaCandidates(token)].map(normalizeForSearch)) {
       forms.allForms.add(form);

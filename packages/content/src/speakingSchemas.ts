@@ -58,6 +58,25 @@ export const examQuestionSchema = v.strictObject({
   sampleAnswer: text,
 });
 
+export const topAnswerSchema = v.strictObject({
+  questionId: id,
+  text,
+  /** The phrases of text that earn marks, in their order. */
+  highlights: v.array(
+    v.strictObject({
+      phrase: text,
+      kind: v.picklist(['opinion', 'reason', 'connector', 'tense', 'subjunctive', 'idiom']),
+    }),
+  ),
+});
+
+const rolePlayPointSchema = v.strictObject({
+  instruction: localizedText,
+  cues,
+  /** How many of cues must match. The default is 1. */
+  minCueCount: v.optional(v.number()),
+});
+
 export const rolePlaySchema = v.strictObject({
   id,
   examYears: v.array(v.number()),
@@ -69,7 +88,7 @@ export const rolePlaySchema = v.strictObject({
         /** What the examiner says before the turn. */
         examiner: text,
         /** What the candidate must get across. */
-        points: v.pipe(v.array(v.strictObject({ instruction: localizedText, cues })), v.nonEmpty()),
+        points: v.pipe(v.array(rolePlayPointSchema), v.nonEmpty()),
         sampleAnswer: text,
       }),
     ),
@@ -81,4 +100,6 @@ export const rolePlaySchema = v.strictObject({
 export type Scenario = v.InferOutput<typeof scenarioSchema>;
 export type ExamTopic = v.InferOutput<typeof examTopicSchema>;
 export type ExamQuestion = v.InferOutput<typeof examQuestionSchema>;
+export type TopAnswer = v.InferOutput<typeof topAnswerSchema>;
+export type RolePlayPoint = v.InferOutput<typeof rolePlayPointSchema>;
 export type RolePlay = v.InferOutput<typeof rolePlaySchema>;

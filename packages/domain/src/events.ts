@@ -3,6 +3,7 @@ import { EXAM_LEVELS } from './exam';
 import { GOALS, LEVELS, UI_LANGS, VARIETIES } from './learner';
 import { localDateSchema, localTimeSchema } from './localDate';
 import { MISTAKE_PATTERNS } from './mistakePatterns';
+import { rolePlayCardSchema } from './rolePlayCard';
 import { GRADES } from './scheduler';
 
 export const MAX_EVENT_TEXT_LENGTH = 2000;
@@ -92,6 +93,9 @@ export const eventSchema = v.variant('type', [
   }),
   v.strictObject({ ...envelope, type: v.literal('reviewRoundSized'), cardCount: v.pipe(count, v.minValue(1)) }),
   v.strictObject({ ...envelope, type: v.literal('lessonSkipped'), contentId }),
+  v.strictObject({ ...envelope, type: v.literal('examTextLearned'), contentId }),
+  v.strictObject({ ...envelope, type: v.literal('rolePlaySaved'), rolePlayId: eventId, card: rolePlayCardSchema }),
+  v.strictObject({ ...envelope, type: v.literal('rolePlayRemoved'), rolePlayId: eventId }),
   v.strictObject({ ...envelope, type: v.literal('mistakeMade'), pattern, text, correctedText: text }),
   v.strictObject({ ...envelope, type: v.literal('mistakeRetracted'), pattern, mistake: v.strictObject(envelope) }),
   v.strictObject({ ...envelope, type: v.literal('patternAnsweredCorrectly'), pattern }),

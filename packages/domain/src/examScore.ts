@@ -1,12 +1,13 @@
-import type { ExamLevel } from './exam';
+import { MOCK_QUESTION_COUNT, type ExamLevel } from './exam';
 import { computeAccuracy, computeAttainment, type TextFeatures } from './writingScore';
 
 export const EXAM_CRITERIA = ['communication', 'fluency', 'vocabulary', 'accuracy', 'tenses'] as const;
 export type ExamCriterion = (typeof EXAM_CRITERIA)[number];
-export type CriterionScores = Record<ExamCriterion, number>;
+/** A criterion that could not be measured has no score. */
+export type CriterionScores = Partial<Record<ExamCriterion, number>>;
 
 /** Our own estimate: no official weights are published. */
-export const CRITERION_WEIGHTS: CriterionScores = {
+const CRITERION_WEIGHTS: Record<ExamCriterion, number> = {
   communication: 0.3,
   fluency: 0.2,
   vocabulary: 0.15,
@@ -29,7 +30,7 @@ const TARGETS: Record<
   higher: { answerWordCount: 30, lemmaCount: 190, advancedLemmaCount: 30, tenseCount: 7 },
   ordinary: { answerWordCount: 18, lemmaCount: 110, advancedLemmaCount: 10, tenseCount: 4 },
 };
-const MOCK_QUESTION_COUNT = 12;
+
 const OFF_TOPIC_CREDIT = 0.3;
 /** The language criteria are scaled down when the mean count of relevant words in an answer is below this. */
 const SUFFICIENT_WORD_COUNT = 10;
@@ -47,7 +48,8 @@ interface ExamFeatures {
   /** Of all answers together. */
   text: TextFeatures;
   errorCount: number;
-  fluencyScore: number;
+  /** Undefined when too little was spoken to measure it. */
+  fluencyScore: number | undefined;
 }
 
 function computeMean(values: number[]): number {
@@ -84,19 +86,29 @@ export function computeCriterionScores({
     communication: Math.round(
       100 * computeMean(answers.map((answer) => computeAnswerCommunication(answer, examLevel))),
     ),
-    fluency: Math.round(sufficiency * fluencyScore),
+    fluency: fluencyScore === undefined ? undefined : Math.round(sufficiency * fluencyScore),
     vocabulary: Math.round(100 * sufficiency * vocabulary),
     accuracy: Math.round(100 * sufficiency * computeAccuracy(text, errorCount)),
     tenses: Math.round(100 * sufficiency * tenses),
   };
 }
 
+export interface WeightedScore {
+  name: ExamCriterion;
+  score: number;
+  weight: number;
+}
+
+/** The measured criteria, with weights that add up to 1. */
+export function listWeightedScores(scores: CriterionScores): WeightedScore[] {
+  const names = EXAM_CRITERIA.filter((name) => scores[name] !== undefined);
+  const totalWeight = names.reduce((sum, name) => sum + CRITERION_WEIGHTS[name], 0);
+  return names.map((name) => ({ name, score: scores[name] ?? 0, weight: CRITERION_WEIGHTS[name] / totalWeight }));
+}
+
 /** Out of 100. rolePlayMark, out of ROLE_PLAY_MARKS, is null when no role-play was taken. */
 export function estimateMark(scores: CriterionScores, rolePlayMark: number | null): number {
-  const conversationMark = EXAM_CRITERIA.reduce(
-    (sum, criterion) => sum + CRITERION_WEIGHTS[criterion] * scores[criterion],
-    0,
-  );
+  const conversationMark = listWeightedScores(scores).reduce((sum, { score, weight }) => sum + weight * score, 0);
   return Math.round(
     rolePlayMark === null ? conversationMark : conversationMark * (1 - ROLE_PLAY_MARKS / 100) + rolePlayMark,
   );

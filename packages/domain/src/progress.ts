@@ -3,7 +3,9 @@ import { listBadgeUpdates, type EarnedBadges } from './badges';
 import { listCapsuleUpdates, listSnapshotUpdates, type CapsuleEntries, type Snapshots } from './capsule';
 import { listCompletionUpdates, type Completions } from './completions';
 import type { LearnerEvent } from './events';
+import { listExamRecordUpdates, type ExamRecords } from './examRecords';
 import { listMistakeUpdates, type Mistakes } from './mistakes';
+import { listOwnRolePlayUpdates, type OwnRolePlays } from './ownRolePlays';
 import { listProfileUpdates, type ProfileState } from './profile';
 import { applyRowUpdates, type RowUpdate, type Table } from './rowUpdate';
 import { listSavedTextUpdates, type SavedTexts } from './savedTexts';
@@ -23,6 +25,8 @@ export interface Progress {
   snapshots: Snapshots;
   capsuleEntries: CapsuleEntries;
   savedTexts: SavedTexts;
+  examRecords: ExamRecords;
+  ownRolePlays: OwnRolePlays;
 }
 
 export type ProgressTableId = keyof Progress;
@@ -37,6 +41,8 @@ const UPDATE_LISTERS: Record<ProgressTableId, (event: LearnerEvent) => RowUpdate
   snapshots: listSnapshotUpdates,
   capsuleEntries: listCapsuleUpdates,
   savedTexts: listSavedTextUpdates,
+  examRecords: listExamRecordUpdates,
+  ownRolePlays: listOwnRolePlayUpdates,
 };
 
 export const PROGRESS_TABLE_IDS = Object.keys(UPDATE_LISTERS) as ProgressTableId[];

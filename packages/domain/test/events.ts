@@ -32,7 +32,7 @@ export const eventDraftArbitrary = fc.oneof(
   }),
   createRecordArbitrary({
     type: fc.constant('activityFinished'),
-    kind: fc.constantFrom('lesson', 'skill', 'arcade'),
+    kind: fc.constantFrom('lesson', 'skill', 'arcade', 'exam'),
     contentId,
     score: fc.constantFrom(0, 40, 100),
   }),
@@ -44,7 +44,7 @@ export const eventDraftArbitrary = fc.oneof(
     knownWordCount: fc.nat(),
     text: fc.string(),
   }),
-  createRecordArbitrary({ type: fc.constant('lessonSkipped'), contentId }),
+  createRecordArbitrary({ type: fc.constantFrom('lessonSkipped', 'examTextLearned'), contentId }),
   createRecordArbitrary({ type: fc.constant('mistakeMade'), pattern, text: fc.string(), correctedText: fc.string() }),
   { weight: 2, arbitrary: createRecordArbitrary({ type: fc.constant('patternAnsweredCorrectly'), pattern }) },
 ) as fc.Arbitrary<EventDraft>;

@@ -43,4 +43,9 @@ export const classErrorMessages = {
     es: 'No hay material suficiente para un cuestionario.',
     pt: 'Não há material suficiente para um quiz.',
   },
+  display_name_taken: {
+    en: 'Someone in the class already has that name. Add a surname or an initial.',
+    es: 'Alguien de la clase ya tiene ese nombre. Añade un apellido o una inicial.',
+    pt: 'Alguém da turma já tem esse nome. Acrescente um sobrenome ou uma inicial.',
+  },
 } satisfies MessageGroup;

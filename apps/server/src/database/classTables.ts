@@ -1,5 +1,5 @@
 import type { ClassItemKey, ClassQuestion, ClassResource, GamePhase, StoredWord } from '@coach/contract';
-import type { LocalDate } from '@coach/domain';
+import type { LocalDate, RolePlayCard } from '@coach/domain';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export type MemberState = 'active' | 'left' | 'removed';
@@ -37,7 +37,15 @@ export interface ClassTables {
   };
   classQuizzes: ClassItem & { title: string; dueDate: LocalDate | null; questions: JSONColumnType<ClassQuestion[]> };
   classQuizAnswers: Answer & { quizId: string; isCorrect: boolean; answeredAt: Date };
-  classHomework: ClassItem & { topicId: string | null; dueDate: LocalDate | null };
+  classHomework: ClassItem & {
+    topicId: string | null;
+    unitId: string | null;
+    answerCount: number;
+    dueDate: LocalDate | null;
+  };
+  /** userId is the student who gets the comment. */
+  classHomeworkComments: { homeworkId: string; userId: string; comment: string };
+  classRolePlays: ClassItem & { card: JSONColumnType<RolePlayCard> };
   classGames: ClassItemKey & {
     title: string;
     questions: JSONColumnType<ClassQuestion[]>;
@@ -47,6 +55,7 @@ export interface ClassTables {
     questionIndex: Generated<number>;
     /** When the current question closes. null in every other phase. */
     deadline: Date | null;
+    createdAt: Generated<Date | null>;
   };
   /** joinIndex decides the team. */
   classGamePlayers: { gameId: string; userId: string; joinIndex: number };

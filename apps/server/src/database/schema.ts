@@ -1,5 +1,6 @@
 import type {
   Ad,
+  AnswerImprovement,
   ChatExchange,
   CoachAnswer,
   Correction,
@@ -117,7 +118,7 @@ export interface Tables extends ClassTables {
     startedAt: Date;
     updatedAt: Date;
   };
-  examAttempts: Omit<ExamAttemptSummary, 'result'> & {
+  examAttempts: Omit<ExamAttemptSummary, 'result' | 'hasAnswers'> & {
     userId: string;
     sequence: Generated<string>;
     examLevel: ExamLevel;
@@ -130,7 +131,10 @@ export interface Tables extends ClassTables {
     /** The length of the transcript when report was made. */
     reportedTurnCount: Generated<number>;
     createdAt: Date;
+    /** When its last answer was first reported. */
+    completedAt: Date | null;
   };
+  examImprovements: { userId: string; id: string; improvement: JSONColumnType<AnswerImprovement> };
   ads: {
     id: Generated<number>;
     title: JSONColumnType<Ad['title']>;

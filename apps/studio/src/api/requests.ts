@@ -8,13 +8,21 @@ import {
 } from '@tanstack/react-query';
 import { useSessionControl } from './SessionProvider';
 
+/** Students' practice arrives by sync, which sends no class event. */
+const REFETCH_INTERVAL_MS = 30_000;
+
 export function useApiQuery<E extends JsonEndpoint>(
   endpoint: E,
   input: RequestInput<E>,
   staleTime?: 'static',
 ): UseQueryResult<Output<E>> {
   const { api } = useSessionControl();
-  return useQuery<Output<E>>({ queryKey: [endpoint.path, input], queryFn: () => api.call(endpoint, input), staleTime });
+  return useQuery<Output<E>>({
+    queryKey: [endpoint.path, input],
+    queryFn: () => api.call(endpoint, input),
+    staleTime,
+    refetchInterval: staleTime ? false : REFETCH_INTERVAL_MS,
+  });
 }
 
 /** For data that never changes, and so is never fetched again. */

@@ -68,4 +68,9 @@ export const errorMessages = {
     es: 'Aún no hay material suficiente para hacer preguntas. Elige otra cosa.',
     pt: 'Ainda não há material suficiente para criar perguntas. Escolha outra opção.',
   },
+  display_name_taken: {
+    en: 'Someone in the class already has that name. Add a surname or an initial.',
+    es: 'Alguien de la clase ya tiene ese nombre. Añade un apellido o una inicial.',
+    pt: 'Alguém da turma já tem esse nome. Acrescente um sobrenome ou uma inicial.',
+  },
 } satisfies Partial<Record<ErrorCode | 'unreachable', Record<UiLang, string>>>;

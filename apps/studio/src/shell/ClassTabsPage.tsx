@@ -5,6 +5,8 @@ import { PlayTab } from '../features/games/PlayTab';
 import { HomeworkTab } from '../features/homework/HomeworkTab';
 import { QuizzesTab } from '../features/quizzes/QuizzesTab';
 import { ResourcesTab } from '../features/resources/ResourcesTab';
+import { RolePlaysTab } from '../features/rolePlays/RolePlaysTab';
+import { ReadinessTab } from '../features/students/ReadinessTab';
 import { MistakesTab } from '../features/students/MistakesTab';
 import { StudentsTab } from '../features/students/StudentsTab';
 import { Link, useParams } from 'react-router';
@@ -19,6 +21,8 @@ const TABS = [
   { name: 'resources', Tab: ResourcesTab },
   { name: 'quizzes', Tab: QuizzesTab },
   { name: 'homework', Tab: HomeworkTab },
+  { name: 'rolePlays', Tab: RolePlaysTab },
+  { name: 'readiness', Tab: ReadinessTab },
   { name: 'mistakes', Tab: MistakesTab },
   { name: 'students', Tab: StudentsTab },
 ] as const;

@@ -95,7 +95,7 @@ header.band {
 .tabs {
   display: flex;
   flex-wrap: wrap;
-  gap: 0 32px;
+  gap: 0 24px;
   padding-block: 0;
 }
 
@@ -248,41 +248,7 @@ tr > :first-child {
   color: inherit;
 }
 
-.reports {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 8px;
-  padding-block: 12px;
-}
-
-.reports h2 {
-  flex: 0 0 12em;
-  font: inherit;
-  font-weight: 600;
-}
-
-.reports > div {
-  flex: 1 1 20em;
-}
-
-.reports details + details {
-  margin-top: 16px;
-}
-
 summary {
   color: var(--accent);
   cursor: pointer;
-}
-
-.criteria {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 8px 32px;
-  margin-top: 12px;
-}
-
-.criteria strong {
-  display: block;
-  color: var(--accent);
-  font: 600 1.5em var(--serif);
 }

@@ -1,31 +1,35 @@
 import type { ApiClient, JsonEndpoint } from '@coach/contract';
-import { useId, useRef, type ReactElement } from 'react';
+import { useId, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../api/requests';
 import { Form } from './Form';
 
-interface ConfirmButtonProps {
+interface ConfirmButtonProps extends PropsWithChildren {
   label: string;
   /** The name of what the action applies to. */
   subject: string;
   consequence: string;
-  sendRequest: (api: ApiClient) => Promise<unknown>;
+  sendRequest: (api: ApiClient, formData: FormData) => Promise<unknown>;
   changedEndpoints: JsonEndpoint[];
 }
 
-/** For an action that cannot be undone. */
+/** For an action that cannot be undone, or that needs the fields in children. */
 export function ConfirmButton({
   label,
   subject,
   consequence,
   sendRequest,
   changedEndpoints,
+  children,
 }: ConfirmButtonProps): ReactElement {
   const { t } = useTranslation();
   const headingId = useId();
   const dialogRef = useRef<HTMLDialogElement>(null);
   const closeDialog = (): void => dialogRef.current?.close();
-  const request = useApiMutation<FormData>((api) => sendRequest(api).then(closeDialog), changedEndpoints);
+  const request = useApiMutation<FormData>(
+    (api, formData) => sendRequest(api, formData).then(closeDialog),
+    changedEndpoints,
+  );
 
   return (
     <>
@@ -47,6 +51,7 @@ export function ConfirmButton({
             {subject}
           </h2>
           <p>{consequence}</p>
+          {children}
         </Form>
       </dialog>
     </>

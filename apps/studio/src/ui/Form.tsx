@@ -12,6 +12,8 @@ interface FormProps extends PropsWithChildren {
   draft?: Draft<Record<string, unknown>>;
   isSubmitDisabled?: boolean;
   secondaryActions?: ReactNode;
+  /** A question that the teacher must accept before the form is sent. */
+  confirmation?: string;
 }
 
 /** Remounts its fields after a successful request, which clears file inputs. */
@@ -22,6 +24,7 @@ export function Form({
   draft,
   isSubmitDisabled,
   secondaryActions,
+  confirmation,
   children,
 }: FormProps): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +32,7 @@ export function Form({
 
   function submitForm(event: SubmitEvent<HTMLFormElement>): void {
     event.preventDefault();
-    if (request.isPending) return;
+    if (request.isPending || (confirmation && !confirm(confirmation))) return;
     request.mutate(new FormData(event.currentTarget), { onSuccess: () => setSuccessCount(successCount + 1) });
   }
 

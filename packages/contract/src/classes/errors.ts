@@ -5,6 +5,7 @@ export const CLASS_ERROR_STATUSES = {
   class_own: 409,
   class_full: 409,
   class_already_joined: 409,
+  display_name_taken: 409,
   item_in_use: 409,
   question_closed: 409,
   display_name_refused: 422,

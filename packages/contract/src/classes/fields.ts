@@ -20,7 +20,10 @@ const idSchema = v.pipe(uuidSchema, v.toLowerCase());
 
 export const classKeySchema = v.object({ classId: idSchema });
 
-/** Identifies a post, resource, quiz, homework or game. A create request with a stored id replaces that item. */
+/**
+ * Identifies a post, resource, quiz, homework, role-play or game.
+ * A create request with a stored id replaces that item.
+ */
 export const classItemKeySchema = v.object({ classId: idSchema, id: idSchema });
 
 export const studentSchema = v.object({ userId: uuidSchema, displayName: v.string() });

@@ -6,6 +6,7 @@ import { homeworkEndpoints } from './homework';
 import { membershipEndpoints } from './membership';
 import { quizEndpoints } from './quizzes';
 import { resourceEndpoints } from './resources';
+import { rolePlayEndpoints } from './rolePlays';
 import { teachingEndpoints } from './teaching';
 
 export * from './ads';
@@ -16,6 +17,7 @@ export * from './homework';
 export * from './membership';
 export * from './quizzes';
 export * from './resources';
+export * from './rolePlays';
 export * from './subscribeToSocket';
 export * from './teaching';
 
@@ -27,5 +29,6 @@ export const classEndpoints = {
   ...membershipEndpoints,
   ...quizEndpoints,
   ...resourceEndpoints,
+  ...rolePlayEndpoints,
   ...teachingEndpoints,
 } satisfies Endpoints;

@@ -1,11 +1,11 @@
-import { LEVELS, localDateSchema, MISTAKE_PATTERNS } from '@coach/domain';
+import { EXAM_STEPS, LEVELS, localDateSchema, MISTAKE_PATTERNS } from '@coach/domain';
 import { TENSES } from '@coach/spanish';
 import * as v from 'valibot';
 import type { Endpoints } from '../endpoint';
 import { countSchema, emptySchema, localizedTextSchema, uuidSchema } from '../fields';
 import { classItemKeySchema, classKeySchema, studentSchema, titleSchema } from './fields';
 import { homeworkSchema } from './homework';
-import { classContentSchema } from './membership';
+import { classContentSchema, displayNameSchema } from './membership';
 import { quizSummarySchema } from './quizzes';
 
 const patternSchema = v.picklist(MISTAKE_PATTERNS);
@@ -27,6 +27,8 @@ const teacherClassSchema = v.object({
   /** Those who have left and still count against memberLimit. */
   formerStudents: v.array(studentSchema),
   removedStudents: v.array(studentSchema),
+  /** Those that had a player, the newest first. createdAt is null for a game of format 1. */
+  finishedGames: v.array(v.object({ id: uuidSchema, title: v.string(), createdAt: v.nullable(v.string()) })),
   quizzes: v.array(v.object({ ...quizSummarySchema.entries, finishedCount: countSchema })),
   homework: v.array(v.object({ ...homeworkSchema.entries, finishedCount: countSchema })),
 });
@@ -41,6 +43,8 @@ const classProgressSchema = v.object({
       lastActiveDate: v.nullable(localDateSchema),
       /** Unresolved patterns only. */
       mistakeCounts: v.record(patternSchema, countSchema),
+      /** By exam topic id. */
+      readiness: v.record(v.string(), v.object(v.entriesFromList([...EXAM_STEPS, 'percent'], countSchema))),
     }),
   ),
   /** The pattern that most students share is first. */
@@ -51,6 +55,7 @@ const classProgressSchema = v.object({
 const catalogSchema = v.object({
   topics: v.array(topicSchema),
   examTopics: v.array(topicSchema),
+  units: v.array(v.object({ ...topicSchema.entries, level: v.picklist(LEVELS) })),
   tenses: v.array(v.object({ id: v.picklist(TENSES), name: v.string() })),
   patterns: v.array(v.object({ id: patternSchema, title: localizedTextSchema })),
 });
@@ -77,11 +82,20 @@ export const teachingEndpoints = {
   closeClass: { method: 'POST', path: '/classes/close', input: classKeySchema, output: emptySchema },
   deleteClass: { method: 'POST', path: '/classes/delete', input: classKeySchema, output: emptySchema },
   removeStudent: { method: 'POST', path: '/classes/students/remove', input: studentKeySchema, output: emptySchema },
+  renameStudent: {
+    method: 'POST',
+    path: '/classes/students/rename',
+    input: v.object({ ...studentKeySchema.entries, displayName: displayNameSchema }),
+    output: emptySchema,
+  },
   allowRejoin: { method: 'POST', path: '/classes/students/allow', input: studentKeySchema, output: emptySchema },
   deleteClassItem: {
     method: 'POST',
     path: '/classes/items/delete',
-    input: v.object({ ...classItemKeySchema.entries, kind: v.picklist(['post', 'resource', 'quiz', 'homework']) }),
+    input: v.object({
+      ...classItemKeySchema.entries,
+      kind: v.picklist(['post', 'resource', 'quiz', 'homework', 'rolePlay']),
+    }),
     output: emptySchema,
   },
 } satisfies Endpoints;

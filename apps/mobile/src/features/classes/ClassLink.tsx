@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EndedClassNotice } from './EndedClassNotice';
 
 function describeClass({ game, quizzes, homework }: LearnerClass, t: TFunction): string {
   if (game) return t('classes.gameIsOpen');
@@ -18,11 +19,14 @@ export function ClassLink(): ReactElement {
   const schoolClass = useApiQuery(endpoints.getMyClass, {}).data?.schoolClass;
 
   return (
-    <Row
-      icon="school-outline"
-      title={schoolClass?.name ?? t('classes.title')}
-      subtitle={schoolClass ? describeClass(schoolClass, t) : t('classes.joinWithCode')}
-      onPress={() => router.navigate('/class')}
-    />
+    <>
+      <EndedClassNotice />
+      <Row
+        icon="school-outline"
+        title={schoolClass?.name ?? t('classes.title')}
+        subtitle={schoolClass ? describeClass(schoolClass, t) : t('classes.joinWithCode')}
+        onPress={() => router.navigate('/class')}
+      />
+    </>
   );
 }

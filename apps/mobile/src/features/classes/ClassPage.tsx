@@ -9,6 +9,7 @@ import { SegmentedControl } from '@/ui/SegmentedControl';
 import { BoardTab } from './BoardTab';
 import { GamesTab } from './GamesTab';
 import { MembershipSheet } from './MembershipSheet';
+import { OtherClassNotice } from './OtherClassNotice';
 import { ResourcesTab } from './ResourcesTab';
 import { TasksTab } from './TasksTab';
 import { useClassUpdates } from './useClassUpdates';
@@ -17,7 +18,7 @@ import { listWordLists, WordListDownload } from './useWordList';
 const TABS = { board: BoardTab, tasks: TasksTab, resources: ResourcesTab, games: GamesTab };
 type TabName = keyof typeof TABS;
 
-export function ClassPage({ schoolClass }: { schoolClass: LearnerClass }): ReactElement {
+export function ClassPage({ schoolClass, linkCode }: { schoolClass: LearnerClass; linkCode?: string }): ReactElement {
   const { t } = useTranslation();
   const { id: classId, name, game } = schoolClass;
   const { isConnected } = useClassUpdates(classId);
@@ -42,6 +43,7 @@ export function ClassPage({ schoolClass }: { schoolClass: LearnerClass }): React
         )
       }
     >
+      {linkCode ? <OtherClassNotice schoolClass={schoolClass} code={linkCode} /> : null}
       <SegmentedControl
         values={Object.keys(TABS) as TabName[]}
         selectedValue={tabName}

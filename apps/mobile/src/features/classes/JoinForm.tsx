@@ -11,6 +11,7 @@ import { Block } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
 import { TextField } from '@/ui/TextField';
 import { spacing, typography } from '@/ui/theme';
+import { EndedClassNotice } from './EndedClassNotice';
 import { PrivacyNotes } from './PrivacyNotes';
 import { useRefreshMembership } from './useRefreshMembership';
 
@@ -27,8 +28,11 @@ export function JoinForm({ initialCode }: { initialCode: string }): ReactElement
   });
   const isCodeValid = v.safeParse(classCodeSchema, code).success;
   const isNameValid = v.safeParse(displayNameSchema, displayName).success;
-  const nameError = hasErrorCode(request.error, 'display_name_refused') ? t('errors.display_name_refused') : undefined;
-  const codeError = request.error && !nameError ? describeError(request.error, t) : undefined;
+  const isNameError =
+    hasErrorCode(request.error, 'display_name_refused') || hasErrorCode(request.error, 'display_name_taken');
+  const requestError = request.error ? describeError(request.error, t) : undefined;
+  const nameError = isNameError ? requestError : undefined;
+  const codeError = isNameError ? undefined : requestError;
 
   function changeCode(text: string): void {
     setCode(text);
@@ -45,6 +49,7 @@ export function JoinForm({ initialCode }: { initialCode: string }): ReactElement
       title={t('classes.joinTitle')}
       footer={<Button label={t('classes.join')} isBusy={request.isPending} onPress={submitForm} />}
     >
+      <EndedClassNotice />
       <Block hasRule gap="lg">
         <TextField
           label={t('classes.code')}

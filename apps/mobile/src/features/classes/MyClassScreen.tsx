@@ -13,7 +13,7 @@ export function MyClassScreen(): ReactElement {
   const query = useApiQuery(endpoints.getMyClass, {});
   const linkCode = useLocalSearchParams<{ code?: string }>().code;
 
-  if (query.data?.schoolClass) return <ClassPage schoolClass={query.data.schoolClass} />;
+  if (query.data?.schoolClass) return <ClassPage schoolClass={query.data.schoolClass} linkCode={linkCode} />;
   if (query.data) return <JoinForm key={linkCode} initialCode={linkCode ?? ''} />;
   return (
     <Screen title={t('classes.title')}>

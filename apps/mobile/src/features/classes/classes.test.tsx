@@ -161,10 +161,39 @@ it('keeps the points of a live game across a lost connection', async () => {
   expect(await screen.findByLabelText('Points: 1000')).toBeOnTheScreen();
 });
 
-it('returns to the join form when the teacher removes the student', async () => {
+it('tells a student that the teacher has removed them', async () => {
   const { session, teacherApi, itemKey } = await openClassPage();
 
   await teacherApi.removeStudent({ ...itemKey, userId: session.userId });
 
-  expect(await screen.findByLabelText('Class code')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Your teacher removed you from/)).toBeOnTheScreen();
+});
+
+it("offers to leave for another class's link, and then fills in its code", async () => {
+  await openClassPage();
+
+  await openRoute('/class?code=ABC234');
+  await pressControl('Leave class');
+  await pressControl('Yes, leave');
+
+  expect(await screen.findByLabelText('Class code')).toHaveDisplayValue('ABC234');
+});
+
+it('asks before leaving the class', async () => {
+  await openClassPage();
+
+  await pressControl('About this class');
+  await pressControl('Leave class');
+
+  expect(screen.getByText('Yes, leave')).toBeOnTheScreen();
+});
+
+it("shows the teacher's comment under its homework", async () => {
+  const { session, teacherApi, itemKey } = await openClassPage();
+  await teacherApi.createHomework({ ...itemKey, topicId: 'exam-family', dueDate: null });
+
+  await teacherApi.saveHomeworkComment({ ...itemKey, userId: session.userId, comment: 'Add a reason.' });
+  await pressControl('Tasks');
+
+  expect(await screen.findByText('Add a reason.')).toBeOnTheScreen();
 });

@@ -1,63 +1,77 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { router } from 'expo-router';
+import { findExamQuestion } from '@coach/content';
+import { endpoints, type ExamAttemptSummary } from '@coach/contract';
+import { EXAM_CRITERIA } from '@coach/domain';
 import { RequestStatus } from '@/api/RequestStatus';
 import { useApiQuery } from '@/api/useApiQuery';
 import { ScoreHistoryChart } from '@/common/talk/ScoreHistoryChart';
-import { formatDate } from '@/i18n/formatDate';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { EmptyState } from '@/ui/EmptyState';
-import { Row } from '@/ui/Row';
 import { List, Screen } from '@/ui/Screen';
-import { findExamQuestion, findRolePlay } from '@coach/content';
-import { endpoints } from '@coach/contract';
-import { EXAM_CRITERIA } from '@coach/domain';
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { SegmentedControl } from '@/ui/SegmentedControl';
+import { AttemptRow } from './AttemptRow';
+import { useRolePlays } from './rolePlays/useRolePlays';
+
+const VIEWS = ['reports', 'charts'] as const;
 
 export function ExamHistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const uiLang = useUiLang();
+  const { allRolePlays } = useRolePlays();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('reports');
   const query = useApiQuery(endpoints.listExamAttempts, {});
-  const attempts = query.data?.filter(({ result }) => result) ?? [];
-  const mocks = attempts.filter(({ mode }) => mode === 'mock');
-  const charts = EXAM_CRITERIA.map((name) => (
-    <ScoreHistoryChart
-      key={name}
-      title={t(`exam.${name}`)}
-      entries={mocks.map(({ localDate, result }) => ({ localDate, score: result?.scores[name] }))}
-    />
-  ));
+  const attempts = query.data?.filter(({ hasAnswers }) => hasAnswers) ?? [];
+  const finishedMocks = attempts.filter(({ mode, result }) => mode === 'mock' && result?.isComplete);
+
+  function getTitle({ mode, contentId }: ExamAttemptSummary): string {
+    if (mode === 'mock') return t('exam.mock');
+    const rolePlay = allRolePlays.find(({ id }) => id === contentId);
+    return findExamQuestion(contentId ?? '')?.es ?? rolePlay?.title[uiLang] ?? t('exam.rolePlay');
+  }
 
   return (
-    <Screen title={t('common.history')} isScrollable={false}>
-      <List
-        data={attempts}
-        ListHeaderComponent={mocks.length > 1 ? <>{charts}</> : null}
-        renderItem={({ item: { id, mode, contentId, localDate, result } }) => (
-          <Row
-            marginText={String(result?.estimatedMark)}
-            isSpanish={mode === 'single'}
-            title={
-              mode === 'mock'
-                ? t('exam.mock')
-                : (findExamQuestion(contentId ?? '')?.es ?? findRolePlay(contentId ?? '')?.title[uiLang] ?? '')
-            }
-            subtitle={formatDate(localDate, uiLang)}
-            onPress={() => router.navigate(`/exam/report/${id}`)}
+    <Screen title={t('common.history')} isScrollable={view === 'charts'}>
+      {finishedMocks.length > 1 && (
+        <SegmentedControl
+          values={VIEWS}
+          selectedValue={view}
+          getLabel={(value) => t(`exam.${value}`)}
+          onSelect={setView}
+        />
+      )}
+      {view === 'charts' ? (
+        (['estimatedMark', ...EXAM_CRITERIA] as const).map((name) => (
+          <ScoreHistoryChart
+            key={name}
+            title={t(`exam.${name}`)}
+            entries={finishedMocks.map(({ localDate, result }) => ({
+              localDate,
+              score: name === 'estimatedMark' ? result?.estimatedMark : result?.scores[name],
+            }))}
           />
-        )}
-        ListEmptyComponent={
-          query.data ? (
-            <EmptyState
-              icon="history"
-              title={t('common.nothingYet')}
-              body={t('exam.emptyHistory')}
-              action={{ label: t('exam.pickTopic'), onPress: () => router.dismissTo('/exam') }}
-            />
-          ) : (
-            <RequestStatus query={query} />
-          )
-        }
-      />
+        ))
+      ) : (
+        <List
+          data={attempts}
+          renderItem={({ item }) => (
+            <AttemptRow attempt={item} title={getTitle(item)} href={`/exam/report/${item.id}`} />
+          )}
+          ListEmptyComponent={
+            query.data ? (
+              <EmptyState
+                icon="history"
+                title={t('common.nothingYet')}
+                body={t('exam.emptyHistory')}
+                action={{ label: t('exam.pickTopic'), onPress: () => router.dismissTo('/exam') }}
+              />
+            ) : (
+              <RequestStatus query={query} />
+            )
+          }
+        />
+      )}
     </Screen>
   );
 }

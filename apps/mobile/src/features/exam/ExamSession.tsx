@@ -1,5 +1,5 @@
 import { ReportOutputButton } from '@/common/reports/ReportOutputButton';
-import { findRolePlay } from '@coach/content';
+import { getPromptScript } from '@coach/content';
 import { endpoints, isSupportTurn, type ExamPrompt, type RequestInput, type Turn } from '@coach/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -22,14 +22,16 @@ import { SpanishText, Text } from '@/ui/Text';
 import { getRecordingName } from './getRecordingName';
 import { HiddenText } from './HiddenText';
 
-export type AttemptRequest = Pick<RequestInput<typeof endpoints.createExamAttempt>, 'id' | 'mode' | 'contentId'>;
+export type AttemptRequest = Pick<
+  RequestInput<typeof endpoints.createExamAttempt>,
+  'id' | 'mode' | 'contentId' | 'card'
+>;
 
 function CurrentPrompt({ prompts, turn }: { prompts: ExamPrompt[]; turn: Turn }): ReactElement {
   const { t } = useTranslation();
   const uiLang = useUiLang();
   const index = Math.min(turn.prompt?.index ?? 0, prompts.length - 1);
-  const { rolePlayId, turnIndex = -1 } = prompts[index] ?? {};
-  const rolePlay = findRolePlay(rolePlayId);
+  const { setting, points } = getPromptScript(prompts[index]);
   const label = t('onboarding.questionNumber', { number: index + 1, total: prompts.length });
   if (isSupportTurn(turn)) return <TurnView turn={turn} />;
   return (
@@ -39,12 +41,12 @@ function CurrentPrompt({ prompts, turn }: { prompts: ExamPrompt[]; turn: Turn })
           <Text variant="label">{label}</Text>
         </Split>
         <ProgressBar label={label} fraction={index / prompts.length} />
-        {rolePlay && <Text color="muted">{rolePlay.setting[uiLang]}</Text>}
+        {setting && <Text color="muted">{setting[uiLang]}</Text>}
         <HiddenText label={t('exam.showQuestion')}>
           <SpanishText>{turn.text}</SpanishText>
         </HiddenText>
       </Block>
-      {rolePlay?.turns[turnIndex]?.points.map(({ instruction }) => (
+      {points.map(({ instruction }) => (
         <Row key={instruction.en} icon="arrow-right-bold" title={instruction[uiLang]} />
       ))}
     </>

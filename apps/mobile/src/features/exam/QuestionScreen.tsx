@@ -8,7 +8,6 @@ import { useApiQuery } from '@/api/useApiQuery';
 import { useDevice } from '@/device/useDevice';
 import { PlayButtons } from '@/common/audio/PlayButtons';
 import { GlossedText } from '@/common/glosses/GlossedText';
-import { StartSessionButton } from '@/common/talk/StartSessionButton';
 import { NotFoundScreen } from '@/ui/NotFoundScreen';
 import { PhraseBlock } from '@/common/cards/PhraseBlock';
 import { useMeaningLang, useUiLang } from '@/i18n/LanguageProvider';
@@ -17,10 +16,13 @@ import { Block, SectionHeader, Split } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { SampleAnswers } from './AnswerTexts';
+import { useSavedAnswer } from './answers/savedAnswers';
 import { ExamSession } from './ExamSession';
-import { HiddenText } from './HiddenText';
+import { HomeworkNotice } from './HomeworkNotice';
 import { AnswerDetails } from './report/AnswerDetails';
 import { useExamReport } from './report/useExamReport';
+import { StartButtons } from './StartButtons';
 
 function AttemptResult({ id, title }: { id: string; title: string }): ReactElement | null {
   const { t } = useTranslation();
@@ -49,6 +51,7 @@ export function QuestionScreen(): ReactElement {
   const uiLang = useUiLang();
   const lang = useMeaningLang();
   const question = findExamQuestion(useLocalSearchParams<{ id: string }>().id);
+  const savedText = useSavedAnswer(question);
   const savedAttempts = useApiQuery(endpoints.listExamAttempts, {}).data ?? [];
   const [activeId, setActiveId] = useState<string>();
   const [newIds, setNewIds] = useState<string[]>([]);
@@ -78,38 +81,35 @@ export function QuestionScreen(): ReactElement {
       title={title}
       coachContext={{ text: question.sampleAnswer }}
       footer={
-        <StartSessionButton
+        <StartButtons
           label={t(latestId ? 'exam.answerAgain' : 'exam.answerAloud')}
-          onPress={() => setActiveId(device.createId())}
+          onStart={() => setActiveId(device.createId())}
+          selfMarkedHref={`/exam/practice?kind=question&id=${question.id}`}
         />
       }
     >
+      <HomeworkNotice />
       <Block hasRule gap="xs" background="accentSurface" margin={<Icon name="account-voice" />}>
+        <GlossedText text={question.es} />
         <Split trailing={<PlayButtons source={question.es} />}>
-          <Text variant="label">{t('exam.hearQuestion')}</Text>
+          <Text variant="caption" color="muted">
+            {question[lang]}
+          </Text>
         </Split>
-        <HiddenText label={t('exam.showQuestion')}>
-          <GlossedText text={question.es} />
-          <Text color="muted">{question[lang]}</Text>
-        </HiddenText>
       </Block>
       {latestId && <AttemptResult id={latestId} title={t('exam.latestAttempt')} />}
       {previousId && <AttemptResult id={previousId} title={t('exam.previousAttempt')} />}
       <Row
         icon="text-box-edit-outline"
-        title={t('exam.writeMyAnswer')}
-        onPress={() => router.navigate(`/exam/answers/${question.id}`)}
+        title={t(savedText ? 'exam.myAnswer' : 'exam.writeMyAnswer')}
+        subtitle={savedText}
+        onPress={() => router.navigate(`/exam/answers/${question.id}?from=question`)}
       />
+      <SampleAnswers question={question} />
       <SectionHeader title={t('skills.usefulPhrases')} />
       {question.usefulPhrases.map((phrase) => (
         <PhraseBlock key={phrase.es} phrase={phrase} />
       ))}
-      <Block>
-        <HiddenText label={t('exam.showSample')}>
-          <GlossedText text={question.sampleAnswer} />
-          <PlayButtons source={question.sampleAnswer} />
-        </HiddenText>
-      </Block>
     </Screen>
   );
 }

@@ -89,11 +89,9 @@ function useStoryEntry(completions: Completions): PlanEntry {
 
 export function useDailyPlan(): PlanEntry[] {
   const completions = useProgress('completions');
-  const entries = [
-    useReviewEntry(),
-    useLessonEntry(completions),
-    useStoryEntry(completions),
-    useExamPlanEntry(completions),
-  ];
+  const { goal } = useProfile();
+  const examEntry = useExamPlanEntry();
+  const courseEntries = [useReviewEntry(), useLessonEntry(completions), useStoryEntry(completions)];
+  const entries = goal === 'exam' ? [examEntry, ...courseEntries] : [...courseEntries, examEntry];
   return entries.filter((entry) => entry !== undefined);
 }

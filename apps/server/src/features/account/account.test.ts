@@ -37,7 +37,7 @@ async function dumpDatabase({ database }) {
 }
 
 async function createActiveStudent(server, text = 'Hola') {
-  const student = await createStudent(server, (await createSchoolClass(server)).code);
+  const student = await createStudent(server, (await createSchoolClass(server)).code, 'Student 1');
   await student.sendChatMessage(createChatMessage(text));
   await student.registerPushToken({ token: `ExpoPushToken[${randomUUID()}]`, uiLang: 'en', timeZone: 'Europe/Dublin' });
   await student.requestPicture({ itemId: 'perro' });

@@ -5,9 +5,10 @@ import { createClassWithStudent, openReadySocket, QUESTIONS, setUpSharedServer }
 import { createClient, openSocket } from '../../../test/client';
 import { createTestImage } from '../../../test/fakes';
 import { createLearner, createStudent } from '../../../test/fixtures';
+import { ROLE_PLAY_CARD } from '../../../test/rolePlayCard';
 
 const ROUTES_WITHOUT_CLASS = ['listAds', 'getMyClass', 'joinClass', 'getCourseCatalog', 'listClasses', 'createClass'];
-const STUDENT_ROUTES = ['leaveClass', 'getQuiz', 'answerQuizQuestion', 'answerGameQuestion'];
+const STUDENT_ROUTES = ['checkClassCode', 'leaveClass', 'getQuiz', 'answerQuizQuestion', 'answerGameQuestion'];
 const SHARED_ROUTES = ['getPostImage', 'getWordList', 'getResourceFile'];
 // A new endpoint is in these two tables until it is listed above.
 const CLASS_ROUTES = Object.keys(classEndpoints).filter((name) => !ROUTES_WITHOUT_CLASS.includes(name));
@@ -28,6 +29,10 @@ beforeAll(async () => {
   input = {
     ...key,
     userId: student.userId,
+    code,
+    displayName: 'Student 1',
+    comment: 'Comment',
+    card: ROLE_PLAY_CARD,
     kind: 'post',
     title: 'Title',
     body: 'Body',
@@ -46,7 +51,9 @@ beforeAll(async () => {
     localDate: '2027-03-01',
     uiLang: 'en',
   };
-  await Promise.all(['createPost', 'createResource', 'createQuiz', 'createGame'].map((name) => teacher[name](input)));
+  await Promise.all(
+    ['createPost', 'createResource', 'createQuiz', 'createHomework', 'createGame'].map((name) => teacher[name](input)),
+  );
   otherClassId = otherClass.classId;
   callers = {
     teacher,

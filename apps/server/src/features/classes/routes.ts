@@ -7,6 +7,7 @@ import { addHomeworkRoutes } from './homework/routes';
 import { addMembershipRoutes } from './membership/routes';
 import { addQuizRoutes } from './quizzes/routes';
 import { addResourceRoutes } from './resources/routes';
+import { addRolePlayRoutes } from './rolePlays/routes';
 import { addTeachingRoutes } from './teaching/routes';
 
 export function addClassRoutes(router: Router, dependencies: Dependencies): void {
@@ -17,5 +18,6 @@ export function addClassRoutes(router: Router, dependencies: Dependencies): void
   addMembershipRoutes(classRouter, dependencies);
   addQuizRoutes(classRouter, dependencies);
   addResourceRoutes(classRouter, dependencies);
+  addRolePlayRoutes(classRouter, dependencies);
   addTeachingRoutes(classRouter, dependencies);
 }

@@ -1,49 +1,46 @@
 import {
+  conveysPoint,
   findExamQuestion,
   findExamTopic,
-  findRolePlay,
+  getPromptScript,
   listClauseForms,
-  matchesAnyCue,
+  listUsedTimeFrames,
   mentionsAnyKeyword,
   type ClauseForms,
-  TIME_FRAME_TENSES,
 } from '@coach/content';
-import type { AnswerReport, ExamPrompt } from '@coach/contract';
-import { TIME_FRAMES, type AnswerFeatures, type TimeFrame } from '@coach/domain';
-import { normalizeForSearch } from '@coach/spanish';
+import type { AnswerReport, ExamPrompt, Turn } from '@coach/contract';
+import type { AnswerFeatures } from '@coach/domain';
 import type { Dependencies } from '../../dependencies';
 import type { CorrectionOptions } from '../corrections/service';
 import { listWordSequences } from '../corrections/textFeatures';
 import type { StoredTurn } from '../live/pipeline/storedSession';
 import { analyzeTurns, checkLearnerTurns, type CheckedTurn } from '../live/turnAnalysis';
-import { findClarificationRequest } from './examiner';
+import { findClarificationRequest } from './clarification';
 
-/** A verb of motion or intention before an infinitive expresses the future: "voy a estudiar", "espero viajar". */
-const FUTURE_PHRASE_PATTERN =
-  /\b((voy|vas|va|vamos|vais|van) a|pienso|pensamos|espero|esperamos|quiero|queremos|intencion de|pensado) \w*(ar|er|ir)(me|nos|se|l[aeo]s?)?\b/;
 /** One word of a topic can occur by chance. */
 const MIN_TOPIC_KEYWORD_COUNT = 2;
 
+type AnswerTurn = CheckedTurn & { followUp?: string };
+
 export interface Answer extends AnswerReport, AnswerFeatures {
-  turns: CheckedTurn[];
+  turns: AnswerTurn[];
+}
+
+/** The examiner's latest question or follow-up. */
+export function findAskingTurn(turns: Turn[]): Turn | undefined {
+  return turns.findLast(({ prompt }) => prompt?.kind === 'question' || prompt?.kind === 'followUp');
 }
 
 /** By the index of the prompt that precedes each turn in transcript. A clarification request is not an answer. */
-function groupTurnsByPrompt(transcript: StoredTurn[], turns: CheckedTurn[]): Map<number, CheckedTurn[]> {
-  const groups = new Map<number, CheckedTurn[]>();
+function groupTurnsByPrompt(transcript: StoredTurn[], turns: CheckedTurn[]): Map<number, AnswerTurn[]> {
+  const groups = new Map<number, AnswerTurn[]>();
   for (const turn of turns.filter(({ text }) => !findClarificationRequest(text))) {
-    const promptIndex = transcript.slice(0, turn.turnIndex).findLast(({ prompt }) => prompt)?.prompt?.index ?? 0;
-    groups.set(promptIndex, [...(groups.get(promptIndex) ?? []), turn]);
+    const askingTurn = findAskingTurn(transcript.slice(0, turn.turnIndex));
+    const { index = 0, kind } = askingTurn?.prompt ?? {};
+    const followUp = kind === 'followUp' ? askingTurn?.text : undefined;
+    groups.set(index, [...(groups.get(index) ?? []), { ...turn, followUp }]);
   }
   return groups;
-}
-
-function listUsedTimeFrames(text: string, tenses: string[]): TimeFrame[] {
-  return TIME_FRAMES.filter(
-    (timeFrame) =>
-      TIME_FRAME_TENSES[timeFrame].some((tense) => tenses.includes(tense)) ||
-      (timeFrame === 'future' && FUTURE_PHRASE_PATTERN.test(normalizeForSearch(text))),
-  );
 }
 
 function isRelevantAnswer({ questionId }: ExamPrompt, wordForms: ClauseForms): boolean {
@@ -76,7 +73,7 @@ export async function analyzeAnswers(
 
     const askedTimeFrame = findExamQuestion(prompt.questionId)?.timeFrame;
     const usedTimeFrames = listUsedTimeFrames(text, Object.keys(analysis.tenseCounts));
-    const points = findRolePlay(prompt.rolePlayId)?.turns[prompt.turnIndex ?? -1]?.points ?? [];
+    const { points } = getPromptScript(prompt);
     answers.push({
       prompt,
       turns,
@@ -86,7 +83,7 @@ export async function analyzeAnswers(
       askedTimeFrame,
       usedTimeFrames,
       usesAskedTimeFrame: usedTimeFrames.some((timeFrame) => timeFrame === askedTimeFrame),
-      points: points.map(({ instruction, cues }) => ({ instruction, isConveyed: matchesAnyCue(wordForms, cues) })),
+      points: points.map((point) => ({ instruction: point.instruction, isConveyed: conveysPoint(wordForms, point) })),
     });
   }
   return answers;

@@ -2,8 +2,7 @@ import { findExamQuestion, findKeyItems } from '@coach/content';
 import type { ExamTip } from '@coach/contract';
 import {
   computeAnswerCommunication,
-  CRITERION_WEIGHTS,
-  EXAM_CRITERIA,
+  listWeightedScores,
   type CriterionScores,
   type ExamCriterion,
   type ExamLevel,
@@ -71,12 +70,13 @@ export function buildTips(
       ),
     },
   };
-  return EXAM_CRITERIA.map((criterion) => ({
-    criterion,
-    marksAtStake: Math.round(conversationShare * CRITERION_WEIGHTS[criterion] * (100 - scores[criterion])),
-    topicId,
-    ...details[criterion],
-  }))
+  return listWeightedScores(scores)
+    .map(({ name: criterion, score, weight }) => ({
+      criterion,
+      marksAtStake: Math.round(conversationShare * weight * (100 - score)),
+      topicId,
+      ...details[criterion],
+    }))
     .filter(({ marksAtStake }) => marksAtStake > 0)
     .sort((a, b) => b.marksAtStake - a.marksAtStake)
     .slice(0, TIP_COUNT);

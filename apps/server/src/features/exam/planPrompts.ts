@@ -1,31 +1,29 @@
-import { findExamQuestion, findRolePlay, planMock, shuffleList, type ExamQuestion } from '@coach/content';
+import {
+  buildTypedRolePlay,
+  createQuestionPrompt,
+  findExamQuestion,
+  findRolePlay,
+  listRolePlayPrompts,
+  planMock,
+} from '@coach/content';
 import { requireFound, type endpoints, type ExamPrompt, type ParsedInput } from '@coach/contract';
+import type { RolePlayCard } from '@coach/domain';
 import type { Database } from '../../database/schema';
 import { listLastMockPrompts } from './queries';
 
-function createQuestionPrompt({ id, es }: ExamQuestion): ExamPrompt {
-  return { text: es, questionId: id };
-}
-
-function listRolePlayPrompts(rolePlayId: string | undefined): ExamPrompt[] {
-  const { turns, unseenQuestions } = requireFound(findRolePlay(rolePlayId));
-  return [
-    ...turns.map(({ examiner }, turnIndex) => ({ text: examiner, rolePlayId, turnIndex })),
-    ...shuffleList(unseenQuestions, Math.random)
-      .slice(0, 1)
-      .map((text) => ({ text, rolePlayId })),
-  ];
+function planRolePlay(id: string, card: RolePlayCard | undefined): ExamPrompt[] {
+  return listRolePlayPrompts(findRolePlay(id) ?? buildTypedRolePlay(id, requireFound(card)), Math.random);
 }
 
 export async function planPrompts(
   database: Database,
   userId: string,
-  { mode, contentId, examLevel }: ParsedInput<typeof endpoints.createExamAttempt>,
+  { mode, contentId, card, examLevel }: ParsedInput<typeof endpoints.createExamAttempt>,
 ): Promise<ExamPrompt[]> {
   if (mode === 'single') return [createQuestionPrompt(requireFound(findExamQuestion(contentId)))];
-  if (mode === 'rolePlay') return listRolePlayPrompts(contentId);
+  if (mode === 'rolePlay') return planRolePlay(requireFound(contentId), card);
 
   const previousIds = (await listLastMockPrompts(database, userId)).flatMap(({ questionId }) => questionId ?? []);
   const questionPrompts = planMock(examLevel, previousIds, Math.random).map(createQuestionPrompt);
-  return contentId ? [...questionPrompts, ...listRolePlayPrompts(contentId)] : questionPrompts;
+  return contentId ? [...questionPrompts, ...planRolePlay(contentId, card)] : questionPrompts;
 }

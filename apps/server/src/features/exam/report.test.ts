@@ -2,7 +2,7 @@ import { listExamQuestions, listRolePlays, planMock } from '@coach/content';
 import { applyFixes } from '@coach/domain';
 import { createGrammarChecker } from '@coach/grammar';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createSeededRandom } from '../../../../../packages/content/test/random';
 import { scoreAnswers } from '../../../test/examTranscript';
 
@@ -85,6 +85,7 @@ it('orders three tips by the marks at stake', async () => {
 
 it.each([
   ['its sample answer', listRolePlays()[0].turns[0].sampleAnswer, 30],
+  ['a denial of its points', 'no he visto el anuncio y no quiero una habitación libre', 0],
   ['an unrelated answer', 'me gusta el chocolate', 0],
 ])('marks a role-play turn with %s', async (_, answer, expected) => {
   expect(
@@ -97,4 +98,22 @@ it('leaves a disclosure of self-harm out of the report, which a teacher can read
   const report = await scoreAnswers(dependencies, [{ questionId: questions[0].id, text: 'a veces quiero morirme' }]);
 
   expect(report.answers).toEqual([]);
+});
+
+describe('an answer too short to measure fluency', () => {
+  const text = 'me llamo alex y tengo diecisiete años y mi cumpleaños es en mayo';
+  const scoreAnswer = () => scoreAnswers(dependencies, [{ questionId: questions[0].id, text }], 'ordinary');
+
+  it('has no fluency score or tip', async () => {
+    const { criteria, tips } = await scoreAnswer();
+
+    expect([...criteria.map(({ name }) => name), ...tips.map(({ criterion }) => criterion)]).not.toContain('fluency');
+  });
+
+  it('is marked on the other four criteria', async () => {
+    const { criteria, estimatedMark } = await scoreAnswer();
+    const [communication, vocabulary, accuracy, tenses] = criteria.map(({ score }) => score);
+
+    expect(estimatedMark).toBe(Math.round((30 * communication + 15 * vocabulary + 20 * accuracy + 15 * tenses) / 80));
+  });
 });

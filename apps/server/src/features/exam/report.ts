@@ -1,10 +1,10 @@
-import type { ExamReport } from '@coach/contract';
+import type { ExamPrompt, ExamReport } from '@coach/contract';
 import {
   computeAttainment,
   computeCriterionScores,
   computeRolePlayMark,
   estimateMark,
-  EXAM_CRITERIA,
+  listWeightedScores,
   ROLE_PLAY_MARKS,
   type ExamLevel,
 } from '@coach/domain';
@@ -30,7 +30,7 @@ export function buildReport(
   dependencies: Dependencies,
   allAnswers: Answer[],
   examLevel: ExamLevel,
-): Omit<ExamReport, 'isComplete'> {
+): Omit<ExamReport, 'isComplete'> & { estimatedMark: number } {
   const answers = allAnswers.filter(({ prompt }) => !prompt.rolePlayId);
   const rolePlayAnswers = allAnswers.filter(({ prompt }) => prompt.rolePlayId);
   const rolePlayMark = rolePlayAnswers.length > 0 ? markRolePlay(dependencies, rolePlayAnswers) : null;
@@ -50,14 +50,25 @@ export function buildReport(
     answers,
     text: measureTurns(dependencies, turns),
     errorCount: countErrors(turns),
-    fluencyScore: measureFluency(dependencies, turns)?.score ?? 0,
+    fluencyScore: measureFluency(dependencies, turns)?.score,
   });
   const evidence = collectEvidence(answers);
   return {
     estimatedMark: estimateMark(scores, rolePlayMark),
     rolePlayMark,
-    criteria: EXAM_CRITERIA.map((name) => ({ name, score: scores[name], evidence: evidence[name] })),
+    criteria: listWeightedScores(scores).map(({ name, score }) => ({ name, score, evidence: evidence[name] })),
     answers: allAnswers,
     tips: buildTips(answers, scores, examLevel, rolePlayMark === null ? 1 : 1 - ROLE_PLAY_MARKS / 100),
   };
+}
+
+/** A mark for part of an attempt would read as one for all of it, so an unfinished attempt has none. */
+export function buildAttemptReport(
+  dependencies: Dependencies,
+  answers: Answer[],
+  { prompts, examLevel }: { prompts: ExamPrompt[]; examLevel: ExamLevel },
+): ExamReport {
+  const isComplete = answers.length === prompts.length;
+  const report = { ...buildReport(dependencies, answers, examLevel), isComplete, promptCount: prompts.length };
+  return isComplete ? report : { ...report, estimatedMark: null, rolePlayMark: null };
 }

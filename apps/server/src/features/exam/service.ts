@@ -1,4 +1,3 @@
-import { measureFluency } from '../live/turnAnalysis';
 import { findExamQuestion } from '@coach/content';
 import {
   ApiError,
@@ -10,11 +9,12 @@ import {
   type ParsedInput,
   type Retraction,
 } from '@coach/contract';
-import type { EventDraft, ExamLevel, UiLang } from '@coach/domain';
+import type { UiLang } from '@coach/domain';
 import { lockUser } from '../../database/lockUser';
 import type { Database } from '../../database/schema';
 import type { Dependencies } from '../../dependencies';
-import { buildMistakeDrafts, findCorrections } from '../corrections/service';
+import { publishSubmission } from '../classes/homework/service';
+import { findCorrections } from '../corrections/service';
 import { closeSession, EXAM_SCENARIO_ID, findSession, insertSession } from '../live/queries';
 import { retractCorrection } from '../live/retractCorrection';
 import { SESSIONS_PER_USER } from '../live/service';
@@ -23,10 +23,13 @@ import { getEntitlements } from '../quota/entitlements';
 import { consumeRateLimit, type RateLimit } from '../rateLimit/service';
 import { mentionsSelfHarm } from '../safety/rules';
 import { buildSupportReply } from '../safety/supportReply';
-import { analyzeAnswers, type Answer } from './answers';
+import { buildActivityDrafts } from './activityDrafts';
+import { analyzeAnswers } from './answers';
 import { planPrompts } from './planPrompts';
-import { findAttempt, insertAttempt, updateReport } from './queries';
-import { buildReport } from './report';
+import { findAttempt, insertAttempt, updateAttemptHomework, updateReport } from './queries';
+import { buildAttemptReport } from './report';
+
+type ReportRequest = ParsedInput<typeof endpoints.getExamReport>;
 
 const CHECKS_PER_USER: RateLimit = { name: 'answerChecksPerUser', maxCount: 300, windowMinutes: 60 };
 
@@ -36,34 +39,28 @@ export async function createExamAttempt(
   input: ParsedInput<typeof endpoints.createExamAttempt>,
 ): Promise<ExamPrompt[]> {
   const { database, clock } = dependencies;
-  const { id, contentId, localDate } = input;
+  const { id, mode, contentId, examLevel, homeworkId, localDate } = input;
   await consumeRateLimit(dependencies, SESSIONS_PER_USER, userId);
 
-  const prompts = await planPrompts(database, userId, input);
+  const prompts = (await findAttempt(database, userId, id))?.prompts ?? (await planPrompts(database, userId, input));
   const createdAt = clock.now();
   return database.transaction().execute(async (transaction) => {
     await insertSession(transaction, userId, { id, scenarioId: EXAM_SCENARIO_ID, localDate }, createdAt);
     await insertAttempt(transaction, {
-      ...input,
+      id,
       userId,
+      mode,
+      contentId,
+      examLevel,
+      localDate,
       topicId: findExamQuestion(contentId)?.topic,
       prompts: JSON.stringify(prompts),
       createdAt,
     });
-    return requireFound(await findAttempt(transaction, userId, id)).prompts;
+    const attempt = requireFound(await findAttempt(transaction, userId, id));
+    if (homeworkId && !attempt.completedAt) await updateAttemptHomework(transaction, attempt, homeworkId);
+    return attempt.prompts;
   });
-}
-
-/** Each question is also scored by itself, for topic readiness. fluency is that of the whole report. */
-function buildActivityDraft(
-  dependencies: Dependencies,
-  answer: Answer,
-  examLevel: ExamLevel,
-  fluency: number | undefined,
-): EventDraft {
-  const { questionId, rolePlayId } = answer.prompt;
-  const score = buildReport(dependencies, [answer], examLevel).estimatedMark;
-  return { type: 'activityFinished', kind: 'exam', contentId: questionId ?? rolePlayId, score, fluency };
 }
 
 /** Makes the report again when there are new turns, or a correction of the turn at changedTurnIndex was retracted. */
@@ -81,35 +78,33 @@ async function refreshReport(
   const now = dependencies.clock.now();
   const { schoolMode } = await getEntitlements(transaction, userId, now);
   const answers = await analyzeAnswers(dependencies, attempt.prompts, session.turns, { uiLang, schoolMode });
-  const isComplete =
-    session.turns.some(({ prompt }) => prompt?.kind === 'closing') || answers.length === attempt.prompts.length;
-  const report = { ...buildReport(dependencies, answers, attempt.examLevel), isComplete };
+  const report = buildAttemptReport(dependencies, answers, attempt);
   if (answers.length === 0) return report;
 
-  await updateReport(transaction, userId, id, report, session.turns.length);
-  if (isComplete) await closeSession(transaction, userId, { ...session, state: 'ended' });
-  const allTurns = answers.flatMap(({ turns }) => turns);
-  const fluency = measureFluency(dependencies, allTurns)?.score;
-  const drafts = answers.flatMap((answer) => {
-    const newTurns = answer.turns.filter(({ turnIndex }) => turnIndex >= attempt.reportedTurnCount);
-    if (newTurns.length === 0 && !answer.turns.some(({ turnIndex }) => turnIndex === changedTurnIndex)) return [];
-    return [
-      ...newTurns.flatMap(({ text, corrections }) => buildMistakeDrafts(text, corrections)),
-      buildActivityDraft(dependencies, answer, attempt.examLevel, fluency),
-    ];
-  });
+  await updateReport(transaction, attempt, report, session.turns.length, now);
+  if (attempt.homeworkId) await publishSubmission(transaction, attempt.homeworkId);
+  const drafts = buildActivityDrafts(dependencies, attempt, answers, changedTurnIndex);
   await recordEvents(transaction, userId, drafts, { now, localDate: session.localDate });
   return report;
 }
 
-export function saveExamReport(
-  dependencies: Dependencies,
-  userId: string,
-  input: ParsedInput<typeof endpoints.getExamReport>,
-): Promise<ExamReport> {
+/** Leaves the session open, since a pause also closes its socket. */
+export function saveExamReport(dependencies: Dependencies, userId: string, input: ReportRequest): Promise<void> {
   return dependencies.database.transaction().execute(async (transaction) => {
     await lockUser(transaction, userId);
-    return refreshReport(dependencies, transaction, userId, input);
+    await refreshReport(dependencies, transaction, userId, input);
+  });
+}
+
+/** Also ends the session of a finished attempt. */
+export function getExamReport(dependencies: Dependencies, userId: string, input: ReportRequest): Promise<ExamReport> {
+  return dependencies.database.transaction().execute(async (transaction) => {
+    await lockUser(transaction, userId);
+    const report = await refreshReport(dependencies, transaction, userId, input);
+    const session = requireFound(await findSession(transaction, userId, input.id));
+    if (report.isComplete && session.state !== 'ended')
+      await closeSession(transaction, userId, { ...session, state: 'ended' });
+    return report;
   });
 }
 

@@ -9,10 +9,10 @@ sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'] });
 
 /** Returns the image upright, scaled down and with no metadata. */
-export async function encodeJpeg(image: Buffer): Promise<Buffer> {
+export async function encodeJpeg(image: Buffer, maxSidePixelCount = MAX_SIDE_PIXEL_COUNT): Promise<Buffer> {
   try {
     return await sharp(image, { limitInputPixels: MAX_INPUT_PIXEL_COUNT, autoOrient: true })
-      .resize(MAX_SIDE_PIXEL_COUNT, MAX_SIDE_PIXEL_COUNT, { fit: 'inside', withoutEnlargement: true })
+      .resize(maxSidePixelCount, maxSidePixelCount, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .jpeg({ quality: 75 })
       .toBuffer();

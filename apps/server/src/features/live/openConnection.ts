@@ -43,7 +43,10 @@ export function createLiveSocketHandler(
     return {
       onMessage: (message) => connection.handleMessage(message),
       onBinary: (pcm) => connection.handleAudio(pcm),
-      onClose: (isClean) => connection.handleClose(isClean),
+      async onClose(isClean) {
+        await connection.handleClose(isClean);
+        await conversation.onClose?.(locale.uiLang);
+      },
     };
   };
 }

@@ -38,7 +38,9 @@ function applyEventPage(checkpoint: Checkpoint, rows: EventRow[]): Checkpoint {
       ...progress,
       activityLog: keepNewestRows(progress.activityLog, MAX_DAY_COUNT),
       completions: keepNewestRows(progress.completions, MAX_COMPLETION_COUNT),
-      // No server feature reads the time capsule.
+      examRecords: keepNewestRows(progress.examRecords, MAX_COMPLETION_COUNT),
+      // No server feature reads these.
+      ownRolePlays: {},
       snapshots: {},
       capsuleEntries: {},
       savedTexts: {},

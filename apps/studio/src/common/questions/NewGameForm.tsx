@@ -6,6 +6,7 @@ import { useDraft } from '../../ui/draft';
 import { useCreateRequest } from '../../ui/useCreateRequest';
 import { SelectField } from '../../ui/Fields';
 import { Form } from '../../ui/Form';
+import { useClassContext } from '../classes/classContext';
 import type { QuestionSet } from './useQuestionSources';
 
 const TEAM_COUNTS = [0, 2, 3, 4];
@@ -20,6 +21,7 @@ interface NewGameFormProps extends PropsWithChildren {
 export function NewGameForm({ classId, title, loadQuestions, children }: NewGameFormProps): ReactElement {
   const { t } = useTranslation();
   const navigate = useNavigate();
+  const openGame = useClassContext().schoolClass.game;
   const draft = useDraft('game', {});
   const request = useCreateRequest(draft, async ({ api, id, formData }) => {
     const questionSet = await loadQuestions(formData);
@@ -35,7 +37,13 @@ export function NewGameForm({ classId, title, loadQuestions, children }: NewGame
   });
 
   return (
-    <Form title={title} submitLabel={t('openLobby')} request={request} draft={draft}>
+    <Form
+      title={title}
+      submitLabel={t('openLobby')}
+      request={request}
+      draft={draft}
+      confirmation={openGame ? t('endOpenGame', { title: openGame.title }) : undefined}
+    >
       {children}
       <div className="field-pair">
         <SelectField label={t('teams')} name="teamCount" defaultValue={0}>

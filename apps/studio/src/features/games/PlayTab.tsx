@@ -5,10 +5,13 @@ import type { ClassProps } from '../../common/classes/classContext';
 import { SourceFields } from '../../common/questions/SourceFields';
 import { useQuestionSources } from '../../common/questions/useQuestionSources';
 import { NewGameForm } from '../../common/questions/NewGameForm';
+import { useFormatDate } from '../../i18n/i18n';
+import { ItemList, ItemRow } from '../../ui/ItemList';
 
 export function PlayTab({ schoolClass }: ClassProps): ReactElement {
   const { t } = useTranslation();
-  const { id: classId, game } = schoolClass;
+  const { id: classId, game, finishedGames } = schoolClass;
+  const formatDate = useFormatDate();
   const { groups, generateQuestions } = useQuestionSources(schoolClass);
   return (
     <div className="band columns">
@@ -20,6 +23,15 @@ export function PlayTab({ schoolClass }: ClassProps): ReactElement {
           <p className="notice">
             {t('gameIsOpen')} <Link to={`/classes/${classId}/play/${game.id}`}>{game.title}</Link>
           </p>
+        )}
+        {finishedGames.length > 0 && (
+          <ItemList title={t('finishedGames')}>
+            {finishedGames.map(({ id, title, createdAt }) => (
+              <ItemRow key={id} action={createdAt && <span className="caption">{formatDate(createdAt)}</span>}>
+                <Link to={`/classes/${classId}/play/${id}`}>{title}</Link>
+              </ItemRow>
+            ))}
+          </ItemList>
         )}
         <h2>{t('howToPlay')}</h2>
         <ol className="steps">

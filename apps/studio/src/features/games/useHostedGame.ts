@@ -13,31 +13,35 @@ interface HostedGame {
   advanceGame: () => void;
 }
 
-/** Reveals the answer when the time is up or every player has answered. */
+/** Reveals the answer when every player has answered. The server reveals it when the time is up. */
 export function useHostedGame(key: ClassItemKey): HostedGame {
   const [state, setState] = useState<{ view?: GameView; deadline: number }>({ deadline: 0 });
   const [now, setNow] = useState(0);
+  const {
+    mutate: advanceFrom,
+    error: requestError,
+    reset: resetRequest,
+  } = useApiMutation((api, step: Pick<GameView, 'phase' | 'questionIndex'>) =>
+    api.call(endpoints.advanceGame, { ...key, ...step }),
+  );
   const connectionError = useSubscription(gameSocket, key, ({ view, remainingMs }) => {
     const receivedAt = performance.now();
+    if (requestError) resetRequest();
     setNow(receivedAt);
     setState({ view, deadline: receivedAt + remainingMs });
   });
-  const { mutate: advanceFrom, error: requestError } = useApiMutation(
-    (api, step: Pick<GameView, 'phase' | 'questionIndex'>) => api.call(endpoints.advanceGame, { ...key, ...step }),
-  );
 
   const { view, deadline } = state;
   const { phase = 'lobby', questionIndex = 0, standings = [], host } = view ?? {};
   const remainingMs = Math.max(deadline - now, 0);
   const haveAllAnswered = standings.length > 0 && host?.answerCount === standings.length;
-  const isQuestionOver = remainingMs === 0 || haveAllAnswered;
 
   useEffect(() => {
     if (phase !== 'question') return undefined;
-    if (isQuestionOver) return advanceFrom({ phase, questionIndex });
+    if (haveAllAnswered) advanceFrom({ phase, questionIndex });
     const timer = setInterval(() => setNow(performance.now()), TICK_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [phase, questionIndex, isQuestionOver, advanceFrom]);
+  }, [phase, questionIndex, haveAllAnswered, advanceFrom]);
 
   return { view, remainingMs, connectionError, requestError, advanceGame: () => advanceFrom({ phase, questionIndex }) };
 }

@@ -3,45 +3,44 @@ import { endpoints } from '@coach/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/requests';
-import { useFormatDate, useUiLang } from '../../i18n/i18n';
+import { useUiLang } from '../../i18n/i18n';
 import { Page } from '../../ui/Page';
 import { RequestStatus } from '../../ui/RequestStatus';
 import { useClassContext } from '../../common/classes/classContext';
-import { ReportView } from './ReportView';
+import { useDescribeTask } from '../../common/classes/useDescribeTask';
+import { describeHomework } from './describeHomework';
+import { StudentWork } from './StudentWork';
 
 export function HomeworkReportsPage(): ReactElement {
   const { t } = useTranslation();
   const { schoolClass, itemId } = useClassContext();
-  const { id: classId, homework } = schoolClass;
+  const classId = schoolClass.id;
   const uiLang = useUiLang();
-  const formatDate = useFormatDate();
+  const describeTask = useDescribeTask(schoolClass);
   const query = useApiQuery(endpoints.listHomeworkReports, { classId, id: itemId });
-  const title = homework.find(({ id }) => id === itemId)?.title[uiLang] ?? t('homework');
+  const homework = schoolClass.homework.find(({ id }) => id === itemId);
 
   return (
-    <Page title={title} actions={<Link to={`/classes/${classId}/homework`}>{t('backToClass')}</Link>}>
-      {query.data ? (
-        <p className="band muted">{t(query.data.length > 0 ? 'estimateNote' : 'noStudents')}</p>
+    <Page
+      title={homework?.title[uiLang] ?? t('homework')}
+      actions={<Link to={`/classes/${classId}/homework`}>{t('backToClass')}</Link>}
+    >
+      {homework && query.data ? (
+        <>
+          <div className="band">
+            <h2>{describeTask(homework)}</h2>
+            <p className="muted">
+              {describeHomework(homework, t)}. {t(homework.unitId ? 'unitNote' : 'estimateNote')}
+            </p>
+          </div>
+          {query.data.length === 0 && <p className="band muted">{t('noStudents')}</p>}
+          {query.data.map((student) => (
+            <StudentWork key={student.userId} classId={classId} homework={homework} student={student} />
+          ))}
+        </>
       ) : (
         <RequestStatus query={query} />
       )}
-      {query.data?.map(({ userId, displayName, attempts }) => (
-        <section key={userId} className="band reports">
-          <h2>{displayName}</h2>
-          <div>
-            {attempts.length === 0 && <p className="muted">{t('notStarted')}</p>}
-            {attempts.map(({ id, createdAt, report }) => (
-              <details key={id}>
-                <summary>
-                  <strong>{t('estimatedMark', { mark: report.estimatedMark })}</strong> ·{' '}
-                  {t(report.isComplete ? 'handedIn' : 'inProgress')} · {formatDate(createdAt)}
-                </summary>
-                <ReportView report={report} />
-              </details>
-            ))}
-          </div>
-        </section>
-      ))}
     </Page>
   );
 }

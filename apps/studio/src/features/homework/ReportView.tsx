@@ -1,7 +1,8 @@
 import type { AnswerReport, ExamReport } from '@coach/contract';
 import { splitBySpans } from '@coach/domain';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormatDate } from '../../i18n/i18n';
 
 function CorrectedTurn({ text, corrections }: AnswerReport['turns'][number]): ReactElement {
   return (
@@ -19,22 +20,28 @@ function CorrectedTurn({ text, corrections }: AnswerReport['turns'][number]): Re
   );
 }
 
-export function ReportView({ report: { criteria, answers } }: { report: ExamReport }): ReactElement {
+export function ReportView({ createdAt, report }: { createdAt: string; report: ExamReport }): ReactElement {
   const { t } = useTranslation();
+  const formatDate = useFormatDate();
+  const { estimatedMark, criteria, answers } = report;
   return (
-    <div className="stack">
-      <ul className="criteria">
-        {criteria.map(({ name, score }) => (
-          <li key={name}>
-            <strong>{score}</strong> <span className="caption">{t(`${name}Criterion`)}</span>
-          </li>
-        ))}
-      </ul>
+    <div className="stack report">
+      <p>
+        <strong>{estimatedMark === null ? t('unfinished') : t('estimatedMark', { mark: estimatedMark })}</strong>{' '}
+        <span className="caption">
+          {[formatDate(createdAt), ...criteria.map(({ name, score }) => `${t(`${name}Criterion`)} ${score}`)].join(
+            ' · ',
+          )}
+        </span>
+      </p>
       {answers.map(({ prompt, turns }, index) => (
         <div key={index} lang="es">
           <h3>{prompt.text}</h3>
           {turns.map((turn) => (
-            <CorrectedTurn key={turn.turnIndex} {...turn} />
+            <Fragment key={turn.turnIndex}>
+              {turn.followUp && <h3>{turn.followUp}</h3>}
+              <CorrectedTurn {...turn} />
+            </Fragment>
           ))}
         </div>
       ))}

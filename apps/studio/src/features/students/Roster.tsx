@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/requests';
 import { useFormatDate } from '../../i18n/i18n';
 import { RemoveStudentButton } from './RemoveStudentButton';
+import { RenameStudentButton } from './RenameStudentButton';
 import { RequestStatus } from '../../ui/RequestStatus';
 import { ExportButton, Table } from '../../ui/Table';
 import type { ClassProps } from '../../common/classes/classContext';
@@ -40,7 +41,10 @@ export function Roster({ schoolClass: { id: classId, name } }: ClassProps): Reac
             <td>{streak}</td>
             <td>{lastActiveDate ? formatDate(lastActiveDate) : '–'}</td>
             <td>
-              <RemoveStudentButton classId={classId} userId={userId} displayName={displayName} />
+              <div className="inline">
+                <RenameStudentButton classId={classId} userId={userId} displayName={displayName} />
+                <RemoveStudentButton classId={classId} userId={userId} displayName={displayName} />
+              </div>
             </td>
           </tr>
         ))}

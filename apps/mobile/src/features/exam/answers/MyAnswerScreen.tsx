@@ -1,50 +1,66 @@
-import { findExamQuestion } from '@coach/content';
-import { MAX_EVENT_TEXT_LENGTH } from '@coach/domain';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NotFoundScreen } from '@/ui/NotFoundScreen';
+import { router, useLocalSearchParams } from 'expo-router';
+import { findExamQuestion } from '@coach/content';
+import { MAX_EVENT_TEXT_LENGTH } from '@coach/domain';
 import { useDraft } from '@/store/useDraft';
-import { useRecordEvents, useStoreQuery } from '@/store/useProgress';
-import { Button } from '@/ui/Button';
-import { Block } from '@/ui/Layout';
+import { useRecordEvents } from '@/store/useProgress';
+import { Button, IconButton } from '@/ui/Button';
+import { goBack } from '@/ui/goBack';
+import { NotFoundScreen } from '@/ui/NotFoundScreen';
 import { Screen } from '@/ui/Screen';
-import { SpanishText } from '@/ui/Text';
+import { useSpeakHref } from '@/features/exam/useSpeakHref';
 import { AnswerEditor } from './AnswerEditor';
-import { Rehearsal } from './Rehearsal';
-import { createAnswerDraft, listSavedAnswers } from './savedAnswers';
+import { RehearsalScreen } from './RehearsalScreen';
+import { createAnswerDraft, useSavedAnswer } from './savedAnswers';
 
 export function MyAnswerScreen(): ReactElement {
   const { t } = useTranslation();
   const recordEvents = useRecordEvents();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const getSpeakHref = useSpeakHref();
+  const { id, from } = useLocalSearchParams<{ id: string; from?: 'question' }>();
   const [draft, setDraft] = useDraft<{ text: string } | null>({ key: `answerDraft.${id}`, defaultValue: null });
   const question = findExamQuestion(id);
-  const savedText = useStoreQuery('cards', (store) => question && listSavedAnswers(store, [question])[0]?.text, id);
+  const savedText = useSavedAnswer(question);
   if (!question) return <NotFoundScreen />;
 
-  const text = draft?.text ?? savedText ?? '';
-  const isEditing = draft !== null || text === '';
+  if (savedText && !draft)
+    return (
+      <RehearsalScreen
+        title={t('exam.myAnswer')}
+        contentId={id}
+        exchanges={[{ question: question.es, answer: savedText }]}
+        headerAction={
+          <IconButton
+            icon="pencil-outline"
+            label={t('exam.editAnswer')}
+            onPress={() => setDraft({ text: savedText })}
+          />
+        }
+        onLearned={from === 'question' ? goBack : () => router.replace(getSpeakHref(id))}
+      />
+    );
+
+  const text = draft?.text ?? '';
   const isValid = text.trim() !== '' && text.length <= MAX_EVENT_TEXT_LENGTH;
-  const footer = isEditing ? (
-    <Button
-      label={t('exam.saveAnswer')}
-      isDisabled={!isValid}
-      onPress={() => recordEvents([createAnswerDraft(question, text.trim())]) && setDraft(null)}
-    />
-  ) : (
-    <Button variant="secondary" label={t('exam.editAnswer')} onPress={() => setDraft({ text })} />
-  );
   return (
-    <Screen title={t('exam.myAnswers')} coachContext={{ text: text || question.sampleAnswer }} footer={footer}>
-      <Block hasRule>
-        <SpanishText variant="heading">{question.es}</SpanishText>
-      </Block>
-      {isEditing ? (
-        <AnswerEditor text={text} isValid={isValid} onChange={(newText) => setDraft({ text: newText })} />
-      ) : (
-        <Rehearsal text={text} />
-      )}
+    <Screen
+      title={t('exam.myAnswer')}
+      coachContext={{ text: text || question.sampleAnswer }}
+      footer={
+        <Button
+          label={t('exam.saveAnswer')}
+          isDisabled={!isValid}
+          onPress={() => recordEvents([createAnswerDraft(question, text.trim())]) && setDraft(null)}
+        />
+      }
+    >
+      <AnswerEditor
+        question={question}
+        text={text}
+        isValid={isValid}
+        onChange={(newText) => setDraft({ text: newText })}
+      />
     </Screen>
   );
 }

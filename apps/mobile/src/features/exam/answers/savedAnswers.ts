@@ -1,11 +1,12 @@
 import { listExamQuestions, type ExamQuestion } from '@coach/content';
-import type { EventDraft } from '@coach/domain';
+import { ANSWER_CARD_PREFIX, type EventDraft } from '@coach/domain';
 import { findCards } from '@/store/cards';
 import type { LocalStore } from '@/store/localStore';
+import { useStoreQuery } from '@/store/useProgress';
 
 /** An answer is stored as a review card, whose text is that of its latest cardAdded event. */
 function getAnswerCardId({ id }: ExamQuestion): string {
-  return `answer:${id}`;
+  return ANSWER_CARD_PREFIX + id;
 }
 
 export function createAnswerDraft(question: ExamQuestion, text: string): EventDraft {
@@ -27,4 +28,8 @@ export function listSavedAnswers(
     const text = texts.get(getAnswerCardId(question));
     return text ? { question, text } : [];
   });
+}
+
+export function useSavedAnswer(question: ExamQuestion | undefined): string | undefined {
+  return useStoreQuery('cards', (store) => question && listSavedAnswers(store, [question])[0]?.text, question?.id);
 }

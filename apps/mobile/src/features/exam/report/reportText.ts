@@ -1,7 +1,7 @@
 import type { Href } from 'expo-router';
-import { findExamTopic, TIME_FRAME_TENSES } from '@coach/content';
+import { findExamTopic, findPointExample, getPromptScript, TIME_FRAME_TENSES } from '@coach/content';
 import type { AnswerReport, ExamReport, ExamTip } from '@coach/contract';
-import { applyFixes, type UiLang } from '@coach/domain';
+import { applyFixes, ROLE_PLAY_MARKS, type UiLang } from '@coach/domain';
 import type { TFunction } from 'i18next';
 import type { DocumentBlock } from '@/features/exam/SharePdfButton';
 
@@ -29,24 +29,52 @@ export function describeAnswer({ wordCount, askedTimeFrame, usedTimeFrames }: An
   return `${length} · ${t('exam.askedAndUsed', { asked: t(`exam.${askedTimeFrame}`), used })}`;
 }
 
+/** The counts are missing for an attempt of format 1. */
+export function describeUnfinished(done: number | undefined, total: number | undefined, t: TFunction): string {
+  return done && total ? t('exam.unfinishedCount', { done, total }) : t('exam.unfinished');
+}
+
+/** For each missed point, its instruction and what to say. */
+function listMissedPointBlocks({ prompt, points }: AnswerReport, t: TFunction, uiLang: UiLang): DocumentBlock[] {
+  return points.flatMap(({ instruction, isConveyed }, index): DocumentBlock[] =>
+    isConveyed
+      ? []
+      : [
+          ['small', t('exam.pointMissed', { point: instruction[uiLang] })],
+          ['p', findPointExample(getPromptScript(prompt), index) ?? ''],
+        ],
+  );
+}
+
 export function listReportBlocks(
-  { estimatedMark, criteria, tips, answers }: ExamReport,
+  { isComplete, promptCount, estimatedMark, rolePlayMark, criteria, tips, answers }: ExamReport,
   t: TFunction,
   uiLang: UiLang,
 ): DocumentBlock[] {
-  return [
-    ['h1', t('exam.title')],
+  const markBlocks: DocumentBlock[] = [
     ['h2', `${t('exam.estimatedMark')}: ${estimatedMark}/100`],
     ['small', t('exam.estimateNote')],
+  ];
+  if (rolePlayMark !== null) markBlocks.push(['p', `${t('exam.rolePlay')}: ${rolePlayMark}/${ROLE_PLAY_MARKS}`]);
+  const unfinishedBlocks: DocumentBlock[] = [
+    ['h2', describeUnfinished(answers.length, promptCount, t)],
+    ['small', t('exam.incomplete')],
+  ];
+
+  return [
+    ['h1', t('exam.title')],
+    ...(isComplete ? markBlocks : unfinishedBlocks),
     ...criteria.map(({ name, score }): DocumentBlock => ['p', `${t(`exam.${name}`)}: ${score}/100`]),
     ['h2', t('exam.tips')],
     ...tips.map((tip): DocumentBlock => ['p', describeTip(tip, t, uiLang).text]),
     ...answers.flatMap((answer): DocumentBlock[] => [
       ['h2', answer.prompt.text],
-      ...answer.turns.flatMap(({ text, corrections }): DocumentBlock[] => [
+      ...answer.turns.flatMap(({ text, corrections, followUp }): DocumentBlock[] => [
+        ...(followUp ? [['h2', followUp] satisfies DocumentBlock] : []),
         ['p', applyFixes(text, corrections)],
         ...corrections.map(({ message }): DocumentBlock => ['small', message]),
       ]),
+      ...listMissedPointBlocks(answer, t, uiLang),
       ['small', describeAnswer(answer, t)],
     ]),
   ];

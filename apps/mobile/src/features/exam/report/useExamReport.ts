@@ -10,10 +10,11 @@ export function useExamReport(id: string): UseQueryResult<ExamReport> {
   const invalidateQuery = useInvalidateQuery();
   const query = useApiQuery(endpoints.getExamReport, { id, uiLang: useUiLang() });
 
-  // The server saves a new report as it returns it, which adds events and changes the history.
+  // A new report adds events, changes the history and can hand in homework.
   useEffect(() => {
     requestSync();
     void invalidateQuery(endpoints.listExamAttempts);
+    void invalidateQuery(endpoints.getMyClass);
   }, [query.data, requestSync, invalidateQuery]);
   return query;
 }

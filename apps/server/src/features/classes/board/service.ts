@@ -7,6 +7,9 @@ import { publishClassEvent, type ClassEvent } from '../common/events';
 import { upsertItem } from '../common/queries';
 import type { ClassRole } from '../common/access';
 
+/** Enough to read the small print of an A4 worksheet. */
+const IMAGE_SIDE_PIXEL_COUNT = 2048;
+
 const REFETCH_EVENT_TYPES: Record<ClassRole, ClassEvent['type'][]> = {
   student: ['contentChanged'],
   teacher: ['contentChanged', 'studentsChanged', 'membershipEnded'],
@@ -17,7 +20,8 @@ export async function createPost(
   { classId, id, body, imageBase64 }: ParsedInput<typeof endpoints.createPost>,
 ): Promise<void> {
   const { database, clock } = dependencies;
-  const jpeg = imageBase64 === undefined ? null : await encodeJpeg(Buffer.from(imageBase64, 'base64'));
+  const jpeg =
+    imageBase64 === undefined ? null : await encodeJpeg(Buffer.from(imageBase64, 'base64'), IMAGE_SIDE_PIXEL_COUNT);
   const createdAt = clock.now();
   const isNew = await upsertItem(database, 'post', { classId, id, body, jpeg, createdAt });
   if (!isNew) return publishClassEvent(database, { type: 'contentChanged', classId });

@@ -22,12 +22,21 @@ export async function removeClassItem(database: Database, kind: ItemKind, key: C
   await publishClassEvent(database, { type: 'contentChanged', classId: key.classId });
 }
 
+export async function alertUsers(
+  dependencies: Dependencies,
+  classId: string,
+  userIds: string[],
+  getBody: (uiLang: UiLang) => string,
+): Promise<void> {
+  const name = requireFound(await findClassName(dependencies.database, classId));
+  await notifyUsers(dependencies, userIds, (uiLang) => ({ title: name, body: getBody(uiLang), href: '/class' }));
+}
+
 export async function alertStudents(
   dependencies: Dependencies,
   classId: string,
   getBody: (uiLang: UiLang) => string,
 ): Promise<void> {
-  const name = requireFound(await findClassName(dependencies.database, classId));
   const userIds = (await listStudents(dependencies.database, classId)).map(({ userId }) => userId);
-  await notifyUsers(dependencies, userIds, (uiLang) => ({ title: name, body: getBody(uiLang), href: '/class' }));
+  await alertUsers(dependencies, classId, userIds, getBody);
 }

@@ -8,6 +8,7 @@ const ITEM_TABLES = {
   resource: 'classResources',
   quiz: 'classQuizzes',
   homework: 'classHomework',
+  rolePlay: 'classRolePlays',
   game: 'classGames',
 } as const;
 

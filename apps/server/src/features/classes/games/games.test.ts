@@ -68,6 +68,23 @@ it('refuses an answer after the deadline', async () => {
   await expect(sendAnswer(1)).rejects.toMatchObject({ code: 'question_closed' });
 });
 
+it('reveals the answer at the deadline with no teacher connected', async () => {
+  const { student, socket, connectToGame } = await startGame();
+
+  server.clock.advanceMinutes(2);
+  await connectToGame(student);
+
+  await expectView(socket, { phase: 'reveal' });
+});
+
+it('lists a finished game for the teacher', async () => {
+  const { teacher, key } = await startGame();
+
+  await teacher.endGame(key);
+
+  expect((await teacher.getClass(key)).finishedGames).toMatchObject([{ id: key.id, title: 'Week 1' }]);
+});
+
 it('keeps the player of a phone that reconnects', async () => {
   const { student, socket, connectToGame, advanceFrom, sendAnswer } = await startGame();
   await sendAnswer(1);

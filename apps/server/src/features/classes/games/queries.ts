@@ -1,4 +1,4 @@
-import { requireFound, type ClassItemKey, type ClassKey } from '@coach/contract';
+import { requireFound, type ClassItemKey, type ClassKey, type TeacherClass } from '@coach/contract';
 import { sql } from 'kysely';
 import type { Database, Tables } from '../../../database/schema';
 import type { LockMode } from '../common/queries';
@@ -11,6 +11,17 @@ export function findOpenGame(database: Database, classId: string): Promise<{ id:
     .where('classId', '=', classId)
     .where('phase', '<>', 'finished')
     .executeTakeFirst();
+}
+
+export async function listFinishedGames(database: Database, classId: string): Promise<TeacherClass['finishedGames']> {
+  const games = await database
+    .selectFrom('classGames')
+    .select(['id', 'title', 'createdAt'])
+    .where((where) => where.and({ classId, phase: 'finished' }))
+    .where(sql<boolean>`exists (select from class_game_players where game_id = class_games.id)`)
+    .orderBy('createdAt', (order) => order.desc().nullsLast())
+    .execute();
+  return games.map((game) => ({ ...game, createdAt: game.createdAt?.toISOString() ?? null }));
 }
 
 export function findGame(

@@ -21,7 +21,10 @@ async function readSnapshot(database: Database, key: ClassItemKey): Promise<Game
  * Lets all the sockets of a game share one read. Reads of a game run one at a time, and a caller always gets one
  * that starts after its call, so snapshots arrive in order and none predates the event that asked for it.
  */
-export function createSnapshotLoader(database: Database): SnapshotLoader {
+export function createSnapshotLoader(
+  database: Database,
+  onRead: (key: ClassItemKey, game: Game) => void,
+): SnapshotLoader {
   const latestReads = new Map<string, { hasStarted: boolean; snapshot: Promise<GameSnapshot> }>();
 
   return (key) => {
@@ -33,7 +36,9 @@ export function createSnapshotLoader(database: Database): SnapshotLoader {
       await Promise.allSettled([previousRead?.snapshot]);
       read.hasStarted = true;
       try {
-        return await readSnapshot(database, key);
+        const snapshot = await readSnapshot(database, key);
+        onRead(key, snapshot.game);
+        return snapshot;
       } finally {
         if (latestReads.get(mapKey) === read) latestReads.delete(mapKey);
       }

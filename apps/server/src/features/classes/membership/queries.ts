@@ -1,4 +1,4 @@
-import type { Student, StudentKey } from '@coach/contract';
+import type { EndedClass, Student, StudentKey } from '@coach/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/schema';
 import type { MemberState } from '../../../database/classTables';
@@ -28,6 +28,20 @@ export function findActiveMembership(
     .where('classMembers.userId', '=', userId)
     .where('state', '=', 'active')
     .executeTakeFirst();
+}
+
+/** The class that userId joined last, if its teacher removed them or closed it. */
+export async function findEndedClass(database: Database, userId: string): Promise<EndedClass | undefined> {
+  const membership = await database
+    .selectFrom('classMembers')
+    .innerJoin('classes', 'id', 'classId')
+    .select(['name', 'joinedAt', 'state', 'isActive'])
+    .where('classMembers.userId', '=', userId)
+    .orderBy('joinedAt', 'desc')
+    .executeTakeFirst();
+  if (!membership || (membership.isActive && membership.state !== 'removed')) return undefined;
+  const { name, joinedAt, state } = membership;
+  return { name, joinedAt: joinedAt.toISOString(), reason: state === 'removed' ? 'removed' : 'closed' };
 }
 
 /** The members, other than userId, who count against the member limit. */
@@ -69,6 +83,19 @@ export async function upsertMembership(
     .values({ ...key, ...changes })
     .onConflict((conflict) => conflict.columns(['classId', 'userId']).doUpdateSet(changes))
     .execute();
+}
+
+export async function updateDisplayName(database: Database, key: StudentKey, displayName: string): Promise<void> {
+  await database
+    .updateTable('classMembers')
+    .set({ displayName })
+    .where((where) => where.and({ ...key, state: 'active' }))
+    .execute();
+}
+
+export async function hasClassCode(database: Database, id: string, code: string): Promise<boolean> {
+  const query = database.selectFrom('classes').select('id');
+  return (await query.where((where) => where.and({ id, code })).execute()).length > 0;
 }
 
 /** Returns false when the membership is in none of expectedStates. */

@@ -6,8 +6,9 @@ import { getEntitlements } from '../../quota/entitlements';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../rateLimit/service';
 import { isSafeName } from '../../safety/verdict';
 import { publishClassEvent } from '../common/events';
+import { alertUsers } from '../common/items';
 import { listLearnerHomework } from '../homework/service';
-import { findClassAccess } from '../common/queries';
+import { findClassAccess, listStudents, lockClass } from '../common/queries';
 import { listLearnerQuizzes } from '../quizzes/queries';
 import { loadClassContent } from './content';
 import {
@@ -15,12 +16,39 @@ import {
   deleteUncountedPlanExtension,
   findActiveMembership,
   lockClassByCode,
+  updateDisplayName,
   updateMembership,
   upsertMembership,
   upsertPlanExtension,
 } from './queries';
 
 const FAILED_JOINS_PER_USER: RateLimit = { name: 'failedJoinsPerUser', maxCount: 10, windowMinutes: 30 };
+
+const REMOVAL_ALERTS = {
+  en: 'Your teacher has removed you from this class.',
+  es: 'Tu profe te ha quitado de esta clase.',
+  pt: 'O professor removeu você desta turma.',
+};
+
+/** Names that differ only in case, accents, spaces or punctuation are one name to a class. */
+const sameNameCollator = new Intl.Collator('en', { sensitivity: 'base', ignorePunctuation: true });
+
+/** The caller holds the class's lock. */
+async function requireUnusedName(transaction: Database, { classId, userId }: StudentKey, name: string): Promise<void> {
+  const classmates = (await listStudents(transaction, classId)).filter((student) => student.userId !== userId);
+  if (classmates.some(({ displayName }) => sameNameCollator.compare(displayName, name) === 0)) {
+    throw new ApiError('display_name_taken');
+  }
+}
+
+export function renameStudent(database: Database, key: StudentKey, displayName: string): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await lockClass(transaction, key.classId);
+    await requireUnusedName(transaction, key, displayName);
+    await updateDisplayName(transaction, key, displayName);
+    await publishClassEvent(transaction, { type: 'contentChanged', classId: key.classId });
+  });
+}
 
 export async function joinClass(
   dependencies: Dependencies,
@@ -46,6 +74,7 @@ export async function joinClass(
     if (await findActiveMembership(transaction, userId)) throw new ApiError('class_already_joined');
     if ((await countOtherMembers(transaction, key, now)) >= schoolClass.memberLimit) throw new ApiError('class_full');
 
+    await requireUnusedName(transaction, key, displayName);
     await upsertMembership(transaction, key, displayName, now);
     await publishClassEvent(transaction, { type: 'studentsChanged', classId: key.classId });
   });
@@ -65,15 +94,18 @@ export function leaveClass({ database, clock }: Dependencies, key: StudentKey): 
 }
 
 /** Ends the Class plan and the count against the member limit at once, also for a learner who has left. */
-export function removeStudent({ database, clock }: Dependencies, key: StudentKey): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
+export async function removeStudent(dependencies: Dependencies, key: StudentKey): Promise<void> {
+  const { database, clock } = dependencies;
+  const access = await findClassAccess(database, key.classId, key.userId);
+  await database.transaction().execute(async (transaction) => {
     const wasMember = await updateMembership(transaction, key, ['active', 'left'], {
       state: 'removed',
       countedUntil: null,
     });
-    if (!wasMember) return;
-    await deleteUncountedPlanExtension(transaction, key.userId, clock.now());
+    if (wasMember) await deleteUncountedPlanExtension(transaction, key.userId, clock.now());
   });
+  if (access?.state === 'active')
+    await alertUsers(dependencies, key.classId, [key.userId], (uiLang) => REMOVAL_ALERTS[uiLang]);
 }
 
 export async function allowRejoin({ database }: Dependencies, key: StudentKey): Promise<void> {

@@ -69,6 +69,7 @@ describe('the teacher', () => {
         streak: 1,
         lastActiveDate: '2027-03-01',
         mistakeCounts: { ser_estar: 1 },
+        readiness: expect.objectContaining({ 'exam-family': { written: 0, learned: 0, spoken: 0, percent: 0 } }),
       },
     ]);
   });

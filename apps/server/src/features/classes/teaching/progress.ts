@@ -1,4 +1,4 @@
-import { PATTERN_TITLES } from '@coach/content';
+import { computeTopicReadiness, listExamTopics, PATTERN_TITLES } from '@coach/content';
 import type { ClassProgress, Student } from '@coach/contract';
 import {
   computeScore,
@@ -30,6 +30,9 @@ function summarizeProgress(student: Student, progress: Progress, serverDate: Loc
     streak: computeStreak(progress.activityLog, today),
     lastActiveDate,
     mistakeCounts: Object.fromEntries(mistakes.map(({ pattern, count }) => [pattern, count])),
+    readiness: Object.fromEntries(
+      listExamTopics().map(({ id }) => [id, computeTopicReadiness(id, progress.examRecords)]),
+    ),
   };
 }
 

@@ -3,7 +3,7 @@ import { ApiError, CLASS_CODE_LENGTH, type TeacherClass } from '@coach/contract'
 import type { Database } from '../../../database/schema';
 import type { Dependencies } from '../../../dependencies';
 import { upsertUser } from '../../session/queries';
-import { finishGames } from '../games/queries';
+import { finishGames, listFinishedGames } from '../games/queries';
 import { listTeacherHomework } from '../homework/service';
 import { listStudents } from '../common/queries';
 import { loadClassContent } from '../membership/content';
@@ -70,6 +70,7 @@ export async function getTeacherClass({ database, clock }: Dependencies, classId
     ...(await loadClassContent(database, classId)),
     formerStudents: await listCountedFormerMembers(database, classId, clock.now()),
     removedStudents: await listStudents(database, classId, 'removed'),
+    finishedGames: await listFinishedGames(database, classId),
     quizzes: await listTeacherQuizzes(database, classId),
     homework: await listTeacherHomework(database, classId),
   };

@@ -1,5 +1,5 @@
 import type { Turn } from '@coach/contract';
-import type { Variety } from '@coach/domain';
+import type { UiLang, Variety } from '@coach/domain';
 import type { SpeechOptions } from '../../../adapters/speech/speech';
 import type { Dependencies } from '../../../dependencies';
 import { mentionsSelfHarm } from '../../safety/rules';
@@ -18,6 +18,8 @@ export interface Conversation {
   planReply(turns: Turn[], signal: AbortSignal): Reply;
   /** A model answer to the last of turns, as a hint for the recognizer. */
   findExpectedAnswer(turns: Turn[]): string | undefined;
+  /** Called when a connection has closed and its turns are saved. */
+  onClose?(uiLang: UiLang): Promise<void>;
 }
 
 export interface CoachScript extends Conversation {

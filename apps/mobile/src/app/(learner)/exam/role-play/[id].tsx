@@ -1,1 +1,1 @@
-export { RolePlayScreen as default } from '@/features/exam/RolePlayScreen';
+export { RolePlayScreen as default } from '@/features/exam/rolePlays/RolePlayScreen';

@@ -1,18 +1,10 @@
-import { TIME_FRAMES, type Completions, type ExamLevel, type ExamReadiness, type TimeFrame } from '@coach/domain';
-import type { Tense } from '@coach/spanish';
-import questions from '../data/exam/questions.json';
-import rolePlays from '../data/exam/rolePlays.json';
-import topics from '../data/exam/topics.json';
-import { shuffleList, type Random } from './random';
-import type { ExamQuestion, ExamTopic, RolePlay } from './speakingSchemas';
-
-/** The first tense of each is the one to drill. */
-export const TIME_FRAME_TENSES: Record<TimeFrame, [Tense, ...Tense[]]> = {
-  present: ['present'],
-  past: ['preterite', 'imperfect', 'presentPerfect', 'pluperfect'],
-  future: ['future', 'futurePerfect'],
-  conditional: ['conditional', 'conditionalPerfect'],
-};
+import type { ExamLevel, TimeFrame } from '@coach/domain';
+import questions from '../../data/exam/questions.json';
+import rolePlays from '../../data/exam/rolePlays.json';
+import topAnswers from '../../data/exam/topAnswers.json';
+import topics from '../../data/exam/topics.json';
+import { shuffleList, type Random } from '../random';
+import type { ExamQuestion, ExamTopic, RolePlay, TopAnswer } from '../speakingSchemas';
 
 /** The eleven questions after the opener. */
 const MOCK_TIME_FRAMES: TimeFrame[] = [
@@ -48,6 +40,20 @@ export function findExamQuestion(id: string | undefined): ExamQuestion | undefin
   return (questions as ExamQuestion[]).find((question) => question.id === id);
 }
 
+export function listTopAnswers(): TopAnswer[] {
+  return topAnswers as TopAnswer[];
+}
+
+export function findTopAnswer(questionId: string | undefined): TopAnswer | undefined {
+  return listTopAnswers().find((answer) => answer.questionId === questionId);
+}
+
+/** Each topic has one main question for each time frame. They are the questions with a top answer. */
+export function listMainQuestions(): ExamQuestion[] {
+  const mainIds = new Set(topAnswers.map(({ questionId }) => questionId));
+  return listExamQuestions().filter(({ id }) => mainIds.has(id));
+}
+
 /** A year with no role-plays of its own gets all of them. */
 export function listRolePlays(examYear?: number): RolePlay[] {
   const yearRolePlays = rolePlays.filter(({ examYears }) => examYears.some((year) => year === examYear));
@@ -72,23 +78,4 @@ export function planMock(examLevel: ExamLevel, previousIds: string[], random: Ra
     if (question) plannedQuestions.push(question);
   }
   return plannedQuestions;
-}
-
-/** From the best score of each topic in each time frame, where an unanswered one is 0. */
-export function computeExamReadiness(completions: Completions): ExamReadiness {
-  const bestScores = new Map<string, number>();
-  for (const { id, topic, timeFrame } of listExamQuestions()) {
-    const key = `${topic} ${timeFrame}`;
-    bestScores.set(key, Math.max(bestScores.get(key) ?? 0, completions[`exam:${id}`]?.bestScore ?? 0));
-  }
-
-  const readiness: ExamReadiness = { byTopic: {}, byTimeFrame: { present: 0, past: 0, future: 0, conditional: 0 } };
-  for (const { id } of topics) {
-    for (const timeFrame of TIME_FRAMES) {
-      const score = bestScores.get(`${id} ${timeFrame}`) ?? 0;
-      readiness.byTopic[id] = (readiness.byTopic[id] ?? 0) + score / TIME_FRAMES.length;
-      readiness.byTimeFrame[timeFrame] += score / topics.length;
-    }
-  }
-  return readiness;
 }

@@ -1,0 +1,1 @@
+export { LearnRolePlayScreen as default } from '@/features/exam/rolePlays/LearnRolePlayScreen';

@@ -1,0 +1,1 @@
+export { ExamPlanScreen as default } from '@/features/exam/plan/ExamPlanScreen';

@@ -1,0 +1,1 @@
+export { SelfMarkedScreen as default } from '@/features/exam/selfMarked/SelfMarkedScreen';

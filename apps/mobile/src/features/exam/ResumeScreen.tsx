@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLocalSearchParams } from 'expo-router';
+import { endpoints } from '@coach/contract';
+import { RequestStatus } from '@/api/RequestStatus';
+import { useApiQuery } from '@/api/useApiQuery';
+import { NotFoundScreen } from '@/ui/NotFoundScreen';
+import { Screen } from '@/ui/Screen';
+import { ExamSession } from './ExamSession';
+import { showReport } from './report/showReport';
+
+export function ResumeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApiQuery(endpoints.listExamAttempts, {});
+  const mode = query.data?.find((attempt) => attempt.id === id)?.mode;
+
+  if (mode) {
+    const title = t(mode === 'single' ? 'exam.title' : `exam.${mode}`);
+    return <ExamSession title={title} attempt={{ id, mode }} onEnd={(reason) => showReport(id, reason)} />;
+  }
+  if (query.isSuccess && query.fetchStatus === 'idle') return <NotFoundScreen />;
+  return (
+    <Screen title={t('exam.title')}>
+      <RequestStatus query={query} />
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { useMemo } from 'react';
+import { listExamParts } from '@coach/content';
+import { addLocalDays, MOCK_ID, planExam, type ExamPlan, type ExamTask } from '@coach/domain';
+import { useToday } from '@/device/useToday';
+import { useProfile, useProgress } from '@/store/useProgress';
+import { useRolePlays } from '@/features/exam/rolePlays/useRolePlays';
+
+/** The plan's length while no exam date lies ahead. */
+const DEFAULT_PLAN_DAYS = 70;
+
+interface ExamPlanState extends ExamPlan {
+  /** Undefined once today's work is done. */
+  nextTask: ExamTask | undefined;
+  /** The parts practised today, whether they were planned or not. */
+  doneTasks: ExamTask[];
+}
+
+export function useExamPlan(): ExamPlanState {
+  const today = useToday();
+  const profile = useProfile();
+  const records = useProgress('examRecords');
+  const { examRolePlays } = useRolePlays();
+  const examDate =
+    profile.examDate && profile.examDate >= today ? profile.examDate : addLocalDays(today, DEFAULT_PLAN_DAYS);
+
+  return useMemo(() => {
+    const parts = listExamParts(
+      records,
+      examRolePlays.map(({ id }) => id),
+    );
+    const mockDates = records[MOCK_ID]?.spokenDates ?? [];
+    const plan = planExam({ today, examDate, parts, mockDates });
+    const doneTasks = parts.filter(({ visitDates }) => visitDates.includes(today)).map(({ task }) => task);
+    const hasSatMock = mockDates.includes(today);
+    if (hasSatMock) doneTasks.unshift({ kind: 'mock', id: MOCK_ID });
+
+    // Other work, such as a teacher's homework, takes the place of a planned task, which then moves to a later day.
+    const tasks = plan.days[0]?.tasks ?? [];
+    const isDayDone = hasSatMock || doneTasks.length >= tasks.length;
+    const nextTask = isDayDone ? undefined : tasks.find((task) => !doneTasks.some(({ id }) => id === task.id));
+    return { ...plan, nextTask, doneTasks };
+  }, [records, examRolePlays, today, examDate]);
+}

@@ -1,0 +1,22 @@
+import { randomUUID } from 'node:crypto';
+import { connectToSession } from './liveClient';
+
+/** Creates or resumes an attempt, types up to answerCount answers and closes the socket. It asks for no report. */
+export async function typeExamAnswers(server, student, attempt, answerCount = Infinity) {
+  const input = { id: randomUUID(), mode: 'single', examLevel: 'higher', localDate: '2027-03-01', ...attempt };
+  await student.createExamAttempt(input);
+  const socket = await connectToSession(server, student, input.id);
+  let turns = socket.initialTurns;
+  for (let count = 0; count < answerCount && turns.at(-1).prompt.kind !== 'closing'; count++) {
+    socket.sendMessage({ type: 'typedTurn', id: randomUUID(), text: 'En mi familia somos cuatro personas.' });
+    turns = await socket.waitForTurns();
+  }
+  socket.close();
+  return input.id;
+}
+
+/** Answers one question, and resolves once its report is stored. */
+export async function answerExamQuestion(server, student, contentId: string, homeworkId?: string) {
+  const id = await typeExamAnswers(server, student, { contentId, homeworkId });
+  await student.getExamReport({ id, uiLang: 'en' });
+}
