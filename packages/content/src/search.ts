@@ -10,7 +10,7 @@ import {
 import queryWords from '../data/lookup/queryWords.json';
 import { listDialogues } from './dialogues';
 import { censorWord } from './lookup/schoolMode';
-import { getWordIndexes, searchItems, suggestSpellings } from './lookup/wordSearch';
+import { WORD_INDEX_GETTERS, searchItems, suggestSpellings } from './lookup/wordSearch';
 import type { Word } from './lookup/words';
 import { searchNotes } from './notes';
 import type { Dialogue, GrammarNote } from './schemas';
@@ -76,8 +76,7 @@ export function searchLibrary(query: string, { schoolMode }: { schoolMode: boole
   return { ...results, spellings: isMiss ? suggestSpellings(query, MAX_SECTION_LENGTH) : [] };
 }
 
-/** Builds what the first search would build. A screen can call this before the first keystroke. */
+/** Builds the largest index, about half of the first search's work. A screen calls this before the first keystroke. */
 export function loadSearchIndex(): void {
-  getWordIndexes();
-  getLineIndex();
+  WORD_INDEX_GETTERS.meanings();
 }

@@ -26,14 +26,16 @@ const IRREGULAR_FORMS = new Map(Object.entries(queryWords.irregularForms));
 const DOUBLED_CONSONANT_PATTERN = /([^aeiou])\1$/;
 
 /** The rows are the course's items, then the dictionary's entries. */
-export const getWordIndexes = createLazyGetter(() => {
-  const headwords = listAllItems().map(({ es, variants }) => (variants ? `${es};${variants.join(';')}` : es));
-  const meanings = listAllItems().map(({ en, pt }) => `${en};${pt}`);
-  return {
-    spanish: buildTermIndex(headwords.concat(listHeadwords())),
-    meanings: buildTermIndex(meanings.concat(listMeanings())),
-  };
-});
+export const WORD_INDEX_GETTERS = {
+  spanish: createLazyGetter(() => {
+    const itemRows = listAllItems().map(({ es, variants }) => (variants ? `${es};${variants.join(';')}` : es));
+    return buildTermIndex(itemRows.concat(listHeadwords()));
+  }),
+  meanings: createLazyGetter(() => {
+    const itemRows = listAllItems().map(({ en, pt }) => `${en};${pt}`);
+    return buildTermIndex(itemRows.concat(listMeanings()));
+  }),
+};
 
 function getRowWord(rowIndex: number): Word | undefined {
   const items = listAllItems();
@@ -42,7 +44,7 @@ function getRowWord(rowIndex: number): Word | undefined {
 
 /** A match in a row's meanings can lie in a sense that is left to the course's item. */
 function findIndexedWords(indexName: 'spanish' | 'meanings', fragment: string, limit: number): Word[] {
-  return findRows(getWordIndexes()[indexName], fragment, limit)
+  return findRows(WORD_INDEX_GETTERS[indexName](), fragment, limit)
     .flatMap((rowIndex) => getRowWord(rowIndex) ?? [])
     .filter((word) => indexName === 'spanish' || 'id' in word || hasFragment(`${word.en};${word.pt}`, fragment))
     .map((word) => ({ word, band: getFrequencyBand(word) }))
@@ -113,7 +115,7 @@ export function searchItems(query: string, limit: number): Word[] {
 export function suggestSpellings(query: string, limit: number): string[] {
   const term = normalizeTerm(query.slice(0, MAX_QUERY_LENGTH));
   const maxDistance = term.length < MIN_LENGTH_FOR_MAX_DISTANCE ? 1 : MAX_EDIT_DISTANCE;
-  const index = getWordIndexes().spanish;
+  const index = WORD_INDEX_GETTERS.spanish();
   const fragments = term.length > MIN_STEM_LENGTH ? [`;${term.slice(0, 2)}`, `${term.slice(-3)};`] : [];
   const matches = [...new Set(fragments.flatMap((fragment) => findRows(index, fragment, Infinity)))].flatMap(
     (rowIndex) => {
