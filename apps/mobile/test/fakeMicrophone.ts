@@ -3,6 +3,7 @@ import { synthesizeVowel } from '../../server/test/audio';
 
 const SAMPLE_RATE = 48_000;
 const BUFFERS_PER_SECOND = 10;
+const SPEECH_BUFFER = synthesizeVowel(SAMPLE_RATE / BUFFERS_PER_SECOND, SAMPLE_RATE);
 
 export function createFakeMicrophone() {
   let listeners;
@@ -19,8 +20,8 @@ export function createFakeMicrophone() {
         listeners = newListeners;
         signal.addEventListener('abort', () => resolve((listeners = undefined)));
       }),
-    emitSpeech: (seconds: number) =>
-      emitBuffers(synthesizeVowel(SAMPLE_RATE / BUFFERS_PER_SECOND, SAMPLE_RATE), seconds),
+    emitSpeechBuffer: () => listeners.onSamples(SPEECH_BUFFER, SAMPLE_RATE),
+    emitSpeech: (seconds: number) => emitBuffers(SPEECH_BUFFER, seconds),
     emitSilence: (seconds: number) => emitBuffers(new Float32Array(SAMPLE_RATE / BUFFERS_PER_SECOND), seconds),
     emitInterruption: () => listeners.onInterruption(),
   };

@@ -4,7 +4,9 @@ import { mergeEvents } from './events';
 import { runTransaction, type LocalStore } from './localStore';
 import { dequeueEvents, enqueueWholeLog, readOutboxBatch } from './outbox';
 
-export type SendSyncRequest = (input: RequestInput<typeof endpoints.sync>) => Promise<Output<typeof endpoints.sync>>;
+type SyncResponse = Output<typeof endpoints.sync>;
+
+export type SendSyncRequest = (input: RequestInput<typeof endpoints.sync>) => Promise<SyncResponse>;
 
 interface SyncState {
   cursor: number;
@@ -19,13 +21,26 @@ export const syncStateDocument: StoredDocument<SyncState> = {
   defaultValue: { cursor: 0, cursorProof: '', latestSequence: 0, hasRestored: false },
 };
 
+/** A commit rewrites the index pages of the whole store, so a first sync makes this many whatever its size. */
+const RESTORE_COMMIT_COUNT = 10;
+
+/** Appends the following pages to response, until it holds one commit's share of the history. */
+async function extendResponse(response: SyncResponse, sendRequest: SendSyncRequest): Promise<SyncResponse> {
+  const { events, cursor, cursorProof, latestSequence, rejectedIndexes } = response;
+  if (cursor === latestSequence || events.length >= latestSequence / RESTORE_COMMIT_COUNT) return response;
+
+  const nextPage = await sendRequest({ cursor, cursorProof, events: [] });
+  return extendResponse({ ...nextPage, rejectedIndexes, events: [...events, ...nextPage.events] }, sendRequest);
+}
+
 /** Sends the outbox and receives new events until neither side has more. It is safe to interrupt and to repeat. */
 export async function syncStore(store: LocalStore, sendRequest: SendSyncRequest): Promise<void> {
   let hasMore = true;
   while (hasMore) {
     const state = readDocument(store, syncStateDocument);
     const sentEvents = state.cursor < state.latestSequence ? [] : readOutboxBatch(store);
-    const response = await sendRequest({ cursor: state.cursor, cursorProof: state.cursorProof, events: sentEvents });
+    const firstPage = await sendRequest({ cursor: state.cursor, cursorProof: state.cursorProof, events: sentEvents });
+    const response = state.hasRestored ? firstPage : await extendResponse(firstPage, sendRequest);
 
     const { cursor, cursorProof, latestSequence, hasLostEvents } = response;
     const isUpToDate = cursor === latestSequence && !hasLostEvents;

@@ -9,7 +9,8 @@ import {
 import { findItem } from '../items';
 import { compareAnswer, type Comparison } from '../judging/compareAnswer';
 import { findNearestAnswer } from '../judging/nearestAnswer';
-import { splitWords } from '../judging/words';
+import { loadEquivalents } from '../judging/equivalents';
+import { listPartsOfSpeech, splitWords } from '../judging/words';
 import { listSynonymAnswers } from '../meanings';
 import { spellNumbersAs } from '../numbers';
 import { fillGap, GAP, type ChoiceExercise, type Exercise } from './exercise';
@@ -32,7 +33,7 @@ const SUBJECT_PATTERNS: Record<PersonOrVos, RegExp> = {
   '3p': /^(ell[oa]s|ustedes)\s/i,
 };
 
-/** "yo hablo" is as correct as "hablo". */
+/** Removes a leading subject pronoun of person, which is optional. */
 function removeSubject(answer: string, person: PersonOrVos): string {
   return answer.normalize().trim().replace(SUBJECT_PATTERNS[person], '');
 }
@@ -84,6 +85,8 @@ export function buildAnswerDrafts(
     return exercise.pattern ? [{ type: 'patternAnsweredCorrectly', pattern: exercise.pattern }] : [];
 
   if (faults && fixes) {
+    // An unexplained word can be a correct synonym, and the other differences its consequence.
+    if (faults.some(({ kind, pattern }) => kind === 'otherWord' && !pattern)) return [];
     const correctedText = applyFixes(answer, fixes).replace(/ +/g, ' ').trim();
     const patterns = new Set(faults.flatMap(({ pattern }) => pattern ?? []));
     return [...patterns].map((pattern) => ({ type: 'mistakeMade', pattern, text: answer, correctedText }));
@@ -107,4 +110,10 @@ export function buildDisputeDrafts(
   );
   const comment = `Rejected "${answer}" for "${solution.es}"`;
   return [...retractions, { type: 'contentReported', contentId: lessonId ?? itemId ?? 'own-sentence', comment }];
+}
+
+/** Loads the data that the first call of judgeAnswer would otherwise wait for. */
+export function prepareJudging(): void {
+  loadEquivalents();
+  listPartsOfSpeech('hablo');
 }

@@ -9,8 +9,9 @@ type AddressForm = (typeof addressForms)[number];
 const THIRD_PERSON_SUBJECT = /\b(he|she)\b|(^|[,.] |\b(and|but|does|is) )it\b/i;
 
 function findTuReading(words: string[], index: number, key: SentenceKey): VerbReading | undefined {
-  const canBeImperative =
-    (index === 0 || isInClass(words[index - 1], 'clauseOpeners')) && !THIRD_PERSON_SUBJECT.test(key.english);
+  const followsComma = key.wordings.some((wording) => wording.includes(`, ${words[index]} `));
+  const startsClause = index === 0 || followsComma || isInClass(words[index - 1], 'clauseOpeners');
+  const canBeImperative = startsClause && !THIRD_PERSON_SUBJECT.test(key.english);
   return listFiniteReadings(words, index).find(
     ({ person, tense, pronouns }) =>
       person === '2s' && (tense !== 'imperativeAffirmative' || canBeImperative || pronouns.length > 0),
@@ -24,7 +25,8 @@ function convertAddress(words: string[], key: SentenceKey, address: AddressForm,
     clitic === 'te' ? (isReflexive ? address.reflexivePronoun : objectPronoun) : clitic;
 
   return words.map((word, index) => {
-    if (word === 'te') return convertClitic(word, Boolean(tuReadings[index + 1] ?? tuReadings[index + 2]));
+    if (word === 'te')
+      return convertClitic(word, Boolean(tuReadings[isInClass(words[index + 1], 'clitics') ? index + 2 : index + 1]));
 
     const tuReading = tuReadings[index];
     const reading = tuReading
@@ -33,7 +35,10 @@ function convertAddress(words: string[], key: SentenceKey, address: AddressForm,
     if (!reading) return (address.words as Record<string, string>)[word] ?? word;
 
     const hasTuSubject = tuReadings.slice(0, index + 1).some(Boolean);
-    const clitics = reading.pronouns.map((clitic) => convertClitic(clitic, hasTuSubject));
+    // Before a second pronoun, le becomes se, which is also the reflexive.
+    const clitics = reading.pronouns.map((clitic) =>
+      convertClitic(clitic, hasTuSubject || reading.pronouns.length > 1),
+    );
     return attachPronouns(getBareForm(reading) || word, clitics, reading.person);
   });
 }
@@ -47,9 +52,17 @@ export function rewriteAddress(words: string[], key: SentenceKey): string[][] {
       index + 1 < words.length &&
       !isInClass(words[index + 1], 'prepositions'),
   );
+  // The first object pronoun is the dative. The others replace te only where it is the direct object.
+  const hasDirectObjectTe = words.some(
+    (word, index) =>
+      listVerbReadings(word).some(({ infinitive }) => isInClass(infinitive, 'accusativeVerbs')) &&
+      !isInClass(words[index + 1], 'articles', 'determiners'),
+  );
   return addressForms
     .filter(({ isPlural }) => !(isPlural && hasPredicate))
     .flatMap((address) =>
-      address.objectPronouns.map((objectPronoun) => convertAddress(words, key, address, objectPronoun)),
+      address.objectPronouns
+        .slice(0, hasDirectObjectTe ? undefined : 1)
+        .map((objectPronoun) => convertAddress(words, key, address, objectPronoun)),
     );
 }

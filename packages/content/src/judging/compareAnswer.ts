@@ -1,10 +1,10 @@
 import type { TextSpan } from '@coach/domain';
 import { explainAnswer, removeAccents, type AnswerExplanation } from '@coach/spanish';
 import { diffArrays } from 'diff';
-import { findWordSpans } from '../glosses';
+import { findGlosses, findWordSpans } from '../glosses';
 import { diagnoseFault, hasPortugueseSpelling, type Fault } from './faults';
 import { isSlippedKey } from './slips';
-import { isInClass, splitWords } from './words';
+import { isInClass, isPermutation, listVerbReadings, splitWords } from './words';
 
 /** With more differences than this, the answer is another sentence and no reason is named. */
 const MAX_DIAGNOSED_COUNT = 2;
@@ -24,11 +24,22 @@ interface Difference {
   expectedWords: string[];
 }
 
+/** Without its accent, a vos form such as tenés is far more often a tú form that lacks its stem change. */
+function isVosForm(word: string): boolean {
+  const readings = listVerbReadings(word);
+  return (
+    readings.length > 0 &&
+    readings.every(({ person }) => person === 'vos') &&
+    findGlosses(word).every((gloss) => gloss.readings.length > 0)
+  );
+}
+
 function isSameWord(actual: string, expected: string): boolean {
   if (actual === expected) return true;
   return (
     removeAccents(actual) === removeAccents(expected) &&
     !hasPortugueseSpelling(actual, expected) &&
+    !isVosForm(expected) &&
     explainAnswer(actual, [expected]).result !== 'incorrect'
   );
 }
@@ -84,12 +95,7 @@ export function compareAnswer(answer: string, expected: string): Comparison {
   };
   if (differences.length === 0) return { ...result, isCorrect: true, faults: [] };
 
-  const sortWords = (words: string[]): string => words.map(removeAccents).sort().join(' ');
-  if (
-    !result.explanation.otherReading &&
-    differences.length > 1 &&
-    sortWords(answerWords) === sortWords(expectedWords)
-  ) {
+  if (!result.explanation.otherReading && differences.length > 1 && isPermutation(answerWords, expectedWords)) {
     return {
       ...result,
       isCorrect: false,

@@ -1,10 +1,20 @@
-import { findLemmaCandidates, getVerb } from '@coach/spanish';
+import { getVerb } from '@coach/spanish';
 import equivalentGroups from '../../data/language/equivalents.json';
+import senseGroups from '../../data/language/senseEquivalents.json';
 import { getHeadword, listAllItems } from '../items';
 import type { Item } from '../schemas';
-import { flipAgreement } from './genderRewrites';
-import { inflectLike } from './inflection';
-import { listVerbReadings, splitWords } from './words';
+import { findContextGender, flipAgreement, flipObjectPronouns } from './genderRewrites';
+import { inflectAsPronominal, inflectLike } from './inflection';
+import {
+  hasEnglishWord,
+  isInClass,
+  listLemmas,
+  listPartsOfSpeech,
+  listVerbReadings,
+  spliceWords,
+  splitWords,
+  type SentenceKey,
+} from './words';
 
 /** A dictionary form of one or more words. Its first word inflects. */
 interface Headword {
@@ -35,30 +45,45 @@ export function buildReplacementIndex(pairs: [string, string][]): ReplacementInd
   return index;
 }
 
+/** After a stressed pronoun, a conjugated phrase needs a replacement in the same person: "yo quisiera" is not "yo me gustaría". */
+function keepsSubject(words: string[], startIndex: number, replacement: string): boolean {
+  const previousWord = words.slice(0, startIndex).findLast((word) => !isInClass(word, 'preverbalAdverbs'));
+  if (!['yo', 'tú', 'nosotros', 'nosotras', 'mí', 'ti'].includes(previousWord ?? '')) return true;
+  const getPerson = (word = ''): string | undefined =>
+    isInClass(word, 'clitics') ? word : listVerbReadings(word)[0]?.person;
+  return getPerson(words[startIndex]) === getPerson(replacement);
+}
+
 /** Each way to replace the headword that starts at startIndex, with agreement. Results have the indexes of words. */
 export function listReplacements(words: string[], startIndex: number, index: ReplacementIndex): string[][] {
   const word = words[startIndex] ?? '';
-  const lemmas = new Set([...findLemmaCandidates(word), ...listVerbReadings(word).map(({ infinitive }) => infinitive)]);
-  return [...lemmas]
+  return listLemmas(word)
     .flatMap((lemma) => index.get(lemma) ?? [])
     .flatMap(({ source, target }) => {
       const [sourceLemma = '', ...sourceTail] = source.words;
       const [targetLemma = '', ...targetTail] = target.words;
       if (sourceTail.some((tailWord, offset) => words[startIndex + 1 + offset] !== tailWord)) return [];
-      const form = inflectLike(word, sourceLemma, targetLemma, !source.gender);
+      if (!getVerb(sourceLemma) && !keepsSubject(words, startIndex, targetLemma)) return [];
+      const form =
+        inflectLike(word, sourceLemma, targetLemma, source.gender ? 'fixed' : findContextGender(words, startIndex)) ??
+        inflectAsPronominal(words, startIndex, sourceLemma, targetLemma);
       if (!form) return [];
 
       const changesGender = source.gender && target.gender && source.gender !== target.gender;
-      const result = changesGender ? flipAgreement(words, startIndex, source.words.length) : [...words];
+      const result = changesGender
+        ? flipObjectPronouns(flipAgreement(words, startIndex, source.words.length), startIndex)
+        : [...words];
       result.fill('', startIndex, startIndex + source.words.length)[startIndex] = [form, ...targetTail].join(' ');
       return [result];
     });
 }
 
-/** A pronoun's variant, such as vos, also changes the verb, which rewriteAddress does. */
+/** A pronoun's variant, such as vos, changes the verb, a determiner's is a short form, and a pronominal verb's can need a preposition. */
 function listItemPairs(item: Item): [string, string][] {
-  if (item.partOfSpeech === 'pronoun') return [];
-  return [...(item.variants ?? []), ...(item.synonyms ?? [])].map((equivalent) => [getHeadword(item), equivalent]);
+  if (item.partOfSpeech === 'pronoun' || item.partOfSpeech === 'determiner') return [];
+  return [...(item.variants ?? []), ...(item.synonyms ?? [])]
+    .filter((equivalent) => equivalent.endsWith('se') === item.es.endsWith('se') || item.kind !== 'verb')
+    .map((equivalent) => [getHeadword(item), equivalent]);
 }
 
 function listGroupPairs(group: string[]): [string, string][] {
@@ -68,12 +93,44 @@ function listGroupPairs(group: string[]): [string, string][] {
 }
 
 let equivalentIndex: ReplacementIndex | undefined;
+const senseIndexes = new WeakMap<SentenceKey, ReplacementIndex>();
 
-/** A regional variant or a synonym can replace a word, in the same form. */
-export function rewriteEquivalents(words: string[]): string[][] {
-  const index = (equivalentIndex ??= buildReplacementIndex([
+/** The words of a sense group are synonyms only in the sense that one of its English words gives them in the prompt. */
+function getSenseIndex(key: SentenceKey): ReplacementIndex {
+  const index =
+    senseIndexes.get(key) ??
+    buildReplacementIndex(
+      senseGroups
+        .filter(({ english }) => hasEnglishWord(key, english))
+        .flatMap(({ spanish }) => listGroupPairs(spanish)),
+    );
+  senseIndexes.set(key, index);
+  return index;
+}
+
+export function loadEquivalents(): ReplacementIndex {
+  return (equivalentIndex ??= buildReplacementIndex([
     ...listAllItems().flatMap(listItemPairs),
     ...equivalentGroups.flatMap(listGroupPairs),
   ]));
-  return words.flatMap((_, startIndex) => listReplacements(words, startIndex, index));
+}
+
+/** A regional variant or a synonym can replace a word, in the same form. */
+export function rewriteEquivalents(words: string[], key: SentenceKey): string[][] {
+  // A second replacement of an adjective could lose its gender: contenta, feliz, contento.
+  const authorText = key.wordings.join(' ').toLowerCase();
+  const isReplaceable = (word: string): boolean =>
+    authorText.includes(word) || !listPartsOfSpeech(word).includes('adjective');
+  return [loadEquivalents(), getSenseIndex(key)].flatMap((index) =>
+    words.flatMap((word, startIndex) => (isReplaceable(word) ? listReplacements(words, startIndex, index) : [])),
+  );
+}
+
+/** "Muy" and an adjective in -o or -a is also the adjective in -ísimo. */
+export function rewriteSuperlatives(words: string[]): string[][] {
+  return words.flatMap((word, index) => {
+    const [, stem, ending] = (words[index - 1] === 'muy' && /^(.+[^iíe])([oa]s?)$/.exec(word)) || [];
+    const superlative = `${stem?.replace(/c$/, 'qu').replace(/g$/, 'gu')}ísim${ending}`;
+    return stem && listPartsOfSpeech(superlative).length > 0 ? [spliceWords(words, index - 1, 2, superlative)] : [];
+  });
 }

@@ -1,7 +1,6 @@
 import type { MistakePattern } from '@coach/domain';
 import {
   diagnoseConjugation,
-  findLemmaCandidates,
   getPlural,
   removeAccents,
   TENSES,
@@ -12,7 +11,7 @@ import { distance } from 'fastest-levenshtein';
 import confusions from '../../data/language/confusions.json';
 import { findGlosses } from '../glosses';
 import { findOppositeGender } from './genderRewrites';
-import { isInClass, listVerbReadings } from './words';
+import { isInClass, listLemmas, listVerbReadings } from './words';
 
 /** Letters and groups that Portuguese has and Spanish lacks. */
 const PORTUGUESE_SPELLING = /[âãàêôõç]|ss|nh|lh|m$/;
@@ -37,10 +36,6 @@ export type Fault = { actual: string; expected: string; pattern?: MistakePattern
 
 export function hasPortugueseSpelling(actual: string, expected: string): boolean {
   return PORTUGUESE_SPELLING.test(actual) && !PORTUGUESE_SPELLING.test(expected);
-}
-
-function listLemmas(word: string): string[] {
-  return [...findLemmaCandidates(word), ...listVerbReadings(word).map(({ infinitive }) => infinitive)];
 }
 
 function findConfusionPattern(actual: string, expected: string): MistakePattern | undefined {

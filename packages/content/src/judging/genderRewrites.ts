@@ -2,7 +2,14 @@ import { getFeminine, getPlural } from '@coach/spanish';
 import feminineForms from '../../data/language/feminineForms.json';
 import wordClasses from '../../data/language/wordClasses.json';
 import { findGlosses } from '../glosses';
-import { hasEnglishWord, isInClass, listFiniteReadings, listVerbReadings, type SentenceKey } from './words';
+import {
+  hasEnglishWord,
+  isInClass,
+  listFiniteReadings,
+  listPartsOfSpeech,
+  listVerbReadings,
+  type SentenceKey,
+} from './words';
 
 type GenderPair = [masculine: string, feminine: string];
 
@@ -22,10 +29,6 @@ function findOppositeForm(word: string, pairs: GenderPair[]): string | undefined
 const DETERMINER_PAIRS: GenderPair[] = Object.entries(feminineForms);
 const PERSON_NOUN_PAIRS = wordClasses.personNouns.flatMap(listGenderPairs);
 
-function hasPartOfSpeech(word: string, partOfSpeech: string): boolean {
-  return findGlosses(word).some(({ entry }) => entry.partOfSpeech === partOfSpeech);
-}
-
 /** A determiner, an adjective or a noun for a person in the other gender. Undefined for any other word. */
 export function findOppositeGender(word: string): string | undefined {
   const listAdjectivePairs = (): GenderPair[] =>
@@ -33,8 +36,14 @@ export function findOppositeGender(word: string): string | undefined {
   return (
     findOppositeForm(word, DETERMINER_PAIRS) ??
     findOppositeForm(word, PERSON_NOUN_PAIRS) ??
-    findOppositeForm(word, listAdjectivePairs())
+    (listPartsOfSpeech(word).includes('adjective') ? findOppositeForm(word, listAdjectivePairs()) : undefined)
   );
+}
+
+/** The gender of the last determiner before index, which an adjective at index is likely to agree with. */
+export function findContextGender(words: string[], index: number): 'm' | 'f' {
+  const determiner = words.slice(0, index).findLast((word) => findOppositeForm(word, DETERMINER_PAIRS));
+  return DETERMINER_PAIRS.some(([, feminine]) => feminine === determiner) ? 'f' : 'm';
 }
 
 function isCopula(word: string | undefined): boolean {
@@ -49,7 +58,10 @@ function flipFollowingWords(words: string[], startIndex: number): string[] {
     const oppositeWord = findOppositeGender(word);
     const startsOtherNounPhrase =
       findOppositeForm(word, DETERMINER_PAIRS) && !findOppositeGender(words[index + 1] ?? '');
-    if (startsOtherNounPhrase || !(oppositeWord || word === 'y' || isCopula(word) || hasPartOfSpeech(word, 'adverb')))
+    if (
+      startsOtherNounPhrase ||
+      !(oppositeWord || word === 'y' || isCopula(word) || listPartsOfSpeech(word).includes('adverb'))
+    )
       break;
     result[index] = oppositeWord ?? word;
   }
@@ -63,16 +75,36 @@ export function flipAgreement(words: string[], nounIndex: number, nounLength = 1
     const oppositeWord = findOppositeGender(words[index] ?? '');
     if (!oppositeWord) break;
     result[index] = oppositeWord;
+    // Only todo can precede the determiner of its own noun phrase.
+    if (
+      findOppositeForm(words[index] ?? '', DETERMINER_PAIRS) &&
+      !findOppositeForm(words[index - 1] ?? '', DETERMINER_PAIRS)
+    )
+      break;
   }
   return result;
+}
+
+/** Changes the gender of the later object pronouns that have the number of the noun at nounIndex. */
+export function flipObjectPronouns(words: string[], nounIndex: number): string[] {
+  const pair: GenderPair = words[nounIndex - 1]?.endsWith('s') ? ['los', 'las'] : ['lo', 'la'];
+  return words.map((word, index) => {
+    const nextWord = words[index + 1] ?? '';
+    const precedesVerb = listVerbReadings(nextWord).length > 0 && !listPartsOfSpeech(nextWord).includes('noun');
+    const pronoun = precedesVerb && pair.includes(word) ? word : listVerbReadings(word)[0]?.pronouns.at(-1);
+    const oppositePronoun = index > nounIndex && pronoun && findOppositeForm(pronoun, [pair]);
+    return oppositePronoun ? word.slice(0, -pronoun.length) + oppositePronoun : word;
+  });
 }
 
 /** The speaker and the listener can have either gender. So can a third person whose gender the prompt does not show. */
 export function rewriteGender(words: string[], key: SentenceKey): string[][] {
   const isThirdPersonOpen = key.isGenderOpen && !hasEnglishWord(key, 'he|him|his|she|her');
+  // The verb of usted is in the third person.
+  const describesListener = hasEnglishWord(key, 'are you|you are|you re|you were') && !hasEnglishWord(key, 'is|was|it');
   const isSpeakerOrListener = (index: number): boolean =>
     listFiniteReadings(words, index).some(
-      ({ person, tense }) => !person?.startsWith('3') && tense !== 'imperativeAffirmative',
+      ({ person, tense }) => (describesListener || !person?.startsWith('3')) && tense !== 'imperativeAffirmative',
     );
 
   return words.flatMap((word, index) => {

@@ -5,18 +5,23 @@ import {
   getPlural,
   getVerb,
   getVerbForms,
+  REFLEXIVE_PRONOUNS,
   type VerbReading,
 } from '@coach/spanish';
-import { listVerbReadings } from './words';
+import { isInClass, listFiniteReadings, listVerbReadings } from './words';
 
 type VerbCell = Pick<VerbReading, 'infinitive' | 'tense' | 'person'>;
 
-const NOMINAL_INFLECTIONS: ((lemma: string) => string)[] = [
-  String,
-  getPlural,
-  getFeminine,
-  (lemma) => getPlural(getFeminine(lemma)),
-];
+type Inflection = (lemma: string) => string;
+
+const MASCULINE_INFLECTIONS: Inflection[] = [String, getPlural];
+const FEMININE_INFLECTIONS: Inflection[] = [getFeminine, (lemma) => getPlural(getFeminine(lemma))];
+/** In the order to try, which decides for an adjective with one form for both genders. */
+const NOMINAL_INFLECTIONS = {
+  fixed: MASCULINE_INFLECTIONS,
+  m: [...MASCULINE_INFLECTIONS, ...FEMININE_INFLECTIONS],
+  f: [...FEMININE_INFLECTIONS, ...MASCULINE_INFLECTIONS],
+};
 
 /** The usual form of a cell, without pronouns. It is empty when the verb lacks the cell. */
 export function getBareForm({ infinitive, tense, person }: VerbCell): string {
@@ -30,17 +35,38 @@ export function inflectLike(
   word: string,
   sourceLemma: string,
   targetLemma: string,
-  hasFeminine = true,
+  gender: keyof typeof NOMINAL_INFLECTIONS = 'm',
 ): string | undefined {
   const [sourceVerb, targetVerb] = [getVerb(sourceLemma), getVerb(targetLemma)];
   if (!sourceVerb || !targetVerb) {
-    return NOMINAL_INFLECTIONS.slice(0, hasFeminine ? undefined : 2).find((inflect) => inflect(sourceLemma) === word)?.(
-      targetLemma,
-    );
+    return NOMINAL_INFLECTIONS[gender].find((inflect) => inflect(sourceLemma) === word)?.(targetLemma);
   }
 
   const reading = listVerbReadings(word).find(({ infinitive }) => infinitive === sourceVerb.infinitive);
+  // A participle that agrees with a noun is an adjective.
+  if (reading?.tense === 'pastParticiple' && !word.endsWith('o')) return undefined;
   if (!reading || sourceLemma.endsWith('se') !== targetLemma.endsWith('se')) return undefined;
   const form = getBareForm({ ...reading, infinitive: targetVerb.infinitive });
   return form ? attachPronouns(form, reading.pronouns, reading.person) : undefined;
+}
+
+/** Like inflectLike for the verb at index, when only targetLemma is pronominal: "van" becomes "se van". */
+export function inflectAsPronominal(
+  words: string[],
+  index: number,
+  sourceLemma: string,
+  targetLemma: string,
+): string | undefined {
+  const infinitive = targetLemma.endsWith('se') && getVerb(targetLemma)?.infinitive;
+  const reading = listVerbReadings(words[index]).find((candidate) => candidate.infinitive === sourceLemma);
+  const hasPronoun = isInClass(words[index - 1], 'clitics') || Boolean(reading?.pronouns.length);
+  if (!infinitive || !reading || hasPronoun || reading.tense === 'pastParticiple') return undefined;
+
+  const form = getBareForm({ ...reading, infinitive });
+  if (reading.person && reading.tense !== 'imperativeAffirmative')
+    return `${REFLEXIVE_PRONOUNS[reading.person]} ${form}`;
+  const subjectReadings = words
+    .slice(0, index + 1)
+    .flatMap((_, wordIndex) => listFiniteReadings(words, wordIndex).slice(0, 1));
+  return attachPronouns(form, [REFLEXIVE_PRONOUNS[subjectReadings.at(-1)?.person ?? '3s']], reading.person);
 }

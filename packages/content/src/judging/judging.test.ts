@@ -7,7 +7,7 @@ import { expandWording } from './wordings';
 
 const createExercise = (sentence, lang = 'en') =>
   createTranslation({ pt: '', ...sentence }, { lang, random: Math.random });
-const judge = (en, es, answer) => judgeAnswer(createExercise({ en, es }), answer);
+const judgeTranslation = (en, es, answer) => judgeAnswer(createExercise({ en, es }), answer);
 
 describe('a right translation', () => {
   it.each([
@@ -28,9 +28,20 @@ describe('a right translation', () => {
     ["I'll call tomorrow.", 'Llamaré mañana.', 'Mañana voy a llamar.'],
     ['If I had time, I would go.', 'Si tuviera tiempo, iría.', 'Yo iría si tuviese tiempo.'],
     ['I never eat meat.', 'Nunca como carne.', 'No como carne nunca.'],
+    ['I like your plan.', 'Me gusta tu plan.', 'Tu plan me gusta.'],
+    ['My friends arrived last night.', 'Mis amigos llegaron anoche.', 'Anoche llegaron mis amigas.'],
+    ['Monday is the worst day.', 'El lunes es el peor día.', 'El peor día es el lunes.'],
+    ['I go to work by bus.', 'Voy al trabajo en autobús.', 'Voy en bus al trabajo.'],
+    ['The flat is very cheap.', 'El piso es muy barato.', 'El piso es baratísimo.'],
+    ['I used to have a dog.', 'Tenía un perro.', 'Antes solía tener un perro.'],
+    ["I've just eaten.", 'Acabo de comer.', 'Recién comí.'],
+    ['I forgot the key.', 'Olvidé la llave.', 'Me olvidé de la llave.'],
+    ['The computer? Switch it on.', '¿El ordenador? Enciéndelo.', '¿La computadora? Enciéndala.'],
+    ['If you are cold, take a coat.', 'Si tienes frío, lleva un abrigo.', 'Si tiene frío, lleve un abrigo.'],
+    ["I'll give it to you.", 'Te lo doy.', 'Se lo daré.'],
     ['I want a window.', 'Quiero una ventana.', 'Quiero una vebtana'],
   ])('of "%s" (%s) can be "%s"', (en, es, answer) => {
-    expect(judge(en, es, answer).isCorrect).toBe(true);
+    expect(judgeTranslation(en, es, answer).isCorrect).toBe(true);
   });
 });
 
@@ -48,10 +59,33 @@ describe('a wrong translation', () => {
     ['I am ten.', 'Tengo diez años.', 'Tengo diez anos.', { kind: 'enye' }],
     ['I speak English.', 'Yo hablo inglés.', 'Yo hablo inglês.', { kind: 'portuguese' }],
     ['I have a red car.', 'Tengo un coche rojo.', 'Tengo un rojo coche.', { kind: 'order' }],
-    ["I don't know.", 'No lo sé.', 'No yo lo sé.', { kind: 'extraWord' }],
+    ["I don't know.", 'No lo sé.', 'No yo lo sé.', { kind: 'order' }],
     ['I have a dog.', 'Tengo un perro.', 'Tengo un pero.', { kind: 'otherWord' }],
   ])('of "%s" (%s) as "%s" is diagnosed as %j', (en, es, answer, expected) => {
-    expect(judge(en, es, answer)).toMatchObject({ isCorrect: false, faults: [expected] });
+    expect(judgeTranslation(en, es, answer)).toMatchObject({ isCorrect: false, faults: [expected] });
+  });
+
+  it.each([
+    ['I go to school.', 'Voy al colegio.', 'Voy a el colegio.'],
+    ['I attach the report for you.', 'Te adjunto el informe.', 'Lo adjunto el informe.'],
+    ["I'll give it to you.", 'Te lo doy.', 'Le lo doy.'],
+    ['Do you speak English?', '¿Hablas inglés?', '¿Tú habla inglés?'],
+    ['Come back soon.', 'Vuelve pronto.', 'Volve pronto.'],
+    ['None of them came.', 'Ninguno de ellos vino.', 'Ningún de ellos vino.'],
+    ["I'd like a tea.", 'Quisiera un té.', 'Yo me gustaría un té.'],
+    ['I love tea.', 'Me encanta el té.', 'Yo me encanta el té.'],
+    ['The computer? Switch it on.', '¿El ordenador? Enciéndelo.', '¿La computadora? Enciéndelo.'],
+    ['The dog sees the ball.', 'El perro ve la pelota.', 'La pelota ve el perro.'],
+    ['Where does your father live?', '¿Dónde vive tu padre?', '¿Dónde tu padre vive?'],
+    ['I have a car.', 'Tengo un coche.', 'Un coche tengo.'],
+  ])('of "%s" (%s) is "%s"', (en, es, answer) => {
+    expect(judgeTranslation(en, es, answer).isCorrect).toBe(false);
+  });
+
+  it('is no mistake when it has a word that the judge cannot explain', () => {
+    const exercise = createExercise({ en: 'I live in the centre.', es: 'Vivo en el centro.' });
+
+    expect(buildAnswerDrafts(exercise, judgeAnswer(exercise, 'Resido por el centro.'))).toEqual([]);
   });
 
   it('counts under its pattern with the nearest accepted answer', () => {
@@ -104,6 +138,7 @@ it('expands nested and optional choices', () => {
 
 it.each([
   ['El ordenador nuevo está en el coche.', 'La computadora nueva está en el carro.'],
+  ['¿El ordenador? Enciéndelo.', '¿La computadora? Enciéndela.'],
   ['Cojo el autobús y te echo de menos.', 'Tomo el autobús y te extraño.'],
 ])('writes "%s" for Latin America as "%s"', (text, expected) => {
   expect(getRegionalText(text, 'latinAmerica')).toBe(expected);

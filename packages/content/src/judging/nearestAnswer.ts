@@ -1,9 +1,10 @@
 import { removeAccents } from '@coach/spanish';
 import { distance } from 'fastest-levenshtein';
 import { rewriteAddress } from './addressRewrites';
-import { rewriteEquivalents } from './equivalents';
+import { rewriteEquivalents, rewriteSuperlatives } from './equivalents';
 import { rewriteGender } from './genderRewrites';
 import { rewriteAdverbialOrder, rewriteClauseOrder, rewriteNegationOrder } from './orderRewrites';
+import { reorderPhrases } from './phraseOrder';
 import { rewriteCliticPosition, rewriteOptionalPronouns } from './pronounRewrites';
 import { rewriteTenses } from './tenseRewrites';
 import { expandWording } from './wordings';
@@ -21,14 +22,16 @@ const REWRITES: Rewrite[] = [
   rewriteAddress,
   rewriteGender,
   rewriteEquivalents,
+  rewriteSuperlatives,
   rewriteTenses,
   rewriteAdverbialOrder,
   rewriteClauseOrder,
   rewriteNegationOrder,
 ];
 
-/** Bounds the time for an incorrect answer. A correct one needs about one step for each difference from a wording. */
-const MAX_STEP_COUNT = 12;
+/** The search ends when this many of the nearest candidates have all been expanded. */
+const BEAM_WIDTH = 7;
+const MAX_STEP_COUNT = 30;
 
 /** The two parts of a sentence with one comma can change places: a name, a condition, "por favor". */
 function listCommaOrders(wording: string): string[] {
@@ -41,7 +44,16 @@ function listCommaOrders(wording: string): string[] {
   return isReversible ? [wording, `${secondPart} ${firstPart}`] : [wording];
 }
 
-/** The edit distance from answer in words, plus the words that answer lacks. The distance in letters breaks ties. */
+/** Applies the contractions that a rewrite can make necessary: al, del, and se for le before lo. */
+function joinWords(words: string[]): string {
+  return words
+    .filter(Boolean)
+    .join(' ')
+    .replace(/(?<=^| )(a|de) el /g, '$1l ')
+    .replace(/(?<=^| )les? (?=l[oa]s? )/g, 'se ');
+}
+
+/** The edit distance from answer in words, plus the words that only one of the two has. The distance in letters breaks ties. */
 function createDistanceFunction(answer: string): (sentence: string) => number {
   const symbols = new Map<string, string>();
   function getSymbol(word: string): string {
@@ -52,7 +64,9 @@ function createDistanceFunction(answer: string): (sentence: string) => number {
   const encodedAnswer = encodeWords(answer);
   return (sentence) => {
     const encodedSentence = encodeWords(sentence);
-    const absentWordCount = [...encodedSentence].filter((symbol) => !encodedAnswer.includes(symbol)).length;
+    const absentWordCount = [...(encodedSentence + encodedAnswer)].filter(
+      (symbol) => !encodedAnswer.includes(symbol) || !encodedSentence.includes(symbol),
+    ).length;
     const letterFraction = distance(sentence, answer) / (sentence.length + answer.length + 1);
     return distance(encodedSentence, encodedAnswer) + absentWordCount + letterFraction;
   };
@@ -63,10 +77,11 @@ function createDistanceFunction(answer: string): (sentence: string) => number {
  * sentences to list, so this is a best-first search from the author's wordings toward answer.
  */
 export function findNearestAnswer(key: SentenceKey, answer: string): string {
-  const measureDistance = createDistanceFunction(splitWords(answer).join(' '));
+  const answerWords = splitWords(answer);
+  const measureDistance = createDistanceFunction(answerWords.join(' '));
   const candidates = new Map<string, Candidate>();
   function addCandidates(sentences: string[][]): void {
-    for (const sentence of sentences.map((words) => words.filter(Boolean).join(' '))) {
+    for (const sentence of sentences.map(joinWords)) {
       if (!candidates.has(sentence))
         candidates.set(sentence, { sentence, distance: measureDistance(sentence), isExpanded: false });
     }
@@ -75,10 +90,13 @@ export function findNearestAnswer(key: SentenceKey, answer: string): string {
 
   addCandidates(key.wordings.flatMap(expandWording).flatMap(listCommaOrders).map(splitWords));
   for (let stepIndex = 0; stepIndex < MAX_STEP_COUNT; stepIndex++) {
-    const candidate = rankCandidates().find(({ isExpanded }) => !isExpanded);
+    const candidate = rankCandidates()
+      .slice(0, BEAM_WIDTH)
+      .find(({ isExpanded }) => !isExpanded);
     if (!candidate || candidate.distance === 0) break;
     candidate.isExpanded = true;
     const words = candidate.sentence.split(' ');
+    addCandidates(reorderPhrases(words, answerWords));
     addCandidates(REWRITES.flatMap((rewrite) => rewrite(words, key)));
   }
   return rankCandidates()[0]?.sentence ?? '';

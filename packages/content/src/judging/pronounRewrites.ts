@@ -40,7 +40,9 @@ export function rewriteOptionalPronouns(words: string[], key: SentenceKey): stri
 
     const isAuxiliary = readings.some(({ infinitive }) => infinitive === 'haber');
     return promptPronouns
-      .filter((pronoun) => readings.some(({ person }) => person === pronoun.person))
+      .filter((pronoun) =>
+        readings.some(({ person, tense }) => person === pronoun.person && tense !== 'imperativeAffirmative'),
+      )
       .flatMap(({ word }) => {
         const postverbalIndex = words[verbIndex + 1] === word ? verbIndex + 2 : verbIndex + 1;
         return togglePhrase(words, isAuxiliary ? indexes : [...indexes, postverbalIndex], [word]);

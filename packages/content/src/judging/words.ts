@@ -1,5 +1,6 @@
-import { analyzeVerbForm, normalizeWords, type VerbReading } from '@coach/spanish';
+import { analyzeVerbForm, findLemmaCandidates, normalizeWords, removeAccents, type VerbReading } from '@coach/spanish';
 import wordClasses from '../../data/language/wordClasses.json';
+import { findGlosses } from '../glosses';
 
 /** What the prompt of a sentence says about its translation. */
 export interface SentenceKey {
@@ -18,8 +19,18 @@ export interface SentenceKey {
  */
 export type Rewrite = (words: string[], key: SentenceKey) => string[][];
 
-const MAX_CACHED_WORD_COUNT = 5000;
-const readingsByText = new Map<string, VerbReading[]>();
+const MAX_CACHED_TEXT_COUNT = 5000;
+
+/** One search asks about the same words many times. */
+function memoizeByText<Result>(computeResult: (text: string) => Result): (text?: string) => Result {
+  const results = new Map<string, Result>();
+  return (text = '') => {
+    if (results.size > MAX_CACHED_TEXT_COUNT) results.clear();
+    const result = results.get(text) ?? computeResult(text);
+    results.set(text, result);
+    return result;
+  };
+}
 
 export function splitWords(text: string): string[] {
   return normalizeWords(text).split(' ').filter(Boolean);
@@ -29,12 +40,15 @@ export function isInClass(word: string | undefined, ...classNames: (keyof typeof
   return word !== undefined && classNames.some((className) => wordClasses[className].includes(word));
 }
 
-export function listVerbReadings(text: string = ''): VerbReading[] {
-  if (readingsByText.size > MAX_CACHED_WORD_COUNT) readingsByText.clear();
-  const readings = readingsByText.get(text) ?? analyzeVerbForm(text).filter(({ isExact }) => isExact);
-  readingsByText.set(text, readings);
-  return readings;
-}
+export const listVerbReadings = memoizeByText((text) => analyzeVerbForm(text).filter(({ isExact }) => isExact));
+
+export const listPartsOfSpeech = memoizeByText((word) => findGlosses(word).map(({ entry }) => entry.partOfSpeech));
+
+export const listLemmas = memoizeByText((word) => [
+  ...new Set([...findLemmaCandidates(word), ...listVerbReadings(word).map(({ infinitive }) => infinitive)]),
+]);
+
+const normalizeEnglish = memoizeByText((text) => ` ${text.toLowerCase().replace(/[^a-z]+/g, ' ')} `);
 
 /** The finite readings of the word at index, unless its position shows that it is not a verb. */
 export function listFiniteReadings(words: string[], index: number): VerbReading[] {
@@ -59,8 +73,14 @@ export function spliceWords(words: string[], index: number, deleteCount: number,
   return [...words.slice(0, index), ...newWords, ...words.slice(index + deleteCount)];
 }
 
-/** alternatives is a list of lower-case words, separated by "|". */
+/** alternatives is a list of lower-case words or phrases, separated by "|". */
 export function hasEnglishWord({ english }: SentenceKey, alternatives: string): boolean {
-  const englishWords = english.toLowerCase().split(/[^a-z]+/);
-  return alternatives.split('|').some((word) => englishWords.includes(word));
+  const text = normalizeEnglish(english);
+  return alternatives.split('|').some((word) => text.includes(` ${word} `));
+}
+
+/** Whether the two lists have the same words in any order, accents aside. */
+export function isPermutation(leftWords: string[], rightWords: string[]): boolean {
+  const sortWords = (words: string[]): string => words.map(removeAccents).sort().join(' ');
+  return leftWords.length === rightWords.length && sortWords(leftWords) === sortWords(rightWords);
 }

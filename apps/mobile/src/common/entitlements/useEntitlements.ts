@@ -4,7 +4,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { getQueryKey, useApiQuery } from '@/api/useApiQuery';
 import { useClockValue } from '@/device/useClockValue';
-import { findResponse } from '@/store/responses';
+import { getResponseTime } from '@/store/responses';
 import { useLearnerStore } from '@/store/useDocument';
 
 interface EntitlementsQuery extends Pick<UseQueryResult<Entitlements>, 'data' | 'error' | 'refetch' | 'isPaused'> {
@@ -28,8 +28,8 @@ export function useEntitlements(): EntitlementsQuery {
     { refetchInterval: millisecondsInHour },
   );
   const isOutdated = useClockValue((clock) => {
-    const response = findResponse(store, JSON.stringify(getQueryKey(endpoints.getEntitlements, {})));
-    return Math.abs(clock.now().getTime() - (response?.receivedAt ?? 0)) > millisecondsInDay;
+    const receivedAt = getResponseTime(store, JSON.stringify(getQueryKey(endpoints.getEntitlements, {})));
+    return Math.abs(clock.now().getTime() - receivedAt) > millisecondsInDay;
   });
   // The plan does not lapse during a request, so that no ad shows at a subscriber's first start in over a day.
   const hasLapsed = isOutdated && !isFetching;

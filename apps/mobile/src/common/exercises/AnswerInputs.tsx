@@ -1,10 +1,13 @@
 import { Choice, ChoicePlaceholder, type ChoiceState } from '@/ui/Choice';
 import { Block, Inline } from '@/ui/Layout';
+import { SpanishField } from '@/ui/SpanishField';
 import { Text } from '@/ui/Text';
 import type { BuildExercise, ChoiceExercise } from '@coach/content';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
+const MAX_ANSWER_LENGTH = 200;
 
 interface OptionListProps {
   exercise: Pick<ChoiceExercise, 'options' | 'answer' | 'hasSpanishOptions'>;
@@ -33,6 +36,35 @@ export function OptionList({ exercise, chosenOption, onChoose }: OptionListProps
         />
       ))}
     </Block>
+  );
+}
+
+interface TypedAnswerFieldProps {
+  isReadOnly?: boolean;
+  autoFocus?: boolean;
+  onChange: (answer: string) => void;
+  onSubmit?: () => void;
+}
+
+/** Holds its own text, so that a keystroke renders only the field. */
+export function TypedAnswerField({ isReadOnly, autoFocus, onChange, onSubmit }: TypedAnswerFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  return (
+    <SpanishField
+      label={t('exercises.answerLabel')}
+      isLabelHidden
+      value={text}
+      onChangeText={(newText) => {
+        setText(newText);
+        onChange(newText);
+      }}
+      onSubmitEditing={onSubmit}
+      readOnly={isReadOnly}
+      maxLength={MAX_ANSWER_LENGTH}
+      autoCapitalize="none"
+      autoFocus={autoFocus}
+    />
   );
 }
 

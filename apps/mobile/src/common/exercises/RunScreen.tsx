@@ -5,14 +5,16 @@ import { Icon } from '@/ui/Icon';
 import { Block, Inline } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
 import { SpanishText, Text } from '@/ui/Text';
-import { advanceRun, getRunScore, getStepCoachContext, isExercise, type Run } from '@coach/content';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { advanceRun, getRunScore, getStepCoachContext, isExercise, prepareJudging, type Run } from '@coach/content';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CircledMark } from '@/ui/CircledMark';
 import { spacing } from '@/ui/theme';
 import { FinishedSound } from '@/common/audio/FinishedSound';
 import { ExerciseStep } from './ExerciseStep';
 
+/** Longer than the screen's opening transition. */
+const PREPARATION_DELAY_MS = 600;
 const HIGH_SCORE = 70;
 const MIN_SHOWN_STREAK = 3;
 
@@ -64,6 +66,11 @@ export function RunScreen({ title, run: savedRun, onChange, summary, onLeave = g
     onBack: onLeave,
     headerAction,
   };
+
+  useEffect(() => {
+    const timer = setTimeout(prepareJudging, PREPARATION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function saveAnswer(isCorrect: boolean): boolean {
     const isSaved = onChange(advanceRun(run, isCorrect));

@@ -11,19 +11,16 @@ import { useRecordEvents } from '@/store/useProgress';
 import { Button } from '@/ui/Button';
 import { Block } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
-import { SpanishField } from '@/ui/SpanishField';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { PromptArea } from '@/ui/PromptArea';
 import { AnswerFeedback } from './AnswerFeedback';
-import { OptionList, SentenceBuilder } from './AnswerInputs';
+import { OptionList, SentenceBuilder, TypedAnswerField } from './AnswerInputs';
 import { ExerciseIllustration } from './ExerciseIllustration';
 import { ExercisePrompt } from './ExercisePrompt';
 import type { StepProps } from './stepProps';
 import { SkillPauseButton } from '@/common/audio/SkillPauseButton';
-
-const MAX_ANSWER_LENGTH = 200;
 
 export function WrittenStep({
   exercise,
@@ -35,10 +32,15 @@ export function WrittenStep({
   const { t } = useTranslation();
   const playFeedback = usePlayFeedback();
   const recordEvents = useRecordEvents();
-  const [draftAnswer, setDraftAnswer] = useState('');
+  const draftAnswerRef = useRef('');
+  const [hasDraftAnswer, setHasDraftAnswer] = useState(false);
   const [judgement, setJudgement] = useState<Judgement>();
   const [answerEvents, setAnswerEvents] = useState<LearnerEvent[]>([]);
-  const hasDraftAnswer = draftAnswer.trim() !== '';
+
+  function setDraftAnswer(answer: string): void {
+    draftAnswerRef.current = answer;
+    setHasDraftAnswer(answer.trim() !== '');
+  }
 
   function submitAnswer(answer: string): void {
     const newJudgement = judgeAnswer(exercise, answer);
@@ -57,7 +59,8 @@ export function WrittenStep({
 
   function renderAction(): ReactNode {
     if (judgement) return <Button label={t('common.continue')} onPress={onContinue} />;
-    if (hasDraftAnswer) return <Button label={t('exercises.check')} onPress={() => submitAnswer(draftAnswer)} />;
+    if (hasDraftAnswer)
+      return <Button label={t('exercises.check')} onPress={() => submitAnswer(draftAnswerRef.current)} />;
     return <Button variant="secondary" label={t('exercises.dontKnow')} onPress={() => submitAnswer('')} />;
   }
 
@@ -71,16 +74,11 @@ export function WrittenStep({
       case 'spoken':
         return (
           <Block>
-            <SpanishField
-              label={t('exercises.answerLabel')}
-              isLabelHidden
-              value={draftAnswer}
-              onChangeText={setDraftAnswer}
-              onSubmitEditing={() => hasDraftAnswer && !judgement && submitAnswer(draftAnswer)}
-              readOnly={judgement !== undefined}
-              maxLength={MAX_ANSWER_LENGTH}
-              autoCapitalize="none"
+            <TypedAnswerField
               autoFocus
+              isReadOnly={judgement !== undefined}
+              onChange={setDraftAnswer}
+              onSubmit={() => hasDraftAnswer && !judgement && submitAnswer(draftAnswerRef.current)}
             />
             {exercise.kind === 'spoken' && !judgement && <SkillPauseButton skill="speaking" />}
           </Block>

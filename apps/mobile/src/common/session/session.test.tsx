@@ -64,7 +64,7 @@ describe('an account made after the backup that the server restores', () => {
     const device = await renderSignedInApp(session);
     await server.commands.restoreDatabase();
     await returnToApp();
-    await pressControl('I already have an account');
+    await pressControl('Sign in again');
     return { session, device };
   }
 

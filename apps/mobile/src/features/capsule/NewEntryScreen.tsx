@@ -12,8 +12,17 @@ import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { CAPSULE_PROMPT, CapsulePrompt } from './CapsulePrompt';
-import { useCapsuleDraft } from './useCapsuleDraft';
+import { useDraftSelector } from '@/store/useDraft';
+import { draftDocument, useCapsuleDraft } from './useCapsuleDraft';
 import { useRecorder } from '@/common/audio/useRecorder';
+
+function AnswerField({ onChangeText }: { onChangeText: (text: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  const text = useDraftSelector(draftDocument, (draft) => draft.text);
+  return (
+    <EssayField label={t('capsule.answer')} limit={MAX_CAPSULE_TEXT_LENGTH} value={text} onChangeText={onChangeText} />
+  );
+}
 
 export function NewEntryScreen(): ReactElement {
   const { t } = useTranslation();
@@ -47,12 +56,7 @@ export function NewEntryScreen(): ReactElement {
       <CapsulePrompt />
       <Block gap="sm">
         <Text color="muted">{t('capsule.hint')}</Text>
-        <EssayField
-          label={t('capsule.answer')}
-          limit={MAX_CAPSULE_TEXT_LENGTH}
-          value={draft.text}
-          onChangeText={draft.setText}
-        />
+        <AnswerField onChangeText={draft.setText} />
         {isRecording ? (
           <Button
             icon="stop-circle-outline"

@@ -10,7 +10,7 @@ import { countKnownWords } from '@/store/cards';
 import { readDocument, type StoredDocument } from '@/store/documents';
 import { deleteRecording, saveRecording } from '@/store/recordings';
 import { useLearnerStore } from '@/store/useDocument';
-import { useDraft } from '@/store/useDraft';
+import { useDraftSelector, useSetDraft } from '@/store/useDraft';
 import { useRecordEvents } from '@/store/useProgress';
 import { useTrySave } from '@/store/useTrySave';
 import { goBack } from '@/ui/goBack';
@@ -22,7 +22,7 @@ interface Draft {
   isTranscript?: boolean;
 }
 
-interface CapsuleDraft extends Draft {
+interface CapsuleDraft extends Pick<Draft, 'recordingName'> {
   canSave: boolean;
   isTranscribing: boolean;
   hasTranscriptFailed: boolean;
@@ -32,7 +32,7 @@ interface CapsuleDraft extends Draft {
   saveEntry: () => void;
 }
 
-const draftDocument: StoredDocument<Draft> = { key: 'capsuleDraft', defaultValue: { text: '' } };
+export const draftDocument: StoredDocument<Draft> = { key: 'capsuleDraft', defaultValue: { text: '' } };
 
 export function useCapsuleDraft(): CapsuleDraft {
   const api = useApi();
@@ -41,7 +41,12 @@ export function useCapsuleDraft(): CapsuleDraft {
   const score = useScore().total;
   const trySave = useTrySave();
   const recordEvents = useRecordEvents();
-  const [draft, setDraft] = useDraft(draftDocument);
+  const setDraft = useSetDraft(draftDocument);
+  const recordingName = useDraftSelector(draftDocument, (draft) => draft.recordingName);
+  const canSave = useDraftSelector(
+    draftDocument,
+    ({ text }) => Boolean(text.trim() || recordingName) && text.length <= MAX_CAPSULE_TEXT_LENGTH,
+  );
   // A recording and its transcript arrive later than the render that started them, so changes apply to the stored draft.
   const readDraft = (): Draft => readDocument(store, draftDocument);
   const updateDraft = (changes: Partial<Draft>): void => setDraft({ ...readDraft(), ...changes });
@@ -56,29 +61,29 @@ export function useCapsuleDraft(): CapsuleDraft {
   });
 
   return {
-    ...draft,
-    canSave: Boolean(draft.text.trim() || draft.recordingName) && draft.text.length <= MAX_CAPSULE_TEXT_LENGTH,
+    recordingName,
+    canSave,
     isTranscribing: transcription.isPending,
     hasTranscriptFailed: transcription.isError,
     setText: (text) => updateDraft({ text, isTranscript: false }),
     attachRecording: (pcmChunks) =>
       trySave(() => {
         const wav = encodeWav(pcmChunks);
-        const recordingName = readDraft().recordingName ?? `capsule-${device.createId()}.wav`;
-        saveRecording(store, recordingName, wav);
-        updateDraft({ recordingName });
+        const fileName = readDraft().recordingName ?? `capsule-${device.createId()}.wav`;
+        saveRecording(store, fileName, wav);
+        updateDraft({ recordingName: fileName });
         if (!hasTypedText()) transcription.mutate(wav);
       }),
     removeRecording: () =>
       trySave(() => {
-        if (draft.recordingName) deleteRecording(store, draft.recordingName);
+        if (recordingName) deleteRecording(store, recordingName);
         updateDraft({ recordingName: undefined });
         transcription.reset();
       }),
     saveEntry() {
       const entry = {
-        text: draft.text.trim(),
-        recordingName: draft.recordingName,
+        text: readDraft().text.trim(),
+        recordingName,
         score,
         knownWordCount: countKnownWords(store),
       };

@@ -32,7 +32,7 @@ it('starts on "Try again" after the microphone was busy', async () => {
 
   await pressControl('Try again');
 
-  expect(await screen.findByText('The coach is speaking')).toBeOnTheScreen();
+  expect(await screen.findByText('Speaking…')).toBeOnTheScreen();
 });
 
 it('pauses when the phone goes offline', async () => {
@@ -63,7 +63,7 @@ it('shows "Needs connection" offline', async () => {
 
 it('sends no audio while the coach speaks', async () => {
   const device = await startScenario(await createAccount());
-  await screen.findByText('The coach is speaking');
+  await screen.findByText('Speaking…');
 
   await device.microphone.emitSpeech(20);
   await speakTurn(device, 2);
@@ -102,7 +102,7 @@ it('marks a goal as met after a typed turn', async () => {
 
   await sendTypedTurn('La cuenta, por favor.');
 
-  expect(await screen.findByText('Goals: 1 of 3')).toBeOnTheScreen();
+  expect(await screen.findByRole('checkbox', { name: /Order a dish/, checked: true })).toBeOnTheScreen();
 });
 
 it("links a report's correction to its grammar note", async () => {

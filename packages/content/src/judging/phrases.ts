@@ -1,0 +1,71 @@
+import { isInClass, listFiniteReadings, listPartsOfSpeech, listVerbReadings } from './words';
+
+/** A verb phrase holds the verb with its negation, pronouns and infinitives, and any question phrase before it. */
+export interface Phrase {
+  kind: 'conjunction' | 'question' | 'verb' | 'nominal' | 'adjunct' | 'complement';
+  words: string[];
+}
+
+function isFiniteVerb(words: string[], index: number): boolean {
+  if (listFiniteReadings(words, index).length === 0) return false;
+  const canBeNoun = listPartsOfSpeech(words[index]).includes('noun');
+  return !(canBeNoun && isInClass(words[index - 1], 'articles'));
+}
+
+function isNonFiniteVerb(word: string | undefined): boolean {
+  return listVerbReadings(word).some(({ person }) => !person);
+}
+
+/** The number of words in the verb phrase that starts at startIndex, or 0. */
+function measureVerbPhrase(words: string[], startIndex: number): number {
+  let index = startIndex;
+  while (isInClass(words[index], 'preverbalAdverbs', 'clitics')) index++;
+  if (!isFiniteVerb(words, index++)) return 0;
+  while (isNonFiniteVerb(words[isInClass(words[index], 'verbLinks') ? index + 1 : index])) index++;
+  return index - startIndex;
+}
+
+/** A word that the dictionary lacks in lower case is a name. */
+function classifyWord(word: string): Phrase['kind'] {
+  if (isInClass(word, 'conjunctions')) return 'conjunction';
+  if (isInClass(word, 'questionWords')) return 'question';
+  if (word === 'de' || word === 'del') return 'complement';
+  if (isInClass(word, 'prepositions', 'adjunctHeads')) return 'adjunct';
+  const isNominal = isInClass(word, 'articles', 'determiners', 'nominalHeads') || listPartsOfSpeech(word).length === 0;
+  return isNominal ? 'nominal' : 'complement';
+}
+
+/** A bare noun after con or sin describes the noun before it, as in "café con leche". */
+function continuesPhrase({ kind }: Phrase, words: string[], index: number): boolean {
+  const [previousWord = '', word = '', nextWord = ''] = words.slice(index - 1);
+  if (kind === 'verb' || kind === 'conjunction') return false;
+  if (kind === 'question' || classifyWord(word) === 'complement') return true;
+  if (word === 'con' || word === 'sin') return classifyWord(nextWord) === 'complement';
+  return (
+    isInClass(previousWord, 'prepositions', 'articles', 'determiners') ||
+    /^(tod[oa]s?|durante|junto)$/.test(previousWord)
+  );
+}
+
+/** A shallow parse. Each clause has at most one verb phrase. */
+export function splitPhrases(words: string[]): Phrase[] {
+  const phrases: Phrase[] = [];
+  let hasClauseVerb = false;
+  for (let index = 0; index < words.length;) {
+    const word = words[index] ?? '';
+    const lastPhrase = phrases.at(-1);
+    const verbLength: number = hasClauseVerb ? 0 : measureVerbPhrase(words, index);
+    const kind: Phrase['kind'] = verbLength > 0 ? 'verb' : classifyWord(word);
+    const newWords = words.slice(index, index + (verbLength || 1));
+    const isContinuation =
+      kind === 'verb' ? lastPhrase?.kind === 'question' : lastPhrase && continuesPhrase(lastPhrase, words, index);
+
+    if (lastPhrase && isContinuation) {
+      lastPhrase.words.push(...newWords);
+      if (kind === 'verb' || kind === 'question' || kind === 'conjunction') lastPhrase.kind = kind;
+    } else phrases.push({ kind, words: newWords });
+    hasClauseVerb = kind === 'verb' || (hasClauseVerb && kind !== 'conjunction' && kind !== 'question');
+    index += newWords.length;
+  }
+  return phrases;
+}
