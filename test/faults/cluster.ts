@@ -11,13 +11,13 @@ export async function startCluster({ database, databaseUrl }) {
     replicas,
     hasNetworkFaults: false,
     async restartReplica(index: number) {
-      await replicas[index].kill();
+      await replicas[index].killProcess();
       replicas[index] = await startReplica(replicaUrl.href);
     },
     dropDatabaseConnections: () =>
       sql`
         select pg_terminate_backend(pid) from pg_stat_activity
         where datname = current_database() and application_name = 'replica'`.execute(database),
-    stop: () => Promise.all(replicas.map((replica) => replica.kill())),
+    stop: () => Promise.all(replicas.map((replica) => replica.killProcess())),
   };
 }

@@ -50,7 +50,7 @@ export async function typeText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-/** Renders the app, signed in to session, and waits for Home. */
+/** Renders the app, signed in to session, and waits for Today. */
 export async function renderSignedInApp(session: Session, device: TestDevice = createTestDevice()) {
   await device.keychain.setItem('session', JSON.stringify(session));
   renderApp(device);

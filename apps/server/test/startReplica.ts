@@ -4,12 +4,12 @@ import { once } from 'node:events';
 /** Starts one more server, in a process of its own, on an existing database. */
 export async function startReplica(databaseUrl: string) {
   const child = fork(new URL('replicaProcess.ts', import.meta.url), [databaseUrl], { execArgv: ['--import', 'tsx'] });
-  const exit = once(child, 'exit');
+  const exitPromise = once(child, 'exit');
   const [url] = await once(child, 'message');
 
-  async function kill() {
+  async function killProcess() {
     child.kill('SIGKILL');
-    await exit;
+    await exitPromise;
   }
 
   async function getPeakMemoryBytes(): Promise<number> {
@@ -17,5 +17,5 @@ export async function startReplica(databaseUrl: string) {
     return (await once(child, 'message'))[0];
   }
 
-  return { url, kill, getPeakMemoryBytes };
+  return { url, killProcess, getPeakMemoryBytes };
 }

@@ -15,7 +15,7 @@ export function getMeaningLang(uiLang: UiLang): MeaningLang {
   return uiLang === 'pt' ? 'pt' : 'en';
 }
 
-/** "to be (state); to stay" gives "to be" and "to stay". */
+/** Splits a meaning at semicolons, and removes parenthesized notes. */
 export function listSenses(meaning: string): string[] {
   return meaning
     .replace(/\([^)]*\)/g, '')

@@ -14,7 +14,7 @@ function createQueryClient(): QueryClient {
   });
 }
 
-/** Tells TanStack Query when the phone goes online and when the app comes to the front. Mount it once. */
+/** Tells TanStack Query when the phone goes online and when the app enters the foreground. Mount it once. */
 export function useQueryEventSources(): void {
   const device = useDevice();
   useEffect(() => device.subscribeToNetwork((isOnline) => onlineManager.setOnline(isOnline)), [device]);

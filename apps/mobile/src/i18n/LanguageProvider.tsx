@@ -4,7 +4,7 @@ import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 import { createI18n } from './createI18n';
 
-/** Each language in its own words. */
+/** Endonyms, which are the same in every interface language. */
 export const LANGUAGE_NAMES: Record<UiLang, string> = { en: 'English', es: 'Español', pt: 'Português' };
 
 export function LanguageProvider({ uiLang, children }: PropsWithChildren<{ uiLang: UiLang }>): ReactElement {

@@ -3,7 +3,7 @@ import { useNotificationTaps } from '@/features/reminders/useNotificationTaps';
 import { usePushRegistration } from '@/features/reminders/usePushRegistration';
 import { useWidgetUpdates } from '@/features/widget/useWidgetUpdates';
 
-/** Keeps the store, notifications and the widget in step with the signed-in account. */
+/** Synchronizes the store, notifications and the widget with the signed-in account. */
 export function DeviceEffects(): null {
   usePurchaseRecovery();
   usePushRegistration();

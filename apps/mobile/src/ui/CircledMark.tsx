@@ -1,5 +1,4 @@
-import type { PropsWithChildren } from 'react';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
@@ -8,7 +7,7 @@ import { Text } from './Text';
 import { useColors } from './theme';
 
 const [WIDTH, HEIGHT] = [132, 96];
-/** A loop of the pen that overshoots its start. */
+/** An open ellipse whose end overlaps its start. */
 const LOOP_PATH = 'M 98 15 C 62 0, 8 16, 6 50 C 4 82, 52 94, 84 88 C 116 82, 131 60, 125 40 C 118 17, 84 8, 44 20';
 /** At least the length of LOOP_PATH. */
 const LOOP_LENGTH = 420;
@@ -22,7 +21,7 @@ interface CircledMarkProps extends PropsWithChildren {
   label: string;
 }
 
-/** A result, circled as a teacher circles a mark. children go above the label. */
+/** value inside an ellipse that is drawn on mount. children go above the label. */
 export function CircledMark({ value, label, children }: CircledMarkProps): ReactElement {
   const colors = useColors();
   const dashOffset = useSharedValue(LOOP_LENGTH);

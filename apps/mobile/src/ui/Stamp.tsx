@@ -14,22 +14,22 @@ const EDGE_PATH = Array.from({ length: SCALLOP_COUNT + 1 }, (_, index) => {
 interface StampProps extends PropsWithChildren {
   size: number;
   /** False draws only the dashed outline of the space that the stamp will fill. */
-  isInked: boolean;
+  isFilled: boolean;
 }
 
-/** A teacher's rubber stamp around children. */
-export function Stamp({ size, isInked, children }: StampProps): ReactElement {
+/** A scalloped, tilted border around children. */
+export function Stamp({ size, isFilled, children }: StampProps): ReactElement {
   const colors = useColors();
   return (
-    <View style={[{ width: size, height: size }, isInked && styles.tilted]}>
+    <View style={[{ width: size, height: size }, isFilled && styles.tilted]}>
       <Svg width={size} height={size} viewBox="-50 -50 100 100">
-        {isInked && <Path d={EDGE_PATH} fill={colors.accentSurface} stroke={colors.accent} strokeWidth={2.5} />}
+        {isFilled && <Path d={EDGE_PATH} fill={colors.accentSurface} stroke={colors.accent} strokeWidth={2.5} />}
         <Circle
-          r={isInked ? 38 : 44}
+          r={isFilled ? 38 : 44}
           fill="none"
-          stroke={isInked ? colors.accent : colors.border}
+          stroke={isFilled ? colors.accent : colors.border}
           strokeWidth={1.2}
-          strokeDasharray={isInked ? undefined : '4 4'}
+          strokeDasharray={isFilled ? undefined : '4 4'}
         />
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.content]}>{children}</View>

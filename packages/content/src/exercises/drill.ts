@@ -26,7 +26,7 @@ export const LEVEL_TENSES: Record<Level, Tense[]> = {
 };
 
 const VERB_SET_SIZE = 100;
-/** Their tables have an imperative, but nobody uses it. */
+/** Verbs whose imperative exists in the table but is not in use. */
 const VERBS_WITHOUT_COMMANDS = [
   'haber',
   'poder',

@@ -13,7 +13,7 @@ export interface ExerciseContext {
   random: Random;
   /** The default is Spain. */
   variety?: Variety;
-  /** Distractors come from these first, so that the one familiar option does not give an answer away. */
+  /** Distractors come from these first, so that the answer is not the only option that the learner has seen. */
   lessonItems?: Item[];
 }
 

@@ -125,7 +125,7 @@ export function createTypedExercise(item: Item, context: ExerciseContext): Typed
   };
 }
 
-/** A choice in one of three directions, by index. A word whose look would give the choice away is dictated. */
+/** A choice in one of three directions, by index. A word whose spelling would reveal the answer is dictated. */
 export function createRecognition(item: Item, index: number, context: ExerciseContext): ChoiceExercise | TypedExercise {
   const createChoice =
     [createMeaningChoice, createListeningChoice, createSpanishChoice][index % 3] ?? createMeaningChoice;

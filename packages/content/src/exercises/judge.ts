@@ -13,6 +13,7 @@ import { loadEquivalents } from '../judging/equivalents';
 import { listPartsOfSpeech, splitWords } from '../judging/words';
 import { listSynonymAnswers } from '../meanings';
 import { spellNumbersAs } from '../numbers';
+import { getSubject } from './drill';
 import { fillGap, GAP, type ChoiceExercise, type Exercise } from './exercise';
 
 export interface Judgement extends Partial<Comparison> {
@@ -36,6 +37,13 @@ const SUBJECT_PATTERNS: Record<PersonOrVos, RegExp> = {
 /** Removes a leading subject pronoun of person, which is optional. */
 function removeSubject(answer: string, person: PersonOrVos): string {
   return answer.normalize().trim().replace(SUBJECT_PATTERNS[person], '');
+}
+
+/** A stored verb form keeps its subject, without which the list of mistakes would not show what was asked. */
+function addSubject(text: string, conjugation: ConjugationPrompt | undefined): string {
+  if (!conjugation) return text;
+  const [subject] = splitWords(getSubject(conjugation.person, conjugation.tense));
+  return `${subject} ${removeSubject(text, conjugation.person)}`;
 }
 
 function judgeConjugation(answer: string, acceptedAnswers: string[], conjugation: ConjugationPrompt): Judgement {
@@ -93,8 +101,18 @@ export function buildAnswerDrafts(
   }
 
   const pattern = diagnosis?.pattern ?? exercise.pattern;
-  const text = exercise.spanishPrompt?.includes(GAP) ? fillGap(exercise.spanishPrompt, answer) : answer;
-  return pattern ? [{ type: 'mistakeMade', pattern, text, correctedText: exercise.solution.es }] : [];
+  if (!pattern) return [];
+
+  const { spanishPrompt, conjugation, solution } = exercise;
+  const text = spanishPrompt?.includes(GAP) ? fillGap(spanishPrompt, answer) : answer;
+  return [
+    {
+      type: 'mistakeMade',
+      pattern,
+      text: addSubject(text, conjugation),
+      correctedText: addSubject(solution.es, conjugation),
+    },
+  ];
 }
 
 /** "My answer was right": retracts the mistakes among answerEvents, and reports the answer to the course's authors. */

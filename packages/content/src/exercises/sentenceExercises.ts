@@ -101,7 +101,7 @@ export function createTypedGap(sentence: LessonSentence, phrase: string, context
     : exercise;
 }
 
-/** The gap has options, unless there are too few or the translation would give the right one away. */
+/** The gap has options, unless there are too few or the translation would reveal the answer. */
 export function createSentenceGap(sentence: LessonSentence, context: ExerciseContext): ChoiceExercise | TypedExercise {
   const typedGap = createTypedGap(sentence, sentence.gap?.[0] ?? sentence.es, context);
   const [answer = '', ...distractors] = (sentence.gap ?? []).map((option) =>

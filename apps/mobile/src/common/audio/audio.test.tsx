@@ -26,7 +26,7 @@ it('stops when the screen is left', async () => {
   expect(device.player.playbacks).toMatchObject([{ rate: 0.7, signal: { aborted: true } }]);
 });
 
-it('plays an emergency phrase offline, two taps from Home, on a phone with no Spanish voice', async () => {
+it('plays an emergency phrase offline, two taps from Today, on a phone with no Spanish voice', async () => {
   const session = await createAccount();
   const device = await renderSignedInApp(session, createTestDevice({ player: createFakePlayer([]) }));
   const phrase = listDialogues('emergencies')[0].lines.find(({ isKeyPhrase }) => isKeyPhrase).es;

@@ -36,12 +36,12 @@ export function useLessonRun(lesson: Lesson): [Run, (run: Run) => boolean] {
   const [run, setRun] = useState(loadRun);
 
   function loadRun(): Run {
-    const saved = readDocument(store, getRunDocument(lesson));
-    if (saved?.lang === lang) return saved.run;
+    const savedEntry = readDocument(store, getRunDocument(lesson));
+    if (savedEntry?.lang === lang) return savedEntry.run;
     const weakItemIds = listWeakestCards(store, WEAK_CARD_COUNT).map(({ id }) => id);
     const learner = { goal, mistakes: readProgressTable(store, 'mistakes'), weakItemIds };
     const steps = buildLessonSteps(lesson, learner, context);
-    return saved ? replaceRunSteps(saved.run, steps) : startRun(steps);
+    return savedEntry ? replaceRunSteps(savedEntry.run, steps) : startRun(steps);
   }
 
   function finishLesson(score: number): boolean {

@@ -9,10 +9,17 @@ import { Text } from '@/ui/Text';
 import { CorrectedText } from '@/common/corrections/CorrectedText';
 import { findFixes } from './findFixes';
 
+interface MistakeRowProps {
+  record: MistakeRecord;
+  /** The rows above this one. A sentence that one of them shows is not repeated. */
+  earlierRecords?: MistakeRecord[];
+}
+
 /** A pattern with its latest sentence, as the coach marked it. */
-export function MistakeRow({ record }: { record: MistakeRecord }): ReactElement {
+export function MistakeRow({ record, earlierRecords = [] }: MistakeRowProps): ReactElement {
   const { t } = useTranslation();
   const example = record.examples.at(-1);
+  const isRepeated = earlierRecords.some(({ examples }) => examples.at(-1)?.text === example?.text);
   const margin = isMistakeResolved(record) ? (
     <Icon name="check-bold" color="success" />
   ) : (
@@ -23,7 +30,9 @@ export function MistakeRow({ record }: { record: MistakeRecord }): ReactElement 
       <Block hasRule margin={margin}>
         <Split trailing={<Icon name="chevron-right" color="border" size={20} />}>
           <Text variant="label">{t(`patterns.${record.pattern}`)}</Text>
-          {example && <CorrectedText text={example.text} fixes={findFixes(example.text, example.correctedText)} />}
+          {example && !isRepeated && (
+            <CorrectedText text={example.text} fixes={findFixes(example.text, example.correctedText)} />
+          )}
         </Split>
       </Block>
     </Touchable>

@@ -75,11 +75,13 @@ export function MistakeScreen(): ReactElement {
         <NoteLink pattern={record.pattern} />
       </Block>
       <SectionHeader title={t('mistakes.yourSentences')} />
-      {[...record.examples].reverse().map(({ id, text, correctedText }) => (
-        <Block key={id} hasRule gap="xs">
-          <CorrectedText text={text} fixes={findFixes(text, correctedText)} />
-        </Block>
-      ))}
+      {[...new Map(record.examples.map((example) => [example.text, example])).values()]
+        .reverse()
+        .map(({ id, text, correctedText }) => (
+          <Block key={id} hasRule gap="xs">
+            <CorrectedText text={text} fixes={findFixes(text, correctedText)} />
+          </Block>
+        ))}
     </Screen>
   );
 }

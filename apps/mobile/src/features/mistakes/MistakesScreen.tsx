@@ -12,7 +12,9 @@ export function MistakesScreen(): ReactElement {
   const mistakes = useProgress('mistakes');
   const activeRecords = listActiveMistakes(mistakes);
   const resolvedRecords = listMistakes(mistakes).filter(isMistakeResolved);
-  const renderRecord = (record: MistakeRecord): ReactElement => <MistakeRow key={record.pattern} record={record} />;
+  const renderRecord = (record: MistakeRecord, index: number, records: MistakeRecord[]): ReactElement => (
+    <MistakeRow key={record.pattern} record={record} earlierRecords={records.slice(0, index)} />
+  );
   return (
     <Screen
       title={t('mistakes.title')}

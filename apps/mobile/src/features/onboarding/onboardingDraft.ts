@@ -5,7 +5,7 @@ import type { PlacementState } from './placementState';
 
 type OnboardingStep = 'language' | 'goal' | 'date' | 'level' | 'placement' | 'email' | 'code';
 
-/** Saved after every answer, so it survives the trip to the mail app and a restart. */
+/** Saved after every answer, so it survives a restart while the learner reads the sign-in code. */
 interface OnboardingDraft {
   /** The steps visited. The last is the current one. */
   steps: OnboardingStep[];

@@ -41,7 +41,7 @@ function RecallPrompt({ item, intervalDays }: Omit<ItemFlashcardProps, 'isReveal
   const regionalItem = useRegionalItem(item);
   const writtenDirection = intervalDays < SPANISH_RECALL_INTERVAL_DAYS ? 'recallMeaning' : 'recallSpanish';
   const direction = isSpelledAsMeaning(item, lang) ? 'recallHeard' : writtenDirection;
-  // The item's own picture would give its meaning away.
+  // The item's own picture would reveal its meaning.
   const pictureName = (direction === 'recallSpanish' && findPictureName('items', item.id)) || AREA_PICTURES.review;
   return (
     <PromptArea illustration={<Picture name={pictureName} size={ILLUSTRATION_SIZE} />}>

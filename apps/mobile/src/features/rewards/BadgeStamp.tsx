@@ -26,7 +26,7 @@ export function describeBadge({ metric, target }: Badge, t: TFunction): string {
 export function BadgeStamp({ badge, isEarned }: { badge: Badge; isEarned: boolean }): ReactElement {
   const color = isEarned ? 'accent' : 'muted';
   return (
-    <Stamp size={74} isInked={isEarned}>
+    <Stamp size={74} isFilled={isEarned}>
       <Icon name={METRIC_ICONS[badge.metric]} color={color} size={22} />
       <Text variant="label" color={color} maxFontSizeMultiplier={1.1}>
         {badge.target}

@@ -55,7 +55,7 @@ export function CelebrationStamp({ date }: { date: LocalDate }): ReactElement {
         </Svg>
       </Animated.View>
       <Animated.View style={stampStyle}>
-        <Stamp size={STAMP_SIZE} isInked>
+        <Stamp size={STAMP_SIZE} isFilled>
           <Icon name="star-outline" size={28} />
           <SpanishText variant="heading" color="accent" maxFontSizeMultiplier={1}>
             ¡Muy bien!

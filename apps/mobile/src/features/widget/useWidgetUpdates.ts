@@ -9,7 +9,7 @@ import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { useProfile } from '@/store/useProgress';
 
 const DAY_COUNT = 14;
-/** The level's words are loaded only after Home is on the screen. */
+/** The level's words are loaded only after Today has rendered. */
 const UPDATE_DELAY_MS = 1500;
 
 function listEntries(level: Level, today: LocalDate, lang: MeaningLang, title: string): WidgetEntry[] {

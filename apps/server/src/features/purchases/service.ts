@@ -95,18 +95,19 @@ export async function reconcilePurchase(
   const row = { store, token, id, productId, verifiedAt, ...getGrant(purchase) };
 
   const ownerId = await dependencies.database.transaction().execute(async (transaction) => {
-    const previous = await lockPurchase(transaction, row);
-    if (previous && previous.verifiedAt > verifiedAt) return previous.userId;
-    const userId = await findOwnerId(transaction, purchase, previous?.userId ?? claimantId);
+    const storedPurchase = await lockPurchase(transaction, row);
+    if (storedPurchase && storedPurchase.verifiedAt > verifiedAt) return storedPurchase.userId;
+    const userId = await findOwnerId(transaction, purchase, storedPurchase?.userId ?? claimantId);
     if (!userId) return undefined;
     if (purchase.isSandbox) await requireSandboxAccount(transaction, dependencies.settings, userId);
 
     const replaced = replacedId ? await lockPurchase(transaction, { store, id: replacedId }) : undefined;
     if (replaced) await expirePurchase(transaction, replaced);
     await upsertPurchase(transaction, { ...row, userId });
-    await addExtraLiveSeconds(transaction, userId, row.creditedSeconds - (previous?.creditedSeconds ?? 0));
+    await addExtraLiveSeconds(transaction, userId, row.creditedSeconds - (storedPurchase?.creditedSeconds ?? 0));
     // A subscription changes owner when it is bought again from another account.
-    if (purchase.subscription) await updateSubscriptions(transaction, [userId, previous?.userId, replaced?.userId]);
+    if (purchase.subscription)
+      await updateSubscriptions(transaction, [userId, storedPurchase?.userId, replaced?.userId]);
     return userId;
   });
   if (ownerId) await acknowledgePurchase(dependencies, purchase);

@@ -43,7 +43,7 @@ interface UnitStopProps {
   onPress: () => void;
 }
 
-/** One unit on the map. Its stamp is inked, with the date, once its scene is passed. */
+/** One unit on the map. Its stamp is filled, with the date, once its scene is passed. */
 export function UnitStop({ unit, index, isNext, completions, onPress }: UnitStopProps): ReactElement {
   const { t } = useTranslation();
   const uiLang = useUiLang();
@@ -70,7 +70,7 @@ export function UnitStop({ unit, index, isNext, completions, onPress }: UnitStop
         onPress={onPress}
         style={[styles.body, isOnRight && styles.reversed, isNext && { backgroundColor: colors.accentSurface }]}
       >
-        <Stamp size={STAMP_SIZE} isInked={isStamped}>
+        <Stamp size={STAMP_SIZE} isFilled={isStamped}>
           <Picture name={findUnitPicture(unit)} size={50} />
         </Stamp>
         <View style={styles.texts}>

@@ -26,7 +26,7 @@ export function UnitStampSummary({ unit }: { unit: Unit }): ReactElement {
   const { t } = useTranslation();
   const uiLang = useUiLang();
   const stamp = (
-    <Stamp size={88} isInked>
+    <Stamp size={88} isFilled>
       <Picture name={findUnitPicture(unit)} size={56} />
     </Stamp>
   );
