@@ -504,4 +504,6 @@ export const messages = {
     es: 'Posibles preguntas finales, una por línea (opcional)',
     pt: 'Possíveis perguntas finais, uma por linha (opcional)',
   },
+  allPlayers: { en: "Every player's result", es: 'Resultados de todos', pt: 'Resultados de todos' },
+  typedAnswers: { en: 'Includes typed answers', es: 'Incluye respuestas escritas', pt: 'Inclui respostas digitadas' },
 } satisfies Record<string, Record<UiLang, string>>;

@@ -101,6 +101,7 @@ summary.work-summary::after {
 }
 
 .report h3 {
+  margin-top: 4px;
   color: var(--accent);
   font-size: 1em;
 }

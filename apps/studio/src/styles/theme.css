@@ -30,6 +30,10 @@
   --success: light-dark(#1c6b43, #7ed3a2);
   --success-surface: light-dark(#e4f2e8, #1b3228);
   --highlight: light-dark(#fceba4, #50461c);
+  --sky: light-dark(#aec8f0, #3f5c96);
+  --apricot: light-dark(#f4be85, #75553c);
+  --lilac: light-dark(#c7b3e4, #675293);
+  --sand: light-dark(#f5de94, #50461c);
   --serif: Literata, Georgia, serif;
   --radius: 6px;
   --target-size: 44px;

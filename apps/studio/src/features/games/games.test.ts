@@ -30,7 +30,7 @@ it('runs a live game for students on real sockets', async () => {
   await clickButton(page, 'Show results');
 
   await page.getByText('Final results').waitFor();
-  expect(await page.getByRole('listitem').allTextContents()).toEqual(['1 Student 2 1000', '2 Student 1 0']);
+  expect(await page.getByRole('listitem').allTextContents()).toEqual(['Student 2 1 1000', 'Student 1 2 0']);
   await waitUntil(() =>
     expect(sockets[1].messages.at(-1).view).toMatchObject({ phase: 'finished', player: { rank: 1 } }),
   );

@@ -24,10 +24,13 @@ export function ReportView({ createdAt, report }: { createdAt: string; report: E
   const { t } = useTranslation();
   const formatDate = useFormatDate();
   const { estimatedMark, criteria, answers } = report;
+  const hasTypedTurn = answers.some(({ turns }) => turns.some(({ isSpoken }) => isSpoken === false));
   return (
     <div className="stack report">
       <p>
         <strong>{estimatedMark === null ? t('unfinished') : t('estimatedMark', { mark: estimatedMark })}</strong>{' '}
+        {hasTypedTurn && <span className="badge halfway">{t('typedAnswers')}</span>}
+        <br />
         <span className="caption">
           {[formatDate(createdAt), ...criteria.map(({ name, score }) => `${t(`${name}Criterion`)} ${score}`)].join(
             ' · ',
