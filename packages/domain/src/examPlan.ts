@@ -61,7 +61,14 @@ function countUnvisitedParts(parts: ExamPart[]): number {
   return parts.filter(({ visitDates }) => visitDates.length === 0).length;
 }
 
-/** The parts that lack the most visits, then the least recent. dayCount includes this day. */
+/** The part that lacks more visits is first, and then the less recent. */
+function compareParts(a: ExamPart, b: ExamPart): number {
+  const lastDateA = a.visitDates.at(-1) ?? '';
+  const lastDateB = b.visitDates.at(-1) ?? '';
+  return countMissingVisits(b) - countMissingVisits(a) || Number(lastDateA > lastDateB) - Number(lastDateA < lastDateB);
+}
+
+/** dayCount includes this day. */
 function pickParts(parts: ExamPart[], dayCount: number): ExamPart[] {
   const missingVisitCount = parts.reduce((sum, part) => sum + countMissingVisits(part), 0);
   const taskCount = Math.max(
@@ -69,10 +76,7 @@ function pickParts(parts: ExamPart[], dayCount: number): ExamPart[] {
     Math.min(Math.ceil(countUnvisitedParts(parts) / dayCount), MAX_TASK_COUNT),
     1,
   );
-  const getLastVisitTime = ({ visitDates }: ExamPart): number => new Date(visitDates.at(-1) ?? 0).getTime();
-  return [...parts]
-    .sort((a, b) => countMissingVisits(b) - countMissingVisits(a) || getLastVisitTime(a) - getLastVisitTime(b))
-    .slice(0, taskCount);
+  return [...parts].sort(compareParts).slice(0, taskCount);
 }
 
 /**

@@ -160,10 +160,11 @@ describe('a topic', () => {
   });
 
   it.each([
-    [[], 'exam-family-01'],
-    [['2027-01-11'], 'exam-family-02'],
-  ])('has the visits %j when the second answer is to %s', (expected, contentId) => {
-    const parts = listExamParts(buildRecords([SPOKEN, { ...SPOKEN, contentId }]), []);
+    [[], ['exam-family-01', 'exam-family-01']],
+    [['2027-01-11'], ['exam-family-01', 'exam-family-02']],
+    [[], ['exam-family-01', 'exam-family-02', 'mock']],
+  ])('has the visits %j after %j', (expected, contentIds) => {
+    const parts = listExamParts(buildRecords(contentIds.map((contentId) => ({ ...SPOKEN, contentId }))), []);
 
     expect(parts.find(({ task }) => task.id === 'exam-family').visitDates).toEqual(expected);
   });

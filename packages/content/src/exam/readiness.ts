@@ -1,9 +1,9 @@
-import { EXAM_STEPS, TIME_FRAMES } from '@coach/domain';
+import { EXAM_STEPS, MOCK_ID, TIME_FRAMES } from '@coach/domain';
 import type { ExamPart, ExamRecord, ExamRecords, ExamStep, LocalDate } from '@coach/domain';
 import type { ExamQuestion } from '../speakingSchemas';
 import { listExamQuestions, listExamTopics, listMainQuestions } from './bank';
 
-/** The plan's task for a topic. A mock asks one question a topic, and so visits none. */
+/** The plan's task for a topic is to say this many of its answers aloud. */
 export const TOPIC_VISIT_ANSWER_COUNT = 2;
 /** An answer that earned this from the examiner needs no writing or learning. */
 const READY_SCORE = 70;
@@ -66,12 +66,16 @@ function buildTopicPart(id: string, records: ExamRecords): ExamPart {
   return { task: { kind: 'topic', id }, visitDates: [...new Set(dates)].filter(isVisit).sort() };
 }
 
-/** What the plan covers, with the role-plays and the time frames spread evenly among the topics. */
+/**
+ * What the plan covers, with the role-plays and the time frames spread evenly among the topics.
+ * The day of a mock is no visit, since a mock also asks what was never prepared.
+ */
 export function listExamParts(records: ExamRecords, rolePlayIds: string[]): ExamPart[] {
   const buildPart = (kind: 'rolePlay' | 'timeFrame', id: string): ExamPart => ({
     task: { kind, id },
     visitDates: records[id]?.spokenDates ?? [],
   });
+  const mockDates = records[MOCK_ID]?.spokenDates ?? [];
   const groups = [
     listExamTopics().map(({ id }) => buildTopicPart(id, records)),
     rolePlayIds.map((id) => buildPart('rolePlay', id)),
@@ -80,5 +84,5 @@ export function listExamParts(records: ExamRecords, rolePlayIds: string[]): Exam
   return groups
     .flatMap((parts) => parts.map((part, index) => ({ part, position: (index + 0.5) / parts.length })))
     .sort((a, b) => a.position - b.position)
-    .map(({ part }) => part);
+    .map(({ part }) => ({ ...part, visitDates: part.visitDates.filter((date) => !mockDates.includes(date)) }));
 }

@@ -197,3 +197,13 @@ it("shows the teacher's comment under its homework", async () => {
 
   expect(await screen.findByText('Add a reason.')).toBeOnTheScreen();
 });
+
+it('offers to hand in a mock that was not opened from its homework', async () => {
+  const { teacherApi, itemKey } = await openClassPage();
+  await teacherApi.createHomework({ ...itemKey, topicId: null, dueDate: null });
+
+  await openRoute('/exam/mock');
+  await pressControl('Hand in my next answers');
+
+  expect(screen.getByText('Homework: 0 of 12 answered')).toBeOnTheScreen();
+});

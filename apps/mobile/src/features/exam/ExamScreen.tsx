@@ -73,7 +73,7 @@ export function ExamScreen(): ReactElement {
   const today = useToday();
   const { examLevel, examDate } = useProfile();
   const recordEvents = useRecordEvents();
-  const { nextTask } = useExamPlan();
+  const { nextTask } = useExamPlan().getPlan();
   const describeTask = useDescribeExamTask();
   const task = nextTask && describeTask(nextTask);
   const daysLeft = examDate && examDate >= today ? countDaysBetween(today, examDate) : undefined;

@@ -114,7 +114,8 @@ export function ExamTopicScreen(): ReactElement {
         )
       }
     >
-      {homeworkParams.homeworkId ? <HomeworkNotice /> : <TopicProgress topicId={topicId} records={records} />}
+      <HomeworkNotice topicId={topicId} />
+      {!homeworkParams.homeworkId && <TopicProgress topicId={topicId} records={records} />}
       <SectionHeader title={t('exam.mainQuestions')} />
       {mainQuestions.map(renderQuestion)}
       <SectionHeader title={t('exam.moreQuestions')} />

@@ -48,7 +48,7 @@ export function MockScreen(): ReactElement {
         />
       }
     >
-      <HomeworkNotice />
+      <HomeworkNotice topicId={null} />
       <ExaminerOfflineNotice />
       {unfinishedMocks.map((mock) => (
         <AttemptRow

@@ -88,7 +88,7 @@ export function QuestionScreen(): ReactElement {
         />
       }
     >
-      <HomeworkNotice />
+      <HomeworkNotice topicId={question.topic} />
       <Block hasRule gap="xs" background="accentSurface" margin={<Icon name="account-voice" />}>
         <GlossedText text={question.es} />
         <Split trailing={<PlayButtons source={question.es} />}>

@@ -428,4 +428,14 @@ export const exam = {
   youCouldSay: { en: 'You could say', es: 'Podrías decir', pt: 'Você poderia dizer' },
   reports: { en: 'Reports', es: 'Informes', pt: 'Relatórios' },
   charts: { en: 'Progress', es: 'Progreso', pt: 'Progresso' },
+  homeworkIsSet: {
+    en: 'Your teacher has set this as homework',
+    es: 'Tu profe ha puesto esto de deberes',
+    pt: 'O professor passou isto como tarefa',
+  },
+  doAsHomework: {
+    en: 'Hand in my next answers',
+    es: 'Entregar mis próximas respuestas',
+    pt: 'Entregar minhas próximas respostas',
+  },
 } satisfies MessageGroup;

@@ -11,10 +11,11 @@ export function useExamPlanEntry(): PlanEntry | undefined {
   const { t } = useTranslation();
   const today = useToday();
   const { examDate, goal } = useProfile();
-  const { nextTask, doneTasks } = useExamPlan();
+  const { getPlan } = useExamPlan();
   const describeTask = useDescribeExamTask();
   if (examDate ? examDate < today : goal !== 'exam') return undefined;
 
+  const { nextTask, doneTasks } = getPlan();
   const entry = { label: t('exam.planTitle'), actionLabel: t('exam.planAction') };
   if (nextTask) return { ...entry, ...describeTask(nextTask), status: 'open' };
   const title = doneTasks.map((task) => describeTask(task).title).join(' · ');

@@ -52,7 +52,7 @@ function ChangeView({ text, change, onSettle }: ChangeViewProps): ReactElement {
   );
 }
 
-export function Improvement({ question, text, isValid, onChange }: EditorProps): ReactElement {
+export function Improvement({ question, text: typedText, isValid, onChange }: EditorProps): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
   const device = useDevice();
@@ -61,6 +61,8 @@ export function Improvement({ question, text, isValid, onChange }: EditorProps):
     key: `answerImprovement.${question.id}`,
     defaultValue: null,
   });
+  // The server trims the text that its offsets refer to.
+  const text = typedText.trim();
   const result = savedRequest?.result;
   const isSameText = savedRequest?.text === text;
   // The learner can go on typing while suggestions are open or on their way.

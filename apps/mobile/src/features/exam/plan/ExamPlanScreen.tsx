@@ -18,7 +18,7 @@ const WEEK_DAYS = 7;
 export function ExamPlanScreen(): ReactElement {
   const { t } = useTranslation();
   const { uiLang, examDate } = useProfile();
-  const { days, omittedCount, nextTask, doneTasks } = useExamPlan();
+  const { days, omittedCount, nextTask, doneTasks } = useExamPlan().getPlan();
   const describeTask = useDescribeExamTask();
   const hasExamDate = days.at(-1)?.date === examDate;
 

@@ -1,8 +1,17 @@
 import { useMemo } from 'react';
-import { listExamParts } from '@coach/content';
-import { addLocalDays, MOCK_ID, planExam, type ExamPlan, type ExamTask } from '@coach/domain';
+import { listExamParts, type RolePlay } from '@coach/content';
+import {
+  addLocalDays,
+  MOCK_ID,
+  planExam,
+  type ExamPlan,
+  type ExamRecords,
+  type ExamTask,
+  type LocalDate,
+} from '@coach/domain';
 import { useToday } from '@/device/useToday';
 import { useProfile, useProgress } from '@/store/useProgress';
+import { createLazyGetter } from '@coach/spanish';
 import { useRolePlays } from '@/features/exam/rolePlays/useRolePlays';
 
 /** The plan's length while no exam date lies ahead. */
@@ -15,7 +24,31 @@ interface ExamPlanState extends ExamPlan {
   doneTasks: ExamTask[];
 }
 
-export function useExamPlan(): ExamPlanState {
+function buildPlanState(
+  records: ExamRecords,
+  rolePlays: RolePlay[],
+  today: LocalDate,
+  examDate: LocalDate,
+): ExamPlanState {
+  const parts = listExamParts(
+    records,
+    rolePlays.map(({ id }) => id),
+  );
+  const mockDates = records[MOCK_ID]?.spokenDates ?? [];
+  const plan = planExam({ today, examDate, parts, mockDates });
+  const doneTasks = parts.filter(({ visitDates }) => visitDates.includes(today)).map(({ task }) => task);
+  const hasSatMock = mockDates.includes(today);
+  if (hasSatMock) doneTasks.unshift({ kind: 'mock', id: MOCK_ID });
+
+  // Other work, such as a teacher's homework, takes the place of a planned task, which then moves to a later day.
+  const tasks = plan.days[0]?.tasks ?? [];
+  const isDayDone = hasSatMock || doneTasks.length >= tasks.length;
+  const nextTask = isDayDone ? undefined : tasks.find((task) => !doneTasks.some(({ id }) => id === task.id));
+  return { ...plan, nextTask, doneTasks };
+}
+
+/** The plan is built by the first call of getPlan, so Today does no exam work for a learner who has no exam. */
+export function useExamPlan(): { getPlan: () => ExamPlanState } {
   const today = useToday();
   const profile = useProfile();
   const records = useProgress('examRecords');
@@ -23,21 +56,8 @@ export function useExamPlan(): ExamPlanState {
   const examDate =
     profile.examDate && profile.examDate >= today ? profile.examDate : addLocalDays(today, DEFAULT_PLAN_DAYS);
 
-  return useMemo(() => {
-    const parts = listExamParts(
-      records,
-      examRolePlays.map(({ id }) => id),
-    );
-    const mockDates = records[MOCK_ID]?.spokenDates ?? [];
-    const plan = planExam({ today, examDate, parts, mockDates });
-    const doneTasks = parts.filter(({ visitDates }) => visitDates.includes(today)).map(({ task }) => task);
-    const hasSatMock = mockDates.includes(today);
-    if (hasSatMock) doneTasks.unshift({ kind: 'mock', id: MOCK_ID });
-
-    // Other work, such as a teacher's homework, takes the place of a planned task, which then moves to a later day.
-    const tasks = plan.days[0]?.tasks ?? [];
-    const isDayDone = hasSatMock || doneTasks.length >= tasks.length;
-    const nextTask = isDayDone ? undefined : tasks.find((task) => !doneTasks.some(({ id }) => id === task.id));
-    return { ...plan, nextTask, doneTasks };
-  }, [records, examRolePlays, today, examDate]);
+  return useMemo(
+    () => ({ getPlan: createLazyGetter(() => buildPlanState(records, examRolePlays, today, examDate)) }),
+    [records, examRolePlays, today, examDate],
+  );
 }

@@ -10,12 +10,14 @@ import { formatSeconds } from '@/i18n/formatSeconds';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { Figure } from '@/ui/Figure';
 import { Portrait } from '@/ui/Portrait';
-import { Block, Split } from '@/ui/Layout';
+import { Block, Inline, Split } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { SpanishText, Text } from '@/ui/Text';
+import { spacing, useColors } from '@/ui/theme';
+import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { HiddenText } from '@/features/exam/HiddenText';
 
@@ -34,6 +36,7 @@ interface RecordStepProps {
 export function RecordStep({ prompt, onRecorded, ...screenProps }: RecordStepProps): ReactElement {
   const { t } = useTranslation();
   const uiLang = useUiLang();
+  const colors = useColors();
   const level = useSharedValue(0);
   const maxSeconds = prompt.rolePlayId ? ROLE_PLAY_TURN_SECONDS : QUESTION_SECONDS;
   const [remainingSeconds, setRemainingSeconds] = useState(maxSeconds);
@@ -71,12 +74,15 @@ export function RecordStep({ prompt, onRecorded, ...screenProps }: RecordStepPro
         />
       }
     >
-      <Block background={recorder.isRecording ? 'sageSurface' : 'accentSurface'}>
-        <Split trailing={<Portrait id="examiner" size={88} />}>
+      <View
+        style={[styles.stage, { backgroundColor: recorder.isRecording ? colors.sageSurface : colors.accentSurface }]}
+      >
+        <Inline gap="xxl" style={styles.centered}>
+          <Portrait id="examiner" size={120} />
           <Figure value={formatSeconds(remainingSeconds)} label={t('exam.timeLeft')} />
-        </Split>
+        </Inline>
         <ProgressBar label={t('exam.timeLeft')} fraction={remainingSeconds / maxSeconds} />
-      </Block>
+      </View>
       {recorder.isDenied && <MicrophoneDeniedNotice />}
       {recorder.hasFailed && <MicrophoneBusyNotice onRetry={recorder.startRecording} />}
       {wasTooShort && !recorder.hasFailed && <Notice tone="accent" title={t('exam.tooShort')} />}
@@ -104,3 +110,8 @@ export function RecordStep({ prompt, onRecorded, ...screenProps }: RecordStepPro
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.lg },
+  centered: { justifyContent: 'center' },
+});
