@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buildPath } from '@coach/content';
+import { buildPath, findLessonUnit } from '@coach/content';
 import {
   applyCardEvents,
   applyProgressEvents,
@@ -36,6 +36,7 @@ const FIRST_DAY_DRAFTS: EventDraft[] = [
 
 function simulateDay(dayIndex: number, date: LocalDate, cards: Card[]): EventDraft[] {
   const lesson = buildPath('A1', 'travel')[dayIndex];
+  const unit = lesson && findLessonUnit(lesson.id);
   const mistake = dayIndex % 4 === 0 ? MISTAKES[(dayIndex / 4) % MISTAKES.length] : undefined;
   const grades = cards
     .filter((card) => (getDueDate(card) ?? date) <= date)
@@ -48,6 +49,9 @@ function simulateDay(dayIndex: number, date: LocalDate, cards: Card[]): EventDra
     ...grades,
     ...(lesson?.itemIds ?? []).map((cardId): EventDraft => ({ type: 'cardAdded', cardId, isFromLesson: true })),
     { type: 'activityFinished', kind: 'lesson', contentId: lesson?.id },
+    ...(unit && unit.lessons.at(-1) === lesson
+      ? [{ type: 'activityFinished', kind: 'lesson', contentId: unit.id } as const]
+      : []),
     ...(mistake ? [mistake] : []),
   ];
 }

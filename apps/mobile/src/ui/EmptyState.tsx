@@ -8,7 +8,7 @@ import { Text } from './Text';
 import { spacing, useColors, type ColorName } from './theme';
 
 interface EmptyStateProps {
-  icon: IconName;
+  icon: IconName | ReactElement;
   iconColor?: ColorName;
   title: string;
   /** What to do next. */
@@ -20,7 +20,7 @@ export function EmptyState({ icon, iconColor, title, body, action }: EmptyStateP
   return (
     <View style={styles.container}>
       <Block gap="sm">
-        <Icon name={icon} color={iconColor} size={44} />
+        {typeof icon === 'string' ? <Icon name={icon} color={iconColor} size={44} /> : icon}
         <Text role="heading" variant="heading">
           {title}
         </Text>

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { Touchable } from './Button';
 import { Icon } from './Icon';
 import { Block, Split } from './Layout';
-import { Picture } from './Picture';
+import { SidePicture } from './Picture';
 import { SpanishText, Text } from './Text';
-import { useHasLargeText } from './theme';
 
 export interface FeaturedRowProps {
   /** What kind of thing it is, shown above the title. */
@@ -27,11 +26,10 @@ export function FeaturedRow({
   spanishPreview,
   onPress,
 }: FeaturedRowProps): ReactElement {
-  const hasLargeText = useHasLargeText();
   return (
     <Touchable aria-label={[label, title, subtitle].filter(Boolean).join('. ')} onPress={() => onPress()}>
       <Block hasRule gap="xs" background="accentSurface" margin={<Icon name="arrow-right-bold" />}>
-        <Split trailing={!hasLargeText && <Picture name={picture} size={80} />}>
+        <Split trailing={<SidePicture name={picture} size={80} />}>
           <Text variant="label" color="accent">
             {label}
           </Text>

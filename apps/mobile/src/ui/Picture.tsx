@@ -1,13 +1,18 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import pictures from './generated/pictures.json';
-import { useColors, type ColorName } from './theme';
+import { useColors, useHasLargeText, type ColorName } from './theme';
 
 const PICTURE_BODIES: Record<string, string> = pictures;
 
+interface PictureProps {
+  name: string | undefined;
+  size: number;
+}
+
 /** A decorative drawing in the theme's colours. name is a value of pictureNames.json. */
-export const Picture = memo(function Picture({ name, size }: { name: string | undefined; size: number }) {
+export const Picture = memo(function Picture({ name, size }: PictureProps) {
   const colors = useColors();
   const body = PICTURE_BODIES[name ?? '']?.replace(/\{(\w+)\}/g, (_, colorName: ColorName) => colors[colorName]);
   if (!body) return null;
@@ -17,3 +22,8 @@ export const Picture = memo(function Picture({ name, size }: { name: string | un
     </View>
   );
 });
+
+/** A Picture beside text. It is hidden when large text needs the width. */
+export function SidePicture(props: PictureProps): ReactNode {
+  return !useHasLargeText() && <Picture {...props} />;
+}

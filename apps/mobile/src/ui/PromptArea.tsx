@@ -1,8 +1,10 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Split } from './Layout';
 import { CORNER_RADIUS, spacing, useColors, useHasLargeText } from './theme';
 
 export const ILLUSTRATION_SIZE = 136;
+export const COMPACT_ILLUSTRATION_SIZE = 76;
 /** A shorter window has no height left beside the header, four options, their feedback and the footer. */
 const MIN_ILLUSTRATED_HEIGHT = 740;
 
@@ -19,9 +21,24 @@ export function PromptArea({ illustration, children }: PropsWithChildren<{ illus
   );
 }
 
+/** A question whose answer is typed. The keyboard takes the spare height, so the illustration stands beside it. */
+export function CompactPromptArea({
+  illustration,
+  children,
+}: PropsWithChildren<{ illustration: ReactNode }>): ReactElement {
+  const colors = useColors();
+  const hasLargeText = useHasLargeText();
+  return (
+    <View style={[styles.compactArea, { backgroundColor: colors.sandSurface }]}>
+      <Split trailing={!hasLargeText && illustration}>{children}</Split>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   area: { flexGrow: 1, justifyContent: 'center' },
   illustratedArea: { gap: spacing.md, padding: spacing.lg },
+  compactArea: { paddingRight: spacing.md, paddingVertical: spacing.sm },
   illustration: { alignItems: 'center' },
   card: { borderWidth: 1.5, borderRadius: 2 * CORNER_RADIUS },
 });

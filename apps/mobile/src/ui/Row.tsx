@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from './Button';
 import { Icon, type IconName } from './Icon';
+import { SidePicture } from './Picture';
 import { SpanishText, Text } from './Text';
 import { MARGIN_WIDTH, spacing, useColors, useHasLargeText, type ColorName } from './theme';
 
@@ -12,6 +13,8 @@ interface RowProps {
   subtitle?: string;
   /** Short text at the end of the row, such as a count. */
   detail?: string;
+  /** The name of a Picture at the end of the row. */
+  picture?: string;
   /** Shown in the margin. */
   icon?: IconName;
   iconColor?: ColorName;
@@ -30,6 +33,7 @@ export function Row({
   isSpanish,
   subtitle,
   detail,
+  picture,
   icon,
   iconColor,
   marginText,
@@ -58,6 +62,7 @@ export function Row({
         {hasLargeText && detailText}
       </View>
       {!hasLargeText && detailText}
+      {picture && <SidePicture name={picture} size={44} />}
     </>
   );
 

@@ -102,14 +102,14 @@ function Page({
             </View>
             <View style={styles.title}>
               {progress === undefined ? (
-                <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.2}>
+                <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={headerAction ? 1 : 1.2}>
                   {title}
                 </Text>
               ) : (
                 <ProgressBar label={title} fraction={progress} />
               )}
             </View>
-            {headerAction}
+            <View style={styles.headerAction}>{headerAction}</View>
             {CoachButton && <CoachButton coachContext={coachContext} />}
           </View>
           {banner}
@@ -169,7 +169,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm, borderBottomWidth: 2 },
   back: { alignItems: 'center' },
-  title: { flex: 1, paddingLeft: spacing.md, paddingRight: spacing.sm, paddingVertical: spacing.sm },
+  headerAction: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, minWidth: 96, paddingLeft: spacing.md, paddingRight: spacing.xs, paddingVertical: spacing.sm },
   content: { flexGrow: 1 },
   footer: {
     gap: spacing.sm,

@@ -7,10 +7,8 @@ import { SpeakingControl, type Utterance } from '@/common/speaking/SpeakingContr
 import { usePlayFeedback } from '@/common/audio/usePlayFeedback';
 import { Button } from '@/ui/Button';
 import { Inline } from '@/ui/Layout';
-import { PromptArea } from '@/ui/PromptArea';
 import { Screen } from '@/ui/Screen';
-import { ExerciseIllustration } from './ExerciseIllustration';
-import { ExercisePrompt } from './ExercisePrompt';
+import { IllustratedPrompt } from './IllustratedPrompt';
 import { SpeechFeedback, type SpeechAttempt } from './SpeechFeedback';
 import type { StepProps } from './stepProps';
 
@@ -74,9 +72,7 @@ export function SpokenStep({ exercise, screenProps, onAnswer, onContinue }: Step
       footer={renderFooter()}
       feedback={attempt && <SpeechFeedback exercise={exercise} attempt={attempt} />}
     >
-      <PromptArea illustration={<ExerciseIllustration exercise={exercise} />}>
-        <ExercisePrompt exercise={exercise} isSpoken />
-      </PromptArea>
+      <IllustratedPrompt exercise={exercise} isSpoken />
     </Screen>
   );
 }

@@ -14,11 +14,9 @@ import { Screen } from '@/ui/Screen';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { PromptArea } from '@/ui/PromptArea';
 import { AnswerFeedback } from './AnswerFeedback';
 import { OptionList, SentenceBuilder, TypedAnswerField } from './AnswerInputs';
-import { ExerciseIllustration } from './ExerciseIllustration';
-import { ExercisePrompt } from './ExercisePrompt';
+import { IllustratedPrompt } from './IllustratedPrompt';
 import type { StepProps } from './stepProps';
 import { SkillPauseButton } from '@/common/audio/SkillPauseButton';
 
@@ -86,7 +84,6 @@ export function WrittenStep({
     }
   }
 
-  const prompt = <ExercisePrompt exercise={exercise} />;
   return (
     <Screen
       coachContext={getStepCoachContext(exercise)}
@@ -102,12 +99,7 @@ export function WrittenStep({
         )
       }
     >
-      {/* The keyboard takes the spare height of a typed exercise. */}
-      {'acceptedAnswers' in exercise ? (
-        prompt
-      ) : (
-        <PromptArea illustration={<ExerciseIllustration exercise={exercise} />}>{prompt}</PromptArea>
-      )}
+      <IllustratedPrompt exercise={exercise} />
       {renderInput()}
     </Screen>
   );

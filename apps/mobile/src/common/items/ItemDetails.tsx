@@ -1,4 +1,4 @@
-import { Picture } from '@/ui/Picture';
+import { SidePicture } from '@/ui/Picture';
 import { findPictureName } from '@/common/pictures/pictures';
 import { Syllables } from './Syllables';
 import { ItemUsageRows } from './ItemUsageRows';
@@ -36,7 +36,7 @@ export function ItemDetails({ item: libraryItem, label, playsOnMount }: ItemDeta
           {label}
         </Text>
       ) : null}
-      <Split trailing={<Picture name={findPictureName('items', item.id)} size={72} />}>
+      <Split trailing={<SidePicture name={findPictureName('items', item.id)} size={72} />}>
         <SpanishText variant={item.kind === 'phrase' ? 'title' : 'display'}>{getHeadword(item)}</SpanishText>
         <Syllables word={item.es} />
       </Split>

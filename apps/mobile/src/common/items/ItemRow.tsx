@@ -1,3 +1,4 @@
+import { findPictureName } from '@/common/pictures/pictures';
 import { useRegionalItem } from './useRegionalItem';
 import { getHeadword, type Item } from '@coach/content';
 import { router } from 'expo-router';
@@ -5,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { Row } from '@/ui/Row';
 
-export function ItemRow({ item }: { item: Item }): ReactElement {
+export function ItemRow({ item, hasPicture }: { item: Item; hasPicture?: boolean }): ReactElement {
   const lang = useMeaningLang();
   const headword = getHeadword(useRegionalItem(item));
   return (
@@ -14,6 +15,7 @@ export function ItemRow({ item }: { item: Item }): ReactElement {
       marginText={item.level}
       title={headword}
       subtitle={item[lang]}
+      picture={hasPicture ? findPictureName('items', item.id) : undefined}
       onPress={() => router.navigate(`/item/${item.id}`)}
     />
   );

@@ -1,3 +1,4 @@
+import { Portrait } from '@/ui/Portrait';
 import type { ChatExchange } from '@coach/contract';
 import { HelplineLink } from '@/common/support/HelplineLink';
 import { OfflineNotice, RequestStatus } from '@/api/RequestStatus';
@@ -33,7 +34,11 @@ export function ChatScreen(): ReactElement {
       <Screen isTab title={t('navigation.coach')} headerAction={<HelplineLink />} footer={composer}>
         {isOnline && query.data ? (
           <>
-            <EmptyState icon="fountain-pen-tip" title={t('chat.emptyTitle')} body={t('chat.emptyBody')} />
+            <EmptyState
+              icon={<Portrait id="coach" size={96} />}
+              title={t('chat.emptyTitle')}
+              body={t('chat.emptyBody')}
+            />
             <ChatStarters />
           </>
         ) : (

@@ -1,3 +1,4 @@
+import { Portrait } from '@/ui/Portrait';
 import type { ChatExchange } from '@coach/contract';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +33,7 @@ export const ExchangeView = memo(function ExchangeView({
       {exchange.isSupport ? (
         <SupportReply text={reply} />
       ) : (
-        <Block hasRule gap="xs" background="accentSurface" margin={<Icon name="fountain-pen-tip" />}>
+        <Block hasRule gap="xs" background="accentSurface" margin={<Portrait id="coach" size={36} />}>
           {reply ? <GlossedText text={reply} /> : <Text color="muted">{t('chat.writing')}</Text>}
           {!reply && <WaitingNotice isQueued={isQueued} />}
           {!isStreaming && <ReplyActions exchange={exchange} />}

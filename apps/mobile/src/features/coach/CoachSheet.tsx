@@ -1,3 +1,4 @@
+import { Portrait } from '@/ui/Portrait';
 import { WaitingNotice } from '@/api/WaitingNotice';
 import { ReportOutputButton } from '@/common/reports/ReportOutputButton';
 import type { CoachContext } from '@coach/content';
@@ -12,7 +13,7 @@ import { useSaveQuiz } from '@/common/exercises/useStartQuiz';
 import { useCoachRequest } from './useCoachRequest';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { LoadingState } from '@/ui/EmptyState';
-import { Icon, type IconName } from '@/ui/Icon';
+import type { IconName } from '@/ui/Icon';
 import { Block } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
@@ -63,7 +64,7 @@ export function CoachSheet({
       )}
       {request.error && <RequestError error={request.error} />}
       {answerText && (
-        <Block hasRule background="accentSurface" margin={<Icon name="fountain-pen-tip" />}>
+        <Block hasRule background="accentSurface" margin={<Portrait id="coach" size={36} />}>
           {request.variables?.kind === 'tip' ? <Text>{answerText}</Text> : <SpanishText>{answerText}</SpanishText>}
           {request.variables?.kind === 'example' && <PlayButtons source={answerText} />}
           <ReportOutputButton source="coach" text={answerText} />

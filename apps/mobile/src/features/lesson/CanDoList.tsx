@@ -9,7 +9,7 @@ import { Block, Split } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { describePathEntry } from './describePathEntry';
-import { Picture } from '@/ui/Picture';
+import { SidePicture } from '@/ui/Picture';
 import { findUnitPicture } from '@/common/pictures/pictures';
 
 const MAX_SKILL_COUNT = 4;
@@ -44,7 +44,7 @@ export function CanDoList(): ReactElement | null {
   return (
     <>
       <Block background="sageSurface">
-        <Split trailing={<Picture name={findUnitPicture(latestSkill.unit)} size={80} />}>
+        <Split trailing={<SidePicture name={findUnitPicture(latestSkill.unit)} size={80} />}>
           <Text role="heading" variant="label" color="success">
             {t('scene.stamped')}
           </Text>

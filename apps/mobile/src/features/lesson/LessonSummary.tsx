@@ -34,7 +34,7 @@ export function LessonSummary({ lesson }: { lesson: Lesson }): ReactElement {
       })}
       <SectionHeader title={t('lesson.addedToReview')} />
       {findItems(lesson.itemIds).map((item) => (
-        <ItemRow key={item.id} item={item} />
+        <ItemRow key={item.id} item={item} hasPicture />
       ))}
     </>
   );

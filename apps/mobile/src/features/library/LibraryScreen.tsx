@@ -35,7 +35,9 @@ function ReferenceLinks(): ReactElement {
             style={[styles.link, { backgroundColor: colors.surface }]}
           >
             <Picture name={AREA_PICTURES[area]} size={28} />
-            <Text variant="label">{t(`${area}.title`)}</Text>
+            <Text variant="label" maxFontSizeMultiplier={1.4}>
+              {t(`${area}.title`)}
+            </Text>
           </Touchable>
         ))}
       </Inline>

@@ -19,7 +19,7 @@ export function TopicScreen(): ReactElement {
       title={topic.title[uiLang]}
       isScrollable={false}
     >
-      <List data={items} renderItem={({ item }) => <ItemRow item={item} />} />
+      <List data={items} renderItem={({ item }) => <ItemRow item={item} hasPicture />} />
     </Screen>
   );
 }

@@ -14,19 +14,18 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListeningPrompt } from '@/common/audio/ListeningPrompt';
 import { AnswerFeedback } from '@/common/exercises/AnswerFeedback';
-import { ExercisePrompt } from '@/common/exercises/ExercisePrompt';
+import { IllustratedPrompt } from '@/common/exercises/IllustratedPrompt';
 import { useExerciseContext } from '@/common/exercises/useExerciseContext';
 import { ItemDetails } from '@/common/items/ItemDetails';
 import { useRegionalItem } from '@/common/items/useRegionalItem';
 import { useMeaningLang, useUiLang } from '@/i18n/LanguageProvider';
 import { Block } from '@/ui/Layout';
 import { ILLUSTRATION_SIZE, PromptArea } from '@/ui/PromptArea';
-import { SpanishField } from '@/ui/SpanishField';
+import { TypedAnswerField } from '@/common/exercises/AnswerInputs';
 import { SpanishText, Text } from '@/ui/Text';
 
 /** The interval after a first grade of Good. */
 const SPANISH_RECALL_INTERVAL_DAYS = 3;
-const MAX_ANSWER_LENGTH = 100;
 
 interface ItemFlashcardProps {
   item: Item;
@@ -59,7 +58,6 @@ function RecallPrompt({ item, intervalDays }: Omit<ItemFlashcardProps, 'isReveal
 
 /** A new card asks for the meaning. As it matures it asks for the Spanish, and then for a typed gap in a sentence. */
 export function ItemFlashcard({ item, intervalDays, isRevealed }: ItemFlashcardProps): ReactElement {
-  const { t } = useTranslation();
   const uiLang = useUiLang();
   const context = useExerciseContext();
   const [answer, setAnswer] = useState('');
@@ -77,16 +75,9 @@ export function ItemFlashcard({ item, intervalDays, isRevealed }: ItemFlashcardP
   if (intervalDays < KNOWN_INTERVAL_DAYS) return <RecallPrompt item={item} intervalDays={intervalDays} />;
   return (
     <>
-      <ExercisePrompt exercise={exercise} />
+      <IllustratedPrompt exercise={exercise} />
       <Block>
-        <SpanishField
-          label={t('exercises.answerLabel')}
-          isLabelHidden
-          value={answer}
-          onChangeText={setAnswer}
-          maxLength={MAX_ANSWER_LENGTH}
-          autoCapitalize="none"
-        />
+        <TypedAnswerField onChange={setAnswer} />
       </Block>
     </>
   );

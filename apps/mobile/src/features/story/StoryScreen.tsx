@@ -1,4 +1,4 @@
-import { Picture } from '@/ui/Picture';
+import { SidePicture } from '@/ui/Picture';
 import { findPictureName } from '@/common/pictures/pictures';
 import { useToday } from '@/device/useToday';
 import { useProfile, useProgress } from '@/store/useProgress';
@@ -56,7 +56,7 @@ export function StoryScreen(): ReactElement {
         renderItem={renderChapter}
         ListHeaderComponent={
           <Block hasRule gap="sm">
-            <Split trailing={<Picture name={findPictureName('stories', level)} size={88} />}>
+            <Split trailing={<SidePicture name={findPictureName('stories', level)} size={88} />}>
               <SpanishText variant="title">{story.title.es}</SpanishText>
             </Split>
             <Text color="muted">{story.synopsis[profile.uiLang]}</Text>

@@ -11,7 +11,7 @@ import { useUiLang } from '@/i18n/LanguageProvider';
 import { Touchable } from '@/ui/Button';
 import { Stamp } from '@/ui/Stamp';
 import { Text } from '@/ui/Text';
-import { CORNER_RADIUS, MARGIN_WIDTH, spacing, useColors } from '@/ui/theme';
+import { CORNER_RADIUS, MARGIN_WIDTH, spacing, useColors, useHasLargeText } from '@/ui/theme';
 
 const STAMP_SIZE = 76;
 
@@ -48,6 +48,7 @@ export function UnitStop({ unit, index, isNext, completions, onPress }: UnitStop
   const { t } = useTranslation();
   const uiLang = useUiLang();
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const isOnRight = index % 2 === 1;
   const scene = completions[`lesson:${unit.id}`];
   const isStamped = scene?.isSkipped === false;
@@ -68,7 +69,12 @@ export function UnitStop({ unit, index, isNext, completions, onPress }: UnitStop
       {index > 0 && <Trail endsOnRight={isOnRight} />}
       <Touchable
         onPress={onPress}
-        style={[styles.body, isOnRight && styles.reversed, isNext && { backgroundColor: colors.accentSurface }]}
+        style={[
+          styles.body,
+          isOnRight && styles.reversed,
+          hasLargeText && styles.stacked,
+          isNext && { backgroundColor: colors.accentSurface },
+        ]}
       >
         <Stamp size={STAMP_SIZE} isFilled={isStamped}>
           <Picture name={findUnitPicture(unit)} size={50} />
@@ -98,5 +104,6 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADIUS,
   },
   reversed: { flexDirection: 'row-reverse' },
-  texts: { flex: 1 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,3 +1,6 @@
+import { Portrait } from '@/ui/Portrait';
+import { Picture } from '@/ui/Picture';
+import { findPictureName } from '@/common/pictures/pictures';
 import { getRegionalText, type Scene, type SceneState } from '@coach/content';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +8,7 @@ import { PlayButtons } from '@/common/audio/PlayButtons';
 import { CharacterLine } from '@/common/cast/CharacterLine';
 import { useProfile } from '@/store/useProgress';
 import { Icon } from '@/ui/Icon';
-import { Block, Split } from '@/ui/Layout';
+import { Block, Inline, Split } from '@/ui/Layout';
 import { SelectionRow } from '@/ui/Row';
 import { SpanishText, Text } from '@/ui/Text';
 
@@ -18,7 +21,11 @@ export function SceneTranscript({ scene, state: { messages } }: { scene: Scene; 
     .flatMap((message) => (message.role === 'character' ? getRegionalText(message.line.es, variety) : []));
   return (
     <>
-      <Block hasRule background="accentSurface">
+      <Block hasRule background="sandSurface">
+        <Inline>
+          <Portrait id={scene.character} size={88} />
+          <Picture name={findPictureName('scenes', scene.id)} size={88} />
+        </Inline>
         <Split trailing={<PlayButtons key={messages.length} source={latestLines.join('\n')} playsOnMount />}>
           <Text>{scene.setting[uiLang]}</Text>
         </Split>
