@@ -24,12 +24,13 @@ import { useRolePlays } from './rolePlays/useRolePlays';
 import { TopicGrid } from './TopicGrid';
 
 /** The last mark is that of a mock, or of any attempt until a mock has been finished. */
-function ExamFigures({ daysLeft }: { daysLeft: number | undefined }): ReactElement {
+function ExamFigures({ daysLeft }: { daysLeft: number | undefined }): ReactElement | null {
   const { t } = useTranslation();
   const attempts = useApiQuery(endpoints.listExamAttempts, {}).data?.filter(({ result }) => result?.isComplete) ?? [];
   const lastMock = attempts.find(({ mode }) => mode === 'mock');
   const mark = (lastMock ?? attempts[0])?.result?.estimatedMark ?? undefined;
   const markLabel = t(lastMock ? 'exam.lastMock' : 'exam.lastMark');
+  if (daysLeft === undefined && mark === undefined) return null;
 
   return (
     <Block hasRule>
