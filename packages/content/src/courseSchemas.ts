@@ -35,7 +35,7 @@ export const unitSchema = v.strictObject({
 const sentenceSchema = v.strictObject({
   ...localizedEntries,
   /** Other wordings and orders. "(a|b)" is a choice of words, and "(a|)" is optional. */
-  alternatives: v.optional(v.array(text)),
+  alternatives: v.optional(v.array(v.pipe(text, v.regex(/^[^[\]/]+$/)))),
   /** Set when only this form of "you" is right. The prompt then names it. Otherwise some wording must use tú. */
   address: v.optional(v.picklist(['tú', 'usted', 'vos', 'vosotros', 'ustedes'])),
   /** The words of es that show the lesson's pattern, and then two or three incorrect options for them. */

@@ -1,18 +1,15 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Split } from './Layout';
-import { CORNER_RADIUS, spacing, useColors, useHasLargeText } from './theme';
+import { CORNER_RADIUS, spacing, useColors, useHasLargeText, useHasSpareHeight } from './theme';
 
 export const ILLUSTRATION_SIZE = 136;
 export const COMPACT_ILLUSTRATION_SIZE = 76;
-/** A shorter window has no height left beside the header, four options, their feedback and the footer. */
-const MIN_ILLUSTRATED_HEIGHT = 740;
 
 /** A question. It takes the spare height, which brings the answers below it within a thumb's reach. */
 export function PromptArea({ illustration, children }: PropsWithChildren<{ illustration?: ReactNode }>): ReactElement {
   const colors = useColors();
-  const { height } = useWindowDimensions();
-  if (useHasLargeText() || height < MIN_ILLUSTRATED_HEIGHT) return <View style={styles.area}>{children}</View>;
+  if (!useHasSpareHeight()) return <View style={styles.area}>{children}</View>;
   return (
     <View style={[styles.area, styles.illustratedArea, { backgroundColor: colors.sandSurface }]}>
       <View style={styles.illustration}>{illustration}</View>

@@ -76,6 +76,14 @@ export function useHasLargeText(): boolean {
   return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
 }
 
+const MIN_SPACIOUS_HEIGHT = 740;
+
+/** False on a short phone or with large text, where a screen leaves out what is only helpful. */
+export function useHasSpareHeight(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height >= MIN_SPACIOUS_HEIGHT && fontScale < LARGE_FONT_SCALE;
+}
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 /** The largest text in a header, a footer or a row of tabs, which must leave most of a small phone to the page. */

@@ -110,11 +110,11 @@ describe('a drill', () => {
     expect(judgeAnswer(createExercise('hablar', 'preterite', '3s'), answer).isCorrect).toBe(expected);
   });
 
-  it('counts an incorrect answer under the pattern of its diagnosis', () => {
+  it('counts an incorrect answer, with its subject, under the pattern of its diagnosis', () => {
     const exercise = createExercise('dormir', 'present', '1s');
 
     expect(buildAnswerDrafts(exercise, judgeAnswer(exercise, 'dormo'))).toEqual([
-      { type: 'mistakeMade', pattern: 'verb.stem_change', text: 'dormo', correctedText: 'duermo' },
+      { type: 'mistakeMade', pattern: 'verb.stem_change', text: 'yo dormo', correctedText: 'yo duermo' },
     ]);
   });
 

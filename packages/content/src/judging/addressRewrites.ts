@@ -1,7 +1,7 @@
 import { attachPronouns, type PersonOrVos, type VerbReading } from '@coach/spanish';
 import addressForms from '../../data/language/addressForms.json';
 import { getBareForm } from './inflection';
-import { isInClass, listFiniteReadings, listVerbReadings, type SentenceKey } from './words';
+import { isInClass, listFiniteReadings, listPartsOfSpeech, listVerbReadings, type SentenceKey } from './words';
 
 type AddressForm = (typeof addressForms)[number];
 
@@ -34,7 +34,10 @@ function convertAddress(words: string[], key: SentenceKey, address: AddressForm,
       : listVerbReadings(word).find(({ pronouns }) => pronouns.includes('te'));
     if (!reading) return (address.words as Record<string, string>)[word] ?? word;
 
-    const hasTuSubject = tuReadings.slice(0, index + 1).some(Boolean);
+    const hasNoFiniteVerb = words.every((_, wordIndex) => listFiniteReadings(words, wordIndex).length === 0);
+    const hasTuSubject =
+      tuReadings.slice(0, index + 1).some(Boolean) ||
+      (hasNoFiniteVerb && !isInClass(reading.infinitive, 'accusativeVerbs'));
     // Before a second pronoun, le becomes se, which is also the reflexive.
     const clitics = reading.pronouns.map((clitic) =>
       convertClitic(clitic, hasTuSubject || reading.pronouns.length > 1),
@@ -49,8 +52,10 @@ export function rewriteAddress(words: string[], key: SentenceKey): string[][] {
   const hasPredicate = words.some(
     (_, index) =>
       isInClass(findTuReading(words, index, key)?.infinitive, 'copulas') &&
-      index + 1 < words.length &&
-      !isInClass(words[index + 1], 'prepositions'),
+      !isInClass(words[index + 1], 'prepositions') &&
+      words
+        .slice(index + 1, index + 3)
+        .some((word) => ['adjective', 'noun'].includes(listPartsOfSpeech(word)[0] ?? '')),
   );
   // The first object pronoun is the dative. The others replace te only where it is the direct object.
   const hasDirectObjectTe = words.some(

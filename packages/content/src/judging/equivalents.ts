@@ -1,4 +1,4 @@
-import { getVerb } from '@coach/spanish';
+import { getVerb, removeAccents } from '@coach/spanish';
 import equivalentGroups from '../../data/language/equivalents.json';
 import senseGroups from '../../data/language/senseEquivalents.json';
 import { getHeadword, listAllItems } from '../items';
@@ -19,6 +19,8 @@ import {
 /** A dictionary form of one or more words. Its first word inflects. */
 interface Headword {
   words: string[];
+  /** Of the first word. For a pronominal verb it is the plain infinitive. */
+  lemma: string;
   /** Set for a noun. */
   gender?: 'm' | 'f';
 }
@@ -28,9 +30,11 @@ export type ReplacementIndex = Map<string, { source: Headword; target: Headword 
 const ARTICLE_GENDERS: Partial<Record<string, 'm' | 'f'>> = { el: 'm', los: 'm', la: 'f', las: 'f' };
 
 function parseHeadword(text: string): Headword {
-  const words = splitWords(text.replace('el/la ', ''));
-  const gender = ARTICLE_GENDERS[words[0] ?? ''];
-  return { words: gender ? words.slice(1) : words, gender };
+  const allWords = splitWords(text.replace('el/la ', ''));
+  const gender = ARTICLE_GENDERS[allWords[0] ?? ''];
+  const words = gender ? allWords.slice(1) : allWords;
+  const [firstWord = ''] = words;
+  return { words, lemma: getVerb(firstWord)?.infinitive ?? firstWord, gender };
 }
 
 /** Indexes [source, target] pairs of headwords by the first word of source. */
@@ -38,9 +42,7 @@ export function buildReplacementIndex(pairs: [string, string][]): ReplacementInd
   const index: ReplacementIndex = new Map();
   for (const [sourceText, targetText] of pairs) {
     const source = parseHeadword(sourceText);
-    const [firstWord = ''] = source.words;
-    const lemma = getVerb(firstWord)?.infinitive ?? firstWord;
-    index.set(lemma, [...(index.get(lemma) ?? []), { source, target: parseHeadword(targetText) }]);
+    index.set(source.lemma, [...(index.get(source.lemma) ?? []), { source, target: parseHeadword(targetText) }]);
   }
   return index;
 }
@@ -55,17 +57,27 @@ function keepsSubject(words: string[], startIndex: number, replacement: string):
 }
 
 /** Each way to replace the headword that starts at startIndex, with agreement. Results have the indexes of words. */
-export function listReplacements(words: string[], startIndex: number, index: ReplacementIndex): string[][] {
+export function listReplacements(
+  words: string[],
+  startIndex: number,
+  index: ReplacementIndex,
+  targetLemmas?: Set<string>,
+): string[][] {
   const word = words[startIndex] ?? '';
   return listLemmas(word)
     .flatMap((lemma) => index.get(lemma) ?? [])
+    .filter(({ target }) => targetLemmas?.has(removeAccents(target.lemma)) ?? true)
     .flatMap(({ source, target }) => {
       const [sourceLemma = '', ...sourceTail] = source.words;
       const [targetLemma = '', ...targetTail] = target.words;
       if (sourceTail.some((tailWord, offset) => words[startIndex + 1 + offset] !== tailWord)) return [];
       if (!getVerb(sourceLemma) && !keepsSubject(words, startIndex, targetLemma)) return [];
+      const context = {
+        gender: source.gender ? 'fixed' : findContextGender(words, startIndex),
+        isClauseInitial: startIndex === 0 || words[startIndex - 1] === 'y',
+      } as const;
       const form =
-        inflectLike(word, sourceLemma, targetLemma, source.gender ? 'fixed' : findContextGender(words, startIndex)) ??
+        inflectLike(word, sourceLemma, targetLemma, context) ??
         inflectAsPronominal(words, startIndex, sourceLemma, targetLemma);
       if (!form) return [];
 
@@ -116,13 +128,9 @@ export function loadEquivalents(): ReplacementIndex {
 }
 
 /** A regional variant or a synonym can replace a word, in the same form. */
-export function rewriteEquivalents(words: string[], key: SentenceKey): string[][] {
-  // A second replacement of an adjective could lose its gender: contenta, feliz, contento.
-  const authorText = key.wordings.join(' ').toLowerCase();
-  const isReplaceable = (word: string): boolean =>
-    authorText.includes(word) || !listPartsOfSpeech(word).includes('adjective');
+export function rewriteEquivalents(words: string[], key: SentenceKey, answerLemmas: Set<string>): string[][] {
   return [loadEquivalents(), getSenseIndex(key)].flatMap((index) =>
-    words.flatMap((word, startIndex) => (isReplaceable(word) ? listReplacements(words, startIndex, index) : [])),
+    words.flatMap((_, startIndex) => listReplacements(words, startIndex, index, answerLemmas)),
   );
 }
 

@@ -30,19 +30,27 @@ export function getBareForm({ infinitive, tense, person }: VerbCell): string {
   return getVerbForms(infinitive, tense, person ?? '3s')[0] ?? '';
 }
 
+/** Decides between the readings of an ambiguous form. */
+interface InflectionContext {
+  gender?: keyof typeof NOMINAL_INFLECTIONS;
+  /** A verb is then read as an imperative where it can be one. */
+  isClauseInitial?: boolean;
+}
+
 /** The form of targetLemma that corresponds to word as a form of sourceLemma. Undefined when it is not one. */
 export function inflectLike(
   word: string,
   sourceLemma: string,
   targetLemma: string,
-  gender: keyof typeof NOMINAL_INFLECTIONS = 'm',
+  { gender = 'm', isClauseInitial = false }: InflectionContext = {},
 ): string | undefined {
   const [sourceVerb, targetVerb] = [getVerb(sourceLemma), getVerb(targetLemma)];
   if (!sourceVerb || !targetVerb) {
     return NOMINAL_INFLECTIONS[gender].find((inflect) => inflect(sourceLemma) === word)?.(targetLemma);
   }
 
-  const reading = listVerbReadings(word).find(({ infinitive }) => infinitive === sourceVerb.infinitive);
+  const readings = listVerbReadings(word).filter(({ infinitive }) => infinitive === sourceVerb.infinitive);
+  const reading = (isClauseInitial && readings.find(({ tense }) => tense === 'imperativeAffirmative')) || readings[0];
   // A participle that agrees with a noun is an adjective.
   if (reading?.tense === 'pastParticiple' && !word.endsWith('o')) return undefined;
   if (!reading || sourceLemma.endsWith('se') !== targetLemma.endsWith('se')) return undefined;

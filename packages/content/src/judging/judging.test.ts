@@ -77,6 +77,8 @@ describe('a wrong translation', () => {
     ['The computer? Switch it on.', '¿El ordenador? Enciéndelo.', '¿La computadora? Enciéndelo.'],
     ['The dog sees the ball.', 'El perro ve la pelota.', 'La pelota ve el perro.'],
     ['Where does your father live?', '¿Dónde vive tu padre?', '¿Dónde tu padre vive?'],
+    ['Put the oil here.', 'Coloca el aceite aquí.', 'Pone el aceite aquí.'],
+    ['Lucía is pleased.', 'Lucía está contenta.', 'Lucía está contento.'],
     ['I have a car.', 'Tengo un coche.', 'Un coche tengo.'],
   ])('of "%s" (%s) is "%s"', (en, es, answer) => {
     expect(judgeTranslation(en, es, answer).isCorrect).toBe(false);

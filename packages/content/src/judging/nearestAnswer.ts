@@ -1,4 +1,4 @@
-import { removeAccents } from '@coach/spanish';
+import { findInfinitives, removeAccents } from '@coach/spanish';
 import { distance } from 'fastest-levenshtein';
 import { rewriteAddress } from './addressRewrites';
 import { rewriteEquivalents, rewriteSuperlatives } from './equivalents';
@@ -8,7 +8,7 @@ import { reorderPhrases } from './phraseOrder';
 import { rewriteCliticPosition, rewriteOptionalPronouns } from './pronounRewrites';
 import { rewriteTenses } from './tenseRewrites';
 import { expandWording } from './wordings';
-import { splitWords, type Rewrite, type SentenceKey } from './words';
+import { listLemmas, splitWords, type Rewrite, type SentenceKey } from './words';
 
 interface Candidate {
   sentence: string;
@@ -30,7 +30,7 @@ const REWRITES: Rewrite[] = [
 ];
 
 /** The search ends when this many of the nearest candidates have all been expanded. */
-const BEAM_WIDTH = 7;
+const BEAM_WIDTH = 6;
 const MAX_STEP_COUNT = 30;
 
 /** The two parts of a sentence with one comma can change places: a name, a condition, "por favor". */
@@ -78,6 +78,9 @@ function createDistanceFunction(answer: string): (sentence: string) => number {
  */
 export function findNearestAnswer(key: SentenceKey, answer: string): string {
   const answerWords = splitWords(answer);
+  const answerLemmas = new Set(
+    answerWords.flatMap((word) => [...listLemmas(word), ...findInfinitives(word)]).map(removeAccents),
+  );
   const measureDistance = createDistanceFunction(answerWords.join(' '));
   const candidates = new Map<string, Candidate>();
   function addCandidates(sentences: string[][]): void {
@@ -89,15 +92,16 @@ export function findNearestAnswer(key: SentenceKey, answer: string): string {
   const rankCandidates = (): Candidate[] => [...candidates.values()].sort((a, b) => a.distance - b.distance);
 
   addCandidates(key.wordings.flatMap(expandWording).flatMap(listCommaOrders).map(splitWords));
+  // A further wording can need fewer rewrites than the nearest, whose descendants would displace it from the beam.
+  const initialCandidates = rankCandidates().slice(0, BEAM_WIDTH);
   for (let stepIndex = 0; stepIndex < MAX_STEP_COUNT; stepIndex++) {
-    const candidate = rankCandidates()
-      .slice(0, BEAM_WIDTH)
-      .find(({ isExpanded }) => !isExpanded);
-    if (!candidate || candidate.distance === 0) break;
+    const nearestCandidates = rankCandidates().slice(0, BEAM_WIDTH);
+    const candidate = [...nearestCandidates, ...initialCandidates].find(({ isExpanded }) => !isExpanded);
+    if (!candidate || (nearestCandidates[0]?.distance ?? 0) === 0) break;
     candidate.isExpanded = true;
     const words = candidate.sentence.split(' ');
     addCandidates(reorderPhrases(words, answerWords));
-    addCandidates(REWRITES.flatMap((rewrite) => rewrite(words, key)));
+    addCandidates(REWRITES.flatMap((rewrite) => rewrite(words, key, answerLemmas)));
   }
   return rankCandidates()[0]?.sentence ?? '';
 }

@@ -1,4 +1,4 @@
-import { attachPronouns } from '@coach/spanish';
+import { attachPronouns, removeAccents } from '@coach/spanish';
 import pronouns from '../../data/language/pronouns.json';
 import { getBareForm } from './inflection';
 import {
@@ -24,8 +24,11 @@ function togglePhrase(words: string[], indexes: number[], phrase: string[]): str
 }
 
 /** A subject pronoun is optional, and so is the "a mí" of a verb like gustar. */
-export function rewriteOptionalPronouns(words: string[], key: SentenceKey): string[][] {
-  const promptPronouns = pronouns.filter(({ english }) => hasEnglishWord(key, english));
+export function rewriteOptionalPronouns(words: string[], key: SentenceKey, answerLemmas: Set<string>): string[][] {
+  const isInUse = (word: string): boolean => words.includes(word) || answerLemmas.has(removeAccents(word));
+  const promptPronouns = pronouns.filter(
+    ({ word, stressed, english }) => [word, stressed].some(isInUse) && hasEnglishWord(key, english),
+  );
   return words.flatMap((_, verbIndex) => {
     const readings = listFiniteReadings(words, verbIndex);
     if (readings.length === 0) return [];

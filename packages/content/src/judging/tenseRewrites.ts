@@ -71,9 +71,12 @@ function listEquivalentForms(
 /** Verb forms that translate the same prompt, such as "iré" and "voy a ir", or "fuera" and "fuese". */
 export function rewriteTenses(words: string[], key: SentenceKey): string[][] {
   const sentences = words.flatMap((_, index) =>
-    // A second reading in the same tense is another verb with the same form: fue is of ser and of ir.
+    // A preterite can be the form of two verbs (fue), or also a present (decidimos).
     listFiniteReadings(words, index)
-      .filter((reading, _readingIndex, [firstReading]) => reading.tense === firstReading?.tense)
+      .filter(
+        ({ tense }, readingIndex, [firstReading]) =>
+          readingIndex === 0 || (tense === 'preterite' && (firstReading?.tense === tense || /ed\b/.test(key.english))),
+      )
       .flatMap((reading) => [
         ...listEquivalentForms(words, key, reading).map((form) => spliceWords(words, index, 1, form)),
         ...rewritePeriphrasis(words, index, reading),

@@ -15,9 +15,9 @@ export interface SentenceKey {
 
 /**
  * Lists the sentences that differ from words by one mechanical change and are as right as words.
- * An element of a result may be empty or hold several words.
+ * An element of a result may be empty or hold several words. A change that adds a word outside answerLemmas may be skipped.
  */
-export type Rewrite = (words: string[], key: SentenceKey) => string[][];
+export type Rewrite = (words: string[], key: SentenceKey, answerLemmas: Set<string>) => string[][];
 
 const MAX_CACHED_TEXT_COUNT = 5000;
 
@@ -53,6 +53,8 @@ const normalizeEnglish = memoizeByText((text) => ` ${text.toLowerCase().replace(
 /** The finite readings of the word at index, unless its position shows that it is not a verb. */
 export function listFiniteReadings(words: string[], index: number): VerbReading[] {
   if (isInClass(words[index], 'nonVerbs') || isInClass(words[index - 1], 'determiners', 'prepositions')) return [];
+  const followsVerb = listPartsOfSpeech(words[index - 1])[0] === 'verb';
+  if (followsVerb && listPartsOfSpeech(words[index]).includes('noun')) return [];
   return listVerbReadings(words[index]).filter(({ person }) => person);
 }
 

@@ -6,7 +6,7 @@ import { useUiLang } from '@/i18n/LanguageProvider';
 import { Icon } from '@/ui/Icon';
 import { Pulse } from '@/ui/Pulse';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/theme';
+import { spacing, useHasSpareHeight } from '@/ui/theme';
 
 /** The goals during a session. It takes the spare height, so that it sits above the microphone. */
 export function GoalChecklist({
@@ -18,9 +18,12 @@ export function GoalChecklist({
 }): ReactElement {
   const { t } = useTranslation();
   const uiLang = useUiLang();
+  const showsAllGoals = useHasSpareHeight();
+  const nextIndex = goals.findIndex((_, index) => !reachedIndexes.includes(index));
   return (
     <View style={styles.list}>
       {goals.map(({ title }, index) => {
+        if (!showsAllGoals && index !== nextIndex) return null;
         const isReached = reachedIndexes.includes(index);
         return (
           <View key={index} accessible role="checkbox" aria-checked={isReached} aria-disabled style={styles.goal}>
