@@ -15,7 +15,7 @@ function createMatch(
   { start, end, replacements, pattern, reason }: Correction,
   uiLang: UiLang,
 ): GrammarMatch {
-  const message = formatMessage(text.slice(start, end), replacements[0].trim(), reason, uiLang);
+  const message = formatMessage(text.slice(start, end), replacements, reason, uiLang);
   return { message, offset: start, length: end - start, replacements, pattern };
 }
 

@@ -24,7 +24,7 @@ export interface Correction {
   replacements: [string, ...string[]];
   pattern: MistakePattern;
   reason: Reason;
-  /** Whether one word replaces one word, so that a later correction may build on this one. */
+  /** Whether one word replaces one word with no alternative, so that a later correction may build on this one. */
   isSingleWord: boolean;
 }
 
@@ -49,7 +49,7 @@ function createCorrection({
     replacements: [applyCase(replacement), ...alternatives.map(applyCase)],
     pattern,
     reason,
-    isSingleWord: firstToken === lastToken && SINGLE_WORD.test(replacement),
+    isSingleWord: firstToken === lastToken && SINGLE_WORD.test(replacement) && alternatives.length === 0,
   };
 }
 
@@ -104,7 +104,8 @@ function recordFinding(finding: Finding, context: RuleContext, corrections: Corr
   // An inaudible correction is still applied, so that later rules read the word that the learner meant.
   const isReported = !isSpeech || isAudibleError(finding.pattern, tokens, replacements[0]);
   if (isReported) tokens.forEach((token) => corrections.set(token, correction));
-  applyCorrection(correction, context);
+  // The words around a misspelling must not be made to agree with a guess at it.
+  if (pattern !== 'spelling' || replacements.length === 1) applyCorrection(correction, context);
 }
 
 function runCheck(check: Rule['check'], tokens: Token[], context: RuleContext, corrections: CorrectionsByToken): void {

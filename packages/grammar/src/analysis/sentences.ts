@@ -1,11 +1,12 @@
 import { readMap } from '../data/tables';
+import { MARKERS } from '../data/wordClasses';
 import { UNKNOWN_ENTRY, type Lexicon } from '../lexicon/lexicon';
 import { isCapitalized, isUpperCase } from '../text/orthography';
 import { tokenizeSentences, type RawToken } from '../text/tokenizer';
 import { isSentenceInitial } from './boundaries';
 import { isForeignText, isOnlyEnglish } from './language';
-import { isPrecededBy } from './patterns';
-import { canBePreposition, isGivenName, isUnrecognized } from './readings';
+import { isIn, isPrecededBy } from './patterns';
+import { canBePreposition, hasPerson, isGivenName, isUnrecognized } from './readings';
 import { isForeign, isName } from './tags';
 import { createToken, isWord, linkTokens, type Token } from './token';
 
@@ -65,6 +66,7 @@ function isLikelyName(token: Token, lexicon: Lexicon): boolean {
   if (!isCapitalized(text)) return isGivenName(token) && (isUnrecognized(token) || canBePreposition(previous));
   const followsAbbreviation = isPrecededBy(token, isWord, '.');
   if (!isSentenceInitial(token) || followsAbbreviation || isGivenName(token)) return true;
+  if (isIn(token, MARKERS.partyName) && hasPerson(next, '3s')) return true;
 
   const isPartOfName = isUnrecognized(token) && (isCapitalized(next.text) || isUpperCase(text));
   return isPartOfName || (entry.frequency !== 'core' && lexicon.isProperName(text));

@@ -1,8 +1,18 @@
-import { ADVERBS, NOUNS, PREPOSITIONS, PRONOUNS, PUNCTUATION } from '../data/wordClasses';
+import { ADVERBS, NOUNS, PHRASES, PREPOSITIONS, PRONOUNS, PUNCTUATION } from '../data/wordClasses';
 import { agreesWith, type Nominal } from '../lexicon/inflection';
 import { isDelimiter, isListSeparator } from './boundaries';
 import { tagDeterminer } from './determinerTagging';
-import { ANY_TOKEN, anyOf, hasPreviousToken, isAnyOf, isFollowedBy, isIn, isPrecededBy, noneOf } from './patterns';
+import {
+  ANY_TOKEN,
+  anyOf,
+  hasPreviousToken,
+  isAnyOf,
+  isFollowedBy,
+  isIn,
+  isPrecededBy,
+  matchPhrase,
+  noneOf,
+} from './patterns';
 import {
   canBeAdjective,
   canBeCoreVerb,
@@ -116,8 +126,16 @@ function tagAdverbHomograph(token: Token): Tag {
   return canBeAdjective(token) && followsCopula(token) && endsClause ? 'adjective' : 'adverb';
 }
 
+/** Before "que", the adjective may instead be a noun or a predicate: el seguro que pago, es cierto que llueve. */
+function opensAdverbial(token: Token): boolean {
+  if (!matchPhrase(token, PHRASES.adverbialOpenedByAdjective)) return false;
+  return token.next.word !== 'que' || !isAnyOf(token.previous, isDeterminer, isVerb, isAdverb);
+}
+
 /** Chooses the part of speech of token from the tags on its left and the readings on its right. */
 export function chooseTag(token: Token): Tag {
+  if (opensAdverbial(token)) return 'adverb';
+  if (isIn(token, NOUNS.quantity) && token.next.word === 'de') return 'noun';
   const { entry, previous } = token;
   if (entry.determiner) return tagDeterminer(token, entry.determiner);
   if (entry.partOfSpeech) return tagInvariableWord(token, entry.partOfSpeech);

@@ -48,6 +48,7 @@ function isInNominalPosition(token: Token): boolean {
   const followsPrenominalAdjective = canBeNoun(token) && isPrecededBy(token, noneOf(isNoun), isAdjective);
   return (
     isAnyOf(token.previous, isPreposition, isNumeral, isVerb, 'lo', ADVERBS.degree) ||
+    (token.previous.word === 'qué' && isIn(token, NOUNS.exclaimed)) ||
     followsCopula(token) ||
     followsPrenominalAdjective
   );

@@ -59,7 +59,7 @@ const DIMINUTIVE_INFIX = /e?c$/;
 const UNACCENTED_ON_SUFFIX = /on$/;
 const DERIVED_ADVERB = /^(.{3,})mente$/;
 const PREFIXED_WORD = /^(?:super|mini|ex|mega|hiper|ultra|multi|eco|bio|micro|ciber|neuro)(.{4,})$/;
-const SUPERLATIVE_OR_DIMINUTIVE = /^(.{3,})(ísim|it)[oa]s?$/;
+const GRADED_WORD = /^(.{3,})(ísim|it|ill|az)[oa]s?$/;
 
 /** The words that may underlie a stem before -ito or -ísimo: poqu → poco, cafec → café, felic → feliz. */
 function listBaseCandidates(stem: string): string[] {
@@ -71,7 +71,7 @@ function listBaseCandidates(stem: string): string[] {
   return stems.flatMap((baseStem) => BASE_ENDINGS.map((ending) => baseStem + ending));
 }
 
-/** Reads the productive forms that no dictionary lists in full: adverbs, superlatives, diminutives and prefixes. */
+/** Reads the productive forms that no dictionary lists in full: -mente, -ísimo, -ito, -illo, -azo and prefixes. */
 export function deriveReadings(word: string, findReadings: (base: string) => Readings): Readings | undefined {
   const [, adverbBase] = DERIVED_ADVERB.exec(word) ?? [];
   if (adverbBase) {
@@ -83,11 +83,11 @@ export function deriveReadings(word: string, findReadings: (base: string) => Rea
   const { noun, adjective }: Readings = prefixBase ? findReadings(prefixBase) : {};
   if (word.startsWith('ex') ? noun?.isPerson : (noun ?? adjective)) return { noun, adjective };
 
-  const [, stem, suffix] = SUPERLATIVE_OR_DIMINUTIVE.exec(word) ?? [];
+  const [, stem, suffix] = GRADED_WORD.exec(word) ?? [];
   if (!stem) return undefined;
   const bases = listBaseCandidates(stem).map(findReadings);
   const nominal = createNominal(word, createParadigm(`${stem}${suffix}o`));
-  const baseNoun = suffix === 'it' ? bases.find((base) => base.noun)?.noun : undefined;
+  const baseNoun = suffix === 'ísim' ? undefined : bases.find((base) => base.noun)?.noun;
   if (bases.some((base) => base.adjective)) return { adjective: nominal };
   // The ending of a diminutive does not give its gender: el problemita, la fotito.
   return baseNoun && { noun: { ...nominal, lemma: baseNoun.lemma, gender: undefined, isPerson: baseNoun.isPerson } };

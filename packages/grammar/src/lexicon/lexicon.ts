@@ -5,9 +5,9 @@ import { readLines } from '../data/tables';
 import { memoize } from '../memoize';
 import { removeDiacritics } from '../text/orthography';
 import { CONJUGATION_FLAGS, deriveReadings, guessArInfinitive, guessReadings, isConjugatedForm } from './guessing';
-import { parseDictionary } from './hunspell';
+import { parseDictionary, type Derivation } from './hunspell';
 import { createNominal, createParadigm } from './inflection';
-import { loadListedWords, type Readings } from './listedWords';
+import { loadListedWords, loadUncommonWords, type Readings } from './listedWords';
 
 /** Core lemmas are in core-words.txt, common ones in the other data files, and rare ones only in the dictionary. */
 export type Frequency = 'core' | 'common' | 'rare' | 'unknown';
@@ -69,6 +69,7 @@ export function createLexicon(): Lexicon {
   const names = [...spanish.flagsByStem.keys()].filter((stem) => CAPITALIZED_WORD.test(stem));
   const namesByPlainForm = new Map(names.map((name) => [removeDiacritics(name.toLowerCase()), name]));
   const listedWords = loadListedWords();
+  const uncommonWords = loadUncommonWords();
   const coreLemmas = new Set(readLines('lexicon/core-words.txt'));
   const acceptedWords = new Set(readLines('lexicon/accepted-words.txt'));
   const obscureWords = new Set(readLines('lexicon/obscure-words.txt'));
@@ -90,8 +91,13 @@ export function createLexicon(): Lexicon {
     return rank;
   }
 
+  /** An uncommon word has only its main parts of speech in the dictionary, so guesses supply the others. */
+  function findUnlistedReadings(word: string, derivations: Derivation[]): Readings {
+    return { ...guessReadings(word, derivations), ...uncommonWords.get(word) };
+  }
+
   function findReadings(word: string): Readings {
-    return listedWords.get(word) ?? guessReadings(word, spanish.findDerivations(word));
+    return listedWords.get(word) ?? findUnlistedReadings(word, spanish.findDerivations(word));
   }
 
   function getListedFrequency(listed: Readings | undefined, verbs: VerbReading[]): Frequency | undefined {
@@ -124,12 +130,13 @@ export function createLexicon(): Lexicon {
       listed || obscureWords.has(word)
         ? []
         : spanish.findDerivations(word).filter(({ stem }) => !obscureWords.has(stem));
-    const isInDictionary = verbs.length > 0 || derivations.length > 0 || isAcceptedForm(word);
+    const isInDictionary =
+      verbs.length > 0 || derivations.length > 0 || uncommonWords.has(word) || isAcceptedForm(word);
     // A listed word without its accent is not a prefixed form: biologia is not bio + logia.
     const lacksAccent = listedWords.has(word.replace(UNACCENTED_IA_SUFFIX, 'ía'));
     const mayBeDerived = !listed && !lacksAccent && verbs.length === 0 && (!isInDictionary || word.endsWith('mente'));
     const derived = mayBeDerived ? deriveReadings(word, findReadings) : undefined;
-    const { noun, adjective, determiner, partOfSpeech } = listed ?? derived ?? guessReadings(word, derivations);
+    const { noun, adjective, determiner, partOfSpeech } = listed ?? derived ?? findUnlistedReadings(word, derivations);
     const isParticiple = !listed?.noun && verbs.some((verb) => verb.tense === 'pastParticiple');
 
     return {
@@ -155,7 +162,7 @@ export function createLexicon(): Lexicon {
     isEnglishWord: (word) => word.length <= MAX_WORD_LENGTH && findEnglishDerivations(word).length > 0,
     isProperName: (text) => spanish.flagsByStem.has(text) || english.flagsByStem.has(text),
     findSpanishName: (word) => namesByPlainForm.get(removeDiacritics(word)),
-    listDictionaryStems: () => [...spanish.flagsByStem.keys()],
+    listDictionaryStems: () => [...spanish.flagsByStem.keys(), ...uncommonWords.keys()],
     listedForms: [...listedWords.keys()],
     coreVerbs: infinitives.filter((verb) => coreLemmas.has(verb)),
     commonVerbs,

@@ -29,6 +29,7 @@ import { prepositionRules } from './functionWords/prepositions';
 import { pronounPositionRules } from './functionWords/pronounPosition';
 import { pronounRules, pronounSpellingRules } from './functionWords/pronouns';
 import { relativeRules } from './functionWords/relatives';
+import { setPhraseRules } from './functionWords/setPhrases';
 import { wordOrderRules } from './functionWords/wordOrder';
 import { accentRules } from './orthography/accents';
 import { capitalizationRules, sentenceCapitalRules } from './orthography/capitalization';
@@ -120,6 +121,7 @@ export const GRAMMAR_RULES: Rule[] = [
   ...contractionRules,
   ...articleRules,
   ...missingArticleRules,
+  ...setPhraseRules,
   ...personalARules,
   ...negationRules,
   ...sentenceCapitalRules,

@@ -16,6 +16,8 @@ const TRANSPOSITION_COST = 7;
 const DOUBLED_LETTER_COST = 3;
 const SILENT_H_COST = 4;
 const VOWEL_GAP_COST = 7;
+/** Learners leave a consonant out more often than they add or change one. */
+const OMITTED_CONSONANT_COST = 7;
 const FIRST_LETTER_PENALTY = 3;
 /** The first letters may hold only one edit, which spares the search most of the trie. */
 const PREFIX_LENGTH = 3;
@@ -44,12 +46,12 @@ function createSubstitutionCosts(): Uint8Array {
 const SUBSTITUTION_COSTS = createSubstitutionCosts();
 
 /** The cost of the letter at index when the other word lacks it. */
-function getGapCost(word: string, index: number): number {
+function getGapCost(word: string, index: number, consonantCost = EDIT_COST): number {
   const letter = word.charAt(index);
   if (letter === word.charAt(index - 1)) return DOUBLED_LETTER_COST;
   if (letter === 'h') return SILENT_H_COST;
   if ('aeiou'.includes(letter)) return VOWEL_GAP_COST;
-  return index === 0 ? EDIT_COST + FIRST_LETTER_PENALTY : EDIT_COST;
+  return index === 0 ? EDIT_COST + FIRST_LETTER_PENALTY : consonantCost;
 }
 
 /** A trie in preorder: the descendants of a node follow it, up to its entry in subtreeEnds. */
@@ -81,7 +83,7 @@ function buildTrie(vocabulary: Iterable<string>): Trie {
     for (let index = sharedLength; index < key.length; index++) {
       letters[nodeCount] = key.charCodeAt(index);
       depths[nodeCount] = index + 1;
-      gapCosts[nodeCount] = getGapCost(key, index);
+      gapCosts[nodeCount] = getGapCost(key, index, OMITTED_CONSONANT_COST);
       wordStarts[nodeCount] = wordIndex;
       openNodes.push(nodeCount++);
     }

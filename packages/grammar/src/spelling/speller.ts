@@ -1,5 +1,6 @@
-import { conjugateVerb, getVerb, PERSONS, type Tense } from '@coach/spanish';
+import { conjugateVerb, getVerb, PERSONS, transcribeSounds, type Tense } from '@coach/spanish';
 import { isCommandReading, isSubjunctiveReading } from '../analysis';
+import { groupBy } from '../collections';
 import { readLines, readTable } from '../data/tables';
 import type { Frequency, Lexicon } from '../lexicon/lexicon';
 import { memoize } from '../memoize';
@@ -16,6 +17,8 @@ export interface Speller {
 const FREQUENCY_PENALTIES: Record<Frequency, number> = { core: 0, common: 3, rare: 8, unknown: Infinity };
 const UNUSUAL_VERB_FORM_PENALTY = 3;
 const COGNATE_COST = 2;
+const SAME_SOUND_COST = 2;
+const ACCENT_PENALTY = 2;
 const NEAR_COST = EDIT_COST;
 const FAR_COST = 17;
 const MIN_FAR_WORD_LENGTH = 6;
@@ -64,7 +67,13 @@ export function createSpeller(lexicon: Lexicon): Speller {
   const getForms = memoize(listVerbForms);
   const verbForms = [...lexicon.commonVerbs].flatMap(getForms);
   const index = createFuzzyIndex(new Set(lexicon.listedForms.concat(lexicon.listDictionaryStems(), verbForms)));
-  const frequentIndex = createFuzzyIndex(new Set(lexicon.listedForms.concat(lexicon.coreVerbs.flatMap(getForms))));
+  const frequentWords = new Set([
+    ...lexicon.listedForms,
+    ...lexicon.commonVerbs,
+    ...lexicon.coreVerbs.flatMap(getForms),
+  ]);
+  const frequentIndex = createFuzzyIndex(frequentWords);
+  const frequentWordsBySound = groupBy([...frequentWords], transcribeSounds);
 
   function getPenalty(word: string): number {
     const { frequency, isListed, verbs, noun, partOfSpeech } = lexicon.getEntry(word);
@@ -80,8 +89,14 @@ export function createSpeller(lexicon: Lexicon): Speller {
   function rankMatches(word: string, matches: FuzzyMatch[]): FuzzyMatch[] {
     // Among equals, prefer the word that keeps the learner's ending, which carries tense and agreement.
     const getTieBreaker = (match: FuzzyMatch): number => (match.word.at(-1) === word.at(-1) ? 0 : 0.5);
+    // Edits ignore diacritics, so an accent that comes or goes beside another edit is counted here.
+    const getAccentPenalty = (match: FuzzyMatch): number =>
+      match.cost > 0 && ACCENTED_VOWEL.test(match.word) !== ACCENTED_VOWEL.test(word) ? ACCENT_PENALTY : 0;
     return matches
-      .map((match) => ({ word: match.word, cost: match.cost + getPenalty(match.word) + getTieBreaker(match) }))
+      .map((match) => ({
+        word: match.word,
+        cost: match.cost + getPenalty(match.word) + getAccentPenalty(match) + getTieBreaker(match),
+      }))
       .filter((match) => match.word !== word && match.cost < Infinity)
       .sort((left, right) => left.cost - right.cost);
   }
@@ -127,7 +142,9 @@ export function createSpeller(lexicon: Lexicon): Speller {
     );
     const cognateMatches =
       cognate === word ? [] : [{ word: cognate, cost: 0 }, ...index.findMatches(cognate, NEAR_COST)];
+    const homophones = frequentWordsBySound.get(transcribeSounds(word)) ?? [];
     const extraMatches = [
+      ...homophones.map((homophone) => ({ word: homophone, cost: SAME_SOUND_COST })),
       ...cognateMatches.map((match) => ({ word: match.word, cost: match.cost + COGNATE_COST })),
       ...findBaseMatches(word),
     ];

@@ -24,6 +24,15 @@ describe('diagnoseConjugation', () => {
     ['he ponido', 'poner', 'presentPerfect', '1s', { kind: 'wrongParticiple', expectedParticiple: 'puesto' }],
     ['hablo', 'hablar', 'preterite', '3s', { kind: 'accent', accentIndexes: [4] }],
     ['habliste', 'hablar', 'preterite', '2s', { kind: 'wrongEnding' }],
+    ['tiengo', 'tener', 'present', '1s', { kind: 'wrongStem', expectedStem: 'teng', source: 'firstPerson' }],
+    ['tenré', 'tener', 'future', '1s', { kind: 'wrongStem', expectedStem: 'tendr', source: 'future' }],
+    ['hiceré', 'hacer', 'future', '1s', { kind: 'wrongStem', expectedStem: 'har', source: 'future' }],
+    ['tengemos', 'tener', 'present', '1p', { kind: 'regularForm' }],
+    ['hages', 'hacer', 'present', '2s', { kind: 'regularForm' }],
+    ['hize', 'hacer', 'preterite', '1s', { kind: 'spelling', rule: 'cBeforeE' }],
+    ['conosco', 'conocer', 'present', '1s', { kind: 'spelling', rule: 'zc' }],
+    ['iva', 'ir', 'imperfect', '1s', { kind: 'spelling', rule: 'imperfectB' }],
+    ['tube', 'tener', 'preterite', '1s', { kind: 'spelling', rule: 'sameSound' }],
     ['', 'hablar', 'present', '1s', { kind: 'unknown' }],
   ])('diagnoses "%s" for %s, %s, %s', (answer, infinitive, tense, person, expected) => {
     expect(diagnoseConjugation(answer, { infinitive, tense, person })).toMatchObject(expected);

@@ -1,13 +1,15 @@
 import type { MistakePattern } from '@coach/domain';
 import { getVerbForms } from '../conjugation/conjugate';
-import { createParadigms, listStems } from '../conjugation/paradigm';
 import { analyzeVerbForm } from '../lookup/analyze';
 import { formatVerbPhrase, listPronounSplits, parseVerbPhrase, type VerbPhrase } from '../lookup/phrase';
 import { removeAccents } from '../text/normalize';
 import type { PersonOrVos, Tense, VerbReading } from '../types';
+import { SIMPLE_TENSES } from '../verbs/endings';
 import { getVerb, parseInfinitive } from '../verbs/lexicon';
 import { explainAnswer } from './checkAnswer';
 import { findMisderivedForms, type Irregularity } from '../lookup/irregularity';
+import { diagnoseSpelling, type SpellingDiagnosis } from './spellingRules';
+import { diagnoseStem, type StemDiagnosis } from './stems';
 
 export interface ConjugationPrompt {
   infinitive: string;
@@ -17,6 +19,8 @@ export interface ConjugationPrompt {
 
 export type ConjugationDiagnosis = { pattern: MistakePattern } & (
   | Irregularity
+  | SpellingDiagnosis
+  | StemDiagnosis
   | { kind: 'accent'; accentIndexes: number[]; otherReading?: VerbReading }
   | { kind: 'otherTense'; tense: VerbReading['tense']; person?: PersonOrVos }
   | { kind: 'otherPerson'; person: PersonOrVos }
@@ -25,7 +29,6 @@ export type ConjugationDiagnosis = { pattern: MistakePattern } & (
   | { kind: 'missingNegation' }
   | { kind: 'wrongAuxiliary'; expectedAuxiliary: string }
   | { kind: 'wrongParticiple'; expectedParticiple: string }
-  | { kind: 'wrongEnding' }
   | { kind: 'unknown' }
 );
 
@@ -89,10 +92,23 @@ function findIrregularity(word: string, { infinitive, tense, person }: Conjugati
     )?.irregularity;
 }
 
-function hasStemOf(word: string, infinitive: string): boolean {
-  const entry = parseInfinitive(infinitive)?.entry;
-  const stems = entry ? createParadigms(entry).flatMap(listStems) : [];
-  return stems.some((stem) => stem !== '' && removeAccents(word).startsWith(removeAccents(stem)));
+/** A spelling change of the verb says more than a general spelling rule, and that more than "irregular". */
+function diagnoseSimpleForm(
+  word: string,
+  expectedWord: string,
+  prompt: ConjugationPrompt,
+): ConjugationDiagnosis | undefined {
+  const irregularity = findIrregularity(word, prompt);
+  return irregularity?.kind === 'spellingChange'
+    ? irregularity
+    : (diagnoseSpelling(word, expectedWord) ?? irregularity);
+}
+
+function diagnoseStemOrEnding(word: string, expectedWord: string, prompt: ConjugationPrompt): ConjugationDiagnosis {
+  const entry = parseInfinitive(prompt.infinitive)?.entry;
+  // The negative imperative, which is the only other one-word tense, has the forms of the present subjunctive.
+  const tense = SIMPLE_TENSES.find((simpleTense) => simpleTense === prompt.tense) ?? 'presentSubjunctive';
+  return (entry && diagnoseStem(word, expectedWord, { entry, tense, person: prompt.person })) ?? UNKNOWN_DIAGNOSIS;
 }
 
 /** Ignores pronouns and negation; prompt.infinitive has no "se". Returns undefined when only accents differ. */
@@ -113,13 +129,9 @@ function diagnoseVerbForm(typed: VerbPhrase, prompt: ConjugationPrompt): Conjuga
     diagnoseOtherCell(exactReadings, prompt) ??
     (expected.auxiliary
       ? diagnoseCompoundForm(typed, acceptedPhrases, expected)
-      : findIrregularity(typed.mainWord, prompt)) ??
+      : diagnoseSimpleForm(typed.mainWord, expected.mainWord, prompt)) ??
     diagnoseOtherCell(readings, prompt);
-  if (diagnosis) return diagnosis;
-
-  return hasStemOf(typed.mainWord, prompt.infinitive)
-    ? { kind: 'wrongEnding', pattern: 'verb.ending' }
-    : UNKNOWN_DIAGNOSIS;
+  return diagnosis ?? diagnoseStemOrEnding(typed.mainWord, expected.mainWord, prompt);
 }
 
 function diagnosePronouns(

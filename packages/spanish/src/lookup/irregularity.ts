@@ -1,4 +1,5 @@
 import { ENDINGS, getVerbGroup, STRONG_ENDINGS } from '../verbs/endings';
+import { findIrregularSpans } from '../conjugation/irregularSpans';
 import { createParadigms } from '../conjugation/paradigm';
 import { CONSONANT_CHANGES, listSourceStems, type SpellingChange } from '../conjugation/spelling';
 import { conjugateCandidate } from './analyzeWord';
@@ -11,7 +12,8 @@ export type Irregularity =
   | { kind: 'spellingChange'; pattern: 'verb.spelling_change'; from: string; to: string }
   | { kind: 'missingStemChange'; pattern: 'verb.stem_change'; from: string; to: string }
   | { kind: 'misappliedStemChange'; pattern: 'verb.stem_change'; from: string; to: string }
-  | { kind: 'irregularForm'; pattern: 'verb.irregular' };
+  | { kind: 'irregularForm'; pattern: 'verb.irregular' }
+  | { kind: 'regularForm'; pattern: 'verb.irregular' };
 
 interface MisderivedForm {
   candidate: Candidate;
@@ -64,7 +66,12 @@ function findStemChangeError(entry: VerbEntry, word: string, correctForm: string
   return undefined;
 }
 
-function classifyIrregularity(entry: VerbEntry, word: string, correctForm: string): Irregularity {
+function isRegularForm({ entry, tense, person }: Candidate, form: string): boolean {
+  return tense === 'infinitive' || findIrregularSpans(entry.verb.infinitive, tense, person, form).length === 0;
+}
+
+function classifyIrregularity(candidate: Candidate, word: string, correctForm: string): Irregularity {
+  const { entry } = candidate;
   const requiredChanges = CONSONANT_CHANGES[getVerbGroup(entry.verb.infinitive)];
   // A change may also be applied where the ending does not require it: cojemos.
   const reversedChanges = requiredChanges.map(({ from, to }) => ({ from: to, to: from }));
@@ -72,7 +79,8 @@ function classifyIrregularity(entry: VerbEntry, word: string, correctForm: strin
     differsByReplacement(removeAccents(word), removeAccents(correctForm), from, to),
   );
   if (spellingChange) return { kind: 'spellingChange', pattern: 'verb.spelling_change', ...spellingChange };
-  return findStemChangeError(entry, word, correctForm) ?? { kind: 'irregularForm', pattern: 'verb.irregular' };
+  const kind = isRegularForm(candidate, correctForm) ? 'regularForm' : 'irregularForm';
+  return findStemChangeError(entry, word, correctForm) ?? { kind, pattern: 'verb.irregular' };
 }
 
 /** An ending that only other verbs take (habliste, comendo) is a wrong ending, not a missed irregularity. */
@@ -111,6 +119,6 @@ export function findMisderivedForms(word: string): MisderivedForm[] {
     const forms = conjugateCandidate(candidate);
     const correctForm = forms.find((form) => form.endsWith(candidate.ending.slice(1))) ?? forms[0];
     if (correctForm === undefined || forms.map(removeAccents).includes(unaccentedWord)) return [];
-    return [{ candidate, correctForm, irregularity: classifyIrregularity(candidate.entry, word, correctForm) }];
+    return [{ candidate, correctForm, irregularity: classifyIrregularity(candidate, word, correctForm) }];
   });
 }

@@ -6,8 +6,12 @@ import { useColors, type TextVariant } from '@/ui/theme';
 
 interface CorrectedTextProps {
   text: string;
-  fixes: (TextSpan & { fix: string })[];
+  fixes: (TextSpan & { fix: string; alternatives?: string[] })[];
   variant?: TextVariant;
+}
+
+export function formatFixes({ fix, alternatives = [] }: CorrectedTextProps['fixes'][number]): string {
+  return [fix, ...alternatives].join(' / ');
 }
 
 /** The learner's text as a teacher marks it: each error struck out, with its fix beside it. */
@@ -19,7 +23,7 @@ export function CorrectedText({ text, fixes, variant }: CorrectedTextProps): Rea
         segment.span ? (
           <NativeText key={index}>
             <NativeText style={{ color: colors.error, textDecorationLine: 'line-through' }}>{segment.text}</NativeText>{' '}
-            <NativeText style={{ color: colors.success }}>{segment.span.fix}</NativeText>
+            <NativeText style={{ color: colors.success }}>{formatFixes(segment.span)}</NativeText>
           </NativeText>
         ) : (
           segment.text

@@ -4,7 +4,7 @@ import { NoteLink } from '@/common/notes/NoteLink';
 import { AddToReviewButton } from '@/common/cards/AddToReviewButton';
 import { Text } from '@/ui/Text';
 import { CorrectedText } from './CorrectedText';
-import { getCorrectionCardSource } from './correctionCards';
+import { listCorrectionCardSources } from './correctionCards';
 
 interface CorrectionListProps {
   text: string;
@@ -23,6 +23,7 @@ export function CorrectionList({
   renderCorrectionAction,
 }: CorrectionListProps): ReactElement {
   const patterns = [...new Set(corrections.map(({ pattern }) => pattern))];
+  const cardSources = hasActions ? listCorrectionCardSources(text, corrections) : [];
   return (
     <>
       <CorrectedText text={text} fixes={corrections} />
@@ -35,12 +36,7 @@ export function CorrectionList({
         </Fragment>
       ))}
       {hasActions && patterns.map((pattern) => <NoteLink key={pattern} pattern={pattern} />)}
-      {hasActions && corrections.length > 0 && (
-        <AddToReviewButton
-          variant="link"
-          sources={corrections.map((correction) => getCorrectionCardSource(text, corrections, correction))}
-        />
-      )}
+      {cardSources.length > 0 && <AddToReviewButton variant="link" sources={cardSources} />}
     </>
   );
 }

@@ -11,18 +11,21 @@ import { Block } from '@/ui/Layout';
 import { Sheet } from '@/ui/Sheet';
 import { SpanishText, Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
-import { getCorrectionCardSource } from './correctionCards';
+import { formatFixes } from './CorrectedText';
+import { listCorrectionCardSources } from './correctionCards';
 
 /** The learner's text with its errors underlined. A tap explains one, applies its fix or adds it to review. */
 export function UnderlinedText({ text, corrections }: { text: string; corrections: Correction[] }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const [openCorrection, setOpenCorrection] = useState<Correction>();
-  const [appliedStarts, setAppliedStarts] = useState<number[]>([]);
+  const [appliedFixesByStart, setAppliedFixesByStart] = useState<Partial<Record<number, string>>>({});
+  const cardSources = openCorrection ? listCorrectionCardSources(text, corrections, [openCorrection]) : [];
   const closeSheet = (): void => setOpenCorrection(undefined);
 
   function renderCorrection(correction: Correction, originalText: string): ReactElement {
-    const isApplied = appliedStarts.includes(correction.start);
+    const appliedFix = appliedFixesByStart[correction.start];
+    const isApplied = appliedFix !== undefined;
     const tone = isApplied ? 'success' : 'error';
     return (
       <NativeText
@@ -35,13 +38,13 @@ export function UnderlinedText({ text, corrections }: { text: string; correction
           textDecorationLine: isApplied ? 'none' : 'underline',
         }}
       >
-        {isApplied ? correction.fix : originalText}
+        {appliedFix ?? originalText}
       </NativeText>
     );
   }
 
-  function applyFix({ start }: Correction): void {
-    setAppliedStarts([...appliedStarts, start]);
+  function applyFix({ start }: Correction, fix: string): void {
+    setAppliedFixesByStart({ ...appliedFixesByStart, [start]: fix });
     closeSheet();
   }
 
@@ -54,17 +57,20 @@ export function UnderlinedText({ text, corrections }: { text: string; correction
       </SpanishText>
       {openCorrection && (
         <Sheet
-          title={`${text.slice(openCorrection.start, openCorrection.end)} → ${openCorrection.fix}`}
+          title={`${text.slice(openCorrection.start, openCorrection.end)} → ${formatFixes(openCorrection)}`}
           onClose={closeSheet}
         >
           <Block gap="sm">
             <Text>{openCorrection.message}</Text>
             <NoteLink pattern={openCorrection.pattern} onOpen={closeSheet} />
-            <AddToReviewButton
-              variant="secondary"
-              sources={[getCorrectionCardSource(text, corrections, openCorrection)]}
-            />
-            <Button label={t('skills.applyFix')} onPress={() => applyFix(openCorrection)} />
+            {cardSources.length > 0 && <AddToReviewButton variant="secondary" sources={cardSources} />}
+            {[openCorrection.fix, ...(openCorrection.alternatives ?? [])].map((fix) => (
+              <Button
+                key={fix}
+                label={openCorrection.alternatives ? t('skills.chooseFix', { fix }) : t('skills.applyFix')}
+                onPress={() => applyFix(openCorrection, fix)}
+              />
+            ))}
           </Block>
         </Sheet>
       )}

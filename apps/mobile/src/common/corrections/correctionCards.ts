@@ -1,8 +1,8 @@
-import type { Correction } from '@coach/contract';
+import { listCertainCorrections, type Correction } from '@coach/contract';
 import { findSentenceSpan, getCorrectedSentence, MAX_EVENT_TEXT_LENGTH, type CardSource } from '@coach/domain';
 
 /** The card for the sentence that holds correction. Corrections in one sentence share a card. */
-export function getCorrectionCardSource(text: string, corrections: Correction[], correction: Correction): CardSource {
+function getCorrectionCardSource(text: string, corrections: Correction[], correction: Correction): CardSource {
   const sentence = getCorrectedSentence(text, corrections, correction);
   const { start, end } = findSentenceSpan(text, correction);
   const messages = corrections
@@ -10,4 +10,15 @@ export function getCorrectionCardSource(text: string, corrections: Correction[],
     .map(({ message }) => message);
   const note = messages.join('\n').slice(0, MAX_EVENT_TEXT_LENGTH);
   return { ownCard: { source: 'correction', prompt: sentence.text, es: sentence.correctedText, note } };
+}
+
+/** The cards for selectedCorrections. A sentence that holds a guess has none. */
+export function listCorrectionCardSources(
+  text: string,
+  corrections: Correction[],
+  selectedCorrections = corrections,
+): CardSource[] {
+  return listCertainCorrections(text, corrections)
+    .filter(({ start }) => selectedCorrections.some((selected) => selected.start === start))
+    .map((correction) => getCorrectionCardSource(text, corrections, correction));
 }

@@ -36,6 +36,11 @@ export function describeDiagnosis(
       return t('diagnosis.wrongAuxiliary', { expected: diagnosis.expectedAuxiliary });
     case 'wrongParticiple':
       return t('diagnosis.wrongParticiple', { expected: diagnosis.expectedParticiple });
+    case 'wrongStem':
+      return t(`diagnosis.${diagnosis.source}Stem`, { stem: diagnosis.expectedStem });
+    case 'spelling':
+      return t(`diagnosis.${diagnosis.rule}Spelling`);
+    case 'regularForm':
     case 'irregularForm':
     case 'unexpectedPronoun':
     case 'missingNegation':

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PlayButtons } from '@/common/audio/PlayButtons';
-import { getCorrectionCardSource } from '@/common/corrections/correctionCards';
+import { listCorrectionCardSources } from '@/common/corrections/correctionCards';
 import { useStartQuiz } from '@/common/exercises/useStartQuiz';
 import { AddToReviewButton } from '@/common/cards/AddToReviewButton';
 import { useUiLang } from '@/i18n/LanguageProvider';
@@ -27,8 +27,7 @@ export function getExchangeCoachContext({ corrections, sources, reply }: ChatExc
 
 /** The corrected sentences, else the words that were asked about, else the key words of the reply. */
 function listCardSources({ text, corrections, sources, reply }: ChatExchange): CardSource[] {
-  if (corrections.length > 0)
-    return corrections.map((correction) => getCorrectionCardSource(text, corrections, correction));
+  if (corrections.length > 0) return listCorrectionCardSources(text, corrections);
   const itemIds =
     sources.itemIds.length > 0 ? sources.itemIds : findKeyItems(reply, MAX_ITEM_CARD_COUNT).map(({ id }) => id);
   return itemIds.slice(0, MAX_ITEM_CARD_COUNT).map((itemId) => ({ itemId }));

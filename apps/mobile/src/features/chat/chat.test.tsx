@@ -29,6 +29,16 @@ it('brings a correction into review', async () => {
   expect(screen.getByText('Mi abuela tiene una gata muy gorda.')).toBeOnTheScreen();
 });
 
+it('shows both plausible fixes and offers no card for them', async () => {
+  await renderSignedInApp(await createAccount());
+
+  await sendMessage('Se llamo Ana.');
+
+  await screen.findByText('Practise this');
+  expect(screen.getByText('Se llama / Me llamo')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /to review/ })).toBeNull();
+});
+
 it('shows "Needs connection" offline', async () => {
   const device = await renderSignedInApp(await createAccount());
 

@@ -67,6 +67,61 @@ export const diagnosis = {
     es: 'La raíz está bien. Fíjate en la terminación.',
     pt: 'O radical está certo. Veja a terminação.',
   },
+  regularForm: {
+    en: 'This form is regular: it keeps the stem of the infinitive.',
+    es: 'Esta forma es regular: conserva la raíz del infinitivo.',
+    pt: 'Esta forma é regular: mantém o radical do infinitivo.',
+  },
+  infinitiveStem: {
+    en: 'The stem is wrong. This form is regular, so it is built on “{{stem}}-”.',
+    es: 'La raíz no es correcta. Esta forma es regular y se construye sobre «{{stem}}-».',
+    pt: 'O radical está errado. Esta forma é regular e se constrói com “{{stem}}-”.',
+  },
+  futureStem: {
+    en: 'The stem is wrong. This verb has its own stem for the future and conditional: “{{stem}}-”.',
+    es: 'La raíz no es correcta. Este verbo tiene una raíz propia en futuro y condicional: «{{stem}}-».',
+    pt: 'O radical está errado. Este verbo tem um radical próprio no futuro e no condicional: “{{stem}}-”.',
+  },
+  preteriteStem: {
+    en: 'The stem is wrong. This verb has its own stem for the preterite and past subjunctive: “{{stem}}-”.',
+    es: 'La raíz no es correcta. Este verbo tiene una raíz propia en el indefinido y el imperfecto de subjuntivo: «{{stem}}-».',
+    pt: 'O radical está errado. Este verbo tem um radical próprio no pretérito e no imperfeito do subjuntivo: “{{stem}}-”.',
+  },
+  firstPersonStem: {
+    en: 'The stem is wrong. The yo form has its own stem: “{{stem}}-”.',
+    es: 'La raíz no es correcta. La forma de yo tiene una raíz propia: «{{stem}}-».',
+    pt: 'O radical está errado. A forma de yo tem um radical próprio: “{{stem}}-”.',
+  },
+  changeStem: {
+    en: 'The stem is wrong. In this form it changes to “{{stem}}-”.',
+    es: 'La raíz no es correcta. En esta forma cambia a «{{stem}}-».',
+    pt: 'O radical está errado. Nesta forma ele muda para “{{stem}}-”.',
+  },
+  cBeforeESpelling: {
+    en: 'Before e or i, Spanish writes c, not z.',
+    es: 'Delante de e o i se escribe c, no z.',
+    pt: 'Antes de e ou i, o espanhol usa c, não z.',
+  },
+  zcSpelling: {
+    en: 'Verbs like conocer and conducir take zc before o and a.',
+    es: 'Los verbos como conocer y conducir llevan zc delante de o y a.',
+    pt: 'Verbos como conocer e conducir levam zc antes de o e a.',
+  },
+  imperfectBSpelling: {
+    en: 'B and v sound the same. Iba and the ending -aba always have b.',
+    es: 'La b y la v suenan igual. Iba y la terminación -aba van siempre con b.',
+    pt: 'B e v têm o mesmo som. Iba e a terminação -aba são sempre com b.',
+  },
+  silentHSpelling: {
+    en: 'This form starts with a silent h.',
+    es: 'Esta forma empieza por h muda.',
+    pt: 'Esta forma começa com h mudo.',
+  },
+  sameSoundSpelling: {
+    en: 'It sounds right, but it is spelled differently. Compare the letters.',
+    es: 'Suena bien, pero se escribe de otra manera. Compara las letras.',
+    pt: 'O som está certo, mas a grafia é outra. Compare as letras.',
+  },
   accentChangesForm: {
     en: 'The accent changes the form: “{{form}}” is {{reading}}.',
     es: 'La tilde cambia la forma: «{{form}}» es {{reading}}.',

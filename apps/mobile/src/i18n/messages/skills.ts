@@ -19,10 +19,11 @@ export const skills = {
   usefulPhrases: { en: 'Useful phrases', es: 'Frases útiles', pt: 'Frases úteis' },
   submitWriting: { en: 'Check my writing', es: 'Corregir mi texto', pt: 'Corrigir meu texto' },
   applyFix: { en: 'Apply the fix', es: 'Aplicar la corrección', pt: 'Aplicar a correção' },
+  chooseFix: { en: 'I meant “{{fix}}”', es: 'Quería decir «{{fix}}»', pt: 'Eu quis dizer “{{fix}}”' },
   correctionCount_zero: {
-    en: 'The checker found no mistakes.',
-    es: 'El corrector no ha encontrado errores.',
-    pt: 'O corretor não encontrou erros.',
+    en: 'The checker flagged nothing, but it misses many mistakes that a teacher would catch.',
+    es: 'El corrector no ha señalado nada, pero se le escapan muchos errores que un profesor vería.',
+    pt: 'O corretor não apontou nada, mas deixa passar muitos erros que um professor veria.',
   },
   correctionCount_one: {
     en: 'One thing to look at. Tap the underlined words.',

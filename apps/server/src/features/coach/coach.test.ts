@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buildLessonSteps, buildPath } from '@coach/content';
+import { buildLessonSteps, buildPath, findItems } from '@coach/content';
 import { listSkillTasks } from '@coach/content/skills';
 import { applyProgressEvents, EMPTY_PROGRESS } from '@coach/domain';
 import { describe, expect, it } from 'vitest';
@@ -19,10 +19,10 @@ describe('the coach sheet', () => {
     expect(questions.map(({ answer }) => answer)).toEqual(['el perro', 'perro', 'dog']);
   });
 
-  it("corrects the model's example before showing it", async () => {
+  it("replaces an example that fails the checker with the course's", async () => {
     const client = await signIn(await createTestServer({ aiModel: createFakeModel('Mi perro es muy pequeña.') }));
 
-    expect(await client.askCoach(createRequest('example'))).toEqual({ text: 'Mi perro es muy pequeño.' });
+    expect(await client.askCoach(createRequest('example'))).toEqual({ text: findItems(['perro'])[0].example.es });
   });
 
   it('charges a repeated request once', async () => {

@@ -7,8 +7,8 @@ import {
   listPatternNotes,
   type CoachContext,
 } from '@coach/content';
-import type { CoachAnswer, endpoints, ParsedInput } from '@coach/contract';
-import { applyFixes, getProfile, listPriorityPatterns, type Progress } from '@coach/domain';
+import { ApiError, type CoachAnswer, type endpoints, type ParsedInput } from '@coach/contract';
+import { getProfile, listPriorityPatterns, type Progress } from '@coach/domain';
 import { generateText } from '../../adapters/aiModel/aiModel';
 import type { Dependencies } from '../../dependencies';
 import { findCorrections } from '../corrections/service';
@@ -70,15 +70,22 @@ async function buildAnswer(
       }),
     };
 
+  const references = describeReferences(listReferences(coachContext, progress), uiLang);
   const text = await generateText(createSafeModel(dependencies, { userId, schoolMode }), {
     task: kind,
     instructions: INSTRUCTIONS[kind],
-    facts: { learner, ...describeReferences(listReferences(coachContext, progress), uiLang) },
+    facts: { learner, ...references },
     messages: [{ role: 'user', content: `One ${kind}, please.` }],
     maxTokens: 150,
   });
-  const corrections = kind === 'example' ? await findCorrections(dependencies, text, { uiLang, mode: 'writing' }) : [];
-  return { text: applyFixes(text, corrections ?? []) };
+  if (kind === 'tip') return { text };
+
+  const corrections = await findCorrections(dependencies, text, { uiLang, mode: 'writing' });
+  if (corrections?.length === 0) return { text };
+  // The checker's fix can be wrong too, so a doubtful example gives way to one from the course.
+  const courseExample = [...references.words, ...references.notes].find(({ example }) => example)?.example;
+  if (!courseExample) throw new ApiError('coach_unavailable', 'The example did not pass the grammar checker');
+  return { text: courseExample };
 }
 
 export async function answerCoachRequest(

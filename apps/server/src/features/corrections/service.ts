@@ -1,4 +1,4 @@
-import type { Correction } from '@coach/contract';
+import { listCertainCorrections, type Correction } from '@coach/contract';
 import { getCorrectedSentence, type EventDraft, type UiLang } from '@coach/domain';
 import type { Dependencies } from '../../dependencies';
 import { mentionsSelfHarm, violatesSafetyRules } from '../safety/rules';
@@ -27,6 +27,7 @@ export async function findCorrections(
       start: offset,
       end: offset + length,
       fix: replacements[0] ?? '',
+      ...(replacements.length > 1 && { alternatives: replacements.slice(1) }),
       message,
       pattern,
     }));
@@ -37,10 +38,10 @@ export async function findCorrections(
   }
 }
 
-/** A disclosure of self-harm never becomes the example of a mistake. */
+/** Neither a guess nor a disclosure of self-harm becomes the example of a mistake. */
 export function buildMistakeDrafts(text: string, corrections: Correction[]): EventDraft[] {
   if (mentionsSelfHarm(text)) return [];
-  return corrections.map((correction) => ({
+  return listCertainCorrections(text, corrections).map((correction) => ({
     type: 'mistakeMade',
     pattern: correction.pattern,
     ...getCorrectedSentence(text, corrections, correction),

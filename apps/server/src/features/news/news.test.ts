@@ -20,7 +20,7 @@ const createModel = (paragraph) =>
 async function setUpNews(overrides = {}) {
   const server = await createTestServer({
     newsFeeds: [feed],
-    aiModel: createModel('La casa es bonito.'),
+    aiModel: createModel('La casa es bonita.'),
     ...overrides,
   });
   const learner = await createLearner(server);
@@ -29,7 +29,7 @@ async function setUpNews(overrides = {}) {
   return { server, learner, listStories: async () => (await learner.listNews({ level: 'A2' })).stories };
 }
 
-it('publishes a retelling with its grammar corrected, and its source, date and link', async () => {
+it('publishes a retelling with its source, date and link', async () => {
   const { listStories } = await setUpNews();
 
   expect(await listStories()).toMatchObject([
@@ -41,6 +41,14 @@ it('publishes a retelling with its grammar corrected, and its source, date and l
       publishedAt: '2027-03-01T08:00:00.000Z',
     },
   ]);
+});
+
+it("publishes the newspaper's own wording unchanged when the checker doubts it", async () => {
+  const newsFeeds = [{ name: 'sport', fetchStories: async () => [{ ...STORY, summary: 'Marca el punta.' }] }];
+
+  const { listStories } = await setUpNews({ newsFeeds, aiModel: createModel('Hoy juega el punta.') });
+
+  expect(await listStories()).toMatchObject([{ paragraphs: ['Hoy juega el punta.'] }]);
 });
 
 it('retells a story once for each level, however many runs overlap or follow', async () => {
@@ -71,6 +79,7 @@ it('retells at the next run a story on which the model failed', async () => {
 });
 
 it.each([
+  ['has a grammar error', { aiModel: createModel('La casa es bonito.') }],
   ['is blank', { aiModel: createModel(' ') }],
   ['is unsafe', { safetyModel: createFakeModel('', { safetyVerdict: { isSafe: false } }) }],
   ['could not be checked', { grammarChecker: { checkText: () => Promise.reject(new Error('Failed')) } }],

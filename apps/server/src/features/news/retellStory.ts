@@ -1,4 +1,5 @@
-import { applyFixes, type Level } from '@coach/domain';
+import type { Correction } from '@coach/contract';
+import type { Level } from '@coach/domain';
 import * as v from 'valibot';
 import { generateJson } from '../../adapters/aiModel/aiModel';
 import type { Dependencies } from '../../dependencies';
@@ -20,15 +21,23 @@ const LEVEL_STYLES: Record<Level, string> = {
 
 const retellingSchema = v.object({ title: v.string(), paragraphs: v.array(v.string()) });
 
-/** Throws when the checker fails, so that no unchecked text is published. */
-async function correctText(dependencies: Dependencies, text: string, sourceText: string): Promise<string> {
-  const corrections = await findCorrections(dependencies, text, { uiLang: 'es', mode: 'writing' });
+/** The newspaper's own wording is trusted over the checker: a word's spelling, or a word beside the same neighbour. */
+function isSourceWording(text: string, { start, end, pattern }: Correction, sourceText: string): boolean {
+  const [previousWord = ''] = /\p{L}+ $/u.exec(text.slice(0, start)) ?? [];
+  const [nextWord = ''] = /^ \p{L}+/u.exec(text.slice(end)) ?? [];
+  const words = text.slice(start, end);
+  const contexts = [previousWord + words, words + nextWord].filter((context) => context !== words);
+  return (pattern === 'spelling' ? [words] : contexts).some((context) => sourceText.includes(context));
+}
+
+/** Nobody reads a retelling before it is published, so a doubtful one is rejected and never rewritten. */
+async function assertPassesChecker(dependencies: Dependencies, text: string, sourceText: string): Promise<void> {
+  const corrections = await findCorrections(dependencies, text, { uiLang: 'en', mode: 'writing' });
   if (!corrections) throw new Error('The grammar checker failed');
-  // The checker's dictionary lacks many names, so a word that occurs in sourceText gets no spelling fix.
-  const fixes = corrections.filter(
-    ({ start, end, fix, pattern }) => fix && !(pattern === 'spelling' && sourceText.includes(text.slice(start, end))),
+  const finding = corrections.find(
+    (correction) => correction.pattern !== 'punctuation' && !isSourceWording(text, correction, sourceText),
   );
-  return applyFixes(text, fixes).trim();
+  if (finding) throw new Error(`The retelling has a grammar match with pattern ${finding.pattern}`);
 }
 
 export async function retellStory(dependencies: Dependencies, task: RetellingTask): Promise<Retelling> {
@@ -45,8 +54,9 @@ export async function retellStory(dependencies: Dependencies, task: RetellingTas
     },
     retellingSchema,
   );
-  const texts = [draft.title, ...draft.paragraphs.filter((paragraph) => paragraph.trim())];
-  const [title, ...paragraphs] = await Promise.all(texts.map((text) => correctText(dependencies, text, sourceText)));
+  const title = draft.title.trim();
+  const paragraphs = draft.paragraphs.map((paragraph) => paragraph.trim()).filter(Boolean);
   if (!title || paragraphs.length === 0) throw new Error('The retelling has no title or no paragraphs');
+  await Promise.all([title, ...paragraphs].map((text) => assertPassesChecker(dependencies, text, sourceText)));
   return { title, paragraphs };
 }

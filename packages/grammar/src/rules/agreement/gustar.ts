@@ -88,7 +88,7 @@ function conjugateForTheme(reading: FiniteReading, theme: Theme): string | undef
 
 function mayFollowTheme(verb: Token): boolean {
   const opener = findPreverbalToken(verb);
-  if (opener.word === 'qué' || (opener.word === 'que' && !isVerb(opener.previous))) return true;
+  if (opener.word === 'qué' || (opener.word === 'que' && !isAnyOf(opener.previous, isVerb, 'así', 'ya'))) return true;
   const phrase = findPreverbalPhrase(verb);
   return phrase !== undefined && !phrase.isHuman && phrase.person === getPerson(verb);
 }
@@ -136,6 +136,14 @@ function checkPersonalConstruction(verb: Token): Finding | undefined {
     return token.next === theme.head ? getDefiniteArticle(theme.head) : undefined;
   });
   const edit = replaceTokens(firstToken, lastToken, words.join(' ').trim());
+  return createFinding('gustarConstruction', edit, { verb: reading.infinitive });
+}
+
+/** With no theme and no one to please, the speaker is the experiencer: yo gusté mucho. */
+function checkSpeakerWithoutTheme(verb: Token): Finding | undefined {
+  const reading = verb.previous.word === 'yo' && isIn(verb, VERBS.liking) ? getFiniteReading(verb) : undefined;
+  if (!reading || !isClauseBoundary(skipForward(verb, isAdverb))) return undefined;
+  const edit = replaceTokens(verb.previous, verb, `me ${reconjugateVerb(reading, { person: '3s' })}`);
   return createFinding('gustarConstruction', edit, { verb: reading.infinitive });
 }
 
@@ -213,5 +221,6 @@ export const gustarRules: Rule[] = [
   { check: checkExperiencerClitic, tags: ['clitic'] },
   { check: checkThemeAgreement, tags: ['verb'] },
   { check: checkPersonalConstruction, tags: ['verb'] },
+  { check: checkSpeakerWithoutTheme, tags: ['verb'] },
   { check: checkExperiencerPreposition, tags: ['verb'] },
 ];

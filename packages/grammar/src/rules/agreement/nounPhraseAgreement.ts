@@ -120,12 +120,14 @@ function createTwoWayFinding(token: Token, agreeingForm: string, controller: Con
 
   const modifierChange = `${agreeingForm} ${head.word}`;
   const nounChange = `${token.word} ${inflectNominal(noun, modifier)}`;
+  // A feminine noun is chosen on purpose, so "un hermana" has one fix.
+  const nounChanges = differsInGender(modifier, noun) && !isFeminine(token) ? [] : [nounChange];
   return isNounLikelyWrong(token, head)
     ? createAgreementFinding(replaceTokens(token, head, nounChange, [modifierChange]), noun, {
         ...modifier,
         head: token,
       })
-    : createAgreementFinding(replaceTokens(token, head, modifierChange, [nounChange]), modifier, controller);
+    : createAgreementFinding(replaceTokens(token, head, modifierChange, nounChanges), modifier, controller);
 }
 
 /** A determiner or an adjective agrees with the noun after it: la problema, la agua. */

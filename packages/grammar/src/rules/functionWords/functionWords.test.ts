@@ -311,3 +311,15 @@ describe('a classifying adjective follows its noun, and a pronoun adjoins its ve
     expect(await findMatches(text)).toEqual([]);
   });
 });
+
+describe('a set phrase has its own article, preposition and copula', () => {
+  it.each([
+    ['Vivo cerca de playa.', 'Vivo cerca de la playa.', 'article'],
+    ['Yo odio tomates.', 'Yo odio los tomates.', 'article'],
+    ['Trabajo durante verano.', 'Trabajo durante el verano.', 'article'],
+    ['Es famosa para sus playas.', 'Es famosa por sus playas.', 'por_para'],
+    ['Somos de vacaciones.', 'Estamos de vacaciones.', 'ser_estar'],
+  ])('corrects %s', async (text, corrected, pattern) => {
+    expect(await correctText(text)).toEqual({ corrected, patterns: [pattern] });
+  });
+});

@@ -11,11 +11,13 @@ import {
   getFeatures,
   getPerson,
   hasNextToken,
+  hasObjectPronoun,
   hasPreviousToken,
   isAdjective,
   isAdverb,
   isAnyOf,
   isBoundary,
+  isClauseBoundary,
   isCourseName,
   isDelimiter,
   isDeterminer,
@@ -77,6 +79,15 @@ function checkArticleAfterGustar(noun: Token): Finding | undefined {
   return createFinding('subjectArticle', insertArticle(noun), { noun, verb });
 }
 
+/** A kind that is loved or hated takes an article: odio arañas. So does the period after "durante": durante verano. */
+function checkBareComplement(noun: Token): Finding | undefined {
+  const isPeriod =
+    noun.previous.word === 'durante' && !isPlural(noun) && !isAnyOf(noun, NOUNS.timeUnit, NOUNS.partitive, 'tiempo');
+  const needsArticle = isPeriod || isIn(noun.previous, VERBS.withGenericObject);
+  const mayBeVocative = isIn(noun, NOUNS.bareSubject) || hasObjectPronoun(noun.previous);
+  return needsArticle && !mayBeVocative && !canBeAdjective(noun) ? requireArticle(noun) : undefined;
+}
+
 /** A school subject is used like a name: Historia es mi asignatura favorita. */
 function isUsedAsName(noun: Token): boolean {
   return isIn(noun, NOUNS.bareSubject) || (isCourseName(noun) && hasNextToken(noun, MARKERS.courseDescription, 5));
@@ -108,7 +119,7 @@ function checkBareSubject(noun: Token, { mode }: RuleContext): Finding | undefin
 /** A favourite that is named in one word takes an article: mi deporte favorito es tenis. */
 function checkArticleAfterFavorito(noun: Token): Finding | undefined {
   const [, copula] = matchBefore(noun, ADJECTIVES.favorite, 'ser');
-  const subject = copula && isDelimiter(noun.next) && !canBeAdjective(noun) ? findSubject(copula) : undefined;
+  const subject = copula && isClauseBoundary(noun.next) && !canBeAdjective(noun) ? findSubject(copula) : undefined;
   return subject && isIn(subject.head, NOUNS.category) ? requireArticle(noun) : undefined;
 }
 
@@ -186,6 +197,7 @@ function checkArticleBeforePlace(noun: Token): Finding | undefined {
 
 export const missingArticleRules: Rule[] = [
   { check: checkArticleAfterGustar, tags: ['noun'] },
+  { check: checkBareComplement, tags: ['noun'] },
   { check: checkBareSubject, tags: ['noun'] },
   { check: checkArticleAfterFavorito, tags: ['noun'] },
   { check: checkArticleBeforeEvent, tags: ['noun'] },

@@ -64,7 +64,10 @@ function checkUnknownWord(token: Token, { speller, lexicon }: RuleContext): Find
     const suggestions = speller.findSuggestions(token.word);
     if (suggestions.some(({ word, cost }) => word !== replacement && cost <= MAX_ALTERNATIVE_COST)) return undefined;
   }
-  return createAccentFinding(token, replacement, alternatives);
+  const isAsLikely = (word: string): boolean =>
+    getPenalty(word) === getPenalty(replacement) &&
+    lexicon.getEntry(word).frequency === lexicon.getEntry(replacement).frequency;
+  return createAccentFinding(token, replacement, alternatives.filter(isAsLikely));
 }
 
 function meansBreast(token: Token): boolean {

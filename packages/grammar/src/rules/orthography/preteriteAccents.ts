@@ -22,7 +22,7 @@ import {
 } from '../../analysis';
 import { ADVERBS, MARKERS, PRONOUNS, VERBS } from '../../data/wordClasses';
 import { hasSameLetters } from '../../text/orthography';
-import { replaceToken } from '../edits';
+import { replaceToken, replaceTokens } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
 
 function hasPastContext(token: Token): boolean {
@@ -83,13 +83,30 @@ function findPreteritePerson(verb: Token, { tense, person }: FiniteReading): Per
   return tense === 'presentSubjunctive' && isFirstPersonMeant(verb) ? '1s' : undefined;
 }
 
+/** A lasting fact is not told in the preterite, so its first person lacks no accent: mi perro se llamo Max. */
+function checkLastingFact(verb: Token): Finding | undefined {
+  const reading = verb.previous.word === 'se' && isIn(verb, VERBS.lastingWithSe) ? getFiniteReading(verb) : undefined;
+  if (reading?.tense !== 'present' || reading.person !== '1s' || !isThirdPersonMeant(verb)) return undefined;
+  const subject = findSubject(verb);
+  const form = reconjugateVerb(reading, { person: subject?.person === '3p' ? '3p' : '3s' });
+  const edit = subject
+    ? replaceToken(verb, form)
+    : replaceTokens(verb.previous, verb, `se ${form}`, [`me ${verb.word}`]);
+  return createFinding('thirdPersonAfterSe', edit);
+}
+
 /** The singular preterite of an -ar verb has a final accent, which distinguishes it from the present. */
 function checkPreteriteAccent(verb: Token): Finding | undefined {
   const reading = getFiniteReading(verb);
   const person = reading?.infinitive.endsWith('ar') ? findPreteritePerson(verb, reading) : undefined;
   const preterite = reading && person && reconjugateVerb(reading, { tense: 'preterite', person });
   if (!preterite || !hasSameLetters(preterite, verb.word)) return undefined;
-  return createFinding('preteriteAccent', replaceToken(verb, preterite));
+  // With no sign of the past, the ending may be the error instead: se levanto, se levanta.
+  const present = person === '3s' && !hasPastContext(verb) ? reconjugateVerb(reading, { person }) : undefined;
+  return createFinding('preteriteAccent', replaceToken(verb, preterite, present ? [present] : []));
 }
 
-export const preteriteAccentRules: Rule[] = [{ check: checkPreteriteAccent, tags: ['verb'] }];
+export const preteriteAccentRules: Rule[] = [
+  { check: checkLastingFact, tags: ['verb'] },
+  { check: checkPreteriteAccent, tags: ['verb'] },
+];

@@ -30,7 +30,10 @@ import { capitalize, isCapitalized } from '../../text/orthography';
 import { replaceToken, replaceTokens } from '../edits';
 import { createFinding, type Finding, type Rule, type RuleContext } from '../rule';
 
-const MAX_REPLACEMENT_COUNT = 3;
+/** A word with more plausible spellings than this is left alone. */
+const MAX_REPLACEMENT_COUNT = 2;
+/** A suggestion is plausible when its cost exceeds the lowest by less than this. */
+const PLAUSIBLE_COST_MARGIN = 2;
 /** A word farther from every known one is more likely a regional word or a loanword than a misspelling. */
 const MAX_COST = 17.5;
 /** The limit for a word is this plus its length, up to MAX_COST. */
@@ -85,9 +88,11 @@ function checkSpelling(token: Token, { lexicon, speller, mode }: RuleContext): F
     .findSuggestions(token.word)
     .filter(({ cost }) => cost <= maxCost)
     .map(({ word, cost }) => ({ word, cost: cost + getContextPenalty(token, lexicon.getEntry(word)) }))
-    .sort((left, right) => left.cost - right.cost)
-    .map(({ word }) => word);
-  const [replacement, ...alternatives] = [...new Set(suggestions)].slice(0, MAX_REPLACEMENT_COUNT);
+    .sort((left, right) => left.cost - right.cost);
+  const implausibleCost = (suggestions[0]?.cost ?? 0) + PLAUSIBLE_COST_MARGIN;
+  const plausibleWords = new Set(suggestions.filter(({ cost }) => cost < implausibleCost).map(({ word }) => word));
+  if (plausibleWords.size > MAX_REPLACEMENT_COUNT) return undefined;
+  const [replacement, ...alternatives] = plausibleWords;
   return createFinding('misspelling', replaceToken(token, replacement, alternatives));
 }
 

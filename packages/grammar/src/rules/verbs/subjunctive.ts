@@ -22,6 +22,7 @@ import {
   isName,
   isNoun,
   isPrecededBy,
+  matchAfter,
   matchPhrase,
   mayOpenQuestion,
   noneOf,
@@ -47,8 +48,11 @@ interface Trigger {
 
 function findConjunctionTrigger(token: Token): Trigger | undefined {
   const conjunction = matchPhrase(token, PHRASES.subjunctiveTrigger);
+  if (!conjunction) return undefined;
   // "Para que" may be the question "para qué" without its accent.
-  if (!conjunction || (token.word === 'para' && isAnyOf(token.previous, isDelimiter, 'saber'))) return undefined;
+  const mayBeQuestion =
+    token.previous.word === ',' ? mayOpenQuestion(token) : isAnyOf(token.previous, isDelimiter, 'saber');
+  if (token.word === 'para' && mayBeQuestion) return undefined;
   return { firstToken: token, lastToken: conjunction.lastToken, mainVerb: findPreviousToken(token, isFiniteVerb) };
 }
 
@@ -76,13 +80,20 @@ function findAdjectiveTrigger(adjective: Token): Trigger | undefined {
   return { firstToken: copula, lastToken: adjective.next, mainVerb: copula };
 }
 
+function findEmotionTrigger(emotion: Token): Trigger | undefined {
+  const [, lastToken] = matchAfter(emotion, 'de', 'que');
+  if (!lastToken || !isIn(emotion, MARKERS.emotionBeforeDeQue)) return undefined;
+  return { firstToken: emotion, lastToken, mainVerb: findPreviousToken(emotion, isFiniteVerb) };
+}
+
 function getIndicativeReading(verb: Token): FiniteReading | undefined {
   return canBeSubjunctive(verb) ? undefined : getFiniteReading(verb);
 }
 
 /** A clause of wish, doubt, evaluation or purpose takes the subjunctive: quiero que vienes. */
 function checkTrigger(token: Token): Finding | undefined {
-  const trigger = findConjunctionTrigger(token) ?? findVerbTrigger(token) ?? findAdjectiveTrigger(token);
+  const trigger =
+    findConjunctionTrigger(token) ?? findVerbTrigger(token) ?? findAdjectiveTrigger(token) ?? findEmotionTrigger(token);
   const verb = trigger && findNextClauseVerb(trigger.lastToken);
   const reading = verb && getIndicativeReading(verb);
   if (!trigger || !verb || !reading) return undefined;

@@ -38,7 +38,7 @@ function createIrregularityFinding(token: Token, form: RegularizedForm): Finding
   const edit = replaceToken(token, form.correctForm);
   const verb = form.infinitive;
   const finding =
-    form.kind === 'irregularForm' || form.kind === 'misappliedStemChange'
+    form.kind === 'irregularForm' || form.kind === 'regularForm' || form.kind === 'misappliedStemChange'
       ? createFinding(form.kind, edit, { verb })
       : createFinding('letterChange', edit, { verb, from: form.from, to: form.to });
   return finding && { ...finding, pattern: form.pattern };

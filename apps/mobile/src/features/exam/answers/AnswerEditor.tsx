@@ -43,7 +43,7 @@ function WritingCheck({ text, isValid, onChange }: EditorProps): ReactElement {
       {checkMutation.error && <RequestError error={checkMutation.error} />}
       {result?.supportReply && <SupportReply text={result.supportReply} />}
       {result?.corrections.length === 0 && !result.supportReply && (
-        <Notice tone="success" title={t('skills.correctionCount', { count: 0 })} />
+        <Notice tone="accent" title={t('skills.correctionCount', { count: 0 })} />
       )}
       {result && result.corrections.length > 0 && (
         <Block hasRule gap="xs">
