@@ -143,7 +143,7 @@ export function findExampleFormIndex({ example, exampleForm }: Item): number {
 export function createGapExercise(item: Item, context: ExerciseContext): ChoiceExercise | TypedExercise {
   const form = item.exampleForm.toLowerCase();
   const inflectOption = (option: Item): string | undefined =>
-    inflectLike(form, item.es.toLowerCase(), option.es, item.partOfSpeech !== 'noun');
+    inflectLike(form, item.es.toLowerCase(), option.es, { gender: item.partOfSpeech === 'noun' ? 'fixed' : 'm' });
   const candidates = listSimilarItems(item, context)
     .filter(
       ({ partOfSpeech, article, es }) =>
