@@ -17,7 +17,13 @@ const chatExchangeSchema = v.object({
   /** True when reply is the fixed reply to a disclosure of self-harm. */
   isSupport: v.optional(v.boolean(), false),
   /** What the prompt held from the course. */
-  sources: v.object({ noteIds: v.array(v.string()), infinitives: v.array(v.string()), itemIds: v.array(v.string()) }),
+  sources: v.object({
+    noteIds: v.array(v.string()),
+    infinitives: v.array(v.string()),
+    itemIds: v.array(v.string()),
+    /** The words that the message asks about. */
+    headwords: v.optional(v.array(v.string())),
+  }),
 });
 
 export type ChatExchange = v.InferOutput<typeof chatExchangeSchema>;

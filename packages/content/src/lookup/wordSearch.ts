@@ -59,7 +59,7 @@ function listSpanishLemmas(term: string): string[] {
 }
 
 /** What term would be without an English or Portuguese inflection. Most are not words, and match nothing. */
-function listMeaningLemmas(term: string): string[] {
+export function listMeaningLemmas(term: string): string[] {
   const irregularLemma = IRREGULAR_FORMS.get(term);
   if (irregularLemma) return [irregularLemma];
   const lemmas = queryWords.endings

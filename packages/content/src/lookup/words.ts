@@ -1,5 +1,6 @@
 import {
   findEntries,
+  listEntries,
   listHeadwords,
   SENSE_SEPARATOR,
   type DictionaryEntry,
@@ -54,6 +55,11 @@ export function omitTaughtSenses(entry: DictionaryEntry): DictionaryEntry | unde
 export function findWords(headword: string): Word[] {
   const entries = findEntries(headword).flatMap((entry) => omitTaughtSenses(entry) ?? []);
   return [...(getItemIndex().get(headword) ?? []), ...entries];
+}
+
+/** The course's items, then the dictionary's entries. It parses the whole dictionary. */
+export function listAllWords(): Word[] {
+  return [...listAllItems(), ...listEntries()];
 }
 
 export function isFunctionWord({ partOfSpeech }: Word): boolean {

@@ -13,9 +13,12 @@ import { MIN_TARGET_SIZE } from '@/ui/theme';
 
 export function AddToReviewButton({
   sources,
+  name,
   variant,
 }: {
   sources: CardSource[];
+  /** What the button saves, where the screen does not make that plain. */
+  name?: string;
   variant?: ButtonProps['variant'];
 }): ReactElement {
   const { t } = useTranslation();
@@ -33,12 +36,20 @@ export function AddToReviewButton({
     if (recordEvents(buildAdditionDrafts(store, sources))) device.playHaptic('success');
   }
 
-  if (!isAdded) return <Button variant={variant} icon="plus" label={t('review.add')} onPress={addCards} />;
+  if (!isAdded)
+    return (
+      <Button
+        variant={variant}
+        icon="plus"
+        label={name ? t('chat.addNamed', { name }) : t('review.add')}
+        onPress={addCards}
+      />
+    );
   return (
     <Inline gap="xs" style={{ minHeight: MIN_TARGET_SIZE }}>
       <Icon name="check" color="success" size={20} />
       <Text variant="label" color="success">
-        {t('review.added')}
+        {name ? t('chat.addedNamed', { name }) : t('review.added')}
       </Text>
     </Inline>
   );

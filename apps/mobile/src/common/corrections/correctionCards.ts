@@ -1,8 +1,10 @@
 import { listCertainCorrections, type Correction } from '@coach/contract';
 import { findSentenceSpan, getCorrectedSentence, MAX_EVENT_TEXT_LENGTH, type CardSource } from '@coach/domain';
 
+type OwnCardSource = Extract<CardSource, { ownCard: unknown }>;
+
 /** The card for the sentence that holds correction. Corrections in one sentence share a card. */
-function getCorrectionCardSource(text: string, corrections: Correction[], correction: Correction): CardSource {
+function getCorrectionCardSource(text: string, corrections: Correction[], correction: Correction): OwnCardSource {
   const sentence = getCorrectedSentence(text, corrections, correction);
   const { start, end } = findSentenceSpan(text, correction);
   const messages = corrections
@@ -17,7 +19,7 @@ export function listCorrectionCardSources(
   text: string,
   corrections: Correction[],
   selectedCorrections = corrections,
-): CardSource[] {
+): OwnCardSource[] {
   return listCertainCorrections(text, corrections)
     .filter(({ start }) => selectedCorrections.some((selected) => selected.start === start))
     .map((correction) => getCorrectionCardSource(text, corrections, correction));

@@ -1,9 +1,9 @@
 import { getHeadword, getSpokenHeadword, type Gloss } from '@coach/content';
-import type { CardSource } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlayButtons } from '@/common/audio/PlayButtons';
 import { AddToReviewButton } from '@/common/cards/AddToReviewButton';
+import { getWordCardSource } from '@/common/cards/wordCards';
 import { describeReading } from '@/common/verbs/describeDiagnosis';
 import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { Block, Split } from '@/ui/Layout';
@@ -19,10 +19,7 @@ export function GlossView({ gloss: { entry, readings, derivation }, sentence }: 
   const { t } = useTranslation();
   const lang = useMeaningLang();
   const headword = getHeadword(entry);
-  const source: CardSource =
-    'id' in entry
-      ? { itemId: entry.id, sentence }
-      : { ownCard: { source: 'word', prompt: entry[lang], es: headword, note: sentence } };
+  const source = getWordCardSource(entry, lang, sentence);
   const grammarLabels = [
     t(`words.${entry.partOfSpeech}`),
     ...(entry.gender ? [t(`words.${entry.gender}`)] : []),

@@ -1,5 +1,15 @@
 import { ReportOutputButton } from '@/common/reports/ReportOutputButton';
-import { findKeyItems, findNote, type CoachContext } from '@coach/content';
+import {
+  censorWord,
+  findItems,
+  findKeyItems,
+  findNote,
+  findWords,
+  getHeadword,
+  type CoachContext,
+  type MeaningLang,
+  type Word,
+} from '@coach/content';
 import type { ChatExchange } from '@coach/contract';
 import type { CardSource } from '@coach/domain';
 import { router } from 'expo-router';
@@ -10,7 +20,8 @@ import { PlayButtons } from '@/common/audio/PlayButtons';
 import { listCorrectionCardSources } from '@/common/corrections/correctionCards';
 import { useStartQuiz } from '@/common/exercises/useStartQuiz';
 import { AddToReviewButton } from '@/common/cards/AddToReviewButton';
-import { useUiLang } from '@/i18n/LanguageProvider';
+import { getWordCardSource } from '@/common/cards/wordCards';
+import { useMeaningLang, useUiLang } from '@/i18n/LanguageProvider';
 import { Button } from '@/ui/Button';
 import { Inline } from '@/ui/Layout';
 
@@ -25,19 +36,28 @@ export function getExchangeCoachContext({ corrections, sources, reply }: ChatExc
   };
 }
 
-/** The corrected sentences, else the words that were asked about, else the key words of the reply. */
-function listCardSources({ text, corrections, sources, reply }: ChatExchange): CardSource[] {
-  if (corrections.length > 0) return listCorrectionCardSources(text, corrections);
-  const itemIds =
-    sources.itemIds.length > 0 ? sources.itemIds : findKeyItems(reply, MAX_ITEM_CARD_COUNT).map(({ id }) => id);
-  return itemIds.slice(0, MAX_ITEM_CARD_COUNT).map((itemId) => ({ itemId }));
+/** The words that were asked about, or else the key words of the reply. */
+function listCardWords({ sources: { headwords = [], itemIds }, reply }: ChatExchange): Word[] {
+  if (headwords.length === 0) return findKeyItems(reply, MAX_ITEM_CARD_COUNT);
+  return headwords.flatMap((headword) => {
+    const word = findItems(itemIds).find(({ es }) => es === headword) ?? findWords(headword)[0];
+    return (word && censorWord(word)) ?? [];
+  });
+}
+
+/** The cards on offer, by the Spanish that each holds: the corrected sentences, or else words. */
+function mapCardSources(exchange: ChatExchange, lang: MeaningLang): Map<string, CardSource> {
+  const { text, corrections } = exchange;
+  return corrections.length > 0
+    ? new Map(listCorrectionCardSources(text, corrections).map((source) => [source.ownCard.es, source]))
+    : new Map(listCardWords(exchange).map((word) => [getHeadword(word), getWordCardSource(word, lang)]));
 }
 
 export function ReplyActions({ exchange }: { exchange: ChatExchange }): ReactElement {
   const { t } = useTranslation();
   const uiLang = useUiLang();
   const startQuiz = useStartQuiz();
-  const cardSources = listCardSources(exchange);
+  const cardSourcesByName = mapCardSources(exchange, useMeaningLang());
   const notes = exchange.sources.noteIds.flatMap((id) => findNote(id) ?? []);
   return (
     <View>
@@ -62,7 +82,9 @@ export function ReplyActions({ exchange }: { exchange: ChatExchange }): ReactEle
         ))}
       </Inline>
       <Inline gap="lg">
-        {cardSources.length > 0 && <AddToReviewButton variant="link" sources={cardSources} />}
+        {[...cardSourcesByName].map(([name, source]) => (
+          <AddToReviewButton key={name} variant="link" name={name} sources={[source]} />
+        ))}
         <Button
           variant="link"
           icon="pencil-outline"

@@ -21,12 +21,21 @@ it('brings a correction into review', async () => {
   await renderSignedInApp(await createAccount());
   await sendMessage('Mi abuela tiene un gata muy gordo.');
 
-  await pressControl('Add to review');
+  await pressControl('Add “Mi abuela tiene una gata muy gorda.” to review');
   await pressControl('Today');
   await pressControl('Start review');
   await pressControl('Show answer');
 
   expect(screen.getByText('Mi abuela tiene una gata muy gorda.')).toBeOnTheScreen();
+});
+
+it('names the word that it adds to review', async () => {
+  await renderSignedInApp(await createAccount());
+  await sendMessage('Hello, what does monzón mean? Thanks');
+
+  await pressControl('Add “el monzón” to review');
+
+  expect(screen.getByText('“el monzón” is in your review')).toBeOnTheScreen();
 });
 
 it('shows both plausible fixes and offers no card for them', async () => {
@@ -129,7 +138,7 @@ it('shows the support reply with no study action', async () => {
   await sendMessage('Quiero morirme');
 
   await screen.findByText(/the test helpline/);
-  expect(screen.queryByRole('button', { name: /Practise|Add to review/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /Practise|to review/ })).toBeNull();
 });
 
 it("shows the helpline of the phone's region offline", async () => {

@@ -11,6 +11,12 @@ export const chat = {
   writing: { en: 'The coach is writing…', es: 'El tutor está escribiendo…', pt: 'O tutor está escrevendo…' },
   notSent: { en: 'Not sent', es: 'No enviado', pt: 'Não enviada' },
   sendAgain: { en: 'Send again', es: 'Volver a enviar', pt: 'Enviar de novo' },
+  addNamed: { en: 'Add “{{name}}” to review', es: 'Añadir «{{name}}» al repaso', pt: 'Adicionar “{{name}}” à revisão' },
+  addedNamed: {
+    en: '“{{name}}” is in your review',
+    es: '«{{name}}» está en tu repaso',
+    pt: '“{{name}}” está na sua revisão',
+  },
   starters: { en: 'Try one of these', es: 'Prueba con una de estas', pt: 'Experimente uma destas' },
   grammarStarter: {
     en: 'When do I use ser or estar?',

@@ -22,7 +22,13 @@ describe('the prompt', () => {
   it('holds no reference for plain conversation', async () => {
     const { exchange } = await sendMessage('Hoy he comido con mi abuela.');
 
-    expect(exchange.sources).toEqual({ noteIds: [], infinitives: [], itemIds: [] });
+    expect(exchange.sources).toEqual({ noteIds: [], infinitives: [], itemIds: [], headwords: [] });
+  });
+
+  it('holds the meaning of a word that only the dictionary has', async () => {
+    const { request } = await sendMessage('What does monzón mean?');
+
+    expect(request.facts.words).toEqual([{ es: 'el monzón', meaning: 'monsoon' }]);
   });
 
   it("holds the learner's text only as a user message", async () => {

@@ -46,7 +46,7 @@ async function* streamExchange(
     loadProgress(database, userId),
     listExchanges(database, userId, MAX_HISTORY_EXCHANGE_COUNT),
   ]);
-  const references = findReferences(text, corrections);
+  const references = findReferences(text, corrections, uiLang);
   if (schoolMode)
     references.infinitives = references.infinitives.filter((infinitive) => !getVerb(infinitive)?.isVulgar);
   const aiModel = createSafeModel(dependencies, { userId, schoolMode });
@@ -64,7 +64,7 @@ async function* streamExchange(
       allCorrections ??= addModelCorrections(dependencies, aiModel, { text, uiLang, schoolMode, corrections });
   }
 
-  const { noteIds, infinitives, itemIds } = references;
+  const { noteIds, infinitives, itemIds, headwords } = references;
   return {
     id,
     text,
@@ -72,7 +72,7 @@ async function* streamExchange(
     corrections: (await allCorrections) ?? corrections,
     reply: reply.trim(),
     isSupport: false,
-    sources: { noteIds, infinitives, itemIds },
+    sources: { noteIds, infinitives, itemIds, headwords },
   };
 }
 

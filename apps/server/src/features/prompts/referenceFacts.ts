@@ -1,4 +1,4 @@
-import { findItems, findNote, getHeadword, getMeaningLang, getSubject } from '@coach/content';
+import { censorWord, findItems, findNote, findWords, getHeadword, getMeaningLang, getSubject } from '@coach/content';
 import type { UiLang } from '@coach/domain';
 import { getVerbMeaning, getVerbForms, PERSONS, type Tense } from '@coach/spanish';
 
@@ -8,13 +8,15 @@ export interface References {
   /** The tenses of each verb that the prompt gets. */
   tenses: Tense[];
   itemIds: string[];
+  /** The words that a question is about, whether the course or only the dictionary has them. */
+  headwords?: string[];
 }
 
 /** What the course and the conjugator say about the subject of a request. */
 export interface ReferenceFacts {
   notes: { title: string; text: string; example?: string }[];
   verbs: { infinitive: string; meaning: string; tenses: Partial<Record<Tense, string>> }[];
-  words: { es: string; meaning: string; example: string; warning?: string }[];
+  words: { es: string; meaning: string; example?: string; warning?: string }[];
 }
 
 function describeTense(infinitive: string, tense: Tense): string {
@@ -25,10 +27,11 @@ function describeTense(infinitive: string, tense: Tense): string {
 }
 
 export function describeReferences(
-  { noteIds, infinitives, tenses, itemIds }: References,
+  { noteIds, infinitives, tenses, itemIds, headwords = [] }: References,
   uiLang: UiLang,
 ): ReferenceFacts {
   const lang = getMeaningLang(uiLang);
+  const entries = headwords.flatMap(findWords).flatMap((word) => ('id' in word ? [] : (censorWord(word) ?? [])));
   return {
     notes: noteIds
       .flatMap((id) => findNote(id) ?? [])
@@ -46,11 +49,10 @@ export function describeReferences(
         tenses: Object.fromEntries(tenses.map((tense) => [tense, describeTense(infinitive, tense)])),
       };
     }),
-    words: findItems(itemIds).map((item) => ({
-      es: getHeadword(item),
-      meaning: item[lang],
-      example: item.example.es,
-      warning: item.falseFriend?.[lang],
+    words: [...findItems(itemIds), ...entries].map((word) => ({
+      es: getHeadword(word),
+      meaning: word[lang],
+      ...('id' in word && { example: word.example.es, warning: word.falseFriend?.[lang] }),
     })),
   };
 }

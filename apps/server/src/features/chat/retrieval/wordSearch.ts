@@ -1,50 +1,120 @@
-import { listAllItems, listSenses, type Item } from '@coach/content';
+import {
+  findGlosses,
+  getFrequencyBand,
+  listAllWords,
+  listMeaningLemmas,
+  type MeaningLang,
+  type Word,
+} from '@coach/content';
 import {
   analyzeVerbForm,
+  createLazyGetter,
   findLemmaCandidates,
   findRegularizedForms,
+  isHomophone,
   normalizeForSearch,
-  type VerbReading,
+  normalizeWords,
 } from '@coach/spanish';
-import { FRAMING_WORDS, TENSE_PATTERNS } from './questionWords';
 
-const MAX_PHRASE_WORD_COUNT = 5;
+const NOTE_PATTERN = /\([^)]*\)/g;
+const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
+const MIN_MISSPELLING_LENGTH = 4;
+const MAX_MISSPELLING_LENGTH = 20;
+/** In frequency bands: a word's main sense is a likelier translation than a later sense of a word of the same band. */
+const LATER_SENSE_PENALTY = 0.5;
 
-const itemsByTerm = new Map<string, Item[]>();
-for (const item of listAllItems()) {
-  const terms = [
-    normalizeForSearch(item.es),
-    ...listSenses(`${item.en};${item.pt}`).map((sense) => sense.replace(/^to /, '')),
+const getAllWords = createLazyGetter(listAllWords);
+
+/** Returns a lookup by term, the likeliest word first. It ignores accents unless a term has those that were typed. */
+function createWordIndex(listTerms: (word: Word) => string[]): (text: string) => Word[] {
+  const matchesByKey = new Map<string, { word: Word; term: string; rank: number }[]>();
+  for (const word of getAllWords()) {
+    listTerms(word).forEach((term, termIndex) => {
+      const key = normalizeForSearch(term);
+      const match = { word, term, rank: termIndex === 0 ? 0 : LATER_SENSE_PENALTY };
+      matchesByKey.set(key, [...(matchesByKey.get(key) ?? []), match]);
+    });
+  }
+  return (text) => {
+    const matches = matchesByKey.get(normalizeForSearch(text)) ?? [];
+    const exactMatches = matches.filter(({ term }) => normalizeWords(term) === text);
+    return (exactMatches.length > 0 ? exactMatches : matches)
+      .map(({ word, rank }) => ({ word, isItem: 'id' in word, rank: rank + getFrequencyBand(word) }))
+      .sort((left, right) => Number(right.isItem) - Number(left.isItem) || left.rank - right.rank)
+      .map(({ word }) => word);
+  };
+}
+
+function listSenseTerms(meaning: string): string[] {
+  return meaning.replace(NOTE_PATTERN, '').split(';');
+}
+
+/** The words of the meanings and of the examples' translations. */
+function collectVocabulary(lang: MeaningLang): Set<string> {
+  const texts = getAllWords().map((word) => ('id' in word ? `${word[lang]} ${word.example[lang]}` : word[lang]));
+  return new Set(normalizeForSearch(texts.join(' ').replace(NOTE_PATTERN, '')).split(' '));
+}
+
+const getHeadwordIndex = createLazyGetter(() =>
+  createWordIndex((word) => [word.es, ...(('id' in word && word.variants) || [])]),
+);
+const MEANING_INDEX_GETTERS = {
+  en: createLazyGetter(() => createWordIndex(({ en }) => listSenseTerms(en))),
+  pt: createLazyGetter(() => createWordIndex(({ pt }) => listSenseTerms(pt))),
+};
+const VOCABULARY_GETTERS = {
+  en: createLazyGetter(() => collectVocabulary('en')),
+  pt: createLazyGetter(() => collectVocabulary('pt')),
+};
+
+function findByHeadword(text: string): Word[] {
+  return getHeadwordIndex()(text);
+}
+
+/** word has no accents. */
+export function isInVocabulary(word: string, lang: MeaningLang): boolean {
+  return VOCABULARY_GETTERS[lang]().has(word);
+}
+
+/** Reads text as a Spanish word or phrase, whose first word may be inflected. */
+export function findSpanishWords(text: string): Word[] {
+  const [head = '', ...tail] = text.split(' ');
+  const headwordMatches = findByHeadword(text);
+  const exactMatches = headwordMatches.filter(({ es }) => normalizeWords(es) === text);
+  const words = [
+    ...exactMatches.filter((word) => 'id' in word),
+    ...findGlosses(text).map(({ entry }) => entry),
+    ...headwordMatches,
   ];
-  for (const term of new Set(terms)) itemsByTerm.set(term, [...(itemsByTerm.get(term) ?? []), item]);
+  if (words.length > 0) return words;
+
+  const infinitives = analyzeVerbForm(head).flatMap(({ infinitive }) => [infinitive, `${infinitive}se`]);
+  return [...findLemmaCandidates(head), ...infinitives].flatMap((lemma) => findByHeadword([lemma, ...tail].join(' ')));
 }
 
-function isSubjectWord(word: string): boolean {
-  return !FRAMING_WORDS.has(word) && !TENSE_PATTERNS.some(([pattern]) => pattern.test(word));
+/** The Spanish for text, which is in lang and may be inflected. */
+export function findTranslations(text: string, lang: MeaningLang): Word[] {
+  const findByTerm = (term: string): Word[] => {
+    const words = [term, `to ${term}`].flatMap(MEANING_INDEX_GETTERS[lang]());
+    return [...words.filter((word) => 'id' in word), ...words];
+  };
+  const lemmas = listMeaningLemmas(normalizeForSearch(text)).sort((left, right) => right.length - left.length);
+  return [text, ...lemmas].flatMap(findByTerm);
 }
 
-/** The items whose Spanish or meaning is in normalizedText, the longest match first. */
-export function findMentionedItems(normalizedText: string): Item[] {
-  const words = normalizedText.split(' ');
-  const phrases = words
-    .flatMap((_, start) =>
-      Array.from({ length: MAX_PHRASE_WORD_COUNT }, (_, index) => words.slice(start, start + index + 1)),
-    )
-    .filter((phraseWords) => phraseWords.some(isSubjectWord))
-    .map((phraseWords) => phraseWords.join(' '))
-    .sort((a, b) => b.length - a.length);
-  return phrases.flatMap((phrase) => {
-    const items =
-      itemsByTerm.get(phrase) ?? findLemmaCandidates(phrase).flatMap((lemma) => itemsByTerm.get(lemma) ?? []);
-    const spanishMatches = items.filter(({ es }) => es === phrase);
-    if (spanishMatches.length === 0) return items;
-    // A false friend such as "cachorro" is also another word's meaning. Another verb would add a whole table.
-    return [...spanishMatches, ...items.filter(({ kind }) => kind === 'word')];
-  });
-}
-
-/** The verb forms in text, wrongly regularized ones included. */
-export function findMentionedVerbs(text: string): Pick<VerbReading, 'infinitive' | 'tense'>[] {
-  const words = (text.match(/[\p{L}\p{M}]+/gu) ?? []).filter((word) => isSubjectWord(normalizeForSearch(word)));
-  return words.flatMap((word) => analyzeVerbForm(word)[0] ?? findRegularizedForms(word)[0] ?? []);
+/** What a mistyped word may stand for, the likeliest first: a wrongly built verb form, the same sound, or one slip. */
+export function listRespellings(word: string): string[] {
+  if (word.length < MIN_MISSPELLING_LENGTH || word.length > MAX_MISSPELLING_LENGTH) return [];
+  const splits = Array.from(
+    { length: word.length + 1 },
+    (_, index) => [word.slice(0, index), word.slice(index)] as const,
+  );
+  const edits = [
+    ...splits.map(([head, tail]) => head + tail.charAt(1) + tail.charAt(0) + tail.slice(2)),
+    ...splits.flatMap(([head, tail]) => LETTERS.map((letter) => head + letter + tail)),
+    ...splits.map(([head, tail]) => head + tail.slice(1)),
+    ...splits.flatMap(([head, tail]) => LETTERS.map((letter) => head + letter + tail.slice(1))),
+  ].filter((edit) => isInVocabulary(edit, 'en') || isInVocabulary(edit, 'pt') || findByHeadword(edit).length > 0);
+  const verbForms = findRegularizedForms(word).map(({ correctForm }) => correctForm);
+  return [...new Set([...verbForms, ...edits.filter((edit) => isHomophone(edit, word)), ...edits])];
 }
