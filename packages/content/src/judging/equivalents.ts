@@ -23,6 +23,8 @@ interface Headword {
   lemma: string;
   /** Set for a noun. */
   gender?: 'm' | 'f';
+  /** A whole question has a synonym only when no word follows it. */
+  isQuestion: boolean;
 }
 
 export type ReplacementIndex = Map<string, { source: Headword; target: Headword }[]>;
@@ -34,7 +36,7 @@ function parseHeadword(text: string): Headword {
   const gender = ARTICLE_GENDERS[allWords[0] ?? ''];
   const words = gender ? allWords.slice(1) : allWords;
   const [firstWord = ''] = words;
-  return { words, lemma: getVerb(firstWord)?.infinitive ?? firstWord, gender };
+  return { words, lemma: getVerb(firstWord)?.infinitive ?? firstWord, gender, isQuestion: text.endsWith('?') };
 }
 
 /** Indexes [source, target] pairs of headwords by the first word of source. */
@@ -71,6 +73,7 @@ export function listReplacements(
       const [sourceLemma = '', ...sourceTail] = source.words;
       const [targetLemma = '', ...targetTail] = target.words;
       if (sourceTail.some((tailWord, offset) => words[startIndex + 1 + offset] !== tailWord)) return [];
+      if (source.isQuestion && startIndex + source.words.length < words.length) return [];
       if (!getVerb(sourceLemma) && !keepsSubject(words, startIndex, targetLemma)) return [];
       const context = {
         gender: source.gender ? 'fixed' : findContextGender(words, startIndex),

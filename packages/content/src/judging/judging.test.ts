@@ -39,6 +39,9 @@ describe('a right translation', () => {
     ['The computer? Switch it on.', '¿El ordenador? Enciéndelo.', '¿La computadora? Enciéndala.'],
     ['If you are cold, take a coat.', 'Si tienes frío, lleva un abrigo.', 'Si tiene frío, lleve un abrigo.'],
     ["I'll give it to you.", 'Te lo doy.', 'Se lo daré.'],
+    ['Is there a bank here?', '¿Hay un banco aquí?', '¿Hay algún banco aquí?'],
+    ["It's a good hotel.", 'Es un buen hotel.', 'Este es un hotel bueno.'],
+    ['How much does the bread cost?', '¿Cuánto cuesta el pan?', '¿Cuál es el precio del pan?'],
     ['I want a window.', 'Quiero una ventana.', 'Quiero una vebtana'],
   ])('of "%s" (%s) can be "%s"', (en, es, answer) => {
     expect(judgeTranslation(en, es, answer).isCorrect).toBe(true);
@@ -79,6 +82,9 @@ describe('a wrong translation', () => {
     ['Where does your father live?', '¿Dónde vive tu padre?', '¿Dónde tu padre vive?'],
     ['Put the oil here.', 'Coloca el aceite aquí.', 'Pone el aceite aquí.'],
     ['Lucía is pleased.', 'Lucía está contenta.', 'Lucía está contento.'],
+    ["It's a good hotel.", 'Es un hotel bueno.', 'Es un bueno hotel.'],
+    ["It's one o'clock.", 'Es la una.', 'Esta es la una.'],
+    ['How is Paco?', '¿Qué tal Paco?', '¿Cómo estás Paco?'],
     ['I have a car.', 'Tengo un coche.', 'Un coche tengo.'],
   ])('of "%s" (%s) is "%s"', (en, es, answer) => {
     expect(judgeTranslation(en, es, answer).isCorrect).toBe(false);

@@ -4,6 +4,7 @@ import { rewriteAddress } from './addressRewrites';
 import { rewriteEquivalents, rewriteSuperlatives } from './equivalents';
 import { rewriteGender } from './genderRewrites';
 import { rewriteAdverbialOrder, rewriteClauseOrder, rewriteNegationOrder } from './orderRewrites';
+import { rewriteParaphrases } from './paraphrases';
 import { reorderPhrases } from './phraseOrder';
 import { rewriteCliticPosition, rewriteOptionalPronouns } from './pronounRewrites';
 import { rewriteTenses } from './tenseRewrites';
@@ -22,6 +23,7 @@ const REWRITES: Rewrite[] = [
   rewriteAddress,
   rewriteGender,
   rewriteEquivalents,
+  rewriteParaphrases,
   rewriteSuperlatives,
   rewriteTenses,
   rewriteAdverbialOrder,
