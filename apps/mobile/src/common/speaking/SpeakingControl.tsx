@@ -1,6 +1,6 @@
 import { MAX_UTTERANCE_SECONDS } from '@coach/contract';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
@@ -31,9 +31,15 @@ export function SpeakingControl({ expectedText, isRetry, onUtterance }: Speaking
   const level = useSharedValue(0);
   const transcription = useMutation({
     mutationFn: (utterancePromise: Promise<Utterance>) => utterancePromise,
-    onSuccess: (utterance) => onUtterance(utterance),
     gcTime: 0,
   });
+
+  // Unlike the mutation's onSuccess, an effect does not run after unmount, when the learner has left the exercise.
+  const reportUtterance = useEffectEvent(onUtterance);
+  useEffect(() => {
+    if (transcription.data) reportUtterance(transcription.data);
+  }, [transcription.data]);
+
   const recorder = useRecorder(MAX_UTTERANCE_SECONDS, (stopRecording) => {
     const recognition = startRecognition(api, expectedText);
     const hasEnded = createEndDetector();

@@ -3,7 +3,7 @@ import { screen, waitFor } from 'expo-router/testing-library';
 import { createAccount } from '@test/accounts';
 import { openRoute, openScreen, pressControl, typeText } from '@test/app';
 import { createTestDevice } from '@test/createTestDevice';
-import { setUpServer } from '@test/server';
+import { server, setUpServer } from '@test/server';
 import { speakUtterance } from '@test/speaking';
 import { quizDocument } from '@/common/exercises/useStartQuiz';
 import { writeDocument } from '@/store/documents';
@@ -78,6 +78,21 @@ describe('a spoken exercise', () => {
     await pressControl('Skip');
 
     expect(readProgress(openLearnerStore(device, session.userId)).mistakes).toEqual({});
+  });
+
+  it('ignores the transcript of a recording that was skipped', async () => {
+    const { device } = await openExercise();
+    await server.commands.setTranscript('estoy en casa con ana');
+    await pressControl('Show me');
+    await pressControl('Tap and speak');
+    await screen.findByText('Listening. Tap to stop');
+    await device.microphone.emitSpeech(1);
+
+    await pressControl('Skip');
+    await speakUtterance(device, 'estoy en casa con ana');
+
+    await screen.findByText('Understood');
+    expect(screen.getByText('One more try')).toBeOnTheScreen();
   });
 
   it('returns later when its solution was shown', async () => {

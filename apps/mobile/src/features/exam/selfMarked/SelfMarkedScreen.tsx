@@ -24,7 +24,8 @@ export function SelfMarkedScreen(): ReactElement {
     defaultValue: null,
   });
   const [run, setRun] = useState(() => savedRun ?? createRun());
-  const [wav, setWav] = useState<Uint8Array>();
+  // A recording in progress ends after a restart has replaced run, so it is stored with the run that it answers.
+  const [recording, setRecording] = useState<{ run: SelfMarkedRun; wav: Uint8Array }>();
   const { prompts, ticks } = run;
   const prompt = prompts[ticks.length];
   if (prompts.length === 0) return <NotFoundScreen />;
@@ -34,7 +35,7 @@ export function SelfMarkedScreen(): ReactElement {
     const isInProgress = newRun.ticks.length > 0 && newRun.ticks.length < newRun.prompts.length;
     setSavedRun(isInProgress ? newRun : null);
     setRun(newRun);
-    setWav(undefined);
+    setRecording(undefined);
   }
 
   function finishAnswer(tickedIndexes: number[]): void {
@@ -53,16 +54,16 @@ export function SelfMarkedScreen(): ReactElement {
       <IconButton icon="restart" label={t('exam.restart')} onPress={() => changeRun(createRun())} />
     ),
   };
-  return wav ? (
+  return recording?.run === run ? (
     <ReviewStep
       {...screenProps}
       prompt={prompt}
-      wav={wav}
+      wav={recording.wav}
       isLast={ticks.length === prompts.length - 1}
-      onRetry={() => setWav(undefined)}
+      onRetry={() => setRecording(undefined)}
       onFinish={finishAnswer}
     />
   ) : (
-    <RecordStep key={ticks.length} {...screenProps} prompt={prompt} onRecorded={setWav} />
+    <RecordStep key={ticks.length} {...screenProps} prompt={prompt} onRecorded={(wav) => setRecording({ run, wav })} />
   );
 }

@@ -61,6 +61,19 @@ it('continues a mock after a restart', async () => {
   expect(screen.getByText('Question 2 of 17')).toBeOnTheScreen();
 });
 
+it('discards the recording in progress when the mock starts from the beginning', async () => {
+  const device = await openScreen('/exam/practice?kind=mock');
+  await recordAnswer(device);
+  await pressControl('Next question');
+  await pressControl('Tap and speak');
+  await screen.findByText('Listening. Tap to stop');
+  await device.microphone.emitSpeech(2);
+
+  await pressControl('Start from the beginning');
+
+  expect(screen.getByText('Tap and speak')).toBeOnTheScreen();
+});
+
 it('stops recording when the clock runs out', async () => {
   const device = await openScreen('/exam/practice?kind=rolePlay&id=role-play-accommodation');
   await pressControl('Tap and speak');
