@@ -5,7 +5,15 @@ import { Icon } from '@/ui/Icon';
 import { Block, Inline } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
 import { SpanishText, Text } from '@/ui/Text';
-import { advanceRun, getRunScore, getStepCoachContext, isExercise, prepareJudging, type Run } from '@coach/content';
+import {
+  advanceRun,
+  getRunScore,
+  getStepCoachContext,
+  isExercise,
+  isRunFinished,
+  prepareJudging,
+  type Run,
+} from '@coach/content';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CircledMark } from '@/ui/CircledMark';
@@ -73,6 +81,8 @@ export function RunScreen({ title, run: savedRun, onChange, summary, onLeave = g
   }, []);
 
   function saveAnswer(isCorrect: boolean): boolean {
+    // A dispute of the last repeat changes no score, and must not finish the run a second time.
+    if (isRunFinished(savedRun)) return true;
     const isSaved = onChange(advanceRun(run, isCorrect));
     if (isSaved) setAnsweredRun(run);
     return isSaved;

@@ -22,6 +22,7 @@ import { createTestDevice } from '@test/createTestDevice';
 import { server, setUpServer } from '@test/server';
 import { speakUtterance } from '@test/speaking';
 import { writeDocument } from '@/store/documents';
+import { listEvents } from '@/store/events';
 import { openLearnerStore } from '@/store/openStores';
 
 setUpServer();
@@ -142,6 +143,18 @@ describe('"My answer was right"', () => {
     await pressControl('Continue');
 
     expect(screen.getByLabelText('Right first time: 1/1')).toBeOnTheScreen();
+  });
+
+  it('finishes the lesson once when it disputes the last repeat', async () => {
+    const { device, session } = await openLastExercise();
+    await checkAnswer('Me encuentro en casa');
+    await pressControl('Continue');
+    await checkAnswer('Me encuentro en casa');
+
+    await pressControl('My answer was right');
+
+    const events = listEvents(openLearnerStore(device, session.userId));
+    expect(events.filter(({ type }) => type === 'activityFinished')).toHaveLength(1);
   });
 
   it('retracts the mistake and files a report', async () => {
