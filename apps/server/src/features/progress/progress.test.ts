@@ -34,6 +34,16 @@ it('applies each event once across a checkpoint', async () => {
   expect((await loadProgress(server.database, userId)).mistakes.ser_estar.count).toBe(51);
 });
 
+it('does not deadlock when transactions that read progress hold every connection', async () => {
+  const { userId } = await createLearner(server);
+  const loadInTransaction = () =>
+    server.database.transaction().execute((transaction) => loadProgress(transaction, userId));
+
+  const reads = [...Array.from({ length: 20 }, loadInTransaction), loadProgress(server.database, userId)];
+
+  await expect(Promise.all(reads)).resolves.toHaveLength(21);
+});
+
 it("does not deadlock with a transaction that holds the user's lock", async () => {
   const { userId } = await createLearnerWith50Mistakes();
   const recordMistake = (transaction) => recordEvents(transaction, userId, [MISTAKE], CONTEXT);

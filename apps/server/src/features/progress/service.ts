@@ -68,6 +68,8 @@ const getUserQueue = createKeyedQueues(1);
 
 /** Sync only appends events. They are applied here, a page at a time from the last checkpoint. */
 export function loadProgress(database: Database, userId: string): Promise<Progress> {
+  // A transaction holds a connection, so it must not wait behind a queued call that needs one.
+  if (database.isTransaction) return advanceCheckpoint(database, userId);
   return getUserQueue(userId).add(() => advanceCheckpoint(database, userId));
 }
 
