@@ -13,7 +13,7 @@ import type { UiLang } from '@coach/domain';
 import { lockUser } from '../../database/lockUser';
 import type { Database } from '../../database/schema';
 import type { Dependencies } from '../../dependencies';
-import { publishSubmission } from '../classes/homework/service';
+import { isHomeworkAssigned, publishSubmission } from '../classes/homework/service';
 import { findCorrections } from '../corrections/service';
 import { closeSession, EXAM_SCENARIO_ID, findSession, insertSession } from '../live/queries';
 import { retractCorrection } from '../live/retractCorrection';
@@ -58,7 +58,9 @@ export async function createExamAttempt(
       createdAt,
     });
     const attempt = requireFound(await findAttempt(transaction, userId, id));
-    if (homeworkId && !attempt.completedAt) await updateAttemptHomework(transaction, attempt, homeworkId);
+    // Homework that was deleted, or is another class's, leaves the attempt as the learner's own practice.
+    if (homeworkId && !attempt.completedAt && (await isHomeworkAssigned(transaction, homeworkId, userId)))
+      await updateAttemptHomework(transaction, attempt, homeworkId);
     return attempt.prompts;
   });
 }

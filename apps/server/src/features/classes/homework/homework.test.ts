@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { createEvent } from '../../../../../../packages/domain/test/events';
 import { createClassWithStudent, openReadySocket, setUpSharedServer, waitUntil } from '../../../../test/classes';
 import { answerExamQuestion, typeExamAnswers } from '../../../../test/examAnswers';
-import { createSchoolClass, createStudent } from '../../../../test/fixtures';
+import { createLearner, createSchoolClass, createStudent } from '../../../../test/fixtures';
 
 const server = setUpSharedServer();
 
@@ -68,6 +68,16 @@ it('hands in a mock that was begun outside the homework and resumed from it', as
   await typeExamAnswers(server, student, { id, mode: 'mock', homeworkId: key.id });
 
   await waitUntil(async () => expect(await getOwnHomework(student)).toMatchObject({ doneCount: 12, isFinished: true }));
+});
+
+it('does not count an answer from before its author joined the class', async () => {
+  const { key, code } = await setHomework();
+  const learner = await createLearner(server);
+
+  await answerExamQuestion(server, learner, 'exam-family-01', key.id);
+  await learner.joinClass({ code, displayName: 'Latecomer' });
+
+  expect(await getOwnHomework(learner)).toMatchObject({ doneCount: 0 });
 });
 
 it('does not count one question as a finished mock', async () => {

@@ -52,6 +52,12 @@ export async function createHomework(
   if (isNew) await alertStudents(dependencies, classId, (uiLang) => `${labels[uiLang]}: ${getTitle(homework)[uiLang]}`);
 }
 
+export async function isHomeworkAssigned(database: Database, homeworkId: string, userId: string): Promise<boolean> {
+  const assignment = await findAssignment(database, homeworkId);
+  if (!assignment) return false;
+  return (await findClassAccess(database, assignment.classId, userId))?.state === 'active';
+}
+
 /** Tells the teacher's open pages that a student's work has changed. */
 export async function publishSubmission(database: Database, homeworkId: string): Promise<void> {
   const assignment = await findAssignment(database, homeworkId);

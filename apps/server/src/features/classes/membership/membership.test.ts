@@ -53,6 +53,14 @@ describe('joining', () => {
     expect(outcomes).toEqual({ class_not_found: 10, rate_limited: 2 });
   });
 
+  it('rate-limits after 10 refused names', async () => {
+    const learner = await createLearner(server);
+
+    const outcomes = await countOutcomes(12, () => learner.joinClass({ code: 'OOOOOO', displayName: 'Gilipollas' }));
+
+    expect(outcomes).toEqual({ display_name_refused: 10, rate_limited: 2 });
+  });
+
   it('admits no more than the member limit for concurrent joins', async () => {
     const { code } = await createSchoolClass(server, 3);
 

@@ -55,10 +55,10 @@ export async function joinClass(
   userId: string,
   { code, displayName }: ParsedInput<typeof endpoints.joinClass>,
 ): Promise<void> {
+  await consumeRateLimit(dependencies, FAILED_JOINS_PER_USER, userId);
   // Classmates see the name on the projector.
   if (!(await isSafeName(dependencies, userId, displayName))) throw new ApiError('display_name_refused');
   const now = dependencies.clock.now();
-  await consumeRateLimit(dependencies, FAILED_JOINS_PER_USER, userId);
 
   await dependencies.database.transaction().execute(async (transaction) => {
     await lockUser(transaction, userId);
