@@ -137,6 +137,8 @@ describe('a verb after a preposition or a modal is an infinitive', () => {
     ['Salimos para comermos.', 'Salimos para comer.'],
     ['Después cenando, leo.', 'Después de cenar, leo.'],
     ['Me gusta compra ropa.', 'Me gusta comprar ropa.'],
+    ['Tengo ganas de hablo.', 'Tengo ganas de hablar.'],
+    ['Es hora de repaso la lección.', 'Es hora de repasar la lección.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['infinitive'] });
   });
@@ -144,6 +146,9 @@ describe('a verb after a preposition or a modal is an infinitive', () => {
   it.each([
     'Si quieres podemos salir.',
     'Es una foto de hace años.',
+    'Hago un curso de repaso.',
+    'Tengo una clase de repaso esta tarde.',
+    'Compré una red de arrastre.',
     'Según dicen, lloverá.',
     'Me gusta viajar despacio y mirando el paisaje.',
     'Tengo más deudas que trabajo.',
