@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const MAX_CARD_TURN_COUNT = 6;
+const MAX_CARD_TURN_COUNT = 6;
 export const MAX_CARD_TITLE_LENGTH = 80;
 export const MAX_CARD_TEXT_LENGTH = 500;
 export const CARD_TURN_FIELDS = ['examiner', 'instruction', 'answer'] as const;

@@ -42,7 +42,7 @@ function countEffectiveWords({ originalWordCount, finiteVerbCount, lemmaCount }:
 
 function computeRange({ tenses, connectors, lemmaCountsByLevel }: TextFeatures, level: Level): number {
   const levelLemmaCount = LEVELS.slice(LEVELS.indexOf(level)).reduce(
-    (sum, other) => sum + lemmaCountsByLevel[other],
+    (sum, lemmaLevel) => sum + lemmaCountsByLevel[lemmaLevel],
     0,
   );
   const tenseRange = computeAttainment(tenses.length, RANGE_TARGETS[level].tenseCount);

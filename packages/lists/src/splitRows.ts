@@ -111,12 +111,12 @@ function findCommonDelimiter(lines: string[]): string | undefined {
     .slice(0, SAMPLE_LINE_COUNT)
     .map(listLineDelimiters)
     .filter(({ length }) => length > 0);
-  const [best] = DELIMITERS.map((delimiter) => ({
+  const [topCandidate] = DELIMITERS.map((delimiter) => ({
     delimiter,
     lineCount: candidateLists.filter((candidates) => candidates.includes(delimiter)).length,
     likeliestCount: candidateLists.filter(([likeliest]) => likeliest === delimiter).length,
   })).sort((left, right) => right.lineCount - left.lineCount || right.likeliestCount - left.likeliestCount);
-  return best && best.lineCount * 2 > candidateLists.length ? best.delimiter : undefined;
+  return topCandidate && topCandidate.lineCount * 2 > candidateLists.length ? topCandidate.delimiter : undefined;
 }
 
 /** The rows that are not empty, as plain text without list numbers or bullets. */

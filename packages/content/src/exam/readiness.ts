@@ -62,7 +62,7 @@ export function listTopicSpokenDates(topicId: string, records: ExamRecords): Loc
 function buildTopicPart(id: string, records: ExamRecords): ExamPart {
   const dates = listTopicSpokenDates(id, records);
   const isVisit = (date: LocalDate): boolean =>
-    dates.filter((other) => other === date).length >= TOPIC_VISIT_ANSWER_COUNT;
+    dates.filter((spokenDate) => spokenDate === date).length >= TOPIC_VISIT_ANSWER_COUNT;
   return { task: { kind: 'topic', id }, visitDates: [...new Set(dates)].filter(isVisit).sort() };
 }
 

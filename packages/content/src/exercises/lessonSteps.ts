@@ -24,7 +24,7 @@ import { buildMistakeSteps, buildWarmUp, type Learner } from './warmUp';
 
 const ITEM_GROUP_SIZE = 4;
 const MAX_PART_LINE_COUNT = 3;
-export const UNIT_TEST_SENTENCE_COUNT = 10;
+const UNIT_TEST_SENTENCE_COUNT = 10;
 export const UNIT_TEST_PASS_COUNT = 8;
 
 /** Items are met in small groups and recognized once. Portuguese speakers get identical words on one page instead. */

@@ -20,17 +20,17 @@ const QUOTA_ICONS: Record<QuotaKind, IconName> = {
 export function QuotaMeter({ kind, quota }: { kind: QuotaKind; quota: Quota }): ReactElement {
   const { t } = useTranslation();
   const uiLang = useUiLang();
-  const remaining = getRemainingQuota(quota);
+  const remainingAmount = getRemainingQuota(quota);
   const formatAmount = kind === 'liveSeconds' ? formatSeconds : String;
   return (
     <Block hasRule gap="xs" margin={<Icon name={QUOTA_ICONS[kind]} />}>
       <Text variant="label">{t(`plans.${kind}`)}</Text>
-      {quota.limit !== null && <ProgressBar label={t(`plans.${kind}`)} fraction={remaining / quota.limit} />}
-      <Text variant="caption" color={remaining === 0 ? 'error' : 'muted'}>
+      {quota.limit !== null && <ProgressBar label={t(`plans.${kind}`)} fraction={remainingAmount / quota.limit} />}
+      <Text variant="caption" color={remainingAmount === 0 ? 'error' : 'muted'}>
         {quota.limit === null
           ? t('plans.unlimited')
           : t('plans.remaining', {
-              remaining: formatAmount(remaining),
+              remaining: formatAmount(remainingAmount),
               limit: formatAmount(quota.limit),
               date: formatDate(quota.resetDate, uiLang),
             })}

@@ -2,6 +2,7 @@ import { Choice, ChoicePlaceholder, type ChoiceState } from '@/ui/Choice';
 import { Block, Inline } from '@/ui/Layout';
 import { SpanishField } from '@/ui/SpanishField';
 import { Text } from '@/ui/Text';
+import { toggleElement } from '@/ui/toggleElement';
 import type { BuildExercise, ChoiceExercise } from '@coach/content';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -79,9 +80,7 @@ export function SentenceBuilder({ exercise: { tiles }, isDisabled, onChange }: S
   const [usedIndexes, setUsedIndexes] = useState<number[]>([]);
 
   function toggleTile(tileIndex: number): void {
-    const indexes = usedIndexes.includes(tileIndex)
-      ? usedIndexes.filter((index) => index !== tileIndex)
-      : [...usedIndexes, tileIndex];
+    const indexes = toggleElement(usedIndexes, tileIndex);
     setUsedIndexes(indexes);
     onChange(indexes.map((index) => tiles[index]).join(' '));
   }

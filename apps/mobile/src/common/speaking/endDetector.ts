@@ -5,7 +5,7 @@ const PAUSE_LEVEL_DROP = 0.22;
 /** A shorter sound, such as the tap on the screen, is not speech. */
 const MIN_SPEECH_MS = 200;
 /** Longer than a learner's hesitation within a sentence. */
-export const END_SILENCE_MS = 1500;
+const END_SILENCE_MS = 1500;
 const NO_SPEECH_TIMEOUT_MS = 8000;
 
 interface Frame {

@@ -33,13 +33,13 @@ export function ImageViewer({
 
   const updateTransform = (zoomFactor: number, changeX: number, changeY: number): void => {
     'worklet';
-    const current = transform.get();
-    const scale = clampValue(current.scale * zoomFactor, 1, MAX_SCALE);
+    const { scale: previousScale, x, y } = transform.get();
+    const scale = clampValue(previousScale * zoomFactor, 1, MAX_SCALE);
     const overflow = (scale - 1) / 2;
     transform.set({
       scale,
-      x: clampValue((current.x * scale) / current.scale + changeX, -overflow * width, overflow * width),
-      y: clampValue((current.y * scale) / current.scale + changeY, -overflow * height, overflow * height),
+      x: clampValue((x * scale) / previousScale + changeX, -overflow * width, overflow * width),
+      y: clampValue((y * scale) / previousScale + changeY, -overflow * height, overflow * height),
     });
   };
   const gesture = Gesture.Simultaneous(

@@ -15,6 +15,7 @@ import { SectionHeader } from '@/ui/Layout';
 import { Row, SelectionRow } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { useShowToast } from '@/ui/Toast';
+import { toggleElement } from '@/ui/toggleElement';
 
 const EXERCISE_COUNT = 10;
 
@@ -39,7 +40,7 @@ export function DrillScreen(): ReactElement {
   function toggleTense(tense: Tense): void {
     setSettings({
       verbSet,
-      tenses: tenses.includes(tense) ? tenses.filter((other) => other !== tense) : [...tenses, tense],
+      tenses: toggleElement(tenses, tense),
     });
   }
 

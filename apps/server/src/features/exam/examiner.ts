@@ -7,6 +7,7 @@ import type { Conversation, Reply } from '../live/pipeline/coachTurn';
 import { DisclosureError } from '../safety/verdict';
 import { findAskingTurn } from './answers';
 import { findClarificationRequest } from './clarification';
+import examinerLines from './examinerLines.json';
 import { findAttempt } from './queries';
 import { saveExamReport } from './service';
 
@@ -31,13 +32,13 @@ export async function loadExaminer(
     if (!prompt)
       return {
         prompt: { index, kind: 'closing' },
-        sentences: [prompts.length > 1 ? 'Eso es todo. Muchas gracias.' : 'Gracias.'],
+        sentences: [prompts.length > 1 ? examinerLines.closing : examinerLines.singleClosing],
       };
 
     const isRolePlayStart = index > 0 && prompt.turnIndex === 0;
     return {
       prompt: { index, kind: 'question' },
-      sentences: isRolePlayStart ? ['Ahora pasamos al juego de rol. ', prompt.text] : [prompt.text],
+      sentences: isRolePlayStart ? [`${examinerLines.rolePlayIntroduction} `, prompt.text] : [prompt.text],
     };
   }
 

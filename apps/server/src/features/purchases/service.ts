@@ -101,13 +101,13 @@ export async function reconcilePurchase(
     if (!userId) return undefined;
     if (purchase.isSandbox) await requireSandboxAccount(transaction, dependencies.settings, userId);
 
-    const replaced = replacedId ? await lockPurchase(transaction, { store, id: replacedId }) : undefined;
-    if (replaced) await expirePurchase(transaction, replaced);
+    const replacedPurchase = replacedId ? await lockPurchase(transaction, { store, id: replacedId }) : undefined;
+    if (replacedPurchase) await expirePurchase(transaction, replacedPurchase);
     await upsertPurchase(transaction, { ...row, userId });
     await addExtraLiveSeconds(transaction, userId, row.creditedSeconds - (storedPurchase?.creditedSeconds ?? 0));
     // A subscription changes owner when it is bought again from another account.
     if (purchase.subscription)
-      await updateSubscriptions(transaction, [userId, storedPurchase?.userId, replaced?.userId]);
+      await updateSubscriptions(transaction, [userId, storedPurchase?.userId, replacedPurchase?.userId]);
     return userId;
   });
   if (ownerId) await acknowledgePurchase(dependencies, purchase);

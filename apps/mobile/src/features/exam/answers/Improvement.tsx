@@ -65,7 +65,7 @@ export function Improvement({ question, text: typedText, isValid, onChange }: Ed
   const text = typedText.trim();
   const result = savedRequest?.result;
   const isSameText = savedRequest?.text === text;
-  // The learner can go on typing while suggestions are open or on their way.
+  // The learner can go on typing while suggestions are shown or their request is pending.
   const changes = result ? relocateChanges(result, text) : [];
 
   const mutation = useChargedMutation(async () => {

@@ -37,12 +37,12 @@ function buildPlanState(
   const mockDates = records[MOCK_ID]?.spokenDates ?? [];
   const plan = planExam({ today, examDate, parts, mockDates });
   const doneTasks = parts.filter(({ visitDates }) => visitDates.includes(today)).map(({ task }) => task);
-  const hasSatMock = mockDates.includes(today);
-  if (hasSatMock) doneTasks.unshift({ kind: 'mock', id: MOCK_ID });
+  const hasMockToday = mockDates.includes(today);
+  if (hasMockToday) doneTasks.unshift({ kind: 'mock', id: MOCK_ID });
 
   // Other work, such as a teacher's homework, takes the place of a planned task, which then moves to a later day.
   const tasks = plan.days[0]?.tasks ?? [];
-  const isDayDone = hasSatMock || doneTasks.length >= tasks.length;
+  const isDayDone = hasMockToday || doneTasks.length >= tasks.length;
   const nextTask = isDayDone ? undefined : tasks.find((task) => !doneTasks.some(({ id }) => id === task.id));
   return { ...plan, nextTask, doneTasks };
 }

@@ -23,7 +23,7 @@ import { HiddenText } from '@/features/exam/HiddenText';
 
 const QUESTION_SECONDS = 90;
 const ROLE_PLAY_TURN_SECONDS = 45;
-/** A shorter recording is a slip of the thumb. */
+/** A shorter recording comes from an accidental tap. */
 const MIN_RECORDING_MS = 1500;
 
 interface RecordStepProps {

@@ -7,6 +7,7 @@ import { Block, SectionHeader } from '@/ui/Layout';
 import { SelectionRow } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { SpanishText } from '@/ui/Text';
+import { toggleElement } from '@/ui/toggleElement';
 import { useSavedAnswer } from '@/features/exam/answers/savedAnswers';
 import { AnswerText, AudioHeading, TopAnswerText } from '@/features/exam/AnswerTexts';
 import { useDescribeCheck } from '@/features/exam/useDescribeCheck';
@@ -39,10 +40,7 @@ export function ReviewStep({ prompt, wav, isLast, onRetry, onFinish, ...screenPr
   const savedText = useSavedAnswer(findExamQuestion(prompt.questionId));
   const topAnswer = findTopAnswer(prompt.questionId);
   const { sampleAnswer } = getPromptScript(prompt);
-  const toggleTick = (index: number): void =>
-    setTickedIndexes((indexes) =>
-      indexes.includes(index) ? indexes.filter((other) => other !== index) : [...indexes, index],
-    );
+  const toggleTick = (index: number): void => setTickedIndexes((indexes) => toggleElement(indexes, index));
 
   return (
     <Screen

@@ -159,7 +159,7 @@ it('gives a correct answer 500 to 1,000 points, non-increasing with the elapsed 
 it('ranks each entry one below the number of entries with more points', () => {
   const property = fc.property(fc.array(fc.record({ points: fc.nat(5) })), (entries) =>
     rankByPoints(entries).every(
-      ({ points, rank }) => rank === 1 + entries.filter((other) => other.points > points).length,
+      ({ points, rank }) => rank === 1 + entries.filter((entry) => entry.points > points).length,
     ),
   );
 

@@ -21,9 +21,10 @@ function measureUnit(unitId: string, completions: Completions): Work {
 
 /** A question counts once, from its first answer. */
 function measureTopic({ topicId, answerCount }: Assignment, attempts: AttemptResult[]): Work {
-  const answers = attempts
-    .filter((attempt) => attempt.topicId === topicId && attempt.completedAt)
-    .filter(({ contentId }, index, all) => all.findIndex((other) => other.contentId === contentId) === index);
+  const topicAttempts = attempts.filter((attempt) => attempt.topicId === topicId && attempt.completedAt);
+  const answers = topicAttempts.filter(
+    (attempt) => attempt === topicAttempts.find(({ contentId }) => contentId === attempt.contentId),
+  );
   return {
     doneCount: Math.min(answers.length, answerCount),
     requiredCount: answerCount,
