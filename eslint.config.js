@@ -12,6 +12,7 @@ const NO_OTHER_WORKSPACE_PATHS = {
   regex: '^@coach/(mobile|server|studio)|^\\..*/(apps|packages|src)(/|$)',
   message: 'Import a package by its name. Nothing imports an app.',
 };
+const NO_PARENT_PATHS = { regex: '^\\.\\./', message: 'Import from another directory through @/.' };
 const NO_SERVER_MODULES = {
   regex: `^(@coach/grammar|node:.*|${builtinModules.join('|')})$`,
   message: 'This code runs on the phone or in a browser.',
@@ -57,7 +58,8 @@ export default defineConfig(
     },
   },
   restrictImports(['apps/server/src/**']),
-  restrictImports(['apps/{mobile,studio}/src/**'], NO_SERVER_MODULES),
+  restrictImports(['apps/mobile/src/**'], NO_SERVER_MODULES, NO_PARENT_PATHS),
+  restrictImports(['apps/studio/src/**'], NO_SERVER_MODULES),
   restrictImports(['packages/{dictionary,domain}/src/**'], NO_SERVER_MODULES, allowPackages()),
   restrictImports(['packages/spanish/src/**'], NO_SERVER_MODULES, allowPackages('dictionary', 'domain')),
   restrictImports(

@@ -1,8 +1,17 @@
-import { computeScore, computeStreak, getDueDate, getProfile, getSchedule, listCapsuleEntries } from '@coach/domain';
+import {
+  computeScore,
+  computeStreak,
+  getDueDate,
+  getProfile,
+  getSchedule,
+  listCapsuleEntries,
+  listSavedTexts,
+} from '@coach/domain';
 import { listWeakestCards } from '../../apps/mobile/src/store/cards';
 import { listEvents } from '../../apps/mobile/src/store/events';
 import { readProgress } from '../../apps/mobile/src/store/progress';
 import { findRecording, listRecordingNames } from '../../apps/mobile/src/store/recordings';
+import { findSavedText } from '../../apps/mobile/src/store/savedTexts';
 
 /** The date of the test server's clock. */
 const TODAY = '2027-03-01';
@@ -23,6 +32,7 @@ export function describeStore(store) {
     mistakePatterns: Object.keys(progress.mistakes).toSorted(),
     badgeDates: Object.fromEntries(Object.entries(progress.earnedBadges).map(([id, { date }]) => [id, date])),
     capsuleTexts: listCapsuleEntries(progress.capsuleEntries).map(({ text }) => text),
+    savedTexts: listSavedTexts(progress.savedTexts).map(({ id }) => findSavedText(store, id)),
     recordings: listRecordingNames(store).map((name) => ({ name, bytes: [...findRecording(store, name)] })),
   };
 }

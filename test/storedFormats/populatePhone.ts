@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getEventStamp } from '@coach/domain';
 import { addDays } from 'date-fns/addDays';
 import { recordEvents } from '../../apps/mobile/src/store/events';
 import { saveRecording } from '../../apps/mobile/src/store/recordings';
@@ -15,14 +16,25 @@ export async function populatePhone(server, learner, store) {
 
   const device = { clock: { now: server.clock.now, getTimeZone: () => 'Europe/Dublin' }, createId: randomUUID };
   const cardId = 'word:ñandú';
-  const [, { id, grade, localDate }] = recordEvents(store, device, [
+  const [, { id, grade, localDate }, mistake, removedText] = recordEvents(store, device, [
     { type: 'cardAdded', cardId, ownCard: { source: 'word', prompt: 'rhea', es: 'el ñandú' } },
     { type: 'cardGraded', cardId, grade: 'again' },
+    { type: 'mistakeMade', pattern: 'word_order', text: 'Tu plan me gusta.', correctedText: 'Me gusta tu plan.' },
+    { type: 'textSaved', text: 'Hoy llueve.' },
   ]);
   recordEvents(store, device, [
     { type: 'gradeUndone', cardId, gradeEventId: id, grade, gradeDate: localDate },
     { type: 'profileUpdated', changes: { uiLang: 'pt', examDate: '2027-04-05', reminderTime: '18:30' } },
     { type: 'activityFinished', kind: 'arcade', contentId: 'match', score: 90, points: 1200 },
+    { type: 'profileUpdated', changes: { variety: 'latinAmerica', tripDate: '2027-06-01' } },
+    { type: 'mistakeRetracted', pattern: mistake.pattern, mistake: getEventStamp(mistake) },
+    { type: 'textSaved', text: 'El ñandú no vuela.\nCorre mucho.' },
+    { type: 'textRemoved', textId: removedText.id },
+    { type: 'cardAdded', cardId: 'volar', sentence: 'El ñandú no vuela.' },
+    { type: 'cardAdded', cardId: 'correr', isFromLesson: true },
+    { type: 'cardRemoved', cardId: 'correr' },
+    { type: 'reviewRoundSized', cardCount: 20 },
+    { type: 'outputReported', source: 'chat', text: 'Hola.', comment: '' },
     { type: 'lessonSkipped', contentId: 'a1-food-1' },
     { type: 'examTextLearned', contentId: 'exam-family-01' },
     { type: 'rolePlaySaved', rolePlayId: randomUUID(), card: ROLE_PLAY_CARD },

@@ -1,4 +1,4 @@
-import { findItem, listLessonScripts, listScenarios, listScenes, listTopics } from '@coach/content';
+import { findItem, listLessonScripts, listScenarios, listScenes, listTopics, listUnits } from '@coach/content';
 import { LEVELS } from '@coach/domain';
 import { parse } from 'react-native-svg';
 import pictures from '@/ui/generated/pictures.json';
@@ -12,9 +12,10 @@ it('bundles exactly the pictures that are used', () => {
 });
 
 it.each([
-  ['topics', listTopics()],
-  ['scenes', listScenarios()],
-])('has a picture for all %s', (group, entries) => {
+  ['topics', 'topics', listTopics()],
+  ['scenarios', 'scenes', listScenarios()],
+  ['units', 'scenes', LEVELS.flatMap(listUnits)],
+])('has a picture for all %s', (_, group, entries) => {
   expect(entries.filter(({ id }) => !pictureNames[group][id]).map(({ id }) => id)).toEqual([]);
 });
 

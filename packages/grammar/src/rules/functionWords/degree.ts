@@ -34,6 +34,7 @@ const INFLECTION_SUFFIX = /(a|os|as)$/;
 function gradesAdjective({ word, previous, next: adjective }: Token): boolean {
   if (!canBeAdjective(adjective) || isAnyOf(adjective, isName, isVerb, MARKERS.comparative)) return false;
   if (canBeAdjectiveOf(adjective, ADJECTIVES.takingMucho) || isNoun(adjective.next)) return false;
+  if (isAnyOf(previous, 'sentir') && isIn(adjective, NOUNS.gradedWithMuy)) return false;
   if (isIn(previous, VERBS.linking)) return word === 'mucho' || !canBeNoun(adjective);
   return word === 'mucho' && isNoun(previous) && isAdjective(adjective);
 }

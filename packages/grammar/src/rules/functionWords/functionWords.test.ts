@@ -157,7 +157,7 @@ describe('"muy" grades adjectives, and "mucho" nouns and verbs', () => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['muy_mucho'] });
   });
 
-  it.each(['Es mucho mejor así.', 'Tiene muy buena memoria.', 'Tengo unas pocas monedas.'])(
+  it.each(['Es mucho mejor así.', 'Tiene muy buena memoria.', 'Tengo unas pocas monedas.', 'Siento mucho frío.'])(
     'accepts %s',
     async (text) => {
       expect(await findMatches(text)).toEqual([]);
