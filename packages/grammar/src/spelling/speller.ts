@@ -88,7 +88,7 @@ export function createSpeller(lexicon: Lexicon): Speller {
 
   function rankMatches(word: string, matches: FuzzyMatch[]): FuzzyMatch[] {
     // Among equals, prefer the word that keeps the learner's ending, which carries tense and agreement.
-    const getTieBreaker = (match: FuzzyMatch): number => (match.word.at(-1) === word.at(-1) ? 0 : 0.5);
+    const getTieBreaker = (match: FuzzyMatch): number => (match.word.at(-1) === word.at(-1) ? 0 : 1);
     // Edits ignore diacritics, so an accent that comes or goes beside another edit is counted here.
     const getAccentPenalty = (match: FuzzyMatch): number =>
       match.cost > 0 && ACCENTED_VOWEL.test(match.word) !== ACCENTED_VOWEL.test(word) ? ACCENT_PENALTY : 0;

@@ -30,10 +30,8 @@ import { capitalize, isCapitalized } from '../../text/orthography';
 import { replaceToken, replaceTokens } from '../edits';
 import { createFinding, type Finding, type Rule, type RuleContext } from '../rule';
 
-/** A word with more plausible spellings than this is left alone. */
-const MAX_REPLACEMENT_COUNT = 2;
-/** A suggestion is plausible when its cost exceeds the lowest by less than this. */
-const PLAUSIBLE_COST_MARGIN = 2;
+/** A suggestion that leads the next one by less than this is wrong about half the time, and is not offered. */
+const MIN_COST_LEAD = 3;
 /** A word farther from every known one is more likely a regional word or a loanword than a misspelling. */
 const MAX_COST = 17.5;
 /** The limit for a word is this plus its length, up to MAX_COST. */
@@ -89,11 +87,10 @@ function checkSpelling(token: Token, { lexicon, speller, mode }: RuleContext): F
     .filter(({ cost }) => cost <= maxCost)
     .map(({ word, cost }) => ({ word, cost: cost + getContextPenalty(token, lexicon.getEntry(word)) }))
     .sort((left, right) => left.cost - right.cost);
-  const implausibleCost = (suggestions[0]?.cost ?? 0) + PLAUSIBLE_COST_MARGIN;
-  const plausibleWords = new Set(suggestions.filter(({ cost }) => cost < implausibleCost).map(({ word }) => word));
-  if (plausibleWords.size > MAX_REPLACEMENT_COUNT) return undefined;
-  const [replacement, ...alternatives] = plausibleWords;
-  return createFinding('misspelling', replaceToken(token, replacement, alternatives));
+  const [bestSuggestion] = suggestions;
+  const nextCost = suggestions.find(({ word }) => word !== bestSuggestion?.word)?.cost ?? Infinity;
+  if (!bestSuggestion || nextCost - bestSuggestion.cost < MIN_COST_LEAD) return undefined;
+  return createFinding('misspelling', replaceToken(token, bestSuggestion.word));
 }
 
 /** Whether the word before token cannot be a pronoun, and so needs a noun after it. */
