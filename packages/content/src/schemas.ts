@@ -114,6 +114,8 @@ const writingTaskSchema = v.strictObject({
   type: v.literal('writing'),
   title: localizedText,
   instructions: localizedText,
+  /** What the instructions ask for. A cue is a word, lemma or phrase, a punctuation mark, or a tense such as <past>. */
+  points: v.pipe(v.array(v.strictObject({ label: localizedText, cues: v.array(text) })), v.minLength(3)),
   targetWordCount: v.pipe(v.number(), v.integer(), v.minValue(20)),
   usefulPhrases: v.pipe(v.array(localizedText), v.nonEmpty()),
 });

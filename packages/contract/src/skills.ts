@@ -1,4 +1,4 @@
-import { LEVELS, localDateSchema } from '@coach/domain';
+import { LEVELS, localDateSchema, WRITING_PARTS } from '@coach/domain';
 import * as v from 'valibot';
 import { localeEntries, MODEL_TIMEOUT_MS } from './coachRequests';
 import { correctionSchema } from './corrections';
@@ -8,6 +8,9 @@ import { contentIdSchema, countSchema, createTextSchema, emptySchema, localizedT
 export const MAX_WRITING_LENGTH = 10_000;
 export const MAX_DICTATION_LENGTH = 500;
 export const SKILL_TYPES = ['writing', 'reading', 'listening'] as const;
+
+/** A text without a word of two letters is not marked, and so not charged. */
+export const WRITING_WORD_PATTERN = /\p{L}{2}/u;
 
 const taskEntries = { id: v.string(), title: localizedTextSchema };
 
@@ -39,6 +42,14 @@ const writingResultSchema = v.object({
       tenses: v.array(v.string()),
       connectors: v.array(v.string()),
       lemmaCountsByLevel: v.object(v.entriesFromList(LEVELS, countSchema)),
+      /** Absent from an attempt that an earlier release marked. */
+      mark: v.optional(
+        v.object({
+          parts: v.object(v.entriesFromList(WRITING_PARTS, countSchema)),
+          targetWordCount: countSchema,
+          points: v.array(v.object({ label: localizedTextSchema, isCovered: v.boolean() })),
+        }),
+      ),
     }),
   ),
   /** null until the model has answered, and when it failed. */
@@ -106,9 +117,24 @@ export const skillEndpoints = {
     method: 'POST',
     path: '/skills/writing',
     timeoutMs: MODEL_TIMEOUT_MS,
-    input: v.object({ ...submissionEntries, text: createTextSchema(MAX_WRITING_LENGTH), ...localeEntries }),
+    input: v.object({
+      ...submissionEntries,
+      text: v.pipe(
+        createTextSchema(MAX_WRITING_LENGTH),
+        v.check((text) => WRITING_WORD_PATTERN.test(text)),
+      ),
+      ...localeEntries,
+    }),
     /** The attempt with the checker's corrections, and then again with the coach's comment. */
     chunk: attemptSchema,
+  },
+  /** Free: the attempt was charged. An attempt that has its comment is returned unchanged. */
+  requestWritingComment: {
+    method: 'POST',
+    path: '/skills/writing-comment',
+    timeoutMs: MODEL_TIMEOUT_MS,
+    input: v.object({ id: uuidSchema, ...localeEntries }),
+    output: attemptSchema,
   },
   submitPassageAnswers: {
     method: 'POST',

@@ -19,6 +19,9 @@ const RANGE_TARGETS: Record<Level, { tenseCount: number; connectorCount: number 
   B1: { tenseCount: 3, connectorCount: 3 },
   B2: { tenseCount: 4, connectorCount: 5 },
 };
+export const WRITING_PARTS = ['length', 'points', 'accuracy', 'range'] as const;
+/** The share of its score that a text with none of the task's points loses. */
+const OFF_TOPIC_PENALTY = 0.8;
 const TARGET_LEVEL_LEMMA_COUNT = 4;
 const MAX_WORDS_PER_VERB = 15;
 const MAX_WORDS_PER_LEMMA = 3;
@@ -50,14 +53,24 @@ function computeRange({ tenses, connectors, lemmaCountsByLevel }: TextFeatures, 
   return (tenseRange + connectorRange + computeAttainment(levelLemmaCount, TARGET_LEVEL_LEMMA_COUNT)) / 3;
 }
 
-/** 0–100: length² × (65 × accuracy + 35 × range). */
-export function computeWritingScore(
+/** Each is a whole percentage. points is the share of the task's points that the text covers. */
+export type WritingParts = Record<(typeof WRITING_PARTS)[number], number>;
+
+export function computeWritingParts(
   features: TextFeatures,
-  errorCount: number,
+  { errorCount, coveredShare }: { errorCount: number; coveredShare: number },
   task: { level: Level; targetWordCount: number },
-): number {
-  const length = computeAttainment(countEffectiveWords(features), task.targetWordCount);
-  return Math.round(
-    length ** 2 * (65 * computeAccuracy(features, errorCount) + 35 * computeRange(features, task.level)),
-  );
+): WritingParts {
+  return {
+    length: Math.round(100 * computeAttainment(countEffectiveWords(features), task.targetWordCount)),
+    points: Math.round(100 * coveredShare),
+    accuracy: Math.round(100 * computeAccuracy(features, errorCount)),
+    range: Math.round(100 * computeRange(features, task.level)),
+  };
+}
+
+/** 0–100. Points are found by their words, which can miss one, so the first missing point costs little. */
+export function computeWritingScore({ length, points, accuracy, range }: WritingParts): number {
+  const relevance = 1 - OFF_TOPIC_PENALTY * (1 - points / 100) ** 2;
+  return Math.round((length / 100) ** 2 * relevance * (0.65 * accuracy + 0.35 * range));
 }

@@ -5,14 +5,15 @@ import { goBack } from '@/ui/goBack';
 import { Block } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
 import type { SkillAttempt } from '@coach/contract';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CircledMark } from '@/ui/CircledMark';
+import { MissingComment } from './MissingComment';
 import { PassageFeedback } from './PassageFeedback';
 import { WritingFeedback } from './WritingFeedback';
 
 export function AttemptView({
-  attempt: { title, score, result, taskId },
+  attempt,
   isCommentPending,
 }: {
   attempt: SkillAttempt;
@@ -20,6 +21,8 @@ export function AttemptView({
 }): ReactElement {
   const { t } = useTranslation();
   const uiLang = useUiLang();
+  const [commentedAttempt, setCommentedAttempt] = useState<SkillAttempt>();
+  const { id, title, score, result, taskId } = commentedAttempt ?? attempt;
   return (
     <Screen
       coachContext={{ text: result.type === 'writing' ? result.text : result.passage }}
@@ -32,7 +35,12 @@ export function AttemptView({
         </Block>
       )}
       {result.type === 'writing' ? (
-        <WritingFeedback result={result} isCommentPending={isCommentPending} />
+        <WritingFeedback
+          result={result}
+          commentFallback={
+            <MissingComment attemptId={id} isPending={isCommentPending} onReceived={setCommentedAttempt} />
+          }
+        />
       ) : (
         <PassageFeedback result={result} />
       )}

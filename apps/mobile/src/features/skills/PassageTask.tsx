@@ -1,6 +1,6 @@
 import { endpoints, MAX_DICTATION_LENGTH, type SkillPrompt } from '@coach/contract';
 import { queryOptions, usePrefetchQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestError } from '@/api/RequestStatus';
 import { useApi } from '@/api/useApi';
@@ -9,6 +9,7 @@ import { PlayButtons } from '@/common/audio/PlayButtons';
 import { GlossedText } from '@/common/glosses/GlossedText';
 import { useChargedMutation } from '@/common/entitlements/useChargedMutation';
 import { useUiLang } from '@/i18n/LanguageProvider';
+import { useDocumentValue, useLearnerStore } from '@/store/useDocument';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { Block } from '@/ui/Layout';
@@ -19,7 +20,7 @@ import { SpanishText, Text } from '@/ui/Text';
 import { AttemptView } from './AttemptView';
 import { useTaskDraft } from './useTaskDraft';
 
-/** The clip starts to download when the task opens, so that Play does not wait for it. */
+/** The clip starts to download when its step opens, so that Play does not wait for it. */
 function TaskAudio({ taskId, part }: { taskId: string; part: 'passage' | 'dictation' }): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
@@ -44,7 +45,9 @@ export function PassageTask({ task }: { task: Exclude<SkillPrompt, { type: 'writ
   const api = useApi();
   const uiLang = useUiLang();
   const localDate = useToday();
-  const { draft, updateDraft, clearDraft } = useTaskDraft(task.id);
+  const { document, updateDraft, clearDraft } = useTaskDraft(task.id);
+  const draft = useDocumentValue(useLearnerStore(), document);
+  const [isDictationOpen, setIsDictationOpen] = useState(false);
   const answers = task.questions.map((_, index) => draft.answers[index] ?? '');
   const submission = useChargedMutation(async () => {
     const attempt = await api.call(endpoints.submitPassageAnswers, {
@@ -59,6 +62,38 @@ export function PassageTask({ task }: { task: Exclude<SkillPrompt, { type: 'writ
   });
   if (submission.data) return <AttemptView attempt={submission.data} />;
 
+  const feedback = submission.error && <RequestError error={submission.error} />;
+  if (isDictationOpen) {
+    const isBlank = draft.text.trim() === '';
+    return (
+      <Screen
+        key="dictation"
+        title={task.title[uiLang]}
+        onBack={() => setIsDictationOpen(false)}
+        feedback={feedback}
+        footer={
+          <Button
+            variant={isBlank ? 'secondary' : 'primary'}
+            label={t(isBlank ? 'skills.skipDictation' : 'exercises.check')}
+            isBusy={submission.isPending}
+            onPress={submission.mutate}
+          />
+        }
+      >
+        <TaskAudio taskId={task.id} part="dictation" />
+        <Block>
+          <SpanishField
+            label={t('skills.dictationLabel')}
+            multiline
+            value={draft.text}
+            onChangeText={(text) => updateDraft({ text })}
+            maxLength={MAX_DICTATION_LENGTH}
+          />
+        </Block>
+      </Screen>
+    );
+  }
+
   const chooseOption = (questionIndex: number, option: string): void =>
     updateDraft({ answers: answers.map((answer, index) => (index === questionIndex ? option : answer)) });
 
@@ -66,13 +101,13 @@ export function PassageTask({ task }: { task: Exclude<SkillPrompt, { type: 'writ
     <Screen
       coachContext={{ text: task.passage }}
       title={task.title[uiLang]}
-      feedback={submission.error && <RequestError error={submission.error} />}
+      feedback={feedback}
       footer={
         <Button
-          label={t('exercises.check')}
+          label={t(task.type === 'listening' ? 'skills.openDictation' : 'exercises.check')}
           isDisabled={answers.includes('')}
           isBusy={submission.isPending}
-          onPress={submission.mutate}
+          onPress={task.type === 'listening' ? () => setIsDictationOpen(true) : submission.mutate}
         />
       }
     >
@@ -97,20 +132,6 @@ export function PassageTask({ task }: { task: Exclude<SkillPrompt, { type: 'writ
           ))}
         </Block>
       ))}
-      {task.type === 'listening' && (
-        <>
-          <TaskAudio taskId={task.id} part="dictation" />
-          <Block>
-            <SpanishField
-              label={t('skills.dictationLabel')}
-              multiline
-              value={draft.text}
-              onChangeText={(text) => updateDraft({ text })}
-              maxLength={MAX_DICTATION_LENGTH}
-            />
-          </Block>
-        </>
-      )}
     </Screen>
   );
 }

@@ -1,23 +1,23 @@
-import { WaitingNotice } from '@/api/WaitingNotice';
 import { SupportReply } from '@/common/support/SupportReply';
 import { ReportOutputButton } from '@/common/reports/ReportOutputButton';
 import type { WritingResult } from '@coach/contract';
 import { LEVELS } from '@coach/domain';
 import { TENSES } from '@coach/spanish';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnderlinedText } from '@/common/corrections/UnderlinedText';
 import { Icon } from '@/ui/Icon';
 import { Block, SectionHeader } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
 import { SpanishText, Text } from '@/ui/Text';
+import { WritingMark } from './WritingMark';
 
 export function WritingFeedback({
   result: { text, analysis, comment, isSupport },
-  isCommentPending,
+  commentFallback,
 }: {
   result: WritingResult;
-  isCommentPending?: boolean;
+  commentFallback: ReactNode;
 }): ReactElement {
   const { t } = useTranslation();
   const formatList = (values: string[]): string => values.join(', ') || t('skills.noneUsed');
@@ -39,13 +39,15 @@ export function WritingFeedback({
           {analysis ? t('skills.correctionCount', { count: analysis.corrections.length }) : t('skills.checkerFailed')}
         </Text>
       </Block>
-      <Block hasRule background="accentSurface" margin={<Icon name="fountain-pen-tip" />}>
-        <Text color={comment ? 'text' : 'muted'}>
-          {comment ?? t(isCommentPending ? 'chat.writing' : 'skills.commentFailed')}
-        </Text>
-        {!comment && isCommentPending && <WaitingNotice />}
-        {comment && <ReportOutputButton source="writing" text={comment} corrections={analysis?.corrections} />}
-      </Block>
+      {comment ? (
+        <Block hasRule background="accentSurface" margin={<Icon name="fountain-pen-tip" />}>
+          <Text>{comment}</Text>
+          <ReportOutputButton source="writing" text={comment} corrections={analysis?.corrections} />
+        </Block>
+      ) : (
+        commentFallback
+      )}
+      {analysis?.mark && <WritingMark {...analysis.mark} />}
       {analysis && (
         <>
           <SectionHeader title={t('skills.range')} />

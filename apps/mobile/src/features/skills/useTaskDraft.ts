@@ -1,5 +1,7 @@
 import { useDevice } from '@/device/useDevice';
-import { useDraft } from '@/store/useDraft';
+import { readDocument, type StoredDocument } from '@/store/documents';
+import { useLearnerStore } from '@/store/useDocument';
+import { useSetDraft } from '@/store/useDraft';
 
 interface TaskDraft {
   /** The idempotency key. It lasts until a result is shown, so a retry after an edit is not charged again. */
@@ -8,18 +10,27 @@ interface TaskDraft {
   answers: string[];
 }
 
-const EMPTY_DRAFT: TaskDraft = { attemptId: '', text: '', answers: [] };
-
-export function useTaskDraft(taskId: string): {
-  draft: TaskDraft;
+export interface TaskDraftHandle {
+  document: StoredDocument<TaskDraft>;
+  readDraft: () => TaskDraft;
   updateDraft: (changes: Partial<TaskDraft>) => void;
   clearDraft: () => void;
-} {
+}
+
+const EMPTY_DRAFT: TaskDraft = { attemptId: '', text: '', answers: [] };
+
+/** A change does not render the caller. A component that shows the draft subscribes to document. */
+export function useTaskDraft(taskId: string): TaskDraftHandle {
   const device = useDevice();
-  const [draft, setDraft] = useDraft({ key: `skillDraft.${taskId}`, defaultValue: EMPTY_DRAFT });
-  return {
-    draft,
-    updateDraft: (changes) => setDraft({ ...draft, ...changes, attemptId: draft.attemptId || device.createId() }),
-    clearDraft: () => setDraft(EMPTY_DRAFT),
-  };
+  const store = useLearnerStore();
+  const document = { key: `skillDraft.${taskId}`, defaultValue: EMPTY_DRAFT };
+  const setDraft = useSetDraft(document);
+  const readDraft = (): TaskDraft => readDocument(store, document);
+
+  function updateDraft(changes: Partial<TaskDraft>): void {
+    const draft = readDraft();
+    setDraft({ ...draft, ...changes, attemptId: draft.attemptId || device.createId() });
+  }
+
+  return { document, readDraft, updateDraft, clearDraft: () => setDraft(EMPTY_DRAFT) };
 }

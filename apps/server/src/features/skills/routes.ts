@@ -6,7 +6,7 @@ import { synthesizeClip } from '../speech/service';
 import { submitPassageAnswers } from './passage';
 import { findAttempt, listAttempts } from './queries';
 import { getSkillPrompt, getSpokenText } from './tasks';
-import { submitWriting } from './writing';
+import { requestWritingComment, submitWriting } from './writing';
 
 export function addSkillRoutes(router: Router, dependencies: Dependencies): void {
   const { database } = dependencies;
@@ -18,6 +18,9 @@ export function addSkillRoutes(router: Router, dependencies: Dependencies): void
     synthesizeClip(dependencies, userId, { text: getSpokenText(taskId, part) }, signal),
   );
   router.addStreamRoute(endpoints.submitWriting, (input, { userId }) => submitWriting(dependencies, userId, input));
+  router.addRoute(endpoints.requestWritingComment, (input, { userId }) =>
+    requestWritingComment(dependencies, userId, input),
+  );
   router.addRoute(endpoints.submitPassageAnswers, (input, { userId }) =>
     submitPassageAnswers(dependencies, userId, input),
   );

@@ -17,13 +17,36 @@ const createWriting = (text) => createSubmission('writing', { text, uiLang: 'en'
 const failingChecker = { checkText: () => Promise.reject(new Error('checker failed')) };
 
 describe('writing', () => {
-  const PLAIN_TEXT =
+  const SHORT_TEXT = 'Hola, me llamo Tom y tengo quince años. Me gusta leer, pero no cocinar. ¿Y tú?';
+  const OFF_TOPIC_TEXT =
     'Vivo en un pueblo pequeño con mis padres y mi hermana. Me gusta mucho porque es tranquilo, pero no hay cine. Los sábados juego al fútbol con mis amigos y después comemos juntos en la plaza.';
 
   it('scores a complete and correct text at 90 or more', async () => {
     const client = await signIn(await createTestServer());
 
-    expect((await client.submitWriting(createWriting(PLAIN_TEXT)))[0].score).toBeGreaterThanOrEqual(90);
+    expect(
+      (await client.submitWriting(createWriting(`${SHORT_TEXT} ${OFF_TOPIC_TEXT}`)))[0].score,
+    ).toBeGreaterThanOrEqual(90);
+  });
+
+  it('shows that only its length holds a faultless short text back', async () => {
+    const client = await signIn(await createTestServer());
+
+    const [{ result }] = await client.submitWriting(createWriting(SHORT_TEXT));
+
+    expect(result.analysis.mark.parts).toEqual({ length: 50, points: 100, accuracy: 100, range: 100 });
+  });
+
+  it('scores a correct text that covers one point of four below 60', async () => {
+    const client = await signIn(await createTestServer());
+
+    expect((await client.submitWriting(createWriting(OFF_TOPIC_TEXT)))[0].score).toBeLessThan(60);
+  });
+
+  it('refuses a single letter', async () => {
+    const client = await signIn(await createTestServer());
+
+    await expect(client.submitWriting(createWriting('H'))).rejects.toThrow('invalid_request');
   });
 
   it.each([

@@ -3,7 +3,10 @@ import { ApiError, requireFound, type SkillPrompt } from '@coach/contract';
 
 export function getSkillPrompt(taskId: string): SkillPrompt {
   const task = requireFound(findSkillTask(taskId));
-  if (task.type === 'writing') return task;
+  if (task.type === 'writing') {
+    const { id, type, title, instructions, targetWordCount, usefulPhrases } = task;
+    return { id, type, title, instructions, targetWordCount, usefulPhrases };
+  }
 
   const { id, type, title, sentences } = task;
   // Alphabetical order hides the answer's index and is the same on every request.
