@@ -104,8 +104,7 @@ function recordFinding(finding: Finding, context: RuleContext, corrections: Corr
   // An inaudible correction is still applied, so that later rules read the word that the learner meant.
   const isReported = !isSpeech || isAudibleError(finding.pattern, tokens, replacements[0]);
   if (isReported) tokens.forEach((token) => corrections.set(token, correction));
-  // The words around a misspelling must not be made to agree with a guess at it.
-  if (pattern !== 'spelling' || replacements.length === 1) applyCorrection(correction, context);
+  applyCorrection(correction, context);
 }
 
 function runCheck(check: Rule['check'], tokens: Token[], context: RuleContext, corrections: CorrectionsByToken): void {
