@@ -24,3 +24,7 @@ export function listCertainCorrections(text: string, corrections: Correction[]):
     ({ start }) => !guessedSentences.some((sentence) => sentence.start <= start && start < sentence.end),
   );
 }
+
+export function formatFixes({ fix, alternatives = [] }: Pick<Correction, 'fix' | 'alternatives'>): string {
+  return [fix, ...alternatives].join(' / ');
+}

@@ -1,3 +1,4 @@
+import { formatFixes } from '@coach/contract';
 import { applyFixes, splitBySpans, type TextSpan } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { Text as NativeText } from 'react-native';
@@ -8,10 +9,6 @@ interface CorrectedTextProps {
   text: string;
   fixes: (TextSpan & { fix: string; alternatives?: string[] })[];
   variant?: TextVariant;
-}
-
-export function formatFixes({ fix, alternatives = [] }: CorrectedTextProps['fixes'][number]): string {
-  return [fix, ...alternatives].join(' / ');
 }
 
 /** The learner's text as a teacher marks it: each error struck out, with its fix beside it. */

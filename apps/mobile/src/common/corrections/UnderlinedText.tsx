@@ -1,5 +1,5 @@
 import { ignoreDoubleTap } from '@/ui/doubleTap';
-import type { Correction } from '@coach/contract';
+import { formatFixes, type Correction } from '@coach/contract';
 import { splitBySpans } from '@coach/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,6 @@ import { Block } from '@/ui/Layout';
 import { Sheet } from '@/ui/Sheet';
 import { SpanishText, Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
-import { formatFixes } from './CorrectedText';
 import { listCorrectionCardSources } from './correctionCards';
 
 /** The learner's text with its errors underlined. A tap explains one, applies its fix or adds it to review. */

@@ -1,4 +1,4 @@
-import type { Correction } from '@coach/contract';
+import { formatFixes, type Correction } from '@coach/contract';
 import { getProfile, listActiveMistakes } from '@coach/domain';
 import type { Goal, Level, MistakePattern, Progress, UiLang } from '@coach/domain';
 
@@ -30,5 +30,9 @@ export function describeLearner(progress: Progress, uiLang: UiLang): LearnerFact
 export function describeCorrections(text: string, corrections: Correction[]): Finding[] {
   return corrections
     .slice(0, MAX_FINDING_COUNT)
-    .map(({ start, end, fix, message }) => ({ text: text.slice(start, end), fix, explanation: message }));
+    .map((correction) => ({
+      text: text.slice(correction.start, correction.end),
+      fix: formatFixes(correction),
+      explanation: correction.message,
+    }));
 }

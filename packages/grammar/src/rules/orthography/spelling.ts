@@ -84,12 +84,15 @@ function checkSpelling(token: Token, { lexicon, speller, mode }: RuleContext): F
   const maxCost = getMaxCost(token, lexicon);
   const suggestions = speller
     .findSuggestions(token.word)
-    .filter(({ cost }) => cost <= maxCost)
-    .map(({ word, cost }) => ({ word, cost: cost + getContextPenalty(token, lexicon.getEntry(word)) }))
+    .map(({ word, cost }) => ({
+      word,
+      isNear: cost <= maxCost,
+      cost: cost + getContextPenalty(token, lexicon.getEntry(word)),
+    }))
     .sort((left, right) => left.cost - right.cost);
   const [bestSuggestion] = suggestions;
   const nextCost = suggestions.find(({ word }) => word !== bestSuggestion?.word)?.cost ?? Infinity;
-  if (!bestSuggestion || nextCost - bestSuggestion.cost < MIN_COST_LEAD) return undefined;
+  if (!bestSuggestion?.isNear || nextCost - bestSuggestion.cost < MIN_COST_LEAD) return undefined;
   return createFinding('misspelling', replaceToken(token, bestSuggestion.word));
 }
 
