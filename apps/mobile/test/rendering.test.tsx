@@ -71,6 +71,7 @@ it.each([
   ['/chat', /message/i],
   ['/capsule/new', /answer/i],
   ['/library', /search/i],
+  ['/skills/task/writing-a1-introduce-yourself', 'Your text'],
 ])('renders no screen and runs no SQL for a keystroke in %s', async (href, label) => {
   const { database } = await openOverTabs(href);
   const getField = () => screen.getAllByLabelText(label).find(({ type }) => type === 'TextInput');

@@ -7,7 +7,7 @@ export const mistakes = {
     es: 'Dónde tropiezas y cómo arreglarlo',
     pt: 'Onde você tropeça e como corrigir',
   },
-  emptyTitle: { en: 'Nothing to fix', es: 'Nada que corregir', pt: 'Nada para corrigir' },
+  emptyTitle: { en: 'No mistakes recorded', es: 'No hay errores registrados', pt: 'Nenhum erro registrado' },
   emptyBody: {
     en: 'When you slip in chat, writing, drills or live talk, the pattern shows up here with your own sentences.',
     es: 'Cuando falles en el chat, al escribir, en los ejercicios o al hablar, el error aparecerá aquí con tus propias frases.',
