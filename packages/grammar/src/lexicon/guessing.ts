@@ -58,7 +58,7 @@ const BASE_ENDINGS = ['o', 'a', 'e', 'é', ''];
 const DIMINUTIVE_INFIX = /e?c$/;
 const UNACCENTED_ON_SUFFIX = /on$/;
 const DERIVED_ADVERB = /^(.{3,})mente$/;
-const PREFIXED_WORD = /^(?:super|mini|ex|mega|hiper|ultra|multi|eco|bio|micro|ciber|neuro)(.{4,})$/;
+const PREFIXED_WORD = /^(?:anti|super|mini|ex|mega|hiper|ultra|multi|eco|bio|micro|ciber|neuro)(.{4,})$/;
 const GRADED_WORD = /^(.{3,})(ísim|it|ill|az)[oa]s?$/;
 
 /** The words that may underlie a stem before -ito or -ísimo: poqu → poco, cafec → café, felic → feliz. */

@@ -79,7 +79,9 @@ function lookUpSpan(span: QuestionSpan, question: Question): Word[] {
 }
 
 function getPenalty(span: QuestionSpan, question: Question): number {
-  if (isFraming(span, question)) return span.isAnaphor ? ANAPHOR_PENALTY : FRAMING_WORD_PENALTY * span.keys.length;
+  // With no cue after it, a run of framing words is more likely the question itself: what does it mean.
+  const framingPenalty = FRAMING_WORD_PENALTY * (span.cueAfter ? 1 : span.keys.length);
+  if (isFraming(span, question)) return span.isAnaphor ? ANAPHOR_PENALTY : framingPenalty;
   return span.isSmallTalk && !hasStrongCue(span) ? SMALL_TALK_PENALTY : 0;
 }
 

@@ -15,7 +15,11 @@ import {
   normalizeForSearch,
   normalizeWords,
 } from '@coach/spanish';
+import britishWords from './britishWords.json';
 
+/** The dictionary's English is British. */
+const BRITISH_BY_AMERICAN_WORD = new Map(Object.entries(britishWords));
+const LEADING_ARTICLE_PATTERN = /^(el|la|los|las) /;
 const NOTE_PATTERN = /\([^)]*\)/g;
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 const MIN_MISSPELLING_LENGTH = 4;
@@ -83,7 +87,8 @@ export function findSpanishWords(text: string): Word[] {
   const exactMatches = headwordMatches.filter(({ es }) => normalizeWords(es) === text);
   const words = [
     ...exactMatches.filter((word) => 'id' in word),
-    ...findGlosses(text).map(({ entry }) => entry),
+    // With its article, a noun would be read as a pronoun and a verb: la cuenta.
+    ...findGlosses(text.replace(LEADING_ARTICLE_PATTERN, '')).map(({ entry }) => entry),
     ...headwordMatches,
   ];
   if (words.length > 0) return words;
@@ -95,7 +100,9 @@ export function findSpanishWords(text: string): Word[] {
 /** The Spanish for text, which is in lang and may be inflected. */
 export function findTranslations(text: string, lang: MeaningLang): Word[] {
   const findByTerm = (term: string): Word[] => {
-    const words = [term, `to ${term}`].flatMap(MEANING_INDEX_GETTERS[lang]());
+    const words = [BRITISH_BY_AMERICAN_WORD.get(term) ?? term, term, `to ${term}`].flatMap(
+      MEANING_INDEX_GETTERS[lang](),
+    );
     return [...words.filter((word) => 'id' in word), ...words];
   };
   const lemmas = listMeaningLemmas(normalizeForSearch(text)).sort((left, right) => right.length - left.length);
