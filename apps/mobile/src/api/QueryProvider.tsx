@@ -8,7 +8,7 @@ function createQueryClient(): QueryClient {
     defaultOptions: {
       // The API client retries.
       queries: { retry: false },
-      // By default a mutation waits in silence for a connection; here it fails, and the screen says why.
+      // By default an offline mutation is paused. With this mode it fails, and the screen shows the error.
       mutations: { networkMode: 'always' },
     },
   });

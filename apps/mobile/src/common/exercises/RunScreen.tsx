@@ -20,6 +20,7 @@ import { CircledMark } from '@/ui/CircledMark';
 import { spacing } from '@/ui/theme';
 import { FinishedSound } from '@/common/audio/FinishedSound';
 import { ExerciseStep } from './ExerciseStep';
+import praise from './praise.json';
 
 /** Longer than the screen's opening transition. */
 const PREPARATION_DELAY_MS = 600;
@@ -27,8 +28,8 @@ const HIGH_SCORE = 70;
 const MIN_SHOWN_STREAK = 3;
 
 function getPraise(score: number): string {
-  if (score === 100) return '¡Perfecto!';
-  return score >= HIGH_SCORE ? '¡Muy bien!' : 'Poco a poco';
+  if (score === 100) return praise.perfectScore;
+  return score >= HIGH_SCORE ? praise.highScore : praise.lowScore;
 }
 
 function AnswerStreak({ count }: { count: number }): ReactElement {

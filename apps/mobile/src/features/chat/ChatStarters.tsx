@@ -1,4 +1,3 @@
-import type { Level } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLearnerDocument } from '@/store/useDocument';
@@ -6,18 +5,12 @@ import { useProfile } from '@/store/useProgress';
 import { SectionHeader } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
 import { chatDraftDocument } from '@/common/coach/chatDraft';
-
-const SPANISH_STARTERS: Record<Level, string> = {
-  A1: '¡Hola! ¿Cómo estás?',
-  A2: 'Quiero contarte qué hice ayer.',
-  B1: '¿Me ayudas a planear un viaje?',
-  B2: 'Propón un tema y lo debatimos.',
-};
+import spanishStarters from './spanishStarters.json';
 
 /** Suggestions for a first message. A tap fills the field and sends nothing, so it uses no interaction. */
 export function ChatStarters(): ReactElement | null {
   const { t } = useTranslation();
-  const spanishStarter = SPANISH_STARTERS[useProfile().level];
+  const spanishStarter = spanishStarters[useProfile().level];
   const [draft, setDraft] = useLearnerDocument(chatDraftDocument);
   if (draft.text !== '') return null;
 
