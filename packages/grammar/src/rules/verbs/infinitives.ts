@@ -46,17 +46,10 @@ function requireInfinitive(verb: Token, triggerStart = verb.previous): Finding |
   return createFinding('infinitive', replaceToken(verb, getInfinitiveForm(verb)), { trigger });
 }
 
-/** The stem of an -ar verb with -o, -a or -e forms a noun, which the lexicon may lack: un curso de repaso. */
-function mayBeDeverbalNoun(token: Token): boolean {
-  const stem = token.word.replace(/[oae]$/, '');
-  const hasObject = isAnyOf(token.next, isNoun, isPlainDeterminer) && !hasNextToken(token, NOUNS.time, 2);
-  return isPrecededBy(token, isNoun, 'de') && getLemma(token) === `${stem}ar` && !canBeCoreVerb(token) && !hasObject;
-}
-
 /** A verb after a preposition is an infinitive: para comiendo, voy a duermo. */
 function checkVerbAfterPreposition(verb: Token): Finding | undefined {
   const followsPreposition = isPreposition(verb.previous) && isIn(verb.previous, PREPOSITIONS.beforeInfinitive);
-  if (!followsPreposition || isIn(verb, VERBS.elapsedTime) || mayBeDeverbalNoun(verb)) return undefined;
+  if (!followsPreposition || isIn(verb, VERBS.elapsedTime)) return undefined;
   return isGerund(verb) || isUnambiguousFiniteVerb(verb) ? requireInfinitive(verb) : undefined;
 }
 
