@@ -137,7 +137,7 @@ it('keeps the explanation on screen after a double tap on Check', async () => {
 describe('"My answer was right"', () => {
   it('counts the answer as right', async () => {
     await openLastExercise();
-    await checkAnswer('Me encuentro en casa');
+    await checkAnswer('Ando por casa');
 
     await pressControl('My answer was right');
     await pressControl('Continue');
@@ -147,9 +147,9 @@ describe('"My answer was right"', () => {
 
   it('finishes the lesson once when it disputes the last repeat', async () => {
     const { device, session } = await openLastExercise();
-    await checkAnswer('Me encuentro en casa');
+    await checkAnswer('Ando por casa');
     await pressControl('Continue');
-    await checkAnswer('Me encuentro en casa');
+    await checkAnswer('Ando por casa');
 
     await pressControl('My answer was right');
 
