@@ -1,26 +1,45 @@
 import { attachPronouns, type PersonOrVos, type VerbReading } from '@coach/spanish';
 import addressForms from '../../data/language/addressForms.json';
+import wordClasses from '../../data/language/wordClasses.json';
 import { getBareForm } from './inflection';
 import { isInClass, listFiniteReadings, listPartsOfSpeech, listVerbReadings, type SentenceKey } from './words';
 
 type AddressForm = (typeof addressForms)[number];
 
-/** An English clause that starts with a third-person pronoun. Its verb looks like a tú imperative in Spanish. */
-const THIRD_PERSON_SUBJECT = /\b(he|she)\b|(^|[,.] |\b(and|but|does|is) )it\b/i;
+/** An English clause that starts with a third-person subject. Its verb looks like a tú imperative in Spanish. */
+const THIRD_PERSON_SUBJECT =
+  /\b(he|she)\b|(^|[,.] )(it|the|an?|my|y?our|this|that|there|today|\w+(one|body|thing))\b|^\S+ (is|has|(?!this|his|us)\w+s)\b|\b(and|but|does|is|maybe) it\b/i;
+
+/** The conjugation of haber lists "he" as an imperative, which is not in use. */
+function canBeImperative(words: string[], index: number, key: SentenceKey): boolean {
+  if (words[index] === 'he' || key.english.endsWith('?') || THIRD_PERSON_SUBJECT.test(key.english)) return false;
+  const followsComma = key.wordings.some((wording) => wording.replaceAll('(', '').includes(`, ${words[index]}`));
+  return index === 0 || followsComma || isInClass(words[index - 1], 'imperativeOpeners');
+}
+
+function isOnlyImperative(word: string | undefined): boolean {
+  const isOnlyVerb = listPartsOfSpeech(word).every((partOfSpeech) => partOfSpeech === 'verb');
+  return isOnlyVerb && listVerbReadings(word).every(({ tense }) => tense === 'imperativeAffirmative');
+}
 
 function findTuReading(words: string[], index: number, key: SentenceKey): VerbReading | undefined {
-  const followsComma = key.wordings.some((wording) => wording.includes(`, ${words[index]} `));
-  const startsClause = index === 0 || followsComma || isInClass(words[index - 1], 'clauseOpeners');
-  const canBeImperative = startsClause && !THIRD_PERSON_SUBJECT.test(key.english);
   return listFiniteReadings(words, index).find(
     ({ person, tense, pronouns }) =>
-      person === '2s' && (tense !== 'imperativeAffirmative' || canBeImperative || pronouns.length > 0),
+      person === '2s' &&
+      (tense !== 'imperativeAffirmative' ||
+        pronouns.length > 0 ||
+        isOnlyImperative(words[index]) ||
+        canBeImperative(words, index, key)),
   );
 }
 
-function convertAddress(words: string[], key: SentenceKey, address: AddressForm, objectPronoun: string): string[] {
+function convertAddress(
+  words: string[],
+  tuReadings: (VerbReading | undefined)[],
+  address: AddressForm,
+  objectPronoun: string,
+): string[] {
   const person = address.person as PersonOrVos;
-  const tuReadings = words.map((_, index) => findTuReading(words, index, key));
   const convertClitic = (clitic: string, isReflexive: boolean): string =>
     clitic === 'te' ? (isReflexive ? address.reflexivePronoun : objectPronoun) : clitic;
 
@@ -49,9 +68,10 @@ function convertAddress(words: string[], key: SentenceKey, address: AddressForm,
 /** "You" can be tú, usted, vos or a plural, unless a predicate shows that it is one person. */
 export function rewriteAddress(words: string[], key: SentenceKey): string[][] {
   if (!key.isAddressOpen) return [];
+  const tuReadings = words.map((_, index) => findTuReading(words, index, key));
   const hasPredicate = words.some(
     (_, index) =>
-      isInClass(findTuReading(words, index, key)?.infinitive, 'copulas') &&
+      isInClass(tuReadings[index]?.infinitive, 'copulas') &&
       !isInClass(words[index + 1], 'prepositions') &&
       words
         .slice(index + 1, index + 3)
@@ -68,6 +88,6 @@ export function rewriteAddress(words: string[], key: SentenceKey): string[][] {
     .flatMap((address) =>
       address.objectPronouns
         .slice(0, hasDirectObjectTe ? undefined : 1)
-        .map((objectPronoun) => convertAddress(words, key, address, objectPronoun)),
+        .map((objectPronoun) => convertAddress(words, tuReadings, address, objectPronoun)),
     );
 }

@@ -6,6 +6,7 @@ import type { Item } from '../schemas';
 import { findContextGender, flipAgreement, flipObjectPronouns } from './genderRewrites';
 import { inflectAsPronominal, inflectLike } from './inflection';
 import {
+  findCliticStart,
   hasEnglishWord,
   isInClass,
   listLemmas,
@@ -30,6 +31,7 @@ interface Headword {
 export type ReplacementIndex = Map<string, { source: Headword; target: Headword }[]>;
 
 const ARTICLE_GENDERS: Partial<Record<string, 'm' | 'f'>> = { el: 'm', los: 'm', la: 'f', las: 'f' };
+const NONVERBAL_PARTS = ['noun', 'adjective', 'adverb', 'preposition', 'determiner'];
 
 function parseHeadword(text: string): Headword {
   const allWords = splitWords(text.replace('el/la ', ''));
@@ -58,6 +60,17 @@ function keepsSubject(words: string[], startIndex: number, replacement: string):
   return getPerson(words[startIndex]) === getPerson(replacement);
 }
 
+/** A set phrase such as "quisiera" or "perdone" is a finite verb form. */
+function isSetPhrase(lemma: string): boolean {
+  const isVerbForm = listVerbReadings(lemma).some(({ person }) => person);
+  return isVerbForm && !listPartsOfSpeech(lemma).some((partOfSpeech) => NONVERBAL_PARTS.includes(partOfSpeech));
+}
+
+/** In another person, or in a subordinate or negated clause, the form of a set phrase is an ordinary verb. */
+function canBeSetPhrase(words: string[], index: number, lemma: string): boolean {
+  return words[index] === lemma && !isInClass(words[findCliticStart(words, index) - 1], 'conjunctions', 'negators');
+}
+
 /** Each way to replace the headword that starts at startIndex, with agreement. Results have the indexes of words. */
 export function listReplacements(
   words: string[],
@@ -74,9 +87,11 @@ export function listReplacements(
       const [targetLemma = '', ...targetTail] = target.words;
       if (sourceTail.some((tailWord, offset) => words[startIndex + 1 + offset] !== tailWord)) return [];
       if (source.isQuestion && startIndex + source.words.length < words.length) return [];
+      if ([sourceLemma, targetLemma].some(isSetPhrase) && !canBeSetPhrase(words, startIndex, sourceLemma)) return [];
       if (!getVerb(sourceLemma) && !keepsSubject(words, startIndex, targetLemma)) return [];
+      const isAdjective = !source.gender && (word !== sourceLemma || listPartsOfSpeech(word).includes('adjective'));
       const context = {
-        gender: source.gender ? 'fixed' : findContextGender(words, startIndex),
+        gender: isAdjective ? findContextGender(words, startIndex) : 'fixed',
         isClauseInitial: startIndex === 0 || words[startIndex - 1] === 'y',
       } as const;
       const form =

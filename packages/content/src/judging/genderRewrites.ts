@@ -40,10 +40,18 @@ export function findOppositeGender(word: string): string | undefined {
   );
 }
 
-/** The gender of the last determiner before index, which an adjective at index is likely to agree with. */
+/** The gender of a determiner, or of a noun that has only one. */
+function findGender(word = ''): 'm' | 'f' | undefined {
+  const pair = DETERMINER_PAIRS.find((forms) => forms.includes(word));
+  if (pair) return pair[0] === word ? 'm' : 'f';
+  const gender = findGlosses(word)[0]?.entry.gender;
+  return gender === 'mf' ? undefined : gender;
+}
+
+/** The gender that an adjective at index is likely to have: that of an adjacent noun, or the last one shown before it. */
 export function findContextGender(words: string[], index: number): 'm' | 'f' {
-  const determiner = words.slice(0, index).findLast((word) => findOppositeForm(word, DETERMINER_PAIRS));
-  return DETERMINER_PAIRS.some(([, feminine]) => feminine === determiner) ? 'f' : 'm';
+  const nextWord = isInClass(words[index + 1], 'articles', 'determiners') ? undefined : words[index + 1];
+  return [...words.slice(0, index), nextWord, words[index - 1]].map(findGender).findLast(Boolean) ?? 'm';
 }
 
 function isCopula(word: string | undefined): boolean {
@@ -51,7 +59,7 @@ function isCopula(word: string | undefined): boolean {
 }
 
 /** Changes the gender of the modifiers and the predicate from startIndex on. A noun with its own gender ends them. */
-function flipFollowingWords(words: string[], startIndex: number): string[] {
+function flipFollowingWords(words: string[], startIndex: number, includesPredicate = true): string[] {
   const result = [...words];
   for (const [offset, word] of words.slice(startIndex).entries()) {
     const index = startIndex + offset;
@@ -60,7 +68,13 @@ function flipFollowingWords(words: string[], startIndex: number): string[] {
       findOppositeForm(word, DETERMINER_PAIRS) && !findOppositeGender(words[index + 1] ?? '');
     if (
       startsOtherNounPhrase ||
-      !(oppositeWord || word === 'y' || isCopula(word) || listPartsOfSpeech(word).includes('adverb'))
+      (isInClass(word, 'prepositionHeads') && isInClass(words[index + 1], 'prepositions', 'articles')) ||
+      !(
+        oppositeWord ||
+        word === 'y' ||
+        (includesPredicate && isCopula(word)) ||
+        listPartsOfSpeech(word).includes('adverb')
+      )
     )
       break;
     result[index] = oppositeWord ?? word;
@@ -70,7 +84,8 @@ function flipFollowingWords(words: string[], startIndex: number): string[] {
 
 /** Changes the gender of every word that agrees with the noun at nounIndex. The result has the indexes of words. */
 export function flipAgreement(words: string[], nounIndex: number, nounLength = 1): string[] {
-  const result = flipFollowingWords(words, nounIndex + nounLength);
+  const isSubject = !words.slice(Math.max(nounIndex - 2, 0), nounIndex).some((word) => isInClass(word, 'prepositions'));
+  const result = flipFollowingWords(words, nounIndex + nounLength, isSubject);
   for (let index = nounIndex - 1; index >= 0; index--) {
     const oppositeWord = findOppositeGender(words[index] ?? '');
     if (!oppositeWord) break;

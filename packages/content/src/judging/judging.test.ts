@@ -85,6 +85,14 @@ describe('a wrong translation', () => {
     ["It's a good hotel.", 'Es un hotel bueno.', 'Es un bueno hotel.'],
     ["It's one o'clock.", 'Es la una.', 'Esta es la una.'],
     ['How is Paco?', '¿Qué tal Paco?', '¿Cómo estás Paco?'],
+    ['I beg you to forgive me.', 'Te ruego que me perdones.', 'Te ruego que me perdonas.'],
+    ['If you wanted to, I would go.', 'Si quisieras, iría.', 'Si querrías, iría.'],
+    ['The bank is on the right.', 'El banco está a la derecha.', 'El banco esté a la derecha.'],
+    ['Do you need a bag?', '¿Necesita una bolsa?', '¿Necesite una bolsa?'],
+    ["I've already eaten.", 'Ya he comido.', 'Ya haya comido.'],
+    ['They have different customs.', 'Tienen costumbres diferentes.', 'Tienen costumbres distintos.'],
+    ['The living room floor is dirty.', 'El suelo del salón está sucio.', 'El suelo de la sala está sucia.'],
+    ["Let's eat.", 'Vamos a comer.', 'Comeremos.'],
     ['I have a car.', 'Tengo un coche.', 'Un coche tengo.'],
   ])('of "%s" (%s) is "%s"', (en, es, answer) => {
     expect(judgeTranslation(en, es, answer).isCorrect).toBe(false);

@@ -9,10 +9,12 @@ import { reorderPhrases } from './phraseOrder';
 import { rewriteCliticPosition, rewriteOptionalPronouns } from './pronounRewrites';
 import { rewriteTenses } from './tenseRewrites';
 import { expandWording } from './wordings';
-import { listLemmas, splitWords, type Rewrite, type SentenceKey } from './words';
+import { isInClass, listLemmas, splitWords, type Rewrite, type SentenceKey } from './words';
 
 interface Candidate {
   sentence: string;
+  /** The author's wording from which it derives. */
+  origin: string;
   distance: number;
   isExpanded: boolean;
 }
@@ -74,6 +76,19 @@ function createDistanceFunction(answer: string): (sentence: string) => number {
   };
 }
 
+/** A replaced word cannot return, since a round trip through an ambiguous form can change its inflection. */
+function listTargetLemmas({ sentence, origin }: Candidate, answerLemmas: Set<string>): Set<string> {
+  const listContentLemmas = (text: string): string[] =>
+    text
+      .split(' ')
+      .filter((word) => !isInClass(word, 'nominalHeads', 'prepositions', 'articles', 'clitics'))
+      .flatMap((word) => listLemmas(word))
+      .map(removeAccents);
+  const presentLemmas = listContentLemmas(sentence);
+  const replacedLemmas = listContentLemmas(origin).filter((lemma) => !presentLemmas.includes(lemma));
+  return new Set([...answerLemmas].filter((lemma) => !replacedLemmas.includes(lemma)));
+}
+
 /**
  * The accepted sentence nearest to answer, in lower case and without punctuation. Rewrites combine into too many
  * sentences to list, so this is a best-first search from the author's wordings toward answer.
@@ -85,10 +100,15 @@ export function findNearestAnswer(key: SentenceKey, answer: string): string {
   );
   const measureDistance = createDistanceFunction(answerWords.join(' '));
   const candidates = new Map<string, Candidate>();
-  function addCandidates(sentences: string[][]): void {
+  function addCandidates(sentences: string[][], origin?: string): void {
     for (const sentence of sentences.map(joinWords)) {
       if (!candidates.has(sentence))
-        candidates.set(sentence, { sentence, distance: measureDistance(sentence), isExpanded: false });
+        candidates.set(sentence, {
+          sentence,
+          origin: origin ?? sentence,
+          distance: measureDistance(sentence),
+          isExpanded: false,
+        });
     }
   }
   const rankCandidates = (): Candidate[] => [...candidates.values()].sort((a, b) => a.distance - b.distance);
@@ -102,8 +122,12 @@ export function findNearestAnswer(key: SentenceKey, answer: string): string {
     if (!candidate || (nearestCandidates[0]?.distance ?? 0) === 0) break;
     candidate.isExpanded = true;
     const words = candidate.sentence.split(' ');
-    addCandidates(reorderPhrases(words, answerWords));
-    addCandidates(REWRITES.flatMap((rewrite) => rewrite(words, key, answerLemmas)));
+    addCandidates(reorderPhrases(words, answerWords), candidate.origin);
+    const targetLemmas = listTargetLemmas(candidate, answerLemmas);
+    addCandidates(
+      REWRITES.flatMap((rewrite) => rewrite(words, key, targetLemmas)),
+      candidate.origin,
+    );
   }
   return rankCandidates()[0]?.sentence ?? '';
 }

@@ -18,6 +18,7 @@ const ENGLISH_PAST_PROGRESSIVE = /\b(was|were)(n['’]t)?( \w+)? (?!going|\w*thi
 /** The simple form that can replace the periphrasis at index: ir a or acabar de + infinitive, estar + gerund, or haber + participle. */
 function rewritePeriphrasis(
   words: string[],
+  key: SentenceKey,
   index: number,
   { infinitive, tense: auxiliaryTense, person }: VerbReading,
 ): string[][] {
@@ -30,7 +31,8 @@ function rewritePeriphrasis(
 
   if (infinitive === 'estar') return replaceWith(2, 'gerund', auxiliaryTense);
   if (auxiliaryTense !== 'present') return [];
-  if (infinitive === 'ir' && words[index + 1] === 'a') return replaceWith(3, 'infinitive', 'future');
+  if (infinitive === 'ir' && words[index + 1] === 'a' && !hasEnglishWord(key, 'let s'))
+    return replaceWith(3, 'infinitive', 'future');
   if (infinitive === 'acabar' && words[index + 1] === 'de')
     return replaceWith(3, 'infinitive', 'preterite').map((sentence) =>
       spliceWords(sentence, findCliticStart(words, index), 0, 'recién'),
@@ -79,7 +81,7 @@ export function rewriteTenses(words: string[], key: SentenceKey): string[][] {
       )
       .flatMap((reading) => [
         ...listEquivalentForms(words, key, reading).map((form) => spliceWords(words, index, 1, form)),
-        ...rewritePeriphrasis(words, index, reading),
+        ...rewritePeriphrasis(words, key, index, reading),
       ]),
   );
   return hasEnglishWord(key, 'used to') && !words.includes('antes') ? [...sentences, ['antes', ...words]] : sentences;
