@@ -1,6 +1,5 @@
 import { attachPronouns, type PersonOrVos, type VerbReading } from '@coach/spanish';
 import addressForms from '../../data/language/addressForms.json';
-import wordClasses from '../../data/language/wordClasses.json';
 import { getBareForm } from './inflection';
 import { isInClass, listFiniteReadings, listPartsOfSpeech, listVerbReadings, type SentenceKey } from './words';
 
