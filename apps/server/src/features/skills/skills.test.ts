@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { listSkillTasks } from '@coach/content/skills';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { countOutcomes, signIn } from '../../../test/client';
 import { createTestServer } from '../../../test/createTestServer';
-import { createFailingModel, createFakeClock } from '../../../test/fakes';
+import { createFailingModel, createFakeClock, createFakeModel } from '../../../test/fakes';
 import { compareDictation } from './dictation';
 
 const findTask = (type) => listSkillTasks('A1').find((task) => task.type === type);
@@ -92,6 +92,20 @@ describe('writing', () => {
       analysis: { corrections: [{ fix: 'bonita' }] },
       comment: null,
     });
+  });
+
+  it('keeps an edited text when the comment on its earlier version arrives last', async () => {
+    const aiModel = createFakeModel();
+    const client = await signIn(await createTestServer({ aiModel }));
+    const submission = createWriting('Mi casa es bonito.');
+    vi.spyOn(aiModel, 'streamText').mockImplementationOnce(async function* () {
+      await client.submitWriting({ ...submission, text: 'Mi casa es bonita.' });
+      yield 'Check the adjective.';
+    });
+
+    await client.submitWriting(submission);
+
+    expect((await client.getSkillAttempt({ id: submission.id })).result.text).toBe('Mi casa es bonita.');
   });
 
   it('returns the comment alone when the checker fails', async () => {

@@ -10,6 +10,7 @@ import {
   type WritingResult,
 } from '@coach/contract';
 import { generateText } from '../../adapters/aiModel/aiModel';
+import { lockUser } from '../../database/lockUser';
 import type { Dependencies } from '../../dependencies';
 import { buildMistakeDrafts, findCorrections } from '../corrections/service';
 import { loadProgress } from '../progress/service';
@@ -87,7 +88,13 @@ async function addMissingComment(
     result.analysis.corrections,
   );
   const commentedAttempt = { ...attempt, result: { ...result, ...comment } };
-  await upsertAttempt(dependencies.database, userId, commentedAttempt, dependencies.clock.now());
+  await dependencies.database.transaction().execute(async (transaction) => {
+    await lockUser(transaction, userId);
+    // An edited text may have replaced the attempt while the comment was generated.
+    const storedResult = (await findAttempt(transaction, userId, attempt.id))?.result;
+    if (storedResult?.type === 'writing' && storedResult.text === result.text)
+      await upsertAttempt(transaction, userId, commentedAttempt, dependencies.clock.now());
+  });
   return commentedAttempt;
 }
 
