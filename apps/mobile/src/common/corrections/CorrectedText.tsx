@@ -11,7 +11,7 @@ interface CorrectedTextProps {
   variant?: TextVariant;
 }
 
-/** The learner's text as a teacher marks it: each error struck out, with its fix beside it. */
+/** Renders text with the span of each of fixes struck through, followed by its fix. */
 export function CorrectedText({ text, fixes, variant }: CorrectedTextProps): ReactElement {
   const colors = useColors();
   return (

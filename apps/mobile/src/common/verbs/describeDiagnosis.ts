@@ -7,7 +7,7 @@ export function describeReading({ tense, person }: Pick<VerbReading, 'tense' | '
   return person ? `${t(`tenses.${tense}`)}, ${getSubject(person, tense)}` : t(`tenses.${tense}`);
 }
 
-/** Returns undefined where the solution says it all. */
+/** Returns undefined for a diagnosis.kind that has no message. */
 export function describeDiagnosis(
   diagnosis: ConjugationDiagnosis,
   prompt: ConjugationPrompt,
