@@ -107,5 +107,11 @@ export function createPhraseRule(rows: PhraseRow[]): Rule {
       .get(firstWord)
       ?.map((entry) => matchEntry(token, entry))
       .find((finding) => finding !== undefined);
-  return { check: (token) => matchEntries(token, token.word) ?? matchEntries(token, getLemma(token)) };
+
+  function checkPhrase(token: Token): Finding | undefined {
+    const lemma = getLemma(token);
+    return matchEntries(token, token.word) ?? (lemma === token.word ? undefined : matchEntries(token, lemma));
+  }
+
+  return { check: checkPhrase };
 }

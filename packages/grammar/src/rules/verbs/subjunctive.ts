@@ -81,9 +81,8 @@ function findAdjectiveTrigger(adjective: Token): Trigger | undefined {
 }
 
 function findEmotionTrigger(emotion: Token): Trigger | undefined {
-  const [, lastToken] = matchAfter(emotion, 'de', 'que');
-  if (!lastToken || !isIn(emotion, MARKERS.emotionBeforeDeQue)) return undefined;
-  return { firstToken: emotion, lastToken, mainVerb: findPreviousToken(emotion, isFiniteVerb) };
+  const [, lastToken] = isIn(emotion, MARKERS.emotionBeforeDeQue) ? matchAfter(emotion, 'de', 'que') : [];
+  return lastToken && { firstToken: emotion, lastToken, mainVerb: findPreviousToken(emotion, isFiniteVerb) };
 }
 
 function getIndicativeReading(verb: Token): FiniteReading | undefined {
