@@ -22,6 +22,9 @@ describe('the subject of a question', () => {
     ['Hola, profe, ¿qué es un perro? Gracias', 'perro'],
     ['¿Cómo se dice "neighbour" en español?', 'vecino'],
     ['Oi, como se diz cachorro? Obrigada', 'perro'],
+    ['what do Spanish people call a fork', 'tenedor'],
+    ['¿Cómo puedo decir "kitchen"?', 'cocina'],
+    ['¿Cuál es el pasado de poner?', 'poner'],
     ['Bom dia! O que quer dizer oficina nessa frase?', 'oficina'],
   ])('is the only word found in "%s"', (question, headword) => {
     expect(findReferences(question, []).headwords).toEqual([headword]);
@@ -40,6 +43,6 @@ describe('the subject of a question', () => {
   });
 });
 
-it.each(['Creo que es un perro.', 'Can my son come once a week?'])('finds no word in "%s"', (message) => {
+it.each(['Creo que es un perro.', '¿Y tú?', 'Can my son come once a week?'])('finds no word in "%s"', (message) => {
   expect(findReferences(message, [])).toMatchObject({ headwords: [], itemIds: [], infinitives: [] });
 });
