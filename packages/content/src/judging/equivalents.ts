@@ -54,7 +54,7 @@ export function buildReplacementIndex(pairs: [string, string][]): ReplacementInd
 /** After a stressed pronoun, a conjugated phrase needs a replacement in the same person: "yo quisiera" is not "yo me gustaría". */
 function keepsSubject(words: string[], startIndex: number, replacement: string): boolean {
   const previousWord = words.slice(0, startIndex).findLast((word) => !isInClass(word, 'preverbalAdverbs'));
-  if (!['yo', 'tú', 'nosotros', 'nosotras', 'mí', 'ti'].includes(previousWord ?? '')) return true;
+  if (!isInClass(previousWord, 'stressedPronouns')) return true;
   const getPerson = (word = ''): string | undefined =>
     isInClass(word, 'clitics') ? word : listVerbReadings(word)[0]?.person;
   return getPerson(words[startIndex]) === getPerson(replacement);

@@ -1,11 +1,11 @@
 import { getFeminine, getPlural } from '@coach/spanish';
 import feminineForms from '../../data/language/feminineForms.json';
 import wordClasses from '../../data/language/wordClasses.json';
-import { findGlosses } from '../glosses';
 import {
   hasEnglishWord,
   isInClass,
   listFiniteReadings,
+  listGlosses,
   listPartsOfSpeech,
   listVerbReadings,
   type SentenceKey,
@@ -32,7 +32,7 @@ const PERSON_NOUN_PAIRS = wordClasses.personNouns.flatMap(listGenderPairs);
 /** A determiner, an adjective or a noun for a person in the other gender. Undefined for any other word. */
 export function findOppositeGender(word: string): string | undefined {
   const listAdjectivePairs = (): GenderPair[] =>
-    findGlosses(word).flatMap(({ entry }) => (entry.partOfSpeech === 'adjective' ? listGenderPairs(entry.es) : []));
+    listGlosses(word).flatMap(({ entry }) => (entry.partOfSpeech === 'adjective' ? listGenderPairs(entry.es) : []));
   return (
     findOppositeForm(word, DETERMINER_PAIRS) ??
     findOppositeForm(word, PERSON_NOUN_PAIRS) ??
@@ -44,7 +44,7 @@ export function findOppositeGender(word: string): string | undefined {
 function findGender(word = ''): 'm' | 'f' | undefined {
   const pair = DETERMINER_PAIRS.find((forms) => forms.includes(word));
   if (pair) return pair[0] === word ? 'm' : 'f';
-  const gender = findGlosses(word)[0]?.entry.gender;
+  const gender = listGlosses(word)[0]?.entry.gender;
   return gender === 'mf' ? undefined : gender;
 }
 

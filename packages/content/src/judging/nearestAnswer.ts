@@ -1,5 +1,6 @@
 import { findInfinitives, removeAccents } from '@coach/spanish';
 import { distance } from 'fastest-levenshtein';
+import wordClasses from '../../data/language/wordClasses.json';
 import { rewriteAddress } from './addressRewrites';
 import { rewriteEquivalents, rewriteSuperlatives } from './equivalents';
 import { rewriteGender } from './genderRewrites';
@@ -9,7 +10,7 @@ import { reorderPhrases } from './phraseOrder';
 import { rewriteCliticPosition, rewriteOptionalPronouns } from './pronounRewrites';
 import { rewriteTenses } from './tenseRewrites';
 import { expandWording } from './wordings';
-import { isInClass, listLemmas, splitWords, type Rewrite, type SentenceKey } from './words';
+import { isInClass, listLemmas, memoizeByText, splitWords, type Rewrite, type SentenceKey } from './words';
 
 interface Candidate {
   sentence: string;
@@ -43,7 +44,7 @@ function listCommaOrders(wording: string): string[] {
   const isReversible =
     secondPart &&
     !thirdPart &&
-    !/^ (pero|y|sino|así que|por eso|que) /.test(secondPart) &&
+    !wordClasses.clauseContinuations.some((phrase) => secondPart.startsWith(` ${phrase} `)) &&
     !/^(sí|no)$/i.test(firstPart ?? '');
   return isReversible ? [wording, `${secondPart} ${firstPart}`] : [wording];
 }
@@ -76,17 +77,15 @@ function createDistanceFunction(answer: string): (sentence: string) => number {
   };
 }
 
+const listContentLemmas = memoizeByText((word) =>
+  isInClass(word, 'nominalHeads', 'prepositions', 'articles', 'clitics') ? [] : listLemmas(word).map(removeAccents),
+);
+
 /** A replaced word cannot return, since a round trip through an ambiguous form can change its inflection. */
 function listTargetLemmas({ sentence, origin }: Candidate, answerLemmas: Set<string>): Set<string> {
-  const listContentLemmas = (text: string): string[] =>
-    text
-      .split(' ')
-      .filter((word) => !isInClass(word, 'nominalHeads', 'prepositions', 'articles', 'clitics'))
-      .flatMap((word) => listLemmas(word))
-      .map(removeAccents);
-  const presentLemmas = listContentLemmas(sentence);
-  const replacedLemmas = listContentLemmas(origin).filter((lemma) => !presentLemmas.includes(lemma));
-  return new Set([...answerLemmas].filter((lemma) => !replacedLemmas.includes(lemma)));
+  const presentLemmas = sentence.split(' ').flatMap(listContentLemmas);
+  const originLemmas = origin.split(' ').flatMap(listContentLemmas);
+  return new Set([...answerLemmas].filter((lemma) => presentLemmas.includes(lemma) || !originLemmas.includes(lemma)));
 }
 
 /**

@@ -41,10 +41,7 @@ function continuesPhrase({ kind }: Phrase, words: string[], index: number): bool
   if (kind === 'verb' || kind === 'conjunction') return false;
   if (kind === 'question' || classifyWord(word) === 'complement') return true;
   if (word === 'con' || word === 'sin') return classifyWord(nextWord) === 'complement';
-  return (
-    isInClass(previousWord, 'prepositions', 'articles', 'determiners') ||
-    /^(tod[oa]s?|durante|junto)$/.test(previousWord)
-  );
+  return isInClass(previousWord, 'prepositions', 'articles', 'determiners', 'predeterminers');
 }
 
 /** A shallow parse. Each clause has at most one verb phrase. */

@@ -29,6 +29,7 @@ export function rewriteOptionalPronouns(words: string[], key: SentenceKey, answe
   const promptPronouns = pronouns.filter(
     ({ word, stressed, english }) => [word, stressed].some(isInUse) && hasEnglishWord(key, english),
   );
+  if (promptPronouns.length === 0) return [];
   return words.flatMap((_, verbIndex) => {
     const readings = listFiniteReadings(words, verbIndex);
     if (readings.length === 0) return [];

@@ -22,13 +22,12 @@ export type Rewrite = (words: string[], key: SentenceKey, answerLemmas: Set<stri
 const MAX_CACHED_TEXT_COUNT = 5000;
 
 /** One search asks about the same words many times. */
-function memoizeByText<Result>(computeResult: (text: string) => Result): (text?: string) => Result {
+export function memoizeByText<Result>(computeResult: (text: string) => Result): (text?: string) => Result {
   const results = new Map<string, Result>();
   return (text = '') => {
     if (results.size > MAX_CACHED_TEXT_COUNT) results.clear();
-    const result = results.get(text) ?? computeResult(text);
-    results.set(text, result);
-    return result;
+    if (!results.has(text)) results.set(text, computeResult(text));
+    return results.get(text) as Result;
   };
 }
 
@@ -42,13 +41,17 @@ export function isInClass(word: string | undefined, ...classNames: (keyof typeof
 
 export const listVerbReadings = memoizeByText((text) => analyzeVerbForm(text).filter(({ isExact }) => isExact));
 
-export const listPartsOfSpeech = memoizeByText((word) => findGlosses(word).map(({ entry }) => entry.partOfSpeech));
+export const listGlosses = memoizeByText((word) => findGlosses(word));
+
+export const listPartsOfSpeech = memoizeByText((word) => listGlosses(word).map(({ entry }) => entry.partOfSpeech));
 
 export const listLemmas = memoizeByText((word) => [
   ...new Set([...findLemmaCandidates(word), ...listVerbReadings(word).map(({ infinitive }) => infinitive)]),
 ]);
 
 const normalizeEnglish = memoizeByText((text) => ` ${text.toLowerCase().replace(/[^a-z]+/g, ' ')} `);
+
+const createWordPattern = memoizeByText((alternatives) => new RegExp(` (?:${alternatives}) `));
 
 /** The finite readings of the word at index, unless its position shows that it is not a verb. */
 export function listFiniteReadings(words: string[], index: number): VerbReading[] {
@@ -78,7 +81,7 @@ export function spliceWords(words: string[], index: number, deleteCount: number,
 /** alternatives is a list of lower-case words or phrases, separated by "|". */
 export function hasEnglishWord({ english }: SentenceKey, alternatives: string): boolean {
   const text = normalizeEnglish(english);
-  return alternatives.split('|').some((word) => text.includes(` ${word} `));
+  return createWordPattern(alternatives).test(text);
 }
 
 /** Whether the two lists have the same words in any order, accents aside. */
