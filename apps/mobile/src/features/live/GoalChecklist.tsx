@@ -23,7 +23,7 @@ export function GoalChecklist({
   return (
     <View style={styles.list}>
       {goals.map(({ title }, index) => {
-        if (!showsAllGoals && index !== nextIndex) return null;
+        if (!showsAllGoals && index !== nextIndex && index !== reachedIndexes.at(-1)) return null;
         const isReached = reachedIndexes.includes(index);
         return (
           <View key={index} accessible role="checkbox" aria-checked={isReached} aria-disabled style={styles.goal}>
