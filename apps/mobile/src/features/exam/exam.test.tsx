@@ -40,6 +40,29 @@ it('brings the latest text of a written answer back in review', async () => {
   expect(screen.getByText('Tengo una hermana.')).toBeOnTheScreen();
 });
 
+describe('an error with two plausible fixes', () => {
+  async function checkAnswer(text) {
+    await openScreen(`/exam/answers/${question.id}`);
+    await typeText('Your answer', text);
+    await pressControl('Check my writing');
+    await screen.findByText('Los libros / El libro');
+  }
+
+  it('stays as written when the fixes are applied', async () => {
+    await checkAnswer('Los libro. Tengo un hermana.');
+
+    await pressControl('Apply the fixes');
+
+    expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('Los libro. Tengo una hermana.');
+  });
+
+  it('offers no fix to apply', async () => {
+    await checkAnswer('Los libro.');
+
+    expect(screen.queryByText('Apply the fixes')).not.toBeOnTheScreen();
+  });
+});
+
 it('hides words for rehearsal', async () => {
   await saveAnswer('Vivo en Cork.');
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMutation } from '@tanstack/react-query';
 import { listExamQuestions } from '@coach/content';
-import { endpoints } from '@coach/contract';
+import { endpoints, listCertainCorrections } from '@coach/contract';
 import { applyFixes, MAX_EVENT_TEXT_LENGTH } from '@coach/domain';
 import { RequestError } from '@/api/RequestStatus';
 import { useApi } from '@/api/useApi';
@@ -28,6 +28,7 @@ function WritingCheck({ text, isValid, onChange }: EditorProps): ReactElement {
   const locale = useLocale();
   const checkMutation = useMutation({ mutationFn: () => api.call(endpoints.checkExamAnswer, { text, ...locale }) });
   const result = checkMutation.data?.text === text.trim() ? checkMutation.data : undefined;
+  const certainCorrections = result ? listCertainCorrections(result.text, result.corrections) : [];
 
   return (
     <>
@@ -48,12 +49,14 @@ function WritingCheck({ text, isValid, onChange }: EditorProps): ReactElement {
       {result && result.corrections.length > 0 && (
         <Block hasRule gap="xs">
           <CorrectionList {...result} />
-          <Button
-            variant="link"
-            icon="auto-fix"
-            label={t('exam.applyFixes')}
-            onPress={() => onChange(applyFixes(result.text, result.corrections))}
-          />
+          {certainCorrections.length > 0 && (
+            <Button
+              variant="link"
+              icon="auto-fix"
+              label={t('exam.applyFixes')}
+              onPress={() => onChange(applyFixes(result.text, certainCorrections))}
+            />
+          )}
         </Block>
       )}
     </>

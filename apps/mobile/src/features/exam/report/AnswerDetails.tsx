@@ -36,7 +36,7 @@ export function AnswerDetails({ attemptId, answer }: { attemptId: string; answer
               isSpoken && <MisheardButton retractCorrection={() => retractCorrection(turnIndex, start)} />
             }
           />
-          {corrections.length > 0 && (
+          {corrections.length > 0 && corrections.every(({ alternatives }) => !alternatives) && (
             <AnswerText label={t('exam.correctedVersion')} text={applyFixes(text, corrections)} />
           )}
           <RecordingPlayer fileName={getRecordingName(attemptId, turnIndex)} />

@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 import { findExamTopic, findPointExample, getPromptScript, TIME_FRAME_TENSES } from '@coach/content';
-import type { AnswerReport, ExamReport, ExamTip } from '@coach/contract';
+import { listCertainCorrections, type AnswerReport, type ExamReport, type ExamTip } from '@coach/contract';
 import { applyFixes, ROLE_PLAY_MARKS, type UiLang } from '@coach/domain';
 import type { TFunction } from 'i18next';
 import type { DocumentBlock } from '@/features/exam/SharePdfButton';
@@ -71,7 +71,7 @@ export function listReportBlocks(
       ['h2', answer.prompt.text],
       ...answer.turns.flatMap(({ text, corrections, followUp }): DocumentBlock[] => [
         ...(followUp ? [['h2', followUp] satisfies DocumentBlock] : []),
-        ['p', applyFixes(text, corrections)],
+        ['p', applyFixes(text, listCertainCorrections(text, corrections))],
         ...corrections.map(({ message }): DocumentBlock => ['small', message]),
       ]),
       ...listMissedPointBlocks(answer, t, uiLang),
