@@ -20,14 +20,23 @@ import {
   isUnrecognized,
 } from './readings';
 import { agreesWithNominal, followsCopula, followsSubjectPronoun, precedesClauseVerb } from './taggingCues';
-import { isAdverb, isClitic, isConjunction, isDeterminer, isName, isPreposition, isVerb } from './tags';
+import { isAdverb, isClitic, isConjunction, isDeterminer, isName, isNoun, isPreposition, isVerb } from './tags';
 import { BOUNDARY, isWord, type Tag, type Token } from './token';
+import { followsClauseVerb } from './clauses';
+import { findOutermostPhrase } from './nounPhrases';
 
 /** Whether the word after token fits as the verb of a subordinate clause that opens right before token. */
 function precedesSubordinateVerb(token: Token): boolean {
   if (token.previous.word !== 'que')
     return isIn(token.previous, CONJUNCTIONS.subordinators) && token.previous.word !== 'como';
   return isFollowedBy(token, ANY_TOKEN, isDelimiter) || hasTense(token.next, 'presentSubjunctive');
+}
+
+/** Whether token may repeat an object that opens its clause: esa parte la invento. */
+function followsFrontedObject(token: Token, article: Nominal): boolean {
+  const phrase = findOutermostPhrase(token.previous);
+  if (!phrase || !isNoun(phrase.head) || followsClauseVerb(token) || precedesClauseVerb(token.next)) return false;
+  return agreesWithNominal(article, phrase.head);
 }
 
 /** Distinguishes the pronoun in "la ayuda mucho" from the article in "la ayuda llegó". */
@@ -46,6 +55,7 @@ function isObjectClitic(token: Token, article: Nominal): boolean {
   const disagrees = !agreesWithNominal(article, homograph);
   if (!isListed(homograph) && !isRare(homograph) && disagrees) return true;
   if (isVerb(previous)) return false;
+  if (disagrees && followsFrontedObject(token, article)) return true;
   if (previous.word === 'no' || followsSubjectPronoun(token)) return true;
   if (canBeCoreVerb(homograph)) return disagrees || isIn(previous, ADVERBS.preverbal);
   return disagrees && precedesSubordinateVerb(token);

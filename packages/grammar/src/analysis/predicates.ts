@@ -5,7 +5,7 @@ import { isClauseBoundary, isCoordinator, isDelimiter, isFirstToken } from './bo
 import { findNextClauseVerb } from './clauses';
 import { isInsidePredicate } from './copulas';
 import { findImpliedSubject } from './impliedSubjects';
-import { findHeadNoun } from './nounPhrases';
+import { findHeadNoun, isPlainDeterminer } from './nounPhrases';
 import {
   ANY_TOKEN,
   findPreviousToken,
@@ -18,9 +18,9 @@ import {
   skipBackward,
   skipForward,
 } from './patterns';
-import { hasPerson } from './readings';
+import { hasPerson, isSubjectPronoun } from './readings';
 import { analyzeSubject, findAntecedent, findPreverbalPhrase, findSubject } from './subjects';
-import { isAdjective, isAdverb, isBoundary, isDeterminer, isNumeral, isVerb } from './tags';
+import { isAdjective, isAdverb, isBoundary, isDeterminer, isName, isNumeral, isVerb } from './tags';
 import { BOUNDARY, getFeatures, listTokens, type Token } from './token';
 import { findConjugatedVerb, findPreverbalToken, getPerson, isFiniteVerb, isGerund, isInfinitive } from './verbs';
 
@@ -92,9 +92,20 @@ function precedesSubjectClause(copula: Token): boolean {
   );
 }
 
+/** Whether a phrase after the predicate may be the subject of verb: una vergüenza que esté sucio el río. */
+function mayPrecedeSubject(verb: Token): boolean {
+  const firstToken = skipForward(verb, isVerb, isInsidePredicate);
+  const isTimePhrase = isIn(findHeadNoun(firstToken) ?? BOUNDARY, NOUNS.time);
+  return (
+    isAdjective(firstToken.previous) &&
+    isAnyOf(firstToken, isPlainDeterminer, isName, isSubjectPronoun) &&
+    !isTimePhrase
+  );
+}
+
 function inferSubject(verb: Token, number: GrammaticalNumber): Controller | undefined {
-  const subject =
-    findAntecedent(verb) ?? findArticleSubject(verb) ?? findImpliedSubject(verb) ?? findPostposedSubject(verb);
+  const antecedent = mayPrecedeSubject(verb) ? undefined : findAntecedent(verb);
+  const subject = antecedent ?? findArticleSubject(verb) ?? findImpliedSubject(verb) ?? findPostposedSubject(verb);
   return subject ?? (number === 'plural' ? findPartitiveComplement(verb) : undefined);
 }
 

@@ -21,7 +21,14 @@ import {
   skipBackward,
   skipForward,
 } from './patterns';
-import { canBeParticiple, canBeThirdPerson, hasPerson, isFiniteReading, isSubjectPronoun } from './readings';
+import {
+  canBeParticiple,
+  canBeThirdPerson,
+  hasPerson,
+  isFiniteReading,
+  isLikelySubjunctive,
+  isSubjectPronoun,
+} from './readings';
 import {
   isAdjective,
   isAdverb,
@@ -204,12 +211,18 @@ export function hasHumanSubject(verbForm: Token): boolean {
   return (verb.entry.verbs.some(isFiniteReading) && !canBeThirdPerson(verb)) || findSubject(verb)?.isHuman === true;
 }
 
+/** Whether phrase may evaluate the clause of verb: es una vergüenza que esté sucio, qué alegría que estén aquí. */
+function mayEvaluateClause({ firstToken }: NounPhrase, verb: Token): boolean {
+  return isLikelySubjunctive(verb) && isAnyOf(skipBackward(firstToken, isAdverb), 'qué', VERBS.evaluating);
+}
+
 /** Returns the antecedent of the relative "que" before verb: las personas que son famosas. */
 export function findAntecedent(verb: Token): Subject | undefined {
   const relative = findPreverbalToken(verb);
   const phrase = relative.word === 'que' ? findPhraseEndingAt(relative.previous) : undefined;
   // The clause may describe either noun of a compound: un coche bomba.
   if (!phrase || !canBeAntecedent(phrase.head) || isNoun(phrase.head.previous)) return undefined;
+  if (mayEvaluateClause(phrase, verb)) return undefined;
   const preposition = findPreposition(phrase);
   // After a definite place, "que" may give a reason: vamos a la mesa que está listo.
   const takesRelativeClause = preposition?.word === 'con' || isIn(phrase.firstToken, DETERMINERS.indefinite);

@@ -116,8 +116,11 @@ function isUsedAsDegreeAdverb({ word, previous, next }: Token): boolean {
 }
 
 function isUsedAsPreposition(token: Token): boolean {
-  const precedesNounPhrase = canBeDeterminer(token.next) || token.next.entry.partOfSpeech === 'pronoun';
-  return isIn(token, PREPOSITIONS.adjectiveHomograph) && precedesNounPhrase && !isClitic(token.previous);
+  const { previous, next } = token;
+  if (!isIn(token, PREPOSITIONS.adjectiveHomograph) || isClitic(previous)) return false;
+  if (canBeDeterminer(next) || next.entry.partOfSpeech === 'pronoun') return true;
+  // Before a bare noun it may be the adjective: de bajo coste, un bajo nivel.
+  return isAnyOf(next, isLikelyNoun, canBeNumeral) && !isAnyOf(previous, isDeterminer, isPreposition, ADVERBS.degree);
 }
 
 function tagAdverbHomograph(token: Token): Tag {

@@ -1,4 +1,4 @@
-import { ADVERBS, CONJUNCTIONS, NOUNS } from '../data/wordClasses';
+import { ADVERBS, CONJUNCTIONS, NOUNS, PRONOUNS } from '../data/wordClasses';
 import { agreesWith } from '../lexicon/inflection';
 import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
 import { isDelimiter } from './boundaries';
@@ -17,13 +17,14 @@ import {
   canBeThirdPerson,
   hasPerson,
   hasTense,
+  isLikelyNoun,
   isListed,
   isOnlyFinite,
   isRare,
 } from './readings';
-import { followsCopula, followsSubjectPronoun } from './taggingCues';
+import { followsCopula, followsSubjectPronoun, precedesClauseVerb } from './taggingCues';
 import { isAdjective, isClitic, isDeterminer, isName, isNoun, isNumeral, isPreposition, isVerb } from './tags';
-import { isWord, type Token } from './token';
+import { isSingular, isWord, type Token } from './token';
 
 /** After a noun, a first or second person with no object is an adjective that fails to agree: los ríos largas. */
 function isDisagreeingAdjective(token: Token): boolean {
@@ -58,6 +59,14 @@ function opensVerbComplement(token: Token): boolean {
   return isAnyOf(token, canBeDeterminer, canBeInfinitive) ? token.word !== 'del' : isWord(token) && canBeNumeral(token);
 }
 
+/** Whether token is the only possible verb between a subject and an object: ese hombre oculta algo. */
+function linksSubjectToObject(token: Token): boolean {
+  const { previous, next } = token;
+  const followsSubject = isName(previous) || (isNoun(previous) && isSingular(previous));
+  if (!followsSubject || !hasPerson(token, '3s')) return false;
+  return isAnyOf(next, PRONOUNS.neuterObject, isLikelyNoun, 'a') && !precedesClauseVerb(token);
+}
+
 /** Decides whether a word that is both a conjugated verb and a noun or adjective is the verb. */
 export function isVerbInContext(token: Token): boolean {
   const { entry, previous, next } = token;
@@ -74,6 +83,7 @@ export function isVerbInContext(token: Token): boolean {
     return false;
 
   if (opensVerbComplement(next) || (previous.word === 'que' && hasTense(token, 'presentSubjunctive'))) return true;
+  if (linksSubjectToObject(token)) return true;
   if (isNoun(previous) || isName(previous)) return canBeCoreVerb(token) || !isListed(token) || !canBeAdjective(token);
   if (!canBeCoreVerb(token)) return !isListed(token) && !isRare(token);
   return previous.word !== 'qué' && !isListItem(token);

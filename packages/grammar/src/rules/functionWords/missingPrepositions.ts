@@ -92,6 +92,8 @@ function checkTimeAdverb(adverb: Token): Finding | undefined {
 function isDestination(noun: Token, verb: Token): boolean {
   if (isIn(noun, NOUNS.place)) return true;
   if (getLemma(noun) === 'clase') return !isAnyOf(verb, 'fuimos', 'vamos');
+  // An infinitive shows no person, so a thing may be its subject: se va a ir la luz.
+  if (isInfinitive(verb) && !hasHumanSubject(verb)) return false;
   const mayBeSubject = isAnyOf(noun, isPersonNoun, NOUNS.partitive, NOUNS.humanGroup);
   return isListed(noun) && !canBeAdjective(noun) && !mayBeSubject && !isFormOf(verb, 'ser');
 }

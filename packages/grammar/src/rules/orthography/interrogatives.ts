@@ -19,6 +19,7 @@ import {
   isFirstToken,
   isFollowedBy,
   isIn,
+  isLikelyNoun,
   isLikelySubjunctive,
   isListed,
   isName,
@@ -31,7 +32,7 @@ import {
   skipBackward,
   type Token,
 } from '../../analysis';
-import { DETERMINERS, MARKERS, NOUNS, PRONOUNS, VERBS } from '../../data/wordClasses';
+import { DETERMINERS, MARKERS, NOUNS, PREPOSITIONS, PRONOUNS, VERBS } from '../../data/wordClasses';
 import { indexByPlainForm, removeDiacritics } from '../../text/orthography';
 import { replaceToken, replaceTokens } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
@@ -85,11 +86,18 @@ function opensExclamation(token: Token): boolean {
   return isAnyOf(next, 'bien', canBeAdjective) || (canBeNoun(next) && !canBeFinite(next));
 }
 
+/** Whether "que" forms a conjunction with the preposition before it: ¿Sin que lo sepa?, ¿Desde que llegaste? */
+function endsCompoundConjunction(token: Token): boolean {
+  if (token.word !== 'que' || isLikelyNoun(token.next)) return false;
+  return isIn(token.previous, PREPOSITIONS.beforeClause) || isLikelySubjunctive(findNextToken(token, isCertainVerb));
+}
+
 function opensDirectQuestion(token: Token): boolean {
   const opener = skipBackward(token, canBePreposition, 'y');
   const opensSentence = isAnyOf(opener, isBoundary, '¿') || (opener.word === ',' && opener.previous.word === 'hola');
   if (!opensSentence || findNextToken(token, isDelimiter).word !== '?') return false;
-  return canBePreposition(token.previous) || (precedesQuestionBody(token) && !opensSubordinateClause(token));
+  if (canBePreposition(token.previous)) return !endsCompoundConjunction(token);
+  return precedesQuestionBody(token) && !opensSubordinateClause(token);
 }
 
 /** Whether token opens a question with a conjugated verb, as the object of mainVerb. */

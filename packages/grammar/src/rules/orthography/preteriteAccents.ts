@@ -66,7 +66,10 @@ function isInPastTimeClause(verb: Token): boolean {
 function isLicensedSubjunctive(verb: Token): boolean {
   const isLicensor = (token: Token): boolean =>
     isIn(token, MARKERS.subjunctiveLicensor) && token.previous.word !== 'así';
-  return hasPreviousToken(verb, isLicensor, 8) || isIn(verb.next, MARKERS.afterIndependentSubjunctive);
+  const followsRequest = isIn(findPreverbalToken(verb), VERBS.request);
+  return (
+    followsRequest || hasPreviousToken(verb, isLicensor, 8) || isIn(verb.next, MARKERS.afterIndependentSubjunctive)
+  );
 }
 
 /** A present subjunctive with no licensor, and that cannot be a command, is a preterite: ayer me quede, yo llegue. */

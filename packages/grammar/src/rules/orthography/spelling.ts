@@ -41,6 +41,9 @@ const MAX_NAME_COST = 10;
 const MAX_ENGLISH_COST = 15;
 const MIN_AMBIGUOUS_WORD_LENGTH = 5;
 const GENDER_NEUTRAL_SUFFIX = /[^aeiou]xs?$/;
+const DEMONYM_SUFFIX = /u?(és|esas?|eses|eñ[oa]s?|enses?)$/;
+/** The endings that a place name drops before DEMONYM_SUFFIX. */
+const PLACE_NAME_ENDINGS = ['', 'a', 'e', 'o'];
 
 const PHRASES_BY_FUSED_WORD = readMap('tables/fused-words.tsv', 'misspelling', 'phrase');
 
@@ -76,11 +79,18 @@ function checkSplitWord(token: Token): Finding | undefined {
   return createFinding('splitWord', replaceTokens(token, next, word + next.word));
 }
 
+/** The dictionary lists many places without the word for their people: Vigo, vigués. */
+function isDemonym({ word }: Token, lexicon: Lexicon): boolean {
+  const stem = word.replace(DEMONYM_SUFFIX, '');
+  return stem !== word && PLACE_NAME_ENDINGS.some((ending) => lexicon.isProperName(capitalize(stem + ending)));
+}
+
 /** An unknown word close to a known one is a misspelling of it: professor. */
 function checkSpelling(token: Token, { lexicon, speller, mode }: RuleContext): Finding | undefined {
   if (mode === 'speech' || !isMisspelled(token) || GENDER_NEUTRAL_SUFFIX.test(token.word)) return undefined;
   if (lexicon.isProperName(capitalize(token.word)) && !lexicon.isEnglishWord(token.word)) return undefined;
 
+  if (isDemonym(token, lexicon)) return undefined;
   const maxCost = getMaxCost(token, lexicon);
   const suggestions = speller
     .findSuggestions(token.word)

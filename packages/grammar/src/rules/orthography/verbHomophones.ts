@@ -9,6 +9,7 @@ import {
   canBeFormOf,
   canBeGerund,
   canBeInfinitive,
+  canBePerfectParticiple,
   canBePreposition,
   findNextToken,
   hasPreviousToken,
@@ -28,8 +29,10 @@ import { ADJECTIVES, ADVERBS, DETERMINERS, MARKERS, PREPOSITIONS, PRONOUNS, VERB
 import { isPhraseBoundary, isPlausibleNoun } from './homophoneCues';
 
 /** Whether the adjective after token is its predicate, and not the start of a noun phrase: esta vieja casa. */
-function precedesPredicate({ previous, next: adjective }: Token): boolean {
+function precedesPredicate({ word, previous, next: adjective }: Token): boolean {
   if (isAnyOf(adjective.next, isPlausibleNoun, isName)) return false;
+  // "Estás" takes a singular predicate, while the demonstrative agrees with a plural: estas pisadas.
+  if (word === 'estas' && adjective.entry.adjective?.number === 'plural') return false;
   const mayBeNominalized = isPlausibleNoun(adjective) || isFollowedBy(adjective, ',', 'que');
   return (
     isAnyOf(previous, MARKERS.beforeVerb, isName, isPlausibleNoun) || !mayBeNominalized || adjective.word.endsWith('o')
@@ -55,6 +58,7 @@ function isEstarIndicative(token: Token): boolean {
   if (isAnyOf(previous, canBePreposition, 'toda', 'todas')) return false;
   if (isAnyOf(previous, 'dónde', 'cómo') && (!isPlausibleNoun(next) || isName(next))) return true;
   if (isName(next) || isAnyOf(previous, isOnlyFinite, canBeInfinitive)) return false;
+  if (canBePerfectParticiple(previous) && canBeFormOf(previous.previous, 'haber')) return false;
   if (canBeClitic(previous) || canBeGerund(next)) return true;
   if (mayBeDemonstrativePronoun(token)) return false;
   if (canBeAdjective(next)) return precedesPredicate(token);

@@ -1,0 +1,31 @@
+import { describe, expect, it } from 'vitest';
+import { findMatches } from '../test/correctText';
+
+describe('a correct sentence that resembles an error', () => {
+  it.each([
+    ['a subject after the predicate', '¡Qué alegría que esté sano el niño!'],
+    ['a subject after the predicate', 'Es una vergüenza que esté tan sucio el río.'],
+    ['a subject after the predicate', 'Avisó la vecina que está roto el ascensor.'],
+    ['a noun that evaluates a clause', 'Es una vergüenza que esté tan sucio.'],
+    ['a noun that evaluates a clause', 'Me da rabia que esté cerrado.'],
+    ['"bajo" before a bare noun', 'La cámara está bajo garantía.'],
+    ['"bajo" before a bare noun', 'Las obras siguen bajo control.'],
+    ['the subject of the infinitive "ir"', 'Se ha vuelto a ir la luz.'],
+    ['the subject of the infinitive "ir"', 'Aquí debe ir la firma.'],
+    ['a pronoun that repeats a fronted object', 'Esa parte la invento.'],
+    ['a pronoun that repeats a fronted object', 'La ropa vieja la regalo.'],
+    ['a verb that is spelled like an adjective', 'Ese hombre oculta algo.'],
+    ['a verb that is spelled like an adjective', 'El gobierno oculta información.'],
+    ['a demonstrative before a participle', '¿Quién habrá dejado estas pisadas?'],
+    ['a demonstrative before a participle', 'Mira bien estas pisadas.'],
+    ['a request with no "que"', 'Le ruego me indique el plazo.'],
+    ['a request with no "que"', 'Le agradezco me confirme la hora.'],
+    ['a conjunction that opens a question', '¿Sin que nadie lo sepa?'],
+    ['a conjunction that opens a question', '¿Para que lo sepan todos?'],
+    ['a conjunction that opens a question', '¿Desde que llegaste?'],
+    ['the word for the people of a known place', 'El equipo vigués ganó.'],
+    ['the word for the people of a known place', 'Tengo dos amigas viguesas.'],
+  ])('accepts %s: %s', async (_, text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
