@@ -23,6 +23,7 @@ describe('a correct sentence that resembles an error', () => {
     ['a conjunction that opens a question', '¿Sin que nadie lo sepa?'],
     ['a conjunction that opens a question', '¿Para que lo sepan todos?'],
     ['a conjunction that opens a question', '¿Desde que llegaste?'],
+    ['a predicate after an adverb of place', 'El lago es allí profundo.'],
     ['the word for the people of a known place', 'El equipo vigués ganó.'],
     ['the word for the people of a known place', 'Tengo dos amigas viguesas.'],
   ])('accepts %s: %s', async (_, text) => {

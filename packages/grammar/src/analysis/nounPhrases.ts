@@ -28,7 +28,7 @@ import {
   isPronoun,
   isUnknown,
 } from './tags';
-import { getLemma, isDigits, isPersonNoun, type Token } from './token';
+import { getLemma, isDigits, isFeminine, isPersonNoun, type Token } from './token';
 import { getPerson } from './verbs';
 
 export interface NounPhrase {
@@ -68,7 +68,9 @@ function isPrenominalAdjective(adjective: Token): boolean {
   const { previous, next } = adjective;
   if (isAnyOf(previous, isDeterminer, isNumeral, isInnerDegreeAdverb)) return true;
   if (isAnyOf(previous, isNoun, 'lo') || matchPhrase(previous, PHRASES.adverbialWithAdjective)) return false;
-  return isNoun(next) && isIn(adjective, ADJECTIVES.prenominal);
+  // A masculine ordinal may be an adverb or a course of a meal: de segundo carne.
+  const isFeminineOrdinal = isIn(adjective, ADJECTIVES.ordinal) && isFeminine(adjective);
+  return isNoun(next) && (isFeminineOrdinal || isIn(adjective, ADJECTIVES.prenominal));
 }
 
 /** Whether token modifies the same noun as the token after it. */

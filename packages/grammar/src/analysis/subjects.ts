@@ -3,7 +3,7 @@ import { ADJECTIVES, CONJUNCTIONS, DETERMINERS, NOUNS, PRONOUNS, VERBS } from '.
 import { MASCULINE_SINGULAR, type Features } from '../lexicon/inflection';
 import { getGivenNameGender } from '../lexicon/names';
 import { getThirdPerson, isFirstPerson, isThirdPerson, SUBJECT_PRONOUNS } from '../lexicon/pronouns';
-import { isClauseBoundary, isDelimiter } from './boundaries';
+import { isClauseBoundary, isDelimiter, isFirstToken } from './boundaries';
 import { followsMainClause, startsClause, startsRunOnClause } from './clauseStarts';
 import { getPhraseFeatures } from './nounFeatures';
 import { findOutermostPhrase, findPhraseEndingAt, findPreposition, type NounPhrase } from './nounPhrases';
@@ -100,6 +100,10 @@ function opensCoordinatedSubject({ firstToken, head }: Subject): boolean {
 /** Decides whether the "y" before subject joins it to another noun phrase or opens its clause. */
 function resolveCoordination(subject: Subject): Subject | undefined {
   const conjunction = subject.firstToken.previous;
+  if (isFirstToken(conjunction)) {
+    // An indefinite phrase may be a fronted object: Y muchas cosas dijo.
+    return isAnyOf(subject.firstToken, DETERMINERS.specific, isSubjectPronoun, isName) ? subject : undefined;
+  }
   if (hasPreviousToken(conjunction, 'entre', 5)) return undefined;
 
   const leftEnd = skipBackward(conjunction, ',');

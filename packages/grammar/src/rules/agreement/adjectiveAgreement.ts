@@ -8,6 +8,7 @@ import {
   findHeadNoun,
   findPhraseEndingAt,
   findPreposition,
+  findPreviousToken,
   getFeatures,
   getLemma,
   getNominal,
@@ -24,11 +25,13 @@ import {
   isIn,
   isListed,
   isListSeparator,
+  isName,
   isNoun,
   isPlural,
   isPrecededBy,
   isPreposition,
   isSingular,
+  isVerb,
   listPhraseChain,
   matchAfter,
   matchBefore,
@@ -47,9 +50,23 @@ function isCoordinatedPhrase({ firstToken }: NounPhrase): boolean {
   return isCoordinator(conjunction) && findPhraseEndingAt(conjunction.previous) !== undefined;
 }
 
+/** Whether phrase ends a coordination of exactly two nouns, both feminine. */
+function endsFemininePair({ firstToken, head }: NounPhrase): boolean {
+  const [leftEnd] = matchBefore(firstToken, ANY_TOKEN, isCoordinator);
+  const leftPhrase = leftEnd && findPhraseEndingAt(leftEnd);
+  if (!leftPhrase || !isFeminine(head) || !isFeminine(leftPhrase.head)) return false;
+  return !isAnyOf(
+    findPreviousToken(leftPhrase.firstToken, anyOf(isVerb, isNoun, isName, isListSeparator)),
+    isNoun,
+    isName,
+    isListSeparator,
+  );
+}
+
 /** A plural adjective may describe several coordinated nouns: camisa y falda rojas. */
 function mayModifyCoordination(adjective: Token, phrase: NounPhrase): boolean {
   const isFeminineAfterMasculine = isFeminine(adjective) && getPhraseFeatures(phrase.head).gender === 'masculine';
+  if (getFeatures(adjective).gender === 'masculine' && endsFemininePair(phrase) && isPlural(phrase.head)) return false;
   return isPlural(adjective) && !isFeminineAfterMasculine && listPhraseChain(phrase).some(isCoordinatedPhrase);
 }
 

@@ -354,3 +354,50 @@ describe('gustar agrees with its theme, and its experiencer is an indirect objec
     expect(await findMatches(text)).toEqual([]);
   });
 });
+
+describe('a subject after an opening "y" or a comma', () => {
+  it.each([
+    ['Y mis primos vive aquí.', 'Y mis primos viven aquí.'],
+    ['Y la sopa está frío.', 'Y la sopa está fría.'],
+    ['Aquella tarde, yo quiso salir.', 'Aquella tarde, yo quise salir.'],
+  ])('corrects %s', async (text, expected) => {
+    expect((await correctText(text)).corrected).toBe(expected);
+  });
+
+  it.each(['Ana, Luis, yo fuimos al cine.', 'Y la cena la hago yo.', 'Y muchas cosas dijo.'])(
+    'accepts %s',
+    async (text) => {
+      expect(await findMatches(text)).toEqual([]);
+    },
+  );
+});
+
+describe('a pronoun takes the number of its referent', () => {
+  it.each([
+    ['Las amigas con quien vivo son de Lima.', 'Las amigas con quienes vivo son de Lima.'],
+    ['Llamé a mis tíos, quien viven lejos.', 'Llamé a mis tíos, quienes viven lejos.'],
+    ['A nadie les gusta esperar.', 'A nadie le gusta esperar.'],
+  ])('corrects %s', async (text, expected) => {
+    expect((await correctText(text)).corrected).toBe(expected);
+  });
+
+  it.each(['Deja a los niños con quien quieras.', 'Vino uno de mis tíos, quien vive lejos.'])(
+    'accepts %s',
+    async (text) => {
+      expect(await findMatches(text)).toEqual([]);
+    },
+  );
+});
+
+describe('a modifier of a noun with no determiner', () => {
+  it.each([
+    ['Compro verduras y frutas frescos.', 'Compro verduras y frutas frescas.'],
+    ['Es un libro de segunda curso.', 'Es un libro de segundo curso.'],
+  ])('corrects %s', async (text, expected) => {
+    expect((await correctText(text)).corrected).toBe(expected);
+  });
+
+  it.each(['Compro tomates y frutas frescos.', 'Quiero de segundo carne.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});

@@ -185,6 +185,7 @@ function findExpectedClitic(experiencer: NounPhrase, verb: Token): string | unde
 
   const opensClause = isAnyOf(skipBackward(preposition, isAdverb), isDelimiter, 'que', CONJUNCTIONS.contrastOrCause);
   if (!isIn(preposition, PREPOSITIONS.formsOfA) || !opensClause) return undefined;
+  if (isIn(head, PRONOUNS.indefinitePerson)) return 'le';
   if (isPronoun(head)) return DATIVES_BY_STRESSED_PRONOUN.get(head.word);
   if (isPersonNoun(head)) return isPlural(head) ? 'les' : 'le';
   const endsList = hasPreviousToken(preposition, 'a', 5);

@@ -21,6 +21,7 @@ import {
   isAdverb,
   isAnyOf,
   isClauseBoundary,
+  isClitic,
   isDeterminer,
   isFeminine,
   isFiniteVerb,
@@ -43,6 +44,7 @@ import {
   matchAfter,
   matchBefore,
   precedesClauseVerb,
+  skipBackward,
   skipForward,
   type NounPhrase,
   type Token,
@@ -174,6 +176,19 @@ function checkCual(relative: Token): Finding | undefined {
   return requireAgreement(relative, createNominal(relative.word, createParadigm('cual', 'cual')), controller);
 }
 
+/** "Quien" takes the number of its antecedent: las amigas con quien vivo. */
+function checkQuien(relative: Token): Finding | undefined {
+  const antecedent =
+    relative.word === 'quien' ? findPhraseEndingAt(skipBackward(relative, ',', isPreposition)) : undefined;
+  if (!antecedent || !isPersonNoun(antecedent.head) || !isPlural(antecedent.head)) return undefined;
+  // After a verb, "quien" may have no antecedent: deja a los niños con quien quieras.
+  const hasAntecedent = isPreposition(relative.previous)
+    ? isFirstToken(antecedent.firstToken)
+    : getPerson(skipForward(relative, isClitic, isAdverb)) === '3p';
+  if (!hasAntecedent) return undefined;
+  return createFinding('agreement.plural', replaceToken(relative, 'quienes'), { controller: antecedent.head });
+}
+
 /** An article agrees with the pronoun "otro": los otras. */
 function checkArticleBeforeOtro(article: Token): Finding | undefined {
   const pronoun = article.next;
@@ -208,6 +223,7 @@ export const pronounAgreementRules: Rule[] = [
   { check: checkDemonstrativeSubject, tags: ['pronoun'] },
   { check: checkRelativeArticle, tags: ['determiner'] },
   { check: checkCual, tags: ['pronoun'] },
+  { check: checkQuien, tags: ['pronoun'] },
   { check: checkArticleBeforeOtro, tags: ['determiner'] },
   { check: checkUnoInRange, tags: ['determiner', 'pronoun'] },
   { check: checkAdjectiveAfterAlgo, tags: ['adjective', 'noun'] },

@@ -93,6 +93,13 @@ function mayHaveOtherRole(verb: Token, { person, tense }: FiniteReading, subject
   );
 }
 
+/** Whether subject may be the last item of a list, or an apposition, so that the verb agrees with more than it. */
+function mayEndList(subject: Subject, { person }: FiniteReading): boolean {
+  if (!subject.mayBeCoordinated) return false;
+  if (!isSubjectPronoun(subject.head)) return isPluralPerson(person) || subject.firstToken.previous.word === ',';
+  return subject.person === '1p' ? person === '1p' : isPluralPerson(person);
+}
+
 function agreesWithSubject(verb: Token, reading: FiniteReading, subject: Subject): boolean {
   const allowsCommand = isPronoun(verb.previous);
   const hasSamePerson = verb.entry.verbs.some(
@@ -100,9 +107,8 @@ function agreesWithSubject(verb: Token, reading: FiniteReading, subject: Subject
   );
   const mixesTuAndVos = [subject.person, reading.person].every((person) => person === 'vos' || person === '2s');
   const includesListener = subject.isCoordinated && reading.person === '2p';
-  const mayEndList =
-    subject.mayBeCoordinated && (isPluralPerson(reading.person) || subject.firstToken.previous.word === ',');
-  return hasSamePerson || mixesTuAndVos || includesListener || mayEndList;
+
+  return hasSamePerson || mixesTuAndVos || includesListener || mayEndList(subject, reading);
 }
 
 function conjugateForPerson(verb: Token, reading: FiniteReading, person: PersonOrVos): Edit {

@@ -323,3 +323,16 @@ describe('a set phrase has its own article, preposition and copula', () => {
     expect(await correctText(text)).toEqual({ corrected, patterns: [pattern] });
   });
 });
+
+describe('the position of an adjective that describes people', () => {
+  it.each([
+    ['Tiene verdes ojos.', 'Tiene ojos verdes.'],
+    ['Salgo con mis amigas mejores.', 'Salgo con mis mejores amigas.'],
+  ])('corrects %s', async (text, expected) => {
+    expect((await correctText(text)).corrected).toBe(expected);
+  });
+
+  it.each(['Me miró con sus verdes ojos.', 'Deseo a mis amigos mejores tiempos.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});

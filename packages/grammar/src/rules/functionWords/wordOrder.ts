@@ -18,6 +18,7 @@ import {
   isListed,
   isNoun,
   isPersonNoun,
+  isPlural,
   isPrecededBy,
   isVerb,
   type Token,
@@ -28,7 +29,11 @@ import { replaceTokens } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
 
 function mustFollowNoun(adjective: Token, noun: Token): boolean {
-  if (canBeAdjectiveOf(adjective, ADJECTIVES.color)) return isIn(noun, NOUNS.withoutEpithet);
+  if (canBeAdjectiveOf(adjective, ADJECTIVES.color)) {
+    // A literary epithet has a determiner: sus verdes ojos.
+    const describesPerson = isIn(noun, NOUNS.personalAttribute) && !isDeterminer(adjective.previous);
+    return describesPerson || isIn(noun, NOUNS.withoutEpithet);
+  }
   // A nationality may itself be the noun, before an apposition or a verb: el español medio, la francesa cocina.
   if (canBeNationality(adjective)) return isDeterminer(adjective.previous) && !isAnyOf(noun, isPersonNoun, canBeVerb);
   return isInflectionOf(adjective, 'favorito');
@@ -39,7 +44,7 @@ function checkAdjectivePosition(token: Token): Finding | undefined {
   const { adjective } = token.entry;
   const noun = token.next;
   if (!adjective || !isNoun(noun) || !isListed(noun) || isAnyOf(noun, canBeAdjective, canBeCoreVerb)) return undefined;
-  if (!isAnyOf(token.previous, isDeterminer, isVerb) || !mustFollowNoun(token, noun)) return undefined;
+  if (!isAnyOf(token.previous, isDeterminer, isVerb, 'y') || !mustFollowNoun(token, noun)) return undefined;
   const namesSchoolSubject = ADJECTIVES.language.has(adjective.lemma) && isIn(noun, NOUNS.coursework);
   const modifier = namesSchoolSubject ? `de ${adjective.lemma}` : inflectNominal(adjective, getFeatures(noun));
   return createFinding('adjectivePosition', replaceTokens(token, noun, `${noun.word} ${modifier}`), {
@@ -53,7 +58,9 @@ function checkMejorPosition(adjective: Token): Finding | undefined {
   if (!isInflectionOf(adjective, 'mejor') || getLemma(noun) !== 'amigo') return undefined;
   // After an object, or before "que" or an adjective, it may be an adverb: conozco a mi amigo mejor.
   const isSubjectOrPredicate = isPrecededBy(noun, anyOf(isDelimiter, 'ser', 'de'), DETERMINERS.possessive);
-  if (!isSubjectOrPredicate || isAnyOf(adjective.next, 'que', isAdjective)) return undefined;
+  const isPluralAdjective =
+    isPlural(adjective) && isPrecededBy(noun, DETERMINERS.possessive) && !isNoun(adjective.next);
+  if (!(isSubjectOrPredicate || isPluralAdjective) || isAnyOf(adjective.next, 'que', isAdjective)) return undefined;
   return createFinding('mejorPosition', replaceTokens(noun, adjective, `${adjective.word} ${noun.word}`), {
     adjective,
   });

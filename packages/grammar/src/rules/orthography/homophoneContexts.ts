@@ -166,7 +166,7 @@ function meansStill(token: Token): boolean {
 }
 
 /** After "todos", "cuidad" may be a command. */
-function meansCity({ previous }: Token): boolean {
+function followsModifier({ previous }: Token): boolean {
   return isAnyOf(previous, canBeDeterminer, canBeAdjective) && !isInflectionOf(previous, 'todo');
 }
 
@@ -188,6 +188,7 @@ export const HOMOPHONE_CONTEXTS: Record<string, TokenPredicate> = {
   ...VERB_CONTEXTS,
   always: ANY_TOKEN,
   followsMasculineDeterminer,
+  followsModifier,
   isDemonstrative,
   isElArticle,
   isElPronoun,
@@ -200,7 +201,6 @@ export const HOMOPHONE_CONTEXTS: Record<string, TokenPredicate> = {
   isTuPronoun,
   lacksObject,
   meansBaby,
-  meansCity,
   meansCold,
   meansEnglish,
   meansFather,

@@ -41,7 +41,8 @@ const MAX_NAME_COST = 10;
 const MAX_ENGLISH_COST = 15;
 const MIN_AMBIGUOUS_WORD_LENGTH = 5;
 const GENDER_NEUTRAL_SUFFIX = /[^aeiou]xs?$/;
-const DEMONYM_SUFFIX = /u?(és|esas?|eses|eñ[oa]s?|enses?)$/;
+/** A stem that ends in "g" adds a "u" before the suffix. */
+const DEMONYM_SUFFIX = /u?(?<!g)(és|esas?|eses|eñ[oa]s?|enses?)$/;
 /** The endings that a place name drops before DEMONYM_SUFFIX. */
 const PLACE_NAME_ENDINGS = ['', 'a', 'e', 'o'];
 

@@ -30,6 +30,7 @@ import { createFinding, type Finding, type Rule } from '../rule';
 
 function isDefiningAdjective(adjective: Token, verb: Token): boolean {
   if (isIn(adjective, ADJECTIVES.quality)) return true;
+
   // With an adverb of degree, a nationality describes behaviour: estás muy español.
   return (
     adjective.previous === verb && isAnyOf(adjective, canBeNationality, ADJECTIVES.profession) && hasHumanSubject(verb)
@@ -62,7 +63,8 @@ function findCategoryNoun(firstToken: Token, verb: Token): Token | undefined {
   const head = findHeadNoun(firstToken);
   if (!head || isAnyOf(head, NOUNS.time, NOUNS.distance, isJoinedToSpeaker)) return undefined;
   // With no subject of its own, the infinitive gives no location: estar una persona famosa es duro.
-  const isRole = isPersonNoun(head) && verb.word === 'estar' && isAnyOf(verb.previous, isBoundary, VERBS.liking);
+  const isRole =
+    isPersonNoun(head) && verb.word === 'estar' && isAnyOf(verb.previous, isBoundary, VERBS.liking, 'para');
   return isRole || hasHumanSubject(verb) || findSubject(verb) ? head : undefined;
 }
 

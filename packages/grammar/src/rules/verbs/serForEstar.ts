@@ -11,6 +11,7 @@ import {
   hasNextToken,
   hasTense,
   isAdjective,
+  isAdverb,
   isAnyOf,
   isBoundary,
   isClauseBoundary,
@@ -115,7 +116,9 @@ function checkSerWithLocation(verb: Token): Finding | undefined {
   const complement = findCopulaComplement(verb);
   const location = findLocation(complement);
   if (!location || !hasLocatableSubject(verb, location)) return undefined;
-  if (opensPredicate(location.next) || mayBeCleft(verb) || hasFrontedPredicate(verb)) return undefined;
+  const precedesAdjective = isAnyOf(location, isAdverb, isName) && isAdjective(location.next);
+  if (precedesAdjective || opensPredicate(location.next) || mayBeCleft(verb) || hasFrontedPredicate(verb))
+    return undefined;
   return createFinding('location', replaceVerb(verb, 'estar'), { complement });
 }
 

@@ -8,20 +8,25 @@ import {
   findSubject,
   getFiniteReading,
   getTense,
+  hasPerson,
   hasPreviousToken,
   hasTense,
   isAdverb,
   isAnyOf,
   isBoundary,
   isDelimiter,
+  isDerivedAdverb,
   isDeterminer,
   isFiniteVerb,
   isFollowedBy,
   isFormOf,
   isIn,
+  isLikelySubjunctive,
   isName,
   isNoun,
+  isPerfectParticiple,
   isPrecededBy,
+  listTokens,
   matchAfter,
   matchPhrase,
   mayOpenQuestion,
@@ -80,8 +85,16 @@ function findAdjectiveTrigger(adjective: Token): Trigger | undefined {
   return { firstToken: copula, lastToken: adjective.next, mainVerb: copula };
 }
 
+/** Whether a bare "que" after emotion gives its cause, unlike in "el miedo que tengo" and "tan feliz que lloro". */
+function isFeltEmotion(emotion: Token): boolean {
+  const verb = skipBackward(emotion, 'muy', 'mucho');
+  return isAnyOf(verb, 'estar', 'tener') && !isLikelySubjunctive(verb);
+}
+
 function findEmotionTrigger(emotion: Token): Trigger | undefined {
-  const [, lastToken] = isIn(emotion, MARKERS.emotionBeforeDeQue) ? matchAfter(emotion, 'de', 'que') : [];
+  if (!isIn(emotion, MARKERS.emotionBeforeDeQue)) return undefined;
+  const lastToken =
+    matchAfter(emotion, 'de', 'que')[1] ?? (isFeltEmotion(emotion) ? matchAfter(emotion, 'que')[0] : undefined);
   return lastToken && { firstToken: emotion, lastToken, mainVerb: findPreviousToken(emotion, isFiniteVerb) };
 }
 
@@ -130,8 +143,41 @@ function checkMainClauseSubjunctive(verb: Token): Finding | undefined {
   return createFinding('mainClauseSubjunctive', replaceToken(verb, form));
 }
 
+/** Whether conjunction follows a belief or a certainty that nothing earlier denies or questions. */
+function followsAssertion(conjunction: Token): boolean {
+  const { previous } = conjunction;
+  const isAssertion =
+    isIn(previous, VERBS.ownBelief) ||
+    (isIn(previous, ADJECTIVES.certainty) && skipBackward(previous, 'muy').word === 'es');
+  return isAssertion && !hasPreviousToken(previous, anyOf(MARKERS.negativeLicensor, isDerivedAdverb, 'menos'));
+}
+
+/** What the speaker holds true takes the indicative: creo que sea fácil. */
+function checkAssertedClause(conjunction: Token): Finding | undefined {
+  const verb =
+    conjunction.word === 'que' && followsAssertion(conjunction) ? findNextClauseVerb(conjunction) : undefined;
+  const reading = verb && getFiniteReading(verb);
+  if (!verb || reading?.tense !== 'presentSubjunctive' || hasTense(verb, 'present')) return undefined;
+  const isLicensed = listTokens(conjunction.next, verb).some(anyOf(MARKERS.subjunctiveLicensor));
+  if (isLicensed || isAnyOf(verb.next, MARKERS.afterIndependentSubjunctive, 'cual') || verb.word === 'pese')
+    return undefined;
+
+  // The first and the third person share one subjunctive form, so with no subject either may be meant.
+  const subject = findSubject(verb);
+  const persons = !subject && hasPerson(verb, '1s') ? (['3s', '1s'] as const) : [subject?.person ?? reading.person];
+  const [form, ...alternatives] = persons.flatMap(
+    (person) => reconjugateVerb(reading, { tense: 'present', person }) ?? [],
+  );
+  const edit =
+    form === 'ha' && !isPerfectParticiple(verb.next)
+      ? replaceToken(verb, 'hay')
+      : replaceToken(verb, form, alternatives);
+  return createFinding('mainClauseSubjunctive', edit);
+}
+
 export const subjunctiveRules: Rule[] = [
   { check: checkTrigger },
   { check: checkFutureTimeClause, tags: ['conjunction'] },
   { check: checkMainClauseSubjunctive, tags: ['verb'] },
+  { check: checkAssertedClause, tags: ['conjunction'] },
 ];

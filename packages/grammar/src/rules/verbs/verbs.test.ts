@@ -291,3 +291,23 @@ describe('the tense of a verb matches its time phrase', () => {
     expect(await findMatches(text)).toEqual([]);
   });
 });
+
+describe('an emotion takes the subjunctive, and an assertion the indicative', () => {
+  it.each([
+    ['Estoy orgulloso de que estudias tanto.', 'Estoy orgulloso de que estudies tanto.'],
+    ['Tengo miedo que llueve.', 'Tengo miedo de que llueva.'],
+    ['Creo que mis tíos tengan razón.', 'Creo que mis tíos tienen razón.'],
+    ['Es obvio que haya un error.', 'Es obvio que hay un error.'],
+  ])('corrects %s', async (text, expected) => {
+    expect((await correctText(text)).corrected).toBe(expected);
+  });
+
+  it.each([
+    'Estoy tan feliz que lloro.',
+    'No creo que tengan razón.',
+    'Creo que quizá tengan razón.',
+    'Creo que hagas lo que hagas te irá bien.',
+  ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
