@@ -25,8 +25,10 @@ export function useApiQuery<E extends JsonEndpoint>(
   return useQuery<Output<E>>({
     ...options,
     queryKey,
-    queryFn: async () => {
+    queryFn: async (context) => {
       const body = await api.call(endpoint, input);
+      // A superseded request can finish after its successor, and must not overwrite the newer offline copy.
+      if (context.signal.aborted) return body;
       try {
         saveResponse(store, JSON.stringify(queryKey), { body, receivedAt: clock.now().getTime() });
       } catch (error) {

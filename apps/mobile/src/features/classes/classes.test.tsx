@@ -85,6 +85,28 @@ it('keeps a post that arrived live for reading offline', async () => {
   expect(screen.getByText('Examen el viernes')).toBeOnTheScreen();
 });
 
+it('keeps a new post for reading offline when an older response arrives after it', async () => {
+  const { device, teacherApi, itemKey } = await openClassPage();
+  const { fetch } = device;
+  let releaseResponse;
+  device.fetch = async (url, options) => {
+    const response = await fetch(url, options);
+    const isFirstRead = !releaseResponse && new URL(url).pathname === endpoints.getMyClass.path;
+    return isFirstRead ? new Promise((resolve) => (releaseResponse = () => resolve(response))) : response;
+  };
+  await reopenScreen(device, '/class');
+  await waitFor(() => expect(releaseResponse).toBeDefined());
+  await teacherApi.createPost({ ...itemKey, body: 'Examen el viernes' });
+  await screen.findByText('Examen el viernes');
+
+  await act(async () => releaseResponse());
+  await pressControl('Resources');
+  act(() => device.setOnline(false));
+  await reopenScreen(device, '/class');
+
+  expect(screen.getByText('Examen el viernes')).toBeOnTheScreen();
+});
+
 it("opens a teacher's file in the share sheet", async () => {
   const { device, teacherApi, itemKey } = await openClassPage();
   await teacherApi.createResource({
