@@ -42,6 +42,8 @@ describe('a right translation', () => {
     ['Is there a bank here?', '¿Hay un banco aquí?', '¿Hay algún banco aquí?'],
     ["It's a good hotel.", 'Es un buen hotel.', 'Este es un hotel bueno.'],
     ['How much does the bread cost?', '¿Cuánto cuesta el pan?', '¿Cuál es el precio del pan?'],
+    ['Where do you live?', '¿Dónde vives?', '¿Tú dónde vives?'],
+    ['I gave them the keys.', 'Les di las llaves.', 'Les he dado las llaves.'],
     ['I want a window.', 'Quiero una ventana.', 'Quiero una vebtana'],
   ])('of "%s" (%s) can be "%s"', (en, es, answer) => {
     expect(judgeTranslation(en, es, answer).isCorrect).toBe(true);

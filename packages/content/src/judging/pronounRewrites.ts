@@ -35,7 +35,8 @@ export function rewriteOptionalPronouns(words: string[], key: SentenceKey, answe
     if (readings.length === 0) return [];
 
     const clitics = words.slice(findCliticStart(words, verbIndex), verbIndex);
-    const indexes = listPreverbalIndexes(words, verbIndex);
+    const isQuestion = isInClass(words[isInClass(words[0], 'prepositions') ? 1 : 0], 'questionWords');
+    const indexes = [...listPreverbalIndexes(words, verbIndex), ...(isQuestion ? [0] : [])];
     if (clitics.length > 0 && readings.some(({ infinitive }) => isInClass(infinitive, 'dativeVerbs'))) {
       return promptPronouns
         .filter(({ dative }) => clitics.includes(dative))

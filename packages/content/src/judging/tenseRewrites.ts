@@ -15,6 +15,8 @@ const ENGLISH_PRESENT_PROGRESSIVE =
 
 const ENGLISH_PAST_PROGRESSIVE = /\b(was|were)(n['’]t)?( \w+)? (?!going|\w*thing|\w*(interest|bor|amaz)ing)\w+ing\b/i;
 
+const ENGLISH_PAST = /ed\b|\bwe (had|spent|met|took|got|sat|slept|went|left|found|bought)\b/i;
+
 /** The simple form that can replace the periphrasis at index: ir a or acabar de + infinitive, estar + gerund, or haber + participle. */
 function rewritePeriphrasis(
   words: string[],
@@ -77,7 +79,8 @@ export function rewriteTenses(words: string[], key: SentenceKey): string[][] {
     listFiniteReadings(words, index)
       .filter(
         ({ tense }, readingIndex, [firstReading]) =>
-          readingIndex === 0 || (tense === 'preterite' && (firstReading?.tense === tense || /ed\b/.test(key.english))),
+          readingIndex === 0 ||
+          (tense === 'preterite' && (firstReading?.tense !== 'present' || ENGLISH_PAST.test(key.english))),
       )
       .flatMap((reading) => [
         ...listEquivalentForms(words, key, reading).map((form) => spliceWords(words, index, 1, form)),
