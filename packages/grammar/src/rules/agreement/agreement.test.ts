@@ -358,6 +358,7 @@ describe('gustar agrees with its theme, and its experiencer is an indirect objec
 describe('a subject after an opening "y" or a comma', () => {
   it.each([
     ['Y mis primos vive aquí.', 'Y mis primos viven aquí.'],
+    ['Cuando llueve, mi tío y yo juegan.', 'Cuando llueve, mi tío y yo jugamos.'],
     ['Y la sopa está frío.', 'Y la sopa está fría.'],
     ['Aquella tarde, yo quiso salir.', 'Aquella tarde, yo quise salir.'],
   ])('corrects %s', async (text, expected) => {

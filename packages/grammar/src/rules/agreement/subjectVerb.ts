@@ -41,7 +41,7 @@ import {
   type Token,
 } from '../../analysis';
 import { CONJUNCTIONS, DETERMINERS, NOUNS, PUNCTUATION, VERBS } from '../../data/wordClasses';
-import { isPluralPerson, isThirdPerson } from '../../lexicon/pronouns';
+import { isFirstPerson, isPluralPerson, isThirdPerson } from '../../lexicon/pronouns';
 import { hasSameLetters } from '../../text/orthography';
 import { replaceToken, replaceTokens, type Edit } from '../edits';
 import type { Finding, Rule, RuleContext } from '../rule';
@@ -97,7 +97,7 @@ function mayHaveOtherRole(verb: Token, { person, tense }: FiniteReading, subject
 function mayEndList(subject: Subject, { person }: FiniteReading): boolean {
   if (!subject.mayBeCoordinated) return false;
   if (!isSubjectPronoun(subject.head)) return isPluralPerson(person) || subject.firstToken.previous.word === ',';
-  return subject.person === '1p' ? person === '1p' : isPluralPerson(person);
+  return isFirstPerson(subject.person) ? person === '1p' : isPluralPerson(person);
 }
 
 function agreesWithSubject(verb: Token, reading: FiniteReading, subject: Subject): boolean {
@@ -135,7 +135,12 @@ function checkSubjectVerb(verb: Token, { mode }: RuleContext): Finding | undefin
   const isExperiencer = isIn(verb, VERBS.experiencer) && (subject.isHuman || isName(subject.head));
   if (mayEndEarlierSentence || isExperiencer) return undefined;
   if (mayHaveOtherRole(verb, reading, subject) || mayAgreeWithPredicate(verb, subject)) return undefined;
-  return createVerbAgreementFinding(conjugateForPerson(verb, reading, subject.person), subject);
+  // A plural verb shows that "yo" ends a coordination: Ana, Luis y yo fueron.
+  const endsCoordination = subject.person === '1s' && subject.mayBeCoordinated && isPluralPerson(reading.person);
+  return createVerbAgreementFinding(
+    conjugateForPerson(verb, reading, endsCoordination ? '1p' : subject.person),
+    subject,
+  );
 }
 
 /** A second subject may share the auxiliary of an earlier infinitive: yo quiero leer y ella dormir. */

@@ -336,3 +336,16 @@ describe('the position of an adjective that describes people', () => {
     expect(await findMatches(text)).toEqual([]);
   });
 });
+
+describe('the subject of gustar takes an article before its adjective', () => {
+  it('adds the article', async () => {
+    expect((await correctText('Me gusta buena música.')).corrected).toBe('Me gusta la buena música.');
+  });
+
+  it.each(['Me gusta cierta música.', 'Me gusta gran parte del disco.', 'Lo que me gusta cuesta poco.'])(
+    'accepts %s',
+    async (text) => {
+      expect(await findMatches(text)).toEqual([]);
+    },
+  );
+});

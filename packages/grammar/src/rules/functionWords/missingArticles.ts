@@ -1,11 +1,13 @@
 import {
   ANY_TOKEN,
   anyOf,
+  areInAgreement,
   canBeAdjective,
   canBeCoreVerb,
   canBeFormOf,
   findPhraseEndingAt,
   findSubject,
+  findSubordinator,
   findVerbAfterAdverbial,
   getDefiniteArticle,
   getFeatures,
@@ -33,6 +35,7 @@ import {
   isPlural,
   isPrecededBy,
   isSentenceInitial,
+  isSingular,
   isVerb,
   matchAfter,
   matchBefore,
@@ -69,14 +72,27 @@ function requireArticle(noun: Token): Finding | undefined {
 }
 
 /** The subject of gustar takes an article: me gusta música, me gustan el cine y música. */
-function checkArticleAfterGustar(noun: Token): Finding | undefined {
+function checkArticleAfterGustar(noun: Token, { mode }: RuleContext): Finding | undefined {
   const [firstItemEnd] = isDelimiter(noun.next) ? matchBefore(noun, ANY_TOKEN, 'y') : [];
   const firstItem = firstItemEnd && findPhraseEndingAt(firstItemEnd);
   const verb = skipBackward(firstItem?.firstToken ?? noun, ADVERBS.largeQuantity);
-  if (!isIn(verb, VERBS.liking) || canBeCoreVerb(noun)) return undefined;
+  if (!isIn(verb, VERBS.liking)) return undefined;
+  // The noun may be the verb of the next clause: lo que me gusta cuesta poco.
+  if (canBeCoreVerb(noun) && (mode === 'speech' || firstItem || findSubordinator(verb))) return undefined;
   // Two nouns of the same gender and number may share an article.
   if (firstItem && getDefiniteArticle(noun) === firstItem.firstToken.word) return undefined;
   return createFinding('subjectArticle', insertArticle(noun), { noun, verb });
+}
+
+/** The article of the subject of gustar precedes its adjective: me gusta buena música. */
+function checkAdjectiveAfterGustar(adjective: Token): Finding | undefined {
+  const { previous: verb, next: noun } = adjective;
+  if (!isIn(verb, VERBS.liking) || !isIn(adjective, ADJECTIVES.prenominal) || !isSingular(noun)) return undefined;
+  // "Buena parte" and "cierta música" are already determined.
+  const isDetermined = isIn(noun, NOUNS.partitive) || isIn(adjective, ADJECTIVES.determining);
+  if (isDetermined || !isListed(noun) || isIn(noun, NOUNS.stressedA) || !areInAgreement(adjective, noun))
+    return undefined;
+  return createFinding('subjectArticle', prependWord(getDefiniteArticle(noun), adjective), { noun, verb });
 }
 
 /** A kind that is loved or hated takes an article: odio arañas. So does the period after "durante": durante verano. */
@@ -197,6 +213,7 @@ function checkArticleBeforePlace(noun: Token): Finding | undefined {
 
 export const missingArticleRules: Rule[] = [
   { check: checkArticleAfterGustar, tags: ['noun'] },
+  { check: checkAdjectiveAfterGustar, tags: ['adjective'] },
   { check: checkBareComplement, tags: ['noun'] },
   { check: checkBareSubject, tags: ['noun'] },
   { check: checkArticleAfterFavorito, tags: ['noun'] },
