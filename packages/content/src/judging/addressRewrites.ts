@@ -7,7 +7,7 @@ type AddressForm = (typeof addressForms)[number];
 
 /** An English clause that starts with a third-person subject. Its verb looks like a tú imperative in Spanish. */
 const THIRD_PERSON_SUBJECT =
-  /\b(he|she)\b|(^|[,.] )(it|the|an?|my|y?our|this|that|there|today|\w+(one|body|thing))\b|^\S+ (is|has|(?!this|his|us)\w+s)\b|\b(and|but|does|is|maybe) it\b/i;
+  /\b(he|she)\b|(^|[,.] )(it|the|an?|my|y?our|this|that|there|today|\w+(one|body|thing))\b|^\S+ (is|has)\b|\b(and|but|does|is|maybe) it\b/i;
 
 /** The conjugation of haber lists "he" as an imperative, which is not in use. */
 function canBeImperative(words: string[], index: number, key: SentenceKey): boolean {

@@ -58,11 +58,21 @@ function isCopula(word: string | undefined): boolean {
   return listVerbReadings(word).some(({ infinitive }) => isInClass(infinitive, 'copulas'));
 }
 
+/** Whether the word at index is part of "un poco", or of "de" and a bare noun before a copula. */
+function isInvariable(words: string[], index: number): boolean {
+  return [index - 1, index].some(
+    (startIndex) =>
+      (words[startIndex] === 'un' && words[startIndex + 1] === 'poco') ||
+      (words[startIndex] === 'de' && isCopula(words[startIndex + 2])),
+  );
+}
+
 /** Changes the gender of the modifiers and the predicate from startIndex on. A noun with its own gender ends them. */
 function flipFollowingWords(words: string[], startIndex: number, includesPredicate = true): string[] {
   const result = [...words];
   for (const [offset, word] of words.slice(startIndex).entries()) {
     const index = startIndex + offset;
+    if (isInvariable(words, index)) continue;
     const oppositeWord = findOppositeGender(word);
     const startsOtherNounPhrase =
       findOppositeForm(word, DETERMINER_PAIRS) && !findOppositeGender(words[index + 1] ?? '');

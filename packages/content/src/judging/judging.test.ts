@@ -44,6 +44,9 @@ describe('a right translation', () => {
     ['How much does the bread cost?', '¿Cuánto cuesta el pan?', '¿Cuál es el precio del pan?'],
     ['Where do you live?', '¿Dónde vives?', '¿Tú dónde vives?'],
     ['I gave them the keys.', 'Les di las llaves.', 'Les he dado las llaves.'],
+    ["We're a bit tired.", 'Estamos un poco cansados.', 'Estamos un poco cansadas.'],
+    ['My flatmate is tall.', 'Mi compañero de piso es alto.', 'Mi compañera de piso es alta.'],
+    ['She worries a lot.', 'Se preocupa mucho.', 'Ella se preocupa mucho.'],
     ['I want a window.', 'Quiero una ventana.', 'Quiero una vebtana'],
   ])('of "%s" (%s) can be "%s"', (en, es, answer) => {
     expect(judgeTranslation(en, es, answer).isCorrect).toBe(true);
@@ -95,6 +98,7 @@ describe('a wrong translation', () => {
     ['They have different customs.', 'Tienen costumbres diferentes.', 'Tienen costumbres distintos.'],
     ['The living room floor is dirty.', 'El suelo del salón está sucio.', 'El suelo de la sala está sucia.'],
     ["Let's eat.", 'Vamos a comer.', 'Comeremos.'],
+    ['I live on the second floor.', 'Vivo en el segundo piso.', 'Vivo en el segundo suelo.'],
     ['I have a car.', 'Tengo un coche.', 'Un coche tengo.'],
   ])('of "%s" (%s) is "%s"', (en, es, answer) => {
     expect(judgeTranslation(en, es, answer).isCorrect).toBe(false);

@@ -37,7 +37,10 @@ export function rewriteOptionalPronouns(words: string[], key: SentenceKey, answe
     const clitics = words.slice(findCliticStart(words, verbIndex), verbIndex);
     const isQuestion = isInClass(words[isInClass(words[0], 'prepositions') ? 1 : 0], 'questionWords');
     const indexes = [...listPreverbalIndexes(words, verbIndex), ...(isQuestion ? [0] : [])];
-    if (clitics.length > 0 && readings.some(({ infinitive }) => isInClass(infinitive, 'dativeVerbs'))) {
+    if (
+      clitics.some((clitic) => clitic !== 'se') &&
+      readings.some(({ infinitive }) => isInClass(infinitive, 'dativeVerbs'))
+    ) {
       return promptPronouns
         .filter(({ dative }) => clitics.includes(dative))
         .flatMap(({ stressed }) => togglePhrase(words, indexes, ['a', stressed]));

@@ -14,8 +14,9 @@ interface CorrectedTextProps {
 /** Renders text with the span of each of fixes struck through, followed by its fix. */
 export function CorrectedText({ text, fixes, variant }: CorrectedTextProps): ReactElement {
   const colors = useColors();
+  const labelFixes = fixes.map((span) => ({ ...span, fix: formatFixes(span) }));
   return (
-    <SpanishText variant={variant} aria-label={applyFixes(text, fixes)}>
+    <SpanishText variant={variant} aria-label={applyFixes(text, labelFixes)}>
       {splitBySpans(text, fixes).map((segment, index) =>
         segment.span ? (
           <NativeText key={index}>

@@ -25,6 +25,8 @@ describe('the subject of a question', () => {
     ['what do Spanish people call a fork', 'tenedor'],
     ['¿Cómo puedo decir "kitchen"?', 'cocina'],
     ['¿Cuál es el pasado de poner?', 'poner'],
+    ['explícame tener ganas por favor', 'tener ganas de'],
+    ['necesito ejemplos de mientras', 'mientras'],
     ['Bom dia! O que quer dizer oficina nessa frase?', 'oficina'],
   ])('is the only word found in "%s"', (question, headword) => {
     expect(findReferences(question, []).headwords).toEqual([headword]);

@@ -87,6 +87,7 @@ export function findSpanishWords(text: string): Word[] {
   const exactMatches = headwordMatches.filter(({ es }) => normalizeWords(es) === text);
   const words = [
     ...exactMatches.filter((word) => 'id' in word),
+    ...(tail.length > 0 ? findByHeadword(`${text} de`) : []),
     // With its article, a noun would be read as a pronoun and a verb: la cuenta.
     ...findGlosses(text.replace(LEADING_ARTICLE_PATTERN, '')).map(({ entry }) => entry),
     ...headwordMatches,
