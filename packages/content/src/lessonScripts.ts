@@ -21,8 +21,11 @@ export function findItemSentence(lessonId: string, item: Item): LessonSentence |
   const lemmas = splitWords(item.es);
   const findSentence = (isFormOf: (word: string, lemma: string) => boolean): LessonSentence | undefined =>
     sentences.find(({ es }) => lemmas.every((lemma) => splitWords(es).some((word) => isFormOf(word, lemma))));
+  const isInflection = (word: string, lemma: string): boolean => inflectLike(word, lemma, lemma) !== undefined;
+  // Analyzing a word is slow, so the likelier words are tried first.
   return (
     findSentence((word, lemma) => word === lemma) ??
-    findSentence((word, lemma) => inflectLike(word, lemma, lemma) !== undefined)
+    findSentence((word, lemma) => word[0] === lemma[0] && isInflection(word, lemma)) ??
+    findSentence(isInflection)
   );
 }
