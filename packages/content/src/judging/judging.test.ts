@@ -47,6 +47,7 @@ describe('a right translation', () => {
     ["We're a bit tired.", 'Estamos un poco cansados.', 'Estamos un poco cansadas.'],
     ['My flatmate is tall.', 'Mi compañero de piso es alto.', 'Mi compañera de piso es alta.'],
     ['She worries a lot.', 'Se preocupa mucho.', 'Ella se preocupa mucho.'],
+    ['Are you going on holiday?', '¿Vas en las vacaciones?', '¿Van en las vacaciones?'],
     ['I want a window.', 'Quiero una ventana.', 'Quiero una vebtana'],
   ])('of "%s" (%s) can be "%s"', (en, es, answer) => {
     expect(judgeTranslation(en, es, answer).isCorrect).toBe(true);

@@ -56,6 +56,7 @@ const createWordPattern = memoizeByText((alternatives) => new RegExp(` (?:${alte
 /** The finite readings of the word at index, unless its position shows that it is not a verb. */
 export function listFiniteReadings(words: string[], index: number): VerbReading[] {
   if (isInClass(words[index], 'nonVerbs') || isInClass(words[index - 1], 'determiners', 'prepositions')) return [];
+  if (isInClass(words[index - 1], 'articles') && isInClass(words[index - 2], 'prepositions')) return [];
   const followsVerb = listPartsOfSpeech(words[index - 1])[0] === 'verb';
   if (followsVerb && listPartsOfSpeech(words[index]).includes('noun')) return [];
   return listVerbReadings(words[index]).filter(({ person }) => person);
