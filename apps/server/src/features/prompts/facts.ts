@@ -28,11 +28,9 @@ export function describeLearner(progress: Progress, uiLang: UiLang): LearnerFact
 }
 
 export function describeCorrections(text: string, corrections: Correction[]): Finding[] {
-  return corrections
-    .slice(0, MAX_FINDING_COUNT)
-    .map((correction) => ({
-      text: text.slice(correction.start, correction.end),
-      fix: formatFixes(correction),
-      explanation: correction.message,
-    }));
+  return corrections.slice(0, MAX_FINDING_COUNT).map((correction) => ({
+    text: text.slice(correction.start, correction.end),
+    fix: formatFixes(correction),
+    explanation: correction.message,
+  }));
 }

@@ -13,11 +13,11 @@ export const FRAMING_WORDS = new Set(
 );
 
 export const LANGUAGE_QUESTION_PATTERN =
-  /\b(how|wh?at|whats|why|when|where|which|is|does|do|can|vs|spanish|english|means?|meaning|defin\w+|word|phrase|understand|translat\w+|conjug\w*|tense|explain|difference|signific\w*|sentido de|dice|diz|dizer|digo|fal[ao]r?|diferenc\w*|verbos?|palabra|palavra|expres(ion|sao)|usar?|uso|enti?end[oie]|utiliza|explica\w*|funciona|forma|escribe|escrev[eo]|pronunci\w+|tradu[cz]\w*|gramatica|ejemplos?|exemplos?|frases?|plural|subjun\w*|preterit\w*|imperativ\w*|pronom\w*|masculin\w*|qual|espanhol|(pasado|futuro) de \w*[aei]r|termo|como (\w+ )?(decir|diria|fica|e)|dizem|^q(ue)? (es|son)|o ?q(ue)? (e|sao|seria)|quieren? decir|que es una?|dont get|cuesta entender)\b/;
+  /\b(how|wh?at|whats|why|when|where|which|is|does|do|can|vs|spanish|english|means?|meaning|defin\w+|word|phrase|understand|translat\w+|conjug\w*|tense|explain|difference|signific\w*|sentido de|dice|diz|dizer|digo|fal[ao]r?|diferenc\w*|verbos?|palabra|palavra|expres(ion|sao)|usar?|uso|enti?end[oie]|utiliza|explica\w*|funciona|forma|escribe|escrev[eo]|pronunci\w+|tradu[cz]\w*|gramatica|ejemplos?|exemplos?|frases?|plural|subjun\w*|preterit\w*|imperativ\w*|pronom\w*|masculin\w*|qual|espanhol|(pasado|futuro) de \w*[aei]r|termo|como (\w+ )?(decir|diria|fica|e)|dizem|^q(ue)? (es|son)|o ?q(ue)? (e|sao|seria)|quieren? decir|dont get|cuesta entender)\b/;
 
 /** Plain Spanish has these words too, so they count only with their accent or question mark. */
 export const SPANISH_QUESTION_PATTERN =
-  /(qué|([¿,]|hola) ?que) (es|son)\b|^¿?\p{L}+ ?\?+$|en (español|inglés|portugués) ?\?|["”] en español/iu;
+  /(qué|([¿,]|hola|oye) ?que) (es|son)\b|^¿?\p{L}+ ?\?+$|en (español|inglés|portugués) ?\?|["”] en español/iu;
 
 export const TENSE_PATTERNS: [RegExp, Tense[]][] = [
   [/\b(imperfect|past) subjunctive|imperfe\w+ d[eo] subjuntivo/, ['imperfectSubjunctive']],
