@@ -6,6 +6,7 @@ import {
   isInClass,
   listFiniteReadings,
   listGlosses,
+  listLemmas,
   listPartsOfSpeech,
   listVerbReadings,
   type SentenceKey,
@@ -29,14 +30,20 @@ function findOppositeForm(word: string, pairs: GenderPair[]): string | undefined
 const DETERMINER_PAIRS: GenderPair[] = Object.entries(feminineForms);
 const PERSON_NOUN_PAIRS = wordClasses.personNouns.flatMap(listGenderPairs);
 
+function findOppositeAdjective(word: string): string | undefined {
+  const lemmas = listGlosses(word).flatMap(({ entry }) => (entry.partOfSpeech === 'adjective' ? entry.es : []));
+  // A participle in -o can belong to a perfect tense, which does not agree.
+  const isAgreeingParticiple = !word.endsWith('o') && listVerbReadings(word)[0]?.tense === 'pastParticiple';
+  return findOppositeForm(
+    word,
+    (isAgreeingParticiple ? [word.replace(/[ao]s?$/, 'o')] : lemmas).flatMap(listGenderPairs),
+  );
+}
+
 /** A determiner, an adjective or a noun for a person in the other gender. Undefined for any other word. */
 export function findOppositeGender(word: string): string | undefined {
-  const listAdjectivePairs = (): GenderPair[] =>
-    listGlosses(word).flatMap(({ entry }) => (entry.partOfSpeech === 'adjective' ? listGenderPairs(entry.es) : []));
   return (
-    findOppositeForm(word, DETERMINER_PAIRS) ??
-    findOppositeForm(word, PERSON_NOUN_PAIRS) ??
-    (listPartsOfSpeech(word).includes('adjective') ? findOppositeForm(word, listAdjectivePairs()) : undefined)
+    findOppositeForm(word, DETERMINER_PAIRS) ?? findOppositeForm(word, PERSON_NOUN_PAIRS) ?? findOppositeAdjective(word)
   );
 }
 
@@ -58,35 +65,39 @@ function isCopula(word: string | undefined): boolean {
   return listVerbReadings(word).some(({ infinitive }) => isInClass(infinitive, 'copulas'));
 }
 
-/** Whether the word at index is part of "un poco", or of "de" and a bare noun before a copula. */
+/** Whether the word at index is the adverb "solo", part of "un poco", or part of "de" and a bare noun before a copula. */
 function isInvariable(words: string[], index: number): boolean {
+  if (words[index] === 'solo' && findOppositeGender(words[index + 1] ?? '')) return true;
   return [index - 1, index].some(
     (startIndex) =>
       (words[startIndex] === 'un' && words[startIndex + 1] === 'poco') ||
-      (words[startIndex] === 'de' && isCopula(words[startIndex + 2])),
+      (words[startIndex] === 'de' &&
+        !isInClass(words[startIndex + 1], 'conjunctions') &&
+        isCopula(words[startIndex + 2])),
   );
 }
 
+/** Whether the word at index looks like a modifier, but starts a noun phrase, a prepositional phrase or a clause. */
+function startsOtherPhrase(words: string[], index: number): boolean {
+  const [word = '', nextWord] = words.slice(index);
+  if (nextWord === undefined) return false;
+  if (findOppositeForm(word, DETERMINER_PAIRS)) return !findOppositeGender(nextWord);
+  const isCoordinatedVerb = words[index - 1] === 'y' && listFiniteReadings(words, index).length > 0;
+  return (isCoordinatedVerb || isInClass(word, 'prepositionHeads')) && isInClass(nextWord, 'prepositions', 'articles');
+}
+
 /** Changes the gender of the modifiers and the predicate from startIndex on. A noun with its own gender ends them. */
-function flipFollowingWords(words: string[], startIndex: number, includesPredicate = true): string[] {
+function flipFollowingWords(words: string[], startIndex: number, includesPredicate: boolean): string[] {
   const result = [...words];
   for (const [offset, word] of words.slice(startIndex).entries()) {
     const index = startIndex + offset;
     if (isInvariable(words, index)) continue;
-    const oppositeWord = findOppositeGender(word);
-    const startsOtherNounPhrase =
-      findOppositeForm(word, DETERMINER_PAIRS) && !findOppositeGender(words[index + 1] ?? '');
-    if (
-      startsOtherNounPhrase ||
-      (isInClass(word, 'prepositionHeads') && isInClass(words[index + 1], 'prepositions', 'articles')) ||
-      !(
-        oppositeWord ||
-        word === 'y' ||
-        (includesPredicate && isCopula(word)) ||
-        listPartsOfSpeech(word).includes('adverb')
-      )
-    )
-      break;
+    // A final adjective has its full form: "bueno", not "buen".
+    const oppositeWord = (index === words.length - 1 && findOppositeAdjective(word)) || findOppositeGender(word);
+    const leadsToPredicate = isCopula(word) || (isInClass(word, 'copulaLinks') && isCopula(words[index + 1]));
+    const isLink =
+      word === 'y' || (includesPredicate && leadsToPredicate) || listPartsOfSpeech(word).includes('adverb');
+    if (startsOtherPhrase(words, index) || !(oppositeWord || isLink)) break;
     result[index] = oppositeWord ?? word;
   }
   return result;
@@ -122,26 +133,37 @@ export function flipObjectPronouns(words: string[], nounIndex: number): string[]
   });
 }
 
+/** Whether the subject of the copula at index is the speaker or the listener. */
+function describesParticipant(words: string[], index: number, key: SentenceKey): boolean {
+  const persons = [index, index - 1, index - 2]
+    .map((verbIndex) => listFiniteReadings(words, verbIndex).filter(({ tense }) => tense !== 'imperativeAffirmative'))
+    .find((readings) => readings.length > 0)
+    ?.map(({ person = '' }) => person);
+  if (!persons?.some((person) => person.startsWith('3'))) return persons !== undefined;
+  // "Estaba" can be of yo, and the verb of usted is in the third person. The prompt decides.
+  if (hasEnglishWord(key, 'it|is')) return false;
+  return hasEnglishWord(
+    key,
+    `are you|you are|you re|you were${persons.includes('1s') ? '|i was|i were|i shouldn' : ''}`,
+  );
+}
+
 /** The speaker and the listener can have either gender. So can a third person whose gender the prompt does not show. */
 export function rewriteGender(words: string[], key: SentenceKey): string[][] {
-  const isThirdPersonOpen = key.isGenderOpen && !hasEnglishWord(key, 'he|him|his|she|her');
-  // The verb of usted is in the third person.
-  const describesListener = hasEnglishWord(key, 'are you|you are|you re|you were') && !hasEnglishWord(key, 'is|was|it');
-  const isSpeakerOrListener = (index: number): boolean =>
-    listFiniteReadings(words, index).some(
-      ({ person, tense }) => (describesListener || !person?.startsWith('3')) && tense !== 'imperativeAffirmative',
-    );
+  const isThirdPersonOpen = key.isGenderOpen && !hasEnglishWord(key, 'he|him|his|she|her|man|woman|lady');
 
   return words.flatMap((word, index) => {
-    if (isCopula(word))
-      return [index, index - 1, index - 2].some(isSpeakerOrListener) && hasEnglishWord(key, 'i|you|we')
-        ? [flipFollowingWords(words, index + 1)]
-        : [];
+    if (isCopula(word)) {
+      const isPlainHacer = listLemmas(word).includes('hacer') && !isInClass(words[index - 1], 'clitics');
+      const hasObject =
+        isPlainHacer || (findOppositeForm(words[index + 1] ?? '', DETERMINER_PAIRS) && !isInvariable(words, index + 1));
+      return !hasObject && describesParticipant(words, index, key) ? [flipFollowingWords(words, index + 1, false)] : [];
+    }
 
     const oppositeNoun = findOppositeForm(word, PERSON_NOUN_PAIRS);
     const isPredicate = words
       .slice(Math.max(index - 3, 0), index)
-      .some((earlierWord) => listVerbReadings(earlierWord)[0]?.infinitive === 'ser');
+      .some((earlierWord) => isInClass(listVerbReadings(earlierWord)[0]?.infinitive, 'predicateNounVerbs'));
     if (!oppositeNoun || !isThirdPersonOpen || isPredicate) return [];
     return [
       flipAgreement(words, index).map((agreeingWord, wordIndex) => (wordIndex === index ? oppositeNoun : agreeingWord)),

@@ -48,6 +48,8 @@ describe('a right translation', () => {
     ['My flatmate is tall.', 'Mi compañero de piso es alto.', 'Mi compañera de piso es alta.'],
     ['She worries a lot.', 'Se preocupa mucho.', 'Ella se preocupa mucho.'],
     ['Are you going on holiday?', '¿Vas en las vacaciones?', '¿Van en las vacaciones?'],
+    ["I'm Irish and I live in Cork.", 'Soy irlandesa y vivo en Cork.', 'Soy irlandés y vivo en Cork.'],
+    ['My teacher is very good.', 'Mi profesora es muy buena.', 'Mi profesor es muy bueno.'],
     ['I want a window.', 'Quiero una ventana.', 'Quiero una vebtana'],
   ])('of "%s" (%s) can be "%s"', (en, es, answer) => {
     expect(judgeTranslation(en, es, answer).isCorrect).toBe(true);
@@ -100,6 +102,9 @@ describe('a wrong translation', () => {
     ['The living room floor is dirty.', 'El suelo del salón está sucio.', 'El suelo de la sala está sucia.'],
     ["Let's eat.", 'Vamos a comer.', 'Comeremos.'],
     ['I live on the second floor.', 'Vivo en el segundo piso.', 'Vivo en el segundo suelo.'],
+    ['The room was dark when I went in.', 'La sala estaba oscura cuando entré.', 'La sala estaba oscuro cuando entré.'],
+    ["I think it's a good idea.", 'Creo que es una buena idea.', 'Creo que es un buena idea.'],
+    ['I will make the list.', 'Haré la lista.', 'Haré el listo.'],
     ['I have a car.', 'Tengo un coche.', 'Un coche tengo.'],
   ])('of "%s" (%s) is "%s"', (en, es, answer) => {
     expect(judgeTranslation(en, es, answer).isCorrect).toBe(false);
