@@ -7,13 +7,16 @@ type AddressForm = (typeof addressForms)[number];
 
 /** An English clause that starts with a third-person subject. Its verb looks like a tú imperative in Spanish. */
 const THIRD_PERSON_SUBJECT =
-  /\b(he|she)\b|(^|[,.] )(it|the|an?|my|y?our|this|that|there|today|\w+(one|body|thing))\b|^\S+ (is|has)\b|\b(and|but|does|is|maybe) it\b/i;
+  /\b(he|she)\b|(^|[,.] )(it|they?|an?|my|y?our|this|that|there|today|\w+(one|body|thing))\b|^\S+ (is|has)\b|\b(and|but|does|is|maybe) it\b/i;
+
+function followsComma(word: string | undefined, key: SentenceKey): boolean {
+  return key.wordings.some((wording) => wording.replace(/[(¿]/g, '').includes(`, ${word}`));
+}
 
 /** The conjugation of haber lists "he" as an imperative, which is not in use. */
 function canBeImperative(words: string[], index: number, key: SentenceKey): boolean {
   if (words[index] === 'he' || key.english.endsWith('?') || THIRD_PERSON_SUBJECT.test(key.english)) return false;
-  const followsComma = key.wordings.some((wording) => wording.replaceAll('(', '').includes(`, ${words[index]}`));
-  return index === 0 || followsComma || isInClass(words[index - 1], 'imperativeOpeners');
+  return index === 0 || followsComma(words[index], key) || isInClass(words[index - 1], 'imperativeOpeners');
 }
 
 function isOnlyImperative(word: string | undefined): boolean {
@@ -21,7 +24,19 @@ function isOnlyImperative(word: string | undefined): boolean {
   return isOnlyVerb && listVerbReadings(word).every(({ tense }) => tense === 'imperativeAffirmative');
 }
 
+/** Many plurals are also tú forms: casas, notas. Such a word is a verb only after a word that introduces one. */
+function isNominal(words: string[], index: number): boolean {
+  const canBeNominal = listPartsOfSpeech(words[index]).some((part) => part === 'noun' || part === 'adjective');
+  if (!canBeNominal || index === 0) return false;
+  const previousWord = words[index - 1];
+  const introducesVerb =
+    previousWord === 'tú' ||
+    isInClass(previousWord, 'clitics', 'preverbalAdverbs', 'conjunctions', 'questionWords', 'imperativeOpeners');
+  return !introducesVerb || isInClass(previousWord, 'articles');
+}
+
 function findTuReading(words: string[], index: number, key: SentenceKey): VerbReading | undefined {
+  if (isNominal(words, index) && !followsComma(words[index], key)) return undefined;
   return listFiniteReadings(words, index).find(
     ({ person, tense, pronouns }) =>
       person === '2s' &&

@@ -105,6 +105,8 @@ describe('a wrong translation', () => {
     ['The room was dark when I went in.', 'La sala estaba oscura cuando entré.', 'La sala estaba oscuro cuando entré.'],
     ["I think it's a good idea.", 'Creo que es una buena idea.', 'Creo que es un buena idea.'],
     ['I will make the list.', 'Haré la lista.', 'Haré el listo.'],
+    ['The houses are white.', 'Las casas son blancas.', 'Las casa son blancas.'],
+    ['A table for six people.', 'Una mesa para seis personas.', 'Una mesa para seis persona.'],
     ['I have a car.', 'Tengo un coche.', 'Un coche tengo.'],
   ])('of "%s" (%s) is "%s"', (en, es, answer) => {
     expect(judgeTranslation(en, es, answer).isCorrect).toBe(false);
