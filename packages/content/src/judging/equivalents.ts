@@ -3,7 +3,7 @@ import equivalentGroups from '../../data/language/equivalents.json';
 import senseGroups from '../../data/language/senseEquivalents.json';
 import { getHeadword, listAllItems } from '../items';
 import type { Item } from '../schemas';
-import { findContextGender, flipAgreement, flipObjectPronouns } from './genderRewrites';
+import { findContextGender, findGender, flipAgreement, flipObjectPronouns } from './genderRewrites';
 import { inflectAsPronominal, inflectLike } from './inflection';
 import {
   findCliticStart,
@@ -71,6 +71,16 @@ function canBeSetPhrase(words: string[], index: number, lemma: string): boolean 
   return words[index] === lemma && !isInClass(words[findCliticStart(words, index) - 1], 'conjunctions', 'negators');
 }
 
+/** A synonym can be listed without its article, and "el área" is feminine, so the dictionary is asked first. */
+function hasOppositeGender(source: Headword, target: Headword): boolean {
+  const genders = [source, target].map(({ lemma, gender }) => findGender(lemma) ?? gender);
+  return genders.includes('m') && genders.includes('f');
+}
+
+function followsSer(words: string[], index: number): boolean {
+  return words.slice(Math.max(index - 2, 0), index).some((word) => listLemmas(word).includes('ser'));
+}
+
 /** Each way to replace the headword that starts at startIndex, with agreement. Results have the indexes of words. */
 export function listReplacements(
   words: string[],
@@ -86,6 +96,7 @@ export function listReplacements(
       const [sourceLemma = '', ...sourceTail] = source.words;
       const [targetLemma = '', ...targetTail] = target.words;
       if (sourceTail.some((tailWord, offset) => words[startIndex + 1 + offset] !== tailWord)) return [];
+      if (isInClass(targetLemma, 'estarAdjectives') && followsSer(words, startIndex)) return [];
       if (source.isQuestion && startIndex + source.words.length < words.length) return [];
       if ([sourceLemma, targetLemma].some(isSetPhrase) && !canBeSetPhrase(words, startIndex, sourceLemma)) return [];
       if (!getVerb(sourceLemma) && !keepsSubject(words, startIndex, targetLemma)) return [];
@@ -99,7 +110,8 @@ export function listReplacements(
         inflectAsPronominal(words, startIndex, sourceLemma, targetLemma);
       if (!form) return [];
 
-      const changesGender = source.gender && target.gender && source.gender !== target.gender;
+      const isNoun = Boolean(source.gender ?? target.gender) || isInClass(words[startIndex - 1], 'articles');
+      const changesGender = isNoun && hasOppositeGender(source, target);
       const result = changesGender
         ? flipObjectPronouns(flipAgreement(words, startIndex, source.words.length), startIndex)
         : [...words];

@@ -48,7 +48,7 @@ export function findOppositeGender(word: string): string | undefined {
 }
 
 /** The gender of a determiner, or of a noun that has only one. */
-function findGender(word = ''): 'm' | 'f' | undefined {
+export function findGender(word = ''): 'm' | 'f' | undefined {
   const pair = DETERMINER_PAIRS.find((forms) => forms.includes(word));
   if (pair) return pair[0] === word ? 'm' : 'f';
   const gender = listGlosses(word)[0]?.entry.gender;
@@ -94,7 +94,8 @@ function flipFollowingWords(words: string[], startIndex: number, includesPredica
     if (isInvariable(words, index)) continue;
     // A final adjective has its full form: "bueno", not "buen".
     const oppositeWord = (index === words.length - 1 && findOppositeAdjective(word)) || findOppositeGender(word);
-    const leadsToPredicate = isCopula(word) || (isInClass(word, 'copulaLinks') && isCopula(words[index + 1]));
+    const leadsToPredicate =
+      isCopula(word) || (isInClass(word, 'copulaLinks', 'clitics') && isCopula(words[index + 1]));
     const isLink =
       word === 'y' || (includesPredicate && leadsToPredicate) || listPartsOfSpeech(word).includes('adverb');
     if (startsOtherPhrase(words, index) || !(oppositeWord || isLink)) break;
@@ -109,6 +110,12 @@ export function flipAgreement(words: string[], nounIndex: number, nounLength = 1
   const result = flipFollowingWords(words, nounIndex + nounLength, isSubject);
   for (let index = nounIndex - 1; index >= 0; index--) {
     const oppositeWord = findOppositeGender(words[index] ?? '');
+    if (
+      !oppositeWord &&
+      isInClass(words[index], 'determiners') &&
+      isInClass(words[index - 1], 'articles', 'determiners')
+    )
+      continue;
     if (!oppositeWord) break;
     result[index] = oppositeWord;
     // Only todo can precede the determiner of its own noun phrase.

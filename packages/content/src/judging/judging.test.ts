@@ -107,6 +107,8 @@ describe('a wrong translation', () => {
     ['I will make the list.', 'Haré la lista.', 'Haré el listo.'],
     ['The houses are white.', 'Las casas son blancas.', 'Las casa son blancas.'],
     ['A table for six people.', 'Una mesa para seis personas.', 'Una mesa para seis persona.'],
+    ['He is happy.', 'Es feliz.', 'Es contento.'],
+    ['I mix the two languages.', 'Mezclo las dos lenguas.', 'Mezclo las dos idiomas.'],
     ['I have a car.', 'Tengo un coche.', 'Un coche tengo.'],
   ])('of "%s" (%s) is "%s"', (en, es, answer) => {
     expect(judgeTranslation(en, es, answer).isCorrect).toBe(false);
