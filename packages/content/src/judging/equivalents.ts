@@ -3,7 +3,7 @@ import equivalentGroups from '../../data/language/equivalents.json';
 import senseGroups from '../../data/language/senseEquivalents.json';
 import { getHeadword, listAllItems } from '../items';
 import type { Item } from '../schemas';
-import { findContextGender, findGender, flipAgreement, flipObjectPronouns } from './genderRewrites';
+import { findContextGender, findGender, flipAgreement, flipObjectPronouns } from './agreement';
 import { inflectAsPronominal, inflectLike } from './inflection';
 import {
   findCliticStart,

@@ -10,7 +10,7 @@ import {
 import { distance } from 'fastest-levenshtein';
 import confusions from '../../data/language/confusions.json';
 import { findGlosses } from '../glosses';
-import { findOppositeGender } from './genderRewrites';
+import { findOppositeGender } from './agreement';
 import { isInClass, listLemmas, listVerbReadings } from './words';
 
 /** Letters and groups that Portuguese has and Spanish lacks. */
