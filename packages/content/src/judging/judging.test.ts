@@ -109,6 +109,7 @@ describe('a wrong translation', () => {
     ['A table for six people.', 'Una mesa para seis personas.', 'Una mesa para seis persona.'],
     ['He is happy.', 'Es feliz.', 'Es contento.'],
     ['I mix the two languages.', 'Mezclo las dos lenguas.', 'Mezclo las dos idiomas.'],
+    ['I arrived two years ago.', 'Llegué hace dos años.', 'Llegué dos años hace.'],
     ['I have a car.', 'Tengo un coche.', 'Un coche tengo.'],
   ])('of "%s" (%s) is "%s"', (en, es, answer) => {
     expect(judgeTranslation(en, es, answer).isCorrect).toBe(false);
