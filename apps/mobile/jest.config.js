@@ -33,8 +33,10 @@ module.exports = {
     createProject('ios', ['<rootDir>/(src|test)/**/*.test.ts?(x)']),
     createProject('android', ['<rootDir>/test/acceptance/*.test.tsx']),
   ],
-  // Jest's default leaves one core idle. Each worker needs over 1 GB and starts a server.
+  // Jest's default leaves one core idle. Each worker starts a server.
   maxWorkers: Math.min(availableParallelism(), 4),
+  // A worker's heap grows with each test file, and a large one cannot exit within Jest's 500 ms.
+  workerIdleMemoryLimit: '800MB',
   // On a cold cache, a worker's first test also compiles the app.
   testTimeout: 240_000,
 };

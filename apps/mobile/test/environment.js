@@ -1,9 +1,6 @@
 const ReactNativeEnvironment = require(require('jest-expo/jest-preset').testEnvironment);
 const { runServerCommand } = require('./serverProcess');
 
-// Disposing of a worker's large heap can take longer than the 500 ms that Jest allows for an exit. process.exit skips it.
-process.once('beforeExit', () => process.exit());
-
 /** jest-expo replaces the network globals with native stubs. Tests reach the real server through Node's own. */
 module.exports = class extends ReactNativeEnvironment {
   async setup() {
