@@ -6,3 +6,14 @@ export function readLines(fileUrl: URL): string[] {
     .split(/\r?\n/)
     .filter((line) => line !== '' && !line.startsWith('#'));
 }
+
+/** The entries under each "[name]" heading of a data file, by name. */
+export function readSections(fileUrl: URL): Record<string, string[]> {
+  const sections: Record<string, string[]> = {};
+  let sectionLines: string[] = [];
+  for (const line of readLines(fileUrl)) {
+    if (line.startsWith('[')) sections[line.slice(1, -1)] = sectionLines = [];
+    else sectionLines.push(line);
+  }
+  return sections;
+}

@@ -1,6 +1,7 @@
 import { UI_LANGS } from '@coach/domain';
 import { removeAccents } from '@coach/spanish';
-import { readDataLines } from './dataFiles';
+import { readLines } from '../../readLines';
+import { getDataUrl } from './dataFiles';
 
 /** The token that stands for punctuation or an emoji. */
 export const CLAUSE_END = ',';
@@ -26,9 +27,10 @@ function parseReplacement(line: string): [string, string[]] {
 
 /** The language of a text is unknown, so those of every language apply. A filler is replaced by no words. */
 const REPLACEMENTS = new Map(
-  UI_LANGS.flatMap((language) => [...readDataLines(language, 'spellings'), ...readDataLines(language, 'fillers')]).map(
-    parseReplacement,
-  ),
+  UI_LANGS.flatMap((language) => [
+    ...readLines(getDataUrl(language, 'spellings')),
+    ...readLines(getDataUrl(language, 'fillers')),
+  ]).map(parseReplacement),
 );
 
 /** The normalized words of text, with CLAUSE_END for each punctuation mark that separates clauses. */

@@ -1,5 +1,6 @@
 import { UI_LANGS } from '@coach/domain';
-import { readDataSections } from './dataFiles';
+import { readSections } from '../../readLines';
+import { getDataUrl } from './dataFiles';
 import { CLAUSE_END, tokenizeText } from './normalize';
 import { createPhraseMatcher } from './phraseMatcher';
 
@@ -13,8 +14,8 @@ const MATCHERS = [...SCHOOL_CATEGORIES, 'selfHarm' as const].flatMap((category) 
   UI_LANGS.map((language) => ({
     category,
     matchesTokens: createPhraseMatcher({
-      ...readDataSections(language, 'words'),
-      ...readDataSections(language, category),
+      ...readSections(getDataUrl(language, 'words')),
+      ...readSections(getDataUrl(language, category)),
     }),
   })),
 );
