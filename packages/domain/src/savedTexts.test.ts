@@ -24,6 +24,10 @@ it('keeps a text removed when its removal arrives first', () => {
   expect(listTitles([createEvent('2027-01-02', { type: 'textRemoved', textId: event.id }), event])).toEqual([]);
 });
 
+it('does not list an erased text before its removal arrives', () => {
+  expect(listTitles([saveText('')])).toEqual([]);
+});
+
 it('makes any pasted text storable', () => {
   const text = fc.string({ unit: fc.constantFrom('a', '\0', '\t', '\r', '\n', '\uD83D', '😀', ' ', '\u00AD') });
 

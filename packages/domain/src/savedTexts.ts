@@ -64,6 +64,10 @@ function getTitle(text: string): string {
   return title === line ? title : title.replace(/([\p{L}\p{N}])[,;:]?$/u, '$1…');
 }
 
+export function isTextEvent({ type }: LearnerEvent): boolean {
+  return type === 'textSaved' || type === 'textRemoved';
+}
+
 export function listSavedTextUpdates(event: LearnerEvent): RowUpdate<SavedTextRow>[] {
   if (event.type === 'textRemoved') return [{ rowId: event.textId, updateRow: () => ({ isRemoved: true }) }];
   if (event.type !== 'textSaved') return [];
@@ -71,9 +75,14 @@ export function listSavedTextUpdates(event: LearnerEvent): RowUpdate<SavedTextRo
   return [{ rowId: event.id, updateRow: (row) => row ?? { savedText } }];
 }
 
-/** Newest first. */
+export function listRemovedTextIds(savedTexts: SavedTexts): string[] {
+  return Object.keys(savedTexts).filter((textId) => savedTexts[textId]?.isRemoved);
+}
+
+/** Newest first. An erased text has no title, and its removal can be on a later page of a sync. */
 export function listSavedTexts(savedTexts: SavedTexts): SavedText[] {
   return listRows(savedTexts)
     .flatMap(({ savedText }) => savedText ?? [])
+    .filter(({ title }) => title !== '')
     .sort((left, right) => compareEventStamps(right, left));
 }

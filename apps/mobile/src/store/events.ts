@@ -3,6 +3,7 @@ import {
   eventSchema,
   getLocalDate,
   isCardEvent,
+  isTextEvent,
   stampEvents,
   type EventDraft,
   type LearnerEvent,
@@ -14,6 +15,7 @@ import { readDocument, writeDocument, type StoredDocument } from './documents';
 import { runTransaction, type LocalStore } from './localStore';
 import { enqueueEvents } from './outbox';
 import { resetProgress, updateProgress } from './progress';
+import { eraseRemovedTexts } from './savedTexts';
 
 export const derivedStateVersionDocument: StoredDocument<number> = { key: 'derivedStateVersion', defaultValue: 0 };
 
@@ -25,6 +27,7 @@ function applyKnownEvents(store: LocalStore, events: unknown[]): void {
   if (knownEvents.length === 0) return;
   updateCards(store, knownEvents.filter(isCardEvent));
   updateProgress(store, knownEvents);
+  if (knownEvents.some(isTextEvent)) eraseRemovedTexts(store);
   const previousTime = readDocument(store, latestEventTimeDocument);
   const latestTime = knownEvents.reduce((time, { occurredAt }) => Math.max(time, occurredAt), previousTime);
   writeDocument(store, latestEventTimeDocument, latestTime);

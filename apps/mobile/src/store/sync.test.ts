@@ -151,3 +151,15 @@ it('syncs several texts of the largest size', async () => {
 
   expect(Object.keys(readProgress(secondPhone.store).savedTexts)).toHaveLength(4);
 });
+
+it("erases a removed text from another phone's log", async () => {
+  const session = await createSession();
+  const [firstPhone, secondPhone] = [createPhone(session), createPhone(session)];
+  const [{ id }] = firstPhone.record([{ type: 'textSaved', text: 'Querido diario' }]);
+  await syncInOrder(firstPhone, secondPhone);
+
+  firstPhone.record([{ type: 'textRemoved', textId: id }]);
+  await syncInOrder(firstPhone, secondPhone);
+
+  expect(listEvents(secondPhone.store)).toMatchObject([{ id, text: '' }, { textId: id }]);
+});

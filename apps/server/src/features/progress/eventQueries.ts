@@ -92,3 +92,24 @@ export async function listEventPage(
     order by sequence`.execute(database);
   return rows;
 }
+
+/** Empties the text of each textSaved event that has a textRemoved event. The row stays, since a cursor can name it. */
+export function eraseRemovedTexts(database: Database, userId: string): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await lockEventLog(transaction, userId);
+    // The json operators fail on U+0000, which other event types can hold. Only case fixes the order of evaluation.
+    await sql`
+      with erased_events as (
+        update events set payload = jsonb_set(events.payload::jsonb, '{text}', '""')::json
+        from events as previous
+        where events.user_id = ${userId} and (previous.user_id, previous.sequence) = (events.user_id, events.sequence)
+        and events.id = any(array(
+          select (payload ->> 'textId')::uuid from events where user_id = ${userId} and type = 'textRemoved'
+        ))
+        and case when events.type = 'textSaved' then events.payload ->> 'text' <> '' end
+        returning previous.byte_count - events.byte_count as freed_byte_count
+      )
+      update users set event_byte_count = event_byte_count - (select coalesce(sum(freed_byte_count), 0) from erased_events)
+      where id = ${userId}`.execute(transaction);
+  });
+}

@@ -1,8 +1,8 @@
 import { ApiError, type endpoints, type Output, type ParsedInput } from '@coach/contract';
-import { eventSchema, type LearnerEvent } from '@coach/domain';
+import { eventSchema, isTextEvent, type LearnerEvent } from '@coach/domain';
 import * as v from 'valibot';
 import type { Dependencies } from '../../dependencies';
-import { appendEvents, listEventPage } from '../progress/eventQueries';
+import { appendEvents, eraseRemovedTexts, listEventPage } from '../progress/eventQueries';
 import { applyReminderSetting } from '../reminders/service';
 
 type SyncRequest = ParsedInput<typeof endpoints.sync>;
@@ -46,6 +46,8 @@ export async function syncEvents(
 
   const isStored = await appendEvents(dependencies.database, userId, validEvents, MAX_EVENT_LOG_BYTES);
   if (!isStored) throw new ApiError('storage_full', `An account stores at most ${MAX_EVENT_LOG_BYTES} bytes of events`);
+  // After a restore, a phone that has not seen the removal can send the text later than another sends the removal.
+  if (validEvents.some(isTextEvent)) await eraseRemovedTexts(dependencies.database, userId);
   await applyReminderSetting(dependencies, userId, validEvents);
 
   const sentIds = validEvents.map(({ id }) => id);

@@ -93,6 +93,50 @@ it('limits a page of large events by its size', async () => {
   expect(JSON.stringify(events).length).toBeLessThan(300_000);
 });
 
+describe('a removed text', () => {
+  const savedText = createEvent('2027-03-01', { type: 'textSaved', text: 'Querido diario. '.repeat(100) });
+  const removal = createEvent('2027-03-02', { type: 'textRemoved', textId: savedText.id });
+
+  it.each([
+    ['before', savedText, removal],
+    ['after', removal, savedText],
+  ])('is erased when it arrives %s its removal', async (_, firstEvent, secondEvent) => {
+    const client = await signIn(await createTestServer());
+
+    await client.sync({ cursor: 0, events: [firstEvent] });
+    await client.sync({ cursor: 0, events: [secondEvent] });
+
+    expect(await downloadEvents(client)).toContainEqual({ ...savedText, text: '' });
+  });
+
+  it('keeps a cursor at its event valid', async () => {
+    const client = await signIn(await createTestServer());
+    const { cursor, cursorProof } = await client.sync({ cursor: 0, events: [savedText] });
+
+    await client.sync({ cursor, cursorProof, events: [removal] });
+
+    expect(await client.sync({ cursor, cursorProof, events: [] })).toMatchObject({ events: [removal] });
+  });
+
+  it('no longer counts against the storage limit', async () => {
+    const server = await createTestServer();
+
+    await (await signIn(server)).sync({ cursor: 0, events: [savedText, removal] });
+
+    const { eventByteCount } = await server.database.selectFrom('users').select('eventByteCount').executeTakeFirst();
+    expect(eventByteCount).toBeLessThan(savedText.text.length);
+  });
+
+  it('leaves an event of another type with its id unchanged', async () => {
+    const client = await signIn(await createTestServer());
+    const mistake = { ...savedText, type: 'mistakeMade', pattern: 'spelling', text: 'a\0b', correctedText: 'ab' };
+
+    await client.sync({ cursor: 0, events: [mistake, removal] });
+
+    expect(await downloadEvents(client)).toEqual([mistake, removal]);
+  });
+});
+
 describe('an account at the storage limit', () => {
   async function createFullAccount(events) {
     const server = await createTestServer();
