@@ -12,10 +12,10 @@ import { useWordList } from './useWordList';
 /** A row for each arcade game that the list has enough words for. */
 export function WordListGames({ classId, id }: ClassItemKey): ReactElement | ReactElement[] {
   const { t } = useTranslation();
-  const { query, practiceWords } = useWordList({ classId, id });
+  const { query, list, practiceWords } = useWordList({ classId, id });
   const games = GAMES.filter((game) => selectGameItems(game, practiceWords).length > 0);
 
-  if (!query.data) return <RequestStatus query={query} />;
+  if (!list) return <RequestStatus query={query} />;
   if (games.length === 0) {
     return (
       <Block hasRule>

@@ -13,8 +13,7 @@ import { WordListGames } from './WordListGames';
 export function WordListScreen(): ReactElement {
   const { t } = useTranslation();
   const listKey = useClassItemKey();
-  const { query, practiceWords } = useWordList(listKey);
-  const list = query.data;
+  const { list, practiceWords } = useWordList(listKey);
   const cardSources = practiceWords.map(({ es, meaning }): CardSource => ({
     ownCard: { source: 'word', prompt: meaning, es },
   }));

@@ -125,7 +125,35 @@ describe("a teacher's word list", () => {
   async function shareWordList() {
     const { teacherApi, itemKey } = await openClassPage();
     await teacherApi.createResource({ ...itemKey, title: 'Week 1', content: { kind: 'wordList', words: WORDS } });
+    return { teacherApi, itemKey };
   }
+
+  async function downloadWordList() {
+    const sharedList = await shareWordList();
+    await pressControl('Games');
+    await screen.findByText('Word match');
+    return sharedList;
+  }
+
+  it("shows the teacher's change", async () => {
+    const { teacherApi, itemKey } = await downloadWordList();
+    const words = [{ es: 'el faro', meaning: 'lighthouse' }];
+
+    await teacherApi.createResource({ ...itemKey, title: 'Week 1', content: { kind: 'wordList', words } });
+    await openRoute(`/class/${itemKey.classId}/list/${itemKey.id}`);
+
+    expect(await screen.findByText('lighthouse')).toBeOnTheScreen();
+  });
+
+  it('is not shown once the teacher has removed it', async () => {
+    const { teacherApi, itemKey } = await downloadWordList();
+
+    await teacherApi.deleteClassItem({ ...itemKey, kind: 'resource' });
+    await openRoute(`/class/${itemKey.classId}/list/${itemKey.id}`);
+
+    await screen.findByText('Try again');
+    expect(screen.queryByText('palabra 1')).not.toBeOnTheScreen();
+  });
 
   it('becomes review cards', async () => {
     await shareWordList();

@@ -1,4 +1,5 @@
 import {
+  ApiError,
   endpoints,
   type ClassItemKey,
   type ClassResource,
@@ -10,8 +11,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useApiQuery } from '@/api/useApiQuery';
 
+const DOWNLOAD_INTERVAL_MS = 60 * 60 * 1000;
+
 interface WordList {
   query: UseQueryResult<Output<typeof endpoints.getWordList>>;
+  /** Undefined until it is downloaded, and once the teacher has removed it. */
+  list: Output<typeof endpoints.getWordList> | undefined;
   /** The words for cards and games. */
   practiceWords: StoredWord[];
 }
@@ -20,15 +25,16 @@ export function listWordLists({ resources }: LearnerClass): ClassResource[] {
   return resources.filter(({ summary }) => summary.kind === 'wordList');
 }
 
-/** A list never changes, so it is downloaded once. */
 export function useWordList({ classId, id }: ClassItemKey): WordList {
-  const query = useApiQuery(endpoints.getWordList, { classId, id }, { staleTime: Infinity });
-  const practiceWords = useMemo(() => query.data?.words.filter(({ isVulgar }) => !isVulgar) ?? [], [query.data]);
-  return { query, practiceWords };
+  const query = useApiQuery(endpoints.getWordList, { classId, id });
+  const isRemoved = query.error instanceof ApiError && query.error.code === 'not_found';
+  const list = isRemoved ? undefined : query.data;
+  const practiceWords = useMemo(() => list?.words.filter(({ isVulgar }) => !isVulgar) ?? [], [list]);
+  return { query, list, practiceWords };
 }
 
 /** Saves a list for offline use without showing it. */
-export function WordListDownload(key: ClassItemKey): null {
-  useWordList(key);
+export function WordListDownload({ classId, id }: ClassItemKey): null {
+  useApiQuery(endpoints.getWordList, { classId, id }, { staleTime: DOWNLOAD_INTERVAL_MS });
   return null;
 }
