@@ -2,10 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { router } from 'expo-router';
 import { findExamQuestion } from '@coach/content';
-import { endpoints, type ExamAttemptSummary } from '@coach/contract';
+import { type ExamAttemptSummary } from '@coach/contract';
 import { EXAM_CRITERIA } from '@coach/domain';
 import { RequestStatus } from '@/api/RequestStatus';
-import { useApiQuery } from '@/api/useApiQuery';
 import { ScoreHistoryChart } from '@/common/talk/ScoreHistoryChart';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { EmptyState } from '@/ui/EmptyState';
@@ -13,6 +12,7 @@ import { List, Screen } from '@/ui/Screen';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { AttemptRow } from './AttemptRow';
 import { useRolePlays } from './rolePlays/useRolePlays';
+import { useExamAttempts } from './useExamAttempts';
 
 const VIEWS = ['reports', 'charts'] as const;
 
@@ -21,7 +21,7 @@ export function ExamHistoryScreen(): ReactElement {
   const uiLang = useUiLang();
   const { allRolePlays } = useRolePlays();
   const [view, setView] = useState<(typeof VIEWS)[number]>('reports');
-  const query = useApiQuery(endpoints.listExamAttempts, {});
+  const query = useExamAttempts();
   const attempts = query.data?.filter(({ hasAnswers }) => hasAnswers) ?? [];
   const finishedMocks = attempts.filter(({ mode, result }) => mode === 'mock' && result?.isComplete);
 

@@ -1,9 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { router } from 'expo-router';
-import { endpoints } from '@coach/contract';
 import { countDaysBetween, EXAM_LEVELS } from '@coach/domain';
-import { useApiQuery } from '@/api/useApiQuery';
 import { DateSetting } from '@/common/profile/DateSetting';
 import { useToday } from '@/device/useToday';
 import { useUiLang } from '@/i18n/LanguageProvider';
@@ -22,11 +20,12 @@ import { useDescribeExamTask } from './plan/useDescribeExamTask';
 import { useExamPlan } from './plan/useExamPlan';
 import { useRolePlays } from './rolePlays/useRolePlays';
 import { TopicGrid } from './TopicGrid';
+import { useExamAttempts } from './useExamAttempts';
 
 /** The last mark is that of a mock, or of any attempt until a mock has been finished. */
 function ExamFigures({ daysLeft }: { daysLeft: number | undefined }): ReactElement | null {
   const { t } = useTranslation();
-  const attempts = useApiQuery(endpoints.listExamAttempts, {}).data?.filter(({ result }) => result?.isComplete) ?? [];
+  const attempts = useExamAttempts().data?.filter(({ result }) => result?.isComplete) ?? [];
   const lastMock = attempts.find(({ mode }) => mode === 'mock');
   const mark = (lastMock ?? attempts[0])?.result?.estimatedMark ?? undefined;
   const markLabel = t(lastMock ? 'exam.lastMock' : 'exam.lastMark');

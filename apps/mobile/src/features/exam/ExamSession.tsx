@@ -19,8 +19,8 @@ import { Block, Split } from '@/ui/Layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Row } from '@/ui/Row';
 import { SpanishText, Text } from '@/ui/Text';
-import { getRecordingName } from './getRecordingName';
 import { HiddenText } from './HiddenText';
+import { getRecordingName } from './recordings';
 
 export type AttemptRequest = Pick<
   RequestInput<typeof endpoints.createExamAttempt>,

@@ -2,8 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalSearchParams } from 'expo-router';
 import { shuffleList } from '@coach/content';
-import { endpoints } from '@coach/contract';
-import { useApiQuery } from '@/api/useApiQuery';
 import { useDevice } from '@/device/useDevice';
 import { Block } from '@/ui/Layout';
 import { Row, SelectionRow } from '@/ui/Row';
@@ -16,13 +14,14 @@ import { HomeworkNotice } from './HomeworkNotice';
 import { showReport } from './report/showReport';
 import { useRolePlays } from './rolePlays/useRolePlays';
 import { StartButtons } from './StartButtons';
+import { useExamAttempts } from './useExamAttempts';
 
 export function MockScreen(): ReactElement {
   const { t } = useTranslation();
   const device = useDevice();
   const homeworkParams = useLocalSearchParams<{ homeworkId?: string }>();
   const { examRolePlays } = useRolePlays();
-  const attempts = useApiQuery(endpoints.listExamAttempts, {}).data ?? [];
+  const attempts = useExamAttempts().data ?? [];
   const unfinishedMocks = attempts.filter(
     ({ mode, hasAnswers, result }) => mode === 'mock' && hasAnswers && !result?.isComplete,
   );

@@ -1,10 +1,8 @@
 import { findExamQuestion, findExamTopic } from '@coach/content';
-import { endpoints } from '@coach/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestStatus } from '@/api/RequestStatus';
-import { useApiQuery } from '@/api/useApiQuery';
 import { useDevice } from '@/device/useDevice';
 import { PlayButtons } from '@/common/audio/PlayButtons';
 import { GlossedText } from '@/common/glosses/GlossedText';
@@ -23,6 +21,7 @@ import { HomeworkNotice } from './HomeworkNotice';
 import { AnswerDetails } from './report/AnswerDetails';
 import { useExamReport } from './report/useExamReport';
 import { StartButtons } from './StartButtons';
+import { useExamAttempts } from './useExamAttempts';
 
 function AttemptResult({ id, title }: { id: string; title: string }): ReactElement | null {
   const { t } = useTranslation();
@@ -52,7 +51,7 @@ export function QuestionScreen(): ReactElement {
   const lang = useMeaningLang();
   const question = findExamQuestion(useLocalSearchParams<{ id: string }>().id);
   const savedText = useSavedAnswer(question);
-  const savedAttempts = useApiQuery(endpoints.listExamAttempts, {}).data ?? [];
+  const savedAttempts = useExamAttempts().data ?? [];
   const [activeId, setActiveId] = useState<string>();
   const [newIds, setNewIds] = useState<string[]>([]);
   if (!question) return <NotFoundScreen />;

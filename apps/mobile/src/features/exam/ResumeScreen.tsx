@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalSearchParams } from 'expo-router';
-import { endpoints } from '@coach/contract';
 import { RequestStatus } from '@/api/RequestStatus';
-import { useApiQuery } from '@/api/useApiQuery';
 import { NotFoundScreen } from '@/ui/NotFoundScreen';
 import { Screen } from '@/ui/Screen';
 import { ExamSession } from './ExamSession';
 import { showReport } from './report/showReport';
+import { useExamAttempts } from './useExamAttempts';
 
 export function ResumeScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery(endpoints.listExamAttempts, {});
+  const query = useExamAttempts();
   const mode = query.data?.find((attempt) => attempt.id === id)?.mode;
 
   if (mode) {

@@ -11,7 +11,7 @@ import { CorrectionList } from '@/common/corrections/CorrectionList';
 import { useUiLang } from '@/i18n/LanguageProvider';
 import { SpanishText, Text } from '@/ui/Text';
 import { AnswerText } from '@/features/exam/AnswerTexts';
-import { getRecordingName } from '@/features/exam/getRecordingName';
+import { getRecordingName } from '@/features/exam/recordings';
 import { describeAnswer } from './reportText';
 
 export function AnswerDetails({ attemptId, answer }: { attemptId: string; answer: AnswerReport }): ReactElement {

@@ -1,3 +1,0 @@
-export function getRecordingName(attemptId: string, turnIndex: number): string {
-  return `exam-${attemptId}-${turnIndex}.wav`;
-}
