@@ -1,11 +1,11 @@
 import { PCM_BYTES_PER_MS, recognitionSocket } from '@coach/contract';
-import { expect, it, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createScriptedTranscriber } from '../../../dev/transcriber.fake';
 import { SPEECH_FRAME } from '../../../test/audio';
 import { openSocket, signIn } from '../../../test/client';
 import { createTestServer } from '../../../test/createTestServer';
 import { isLimitReached, recordUse } from '../rateLimit/service';
-import { UTTERANCES_PER_USER } from './recognition';
+import { MAX_STREAMS_PER_USER, UTTERANCES_PER_USER } from './recognition';
 
 async function setUpLearner(transcriber = createScriptedTranscriber(['quiero un café']), usedCount = 0) {
   const server = await createTestServer({ transcriber });
@@ -88,4 +88,36 @@ it('does not count an utterance on which the recognizer failed', async () => {
   await sendUtterance(connect());
 
   await expect.poll(() => isLimitReached(server, UTTERANCES_PER_USER, client.userId), { timeout: 10_000 }).toBe(false);
+});
+
+describe('a learner with the most streams open', () => {
+  async function openAllStreams() {
+    const learner = await setUpLearner();
+    const sockets = Array.from({ length: MAX_STREAMS_PER_USER }, learner.connect);
+    await Promise.all(sockets.map(waitUntilReady));
+    return { ...learner, sockets };
+  }
+
+  it('is refused another', async () => {
+    const { connect } = await openAllStreams();
+
+    expect(await connect().closePromise).toMatchObject({ code: 'request_in_progress' });
+  });
+
+  it('opens another when one has ended', async () => {
+    const { connect, sockets } = await openAllStreams();
+
+    await sendUtterance(sockets[0]);
+
+    expect((await sendUtterance(connect())).error).toBeUndefined();
+  });
+
+  it('does not block another learner', async () => {
+    const { server } = await openAllStreams();
+    const { token } = await signIn(server, 'other@example.com');
+
+    const socket = openSocket(server, token, recognitionSocket, { expectedText: 'Hola.' });
+
+    expect((await sendUtterance(socket)).error).toBeUndefined();
+  });
 });

@@ -9,10 +9,19 @@ export const UTTERANCES_PER_USER: RateLimit = { name: 'utterancesPerUser', maxCo
 const MAX_AUDIO_BYTES = MAX_UTTERANCE_SECONDS * 1000 * PCM_BYTES_PER_MS;
 /** Releases the recognizer's stream when a client never ends its utterance. */
 const CONNECTION_TIMEOUT_MS = 2 * MAX_UTTERANCE_SECONDS * 1000;
+/** On one server. It leaves room for a second phone, and for dropped connections that have not yet timed out. */
+export const MAX_STREAMS_PER_USER = 4;
 
 export function createRecognitionHandler(dependencies: Dependencies): SocketHandler<typeof recognitionSocket> {
+  const userIdsBySocket = new Map<object, string>();
+  const countStreams = (userId: string): number => [...userIdsBySocket.values()].filter((id) => id === userId).length;
+
   return async ({ expectedText }, { userId }, socket) => {
     await consumeRateLimit(dependencies, UTTERANCES_PER_USER, userId);
+    if (countStreams(userId) >= MAX_STREAMS_PER_USER) {
+      await refundRateLimit(dependencies, UTTERANCES_PER_USER, userId);
+      throw new ApiError('request_in_progress', `A learner may have ${MAX_STREAMS_PER_USER} open recognition streams`);
+    }
 
     const words: RecognizedWord[] = [];
     let remainingBytes = MAX_AUDIO_BYTES;
@@ -26,6 +35,7 @@ export function createRecognitionHandler(dependencies: Dependencies): SocketHand
         socket.fail(new ApiError('coach_unavailable', undefined, { cause }));
       },
     });
+    userIdsBySocket.set(socket, userId);
     socket.sendMessage({ type: 'ready' });
 
     return {
@@ -42,6 +52,7 @@ export function createRecognitionHandler(dependencies: Dependencies): SocketHand
       },
       async onClose() {
         clearTimeout(timer);
+        userIdsBySocket.delete(socket);
         stream.close();
         if (hasRecognizerFailed) await refundRateLimit(dependencies, UTTERANCES_PER_USER, userId);
       },
