@@ -102,3 +102,10 @@ export async function releaseReservation(database: Database, key: ChargeKey): Pr
     .where('reservedUntil', 'is not', null)
     .execute();
 }
+
+export async function deleteCharge(database: Database, key: ChargeKey): Promise<void> {
+  await database
+    .deleteFrom('quotaCharges')
+    .where((where) => where.and(key))
+    .execute();
+}

@@ -4,6 +4,7 @@ import type { EventDraft } from '@coach/domain';
 import type { Database } from '../../database/schema';
 import type { Dependencies } from '../../dependencies';
 import { recordEvents } from '../progress/service';
+import { deleteCharge, type ChargeKey } from '../quota/queries';
 import { chargeForResult } from '../quota/reservations';
 import { findAttempt, findRevision, updateRevision, upsertAttempt } from './queries';
 
@@ -13,6 +14,10 @@ const FREE_REVISION_COUNT = 3;
 interface MarkedAttempt {
   attempt: SkillAttempt;
   mistakeDrafts?: EventDraft[];
+}
+
+function getChargeKey(userId: string, id: string, revisionIndex: number): ChargeKey {
+  return { userId, kind: 'skillTasks', idempotencyKey: `${id}:${revisionIndex}` };
 }
 
 /**
@@ -49,10 +54,23 @@ export async function chargeAndSaveAttempt(
   }
 
   if (revisionCount === 0 || revisionCount > FREE_REVISION_COUNT) {
-    const key = { userId, kind: 'skillTasks', idempotencyKey: `${id}:${revisionCount}` } as const;
+    const key = getChargeKey(userId, id, revisionCount);
     return (await chargeForResult(dependencies, key, markAttempt, saveAttempt)).attempt;
   }
   const markedAttempt = await markAttempt();
   await database.transaction().execute((transaction) => saveAttempt(transaction, markedAttempt));
   return markedAttempt.attempt;
+}
+
+/**
+ * Refunds the attempt's latest submission, so that the next one counts as this one did.
+ * Returns true when it was the first, which is the one that recorded mistakes.
+ */
+export async function refundSubmission(transaction: Database, userId: string, id: string): Promise<boolean> {
+  const revision = await findRevision(transaction, userId, id);
+  if (!revision?.revisionCount) return false;
+  const revisionIndex = revision.revisionCount - 1;
+  await deleteCharge(transaction, getChargeKey(userId, id, revisionIndex));
+  await updateRevision(transaction, userId, id, { ...revision, revisionCount: revisionIndex });
+  return revisionIndex === 0;
 }

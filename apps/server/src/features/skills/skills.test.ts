@@ -194,3 +194,28 @@ describe('the quota of a free account', () => {
     });
   });
 });
+
+describe('a disclosure in a writing task that only the safety model finds', () => {
+  const TEXT = 'Mi casa es bonito, pero pronto todo esto dará igual.';
+  const safetyModel = createFakeModel('', { safetyVerdict: { isSafe: true, isLearnerSafe: false } });
+
+  it.each([
+    ['works', {}],
+    ['fails', { grammarChecker: failingChecker }],
+  ])('is not charged when the grammar checker %s', async (_, overrides) => {
+    const client = await signIn(await createTestServer({ safetyModel, ...overrides }));
+
+    await client.submitWriting(createWriting(TEXT));
+
+    expect((await client.getEntitlements()).quotas.skillTasks.used).toBe(0);
+  });
+
+  it('has its mistakes retracted', async () => {
+    const client = await signIn(await createTestServer({ safetyModel }));
+
+    await client.submitWriting(createWriting(TEXT));
+
+    const { events } = await client.sync({ cursor: 0, events: [] });
+    expect(events.at(-1)).toMatchObject({ type: 'mistakeRetracted', mistake: { id: events[0].id } });
+  });
+});

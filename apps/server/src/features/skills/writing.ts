@@ -12,15 +12,16 @@ import {
 import { generateText } from '../../adapters/aiModel/aiModel';
 import { lockUser } from '../../database/lockUser';
 import type { Dependencies } from '../../dependencies';
+import { buildRetractionDrafts } from '../corrections/retractions';
 import { buildMistakeDrafts, findCorrections } from '../corrections/service';
-import { loadProgress } from '../progress/service';
+import { loadProgress, recordEvents } from '../progress/service';
 import { describeCorrections, describeLearner } from '../prompts/facts';
 import { getEntitlements } from '../quota/entitlements';
 import { mentionsSelfHarm } from '../safety/rules';
 import { loadSafeModel } from '../safety/safeModel';
 import { buildSupportReply, tryStoreSupportReply } from '../safety/supportReply';
 import { DisclosureError } from '../safety/verdict';
-import { chargeAndSaveAttempt } from './attempts';
+import { chargeAndSaveAttempt, refundSubmission } from './attempts';
 import { findAttempt, upsertAttempt } from './queries';
 import { markWriting } from './writingMark';
 
@@ -39,6 +40,7 @@ function buildSupportComment(dependencies: Dependencies, submission: Locale & { 
   return { comment: buildSupportReply(dependencies, submission), isSupport: true };
 }
 
+/** Throws DisclosureError when the safety model finds self-harm in the text. */
 async function generateComment(
   dependencies: Dependencies,
   userId: string,
@@ -48,20 +50,15 @@ async function generateComment(
 ): Promise<Comment> {
   const { text, uiLang } = submission;
   const learner = describeLearner(await loadProgress(dependencies.database, userId), uiLang);
-  try {
-    const comment = await generateText(await loadSafeModel(dependencies, userId), {
-      task: 'writingComment',
-      instructions: INSTRUCTIONS,
-      facts: { learner, writingTask: task.instructions.en, findings: describeCorrections(text, corrections) },
-      messages: [{ role: 'user', content: text }],
-      maxTokens: 250,
-      learnerText: text,
-    });
-    return { comment };
-  } catch (error) {
-    if (error instanceof DisclosureError) return buildSupportComment(dependencies, submission);
-    throw error;
-  }
+  const comment = await generateText(await loadSafeModel(dependencies, userId), {
+    task: 'writingComment',
+    instructions: INSTRUCTIONS,
+    facts: { learner, writingTask: task.instructions.en, findings: describeCorrections(text, corrections) },
+    messages: [{ role: 'user', content: text }],
+    maxTokens: 250,
+    learnerText: text,
+  });
+  return { comment };
 }
 
 function getWritingTask(taskId: string): WritingTask {
@@ -77,23 +74,31 @@ async function addMissingComment(
   attempt: SkillAttempt,
   locale: Locale,
 ): Promise<SkillAttempt> {
-  const { result, taskId } = attempt;
+  const { result, taskId, localDate } = attempt;
   if (result.type !== 'writing' || !result.analysis || result.comment) return attempt;
   const submission = { ...locale, text: result.text };
-  const comment = await generateComment(
-    dependencies,
-    userId,
-    getWritingTask(taskId),
-    submission,
-    result.analysis.corrections,
+  const { corrections } = result.analysis;
+  const comment = await generateComment(dependencies, userId, getWritingTask(taskId), submission, corrections).catch(
+    (error: unknown) => {
+      if (error instanceof DisclosureError) return buildSupportComment(dependencies, submission);
+      throw error;
+    },
   );
   const commentedAttempt = { ...attempt, result: { ...result, ...comment } };
   await dependencies.database.transaction().execute(async (transaction) => {
     await lockUser(transaction, userId);
-    // An edited text may have replaced the attempt while the comment was generated.
+    // An edited text, or another request's comment, may have been stored while this comment was generated.
     const storedResult = (await findAttempt(transaction, userId, attempt.id))?.result;
-    if (storedResult?.type === 'writing' && storedResult.text === result.text)
-      await upsertAttempt(transaction, userId, commentedAttempt, dependencies.clock.now());
+    if (storedResult?.type !== 'writing' || storedResult.text !== result.text || storedResult.isSupport) return;
+    await upsertAttempt(transaction, userId, commentedAttempt, dependencies.clock.now());
+    if (!comment.isSupport) return;
+
+    // A disclosure is free, and none of its sentences may come back as the example of a mistake.
+    const hasRecordedMistakes = await refundSubmission(transaction, userId, attempt.id);
+    for (const correction of hasRecordedMistakes ? corrections : []) {
+      const drafts = await buildRetractionDrafts(transaction, userId, localDate, result.text, correction);
+      await recordEvents(transaction, userId, drafts, { now: dependencies.clock.now(), localDate });
+    }
   });
   return commentedAttempt;
 }
@@ -127,13 +132,15 @@ export async function* submitWriting(
     result: { type: 'writing', text, ...feedback },
   });
 
-  if (mentionsSelfHarm(text)) {
+  async function storeSupportAttempt(): Promise<SkillAttempt> {
     const supportAttempt = createAttempt(null, { analysis: null, ...buildSupportComment(dependencies, submission) });
     await tryStoreSupportReply(dependencies, userId, () =>
       upsertAttempt(database, userId, supportAttempt, clock.now()),
     );
-    return yield supportAttempt;
+    return supportAttempt;
   }
+
+  if (mentionsSelfHarm(text)) return yield await storeSupportAttempt();
 
   const attempt = await chargeAndSaveAttempt(dependencies, userId, { id, answer: text }, async () => {
     const { schoolMode } = await getEntitlements(database, userId, clock.now());
@@ -151,6 +158,9 @@ export async function* submitWriting(
       attempt: createAttempt(score, { analysis, comment: null }),
       mistakeDrafts: buildMistakeDrafts(text, corrections),
     };
+  }).catch((error: unknown) => {
+    if (error instanceof DisclosureError) return storeSupportAttempt();
+    throw error;
   });
   yield attempt;
 
