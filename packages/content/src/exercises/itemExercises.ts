@@ -56,19 +56,20 @@ function createItemChoice(
   const getLabel = (option: Item): string => (hasSpanishOptions ? getSpanish(option) : option[lang]);
   const prompt = hasSpanishOptions ? item[lang] : getSpanish(item);
 
-  const lessonItems = shuffleList(context.lessonItems ?? [], random);
-  const candidates = [...lessonItems, ...listSimilarItems(item, context)];
-  const lookAlikes = (lessonItems.length > 0 ? lessonItems : candidates)
+  const { lessonItems = [] } = context;
+  const candidates = lessonItems.length > 0 ? shuffleList(lessonItems, random) : listSimilarItems(item, context);
+  const lookAlikes = candidates
     .slice(0, CANDIDATE_COUNT)
     .filter((candidate) => candidate !== item)
     .map((candidate) => ({ candidate, similarity: measureSimilarity(getLabel(candidate), prompt) }))
     .sort((a, b) => b.similarity - a.similarity)
     .map(({ candidate }) => candidate);
-  const optionItems = selectDistinctEntries(
-    [item, ...lookAlikes.slice(0, 1), ...candidates],
-    OPTION_COUNT,
-    areItemsConfusable,
-  );
+  const selectOptions = (items: Item[]): Item[] => selectDistinctEntries(items, OPTION_COUNT, areItemsConfusable);
+  const firstOptions = selectOptions([item, ...lookAlikes.slice(0, 1), ...candidates]);
+  const optionItems =
+    firstOptions.length < OPTION_COUNT
+      ? selectOptions([...firstOptions, ...listSimilarItems(item, context)])
+      : firstOptions;
   return {
     kind: 'choice',
     itemId: item.id,
