@@ -23,6 +23,11 @@ export function listSenses(meaning: string): string[] {
     .map(normalizeForSearch);
 }
 
+/** Removes the definite article before a headword. */
+export function removeArticle(text: string): string {
+  return text.replace(ARTICLE_PATTERN, '');
+}
+
 function listEquivalents(item: Item): string[] {
   return [item.es, ...(item.variants ?? []), ...(item.synonyms ?? [])];
 }
@@ -31,7 +36,7 @@ const meaningKeysByItem = new WeakMap<Item, string[]>();
 
 function listMeaningKeys(item: Item): string[] {
   const keys = meaningKeysByItem.get(item) ?? [
-    ...listEquivalents(item).map((word) => `es:${word.replace(ARTICLE_PATTERN, '')}`),
+    ...listEquivalents(item).map((word) => `es:${removeArticle(word)}`),
     ...MEANING_LANGS.flatMap((lang) => listSenses(item[lang]).map((sense) => `${lang}:${sense}`)),
   ];
   meaningKeysByItem.set(item, keys);
@@ -48,7 +53,7 @@ const INDEFINITE_ARTICLES: Record<string, string> = { el: 'un', la: 'una', los: 
 
 /** An equivalent with no article of its own takes that of item. isGenderOpen adds the feminine of a noun for a person. */
 function listNounSpellings(equivalent: string, item: Item, isGenderOpen: boolean): string[] {
-  const noun = equivalent.replace(ARTICLE_PATTERN, '');
+  const noun = removeArticle(equivalent);
   const article = ARTICLE_PATTERN.exec(equivalent)?.[1] ?? item.article;
   const addArticles = (definiteArticle: string, word: string): string[] => [
     `${definiteArticle} ${word}`,

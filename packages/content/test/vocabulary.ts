@@ -1,4 +1,5 @@
 // What a learner has been taught at a point of the path, for the checks of course content.
+import { memoize } from '@coach/domain';
 import { analyzeVerbForm, findLemmaCandidates, getVerb } from '@coach/spanish';
 import names from '../data/course/names.json';
 import shortForms from '../data/language/shortForms.json';
@@ -10,17 +11,12 @@ export function listWords(text: string): string[] {
 
 const listLowerCaseWords = (text: string) => listWords(text.toLowerCase());
 
-function memoize<Result>(compute: (text: string) => Result): (text: string) => Result {
-  const results = new Map<string, Result>();
-  return (text) => results.get(text) ?? results.set(text, compute(text)).get(text);
-}
-
-const listReadings = memoize((word) => analyzeVerbForm(word).filter(({ isExact }) => isExact));
+const listReadings = memoize((word: string) => analyzeVerbForm(word).filter(({ isExact }) => isExact));
 
 const listLemmas = (word: string) => [...findLemmaCandidates(word), shortForms[word]];
 
 const listTextLemmas = memoize(
-  (text) =>
+  (text: string) =>
     new Set(
       listLowerCaseWords(text).flatMap((word) => [
         ...listLemmas(word),
@@ -28,7 +24,7 @@ const listTextLemmas = memoize(
       ]),
     ),
 );
-const listItemLemmas = memoize((es) => listLowerCaseWords(es).map((word) => getVerb(word)?.infinitive ?? word));
+const listItemLemmas = memoize((es: string) => listLowerCaseWords(es).map((word) => getVerb(word)?.infinitive ?? word));
 
 export function usesItem(text: string, { es }: Item): boolean {
   return listItemLemmas(es).every((lemma) => listTextLemmas(text).has(lemma));

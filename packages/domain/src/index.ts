@@ -13,6 +13,7 @@ export * from './fluency';
 export * from './helplines';
 export * from './learner';
 export * from './localDate';
+export * from './memoize';
 export * from './milestones';
 export * from './mistakePatterns';
 export * from './mistakes';

@@ -1,3 +1,4 @@
+import { memoize } from '@coach/domain';
 import { findInfinitives, removeAccents } from '@coach/spanish';
 import { distance } from 'fastest-levenshtein';
 import wordClasses from '../../data/language/wordClasses.json';
@@ -10,7 +11,7 @@ import { reorderPhrases } from './phraseOrder';
 import { rewriteCliticPosition, rewriteOptionalPronouns } from './pronounRewrites';
 import { rewriteTenses } from './tenseRewrites';
 import { expandWording } from './wordings';
-import { isInClass, listLemmas, memoizeByText, splitWords, type Rewrite, type SentenceKey } from './words';
+import { isInClass, listLemmas, splitWords, type Rewrite, type SentenceKey } from './words';
 
 interface Candidate {
   sentence: string;
@@ -77,7 +78,7 @@ function createDistanceFunction(answer: string): (sentence: string) => number {
   };
 }
 
-const listContentLemmas = memoizeByText((word) =>
+const listContentLemmas = memoize((word: string) =>
   isInClass(word, 'nominalHeads', 'prepositions', 'articles', 'clitics') ? [] : listLemmas(word).map(removeAccents),
 );
 

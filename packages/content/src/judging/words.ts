@@ -1,3 +1,4 @@
+import { memoize } from '@coach/domain';
 import { analyzeVerbForm, findLemmaCandidates, normalizeWords, removeAccents, type VerbReading } from '@coach/spanish';
 import wordClasses from '../../data/language/wordClasses.json';
 import { findGlosses } from '../glosses';
@@ -19,18 +20,6 @@ export interface SentenceKey {
  */
 export type Rewrite = (words: string[], key: SentenceKey, answerLemmas: Set<string>) => string[][];
 
-const MAX_CACHED_TEXT_COUNT = 5000;
-
-/** One search asks about the same words many times. */
-export function memoizeByText<Result>(computeResult: (text: string) => Result): (text?: string) => Result {
-  const results = new Map<string, Result>();
-  return (text = '') => {
-    if (results.size > MAX_CACHED_TEXT_COUNT) results.clear();
-    if (!results.has(text)) results.set(text, computeResult(text));
-    return results.get(text) as Result;
-  };
-}
-
 export function splitWords(text: string): string[] {
   return normalizeWords(text).split(' ').filter(Boolean);
 }
@@ -39,19 +28,23 @@ export function isInClass(word: string | undefined, ...classNames: (keyof typeof
   return word !== undefined && classNames.some((className) => wordClasses[className].includes(word));
 }
 
-export const listVerbReadings = memoizeByText((text) => analyzeVerbForm(text).filter(({ isExact }) => isExact));
+export const listVerbReadings = memoize((text: string | undefined) =>
+  analyzeVerbForm(text ?? '').filter(({ isExact }) => isExact),
+);
 
-export const listGlosses = memoizeByText((word) => findGlosses(word));
+export const listGlosses = memoize((word: string) => findGlosses(word));
 
-export const listPartsOfSpeech = memoizeByText((word) => listGlosses(word).map(({ entry }) => entry.partOfSpeech));
+export const listPartsOfSpeech = memoize((word: string | undefined) =>
+  listGlosses(word ?? '').map(({ entry }) => entry.partOfSpeech),
+);
 
-export const listLemmas = memoizeByText((word) => [
+export const listLemmas = memoize((word: string) => [
   ...new Set([...findLemmaCandidates(word), ...listVerbReadings(word).map(({ infinitive }) => infinitive)]),
 ]);
 
-const normalizeEnglish = memoizeByText((text) => ` ${text.toLowerCase().replace(/[^a-z]+/g, ' ')} `);
+const normalizeEnglish = memoize((text: string) => ` ${text.toLowerCase().replace(/[^a-z]+/g, ' ')} `);
 
-const createWordPattern = memoizeByText((alternatives) => new RegExp(` (?:${alternatives}) `));
+const createWordPattern = memoize((alternatives: string) => new RegExp(` (?:${alternatives}) `));
 
 /** The finite readings of the word at index, unless its position shows that it is not a verb. */
 export function listFiniteReadings(words: string[], index: number): VerbReading[] {
