@@ -2,18 +2,18 @@ import { expect, it } from 'vitest';
 import { createClassWithStudent, setUpSharedServer } from '../../../test/classes';
 import { createTestServer } from '../../../test/createTestServer';
 import { createLearner, insertSubscription } from '../../../test/fixtures';
-import { DEFAULT_ADS } from './defaultAds';
+import defaultAds from './defaultAds.json';
 import { insertAd } from './queries';
 
 const server = setUpSharedServer();
 
 it('promotes Premium to a free learner by default', async () => {
-  expect(await (await createLearner(server)).listAds()).toEqual(DEFAULT_ADS);
+  expect(await (await createLearner(server)).listAds()).toEqual(defaultAds);
 });
 
 it("replaces the defaults with the operator's ads", async () => {
   const ownServer = await createTestServer();
-  const ad = { ...DEFAULT_ADS[0], url: 'https://example.com/' };
+  const ad = { ...defaultAds[0], url: 'https://example.com/' };
 
   await insertAd(ownServer.database, ad);
 

@@ -1,7 +1,7 @@
 import type { Ad } from '@coach/contract';
 import type { Dependencies } from '../../dependencies';
 import { getEntitlements } from '../quota/entitlements';
-import { DEFAULT_ADS } from './defaultAds';
+import defaultAds from './defaultAds.json';
 import { listStoredAds } from './queries';
 
 export async function listAds({ database, clock }: Dependencies, userId: string): Promise<Ad[]> {
@@ -9,5 +9,5 @@ export async function listAds({ database, clock }: Dependencies, userId: string)
   if (plan !== 'free') return [];
 
   const ads = await listStoredAds(database);
-  return ads.length > 0 ? ads : DEFAULT_ADS;
+  return ads.length > 0 ? ads : defaultAds;
 }

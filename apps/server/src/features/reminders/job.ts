@@ -1,4 +1,4 @@
-import { isActiveDay, type UiLang } from '@coach/domain';
+import { isActiveDay } from '@coach/domain';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { runExclusively } from '../../database/runExclusively';
 import type { Dependencies } from '../../dependencies';
@@ -6,16 +6,11 @@ import type { Job } from '../../jobs/job';
 import { notifyUsers } from '../push/service';
 import { loadProgress } from '../progress/service';
 import { claimDueReminders, type ClaimedReminder } from './queries';
+import reminderTexts from './reminderTexts.json';
 
 const BATCH_SIZE = 5000;
 /** After an outage, a reminder that is later than this is dropped, so that none arrives in the night. */
 const MAX_DELAY_MINUTES = 60;
-
-const REMINDER_TEXTS: Record<UiLang, { title: string; body: string }> = {
-  en: { title: '¿Cinco minutos de español?', body: "Today's plan is ready for you." },
-  es: { title: '¿Cinco minutos de español?', body: 'Tu plan de hoy está listo.' },
-  pt: { title: '¿Cinco minutos de español?', body: 'Seu plano de hoje está pronto.' },
-};
 
 /** Progress is loaded only for a day with grades and no finished activity. */
 async function hasPractised(
@@ -38,7 +33,7 @@ async function sendDueReminders(dependencies: Dependencies): Promise<void> {
     for (const reminder of reminders.filter(({ dueAt }) => differenceInMinutes(now, dueAt) <= MAX_DELAY_MINUTES)) {
       if (!(await hasPractised(dependencies, reminder))) userIds.push(reminder.userId);
     }
-    await notifyUsers(dependencies, userIds, (uiLang) => ({ ...REMINDER_TEXTS[uiLang], href: '/' }));
+    await notifyUsers(dependencies, userIds, (uiLang) => ({ ...reminderTexts[uiLang], href: '/' }));
     hasMore = reminders.length === BATCH_SIZE;
   }
 }

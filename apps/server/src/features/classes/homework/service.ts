@@ -7,6 +7,7 @@ import type { Dependencies } from '../../../dependencies';
 import { publishClassEvent } from '../common/events';
 import { alertStudents, alertUsers, saveClassItem } from '../common/items';
 import { findClassAccess, listStudents } from '../common/queries';
+import texts from '../common/texts.json';
 import {
   deleteComment,
   findAssignment,
@@ -18,13 +19,8 @@ import {
 } from './queries';
 import { loadSubmissions } from './submissions';
 
-const MOCK_TITLE = { en: 'Full mock', es: 'Simulacro completo', pt: 'Simulado completo' };
-const ORAL_LABELS = { en: 'Oral homework', es: 'Deberes orales', pt: 'Tarefa oral' };
-const UNIT_LABELS = { en: 'Homework', es: 'Deberes', pt: 'Tarefa' };
-const COMMENT_LABELS = { en: 'New comment', es: 'Nuevo comentario', pt: 'Novo comentário' };
-
 function getTitle({ topicId, unitId }: Assignment): LocalizedText {
-  return (unitId ? findUnit(unitId) : findExamTopic(topicId ?? undefined))?.title ?? MOCK_TITLE;
+  return (unitId ? findUnit(unitId) : findExamTopic(topicId ?? undefined))?.title ?? texts.mockTitle;
 }
 
 async function findClassAssignment(database: Database, { classId, id }: ClassItemKey): Promise<Assignment | undefined> {
@@ -48,7 +44,7 @@ export async function createHomework(
   if (changesContent && (await hasAttempt(database, id))) throw new ApiError('item_in_use');
 
   const isNew = await saveClassItem(database, 'homework', homework);
-  const labels = unitId ? UNIT_LABELS : ORAL_LABELS;
+  const labels = unitId ? texts.unitHomework : texts.oralHomework;
   if (isNew) await alertStudents(dependencies, classId, (uiLang) => `${labels[uiLang]}: ${getTitle(homework)[uiLang]}`);
 }
 
@@ -77,7 +73,7 @@ export async function saveHomeworkComment(
   const isNew = comment !== null && (await upsertComment(database, { homeworkId, userId, comment }));
   await publishClassEvent(database, { type: 'contentChanged', classId });
   if (isNew)
-    await alertUsers(dependencies, classId, [userId], (uiLang) => `${COMMENT_LABELS[uiLang]}: ${title[uiLang]}`);
+    await alertUsers(dependencies, classId, [userId], (uiLang) => `${texts.newComment[uiLang]}: ${title[uiLang]}`);
 }
 
 export async function listLearnerHomework(

@@ -9,6 +9,7 @@ import { publishClassEvent } from '../common/events';
 import { alertUsers } from '../common/items';
 import { listLearnerHomework } from '../homework/service';
 import { findClassAccess, listStudents, lockClass } from '../common/queries';
+import texts from '../common/texts.json';
 import { listLearnerQuizzes } from '../quizzes/queries';
 import { loadClassContent } from './content';
 import {
@@ -23,12 +24,6 @@ import {
 } from './queries';
 
 const FAILED_JOINS_PER_USER: RateLimit = { name: 'failedJoinsPerUser', maxCount: 10, windowMinutes: 30 };
-
-const REMOVAL_ALERTS = {
-  en: 'Your teacher has removed you from this class.',
-  es: 'Tu profe te ha quitado de esta clase.',
-  pt: 'O professor removeu você desta turma.',
-};
 
 /** Names that differ only in case, accents, spaces or punctuation are one name to a class. */
 const sameNameCollator = new Intl.Collator('en', { sensitivity: 'base', ignorePunctuation: true });
@@ -105,7 +100,7 @@ export async function removeStudent(dependencies: Dependencies, key: StudentKey)
     if (wasMember) await deleteUncountedPlanExtension(transaction, key.userId, clock.now());
   });
   if (access?.state === 'active')
-    await alertUsers(dependencies, key.classId, [key.userId], (uiLang) => REMOVAL_ALERTS[uiLang]);
+    await alertUsers(dependencies, key.classId, [key.userId], (uiLang) => texts.removal[uiLang]);
 }
 
 export async function allowRejoin({ database }: Dependencies, key: StudentKey): Promise<void> {

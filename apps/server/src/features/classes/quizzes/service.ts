@@ -9,12 +9,11 @@ import type { Dependencies } from '../../../dependencies';
 import { recordEvents } from '../../progress/service';
 import { saveClassItem, alertStudents } from '../common/items';
 import { publishClassEvent } from '../common/events';
+import texts from '../common/texts.json';
 import { findQuiz, insertQuizAnswer, listQuizAnswers, regradeAnswers } from './queries';
 import { omitAnswer, requireAnsweredQuestion } from './questions';
 
 type QuizInput = ParsedInput<typeof endpoints.createQuiz>;
-
-const NEW_QUIZ_LABELS = { en: 'New quiz', es: 'Nuevo cuestionario', pt: 'Novo quiz' };
 
 function isSameQuestion(a: ClassQuestion | undefined, b: ClassQuestion | undefined): boolean {
   return a?.prompt === b?.prompt && isDeepStrictEqual(a?.options, b?.options);
@@ -38,7 +37,7 @@ export async function createQuiz(dependencies: Dependencies, quiz: QuizInput): P
     await regradeAnswers(transaction, quiz.id, answerIndexes);
     return isInserted;
   });
-  if (isNew) await alertStudents(dependencies, quiz.classId, (uiLang) => `${NEW_QUIZ_LABELS[uiLang]}: ${quiz.title}`);
+  if (isNew) await alertStudents(dependencies, quiz.classId, (uiLang) => `${texts.newQuiz[uiLang]}: ${quiz.title}`);
 }
 
 export async function getLearnerQuiz(database: Database, userId: string, key: ClassItemKey): Promise<LearnerQuiz> {

@@ -2,25 +2,10 @@ import { listExamTopics, listTopics, listUnits, PATTERN_TITLES } from '@coach/co
 import type { CourseCatalog } from '@coach/contract';
 import { LEVELS, MISTAKE_PATTERNS } from '@coach/domain';
 import { TENSES, type Tense } from '@coach/spanish';
+import tenseNames from './tenseNames.json';
 
 /** In Spanish, since one question is shown to students with different interface languages. */
-export const TENSE_NAMES: Record<Tense, string> = {
-  present: 'Presente',
-  preterite: 'Pretérito indefinido',
-  imperfect: 'Pretérito imperfecto',
-  future: 'Futuro',
-  conditional: 'Condicional',
-  presentSubjunctive: 'Presente de subjuntivo',
-  imperfectSubjunctive: 'Imperfecto de subjuntivo',
-  imperativeAffirmative: 'Imperativo afirmativo',
-  imperativeNegative: 'Imperativo negativo',
-  presentPerfect: 'Pretérito perfecto',
-  pluperfect: 'Pluscuamperfecto',
-  futurePerfect: 'Futuro compuesto',
-  conditionalPerfect: 'Condicional compuesto',
-  presentPerfectSubjunctive: 'Perfecto de subjuntivo',
-  pluperfectSubjunctive: 'Pluscuamperfecto de subjuntivo',
-};
+export const TENSE_NAMES: Record<Tense, string> = tenseNames;
 
 export function getCourseCatalog(): CourseCatalog {
   return {
