@@ -1,4 +1,5 @@
 import feminineForms from '../data/language/feminineForms.json';
+import grammarWords from '../data/language/grammarWords.json';
 import wordClasses from '../data/language/wordClasses.json';
 import type { UiLang } from '@coach/domain';
 import { getFeminine, normalizeForSearch } from '@coach/spanish';
@@ -49,7 +50,7 @@ export function hasSharedMeaning(a: Item, b: Item): boolean {
   return listMeaningKeys(b).some((key) => keys.includes(key));
 }
 
-const INDEFINITE_ARTICLES: Record<string, string> = { el: 'un', la: 'una', los: 'unos', las: 'unas' };
+const INDEFINITE_ARTICLES: Record<string, string> = grammarWords.indefiniteArticles;
 
 /** An equivalent with no article of its own takes that of item. isGenderOpen adds the feminine of a noun for a person. */
 function listNounSpellings(equivalent: string, item: Item, isGenderOpen: boolean): string[] {

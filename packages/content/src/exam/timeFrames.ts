@@ -1,5 +1,6 @@
 import { TIME_FRAMES, type TimeFrame } from '@coach/domain';
 import { analyzeVerbForm, normalizeForSearch, type Tense } from '@coach/spanish';
+import futurePhrases from '../../data/exam/futurePhrases.json';
 import wordClasses from '../../data/language/wordClasses.json';
 
 /** The first tense of each is the one to drill. */
@@ -11,8 +12,9 @@ export const TIME_FRAME_TENSES: Record<TimeFrame, [Tense, ...Tense[]]> = {
 };
 
 /** A verb of motion or intention before an infinitive expresses the future: "voy a estudiar", "espero viajar". */
-const FUTURE_PHRASE_PATTERN =
-  /\b((voy|vas|va|vamos|vais|van) a|pienso|pensamos|espero|esperamos|quiero|queremos|intencion de|pensado) \w*(ar|er|ir)(me|nos|se|l[aeo]s?)?\b/;
+const FUTURE_PHRASE_PATTERN = new RegExp(
+  `\\b(${futurePhrases.map(normalizeForSearch).join('|')}) \\w*[aei]r(${wordClasses.clitics.join('|')})?\\b`,
+);
 
 /** tenses are those of the verbs in text. */
 export function listUsedTimeFrames(text: string, tenses: string[]): TimeFrame[] {

@@ -12,6 +12,8 @@ import {
   type PersonOrVos,
   type Tense,
 } from '@coach/spanish';
+import subjects from '../../data/language/subjects.json';
+import wordClasses from '../../data/language/wordClasses.json';
 import { shuffleList } from '../random';
 import { OPTION_COUNT, type ChoiceExercise, type ExerciseContext, type TypedExercise } from './exercise';
 
@@ -26,29 +28,6 @@ export const LEVEL_TENSES: Record<Level, Tense[]> = {
 };
 
 const VERB_SET_SIZE = 100;
-/** Verbs whose imperative exists in the table but is not in use. */
-const VERBS_WITHOUT_COMMANDS = [
-  'haber',
-  'poder',
-  'deber',
-  'caber',
-  'parecer',
-  'necesitar',
-  'significar',
-  'valer',
-  'existir',
-];
-
-const SUBJECTS = {
-  '1s': 'yo',
-  '2s': 'tú',
-  vos: 'vos',
-  '3s': 'él/ella/usted',
-  '1p': 'nosotros',
-  '2p': 'vosotros',
-  '3p': 'ellos/ustedes',
-};
-const COMMAND_SUBJECTS = { ...SUBJECTS, '3s': 'usted', '3p': 'ustedes' };
 
 interface DrillOptions {
   infinitives: string[];
@@ -58,7 +37,7 @@ interface DrillOptions {
 }
 
 export function getSubject(person: PersonOrVos, tense: string): string {
-  return (tense.startsWith('imperative') ? COMMAND_SUBJECTS : SUBJECTS)[person];
+  return subjects[tense.startsWith('imperative') ? 'command' : 'statement'][person];
 }
 
 export function listVerbSet(verbSet: VerbSet): string[] {
@@ -93,7 +72,7 @@ function listPrompts(
 ): ConjugationPrompt[] {
   const persons = listPersons({ showsVos, variety });
   return tenses
-    .filter((tense) => !(tense.startsWith('imperative') && VERBS_WITHOUT_COMMANDS.includes(infinitive)))
+    .filter((tense) => !(tense.startsWith('imperative') && wordClasses.verbsWithoutCommands.includes(infinitive)))
     .flatMap((tense) => persons.map((person) => ({ infinitive, tense, person })))
     .filter(({ tense, person }) => getVerbForms(infinitive, tense, person).length > 0);
 }

@@ -2,10 +2,12 @@ import { applyFixes, getEventStamp, type EventDraft, type LearnerEvent } from '@
 import {
   diagnoseConjugation,
   explainAnswer,
+  removeAccents,
   type ConjugationDiagnosis,
   type ConjugationPrompt,
   type PersonOrVos,
 } from '@coach/spanish';
+import pronouns from '../../data/language/pronouns.json';
 import { findItem } from '../items';
 import { compareAnswer, type Comparison } from '../judging/compareAnswer';
 import { findNearestAnswer } from '../judging/nearestAnswer';
@@ -24,19 +26,14 @@ export interface Judgement extends Partial<Comparison> {
   diagnosis?: ConjugationDiagnosis;
 }
 
-const SUBJECT_PATTERNS: Record<PersonOrVos, RegExp> = {
-  '1s': /^yo\s/i,
-  '2s': /^t[uú]\s/i,
-  vos: /^vos\s/i,
-  '3s': /^([eé]l|ella|usted)\s/i,
-  '1p': /^nosotr[oa]s\s/i,
-  '2p': /^vosotr[oa]s\s/i,
-  '3p': /^(ell[oa]s|ustedes)\s/i,
-};
-
 /** Removes a leading subject pronoun of person, which is optional. */
 function removeSubject(answer: string, person: PersonOrVos): string {
-  return answer.normalize().trim().replace(SUBJECT_PATTERNS[person], '');
+  const isSubject = (text: string): boolean =>
+    pronouns.find(({ word }) => removeAccents(word) === removeAccents(text.toLowerCase()))?.person === person;
+  return answer
+    .normalize()
+    .trim()
+    .replace(/^(\S+)\s/, (prefix, firstWord: string) => (isSubject(firstWord) ? '' : prefix));
 }
 
 /** A stored verb form keeps its subject, without which the list of mistakes would not show what was asked. */

@@ -1,21 +1,31 @@
 import { attachPronouns, type PersonOrVos, type VerbReading } from '@coach/spanish';
 import addressForms from '../../data/language/addressForms.json';
+import grammarWords from '../../data/language/grammarWords.json';
 import { getBareForm } from './inflection';
-import { isInClass, listFiniteReadings, listPartsOfSpeech, listVerbReadings, type SentenceKey } from './words';
+import {
+  findInPrompt,
+  isFormOfClass,
+  isInClass,
+  listFiniteReadings,
+  listPartsOfSpeech,
+  listVerbReadings,
+  type SentenceKey,
+} from './words';
 
 type AddressForm = (typeof addressForms)[number];
-
-/** An English clause that starts with a third-person subject. Its verb looks like a tú imperative in Spanish. */
-const THIRD_PERSON_SUBJECT =
-  /\b(he|she)\b|(^|[,.] )(it|they?|an?|my|y?our|this|that|there|today|\w+(one|body|thing))\b|^\S+ (is|has)\b|\b(and|but|does|is|maybe) it\b/i;
 
 function followsComma(word: string | undefined, key: SentenceKey): boolean {
   return key.wordings.some((wording) => wording.replace(/[(¿]/g, '').includes(`, ${word}`));
 }
 
-/** The conjugation of haber lists "he" as an imperative, which is not in use. */
+/** The verb of a third-person subject has the form of a tú imperative. */
 function canBeImperative(words: string[], index: number, key: SentenceKey): boolean {
-  if (words[index] === 'he' || key.english.endsWith('?') || THIRD_PERSON_SUBJECT.test(key.english)) return false;
+  if (
+    words[index] === grammarWords.unusedImperative ||
+    key.english.endsWith('?') ||
+    findInPrompt(key, 'thirdPersonSubject')
+  )
+    return false;
   return index === 0 || followsComma(words[index], key) || isInClass(words[index - 1], 'imperativeOpeners');
 }
 
@@ -30,7 +40,7 @@ function isNominal(words: string[], index: number): boolean {
   if (!canBeNominal || index === 0) return false;
   const previousWord = words[index - 1];
   const introducesVerb =
-    previousWord === 'tú' ||
+    previousWord === grammarWords.you ||
     isInClass(previousWord, 'clitics', 'preverbalAdverbs', 'conjunctions', 'questionWords', 'imperativeOpeners');
   return !introducesVerb || isInClass(previousWord, 'articles');
 }
@@ -93,9 +103,7 @@ export function rewriteAddress(words: string[], key: SentenceKey): string[][] {
   );
   // The first object pronoun is the dative. The others replace te only where it is the direct object.
   const hasDirectObjectTe = words.some(
-    (word, index) =>
-      listVerbReadings(word).some(({ infinitive }) => isInClass(infinitive, 'accusativeVerbs')) &&
-      !isInClass(words[index + 1], 'articles', 'determiners'),
+    (word, index) => isFormOfClass(word, 'accusativeVerbs') && !isInClass(words[index + 1], 'articles', 'determiners'),
   );
   return addressForms
     .filter(({ isPlural }) => !(isPlural && hasPredicate))

@@ -1,7 +1,15 @@
 import { getFeminine, getPlural } from '@coach/spanish';
 import feminineForms from '../../data/language/feminineForms.json';
+import grammarWords from '../../data/language/grammarWords.json';
 import wordClasses from '../../data/language/wordClasses.json';
-import { isInClass, listFiniteReadings, listGlosses, listPartsOfSpeech, listVerbReadings } from './words';
+import {
+  isFormOfClass,
+  isInClass,
+  listFiniteReadings,
+  listGlosses,
+  listPartsOfSpeech,
+  listVerbReadings,
+} from './words';
 
 type GenderPair = [masculine: string, feminine: string];
 
@@ -55,16 +63,16 @@ export function findContextGender(words: string[], index: number): 'm' | 'f' {
 }
 
 export function isCopula(word: string | undefined): boolean {
-  return listVerbReadings(word).some(({ infinitive }) => isInClass(infinitive, 'copulas'));
+  return isFormOfClass(word, 'copulas');
 }
 
 /** Whether the word at index is the adverb "solo", part of "un poco", or part of "de" and a bare noun before a copula. */
 function isInvariable(words: string[], index: number): boolean {
-  if (words[index] === 'solo' && findOppositeGender(words[index + 1] ?? '')) return true;
+  if (words[index] === grammarWords.only && findOppositeGender(words[index + 1] ?? '')) return true;
   return [index - 1, index].some(
     (startIndex) =>
-      (words[startIndex] === 'un' && words[startIndex + 1] === 'poco') ||
-      (words[startIndex] === 'de' &&
+      `${words[startIndex]} ${words[startIndex + 1]}` === grammarWords.aLittle ||
+      (words[startIndex] === grammarWords.of &&
         !isInClass(words[startIndex + 1], 'conjunctions') &&
         isCopula(words[startIndex + 2])),
   );
@@ -75,7 +83,7 @@ function startsOtherPhrase(words: string[], index: number): boolean {
   const [word = '', nextWord] = words.slice(index);
   if (nextWord === undefined) return false;
   if (findOppositeForm(word, DETERMINER_PAIRS)) return !findOppositeGender(nextWord);
-  const isCoordinatedVerb = words[index - 1] === 'y' && listFiniteReadings(words, index).length > 0;
+  const isCoordinatedVerb = words[index - 1] === grammarWords.and && listFiniteReadings(words, index).length > 0;
   return (isCoordinatedVerb || isInClass(word, 'prepositionHeads')) && isInClass(nextWord, 'prepositions', 'articles');
 }
 
@@ -94,7 +102,9 @@ export function flipFollowingWords(words: string[], startIndex: number, includes
     const leadsToPredicate =
       isCopula(word) || (isInClass(word, 'copulaLinks', 'clitics') && isCopula(words[index + 1]));
     const isLink =
-      word === 'y' || (includesPredicate && leadsToPredicate) || listPartsOfSpeech(word).includes('adverb');
+      word === grammarWords.and ||
+      (includesPredicate && leadsToPredicate) ||
+      listPartsOfSpeech(word).includes('adverb');
     if (startsOtherPhrase(words, index) || !(oppositeWord || isLink)) break;
     result[index] = oppositeWord ?? word;
   }
@@ -124,7 +134,10 @@ export function flipAgreement(words: string[], nounIndex: number, nounLength = 1
 
 /** Changes the gender of the later object pronouns that have the number of the noun at nounIndex. */
 export function flipObjectPronouns(words: string[], nounIndex: number): string[] {
-  const pair: GenderPair = words[nounIndex - 1]?.endsWith('s') ? ['los', 'las'] : ['lo', 'la'];
+  const { m, f } = words[nounIndex - 1]?.endsWith('s')
+    ? grammarWords.pluralObjectPronouns
+    : grammarWords.singularObjectPronouns;
+  const pair: GenderPair = [m, f];
   return words.map((word, index) => {
     const nextWord = words[index + 1] ?? '';
     const precedesVerb = listVerbReadings(nextWord).length > 0 && !listPartsOfSpeech(nextWord).includes('noun');

@@ -1,5 +1,6 @@
 import { getVerb, removeAccents } from '@coach/spanish';
 import equivalentGroups from '../../data/language/equivalents.json';
+import grammarWords from '../../data/language/grammarWords.json';
 import senseGroups from '../../data/language/senseEquivalents.json';
 import { getHeadword, listAllItems } from '../items';
 import type { Item } from '../schemas';
@@ -30,7 +31,7 @@ interface Headword {
 
 export type ReplacementIndex = Map<string, { source: Headword; target: Headword }[]>;
 
-const ARTICLE_GENDERS: Partial<Record<string, 'm' | 'f'>> = { el: 'm', los: 'm', la: 'f', las: 'f' };
+const ARTICLE_GENDERS = grammarWords.articleGenders as Partial<Record<string, 'm' | 'f'>>;
 const NONVERBAL_PARTS = ['noun', 'adjective', 'adverb', 'preposition', 'determiner'];
 
 function parseHeadword(text: string): Headword {
@@ -51,10 +52,10 @@ export function buildReplacementIndex(pairs: [string, string][]): ReplacementInd
   return index;
 }
 
-/** After a stressed pronoun, a conjugated phrase needs a replacement in the same person: "yo quisiera" is not "yo me gustaría". */
+/** Beside a stressed pronoun, a conjugated phrase needs a replacement in the same person: "yo quisiera" is not "yo me gustaría". */
 function keepsSubject(words: string[], startIndex: number, replacement: string): boolean {
   const previousWord = words.slice(0, startIndex).findLast((word) => !isInClass(word, 'preverbalAdverbs'));
-  if (!isInClass(previousWord, 'stressedPronouns')) return true;
+  if (![previousWord, words[startIndex + 1]].some((word) => isInClass(word, 'stressedPronouns'))) return true;
   const getPerson = (word = ''): string | undefined =>
     isInClass(word, 'clitics') ? word : listVerbReadings(word)[0]?.person;
   return getPerson(words[startIndex]) === getPerson(replacement);
@@ -103,7 +104,7 @@ export function listReplacements(
       const isAdjective = !source.gender && (word !== sourceLemma || listPartsOfSpeech(word).includes('adjective'));
       const context = {
         gender: isAdjective ? findContextGender(words, startIndex) : 'fixed',
-        isClauseInitial: startIndex === 0 || words[startIndex - 1] === 'y',
+        isClauseInitial: startIndex === 0 || words[startIndex - 1] === grammarWords.and,
       } as const;
       const form =
         inflectLike(word, sourceLemma, targetLemma, context) ??
@@ -167,7 +168,7 @@ export function rewriteEquivalents(words: string[], key: SentenceKey, answerLemm
 /** "Muy" and an adjective in -o or -a is also the adjective in -ísimo. */
 export function rewriteSuperlatives(words: string[]): string[][] {
   return words.flatMap((word, index) => {
-    const [, stem, ending] = (words[index - 1] === 'muy' && /^(.+[^iíe])([oa]s?)$/.exec(word)) || [];
+    const [, stem, ending] = (words[index - 1] === grammarWords.very && /^(.+[^iíe])([oa]s?)$/.exec(word)) || [];
     const superlative = `${stem?.replace(/c$/, 'qu').replace(/g$/, 'gu')}ísim${ending}`;
     return stem && listPartsOfSpeech(superlative).length > 0 ? [spliceWords(words, index - 1, 2, superlative)] : [];
   });

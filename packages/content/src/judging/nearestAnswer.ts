@@ -46,7 +46,7 @@ function listCommaOrders(wording: string): string[] {
     secondPart &&
     !thirdPart &&
     !wordClasses.clauseContinuations.some((phrase) => secondPart.startsWith(` ${phrase} `)) &&
-    !/^(sí|no)$/i.test(firstPart ?? '');
+    !isInClass(firstPart?.toLowerCase(), 'shortAnswers');
   return isReversible ? [wording, `${secondPart} ${firstPart}`] : [wording];
 }
 
@@ -122,7 +122,7 @@ export function findNearestAnswer(key: SentenceKey, answer: string): string {
     if (!candidate || (nearestCandidates[0]?.distance ?? 0) === 0) break;
     candidate.isExpanded = true;
     const words = candidate.sentence.split(' ');
-    addCandidates(reorderPhrases(words, answerWords), candidate.origin);
+    addCandidates(reorderPhrases(words, answerWords, key), candidate.origin);
     const targetLemmas = listTargetLemmas(candidate, answerLemmas);
     addCandidates(
       REWRITES.flatMap((rewrite) => rewrite(words, key, targetLemmas)),

@@ -1,6 +1,16 @@
 import { removeAccents } from '@coach/spanish';
+import grammarWords from '../../data/language/grammarWords.json';
+import { precedesPunctuation } from './clauses';
 import { splitPhrases, type Phrase } from './phrases';
-import { isInClass, isPermutation, listVerbReadings } from './words';
+import {
+  isFormOfClass,
+  isInClass,
+  isPermutation,
+  listPartsOfSpeech,
+  listVerbIndexes,
+  listVerbReadings,
+  type SentenceKey,
+} from './words';
 
 /** The order of phrases that spells answerWords, accents aside. */
 function matchPhrases(phrases: Phrase[], answerWords: string[]): Phrase[] | undefined {
@@ -27,45 +37,84 @@ function splitClauses(phrases: Phrase[]): Phrase[][] {
   return clauses;
 }
 
-function listThirdPersonVerbs({ words }: Phrase): string[] {
+function splitAtPunctuation(words: string[], key: SentenceKey): string[][] {
+  const parts: string[][] = [[]];
+  for (const word of words) {
+    parts.at(-1)?.push(word);
+    if (precedesPunctuation(word, key)) parts.push([]);
+  }
+  return parts;
+}
+
+/** The verbs of a third-person phrase that decide whether a noun after it is its subject. An infinitive decides alone. */
+function listMainVerbs({ words }: Phrase): string[] {
   const readings = words.flatMap((word) => listVerbReadings(word));
-  return readings.some(({ person }) => person?.startsWith('3')) ? readings.map(({ infinitive }) => infinitive) : [];
+  if (!readings.some(({ person }) => person?.startsWith('3'))) return [];
+  const lastReading = readings.findLast(({ tense }) => tense === 'infinitive' || tense === 'gerund');
+  return (lastReading ? [lastReading] : readings).map(({ infinitive }) => infinitive);
 }
 
-/** Whether phrase can stand on the other side of its verb. An object that is moved forward would need a pronoun. */
-function canCrossVerb({ kind, words }: Phrase, movesForward: boolean, verbs: string[]): boolean {
-  if (kind === 'adjunct') return !movesForward || !['a', 'al'].includes(words[0] ?? '');
-  const hasPostverbalSubject = verbs.some((verb) => isInClass(verb, 'dativeVerbs', 'copulas', 'intransitiveVerbs'));
-  return kind === 'nominal' && (!movesForward || hasPostverbalSubject);
+/** The parse has then missed the start of a clause. */
+function hasSecondVerb(clause: Phrase[]): boolean {
+  return clause.some(
+    ({ kind, words }) =>
+      kind !== 'verb' &&
+      listVerbIndexes(words).some((index) => listPartsOfSpeech(words[index]).every((part) => part === 'verb')),
+  );
 }
 
-function isValidOrder(clause: Phrase[], order: Phrase[]): boolean {
+/** Whether phrase can move before its verb. An object would need a pronoun there, and an adjunct must not leave a bare verb last. */
+function canPrecedeVerb({ kind, words }: Phrase, verbs: string[], endsWithBareVerb: boolean): boolean {
+  const canBeObject = isInClass(words[0], 'objectMarkers') && !verbs.some((verb) => isInClass(verb, 'linkingVerbs'));
+  if (kind === 'adjunct') return !endsWithBareVerb && !canBeObject;
+  return (
+    kind === 'nominal' && verbs.some((verb) => isInClass(verb, 'dativeVerbs', 'linkingVerbs', 'intransitiveVerbs'))
+  );
+}
+
+/** Whether phrase can move after its verb. "Tiene mi hijo hambre" has the order of a question. */
+function canFollowVerb(phrase: Phrase, verbs: string[], order: Phrase[], isQuestion: boolean): boolean {
+  if (phrase.kind !== 'nominal') return phrase.kind === 'adjunct';
+  const hasQuestionOrder = order[0]?.kind === 'verb' && order.at(-1) !== phrase;
+  return isQuestion || !hasQuestionOrder || verbs.some((verb) => isInClass(verb, 'dativeVerbs', 'intransitiveVerbs'));
+}
+
+function isValidOrder(clause: Phrase[], order: Phrase[], isQuestion: boolean): boolean {
   if (clause.every((phrase, index) => phrase === order[index])) return true;
   const verbPhrase = clause.find(({ kind }) => kind === 'verb');
-  if (!verbPhrase || !order.every((phrase) => clause.includes(phrase))) return false;
+  if (!verbPhrase || hasSecondVerb(clause) || !order.every((phrase) => clause.includes(phrase))) return false;
 
-  const verbs = listThirdPersonVerbs(verbPhrase);
+  const verbs = listMainVerbs(verbPhrase);
   const precedesVerb = (phrases: Phrase[], phrase: Phrase): boolean =>
     phrases.indexOf(phrase) < phrases.indexOf(verbPhrase);
   const findFirstNominal = (phrases: Phrase[]): Phrase | undefined => phrases.find(({ kind }) => kind === 'nominal');
-  // Only the two sides of ser can be exchanged, and ser cannot end a clause.
-  if (verbs.includes('ser') ? order.at(-1) === verbPhrase : findFirstNominal(clause) !== findFirstNominal(order))
-    return false;
+  // Only the two sides of ser can be exchanged.
+  if (!verbs.includes(grammarWords.be) && findFirstNominal(clause) !== findFirstNominal(order)) return false;
+
+  const endsWithVerb =
+    order.at(-1) === verbPhrase && !verbPhrase.words.some((word) => isInClass(word, 'questionWords'));
+  if (endsWithVerb && isFormOfClass(verbPhrase.words.at(-1), 'linkingVerbs')) return false;
+  const endsWithBareVerb = endsWithVerb && verbPhrase.words.length === 1;
   return clause
     .filter((phrase) => precedesVerb(clause, phrase) !== precedesVerb(order, phrase))
-    .every((phrase) => canCrossVerb(phrase, precedesVerb(order, phrase), verbs));
+    .every((phrase) =>
+      precedesVerb(order, phrase)
+        ? canPrecedeVerb(phrase, verbs, endsWithBareVerb)
+        : canFollowVerb(phrase, verbs, order, isQuestion),
+    );
 }
 
 /** words in the order of answerWords, when that order only moves subjects and adjuncts within their clauses. */
-export function reorderPhrases(words: string[], answerWords: string[]): string[][] {
+export function reorderPhrases(words: string[], answerWords: string[], key: SentenceKey): string[][] {
   if (!isPermutation(words, answerWords)) return [];
-  const phrases = splitPhrases(words);
-  const order = matchPhrases(phrases, answerWords.map(removeAccents));
+  const clauses = splitAtPunctuation(words, key).map(splitPhrases).flatMap(splitClauses);
+  const order = matchPhrases(clauses.flat(), answerWords.map(removeAccents));
   if (!order) return [];
 
   const remainingPhrases = [...order];
-  const isValid = splitClauses(phrases).every((clause) =>
-    isValidOrder(clause, remainingPhrases.splice(0, clause.length)),
+  const isQuestion = key.english.endsWith('?');
+  const isValid = clauses.every((clause) =>
+    isValidOrder(clause, remainingPhrases.splice(0, clause.length), isQuestion),
   );
   return isValid ? [order.flatMap((phrase) => phrase.words)] : [];
 }

@@ -1,15 +1,9 @@
-import { isInClass, listFiniteReadings, listPartsOfSpeech, listVerbReadings } from './words';
+import { isFiniteVerb, isInClass, listPartsOfSpeech, listVerbIndexes, listVerbReadings } from './words';
 
 /** A verb phrase holds the verb with its negation, pronouns and infinitives, and any question phrase before it. */
 export interface Phrase {
   kind: 'conjunction' | 'question' | 'verb' | 'nominal' | 'adjunct' | 'complement';
   words: string[];
-}
-
-function isFiniteVerb(words: string[], index: number): boolean {
-  if (listFiniteReadings(words, index).length === 0) return false;
-  const canBeNoun = listPartsOfSpeech(words[index]).includes('noun');
-  return !(canBeNoun && isInClass(words[index - 1], 'articles'));
 }
 
 function isNonFiniteVerb(word: string | undefined): boolean {
@@ -29,19 +23,37 @@ function measureVerbPhrase(words: string[], startIndex: number): number {
 function classifyWord(word: string): Phrase['kind'] {
   if (isInClass(word, 'conjunctions')) return 'conjunction';
   if (isInClass(word, 'questionWords')) return 'question';
-  if (word === 'de' || word === 'del') return 'complement';
+  if (isInClass(word, 'genitiveMarkers')) return 'complement';
   if (isInClass(word, 'prepositions', 'adjunctHeads')) return 'adjunct';
   const isNominal = isInClass(word, 'articles', 'determiners', 'nominalHeads') || listPartsOfSpeech(word).length === 0;
   return isNominal ? 'nominal' : 'complement';
 }
 
 /** A bare noun after con or sin describes the noun before it, as in "café con leche". */
-function continuesPhrase({ kind }: Phrase, words: string[], index: number): boolean {
+function continuesPhrase({ kind }: Phrase, words: string[], index: number, wordKind: Phrase['kind']): boolean {
   const [previousWord = '', word = '', nextWord = ''] = words.slice(index - 1);
   if (kind === 'verb' || kind === 'conjunction') return false;
-  if (kind === 'question' || classifyWord(word) === 'complement') return true;
-  if (word === 'con' || word === 'sin') return classifyWord(nextWord) === 'complement';
-  return isInClass(previousWord, 'prepositions', 'articles', 'determiners', 'predeterminers');
+  if (kind === 'question' || wordKind === 'complement') return true;
+  if (isInClass(word, 'accompanimentMarkers')) return classifyWord(nextWord) === 'complement';
+  const isObjectOfInfinitive = wordKind === 'nominal' && listVerbReadings(previousWord)[0]?.tense === 'infinitive';
+  return (
+    isObjectOfInfinitive ||
+    isInClass(
+      previousWord,
+      'prepositions',
+      'articles',
+      'determiners',
+      'predeterminers',
+      'coordinators',
+      'comparisonMarkers',
+    )
+  );
+}
+
+/** Whether the word at index joins two phrases, as in "pan y leche", and not two clauses. */
+function coordinatesPhrases(words: string[], index: number, hasClauseVerb: boolean): boolean {
+  if (!isInClass(words[index], 'coordinators')) return false;
+  return !hasClauseVerb || listVerbIndexes(words).every((verbIndex) => verbIndex < index);
 }
 
 /** A shallow parse. Each clause has at most one verb phrase. */
@@ -52,10 +64,12 @@ export function splitPhrases(words: string[]): Phrase[] {
     const word = words[index] ?? '';
     const lastPhrase = phrases.at(-1);
     const verbLength: number = hasClauseVerb ? 0 : measureVerbPhrase(words, index);
-    const kind: Phrase['kind'] = verbLength > 0 ? 'verb' : classifyWord(word);
+    const wordKind: Phrase['kind'] =
+      lastPhrase && coordinatesPhrases(words, index, hasClauseVerb) ? 'complement' : classifyWord(word);
+    const kind: Phrase['kind'] = verbLength > 0 ? 'verb' : wordKind;
     const newWords = words.slice(index, index + (verbLength || 1));
     const isContinuation =
-      kind === 'verb' ? lastPhrase?.kind === 'question' : lastPhrase && continuesPhrase(lastPhrase, words, index);
+      kind === 'verb' ? lastPhrase?.kind === 'question' : lastPhrase && continuesPhrase(lastPhrase, words, index, kind);
 
     if (lastPhrase && isContinuation) {
       lastPhrase.words.push(...newWords);

@@ -1,5 +1,7 @@
 import { attachPronouns, removeAccents } from '@coach/spanish';
+import grammarWords from '../../data/language/grammarWords.json';
 import pronouns from '../../data/language/pronouns.json';
+import { startsQuestion } from './clauses';
 import { getBareForm } from './inflection';
 import {
   findCliticStart,
@@ -35,8 +37,7 @@ export function rewriteOptionalPronouns(words: string[], key: SentenceKey, answe
     if (readings.length === 0) return [];
 
     const clitics = words.slice(findCliticStart(words, verbIndex), verbIndex);
-    const isQuestion = isInClass(words[isInClass(words[0], 'prepositions') ? 1 : 0], 'questionWords');
-    const indexes = [...listPreverbalIndexes(words, verbIndex), ...(isQuestion ? [0] : [])];
+    const indexes = [...listPreverbalIndexes(words, verbIndex), ...(startsQuestion(words, 0) ? [0] : [])];
     if (
       clitics.some((clitic) => clitic !== 'se') &&
       readings.some(({ infinitive }) => isInClass(infinitive, 'dativeVerbs'))
@@ -46,7 +47,7 @@ export function rewriteOptionalPronouns(words: string[], key: SentenceKey, answe
         .flatMap(({ stressed }) => togglePhrase(words, indexes, ['a', stressed]));
     }
 
-    const isAuxiliary = readings.some(({ infinitive }) => infinitive === 'haber');
+    const isAuxiliary = readings.some(({ infinitive }) => infinitive === grammarWords.perfectAuxiliary);
     return promptPronouns
       .filter((pronoun) =>
         readings.some(({ person, tense }) => person === pronoun.person && tense !== 'imperativeAffirmative'),

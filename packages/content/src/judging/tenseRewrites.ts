@@ -1,21 +1,21 @@
 import { getVerbForms, type VerbReading } from '@coach/spanish';
+import grammarWords from '../../data/language/grammarWords.json';
 import { getBareForm } from './inflection';
 import {
   findCliticStart,
-  hasEnglishWord,
+  findInPrompt,
   isInClass,
   listFiniteReadings,
+  listGlosses,
+  listVerbIndexes,
   listVerbReadings,
   spliceWords,
+  splitWords,
   type SentenceKey,
 } from './words';
 
-const ENGLISH_PRESENT_PROGRESSIVE =
-  /(\b(am|is|are)|['’](m|s|re))(n['’]t)?( \w+){0,2} (?!going|coming|\w*thing|morning|evening|\w*(interest|bor|amaz)ing)\w+ing\b/i;
-
-const ENGLISH_PAST_PROGRESSIVE = /\b(was|were)(n['’]t)?( \w+)? (?!going|\w*thing|\w*(interest|bor|amaz)ing)\w+ing\b/i;
-
-const ENGLISH_PAST = /ed\b|\bwe (had|spent|met|took|got|sat|slept|went|left|found|bought)\b/i;
+/** The stem of the verb in an English meaning such as "to make". */
+const ENGLISH_VERB_STEM_PATTERN = /(?<=\bto )\w{2,}?(?=e?\b)/g;
 
 /** The simple form that can replace the periphrasis at index: ir a or acabar de + infinitive, estar + gerund, or haber + participle. */
 function rewritePeriphrasis(
@@ -31,61 +31,97 @@ function rewritePeriphrasis(
       : [];
   }
 
-  if (infinitive === 'estar') return replaceWith(2, 'gerund', auxiliaryTense);
+  if (infinitive === grammarWords.progressiveAuxiliary) return replaceWith(2, 'gerund', auxiliaryTense);
   if (auxiliaryTense !== 'present') return [];
-  if (infinitive === 'ir' && words[index + 1] === 'a' && !hasEnglishWord(key, 'let s'))
+  if (infinitive === grammarWords.go && words[index + 1] === grammarWords.to && !findInPrompt(key, 'suggestion'))
     return replaceWith(3, 'infinitive', 'future');
-  if (infinitive === 'acabar' && words[index + 1] === 'de')
+  if (infinitive === grammarWords.recentPastAuxiliary && words[index + 1] === grammarWords.of)
     return replaceWith(3, 'infinitive', 'preterite').map((sentence) =>
-      spliceWords(sentence, findCliticStart(words, index), 0, 'recién'),
+      spliceWords(sentence, findCliticStart(words, index), 0, grammarWords.recently),
     );
   // Latin America uses the preterite for what has happened, but not for what still goes on.
-  return infinitive === 'haber' && !words.includes('desde') ? replaceWith(2, 'pastParticiple', 'preterite') : [];
+  return infinitive === grammarWords.perfectAuxiliary && !words.some((word) => isInClass(word, 'continuationWords'))
+    ? replaceWith(2, 'pastParticiple', 'preterite')
+    : [];
+}
+
+/** Whether the verb at index translates englishPhrase. Among several verbs, its dictionary meaning must show that. */
+function translatesPhrase(words: string[], index: number, englishPhrase: string | undefined): boolean {
+  if (!englishPhrase) return false;
+  if (listVerbIndexes(words).length === 1) return true;
+  const stems = listGlosses(words[index] ?? '').flatMap(({ entry }) => entry.en.match(ENGLISH_VERB_STEM_PATTERN) ?? []);
+  return splitWords(englishPhrase).some((word) => stems.some((stem) => word.startsWith(stem)));
 }
 
 function listEquivalentForms(
   words: string[],
   key: SentenceKey,
+  index: number,
   { infinitive, tense, person = '3s' }: VerbReading,
 ): string[] {
-  const getProgressiveForm = (): string =>
-    `${getBareForm({ infinitive: 'estar', tense, person })} ${getBareForm({ infinitive, tense: 'gerund' })}`;
+  const conjugateAuxiliary = (auxiliary: string): string => getBareForm({ infinitive: auxiliary, tense, person });
+  function listProgressiveForms(englishPhrase: string | undefined): string[] {
+    if (isInClass(infinitive, 'stativeVerbs') || listVerbReadings(words[index + 1])[0]?.tense === 'gerund') return [];
+    if (!translatesPhrase(words, index, englishPhrase)) return [];
+    return [`${conjugateAuxiliary(grammarWords.progressiveAuxiliary)} ${getBareForm({ infinitive, tense: 'gerund' })}`];
+  }
+
   switch (tense) {
     case 'future':
-      return [`${getBareForm({ infinitive: 'ir', tense: 'present', person })} a ${infinitive}`];
+      // The future of conjecture, as in "serán las tres", has no form with ir.
+      if (!findInPrompt(key, 'anyFuture')) return [];
+      return [
+        `${getBareForm({ infinitive: grammarWords.go, tense: 'present', person })} ${grammarWords.to} ${infinitive}`,
+      ];
     case 'imperfect':
-      if (hasEnglishWord(key, 'used to'))
-        return [`${getBareForm({ infinitive: 'soler', tense, person })} ${infinitive}`];
-      return ENGLISH_PAST_PROGRESSIVE.test(key.english) ? [getProgressiveForm()] : [];
-    case 'imperfectSubjunctive':
-      return getVerbForms(infinitive, tense, person);
+      if (
+        infinitive !== grammarWords.habitualAuxiliary &&
+        translatesPhrase(words, index, findInPrompt(key, 'pastHabit'))
+      )
+        return [`${conjugateAuxiliary(grammarWords.habitualAuxiliary)} ${infinitive}`];
+      return listProgressiveForms(findInPrompt(key, 'pastProgressive'));
+    case 'imperfectSubjunctive': {
+      // The polite "quisiera" has no form in -se.
+      const isSubordinate = words.slice(0, index).some((word) => isInClass(word, 'subjunctiveOpeners'));
+      return isSubordinate || !isInClass(infinitive, 'politeRequestVerbs')
+        ? getVerbForms(infinitive, tense, person)
+        : [];
+    }
     case 'preterite':
       return words.some((word) => isInClass(word, 'pastTimeWords'))
         ? []
         : getVerbForms(infinitive, 'presentPerfect', person);
-    case 'present':
-      if (hasEnglishWord(key, 'll|will') && !words.includes('si')) return getVerbForms(infinitive, 'future', person);
-      if (!ENGLISH_PRESENT_PROGRESSIVE.test(key.english) || words.includes('mañana')) return [];
-      return [getProgressiveForm()];
+    case 'present': {
+      const hasFuture = words.some((word) => listVerbReadings(word)[0]?.tense === 'future');
+      if (!hasFuture && translatesPhrase(words, index, findInPrompt(key, 'willFuture')))
+        return getVerbForms(infinitive, 'future', person);
+      return words.some((word) => isInClass(word, 'futureTimeWords'))
+        ? []
+        : listProgressiveForms(findInPrompt(key, 'presentProgressive'));
+    }
     default:
       return [];
   }
 }
 
+/** The prompt decides whether "fue" is of ir or ser, and whether "decidimos" is a present or a preterite. */
+function selectReading(readings: VerbReading[], key: SentenceKey): VerbReading | undefined {
+  if (readings[0]?.tense === 'present' && !findInPrompt(key, 'firstPluralPast')) return readings[0];
+  const preterites = readings.filter(({ tense }) => tense === 'preterite');
+  const promptedVerb = findInPrompt(key, 'motion') ? grammarWords.go : grammarWords.be;
+  return preterites.find(({ infinitive }) => infinitive === promptedVerb) ?? preterites[0] ?? readings[0];
+}
+
 /** Verb forms that translate the same prompt, such as "iré" and "voy a ir", or "fuera" and "fuese". */
 export function rewriteTenses(words: string[], key: SentenceKey): string[][] {
-  const sentences = words.flatMap((_, index) =>
-    // A preterite can be the form of two verbs (fue), or also a present (decidimos).
-    listFiniteReadings(words, index)
-      .filter(
-        ({ tense }, readingIndex, [firstReading]) =>
-          readingIndex === 0 ||
-          (tense === 'preterite' && (firstReading?.tense !== 'present' || ENGLISH_PAST.test(key.english))),
-      )
-      .flatMap((reading) => [
-        ...listEquivalentForms(words, key, reading).map((form) => spliceWords(words, index, 1, form)),
-        ...rewritePeriphrasis(words, key, index, reading),
-      ]),
-  );
-  return hasEnglishWord(key, 'used to') && !words.includes('antes') ? [...sentences, ['antes', ...words]] : sentences;
+  const sentences = listVerbIndexes(words).flatMap((index) => {
+    const reading = selectReading(listFiniteReadings(words, index), key);
+    if (!reading) return [];
+    const simpleSentences = rewritePeriphrasis(words, key, index, reading);
+    if (simpleSentences.length > 0 && reading.tense === 'present') return simpleSentences;
+    const forms = listEquivalentForms(words, key, index, reading);
+    return [...forms.map((form) => spliceWords(words, index, 1, form)), ...simpleSentences];
+  });
+  const canAddFormerly = findInPrompt(key, 'pastHabit') && !words.includes(grammarWords.formerly);
+  return canAddFormerly ? [...sentences, [grammarWords.formerly, ...words]] : sentences;
 }

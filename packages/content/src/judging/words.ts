@@ -1,5 +1,7 @@
 import { memoize } from '@coach/domain';
 import { analyzeVerbForm, findLemmaCandidates, normalizeWords, removeAccents, type VerbReading } from '@coach/spanish';
+import grammarWords from '../../data/language/grammarWords.json';
+import promptPatterns from '../../data/language/promptPatterns.json';
 import wordClasses from '../../data/language/wordClasses.json';
 import { findGlosses } from '../glosses';
 
@@ -55,6 +57,28 @@ export function listFiniteReadings(words: string[], index: number): VerbReading[
   return listVerbReadings(words[index]).filter(({ person }) => person);
 }
 
+/** Stricter than listFiniteReadings: after la, los or las, a word that can be a noun is one. */
+export function isFiniteVerb(words: string[], index: number): boolean {
+  if (listFiniteReadings(words, index).length === 0 || isParticipleOfPerfect(words, index)) return false;
+  const canBeNoun = listPartsOfSpeech(words[index]).includes('noun');
+  return !(canBeNoun && isInClass(words[index - 1], 'articles'));
+}
+
+export function listVerbIndexes(words: string[]): number[] {
+  return [...words.keys()].filter((index) => isFiniteVerb(words, index));
+}
+
+export function isParticipleOfPerfect(words: string[], index: number): boolean {
+  return (
+    listVerbReadings(words[index]).some(({ tense }) => tense === 'pastParticiple') &&
+    listVerbReadings(words[index - 1]).some(({ infinitive }) => infinitive === grammarWords.perfectAuxiliary)
+  );
+}
+
+export function isFormOfClass(word: string | undefined, className: keyof typeof wordClasses): boolean {
+  return listVerbReadings(word).some(({ infinitive }) => isInClass(infinitive, className));
+}
+
 /** The index of the first of the object pronouns before the verb at verbIndex. */
 export function findCliticStart(words: string[], verbIndex: number): number {
   return isInClass(words[verbIndex - 1], 'clitics') ? findCliticStart(words, verbIndex - 1) : verbIndex;
@@ -65,7 +89,7 @@ export function listPreverbalIndexes(words: string[], verbIndex: number): number
   const indexes = [findCliticStart(words, verbIndex)];
   for (let index = findCliticStart(words, verbIndex); isInClass(words[index - 1], 'preverbalAdverbs'); index--)
     indexes.push(index - 1);
-  return indexes.filter((index) => words[index - 1] !== 'no' || words[index] === 'no');
+  return indexes.filter((index) => words[index - 1] !== grammarWords.not || words[index] === grammarWords.not);
 }
 
 export function spliceWords(words: string[], index: number, deleteCount: number, ...newWords: string[]): string[] {
@@ -76,6 +100,13 @@ export function spliceWords(words: string[], index: number, deleteCount: number,
 export function hasEnglishWord({ english }: SentenceKey, alternatives: string): boolean {
   const text = normalizeEnglish(english);
   return createWordPattern(alternatives).test(text);
+}
+
+const createPromptPattern = memoize((name: keyof typeof promptPatterns) => new RegExp(promptPatterns[name], 'i'));
+
+/** The first part of the English prompt that has the named construction. */
+export function findInPrompt({ english }: SentenceKey, name: keyof typeof promptPatterns): string | undefined {
+  return createPromptPattern(name).exec(english)?.[0];
 }
 
 /** Whether the two lists have the same words in any order, accents aside. */
