@@ -66,6 +66,7 @@ export function deriveChangedRows(
 }
 
 export function applyProgressEvents(progress: Progress, events: LearnerEvent[]): Progress {
+  if (events.length === 0) return progress;
   return buildProgress((tableId) => {
     const table: Table<object> = progress[tableId];
     return { ...table, ...deriveChangedRows(tableId, events, (rowId) => table[rowId]) };

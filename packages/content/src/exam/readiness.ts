@@ -1,4 +1,4 @@
-import { EXAM_STEPS, MOCK_ID, TIME_FRAMES } from '@coach/domain';
+import { EXAM_STEPS, memoize, MOCK_ID, TIME_FRAMES } from '@coach/domain';
 import type { ExamPart, ExamRecord, ExamRecords, ExamStep, LocalDate } from '@coach/domain';
 import type { ExamQuestion } from '../speakingSchemas';
 import { listExamQuestions, listExamTopics, listMainQuestions } from './bank';
@@ -22,12 +22,10 @@ function listOpenSteps(questions: ExamQuestion[], records: ExamRecords): ExamSte
   return EXAM_STEPS.filter((step) => !finishedSteps.includes(step));
 }
 
-function listTopicQuestions(topicId: string): ExamQuestion[] {
-  return listExamQuestions().filter(({ topic }) => topic === topicId);
-}
+const listTopicQuestions = memoize((topicId: string) => listExamQuestions().filter(({ topic }) => topic === topicId));
 
 export function computeTopicReadiness(topicId: string, records: ExamRecords): TopicReadiness {
-  const questions = listTopicQuestions(topicId);
+  const questions = listTopicQuestions(topicId).filter(({ id }) => records[id]);
   const groups = TIME_FRAMES.map((timeFrame) => questions.filter((question) => question.timeFrame === timeFrame));
   const countGroups = (step: ExamStep): number =>
     groups.filter((group) => group.some(({ id }) => listFinishedSteps(records[id]).includes(step))).length;

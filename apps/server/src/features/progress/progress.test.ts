@@ -4,7 +4,7 @@ import { createEvent } from '../../../../../packages/domain/test/events';
 import { setUpSharedServer, waitUntil } from '../../../test/classes';
 import { createLearner } from '../../../test/fixtures';
 import { lockUser } from '../../database/lockUser';
-import { loadProgress, recordEvents } from './service';
+import { loadProgress, loadProgressByUserId, recordEvents } from './service';
 
 const MISTAKE = { type: 'mistakeMade', pattern: 'ser_estar', text: 'Soy bien.', correctedText: 'Estoy bien.' };
 const CONTEXT = { now: new Date('2027-03-01'), localDate: '2027-03-01' };
@@ -32,6 +32,21 @@ it('applies each event once across a checkpoint', async () => {
   await recordEvents(server.database, userId, [MISTAKE], CONTEXT);
 
   expect((await loadProgress(server.database, userId)).mistakes.ser_estar.count).toBe(51);
+});
+
+it('loads together learners with no events, with no checkpoint and with events after one', async () => {
+  const learners = [
+    await createLearner(server),
+    await createLearnerWith50Mistakes(),
+    await createLearnerWith50Mistakes(),
+  ];
+  const userIds = learners.map(({ userId }) => userId);
+  await loadProgress(server.database, userIds[2]);
+  await recordEvents(server.database, userIds[2], [MISTAKE], CONTEXT);
+
+  const progressByUserId = await loadProgressByUserId(server.database, userIds);
+
+  expect(userIds.map((userId) => progressByUserId.get(userId).mistakes.ser_estar?.count)).toEqual([undefined, 50, 51]);
 });
 
 it('does not deadlock when transactions that read progress hold every connection', async () => {

@@ -12,10 +12,11 @@ import {
 import type { Database } from '../../database/schema';
 import { createKeyedQueues } from '../../keyedQueues';
 import { appendEvents, listEventPage, lockEventLog, type EventRow } from './eventQueries';
-import { findCheckpoint, upsertCheckpoint, type Checkpoint } from './queries';
+import { findCheckpoint, listRecentCheckpoints, upsertCheckpoint, type Checkpoint } from './queries';
 
 /** Applying fewer events than this again costs less than writing a checkpoint. */
 const MIN_CHECKPOINT_EVENT_COUNT = 50;
+const RECENT_EVENT_LIMITS = { eventCount: MIN_CHECKPOINT_EVENT_COUNT, byteCount: 50_000 };
 
 /** These bound a checkpoint whatever dates and content ids a phone sends: 11 years, and more than the course has. */
 const MAX_DAY_COUNT = 4000;
@@ -71,6 +72,21 @@ export function loadProgress(database: Database, userId: string): Promise<Progre
   // A transaction holds a connection, so it must not wait behind a queued call that needs one.
   if (database.isTransaction) return advanceCheckpoint(database, userId);
   return getUserQueue(userId).add(() => advanceCheckpoint(database, userId));
+}
+
+/** The progress of each of userIds. One statement serves all those whose checkpoint is recent. */
+export async function loadProgressByUserId(database: Database, userIds: string[]): Promise<Map<string, Progress>> {
+  const checkpoints = await listRecentCheckpoints(database, userIds, DERIVED_STATE_VERSION, RECENT_EVENT_LIMITS);
+  const progressByUserId = new Map(
+    checkpoints.map(({ userId, progress, laterEvents }) => [
+      userId,
+      applyProgressEvents(progress ?? EMPTY_PROGRESS, laterEvents),
+    ]),
+  );
+  for (const userId of userIds.filter((id) => !progressByUserId.has(id))) {
+    progressByUserId.set(userId, await loadProgress(database, userId));
+  }
+  return progressByUserId;
 }
 
 /** Records what the server observed, such as a mistake in a chat message. Phones receive it at their next sync. */

@@ -2,7 +2,7 @@ import { findUnit } from '@coach/content';
 import type { Submission } from '@coach/contract';
 import { MOCK_QUESTION_COUNT, type Completions } from '@coach/domain';
 import type { Database } from '../../../database/schema';
-import { loadProgress } from '../../progress/service';
+import { loadProgressByUserId } from '../../progress/service';
 import { listAttemptResults, listComments, type Assignment, type AttemptResult } from './queries';
 
 type Work = Omit<Submission, 'comment'>;
@@ -53,20 +53,18 @@ export async function loadSubmissions(
   assignments: Assignment[],
 ): Promise<(assignment: Assignment, userId: string) => Submission> {
   const filter = userIds.length === 1 ? { classId, userId: userIds[0] } : { classId };
-  const [attempts, comments] = await Promise.all([
+  const [attempts, comments, progressByUserId] = await Promise.all([
     listAttemptResults(database, filter),
     listComments(database, filter),
+    assignments.some(({ unitId }) => unitId) ? loadProgressByUserId(database, userIds) : undefined,
   ]);
-  const completionsByUserId = new Map<string, Completions>();
-  if (assignments.some(({ unitId }) => unitId)) {
-    for (const userId of userIds) completionsByUserId.set(userId, (await loadProgress(database, userId)).completions);
-  }
 
   return (assignment, userId) => {
     const isOwn = (row: Pick<AttemptResult, 'homeworkId' | 'userId'>): boolean =>
       row.homeworkId === assignment.id && row.userId === userId;
     const comment = comments.find(isOwn)?.comment ?? null;
-    if (assignment.unitId) return { ...measureUnit(assignment.unitId, completionsByUserId.get(userId) ?? {}), comment };
+    if (assignment.unitId)
+      return { ...measureUnit(assignment.unitId, progressByUserId?.get(userId)?.completions ?? {}), comment };
     const ownAttempts = attempts.filter(isOwn);
     return { ...(assignment.topicId ? measureTopic(assignment, ownAttempts) : measureMock(ownAttempts)), comment };
   };

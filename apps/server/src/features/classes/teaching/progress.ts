@@ -3,6 +3,7 @@ import type { ClassProgress, Student } from '@coach/contract';
 import {
   computeScore,
   computeStreak,
+  EMPTY_PROGRESS,
   getLocalDate,
   getProfile,
   listActiveDates,
@@ -12,7 +13,7 @@ import {
   type Progress,
 } from '@coach/domain';
 import type { Dependencies } from '../../../dependencies';
-import { loadProgress } from '../../progress/service';
+import { loadProgressByUserId } from '../../progress/service';
 import { listStudents } from '../common/queries';
 
 type StudentProgress = ClassProgress['students'][number];
@@ -48,9 +49,13 @@ function rankPatterns(students: StudentProgress[]): ClassProgress['patterns'] {
 
 export async function getClassProgress({ database, clock }: Dependencies, classId: string): Promise<ClassProgress> {
   const serverDate = getLocalDate(clock.now(), 'UTC');
-  const students: StudentProgress[] = [];
-  for (const member of await listStudents(database, classId)) {
-    students.push(summarizeProgress(member, await loadProgress(database, member.userId), serverDate));
-  }
+  const members = await listStudents(database, classId);
+  const progressByUserId = await loadProgressByUserId(
+    database,
+    members.map(({ userId }) => userId),
+  );
+  const students = members.map((member) =>
+    summarizeProgress(member, progressByUserId.get(member.userId) ?? EMPTY_PROGRESS, serverDate),
+  );
   return { students, patterns: rankPatterns(students) };
 }

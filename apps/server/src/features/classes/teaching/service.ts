@@ -65,13 +65,14 @@ export function closeClass({ database, clock }: Dependencies, classId: string): 
 }
 
 export async function getTeacherClass({ database, clock }: Dependencies, classId: string): Promise<TeacherClass> {
-  return {
-    ...(await getClassSummary(database, classId)),
-    ...(await loadClassContent(database, classId)),
-    formerStudents: await listCountedFormerMembers(database, classId, clock.now()),
-    removedStudents: await listStudents(database, classId, 'removed'),
-    finishedGames: await listFinishedGames(database, classId),
-    quizzes: await listTeacherQuizzes(database, classId),
-    homework: await listTeacherHomework(database, classId),
-  };
+  const [summary, content, formerStudents, removedStudents, finishedGames, quizzes, homework] = await Promise.all([
+    getClassSummary(database, classId),
+    loadClassContent(database, classId),
+    listCountedFormerMembers(database, classId, clock.now()),
+    listStudents(database, classId, 'removed'),
+    listFinishedGames(database, classId),
+    listTeacherQuizzes(database, classId),
+    listTeacherHomework(database, classId),
+  ]);
+  return { ...summary, ...content, formerStudents, removedStudents, finishedGames, quizzes, homework };
 }
