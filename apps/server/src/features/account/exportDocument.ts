@@ -1,24 +1,25 @@
 import type { Database } from '../../database/schema';
 import { formatJpegDataUrl } from '../images/dataUrl';
 import { findImage } from '../images/queries';
-import { listExportPage, listUserTables, type ExportedRow, type UserTable } from './queries';
+import { listExportPage, listUserTables, type ExportPage, type UserTable } from './queries';
 
 const PAGE_ROW_COUNT = 200;
 
-async function* readRowPages(database: Database, table: UserTable, userId: string): AsyncGenerator<string[]> {
-  let rows: ExportedRow[] = [];
+async function* readRowPages(database: Database, table: UserTable, userId: string): AsyncGenerator<string> {
+  let page: ExportPage | undefined;
   do {
-    rows = await listExportPage(database, table, userId, { afterKey: rows.at(-1)?.key, rowCount: PAGE_ROW_COUNT });
-    if (rows.length > 0) yield rows.map(({ json }) => json);
-  } while (rows.length === PAGE_ROW_COUNT);
+    page = await listExportPage(database, table, userId, { afterKey: page?.lastKey, rowCount: PAGE_ROW_COUNT });
+    if (page) yield page.json;
+  } while (page?.rowCount === PAGE_ROW_COUNT);
 }
 
 /** Each page is one image, with its bytes as dataUrl. */
-async function* readImagePages(database: Database, table: UserTable, userId: string): AsyncGenerator<string[]> {
+async function* readImagePages(database: Database, table: UserTable, userId: string): AsyncGenerator<string> {
   for await (const page of readRowPages(database, table, userId)) {
-    for (const row of page.map((json): { id: string } => JSON.parse(json))) {
+    const rows: { id: string }[] = JSON.parse(`[${page}]`);
+    for (const row of rows) {
       const jpeg = await findImage(database, userId, row.id);
-      if (jpeg) yield [JSON.stringify({ ...row, dataUrl: formatJpegDataUrl(jpeg) })];
+      if (jpeg) yield JSON.stringify({ ...row, dataUrl: formatJpegDataUrl(jpeg) });
     }
   }
 }
@@ -30,7 +31,7 @@ export async function* writeExportDocument(database: Database, userId: string): 
     const readPages = table.tableName === 'images' ? readImagePages : readRowPages;
     let separator = '';
     for await (const page of readPages(database, table, userId)) {
-      yield separator + page.join(',');
+      yield separator + page;
       separator = ',';
     }
     yield ']';

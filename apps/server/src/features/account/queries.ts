@@ -11,10 +11,12 @@ export interface UserTable {
   keyColumnNames: string[];
 }
 
-export interface ExportedRow {
+export interface ExportPage {
+  /** The rows as JSON objects, separated by commas. */
   json: string;
-  /** The values of the primary key, as text. */
-  key: string[];
+  rowCount: number;
+  /** The values of the last row's primary key, as text. */
+  lastKey: string[];
 }
 
 /** users, and every table that has a user_id or a class_id, so that a new table is exported with no change here. */
@@ -49,16 +51,21 @@ export async function listExportPage(
   table: UserTable,
   userId: string,
   { afterKey, rowCount }: { afterKey: string[] | undefined; rowCount: number },
-): Promise<ExportedRow[]> {
+): Promise<ExportPage | undefined> {
   const keyColumns = table.keyColumnNames.map((name) => sql.id(name));
   const fields = table.columnNames.map((name) => sql`${sql.lit(toCamelCase(name))}, ${sql.id(name)}`);
-  const { rows } = await sql<ExportedRow>`
-    select json_build_object(${sql.join(fields)})::text as json, array[${sql.join(keyColumns)}]::text[] as key
-    from ${sql.id(table.tableName)}
-    where ${buildOwnerCondition(table, userId)}
-    and ${afterKey ? sql`(${sql.join(keyColumns)}) > (${sql.join(afterKey)})` : sql`true`}
-    order by ${sql.join(keyColumns)} limit ${rowCount}`.execute(database);
-  return rows;
+  // The JSON is built after the limit. In one select, a plan that sorts would build it for all of the user's rows.
+  const { rows } = await sql<ExportPage>`
+    with page as (
+      select * from ${sql.id(table.tableName)}
+      where ${buildOwnerCondition(table, userId)}
+      and ${afterKey ? sql`(${sql.join(keyColumns)}) > (${sql.join(afterKey)})` : sql`true`}
+      order by ${sql.join(keyColumns)} limit ${rowCount}
+    )
+    select (select string_agg(json_build_object(${sql.join(fields)})::text, ',') from page) as json,
+      (select count(*)::integer from page) as row_count, array[${sql.join(keyColumns)}]::text[] as last_key
+    from page order by (${sql.join(keyColumns)}) desc limit 1`.execute(database);
+  return rows[0];
 }
 
 /**
