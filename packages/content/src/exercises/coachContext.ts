@@ -1,7 +1,8 @@
 import { findLesson } from '../units';
 import type { Card, Level, MistakePattern } from '@coach/domain';
-import { findGlosses, findWordSpans } from '../glosses';
+import { findWordSpans } from '../glosses';
 import { findItems, listItems } from '../items';
+import { listGlosses } from '../judging/words';
 import { findNote } from '../notes';
 import { shuffleList } from '../random';
 import type { Item } from '../schemas';
@@ -40,7 +41,7 @@ export function getCardCoachContext({ id, added }: Card): CoachContext {
 /** The library's nouns, verbs and adjectives in text, the most advanced first. */
 export function findKeyItems(text: string, count: number): Item[] {
   const items = findWordSpans(text).flatMap(({ start, end }) => {
-    const entry = findGlosses(text.slice(start, end))[0]?.entry;
+    const entry = listGlosses(text.slice(start, end))[0]?.entry;
     return entry && 'id' in entry && CONTENT_PARTS_OF_SPEECH.includes(entry.partOfSpeech) ? entry : [];
   });
   return [...new Set(items)]
@@ -52,6 +53,13 @@ function buildItemQuestions(item: Item, context: ExerciseContext): ChoiceExercis
   return [createSpanishChoice, createGapExercise, createMeaningChoice]
     .map((createExercise) => createExercise(item, context))
     .filter((exercise) => exercise.kind === 'choice');
+}
+
+function takeDistinctQuestions(questions: ChoiceExercise[], count: number): ChoiceExercise[] {
+  const questionsByKey = new Map(
+    questions.map((question) => [`${question.spanishPrompt} ${question.answer}`, question]),
+  );
+  return [...questionsByKey.values()].slice(0, count);
 }
 
 /**
@@ -79,12 +87,11 @@ export function buildQuiz(
   const questions = Array.from({ length: count }).flatMap((_, index) =>
     questionsBySubject.flatMap((list) => list[index] ?? []),
   );
+  const subjectQuestions = takeDistinctQuestions(questions, count);
+  if (subjectQuestions.length === count) return subjectQuestions;
+
   const fillers = shuffleList(listItems(level), context.random)
     .slice(0, count)
     .map((item) => createMeaningChoice(item, context));
-
-  const distinctQuestions = new Map(
-    [...questions, ...fillers].map((question) => [`${question.spanishPrompt} ${question.answer}`, question]),
-  );
-  return [...distinctQuestions.values()].slice(0, count);
+  return takeDistinctQuestions([...subjectQuestions, ...fillers], count);
 }
