@@ -102,10 +102,11 @@ export function fillGap(prompt: string, text: string): string {
   return prompt.split(GAP).join(text);
 }
 
-/** The index at which phrase stands as whole words in text, or -1. */
-export function findPhraseIndex(text: string, phrase: string): number {
+/** The first index from startIndex on at which phrase stands as whole words in text, or -1. */
+export function findPhraseIndex(text: string, phrase: string, startIndex = 0): number {
+  if (phrase === '') return -1;
   const isLetter = (index: number): boolean => /\p{L}/u.test(text.charAt(index));
-  let index = text.indexOf(phrase);
+  let index = text.indexOf(phrase, startIndex);
   while (index >= 0 && (isLetter(index - 1) || isLetter(index + phrase.length)))
     index = text.indexOf(phrase, index + 1);
   return index;

@@ -1,3 +1,4 @@
+import { findPhraseIndex } from '@coach/content';
 import type { Correction } from '@coach/contract';
 import { applyFixes, MISTAKE_PATTERNS, type TextSpan } from '@coach/domain';
 import * as v from 'valibot';
@@ -35,13 +36,9 @@ function overlapsAnySpan(span: TextSpan, spans: TextSpan[]): boolean {
 
 /** Models miscount offsets, so they quote the text instead. It must occur once, as whole words. */
 function locateSuggestion(text: string, quotedText: string): TextSpan | undefined {
-  const isLetter = (index: number): boolean => /[\p{L}\p{M}]/u.test(text.charAt(index));
-  const spans: TextSpan[] = [];
-  for (let start = text.indexOf(quotedText); quotedText && start >= 0; start = text.indexOf(quotedText, start + 1)) {
-    const end = start + quotedText.length;
-    if (!isLetter(start - 1) && !isLetter(end)) spans.push({ start, end });
-  }
-  return spans.length === 1 ? spans[0] : undefined;
+  const start = findPhraseIndex(text, quotedText);
+  const isUnique = start >= 0 && findPhraseIndex(text, quotedText, start + 1) < 0;
+  return isUnique ? { start, end: start + quotedText.length } : undefined;
 }
 
 function isInSpanishSentence({ grammarChecker }: Dependencies, text: string, { start, end }: TextSpan): boolean {

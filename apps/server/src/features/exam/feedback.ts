@@ -1,5 +1,5 @@
 import { findExamQuestion, findKeyItems } from '@coach/content';
-import type { ExamTip } from '@coach/contract';
+import { formatFixes, type ExamTip } from '@coach/contract';
 import {
   computeAnswerCommunication,
   listWeightedScores,
@@ -30,7 +30,7 @@ function quoteTurn(turn: { text: string } | undefined): string[] {
 export function collectEvidence(answers: Answer[]): Record<ExamCriterion, string[]> {
   const turns = answers.flatMap((answer) => answer.turns);
   const errors = turns.flatMap(({ text, corrections }) =>
-    corrections.map(({ start, end, fix }) => `${text.slice(start, end)} → ${fix}`),
+    corrections.map(({ start, end, ...fixes }) => `${text.slice(start, end)} → ${formatFixes(fixes)}`),
   );
   const longestRelevantAnswer = findMaximum(answers, (answer) => answer.newWordCount * Number(answer.isRelevant));
   return {

@@ -27,6 +27,20 @@ it("offers the model's change and the checker's correction", async () => {
   );
 });
 
+it('offers no fix that is a guess', async () => {
+  const { improveAnswer } = await setUp();
+
+  expect((await improveAnswer('Me gusta mi casa. Los libro.')).changes).toMatchObject([{ kind: 'connector' }]);
+});
+
+it('finds the quoted words after a longer word that holds them', async () => {
+  const { improveAnswer } = await setUp('casa', 'casa nueva');
+
+  const { text, changes } = await improveAnswer('Me gustan las casas y vivo en una casa.');
+
+  expect(applyFixes(text, changes)).toBe('Me gustan las casas y vivo en una casa nueva.');
+});
+
 it('charges a repeated request once', async () => {
   const { improveAnswer, countInteractions } = await setUp();
 

@@ -1,5 +1,12 @@
-import { ANSWER_CHECKS, buildChecklist, findExamQuestion, findLemmaLevel, listStatedFacts } from '@coach/content';
-import { ApiError, IMPROVEMENT_KINDS, requireFound } from '@coach/contract';
+import {
+  ANSWER_CHECKS,
+  buildChecklist,
+  findExamQuestion,
+  findLemmaLevel,
+  findPhraseIndex,
+  listStatedFacts,
+} from '@coach/content';
+import { ApiError, IMPROVEMENT_KINDS, listCertainCorrections, requireFound } from '@coach/contract';
 import type { AnswerImprovement, endpoints, ParsedInput } from '@coach/contract';
 import { applyFixes, getProfile, LEVELS, type Level, type TextSpan } from '@coach/domain';
 import * as v from 'valibot';
@@ -40,11 +47,9 @@ function locateSuggestion(
   text: string,
   { original, replacement, kind }: v.InferOutput<typeof suggestionSchema>,
 ): Change | undefined {
-  const start = text.indexOf(original);
-  const end = start + original.length;
-  const splitsWord = (index: number): boolean => /^\p{L}{2}$/u.test(text.charAt(index - 1) + text.charAt(index));
+  const start = findPhraseIndex(text, original);
   if (start < 0 || !original.trim() || !replacement.trim() || replacement === original) return undefined;
-  return splitsWord(start) || splitsWord(end) ? undefined : { start, end, fix: replacement, kind };
+  return { start, end: start + original.length, fix: replacement, kind };
 }
 
 /** A change must keep the stated facts, add no word more than one level above the learner's, and add no error. */
@@ -105,7 +110,7 @@ async function buildImprovement(
   }
   if (changes.length === 0) throw new ApiError('coach_unavailable', 'examImprovement gave no valid suggestion');
 
-  const fixes = corrections
+  const fixes = listCertainCorrections(text, corrections)
     .filter(isUnchanged)
     .map(({ start, end, fix }): Change => ({ start, end, fix, kind: 'correction' }));
   return { text, changes: [...changes, ...fixes].sort((a, b) => a.start - b.start) };

@@ -1,4 +1,4 @@
-import type { AnswerReport, ExamReport } from '@coach/contract';
+import { formatFixes, type AnswerReport, type ExamReport } from '@coach/contract';
 import { splitBySpans } from '@coach/domain';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ function CorrectedTurn({ text, corrections }: AnswerReport['turns'][number]): Re
       {splitBySpans(text, corrections).map((segment, index) =>
         segment.span ? (
           <span key={index}>
-            <del className="incorrect">{segment.text}</del> <ins className="correct">{segment.span.fix}</ins>
+            <del className="incorrect">{segment.text}</del> <ins className="correct">{formatFixes(segment.span)}</ins>
           </span>
         ) : (
           segment.text
