@@ -210,6 +210,12 @@ describe('a disclosure in a writing task that only the safety model finds', () =
     expect((await client.getEntitlements()).quotas.skillTasks.used).toBe(0);
   });
 
+  it('shows no mark beside the support reply', async () => {
+    const client = await signIn(await createTestServer({ safetyModel }));
+
+    expect((await client.submitWriting(createWriting(TEXT))).at(-1).score).toBeNull();
+  });
+
   it('has its mistakes retracted', async () => {
     const client = await signIn(await createTestServer({ safetyModel }));
 

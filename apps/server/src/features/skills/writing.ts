@@ -84,7 +84,11 @@ async function addMissingComment(
       throw error;
     },
   );
-  const commentedAttempt = { ...attempt, result: { ...result, ...comment } };
+  const commentedAttempt = {
+    ...attempt,
+    score: comment.isSupport ? null : attempt.score,
+    result: { ...result, ...comment },
+  };
   await dependencies.database.transaction().execute(async (transaction) => {
     await lockUser(transaction, userId);
     // An edited text, or another request's comment, may have been stored while this comment was generated.
