@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import * as v from 'valibot';
+import { memoize } from './memoize';
 
 /**
  * A calendar date as YYYY-MM-DD. It has no time zone, and string order is date order.
@@ -39,14 +40,12 @@ export function getMaxValidDate(today: LocalDate): LocalDate {
 }
 
 // Constructing an Intl.DateTimeFormat costs far more than using one.
-const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+const getFormatter = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' }),
+);
 
 export function getLocalDate(time: Date, timeZone: string): LocalDate {
-  const formatter =
-    formattersByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
-  formattersByTimeZone.set(timeZone, formatter);
-
-  const [month, day, year] = formatter.format(time).split('/');
+  const [month, day, year] = getFormatter(timeZone).format(time).split('/');
   return `${year}-${month}-${day}`;
 }

@@ -15,7 +15,7 @@ export const classErrorMessages = {
   class_removed: {
     en: 'You were removed from this class. Ask your teacher to let you back in.',
     es: 'Te han quitado de esta clase. Pide a tu profe que te deje volver.',
-    pt: 'Você não faz mais parte desta turma. Peça ao professor para voltar.',
+    pt: 'Você não faz mais parte desta turma. Peça ao professor que deixe você voltar.',
   },
   display_name_refused: {
     en: "That name can't be shown to the class. Try your full first name or your surname.",

@@ -469,7 +469,7 @@ export const messages = {
   halfway: { en: 'Half or more', es: 'La mitad o más', pt: 'Metade ou mais' },
   begun: { en: 'Begun', es: 'Empezado', pt: 'Começado' },
   rolePlays: { en: 'Role-plays', es: 'Juegos de rol', pt: 'Encenações' },
-  newCard: { en: 'Type in a card', es: 'Copiar una tarjeta', pt: 'Digitar um cartão' },
+  newCard: { en: 'Type in a card', es: 'Transcribir una tarjeta', pt: 'Digitar um cartão' },
   editCard: { en: 'Edit card', es: 'Editar la tarjeta', pt: 'Editar o cartão' },
   shareCard: { en: 'Share card', es: 'Compartir la tarjeta', pt: 'Compartilhar o cartão' },
   saveChanges: { en: 'Save changes', es: 'Guardar los cambios', pt: 'Salvar as alterações' },

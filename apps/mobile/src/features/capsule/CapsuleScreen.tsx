@@ -65,7 +65,7 @@ export function CapsuleScreen(): ReactElement {
             <Row
               icon="circle-medium"
               title={formatDate(item.localDate, uiLang, ENTRY_DATE_FORMAT)}
-              subtitle={t('capsule.figures', { score: item.score, count: item.knownWordCount })}
+              subtitle={t('capsule.figures', { count: item.knownWordCount })}
             />
           )
         }

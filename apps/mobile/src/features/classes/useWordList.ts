@@ -1,6 +1,6 @@
 import {
-  ApiError,
   endpoints,
+  hasErrorCode,
   type ClassItemKey,
   type ClassResource,
   type LearnerClass,
@@ -27,8 +27,7 @@ export function listWordLists({ resources }: LearnerClass): ClassResource[] {
 
 export function useWordList({ classId, id }: ClassItemKey): WordList {
   const query = useApiQuery(endpoints.getWordList, { classId, id });
-  const isRemoved = query.error instanceof ApiError && query.error.code === 'not_found';
-  const list = isRemoved ? undefined : query.data;
+  const list = hasErrorCode(query.error, 'not_found') ? undefined : query.data;
   const practiceWords = useMemo(() => list?.words.filter(({ isVulgar }) => !isVulgar) ?? [], [list]);
   return { query, list, practiceWords };
 }

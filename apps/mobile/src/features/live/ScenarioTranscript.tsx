@@ -13,12 +13,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GoalChecklist } from './GoalChecklist';
 import { TurnView } from '@/common/talk/TurnView';
-
-const HINT_AFTER_GOALS = {
-  es: '¿Y tú? ¿Qué me recomiendas?',
-  en: 'And you? What do you recommend?',
-  pt: 'E você? O que me recomenda?',
-};
+import hintAfterGoals from './hintAfterGoals.json';
 
 /** The help under the coach's last turn: its translation, and something to say. */
 function TurnHelp({
@@ -77,7 +72,7 @@ export function ScenarioTranscript({ scenario, sessionId, turns, partialTurn }: 
       ),
     [scenario, turns],
   );
-  const hint = scenario.goals.find((_, index) => !reachedIndexes.includes(index))?.example ?? HINT_AFTER_GOALS;
+  const hint = scenario.goals.find((_, index) => !reachedIndexes.includes(index))?.example ?? hintAfterGoals;
   const lastCoachIndex = turns.findLastIndex(({ speaker }) => speaker === 'coach');
   return (
     <>

@@ -139,7 +139,7 @@ export const classes = {
   removedBody: {
     en: "The Class plan has ended, and you keep your progress. If it's a mistake, ask your teacher to let you back in.",
     es: 'El plan Clase ha terminado y conservas tu progreso. Si es un error, pide a tu profe que te deje volver.',
-    pt: 'O plano Turma terminou, e seu progresso continua salvo. Se foi engano, peça ao professor para voltar.',
+    pt: 'O plano Turma terminou, e seu progresso continua salvo. Se foi engano, peça ao professor que deixe você voltar.',
   },
   closedTitle: { en: '{{name}} has closed', es: '{{name}} se ha cerrado', pt: '{{name}} foi encerrada' },
   closedBody: {

@@ -10,7 +10,7 @@ export const dialogues = {
   doctors: { en: 'Doctors', es: 'Médicos', pt: 'Médicos' },
   keyPhrases: {
     en: 'Key phrases to show someone',
-    es: 'Frases clave para enseñar a alguien',
+    es: 'Frases clave para mostrar a alguien',
     pt: 'Frases-chave para mostrar a alguém',
   },
   showFullScreen: { en: 'Show full screen', es: 'Mostrar en pantalla completa', pt: 'Mostrar em tela cheia' },

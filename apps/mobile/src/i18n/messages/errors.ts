@@ -39,7 +39,7 @@ export const errors = {
   },
   storage_full: {
     en: 'Your account is full. New progress stays on this phone.',
-    es: 'Tu cuenta está llena. El progreso nuevo se queda en este teléfono.',
+    es: 'Tu cuenta está llena. El progreso nuevo se queda en este móvil.',
     pt: 'Sua conta está cheia. O novo progresso fica neste celular.',
   },
   unauthenticated: {

@@ -345,10 +345,15 @@ export const exam = {
   },
   recordAgain: { en: 'Record it again', es: 'Grabarla otra vez', pt: 'Gravar de novo' },
   yourTicks: { en: 'How it went', es: 'Cómo ha ido', pt: 'Como foi' },
-  runFinished: {
-    en: 'You said {{total}} answers aloud',
-    es: 'Has dicho {{total}} respuestas en voz alta',
-    pt: 'Você disse {{total}} respostas em voz alta',
+  runFinished_one: {
+    en: 'You said {{count}} answer aloud',
+    es: 'Has dicho {{count}} respuesta en voz alta',
+    pt: 'Você disse {{count}} resposta em voz alta',
+  },
+  runFinished_other: {
+    en: 'You said {{count}} answers aloud',
+    es: 'Has dicho {{count}} respuestas en voz alta',
+    pt: 'Você disse {{count}} respostas em voz alta',
   },
   noMarkNote: {
     en: "It counts toward your plan. These are your own ticks, so there's no estimated mark.",
@@ -376,7 +381,7 @@ export const exam = {
     es: 'Has copiado esta tarjeta. El examinador busca las palabras clave de sus respuestas.',
     pt: 'Você digitou este cartão. O examinador procura as palavras-chave das respostas.',
   },
-  addCard: { en: 'Type in a card', es: 'Copiar una tarjeta', pt: 'Digitar um cartão' },
+  addCard: { en: 'Type in a card', es: 'Transcribir una tarjeta', pt: 'Digitar um cartão' },
   addCardHint: {
     en: "This year's official role-plays are 30 of the 100 marks",
     es: 'Los juegos de rol oficiales de este año valen 30 de los 100 puntos',
@@ -386,9 +391,9 @@ export const exam = {
   saveCard: { en: 'Save the card', es: 'Guardar la tarjeta', pt: 'Salvar o cartão' },
   removeCard: { en: 'Delete the card', es: 'Eliminar la tarjeta', pt: 'Excluir o cartão' },
   removeCardBody: {
-    en: 'Its text is deleted on all your phones. Your reports stay.',
-    es: 'Su texto se elimina en todos tus móviles. Tus informes se conservan.',
-    pt: 'O texto é excluído em todos os seus celulares. Seus relatórios ficam.',
+    en: 'It leaves your list on all your phones. Your reports stay.',
+    es: 'Desaparece de tu lista en todos tus móviles. Tus informes se conservan.',
+    pt: 'Ele sai da sua lista em todos os seus celulares. Seus relatórios ficam.',
   },
   cardHelp: {
     en: 'Copy the card turn by turn. Put each point on its own line, with its Spanish on a matching line.',

@@ -25,7 +25,7 @@ export const library = {
   diminutiveOf: { en: 'The diminutive (“little”) of', es: 'Diminutivo de', pt: 'Diminutivo de' },
   formerOf: { en: '“Ex-” (former) with', es: 'El prefijo «ex-» con', pt: 'O prefixo “ex-” com' },
   variantOf: { en: 'Another spelling of', es: 'Otra grafía de', pt: 'Outra grafia de' },
-  latinAmerica: { en: 'In Latin America', es: 'En Latinoamérica', pt: 'Na América Latina' },
+  latinAmerica: { en: 'In Latin America', es: 'En América Latina', pt: 'Na América Latina' },
   falseFriend: { en: 'False friend', es: 'Falso amigo', pt: 'Falso amigo' },
   conjugate: { en: 'See every form', es: 'Ver todas las formas', pt: 'Ver todas as formas' },
   noGloss: {

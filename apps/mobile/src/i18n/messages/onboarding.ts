@@ -44,7 +44,7 @@ export const onboarding = {
   examDateTitle: { en: 'When is your exam?', es: '¿Cuándo es tu examen?', pt: 'Quando é o seu exame?' },
   dateBody: {
     en: "We'll count down to it with you. You can set it later, too.",
-    es: 'Contaremos los días contigo. También puedes ponerla más tarde.',
+    es: 'Contaremos los días contigo. También puedes poner la fecha más tarde.',
     pt: 'Vamos contar os dias com você. Também dá para definir depois.',
   },
   noDate: { en: "I don't know yet", es: 'Todavía no lo sé', pt: 'Ainda não sei' },

@@ -26,9 +26,9 @@ export const reader = {
   usefulWords: { en: 'Most useful new words', es: 'Palabras nuevas más útiles', pt: 'Palavras novas mais úteis' },
   remove: { en: 'Remove this text', es: 'Quitar este texto', pt: 'Remover este texto' },
   removeWarning: {
-    en: 'It leaves your list on all your phones. The cards that you made from it stay.',
-    es: 'Desaparece de tu lista en todos tus teléfonos. Las tarjetas que hiciste con él se quedan.',
-    pt: 'Ele sai da sua lista em todos os seus celulares. Os cartões que você criou com ele ficam.',
+    en: 'It is erased from your account and all your phones. The cards that you made from it stay.',
+    es: 'Se borra de tu cuenta y de todos tus móviles. Las tarjetas que hiciste con él se quedan.',
+    pt: 'Ele é apagado da sua conta e de todos os seus celulares. Os cartões que você criou com ele ficam.',
   },
   confirmRemove: { en: 'Yes, remove it', es: 'Sí, quitarlo', pt: 'Sim, remover' },
 } satisfies MessageGroup;

@@ -34,9 +34,9 @@ export const score = {
   skillsAction: { en: 'Do a skill task', es: 'Hacer una tarea', pt: 'Fazer uma tarefa' },
   fluency: { en: 'Fluency', es: 'Fluidez', pt: 'Fluência' },
   fluencyDetail: {
-    en: 'The fluency in your latest live talk report.',
-    es: 'La fluidez de tu último informe de conversación.',
-    pt: 'A fluência do seu último relatório de conversa.',
+    en: 'The fluency in your latest live talk or oral exam report.',
+    es: 'La fluidez de tu último informe de conversación o del examen oral.',
+    pt: 'A fluência do seu último relatório de conversa ou da prova oral.',
   },
   fluencyAction: { en: 'Talk with the coach', es: 'Hablar con el tutor', pt: 'Conversar com o tutor' },
 } satisfies MessageGroup;

@@ -81,7 +81,7 @@ export const skills = {
     es: 'Los puntos de abajo. Se buscan por palabras clave, así que puede escaparse alguno.',
     pt: 'Os pontos abaixo. São buscados por palavras-chave, então algum pode passar despercebido.',
   },
-  accuracyPart: { en: 'Accuracy', es: 'Corrección', pt: 'Correção' },
+  accuracyPart: { en: 'Accuracy', es: 'Corrección', pt: 'Precisão' },
   accuracyHint: {
     en: 'Counts only what the checker flagged. A teacher may find more.',
     es: 'Solo cuenta lo que ha señalado el corrector. Un profesor podría encontrar más.',

@@ -17,7 +17,7 @@ export const story = {
     es: 'Toca una palabra para ver qué significa.',
     pt: 'Toque em uma palavra para ver o significado.',
   },
-  answerQuestions: { en: 'Answer two questions', es: 'Responder dos preguntas', pt: 'Responder a duas perguntas' },
+  answerQuestions: { en: 'Answer two questions', es: 'Responder a dos preguntas', pt: 'Responder a duas perguntas' },
   progress: {
     en: '{{done}} of {{total}} chapters',
     es: '{{done}} de {{total}} capítulos',

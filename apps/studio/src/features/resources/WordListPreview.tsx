@@ -33,8 +33,8 @@ export function WordListPreview({ words, problems }: ParsedWordList): ReactEleme
       {words.length > 0 && (
         <div className="preview">
           <Table label={t('preview')} headings={[t('spanish'), t('meaning')]}>
-            {words.slice(0, MAX_SHOWN_WORD_COUNT).map(({ es, meaning }) => (
-              <tr key={es}>
+            {words.slice(0, MAX_SHOWN_WORD_COUNT).map(({ es, meaning }, index) => (
+              <tr key={index}>
                 <td lang="es">{es}</td>
                 <td>{meaning}</td>
               </tr>

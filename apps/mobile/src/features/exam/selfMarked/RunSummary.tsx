@@ -40,7 +40,7 @@ export function RunSummary({ run: { prompts, ticks } }: { run: SelfMarkedRun }):
 
   return (
     <Screen title={t('exam.yourTicks')} footer={<Button label={t('common.done')} onPress={goBack} />}>
-      <Notice tone="success" title={t('exam.runFinished', { total: prompts.length })}>
+      <Notice tone="success" title={t('exam.runFinished', { count: prompts.length })}>
         <Text variant="caption">{t('exam.noMarkNote')}</Text>
       </Notice>
       {ANSWER_CHECKS.map((check, index) => (
