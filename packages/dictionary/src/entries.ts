@@ -16,7 +16,20 @@ export const PARTS_OF_SPEECH = [
 ] as const;
 
 /** docs/dictionary.md defines each tag. */
-export const ENTRY_TAGS = ['m', 'f', 'mf', 'paired', 'person', 'plural', 'el', 'common'] as const;
+export const ENTRY_TAGS = [
+  'm',
+  'f',
+  'mf',
+  'paired',
+  'person',
+  'plural',
+  'el',
+  'count',
+  'mass',
+  'place',
+  'classifying',
+  'common',
+] as const;
 
 export type PartOfSpeech = (typeof PARTS_OF_SPEECH)[number];
 export type EntryTag = (typeof ENTRY_TAGS)[number];

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { findMatches } from '../test/correctText';
+import { correctText, findMatches } from '../test/correctText';
 
 describe('a correct sentence that resembles an error', () => {
   it.each([
@@ -28,5 +28,28 @@ describe('a correct sentence that resembles an error', () => {
     ['the word for the people of a known place', 'Tengo dos amigas viguesas.'],
   ])('accepts %s: %s', async (_, text) => {
     expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('two errors in one phrase', () => {
+  it.each([
+    ['Vivo en el cuidad.', 'Vivo en la ciudad.'],
+    ['El eran muy alto.', 'Él era muy alto.'],
+    ['No tengo ningún hermanas.', 'No tengo ninguna hermana.'],
+  ])('corrects %s', async (text, expected) => {
+    expect((await correctText(text)).corrected).toBe(expected);
+  });
+
+  it('reports a missing word apart from the error next to it', async () => {
+    expect(await findMatches('Visito mi abuelos.')).toMatchObject([
+      { replacements: ['Visito a'], pattern: 'personal_a' },
+      { replacements: ['mis'], pattern: 'agreement.number' },
+    ]);
+  });
+
+  it('offers either copula for "es muy bien"', async () => {
+    expect(await findMatches('La sopa es muy bien.')).toMatchObject([
+      { replacements: ['es muy buena', 'está muy bien'] },
+    ]);
   });
 });

@@ -93,9 +93,16 @@ function inheritReason(correction: Correction, corrections: CorrectionsByToken):
   return correction;
 }
 
+/** Moves an insertion off a corrected word, so that each of the two errors has its own match and explanation. */
+function chooseAnchor(finding: Finding, corrections: CorrectionsByToken): Finding {
+  const { firstToken, fallback } = finding;
+  if (!fallback?.replacement || !corrections.has(firstToken) || corrections.has(fallback.firstToken)) return finding;
+  return { ...finding, ...fallback, replacement: fallback.replacement };
+}
+
 /** A correction absorbs the single-word corrections inside its span. Any other overlap discards it. */
 function recordFinding(finding: Finding, context: RuleContext, corrections: CorrectionsByToken): void {
-  const correction = inheritReason(createCorrection(finding), corrections);
+  const correction = inheritReason(createCorrection(chooseAnchor(finding, corrections)), corrections);
   const { tokens, pattern, replacements } = correction;
   const isSpeech = context.mode === 'speech';
   if (tokens.some((token) => corrections.get(token)?.isSingleWord === false)) return;

@@ -1,6 +1,6 @@
-import { CONJUNCTIONS, DETERMINERS, MARKERS, NOUNS, PRONOUNS, VERBS } from '../data/wordClasses';
+import { ADVERBS, CONJUNCTIONS, DETERMINERS, MARKERS, NOUNS, PRONOUNS, VERBS } from '../data/wordClasses';
 import { isFirstPerson } from '../lexicon/pronouns';
-import { isDelimiter } from './boundaries';
+import { isDelimiter, isFirstToken } from './boundaries';
 import { findPreviousClauseVerb } from './clauses';
 import { findOutermostPhrase, findPreposition, type NounPhrase } from './nounPhrases';
 import {
@@ -35,19 +35,25 @@ export function followsMainClause(conjunction: Token): boolean {
   return isFiniteVerb(verb) && !isIn(verb, VERBS.bareClauseTaking) && !mayBeSubordinate;
 }
 
+/** Whether the adverbial that opens at firstToken begins a clause. */
+function opensWithAdverbial(firstToken: Token): boolean {
+  const opener = skipBackward(firstToken, isAdverb);
+  return opensClause(opener) || (opener.word === 'y' && (isFirstToken(opener) || followsMainClause(opener)));
+}
+
 /** Whether only adverbs or an opening adverbial (en verano, y por eso) separate token from the start of a clause. */
 export function startsClause(token: Token): boolean {
   const adverbialEnd = skipBackward(token, isAdverb);
   const followsPorEso = isPrecededBy(adverbialEnd.next, 'y', 'por', 'eso');
   const followsPorAndAdverb = isAdverb(token.previous) && isPrecededBy(adverbialEnd.next, 'y', 'por');
   if (opensClause(adverbialEnd) || followsPorEso || followsPorAndAdverb) return true;
+  if (isNoun(token) || isName(token)) return false;
+  if (isIn(token.previous, ADVERBS.sentential) && opensWithAdverbial(token)) return true;
 
   const adverbial = findOutermostPhrase(adverbialEnd);
-  if (!adverbial || isNoun(token) || isName(token)) return false;
-  const preposition = findPreposition(adverbial);
-  if (!preposition && !isIn(adverbial.head, NOUNS.time)) return false;
-  const opener = skipBackward(preposition ?? adverbial.firstToken, isAdverb);
-  return opensClause(opener) || (opener.word === 'y' && followsMainClause(opener));
+  const preposition = adverbial && findPreposition(adverbial);
+  if (!adverbial || !(preposition || isIn(adverbial.head, NOUNS.time))) return false;
+  return opensWithAdverbial(preposition ?? adverbial.firstToken);
 }
 
 /** Whether the phrase follows a complete clause with nothing between them: tengo quince años mi casa es grande. */

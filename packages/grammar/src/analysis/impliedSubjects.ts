@@ -1,48 +1,41 @@
-import { ADJECTIVES, CONJUNCTIONS, NOUNS, PRONOUNS, VERBS } from '../data/wordClasses';
+import { ADJECTIVES, ADVERBS, CONJUNCTIONS, NOUNS, PRONOUNS, VERBS } from '../data/wordClasses';
 import { isSentenceEnd } from './boundaries';
 import { findCopula, isInsidePredicate } from './copulas';
-import { findPhraseEndingAt, isPlainDeterminer } from './nounPhrases';
-import {
-  findPreviousToken,
-  isAnyOf,
-  isFollowedBy,
-  isFormOf,
-  isIn,
-  isPrecededBy,
-  skipBackward,
-  skipForward,
-} from './patterns';
+import { findPhraseEndingAt, findPhraseStart, isPlainDeterminer } from './nounPhrases';
+import { findPreviousToken, isAnyOf, isFormOf, isIn, isPrecededBy, skipBackward, skipForward } from './patterns';
 import { hasPerson } from './readings';
 import { analyzeSubject, findSubject, type Subject } from './subjects';
-import { isAdjective, isAdverb, isClitic, isName, isNoun, isPronoun, isUnknown } from './tags';
-import { listTokens, type Token } from './token';
-import { findPreverbalToken, getPerson, isFiniteVerb } from './verbs';
+import { isAdjective, isAdverb, isName, isPronoun, isUnknown } from './tags';
+import { isPersonNoun, listTokens, type Token } from './token';
+import { findPreverbalToken, getPerson, hasAttachedPronoun, isFiniteVerb, isThirdPersonClitic } from './verbs';
 
 /** Returns the thing that the speaker or the listener likes in the clause that ends at clauseEnd. */
-function findLikedTheme(clauseEnd: Token): Subject | undefined {
-  const theme = findPhraseEndingAt(clauseEnd);
-  if (!theme) return undefined;
-  const verb = skipBackward(theme.firstToken, isAdverb);
-  return isIn(verb, VERBS.liking) && isIn(verb.previous, PRONOUNS.participantClitic)
-    ? analyzeSubject(theme)
-    : undefined;
+export function findLikedTheme(clauseEnd: Token): Subject | undefined {
+  const lastToken = skipBackward(clauseEnd.next, ADVERBS.largeQuantity);
+  const theme = findPhraseEndingAt(lastToken);
+  const verb = theme ? skipBackward(theme.firstToken, isAdverb) : lastToken;
+  if (!isIn(verb, VERBS.liking) || !isIn(verb.previous, PRONOUNS.participantClitic)) return undefined;
+  return theme ? analyzeSubject(theme) : findSubject(verb);
 }
 
-/** The name, the age or a feature of the subject is no other referent: se llama Ana, tiene diez años. */
-function isReferent(token: Token): boolean {
-  const givesName = (token.word === 'se' && isFollowedBy(token, 'llamar')) || isPrecededBy(token, 'se', 'llamar');
+/** Whether token may stand for a third person. The name of the subject is no other one: se llama Ana. */
+function mayBeThirdPerson(token: Token): boolean {
+  if (isName(token)) return !isPrecededBy(token, 'se', 'llamar') && !isIn(token, NOUNS.placeName);
+  const isParticipant = isAnyOf(token, PRONOUNS.stressedOnly, PRONOUNS.singularParticipant, 'conmigo');
   return (
-    isAnyOf(token, isNoun, isName, isPronoun, isClitic, isUnknown) &&
-    !givesName &&
-    !isIn(token, NOUNS.personalAttribute)
+    isAnyOf(token, isPersonNoun, NOUNS.sentient, isThirdPersonClitic, isUnknown, hasAttachedPronoun) ||
+    (isPronoun(token) && !isParticipant)
   );
 }
 
-/** Returns the human subject of the clause before conjunction, when that clause has no other referent. */
-function findOnlyPerson(conjunction: Token): Subject | undefined {
-  const subject = findSubject(findPreviousToken(conjunction, isFiniteVerb));
+/** Returns the human subject of the clause before conjunction, when the sentence names no other person. */
+export function findOnlyPerson(conjunction: Token): Subject | undefined {
+  const verb = findPreviousToken(conjunction, (token) => isFiniteVerb(token) && findSubject(token) !== undefined);
+  const subject = findSubject(verb);
   if (!subject?.isHuman || isIn(subject.head, NOUNS.epicene)) return undefined;
-  return listTokens(subject.head.next, conjunction).some(isReferent) ? undefined : subject;
+  const isOtherPerson = (token: Token): boolean =>
+    mayBeThirdPerson(token) && !isFormOf(findPhraseStart(token).previous, 'ser');
+  return listTokens(verb, conjunction).some(isOtherPerson) || isThirdPersonClitic(verb.previous) ? undefined : subject;
 }
 
 /** Whether the predicate of verb applies only to people. */
@@ -50,6 +43,7 @@ function hasPersonalPredicate(verb: Token): boolean {
   const predicate = skipForward(verb, isAdverb);
   return (
     isIn(predicate, ADJECTIVES.personal) ||
+    (isFormOf(verb, 'estar') && isAnyOf(predicate, ADJECTIVES.mood, ADJECTIVES.emotion)) ||
     (isFormOf(verb, 'ser') && isAnyOf(predicate, ADJECTIVES.trait, ADJECTIVES.nationality))
   );
 }

@@ -3,7 +3,7 @@ import { agreesWith, type Features, type Gender } from '../lexicon/inflection';
 import { findPhraseStart } from './nounPhrases';
 import { isAnyOf, isFollowedBy, isIn, isPrecededBy, noneOf } from './patterns';
 import { isName, isNoun } from './tags';
-import { getFeatures, getLemma, isPersonNoun, type Token } from './token';
+import { getFeatures, getLemma, isPersonNoun, isSingular, type Token } from './token';
 
 /** "Parte" is masculine only as a report, and "arte" is masculine in the singular and feminine in the plural. */
 function getUsualGender(noun: Token): Gender | undefined {
@@ -32,10 +32,16 @@ export function getPhraseFeatures(head: Token): Features {
 
 /** Returns undefined when token is not a noun of known gender. */
 export function getDefiniteArticle(token: Token): string | undefined {
-  const { gender, number } = getFeatures(token);
+  const { gender = getUsualGender(token), number } = getFeatures(token);
   if (!isNoun(token) || !gender) return undefined;
   if (number === 'plural') return gender === 'feminine' ? 'las' : 'los';
   return gender === 'feminine' && !isIn(token, NOUNS.stressedA) ? 'la' : 'el';
+}
+
+/** Returns undefined when token is not a singular noun of known gender. */
+export function getIndefiniteArticle(token: Token): string | undefined {
+  const article = isSingular(token) ? getDefiniteArticle(token) : undefined;
+  return article && (article === 'la' ? 'una' : 'un');
 }
 
 export function areInAgreement(leftToken: Token, rightToken: Token): boolean {

@@ -70,7 +70,11 @@ function isPrenominalAdjective(adjective: Token): boolean {
   if (isAnyOf(previous, isNoun, 'lo') || matchPhrase(previous, PHRASES.adverbialWithAdjective)) return false;
   // A masculine ordinal may be an adverb or a course of a meal: de segundo carne.
   const isFeminineOrdinal = isIn(adjective, ADJECTIVES.ordinal) && isFeminine(adjective);
-  return isNoun(next) && (isFeminineOrdinal || isIn(adjective, ADJECTIVES.prenominal));
+  const opensObject =
+    isAnyOf(previous, 'con', 'tener', 'hay') &&
+    !canBeParticiple(adjective) &&
+    !isAnyOf(adjective, ADJECTIVES.adverbial, ADJECTIVES.floating, ADJECTIVES.depictive);
+  return isNoun(next) && (isFeminineOrdinal || opensObject || isIn(adjective, ADJECTIVES.prenominal));
 }
 
 /** Whether token modifies the same noun as the token after it. */

@@ -1,4 +1,4 @@
-import type { PhraseClass, WordClass } from '../data/wordClasses';
+import { WordClass, type PhraseClass } from '../data/wordClasses';
 import { isVerb } from './tags';
 import { BOUNDARY, getLemma, type Token, type TokenPredicate } from './token';
 
@@ -103,7 +103,7 @@ export function matchBefore<Patterns extends TokenPattern[]>(
 }
 
 export function isFollowedBy(origin: Token, ...patterns: TokenPattern[]): boolean {
-  return matchAfter(origin, ...patterns).length === patterns.length;
+  return matchSequence(origin.next, patterns) !== undefined;
 }
 
 /** patterns are in text order, so the last one describes the token next to origin. */
@@ -165,6 +165,6 @@ export function skipBackward(origin: Token, ...skippedPatterns: TokenPattern[]):
 
 /** Returns the first of the consecutive tokens that match pattern right before origin, or origin when none does. */
 export function findRunStart(origin: Token, pattern: TokenPattern): Token {
-  const startsRun = (token: Token): boolean => !matchesPattern(token.previous, pattern);
-  return startsRun(origin) ? origin : findPreviousToken(origin, startsRun);
+  if (!matchesPattern(origin.previous, pattern)) return origin;
+  return findPreviousToken(origin, (token) => !matchesPattern(token.previous, pattern));
 }

@@ -2,15 +2,19 @@ import { ADJECTIVES, DETERMINERS, NOUNS, PREPOSITIONS, PUNCTUATION, VERBS } from
 import type { Features, GrammaticalNumber } from '../lexicon/inflection';
 import { getThirdPerson, isPluralPerson } from '../lexicon/pronouns';
 import { isClauseBoundary, isCoordinator, isDelimiter, isFirstToken } from './boundaries';
-import { findNextClauseVerb } from './clauses';
+import { findNextClauseVerb, isVerbOrClauseBoundary } from './clauses';
 import { isInsidePredicate } from './copulas';
 import { findImpliedSubject } from './impliedSubjects';
+import { continuesList, findListStart } from './lists';
+import { isCourseName } from './nounFeatures';
 import { findHeadNoun, isPlainDeterminer } from './nounPhrases';
 import {
   ANY_TOKEN,
+  anyOf,
   findPreviousToken,
   isAnyOf,
   isFollowedBy,
+  isFormOf,
   isIn,
   isPrecededBy,
   matchAfter,
@@ -84,7 +88,7 @@ function findArticleSubject(verb: Token): Controller | undefined {
 }
 
 /** Whether the subject of copula is an infinitive or a clause after its predicate: es cierto que sorprende. */
-function precedesSubjectClause(copula: Token): boolean {
+export function precedesSubjectClause(copula: Token): boolean {
   const isComparison = isIn(copula.next, ADJECTIVES.irregularComparative);
   return (
     isInfinitive(skipForward(copula, isInsidePredicate)) ||
@@ -125,4 +129,15 @@ export function findController(copula: Token): Controller | undefined {
   if ((subject?.mayBeCoordinated && number === 'plural') || isIn(controller.head, NOUNS.honorific))
     return verbController;
   return subject?.isCoordinated ? { ...controller, coordinationStart: subject.firstToken } : controller;
+}
+
+/** Returns "favorito" when the predicate at firstToken names a favourite thing: mi deporte favorito es… */
+export function findFavorite(firstToken: Token): Token | undefined {
+  const copula = (continuesList(firstToken) ? findListStart(firstToken) : firstToken).previous;
+  if (!isFormOf(copula, 'ser')) return undefined;
+  const favorite = findPreviousToken(copula, anyOf(ADJECTIVES.favorite, isVerbOrClauseBoundary), 4);
+  const hasCategory = [favorite.previous, favorite.next].some(anyOf(NOUNS.category));
+  const lacksNoun =
+    isIn(favorite.previous, DETERMINERS.possessive) && favorite.next === copula && !isCourseName(firstToken);
+  return isIn(favorite, ADJECTIVES.favorite) && (hasCategory || lacksNoun) ? favorite : undefined;
 }

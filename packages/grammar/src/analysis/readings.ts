@@ -1,5 +1,5 @@
 import type { PersonOrVos, Tense, VerbReading } from '@coach/spanish';
-import { ADJECTIVES, type WordClass } from '../data/wordClasses';
+import { ADJECTIVES, WordClass } from '../data/wordClasses';
 import { getGivenNameGender } from '../lexicon/names';
 import { isThirdPerson, SUBJECT_PRONOUNS } from '../lexicon/pronouns';
 import { isName } from './tags';
@@ -24,6 +24,7 @@ export const isGivenName: TokenPredicate = ({ word }) => getGivenNameGender(word
 
 /** Whether data/lexicon lists the word. The readings of any other word are guesses. */
 export const isListed: TokenPredicate = ({ entry }) => entry.isListed;
+export const hasKnownFeatures: TokenPredicate = ({ entry }) => entry.hasKnownFeatures;
 export const isListedNoun: TokenPredicate = (token) => isListed(token) && canBeNoun(token);
 export const isRare: TokenPredicate = ({ entry }) => entry.frequency === 'rare';
 export const isUnrecognized: TokenPredicate = ({ entry }) => entry.frequency === 'unknown';

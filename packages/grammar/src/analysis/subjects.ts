@@ -1,12 +1,27 @@
 import type { PersonOrVos } from '@coach/spanish';
-import { ADJECTIVES, CONJUNCTIONS, DETERMINERS, NOUNS, PRONOUNS, VERBS } from '../data/wordClasses';
+import {
+  ADJECTIVES,
+  CONJUNCTIONS,
+  DETERMINERS,
+  MARKERS,
+  NOUNS,
+  PREPOSITIONS,
+  PRONOUNS,
+  VERBS,
+} from '../data/wordClasses';
 import { MASCULINE_SINGULAR, type Features } from '../lexicon/inflection';
 import { getGivenNameGender } from '../lexicon/names';
 import { getThirdPerson, isFirstPerson, isThirdPerson, SUBJECT_PRONOUNS } from '../lexicon/pronouns';
 import { isClauseBoundary, isDelimiter, isFirstToken } from './boundaries';
 import { followsMainClause, startsClause, startsRunOnClause } from './clauseStarts';
 import { getPhraseFeatures } from './nounFeatures';
-import { findOutermostPhrase, findPhraseEndingAt, findPreposition, type NounPhrase } from './nounPhrases';
+import {
+  findOutermostPhrase,
+  findPhraseEndingAt,
+  findPreposition,
+  listPhraseChain,
+  type NounPhrase,
+} from './nounPhrases';
 import {
   ANY_TOKEN,
   anyOf,
@@ -42,7 +57,7 @@ import {
   isVerb,
 } from './tags';
 import { BOUNDARY, getFeatures, getLemma, getNominal, isPersonNoun, listTokens, type Token } from './token';
-import { findConjugatedVerb, findPreverbalToken, getPerson, isFiniteVerb } from './verbs';
+import { findConjugatedVerb, findPreverbalToken, getPerson, isFiniteVerb, isInfinitive } from './verbs';
 
 export interface Subject extends NounPhrase, Features {
   person: PersonOrVos;
@@ -162,9 +177,17 @@ function startsCausalClause({ firstToken, person }: Subject, verb: Token): boole
   return getPerson(verb) === person && findNextToken(verb, isDelimiter).word === ',';
 }
 
+/** Returns the end of the phrase before a time adverbial that ends at lastToken: mis padres cada día. */
+function skipTimeAdverbial(lastToken: Token): Token {
+  const adverbial = findIndependentPhrase(lastToken);
+  if (!adverbial || !isIn(adverbial.head, NOUNS.time) || !isDeterminer(adverbial.firstToken)) return lastToken;
+  const { previous } = adverbial.firstToken;
+  return findIndependentPhrase(previous) ? previous : lastToken;
+}
+
 /** Returns the phrase before verb in subject position, even when the grammar gives it another role. */
 export function findPreverbalPhrase(verb: Token): Subject | undefined {
-  const lastToken = findPreverbalToken(verb);
+  const lastToken = skipTimeAdverbial(findPreverbalToken(verb));
   // "Hace" opens a time phrase inside the relative clause: los libros que compré hace un año.
   const mayBeMainVerb = isFiniteVerb(verb) && !isIn(verb, VERBS.elapsedTime);
   const phrase =
@@ -210,14 +233,27 @@ export function findSubject(verb: Token): Subject | undefined {
 }
 
 export function hasHumanSubject(verbForm: Token): boolean {
+  if (isInfinitive(verbForm) && isAnyOf(verbForm.previous, VERBS.liking, 'querer', 'preferir')) return true;
   const verb = findConjugatedVerb(verbForm);
   if (!verb) return false;
-  return (verb.entry.verbs.some(isFiniteReading) && !canBeThirdPerson(verb)) || findSubject(verb)?.isHuman === true;
+  const subject = findSubject(verb);
+  const isParticipant = verb.entry.verbs.some(isFiniteReading) && !canBeThirdPerson(verb);
+  return isParticipant || (subject !== undefined && (subject.isHuman || isIn(subject.head, NOUNS.humanGroup)));
 }
 
 /** Whether phrase may evaluate the clause of verb: es una vergüenza que esté sucio, qué alegría que estén aquí. */
 function mayEvaluateClause({ firstToken }: NounPhrase, verb: Token): boolean {
   return isLikelySubjunctive(verb) && isAnyOf(skipBackward(firstToken, isAdverb), 'qué', VERBS.evaluating);
+}
+
+/** Whether "que" after the prepositional phrase can only be a relative that refers to its noun. */
+function takesRelativeClause(phrase: NounPhrase, preposition: Token): boolean {
+  // After a recipient or a destination, "que" may open an object or a reason: vamos a la mesa que está listo.
+  const isIndefinite = isIn(phrase.firstToken, DETERMINERS.indefinite);
+  if (isIn(preposition, PREPOSITIONS.formsOfA)) return isIndefinite && isIn(preposition.previous, VERBS.clauseless);
+  const verb = findPreviousToken(preposition, isVerb);
+  const mayOpenResult = hasPreviousToken(preposition, MARKERS.consecutive);
+  return listPhraseChain(phrase).length === 1 && isIn(verb, VERBS.clauseless) && !mayOpenResult;
 }
 
 /** Returns the antecedent of the relative "que" before verb: las personas que son famosas. */
@@ -226,10 +262,7 @@ export function findAntecedent(verb: Token): Subject | undefined {
   const phrase = relative.word === 'que' ? findPhraseEndingAt(relative.previous) : undefined;
   // The clause may describe either noun of a compound: un coche bomba.
   if (!phrase || !canBeAntecedent(phrase.head) || isNoun(phrase.head.previous)) return undefined;
-  if (mayEvaluateClause(phrase, verb)) return undefined;
   const preposition = findPreposition(phrase);
-  // After a definite place, "que" may give a reason: vamos a la mesa que está listo.
-  const takesRelativeClause = preposition?.word === 'con' || isIn(phrase.firstToken, DETERMINERS.indefinite);
-  if (preposition && !(takesRelativeClause && isIn(preposition.previous, VERBS.clauseless))) return undefined;
+  if (mayEvaluateClause(phrase, verb) || (preposition && !takesRelativeClause(phrase, preposition))) return undefined;
   return analyzeSubject(phrase);
 }

@@ -1,3 +1,4 @@
+import { ENTRY_TAGS, listEntries } from '@coach/dictionary';
 import adjectives from '../../data/classes/adjectives.json';
 import adverbs from '../../data/classes/adverbs.json';
 import conjunctions from '../../data/classes/conjunctions.json';
@@ -32,10 +33,25 @@ interface WordClassEntry {
   words: string[];
   /** The names of classes in the same file whose words also belong to this one. */
   includes?: string[];
+  /** The headwords of the dictionary that have this tag also belong to the class. */
+  dictionaryTag?: string;
 }
 
-function listClassWords({ words, includes = [] }: WordClassEntry, entries: Record<string, WordClassEntry>): string[] {
-  return [...words, ...includes.flatMap((name) => listClassWords(resolveField(name, entries), entries))];
+const HEADWORDS_BY_TAG = groupBy(
+  listEntries().flatMap(({ es, tags }) => tags.map((tag) => ({ es, tag }))),
+  ({ tag }) => tag,
+);
+
+function listTaggedWords(tag: string): string[] {
+  return (HEADWORDS_BY_TAG.get(parseField(tag, ENTRY_TAGS)) ?? []).map(({ es }) => es);
+}
+
+function listClassWords(
+  { words, includes = [], dictionaryTag }: WordClassEntry,
+  entries: Record<string, WordClassEntry>,
+): string[] {
+  const includedWords = includes.flatMap((name) => listClassWords(resolveField(name, entries), entries));
+  return [...words, ...includedWords, ...(dictionaryTag ? listTaggedWords(dictionaryTag) : [])];
 }
 
 function createWordClasses<Name extends string>(entries: Record<Name, WordClassEntry>): Record<Name, WordClass> {

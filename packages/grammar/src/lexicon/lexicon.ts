@@ -2,6 +2,7 @@ import { analyzeVerbForm, listVerbs, type VerbReading } from '@coach/spanish';
 import englishFiles from 'dictionary-en';
 import spanishFiles from 'dictionary-es';
 import { readLines } from '../data/tables';
+import { NOUNS } from '../data/wordClasses';
 import { memoize } from '../memoize';
 import { removeDiacritics } from '../text/orthography';
 import { CONJUGATION_FLAGS, deriveReadings, guessArInfinitive, guessReadings, isConjugatedForm } from './guessing';
@@ -21,6 +22,8 @@ export interface LexiconEntry extends Readings {
   hasCoreVerb: boolean;
   /** Whether the readings come from a data file; otherwise they are guesses. */
   isListed: boolean;
+  /** Whether the word is listed, or is one of the dictionary's uncommon nouns. Its gender is then no guess. */
+  hasKnownFeatures: boolean;
   frequency: Frequency;
 }
 
@@ -50,6 +53,7 @@ export const UNKNOWN_ENTRY: LexiconEntry = {
   isUnanalyzedVerb: false,
   hasCoreVerb: false,
   isListed: false,
+  hasKnownFeatures: false,
   frequency: 'unknown',
 };
 
@@ -137,11 +141,12 @@ export function createLexicon(): Lexicon {
     const mayBeDerived = !listed && !lacksAccent && verbs.length === 0 && (!isInDictionary || word.endsWith('mente'));
     const derived = mayBeDerived ? deriveReadings(word, findReadings) : undefined;
     const { noun, adjective, determiner, partOfSpeech } = listed ?? derived ?? findUnlistedReadings(word, derivations);
+    const mayOmitNoun = adjective && !adjective.gender && !NOUNS.seldomAdjective.has(adjective.lemma);
     const isParticiple = !listed?.noun && verbs.some((verb) => verb.tense === 'pastParticiple');
 
     return {
       // The article before an invariant adjective may refer to an omitted noun of either gender: el azul, la azul.
-      noun: noun && adjective && !adjective.gender ? { ...noun, gender: undefined } : noun,
+      noun: noun && mayOmitNoun ? { ...noun, gender: undefined } : noun,
       adjective: isParticiple
         ? createNominal(word, createParadigm(word.replace(GENDER_AND_NUMBER_SUFFIX, 'o')))
         : adjective,
@@ -151,6 +156,7 @@ export function createLexicon(): Lexicon {
       isUnanalyzedVerb: verbs.length === 0 && derivations.some(isConjugatedForm),
       hasCoreVerb: verbs.some((verb) => verb.person !== undefined && rankReading(verb) === 0),
       isListed: listed !== undefined,
+      hasKnownFeatures: listed !== undefined || uncommonWords.get(word)?.noun !== undefined,
       frequency: getListedFrequency(listed, verbs) ?? (isInDictionary || derived ? 'rare' : 'unknown'),
     };
   }

@@ -1,6 +1,6 @@
 import { PERSONS, type PersonOrVos } from '@coach/spanish';
 import { parseField, readMap, readTable } from '../data/tables';
-import { GENDERS, type Features, type GrammaticalNumber } from './inflection';
+import { createParadigm, GENDERS, type Features, type GrammaticalNumber } from './inflection';
 
 interface SubjectPronoun extends Features {
   person: PersonOrVos;
@@ -21,6 +21,7 @@ export const SUBJECT_PRONOUNS: ReadonlyMap<string, SubjectPronoun> = new Map(
   }),
 );
 
+export const ACCUSATIVE_PARADIGM = createParadigm('lo', 'la');
 export const DATIVES_BY_PERSON = readMap(PRONOUN_TABLE, 'person', 'dative');
 /** A stressed pronoun is the form that follows a preposition. */
 export const STRESSED_PRONOUNS_BY_SUBJECT = readMap(PRONOUN_TABLE, 'subject', 'stressed');

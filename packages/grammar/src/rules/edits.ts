@@ -1,4 +1,4 @@
-import { isForeign, isIn, isName, listTokens, substituteVerb, type Token } from '../analysis';
+import { isForeign, isIn, isName, isWord, listTokens, substituteVerb, type Token } from '../analysis';
 import { DETERMINERS } from '../data/wordClasses';
 import { CONTRACTIONS } from '../lexicon/functionWords';
 
@@ -8,6 +8,8 @@ export interface Edit {
   lastToken: Token;
   replacement: string | undefined;
   alternatives?: string[];
+  /** The same insertion, made from the neighbouring token. It is used when firstToken has an error of its own. */
+  fallback?: Edit;
 }
 
 /** Returns token as it is written inside a sentence: only a name keeps its capital letter. */
@@ -43,7 +45,10 @@ function findContraction(word: string, nextToken: Token): string | undefined {
 
 /** Inserts word before token, contracted to "al" or "del" where Spanish requires it. */
 export function prependWord(word: string | undefined, token: Token): Edit {
-  return replaceToken(token, word && (findContraction(word, token) ?? `${word} ${getInlineText(token)}`));
+  const contraction = word && findContraction(word, token);
+  if (!word || contraction) return replaceToken(token, contraction);
+  const fallback = isWord(token.previous) ? appendWord(token.previous, word) : undefined;
+  return { ...replaceToken(token, `${word} ${getInlineText(token)}`), fallback };
 }
 
 export function appendWord(token: Token, word: string): Edit {

@@ -9,17 +9,21 @@ import { predicateAdjectiveRules } from './agreement/predicateAgreement';
 import { predicateNounRules } from './agreement/predicateNouns';
 import { pronounAgreementRules } from './agreement/pronounAgreement';
 import { quantifierRules, quantifierSpellingRules } from './agreement/quantifiers';
+import { relativeVerbRules } from './agreement/relativeVerbs';
 import { secondaryPredicateRules } from './agreement/secondaryPredicates';
 import { subjectVerbRules } from './agreement/subjectVerb';
 import { writerGenderRules } from './agreement/writerGender';
+import { articleChoiceRules } from './articles/articleChoice';
+import { complementArticleRules } from './articles/complementArticles';
+import { definitePhraseRules } from './articles/definitePhrases';
+import { predicateArticleRules } from './articles/predicateArticles';
+import { subjectArticleRules } from './articles/subjectArticles';
 import { apocopeRules } from './functionWords/apocope';
-import { articleRules } from './functionWords/articles';
 import { comparisonRules } from './functionWords/comparisons';
 import { conjunctionRules } from './functionWords/conjunctions';
 import { contractionRules } from './functionWords/contractions';
 import { degreeRules } from './functionWords/degree';
 import { extraPrepositionRules } from './functionWords/extraPrepositions';
-import { missingArticleRules } from './functionWords/missingArticles';
 import { missingPrepositionRules } from './functionWords/missingPrepositions';
 import { negationRules } from './functionWords/negation';
 import { objectPronounRules } from './functionWords/objectPronouns';
@@ -38,7 +42,7 @@ import { homophoneRules } from './orthography/homophones';
 import { interrogativeRules } from './orthography/interrogatives';
 import { preteriteAccentRules } from './orthography/preteriteAccents';
 import { punctuationRules } from './orthography/punctuation';
-import { spellingRules } from './orthography/spelling';
+import { nounSpellingRules, spellingRules } from './orthography/spelling';
 import type { Rule } from './rule';
 import { adjacentVerbRules } from './verbs/adjacentVerbs';
 import { conditionRules } from './verbs/conditions';
@@ -46,12 +50,14 @@ import { elapsedTimeRules } from './verbs/elapsedTime';
 import { estarForSerRules } from './verbs/estarForSer';
 import { existentialRules } from './verbs/existentials';
 import { gerundRules } from './verbs/gerunds';
+import { indicativeRules } from './verbs/indicative';
 import { infinitiveRules } from './verbs/infinitives';
 import { reflexiveRules } from './verbs/reflexives';
 import { serForEstarRules } from './verbs/serForEstar';
 import { subjunctiveRules } from './verbs/subjunctive';
 import { tenerHacerRules } from './verbs/tenerHacer';
 import { tenseRules } from './verbs/tenses';
+import { unconjugatedVerbRules } from './verbs/unconjugatedVerbs';
 import { compoundTenseRules, verbSpellingRules } from './verbs/verbForms';
 import { bienBuenoRules } from './vocabulary/bienBueno';
 import { calqueRules } from './vocabulary/calques';
@@ -66,6 +72,7 @@ export const WORD_RULES: Rule[] = [
   ...spellingRules,
   ...interrogativeRules,
   ...homophoneRules,
+  ...nounSpellingRules,
   ...pronounSpellingRules,
   ...quantifierSpellingRules,
 ];
@@ -96,13 +103,16 @@ export const GRAMMAR_RULES: Rule[] = [
   ...quantifierRules,
   ...apocopeRules,
   ...bienBuenoRules,
+  ...unconjugatedVerbRules,
   ...gustarRules,
   ...subjectVerbRules,
+  ...relativeVerbRules,
   ...postposedSubjectRules,
   ...serForEstarRules,
   ...estarForSerRules,
   ...tenseRules,
   ...subjunctiveRules,
+  ...indicativeRules,
   ...conditionRules,
   ...predicateAdjectiveRules,
   ...secondaryPredicateRules,
@@ -119,8 +129,11 @@ export const GRAMMAR_RULES: Rule[] = [
   ...prepositionRules,
   ...missingPrepositionRules,
   ...contractionRules,
-  ...articleRules,
-  ...missingArticleRules,
+  ...articleChoiceRules,
+  ...subjectArticleRules,
+  ...predicateArticleRules,
+  ...complementArticleRules,
+  ...definitePhraseRules,
   ...setPhraseRules,
   ...personalARules,
   ...negationRules,

@@ -5,24 +5,26 @@ import {
   canBePersonNoun,
   getFeatures,
   getLemma,
-  isAnyOf,
+  hasAttachedPronoun,
   isDelimiter,
+  isFollowedBy,
   isInfinitive,
   isName,
   isNumeral,
-  isFollowedBy,
+  isPastTense,
   isPrecededBy,
+  matchPhrase,
   matchSequence,
   noneOf,
   substituteVerb,
-  hasAttachedPronoun,
   type Token,
   type TokenPattern,
+  type TokenPredicate,
 } from '../analysis';
 import { groupBy } from '../collections';
 import type { Reason } from '../data/reasons';
 import { resolveField } from '../data/tables';
-import { NOUNS } from '../data/wordClasses';
+import { NOUNS, PHRASES, WordClass } from '../data/wordClasses';
 import { createNominal, createParadigm, inflectNominal } from '../lexicon/inflection';
 import { replaceTokens } from './edits';
 import { createFinding, type Finding, type Rule } from './rule';
@@ -46,25 +48,35 @@ const FIRST_WORD_MARK = '_';
 const NAMED_PATTERNS: Record<string, TokenPattern> = {
   '<delimiter>': isDelimiter,
   '<determiner>': canBeDeterminer,
-  '<infinitive>': isInfinitive,
+  '<infinitive>': (token) => isInfinitive(token) && !matchPhrase(token, PHRASES.setInfinitive),
   '<number>': isNumeral,
+  '<past>': isPastTense,
   '<person>': canBePersonNoun,
+  '<place>': NOUNS.place,
   '<transport>': NOUNS.transport,
+  '<weekday>': NOUNS.weekday,
 };
 
-function parseAlternative(text: string): TokenPattern {
-  if (text.startsWith('<')) return resolveField(text, NAMED_PATTERNS);
-  if (text.startsWith(INFLECTION_MARK)) return (token) => !isName(token) && getLemma(token) === text.slice(1);
-  return (token) => !isName(token) && isAnyOf(token, text);
+/** Parses alternatives such as "mi|su|~amigo|<person>". A name matches only a named pattern. */
+function parseAlternatives(text: string): TokenPredicate {
+  const alternatives = text.split('|');
+  const namedPatterns = alternatives
+    .filter((name) => name.startsWith('<'))
+    .map((name) => resolveField(name, NAMED_PATTERNS));
+  const lemmas = new WordClass(
+    alternatives.filter((word) => word.startsWith(INFLECTION_MARK)).map((word) => word.slice(1)),
+    'lemma',
+  );
+  const isListedWord = anyOf(new WordClass(alternatives, 'form'), new WordClass(alternatives, 'infinitive'), lemmas);
+  return anyOf((token) => !isName(token) && isListedWord(token), ...namedPatterns);
 }
 
-/** A cell holds one TokenPattern for each token, with "a|b" for anyOf and "!a|b" for noneOf. */
+/** A cell holds one TokenPattern for each token. A leading "!" negates it. */
 function parsePatterns(cell: string): TokenPattern[] {
   if (cell === '') return [];
-  return cell.split(' ').map((text) => {
-    const alternatives = text.replace('!', '').split('|').map(parseAlternative);
-    return text.startsWith('!') ? noneOf(...alternatives) : anyOf(...alternatives);
-  });
+  return cell
+    .split(' ')
+    .map((text) => (text.startsWith('!') ? noneOf(parseAlternatives(text.slice(1))) : parseAlternatives(text)));
 }
 
 function parseRow({ before, phrase, after, replacement, reason }: PhraseRow): PhraseEntry[] {
@@ -93,8 +105,8 @@ function matchEntry(
   firstToken: Token,
   { before, phrase, after, replacement, reason }: PhraseEntry,
 ): Finding | undefined {
-  const lastToken = matchSequence(firstToken, phrase)?.at(-1);
-  if (!lastToken || !isPrecededBy(firstToken, ...before) || !isFollowedBy(lastToken, ...after)) return undefined;
+  const lastToken = isPrecededBy(firstToken, ...before) ? matchSequence(firstToken, phrase)?.at(-1) : undefined;
+  if (!lastToken || !isFollowedBy(lastToken, ...after)) return undefined;
   const edit = replaceTokens(firstToken, lastToken, inflectReplacement(replacement, firstToken));
   return createFinding(reason.id, edit, reason.values);
 }

@@ -33,11 +33,11 @@ type ReasonValues = Record<string, string | Translations | Token>;
 
 /** Returns undefined when edit has no replacement, as when a verb lacks the required form. */
 export function createFinding(reasonId: ReasonId, edit: Edit, reasonValues: ReasonValues = {}): Finding | undefined {
-  const { firstToken, lastToken, replacement, alternatives } = edit;
+  const { firstToken, lastToken, replacement, alternatives, fallback } = edit;
   if (!replacement) return undefined;
   const values = mapValues(reasonValues, (value) =>
     typeof value === 'object' && 'tag' in value ? getInlineText(value) : value,
   );
   const pattern = PATTERNS_BY_REASON[reasonId];
-  return { firstToken, lastToken, replacement, alternatives, pattern, reason: { id: reasonId, values } };
+  return { firstToken, lastToken, replacement, alternatives, fallback, pattern, reason: { id: reasonId, values } };
 }

@@ -16,7 +16,7 @@ import type { LexiconEntry } from '../lexicon/lexicon';
 import { SUBJECT_PRONOUNS } from '../lexicon/pronouns';
 
 const WRONG_CLASS_PENALTY = 6;
-const DISAGREEMENT_PENALTY = 2;
+const DISAGREEMENT_PENALTY = 3;
 const CHECKABLE_WORD = /^\p{Script=Latin}{2,24}$/u;
 
 /** Penalizes a candidate whose part of speech or agreement does not suit the word before it. */

@@ -18,6 +18,8 @@ const FREQUENCY_PENALTIES: Record<Frequency, number> = { core: 0, common: 3, rar
 const UNUSUAL_VERB_FORM_PENALTY = 3;
 const COGNATE_COST = 2;
 const SAME_SOUND_COST = 2;
+/** Learners often misremember whether a noun ends in -o or -a: tazo, pauso. */
+const GENDER_VOWEL_COST = 2;
 const ACCENT_PENALTY = 2;
 const NEAR_COST = EDIT_COST;
 const FAR_COST = 17;
@@ -26,6 +28,7 @@ const MAX_WORD_LENGTH = 24;
 
 const ACCENTED_VOWEL = /[áéíóú]/;
 const LETTERS_THAT_TAKE_A_MARK = /n(?=[aeiou])|(?<=g)u(?=[ei])/g;
+const GENDER_VOWEL = /[oa](?=s?$)/;
 const ADVERB_SUFFIX = /mente$/;
 const INFLECTION_SUFFIX = /([aeo]?s|a|a?mente|simo)$/;
 const WORD_WITH_UNINDEXED_SUFFIX = /^(.{3,})(mente|(?<=r)(?:me|te|se|nos|l[aeo]s?))$/;
@@ -142,10 +145,15 @@ export function createSpeller(lexicon: Lexicon): Speller {
     );
     const cognateMatches =
       cognate === word ? [] : [{ word: cognate, cost: 0 }, ...index.findMatches(cognate, NEAR_COST)];
+    const otherGender = word.replace(GENDER_VOWEL, (vowel) => (vowel === 'o' ? 'a' : 'o'));
+    const genderMatches = lexicon.getEntry(otherGender).isListed
+      ? [{ word: otherGender, cost: GENDER_VOWEL_COST }]
+      : [];
     const homophones = frequentWordsBySound.get(transcribeSounds(word)) ?? [];
     const extraMatches = [
       ...homophones.map((homophone) => ({ word: homophone, cost: SAME_SOUND_COST })),
       ...cognateMatches.map((match) => ({ word: match.word, cost: match.cost + COGNATE_COST })),
+      ...genderMatches,
       ...findBaseMatches(word),
     ];
     const nearMatches = rankMatches(word, [...extraMatches, ...index.findMatches(word, NEAR_COST)]);

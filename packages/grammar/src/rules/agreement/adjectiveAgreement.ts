@@ -47,7 +47,8 @@ import { createNounController, requireAgreement } from './findings';
 
 function isCoordinatedPhrase({ firstToken }: NounPhrase): boolean {
   const conjunction = skipBackward(firstToken, isPreposition);
-  return isCoordinator(conjunction) && findPhraseEndingAt(conjunction.previous) !== undefined;
+  // A noun with an adjective of its own shares no later one.
+  return isCoordinator(conjunction) && findPhraseEndingAt(conjunction.previous)?.head === conjunction.previous;
 }
 
 /** Whether phrase ends a coordination of exactly two nouns, both feminine. */

@@ -85,7 +85,10 @@ function mayDescribeSubject(adjective: Token, phrase: NounPhrase, verb: Token): 
   const isState =
     isIn(adjective, ADJECTIVES.depictive) ||
     (canBeParticiple(adjective) && !isAttributiveParticiple(adjective, phrase));
-  if (!isState || isStativeComplement(phrase) || !(isVerb(verb) || findPreposition(phrase))) return false;
+  const isDescription =
+    isIn(phrase.firstToken, DETERMINERS.indefinite) && isPersonNoun(phrase.head) && adjective.previous === phrase.head;
+  if (!isState || isDescription || isStativeComplement(phrase) || !(isVerb(verb) || findPreposition(phrase)))
+    return false;
   // After an adverbial, the participle may describe an earlier noun: un parque cerca de mi casa llamado El Retiro.
   return isInanimateParticiple(adjective) || !disagreesWithSubject(adjective, verb);
 }
@@ -127,11 +130,13 @@ export function mayModifyOuterNoun(adjective: Token, phrase: NounPhrase): boolea
   const followsHead = adjective.previous === phrase.head;
   const hasDe = hasPreposition(phrase, PREPOSITIONS.formsOfDe);
   const isCompound = hasDe && !isAnyOf(phrase.firstToken, DETERMINERS.shortPossessive, DETERMINERS.indefinite);
-  if (isIn(adjective, ADJECTIVES.classifying) && followsHead && !isCompound) return false;
+  if (isAnyOf(adjective, ADJECTIVES.classifying, ADJECTIVES.nationality) && followsHead && !isCompound) return false;
 
-  // An adjective with no modifier or complement stays with the noun of a locative phrase.
+  // An adjective with no modifier or complement stays with the noun of a phrase of place or company.
   const isBareSingular = phrase.firstToken === phrase.head && isSingular(phrase.head);
-  const isLoneAdjective = followsHead && !canBeParticiple(adjective) && !isPreposition(adjective.next);
-  if (hasPreposition(phrase, PREPOSITIONS.locative) && !isBareSingular && isLoneAdjective) return false;
-  return outerHeads.some((head) => areInAgreement(adjective, head));
+  const isLoneAdjective =
+    !canBeParticiple(adjective) &&
+    (isIn(phrase.firstToken, DETERMINERS.indefinite) || (followsHead && !isPreposition(adjective.next)));
+  if (hasPreposition(phrase, PREPOSITIONS.closingPhrase) && !isBareSingular && isLoneAdjective) return false;
+  return outerHeads.some((head) => !isIn(head, NOUNS.quantity) && areInAgreement(adjective, head));
 }

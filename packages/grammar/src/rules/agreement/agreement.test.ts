@@ -40,6 +40,9 @@ describe('a modifier takes the gender of its noun', () => {
     ['Los amigos con las que salgo son de Cork.', 'Los amigos con los que salgo son de Cork.'],
     ['Dejé la luz encendido.', 'Dejé la luz encendida.'],
     ['Voy a la gimnasio.', 'Voy al gimnasio.'],
+    ['Como muchas vegetales.', 'Como muchos vegetales.'],
+    ['Lo leí en el periódica.', 'Lo leí en el periódico.'],
+    ['Lleva un abrigo con una capucha negro.', 'Lleva un abrigo con una capucha negra.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.gender'] });
   });
@@ -78,6 +81,8 @@ describe('a modifier takes the gender of its noun', () => {
     'A la izquierda papá colgó un cuadro.',
     'Cambié el coche por la que está en la puerta.',
     'Dejé la oficina cansado.',
+    'Mañana le dan el alta.',
+    'Prefiero la azul.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -103,6 +108,9 @@ describe('a noun and its modifiers share their number', () => {
     ['Visitamos lugares diferente.', 'Visitamos lugares diferentes.'],
     ['Quiero pasar tiempo en países tropical.', 'Quiero pasar tiempo en países tropicales.'],
     ['Son detalles no importante.', 'Son detalles no importantes.'],
+    ['Tengo mucho libro.', 'Tengo muchos libros.'],
+    ['Uno de mi amigo vive aquí.', 'Uno de mis amigos vive aquí.'],
+    ['Es una de las ciudad más grandes.', 'Es una de las ciudades más grandes.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.number'] });
   });
@@ -123,6 +131,8 @@ describe('a noun and its modifiers share their number', () => {
     'Los apoyo hagan lo que hagan.',
     'Salgo a la una y media.',
     'Hacemos las cosas diferente.',
+    'Es mucho coche para ti.',
+    'Tengo dos fotos, una de mi madre.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -175,6 +185,8 @@ describe('a predicate takes the gender of its subject', () => {
     ['Mi amiga se llama Ana y es mexicano.', 'Mi amiga se llama Ana y es mexicana.'],
     ['Como mi casa es pequeño, cenamos fuera.', 'Como mi casa es pequeña, cenamos fuera.'],
     ['La novia está vestido de blanco.', 'La novia está vestida de blanco.'],
+    ['Mi madre trabaja mucho y siempre está cansado.', 'Mi madre trabaja mucho y siempre está cansada.'],
+    ['Esta novela me gusta porque es muy corto.', 'Esta novela me gusta porque es muy corta.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.gender'] });
   });
@@ -218,6 +230,8 @@ describe('a predicate takes the gender of its subject', () => {
     'Ella tiene un hermano y es alto.',
     'Como mi madre soy alto, pero no rubio.',
     'Mi hermana llegó y está contento mi padre.',
+    'Mi madre habló con el médico y está tranquilo.',
+    'Mi especialización es inglés.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -256,6 +270,7 @@ describe('an object pronoun takes the gender of its referent', () => {
     ['La tarea lo hice ayer.', 'La tarea la hice ayer.'],
     ['A mis abuelas los visito los domingos.', 'A mis abuelas las visito los domingos.'],
     ['Tengo una bicicleta y lo uso mucho.', 'Tengo una bicicleta y la uso mucho.'],
+    ['Mi madre es genial y lo quiero mucho.', 'Mi madre es genial y la quiero mucho.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.gender'] });
   });
@@ -293,6 +308,11 @@ describe('a verb agrees with its subject', () => {
     ['Ayer llegó mis padres.', 'Ayer llegaron mis padres.'],
     ['Me falta dos libros.', 'Me faltan dos libros.'],
     ['Existe muchos problemas.', 'Existen muchos problemas.'],
+    ['Mi plan cambié de repente.', 'Mi plan cambió de repente.'],
+    ['Mi postre favorito es los churros.', 'Mi postre favorito son los churros.'],
+    ['Hay muchas personas que vive aquí.', 'Hay muchas personas que viven aquí.'],
+    ['Ninguno de los alumnos vinieron.', 'Ninguno de los alumnos vino.'],
+    ['Tengo amigos que trabajar en Lima.', 'Tengo amigos que trabajan en Lima.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.subject_verb'] });
   });
@@ -316,6 +336,11 @@ describe('a verb agrees with its subject', () => {
     'Llegó dos horas tarde.',
     'Cuando llegó mis padres dormían.',
     'La misma opinión tienen mis padres.',
+    'El primer partido marqué dos goles.',
+    'La última clase llegué tarde.',
+    'Mi amor tienes razón.',
+    'Hay libros que lee mucha gente.',
+    'Los kilómetros que camina son muchos.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -336,6 +361,10 @@ describe('gustar agrees with its theme, and its experiencer is an indirect objec
     ['A la gente les gusta el sol.', 'A la gente le gusta el sol.'],
     ['Mi hermano le gusta el rugby.', 'A mi hermano le gusta el rugby.'],
     ['A todo el mundo les gusta el sol.', 'A todo el mundo le gusta el sol.'],
+    ['A mi madre gusta cocinar.', 'A mi madre le gusta cocinar.'],
+    ['Tengo dos amigas que le gusta leer.', 'Tengo dos amigas a las que les gusta leer.'],
+    ['Me los gustan.', 'Me gustan.'],
+    ['Me gusta a la playa.', 'Me gusta la playa.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['gustar'] });
   });
@@ -350,6 +379,8 @@ describe('gustar agrees with its theme, and its experiencer is an indirect objec
     'A los irlandeses nos gusta el té.',
     'Me gusta los sábados ir al cine.',
     'Me duelen muchísimo las piernas.',
+    'Es un chico que le gusta mucho a Ana.',
+    'Me gusta a la plancha.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });

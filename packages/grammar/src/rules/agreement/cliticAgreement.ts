@@ -4,12 +4,14 @@ import {
   findPhraseEndingAt,
   findPreposition,
   getLemma,
+  getPerson,
   hasNaturalGender,
   isAdverb,
   isAnyOf,
   isDeterminer,
   isFiniteVerb,
   isFirstToken,
+  isFollowedBy,
   isFormOf,
   isIn,
   isInfinitive,
@@ -22,14 +24,24 @@ import {
   type NounPhrase,
   type Token,
 } from '../../analysis';
+import { findOnlyPerson } from '../../analysis/impliedSubjects';
 import { readTable } from '../../data/tables';
-import { DETERMINERS, MARKERS, NOUNS, PREPOSITIONS, PRONOUNS, VERBS } from '../../data/wordClasses';
-import { createNominal, createParadigm } from '../../lexicon/inflection';
+import {
+  ADVERBS,
+  CONJUNCTIONS,
+  DETERMINERS,
+  MARKERS,
+  NOUNS,
+  PREPOSITIONS,
+  PRONOUNS,
+  VERBS,
+} from '../../data/wordClasses';
+import { createNominal } from '../../lexicon/inflection';
+import { ACCUSATIVE_PARADIGM, isFirstPerson } from '../../lexicon/pronouns';
 import { replaceToken } from '../edits';
 import { createFinding, type Finding, type Rule, type RuleContext } from '../rule';
 import { createNounController, requireAgreement } from './findings';
 
-const CLITIC_PARADIGM = createParadigm('lo', 'la');
 const TYPICAL_OBJECTS = readTable('tables/typical-objects.tsv', ['verb', 'object']);
 const EARLIER_PASSAGE_COUNT = 3;
 
@@ -61,7 +73,7 @@ function isTypicalObject(noun: Token, verb: Token): boolean {
 }
 
 function hasAgreeingReferent(clitic: Token, { passage, earlierPassages }: RuleContext): boolean {
-  const features = createNominal(clitic.word, CLITIC_PARADIGM);
+  const features = createNominal(clitic.word, ACCUSATIVE_PARADIGM);
   return [...earlierPassages.slice(-EARLIER_PASSAGE_COUNT), passage].some(({ tokens }) =>
     tokens.some((token) => token.start < clitic.start && canBeReferent(token, features)),
   );
@@ -77,12 +89,23 @@ function findEarlierObject(clitic: Token, context: RuleContext): NounPhrase | un
   return isIntroduced && !hasAgreeingReferent(clitic, context) ? phrase : undefined;
 }
 
+/** Returns the person whom the clause before describes, and the speaker loves: mi madre es genial y lo quiero. */
+function findLovedPerson(clitic: Token, context: RuleContext): NounPhrase | undefined {
+  const conjunction = skipBackward(clitic, isAdverb, 'yo');
+  const isAffection = isIn(clitic.next, VERBS.affection) || isFollowedBy(clitic, 'querer', ADVERBS.largeQuantity);
+  if (!isAffection || !isFirstPerson(getPerson(clitic.next))) return undefined;
+  if (!isIn(conjunction, CONJUNCTIONS.chaining) || hasAgreeingReferent(clitic, context)) return undefined;
+  const person = findOnlyPerson(conjunction);
+  return person && isNoun(person.head) && !person.isCoordinated ? person : undefined;
+}
+
 /** A direct object pronoun agrees with the noun that it repeats: la tarea lo hice ayer. */
 function checkDirectObjectClitic(clitic: Token, context: RuleContext): Finding | undefined {
   if (!isIn(clitic, PRONOUNS.accusative) || !isFiniteVerb(clitic.next)) return undefined;
-  const object = findFrontedObject(clitic) ?? findEarlierObject(clitic, context);
+  const object = findFrontedObject(clitic) ?? findEarlierObject(clitic, context) ?? findLovedPerson(clitic, context);
   return (
-    object && requireAgreement(clitic, createNominal(clitic.word, CLITIC_PARADIGM), createNounController(object.head))
+    object &&
+    requireAgreement(clitic, createNominal(clitic.word, ACCUSATIVE_PARADIGM), createNounController(object.head))
   );
 }
 

@@ -9,6 +9,7 @@ import {
   getDefiniteArticle,
   getFeatures,
   getFiniteReading,
+  getLemma,
   getPerson,
   hasPreviousToken,
   isAdverb,
@@ -16,6 +17,7 @@ import {
   isClauseBoundary,
   isClitic,
   isDelimiter,
+  isFiniteVerb,
   isIn,
   isInfinitive,
   isName,
@@ -68,9 +70,10 @@ function mayBeAdverbial({ firstToken, head }: NounPhrase): boolean {
   return isIn(head, NOUNS.extent) || (isIn(head, NOUNS.time) && !isLikedPeriod);
 }
 
-function findThemeAfter(origin: Token): Theme | undefined {
+export function findThemeAfter(origin: Token): Theme | undefined {
   const firstToken = skipForward(origin, isAdverb);
-  if (isInfinitive(firstToken)) return { head: firstToken, number: 'singular' };
+  if (isInfinitive(firstToken) || isIn(firstToken, PRONOUNS.thirdSingularSubject))
+    return { head: firstToken, number: 'singular' };
   // A loanword has no readings, so its article gives the number: el rugby.
   const isSingularLoanword = isUnknown(firstToken.next) && !firstToken.next.word.endsWith('s');
   if (isIn(firstToken, DETERMINERS.definiteSingular) && isSingularLoanword)
@@ -218,10 +221,22 @@ function checkExperiencerClitic(clitic: Token): Finding | undefined {
     : createFinding('gustarConstruction', edit, { verb: reading.infinitive });
 }
 
+/** An experiencer with "a" before the verb is repeated by a pronoun: a mi madre gusta cocinar. */
+function checkMissingExperiencerClitic(verb: Token): Finding | undefined {
+  const experiencer =
+    isIn(verb, VERBS.liking) && isFiniteVerb(verb) && !isClitic(verb.previous)
+      ? findPhraseEndingAt(findPreverbalToken(verb))
+      : undefined;
+  const clitic =
+    experiencer && findPreposition(experiencer) && findThemeAfter(verb) && findExpectedClitic(experiencer, verb);
+  return clitic ? createFinding('gustarConstruction', prependWord(clitic, verb), { verb: getLemma(verb) }) : undefined;
+}
+
 export const gustarRules: Rule[] = [
   { check: checkExperiencerClitic, tags: ['clitic'] },
   { check: checkThemeAgreement, tags: ['verb'] },
   { check: checkPersonalConstruction, tags: ['verb'] },
   { check: checkSpeakerWithoutTheme, tags: ['verb'] },
   { check: checkExperiencerPreposition, tags: ['verb'] },
+  { check: checkMissingExperiencerClitic, tags: ['verb'] },
 ];

@@ -5,11 +5,18 @@ import {
   findPhraseStart,
   getFeatures,
   getLemma,
+  getNominal,
   getPerson,
+  getPhraseFeatures,
+  hasPreviousToken,
   isAdjective,
+  isAdverb,
   isAnyOf,
+  isBoundary,
+  isClitic,
   isDeterminer,
   isDigits,
+  isFiniteVerb,
   isIn,
   isListed,
   isName,
@@ -18,16 +25,19 @@ import {
   isPersonNoun,
   isPlural,
   isPrecededBy,
+  isPronoun,
   isSingular,
   listTokens,
   matchBefore,
+  noneOf,
+  skipForward,
   type Token,
 } from '../../analysis';
 import { readMap } from '../../data/tables';
 import { DETERMINERS, NOUNS, VERBS } from '../../data/wordClasses';
-import { differsInGender } from '../../lexicon/inflection';
+import { differsInGender, inflectNominal, type Features } from '../../lexicon/inflection';
 import { isPluralPerson } from '../../lexicon/pronouns';
-import { replaceToken } from '../edits';
+import { replaceToken, replaceTokens, type Edit } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
 import { requireAgreement } from './findings';
 
@@ -45,6 +55,11 @@ function isPluralNumeral(token: Token): boolean {
   return isDigits(token) ? PLURAL_COUNT_DIGITS.test(token.word) : !isIn(token, DETERMINERS.nonPluralNumeral);
 }
 
+/** Whether determiner opens the group that a pronoun selects from: uno de los, muchas de mis. */
+function opensGroup(determiner: Token): boolean {
+  return isPrecededBy(determiner, (token) => isPronoun(token) && isIn(token, DETERMINERS.partitive), 'de');
+}
+
 /** Returns the modifier that shows a singular head to be meant as a plural: dos gato, mis amigo son. */
 function findPluralEvidence(head: Token): Token | undefined {
   const modifiers = listTokens(findPhraseStart(head), head).slice(0, -1);
@@ -53,7 +68,7 @@ function findPluralEvidence(head: Token): Token | undefined {
   if (isIn(head, NOUNS.mass) && !isAnyOf(firstModifier, isNumeral, DETERMINERS.pluralOnly)) return undefined;
 
   const precedesPlural = isPluralPerson(getPerson(head.next)) || (isAdjective(head.next) && isPlural(head.next));
-  const isQuantified = isAnyOf(firstModifier, isNumeral, DETERMINERS.quantifier);
+  const isQuantified = isAnyOf(firstModifier, isNumeral, DETERMINERS.quantifier, opensGroup);
   return isQuantified || precedesPlural || modifiers.length > 1 ? firstModifier : undefined;
 }
 
@@ -93,8 +108,40 @@ function checkCompoundComplement(noun: Token): Finding | undefined {
   return createFinding('compoundComplement', replaceToken(noun, singular), { head });
 }
 
+/** Returns the edit that puts noun and the determiner before it in the plural. */
+function pluralizePhrase(noun: Token): Edit {
+  const features: Features = { gender: getPhraseFeatures(noun).gender, number: 'plural' };
+  const words = [noun.previous, noun]
+    .flatMap((token) => getNominal(token) ?? [])
+    .map((nominal) => inflectNominal(nominal, features));
+  return replaceTokens(noun.previous, noun, words.join(' '));
+}
+
+/** A thing that is counted is plural after a word for a large amount: tengo mucho libro. */
+function checkCountNoun(noun: Token): Finding | undefined {
+  const quantifier = noun.previous;
+  const isCounted = isIn(noun, NOUNS.count) || noun.word === 'persona';
+  if (!isCounted || !isSingular(noun) || !isDeterminer(quantifier) || !isIn(quantifier, DETERMINERS.largeAmount))
+    return undefined;
+  // The singular may rate one thing (es mucho coche para ti) or stand for a crowd (hay mucho coche).
+  if (isPrecededBy(quantifier, anyOf(isBoundary, 'ser', 'haber', VERBS.experiencer))) return undefined;
+  return createFinding('countNoun', pluralizePhrase(noun), { noun });
+}
+
+/** The group of people that a pronoun selects from is plural: uno de mi amigo. */
+function checkSingularGroup(noun: Token): Finding | undefined {
+  const [pronoun, , possessive] = matchBefore(noun, noneOf('otro', 'otra'), 'de', DETERMINERS.shortPossessive);
+  if (!pronoun || !possessive || !opensGroup(possessive) || !isPersonNoun(noun) || !isSingular(noun)) return undefined;
+  // After an antecedent, the phrase may give an owner: dos fotos, una de mi madre.
+  return hasPreviousToken(pronoun, isNoun) || !isFiniteVerb(skipForward(noun, isClitic, isAdverb))
+    ? undefined
+    : createFinding('agreement.plural', pluralizePhrase(noun), { controller: `${pronoun.word} de` });
+}
+
 /** Runs before noun phrase agreement, so that the modifiers of a corrected noun follow it. */
 export const nounNumberRules: Rule[] = [
   { check: checkNounNumber, tags: ['noun'] },
+  { check: checkCountNoun, tags: ['noun'] },
   { check: checkCompoundComplement, tags: ['noun'] },
+  { check: checkSingularGroup, tags: ['noun'] },
 ];

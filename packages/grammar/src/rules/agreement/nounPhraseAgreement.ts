@@ -20,6 +20,7 @@ import {
   isFormOf,
   isIn,
   isListed,
+  isListedNoun,
   isNoun,
   isNumeral,
   isPlural,
@@ -45,6 +46,8 @@ import { isPluralPerson } from '../../lexicon/pronouns';
 import { replaceToken, replaceTokens } from '../edits';
 import { createFinding, type Finding, type Rule, type RuleContext } from '../rule';
 import { createAgreementFinding, createNounController } from './findings';
+
+const GENDER_SUFFIX = /[oa](s?)$/;
 
 /** Returns the form that modifier takes before nextToken, where some are shortened: un buen día, el agua. */
 function inflectBeforeNoun(modifier: Nominal, features: Features, nextToken: Token): string {
@@ -130,6 +133,18 @@ function createTwoWayFinding(token: Token, agreeingForm: string, controller: Con
     : createAgreementFinding(replaceTokens(token, head, modifierChange, nounChanges), modifier, controller);
 }
 
+/** A rare word that disagrees with its determiner is a frequent noun with the wrong ending: el periódica. */
+function checkNounEnding(token: Token, { lexicon }: RuleContext): Finding | undefined {
+  const { word, previous: determiner } = token;
+  const { gender } = isDeterminer(determiner) ? getFeatures(determiner) : {};
+  if (!gender || isAnyOf(token, isListedNoun, NOUNS.stressedA) || !differsInGender({ gender }, getFeatures(token)))
+    return undefined;
+  const form = word.replace(GENDER_SUFFIX, gender === 'feminine' ? 'a$1' : 'o$1');
+  const entry = lexicon.getEntry(form);
+  if (!entry.isListed || entry.noun?.gender !== gender || entry.noun.isPerson) return undefined;
+  return createFinding(`agreement.${gender}`, replaceToken(token, form), { controller: determiner });
+}
+
 /** A determiner or an adjective agrees with the noun after it: la problema, la agua. */
 function checkModifierBeforeNoun(token: Token, { mode }: RuleContext): Finding | undefined {
   const modifier = isDeterminer(token) || isAdjective(token) ? getNominal(token) : undefined;
@@ -151,4 +166,7 @@ function checkModifierBeforeNoun(token: Token, { mode }: RuleContext): Finding |
   return createTwoWayFinding(token, agreeingForm, noun) ?? createAgreementFinding(edit, modifier, noun);
 }
 
-export const nounPhraseAgreementRules: Rule[] = [{ check: checkModifierBeforeNoun, tags: ['determiner', 'adjective'] }];
+export const nounPhraseAgreementRules: Rule[] = [
+  { check: checkNounEnding, tags: ['noun'] },
+  { check: checkModifierBeforeNoun, tags: ['determiner', 'adjective'] },
+];

@@ -1,16 +1,20 @@
 import {
   analyzeSubject,
+  findFavorite,
   findHeadNoun,
   findNextClauseVerb,
   findPreverbalPhrase,
   findPreverbalToken,
   getFiniteReading,
   getLemma,
+  isAnyOf,
   isDelimiter,
   isDeterminer,
   isIn,
   isPersonNoun,
+  isPlural,
   isPreposition,
+  isUnambiguousSer,
   reconjugateVerb,
   type Token,
 } from '../../analysis';
@@ -56,7 +60,19 @@ function checkInterrogativeNumber(pronoun: Token): Finding | undefined {
   return createFinding('agreement.plural', replaceToken(pronoun, `${word}es`), { controller: verb });
 }
 
+/** Ser agrees with the plural that identifies a favourite or a demonstrative: mi comida favorita es los tacos. */
+function checkSerBeforePlural(verb: Token): Finding | undefined {
+  const reading = isUnambiguousSer(verb) ? getFiniteReading(verb) : undefined;
+  const firstToken = verb.next;
+  const head = reading?.person === '3s' && isPlural(firstToken) ? findHeadNoun(firstToken) : undefined;
+  if (!reading || !head || !isPlural(head) || isIn(head, NOUNS.time)) return undefined;
+  const isIdentified = isAnyOf(findPreverbalToken(verb), DETERMINERS.demonstrative, PRONOUNS.neuter, NOUNS.humanGroup);
+  const subject = isIdentified || findFavorite(firstToken) ? analyzeSubject({ firstToken, head }) : undefined;
+  return subject && createVerbAgreementFinding(replaceToken(verb, reconjugateVerb(reading, { person: '3p' })), subject);
+}
+
 export const postposedSubjectRules: Rule[] = [
   { check: checkVerbBeforeSubject, tags: ['verb'] },
   { check: checkInterrogativeNumber, tags: ['pronoun'] },
+  { check: checkSerBeforePlural, tags: ['verb'] },
 ];

@@ -44,8 +44,8 @@ function findCopulaOfNoun(noun: Token): Token | undefined {
   if (mayBeVocative || findPreposition({ head: noun, firstToken })) return undefined;
 
   const isSeparator = anyOf(',', CONJUNCTIONS.listing);
-  const continuesList = isSeparator(noun.previous) && !isName(noun.next) && !findNextClauseVerb(noun);
-  const verb = continuesList
+  const isListItem = isSeparator(noun.previous) && !isName(noun.next) && !findNextClauseVerb(noun);
+  const verb = isListItem
     ? skipBackward(noun, isSeparator, isPersonNoun, DETERMINERS.indefiniteSingular)
     : skipBackward(firstToken, isAdverb);
   return isFormOf(verb, 'ser') ? verb : undefined;

@@ -90,7 +90,7 @@ function checkPronounBeforeNoun(pronoun: Token, { lexicon, mode }: RuleContext):
 /** Returns the verb that shows "unos" or "unas" to mean one: es unos de ellos, unas de mis tías vive aquí. */
 function findSingularVerb(pronoun: Token): Token | undefined {
   if (!isIn(pronoun, DETERMINERS.indefinite) || !isPlural(pronoun)) return undefined;
-  if (isIn(pronoun.previous, VERBS.serThirdSingular)) return pronoun.previous;
+  if (isIn(pronoun.previous, VERBS.serSingular)) return pronoun.previous;
   const verb = findNextToken(pronoun, (token) => isFiniteVerb(token) && findSubject(token)?.head === pronoun);
   return getPerson(verb) === '3s' ? verb : undefined;
 }

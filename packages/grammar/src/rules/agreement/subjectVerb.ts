@@ -1,24 +1,20 @@
 import { REFLEXIVE_PRONOUNS, type PersonOrVos } from '@coach/spanish';
 import {
   analyzeSubject,
-  findAntecedent,
+  anyOf,
   findFollowingNoun,
   findPreverbalToken,
   findSubject,
+  getFeatures,
   getFiniteReading,
   getPerson,
-  getTense,
   hasAttachedPronoun,
   hasNextToken,
-  hasPreviousToken,
   isAdjective,
   isAdverb,
-  isAnyOf,
   isClitic,
-  isDelimiter,
   isDeterminer,
   isFiniteVerb,
-  isFollowedBy,
   isFormOf,
   isIn,
   isInfinitive,
@@ -26,37 +22,39 @@ import {
   isName,
   isNoun,
   isNumeral,
-  isPersonNoun,
-  isPreposition,
+  isOnlyFinite,
   isPronoun,
   isSingular,
   isSubjectPronoun,
   isThirdPersonClitic,
-  isVerb,
+  precedesSubjectClause,
   reconjugateVerb,
-  skipBackward,
   skipForward,
   type FiniteReading,
   type Subject,
   type Token,
 } from '../../analysis';
-import { CONJUNCTIONS, DETERMINERS, NOUNS, PUNCTUATION, VERBS } from '../../data/wordClasses';
-import { isFirstPerson, isPluralPerson, isThirdPerson } from '../../lexicon/pronouns';
+import { ADJECTIVES, ADVERBS, CONJUNCTIONS, DETERMINERS, NOUNS, PRONOUNS, VERBS } from '../../data/wordClasses';
+import { agreesWith, createNominal } from '../../lexicon/inflection';
+import { ACCUSATIVE_PARADIGM, isFirstPerson, isPluralPerson, isThirdPerson } from '../../lexicon/pronouns';
 import { hasSameLetters } from '../../text/orthography';
 import { replaceToken, replaceTokens, type Edit } from '../edits';
 import type { Finding, Rule, RuleContext } from '../rule';
 import { createVerbAgreementFinding } from './findings';
 
-/** Ser may agree with the noun after it: el problema son los precios, el jefe soy yo. */
+/** Ser may agree with the noun or the clause after it: el problema son los precios, el jefe soy yo. */
 function mayAgreeWithPredicate(verb: Token, subject: Subject): boolean {
   const copula = isFormOf(verb.next, 'ser') ? verb.next : verb;
   if (!isFormOf(copula, 'ser') || isSubjectPronoun(subject.head)) return false;
   const predicate = skipForward(copula, isAdverb);
+  const evaluatesClause = isAdjective(predicate) && getPerson(verb) === '3s' && precedesSubjectClause(copula);
+  if (evaluatesClause && !subject.isHuman) return true;
   if (subject.number === 'plural') return !subject.isHuman && (subject.isCoordinated || predicate.word === 'lo');
-  if (isAdjective(predicate) && !isNoun(predicate.next)) return false;
+  const isDescription = isAdjective(predicate) ? !isNoun(predicate.next) : isIn(predicate.previous, ADVERBS.proclitic);
+  if (isDescription || (isInfinitive(predicate) && !hasNextToken(predicate, isListSeparator, 4))) return false;
 
   const isSingularPredicate = isDeterminer(predicate) && isSingular(predicate) && !hasNextToken(predicate, 'y');
-  const isOrigin = predicate.word === 'de' && isName(predicate.next);
+  const isOrigin = predicate.word === 'de';
   return getPerson(verb) !== '3p' || !(isSingularPredicate || isOrigin);
 }
 
@@ -67,12 +65,35 @@ function precedesHumanSubject(verb: Token): boolean {
   return phrase?.isHuman === true && phrase.person === getPerson(verb);
 }
 
+/** Whether clitic may stand for head: mi madre la veo poco. */
+function mayRepeatPhrase(clitic: Token, head: Token): boolean {
+  if (!isThirdPersonClitic(clitic)) return false;
+  return (
+    isIn(clitic, PRONOUNS.thirdPersonDative) ||
+    agreesWith(createNominal(clitic.word, ACCUSATIVE_PARADIGM), getFeatures(head))
+  );
+}
+
+/** A definite object before its verb is repeated by a pronoun (la cena la hago yo), so without one it is the subject. */
+function cannotBeObject(verb: Token, { firstToken, head }: Subject): boolean {
+  if (!isIn(firstToken, DETERMINERS.identifying) || !(isOnlyFinite(verb) || isClitic(verb.previous))) return false;
+  const hasPronoun =
+    isThirdPersonClitic(verb.previous) || hasNextToken(verb, anyOf(hasAttachedPronoun, isSubjectPronoun), 3);
+  return !hasPronoun && !isIn(head, NOUNS.endearment);
+}
+
 /** Before a verb in the first or second person, a phrase may be a topic (la gente creo que exagera) or an object. */
-function mayBeTopicOrObject(verb: Token, { head, isHuman }: Subject): boolean {
+function mayBeTopicOrObject(verb: Token, subject: Subject): boolean {
+  const { head, isHuman } = subject;
   if (isIn(verb, VERBS.parenthetical) && isIn(verb.next, CONJUNCTIONS.subordinators)) return true;
-  if (!isHuman && !isNoun(head)) return true;
+  // Before the main verb, verb belongs to a relative clause that lacks its "que".
+  if (isFiniteVerb(skipForward(verb, isAdverb))) return true;
+  if (!isHuman && !isNoun(head)) return !(isIn(head, PRONOUNS.neuter) && verb.next.word === 'ser');
   const isAgent = isHuman || (isIn(head, NOUNS.sentient) && head.word !== 'gente' && verb.next.word !== 'que');
-  return isAgent ? isThirdPersonClitic(verb.previous) : !isIn(verb, VERBS.intransitive);
+  if (isAgent) return mayRepeatPhrase(verb.previous, head);
+  const mayBeAdverbial =
+    isIn(head, NOUNS.openingAdverbial) || [head.previous, head.next].some(anyOf(ADJECTIVES.dating));
+  return mayBeAdverbial || !(cannotBeObject(verb, subject) || isIn(verb, VERBS.intransitive));
 }
 
 /** Whether a phrase that is not a personal pronoun may be something other than the subject of verb. */
@@ -89,7 +110,8 @@ function mayHaveOtherRole(verb: Token, { person, tense }: FiniteReading, subject
   if (!isThirdPerson(person)) return mayBeTopicOrObject(verb, subject);
   if (isHuman) return false;
   return (
-    precedesHumanSubject(verb) || (subject.isCoordinated ? !isName(head) : isPronoun(head) && number === 'singular')
+    precedesHumanSubject(verb) ||
+    (subject.isCoordinated ? !isName(head) : isPronoun(head) && number === 'singular' && head.next.word !== 'de')
   );
 }
 
@@ -143,72 +165,4 @@ function checkSubjectVerb(verb: Token, { mode }: RuleContext): Finding | undefin
   );
 }
 
-/** A second subject may share the auxiliary of an earlier infinitive: yo quiero leer y ella dormir. */
-function mayOmitAuxiliary({ firstToken, isCoordinated, mayBeCoordinated }: Subject): boolean {
-  const continuesSentence = mayBeCoordinated || (isListSeparator(firstToken.previous) && !isCoordinated);
-  return continuesSentence && hasPreviousToken(firstToken, isInfinitive);
-}
-
-function isFutureVerb(token: Token): boolean {
-  return getTense(token) === 'future' || (isFormOf(token, 'ir') && isFollowedBy(token, 'a', isInfinitive));
-}
-
-/** A verb with a subject is conjugated: yo trabajar, mi madre cocinar. */
-function checkUnconjugatedVerb(verb: Token): Finding | undefined {
-  const [reading] = verb.entry.verbs;
-  const subject = isInfinitive(verb) && !hasAttachedPronoun(verb) ? findSubject(verb) : undefined;
-  if (!reading || !subject?.isHuman || isNoun(subject.firstToken) || isFiniteVerb(verb.next)) return undefined;
-  const opener = subject.firstToken.previous;
-  if (isIn(opener, PUNCTUATION.inverted) || mayOmitAuxiliary(subject)) return undefined;
-
-  // The Portuguese future subjunctive is spelled like the infinitive: cuando yo llegar, voy a llamar.
-  const tense = opener.word === 'cuando' && hasNextToken(verb, isFutureVerb) ? 'presentSubjunctive' : 'present';
-  const form = reconjugateVerb({ ...reading, tense, person: subject.person }, {});
-  return createVerbAgreementFinding(replaceToken(verb, form), subject);
-}
-
-function requireAntecedentAgreement(verb: Token, antecedent: Subject): Finding | undefined {
-  const reading = getFiniteReading(verb);
-  if (!reading || !isThirdPerson(reading.person) || reading.person === antecedent.person) return undefined;
-  const form = reconjugateVerb(reading, { person: antecedent.person });
-  return createVerbAgreementFinding(replaceToken(verb, form), antecedent);
-}
-
-function mayPrecedeOwnSubject(verb: Token): boolean {
-  const complement = skipForward(verb, isAdverb);
-  if (isIn(verb, VERBS.liking)) return !isAnyOf(complement, isDelimiter, isFiniteVerb);
-  return (
-    !isAnyOf(complement, isPreposition, isAdjective) ||
-    isInfinitive(skipForward(complement, isAdverb)) ||
-    complement.next.word === 'que'
-  );
-}
-
-/** An intransitive verb in a relative clause agrees with the antecedent: las personas que vive en Lima. */
-function checkRelativeVerb(verb: Token): Finding | undefined {
-  const antecedent = isAnyOf(verb, VERBS.liking, VERBS.intransitive) ? findAntecedent(verb) : undefined;
-  if (!antecedent || mayPrecedeOwnSubject(verb)) return undefined;
-  // Vivir takes an inanimate object: los años que vive en Lima.
-  const mayBeObject = isFormOf(verb, 'vivir') && !antecedent.isHuman;
-  const isCertainSubject = antecedent.head.word === 'gente' || (antecedent.number === 'plural' && !mayBeObject);
-  return isCertainSubject ? requireAntecedentAgreement(verb, antecedent) : undefined;
-}
-
-/** A verb that has its own object in a relative clause agrees with the antecedent: las personas que habla inglés. */
-function checkTransitiveRelativeVerb(verb: Token): Finding | undefined {
-  if (!isIn(verb, VERBS.bareObjectTaking) || isClitic(verb.previous)) return undefined;
-  const object = skipForward(verb, 'mucho', 'mucha');
-  const antecedent = isNoun(object) && !isPersonNoun(object) ? findAntecedent(verb) : undefined;
-  if (!antecedent?.isHuman || antecedent.number !== 'plural') return undefined;
-  // The noun may be the subject of a verb before it, and the clause its object: dicen los médicos que tiene fiebre.
-  const governor = skipBackward(antecedent.firstToken, isAdverb);
-  if (isVerb(governor) && !isIn(governor, VERBS.presentative)) return undefined;
-  return requireAntecedentAgreement(verb, antecedent);
-}
-
-export const subjectVerbRules: Rule[] = [
-  { check: checkUnconjugatedVerb, tags: ['verb'] },
-  { check: checkSubjectVerb, tags: ['verb'] },
-  { check: checkRelativeVerb, tags: ['verb'] },
-  { check: checkTransitiveRelativeVerb, tags: ['verb'] },
-];
+export const subjectVerbRules: Rule[] = [{ check: checkSubjectVerb, tags: ['verb'] }];

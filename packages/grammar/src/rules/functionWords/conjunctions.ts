@@ -1,14 +1,19 @@
 import {
   anyOf,
+  BOUNDARY,
   canBeAdjectiveOf,
   canBeCoreVerb,
   canBeDeterminer,
+  canBeVerb,
+  findHeadNoun,
+  findNextToken,
   findPreviousToken,
   hasNextToken,
   isAdverb,
   isAnyOf,
   isBoundary,
   isClitic,
+  isConjunction,
   isDelimiter,
   isDeterminer,
   isFiniteVerb,
@@ -19,6 +24,7 @@ import {
   isListed,
   isName,
   isNoun,
+  isPlainDeterminer,
   isPrecededBy,
   isPreposition,
   isPronoun,
@@ -33,7 +39,7 @@ import {
 } from '../../analysis';
 import { ADJECTIVES, ADVERBS, MARKERS, VERBS } from '../../data/wordClasses';
 import { capitalize } from '../../text/orthography';
-import { appendWord, replaceToken } from '../edits';
+import { appendWord, replaceToken, replaceTokens } from '../edits';
 import { createFinding, type Finding, type Rule, type RuleContext } from '../rule';
 
 /** Words in hie- and hia- begin with a consonant sound: agua y hielo. */
@@ -109,10 +115,21 @@ function checkQueAfterTener(verb: Token, { mode }: RuleContext): Finding | undef
   return createFinding('tenerQue', appendWord(verb, 'que'), { infinitive });
 }
 
+/** A cause with no verb takes "por": no fui porque la lluvia, no fui porque de la lluvia. */
+function checkPorqueBeforeNoun(conjunction: Token, { mode }: RuleContext): Finding | undefined {
+  const firstToken = conjunction.word === 'porque' ? skipForward(conjunction, 'de') : BOUNDARY;
+  const head = isPlainDeterminer(firstToken) ? findHeadNoun(firstToken) : undefined;
+  if (mode === 'speech' || !head) return undefined;
+  const phraseEnd = findNextToken(head, anyOf(isDelimiter, canBeVerb, isUnknown, isConjunction));
+  if (phraseEnd.word !== '.' || phraseEnd.next.word === '.') return undefined;
+  return createFinding('porForReason', replaceTokens(conjunction, firstToken.previous, 'por'));
+}
+
 export const conjunctionRules: Rule[] = [
   { check: checkEuphony, tags: ['conjunction'] },
   { check: checkUnneededE, tags: ['conjunction'] },
   { check: checkPeroForSino, tags: ['conjunction'] },
   { check: checkQueBeforeVerb, tags: ['preposition', 'verb'] },
   { check: checkQueAfterTener, tags: ['verb'] },
+  { check: checkPorqueBeforeNoun, tags: ['conjunction'] },
 ];

@@ -1,8 +1,10 @@
 import {
   canBeAdjective,
   canBeAdjectiveOf,
+  canBeInfinitive,
   canBeNoun,
   canBeParticiple,
+  canBePersonNoun,
   findPhraseEndingAt,
   findPreposition,
   getLemma,
@@ -13,12 +15,13 @@ import {
   isClauseBoundary,
   isDeterminer,
   isIn,
-  isInfinitive,
   isInflectionOf,
   isListed,
   isListedNoun,
   isName,
   isNoun,
+  isPlural,
+  isPreposition,
   isSentenceEnd,
   isVerb,
   type Token,
@@ -81,20 +84,29 @@ function isInDegreePosition(token: Token): boolean {
 function checkInflectedAdverb(token: Token): Finding | undefined {
   const adjective = token.next;
   if (getLemma(token) === token.word || !isInDegreePosition(token)) return undefined;
-  if (!canBeAdjective(adjective) || isListedNoun(adjective) || isNoun(adjective.next)) return undefined;
+  const mayBeCounted = isListedNoun(adjective) && (isPlural(token) || !canBePersonNoun(adjective));
+  if (!canBeAdjective(adjective) || mayBeCounted || isNoun(adjective.next)) return undefined;
   return createFinding('invariableBeforeAdjective', replaceToken(token, getLemma(token)), { adjective });
 }
 
 /** Returns the verb that quantifier modifies, unless it may stand for the object or the subject of that verb. */
 function findQuantifiedVerb({ word, previous, next }: Token): Token | undefined {
-  if (isInfinitive(next)) return isIn(previous, VERBS.liking) ? previous : undefined;
-  if (!isClauseBoundary(next)) return undefined;
+  if (isAnyOf(next, canBeInfinitive, DETERMINERS.identifying))
+    return isIn(previous, VERBS.experiencer) ? previous : undefined;
 
-  const isPluralForm = word.endsWith('s');
-  const complement = isPluralForm ? undefined : findPhraseEndingAt(previous);
+  if (isAnyOf(next, 'sobre', 'acerca')) return isIn(previous, VERBS.knowledge) ? previous : undefined;
+  if (!isAnyOf(next, isClauseBoundary, isPreposition) || next.word === 'de') return undefined;
+
+  const complement = findPhraseEndingAt(previous);
   const verb = complement ? (findPreposition(complement) ?? complement.firstToken).previous : previous;
-  const mayBeSubject = isPluralForm && isPluralPerson(getPerson(verb));
-  return isIn(verb, VERBS.gradable) && !mayBeSubject ? verb : undefined;
+  const mayBeSubject =
+    word.endsWith('s') && isPluralPerson(getPerson(verb)) && !(complement && isIn(verb, VERBS.liking));
+  const hasObject =
+    complement !== undefined &&
+    isVerb(verb) &&
+    !findPreposition(complement) &&
+    isIn(complement.firstToken, DETERMINERS.specific);
+  return ((hasObject && isClauseBoundary(next)) || isIn(verb, VERBS.gradable)) && !mayBeSubject ? verb : undefined;
 }
 
 /** A quantifier that grades a verb is invariable: me gusta mucha, me encanta muchísima bailar. */

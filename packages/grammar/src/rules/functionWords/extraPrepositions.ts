@@ -1,19 +1,27 @@
 import {
   anyOf,
+  canBeAdjectiveOf,
   findFollowingNoun,
+  findPreviousToken,
+  getFeatures,
+  getLemma,
   hasAttachedPronoun,
   hasPreviousToken,
   isAnyOf,
+  isClauseBoundary,
   isClitic,
   isFormOf,
   isIn,
   isInfinitive,
+  isPrecededBy,
   isPronoun,
+  isVerb,
   matchPhrase,
   type Token,
 } from '../../analysis';
 import { ADJECTIVES, DETERMINERS, NOUNS, PHRASES, PRONOUNS, VERBS } from '../../data/wordClasses';
-import { deleteToken } from '../edits';
+import { inflectNominal } from '../../lexicon/inflection';
+import { deleteToken, replaceTokens } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
 
 /** "Deber de" gives a probability, and "de" after gustar may select an aspect: ¿qué te gusta de bailar? */
@@ -28,10 +36,13 @@ function mayBePronominal(verb: Token): boolean {
 }
 
 function excludesPreposition(governor: Token, preposition: string): boolean {
+  if (governor.word === 'que') return isPrecededBy(governor, anyOf('tener', 'hay'));
   if (isAnyOf(governor, VERBS.modal, VERBS.liking))
     return !mayBePronominal(governor) && !(preposition === 'de' && mayTakeDe(governor));
   const isImpersonal = hasPreviousToken(governor, 'ser', 2) && !isPronoun(governor.previous);
-  return preposition === 'a' && isIn(governor, ADJECTIVES.evaluative) && isImpersonal;
+  // "De" makes the subject the object of the infinitive: es fácil de leer.
+  const isExcluded = isIn(governor, preposition === 'a' ? ADJECTIVES.evaluative : ADJECTIVES.necessity);
+  return isExcluded && isImpersonal;
 }
 
 /** A modal or an impersonal adjective takes its infinitive with no preposition: quiero a comer. */
@@ -52,7 +63,36 @@ function checkPrepositionBeforeObject(preposition: Token): Finding | undefined {
   return createFinding('bareObject', deleteToken(preposition), { noun });
 }
 
+/** An adjective joins its noun with no preposition: tengo el pelo de negro. */
+function checkDeBeforeAdjective(preposition: Token): Finding | undefined {
+  const { word, previous: noun, next: token } = preposition;
+  const { adjective } = token.entry;
+  if (word !== 'de' || !adjective || !isIn(noun, NOUNS.personalAttribute) || noun.word === 'años') return undefined;
+  // After teñir or pintar, "de" gives the result.
+  const isDescription = isAnyOf(findPreviousToken(noun, isVerb), 'tener', 'ser');
+  if (!isDescription || !canBeAdjectiveOf(token, ADJECTIVES.appearance) || !isClauseBoundary(token.next))
+    return undefined;
+  const edit = replaceTokens(preposition, token, inflectNominal(adjective, getFeatures(noun)));
+  return createFinding('bareAdjective', edit, { adjective: token, noun });
+}
+
+/** What is liked is the subject, and takes no preposition: me gusta a la playa. */
+function checkPrepositionBeforeTheme(preposition: Token): Finding | undefined {
+  const verb = preposition.previous;
+  const head =
+    preposition.word === 'a' && isIn(verb, VERBS.liking)
+      ? findFollowingNoun(preposition, DETERMINERS.identifying)
+      : undefined;
+  if (!head || !isIn(verb.previous, PRONOUNS.participantClitic) || !isAnyOf(head, NOUNS.place, NOUNS.count, NOUNS.mass))
+    return undefined;
+  return isIn(head, NOUNS.time) || head.word === 'manera'
+    ? undefined
+    : createFinding('gustarConstruction', deleteToken(preposition), { verb: getLemma(verb) });
+}
+
 export const extraPrepositionRules: Rule[] = [
   { check: checkPrepositionBeforeInfinitive, tags: ['preposition'] },
   { check: checkPrepositionBeforeObject, tags: ['preposition'] },
+  { check: checkDeBeforeAdjective, tags: ['preposition'] },
+  { check: checkPrepositionBeforeTheme, tags: ['preposition'] },
 ];

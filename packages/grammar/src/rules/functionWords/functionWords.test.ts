@@ -10,6 +10,10 @@ describe('only a direct object that is a specific person takes "a"', () => {
     ['Escucho a música.', 'Escucho música.'],
     ['Conozco todos los vecinos.', 'Conozco a todos los vecinos.'],
     ['Visité a los museos.', 'Visité los museos.'],
+    ['Visito mi tía y mis primos.', 'Visito a mi tía y a mis primos.'],
+    ['Adoro mi gato.', 'Adoro a mi gato.'],
+    ['Le dije mi madre la verdad.', 'Le dije a mi madre la verdad.'],
+    ['Di un regalo mi abuelo.', 'Di un regalo a mi abuelo.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['personal_a'] });
   });
@@ -22,6 +26,8 @@ describe('only a direct object that is a specific person takes "a"', () => {
     'Vinieron a ayudar otros.',
     'Fui a ver a la playa el atardecer.',
     'Ayudamos mi hermana y yo en casa.',
+    'Elegimos el presidente.',
+    'Le dijo mi madre la verdad.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -60,6 +66,12 @@ describe('a word selects the preposition of its complement', () => {
     ['Tengo pasión para el cine.', 'Tengo pasión por el cine.'],
     ['Pienso mucho de ti.', 'Pienso mucho en ti.'],
     ['Se casó a una médica.', 'Se casó con una médica.'],
+    ['Vivo a Dublín.', 'Vivo en Dublín.'],
+    ['Tengo que a estudiar.', 'Tengo que estudiar.'],
+    ['Tiene los ojos de verde.', 'Tiene los ojos verdes.'],
+    ['Vivimos cerca a mi tía.', 'Vivimos cerca de mi tía.'],
+    ['Lo explicó en una manera clara.', 'Lo explicó de una manera clara.'],
+    ['Salgo a las tres en la tarde.', 'Salgo a las tres de la tarde.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['preposition'] });
   });
@@ -78,6 +90,11 @@ describe('a word selects the preposition of its complement', () => {
     'Nos casamos a finales de junio.',
     '¿Qué tal va en la escuela?',
     'Depende en última instancia de ti.',
+    'Dependemos en exceso de los coches.',
+    'Tengo cerca a mi familia.',
+    'Fuimos a comer a un restaurante.',
+    'Tengo tiempo a partir de las cinco.',
+    'Tengo el pelo de punta.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -90,6 +107,13 @@ describe('a cause or a duration takes "por", and a purpose "para"', () => {
     ['Estoy feliz para tu éxito.', 'Estoy feliz por tu éxito.'],
     ['Ahorro por comprar una moto.', 'Ahorro para comprar una moto.'],
     ['Caminamos para horas.', 'Caminamos por horas.'],
+    ['No tengo tiempo por descansar.', 'No tengo tiempo para descansar.'],
+    ['Voy al mercado por comprar pan.', 'Voy al mercado para comprar pan.'],
+    ['Preparo una tarta por mi abuela.', 'Preparo una tarta para mi abuela.'],
+    ['Es peligroso por ellos.', 'Es peligroso para ellos.'],
+    ['Nado dos veces para semana.', 'Nado dos veces por semana.'],
+    ['Lo vendí para diez euros.', 'Lo vendí por diez euros.'],
+    ['Estoy triste para mi amigo.', 'Estoy triste por mi amigo.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['por_para'] });
   });
@@ -101,45 +125,12 @@ describe('a cause or a duration takes "por", and a purpose "para"', () => {
     'Hay comida para días.',
     'Lo uso por ser gratis.',
     'Muchas gracias para todos.',
-  ])('accepts %s', async (text) => {
-    expect(await findMatches(text)).toEqual([]);
-  });
-});
-
-describe('a definite or generic noun phrase has exactly one article', () => {
-  it.each([
-    ['Dame una otra servilleta.', 'Dame otra servilleta.'],
-    ['Me encanta chocolate.', 'Me encanta el chocolate.'],
-    ['Voy a biblioteca.', 'Voy a la biblioteca.'],
-    ['Nado en los martes.', 'Nado los martes.'],
-    ['Salud es importante.', 'La salud es importante.'],
-    ['Mi deporte favorito es tenis.', 'Mi deporte favorito es el tenis.'],
-    ['Salgo después de desayuno.', 'Salgo después del desayuno.'],
-    ['Semana pasada fui al cine.', 'La semana pasada fui al cine.'],
-    ['Tenemos misma edad.', 'Tenemos la misma edad.'],
-    ['Mayoría de mis amigos estudian.', 'La mayoría de mis amigos estudian.'],
-    ['El importante es participar.', 'Lo importante es participar.'],
-    ['Señor García es mi vecino.', 'El señor García es mi vecino.'],
-    ['Nací en 5 de mayo.', 'Nací el 5 de mayo.'],
-  ])('corrects %s', async (text, expected) => {
-    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['article'] });
-  });
-
-  it.each([
-    'Voy a clase.',
-    'Hay gente por todas partes.',
-    'Libertad es poder elegir.',
-    'Salgo después de clase.',
-    'Próxima semana: examen.',
-    'El importante es el segundo.',
-    'Señor García, pase por favor.',
-    'Pienso en el 5 de mayo.',
-    'Inglés es mi asignatura favorita.',
-    'Estudió en colegio público.',
-    'Se convirtió en museo.',
-    'Es experto en cine.',
-    'Tienen todos coches nuevos.',
-    'Confío en el sábado.',
+    'Fui a la cárcel por robar.',
+    'Hay lugares por descubrir.',
+    'Estudio medicina por complacer a mi padre.',
+    'Es difícil por los niños.',
+    'Está muy triste para salir.',
+    'Agradezco la ayuda para mi proyecto.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -214,6 +205,8 @@ describe('a conjunction depends on the next sound and on what it joins', () => {
     ['Creo es tarde.', 'Creo que es tarde.'],
     ['Tengo estudiar mucho.', 'Tengo que estudiar mucho.'],
     ['No es rojo pero azul.', 'No es rojo sino azul.'],
+    ['El libro leí es bueno.', 'El libro que leí es bueno.'],
+    ['Me di cuenta de mi madre lloraba.', 'Me di cuenta de que mi madre lloraba.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['conjunction'] });
   });
@@ -225,6 +218,7 @@ describe('a conjunction depends on the next sound and on what it joins', () => {
     'El plan que creo es mejor.',
     '¿Qué sentido tiene esperar?',
     'Tengo poder para decidir.',
+    'Hasta mi madre lo sabe.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -258,6 +252,8 @@ describe('the function of a pronoun selects its form', () => {
     ['Nuestros vivimos aquí.', 'Nosotros vivimos aquí.'],
     ['Vi él en la calle.', 'Lo vi en la calle.'],
     ['Quiero visitar ella.', 'Quiero visitarla.'],
+    ['Mi tía ayuda mi con los deberes.', 'Mi tía me ayuda con los deberes.'],
+    ['Para me es fácil.', 'Para mí es fácil.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['pronoun.choice'] });
   });
@@ -282,6 +278,7 @@ describe('a negated verb has exactly one negative word before it', () => {
     ['Yo también no conduzco.', 'Yo tampoco conduzco.'],
     ['Estoy no listo.', 'No estoy listo.'],
     ['Me no importa.', 'No me importa.'],
+    ['No me gusta también.', 'No me gusta tampoco.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['negation'] });
   });
@@ -303,13 +300,21 @@ describe('a classifying adjective follows its noun, and a pronoun adjoins its ve
     ['Luis es mi amigo mejor.', 'Luis es mi mejor amigo.'],
     ['Me mucho gusta leer.', 'Me gusta mucho leer.'],
     ['Mi inglés examen es hoy.', 'Mi examen de inglés es hoy.'],
+    ['Me gusta la italiana comida.', 'Me gusta la comida italiana.'],
+    ['Tengo largo pelo.', 'Tengo pelo largo.'],
+    ['Compré una eléctrica guitarra.', 'Compré una guitarra eléctrica.'],
+    ['No tengo dinero mucho.', 'No tengo mucho dinero.'],
+    ['Es el amigo que voy con.', 'Es el amigo con el que voy.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['word_order'] });
   });
 
-  it.each(['Cayó la blanca nieve.'])('accepts %s', async (text) => {
-    expect(await findMatches(text)).toEqual([]);
-  });
+  it.each(['Cayó la blanca nieve.', 'Mi hermano mejor se calla.', 'El médico jefe llegó.'])(
+    'accepts %s',
+    async (text) => {
+      expect(await findMatches(text)).toEqual([]);
+    },
+  );
 });
 
 describe('a set phrase has its own article, preposition and copula', () => {
@@ -337,15 +342,12 @@ describe('the position of an adjective that describes people', () => {
   });
 });
 
-describe('the subject of gustar takes an article before its adjective', () => {
-  it('adds the article', async () => {
-    expect((await correctText('Me gusta buena música.')).corrected).toBe('Me gusta la buena música.');
+describe('a cause with no verb takes "por"', () => {
+  it.each([['No salimos porque la lluvia.', 'No salimos por la lluvia.']])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['por_para'] });
   });
 
-  it.each(['Me gusta cierta música.', 'Me gusta gran parte del disco.', 'Lo que me gusta cuesta poco.'])(
-    'accepts %s',
-    async (text) => {
-      expect(await findMatches(text)).toEqual([]);
-    },
-  );
+  it.each(['No salimos porque la lluvia seguía.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
 });

@@ -1,35 +1,32 @@
 import {
-  anyOf,
   canBeAdjective,
   findConjugatedVerb,
   findFollowingNoun,
+  findNextClauseVerb,
   findSubject,
   getLemma,
   getPerson,
   hasHumanSubject,
   hasPreviousToken,
+  isAdjective,
   isAdverb,
   isAnyOf,
-  isClitic,
   isFiniteVerb,
-  isFirstToken,
-  isFollowedBy,
   isFormOf,
   isIn,
   isInfinitive,
-  isInflectionOf,
   isListed,
   isNoun,
   isPersonNoun,
   isPlainDeterminer,
   isPrecededBy,
   isPreposition,
-  isPronoun,
   isReflexive,
   isVerb,
   listAttachedPronouns,
   noneOf,
   skipBackward,
+  skipForward,
   type Token,
 } from '../../analysis';
 import { readMap } from '../../data/tables';
@@ -74,10 +71,12 @@ function checkPlaceAdverb(adverb: Token): Finding | undefined {
   return hasAllArguments ? requirePreposition(adverb, 'de') : undefined;
 }
 
+/** A phrase between an opening adverb and the comma before a clause is its complement: Después la cena, salimos. */
 function opensAdverbialWithNoun(adverb: Token): boolean {
-  const isDefinite = anyOf(DETERMINERS.identifying, (token) => isInflectionOf(token, 'este'));
-  const head = isFirstToken(adverb) ? findFollowingNoun(adverb, isDefinite) : undefined;
-  return head !== undefined && !isPersonNoun(head) && isFollowedBy(head, ',', anyOf(isVerb, isClitic, isPronoun));
+  const head = hasPreviousToken(adverb, isVerb) ? undefined : findFollowingNoun(adverb, isPlainDeterminer);
+  if (!head || isAnyOf(head, isPersonNoun, NOUNS.sentient)) return false;
+  const comma = skipForward(head, isAdjective, isAdverb);
+  return comma.word === ',' && findNextClauseVerb(comma) !== undefined;
 }
 
 /** "Antes" and "después" take "de" before their complement: después comer, Después la cena, salimos. */

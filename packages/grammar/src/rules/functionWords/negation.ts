@@ -1,7 +1,9 @@
 import {
   canBeInfinitive,
   canBeParticiple,
+  findPreviousClauseVerb,
   findRunStart,
+  findSubordinator,
   getFiniteReading,
   getTense,
   hasNextToken,
@@ -26,7 +28,7 @@ import {
   type Token,
 } from '../../analysis';
 import { ADJECTIVES, ADVERBS, MARKERS } from '../../data/wordClasses';
-import { deleteToken, prependWord, replaceTokens } from '../edits';
+import { deleteToken, prependWord, replaceToken, replaceTokens } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
 
 /** A negative word may belong to what follows it: nada más, decidí nunca volver, nadie vino. */
@@ -76,9 +78,20 @@ function checkNoPosition(token: Token): Finding | undefined {
   return createFinding('noPosition', replaceTokens(verb, token, `no ${verb.word}`));
 }
 
+/** After a negated verb, the closing "también" is "tampoco": no me gusta también. */
+function checkTambienAfterNegation(token: Token): Finding | undefined {
+  if (token.word !== 'también' || token.next.word !== '.') return undefined;
+  const verb = findPreviousClauseVerb(token);
+  const isNegated = isFiniteVerb(verb) && skipBackward(verb, isClitic).word === 'no' && !findSubordinator(verb);
+  return isNegated && !hasPreviousToken(token, isInfinitive)
+    ? createFinding('tampoco', replaceToken(token, 'tampoco'))
+    : undefined;
+}
+
 export const negationRules: Rule[] = [
   { check: checkMissingNo, tags: ['adverb', 'determiner', 'pronoun'] },
   { check: checkExtraNo, tags: ['adverb'] },
   { check: checkTambienNo, tags: ['adverb'] },
   { check: checkNoPosition, tags: ['adverb'] },
+  { check: checkTambienAfterNegation, tags: ['adverb'] },
 ];

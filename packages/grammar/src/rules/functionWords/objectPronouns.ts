@@ -9,17 +9,21 @@ import {
   hasObjectPronoun,
   hasPreviousToken,
   isAnyOf,
+  isClauseBoundary,
   isClitic,
   isDeterminer,
+  isFiniteVerb,
   isIn,
   isInfinitive,
   isPerfectParticiple,
+  isPreposition,
   isVerb,
   matchAfter,
+  matchBefore,
   reconjugateVerb,
   type Token,
 } from '../../analysis';
-import { PRONOUNS, VERBS } from '../../data/wordClasses';
+import { PRONOUNS, PUNCTUATION, VERBS } from '../../data/wordClasses';
 import { ACCUSATIVES_BY_STRESSED_PRONOUN, isFirstPerson } from '../../lexicon/pronouns';
 import { prependWord, replaceToken, replaceTokens } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
@@ -59,8 +63,35 @@ function checkPronounOnStatement(verb: Token): Finding | undefined {
   return createFinding('pronounOnStatement', replaceToken(verb, form && [...reading.pronouns, form].join(' ')));
 }
 
+/** The speaker as an object is "me" before the verb, and not "mi" after it: ella ayuda mi con todo. */
+function checkMiAsObject(verb: Token): Finding | undefined {
+  const [pronoun] = matchAfter(verb, anyOf('mi', 'mí'), anyOf(isClauseBoundary, isPreposition, 'mucho', 'siempre'));
+  if (
+    !pronoun ||
+    !isIn(verb, VERBS.oftenWithPersonObject) ||
+    hasObjectPronoun(verb) ||
+    isIn(pronoun.next, PUNCTUATION.dialogue)
+  )
+    return undefined;
+  const replacement = isFiniteVerb(verb) ? `me ${verb.word}` : attachPronouns(verb.word, ['me']);
+  return isPerfectParticiple(verb) || pronoun.next.word === '('
+    ? undefined
+    : createFinding('subjectPronounAsObject', replaceTokens(verb, pronoun, replacement), { pronoun, clitic: 'me' });
+}
+
+/** What is liked is the subject, and so no object pronoun stands for it: me lo gusta. */
+function checkObjectOfGustar(verb: Token): Finding | undefined {
+  const [dative, accusative] = isIn(verb, VERBS.liking) ? matchBefore(verb, PRONOUNS.dative, PRONOUNS.accusative) : [];
+  const reading = dative && getFiniteReading(verb);
+  if (!accusative || !reading) return undefined;
+  const form = reconjugateVerb(reading, { person: accusative.word.endsWith('s') ? '3p' : '3s' });
+  return createFinding('gustarConstruction', replaceTokens(accusative, verb, form), { verb: reading.infinitive });
+}
+
 export const objectPronounRules: Rule[] = [
   { check: checkMissingClitic, tags: ['verb'] },
   { check: checkSubjectPronounAsObject, tags: ['verb'] },
   { check: checkPronounOnStatement, tags: ['verb'] },
+  { check: checkMiAsObject, tags: ['verb'] },
+  { check: checkObjectOfGustar, tags: ['verb'] },
 ];

@@ -2,7 +2,9 @@ import {
   anyOf,
   canBeAdjective,
   canBeThirdPerson,
+  continuesList,
   findHeadNoun,
+  findListStart,
   findSubject,
   getFeatures,
   getFiniteReading,
@@ -16,6 +18,7 @@ import {
   isFormOf,
   isGivenName,
   isIn,
+  isInfinitive,
   isJoinedToSpeaker,
   isName,
   isPerfectParticiple,
@@ -26,7 +29,7 @@ import {
   type NounPhrase,
   type Token,
 } from '../../analysis';
-import { DETERMINERS, NOUNS, PRONOUNS, VERBS } from '../../data/wordClasses';
+import { ADVERBS, DETERMINERS, NOUNS, PRONOUNS, VERBS } from '../../data/wordClasses';
 import { getThirdPerson } from '../../lexicon/pronouns';
 import { deleteToken, prependWord } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
@@ -50,16 +53,16 @@ function mayBeSubject(head: Token, verb: Token): boolean {
 
 /** Returns the phrase after verb that has no preposition and can only be its object. */
 function findDirectObject(verb: Token): NounPhrase | undefined {
-  const firstToken = skipForward(verb, 'mucho');
+  const firstToken = skipForward(verb, ADVERBS.largeQuantity, ADVERBS.preverbal);
   const head = isAnyOf(firstToken, isPronoun, isName) ? firstToken : findHeadNoun(firstToken);
   if (!head || isIn(firstToken, DETERMINERS.contracted) || hasObjectPronoun(verb)) return undefined;
   return mayBeSubject(head, verb) ? undefined : { firstToken, head };
 }
 
 function isPersonPronoun({ word }: Token, verb: Token): boolean {
-  if (word === 'alguien') return !isIn(verb, VERBS.seeking);
+  if (word === 'alguien') return !isIn(verb, VERBS.seeking) && verb.previous.word !== 'no';
   if (word === 'otros') return verb.word === 'ayudar' && isAnyOf(verb.previous, 'para', 'quiero', VERBS.liking);
-  return word === 'nadie';
+  return word === 'nadie' || (word === 'todos' && isIn(verb, VERBS.personObject) && isInfinitive(verb));
 }
 
 function isSpecificPerson({ firstToken, head }: NounPhrase, verb: Token): boolean {
@@ -71,6 +74,7 @@ function isSpecificPerson({ firstToken, head }: NounPhrase, verb: Token): boolea
     isIn(firstToken, DETERMINERS.specific) ||
     (isIn(firstToken, DETERMINERS.allPlural) && isDeterminer(firstToken.next));
   if (!isSpecific && !isFormOf(verb, 'ayudar')) return false;
+  if (isIn(head, NOUNS.pet)) return isIn(firstToken, DETERMINERS.possessive) && isIn(verb, VERBS.affection);
   if (isIn(head, NOUNS.humanGroup)) return takesOnlyPeople || isIn(firstToken, DETERMINERS.possessive);
   return isPersonNoun(head) && !isAnyOf(head, NOUNS.personOrThing, canBeAdjective);
 }
@@ -80,6 +84,26 @@ function checkMissingA(verb: Token): Finding | undefined {
   const object = isIn(verb, VERBS.oftenWithPersonObject) ? findDirectObject(verb) : undefined;
   if (!object || !isSpecificPerson(object, verb)) return undefined;
   return createFinding('missingPersonalA', prependWord('a', object.firstToken), { verb });
+}
+
+/** Each person of a coordinated object takes its own "a" when the first has none: visito mi tía y mis primos. */
+function checkCoordinatedObject(firstToken: Token): Finding | undefined {
+  const head = continuesList(firstToken) ? findHeadNoun(firstToken) : undefined;
+  const verb = findListStart(firstToken).previous;
+  if (!head || !checkMissingA(verb) || !isSpecificPerson({ firstToken, head }, verb)) return undefined;
+  return createFinding('missingPersonalA', prependWord('a', firstToken), { verb });
+}
+
+/** A recipient takes "a": le dije mi madre, di un regalo mi madre. */
+function checkBareRecipient(verb: Token): Finding | undefined {
+  if (!isIn(verb, VERBS.ditransitive)) return undefined;
+  const objectHead = findHeadNoun(verb.next);
+  const followsObject = objectHead !== undefined && !isAnyOf(objectHead, isPersonNoun, NOUNS.time);
+  const firstToken = followsObject ? objectHead.next : verb.next;
+  const head = isIn(firstToken, DETERMINERS.possessive) ? findHeadNoun(firstToken) : undefined;
+  if (!head || !isPersonNoun(head) || mayBeSubject(head, verb)) return undefined;
+  if (!followsObject && !isIn(verb.previous, PRONOUNS.thirdPersonDative)) return undefined;
+  return createFinding('missingPersonalA', prependWord('a', firstToken), { verb });
 }
 
 /** After most verbs, a place with "a" may be a destination: fui a ver a la playa el atardecer. */
@@ -97,5 +121,7 @@ function checkExtraA(preposition: Token): Finding | undefined {
 
 export const personalARules: Rule[] = [
   { check: checkMissingA, tags: ['verb'] },
+  { check: checkBareRecipient, tags: ['verb'] },
+  { check: checkCoordinatedObject, tags: ['determiner'] },
   { check: checkExtraA, tags: ['preposition'] },
 ];

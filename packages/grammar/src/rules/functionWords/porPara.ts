@@ -1,8 +1,13 @@
 import {
   anyOf,
+  canBeParticiple,
+  findHeadNoun,
+  findPhraseEndingAt,
   findPreviousToken,
-  getLemma,
+  hasNextToken,
+  hasPreviousToken,
   isAdjective,
+  isAdverb,
   isAnyOf,
   isDelimiter,
   isDeterminer,
@@ -11,42 +16,63 @@ import {
   isFormOf,
   isIn,
   isInfinitive,
+  isInflectionOf,
+  isNoun,
   isNumeral,
+  isPersonNoun,
   isPlural,
   isPrecededBy,
+  isPronoun,
+  isSubjectPronoun,
   isVerb,
   matchPhrase,
   noneOf,
+  skipBackward,
   skipForward,
   type Token,
 } from '../../analysis';
-import { ADJECTIVES, ADVERBS, DETERMINERS, MARKERS, NOUNS, PHRASES, PREPOSITIONS, VERBS } from '../../data/wordClasses';
+import {
+  ADJECTIVES,
+  ADVERBS,
+  DETERMINERS,
+  MARKERS,
+  NOUNS,
+  PHRASES,
+  PREPOSITIONS,
+  PRONOUNS,
+  VERBS,
+} from '../../data/wordClasses';
 import { replaceToken } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
 
 function opensReasonForThanks(preposition: Token): boolean {
+  const followsThanks =
+    isPrecededBy(preposition, noneOf('las'), 'gracias') ||
+    isFormOf(skipBackward(preposition, isPersonNoun, isDeterminer, isAdverb, 'a'), 'agradecer');
   return (
-    isPrecededBy(preposition, noneOf('las'), 'gracias') &&
-    !isFollowedBy(preposition, DETERMINERS.allPlural, isDelimiter)
+    followsThanks &&
+    !isFollowedBy(preposition, DETERMINERS.allPlural, isDelimiter) &&
+    !isAnyOf(preposition.next, 'que', 'siempre')
   );
 }
 
+/** Before an infinitive, "para" may give a limit (muy triste para salir), unless the emotion is anticipation. */
 function opensCauseOfEmotion(preposition: Token): boolean {
-  if (!isPrecededBy(preposition, noneOf('demasiado'), ADJECTIVES.emotion) || preposition.next.word === 'siempre')
-    return false;
-  return isFiniteVerb(findPreviousToken(preposition, 'estar', 3));
+  const emotions = isInfinitive(preposition.next) ? ADJECTIVES.anticipation : ADJECTIVES.emotion;
+  if (!isPrecededBy(preposition, noneOf('demasiado'), emotions) || preposition.next.word === 'siempre') return false;
+  return isFiniteVerb(findPreviousToken(preposition, anyOf('estar', 'sentir'), 4));
 }
 
 function isPartOfAmount(token: Token): boolean {
-  return isAnyOf(token, isNumeral, ADVERBS.approximation, DETERMINERS.amount);
+  return isAnyOf(token, isNumeral, ADVERBS.approximation, DETERMINERS.amount, ADVERBS.comparative, 'de', 'o');
 }
 
 function opensDuration(preposition: Token): boolean {
   const unit = skipForward(preposition, isPartOfAmount);
-  const isQuantified = unit !== preposition.next || isPlural(unit);
-  if (!isQuantified || !isAnyOf(unit, NOUNS.timeUnit, 'tiempo') || isAnyOf(unit.next, isVerb, isAdjective))
-    return false;
-  return isIn(findPreviousToken(preposition, anyOf(isVerb, isDeterminer, isAdjective), 4), VERBS.durative);
+  const isAmount = isAnyOf(unit, NOUNS.timeUnit, 'tiempo') && (unit !== preposition.next || isPlural(unit));
+  const isLifetime = isFollowedBy(preposition, anyOf('toda', 'todo'), DETERMINERS.possessive, 'vida');
+  if (!(isAmount || isLifetime) || isAnyOf(unit.next, isVerb, isAdjective)) return false;
+  return isIn(findPreviousToken(preposition, anyOf(isVerb, DETERMINERS.indefinite, isAdjective), 7), VERBS.durative);
 }
 
 /** A set phrase, a cause, a means and a duration take "por": para ejemplo, viví allí para dos años. */
@@ -63,14 +89,57 @@ function checkPara(preposition: Token): Finding | undefined {
   return opensDuration(preposition) ? createFinding('porForDuration', edit) : undefined;
 }
 
+/** Whether por follows an object that is a means to an end: tengo tiempo por leer. */
+function followsResource(preposition: Token): boolean {
+  const phrase = findPhraseEndingAt(preposition.previous);
+  if (!phrase || !isIn(phrase.head, NOUNS.resource)) return false;
+  return isAnyOf(skipBackward(phrase.firstToken, isAdverb), 'tener', 'haber', 'necesitar', 'ser');
+}
+
+/** Whether the phrase after preposition names someone who receives or is affected. */
+function precedesPerson({ next }: Token): boolean {
+  return isAnyOf(findHeadNoun(next) ?? next, isPersonNoun, NOUNS.sentient, isSubjectPronoun, PRONOUNS.stressedOnly);
+}
+
+/** The person whom a thing is for takes "para": compré flores por mi madre, es fácil por ellos. */
+function checkPorBeforeRecipient(preposition: Token): Finding | undefined {
+  if (
+    preposition.word !== 'por' ||
+    !precedesPerson(preposition) ||
+    hasNextToken(preposition, (token) => isInflectionOf(token, 'mismo'), 2)
+  )
+    return undefined;
+  const object = findPhraseEndingAt(preposition.previous);
+  const isNewObject =
+    object &&
+    isNoun(object.head) &&
+    !isIn(object.firstToken, DETERMINERS.specific) &&
+    !canBeParticiple(preposition.previous);
+  const isGift = isNewObject && isIn(object.firstToken.previous, VERBS.providing);
+  // A noun may give a cause instead: es difícil por los niños.
+  const isEvaluation = isIn(preposition.previous, ADJECTIVES.relativeToPerson) && isPronoun(preposition.next);
+  return isGift || isEvaluation ? createFinding('paraForBeneficiary', replaceToken(preposition, 'para')) : undefined;
+}
+
+/** Whether the words before preposition call for a purpose. Other infinitives may give a motive or a pending task. */
+function awaitsPurpose(preposition: Token): boolean {
+  const followsExcess = isPrecededBy(
+    preposition,
+    'demasiado',
+    noneOf(ADJECTIVES.state, ADJECTIVES.mood, canBeParticiple),
+  );
+  if (followsExcess || isPrecededBy(preposition, noneOf('se'), MARKERS.purposeTaking)) return true;
+  const followsEffort = isIn(findPreviousToken(preposition, anyOf(isVerb, isAdjective), 4), VERBS.goalDirected);
+  return isIn(preposition.next, VERBS.goal) && (followsEffort || followsResource(preposition));
+}
+
 /** A purpose takes "para": estudio por ser médico, sirve por cortar. */
 function checkPor(preposition: Token): Finding | undefined {
   const { word, previous: governor, next: verb } = preposition;
-  if (word !== 'por' || !isInfinitive(verb) || !isPrecededBy(preposition, noneOf('se'), MARKERS.purposeTaking))
-    return undefined;
+  if (word !== 'por' || !isInfinitive(verb) || !awaitsPurpose(preposition)) return undefined;
   // "Por ser" gives a cause (lo uso por ser gratis), unless it follows an effort.
   const mayBeCause = isIn(verb, VERBS.causeInfinitive) || (verb.word === 'ser' && !isIn(governor, MARKERS.effort));
-  const isReduplication = getLemma(governor) === verb.word;
+  const isReduplication = hasPreviousToken(preposition, verb.word, 4);
   if (mayBeCause || isReduplication) return undefined;
   return createFinding('paraForPurpose', replaceToken(preposition, 'para'), { verb });
 }
@@ -78,4 +147,5 @@ function checkPor(preposition: Token): Finding | undefined {
 export const porParaRules: Rule[] = [
   { check: checkPara, tags: ['preposition'] },
   { check: checkPor, tags: ['preposition'] },
+  { check: checkPorBeforeRecipient, tags: ['preposition'] },
 ];

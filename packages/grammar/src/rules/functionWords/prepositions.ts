@@ -14,6 +14,7 @@ import {
   isClauseBoundary,
   isClitic,
   isDeterminer,
+  isFiniteVerb,
   isFollowedBy,
   isFormOf,
   isIn,
@@ -67,7 +68,8 @@ function meansMotion(verb: Token): boolean {
 /** A means of transport and a location take "en", and a destination takes "a". */
 function findPlacePreposition(verb: Token, preposition: Token): string | undefined {
   if (isIn(verb, VERBS.travel) && opensTransport(preposition)) return 'en';
-  if (preposition.word === 'a' && isFormOf(verb, 'estar') && opensPlace(preposition)) return 'en';
+  const isStationary = isFormOf(verb, 'estar') || (isFormOf(verb, 'vivir') && isFiniteVerb(verb));
+  if (preposition.word === 'a' && isStationary && opensPlace(preposition)) return 'en';
   return preposition.word === 'en' && meansMotion(verb) && opensPlace(preposition) ? 'a' : undefined;
 }
 
@@ -79,7 +81,9 @@ function findObjectPreposition(verb: Token, preposition: Token): string | undefi
   const infinitive = getLemma(verb);
   const word = removeContractedArticle(preposition.word);
   const row = WRONG_PREPOSITIONS.find((candidate) => candidate.verb === infinitive && candidate.wrong === word);
-  if (!row) return undefined;
+  // The complement may follow an adverbial: depende en exceso del coche.
+  if (!row || isFollowedBy(preposition, ANY_TOKEN, (token) => removeContractedArticle(token.word) === row.correct))
+    return undefined;
 
   const precedesIndividual = isAnyOf(preposition.next, isName, isPronoun);
   // Without its pronoun, "casar a" means to perform the marriage.

@@ -17,9 +17,10 @@ import {
   isListed,
   isName,
   isOnlyFinite,
+  isPreposition,
   type Token,
 } from '../../analysis';
-import { DETERMINERS, PREPOSITIONS, PRONOUNS, PUNCTUATION } from '../../data/wordClasses';
+import { DETERMINERS, PREPOSITIONS, PRONOUNS, PUNCTUATION, VERBS } from '../../data/wordClasses';
 import { findSpecialForms } from '../../lexicon/pronouns';
 import { replaceToken, replaceTokens } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
@@ -35,7 +36,9 @@ function checkDativeBeforeAccusative(dative: Token): Finding | undefined {
 /** A subject or a clitic after a preposition may belong to a later verb or a coordination: para yo salir. */
 function mayOpenPhrase(pronoun: Token): boolean {
   if (isIn(pronoun, PRONOUNS.stressedOnly)) return false;
-  return isClitic(pronoun) ? !isClauseBoundary(pronoun.next) : isAnyOf(pronoun.next, isInfinitive, 'y');
+  return isClitic(pronoun)
+    ? !isAnyOf(pronoun.next, isClauseBoundary, VERBS.serThirdSingular, isPreposition)
+    : isAnyOf(pronoun.next, isInfinitive, 'y');
 }
 
 /** After a preposition, the first and second person singular have special forms: para yo, con mí. */
@@ -73,7 +76,9 @@ function checkMiBeforeVerb(token: Token): Finding | undefined {
   const { previous, next: verb } = token;
   if (!isAnyOf(token, 'mi', 'mí') || !isOnlyFinite(verb) || !canBeCoreVerb(verb)) return undefined;
   const isCopula = canBeThirdPerson(verb) && (canBeFormOf(verb, 'ser') || canBeFormOf(verb, 'estar'));
-  if (canBePreposition(previous) || isCopula) return undefined;
+  // With a verb on either side, the word is a noun that the lexicon lacks: es mi cumple.
+  const isNounPosition = [previous, verb.next].some(isOnlyFinite);
+  if (canBePreposition(previous) || isCopula || isNounPosition) return undefined;
   return createFinding('miOrMe', replaceToken(token, 'me'));
 }
 

@@ -1,49 +1,66 @@
 import {
   anyOf,
+  areInAgreement,
   canBeAdjective,
   canBeAdjectiveOf,
   canBeCoreVerb,
+  canBeFinite,
   canBeNationality,
-  canBeVerb,
+  canBeNoun,
+  canBeParticiple,
+  findPreviousToken,
   getFeatures,
-  getLemma,
+  hasPreviousToken,
   isAdjective,
   isAnyOf,
+  isClauseBoundary,
   isClitic,
   isDelimiter,
   isDeterminer,
   isFiniteVerb,
+  isFormOf,
   isIn,
   isInflectionOf,
   isListed,
   isNoun,
   isPersonNoun,
-  isPlural,
-  isPrecededBy,
+  isPreposition,
+  isSingular,
   isVerb,
+  matchBefore,
   type Token,
 } from '../../analysis';
-import { ADJECTIVES, DETERMINERS, NOUNS } from '../../data/wordClasses';
+import { ADJECTIVES, DETERMINERS, NOUNS, VERBS } from '../../data/wordClasses';
 import { inflectNominal } from '../../lexicon/inflection';
 import { replaceTokens } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
 
 function mustFollowNoun(adjective: Token, noun: Token): boolean {
-  if (canBeAdjectiveOf(adjective, ADJECTIVES.color)) {
-    // A literary epithet has a determiner: sus verdes ojos.
-    const describesPerson = isIn(noun, NOUNS.personalAttribute) && !isDeterminer(adjective.previous);
-    return describesPerson || isIn(noun, NOUNS.withoutEpithet);
-  }
-  // A nationality may itself be the noun, before an apposition or a verb: el español medio, la francesa cocina.
-  if (canBeNationality(adjective)) return isDeterminer(adjective.previous) && !isAnyOf(noun, isPersonNoun, canBeVerb);
-  return isInflectionOf(adjective, 'favorito');
+  const { previous } = adjective;
+  // A literary epithet has a determiner: sus verdes ojos.
+  const describesPerson = isIn(noun, NOUNS.personalAttribute) && !isDeterminer(previous);
+  if (canBeAdjectiveOf(adjective, ADJECTIVES.color))
+    return describesPerson || isFormOf(previous, 'tener') || isIn(noun, NOUNS.withoutEpithet);
+  if (canBeAdjectiveOf(adjective, ADJECTIVES.appearance)) return describesPerson && noun.word !== 'años';
+  if (isInflectionOf(adjective, 'favorito')) return true;
+  if (!canBeNationality(adjective) && !canBeAdjectiveOf(adjective, ADJECTIVES.classifying)) return false;
+  if (!canBeNoun(adjective)) return !isIn(previous, VERBS.linking);
+  // The adjective may itself be the noun, before an apposition or a verb: el español medio, la francesa cocina.
+  return isDeterminer(previous) && !isAnyOf(noun, isPersonNoun, canBeFinite);
 }
 
 /** A classifying adjective follows its noun: mi favorito libro, un rojo coche. */
 function checkAdjectivePosition(token: Token): Finding | undefined {
   const { adjective } = token.entry;
   const noun = token.next;
-  if (!adjective || !isNoun(noun) || !isListed(noun) || isAnyOf(noun, canBeAdjective, canBeCoreVerb)) return undefined;
+  if (
+    !adjective ||
+    !isNoun(noun) ||
+    !isListed(noun) ||
+    (canBeAdjective(noun) && !isInflectionOf(token, 'favorito')) ||
+    canBeCoreVerb(noun)
+  )
+    return undefined;
   if (!isAnyOf(token.previous, isDeterminer, isVerb, 'y') || !mustFollowNoun(token, noun)) return undefined;
   const namesSchoolSubject = ADJECTIVES.language.has(adjective.lemma) && isIn(noun, NOUNS.coursework);
   const modifier = namesSchoolSubject ? `de ${adjective.lemma}` : inflectNominal(adjective, getFeatures(noun));
@@ -52,18 +69,35 @@ function checkAdjectivePosition(token: Token): Finding | undefined {
   });
 }
 
-/** A superlative "mejor" precedes "amigo": mi amigo mejor. */
+/** A superlative "mejor" precedes its noun: mi amigo mejor. */
 function checkMejorPosition(adjective: Token): Finding | undefined {
-  const noun = adjective.previous;
-  if (!isInflectionOf(adjective, 'mejor') || getLemma(noun) !== 'amigo') return undefined;
-  // After an object, or before "que" or an adjective, it may be an adverb: conozco a mi amigo mejor.
-  const isSubjectOrPredicate = isPrecededBy(noun, anyOf(isDelimiter, 'ser', 'de'), DETERMINERS.possessive);
-  const isPluralAdjective =
-    isPlural(adjective) && isPrecededBy(noun, DETERMINERS.possessive) && !isNoun(adjective.next);
-  if (!(isSubjectOrPredicate || isPluralAdjective) || isAnyOf(adjective.next, 'que', isAdjective)) return undefined;
+  const [determiner, noun] = matchBefore(adjective, anyOf(DETERMINERS.possessive, DETERMINERS.definite), isNoun);
+  if (!determiner || !noun || !isInflectionOf(adjective, 'mejor')) return undefined;
+  // After a verb, or before "que" or a participle, the singular may be an adverb: conozco a mi amigo mejor.
+  const mayBeAdverb =
+    isSingular(adjective) &&
+    !isAnyOf(findPreviousToken(noun, anyOf(isVerb, isDelimiter, 'de', 'con')), isDelimiter, 'ser', 'de', 'con');
+  if (mayBeAdverb || isAnyOf(adjective.next, 'que', 'no', 'se', isAdjective, isNoun, canBeParticiple)) return undefined;
+  if (isIn(determiner, DETERMINERS.definite) && !isPersonNoun(noun)) return undefined;
   return createFinding('mejorPosition', replaceTokens(noun, adjective, `${adjective.word} ${noun.word}`), {
     adjective,
   });
+}
+
+/** "Otro" precedes its noun: el equipo otro. So does "mucho" after tener: tengo tiempo mucho. */
+function checkDeterminerAfterNoun(token: Token): Finding | undefined {
+  const { entry, previous: noun } = token;
+  if (!entry.determiner || !isNoun(noun) || !isAnyOf(token.next, isClauseBoundary, isPreposition)) return undefined;
+  const isMisplaced = isInflectionOf(token, 'otro')
+    ? isIn(noun.previous, DETERMINERS.identifying) &&
+      areInAgreement(token, noun) &&
+      !hasPreviousToken(noun, DETERMINERS.amount)
+    : isIn(token, DETERMINERS.largeAmount) &&
+      isAnyOf(noun.previous, 'tener', 'haber') &&
+      !isAnyOf(token.next, 'que', 'por', 'de');
+  if (!isMisplaced) return undefined;
+  const form = inflectNominal(entry.determiner, getFeatures(noun));
+  return createFinding('determinerPosition', replaceTokens(noun, token, `${form} ${noun.word}`), { determiner: token });
 }
 
 /** No adverb separates a pronoun from its verb: me mucho gusta, me siempre ayuda. */
@@ -79,5 +113,7 @@ function checkAdverbAfterPronoun({ word, previous: pronoun, next: verb }: Token)
 export const wordOrderRules: Rule[] = [
   { check: checkAdjectivePosition, tags: ['adjective', 'noun'] },
   { check: checkMejorPosition, tags: ['adjective'] },
+  { check: checkDeterminerAfterNoun, tags: ['pronoun', 'adverb'] },
+
   { check: checkAdverbAfterPronoun, tags: ['adverb'] },
 ];

@@ -121,9 +121,10 @@ function checkFalseVoseo(token: Token): Finding | undefined {
 
   const verb = reading.infinitive;
   const hasThirdPersonSubject = hasPreviousToken(token, anyOf(PRONOUNS.thirdSingularSubject, 'se'), 2);
-  if (hasThirdPersonSubject || !token.word.endsWith('é'))
+  if (hasThirdPersonSubject || token.word.endsWith('á'))
     return createAccentFinding(token, getVerbForms(verb, 'present', '3s')[0]);
-  return createFinding('preteriteEnding', replaceToken(token, getVerbForms(verb, 'preterite', '1s')[0]), { verb });
+  const reasonId = token.word.endsWith('é') ? 'preteriteEnding' : 'irregularForm';
+  return createFinding(reasonId, replaceToken(token, getVerbForms(verb, 'preterite', '1s')[0]), { verb });
 }
 
 /** A frequent place name keeps its diacritics: en Mexico. Other names are not checked. */

@@ -16,7 +16,6 @@ import {
   isFollowedBy,
   isIn,
   isInfinitive,
-  isInflectionOf,
   isName,
   isNoun,
   isPersonNoun,
@@ -28,7 +27,7 @@ import {
   skipForward,
   type Token,
 } from '../../analysis';
-import { ADVERBS, CONJUNCTIONS, PHRASES, PREPOSITIONS, PUNCTUATION, VERBS } from '../../data/wordClasses';
+import { ADVERBS, CONJUNCTIONS, MARKERS, PHRASES, PREPOSITIONS, PUNCTUATION, VERBS } from '../../data/wordClasses';
 import { deleteToken, getInlineText, replaceToken, replaceTokens, type Edit } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
 
@@ -61,10 +60,9 @@ function checkCommaBeforePero(token: Token): Finding | undefined {
 
 /** The "que" of a connector may belong to an earlier word: demostró el juez así que era inocente. */
 function mayAwaitQue(connectorStart: Token): boolean {
-  const isDegreeWord = (token: Token): boolean => token.word === 'tan' || isInflectionOf(token, 'tanto');
   return (
     isIn(findPreviousClauseVerb(connectorStart), VERBS.clauseTaking) ||
-    hasPreviousToken(connectorStart, isDegreeWord, 6)
+    hasPreviousToken(connectorStart, MARKERS.consecutive, 6)
   );
 }
 

@@ -14,6 +14,7 @@ import {
   canBePreposition,
   canBeSingularNoun,
   findPreviousToken,
+  hasKnownFeatures,
   hasPerson,
   hasTense,
   isAnyOf,
@@ -38,7 +39,16 @@ import {
   type Token,
   type TokenPredicate,
 } from '../../analysis';
-import { ADVERBS, DETERMINERS, MARKERS, NOUNS, PREPOSITIONS, PUNCTUATION, VERBS } from '../../data/wordClasses';
+import {
+  ADVERBS,
+  DETERMINERS,
+  MARKERS,
+  NOUNS,
+  PREPOSITIONS,
+  PRONOUNS,
+  PUNCTUATION,
+  VERBS,
+} from '../../data/wordClasses';
 import { isOnlyNoun, isPlausibleNoun, lacksNoun, opensVerbGroup } from './homophoneCues';
 import { VERB_CONTEXTS } from './verbHomophones';
 
@@ -56,7 +66,9 @@ function isDemonstrative({ previous, next: noun }: Token): boolean {
 /** Whether the word after "el" is its verb, although it may also be a noun: el habla inglés, el cocina bien. */
 function precedesOwnVerb(token: Token): boolean {
   const { previous, next: verb } = token;
-  if (canBePreposition(previous) || isName(verb) || !hasIndicativePerson(verb, '3s')) return false;
+  if (isAnyOf(previous, canBePreposition, canBeInfinitive) || isName(verb)) return false;
+  if (!hasIndicativePerson(verb, '3s'))
+    return hasIndicativePerson(verb, '3p') && isOnlyFinite(verb) && canBeCoreVerb(verb);
   if (isFollowedBy(token, NOUNS.stressedA, opensVerbGroup) || isFollowedBy(token, 'habla', PREPOSITIONS.formsOfDe))
     return false;
   if (isOnlyFinite(verb)) return !isRare(verb);
@@ -96,7 +108,11 @@ function isTuPossessive({ previous, next: noun }: Token): boolean {
 function isMiPronoun(token: Token): boolean {
   const { previous, next } = token;
   const isStressed = isFollowedBy(token, anyOf('mismo', 'misma'), noneOf(isPlausibleNoun));
-  const precedesClause = isIn(next, MARKERS.afterStressedPronoun) || (isOnlyFinite(next) && canBeCoreVerb(next));
+  const precedesInfinitive = previous.word === 'para' && canBeInfinitive(next) && !hasKnownFeatures(next);
+  const precedesClause =
+    precedesInfinitive ||
+    isAnyOf(next, MARKERS.afterStressedPronoun, PRONOUNS.neuter) ||
+    (isOnlyFinite(next) && canBeCoreVerb(next));
   return canBePreposition(previous) && (lacksNoun(token) || isStressed || precedesClause);
 }
 

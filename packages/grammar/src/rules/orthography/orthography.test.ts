@@ -19,6 +19,7 @@ describe('a word has the diacritics of its meaning in context', () => {
     ['Es alto cómo su padre.', 'Es alto como su padre.'],
     ['Soy de Peru.', 'Soy de Perú.'],
     ['Está mañana desayuné tarde.', 'Esta mañana desayuné tarde.'],
+    ['Fui al cine y compre palomitas.', 'Fui al cine y compré palomitas.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['accent'] });
   });
@@ -63,6 +64,10 @@ describe('an unknown word is corrected to the nearest known one', () => {
     ['Estoy mu cansado.', 'Estoy muy cansado.'],
     ['Es mi secundo viaje.', 'Es mi segundo viaje.'],
     ['Vivo en una cuidad.', 'Vivo en una ciudad.'],
+    ['Bebo dos tazos de té.', 'Bebo dos tazas de té.'],
+    ['Vi a una mujere.', 'Vi a una mujer.'],
+    ['Ayer tube un examen.', 'Ayer tuve un examen.'],
+    ['Fui a casa y y cené.', 'Fui a casa y cené.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['spelling'] });
   });
@@ -75,6 +80,8 @@ describe('an unknown word is corrected to the nearest known one', () => {
     'Habló el ex jefe de Estado.',
     'Secundo la propuesta.',
     'Cuidad el jardín.',
+    'Mi cumple es mañana.',
+    'Mi cazadora es negra.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });

@@ -1,15 +1,19 @@
 import type { PersonOrVos } from '@coach/spanish';
 import {
   anyOf,
+  findNextToken,
   findPreverbalToken,
+  findPreviousToken,
   findSubject,
   getFiniteReading,
   getTense,
   hasNextToken,
   hasPreviousToken,
+  isAdverb,
   isAnyOf,
   isClitic,
   isDelimiter,
+  isFiniteVerb,
   isFirstToken,
   isIn,
   isNoun,
@@ -21,6 +25,7 @@ import {
   type Token,
 } from '../../analysis';
 import { ADVERBS, MARKERS, PRONOUNS, VERBS } from '../../data/wordClasses';
+import { isFirstPerson } from '../../lexicon/pronouns';
 import { hasSameLetters } from '../../text/orthography';
 import { replaceToken, replaceTokens } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
@@ -72,11 +77,25 @@ function isLicensedSubjunctive(verb: Token): boolean {
   );
 }
 
+/** Whether verb is coordinated with a preterite in the first person: fui al cine y compre palomitas. */
+function continuesOwnStory(verb: Token): boolean {
+  const conjunction = findPreverbalToken(verb);
+  const earlierVerb = findPreviousToken(conjunction, isFiniteVerb);
+  return (
+    conjunction.word === 'y' &&
+    isPastTense(earlierVerb) &&
+    earlierVerb.entry.verbs.some(({ person }) => isFirstPerson(person))
+  );
+}
+
 /** A present subjunctive with no licensor, and that cannot be a command, is a preterite: ayer me quede, yo llegue. */
 function isFirstPersonMeant(verb: Token): boolean {
   if (isInPastTimeClause(verb)) return true;
   if (isLicensedSubjunctive(verb)) return false;
-  if (findPreverbalToken(verb).word === 'yo' || hasPreviousToken(verb, ADVERBS.pastDay, 4)) return true;
+  const isDated =
+    hasPreviousToken(verb, ADVERBS.pastDay, 4) ||
+    isIn(findNextToken(verb, anyOf(ADVERBS.pastDay, noneOf(isAdverb))), ADVERBS.pastDay);
+  if (findPreverbalToken(verb).word === 'yo' || isDated || continuesOwnStory(verb)) return true;
   const mayBeCoordinated = hasPreviousToken(verb, (token) => getTense(token) === 'presentSubjunctive');
   return isPrecededBy(verb, noneOf(ADVERBS.negative), 'me') && !mayBeCoordinated && !findSubject(verb);
 }

@@ -14,7 +14,7 @@ import {
 } from '../../analysis';
 import { readMap } from '../../data/tables';
 import { MARKERS, PRONOUNS, PUNCTUATION } from '../../data/wordClasses';
-import { replaceToken, replaceTokens } from '../edits';
+import { deleteToken, replaceToken, replaceTokens } from '../edits';
 import { createFinding, type Finding, type Rule, type RuleContext } from '../rule';
 
 const OPENING_MARKS = readMap('tables/inverted-marks.tsv', 'closing', 'opening');
@@ -58,7 +58,14 @@ function checkClosingMark(token: Token, { passage: { tokens } }: RuleContext): F
   return createFinding('closingMark', replaceTokens(lastWord, token, `${lastWord.text}?`));
 }
 
+/** A function word is not written twice: fui a a casa. */
+function checkRepeatedWord(token: Token): Finding | undefined {
+  const isRepeated = token.word === token.previous.word && isIn(token, MARKERS.neverRepeated);
+  return isRepeated ? createFinding('repeatedWord', deleteToken(token), { word: token }) : undefined;
+}
+
 export const punctuationRules: Rule[] = [
   { check: checkOpeningMark },
   { check: checkClosingMark, tags: ['punctuation'] },
+  { check: checkRepeatedWord, tags: ['conjunction', 'preposition', 'clitic', 'determiner'] },
 ];

@@ -24,7 +24,7 @@ import {
 import { readMap } from '../../data/tables';
 import { DETERMINERS, MARKERS, PHRASES } from '../../data/wordClasses';
 import { agreesWith } from '../../lexicon/inflection';
-import type { Lexicon } from '../../lexicon/lexicon';
+import type { Lexicon, LexiconEntry } from '../../lexicon/lexicon';
 import { getContextPenalty, isMisspelled } from '../../spelling/context';
 import { capitalize, isCapitalized } from '../../text/orthography';
 import { replaceToken, replaceTokens } from '../edits';
@@ -34,6 +34,8 @@ import { createFinding, type Finding, type Rule, type RuleContext } from '../rul
 const MIN_COST_LEAD = 3;
 /** A word farther from every known one is more likely a regional word or a loanword than a misspelling. */
 const MAX_COST = 17.5;
+/** A learner seldom aims at a rare word, so one is suggested only for a small slip. */
+const MAX_RARE_WORD_COST = 13;
 /** The limit for a word is this plus its length, up to MAX_COST. */
 const BASE_COST = 9;
 /** A word that may be a name or a deliberate English word is corrected only to a very close Spanish one. */
@@ -86,6 +88,20 @@ function isDemonym({ word }: Token, lexicon: Lexicon): boolean {
   return stem !== word && PLACE_NAME_ENDINGS.some((ending) => lexicon.isProperName(capitalize(stem + ending)));
 }
 
+/** Whether only the spelling dictionary knows the word. */
+function isObscure(entry: LexiconEntry): boolean {
+  return entry.frequency === 'rare' && !entry.hasKnownFeatures && entry.verbs.length === 0;
+}
+
+/** When words are forms of one noun or adjective, returns the masculine in the number of token. Agreement runs later. */
+function chooseUnmarkedForm(token: Token, words: string[], lexicon: Lexicon): string | undefined {
+  const { noun, adjective } = lexicon.getEntry(words[0] ?? '');
+  const { paradigm } = noun ?? adjective ?? {};
+  if (!paradigm || lexicon.isEnglishWord(token.word) || !words.every((word) => paradigm.includes(word)))
+    return undefined;
+  return paradigm.find((form) => words.includes(form) && form.endsWith('s') === token.word.endsWith('s'));
+}
+
 /** An unknown word close to a known one is a misspelling of it: professor. */
 function checkSpelling(token: Token, { lexicon, speller, mode }: RuleContext): Finding | undefined {
   if (mode === 'speech' || !isMisspelled(token) || GENDER_NEUTRAL_SUFFIX.test(token.word)) return undefined;
@@ -97,14 +113,20 @@ function checkSpelling(token: Token, { lexicon, speller, mode }: RuleContext): F
     .findSuggestions(token.word)
     .map(({ word, cost }) => ({
       word,
-      isNear: cost <= maxCost,
+      isNear: cost <= maxCost && (cost <= MAX_RARE_WORD_COST || !isObscure(lexicon.getEntry(word))),
       cost: cost + getContextPenalty(token, lexicon.getEntry(word)),
     }))
     .sort((left, right) => left.cost - right.cost);
   const [bestSuggestion] = suggestions;
-  const nextCost = suggestions.find(({ word }) => word !== bestSuggestion?.word)?.cost ?? Infinity;
-  if (!bestSuggestion?.isNear || nextCost - bestSuggestion.cost < MIN_COST_LEAD) return undefined;
-  return createFinding('misspelling', replaceToken(token, bestSuggestion.word));
+  if (!bestSuggestion?.isNear) return undefined;
+  const closeWords = suggestions
+    .filter(({ cost }) => cost - bestSuggestion.cost < MIN_COST_LEAD)
+    .map(({ word }) => word);
+  const isUnrivaled = closeWords.every((word) => word === bestSuggestion.word);
+  return createFinding(
+    'misspelling',
+    replaceToken(token, isUnrivaled ? bestSuggestion.word : chooseUnmarkedForm(token, closeWords, lexicon)),
+  );
 }
 
 /** Whether the word before token cannot be a pronoun, and so needs a noun after it. */
@@ -125,7 +147,8 @@ function checkVerbAfterDeterminer(token: Token, { lexicon, speller, mode }: Rule
   if (mode === 'speech' || !modifier || isAnyOf(token, isListed, canBeNoun, canBeAdjective, isName)) return undefined;
   // The dictionary leaves out some nouns that are spelled like a verb form.
   const mayBeUnlistedNoun = token.word.endsWith('o') && !canBeCoreVerb(token);
-  if (!canBeFinite(token) || mayBeUnlistedNoun || !requiresNoun(token)) return undefined;
+  const mayBeInfinitive = previous.word === 'al' && canBeCoreVerb(token);
+  if (!canBeFinite(token) || mayBeUnlistedNoun || mayBeInfinitive || !requiresNoun(token)) return undefined;
 
   const suggestion = speller.findSuggestions(token.word).find(({ word, cost }) => {
     const entry = lexicon.getEntry(word);
@@ -134,9 +157,7 @@ function checkVerbAfterDeterminer(token: Token, { lexicon, speller, mode }: Rule
   return createFinding('verbAfterDeterminer', replaceToken(token, suggestion?.word), { determiner: previous });
 }
 
-export const spellingRules: Rule[] = [
-  { check: checkFusedWords },
-  { check: checkSplitWord },
-  { check: checkSpelling },
-  { check: checkVerbAfterDeterminer },
-];
+export const spellingRules: Rule[] = [{ check: checkFusedWords }, { check: checkSplitWord }, { check: checkSpelling }];
+
+/** Runs after the homophone rules, which know the intended word where this one can only guess it. */
+export const nounSpellingRules: Rule[] = [{ check: checkVerbAfterDeterminer }];

@@ -1,8 +1,11 @@
 import {
+  analyzeSubject,
   canBeCoreVerb,
   canBeNoun,
+  endsPhraseOf,
   findPhraseEndingAt,
   findPreverbalToken,
+  findPreviousClauseVerb,
   findSubordinator,
   getLemma,
   getPerson,
@@ -17,7 +20,7 @@ import {
   substituteVerb,
   type Token,
 } from '../../analysis';
-import { DETERMINERS, PRONOUNS, VERBS } from '../../data/wordClasses';
+import { DETERMINERS, PHRASES, PRONOUNS, VERBS } from '../../data/wordClasses';
 import { DATIVES_BY_PERSON } from '../../lexicon/pronouns';
 import { appendWord, replaceTokens } from '../edits';
 import { createFinding, type Finding, type Rule, type RuleContext } from '../rule';
@@ -60,7 +63,19 @@ function checkRedundantSer(copula: Token, { mode }: RuleContext): Finding | unde
   return createFinding('redundantSer', replaceTokens(copula, verb, mergeVerbs(copula, verb)), { copula, verb });
 }
 
+/** A clause after a preposition opens with "que": me di cuenta de mi madre lloraba. */
+function checkClauseAfterPreposition(verb: Token, { mode }: RuleContext): Finding | undefined {
+  const phrase =
+    mode === 'writing' && isUnambiguousFiniteVerb(verb) ? findPhraseEndingAt(findPreverbalToken(verb)) : undefined;
+  const preposition = phrase?.firstToken.previous;
+  if (!phrase || !preposition || !endsPhraseOf(preposition, PHRASES.clausePreposition)) return undefined;
+  if (analyzeSubject(phrase)?.person !== getPerson(verb) || !isMainVerb(verb)) return undefined;
+  const mainVerb = findPreviousClauseVerb(preposition);
+  return isMainVerb(mainVerb) ? createFinding('queBeforeVerb', appendWord(preposition, 'que'), { verb }) : undefined;
+}
+
 export const adjacentVerbRules: Rule[] = [
   { check: checkMissingQue, tags: ['verb'] },
   { check: checkRedundantSer, tags: ['verb'] },
+  { check: checkClauseAfterPreposition, tags: ['verb'] },
 ];

@@ -2,12 +2,14 @@ import type { Tense } from '@coach/spanish';
 import {
   findMainVerb,
   findNextClauseVerb,
+  findPreverbalToken,
   findSubject,
   getFiniteReading,
   getPerson,
   getTense,
   hasPerson,
   hasPreviousToken,
+  isFiniteVerb,
   isFirstToken,
   isIn,
   isPerfectParticiple,
@@ -23,8 +25,9 @@ import { createFinding, type Finding, type Rule, type RuleContext } from '../rul
 
 /** Whether the speaker opens the sentence with a condition whose result is a true conditional, and not advice. */
 function isOwnHypothesis(conjunction: Token, verb: Token, mainVerb: Token): boolean {
-  const isAboutSpeaker = getPerson(verb) === '1s' || verb.previous.word === 'yo';
-  return isAboutSpeaker && isFirstToken(conjunction) && !isIn(mainVerb, VERBS.polite);
+  const isAboutSpeaker =
+    getPerson(verb) === '1s' || [verb, mainVerb].some((token) => findPreverbalToken(token).word === 'yo');
+  return isAboutSpeaker && !hasPreviousToken(conjunction, isFiniteVerb) && !isIn(mainVerb, VERBS.polite);
 }
 
 /** Returns the tense that verb must change to, or undefined when its own may be correct. */
@@ -64,4 +67,20 @@ function checkCondition(conjunction: Token, { mode }: RuleContext): Finding | un
   return createFinding(tense === 'present' ? 'realCondition' : 'unrealCondition', edit);
 }
 
-export const conditionRules: Rule[] = [{ check: checkCondition, tags: ['conjunction'] }];
+/** The result of an unreal condition is in the conditional: si tuviera dinero, compraré un coche. */
+function checkUnrealResult(conjunction: Token): Finding | undefined {
+  const verb = conjunction.word === 'si' && isFirstToken(conjunction) ? findNextClauseVerb(conjunction) : undefined;
+  if (!verb || getTense(verb) !== 'imperfectSubjunctive') return undefined;
+  const mainVerb = findMainVerb(conjunction, verb);
+  const reading = getFiniteReading(mainVerb);
+  // Formal texts use the future with a third person: si lloviera, el acto se suspenderá.
+  if (reading?.tense !== 'future' || reading.person !== '1s') return undefined;
+  return createFinding('unrealResult', replaceToken(mainVerb, reconjugateVerb(reading, { tense: 'conditional' })), {
+    verb,
+  });
+}
+
+export const conditionRules: Rule[] = [
+  { check: checkCondition, tags: ['conjunction'] },
+  { check: checkUnrealResult, tags: ['conjunction'] },
+];

@@ -1,5 +1,6 @@
 import {
   ANY_TOKEN,
+  anyOf,
   BOUNDARY,
   canBeAdjective,
   canBeNationality,
@@ -13,6 +14,7 @@ import {
   isAdjective,
   isAnyOf,
   isBoundary,
+  isClauseBoundary,
   isFollowedBy,
   isFormOf,
   isIn,
@@ -20,20 +22,25 @@ import {
   isName,
   isNumeral,
   isPersonNoun,
+  isPlainDeterminer,
   matchAfter,
   noneOf,
+  skipForward,
   type Token,
 } from '../../analysis';
-import { ADJECTIVES, DETERMINERS, MARKERS, NOUNS, VERBS } from '../../data/wordClasses';
+import { ADJECTIVES, ADVERBS, DETERMINERS, MARKERS, NOUNS, PREPOSITIONS, VERBS } from '../../data/wordClasses';
 import { getPhraseText, replaceVerb } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
 
 function isDefiningAdjective(adjective: Token, verb: Token): boolean {
   if (isIn(adjective, ADJECTIVES.quality)) return true;
 
-  // With an adverb of degree, a nationality describes behaviour: estás muy español.
+  // With an adverb of degree or of time, the adjective describes behaviour: estás muy español, hoy estás trabajador.
+  const isBehaviour = adjective.previous !== verb || [verb.previous, adjective.next].some(anyOf(ADVERBS.presentMoment));
   return (
-    adjective.previous === verb && isAnyOf(adjective, canBeNationality, ADJECTIVES.profession) && hasHumanSubject(verb)
+    !isBehaviour &&
+    isAnyOf(adjective, canBeNationality, ADJECTIVES.profession, ADJECTIVES.character) &&
+    hasHumanSubject(verb)
   );
 }
 
@@ -57,23 +64,45 @@ function opensOrigin({ word, next: name }: Token, verb: Token): boolean {
   );
 }
 
+/** With a subject of its own, verb cannot locate the superlative after it: estoy el mayor. */
+function opensSuperlative(article: Token, verb: Token): boolean {
+  const isSuperlative =
+    isIn(article, DETERMINERS.definite) && isAnyOf(article.next, ADJECTIVES.inherentSuperlative, 'más');
+  return (
+    isSuperlative &&
+    !isFollowedBy(article, ANY_TOKEN, anyOf(NOUNS.time, 'parte')) &&
+    (hasHumanSubject(verb) || findSubject(verb) !== undefined)
+  );
+}
+
+/** An infinitive that shares the subject of another verb, or has none, gives no location: quiero estar un médico. */
+function isSubjectlessInfinitive(verb: Token): boolean {
+  return verb.word === 'estar' && isAnyOf(verb.previous, isBoundary, VERBS.liking, VERBS.wishing, 'para', 'como');
+}
+
 /** Returns the noun of a phrase that classifies the subject of verb: ella está una amiga, Ana está mi jefa. */
 function findCategoryNoun(firstToken: Token, verb: Token): Token | undefined {
-  if (!isAnyOf(firstToken, DETERMINERS.indefiniteSingular, DETERMINERS.shortPossessive)) return undefined;
-  const head = findHeadNoun(firstToken);
-  if (!head || isAnyOf(head, NOUNS.time, NOUNS.distance, isJoinedToSpeaker)) return undefined;
-  // With no subject of its own, the infinitive gives no location: estar una persona famosa es duro.
-  const isRole =
-    isPersonNoun(head) && verb.word === 'estar' && isAnyOf(verb.previous, isBoundary, VERBS.liking, 'para');
-  return isRole || hasHumanSubject(verb) || findSubject(verb) ? head : undefined;
+  const head = isPlainDeterminer(firstToken) || isAdjective(firstToken) ? findHeadNoun(firstToken) : undefined;
+  if (!head || isAnyOf(head, NOUNS.time, NOUNS.distance, NOUNS.partitive, isJoinedToSpeaker)) return undefined;
+  if (isPersonNoun(head) && isSubjectlessInfinitive(verb)) return head;
+  if (!isIn(firstToken, DETERMINERS.predicateOpening) && !(isAdjective(firstToken) && isPersonNoun(head)))
+    return undefined;
+  // An evaluation describes what is already known, and so introduces nothing: estuvo un buen día.
+  const isEvaluation =
+    isIn(firstToken, DETERMINERS.indefinite) &&
+    isIn(head.previous, ADJECTIVES.appraising) &&
+    isClauseBoundary(head.next) &&
+    !hasPreviousToken(verb, anyOf(ADVERBS.place, PREPOSITIONS.locative));
+  return isEvaluation || hasHumanSubject(verb) || findSubject(verb) ? head : undefined;
 }
 
 /** Returns the words after verb that define its subject. */
 function findIdentity(verb: Token): string | undefined {
   const complement = findCopulaComplement(verb);
-  if (isAdjective(complement)) return isDefiningAdjective(complement, verb) ? complement.word : undefined;
+  if (isAdjective(complement) && !findHeadNoun(complement))
+    return isDefiningAdjective(complement, verb) ? complement.word : undefined;
   if (isPersonNoun(complement)) return isRoleNoun(complement) ? complement.word : undefined;
-  if (opensMembership(complement, verb) || opensOrigin(complement, verb))
+  if ([opensMembership, opensOrigin, opensSuperlative].some((opensIdentity) => opensIdentity(complement, verb)))
     return getPhraseText(complement, complement.next);
   return findCategoryNoun(complement, verb)?.word;
 }
@@ -84,19 +113,34 @@ function checkEstarWithIdentity(verb: Token): Finding | undefined {
   return identity ? createFinding('identity', replaceVerb(verb, 'ser'), { identity }) : undefined;
 }
 
-function precedesVenueOrHour(verb: Token): boolean {
+function precedesVenue(verb: Token): boolean {
   const [, firstToken] = matchAfter(verb, 'en', ANY_TOKEN);
-  if (!firstToken) return isFollowedBy(verb, 'a', 'las', isNumeral);
-  return isName(firstToken) || isIn(findHeadNoun(firstToken) ?? BOUNDARY, NOUNS.locatable);
+  return (
+    firstToken !== undefined && (isName(firstToken) || isIn(findHeadNoun(firstToken) ?? BOUNDARY, NOUNS.locatable))
+  );
 }
 
-/** The place and the time of an event take ser: la fiesta está en mi casa. */
+/** The place and the time of an event take ser: la fiesta está en mi casa. A class or an exam may also be a thing. */
 function checkEstarWithEvent(verb: Token): Finding | undefined {
-  const event = isFormOf(verb, 'estar') && precedesVenueOrHour(verb) ? findSubject(verb)?.head : undefined;
-  return event && isIn(event, NOUNS.event) ? createFinding('event', replaceVerb(verb, 'ser'), { event }) : undefined;
+  const event = isFormOf(verb, 'estar') ? findSubject(verb)?.head : undefined;
+  if (!event) return undefined;
+  const precedesTime =
+    isFollowedBy(verb, 'a', 'las', isNumeral) || isFollowedBy(verb, DETERMINERS.definite, NOUNS.weekday);
+  const isEvent = precedesTime ? isIn(event, NOUNS.scheduled) : precedesVenue(verb) && isIn(event, NOUNS.event);
+  return isEvent ? createFinding('event', replaceVerb(verb, 'ser'), { event }) : undefined;
+}
+
+/** The time of day takes ser: estaba muy tarde. After a person, the learner means "llegar". */
+function checkEstarWithTimeOfDay(verb: Token): Finding | undefined {
+  const adverb = isFormOf(verb, 'estar') ? skipForward(verb, ADVERBS.degree) : BOUNDARY;
+  if (adverb.word !== 'tarde' || !isAnyOf(adverb.next, isClauseBoundary, 'para')) return undefined;
+  return hasHumanSubject(verb)
+    ? createFinding('calque', replaceVerb(verb, 'llegar'))
+    : createFinding('serInSetPhrase', replaceVerb(verb, 'ser'));
 }
 
 export const estarForSerRules: Rule[] = [
   { check: checkEstarWithIdentity, tags: ['verb'] },
   { check: checkEstarWithEvent, tags: ['verb'] },
+  { check: checkEstarWithTimeOfDay, tags: ['verb'] },
 ];

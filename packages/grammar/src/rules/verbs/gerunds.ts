@@ -2,6 +2,7 @@ import { attachPronouns, conjugateVerb, getVerbForms } from '@coach/spanish';
 import {
   anyOf,
   findNextToken,
+  findPreverbalPhrase,
   getInfinitiveForm,
   getLemma,
   hasNextToken,
@@ -9,18 +10,20 @@ import {
   isAdjective,
   isAdverb,
   isAnyOf,
+  isBoundary,
   isDelimiter,
   isFiniteVerb,
-  isFirstToken,
   isGerund,
   isIn,
   isInfinitive,
   isSentenceInitial,
+  isUnambiguousSer,
   listAttachedPronouns,
+  skipBackward,
   skipForward,
   type Token,
 } from '../../analysis';
-import { CONJUNCTIONS, PRONOUNS, VERBS } from '../../data/wordClasses';
+import { CONJUNCTIONS, NOUNS, PRONOUNS, VERBS } from '../../data/wordClasses';
 import { SUBJECT_PRONOUNS } from '../../lexicon/pronouns';
 import { prependWord, replaceToken } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
@@ -31,7 +34,7 @@ function checkGerundSubject(gerund: Token): Finding | undefined {
   const opensClause = isSentenceInitial(gerund) || isAnyOf(gerund.previous, 'que', CONJUNCTIONS.contrastOrCause);
   const verb = findNextToken(gerund, anyOf(isFiniteVerb, isDelimiter, 'que', 'como'));
   const hasOtherSubject = isInfinitive(skipForward(verb, isAdverb, isAdjective)) || isIn(verb.next, PRONOUNS.cleft);
-  if (!opensClause || !isAnyOf(verb, 'es', 'era') || hasOtherSubject) return undefined;
+  if (!opensClause || !isIn(verb, VERBS.serWithClauseSubject) || hasOtherSubject) return undefined;
   return createFinding('gerundSubject', replaceToken(gerund, getInfinitiveForm(gerund)), { verb });
 }
 
@@ -48,14 +51,23 @@ function checkProgressive(verb: Token): Finding | undefined {
 
 /** A gerund needs estar to be the main verb: yo estudiando español. */
 function checkMissingAuxiliary(gerund: Token): Finding | undefined {
-  const subject =
-    isGerund(gerund) && isFirstToken(gerund.previous) ? SUBJECT_PRONOUNS.get(gerund.previous.word) : undefined;
+  const opensSentence = isBoundary(skipBackward(gerund.previous, isAdverb, ','));
+  const subject = isGerund(gerund) && opensSentence ? SUBJECT_PRONOUNS.get(gerund.previous.word) : undefined;
   if (!subject || hasNextToken(gerund, anyOf(isFiniteVerb, isGerund, '!'))) return undefined;
   return createFinding('missingEstar', prependWord(getVerbForms('estar', 'present', subject.person)[0], gerund));
+}
+
+/** An activity that a noun names is an infinitive: mi pasatiempo es nadando. */
+function checkGerundPredicate(gerund: Token): Finding | undefined {
+  const copula = gerund.previous;
+  const subject = isGerund(gerund) && isUnambiguousSer(copula) ? findPreverbalPhrase(copula) : undefined;
+  if (!subject || !isIn(subject.head, NOUNS.pursuit)) return undefined;
+  return createFinding('infinitive', replaceToken(gerund, getInfinitiveForm(gerund)), { trigger: copula });
 }
 
 export const gerundRules: Rule[] = [
   { check: checkGerundSubject, tags: ['verb'] },
   { check: checkProgressive, tags: ['verb'] },
   { check: checkMissingAuxiliary, tags: ['verb'] },
+  { check: checkGerundPredicate, tags: ['verb'] },
 ];

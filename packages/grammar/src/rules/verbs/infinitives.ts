@@ -9,31 +9,31 @@ import {
   findSubordinator,
   getFiniteReading,
   getInfinitiveForm,
-  getLemma,
   getPerson,
-  hasAttachedPronoun,
+  getTense,
   hasNextToken,
   hasPreviousToken,
   isAdverb,
   isAnyOf,
   isClitic,
   isFiniteVerb,
+  isFollowedBy,
   isFormOf,
   isGerund,
   isIn,
   isInfinitive,
+  isName,
   isNoun,
   isPlainDeterminer,
   isPrecededBy,
-  isPreposition,
   isPunctuation,
   isSentenceInitial,
   isUnambiguousFiniteVerb,
-  isUnknown,
+  isUnambiguousSer,
   isVerb,
   matchBefore,
+  skipBackward,
   skipForward,
-  substituteVerb,
   type Token,
 } from '../../analysis';
 import { ADJECTIVES, ADVERBS, CONJUNCTIONS, NOUNS, PREPOSITIONS, PRONOUNS, VERBS } from '../../data/wordClasses';
@@ -48,7 +48,8 @@ function requireInfinitive(verb: Token, triggerStart = verb.previous): Finding |
 
 /** A verb after a preposition is an infinitive: para comiendo, voy a duermo. */
 function checkVerbAfterPreposition(verb: Token): Finding | undefined {
-  const followsPreposition = isPreposition(verb.previous) && isIn(verb.previous, PREPOSITIONS.beforeInfinitive);
+  const followsPreposition =
+    isIn(verb.previous, PREPOSITIONS.beforeInfinitive) && !isAnyOf(verb.previous, isVerb, isNoun, isName);
   if (!followsPreposition || isIn(verb, VERBS.elapsedTime)) return undefined;
   return isGerund(verb) || isUnambiguousFiniteVerb(verb) ? requireInfinitive(verb) : undefined;
 }
@@ -76,7 +77,7 @@ function mayOpenSentence(verb: Token, modal: Token): boolean {
 /** A main verb may follow modal (lo que quiero es leer), but not in a question (¿dónde puedo compro?). */
 function mayEndSubordinateClause(modal: Token): boolean {
   const subordinator = findSubordinator(modal);
-  return subordinator !== undefined && !isIn(subordinator, PRONOUNS.interrogative);
+  return subordinator !== undefined && (!isIn(subordinator, PRONOUNS.interrogative) || isUnambiguousSer(modal.next));
 }
 
 /** When modal has an object, a gerund after it gives the manner: lo logré estudiando, lo que puedo leyendo. */
@@ -87,7 +88,7 @@ function hasOwnObject(modal: Token): boolean {
 /** A modal or a verb of liking takes an infinitive: puedo hablo, me gusta leyendo. */
 function checkVerbAfterModal(verb: Token, { mode }: RuleContext): Finding | undefined {
   const modal = verb.previous;
-  if (!isFiniteVerb(modal) || !isAnyOf(modal, VERBS.modal, VERBS.liking)) return undefined;
+  if (!isAnyOf(modal, VERBS.modal, VERBS.liking) || (!isFiniteVerb(modal) && !isGerund(verb))) return undefined;
   if (isGerund(verb)) return hasOwnObject(modal) ? undefined : requireInfinitive(verb);
   const mayBeMainVerb = mayEndSubordinateClause(modal) || (mode === 'speech' && mayOpenSentence(verb, modal));
   return isUnambiguousFiniteVerb(verb) && !mayBeMainVerb ? requireInfinitive(verb) : undefined;
@@ -144,16 +145,6 @@ function checkQueBeforeInfinitive(conjunction: Token): Finding | undefined {
   return createFinding('infinitive', deleteToken(conjunction), { trigger });
 }
 
-/** A verb that is coordinated with a conjugated one is conjugated too: cenamos juntos y hablar mucho. */
-function checkCoordinatedInfinitive(token: Token): Finding | undefined {
-  if (token.previous.word !== 'y' || !isInfinitive(token) || hasAttachedPronoun(token)) return undefined;
-  const verb = findPreviousToken(token, isVerb);
-  const isOnlyVerb = !hasPreviousToken(verb, isVerb) && !hasNextToken(token, isFiniteVerb);
-  const mayEndList = hasPreviousToken(token, anyOf(PREPOSITIONS.infinitiveListing, ':', isUnknown));
-  if (!isFiniteVerb(verb) || !isIn(verb, VERBS.activity) || !isOnlyVerb || mayEndList) return undefined;
-  return createFinding('coordinatedVerb', replaceToken(token, substituteVerb(verb, getLemma(token))), { verb });
-}
-
 function followsInfinitivePreposition(token: Token): boolean {
   return (
     isPrecededBy(token, 'sin') || isPrecededBy(token, ADVERBS.relativeTime, 'de') || isPrecededBy(token, 'ir', 'a')
@@ -169,6 +160,18 @@ function checkPronounAndVerbAfterPreposition(verb: Token): Finding | undefined {
   return createFinding('infinitive', edit, { trigger: pronoun.previous });
 }
 
+/** What the speaker wants to do is an infinitive, and not a clause: quiero que yo voy, espero puedo. */
+function checkClauseWithSameSubject(verb: Token, { mode }: RuleContext): Finding | undefined {
+  const mainVerb = skipBackward(verb, 'que', 'yo');
+  if (!isIn(mainVerb, VERBS.wishing) || getPerson(mainVerb) !== '1s' || findSubordinator(mainVerb)) return undefined;
+  if (getPerson(verb) !== '1s' || getTense(verb) !== 'present' || isFollowedBy(verb, 'a', isInfinitive))
+    return undefined;
+  if (mode === 'speech' && mainVerb.next.word !== 'que') return undefined;
+  return createFinding('infinitive', replaceTokens(mainVerb.next, verb, getInfinitiveForm(verb)), {
+    trigger: mainVerb,
+  });
+}
+
 export const infinitiveRules: Rule[] = [
   { check: checkVerbAfterPreposition, tags: ['verb'] },
   { check: checkVerbAfterObligation, tags: ['verb'] },
@@ -177,6 +180,7 @@ export const infinitiveRules: Rule[] = [
   { check: checkCoordinatedGerund, tags: ['verb'] },
   { check: checkGerundAfterTimeAdverb, tags: ['verb'] },
   { check: checkQueBeforeInfinitive, tags: ['conjunction'] },
-  { check: checkCoordinatedInfinitive, tags: ['verb'] },
+
   { check: checkPronounAndVerbAfterPreposition, tags: ['verb'] },
+  { check: checkClauseWithSameSubject, tags: ['verb'] },
 ];

@@ -4,6 +4,7 @@ import {
   anyOf,
   canBeThirdPerson,
   findConjugatedVerb,
+  findFirstInfinitive,
   findNextToken,
   findPreviousToken,
   findSubject,
@@ -44,9 +45,10 @@ import { createFinding, type Finding, type Rule } from '../rule';
 
 /** Returns the person who does the action of verb: salgo, quiero salir, me gusta salir. */
 function findAgentPerson(verb: Token): PersonOrVos | undefined {
-  const [experiencer] = matchBefore(verb, ANY_TOKEN, VERBS.liking);
+  const firstVerb = isInfinitive(verb) ? findFirstInfinitive(verb) : verb;
+  const [experiencer] = matchBefore(firstVerb, ANY_TOKEN, VERBS.liking);
   if (experiencer && isInfinitive(verb)) return getDativePerson(experiencer.word);
-  const conjugatedVerb = findConjugatedVerb(verb);
+  const conjugatedVerb = findConjugatedVerb(firstVerb);
   if (!conjugatedVerb || isClitic(conjugatedVerb.previous)) return undefined;
   return findSubject(conjugatedVerb)?.person ?? getPerson(conjugatedVerb);
 }
@@ -88,8 +90,8 @@ function requiresPronoun(verb: Token, infinitive: string): boolean {
   if (infinitive === 'sentir') return isFeltState(complement) && !verb.word.startsWith('sienta');
   if (infinitive === 'llamar') return verb.word === 'llamo' && isName(complement) && isDelimiter(complement.next);
   if (infinitive === 'graduar' && complement.word === 'en') return true;
-  if (VERBS.routine.has(infinitive))
-    return isFirstPerson(findAgentPerson(verb)) && excludesObject(complement, infinitive);
+  if (VERBS.routine.has(infinitive) && isFirstPerson(findAgentPerson(verb)) && excludesObject(complement, infinitive))
+    return true;
 
   if (PRONOMINAL_PREPOSITIONS.get(infinitive) !== removeContractedArticle(complement.word)) return false;
   if (VERBS.pronominalWithHumanSubject.has(infinitive)) return hasHumanSubject(verb);
@@ -122,10 +124,11 @@ function findVerbBeforePurpose({ previous: preposition }: Token): Token | undefi
 }
 
 function findAgentPronoun(infinitive: Token): string | undefined {
-  const [experiencer] = matchBefore(infinitive, ANY_TOKEN, VERBS.liking);
+  const firstInfinitive = findFirstInfinitive(infinitive);
+  const [experiencer] = matchBefore(firstInfinitive, ANY_TOKEN, VERBS.liking);
   if (experiencer) return experiencer.word;
-  const verb = findConjugatedVerb(infinitive) ?? findVerbBeforePurpose(infinitive);
-  const person = verb && !canBeThirdPerson(verb) ? getPerson(verb) : undefined;
+  const verb = findConjugatedVerb(firstInfinitive) ?? findVerbBeforePurpose(firstInfinitive);
+  const person = verb && (canBeThirdPerson(verb) ? findSubject(verb)?.person : getPerson(verb));
   return person && REFLEXIVE_PRONOUNS[person];
 }
 

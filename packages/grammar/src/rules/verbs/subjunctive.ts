@@ -1,183 +1,137 @@
 import type { Tense } from '@coach/spanish';
 import {
   anyOf,
+  BOUNDARY,
   canBeSubjunctive,
+  findConjugatedVerb,
+  findHeadNoun,
   findMainVerb,
   findNextClauseVerb,
+  findNextToken,
+  findPhraseEndingAt,
+  findPreviousClauseVerb,
   findPreviousToken,
   findSubject,
   getFiniteReading,
+  getPerson,
   getTense,
-  hasPerson,
-  hasPreviousToken,
-  hasTense,
-  isAdverb,
-  isAnyOf,
-  isBoundary,
-  isDelimiter,
-  isDerivedAdverb,
-  isDeterminer,
+  isClauseBoundary,
   isFiniteVerb,
   isFollowedBy,
   isFormOf,
   isIn,
-  isLikelySubjunctive,
-  isName,
-  isNoun,
-  isPerfectParticiple,
-  isPrecededBy,
-  listTokens,
-  matchAfter,
+  isInfinitive,
+  isPastTense,
+  isPlural,
+  isVerb,
   matchPhrase,
   mayOpenQuestion,
-  noneOf,
   reconjugateVerb,
   skipBackward,
-  skipForward,
   type FiniteReading,
+  type NounPhrase,
   type Token,
 } from '../../analysis';
-import { ADJECTIVES, ADVERBS, MARKERS, PHRASES, PRONOUNS, VERBS } from '../../data/wordClasses';
-import { getPhraseText, replaceToken } from '../edits';
+import { ADVERBS, DETERMINERS, MARKERS, NOUNS, PHRASES, PREPOSITIONS, VERBS } from '../../data/wordClasses';
+import { getPhraseText, replaceToken, type Edit } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
+import { findTrigger } from './subjunctiveTriggers';
 
 /** The tenses that put a dependent subjunctive in the imperfect. */
 const PAST_TENSES = new Set<Tense | undefined>(['preterite', 'imperfect', 'conditional', 'imperfectSubjunctive']);
-
-interface Trigger {
-  firstToken: Token;
-  lastToken: Token;
-  /** The verb whose tense decides that of the subjunctive. */
-  mainVerb: Token;
-}
-
-function findConjunctionTrigger(token: Token): Trigger | undefined {
-  const conjunction = matchPhrase(token, PHRASES.subjunctiveTrigger);
-  if (!conjunction) return undefined;
-  // "Para que" may be the question "para qué" without its accent.
-  const mayBeQuestion =
-    token.previous.word === ',' ? mayOpenQuestion(token) : isAnyOf(token.previous, isDelimiter, 'saber');
-  if (token.word === 'para' && mayBeQuestion) return undefined;
-  return { firstToken: token, lastToken: conjunction.lastToken, mainVerb: findPreviousToken(token, isFiniteVerb) };
-}
-
-function findVerbTrigger(verb: Token): Trigger | undefined {
-  const lastToken = isFormOf(verb, 'alegrar') ? skipForward(verb, 'de') : verb.next;
-  if (lastToken.word !== 'que') return undefined;
-  if (isIn(verb, VERBS.ownBelief) && isPrecededBy(verb, noneOf('¿'), 'no'))
-    return { firstToken: verb.previous, lastToken, mainVerb: verb };
-
-  const isDeniedDoubt = isFormOf(verb, 'dudar') && hasPreviousToken(verb, anyOf('no', MARKERS.negative, 'quién'), 5);
-  const isTrigger = isIn(verb, VERBS.subjunctiveTrigger) && !isDeniedDoubt && !isIn(verb, VERBS.waitCommand);
-  return isTrigger ? { firstToken: verb, lastToken, mainVerb: verb } : undefined;
-}
-
-function opensComparison(adjective: Token): boolean {
-  const { word, previous } = adjective;
-  if (isAnyOf(previous, ADVERBS.comparative, 'tan')) return true;
-  return word === 'mejor' && (isFollowedBy(adjective, 'que', isDeterminer) || findSubject(previous) !== undefined);
-}
-
-function findAdjectiveTrigger(adjective: Token): Trigger | undefined {
-  if (adjective.next.word !== 'que' || !isIn(adjective, ADJECTIVES.subjunctiveTrigger)) return undefined;
-  const copula = skipBackward(adjective, isAdverb);
-  if (!isFormOf(copula, 'ser') || opensComparison(adjective)) return undefined;
-  return { firstToken: copula, lastToken: adjective.next, mainVerb: copula };
-}
-
-/** Whether a bare "que" after emotion gives its cause, unlike in "el miedo que tengo" and "tan feliz que lloro". */
-function isFeltEmotion(emotion: Token): boolean {
-  const verb = skipBackward(emotion, 'muy', 'mucho');
-  return isAnyOf(verb, 'estar', 'tener') && !isLikelySubjunctive(verb);
-}
-
-function findEmotionTrigger(emotion: Token): Trigger | undefined {
-  if (!isIn(emotion, MARKERS.emotionBeforeDeQue)) return undefined;
-  const lastToken =
-    matchAfter(emotion, 'de', 'que')[1] ?? (isFeltEmotion(emotion) ? matchAfter(emotion, 'que')[0] : undefined);
-  return lastToken && { firstToken: emotion, lastToken, mainVerb: findPreviousToken(emotion, isFiniteVerb) };
-}
 
 function getIndicativeReading(verb: Token): FiniteReading | undefined {
   return canBeSubjunctive(verb) ? undefined : getFiniteReading(verb);
 }
 
+function conjugateSubjunctive(verb: Token, mainVerb: Token): Edit {
+  const reading = getIndicativeReading(verb);
+  const isPast = PAST_TENSES.has(reading?.tense) || PAST_TENSES.has(getTense(mainVerb));
+  return replaceToken(
+    verb,
+    reading && reconjugateVerb(reading, { tense: isPast ? 'imperfectSubjunctive' : 'presentSubjunctive' }),
+  );
+}
+
+/** Returns the verb of the clause after conjunction, which an adverbial with a comma may open: que, algún día, … */
+function findDependentVerb(conjunction: Token): Token | undefined {
+  const adverbialEnd = findNextToken(conjunction.next, anyOf(isFiniteVerb, isClauseBoundary), 6);
+  const hasAdverbial = adverbialEnd.word === ',' && !isVerb(conjunction.next);
+  return findNextClauseVerb(conjunction) ?? (hasAdverbial ? findNextClauseVerb(adverbialEnd) : undefined);
+}
+
+/** Esperar also means "to expect" (esperaba que vendría), and hacer with one subject "to pretend" (hago que leo). */
+function mayTakeIndicative(mainVerb: Token, verb: Token): boolean {
+  if (isFormOf(mainVerb, 'esperar')) return getTense(verb) === 'conditional';
+  return (
+    isFormOf(mainVerb, 'hacer') &&
+    getPerson(verb) === getPerson(findConjugatedVerb(mainVerb) ?? verb) &&
+    !findSubject(verb)
+  );
+}
+
 /** A clause of wish, doubt, evaluation or purpose takes the subjunctive: quiero que vienes. */
 function checkTrigger(token: Token): Finding | undefined {
-  const trigger =
-    findConjunctionTrigger(token) ?? findVerbTrigger(token) ?? findAdjectiveTrigger(token) ?? findEmotionTrigger(token);
-  const verb = trigger && findNextClauseVerb(trigger.lastToken);
-  const reading = verb && getIndicativeReading(verb);
-  if (!trigger || !verb || !reading) return undefined;
-  // Esperar in the sense of "expect" takes the conditional: esperaba que vendría.
-  if (isFormOf(token, 'esperar') && reading.tense === 'conditional') return undefined;
+  const trigger = findTrigger(token);
+  const verb = trigger && findDependentVerb(trigger.lastToken);
 
-  const isPast = PAST_TENSES.has(reading.tense) || PAST_TENSES.has(getTense(trigger.mainVerb));
-  const tense = isPast ? 'imperfectSubjunctive' : 'presentSubjunctive';
-  const edit = replaceToken(verb, reconjugateVerb(reading, { tense }));
+  if (!trigger || !verb || mayTakeIndicative(token, verb)) return undefined;
+
+  const edit = conjugateSubjunctive(verb, trigger.mainVerb);
   return createFinding('subjunctiveTrigger', edit, { trigger: getPhraseText(trigger.firstToken, trigger.lastToken) });
 }
 
-/** A time clause about the future takes the present subjunctive: cuando tengo tiempo viajaré. */
-function checkFutureTimeClause(conjunction: Token): Finding | undefined {
-  if (conjunction.word !== 'cuando' || mayOpenQuestion(conjunction) || isFormOf(conjunction.previous, 'ser'))
+/** Whether the object of verb does not exist: no tengo amigos, no hay nadie. */
+function deniesObject(verb: Token, { firstToken, head }: NounPhrase): boolean {
+  const isNonspecific = isIn(firstToken, MARKERS.negative) || (firstToken === head && isPlural(head));
+  return isNonspecific && isIn(verb, VERBS.existence) && isIn(verb.previous, ADVERBS.negative);
+}
+
+/** Whether the object of verb is only wished for: me gustaría un trabajo, quiero tener un piso. */
+function wishesForObject(verb: Token, { firstToken }: NounPhrase): boolean {
+  if (!isIn(firstToken, DETERMINERS.indefinite)) return false;
+  if (!isInfinitive(verb)) return isIn(verb, VERBS.liking) && getTense(verb) === 'conditional';
+  return verb.word === 'tener' && isIn(skipBackward(verb, 'a'), VERBS.wishing);
+}
+
+/** A relative clause about something denied or wished for takes the subjunctive: no hay nadie que sabe. */
+function checkUnrealAntecedent(relative: Token): Finding | undefined {
+  const antecedent = relative.word === 'que' ? findPhraseEndingAt(relative.previous) : undefined;
+  const governor = antecedent?.firstToken.previous;
+  if (!antecedent || !governor || !(deniesObject(governor, antecedent) || wishesForObject(governor, antecedent)))
     return undefined;
-  const verb = findNextClauseVerb(conjunction);
+  const verb = isIn(antecedent.head, NOUNS.clauseTaking) ? undefined : findNextClauseVerb(relative);
+  if (!verb || getTense(verb) === 'preterite') return undefined;
+  const edit = conjugateSubjunctive(verb, findPreviousToken(relative, isFiniteVerb));
+  return createFinding('unrealAntecedent', edit, { antecedent: antecedent.head });
+}
+
+/** Whether mainVerb states a plan, and verb an event that happens once, so that the two describe no habit. */
+function plansAfterMilestone(mainVerb: Token, verb: Token): boolean {
+  const isPlan = isIn(mainVerb, VERBS.wishing) && getPerson(verb) === '1s';
+  const endsSchool = isIn(verb, VERBS.schooling) && isIn(findHeadNoun(verb.next) ?? BOUNDARY, NOUNS.school);
+  return isPlan && !isPastTense(mainVerb) && (endsSchool || isIn(verb, VERBS.milestone) || isFollowedBy(verb, 'mayor'));
+}
+
+/** A time clause about the future takes the present subjunctive: cuando tengo tiempo viajaré. */
+function checkFutureTimeClause(firstToken: Token): Finding | undefined {
+  const conjunction = matchPhrase(firstToken, PHRASES.timeConjunction);
+  if (!conjunction || mayOpenQuestion(firstToken) || isFormOf(firstToken.previous, 'ser')) return undefined;
+  const verb = isIn(conjunction.lastToken.next, PREPOSITIONS.formsOfA)
+    ? undefined
+    : findNextClauseVerb(conjunction.lastToken);
   const reading = verb && getIndicativeReading(verb);
   if (!verb || (reading?.tense !== 'future' && reading?.tense !== 'present')) return undefined;
-  if (getTense(findMainVerb(conjunction, verb)) !== 'future') return undefined;
+  const mainVerb = findMainVerb(firstToken, verb);
+  // A future in a subordinate clause may be a conjecture about a habit.
+  const isPrediction = getTense(mainVerb) === 'future' && findPreviousClauseVerb(mainVerb).word !== 'que';
+  if (!isPrediction && !plansAfterMilestone(mainVerb, verb)) return undefined;
   const form = reconjugateVerb(reading, { tense: 'presentSubjunctive' });
-  return createFinding('futureTimeClause', replaceToken(verb, form));
-}
-
-/** A main clause that cannot be a command takes the indicative: mi madre trabaje mucho. */
-function checkMainClauseSubjunctive(verb: Token): Finding | undefined {
-  const reading = getFiniteReading(verb);
-  if (reading?.tense !== 'presentSubjunctive' || hasTense(verb, 'present')) return undefined;
-  const subject = findSubject(verb);
-  if (!subject?.isHuman || isNoun(subject.firstToken) || isAnyOf(subject.head, isName, PRONOUNS.commandSubject))
-    return undefined;
-  const opensSentence = isBoundary(skipBackward(subject.firstToken, isAdverb, ','));
-  if (!opensSentence || hasPreviousToken(verb, MARKERS.subjunctiveLicensor)) return undefined;
-  const form = reconjugateVerb(reading, { tense: 'present', person: subject.person });
-  return createFinding('mainClauseSubjunctive', replaceToken(verb, form));
-}
-
-/** Whether conjunction follows a belief or a certainty that nothing earlier denies or questions. */
-function followsAssertion(conjunction: Token): boolean {
-  const { previous } = conjunction;
-  const isAssertion =
-    isIn(previous, VERBS.ownBelief) ||
-    (isIn(previous, ADJECTIVES.certainty) && skipBackward(previous, 'muy').word === 'es');
-  return isAssertion && !hasPreviousToken(previous, anyOf(MARKERS.negativeLicensor, isDerivedAdverb, 'menos'));
-}
-
-/** What the speaker holds true takes the indicative: creo que sea fácil. */
-function checkAssertedClause(conjunction: Token): Finding | undefined {
-  const verb =
-    conjunction.word === 'que' && followsAssertion(conjunction) ? findNextClauseVerb(conjunction) : undefined;
-  const reading = verb && getFiniteReading(verb);
-  if (!verb || reading?.tense !== 'presentSubjunctive' || hasTense(verb, 'present')) return undefined;
-  const isLicensed = listTokens(conjunction.next, verb).some(anyOf(MARKERS.subjunctiveLicensor));
-  if (isLicensed || isAnyOf(verb.next, MARKERS.afterIndependentSubjunctive, 'cual') || verb.word === 'pese')
-    return undefined;
-
-  // The first and the third person share one subjunctive form, so with no subject either may be meant.
-  const subject = findSubject(verb);
-  const persons = !subject && hasPerson(verb, '1s') ? (['3s', '1s'] as const) : [subject?.person ?? reading.person];
-  const [form, ...alternatives] = persons.flatMap(
-    (person) => reconjugateVerb(reading, { tense: 'present', person }) ?? [],
-  );
-  const edit =
-    form === 'ha' && !isPerfectParticiple(verb.next)
-      ? replaceToken(verb, 'hay')
-      : replaceToken(verb, form, alternatives);
-  return createFinding('mainClauseSubjunctive', edit);
+  return createFinding('futureTimeClause', replaceToken(verb, form), { conjunction: conjunction.text });
 }
 
 export const subjunctiveRules: Rule[] = [
   { check: checkTrigger },
-  { check: checkFutureTimeClause, tags: ['conjunction'] },
-  { check: checkMainClauseSubjunctive, tags: ['verb'] },
-  { check: checkAssertedClause, tags: ['conjunction'] },
+  { check: checkFutureTimeClause },
+  { check: checkUnrealAntecedent, tags: ['conjunction'] },
 ];

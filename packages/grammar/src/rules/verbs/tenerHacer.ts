@@ -1,13 +1,18 @@
 import type { Tense } from '@coach/spanish';
 import {
   anyOf,
+  BOUNDARY,
   findPreverbalToken,
   findSubject,
+  findSubordinator,
   getFiniteReading,
   getTense,
   hasHumanSubject,
+  hasNextToken,
+  hasObjectPronoun,
   isAdjective,
   isAnyOf,
+  isClauseBoundary,
   isDelimiter,
   isFiniteVerb,
   isFollowedBy,
@@ -21,7 +26,7 @@ import {
   skipForward,
   type Token,
 } from '../../analysis';
-import { ADJECTIVES, MARKERS, NOUNS, VERBS } from '../../data/wordClasses';
+import { ADJECTIVES, ADVERBS, MARKERS, NOUNS, VERBS } from '../../data/wordClasses';
 import { replaceToken, replaceVerb } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
 
@@ -73,8 +78,23 @@ function checkWeather(verb: Token): Finding | undefined {
   return createFinding('weather', replaceToken(verb, form), { noun });
 }
 
+/** A state that is an adjective takes estar: tengo cansado. With an object pronoun, tener is correct: me tiene harto. */
+function checkTenerWithState(verb: Token): Finding | undefined {
+  const adjective = isFormOf(verb, 'tener') && !hasObjectPronoun(verb) ? skipForward(verb, ADVERBS.degree) : BOUNDARY;
+  if (
+    !isAdjective(adjective) ||
+    !isAnyOf(adjective, ADJECTIVES.mood, ADJECTIVES.emotion) ||
+    !isClauseBoundary(adjective.next)
+  )
+    return undefined;
+  return findSubordinator(verb)?.word === 'que' || hasNextToken(adjective, 'a', 3)
+    ? undefined
+    : createFinding('state', replaceVerb(verb, 'estar'), { state: adjective });
+}
+
 export const tenerHacerRules: Rule[] = [
   { check: checkAge, tags: ['verb'] },
   { check: checkSensation, tags: ['verb'] },
   { check: checkWeather, tags: ['verb'] },
+  { check: checkTenerWithState, tags: ['verb'] },
 ];

@@ -16,6 +16,7 @@ import {
   isClauseBoundary,
   isConjunction,
   isDeterminer,
+  isFiniteReading,
   isFirstToken,
   isFormOf,
   isIn,
@@ -25,12 +26,15 @@ import {
   isPrecededBy,
   isPreposition,
   isSentenceEnd,
+  isSubjectPronoun,
   isVerb,
   matchPhrase,
   reconjugateVerb,
+  skipBackward,
+  skipForward,
   type Token,
 } from '../../analysis';
-import { NOUNS, PHRASES, PREPOSITIONS, VERBS } from '../../data/wordClasses';
+import { ADVERBS, DETERMINERS, NOUNS, PHRASES, PREPOSITIONS, VERBS } from '../../data/wordClasses';
 import { replaceToken } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
 
@@ -83,14 +87,28 @@ function checkPresentAfterPastPeriod(conjunction: Token): Finding | undefined {
   if (!copula || !isFormOf(copula, 'ser') || !hasTense(copula, 'imperfect')) return undefined;
   const age = findNextToken(copula, NOUNS.youth, 3);
   const verb = findVerbAfterAdverbial(age);
-  if (!verb || getTense(verb) !== 'present' || hasTense(verb, 'preterite')) return undefined;
+  // The conditional is a calque of the habitual "would".
+  if (!verb || !(getTense(verb) === 'present' || getTense(verb) === 'conditional') || hasTense(verb, 'preterite'))
+    return undefined;
   // The present may comment on the memory: cuando era niño, recuerdo que…
   if (isIn(verb, VERBS.framing) || hasNextToken(verb, isPastTense)) return undefined;
   return requireTense(verb, 'imperfect', `cuando ${copula.word} ${age.word}`);
+}
+
+/** An age of life is the background of a story, and takes the imperfect: cuando fui niño. */
+function checkPreteriteOfPastPeriod(copula: Token): Finding | undefined {
+  const reading = copula.entry.verbs
+    .filter(isFiniteReading)
+    .find(({ infinitive, tense }) => infinitive === 'ser' && tense === 'preterite');
+  if (!reading || skipBackward(copula, isSubjectPronoun).word !== 'cuando') return undefined;
+  const age = skipForward(copula, ADVERBS.degree, DETERMINERS.indefiniteSingular);
+  const edit = replaceToken(copula, reconjugateVerb(reading, { tense: 'imperfect' }));
+  return isIn(age, NOUNS.youth) && !isAnyOf(age.next, 'a', 'al', 'de') ? createFinding('pastPeriod', edit) : undefined;
 }
 
 export const tenseRules: Rule[] = [
   { check: checkPastTimePhrase, tags: ['adverb', 'determiner'] },
   { check: checkFutureTimePhrase, tags: ['adverb', 'determiner', 'noun', 'adjective'] },
   { check: checkPresentAfterPastPeriod, tags: ['conjunction'] },
+  { check: checkPreteriteOfPastPeriod, tags: ['verb'] },
 ];

@@ -9,12 +9,16 @@ import {
   canBePreposition,
   canBeVerb,
   findSubject,
+  getFiniteReading,
   hasAttachedPronoun,
   hasNextToken,
   hasPreviousToken,
+  isAdverb,
+  isAnyOf,
+  isBoundary,
+  isClitic,
   isCommandReading,
   isFiniteVerb,
-  isFirstToken,
   isIn,
   isInfinitive,
   isListed,
@@ -24,9 +28,10 @@ import {
   isPrecededBy,
   isSentenceInitial,
   isVerb,
+  skipBackward,
   type Token,
 } from '../../analysis';
-import { DETERMINERS, VERBS } from '../../data/wordClasses';
+import { CONJUNCTIONS, DETERMINERS, VERBS } from '../../data/wordClasses';
 import { getContextPenalty, isMisspelled } from '../../spelling/context';
 import { hasDiacritics, isCapitalized } from '../../text/orthography';
 import { prependWord, replaceToken } from '../edits';
@@ -93,8 +98,8 @@ function isWrongAfterAuxiliary(token: Token): boolean {
 /** The auxiliary haber takes the invariable past participle: he comer, han llegados. */
 function checkPerfectParticiple(token: Token): Finding | undefined {
   const auxiliary = token.previous;
-  const [reading] = token.entry.verbs;
-  if (!reading || !isPerfectAuxiliary(auxiliary) || !isWrongAfterAuxiliary(token)) return undefined;
+  const reading = isPerfectAuxiliary(auxiliary) ? (getFiniteReading(token) ?? token.entry.verbs[0]) : undefined;
+  if (!reading || !isWrongAfterAuxiliary(token)) return undefined;
   if (hasAttachedPronoun(token) || isName(token)) return undefined;
   const participle = conjugateVerb(reading.infinitive)?.pastParticiple[0];
   return createFinding('perfectParticiple', replaceToken(token, participle), { auxiliary });
@@ -110,9 +115,10 @@ function isVerbalParticiple(participle: Token): boolean {
 /** A participle needs haber to be the main verb: ella dicho que no, yo nunca estado allí. */
 function checkBareParticiple(participle: Token): Finding | undefined {
   if (!canBePerfectParticiple(participle) || isVerb(participle.previous) || isFiniteVerb(participle)) return undefined;
-  const subject = isVerbalParticiple(participle) ? findSubject(participle) : undefined;
-  if (!subject?.isHuman || !isFirstToken(subject.firstToken) || isName(subject.head)) return undefined;
-  if (participle.next.word !== 'que' && hasNextToken(participle, isFiniteVerb, 5)) return undefined;
+  const subject = isVerbalParticiple(participle) || isClitic(participle.previous) ? findSubject(participle) : undefined;
+  if (!subject?.isHuman || isName(subject.head)) return undefined;
+  const opensClause = isAnyOf(skipBackward(subject.firstToken, isAdverb), isBoundary, CONJUNCTIONS.contrastOrCause);
+  if (!opensClause || (participle.next.word !== 'que' && hasNextToken(participle, isFiniteVerb, 5))) return undefined;
   return createFinding('missingHaber', prependWord(getVerbForms('haber', 'present', subject.person)[0], participle));
 }
 

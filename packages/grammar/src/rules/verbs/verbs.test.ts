@@ -18,6 +18,15 @@ describe('identity takes ser, and a state or a location estar', () => {
     ['Estar un actor es difícil.', 'Ser un actor es difícil.'],
     ['Estoy irlandés.', 'Soy irlandés.'],
     ['Mi padre está médico.', 'Mi padre es médico.'],
+    ['Mi colegio es al lado del parque.', 'Mi colegio está al lado del parque.'],
+    ['Mi casa es a cinco minutos del centro.', 'Mi casa está a cinco minutos del centro.'],
+    ['Hoy soy triste.', 'Hoy estoy triste.'],
+    ['Me gusta ser en casa.', 'Me gusta estar en casa.'],
+    ['El examen está el lunes.', 'El examen es el lunes.'],
+    ['Estoy el mayor de mi familia.', 'Soy el mayor de mi familia.'],
+    ['La mesa está de madera.', 'La mesa es de madera.'],
+    ['Hoy está martes.', 'Hoy es martes.'],
+    ['Ya está muy tarde.', 'Ya es muy tarde.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['ser_estar'] });
   });
@@ -36,6 +45,12 @@ describe('identity takes ser, and a state or a location estar', () => {
     'Soy en el fondo tímido.',
     'Estábamos mis padres y yo en la playa.',
     'Hoy estás muy español.',
+    'La fiesta es al lado del parque.',
+    'Se fue muy contento.',
+    'Hoy estás trabajador.',
+    'Allí estaba el mayor.',
+    'Yo estaba la mayor parte del día solo.',
+    'El libro es aburrido de leer.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -94,6 +109,7 @@ describe('an irregular verb keeps its irregular forms', () => {
     ['Ayer andé mucho.', 'Ayer anduve mucho.'],
     ['He escribido un poema.', 'He escrito un poema.'],
     ['Habemos comido ya.', 'Hemos comido ya.'],
+    ['Ayer yo traducí la carta.', 'Ayer yo traduje la carta.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['verb.irregular'] });
   });
@@ -139,6 +155,9 @@ describe('a verb after a preposition or a modal is an infinitive', () => {
     ['Me gusta compra ropa.', 'Me gusta comprar ropa.'],
     ['Tengo ganas de hablo.', 'Tengo ganas de hablar.'],
     ['Es hora de preparo la cena.', 'Es hora de preparar la cena.'],
+    ['Al llego a casa, descanso.', 'Al llegar a casa, descanso.'],
+    ['Quiero que voy a Lima.', 'Quiero ir a Lima.'],
+    ['Mi pasatiempo es nadando.', 'Mi pasatiempo es nadar.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['infinitive'] });
   });
@@ -156,6 +175,7 @@ describe('a verb after a preposition or a modal is an infinitive', () => {
     'Lo que a mi hermana más le gusta es bailar.',
     'Lo logré estudiando mucho.',
     'El único amigo que tengo que vive lejos es Luis.',
+    'Lo que me gusta es leer.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -180,6 +200,7 @@ describe('a compound tense is haber and an invariable participle', () => {
     ['Hemos comer ya.', 'Hemos comido ya.'],
     ['Ellas han llegadas tarde.', 'Ellas han llegado tarde.'],
     ['Yo nunca estado en Perú.', 'Yo nunca he estado en Perú.'],
+    ['He fue al cine.', 'He ido al cine.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['tense.compound'] });
   });
@@ -194,11 +215,23 @@ describe('a main verb has the indicative ending of its conjugation', () => {
     ['Ayer yo comé paella.', 'Ayer yo comí paella.'],
     ['Mi madre trabaje en un banco.', 'Mi madre trabaja en un banco.'],
     ['Cenamos juntos y hablar mucho.', 'Cenamos juntos y hablamos mucho.'],
+    ['Los quiero porque ellos sean amables.', 'Los quiero porque ellos son amables.'],
+    ['Mis tíos llegaran mañana.', 'Mis tíos llegarán mañana.'],
+    ['Escucho música mientras cocinar.', 'Escucho música mientras cocino.'],
+    ['Me gustar el mar.', 'Me gusta el mar.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['verb.ending'] });
   });
 
-  it.each(['Quizá mi madre trabaje hoy.', 'Quiero paz y dormir bien.'])('accepts %s', async (text) => {
+  it.each([
+    'Quizá mi madre trabaje hoy.',
+    'Quiero paz y dormir bien.',
+    'Los interesados pasen por secretaría.',
+    'Mi madre quisiera venir.',
+    'Estoy feliz porque hayas venido.',
+    'Solo porque seas mayor no mandas.',
+    'Cuando viajar era caro, nadie salía.',
+  ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
 });
@@ -212,6 +245,8 @@ describe('a pronominal verb takes the pronoun of its subject', () => {
     ['Me gusta relajar en casa.', 'Me gusta relajarme en casa.'],
     ['Ellos burlan de mí.', 'Ellos se burlan de mí.'],
     ['Corro para relajarse.', 'Corro para relajarme.'],
+    ['Vamos a nadar y relajarse.', 'Vamos a nadar y relajarnos.'],
+    ['Comunico con mis primos cada día.', 'Me comunico con mis primos cada día.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['verb.reflexive'] });
   });
@@ -236,6 +271,12 @@ describe('a clause of wish, doubt, evaluation or purpose takes the subjunctive',
     ['No creo que llueve.', 'No creo que llueva.'],
     ['Te llamé para que lo sabes.', 'Te llamé para que lo supieras.'],
     ['Cuando termino, te llamaré.', 'Cuando termine, te llamaré.'],
+    ['No tengo amigos que hablan ruso.', 'No tengo amigos que hablen ruso.'],
+    ['Quiero tener un piso que tiene terraza.', 'Quiero tener un piso que tenga terraza.'],
+    ['Te llamaré en cuanto llego.', 'Te llamaré en cuanto llegue.'],
+    ['Espero que, algún día, vienes.', 'Espero que, algún día, vengas.'],
+    ['Es una pena que llueve.', 'Es una pena que llueva.'],
+    ['El ruido hace que los niños lloran.', 'El ruido hace que los niños lloren.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['subjunctive'] });
   });
@@ -245,6 +286,11 @@ describe('a clause of wish, doubt, evaluation or purpose takes the subjunctive',
     'No dudo que tienes razón.',
     'Cuando termino, me voy a casa.',
     'Es tan raro que nadie lo entiende.',
+    'Quiero encontrar una foto que tengo por aquí.',
+    '¿Cuánto hace que vives aquí?',
+    'Hace que no me ve.',
+    'Cuando crecen, los niños quieren ser libres.',
+    'En cuanto a eso, iré mañana.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -258,6 +304,7 @@ describe('a condition takes the present or the imperfect subjunctive', () => {
     ['Habla como si es el jefe.', 'Habla como si fuera el jefe.'],
     ['Si tenga tiempo, iré.', 'Si tengo tiempo, iré.'],
     ['Si habrá sitio, iremos.', 'Si hay sitio, iremos.'],
+    ['Si tuviera dinero, compraré un barco.', 'Si tuviera dinero, compraría un barco.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['si_clause'] });
   });
@@ -267,6 +314,7 @@ describe('a condition takes the present or the imperfect subjunctive', () => {
     'Me preguntó si tendría tiempo.',
     'Si tienes fiebre, deberías descansar.',
     'Actúa como si nada y se va.',
+    'Si lloviera, el acto se suspenderá.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -308,6 +356,19 @@ describe('an emotion takes the subjunctive, and an assertion the indicative', ()
     'Creo que quizá tengan razón.',
     'Creo que hagas lo que hagas te irá bien.',
   ])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});
+
+describe('an age of life takes the imperfect', () => {
+  it.each([['Cuando fui pequeño, jugaba mucho.', 'Cuando era pequeño, jugaba mucho.']])(
+    'corrects %s',
+    async (text, expected) => {
+      expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['tense.preterite_imperfect'] });
+    },
+  );
+
+  it.each(['Cuando fui a Lima, llovió.'])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
 });

@@ -75,3 +75,16 @@ describe('ser takes neither an adverb nor a conjugated verb as its predicate', (
     },
   );
 });
+
+describe('a verb takes "bien", and a noun "bueno"', () => {
+  it.each([
+    ['Canta muy bueno.', 'Canta muy bien.'],
+    ['Es un bien amigo.', 'Es un buen amigo.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['word_choice'] });
+  });
+
+  it.each(['Es un bien común.'])('accepts %s', async (text) => {
+    expect(await findMatches(text)).toEqual([]);
+  });
+});

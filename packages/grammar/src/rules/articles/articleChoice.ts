@@ -1,23 +1,34 @@
 import {
+  anyOf,
   BOUNDARY,
   findFollowingNoun,
+  findHeadNoun,
   getLemma,
+  hasHumanSubject,
   isAnyOf,
   isBoundary,
+  isDelimiter,
   isDeterminer,
   isFollowedBy,
+  isFormOf,
   isIn,
   isInfinitive,
   isName,
+  isNoun,
   isNumeral,
+  isPlural,
+  isPrecededBy,
   isPreposition,
+  isSentenceEnd,
   isSentenceInitial,
   matchAfter,
+  matchBefore,
   noneOf,
   skipForward,
   type Token,
 } from '../../analysis';
-import { ADJECTIVES, DETERMINERS, NOUNS, VERBS } from '../../data/wordClasses';
+import { ADJECTIVES, CONJUNCTIONS, DETERMINERS, NOUNS, VERBS } from '../../data/wordClasses';
+import { removeContractedArticle } from '../../lexicon/functionWords';
 import { deleteLeadingToken, deleteToken, replaceToken, replaceTokens } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
 
@@ -71,18 +82,63 @@ function checkRedundantArticle(article: Token): Finding | undefined {
   return createFinding('determinerPair', deleteLeadingToken(article), { firstWord: article, secondWord: article.next });
 }
 
+/** Whether the quantifier before article counts the noun after it: hay muchas las playas. */
+function followsAmount(article: Token): boolean {
+  const [, quantifier] = matchBefore(article, anyOf('haber', 'tener'), DETERMINERS.largeAmount);
+  return (
+    quantifier !== undefined && isPlural(quantifier) && isPlural(article) && !isAnyOf(article.next, NOUNS.time, 'que')
+  );
+}
+
 /** A noun phrase has one definite determiner: del el parque, sus los libros. */
 function checkSecondArticle(article: Token): Finding | undefined {
   const { word, previous } = article;
   if (!isIn(article, DETERMINERS.definite) || !isDeterminer(previous)) return undefined;
-  if (!isIn(previous, DETERMINERS.neverPronoun) && previous.word !== word) return undefined;
-  return createFinding('determinerPair', deleteToken(article), { firstWord: previous, secondWord: article });
+  if (!isAnyOf(previous, DETERMINERS.neverPronoun, word) && !followsAmount(article)) return undefined;
+  const isContracted = isIn(previous, DETERMINERS.contracted) && word !== 'el';
+  const edit = isContracted ? replaceToken(previous, removeContractedArticle(previous.word)) : deleteToken(article);
+  return createFinding('determinerPair', edit, { firstWord: previous, secondWord: article });
 }
 
-export const articleRules: Rule[] = [
+/** Whether nothing describes noun, or a second profession that is coordinated with it. */
+function isUnmodified(noun: Token): boolean {
+  const [, secondNoun] = matchAfter(noun, 'y', isNoun);
+  if (secondNoun) return isDelimiter(secondNoun.next);
+  return (
+    isAnyOf(noun.next, isSentenceEnd, CONJUNCTIONS.chaining, 'cuando') ||
+    isFollowedBy(noun, anyOf('en', 'para'), noneOf(isNoun))
+  );
+}
+
+/** A profession or an affiliation with no modifier takes no article: mi madre es una enfermera. */
+function checkArticleBeforeProfession(article: Token): Finding | undefined {
+  const { previous: governor, next: noun } = article;
+  if (!isIn(article, DETERMINERS.indefiniteSingular) || !isIn(noun, NOUNS.profession) || !isUnmodified(noun))
+    return undefined;
+  // The phrase may identify a stranger (¿quién llama? Es un médico), deny an identity, or praise the listener.
+  const statesRole =
+    isFormOf(governor, 'ser') &&
+    hasHumanSubject(governor) &&
+    governor.previous.word !== 'no' &&
+    governor.word !== 'eres';
+  if (noun.next.word === '!' || !(statesRole || isPrecededBy(article, 'trabajar', 'como'))) return undefined;
+  return createFinding('bareProfession', deleteLeadingToken(article), { noun });
+}
+
+/** "Al" holds a preposition, and so follows no other: en al parque, a al cine. */
+function checkContractionAfterPreposition(article: Token): Finding | undefined {
+  const { word, previous } = article;
+  if (word !== 'al' || !isAnyOf(previous, 'a', 'en', 'con') || !findHeadNoun(article)) return undefined;
+  const edit = previous.word === 'a' ? deleteLeadingToken(previous) : replaceToken(article, 'el');
+  return createFinding('determinerPair', edit, { firstWord: previous, secondWord: article });
+}
+
+export const articleChoiceRules: Rule[] = [
   { check: checkRedundantArticle, tags: ['determiner'] },
   { check: checkNeuterArticle, tags: ['determiner'] },
   { check: checkWeekday, tags: ['preposition'] },
   { check: checkDate, tags: ['preposition'] },
   { check: checkSecondArticle, tags: ['determiner'] },
+  { check: checkArticleBeforeProfession, tags: ['determiner'] },
+  { check: checkContractionAfterPreposition, tags: ['determiner'] },
 ];

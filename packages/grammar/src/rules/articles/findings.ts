@@ -1,0 +1,48 @@
+import {
+  findPreviousItem,
+  getDefiniteArticle,
+  getIndefiniteArticle,
+  hasKnownFeatures,
+  isIn,
+  type Token,
+} from '../../analysis';
+import { DETERMINERS, PREPOSITIONS } from '../../data/wordClasses';
+import { CONTRACTIONS } from '../../lexicon/functionWords';
+import { prependWord, replaceToken, type Edit } from '../edits';
+import { createFinding, type Finding } from '../rule';
+
+function prependArticle(article: string | undefined, firstToken: Token): string | undefined {
+  return article && `${article} ${firstToken.word}`;
+}
+
+/** Inserts the definite article of noun at the start of its phrase. A guessed gender gives no replacement. */
+export function insertArticle(noun: Token, firstToken = noun): Edit {
+  const article = hasKnownFeatures(noun) ? getDefiniteArticle(noun) : undefined;
+  const contraction = article === 'el' ? CONTRACTIONS.get(firstToken.previous.word) : undefined;
+  return contraction ? replaceToken(firstToken.previous, contraction) : prependWord(article, firstToken);
+}
+
+export function requireArticle(noun: Token): Finding | undefined {
+  return createFinding('requiredArticle', insertArticle(noun), { noun, previousWord: noun.previous });
+}
+
+/** Offers both articles, since only the writer knows whether the referent of noun is new. */
+export function requireEitherArticle(noun: Token): Finding | undefined {
+  const { previous } = noun;
+  const [indefinitePhrase, definitePhrase] = [getIndefiniteArticle(noun), getDefiniteArticle(noun)].map((article) =>
+    prependArticle(article, noun),
+  );
+  if (!indefinitePhrase || !definitePhrase) return requireArticle(noun);
+  const contraction = definitePhrase.startsWith('el ') ? CONTRACTIONS.get(previous.word) : undefined;
+  const edit = contraction
+    ? replaceToken(previous, `${previous.word} un`, [contraction])
+    : replaceToken(noun, indefinitePhrase, [definitePhrase]);
+  return createFinding('requiredArticle', edit, { noun, previousWord: previous });
+}
+
+/** Nouns with the same gender and number, or with one complement, may share an article: el pan y queso. */
+export function sharesArticle(noun: Token): boolean {
+  const article = findPreviousItem(noun);
+  if (!article || !isIn(article, DETERMINERS.definite)) return false;
+  return getDefiniteArticle(noun) === article.word || isIn(noun.next, PREPOSITIONS.formsOfDe);
+}

@@ -1,0 +1,107 @@
+import {
+  BOUNDARY,
+  findController,
+  findFavorite,
+  findHeadNoun,
+  getFeatures,
+  getLemma,
+  hasHumanSubject,
+  hasNextToken,
+  isAdjective,
+  isAdverb,
+  isAnyOf,
+  isDeterminer,
+  isFollowedBy,
+  isFormOf,
+  isIn,
+  isInfinitive,
+  isNoun,
+  isPersonNoun,
+  isSingular,
+  skipBackward,
+  type Token,
+} from '../../analysis';
+import { ADJECTIVES, ADVERBS, NOUNS } from '../../data/wordClasses';
+import { GENDERS, inflectNominal } from '../../lexicon/inflection';
+import { getPhraseText, prependWord, replaceToken } from '../edits';
+import { createFinding, type Finding, type Rule, type RuleContext } from '../rule';
+import { insertArticle, sharesArticle } from './findings';
+
+/** A favourite takes an article: mi deporte favorito es tenis. */
+function checkFavoriteNoun(noun: Token): Finding | undefined {
+  const isDescription = isAnyOf(noun, isPersonNoun, NOUNS.bareAfterSer);
+  const favorite = isDescription || sharesArticle(noun) ? undefined : findFavorite(noun);
+  return favorite && createFinding('favoriteArticle', insertArticle(noun), { noun, favorite });
+}
+
+/** The name of a colour is a masculine noun: mi color favorito es azul. */
+function checkFavoriteColor(color: Token): Finding | undefined {
+  const favorite = isIn(color, ADJECTIVES.color) ? findFavorite(color) : undefined;
+  if (!favorite || ![favorite.previous, favorite.next].map(getLemma).includes('color')) return undefined;
+  return createFinding('favoriteArticle', prependWord('el', color), { noun: color, favorite });
+}
+
+/** Whether the phrase after lastToken is the group in which a superlative ranks its noun: del mundo, en mi clase. */
+function precedesRankedGroup(lastToken: Token): boolean {
+  const determiner = isAnyOf(lastToken.next, 'de', 'en') ? lastToken.next.next : lastToken.next;
+  return isDeterminer(determiner) && isIn(findHeadNoun(determiner) ?? BOUNDARY, NOUNS.rankedGroup);
+}
+
+/** A superlative before its noun takes an article: es mejor jugador del mundo. */
+function checkSuperlativeArticle(adjective: Token): Finding | undefined {
+  const noun = adjective.next;
+  if (!isIn(adjective, ADJECTIVES.ranking) || !isNoun(noun) || !precedesRankedGroup(noun)) return undefined;
+  if (!isFormOf(skipBackward(adjective, isAdverb), 'ser') || hasNextToken(noun, 'que', 4)) return undefined;
+  return createFinding('definitePhrase', insertArticle(noun, adjective), { phrase: getPhraseText(adjective, noun) });
+}
+
+/** A superlative with no noun takes an article too: soy menor de mi familia, fue primera en llegar. */
+function checkBareSuperlative(adjective: Token): Finding | undefined {
+  const copula = skipBackward(adjective, ADVERBS.preverbal);
+  // With "en", a comparative that gives no age compares two settings: el ruido es mayor en la ciudad.
+  const givesAge = isIn(adjective, ADJECTIVES.sizeComparative) && hasHumanSubject(copula);
+  const isRanked = adjective.next.word === 'en' ? givesAge : isIn(adjective, ADJECTIVES.irregularComparative);
+  const isOrdinal = isIn(adjective, ADJECTIVES.ordinal) && isFollowedBy(adjective, 'en', isInfinitive);
+  if (
+    !isFormOf(copula, 'ser') ||
+    !isSingular(adjective) ||
+    !(isOrdinal || (isRanked && precedesRankedGroup(adjective)))
+  )
+    return undefined;
+  const gender = getFeatures(adjective).gender ?? findController(copula)?.gender;
+  const [phrase, ...alternatives] = (gender ? [gender] : GENDERS).map(
+    (value) => `${value === 'feminine' ? 'la' : 'el'} ${adjective.word}`,
+  );
+  return createFinding('definitePhrase', replaceToken(adjective, phrase, alternatives), {
+    phrase: getPhraseText(adjective, adjective.next),
+  });
+}
+
+/** A superlative with "más" takes an article: es más alto de la clase, es chico más alto de la clase. */
+function checkSuperlativeWithMas(adverb: Token, { lexicon }: RuleContext): Finding | undefined {
+  const { previous, next: adjective } = adverb;
+  if (
+    adverb.word !== 'más' ||
+    !isAdjective(adjective) ||
+    adjective.next.word === 'en' ||
+    !precedesRankedGroup(adjective)
+  )
+    return undefined;
+  const firstToken = isNoun(previous) ? previous : adverb;
+  const { gender, number } = getFeatures(isNoun(previous) ? previous : adjective);
+  if (!gender || !isFormOf(firstToken.previous, 'ser') || isIn(adjective, ADJECTIVES.takingDeComplement))
+    return undefined;
+  const { determiner } = lexicon.getEntry('el');
+  const article = determiner && inflectNominal(determiner, { gender, number });
+  return createFinding('definitePhrase', prependWord(article, firstToken), {
+    phrase: getPhraseText(adverb, adjective.next),
+  });
+}
+
+export const predicateArticleRules: Rule[] = [
+  { check: checkFavoriteColor, tags: ['adjective', 'noun'] },
+  { check: checkFavoriteNoun, tags: ['noun'] },
+  { check: checkSuperlativeArticle, tags: ['adjective'] },
+  { check: checkBareSuperlative, tags: ['adjective'] },
+  { check: checkSuperlativeWithMas, tags: ['adverb'] },
+];

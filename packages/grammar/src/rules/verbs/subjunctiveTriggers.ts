@@ -1,0 +1,131 @@
+import {
+  anyOf,
+  findHeadNoun,
+  findPreviousToken,
+  findSubject,
+  hasNextToken,
+  hasObjectPronoun,
+  hasPreviousToken,
+  isAdverb,
+  isAnyOf,
+  isDelimiter,
+  isDeterminer,
+  isFiniteVerb,
+  isFollowedBy,
+  isFormOf,
+  isIn,
+  isInfinitive,
+  isLikelySubjunctive,
+  isPrecededBy,
+  matchAfter,
+  matchBefore,
+  matchPhrase,
+  mayOpenQuestion,
+  noneOf,
+  skipBackward,
+  skipForward,
+  type Token,
+} from '../../analysis';
+import {
+  ADJECTIVES,
+  ADVERBS,
+  DETERMINERS,
+  MARKERS,
+  NOUNS,
+  PHRASES,
+  PREPOSITIONS,
+  PRONOUNS,
+  VERBS,
+} from '../../data/wordClasses';
+
+export interface Trigger {
+  firstToken: Token;
+  lastToken: Token;
+  /** The verb whose tense decides that of the subjunctive. */
+  mainVerb: Token;
+}
+
+function findConjunctionTrigger(token: Token): Trigger | undefined {
+  const conjunction = matchPhrase(token, PHRASES.subjunctiveTrigger);
+  if (!conjunction) return undefined;
+  // "Para que" may be the question "para qué" without its accent.
+  const mayBeQuestion =
+    token.previous.word === ',' ? mayOpenQuestion(token) : isAnyOf(token.previous, isDelimiter, 'saber');
+  const isLeadingQuestion = token.word === 'no' && hasNextToken(token, '?');
+  const endsRelativeClause = token.word === 'puede' && isPrecededBy(token, 'lo', 'que');
+  if ((token.word === 'para' && mayBeQuestion) || isLeadingQuestion || endsRelativeClause) return undefined;
+  return { firstToken: token, lastToken: conjunction.lastToken, mainVerb: findPreviousToken(token, isFiniteVerb) };
+}
+
+/** Returns the token that may open the clause of verb, after its preposition or the person that it addresses. */
+function findClauseOpener(verb: Token): Token {
+  if (isFormOf(verb, 'alegrar')) return skipForward(verb, 'de');
+  const isAddressed = isIn(verb, VERBS.influence) && isIn(verb.next, PREPOSITIONS.formsOfA);
+  const addressee = isAddressed ? findHeadNoun(skipForward(verb, 'a')) : undefined;
+  const isOnlyClause = addressee && !hasNextToken(addressee.next, anyOf('que', isInfinitive));
+  return isOnlyClause ? addressee.next : skipForward(verb, ADVERBS.largeQuantity);
+}
+
+/** "Que" after hacer may instead follow a time or a comparison: ¿cuánto hace que vives aquí? */
+function isCausativeHacer(verb: Token): boolean {
+  if (verb.next.word !== 'que' || !isFormOf(verb, 'hacer') || hasObjectPronoun(verb)) return false;
+  return !hasPreviousToken(verb, anyOf(PRONOUNS.interrogative, MARKERS.comparative, NOUNS.time, 'que'), 4);
+}
+
+function findVerbTrigger(verb: Token): Trigger | undefined {
+  const lastToken = findClauseOpener(verb);
+  if (lastToken.word !== 'que') return undefined;
+  if (isIn(verb, VERBS.ownBelief) && isPrecededBy(verb, noneOf('¿'), 'no'))
+    return { firstToken: verb.previous, lastToken, mainVerb: verb };
+
+  const isDeniedDoubt = isFormOf(verb, 'dudar') && hasPreviousToken(verb, anyOf('no', MARKERS.negative, 'quién'), 5);
+  const isTrigger =
+    isAnyOf(verb, VERBS.subjunctiveTrigger, isCausativeHacer) && !isDeniedDoubt && !isIn(verb, VERBS.waitCommand);
+  return isTrigger ? { firstToken: verb, lastToken, mainVerb: verb } : undefined;
+}
+
+function opensComparison(adjective: Token): boolean {
+  const { word, previous } = adjective;
+  if (isAnyOf(previous, ADVERBS.comparative, 'tan')) return true;
+  return word === 'mejor' && (isFollowedBy(adjective, 'que', isDeterminer) || findSubject(previous) !== undefined);
+}
+
+function findAdjectiveTrigger(adjective: Token): Trigger | undefined {
+  if (adjective.next.word !== 'que' || !isIn(adjective, ADJECTIVES.subjunctiveTrigger)) return undefined;
+  const copula = skipBackward(adjective, isAdverb);
+  if (!isFormOf(copula, 'ser') || opensComparison(adjective)) return undefined;
+  return { firstToken: copula, lastToken: adjective.next, mainVerb: copula };
+}
+
+/** Whether a bare "que" after emotion gives its cause, unlike in "el miedo que tengo" and "tan feliz que lloro". */
+function isFeltEmotion(emotion: Token): boolean {
+  const verb = skipBackward(emotion, 'muy', 'mucho', 'un', 'poco', 'de');
+  return isAnyOf(verb, 'estar', 'sentir', 'tener') && !isLikelySubjunctive(verb);
+}
+
+function findEmotionTrigger(emotion: Token): Trigger | undefined {
+  if (!isIn(emotion, MARKERS.emotionBeforeDeQue)) return undefined;
+  const lastToken =
+    matchAfter(emotion, 'de', 'que')[1] ?? (isFeltEmotion(emotion) ? matchAfter(emotion, 'que')[0] : undefined);
+  return lastToken && { firstToken: emotion, lastToken, mainVerb: findPreviousToken(emotion, isFiniteVerb) };
+}
+
+/** A noun may evaluate a clause as an adjective does: es una pena que. */
+function findNounTrigger(noun: Token): Trigger | undefined {
+  const [copula] =
+    noun.next.word === 'que' && isIn(noun, NOUNS.subjunctiveTrigger)
+      ? matchBefore(noun, 'ser', DETERMINERS.indefiniteSingular)
+      : [];
+  return copula && { firstToken: copula, lastToken: noun.next, mainVerb: copula };
+}
+
+/** Returns the expression with token as its main word, when the clause after it takes the subjunctive. */
+export function findTrigger(token: Token): Trigger | undefined {
+  return (
+    findConjunctionTrigger(token) ??
+    findVerbTrigger(token) ??
+    findAdjectiveTrigger(token) ??
+    findEmotionTrigger(token) ??
+    findNounTrigger(token)
+  );
+}
