@@ -65,16 +65,16 @@ function convertAddress(
 ): string[] {
   const person = address.person as PersonOrVos;
   const convertClitic = (clitic: string, isReflexive: boolean): string =>
-    clitic === 'te' ? (isReflexive ? address.reflexivePronoun : objectPronoun) : clitic;
+    clitic === grammarWords.youClitic ? (isReflexive ? address.reflexivePronoun : objectPronoun) : clitic;
 
   return words.map((word, index) => {
-    if (word === 'te')
+    if (word === grammarWords.youClitic)
       return convertClitic(word, Boolean(tuReadings[isInClass(words[index + 1], 'clitics') ? index + 2 : index + 1]));
 
     const tuReading = tuReadings[index];
     const reading = tuReading
       ? { ...tuReading, person }
-      : listVerbReadings(word).find(({ pronouns }) => pronouns.includes('te'));
+      : listVerbReadings(word).find(({ pronouns }) => pronouns.includes(grammarWords.youClitic));
     if (!reading) return (address.words as Record<string, string>)[word] ?? word;
 
     const hasNoFiniteVerb = words.every((_, wordIndex) => listFiniteReadings(words, wordIndex).length === 0);

@@ -79,7 +79,7 @@ function hasOppositeGender(source: Headword, target: Headword): boolean {
 }
 
 function followsSer(words: string[], index: number): boolean {
-  return words.slice(Math.max(index - 2, 0), index).some((word) => listLemmas(word).includes('ser'));
+  return words.slice(Math.max(index - 2, 0), index).some((word) => listLemmas(word).includes(grammarWords.be));
 }
 
 /** Each way to replace the headword that starts at startIndex, with agreement. Results have the indexes of words. */

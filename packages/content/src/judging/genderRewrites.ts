@@ -1,3 +1,4 @@
+import grammarWords from '../../data/language/grammarWords.json';
 import { findOppositePersonNoun, flipAgreement, flipFollowingWords, isCopula, startsNounPhrase } from './agreement';
 import { hasEnglishWord, isInClass, listFiniteReadings, listLemmas, listVerbReadings, type SentenceKey } from './words';
 
@@ -22,7 +23,7 @@ export function rewriteGender(words: string[], key: SentenceKey): string[][] {
 
   return words.flatMap((word, index) => {
     if (isCopula(word)) {
-      const isPlainHacer = listLemmas(word).includes('hacer') && !isInClass(words[index - 1], 'clitics');
+      const isPlainHacer = listLemmas(word).includes(grammarWords.make) && !isInClass(words[index - 1], 'clitics');
       const hasObject = isPlainHacer || startsNounPhrase(words, index + 1);
       return !hasObject && describesParticipant(words, index, key) ? [flipFollowingWords(words, index + 1, false)] : [];
     }

@@ -94,7 +94,7 @@ function isValidOrder(clause: Phrase[], order: Phrase[], isQuestion: boolean): b
   const endsWithVerb =
     order.at(-1) === verbPhrase && !verbPhrase.words.some((word) => isInClass(word, 'questionWords'));
   if (endsWithVerb && isFormOfClass(verbPhrase.words.at(-1), 'linkingVerbs')) return false;
-  const endsWithBareVerb = endsWithVerb && verbPhrase.words.length === 1;
+  const endsWithBareVerb = endsWithVerb && verbPhrase.words.filter((word) => !isInClass(word, 'clitics')).length === 1;
   return clause
     .filter((phrase) => precedesVerb(clause, phrase) !== precedesVerb(order, phrase))
     .every((phrase) =>

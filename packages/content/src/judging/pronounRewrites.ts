@@ -39,7 +39,7 @@ export function rewriteOptionalPronouns(words: string[], key: SentenceKey, answe
     const clitics = words.slice(findCliticStart(words, verbIndex), verbIndex);
     const indexes = [...listPreverbalIndexes(words, verbIndex), ...(startsQuestion(words, 0) ? [0] : [])];
     if (
-      clitics.some((clitic) => clitic !== 'se') &&
+      clitics.some((clitic) => clitic !== grammarWords.reflexiveClitic) &&
       readings.some(({ infinitive }) => isInClass(infinitive, 'dativeVerbs'))
     ) {
       return promptPronouns
