@@ -32,6 +32,26 @@ describe('the subject of a question', () => {
     expect(findReferences(question, []).headwords).toEqual([headword]);
   });
 
+  it.each([
+    ['a foreign word with no cue', 'the taxi driver kept going on about an atasco', 'atasco'],
+    ['a word that opens the question', '¿Cuñado es el marido de mi hermana?', 'cuñado'],
+    ['a reported word, and not its speaker', 'el médico dijo tobillo y no sé qué es', 'tobillo'],
+    ['a reported word, and not its place', 'en la farmacia vi jarabe, qué es', 'jarabe'],
+    ['the word after a cue, and not one before it', 'mirando la carta, ¿qué son gambas?', 'gamba'],
+    ['the word after a cue in any tense', 'me pregunto qué significará abeja', 'abeja'],
+    ['the word before a guess at its meaning', '¿largo quiere decir grande?', 'largo'],
+    ['a small-talk word that is reported', 'mi vecina siempre dice vale, qué es eso', 'vale'],
+    ['a framing word between cues', 'How do you say word in Spanish?', 'palabra'],
+    ['a Portuguese word that looks Spanish', 'como se diz sobremesa em espanhol?', 'postre'],
+    ['the Spanish word among English ones that look Spanish', 'my son asked me once what pulpo means', 'pulpo'],
+  ])('is %s', (_, question, headword) => {
+    expect(findReferences(question, []).headwords).toEqual([headword]);
+  });
+
+  it('is not a nearby word when the dictionary lacks it', () => {
+    expect(findReferences('en el mercado vi "zurribumbia", ¿qué significa?', []).headwords).toEqual([]);
+  });
+
   it('is found for every A1 word', () => {
     const words = listItems('A1').filter(({ kind }) => kind !== 'phrase');
     const findHeadword = (es) =>
@@ -45,6 +65,16 @@ describe('the subject of a question', () => {
   });
 });
 
-it.each(['Creo que es un perro.', '¿Y tú?', 'Can my son come once a week?'])('finds no word in "%s"', (message) => {
+it.each([
+  'Creo que es un perro.',
+  '¿Y tú?',
+  '¿Te gusta la música?',
+  'Por ejemplo, juego al tenis.',
+  'Ayer vi una película.',
+  '¿Qué significa eso?',
+  'I support Real Madrid',
+  'eu gosto de música',
+  'Can my son come once a week?',
+])('finds no word in "%s"', (message) => {
   expect(findReferences(message, [])).toMatchObject({ headwords: [], itemIds: [], infinitives: [] });
 });

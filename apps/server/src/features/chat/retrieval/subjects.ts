@@ -1,125 +1,117 @@
 import { censorWord, getFrequencyBand, type MeaningLang, type Word } from '@coach/content';
 import type { UiLang } from '@coach/domain';
-import { detectQuestionLang, FRAMING_WORDS_BY_LANG, listQuestionSpans, type QuestionSpan } from './questionSpans';
-import { TENSE_PATTERNS } from './questionWords';
-import { findSpanishWords, findTranslations, isInVocabulary, listRespellings } from './wordSearch';
+import { normalizeForSearch } from '@coach/spanish';
+import { rateTranslationRequest } from './cues';
+import { areCoordinated, isSetApart, scoreContext } from './evidence';
+import { isContentWord, isWordOf, type Question, type Span } from './question';
+import { findSpanishWords, findTranslations, listRespellings } from './wordSearch';
 
-const QUOTING_SCORES = { whole: 10, part: 5, none: 0 };
-const FOREIGN_WORD_SCORE = 3;
-const CLAUSE_END_SCORE = 1;
-const SMALL_TALK_PENALTY = 4;
-const FRAMING_WORD_PENALTY = 2.5;
-const ANAPHOR_PENALTY = 10;
-/** A cue of this weight makes even a greeting the subject. */
-const STRONG_CUE_WEIGHT = 3;
+const MAX_SPAN_WORD_COUNT = 7;
+/** For a word that is foreign to the message, or whose translation the message asks for. */
+const LANGUAGE_SCORE = 5.5;
+const UNREQUESTED_TRANSLATION_SCORE = -3;
+/** A set phrase is likelier than one of its words. */
+const PHRASE_SCORE = 2;
+/** A mentioned word is mostly in its dictionary form, and a used one is inflected. */
+const HEADWORD_SCORE = 1.5;
 /** For each frequency band: of two otherwise equal words, a learner asks about the rarer. */
-const RARITY_SCORE = 0.1;
-/** A second subject scores at most this much less than the first. */
-const MAX_SCORE_GAP = 3;
+const RARITY_SCORE = 0.25;
+const MIN_SUBJECT_SCORE = 7.9;
+const MIN_SECOND_SUBJECT_SCORE = 5;
+/** A subject scores at most this much less than a word that the dictionary lacks. */
+const MAX_SCORE_GAP = 2;
 
 /** A word or phrase that a question is about. */
-export interface Subject {
-  span: QuestionSpan;
-  /** Never empty. The likeliest reading is first. */
+export interface Subject extends Reading {
+  span: Span;
+}
+
+interface Reading {
+  /** The likeliest is first. Empty when the dictionary lacks the text. */
   words: Word[];
   score: number;
 }
 
-interface Question {
-  lang: UiLang;
-  /** The languages in which a meaning is looked up, in order. */
-  meaningLangs: MeaningLang[];
-  asksForSpanish: boolean;
+function listSpans({ tokens }: Question): Span[] {
+  return tokens
+    .flatMap((_, startIndex) =>
+      tokens.slice(startIndex, startIndex + MAX_SPAN_WORD_COUNT).map((_, offset) => {
+        const endIndex = startIndex + offset + 1;
+        const spanTokens = tokens.slice(startIndex, endIndex);
+        return { startIndex, endIndex, tokens: spanTokens, text: spanTokens.map(({ text }) => text).join(' ') };
+      }),
+    )
+    .filter(
+      (span) => !span.tokens.slice(1).some(({ startsClause, quotationIndex }) => startsClause && quotationIndex < 0),
+    );
 }
 
-function isFraming({ keys }: QuestionSpan, { lang }: Question): boolean {
-  return keys.every(
-    (key) => FRAMING_WORDS_BY_LANG[lang].has(key) || TENSE_PATTERNS.some(([pattern]) => pattern.test(key)),
+function readAsSpanish(text: string, languageScore: number): Reading {
+  const words = findSpanishWords(text);
+  const headword = normalizeForSearch(words[0]?.es ?? '');
+  const phraseScore = text.includes(' ') && headword.includes(' ') ? PHRASE_SCORE : 0;
+  const headwordScore = headword.startsWith(normalizeForSearch(text)) ? HEADWORD_SCORE : 0;
+  return { words, score: languageScore + phraseScore + headwordScore };
+}
+
+function readAsMeaning(text: string, languageScore: number, firstLang: UiLang): Reading {
+  const langs: MeaningLang[] = firstLang === 'pt' ? ['pt', 'en'] : ['en', 'pt'];
+  const words = langs.flatMap((lang) => findTranslations(text, lang));
+  return { words, score: languageScore + (text.includes(' ') ? PHRASE_SCORE : 0) };
+}
+
+/** Reads text, which is span's own or a respelling of it, as Spanish or as a meaning to translate. */
+function readText(text: string, span: Span, question: Question, uiLang: UiLang): Reading {
+  const { lang } = question;
+  const isForeign = span.tokens.some((token) => !isWordOf(token, lang));
+  const spanish = readAsSpanish(text, isForeign && lang !== 'es' ? LANGUAGE_SCORE : 0);
+  const translationRequest = rateTranslationRequest(span, question);
+  const wantsTranslation = translationRequest > 0;
+  const unrequestedScore = lang === 'es' && isForeign ? 0 : UNREQUESTED_TRANSLATION_SCORE;
+  const meaning = readAsMeaning(
+    text,
+    wantsTranslation ? LANGUAGE_SCORE * translationRequest : unrequestedScore,
+    lang === 'es' ? uiLang : lang,
   );
+
+  const looksSpanish = lang === 'es' || isForeign;
+  const prefersMeaning = wantsTranslation && meaning.words.length > 0 && (lang === 'es' || !isForeign);
+  const isSpanish =
+    spanish.words.length > 0 && !prefersMeaning && (looksSpanish || (!wantsTranslation && isSetApart(span, question)));
+  return isSpanish ? spanish : meaning;
 }
 
-/** Whether span has a word that an English or Portuguese question's own language lacks. */
-function isForeign({ keys }: QuestionSpan, { lang }: Question): boolean {
-  return lang !== 'es' && keys.some((key) => !isInVocabulary(key, lang) && !FRAMING_WORDS_BY_LANG[lang].has(key));
-}
-
-function isPointedAt({ quoting, cueBefore, cueAfter }: QuestionSpan): boolean {
-  return quoting !== 'none' || cueBefore !== undefined || cueAfter !== undefined;
-}
-
-function hasStrongCue({ cueBefore }: QuestionSpan): boolean {
-  return (cueBefore?.weight ?? 0) >= STRONG_CUE_WEIGHT;
-}
-
-/** Whether both ends of span are marked, so that even a word like "no" or "thanks" is the subject. */
-function isEnclosed({ quoting, cueBefore, cueAfter, startIndex, endsClause }: QuestionSpan): boolean {
+function findRespelledWords(span: Span, question: Question, uiLang: UiLang): Word[] {
+  const isUnknown = span.tokens.every((token) => isContentWord(token) && !isWordOf(token, question.lang));
+  const respellings = isUnknown && span.tokens.length === 1 ? listRespellings(span.text) : [];
   return (
-    quoting === 'whole' ||
-    (cueBefore ? cueAfter !== undefined || endsClause : cueAfter !== undefined && startIndex === 0)
+    respellings.map((text) => readText(text, span, question, uiLang).words).find((words) => words.length > 0) ?? []
   );
 }
 
-function isMeaning({ cueBefore, cueAfter }: QuestionSpan, question: Question): boolean {
-  return question.asksForSpanish && cueBefore?.direction !== 'spanish' && cueAfter?.direction !== 'spanish';
+function evaluateSpan(span: Span, question: Question, uiLang: UiLang): Subject {
+  const contextScore = scoreContext(span, question);
+  const { words, score } = readText(span.text, span, question, uiLang);
+  if (words[0]) return { span, words, score: contextScore + score + RARITY_SCORE * getFrequencyBand(words[0]) };
+
+  const respelledWords = contextScore >= MIN_SUBJECT_SCORE ? findRespelledWords(span, question, uiLang) : [];
+  return { span, words: respelledWords, score: contextScore };
 }
 
-/** A word of the question's own language is read as Spanish only where the question asks what it means. */
-function lookUpSpan(span: QuestionSpan, question: Question): Word[] {
-  const translateText = (text: string): Word[] => question.meaningLangs.flatMap((lang) => findTranslations(text, lang));
-  const mayBeSpanish = question.lang === 'es' || isForeign(span, question);
-  const lookups = isMeaning(span, question)
-    ? [translateText, ...(mayBeSpanish ? [findSpanishWords] : [])]
-    : [findSpanishWords, ...(isEnclosed(span) || hasStrongCue(span) ? [translateText] : [])];
-  if (!mayBeSpanish && !isPointedAt(span) && !question.asksForSpanish) return [];
-
-  const lookUpTexts = (texts: string[]): Word[] | undefined =>
-    lookups.map((lookUp) => texts.flatMap(lookUp)).find((words) => words.length > 0);
-  const mayBeMistyped = mayBeSpanish && span.keys.length === 1 && isEnclosed(span);
-  return lookUpTexts([span.text]) ?? lookUpTexts(mayBeMistyped ? listRespellings(span.text) : []) ?? [];
-}
-
-function getPenalty(span: QuestionSpan, question: Question): number {
-  // With no cue after it, a run of framing words is more likely the question itself: what does it mean.
-  const framingPenalty = FRAMING_WORD_PENALTY * (span.cueAfter ? 1 : span.keys.length);
-  if (isFraming(span, question)) return span.isAnaphor ? ANAPHOR_PENALTY : framingPenalty;
-  return span.isSmallTalk && !hasStrongCue(span) ? SMALL_TALK_PENALTY : 0;
-}
-
-function scoreSpan(span: QuestionSpan, question: Question): number {
-  const { keys, quoting, cueBefore, cueAfter, endsClause } = span;
-  const cueScore = (cueBefore?.weight ?? 0) + (cueAfter?.weight ?? (cueBefore && endsClause ? CLAUSE_END_SCORE : 0));
-  const foreignScore = isForeign(span, question) && !isMeaning(span, question) ? FOREIGN_WORD_SCORE : 0;
-  return QUOTING_SCORES[quoting] + cueScore + foreignScore + keys.length - getPenalty(span, question);
-}
-
-function overlapsSpan(left: QuestionSpan, right: QuestionSpan): boolean {
-  return left.startIndex < right.endIndex && right.startIndex < left.endIndex;
-}
-
-/** What a question in English, Spanish or Portuguese is about, the likeliest first. */
-export function findSubjects(text: string, uiLang: UiLang): Subject[] {
-  const spans = listQuestionSpans(text);
-  const lang = detectQuestionLang(text, uiLang);
-  const question: Question = {
-    lang,
-    meaningLangs: (lang === 'es' ? uiLang : lang) === 'pt' ? ['pt', 'en'] : ['en', 'pt'],
-    asksForSpanish: spans.some(
-      ({ cueBefore, cueAfter }) => cueBefore?.direction === 'meaning' || cueAfter?.direction === 'meaning',
-    ),
-  };
-
-  const candidates = spans
-    .filter((span) => isEnclosed(span) || !(span.isSmallTalk || isFraming(span, question)))
-    .flatMap((span) => {
-      const words = lookUpSpan(span, question).filter(censorWord);
-      return words[0]
-        ? { span, words, score: scoreSpan(span, question) + RARITY_SCORE * getFrequencyBand(words[0]) }
-        : [];
-    })
+/** The one or two words that a message in English, Spanish or Portuguese asks about, the likelier first. */
+export function findSubjects(question: Question, uiLang: UiLang): Subject[] {
+  // An unknown word competes too, so that a question about it is not answered with a word beside it.
+  const candidates = listSpans(question)
+    .map((span) => evaluateSpan(span, question, uiLang))
+    .map((subject) => ({ ...subject, words: subject.words.filter(censorWord) }))
+    .filter(({ span, words }) => words.length > 0 || span.tokens.length === 1)
     .sort((left, right) => right.score - left.score);
-  const minScore = (candidates[0]?.score ?? 0) - MAX_SCORE_GAP;
-  return candidates.filter(
-    ({ span, score }, index) =>
-      score >= minScore && !candidates.slice(0, index).some((better) => overlapsSpan(better.span, span)),
+  const minScore = Math.max(MIN_SUBJECT_SCORE, (candidates[0]?.score ?? 0) - MAX_SCORE_GAP);
+  const [subject, ...otherSubjects] = candidates.filter(({ words }) => words.length > 0);
+  if (!subject || subject.score < minScore) return [];
+
+  const secondSubject = otherSubjects.find(
+    ({ span, score }) => score >= MIN_SECOND_SUBJECT_SCORE && areCoordinated(subject.span, span, question),
   );
+  return secondSubject ? [subject, secondSubject] : [subject];
 }

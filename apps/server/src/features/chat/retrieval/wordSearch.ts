@@ -21,11 +21,14 @@ import britishWords from './britishWords.json';
 const BRITISH_BY_AMERICAN_WORD = new Map(Object.entries(britishWords));
 const LEADING_ARTICLE_PATTERN = /^(el|la|los|las) /;
 const NOTE_PATTERN = /\([^)]*\)/g;
+const QUOTATION_PATTERN = /“[^”]*”/g;
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 const MIN_MISSPELLING_LENGTH = 4;
 const MAX_MISSPELLING_LENGTH = 20;
 /** In frequency bands: a word's main sense is a likelier translation than a later sense of a word of the same band. */
 const LATER_SENSE_PENALTY = 0.5;
+
+const UNCOMMON_BAND = 6;
 
 const getAllWords = createLazyGetter(listAllWords);
 
@@ -53,10 +56,12 @@ function listSenseTerms(meaning: string): string[] {
   return meaning.replace(NOTE_PATTERN, '').split(';');
 }
 
-/** The words of the meanings and of the examples' translations. */
+/** The words of the meanings and of the examples' translations, without the Spanish that they quote. */
 function collectVocabulary(lang: MeaningLang): Set<string> {
   const texts = getAllWords().map((word) => ('id' in word ? `${word[lang]} ${word.example[lang]}` : word[lang]));
-  return new Set(normalizeForSearch(texts.join(' ').replace(NOTE_PATTERN, '')).split(' '));
+  return new Set(
+    normalizeForSearch(texts.join(' ').replace(NOTE_PATTERN, '').replace(QUOTATION_PATTERN, '')).split(' '),
+  );
 }
 
 const getHeadwordIndex = createLazyGetter(() =>
@@ -86,7 +91,7 @@ export function findSpanishWords(text: string): Word[] {
   const headwordMatches = findByHeadword(text);
   const exactMatches = headwordMatches.filter(({ es }) => normalizeWords(es) === text);
   const words = [
-    ...exactMatches.filter((word) => 'id' in word),
+    ...exactMatches.filter((word) => getFrequencyBand(word) < UNCOMMON_BAND),
     ...(tail.length > 0 ? findByHeadword(`${text} de`) : []),
     // With its article, a noun would be read as a pronoun and a verb: la cuenta.
     ...findGlosses(text.replace(LEADING_ARTICLE_PATTERN, '')).map(({ entry }) => entry),
@@ -107,7 +112,7 @@ export function findTranslations(text: string, lang: MeaningLang): Word[] {
     return [...words.filter((word) => 'id' in word), ...words];
   };
   const lemmas = listMeaningLemmas(normalizeForSearch(text)).sort((left, right) => right.length - left.length);
-  return [text, ...lemmas].flatMap(findByTerm);
+  return [text, ...lemmas, `${text}s`].flatMap(findByTerm);
 }
 
 /** What a mistyped word may stand for, the likeliest first: a wrongly built verb form, the same sound, or one slip. */

@@ -1,0 +1,123 @@
+import { CUE_CLASSES, scoreCues } from './cues';
+import { hasClass, isContentWord, type Question, type Span, type Token } from './question';
+import { overlapsRange, SPANISH_CUE_CLASSES, type WordClass } from './wordClasses';
+
+/** About what one weak cue gives the span right beside it. */
+const MIN_POINTING_SCORE = 2.5;
+
+const EVIDENCE_WEIGHTS: [(span: Span, question: Question) => boolean, number][] = [
+  [isQuoted, 3],
+  [fillsQuotation, 4],
+  [(_, question) => question.isInterrogative, 2.5],
+  [(_, question) => question.asksAboutLanguage, 2.5],
+  [endsClause, 1],
+  [lacksArticle, 1],
+  [isOnlyContent, 1.5],
+  [isRepeated, 1],
+  [isSetting, -2],
+  [isName, -3],
+  [isFraming, -2],
+  [(span) => consistsOf(span, 'fillers', 'articles', 'questionWords'), -3.5],
+  [splitsFrame, -5],
+  [isUnmarkedFraming, -6],
+  [(span) => consistsOf(span, 'anaphors'), -6],
+];
+
+function isPlainFunctionWord({ classes }: Token): boolean {
+  return classes.length > 0 && classes.every((wordClass) => wordClass === 'functionWords' || wordClass === 'articles');
+}
+
+function isQuoted({ tokens }: Span): boolean {
+  return tokens.every(({ quotationIndex }) => quotationIndex >= 0);
+}
+
+function fillsQuotation(span: Span, { tokens }: Question): boolean {
+  const quotedTokens = tokens.filter(({ quotationIndex }) => quotationIndex === span.tokens[0]?.quotationIndex);
+  return isQuoted(span) && quotedTokens.length === span.tokens.length;
+}
+
+function isName(span: Span): boolean {
+  return !isQuoted(span) && span.tokens.every(({ isCapitalized, startsClause }) => isCapitalized && !startsClause);
+}
+
+function endsClause({ endIndex }: Span, { tokens }: Question): boolean {
+  return (
+    tokens.slice(endIndex).find((token) => token.startsClause || !hasClass(token, 'fillers'))?.startsClause ?? true
+  );
+}
+
+/** A mentioned noun stands bare where a used one has an article: "vi zanahoria" against "vi la zanahoria". */
+function lacksArticle({ startIndex }: Span, { tokens }: Question): boolean {
+  return ![tokens[startIndex - 1], tokens[startIndex]].some((token) => hasClass(token, 'articles'));
+}
+
+function isOnlyContent(span: Span, { tokens }: Question): boolean {
+  return tokens.filter(isContentWord).every((token) => span.tokens.includes(token));
+}
+
+function isRepeated(span: Span, { tokens }: Question): boolean {
+  return tokens.filter((token) => isContentWord(token) && token.text === span.text).length > 1;
+}
+
+/** Whether span tells where a word was met or who said it: "at the market", "the waiter said". */
+function isSetting(span: Span, question: Question): boolean {
+  const { startIndex, endIndex } = span;
+  const { tokens } = question;
+  const previousToken = tokens.slice(0, startIndex).findLast((token) => !hasClass(token, 'articles'));
+  const nextToken = tokens.slice(endIndex).find((token) => token.startsClause || !isPlainFunctionWord(token));
+  const isSpeaker = !lacksArticle(span, question) && hasClass(nextToken, 'reportCues') && !nextToken?.startsClause;
+  return isSpeaker || hasClass(previousToken, 'settingWords');
+}
+
+function isFraming(span: Span, question: Question): boolean {
+  return !span.tokens.some(isContentWord) && !fillsQuotation(span, question);
+}
+
+/** Whether span takes only a part of a framing phrase, as "go in" does in "how do you say go in Spanish". */
+function splitsFrame(span: Span, { matches }: Question): boolean {
+  return matches.some(
+    (match) => overlapsRange(match, span) && (match.startIndex < span.startIndex || match.endIndex > span.endIndex),
+  );
+}
+
+/** A framing word such as "no" or "thanks" can be the subject only between cues or the ends of its clause. */
+function isUnmarkedFraming(span: Span, question: Question): boolean {
+  const startsClause = span.tokens[0]?.startsClause ?? false;
+  const previousToken = question.tokens.slice(0, span.startIndex).findLast((token) => !isPlainFunctionWord(token));
+  const followsCue = !startsClause && hasClass(previousToken, ...CUE_CLASSES);
+  const isAtClauseEnd = endsClause(span, question);
+  const precedesCue =
+    !isAtClauseEnd &&
+    hasClass(question.tokens[span.endIndex], 'meaningCues', 'spanishCues', 'languageCues', 'usageCues');
+  const isMarked = followsCue ? precedesCue || isAtClauseEnd : precedesCue && startsClause;
+  return isFraming(span, question) && !isMarked;
+}
+
+function consistsOf(span: Span, ...wordClasses: WordClass[]): boolean {
+  return !isQuoted(span) && span.tokens.every((token) => hasClass(token, ...wordClasses));
+}
+
+/** Whether the wording sets span apart from its sentence, so that it may be Spanish although it looks English. */
+export function isSetApart(span: Span, question: Question): boolean {
+  const cueScore = scoreCues(span, question, [...SPANISH_CUE_CLASSES, 'namingCues', 'reportCues']);
+  return isQuoted(span) || endsClause(span, question) || cueScore >= MIN_POINTING_SCORE;
+}
+
+/** Whether two spans are asked about together: both are quoted, or a conjunction joins them. */
+export function areCoordinated(left: Span, right: Span, question: Question): boolean {
+  if (overlapsRange(left, right)) return false;
+  const betweenTokens = question.tokens.slice(
+    Math.min(left.endIndex, right.endIndex),
+    Math.max(left.startIndex, right.startIndex),
+  );
+  const areJoined = betweenTokens.length > 0 && betweenTokens.every((token) => hasClass(token, 'conjunctions'));
+  return areJoined || (fillsQuotation(left, question) && fillsQuotation(right, question));
+}
+
+/** How strongly the wording around span suggests that the message mentions it, whatever span means. */
+export function scoreContext(span: Span, question: Question): number {
+  return EVIDENCE_WEIGHTS.reduce(
+    (score, [hasEvidence, weight]) => score + (hasEvidence(span, question) ? weight : 0),
+    scoreCues(span, question),
+  );
+}
