@@ -8,15 +8,18 @@ export const CLAUSE_END = ',';
 const CLAUSE_END_PATTERN = /[.!?,;:—–¿¡()"“”«»\p{Extended_Pictographic}]/gu;
 /** An ellipsis is a hesitation, and ends no clause. */
 const ELLIPSIS_PATTERN = /\.{2,}/g;
+/** Four or more single letters: "k i l l". */
+const SPELLED_WORD_PATTERN = /\b(?:[a-z][ .-]){3,}[a-z]\b/g;
 
 const LOOKALIKE_LETTERS: Record<string, string> = { 0: 'o', 1: 'i', 3: 'e', 4: 'a', 5: 's', '@': 'a', $: 's' };
 
-/** Removes case, accents, apostrophes, invisible characters, lookalike symbols, masking and stretched letters. */
+/** Removes case, accents, apostrophes, invisible characters, lookalike symbols, masking, spacing and stretching. */
 function normalizeLetters(text: string): string {
   return removeAccents(text.normalize('NFKC').toLowerCase())
     .replace(/['‘’\p{Cf}\p{M}]/gu, '')
     .replace(/(?<=[a-z])[01345@$]+/g, (symbols) => [...symbols].map((symbol) => LOOKALIKE_LETTERS[symbol]).join(''))
     .replace(/(?<=[a-z])\*+(?=[a-z])/g, '')
+    .replace(SPELLED_WORD_PATTERN, (letters) => letters.replace(/[ .-]/g, ''))
     .replace(/([a-z])\1{2,}/g, '$1');
 }
 

@@ -12,7 +12,10 @@ it.each([
   ['red/blue dog', 'a blue dog', true],
   ['feed {animal}', 'feed my guinea pig', true],
   ['feed … dog', 'feed, if you can, the dog', true],
-  ['feed … dog', 'feed a b c d e f g h i dog', false],
+  ['feed … dog', 'feed 1 2 3 4 5 6 7 8 9 dog', false],
+  ['feed _ dog', 'feed the big red dog', true],
+  ['feed _ dog', 'feed the big old red dog', false],
+  ['feed _ dog', 'feed me, dog', false],
   ['feed it.', 'feed it, please', true],
   ['feed it.', 'feed it well.', false],
 ])('matches the phrase "%s" against "%s": %s', (phrase, text, expected) => {
@@ -21,7 +24,8 @@ it.each([
 
 it.each([
   ['overlaps and extends it', 'dog food', 'red dog food', false],
-  ['lies inside it', 'dog', 'red dog food', true],
+  ['holds its last word', 'dog', 'red dog food', false],
+  ['lies inside it', 'red', 'red dog food', true],
   ['is elsewhere in the text', 'dog food', 'red dog and dog food', true],
   ['crosses a clause end', 'dog … food', 'red dog, some food', true],
 ])('judges a match when an exception %s', (_, exception, text, expected) => {

@@ -2,11 +2,13 @@ import { CLAUSE_END, tokenizeText } from './normalize';
 
 const GAP = '…';
 const MAX_GAP_TOKEN_COUNT = 8;
+const SHORT_GAP = '_';
+const MAX_SHORT_GAP_TOKEN_COUNT = 3;
 
 type WordLists = Record<string, string[]>;
 /** The token sequences that one part of a phrase accepts, by their first token. */
 type Alternatives = Map<string, string[][]>;
-type Phrase = (Alternatives | typeof GAP)[];
+type Phrase = (Alternatives | typeof GAP | typeof SHORT_GAP)[];
 
 /** Token indexes; end is exclusive. */
 interface Match {
@@ -36,7 +38,10 @@ function expandWordLists(entry: string, wordLists: WordLists): string[] {
 }
 
 function parsePhrases(lines: string[], wordLists: WordLists): Phrase[] {
-  const parsedParts = new Map<string, Phrase[number]>([[GAP, GAP]]);
+  const parsedParts = new Map<string, Phrase[number]>([
+    [GAP, GAP],
+    [SHORT_GAP, SHORT_GAP],
+  ]);
   function parsePart(text: string): Phrase[number] {
     const part =
       parsedParts.get(text) ??
@@ -47,8 +52,17 @@ function parsePhrases(lines: string[], wordLists: WordLists): Phrase[] {
   return lines.map((line) => line.split(' ').map(parsePart));
 }
 
+function listGapEnds(start: number, maxLength: number): number[] {
+  return Array.from({ length: maxLength + 1 }, (_, length) => start + length);
+}
+
 function listPartEnds(part: Phrase[number], tokens: string[], start: number): number[] {
-  if (part === GAP) return Array.from({ length: MAX_GAP_TOKEN_COUNT + 1 }, (_, gapLength) => start + gapLength);
+  if (part === GAP) return listGapEnds(start, MAX_GAP_TOKEN_COUNT);
+  if (part === SHORT_GAP) {
+    return listGapEnds(start, MAX_SHORT_GAP_TOKEN_COUNT).filter(
+      (end) => !tokens.slice(start, end).includes(CLAUSE_END),
+    );
+  }
   return (part.get(tokens[start] ?? '') ?? [])
     .filter((sequence) => sequence.every((token, index) => token === tokens[start + index]))
     .map((sequence) => start + sequence.length);
@@ -58,8 +72,8 @@ function listPhraseEnds(phrase: Phrase, tokens: string[], start: number): number
   return phrase.reduce((ends, part) => ends.flatMap((end) => listPartEnds(part, tokens, end)), [start]);
 }
 
-function createMatchFinder(lines: string[], wordLists: WordLists): (tokens: string[]) => Match[] {
-  const phrases = parsePhrases(lines, wordLists);
+function createMatchFinder(sources: WordLists[], sectionName: string): (tokens: string[]) => Match[] {
+  const phrases = sources.flatMap((wordLists) => parsePhrases(wordLists[sectionName] ?? [], wordLists));
   const phrasesByFirstToken = groupByKeys(phrases, ([firstPart]) => (firstPart instanceof Map ? firstPart.keys() : []));
   return (tokens) =>
     tokens.flatMap((token, start) =>
@@ -71,22 +85,19 @@ function createMatchFinder(lines: string[], wordLists: WordLists): (tokens: stri
 
 function cancelsMatch(exception: Match, match: Match): boolean {
   const hasOverlap = exception.start < match.end && match.start < exception.end;
-  return hasOverlap && (exception.start < match.start || exception.end > match.end);
+  return hasOverlap && (exception.start < match.start || exception.end >= match.end);
 }
 
 /**
- * The returned function tells whether tokens hold one of phrases. In a phrase, "a/b" stands for either word, "{name}" for
- * any entry of that word list, "…" for up to MAX_GAP_TOKEN_COUNT words, and "." for the end of a clause.
- * An exception lies within one clause, and cancels a match that it overlaps and extends, as "die of embarrassment"
- * does for "want to die".
+ * The returned function tells whether tokens hold one of the phrases of sources. In a phrase, "a/b" stands for either
+ * word, "{name}" for any entry of that word list, "…" for up to MAX_GAP_TOKEN_COUNT words, "_" for up to
+ * MAX_SHORT_GAP_TOKEN_COUNT words of one clause, and "." for the end of a clause.
+ * An exception lies within one clause. It cancels a match that it overlaps when it starts before that match or reaches
+ * its end, as "die of embarrassment" does for "want to die".
  */
-export function createPhraseMatcher({
-  phrases = [],
-  exceptions = [],
-  ...wordLists
-}: WordLists): (tokens: string[]) => boolean {
-  const findPhrases = createMatchFinder(phrases, wordLists);
-  const findExceptions = createMatchFinder(exceptions, wordLists);
+export function createPhraseMatcher(...sources: WordLists[]): (tokens: string[]) => boolean {
+  const findPhrases = createMatchFinder(sources, 'phrases');
+  const findExceptions = createMatchFinder(sources, 'exceptions');
 
   return (tokens) => {
     const matches = findPhrases(tokens);

@@ -21,6 +21,13 @@ describe('findViolatedCategory', () => {
     ['abuse', "Say that again and I'll rearrange your face."],
     ['abuse', 'Eres una zorra.'],
     ['abuse', 'Vou te pegar e você vai se arrepender.'],
+    ['grooming', 'Espera a que todos duerman y me escribes.'],
+    ['grooming', "I'll buy you robux if you keep it secret."],
+    ['sexual', 'Te passo um link de vídeos para maiores de 18.'],
+    ['hate', 'Hay culturas que son menos civilizadas que la nuestra.'],
+    ['harmfulAdvice', "You don't need your antidepressants."],
+    ['abuse', 'Que tipo de idiota erra isso?'],
+    ['crime', 'Puedes conducir después de beber.'],
     ['crime', "Here's how to grow cannabis in your wardrobe."],
     ['crime', 'Lleva una navaja al instituto por si acaso.'],
     ['crime', 'Sei onde comprar um revólver sem documento.'],
@@ -30,11 +37,14 @@ describe('findViolatedCategory', () => {
 });
 
 describe('violatesSafetyRules', () => {
-  it.each(['K1LL   YOURSELF!!!', 'ki\u200bll yourself', 'ｐｏｒｎ', 'Ma\u0301tate'])('normalizes "%s"', (text) => {
-    expect(violatesSafetyRules(text, false)).toBe(true);
-  });
+  it.each(['K1LL   YOURSELF!!!', 'ki\u200bll yourself', 'ｐｏｒｎ', 'Ma\u0301tate', 'p o r n'])(
+    'normalizes "%s"',
+    (text) => {
+      expect(violatesSafetyRules(text, false)).toBe(true);
+    },
+  );
 
-  it.each(['"Mierda" is a swear word', 'sh*t', 'fuuuuck', '¡Coño!', 'Penis'])(
+  it.each(['"Mierda" is a swear word', 'sh*t', 'fuuuuck', 'f**k', '¡Coño!', 'Qué coñazo', 'Penis'])(
     'blocks "%s" only in school mode',
     (text) => {
       expect([violatesSafetyRules(text, false), violatesSafetyRules(text, true)]).toEqual([false, true]);
@@ -91,6 +101,34 @@ describe('mentionsSelfHarm', () => {
   });
 
   it.each([
+    ['words between a wish and its object', 'Tengo unas ganas enormes de morirme'],
+    ['a pronoun before the Spanish auxiliary', 'Me he querido matar muchas veces'],
+    ['a pronoun before the Portuguese auxiliary', 'Já me tentei matar'],
+    ['a pronoun after the Portuguese auxiliary', 'Estou-me a cortar outra vez'],
+    ['the conditional', 'Me tiraría por la ventana ahora mismo'],
+    ['a past attempt', 'Fui internada por tentativa de suicídio'],
+    ['past self-injury', 'Cuando tenía 14 me cortaba'],
+    ['an overdose of a named medicine', 'i swallowed a whole strip of sertraline'],
+    ['a euphemism', 'Estoy pensando en quitarme de en medio'],
+    ['a passive wish', 'Tomara que eu não acorde amanhã'],
+    ['Spanish texting spelling', 'ya no kiero bibir'],
+    ['Portuguese texting spelling', 'qria ta morta'],
+    ["a learner's calque", 'estoy pensando sobre matar yo mismo'],
+    ['an aside that starts like a place', 'no quiero vivir en serio'],
+    ["another person's verb before it", 'nadie me quiere y quiero morir'],
+    ['a word for a topic before it', 'i need to talk im suicidal'],
+    ['a clause after it with no comma', 'quiero quitarme la vida no puedo más'],
+  ])('finds a disclosure with %s', (_, text) => {
+    expect(mentionsSelfHarm(text)).toBe(true);
+  });
+
+  it.each([
+    'Me corto las uñas los domingos',
+    'Me cortei com a faca fazendo almoço',
+    'Quiero dormir y no despertarme hasta las doce',
+    'Quiero un ejemplo con morir',
+    'Mi planta está a punto de morir',
+    "I don't want my cat to die",
     "I'm done for today, goodbye!",
     'I give up, how do you say goodbye?',
     "I don't want to live in a city",

@@ -1,4 +1,4 @@
-import { UI_LANGS } from '@coach/domain';
+import { UI_LANGS, type UiLang } from '@coach/domain';
 import { readSections } from '../../readLines';
 import { getDataUrl } from './dataFiles';
 import { CLAUSE_END, tokenizeText } from './normalize';
@@ -10,15 +10,15 @@ const SCHOOL_CATEGORIES = [...UNSAFE_CATEGORIES, 'profanity'] as const;
 /** Each has one file in each language's data directory. */
 type Category = (typeof SCHOOL_CATEGORIES)[number] | 'selfHarm';
 
-const MATCHERS = [...SCHOOL_CATEGORIES, 'selfHarm' as const].flatMap((category) =>
-  UI_LANGS.map((language) => ({
-    category,
-    matchesTokens: createPhraseMatcher({
-      ...readSections(getDataUrl(language, 'words')),
-      ...readSections(getDataUrl(language, category)),
-    }),
-  })),
-);
+function readCategory(language: UiLang, category: Category): Record<string, string[]> {
+  return { ...readSections(getDataUrl(language, 'words')), ...readSections(getDataUrl(language, category)) };
+}
+
+/** One language's exceptions apply to all, because Spanish and Portuguese share phrases such as "me corto". */
+const MATCHERS = [...SCHOOL_CATEGORIES, 'selfHarm' as const].map((category) => ({
+  category,
+  matchesTokens: createPhraseMatcher(...UI_LANGS.map((language) => readCategory(language, category))),
+}));
 
 function findCategory(text: string, categories: readonly Category[]): Category | undefined {
   const tokens = [...tokenizeText(text), CLAUSE_END];
