@@ -10,8 +10,8 @@ const CUE_WEIGHTS: Record<CueClass, { forward: number; backward: number }> = {
   translationCues: { forward: 4, backward: 2 },
   languageCues: { forward: 2, backward: 3 },
   doubtCues: { forward: 3, backward: 2 },
-  usageCues: { forward: 3, backward: 2 },
-  copulas: { forward: 1.5, backward: 3 },
+  usageCues: { forward: 3.5, backward: 2 },
+  copulaCues: { forward: 1.5, backward: 3 },
   reportCues: { forward: 2.5, backward: 0 },
 };
 export const CUE_CLASSES = Object.keys(CUE_WEIGHTS) as CueClass[];
@@ -33,14 +33,6 @@ function computeProximity(left: TokenRange, right: TokenRange, { tokens }: Quest
     .reduce((proximity, token) => proximity * getWordDecay(token), CUE_DECAY.clauseBreak ** breakCount);
 }
 
-/** "Dizer" asks for a translation, but not as the end of "quer dizer". */
-function endsLongerCue(cue: TokenRange, { matches }: Question): boolean {
-  return matches.some(
-    ({ wordClass, startIndex, endIndex }) =>
-      wordClass in CUE_WEIGHTS && startIndex < cue.startIndex && endIndex === cue.endIndex,
-  );
-}
-
 function hasObject(cue: TokenRange, { tokens }: Question): boolean {
   return tokens.slice(cue.endIndex).find((token) => token.startsClause || isContentWord(token))?.startsClause === false;
 }
@@ -49,7 +41,7 @@ function hasObject(cue: TokenRange, { tokens }: Question): boolean {
 export function scoreCues(span: Span, question: Question, cueClasses: CueClass[] = CUE_CLASSES): number {
   const cues = cueClasses.flatMap((cueClass) =>
     question.matches
-      .filter((match) => match.wordClass === cueClass && !endsLongerCue(match, question))
+      .filter(({ wordClass }) => wordClass === cueClass)
       .map((cue) => ({ cue, ...CUE_WEIGHTS[cueClass] })),
   );
   // A cue that points forward and finds a word there says nothing of the words before it.

@@ -27,6 +27,11 @@ function isPlainFunctionWord({ classes }: Token): boolean {
   return classes.length > 0 && classes.every((wordClass) => wordClass === 'functionWords' || wordClass === 'articles');
 }
 
+/** Skips articles. */
+function findPreviousToken({ startIndex }: Span, { tokens }: Question): Token | undefined {
+  return tokens.slice(0, startIndex).findLast((token) => !hasClass(token, 'articles'));
+}
+
 function isQuoted({ tokens }: Span): boolean {
   return tokens.every(({ quotationIndex }) => quotationIndex >= 0);
 }
@@ -61,12 +66,11 @@ function isRepeated(span: Span, { tokens }: Question): boolean {
 
 /** Whether span tells where a word was met or who said it: "at the market", "the waiter said". */
 function isSetting(span: Span, question: Question): boolean {
-  const { startIndex, endIndex } = span;
-  const { tokens } = question;
-  const previousToken = tokens.slice(0, startIndex).findLast((token) => !hasClass(token, 'articles'));
-  const nextToken = tokens.slice(endIndex).find((token) => token.startsClause || !isPlainFunctionWord(token));
+  const nextToken = question.tokens
+    .slice(span.endIndex)
+    .find((token) => token.startsClause || !isPlainFunctionWord(token));
   const isSpeaker = !lacksArticle(span, question) && hasClass(nextToken, 'reportCues') && !nextToken?.startsClause;
-  return isSpeaker || hasClass(previousToken, 'settingWords');
+  return isSpeaker || hasClass(findPreviousToken(span, question), 'settingWords');
 }
 
 function isFraming(span: Span, question: Question): boolean {
@@ -100,7 +104,8 @@ function consistsOf(span: Span, ...wordClasses: WordClass[]): boolean {
 /** Whether the wording sets span apart from its sentence, so that it may be Spanish although it looks English. */
 export function isSetApart(span: Span, question: Question): boolean {
   const cueScore = scoreCues(span, question, [...SPANISH_CUE_CLASSES, 'namingCues', 'reportCues']);
-  return isQuoted(span) || endsClause(span, question) || cueScore >= MIN_POINTING_SCORE;
+  const completesCue = endsClause(span, question) && hasClass(findPreviousToken(span, question), ...CUE_CLASSES);
+  return isQuoted(span) || completesCue || cueScore >= MIN_POINTING_SCORE;
 }
 
 /** Whether two spans are asked about together: both are quoted, or a conjunction joins them. */

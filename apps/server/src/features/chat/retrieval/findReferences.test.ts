@@ -73,6 +73,7 @@ it.each([
   'Ayer vi una película.',
   '¿Qué significa eso?',
   'I support Real Madrid',
+  'What time do you come?',
   'eu gosto de música',
   'Can my son come once a week?',
 ])('finds no word in "%s"', (message) => {

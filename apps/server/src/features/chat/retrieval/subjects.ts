@@ -4,7 +4,7 @@ import { normalizeForSearch } from '@coach/spanish';
 import { rateTranslationRequest } from './cues';
 import { areCoordinated, isSetApart, scoreContext } from './evidence';
 import { isContentWord, isWordOf, type Question, type Span } from './question';
-import { findSpanishWords, findTranslations, listRespellings } from './wordSearch';
+import { findSpanishWords, findTranslations, isInDictionary, listRespellings } from './wordSearch';
 
 const MAX_SPAN_WORD_COUNT = 7;
 /** For a word that is foreign to the message, or whose translation the message asks for. */
@@ -100,11 +100,14 @@ function evaluateSpan(span: Span, question: Question, uiLang: UiLang): Subject {
 
 /** The one or two words that a message in English, Spanish or Portuguese asks about, the likelier first. */
 export function findSubjects(question: Question, uiLang: UiLang): Subject[] {
+  const hasQuotation = question.tokens.some(({ quotationIndex }) => quotationIndex >= 0);
+  if (question.lang === 'es' && !question.isInterrogative && !hasQuotation) return [];
+
   // An unknown word competes too, so that a question about it is not answered with a word beside it.
   const candidates = listSpans(question)
+    .filter(({ tokens, text }) => tokens.length === 1 || isInDictionary(text))
     .map((span) => evaluateSpan(span, question, uiLang))
     .map((subject) => ({ ...subject, words: subject.words.filter(censorWord) }))
-    .filter(({ span, words }) => words.length > 0 || span.tokens.length === 1)
     .sort((left, right) => right.score - left.score);
   const minScore = Math.max(MIN_SUBJECT_SCORE, (candidates[0]?.score ?? 0) - MAX_SCORE_GAP);
   const [subject, ...otherSubjects] = candidates.filter(({ words }) => words.length > 0);

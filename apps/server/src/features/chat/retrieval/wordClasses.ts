@@ -20,7 +20,7 @@ export type CueClass =
   /** Ask about a word, but occur in plain conversation too: "what is X", "use X". */
   | 'usageCues'
   /** Equate a word with its meaning: "is X a fruit". */
-  | 'copulas'
+  | 'copulaCues'
   /** Tell where a word was met: "the sign says X". */
   | 'reportCues';
 
@@ -107,6 +107,15 @@ function matchesEntry(entry: Entry, words: WrittenWord[], startIndex: number): b
   });
 }
 
+/** "Dizer" asks for a translation, but not as the end of "quer dizer". */
+function endsLongerCue(match: ClassMatch, matches: ClassMatch[]): boolean {
+  const isCue = ({ wordClass }: ClassMatch): boolean => wordClass.endsWith('Cues');
+  return (
+    isCue(match) &&
+    matches.some((cue) => isCue(cue) && cue.startIndex < match.startIndex && cue.endIndex === match.endIndex)
+  );
+}
+
 /** Every occurrence of an entry of lang within one clause. */
 export function findClassMatches(words: WrittenWord[], lang: UiLang): ClassMatch[] {
   const matches = words.flatMap((_, startIndex) =>
@@ -115,5 +124,7 @@ export function findClassMatches(words: WrittenWord[], lang: UiLang): ClassMatch
       .map((entry) => ({ wordClass: entry.wordClass, startIndex, endIndex: startIndex + entry.words.length })),
   );
   const idioms = matches.filter(({ wordClass }) => wordClass === 'idioms');
-  return [...idioms, ...matches.filter((match) => !idioms.some((idiom) => overlapsRange(idiom, match)))];
+  const isCancelled = (match: ClassMatch): boolean =>
+    endsLongerCue(match, matches) || idioms.some((idiom) => overlapsRange(idiom, match));
+  return [...idioms, ...matches.filter((match) => !isCancelled(match))];
 }

@@ -115,6 +115,10 @@ export function findTranslations(text: string, lang: MeaningLang): Word[] {
   return [text, ...lemmas, `${text}s`].flatMap(findByTerm);
 }
 
+export function isInDictionary(text: string): boolean {
+  return [findSpanishWords(text), findTranslations(text, 'en'), findTranslations(text, 'pt')].flat().length > 0;
+}
+
 /** What a mistyped word may stand for, the likeliest first: a wrongly built verb form, the same sound, or one slip. */
 export function listRespellings(word: string): string[] {
   if (word.length < MIN_MISSPELLING_LENGTH || word.length > MAX_MISSPELLING_LENGTH) return [];
