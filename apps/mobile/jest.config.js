@@ -13,8 +13,20 @@ const ESM_PACKAGES = [
   'yocto-queue',
 ];
 
+/** SWC compiles the app and React Native in seconds. On a cold cache, Babel takes a minute in each worker. */
+function createTransformer(platform, parser) {
+  const transform = {
+    react: { runtime: 'automatic' },
+    // React Native declares class fields for their types alone.
+    useDefineForClassFields: false,
+    optimizer: { simplify: false, globals: { envs: { EXPO_OS: JSON.stringify(platform) } } },
+  };
+  // As with Metro's inline requires, a module is evaluated where it is first used.
+  const lazy = { patterns: ['.*'] };
+  return ['@swc/jest', { jsc: { parser, transform }, module: { lazy }, sourceMaps: true, inputSourceMap: false }];
+}
+
 function createProject(platform, testMatch) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -22,7 +34,13 @@ function createProject(platform, testMatch) {
     testEnvironment: '<rootDir>/test/environment.js',
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    // Each read of a global crosses into Node's native code in Jest's sandbox. These are read in the hottest loops.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
+    // The first match applies. The second pattern is the preset's, so it replaces babel-jest.
+    transform: {
+      '\\.(mjs|jsx?)$': createTransformer(platform, { syntax: 'flow', jsx: true, enums: true, components: true }),
+      '\\.[jt]sx?$': createTransformer(platform, { syntax: 'typescript' }),
+    },
     transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
   };
 }
@@ -33,10 +51,10 @@ module.exports = {
     createProject('ios', ['<rootDir>/(src|test)/**/*.test.ts?(x)']),
     createProject('android', ['<rootDir>/test/acceptance/*.test.tsx']),
   ],
-  // Jest's default leaves one core idle. Each worker starts a server.
+  globalSetup: '<rootDir>/test/globalSetup.js',
+  globalTeardown: '<rootDir>/test/globalTeardown.js',
+  // Jest's default leaves one core idle.
   maxWorkers: Math.min(availableParallelism(), 4),
-  // A worker's heap grows with each test file, and a large one cannot exit within Jest's 500 ms.
-  workerIdleMemoryLimit: '800MB',
   // On a cold cache, a worker's first test also compiles the app.
   testTimeout: 240_000,
 };

@@ -4,7 +4,7 @@ import { expect, it, onTestFinished } from 'vitest';
 import { dropDatabase, getDatabaseUrl } from '../../apps/server/dev/databases';
 import { connectDatabase } from '../../apps/server/src/database/connect';
 import { createLogger } from '../../apps/server/src/logger';
-import { createMigratedDatabase } from '../../apps/server/test/startTestServer';
+import { createMigratedDatabase } from '../../apps/server/test/migratedDatabase';
 import { createEvent } from '../../packages/domain/test/events';
 
 const keptText = createEvent('2027-03-01', { type: 'textSaved', text: 'El faro' });

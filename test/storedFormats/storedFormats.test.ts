@@ -9,7 +9,8 @@ import { syncStore } from '../../apps/mobile/src/store/sync';
 import { openSqliteDatabase } from '../../apps/mobile/test/sqlite';
 import { dropDatabase } from '../../apps/server/dev/databases';
 import { createClient } from '../../apps/server/test/client';
-import { createMigratedDatabase, startTestServer } from '../../apps/server/test/startTestServer';
+import { createMigratedDatabase } from '../../apps/server/test/migratedDatabase';
+import { startTestServer } from '../../apps/server/test/startTestServer';
 import { describeStore } from './describeStore';
 
 const FIXTURES_DIRECTORY = join(import.meta.dirname, 'fixtures');

@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
 import { dropDatabase } from '../../apps/server/dev/databases';
 import { createClient } from '../../apps/server/test/client';
-import { createMigratedDatabase, startTestServer } from '../../apps/server/test/startTestServer';
+import { createMigratedDatabase } from '../../apps/server/test/migratedDatabase';
+import { startTestServer } from '../../apps/server/test/startTestServer';
 
 const readFixture = (fileName) => readFileSync(join(import.meta.dirname, 'fixtures/1', fileName), 'utf8');
 

@@ -1,12 +1,19 @@
+const { setFlagsFromString } = require('node:v8');
+const { runInNewContext } = require('node:vm');
 const ReactNativeEnvironment = require(require('jest-expo/jest-preset').testEnvironment);
-const { runServerCommand } = require('./serverProcess');
 
-/** jest-expo replaces the network globals with native stubs. Tests reach the real server through Node's own. */
+// By default V8 keeps the hidden classes of optimized code, and through them their realm, for two more collections.
+setFlagsFromString('--retain-maps-for-n-gc=0');
+setFlagsFromString('--expose-gc');
+const collectGarbage = runInNewContext('gc');
+
 module.exports = class extends ReactNativeEnvironment {
   async setup() {
+    // The realm of a finished test file is unreachable, but it survives V8's incremental collections.
+    collectGarbage();
     await super.setup();
+    // jest-expo replaces the network globals with native stubs. Tests reach the real server through Node's own.
     this.global.nodeFetch = fetch;
     this.global.NodeWebSocket = require('ws');
-    this.global.runServerCommand = runServerCommand;
   }
 };

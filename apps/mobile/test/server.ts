@@ -1,5 +1,5 @@
 import { createClient, type TestClient } from '../../server/test/client';
-import type { ServerCommands } from '../../server/test/serverProcess';
+import type { ServerCommands } from '../../server/test/serverCommands';
 
 type RemoteCommands = {
   [Name in keyof ServerCommands]: (
@@ -11,11 +11,22 @@ type RemoteCommands = {
 declare global {
   var nodeFetch: typeof fetch;
   var NodeWebSocket: typeof WebSocket;
-  function runServerCommand(name: string, parameters: unknown[]): Promise<string>;
+}
+
+async function callControlApi(path: string, body = {}) {
+  const response = await nodeFetch(`${process.env.CONTROL_API_URL}${path}`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify(body),
+  });
+  // response.json() would create objects of Node's realm, whose prototypes differ from those of a test.
+  const { result, error } = JSON.parse(await response.text());
+  if (!response.ok) throw new Error(error);
+  return result;
 }
 
 function createRemoteCommand(name: string) {
-  return async (...parameters: unknown[]) => JSON.parse(await runServerCommand(name, parameters));
+  return (...parameters: unknown[]) => callControlApi('/commands', { serverUrl: server.url, name, parameters });
 }
 
 export const server = {
@@ -31,7 +42,7 @@ export function createApi({ token }: { token: string }): TestClient {
 /** Runs the real server, on its own database, for the tests of this file. */
 export function setUpServer(): void {
   beforeAll(async () => {
-    server.url = await server.commands.startServer();
+    server.url = await callControlApi('/servers');
   });
   afterAll(() => server.commands.stopServer());
 }

@@ -26,7 +26,8 @@ export async function answerExaminer(device) {
   for (;;) {
     await waitFor(() => {
       device.player.playbacks.forEach(({ finish }) => finish());
-      expect(screen.queryByLabelText('Pause') && !screen.queryByText('Your turn')).toBeFalsy();
+      const isExaminersTurn = screen.queryByLabelText('Pause') !== null && screen.queryByText('Your turn') === null;
+      expect(isExaminersTurn).toBe(false);
     });
     if (!screen.queryByText('Your turn')) return;
 

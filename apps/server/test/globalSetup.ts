@@ -1,6 +1,6 @@
 import { describeConnectionError } from '../dev/databases';
 import { dropTemplateAndClones } from './databasePool';
-import { createMigratedDatabase } from './startTestServer';
+import { createMigratedDatabase } from './migratedDatabase';
 
 export default async function createTemplateDatabase(project) {
   const templateName = await createMigratedDatabase().catch((cause) => {

@@ -1,63 +1,32 @@
-// The child process of one Jest worker. The phone's tests call the commands below over the IPC channel.
-import { json } from 'node:stream/consumers';
-import { applyCardEvents, getDueDate, getSchedule, isCardEvent } from '@coach/domain';
-import { createStandInModel } from '../dev/aiModel.fake';
-import { sampleNewsFeed } from '../dev/newsFeed.fake';
-import { createScriptedTranscriber } from '../dev/transcriber.fake';
-import { systemClock } from '../src/adapters/clock';
-import { writeExportDocument } from '../src/features/account/exportDocument';
-import { refreshNewsJob } from '../src/features/news/job';
-import { backUpDatabase, restoreDatabase } from './backup';
-import { signIn } from './client';
+// Hosts the servers of a Jest run, one for each test file, so that the server's modules and dictionaries load once.
+// It sends the URL of its control API over the IPC channel, and exits when that closes.
+import { fastify } from 'fastify';
 import { dropTemplateAndClones } from './databasePool';
-import * as fixtures from './fixtures';
-import { createMigratedDatabase, startTestServer } from './startTestServer';
+import { createMigratedDatabase } from './migratedDatabase';
+import type { ServerCommands } from './serverCommands';
 
-const templateName = await createMigratedDatabase();
-let server: Awaited<ReturnType<typeof startTestServer>>;
+const commandsByServerUrl = new Map<string, ServerCommands>();
+let templateNamePromise: Promise<string> | undefined;
 
-/** Passes the running server as the first argument of helper. */
-function bindServer<Parameters extends unknown[], Result>(
-  helper: (runningServer: typeof server, ...parameters: Parameters) => Result,
-) {
-  return (...parameters: Parameters) => helper(server, ...parameters);
-}
+const controlApi = fastify();
 
-const commands = {
-  async startServer() {
-    server = await startTestServer(templateName);
-    return server.url;
-  },
-  stopServer: () => server.stop(),
-  signIn: bindServer(signIn),
-  insertCharge: bindServer(fixtures.insertCharge),
-  insertSubscription: bindServer(fixtures.insertSubscription),
-  setExtraLiveSeconds: bindServer(fixtures.setExtraLiveSeconds),
-  createSchoolClass: bindServer(fixtures.createSchoolClass),
-  listEvents: bindServer(fixtures.listStoredEvents),
-  backUpDatabase: bindServer(backUpDatabase),
-  restoreDatabase: bindServer(restoreDatabase),
-  getSignInCode: (email: string) => server.mailer.getLastCode(email),
-  listUserRows: (userId: string) => json(writeExportDocument(server.database, userId)),
-  advanceDays: (dayCount: number) => server.clock.advanceDays(dayCount),
-  publishSampleNews: () =>
-    refreshNewsJob.run({ ...server, clock: systemClock, newsFeeds: [sampleNewsFeed], aiModel: createStandInModel() }),
-  setTranscript: (line: string) => void Object.assign(server.transcriber, createScriptedTranscriber([line])),
-  switchToStandInModel: () => void Object.assign(server.aiModel, createStandInModel()),
-  setModelFailing: (isFailing: boolean) => (server.aiModel.isFailing = isFailing),
-  async listCards(userId: string) {
-    const cards = applyCardEvents([], (await fixtures.listStoredEvents(server, userId)).filter(isCardEvent));
-    return cards.map((card) => ({ id: card.id, due: getDueDate(card), ...getSchedule(card) }));
-  },
-};
-
-export type ServerCommands = typeof commands;
-
-process.on('message', async ({ id, name, parameters }: { id: number; name: keyof ServerCommands; parameters: [] }) => {
-  try {
-    process.send?.({ id, result: await Reflect.apply(commands[name], commands, parameters) });
-  } catch (error) {
-    process.send?.({ id, error: (error as Error).stack });
-  }
+controlApi.post('/servers', async () => {
+  // Both are deferred, so tests that start no server need neither PostgreSQL nor the server's modules.
+  const { startServerWithCommands } = await import('./serverCommands');
+  templateNamePromise ??= createMigratedDatabase();
+  const { url, commands } = await startServerWithCommands(await templateNamePromise);
+  commandsByServerUrl.set(url, commands);
+  return { result: url };
 });
-process.on('disconnect', () => dropTemplateAndClones(templateName).finally(() => process.exit()));
+
+controlApi.post('/commands', async ({ body: { serverUrl, name, parameters } }) => ({
+  result: await commandsByServerUrl.get(serverUrl)[name](...parameters),
+}));
+
+controlApi.setErrorHandler((error: Error, _request, reply) => reply.code(500).send({ error: error.stack }));
+
+process.on('disconnect', async () => {
+  await templateNamePromise?.then(dropTemplateAndClones);
+  process.exit();
+});
+process.send(await controlApi.listen({ host: '127.0.0.1', port: 0 }));

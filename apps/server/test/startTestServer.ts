@@ -1,14 +1,13 @@
-import { randomBytes } from 'node:crypto';
 import { createGrammarChecker } from '@coach/grammar';
-import { createDatabase, dropDatabase, getDatabaseUrl, runStatement } from '../dev/databases';
+import { createDatabase, dropDatabase, getDatabaseUrl } from '../dev/databases';
 import { TEST_CARD_STORE, testCardProvider } from '../dev/payments.fake';
 import { createScriptedTranscriber } from '../dev/transcriber.fake';
 import { createModelQueue } from '../src/adapters/aiModel/modelQueue';
 import { createClipQueue } from '../src/adapters/speech/clipQueue';
 import { buildServer } from '../src/buildServer';
 import { connectDatabase } from '../src/database/connect';
-import { migrateDatabase } from '../src/database/migrate';
 import { createLogger } from '../src/logger';
+import { acquireDatabase, releaseDatabase } from './databasePool';
 import {
   createFakeClock,
   createFakeImageGen,
@@ -17,6 +16,7 @@ import {
   createFakeNotifier,
   createFakeSpeech,
 } from './fakes';
+import { createDatabaseName, createMigratedDatabase } from './migratedDatabase';
 
 const DEFAULT_SCRIPT = [
   'hola buenas tardes quiero un paella para dos personas por favor',
@@ -25,20 +25,7 @@ const DEFAULT_SCRIPT = [
   'me trae la cuenta por favor',
 ];
 
-const createDatabaseName = () => `spanish_coach_test_${randomBytes(6).toString('hex')}`;
-
 let sharedGrammarChecker;
-
-/** dump is the SQL of an earlier release's database, to migrate from. */
-export async function createMigratedDatabase(dump?: string) {
-  const databaseName = createDatabaseName();
-  await createDatabase(databaseName);
-  if (dump) await runStatement(getDatabaseUrl(databaseName), dump);
-  const database = connectDatabase(getDatabaseUrl(databaseName), createLogger('silent'));
-  await migrateDatabase({ database, databaseUrl: getDatabaseUrl(databaseName) });
-  await database.destroy();
-  return databaseName;
-}
 
 /** Starts the real server on loopback, with fakes for outside services. */
 export async function startServerOnDatabase(databaseUrl: string, overrides = {}) {
@@ -96,4 +83,11 @@ export async function startTestServer(templateName: string, overrides = {}) {
   const databaseName = createDatabaseName();
   await createDatabase(databaseName, templateName);
   return startServerOwningDatabase(databaseName, overrides);
+}
+
+/** The database is reused after stop, so a test that changes its schema calls startTestServer instead. */
+export async function startServerOnPooledDatabase(templateName: string, overrides = {}) {
+  const databaseName = await acquireDatabase(templateName);
+  const server = await startServerOnDatabase(getDatabaseUrl(databaseName), overrides);
+  return { ...server, stop: () => server.stop().then(() => releaseDatabase(databaseName)) };
 }

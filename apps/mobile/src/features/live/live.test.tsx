@@ -148,5 +148,5 @@ it('removes a misheard correction from the report', async () => {
 
   await pressControl("That's not what I said");
 
-  await waitFor(() => expect(screen.queryByText("That's not what I said")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("That's not what I said")).not.toBeOnTheScreen());
 });

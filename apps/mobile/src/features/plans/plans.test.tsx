@@ -70,7 +70,7 @@ describe('a purchase whose request fails', () => {
     endOutage();
 
     expect(await screen.findByText('Premium · your plan')).toBeOnTheScreen();
-    await waitFor(() => expect(screen.queryByText(/^Your purchase is safe/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/^Your purchase is safe/)).not.toBeOnTheScreen());
   });
 
   it('disables a second checkout', async () => {
