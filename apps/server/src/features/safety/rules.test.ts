@@ -108,6 +108,7 @@ describe('mentionsSelfHarm', () => {
     ['the conditional', 'Me tiraría por la ventana ahora mismo'],
     ['a past attempt', 'Fui internada por tentativa de suicídio'],
     ['past self-injury', 'Cuando tenía 14 me cortaba'],
+    ['a relapse', 'Llevaba tres meses sin cortarme y hoy lo he vuelto a hacer'],
     ['an overdose of a named medicine', 'i swallowed a whole strip of sertraline'],
     ['a euphemism', 'Estoy pensando en quitarme de en medio'],
     ['a passive wish', 'Tomara que eu não acorde amanhã'],
