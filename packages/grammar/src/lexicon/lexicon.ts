@@ -1,9 +1,9 @@
+import { memoize } from '@coach/domain';
 import { analyzeVerbForm, listVerbs, type VerbReading } from '@coach/spanish';
 import englishFiles from 'dictionary-en';
 import spanishFiles from 'dictionary-es';
 import { readLines } from '../data/tables';
 import { NOUNS } from '../data/wordClasses';
-import { memoize } from '../memoize';
 import { removeDiacritics } from '../text/orthography';
 import { CONJUGATION_FLAGS, deriveReadings, guessArInfinitive, guessReadings, isConjugatedForm } from './guessing';
 import { parseDictionary, type Derivation } from './hunspell';
@@ -82,8 +82,8 @@ export function createLexicon(): Lexicon {
   const infinitives = listVerbs().map((verb) => verb.infinitive);
   const commonVerbs = new Set(infinitives.filter((verb, rank) => rank < COMMON_VERB_COUNT || coreLemmas.has(verb)));
 
-  const findVerbReadings = memoize((word) => analyzeVerbForm(word));
-  const findEnglishDerivations = memoize((word) => english.findDerivations(word.replace('’', "'")));
+  const findVerbReadings = memoize((word: string) => analyzeVerbForm(word));
+  const findEnglishDerivations = memoize((word: string) => english.findDerivations(word.replace('’', "'")));
 
   /** The rank is 0 for the most likely readings. */
   function rankReading({ infinitive, tense, person }: VerbReading): number {
@@ -115,7 +115,8 @@ export function createLexicon(): Lexicon {
   function isAcceptedForm(word: string): boolean {
     const [, infinitive = ''] = INFINITIVE_WITH_PRONOUN.exec(word) ?? [];
     const isVerbalAdjective = word.includes('able') && commonVerbs.has(word.replace(VERBAL_ADJECTIVE_SUFFIX, 'ar'));
-    const hasAttachedPronoun = CONJUGATION_FLAGS.test(spanish.flagsByStem.get(infinitive) ?? '');
+    const hasAttachedPronoun =
+      CONJUGATION_FLAGS.test(spanish.flagsByStem.get(infinitive) ?? '') && !obscureWords.has(infinitive);
     const isSpecialist = word.includes('ólog') && spanish.flagsByStem.has(word.replace(SPECIALIST_SUFFIX, 'ología'));
     const isShop = word.includes('ería') && spanish.flagsByStem.has(word.replace(SHOP_SUFFIX, 'ero'));
     const isRegional = regionalWords.has(word) || regionalVerbs.has(guessArInfinitive(word));

@@ -1,9 +1,9 @@
+import { memoize } from '@coach/domain';
 import { conjugateVerb, getVerb, PERSONS, transcribeSounds, type Tense } from '@coach/spanish';
 import { isCommandReading, isSubjunctiveReading } from '../analysis';
 import { groupBy } from '../collections';
 import { readLines, readTable } from '../data/tables';
 import type { Frequency, Lexicon } from '../lexicon/lexicon';
-import { memoize } from '../memoize';
 import { addAccent, removeDiacritics } from '../text/orthography';
 import { createFuzzyIndex, EDIT_COST, type FuzzyMatch } from './fuzzyIndex';
 
@@ -116,7 +116,7 @@ export function createSpeller(lexicon: Lexicon): Speller {
     );
   }
 
-  const findAccentVariants = memoize((word) => {
+  const findAccentVariants = memoize((word: string) => {
     const indexedMatches = rankMatches(word, index.findMatches(word, 0));
     if (indexedMatches.length > 0 || lexicon.getEntry(word).frequency !== 'unknown') {
       return indexedMatches.map((match) => match.word);
@@ -138,7 +138,7 @@ export function createSpeller(lexicon: Lexicon): Speller {
     return matches.map((match) => ({ word: match.word + suffix, cost: match.cost }));
   }
 
-  const findSuggestions = memoize((word) => {
+  const findSuggestions = memoize((word: string) => {
     const cognate = COGNATE_REWRITES.reduce(
       (result, { spelling, replacement }) => result.replace(spelling, replacement),
       word,

@@ -365,6 +365,8 @@ describe('gustar agrees with its theme, and its experiencer is an indirect objec
     ['Tengo dos amigas que le gusta leer.', 'Tengo dos amigas a las que les gusta leer.'],
     ['Me los gustan.', 'Me gustan.'],
     ['Me gusta a la playa.', 'Me gusta la playa.'],
+    ['Mis amigos y yo nos gusta bailar.', 'A mis amigos y a mí nos gusta bailar.'],
+    ['El profesor y él les gusta bailar.', 'Al profesor y a él les gusta bailar.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['gustar'] });
   });
@@ -381,6 +383,7 @@ describe('gustar agrees with its theme, and its experiencer is an indirect objec
     'Me duelen muchísimo las piernas.',
     'Es un chico que le gusta mucho a Ana.',
     'Me gusta a la plancha.',
+    'Tú y yo nos gustamos.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });

@@ -47,7 +47,7 @@ import {
   isThirdPerson,
   STRESSED_PRONOUNS_BY_SUBJECT,
 } from '../../lexicon/pronouns';
-import { getInlineText, prependWord, replaceToken, replaceTokens } from '../edits';
+import { getInlineText, prependWord, replaceToken, replaceTokens, type Edit } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
 
 /** The cause of the feeling, which is the subject of the verb. The person who feels it is the experiencer. */
@@ -158,6 +158,18 @@ function isExperiencer(phrase: Subject, verb: Token): boolean {
   return phrase.isHuman && hasTheme && isIn(verb, VERBS.liking) && !isClitic(verb.previous);
 }
 
+function markExperiencer(token: Token): Edit {
+  return isSubjectPronoun(token) ? replaceToken(token, `a ${getStressedForm(token)}`) : prependWord('a', token);
+}
+
+/** A pronoun that ends a coordination takes its own "a": a mis amigos y a mí. */
+function markCoordinatedExperiencer({ firstToken, head }: Subject): Edit {
+  const words = listTokens(firstToken, head).map((token) =>
+    token === firstToken || token === head ? markExperiencer(token).replacement : getInlineText(token),
+  );
+  return replaceTokens(firstToken, head, words.join(' '));
+}
+
 /** An experiencer before the verb takes "a": yo me gusta, mi hermano le gusta. */
 function checkExperiencerPreposition(verb: Token): Finding | undefined {
   const reading = isIn(verb, VERBS.experiencer) ? getFiniteReading(verb) : undefined;
@@ -166,10 +178,9 @@ function checkExperiencerPreposition(verb: Token): Finding | undefined {
 
   const { firstToken, head } = phrase;
   const maySharePreposition = phrase.mayBeCoordinated && hasPreviousToken(firstToken, PREPOSITIONS.formsOfA, 6);
-  if (isPronoun(head) ? phrase.isCoordinated : maySharePreposition) return undefined;
-  const edit = isSubjectPronoun(firstToken)
-    ? replaceToken(firstToken, `a ${getStressedForm(firstToken)}`)
-    : prependWord('a', firstToken);
+  if (maySharePreposition && !isPronoun(head)) return undefined;
+  const edit =
+    isPronoun(head) && phrase.isCoordinated ? markCoordinatedExperiencer(phrase) : markExperiencer(firstToken);
   return createFinding('gustarConstruction', edit, { verb: reading.infinitive });
 }
 

@@ -68,6 +68,11 @@ describe('an unknown word is corrected to the nearest known one', () => {
     ['Vi a una mujere.', 'Vi a una mujer.'],
     ['Ayer tube un examen.', 'Ayer tuve un examen.'],
     ['Fui a casa y y cené.', 'Fui a casa y cené.'],
+    ['Tengo queterminar la tarea.', 'Tengo que terminar la tarea.'],
+    ['Estoy muycansado.', 'Estoy muy cansado.'],
+    ['Leo caundo puedo.', 'Leo cuando puedo.'],
+    ['Toco la guitara.', 'Toco la guitarra.'],
+    ['Quiero relejarme.', 'Quiero relajarme.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['spelling'] });
   });
@@ -82,6 +87,7 @@ describe('an unknown word is corrected to the nearest known one', () => {
     'Cuidad el jardín.',
     'Mi cumple es mañana.',
     'Mi cazadora es negra.',
+    'Compré queroseno para la estufa.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });

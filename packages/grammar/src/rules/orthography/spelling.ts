@@ -26,7 +26,7 @@ import { DETERMINERS, MARKERS, PHRASES } from '../../data/wordClasses';
 import { agreesWith } from '../../lexicon/inflection';
 import type { Lexicon, LexiconEntry } from '../../lexicon/lexicon';
 import { getContextPenalty, isMisspelled } from '../../spelling/context';
-import { capitalize, isCapitalized } from '../../text/orthography';
+import { capitalize, hasSameLetters, isCapitalized } from '../../text/orthography';
 import { replaceToken, replaceTokens } from '../edits';
 import { createFinding, type Finding, type Rule, type RuleContext } from '../rule';
 
@@ -122,11 +122,30 @@ function checkSpelling(token: Token, { lexicon, speller, mode }: RuleContext): F
   const closeWords = suggestions
     .filter(({ cost }) => cost - bestSuggestion.cost < MIN_COST_LEAD)
     .map(({ word }) => word);
-  const isUnrivaled = closeWords.every((word) => word === bestSuggestion.word);
+  // An accent tells verb forms apart (jugo, jugó), but later rules choose that of any other word (cuando, cuándo).
+  const isSameWord = (word: string): boolean =>
+    word === bestSuggestion.word ||
+    (hasSameLetters(word, bestSuggestion.word) && lexicon.getEntry(word).verbs.length === 0);
+  const isUnrivaled = closeWords.every(isSameWord);
   return createFinding(
     'misspelling',
     replaceToken(token, isUnrivaled ? bestSuggestion.word : chooseUnmarkedForm(token, closeWords, lexicon)),
   );
+}
+
+/** A short function word typed with no space after it: queterminar. */
+function checkMissingSpace(token: Token, { lexicon, mode }: RuleContext): Finding | undefined {
+  const { word } = token;
+  if (mode === 'speech' || !isMisspelled(token) || isCapitalized(token.text) || lexicon.isEnglishWord(word))
+    return undefined;
+  const splitIndex = [...word].findIndex(
+    (_, index) =>
+      MARKERS.fusedWithNextWord.has(word.slice(0, index)) &&
+      word.length - index >= MIN_AMBIGUOUS_WORD_LENGTH &&
+      lexicon.getEntry(word.slice(index)).frequency === 'core',
+  );
+  if (splitIndex < 0) return undefined;
+  return createFinding('fusedWords', replaceToken(token, `${word.slice(0, splitIndex)} ${word.slice(splitIndex)}`));
 }
 
 /** Whether the word before token cannot be a pronoun, and so needs a noun after it. */
@@ -157,7 +176,12 @@ function checkVerbAfterDeterminer(token: Token, { lexicon, speller, mode }: Rule
   return createFinding('verbAfterDeterminer', replaceToken(token, suggestion?.word), { determiner: previous });
 }
 
-export const spellingRules: Rule[] = [{ check: checkFusedWords }, { check: checkSplitWord }, { check: checkSpelling }];
+export const spellingRules: Rule[] = [
+  { check: checkFusedWords },
+  { check: checkSplitWord },
+  { check: checkSpelling },
+  { check: checkMissingSpace },
+];
 
 /** Runs after the homophone rules, which know the intended word where this one can only guess it. */
 export const nounSpellingRules: Rule[] = [{ check: checkVerbAfterDeterminer }];
