@@ -1,3 +1,4 @@
+import { getVerb } from '@coach/spanish';
 import { CUE_CLASSES, scoreCues } from './cues';
 import { hasClass, isContentWord, type Question, type Span, type Token } from './question';
 import { overlapsRange, SPANISH_CUE_CLASSES, type WordClass } from './wordClasses';
@@ -14,6 +15,8 @@ const EVIDENCE_WEIGHTS: [(span: Span, question: Question) => boolean, number][] 
   [lacksArticle, 1],
   [isOnlyContent, 1.5],
   [isRepeated, 1],
+  [isNamedInfinitive, 6],
+  [hasAlternativeArticles, 5],
   [isSetting, -2],
   [isName, -3],
   [isFraming, -2],
@@ -64,6 +67,21 @@ function isRepeated(span: Span, { tokens }: Question): boolean {
   return tokens.filter((token) => isContentWord(token) && token.text === span.text).length > 1;
 }
 
+/** The verbs that frame a question are also those whose forms are asked for most: "el imperfecto de ver". */
+function isNamedInfinitive(span: Span, question: Question): boolean {
+  const cue = question.tokens.slice(0, span.startIndex).findLast((token) => !isPlainFunctionWord(token));
+  const isFramingVerb = isFraming(span, question) && getVerb(span.text) !== undefined;
+  return isFramingVerb && hasClass(cue, 'grammarCues', 'spanishCues', 'namingCues');
+}
+
+/** Whether a noun is tried with two articles: "el puente o la puente". */
+function hasAlternativeArticles({ text }: Span, { tokens }: Question): boolean {
+  const articles = tokens.filter((token, index) => hasClass(token, 'articles') && tokens[index + 1]?.text === text);
+  return (
+    new Set(articles.map((article) => article.text)).size > 1 && tokens.some((token) => hasClass(token, 'conjunctions'))
+  );
+}
+
 /** Whether span tells where a word was met or who said it: "at the market", "the waiter said". */
 function isSetting(span: Span, question: Question): boolean {
   const nextToken = question.tokens
@@ -91,8 +109,7 @@ function isUnmarkedFraming(span: Span, question: Question): boolean {
   const followsCue = !startsClause && hasClass(previousToken, ...CUE_CLASSES);
   const isAtClauseEnd = endsClause(span, question);
   const precedesCue =
-    !isAtClauseEnd &&
-    hasClass(question.tokens[span.endIndex], 'meaningCues', 'spanishCues', 'languageCues', 'usageCues');
+    !isAtClauseEnd && hasClass(question.tokens[span.endIndex], ...SPANISH_CUE_CLASSES, 'languageCues', 'usageCues');
   const isMarked = followsCue ? precedesCue || isAtClauseEnd : precedesCue && startsClause;
   return isFraming(span, question) && !isMarked;
 }

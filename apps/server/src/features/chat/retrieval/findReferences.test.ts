@@ -42,6 +42,11 @@ describe('the subject of a question', () => {
     ['the word before a guess at its meaning', '¿largo quiere decir grande?', 'largo'],
     ['a small-talk word that is reported', 'mi vecina siempre dice vale, qué es eso', 'vale'],
     ['a framing word between cues', 'How do you say word in Spanish?', 'palabra'],
+    ['a framing verb whose form is asked for', 'el imperfecto de ver cómo es', 'ver'],
+    ['a noun that is tried with two articles', 'es el puente o la puente?', 'puente'],
+    ['a false friend that is also quoted in Spanish', 'o que é polvo? li "hay mucho polvo"', 'polvo'],
+    ['the translation of a European Portuguese word', 'como se diz comboio em espanhol?', 'tren'],
+    ['the English word between Spanish greetings', 'Buenos días! How do you say milk? Muchas gracias', 'leche'],
     ['a Portuguese word that looks Spanish', 'como se diz sobremesa em espanhol?', 'postre'],
     ['the Spanish word among English ones that look Spanish', 'my son asked me once what pulpo means', 'pulpo'],
   ])('is %s', (_, question, headword) => {

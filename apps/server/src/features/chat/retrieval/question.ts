@@ -17,8 +17,8 @@ const CAPITALIZED_PATTERN = /^\p{Lu}\p{Ll}/u;
 const CLAUSE_BREAK_PATTERN = /[.,;:?!¿¡()=…—–\n\p{Extended_Pictographic}]| -/u;
 /** Spanish marks an indirect question with an accent. */
 const QUESTION_MARK_PATTERN = /[?¿]|(?<!\p{L})(qué|cómo|cuál|cuándo)(?!\p{L})/iu;
-/** A framing word tells a message's language better than a content word, which may be the subject. */
-const LANG_WEIGHTS = { framingWord: 3, smallTalk: 2, contentWord: 1 };
+/** A framing word tells a message's language better than a content word, which may be the subject, or a greeting. */
+const LANG_WEIGHTS = { framingWord: 3, smallTalk: 1, contentWord: 1 };
 
 export interface Token extends WrittenWord {
   /** Empty for a content word. */
@@ -76,8 +76,8 @@ function classifyWords(words: WrittenWord[], matches: ClassMatch[]): Token[] {
 }
 
 function getLangWeight(token: Token, lang: UiLang): number {
-  if (token.classes.some((wordClass) => wordClass !== 'smallTalk')) return LANG_WEIGHTS.framingWord;
-  if (token.classes.length > 0) return LANG_WEIGHTS.smallTalk;
+  if (hasClass(token, 'smallTalk')) return LANG_WEIGHTS.smallTalk;
+  if (!isContentWord(token)) return LANG_WEIGHTS.framingWord;
   return isWordOf(token, lang) ? LANG_WEIGHTS.contentWord : 0;
 }
 

@@ -60,10 +60,18 @@ function readAsMeaning(text: string, languageScore: number, firstLang: UiLang): 
   return { words, score: languageScore + (text.includes(' ') ? PHRASE_SCORE : 0) };
 }
 
+/** A false friend is Spanish when the message also quotes it among Spanish words: polvo, "hay mucho polvo". */
+function recursInForeignQuotation(span: Span, { tokens, lang }: Question): boolean {
+  const repetition = tokens.find(
+    (token) => token.text === span.text && token.quotationIndex >= 0 && !span.tokens.includes(token),
+  );
+  return tokens.some((token) => token.quotationIndex === repetition?.quotationIndex && !isWordOf(token, lang));
+}
+
 /** Reads text, which is span's own or a respelling of it, as Spanish or as a meaning to translate. */
 function readText(text: string, span: Span, question: Question, uiLang: UiLang): Reading {
   const { lang } = question;
-  const isForeign = span.tokens.some((token) => !isWordOf(token, lang));
+  const isForeign = span.tokens.some((token) => !isWordOf(token, lang)) || recursInForeignQuotation(span, question);
   const spanish = readAsSpanish(text, isForeign && lang !== 'es' ? LANGUAGE_SCORE : 0);
   const translationRequest = rateTranslationRequest(span, question);
   const wantsTranslation = translationRequest > 0;

@@ -15,10 +15,13 @@ import {
   normalizeForSearch,
   normalizeWords,
 } from '@coach/spanish';
-import britishWords from './britishWords.json';
+import regionalWords from './regionalWords.json';
 
-/** The dictionary's English is British. */
-const BRITISH_BY_AMERICAN_WORD = new Map(Object.entries(britishWords));
+/** Maps American English and European Portuguese to the dictionary's British English and Brazilian Portuguese. */
+const DICTIONARY_TERMS_BY_REGIONAL_WORD: Record<MeaningLang, Map<string, string>> = {
+  en: new Map(Object.entries(regionalWords.en)),
+  pt: new Map(Object.entries(regionalWords.pt)),
+};
 const LEADING_ARTICLE_PATTERN = /^(el|la|los|las) /;
 const NOTE_PATTERN = /\([^)]*\)/g;
 const QUOTATION_PATTERN = /“[^”]*”/g;
@@ -106,7 +109,7 @@ export function findSpanishWords(text: string): Word[] {
 /** The Spanish for text, which is in lang and may be inflected. */
 export function findTranslations(text: string, lang: MeaningLang): Word[] {
   const findByTerm = (term: string): Word[] => {
-    const words = [BRITISH_BY_AMERICAN_WORD.get(term) ?? term, term, `to ${term}`].flatMap(
+    const words = [DICTIONARY_TERMS_BY_REGIONAL_WORD[lang].get(term) ?? term, term, `to ${term}`].flatMap(
       MEANING_INDEX_GETTERS[lang](),
     );
     return [...words.filter((word) => 'id' in word), ...words];
