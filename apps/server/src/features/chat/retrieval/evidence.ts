@@ -75,7 +75,7 @@ function isNamedInfinitive(span: Span, question: Question): boolean {
 }
 
 /** Whether a noun is tried with two articles: "el puente o la puente". */
-function hasAlternativeArticles({ text }: Span, { tokens }: Question): boolean {
+export function hasAlternativeArticles({ text }: Span, { tokens }: Question): boolean {
   const articles = tokens.filter((token, index) => hasClass(token, 'articles') && tokens[index + 1]?.text === text);
   return (
     new Set(articles.map((article) => article.text)).size > 1 && tokens.some((token) => hasClass(token, 'conjunctions'))
@@ -122,7 +122,7 @@ function consistsOf(span: Span, ...wordClasses: WordClass[]): boolean {
 export function isSetApart(span: Span, question: Question): boolean {
   const cueScore = scoreCues(span, question, [...SPANISH_CUE_CLASSES, 'namingCues', 'reportCues']);
   const completesCue = endsClause(span, question) && hasClass(findPreviousToken(span, question), ...CUE_CLASSES);
-  return isQuoted(span) || completesCue || cueScore >= MIN_POINTING_SCORE;
+  return isQuoted(span) || hasAlternativeArticles(span, question) || completesCue || cueScore >= MIN_POINTING_SCORE;
 }
 
 /** Whether two spans are asked about together: both are quoted, or a conjunction joins them. */

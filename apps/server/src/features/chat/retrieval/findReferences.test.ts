@@ -45,6 +45,7 @@ describe('the subject of a question', () => {
     ['a framing verb whose form is asked for', 'el imperfecto de ver cómo es', 'ver'],
     ['a noun that is tried with two articles', 'es el puente o la puente?', 'puente'],
     ['a false friend that is also quoted in Spanish', 'o que é polvo? li "hay mucho polvo"', 'polvo'],
+    ['the general translation, and not a regional one', 'como se diz preguiça?', 'pereza'],
     ['the translation of a European Portuguese word', 'como se diz comboio em espanhol?', 'tren'],
     ['the English word between Spanish greetings', 'Buenos días! How do you say milk? Muchas gracias', 'leche'],
     ['a Portuguese word that looks Spanish', 'como se diz sobremesa em espanhol?', 'postre'],

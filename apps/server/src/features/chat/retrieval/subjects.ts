@@ -2,7 +2,7 @@ import { censorWord, getFrequencyBand, type MeaningLang, type Word } from '@coac
 import type { UiLang } from '@coach/domain';
 import { normalizeForSearch } from '@coach/spanish';
 import { rateTranslationRequest } from './cues';
-import { areCoordinated, isSetApart, scoreContext } from './evidence';
+import { areCoordinated, hasAlternativeArticles, isSetApart, scoreContext } from './evidence';
 import { isContentWord, isWordOf, type Question, type Span } from './question';
 import { findSpanishWords, findTranslations, isInDictionary, listRespellings } from './wordSearch';
 
@@ -73,7 +73,7 @@ function readText(text: string, span: Span, question: Question, uiLang: UiLang):
   const { lang } = question;
   const isForeign = span.tokens.some((token) => !isWordOf(token, lang)) || recursInForeignQuotation(span, question);
   const spanish = readAsSpanish(text, isForeign && lang !== 'es' ? LANGUAGE_SCORE : 0);
-  const translationRequest = rateTranslationRequest(span, question);
+  const translationRequest = hasAlternativeArticles(span, question) ? 0 : rateTranslationRequest(span, question);
   const wantsTranslation = translationRequest > 0;
   const unrequestedScore = lang === 'es' && isForeign ? 0 : UNREQUESTED_TRANSLATION_SCORE;
   const meaning = readAsMeaning(

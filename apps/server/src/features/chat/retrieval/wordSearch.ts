@@ -28,8 +28,8 @@ const QUOTATION_PATTERN = /“[^”]*”/g;
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 const MIN_MISSPELLING_LENGTH = 4;
 const MAX_MISSPELLING_LENGTH = 20;
-/** In frequency bands: a word's main sense is a likelier translation than a later sense of a word of the same band. */
-const LATER_SENSE_PENALTY = 0.5;
+/** In frequency bands, for a later sense of a word, and for one that the dictionary labels as regional or informal. */
+const MINOR_SENSE_PENALTY = 0.5;
 
 const UNCOMMON_BAND = 6;
 
@@ -39,9 +39,11 @@ const getAllWords = createLazyGetter(listAllWords);
 function createWordIndex(listTerms: (word: Word) => string[]): (text: string) => Word[] {
   const matchesByKey = new Map<string, { word: Word; term: string; rank: number }[]>();
   for (const word of getAllWords()) {
-    listTerms(word).forEach((term, termIndex) => {
+    listTerms(word).forEach((annotatedTerm, termIndex) => {
+      const term = annotatedTerm.replace(NOTE_PATTERN, '');
       const key = normalizeForSearch(term);
-      const match = { word, term, rank: termIndex === 0 ? 0 : LATER_SENSE_PENALTY };
+      const isMainSense = termIndex === 0 && ('id' in word || term === annotatedTerm);
+      const match = { word, term, rank: isMainSense ? 0 : MINOR_SENSE_PENALTY };
       matchesByKey.set(key, [...(matchesByKey.get(key) ?? []), match]);
     });
   }
@@ -53,10 +55,6 @@ function createWordIndex(listTerms: (word: Word) => string[]): (text: string) =>
       .sort((left, right) => Number(right.isItem) - Number(left.isItem) || left.rank - right.rank)
       .map(({ word }) => word);
   };
-}
-
-function listSenseTerms(meaning: string): string[] {
-  return meaning.replace(NOTE_PATTERN, '').split(';');
 }
 
 /** The words of the meanings and of the examples' translations, without the Spanish that they quote. */
@@ -71,8 +69,8 @@ const getHeadwordIndex = createLazyGetter(() =>
   createWordIndex((word) => [word.es, ...(('id' in word && word.variants) || [])]),
 );
 const MEANING_INDEX_GETTERS = {
-  en: createLazyGetter(() => createWordIndex(({ en }) => listSenseTerms(en))),
-  pt: createLazyGetter(() => createWordIndex(({ pt }) => listSenseTerms(pt))),
+  en: createLazyGetter(() => createWordIndex(({ en }) => en.split(';'))),
+  pt: createLazyGetter(() => createWordIndex(({ pt }) => pt.split(';'))),
 };
 const VOCABULARY_GETTERS = {
   en: createLazyGetter(() => collectVocabulary('en')),
