@@ -87,19 +87,26 @@ export function matchAfter<Patterns extends TokenPattern[]>(
   return matchSequence(origin.next, patterns) ?? [];
 }
 
+function matchSequenceEndingAt<Patterns extends TokenPattern[]>(
+  lastToken: Token,
+  patterns: Patterns,
+): MatchedTokens<Patterns> | undefined {
+  const tokens: Token[] = [];
+  let token = lastToken;
+  for (let index = patterns.length - 1; index >= 0; index--) {
+    if (!matchesPattern(token, patterns[index] ?? ANY_TOKEN)) return undefined;
+    tokens.unshift(token);
+    token = token.previous;
+  }
+  return tokens as MatchedTokens<Patterns>;
+}
+
 /** Returns the tokens right before origin when they match patterns, or else an empty array. Both are in text order. */
 export function matchBefore<Patterns extends TokenPattern[]>(
   origin: Token,
   ...patterns: Patterns
 ): MatchedTokens<Patterns> | [] {
-  const tokens: Token[] = [];
-  let token = origin.previous;
-  for (let index = patterns.length - 1; index >= 0; index--) {
-    if (!matchesPattern(token, patterns[index] ?? ANY_TOKEN)) return [];
-    tokens.unshift(token);
-    token = token.previous;
-  }
-  return tokens as MatchedTokens<Patterns>;
+  return matchSequenceEndingAt(origin.previous, patterns) ?? [];
 }
 
 export function isFollowedBy(origin: Token, ...patterns: TokenPattern[]): boolean {
@@ -108,7 +115,7 @@ export function isFollowedBy(origin: Token, ...patterns: TokenPattern[]): boolea
 
 /** patterns are in text order, so the last one describes the token next to origin. */
 export function isPrecededBy(origin: Token, ...patterns: TokenPattern[]): boolean {
-  return matchBefore(origin, ...patterns).length === patterns.length;
+  return matchSequenceEndingAt(origin.previous, patterns) !== undefined;
 }
 
 /** Returns the longest of phrases that begins at firstToken. */

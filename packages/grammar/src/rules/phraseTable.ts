@@ -60,15 +60,18 @@ const NAMED_PATTERNS: Record<string, TokenPattern> = {
 /** Parses alternatives such as "mi|su|~amigo|<person>". A name matches only a named pattern. */
 function parseAlternatives(text: string): TokenPredicate {
   const alternatives = text.split('|');
-  const namedPatterns = alternatives
-    .filter((name) => name.startsWith('<'))
-    .map((name) => resolveField(name, NAMED_PATTERNS));
-  const lemmas = new WordClass(
-    alternatives.filter((word) => word.startsWith(INFLECTION_MARK)).map((word) => word.slice(1)),
-    'lemma',
+  const forms = new Set(alternatives);
+  const infinitives = alternatives.filter((word) => getVerb(word));
+  const lemmas = alternatives.filter((word) => word.startsWith(INFLECTION_MARK)).map((word) => word.slice(1));
+  const wordClasses = [new WordClass(infinitives, 'infinitive'), new WordClass(lemmas, 'lemma')].filter(
+    ({ size }) => size > 0,
   );
-  const isListedWord = anyOf(new WordClass(alternatives, 'form'), new WordClass(alternatives, 'infinitive'), lemmas);
-  return anyOf((token) => !isName(token) && isListedWord(token), ...namedPatterns);
+  const matchesNamedPattern = anyOf(
+    ...alternatives.filter((name) => name.startsWith('<')).map((name) => resolveField(name, NAMED_PATTERNS)),
+  );
+  const matchesWordClass = anyOf(...wordClasses);
+  return (token) =>
+    ((forms.has(token.word) || matchesWordClass(token)) && !isName(token)) || matchesNamedPattern(token);
 }
 
 /** A cell holds one TokenPattern for each token. A leading "!" negates it. */
