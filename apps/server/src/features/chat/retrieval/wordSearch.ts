@@ -3,6 +3,7 @@ import {
   getFrequencyBand,
   listAllWords,
   listMeaningLemmas,
+  removeArticle,
   type MeaningLang,
   type Word,
 } from '@coach/content';
@@ -22,7 +23,6 @@ const DICTIONARY_TERMS_BY_REGIONAL_WORD: Record<MeaningLang, Map<string, string>
   en: new Map(Object.entries(regionalWords.en)),
   pt: new Map(Object.entries(regionalWords.pt)),
 };
-const LEADING_ARTICLE_PATTERN = /^(el|la|los|las) /;
 const NOTE_PATTERN = /\([^)]*\)/g;
 const QUOTATION_PATTERN = /“[^”]*”/g;
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
@@ -95,7 +95,7 @@ export function findSpanishWords(text: string): Word[] {
     ...exactMatches.filter((word) => getFrequencyBand(word) < UNCOMMON_BAND),
     ...(tail.length > 0 ? findByHeadword(`${text} de`) : []),
     // With its article, a noun would be read as a pronoun and a verb: la cuenta.
-    ...findGlosses(text.replace(LEADING_ARTICLE_PATTERN, '')).map(({ entry }) => entry),
+    ...findGlosses(removeArticle(text)).map(({ entry }) => entry),
     ...headwordMatches,
   ];
   if (words.length > 0) return words;
