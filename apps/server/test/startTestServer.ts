@@ -1,4 +1,4 @@
-import { createGrammarChecker } from '@coach/grammar';
+import { checker } from '../../../packages/grammar/test/correctText';
 import { createDatabase, dropDatabase, getDatabaseUrl } from '../dev/databases';
 import { TEST_CARD_STORE, testCardProvider } from '../dev/payments.fake';
 import { createScriptedTranscriber } from '../dev/transcriber.fake';
@@ -25,8 +25,6 @@ const DEFAULT_SCRIPT = [
   'me trae la cuenta por favor',
 ];
 
-let sharedGrammarChecker;
-
 /** Starts the real server on loopback, with fakes for outside services. */
 export async function startServerOnDatabase(databaseUrl: string, overrides = {}) {
   const logLines = [];
@@ -47,7 +45,7 @@ export async function startServerOnDatabase(databaseUrl: string, overrides = {})
     notifier: createFakeNotifier(),
     aiModel: createFakeModel(),
     modelQueue: createModelQueue(Infinity),
-    grammarChecker: await (sharedGrammarChecker ??= createGrammarChecker()),
+    grammarChecker: checker,
     imageGen: createFakeImageGen(),
     transcriber: createScriptedTranscriber(DEFAULT_SCRIPT),
     speech: createFakeSpeech(),

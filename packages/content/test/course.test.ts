@@ -1,5 +1,4 @@
 import { LEVELS, MISTAKE_PATTERNS, PLACEMENT_QUESTION_COUNT } from '@coach/domain';
-import { createGrammarChecker } from '@coach/grammar';
 import {
   findInfinitives,
   findLemmaCandidates,
@@ -10,6 +9,7 @@ import {
 } from '@coach/spanish';
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
+import { checker } from '../../grammar/test/correctText';
 import placementQuestions from '../data/placement.json';
 import * as course from '../src';
 import * as schemas from '../src/schemas';
@@ -156,7 +156,6 @@ it('has a gloss for every word of every story', () => {
 });
 
 it('has only Spanish that passes the grammar checker', async () => {
-  const checker = await createGrammarChecker();
   const texts = [
     ...listSpanish([...items, ...TENSES.map(course.getTenseNote)].map(({ example }) => example)),
     ...listSpanish([...wordPacks, ...stories, ...chapters, ...dialogues, ...skillTasks].map(({ title }) => title)),

@@ -1,19 +1,18 @@
 import { GOALS, LEVELS } from '@coach/domain';
-import { createGrammarChecker } from '@coach/grammar';
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
+import { checker } from '../../grammar/test/correctText';
 import cast from '../data/course/cast.json';
 import * as course from '../src';
 import * as schemas from '../src/courseSchemas';
 import { createSeededRandom } from './random';
-import { createVocabulary, listWords, usesItem } from './vocabulary';
+import { createItemMatcher, createVocabulary, listWords } from './vocabulary';
 
 const MIN_RETURN_COUNT = 3;
 const WORDS_PER_UNTAUGHT_WORD = 20;
 const MAX_WORDING_COUNT = 400;
 const UNCHECKED_PATTERNS = ['punctuation', 'capitalization'];
 
-const checker = await createGrammarChecker();
 const listSpanish = (entries) => entries.map(({ es }) => es);
 const listPathLessons = (goal, lang) => LEVELS.flatMap((level) => course.buildPath(level, goal, lang));
 
@@ -71,15 +70,13 @@ function listPathVocabularyFaults(goal, lang) {
 
 function listRarelyReturningItems(level, goal) {
   const lessons = listPathLessons(goal, 'en');
-  const textsByLesson = lessons
+  const itemMatchers = lessons
     .map(({ id }) => course.findLessonScript(id))
-    .map(({ dialogue, sentences }) => listSpanish([...dialogue, ...sentences]));
+    .map(({ dialogue, sentences }) => createItemMatcher(listSpanish([...dialogue, ...sentences])));
   return lessons.flatMap((lesson, lessonIndex) => {
     if (lesson.level !== level || course.findLessonUnit(lesson.id).audience) return [];
     return course.findItems(lesson.itemIds).flatMap((item) => {
-      const returnCount = textsByLesson
-        .slice(lessonIndex + 1)
-        .filter((texts) => texts.some((text) => usesItem(text, item))).length;
+      const returnCount = itemMatchers.slice(lessonIndex + 1).filter((usesItem) => usesItem(item)).length;
       return returnCount < MIN_RETURN_COUNT ? `${item.id} (${lesson.id}): ${returnCount}` : [];
     });
   });
@@ -155,10 +152,10 @@ describe.each(LEVELS)('level %s', (level) => {
   });
 
   it('uses each item of a lesson in one of its sentences', () => {
-    const listUnusedItems = ({ id, itemIds }) =>
-      course
-        .findItems(itemIds)
-        .filter((item) => !course.findLessonScript(id).sentences.some(({ es }) => usesItem(es, item)));
+    const listUnusedItems = ({ id, itemIds }) => {
+      const usesItem = createItemMatcher(listSpanish(course.findLessonScript(id).sentences));
+      return course.findItems(itemIds).filter((item) => !usesItem(item));
+    };
 
     expect(lessons.flatMap(listUnusedItems).map(({ id }) => id)).toEqual([]);
   });

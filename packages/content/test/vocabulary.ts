@@ -13,7 +13,7 @@ const listLowerCaseWords = (text: string) => listWords(text.toLowerCase());
 
 const listReadings = memoize((word: string) => analyzeVerbForm(word).filter(({ isExact }) => isExact));
 
-const listLemmas = (word: string) => [...findLemmaCandidates(word), shortForms[word]];
+const listLemmas = memoize((word: string) => [...findLemmaCandidates(word), shortForms[word]]);
 
 const listTextLemmas = memoize(
   (text: string) =>
@@ -26,8 +26,14 @@ const listTextLemmas = memoize(
 );
 const listItemLemmas = memoize((es: string) => listLowerCaseWords(es).map((word) => getVerb(word)?.infinitive ?? word));
 
-export function usesItem(text: string, { es }: Item): boolean {
-  return listItemLemmas(es).every((lemma) => listTextLemmas(text).has(lemma));
+/** Returns a function that tells whether one of texts has every word of an item. */
+export function createItemMatcher(texts: string[]): (item: Item) => boolean {
+  const lemmaSets = texts.map((text) => listTextLemmas(text));
+  const allLemmas = new Set(lemmaSets.flatMap((lemmas) => [...lemmas]));
+  return ({ es }) => {
+    const hasItem = (lemmas: Set<string>) => listItemLemmas(es).every((lemma) => lemmas.has(lemma));
+    return hasItem(allLemmas) && lemmaSets.some(hasItem);
+  };
 }
 
 export function createVocabulary() {

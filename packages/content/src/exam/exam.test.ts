@@ -1,8 +1,8 @@
 import { applyProgressEvents, EMPTY_PROGRESS } from '@coach/domain';
-import { createGrammarChecker } from '@coach/grammar';
 import fc from 'fast-check';
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
+import { checker } from '../../../grammar/test/correctText';
 import { createEvent } from '../../../domain/test/events';
 import { listClauseForms } from '../cues';
 import { topAnswerSchema } from '../speakingSchemas';
@@ -42,8 +42,6 @@ describe('the top answers', () => {
   });
 
   it('pass the grammar checker', async () => {
-    const checker = await createGrammarChecker();
-
     const results = await Promise.all(
       answers.map(({ text }) => checker.checkText(text, { uiLang: 'en', mode: 'writing' })),
     );

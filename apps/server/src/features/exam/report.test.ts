@@ -1,12 +1,12 @@
 import { listExamQuestions, listRolePlays, planMock } from '@coach/content';
 import { applyFixes } from '@coach/domain';
-import { createGrammarChecker } from '@coach/grammar';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createSeededRandom } from '../../../../../packages/content/test/random';
+import { checker } from '../../../../../packages/grammar/test/correctText';
 import { scoreAnswers } from '../../../test/examTranscript';
 
-const dependencies = { grammarChecker: await createGrammarChecker() };
+const dependencies = { grammarChecker: checker };
 const questions = planMock('higher', [], createSeededRandom());
 
 const toSpeech = (text) =>
