@@ -1,13 +1,24 @@
 // Counts renders and SQL statements on the native tree.
 import { createTranslation, toSpokenExercise } from '@coach/content';
+import { endpoints } from '@coach/contract';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { getQueryKey } from '@/api/useApiQuery';
 import { quizDocument } from '@/common/exercises/useStartQuiz';
 import { writeDocument } from '@/store/documents';
 import { openLearnerStore } from '@/store/openStores';
+import { findResponse } from '@/store/responses';
 import { Screen } from '@/ui/Screen';
 import { useColors } from '@/ui/theme';
 import { createAccount } from './accounts';
-import { getLearnerDatabase, openRoute, openScreen, pressControl, typeText } from './app';
+import {
+  getLearnerDatabase,
+  openRoute,
+  openScreen,
+  pressControl,
+  renderSignedInApp,
+  restartApp,
+  typeText,
+} from './app';
 import { createTestDevice } from './createTestDevice';
 import { setUpServer } from './server';
 import { startScenario, takeTurn } from './speaking';
@@ -47,6 +58,28 @@ function countWork(database, action) {
     statementCount: statementSpies.flatMap(({ mock }) => mock.calls).length,
   };
 }
+
+async function waitForTodaysResponses(device, { userId }) {
+  const store = openLearnerStore(device, userId);
+  const keys = [endpoints.getEntitlements, endpoints.getMyClass].map((endpoint) => getQueryKey(endpoint, {}));
+  const now = device.clock.now().getTime();
+  await waitFor(() =>
+    expect(keys.map((key) => findResponse(store, JSON.stringify(key))?.receivedAt)).toEqual([now, now]),
+  );
+}
+
+it('renders Today once at a start when the server has nothing new', async () => {
+  const session = await createAccount();
+  const device = await renderSignedInApp(session);
+  await waitForTodaysResponses(device, session);
+  device.setTime('2027-03-01T10:01:00Z');
+  Screen.mockClear();
+
+  restartApp(device);
+  await waitForTodaysResponses(device, session);
+
+  expect(Screen.mock.calls.map(([{ title }]) => title)).toEqual(['Today']);
+});
 
 it('renders only the review screen for a grade', async () => {
   const { database } = await openOverTabs('/review');

@@ -22,16 +22,14 @@ function toFreePlan(entitlements: Entitlements): Entitlements {
 /** The last known plan lasts for 24 hours without the server. */
 export function useEntitlements(): EntitlementsQuery {
   const store = useLearnerStore();
-  const { data, error, refetch, isPaused, isFetching } = useApiQuery(
-    endpoints.getEntitlements,
-    {},
-    { refetchInterval: millisecondsInHour },
-  );
+  const query = useApiQuery(endpoints.getEntitlements, {}, { refetchInterval: millisecondsInHour });
+  const { data, error, refetch, isPaused } = query;
   const isOutdated = useClockValue((clock) => {
     const receivedAt = getResponseTime(store, JSON.stringify(getQueryKey(endpoints.getEntitlements, {})));
     return Math.abs(clock.now().getTime() - receivedAt) > millisecondsInDay;
   });
   // The plan does not lapse during a request, so that no ad shows at a subscriber's first start in over a day.
-  const hasLapsed = isOutdated && !isFetching;
-  return { data: data && hasLapsed ? toFreePlan(data) : data, lastKnown: data, error, refetch, isPaused };
+  // isFetching comes last, because a component that has read it renders twice for every request.
+  const hasLapsed = data && isOutdated && !query.isFetching;
+  return { data: hasLapsed ? toFreePlan(data) : data, lastKnown: data, error, refetch, isPaused };
 }

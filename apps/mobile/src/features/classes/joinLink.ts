@@ -23,8 +23,8 @@ export function JoinLinkSaver(): null {
   return null;
 }
 
-/** Opens the saved join link, once. */
-export function useResumeJoinLink(): void {
+/** Opens the saved join link, once. It is a component because useFocusEffect renders its caller a second time. */
+export function JoinLinkOpener(): null {
   const [pendingCode, setPendingCode] = useDeviceDocument(pendingCodeDocument);
   useFocusEffect(
     useCallback(() => {
@@ -33,4 +33,5 @@ export function useResumeJoinLink(): void {
       router.navigate(`/class?code=${pendingCode}`);
     }, [pendingCode, setPendingCode]),
   );
+  return null;
 }

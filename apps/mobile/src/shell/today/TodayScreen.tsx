@@ -24,7 +24,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProgress } from '@/store/useProgress';
 import { spacing } from '@/ui/theme';
-import { useResumeJoinLink } from '@/features/classes/joinLink';
+import { JoinLinkOpener } from '@/features/classes/joinLink';
 import { SuggestedScene } from '@/features/live/SuggestedScene';
 import { useRemainingLiveSeconds } from '@/common/entitlements/useRemainingLiveSeconds';
 import { MistakeRow } from '@/features/mistakes/MistakeRow';
@@ -44,7 +44,6 @@ export function TodayScreen(): ReactElement {
   const [topMistake] = listActiveMistakes(useProgress('mistakes'));
   const isInClass = useEntitlements().data?.schoolMode;
   const remainingLiveSeconds = useRemainingLiveSeconds();
-  useResumeJoinLink();
 
   return (
     <Screen
@@ -78,6 +77,7 @@ export function TodayScreen(): ReactElement {
       <NextSoundRow />
       <FittingUnitOffer />
       <MilestoneRecorder />
+      <JoinLinkOpener />
       <TodaysBadges />
       {topMistake && <SectionHeader title={t('home.topMistake')} />}
       {topMistake && <MistakeRow record={topMistake} />}
