@@ -20,11 +20,17 @@ import { isGuessable } from './similarity';
 const DECOY_COUNT = 3;
 
 function createSentenceKey(
-  { es, en, alternatives = [], address }: LessonSentence,
+  { es, en, pt, alternatives = [], address }: LessonSentence,
   { lang, variety }: ExerciseContext,
 ): SentenceKey {
   const wordings = [...new Set([getRegionalText(es, variety), es, ...alternatives])];
-  return { wordings, english: en, isGenderOpen: lang === 'en', isAddressOpen: !address };
+  return {
+    wordings,
+    english: en,
+    portuguese: lang === 'pt' ? pt : undefined,
+    isGenderOpen: lang === 'en',
+    isAddressOpen: !address,
+  };
 }
 
 export function createTranslation(sentence: LessonSentence, context: ExerciseContext): TypedExercise {

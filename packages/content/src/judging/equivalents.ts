@@ -121,11 +121,15 @@ export function listReplacements(
     });
 }
 
+function isPronominal(headword: string): boolean {
+  return /^\S+rse( |$)/.test(headword);
+}
+
 /** A pronoun's variant, such as vos, changes the verb, a determiner's is a short form, and a pronominal verb's can need a preposition. */
 function listItemPairs(item: Item): [string, string][] {
   if (item.partOfSpeech === 'pronoun' || item.partOfSpeech === 'determiner') return [];
   return [...(item.variants ?? []), ...(item.synonyms ?? [])]
-    .filter((equivalent) => equivalent.endsWith('se') === item.es.endsWith('se') || item.kind !== 'verb')
+    .filter((equivalent) => isPronominal(equivalent) === isPronominal(item.es) || item.kind !== 'verb')
     .map((equivalent) => [getHeadword(item), equivalent]);
 }
 

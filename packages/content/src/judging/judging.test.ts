@@ -54,6 +54,13 @@ describe('a right translation', () => {
   ])('of "%s" (%s) can be "%s"', (en, es, answer) => {
     expect(judgeTranslation(en, es, answer).isCorrect).toBe(true);
   });
+
+  it.each([
+    ['Essa mochila é minha.', 'Esa mochila es mía.', 'Esta mochila es mía.'],
+    ['Aprendemos muito.', 'Aprendemos mucho.', 'Aprendimos mucho.'],
+  ])('of the ambiguous Portuguese "%s" (%s) can be "%s"', (pt, es, answer) => {
+    expect(judgeAnswer(createExercise({ en: '', pt, es }, 'pt'), answer).isCorrect).toBe(true);
+  });
 });
 
 describe('a wrong translation', () => {
@@ -111,6 +118,8 @@ describe('a wrong translation', () => {
     ['I mix the two languages.', 'Mezclo las dos lenguas.', 'Mezclo las dos idiomas.'],
     ['I arrived two years ago.', 'Llegué hace dos años.', 'Llegué dos años hace.'],
     ['I have a car.', 'Tengo un coche.', 'Un coche tengo.'],
+    ['That rucksack is mine.', 'Esa mochila es mía.', 'Esta mochila es mía.'],
+    ["I didn't notice the problem.", 'No noté el problema.', 'No me di cuenta el problema.'],
   ])('of "%s" (%s) is "%s"', (en, es, answer) => {
     expect(judgeTranslation(en, es, answer).isCorrect).toBe(false);
   });

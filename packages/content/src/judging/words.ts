@@ -11,6 +11,8 @@ export interface SentenceKey {
   wordings: string[];
   /** The English prompt, which shows the subject and the aspect whatever the learner's language is. */
   english: string;
+  /** Set when the learner read the Portuguese prompt, which leaves other choices open than the English one. */
+  portuguese?: string;
   /** False for a Portuguese prompt, which shows the gender of other people. */
   isGenderOpen: boolean;
   isAddressOpen: boolean;
@@ -44,7 +46,7 @@ export const listLemmas = memoize((word: string) => [
   ...new Set([...findLemmaCandidates(word), ...listVerbReadings(word).map(({ infinitive }) => infinitive)]),
 ]);
 
-const normalizeEnglish = memoize((text: string) => ` ${text.toLowerCase().replace(/[^a-z]+/g, ' ')} `);
+const normalizePrompt = memoize((text: string) => ` ${text.toLowerCase().replace(/[^a-zà-ü]+/g, ' ')} `);
 
 const createWordPattern = memoize((alternatives: string) => new RegExp(` (?:${alternatives}) `));
 
@@ -97,9 +99,12 @@ export function spliceWords(words: string[], index: number, deleteCount: number,
 }
 
 /** alternatives is a list of lower-case words or phrases, separated by "|". */
+export function hasPromptWord(prompt: string, alternatives: string): boolean {
+  return createWordPattern(alternatives).test(normalizePrompt(prompt));
+}
+
 export function hasEnglishWord({ english }: SentenceKey, alternatives: string): boolean {
-  const text = normalizeEnglish(english);
-  return createWordPattern(alternatives).test(text);
+  return hasPromptWord(english, alternatives);
 }
 
 const createPromptPattern = memoize((name: keyof typeof promptPatterns) => new RegExp(promptPatterns[name], 'i'));
