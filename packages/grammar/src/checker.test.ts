@@ -51,6 +51,10 @@ describe('messages', () => {
     ['Ella es un abogado.', 'it goes with “ella”'],
     ['A mis tíos le gusta viajar.', 'the pronoun stands for “tíos”'],
     ['Me enamoré con ella.', '“enamorarse” is followed by “de”'],
+    ['Soy en la escuela.', '“en la escuela” is about where'],
+    ['El banco es al lado del parque.', '“al lado” is about where'],
+    ['Mi casa es a diez minutos.', '“a diez minutos” is about where'],
+    ['Le di mi madre un regalo.', 'the person who receives something'],
   ])('explains %s with "%s"', async (text, reason) => {
     expect(await findMatches(text)).toMatchObject([{ message: expect.stringContaining(reason) }]);
   });

@@ -14,7 +14,7 @@ import type { Reason } from './data/reasons';
 import { GRAMMAR_RULES, WORD_RULES } from './rules';
 import type { Finding, Rule, RuleContext } from './rules/rule';
 import { isAudibleError } from './speech/audibility';
-import { isMisreadList } from './speech/lists';
+import { isMisreadPause } from './speech/disfluencies';
 import { copyCase, isCapitalized } from './text/orthography';
 
 export interface Correction {
@@ -106,7 +106,7 @@ function recordFinding(finding: Finding, context: RuleContext, corrections: Corr
   const { tokens, pattern, replacements } = correction;
   const isSpeech = context.mode === 'speech';
   if (tokens.some((token) => corrections.get(token)?.isSingleWord === false)) return;
-  if (isSpeech && isMisreadList(pattern, tokens)) return;
+  if (isSpeech && isMisreadPause(pattern, tokens)) return;
 
   // An inaudible correction is still applied, so that later rules read the word that the learner meant.
   const isReported = !isSpeech || isAudibleError(finding.pattern, tokens, replacements[0]);

@@ -1,7 +1,7 @@
 import { CONJUNCTIONS, MARKERS, PRONOUNS, VERBS } from '../data/wordClasses';
 import { isClauseBoundary, isDelimiter } from './boundaries';
-import { anyOf, findNextToken, findPreviousToken, hasNextToken, hasPreviousToken, isIn } from './patterns';
-import { isConjunction, isPunctuation, isUnknown, isVerb } from './tags';
+import { anyOf, findNextToken, findPreviousToken, hasNextToken, hasPreviousToken, isIn, skipForward } from './patterns';
+import { isClitic, isConjunction, isPunctuation, isUnknown, isVerb } from './tags';
 import type { Token } from './token';
 import { isFiniteVerb } from './verbs';
 
@@ -16,6 +16,11 @@ export function findPreviousClauseVerb(origin: Token): Token {
 
 export function followsClauseVerb(token: Token): boolean {
   return isFiniteVerb(findPreviousClauseVerb(token));
+}
+
+/** Whether only pronouns and "no" separate token from a conjugated verb, so that it may belong to that verb. */
+export function precedesOwnVerb(token: Token): boolean {
+  return isFiniteVerb(skipForward(token, isClitic, 'no'));
 }
 
 /** Returns the first conjugated verb after origin, unless another clause may begin first. */

@@ -1,21 +1,32 @@
-import { ADJECTIVES, ADVERBS, CONJUNCTIONS, DETERMINERS, NOUNS, PHRASES, VERBS } from '../data/wordClasses';
+import {
+  ADJECTIVES,
+  ADVERBS,
+  CONJUNCTIONS,
+  DETERMINERS,
+  MARKERS,
+  NOUNS,
+  PHRASES,
+  PRONOUNS,
+  VERBS,
+} from '../data/wordClasses';
 import { isPluralPerson } from '../lexicon/pronouns';
 import { isClauseBoundary, isCoordinator } from './boundaries';
 import { findNextClauseVerb } from './clauses';
 import {
   ANY_TOKEN,
+  anyOf,
   findNextToken,
   findRunStart,
+  hasNextToken,
   isAnyOf,
   isFollowedBy,
   isIn,
-  matchAfter,
   matchPhrase,
   noneOf,
   skipBackward,
   type TokenPattern,
 } from './patterns';
-import { canBeDeterminer, canBeParticiple, isInflectionOf } from './readings';
+import { canBeDeterminer, canBeParticiple, isInflectionOf, isSubjectPronoun } from './readings';
 import {
   isAdjective,
   isAdverb,
@@ -27,6 +38,7 @@ import {
   isPreposition,
   isPronoun,
   isUnknown,
+  isVerb,
 } from './tags';
 import { getLemma, isDigits, isFeminine, isPersonNoun, type Token } from './token';
 import { getPerson } from './verbs';
@@ -39,10 +51,15 @@ export interface NounPhrase {
 
 const MAX_MODIFIER_COUNT = 5;
 
-/** Whether head is followed by "y yo", which makes it part of a subject: vamos mi hermana y yo. */
+/** Whether head opens a list that ends in "y yo", which makes it part of a subject: vamos mi hermana y yo. */
 export function isJoinedToSpeaker(head: Token): boolean {
-  const [, speaker] = matchAfter(head, 'y', 'yo');
-  return speaker !== undefined && !findNextClauseVerb(speaker);
+  const speaker = findNextToken(head, anyOf('yo', isVerb, isPreposition));
+  return speaker.word === 'yo' && speaker.previous.word === 'y' && !findNextClauseVerb(speaker);
+}
+
+/** Whether the sentence is about noun as a word, so that it takes no article and has no gender: mesa es femenino. */
+export function isMentionedWord(noun: Token): boolean {
+  return isNoun(noun) && !isDeterminer(noun.previous) && hasNextToken(noun, MARKERS.metalinguistic, 3);
 }
 
 /** Whether "todos" may be the subject of the verb before it, and the noun after it the object: tienen todos coches. */
@@ -96,6 +113,19 @@ export function findHeadNoun(token: Token): Token | undefined {
 /** Returns the noun of the phrase right after origin, when the first token of that phrase matches openerPattern. */
 export function findFollowingNoun(origin: Token, openerPattern: TokenPattern): Token | undefined {
   return isFollowedBy(origin, openerPattern) ? findHeadNoun(origin.next) : undefined;
+}
+
+/** Whether the phrase at firstToken names a person, a group of people or an animal. */
+export function opensPersonPhrase(firstToken: Token): boolean {
+  const head = findHeadNoun(firstToken) ?? firstToken;
+  return isAnyOf(
+    head,
+    isPersonNoun,
+    NOUNS.sentient,
+    isSubjectPronoun,
+    PRONOUNS.stressedOnly,
+    PRONOUNS.personalRelative,
+  );
 }
 
 /** Whether token is a determiner that contains no preposition, unlike "al" and "del". */

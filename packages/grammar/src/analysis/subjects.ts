@@ -5,6 +5,7 @@ import {
   DETERMINERS,
   MARKERS,
   NOUNS,
+  PHRASES,
   PREPOSITIONS,
   PRONOUNS,
   VERBS,
@@ -16,9 +17,11 @@ import { isClauseBoundary, isDelimiter, isFirstToken } from './boundaries';
 import { followsMainClause, startsClause, startsRunOnClause } from './clauseStarts';
 import { getPhraseFeatures } from './nounFeatures';
 import {
+  findHeadNoun,
   findOutermostPhrase,
   findPhraseEndingAt,
   findPreposition,
+  isMentionedWord,
   listPhraseChain,
   type NounPhrase,
 } from './nounPhrases';
@@ -29,10 +32,12 @@ import {
   findPreviousToken,
   hasPreviousToken,
   isAnyOf,
+  isFollowedBy,
   isFormOf,
   isIn,
   isPrecededBy,
   matchBefore,
+  matchPhrase,
   skipBackward,
   skipForward,
 } from './patterns';
@@ -221,15 +226,28 @@ function isPartitive({ firstToken, head }: Subject): boolean {
   return isIn(head, NOUNS.partitive) && head.word !== 'clase' && !isIn(firstToken, DETERMINERS.possessive);
 }
 
+/** Whether verb gives the time that has passed: hace dos años, hace mucho que. */
+function opensElapsedTime(verb: Token): boolean {
+  if (!isIn(verb, VERBS.elapsedTime) || isAnyOf(verb.next, DETERMINERS.specific, DETERMINERS.universal)) return false;
+  return isFollowedBy(verb, DETERMINERS.adverbial, 'que') || isIn(findHeadNoun(verb.next) ?? BOUNDARY, NOUNS.time);
+}
+
+/** Whether verb has no subject, so that a phrase before it belongs to a later verb: yo hace años que no voy. */
+function isImpersonal(verb: Token): boolean {
+  return opensElapsedTime(verb) || matchPhrase(verb, PHRASES.impersonal) !== undefined;
+}
+
 /** Returns the explicit subject before verb, unless the phrase has another plausible role. */
 export function findSubject(verb: Token): Subject | undefined {
-  const subject = findPreverbalPhrase(verb);
+  const subject = isImpersonal(verb) ? undefined : findPreverbalPhrase(verb);
   if (!subject || isSubjectPronoun(subject.head)) return subject;
 
   const mayBeFrontedObject = !subject.isHuman && isClitic(verb.previous) && isIn(verb.previous, PRONOUNS.accusative);
   const mayBeAdverbial =
     subject.head.word === 'gracias' || (isIn(subject.head, NOUNS.time) && !isDescribedPeriod(subject, verb));
-  return mayBeFrontedObject || mayBeAdverbial || isPartitive(subject) ? undefined : subject;
+  return mayBeFrontedObject || mayBeAdverbial || isPartitive(subject) || isMentionedWord(subject.head)
+    ? undefined
+    : subject;
 }
 
 export function hasHumanSubject(verbForm: Token): boolean {

@@ -4,6 +4,7 @@ import {
   areInAgreement,
   canBeCoreVerb,
   canBeFinite,
+  canBeParticiple,
   findController,
   findHeadNoun,
   findPhraseEndingAt,
@@ -27,6 +28,7 @@ import {
   isListSeparator,
   isName,
   isNoun,
+  isPlainDeterminer,
   isPlural,
   isPrecededBy,
   isPreposition,
@@ -105,6 +107,12 @@ function mayModifyNextNoun(adjective: Token): boolean {
   return isNoun(adjective.next) && areInAgreement(adjective, adjective.next);
 }
 
+/** A participle may agree with the phrase after it: llegamos al hotel pasada la medianoche. */
+function opensAbsoluteClause(adjective: Token, { head }: NounPhrase): boolean {
+  const precedesOwnPhrase = isPlainDeterminer(adjective.next) && areInAgreement(adjective, adjective.next);
+  return precedesOwnPhrase && canBeParticiple(adjective) && adjective.previous === head && !isIn(head, NOUNS.time);
+}
+
 /** A list of predicates may include a prepositional phrase: es alto, de ojos verdes y delgado. */
 function mayContinuePredicate(adjective: Token, phrase: NounPhrase): boolean {
   if (!hasPreviousToken(adjective, isListSeparator, 2) || !findPreposition(phrase)) return false;
@@ -116,6 +124,7 @@ const AGREEMENT_EXCEPTIONS = [
   followsAdverbialNoun,
   isDistributive,
   mayModifyNextNoun,
+  opensAbsoluteClause,
   mayModifyCoordination,
   mayContinuePredicate,
   mayModifyOuterNoun,

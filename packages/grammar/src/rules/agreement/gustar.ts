@@ -21,14 +21,18 @@ import {
   isIn,
   isInfinitive,
   isName,
+  isNoun,
   isPersonNoun,
   isPlural,
+  isPrecededBy,
   isPreposition,
   isPronoun,
   isSubjectPronoun,
   isUnknown,
   isVerb,
+  listAttachedPronouns,
   listTokens,
+  noneOf,
   reconjugateVerb,
   skipBackward,
   skipForward,
@@ -48,7 +52,7 @@ import {
   STRESSED_PRONOUNS_BY_SUBJECT,
 } from '../../lexicon/pronouns';
 import { getInlineText, prependWord, replaceToken, replaceTokens, type Edit } from '../edits';
-import { createFinding, type Finding, type Rule } from '../rule';
+import { createFinding, type Finding, type Rule, type RuleContext } from '../rule';
 
 /** The cause of the feeling, which is the subject of the verb. The person who feels it is the experiencer. */
 interface Theme {
@@ -67,7 +71,7 @@ function mayBeAdverbial({ firstToken, head }: NounPhrase): boolean {
     isIn(firstToken.previous, VERBS.liking) &&
     isIn(firstToken, DETERMINERS.definitePlural) &&
     !precedesBareInfinitive(head);
-  return isIn(head, NOUNS.extent) || (isIn(head, NOUNS.time) && !isLikedPeriod);
+  return isAnyOf(head, NOUNS.extent, 'gracias') || (isIn(head, NOUNS.time) && !isLikedPeriod);
 }
 
 export function findThemeAfter(origin: Token): Theme | undefined {
@@ -171,7 +175,7 @@ function markCoordinatedExperiencer({ firstToken, head }: Subject): Edit {
 }
 
 /** An experiencer before the verb takes "a": yo me gusta, mi hermano le gusta. */
-function checkExperiencerPreposition(verb: Token): Finding | undefined {
+function checkExperiencerPreposition(verb: Token, { mode }: RuleContext): Finding | undefined {
   const reading = isIn(verb, VERBS.experiencer) ? getFiniteReading(verb) : undefined;
   const phrase = reading && findPreverbalPhrase(verb);
   if (!reading || !phrase || !isExperiencer(phrase, verb)) return undefined;
@@ -179,6 +183,9 @@ function checkExperiencerPreposition(verb: Token): Finding | undefined {
   const { firstToken, head } = phrase;
   const maySharePreposition = phrase.mayBeCoordinated && hasPreviousToken(firstToken, PREPOSITIONS.formsOfA, 6);
   if (maySharePreposition && !isPronoun(head)) return undefined;
+  // In a transcript, the pronoun may be a question of its own: ¿y tú? ¿Te gusta el cine?
+  if (mode === 'speech' && isPronoun(head) && isPrecededBy(head, noneOf(isNoun, isName), 'y') && head.word !== 'yo')
+    return undefined;
   const edit =
     isPronoun(head) && phrase.isCoordinated ? markCoordinatedExperiencer(phrase) : markExperiencer(firstToken);
   return createFinding('gustarConstruction', edit, { verb: reading.infinitive });
@@ -214,6 +221,15 @@ function convertToDative(clitic: Token): string | undefined {
   return clitic.word.endsWith('s') ? 'les' : 'le';
 }
 
+/** Whether a pronoun on the infinitive after verb may repeat the phrase before it: a mi abuela me gusta visitarla. */
+function mayFrontObjectOfInfinitive(verb: Token): boolean {
+  const clitic = verb.previous;
+  const pronouns = listAttachedPronouns(skipForward(verb, isAdverb));
+  return (
+    isIn(clitic, PRONOUNS.participantClitic) && pronouns.some((pronoun) => pronoun !== 'se' && pronoun !== clitic.word)
+  );
+}
+
 /** The pronoun is an indirect object that matches the experiencer: a mis padres le gusta, se gusta bailar. */
 function checkExperiencerClitic(clitic: Token): Finding | undefined {
   const verb = clitic.next;
@@ -223,6 +239,7 @@ function checkExperiencerClitic(clitic: Token): Finding | undefined {
   const phraseEnd = findPreverbalToken(verb);
   if (isAnyOf(clitic, 'nos', 'os') && !isPronoun(phraseEnd)) return undefined;
 
+  if (mayFrontObjectOfInfinitive(verb)) return undefined;
   const experiencer = findPhraseEndingAt(phraseEnd);
   const expectedClitic = experiencer && findExpectedClitic(experiencer, verb);
   if (expectedClitic === clitic.word) return undefined;

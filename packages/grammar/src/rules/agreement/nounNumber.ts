@@ -48,10 +48,11 @@ const NOUN_SUFFIX = /(ción|dad|miento)$/;
 
 function isPluralNumeral(token: Token): boolean {
   if (!isNumeral(token)) return false;
-  // After these words a number may be a label, a date or an hour: la línea dos, el tres.
+  // After these words a number may be a label, a date or a percentage: la línea dos, el tres, cien por cien.
   const followsArticle =
     isAnyOf(token.previous, DETERMINERS.definite, DETERMINERS.contracted) && token.previous.word !== 'los';
   if (followsArticle || isAnyOf(token.previous, isNoun, isName, isNumeral, 'y')) return false;
+  if (isPrecededBy(token, isNumeral, 'por')) return false;
   return isDigits(token) ? PLURAL_COUNT_DIGITS.test(token.word) : !isIn(token, DETERMINERS.nonPluralNumeral);
 }
 

@@ -2,6 +2,7 @@ import {
   anyOf,
   canBeParticiple,
   endsPhraseOf,
+  findConjugatedVerb,
   findHeadNoun,
   findNextClauseVerb,
   followsClauseVerb,
@@ -29,6 +30,7 @@ import {
   isVerb,
   listTokens,
   mayQuantifySubject,
+  skipBackward,
   type Controller,
   type Token,
 } from '../../analysis';
@@ -60,19 +62,22 @@ function inflectBeforeNoun(modifier: Nominal, features: Features, nextToken: Tok
 /** Whether "todo" may be the object of a verb, before a phrase that dates it: terminé todo la semana pasada. */
 function precedesDate(quantifier: Token, head: Token): boolean {
   const isDate = listTokens(quantifier, head.next).some(anyOf(MARKERS.date));
-  return isIn(head, NOUNS.time) && ((isVerb(quantifier.previous) && isDate) || isPrecededBy(quantifier, 'lo', isVerb));
+  return isIn(head, NOUNS.time) && isVerb(quantifier.previous) && isDate;
 }
 
 /** Whether a form of "todo" may be a pronoun or part of an adverbial: es todo mentira, sobre todo fruta. */
 function isIndependentTodo(quantifier: Token, head: Token): boolean {
   const { word, previous, next } = quantifier;
-  if (word === 'todo')
-    return (
-      endsPhraseOf(quantifier, PHRASES.adverbialWithTodo) || isFormOf(previous, 'ser') || precedesDate(quantifier, head)
-    );
+  if (word === 'todo') {
+    // "Lo" shows it to be the object: lo paga todo la empresa.
+    const isObject =
+      (isVerb(previous) && skipBackward(quantifier, isVerb).word === 'lo') || precedesDate(quantifier, head);
+    return isObject || endsPhraseOf(quantifier, PHRASES.adverbialWithTodo) || isFormOf(previous, 'ser');
+  }
   // It may agree with the subject instead: soy toda oídos.
   if (word === 'toda' && next === head && isAnyOf(previous, ',', 'ser')) return true;
-  const mayReferToPeople = isSingular(head) && (previous.word === 'a' || isPluralPerson(getPerson(previous)));
+  const mayReferToPeople =
+    isSingular(head) && (previous.word === 'a' || isPluralPerson(getPerson(findConjugatedVerb(previous) ?? previous)));
   return mayReferToPeople || isIn(next, DETERMINERS.indefiniteSingular) || mayQuantifySubject(quantifier);
 }
 

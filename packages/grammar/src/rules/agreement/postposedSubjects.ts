@@ -65,7 +65,7 @@ function checkSerBeforePlural(verb: Token): Finding | undefined {
   const reading = isUnambiguousSer(verb) ? getFiniteReading(verb) : undefined;
   const firstToken = verb.next;
   const head = reading?.person === '3s' && isPlural(firstToken) ? findHeadNoun(firstToken) : undefined;
-  if (!reading || !head || !isPlural(head) || isIn(head, NOUNS.time)) return undefined;
+  if (!reading || !head || !isPlural(head) || isAnyOf(head, NOUNS.time, 'gracias')) return undefined;
   const isIdentified = isAnyOf(findPreverbalToken(verb), DETERMINERS.demonstrative, PRONOUNS.neuter, NOUNS.humanGroup);
   const subject = isIdentified || findFavorite(firstToken) ? analyzeSubject({ firstToken, head }) : undefined;
   return subject && createVerbAgreementFinding(replaceToken(verb, reconjugateVerb(reading, { person: '3p' })), subject);

@@ -9,15 +9,19 @@ import {
   getFeatures,
   getNominal,
   hasNaturalGender,
+  hasPreviousToken,
   isAdverb,
   isAnyOf,
   isCoordinator,
+  isCourseName,
+  isFeminine,
   isFollowedBy,
   isFormOf,
   isIn,
   isInflectionOf,
   isListSeparator,
   isName,
+  isNoun,
   isPersonNoun,
   isPlural,
   isSentenceEnd,
@@ -126,7 +130,14 @@ function checkPredicateSuperlative(article: Token): Finding | undefined {
 /** "Favorito" with no noun agrees with the subject: esta canción es mi favorito. */
 function checkPredicateFavorito(token: Token): Finding | undefined {
   const [copula] = isInflectionOf(token, 'favorito') ? matchBefore(token, 'ser', DETERMINERS.shortPossessive) : [];
-  return copula && requireAgreement(token, token.entry.adjective, findController(copula));
+  const subject = copula && findController(copula);
+  if (!subject) return undefined;
+  // It may stand for a category, named before or implied by a school subject: el español es mi favorita.
+  const namesCategory = (noun: Token): boolean =>
+    isNoun(noun) && getFeatures(noun).gender === getFeatures(token).gender;
+  const mayOmitNoun =
+    hasPreviousToken(subject.head, namesCategory) || (isCourseName(subject.head) && isFeminine(token));
+  return mayOmitNoun ? undefined : requireAgreement(token, token.entry.adjective, subject);
 }
 
 /** Runs before noun phrase agreement, so that the modifiers of a corrected noun follow it. */

@@ -73,7 +73,8 @@ function mayStandAlone(pronoun: Token): boolean {
   if (canBeCoreVerb(next) || (canBeAdjective(next) && (word === 'lo' || !isInflected))) return true;
   // A noun may be the predicate of a neuter: ¿es eso verdad?, llaman a eso amor.
   if (isAnyOf(previous, 'a', 'ser') || hasPreviousToken(pronoun, '¿', 3)) return true;
-  if (isIn(pronoun, PRONOUNS.neuter)) return false;
+  // "Por eso" is a connector, unless it precedes a word for a cause: por eso razón.
+  if (isIn(pronoun, PRONOUNS.neuter)) return previous.word === 'por' && word === 'eso' && !isIn(next, NOUNS.cause);
   return (canBeFinite(next) && !precedesClauseVerb(next)) || isFollowedBy(pronoun, isPersonNoun, 'que');
 }
 
@@ -146,7 +147,8 @@ function checkDemonstrativeSubject(pronoun: Token): Finding | undefined {
 
 /** Whether the relative after article can only refer to antecedent. "Con la que" may mean "with the one that". */
 function refersToAntecedent({ previous: preposition, next: relative }: Token, antecedent: NounPhrase): boolean {
-  if (preposition.word === 'en' || relative.word !== 'que') return true;
+  if (relative.word !== 'que') return true;
+  if (preposition.word === 'en') return !isIn(antecedent.head, NOUNS.takingEn);
   if (preposition.word === 'por') return isIn(antecedent.head, NOUNS.cause);
   return preposition.word === 'con' && isFirstToken(antecedent.firstToken) && isPersonNoun(antecedent.head);
 }

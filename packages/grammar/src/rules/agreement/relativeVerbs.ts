@@ -66,6 +66,8 @@ function findLexicalVerb(verb: Token): Token {
 /** Whether verb needs no further object, so that the relative before it can only be its subject. */
 function hasAllObjects(verb: Token): boolean {
   const object = findHeadNoun(skipForward(verb, isAdverb));
+  // The relative may be the object of an infinitive: los amigos que va a invitar, personas que da gusto escuchar.
+  if (isInfinitive(skipForward(object ?? verb, 'a'))) return false;
   if (!object) return isIn(verb, VERBS.objectless) && !isAnyOf(verb.next, isName, isPronoun);
   const isIndefinite = !isIn(verb.next, DETERMINERS.central) || isIn(verb.next, DETERMINERS.indefinite);
   return (

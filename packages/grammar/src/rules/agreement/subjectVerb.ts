@@ -45,7 +45,8 @@ import { createVerbAgreementFinding } from './findings';
 /** Ser may agree with the noun or the clause after it: el problema son los precios, el jefe soy yo. */
 function mayAgreeWithPredicate(verb: Token, subject: Subject): boolean {
   const copula = isFormOf(verb.next, 'ser') ? verb.next : verb;
-  if (!isFormOf(copula, 'ser') || isSubjectPronoun(subject.head)) return false;
+  if (!isFormOf(copula, 'ser')) return false;
+  if (isSubjectPronoun(subject.head)) return copula.word === 'es' && copula.next.word === 'que';
   const predicate = skipForward(copula, isAdverb);
   const evaluatesClause = isAdjective(predicate) && getPerson(verb) === '3s' && precedesSubjectClause(copula);
   if (evaluatesClause && !subject.isHuman) return true;

@@ -3,8 +3,10 @@ import {
   BOUNDARY,
   findFollowingNoun,
   findHeadNoun,
+  getDefiniteArticle,
   getLemma,
   hasHumanSubject,
+  hasPreviousToken,
   isAnyOf,
   isBoundary,
   isDelimiter,
@@ -42,7 +44,11 @@ function namesIdea(adjective: Token): boolean {
 function checkNeuterArticle(article: Token): Finding | undefined {
   const { word, previous, next: adjective } = article;
   if (word !== 'el' || !isIn(adjective, ADJECTIVES.neuterCompatible) || isPreposition(previous)) return undefined;
-  return namesIdea(adjective) ? createFinding('neuterArticle', replaceToken(article, 'lo'), { adjective }) : undefined;
+  // The article may stand for an earlier noun: hay varios problemas, y el peor es que llueve.
+  const hasReferent = hasPreviousToken(article, (token) => getDefiniteArticle(token) === 'los');
+  return namesIdea(adjective) && !hasReferent
+    ? createFinding('neuterArticle', replaceToken(article, 'lo'), { adjective })
+    : undefined;
 }
 
 /** A day of the week takes an article and no preposition: en lunes, en los sábados. */

@@ -36,13 +36,13 @@ import {
 import { ADJECTIVES, ADVERBS, DETERMINERS, MARKERS, NOUNS, PHRASES, PREPOSITIONS, VERBS } from '../../data/wordClasses';
 import { prependWord } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
-import { requireArticle, requireEitherArticle } from './findings';
+import { namesSomeOfKind, requireArticle, requireEitherArticle } from './findings';
 
 /** A kind that is loved or hated takes an article: odio arañas. So does the period after "durante": durante verano. */
 function checkBareComplement(noun: Token): Finding | undefined {
   const isPeriod =
     noun.previous.word === 'durante' && !isPlural(noun) && !isAnyOf(noun, NOUNS.timeUnit, NOUNS.partitive, 'tiempo');
-  const needsArticle = isPeriod || isIn(noun.previous, VERBS.withGenericObject);
+  const needsArticle = isPeriod || (isIn(noun.previous, VERBS.withGenericObject) && !namesSomeOfKind(noun));
   const mayBeVocative = isIn(noun, NOUNS.bareSubject) || hasObjectPronoun(noun.previous);
   return needsArticle && !mayBeVocative && !canBeAdjective(noun) ? requireArticle(noun) : undefined;
 }
@@ -64,8 +64,8 @@ function checkArticleAfterTodos(noun: Token): Finding | undefined {
 
 /** Whether a bare noun after governor and "en" may name a kind of place: estudió en colegio público. */
 function mayNameKind(noun: Token, governor: Token): boolean {
-  if (isIn(noun, NOUNS.bareAfterEn) || hasPreviousToken(noun, (token) => canBeFormOf(token, VERBS.conversion)))
-    return true;
+  if (isIn(noun, NOUNS.bareAfterEn) || isIn(governor, MARKERS.beforeField)) return true;
+  if (hasPreviousToken(noun, (token) => canBeFormOf(token, VERBS.conversion))) return true;
   if (isIn(noun, NOUNS.sector)) return !isFormOf(governor, 'estar') && noun.next.word !== 'de';
   return isAdjective(noun.next) && !isIn(noun.next, ADJECTIVES.schoolLevel);
 }
@@ -121,7 +121,8 @@ function checkCoordinatedPerson(noun: Token): Finding | undefined {
 function checkArticleBeforeBodyPart(noun: Token): Finding | undefined {
   const verb = skipBackward(noun, ADVERBS.largeQuantity);
   const isOwned = isIn(noun, NOUNS.bodyPart) && isIn(verb, VERBS.bodily) && hasObjectPronoun(verb);
-  return isOwned ? requireArticle(noun) : undefined;
+  // A pair of nouns may omit both articles: se lavó cara y manos.
+  return isOwned && !isFollowedBy(noun, 'y', NOUNS.bodyPart) ? requireArticle(noun) : undefined;
 }
 
 /** A title takes an article after a preposition: hablé con señor García. */

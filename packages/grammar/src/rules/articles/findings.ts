@@ -1,12 +1,16 @@
 import {
-  findPreviousItem,
+  findListStart,
   getDefiniteArticle,
   getIndefiniteArticle,
   hasKnownFeatures,
+  isAnyOf,
+  isFollowedBy,
   isIn,
+  isPlural,
+  skipForward,
   type Token,
 } from '../../analysis';
-import { DETERMINERS, PREPOSITIONS } from '../../data/wordClasses';
+import { ADJECTIVES, DETERMINERS, PREPOSITIONS } from '../../data/wordClasses';
 import { CONTRACTIONS } from '../../lexicon/functionWords';
 import { prependWord, replaceToken, type Edit } from '../edits';
 import { createFinding, type Finding } from '../rule';
@@ -40,9 +44,15 @@ export function requireEitherArticle(noun: Token): Finding | undefined {
   return createFinding('requiredArticle', edit, { noun, previousWord: previous });
 }
 
-/** Nouns with the same gender and number, or with one complement, may share an article: el pan y queso. */
+/** Whether the words after noun make it some members of a kind, and not the whole kind: deportes como el tenis. */
+export function namesSomeOfKind(noun: Token): boolean {
+  const precedesExample = isPlural(noun) && isAnyOf(skipForward(noun, 'muy'), 'como', 'así', ADJECTIVES.determining);
+  return precedesExample || isFollowedBy(noun, 'de', 'todo', 'tipo');
+}
+
+/** Nouns may share a possessive, or an article when they have the same one or one complement: el pan y queso. */
 export function sharesArticle(noun: Token): boolean {
-  const article = findPreviousItem(noun);
-  if (!article || !isIn(article, DETERMINERS.definite)) return false;
-  return getDefiniteArticle(noun) === article.word || isIn(noun.next, PREPOSITIONS.formsOfDe);
+  const determiner = findListStart(noun);
+  if (!isIn(determiner, DETERMINERS.definite)) return isIn(determiner, DETERMINERS.possessive);
+  return getDefiniteArticle(noun) === determiner.word || isIn(noun.next, PREPOSITIONS.formsOfDe);
 }

@@ -1,5 +1,4 @@
 import {
-  BOUNDARY,
   findController,
   findFavorite,
   findHeadNoun,
@@ -19,6 +18,7 @@ import {
   isPersonNoun,
   isSingular,
   skipBackward,
+  skipForward,
   type Token,
 } from '../../analysis';
 import { ADJECTIVES, ADVERBS, NOUNS } from '../../data/wordClasses';
@@ -29,7 +29,8 @@ import { insertArticle, sharesArticle } from './findings';
 
 /** A favourite takes an article: mi deporte favorito es tenis. */
 function checkFavoriteNoun(noun: Token): Finding | undefined {
-  const isDescription = isAnyOf(noun, isPersonNoun, NOUNS.bareAfterSer);
+  // The name of a dish needs no article: arroz con pollo.
+  const isDescription = isAnyOf(noun, isPersonNoun, NOUNS.bareAfterSer) || isFollowedBy(noun, 'con', isNoun);
   const favorite = isDescription || sharesArticle(noun) ? undefined : findFavorite(noun);
   return favorite && createFinding('favoriteArticle', insertArticle(noun), { noun, favorite });
 }
@@ -43,15 +44,17 @@ function checkFavoriteColor(color: Token): Finding | undefined {
 
 /** Whether the phrase after lastToken is the group in which a superlative ranks its noun: del mundo, en mi clase. */
 function precedesRankedGroup(lastToken: Token): boolean {
-  const determiner = isAnyOf(lastToken.next, 'de', 'en') ? lastToken.next.next : lastToken.next;
-  return isDeterminer(determiner) && isIn(findHeadNoun(determiner) ?? BOUNDARY, NOUNS.rankedGroup);
+  const determiner = skipForward(lastToken, 'de', 'en');
+  const group = isDeterminer(determiner) ? findHeadNoun(determiner) : undefined;
+  // Before "que" or "de lo que", the adjective is a comparative: es más fanático del equipo que tú.
+  return group !== undefined && isIn(group, NOUNS.rankedGroup) && !hasNextToken(group, 'que', 3);
 }
 
 /** A superlative before its noun takes an article: es mejor jugador del mundo. */
 function checkSuperlativeArticle(adjective: Token): Finding | undefined {
   const noun = adjective.next;
   if (!isIn(adjective, ADJECTIVES.ranking) || !isNoun(noun) || !precedesRankedGroup(noun)) return undefined;
-  if (!isFormOf(skipBackward(adjective, isAdverb), 'ser') || hasNextToken(noun, 'que', 4)) return undefined;
+  if (!isFormOf(skipBackward(adjective, isAdverb), 'ser') || isIn(noun, NOUNS.office)) return undefined;
   return createFinding('definitePhrase', insertArticle(noun, adjective), { phrase: getPhraseText(adjective, noun) });
 }
 

@@ -14,6 +14,7 @@ import {
   getDefiniteArticle,
   getFeatures,
   getPerson,
+  getTense,
   hasNextToken,
   hasPreviousToken,
   isAdjective,
@@ -30,9 +31,9 @@ import {
   isInfinitive,
   isInflectionOf,
   isListed,
+  isMentionedWord,
   isName,
   isPersonNoun,
-  isPlural,
   isPrecededBy,
   isSingular,
   isVerb,
@@ -46,7 +47,12 @@ import { ADJECTIVES, ADVERBS, CONJUNCTIONS, DETERMINERS, MARKERS, NOUNS, VERBS }
 import { getThirdPerson } from '../../lexicon/pronouns';
 import { prependWord, replaceToken } from '../edits';
 import { createFinding, type Finding, type Rule, type RuleContext } from '../rule';
-import { insertArticle, sharesArticle } from './findings';
+import { insertArticle, namesSomeOfKind, sharesArticle } from './findings';
+
+/** In the conditional, a verb of liking makes a request, and its subject needs no article: me gustaría agua. */
+function isRequest(verb: Token): boolean {
+  return getTense(verb) === 'conditional';
+}
 
 /** Returns the verb of liking whose subject is noun, or a list that includes noun. */
 function findLikingVerb(noun: Token): Token | undefined {
@@ -55,16 +61,18 @@ function findLikingVerb(noun: Token): Token | undefined {
   const isLiked =
     isIn(verb, VERBS.liking) || (isAnyOf(verb, 'interesar', 'fascinar') && isClitic(verb.previous) && isSingular(noun));
   const isIndependentItem = listStart === noun || !(canBeCoreVerb(noun) || sharesArticle(noun));
-  return isLiked && isIndependentItem ? verb : undefined;
+  return isLiked && isIndependentItem && !isRequest(verb) ? verb : undefined;
 }
 
 /** The subject of gustar takes an article: me gusta música, me gustan el cine y música. */
 function checkArticleAfterGustar(noun: Token, { mode }: RuleContext): Finding | undefined {
-  // Examples make a bare plural specific enough: me gustan deportes como el tenis.
-  const verb = isPlural(noun) && isAnyOf(noun.next, 'como', 'así') ? undefined : findLikingVerb(noun);
+  const verb = findLikingVerb(noun);
+  if (!verb || isAnyOf(noun, namesSomeOfKind, NOUNS.extent, 'gracias')) return undefined;
+
   // The noun may be the verb of the next clause: lo que me gusta cuesta poco.
-  if (!verb || (canBeCoreVerb(noun) && (mode === 'speech' || findSubordinator(verb)))) return undefined;
-  return createFinding('subjectArticle', insertArticle(noun), { noun, verb });
+  const mayBeVerb = canBeCoreVerb(noun) && (mode === 'speech' || findSubordinator(verb) !== undefined);
+  const mayBeVocative = mode === 'speech' && isPersonNoun(noun) && isSingular(noun);
+  return mayBeVerb || mayBeVocative ? undefined : createFinding('subjectArticle', insertArticle(noun), { noun, verb });
 }
 
 /** The article of the subject of gustar precedes its adjective: me gusta buena música. */
@@ -73,8 +81,8 @@ function checkAdjectiveAfterGustar(adjective: Token): Finding | undefined {
   if (!isIn(verb, VERBS.liking) || !isIn(adjective, ADJECTIVES.prenominal) || !isSingular(noun)) return undefined;
   // "Buena parte" and "cierta música" are already determined.
   const isDetermined = isIn(noun, NOUNS.partitive) || isIn(adjective, ADJECTIVES.determining);
-  if (isDetermined || !isListed(noun) || isIn(noun, NOUNS.stressedA) || !areInAgreement(adjective, noun))
-    return undefined;
+  if (isDetermined || isRequest(verb)) return undefined;
+  if (!isListed(noun) || isIn(noun, NOUNS.stressedA) || !areInAgreement(adjective, noun)) return undefined;
   return createFinding('subjectArticle', prependWord(getDefiniteArticle(noun), adjective), { noun, verb });
 }
 
@@ -123,6 +131,11 @@ function mayBeName(noun: Token): boolean {
   return !isListed(noun) || (isFirstToken(noun) && isSingular(noun) && !isAnyOf(noun, NOUNS.mass, NOUNS.school));
 }
 
+/** Whether the predicate of verb fits a person, a pet or a title: Coco es una película. */
+function describesNamedThing(verb: Token): boolean {
+  return hasNextToken(verb, anyOf(isPersonNoun, NOUNS.named, ADJECTIVES.personal, ADJECTIVES.personalState), 3);
+}
+
 /** A subject before its verb takes an article: escuela es importante. With an adjective, a plural may omit it. */
 function checkBareSubject(noun: Token, { mode }: RuleContext): Finding | undefined {
   const isSubordinate = opensSubordinateClause(noun);
@@ -130,12 +143,12 @@ function checkBareSubject(noun: Token, { mode }: RuleContext): Finding | undefin
   const mayBeAdjective =
     canBeAdjective(noun) && !isIn(noun, ADJECTIVES.language) && !(isPersonNoun(noun) && isListed(noun));
   const mayBeVerb = canBeCoreVerb(noun) || (isSubordinate && canBeSubjunctive(noun) && !isIn(noun, NOUNS.count));
-  if (mayBeAdjective || mayBeVerb || isUsedAsName(noun)) return undefined;
+  if (mayBeAdjective || mayBeVerb || isUsedAsName(noun) || isMentionedWord(noun)) return undefined;
 
   const verb = skipForward(noun, isAdjective, isClitic, ADVERBS.preverbal);
   if (getPerson(verb) !== getThirdPerson(getFeatures(noun).number)) return undefined;
   const needsArticle = isIn(verb, VERBS.generic)
-    ? !opensDefinition(verb)
+    ? !opensDefinition(verb) && !(mayBeName(noun) && describesNamedThing(verb))
     : !isAdjective(noun.next) && !mayBeName(noun) && !mayBeFrontedObject(noun, verb);
   return needsArticle ? createFinding('subjectArticle', insertArticle(noun), { noun, verb }) : undefined;
 }

@@ -82,7 +82,9 @@ function opensReplacement(conjunction: Token): boolean {
   const isColor = (token: Token): boolean => canBeAdjectiveOf(token, ADJECTIVES.color);
   if (verb.next === previous && isColor(previous) && isFollowedBy(conjunction, isColor, isDelimiter)) return true;
   const isParallel = verb.next.tag === next.tag && isAnyOf(next, isNoun, isDeterminer, isPreposition);
-  return isFormOf(verb, 'ser') && isParallel && !hasNextToken(conjunction, anyOf(isVerb, canBeCoreVerb));
+  // "Sí" and "tampoco" stand for the verb of a second clause: pero la de mi tía sí.
+  const opensClause = hasNextToken(conjunction, anyOf(isVerb, canBeCoreVerb, 'sí', 'tampoco'));
+  return isFormOf(verb, 'ser') && isParallel && !opensClause;
 }
 
 /** What replaces or extends a negated term takes "sino": no solo canta pero también baila. */

@@ -1,4 +1,5 @@
 import {
+  anyOf,
   canBeAdjective,
   canBeAdjectiveOf,
   canBeInfinitive,
@@ -42,9 +43,12 @@ function gradesAdjective({ word, previous, next: adjective }: Token): boolean {
   return word === 'mucho' && isNoun(previous) && isAdjective(adjective);
 }
 
-/** After hacer, "bien" and "mal" are nouns: hace mucho bien. */
+/** "Mucho" may instead grade the verb before a place (paseo mucho cerca del río), or a noun (hace mucho bien). */
 function gradesAdverb(token: Token): boolean {
-  return token.word === 'mucho' && isIn(token.next, ADVERBS.gradable) && !hasPreviousToken(token, 'hacer', 3);
+  const { word, previous, next } = token;
+  if (word !== 'mucho' || !isIn(next, ADVERBS.gradable)) return false;
+  const mayGradeVerb = isIn(next, ADVERBS.place) && isVerb(previous) && !isAnyOf(previous, VERBS.linking, 'vivir');
+  return !mayGradeVerb && !hasPreviousToken(token, anyOf('hacer', 'causar'), 3);
 }
 
 /** An adjective or an adverb takes "muy": es mucho bonito, mucho bien. */

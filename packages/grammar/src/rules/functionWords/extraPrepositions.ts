@@ -13,6 +13,7 @@ import {
   isFormOf,
   isIn,
   isInfinitive,
+  isPlainDeterminer,
   isPrecededBy,
   isPronoun,
   isVerb,
@@ -59,7 +60,7 @@ function checkPrepositionBeforeObject(preposition: Token): Finding | undefined {
   if (!isFormOf(verb, 'buscar') || !isAnyOf(preposition, 'por', 'para')) return undefined;
   const noun = findFollowingNoun(preposition, anyOf(DETERMINERS.indefiniteSingular, DETERMINERS.shortPossessive));
   const followsObject = isClitic(verb.previous) || hasPreviousToken(verb, PRONOUNS.formsOfQue, 3);
-  if (!noun || !isIn(noun, NOUNS.sought) || followsObject) return undefined;
+  if (!noun || !isIn(noun, NOUNS.sought) || followsObject || isPlainDeterminer(noun.next)) return undefined;
   return createFinding('bareObject', deleteToken(preposition), { noun });
 }
 

@@ -11,7 +11,6 @@ import {
   isAdjective,
   isAdverb,
   isAnyOf,
-  isFiniteVerb,
   isFormOf,
   isIn,
   isInfinitive,
@@ -25,12 +24,13 @@ import {
   isVerb,
   listAttachedPronouns,
   noneOf,
+  precedesOwnVerb,
   skipBackward,
   skipForward,
   type Token,
 } from '../../analysis';
 import { readMap } from '../../data/tables';
-import { ADVERBS, DETERMINERS, NOUNS, VERBS } from '../../data/wordClasses';
+import { ADJECTIVES, ADVERBS, DETERMINERS, NOUNS, VERBS } from '../../data/wordClasses';
 import { PREPOSITIONS_BEFORE_INFINITIVE, PREPOSITIONS_BEFORE_NOUN } from '../../lexicon/functionWords';
 import { appendWord, prependWord } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
@@ -43,14 +43,14 @@ function requirePreposition(governor: Token, preposition: string): Finding | und
 
 function findDefiniteComplement(governor: Token): Token | undefined {
   const head = findFollowingNoun(governor, DETERMINERS.identifying);
-  return head && !isIn(head, NOUNS.time) && !isFiniteVerb(head.next) ? head : undefined;
+  return head && !isAnyOf(head, NOUNS.time, NOUNS.openingAdverbial, precedesOwnVerb) ? head : undefined;
 }
 
 /** The infinitive after verb may be its predicate or its subject: mi error fue salir, me ayuda dormir bien. */
 function mayTakeBareInfinitive(verb: Token): boolean {
   const conjugatedVerb = findConjugatedVerb(verb) ?? verb;
   const lacksSubject = getPerson(conjugatedVerb) === '3s' && !findSubject(conjugatedVerb);
-  return isIn(verb, VERBS.irHomograph) || (isFormOf(verb, 'ayudar') && lacksSubject);
+  return isIn(verb, VERBS.irHomograph) || (isAnyOf(verb, 'ayudar', 'tardar') && lacksSubject);
 }
 
 /** Some verbs take a preposition before an infinitive: voy comer, trato estudiar. */
@@ -89,11 +89,12 @@ function checkTimeAdverb(adverb: Token): Finding | undefined {
 
 /** The noun may instead be the subject (vamos la familia), or the predicate of a preterite of ser (fui el primero). */
 function isDestination(noun: Token, verb: Token): boolean {
+  if (isFormOf(verb, 'ser') && isIn(noun.previous, ADJECTIVES.ranking)) return false;
   if (isIn(noun, NOUNS.place)) return true;
   if (getLemma(noun) === 'clase') return !isAnyOf(verb, 'fuimos', 'vamos');
-  // An infinitive shows no person, so a thing may be its subject: se va a ir la luz.
-  if (isInfinitive(verb) && !hasHumanSubject(verb)) return false;
-  const mayBeSubject = isAnyOf(noun, isPersonNoun, NOUNS.partitive, NOUNS.humanGroup);
+
+  // With no person as its subject, verb may precede its own: se va a ir la luz, asistió la prensa.
+  const mayBeSubject = !hasHumanSubject(verb) || isAnyOf(noun, isPersonNoun, NOUNS.partitive, NOUNS.humanGroup);
   return isListed(noun) && !canBeAdjective(noun) && !mayBeSubject && !isFormOf(verb, 'ser');
 }
 
@@ -124,7 +125,7 @@ function checkDeAfterUnPoco(token: Token): Finding | undefined {
 function checkVerbBeforeNoun(verb: Token): Finding | undefined {
   const preposition = PREPOSITIONS_BEFORE_NOUN.get(getLemma(verb));
   const noun = preposition && findFollowingNoun(verb, isPlainDeterminer);
-  if (!preposition || !noun) return undefined;
+  if (!preposition || !noun || precedesOwnVerb(noun)) return undefined;
   const isComplement = isFormOf(verb, 'convertir')
     ? listAttachedPronouns(verb).includes('me') && isPersonNoun(noun)
     : isIn(noun, NOUNS.enclosure) && hasHumanSubject(verb);

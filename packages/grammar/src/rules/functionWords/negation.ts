@@ -4,6 +4,7 @@ import {
   findPreviousClauseVerb,
   findRunStart,
   findSubordinator,
+  followsClauseVerb,
   getFiniteReading,
   getTense,
   hasNextToken,
@@ -19,6 +20,7 @@ import {
   isPerfectParticiple,
   isPreposition,
   isSerOrEstar,
+  isSubjectPronoun,
   isVerb,
   matchAfter,
   matchBefore,
@@ -27,9 +29,9 @@ import {
   skipForward,
   type Token,
 } from '../../analysis';
-import { ADJECTIVES, ADVERBS, MARKERS } from '../../data/wordClasses';
+import { ADJECTIVES, ADVERBS, MARKERS, VERBS } from '../../data/wordClasses';
 import { deleteToken, prependWord, replaceToken, replaceTokens } from '../edits';
-import { createFinding, type Finding, type Rule } from '../rule';
+import { createFinding, type Finding, type Rule, type RuleContext } from '../rule';
 
 /** A negative word may belong to what follows it: nada más, decidí nunca volver, nadie vino. */
 function negatesNextWord(token: Token): boolean {
@@ -45,13 +47,15 @@ function checkMissingNo(negativeWord: Token): Finding | undefined {
   const mainVerb = skipBackward(negativeWord, 'a');
   const verb = isPerfectParticiple(mainVerb) ? mainVerb.previous : mainVerb;
   const isLicensed = hasPreviousToken(verb, MARKERS.negativeLicensor) || hasNextToken(negativeWord, '?');
-  if (!getFiniteReading(verb) || isFormOf(verb, 'ser') || isLicensed) return undefined;
+  // "Nada" may be a very small amount: queda nada, llegó hace nada.
+  const givesAmount = isIn(verb, VERBS.measuring) || (isIn(verb, VERBS.elapsedTime) && followsClauseVerb(verb));
+  if (!getFiniteReading(verb) || isFormOf(verb, 'ser') || isLicensed || givesAmount) return undefined;
   return createFinding('missingNo', prependWord('no', findRunStart(verb, isClitic)), { negativeWord });
 }
 
-/** A negative word before the verb takes no "no": nadie no viene. */
-function checkExtraNo(token: Token): Finding | undefined {
-  if (token.word !== 'no' || isDelimiter(token.next)) return undefined;
+/** A negative word before the verb takes no "no": nadie no viene. In speech, the word may be a whole answer. */
+function checkExtraNo(token: Token, { mode }: RuleContext): Finding | undefined {
+  if (mode === 'speech' || token.word !== 'no' || isDelimiter(token.next)) return undefined;
   const [, negativeWord] = matchBefore(token, noneOf(isVerb, isPreposition, 'que'), MARKERS.preverbalNegative);
   return negativeWord && createFinding('extraNo', deleteToken(token), { negativeWord });
 }
@@ -80,7 +84,8 @@ function checkNoPosition(token: Token): Finding | undefined {
 
 /** After a negated verb, the closing "también" is "tampoco": no me gusta también. */
 function checkTambienAfterNegation(token: Token): Finding | undefined {
-  if (token.word !== 'también' || token.next.word !== '.') return undefined;
+  // After a pronoun, it adds a person and not a denial: no te vayas tú también.
+  if (token.word !== 'también' || token.next.word !== '.' || isSubjectPronoun(token.previous)) return undefined;
   const verb = findPreviousClauseVerb(token);
   const isNegated = isFiniteVerb(verb) && skipBackward(verb, isClitic).word === 'no' && !findSubordinator(verb);
   return isNegated && !hasPreviousToken(token, isInfinitive)

@@ -8,6 +8,7 @@ import {
   hasAttachedPronoun,
   hasObjectPronoun,
   hasPreviousToken,
+  isAdverb,
   isAnyOf,
   isClauseBoundary,
   isClitic,
@@ -21,6 +22,7 @@ import {
   matchAfter,
   matchBefore,
   reconjugateVerb,
+  skipForward,
   type Token,
 } from '../../analysis';
 import { PRONOUNS, PUNCTUATION, VERBS } from '../../data/wordClasses';
@@ -33,7 +35,8 @@ function checkMissingClitic(verb: Token): Finding | undefined {
   const [, pronoun] = matchAfter(verb, 'a', ANY_TOKEN);
   const clitic = pronoun && ACCUSATIVES_BY_STRESSED_PRONOUN.get(pronoun.word);
   if (!clitic || !isIn(verb, VERBS.personObject) || !getFiniteReading(verb)) return undefined;
-  if (hasObjectPronoun(verb) || verb.word === 've') return undefined;
+  // The pronoun may belong to a later clitic: como quieras, a mí me da igual.
+  if (hasObjectPronoun(verb) || verb.word === 've' || isClitic(skipForward(pronoun, isAdverb))) return undefined;
   return createFinding('missingClitic', prependWord(clitic, verb), { pronoun, clitic });
 }
 
@@ -45,7 +48,7 @@ function checkSubjectPronounAsObject(verb: Token): Finding | undefined {
     return undefined;
   const conjugatedVerb = findConjugatedVerb(verb);
   if (!conjugatedVerb?.entry.verbs.every(({ person }) => isFirstPerson(person))) return undefined;
-  const mayOpenNextClause = isAnyOf(pronoun.next, isVerb, isClitic, 'no');
+  const mayOpenNextClause = isAnyOf(skipForward(pronoun, isAdverb), isVerb, isClitic);
   if (mayOpenNextClause || isClitic(conjugatedVerb.previous)) return undefined;
   const replacement = isInfinitive(verb) ? attachPronouns(verb.word, [clitic]) : `${clitic} ${verb.word}`;
   return createFinding('subjectPronounAsObject', replaceTokens(verb, pronoun, replacement), { pronoun, clitic });
@@ -58,7 +61,7 @@ function checkPronounOnStatement(verb: Token): Finding | undefined {
   if (!reading || !subject?.isHuman || subject.person !== '3s') return undefined;
   // A vocative before a command has no determiner.
   const mayBeVocative = !isDeterminer(subject.firstToken) && !isIn(subject.head, PRONOUNS.thirdSingularSubject);
-  if (mayBeVocative || hasPreviousToken(verb, anyOf('¡', 'favor'))) return undefined;
+  if (mayBeVocative || reading.pronouns.includes('te') || hasPreviousToken(verb, anyOf('¡', 'favor'))) return undefined;
   const form = reconjugateVerb(reading, { tense: 'present', person: '3s' });
   return createFinding('pronounOnStatement', replaceToken(verb, form && [...reading.pronouns, form].join(' ')));
 }

@@ -3,18 +3,19 @@ import {
   canBeAdjective,
   canBeThirdPerson,
   continuesList,
+  findConjugatedVerb,
   findHeadNoun,
   findListStart,
   findSubject,
   getFeatures,
   getFiniteReading,
+  getPerson,
   hasObjectPronoun,
   hasPerson,
   hasPreviousToken,
   isAnyOf,
   isClitic,
   isDeterminer,
-  isFiniteVerb,
   isFormOf,
   isGivenName,
   isIn,
@@ -25,12 +26,16 @@ import {
   isPersonNoun,
   isPrecededBy,
   isPronoun,
+  isVerb,
+  opensPersonPhrase,
+  precedesOwnVerb,
+  skipBackward,
   skipForward,
   type NounPhrase,
   type Token,
 } from '../../analysis';
-import { ADVERBS, DETERMINERS, NOUNS, PRONOUNS, VERBS } from '../../data/wordClasses';
-import { getThirdPerson } from '../../lexicon/pronouns';
+import { ADVERBS, DETERMINERS, NOUNS, PREPOSITIONS, PRONOUNS, VERBS } from '../../data/wordClasses';
+import { getThirdPerson, isPluralPerson, isThirdPerson } from '../../lexicon/pronouns';
 import { deleteToken, prependWord } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
 
@@ -43,11 +48,23 @@ function mayInvertInfinitive(verb: Token): boolean {
   );
 }
 
+/** Returns the conjugated verb whose subject may follow verb: ha llamado, acaba de llamar, está llamando. */
+function findInvertibleVerb(verb: Token): Token | undefined {
+  if (getFiniteReading(verb)) return verb;
+  const auxiliary = skipBackward(verb, 'a', 'de', 'que', isPerfectParticiple);
+  const mayLackObject = isIn(verb, VERBS.withOptionalObject) && isThirdPerson(getPerson(auxiliary));
+  return isPerfectParticiple(verb) || (mayLackObject && !isIn(auxiliary, VERBS.experiencer)) ? auxiliary : undefined;
+}
+
 /** Whether head may be the subject of verb (ayer llamó mi madre) or of a later verb. */
 function mayBeSubject(head: Token, verb: Token): boolean {
-  if (isJoinedToSpeaker(head) || isFiniteVerb(skipForward(head, isClitic, 'no'))) return true;
-  const conjugatedVerb = isPerfectParticiple(verb) ? verb.previous : verb;
-  if (!getFiniteReading(conjugatedVerb)) return mayInvertInfinitive(verb);
+  if (isJoinedToSpeaker(head) || precedesOwnVerb(head)) return true;
+  // A group may include the speaker: la música que escuchamos los jóvenes.
+  if (getPerson(verb) === '1p' && isPrecededBy(head, PRONOUNS.formsOfQue, isVerb, DETERMINERS.definitePlural))
+    return true;
+
+  const conjugatedVerb = findInvertibleVerb(verb);
+  if (!conjugatedVerb) return mayInvertInfinitive(verb);
   return hasPerson(conjugatedVerb, getThirdPerson(getFeatures(head).number)) && !findSubject(conjugatedVerb)?.isHuman;
 }
 
@@ -62,18 +79,24 @@ function findDirectObject(verb: Token): NounPhrase | undefined {
 function isPersonPronoun({ word }: Token, verb: Token): boolean {
   if (word === 'alguien') return !isIn(verb, VERBS.seeking) && verb.previous.word !== 'no';
   if (word === 'otros') return verb.word === 'ayudar' && isAnyOf(verb.previous, 'para', 'quiero', VERBS.liking);
-  return word === 'nadie' || (word === 'todos' && isIn(verb, VERBS.personObject) && isInfinitive(verb));
+  if (word !== 'todos') return word === 'nadie';
+  // After a plural verb, it may be the subject: podemos ayudar todos.
+  const hasPluralSubject = isPluralPerson(getPerson(findConjugatedVerb(verb) ?? verb));
+  return isIn(verb, VERBS.personObject) && isInfinitive(verb) && !hasPluralSubject;
 }
 
 function isSpecificPerson({ firstToken, head }: NounPhrase, verb: Token): boolean {
   const takesOnlyPeople = isIn(verb, VERBS.onlyWithPersonObject);
   if (isPronoun(head)) return isPersonPronoun(head, verb);
-  if (isName(head)) return takesOnlyPeople || isGivenName(head);
+  // After "llamo", the name may be the speaker's own, and the missing word "me".
+  if (isName(head)) return takesOnlyPeople || (isGivenName(head) && !isIn(verb, VERBS.selfIntroduction));
 
   const isSpecific =
     isIn(firstToken, DETERMINERS.specific) ||
     (isIn(firstToken, DETERMINERS.allPlural) && isDeterminer(firstToken.next));
   if (!isSpecific && !isFormOf(verb, 'ayudar')) return false;
+  // What is sought may be anyone who fits a description: busco la persona adecuada.
+  if (isIn(verb, VERBS.seeking) && isIn(firstToken, DETERMINERS.definiteSingular)) return false;
   if (isIn(head, NOUNS.pet)) return isIn(firstToken, DETERMINERS.possessive) && isIn(verb, VERBS.affection);
   if (isIn(head, NOUNS.humanGroup)) return takesOnlyPeople || isIn(firstToken, DETERMINERS.possessive);
   return isPersonNoun(head) && !isAnyOf(head, NOUNS.personOrThing, canBeAdjective);
@@ -103,7 +126,9 @@ function checkBareRecipient(verb: Token): Finding | undefined {
   const head = isIn(firstToken, DETERMINERS.possessive) ? findHeadNoun(firstToken) : undefined;
   if (!head || !isPersonNoun(head) || mayBeSubject(head, verb)) return undefined;
   if (!followsObject && !isIn(verb.previous, PRONOUNS.thirdPersonDative)) return undefined;
-  return createFinding('missingPersonalA', prependWord('a', firstToken), { verb });
+  // Before another recipient, the person is the direct object: le enseñé mi bebé a la vecina.
+  if (isIn(head.next, PREPOSITIONS.formsOfA) && opensPersonPhrase(skipForward(head, 'a'))) return undefined;
+  return createFinding('missingRecipientA', prependWord('a', firstToken), { verb });
 }
 
 /** After most verbs, a place with "a" may be a destination: fui a ver a la playa el atardecer. */

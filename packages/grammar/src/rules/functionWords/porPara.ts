@@ -1,9 +1,9 @@
 import {
   anyOf,
   canBeParticiple,
-  findHeadNoun,
   findPhraseEndingAt,
   findPreviousToken,
+  getTense,
   hasNextToken,
   hasPreviousToken,
   isAdjective,
@@ -23,25 +23,15 @@ import {
   isPlural,
   isPrecededBy,
   isPronoun,
-  isSubjectPronoun,
   isVerb,
   matchPhrase,
   noneOf,
+  opensPersonPhrase,
   skipBackward,
   skipForward,
   type Token,
 } from '../../analysis';
-import {
-  ADJECTIVES,
-  ADVERBS,
-  DETERMINERS,
-  MARKERS,
-  NOUNS,
-  PHRASES,
-  PREPOSITIONS,
-  PRONOUNS,
-  VERBS,
-} from '../../data/wordClasses';
+import { ADJECTIVES, ADVERBS, DETERMINERS, MARKERS, NOUNS, PHRASES, PREPOSITIONS, VERBS } from '../../data/wordClasses';
 import { replaceToken } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
 
@@ -59,7 +49,8 @@ function opensReasonForThanks(preposition: Token): boolean {
 /** Before an infinitive, "para" may give a limit (muy triste para salir), unless the emotion is anticipation. */
 function opensCauseOfEmotion(preposition: Token): boolean {
   const emotions = isInfinitive(preposition.next) ? ADJECTIVES.anticipation : ADJECTIVES.emotion;
-  if (!isPrecededBy(preposition, noneOf('demasiado'), emotions) || preposition.next.word === 'siempre') return false;
+  if (!isPrecededBy(preposition, noneOf('demasiado'), emotions) || isAnyOf(preposition.next, 'siempre', 'lo'))
+    return false;
   return isFiniteVerb(findPreviousToken(preposition, anyOf('estar', 'sentir'), 4));
 }
 
@@ -72,7 +63,9 @@ function opensDuration(preposition: Token): boolean {
   const isAmount = isAnyOf(unit, NOUNS.timeUnit, 'tiempo') && (unit !== preposition.next || isPlural(unit));
   const isLifetime = isFollowedBy(preposition, anyOf('toda', 'todo'), DETERMINERS.possessive, 'vida');
   if (!(isAmount || isLifetime) || isAnyOf(unit.next, isVerb, isAdjective)) return false;
-  return isIn(findPreviousToken(preposition, anyOf(isVerb, DETERMINERS.indefinite, isAdjective), 7), VERBS.durative);
+  const verb = findPreviousToken(preposition, anyOf(isVerb, DETERMINERS.indefinite, isAdjective), 7);
+  // A stay that is still going on may be planned for a period: estoy aquí para unos días.
+  return isIn(verb, VERBS.durative) && !(isFormOf(verb, 'estar') && getTense(verb) === 'present');
 }
 
 /** A set phrase, a cause, a means and a duration take "por": para ejemplo, viví allí para dos años. */
@@ -83,7 +76,8 @@ function checkPara(preposition: Token): Finding | undefined {
   const phrase = isFormOf(previous, 'servir') ? undefined : matchPhrase(next, PHRASES.afterPor);
   if (phrase && !isAnyOf(phrase.lastToken.next, PREPOSITIONS.formsOfDe, 'que'))
     return createFinding('porInSetPhrase', edit, { phrase: phrase.text });
-  if (opensReasonForThanks(preposition)) return createFinding('porForThanks', edit);
+  if (opensReasonForThanks(preposition) && !matchPhrase(preposition, PHRASES.ordering))
+    return createFinding('porForThanks', edit);
   if (opensCauseOfEmotion(preposition)) return createFinding('porForCause', edit, { emotion: previous });
   if (next.word === 'teléfono' && isIn(previous, VERBS.communication)) return createFinding('porForMeans', edit);
   return opensDuration(preposition) ? createFinding('porForDuration', edit) : undefined;
@@ -96,16 +90,11 @@ function followsResource(preposition: Token): boolean {
   return isAnyOf(skipBackward(phrase.firstToken, isAdverb), 'tener', 'haber', 'necesitar', 'ser');
 }
 
-/** Whether the phrase after preposition names someone who receives or is affected. */
-function precedesPerson({ next }: Token): boolean {
-  return isAnyOf(findHeadNoun(next) ?? next, isPersonNoun, NOUNS.sentient, isSubjectPronoun, PRONOUNS.stressedOnly);
-}
-
 /** The person whom a thing is for takes "para": compré flores por mi madre, es fácil por ellos. */
 function checkPorBeforeRecipient(preposition: Token): Finding | undefined {
   if (
     preposition.word !== 'por' ||
-    !precedesPerson(preposition) ||
+    !opensPersonPhrase(preposition.next) ||
     hasNextToken(preposition, (token) => isInflectionOf(token, 'mismo'), 2)
   )
     return undefined;
@@ -129,7 +118,8 @@ function awaitsPurpose(preposition: Token): boolean {
     noneOf(ADJECTIVES.state, ADJECTIVES.mood, canBeParticiple),
   );
   if (followsExcess || isPrecededBy(preposition, noneOf('se'), MARKERS.purposeTaking)) return true;
-  const followsEffort = isIn(findPreviousToken(preposition, anyOf(isVerb, isAdjective), 4), VERBS.goalDirected);
+  const governor = findPreviousToken(preposition, anyOf(isVerb, isAdjective, ADVERBS.only), 4);
+  const followsEffort = isIn(governor, VERBS.goalDirected) && !isFormOf(preposition.previous, 'ser');
   return isIn(preposition.next, VERBS.goal) && (followsEffort || followsResource(preposition));
 }
 
@@ -140,7 +130,8 @@ function checkPor(preposition: Token): Finding | undefined {
   // "Por ser" gives a cause (lo uso por ser gratis), unless it follows an effort.
   const mayBeCause = isIn(verb, VERBS.causeInfinitive) || (verb.word === 'ser' && !isIn(governor, MARKERS.effort));
   const isReduplication = hasPreviousToken(preposition, verb.word, 4);
-  if (mayBeCause || isReduplication) return undefined;
+  const blamesExcess = isAnyOf(verb.next, 'tanto', 'demasiado');
+  if (mayBeCause || isReduplication || blamesExcess) return undefined;
   return createFinding('paraForPurpose', replaceToken(preposition, 'para'), { verb });
 }
 

@@ -4,6 +4,7 @@ import {
   BOUNDARY,
   canBeAdjectiveOf,
   findHeadNoun,
+  findNextClauseVerb,
   findPhraseEndingAt,
   findPreposition,
   getLemma,
@@ -15,12 +16,14 @@ import {
   isClitic,
   isDeterminer,
   isFiniteVerb,
+  isFirstToken,
   isFollowedBy,
   isFormOf,
   isIn,
   isInfinitive,
   isInflectionOf,
   isName,
+  isNumeral,
   isPersonNoun,
   isPrecededBy,
   isPreposition,
@@ -44,7 +47,7 @@ import {
 } from '../../data/wordClasses';
 import { PRONOMINAL_PREPOSITIONS, removeContractedArticle } from '../../lexicon/functionWords';
 import { replacePreposition, replaceToken } from '../edits';
-import { createFinding, type Finding, type Rule } from '../rule';
+import { createFinding, type Finding, type Rule, type RuleContext } from '../rule';
 
 const WRONG_PREPOSITIONS = readTable('tables/wrong-prepositions.tsv', ['verb', 'wrong', 'correct']);
 
@@ -56,7 +59,7 @@ function opensTransport(preposition: Token): boolean {
 
 function opensPlace({ next }: Token): boolean {
   const noun = findHeadNoun(next) ?? BOUNDARY;
-  return isAnyOf(next, 'casa', NOUNS.placeName) || (isIn(noun, NOUNS.place) && noun.word !== 'futuro');
+  return isAnyOf(next, 'casa', NOUNS.placeName) || (isIn(noun, NOUNS.place) && !isAnyOf(noun, NOUNS.route, 'futuro'));
 }
 
 /** Ir also means "to fare" (¿qué tal va en la escuela?), and shares its preterite with ser. */
@@ -97,12 +100,13 @@ function findObjectPreposition(verb: Token, preposition: Token): string | undefi
 }
 
 /** A verb selects the preposition of its complement: depende en, soñé de, voy de tren, llegué en casa. */
-function checkVerbPreposition(token: Token): Finding | undefined {
+function checkVerbPreposition(token: Token, { mode }: RuleContext): Finding | undefined {
   if (!isAnyOf(token, isPreposition, DETERMINERS.contracted)) return undefined;
   const verb = skipBackward(token, 'mucho');
   if (!isVerb(verb) || isIn(token.next, MARKERS.adverbialAfterPreposition)) return undefined;
   const preposition = findPlacePreposition(verb, token) ?? findObjectPreposition(verb, token);
-  if (!preposition) return undefined;
+  // In a transcript, the phrase may open the next sentence: depende, en verano salgo más.
+  if (!preposition || (mode === 'speech' && isFirstToken(verb) && findNextClauseVerb(token))) return undefined;
   const infinitive = isFormOf(verb, 'ir') ? 'ir' : getLemma(verb);
   const governor = PRONOMINAL_PREPOSITIONS.has(infinitive) ? `${infinitive}se` : infinitive;
   return createFinding('government', replacePreposition(token, preposition), { governor, preposition });
@@ -137,7 +141,8 @@ function findReplacementForA(preposition: Token): string | undefined {
 function findNominalPreposition(preposition: Token): string | undefined {
   const { word, previous: governor, next } = preposition;
   if (word === 'a') return findReplacementForA(preposition);
-  if (word === 'con' && isAdjective(governor) && isIn(governor, ADJECTIVES.takingDe)) return 'de';
+  if (word === 'con' && isAdjective(governor) && isIn(governor, ADJECTIVES.takingDe))
+    return isNumeral(next) ? undefined : 'de';
   if (!isDeterminer(next)) return undefined;
   if (word === 'de' && getLemma(governor) === 'interesado' && isFormOf(skipBackward(governor, isAdverb), 'estar'))
     return 'en';

@@ -48,10 +48,11 @@ function mayBeCleft(relative: Token, { firstToken, head }: NounPhrase): boolean 
 }
 
 /** A restrictive relative with no preposition is "que": una amiga quien vive en Lima. */
-function checkRestrictiveQuien(relative: Token): Finding | undefined {
+function checkRestrictiveQuien(relative: Token, { mode }: RuleContext): Finding | undefined {
   const isRelative =
     isIn(relative, PRONOUNS.personalRelative) || (isAnyOf(relative, 'quién', 'quiénes') && !mayOpenQuestion(relative));
-  const phrase = isRelative ? findPhraseEndingAt(relative.previous) : undefined;
+  // A transcript lacks the comma that would make "quien" correct.
+  const phrase = isRelative && mode === 'writing' ? findPhraseEndingAt(relative.previous) : undefined;
   if (!phrase || !isAnyOf(phrase.head, isPersonNoun, 'alguien') || mayBeCleft(relative, phrase)) return undefined;
   // After an indirect object, it may be a question word that lacks its accent: pregunté al niño quien era.
   if (hasPreposition(phrase, PREPOSITIONS.formsOfA) || !isFiniteVerb(skipForward(relative, isClitic, isAdverb)))

@@ -72,12 +72,13 @@ function checkAdjectivePosition(token: Token): Finding | undefined {
 /** A superlative "mejor" precedes its noun: mi amigo mejor. */
 function checkMejorPosition(adjective: Token): Finding | undefined {
   const [determiner, noun] = matchBefore(adjective, anyOf(DETERMINERS.possessive, DETERMINERS.definite), isNoun);
-  if (!determiner || !noun || !isInflectionOf(adjective, 'mejor')) return undefined;
+  if (!determiner || !noun || !isInflectionOf(adjective, 'mejor') || isIn(noun, NOUNS.kin)) return undefined;
   // After a verb, or before "que" or a participle, the singular may be an adverb: conozco a mi amigo mejor.
   const mayBeAdverb =
     isSingular(adjective) &&
     !isAnyOf(findPreviousToken(noun, anyOf(isVerb, isDelimiter, 'de', 'con')), isDelimiter, 'ser', 'de', 'con');
-  if (mayBeAdverb || isAnyOf(adjective.next, 'que', 'no', 'se', isAdjective, isNoun, canBeParticiple)) return undefined;
+  if (mayBeAdverb || isAnyOf(adjective.next, 'que', 'no', isClitic, isAdjective, isNoun, canBeParticiple))
+    return undefined;
   if (isIn(determiner, DETERMINERS.definite) && !isPersonNoun(noun)) return undefined;
   return createFinding('mejorPosition', replaceTokens(noun, adjective, `${adjective.word} ${noun.word}`), {
     adjective,

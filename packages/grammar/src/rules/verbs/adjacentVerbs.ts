@@ -15,6 +15,7 @@ import {
   isFiniteVerb,
   isFormOf,
   isIn,
+  isName,
   isUnambiguousFiniteVerb,
   isUnambiguousSer,
   substituteVerb,
@@ -49,6 +50,7 @@ function checkMissingQue(secondVerb: Token, { mode }: RuleContext): Finding | un
 /** Returns verb in the person of the copula before it. */
 function mergeVerbs(copula: Token, verb: Token): string | undefined {
   if (isFormOf(verb, 'ser')) return copula.word;
+  if (verb.word === 'llamo' && isName(verb.next)) return 'me llamo';
   if (isIn(verb, VERBS.liking)) return `${DATIVES_BY_PERSON.get(getPerson(copula) ?? '3s')} ${verb.word}`;
   return substituteVerb(copula, getLemma(verb));
 }

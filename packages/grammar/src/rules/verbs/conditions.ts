@@ -25,8 +25,8 @@ import { createFinding, type Finding, type Rule, type RuleContext } from '../rul
 
 /** Whether the speaker opens the sentence with a condition whose result is a true conditional, and not advice. */
 function isOwnHypothesis(conjunction: Token, verb: Token, mainVerb: Token): boolean {
-  const isAboutSpeaker =
-    getPerson(verb) === '1s' || [verb, mainVerb].some((token) => findPreverbalToken(token).word === 'yo');
+  const hasOvertSpeaker = [verb, mainVerb].some((token) => findPreverbalToken(token).word === 'yo');
+  const isAboutSpeaker = getPerson(verb) === '1s' || (hasPerson(verb, '1s') && hasOvertSpeaker);
   return isAboutSpeaker && !hasPreviousToken(conjunction, isFiniteVerb) && !isIn(mainVerb, VERBS.polite);
 }
 

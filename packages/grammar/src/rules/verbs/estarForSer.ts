@@ -33,15 +33,13 @@ import { getPhraseText, replaceVerb } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
 
 function isDefiningAdjective(adjective: Token, verb: Token): boolean {
+  // With an adverb of time, the adjective describes behaviour: hoy estás trabajador.
+  if ([verb.previous, adjective.next].some(anyOf(ADVERBS.presentMoment)) && hasHumanSubject(verb)) return false;
   if (isIn(adjective, ADJECTIVES.quality)) return true;
 
-  // With an adverb of degree or of time, the adjective describes behaviour: estás muy español, hoy estás trabajador.
-  const isBehaviour = adjective.previous !== verb || [verb.previous, adjective.next].some(anyOf(ADVERBS.presentMoment));
-  return (
-    !isBehaviour &&
-    isAnyOf(adjective, canBeNationality, ADJECTIVES.profession, ADJECTIVES.character) &&
-    hasHumanSubject(verb)
-  );
+  // So does a category with an adverb of degree: estás muy español.
+  const isCategory = isAnyOf(adjective, canBeNationality, ADJECTIVES.profession, ADJECTIVES.character);
+  return isCategory && adjective.previous === verb && hasHumanSubject(verb);
 }
 
 function isRoleNoun(noun: Token): boolean {
@@ -114,7 +112,7 @@ function checkEstarWithIdentity(verb: Token): Finding | undefined {
 }
 
 function precedesVenue(verb: Token): boolean {
-  const [, firstToken] = matchAfter(verb, 'en', ANY_TOKEN);
+  const [, firstToken] = matchAfter(verb, 'en', noneOf(NOUNS.medium));
   return (
     firstToken !== undefined && (isName(firstToken) || isIn(findHeadNoun(firstToken) ?? BOUNDARY, NOUNS.locatable))
   );

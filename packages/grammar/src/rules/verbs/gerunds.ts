@@ -13,24 +13,26 @@ import {
   isBoundary,
   isDelimiter,
   isFiniteVerb,
+  isFormOf,
   isGerund,
   isIn,
   isInfinitive,
   isSentenceInitial,
   isUnambiguousSer,
   listAttachedPronouns,
+  matchPhrase,
   skipBackward,
   skipForward,
   type Token,
 } from '../../analysis';
-import { CONJUNCTIONS, NOUNS, PRONOUNS, VERBS } from '../../data/wordClasses';
+import { ADVERBS, CONJUNCTIONS, NOUNS, PHRASES, PRONOUNS, VERBS } from '../../data/wordClasses';
 import { SUBJECT_PRONOUNS } from '../../lexicon/pronouns';
 import { prependWord, replaceToken } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
 
 /** A verb as the subject of ser is an infinitive: nadando es divertido. */
 function checkGerundSubject(gerund: Token): Finding | undefined {
-  if (!isGerund(gerund)) return undefined;
+  if (!isGerund(gerund) || matchPhrase(gerund, PHRASES.adverbialGerund)) return undefined;
   const opensClause = isSentenceInitial(gerund) || isAnyOf(gerund.previous, 'que', CONJUNCTIONS.contrastOrCause);
   const verb = findNextToken(gerund, anyOf(isFiniteVerb, isDelimiter, 'que', 'como'));
   const hasOtherSubject = isInfinitive(skipForward(verb, isAdverb, isAdjective)) || isIn(verb.next, PRONOUNS.cleft);
@@ -44,6 +46,9 @@ function checkProgressive(verb: Token): Finding | undefined {
   if (!isInfinitive(verb) || !isIn(auxiliary, VERBS.progressive) || isGerund(auxiliary)) return undefined;
   // The infinitive may be the subject: ahora sigue pintar, entre sus planes está viajar.
   if (auxiliary.word === 'sigue' || hasPreviousToken(auxiliary, 'entre')) return undefined;
+  // A state has no progressive, so the wrong word is the auxiliary: estoy tener quince años.
+  if (isIn(verb, VERBS.stative) && isFormOf(auxiliary, 'estar')) return undefined;
+
   const gerund = conjugateVerb(getLemma(verb))?.gerund[0];
   const edit = replaceToken(verb, gerund && attachPronouns(gerund, listAttachedPronouns(verb)));
   return createFinding('progressive', edit, { auxiliary });
@@ -54,7 +59,8 @@ function checkMissingAuxiliary(gerund: Token): Finding | undefined {
   const opensSentence = isBoundary(skipBackward(gerund.previous, isAdverb, ','));
   const subject = isGerund(gerund) && opensSentence ? SUBJECT_PRONOUNS.get(gerund.previous.word) : undefined;
   if (!subject || hasNextToken(gerund, anyOf(isFiniteVerb, isGerund, '!'))) return undefined;
-  return createFinding('missingEstar', prependWord(getVerbForms('estar', 'present', subject.person)[0], gerund));
+  const tense = hasPreviousToken(gerund, ADVERBS.pastDay) ? 'imperfect' : 'present';
+  return createFinding('missingEstar', prependWord(getVerbForms('estar', tense, subject.person)[0], gerund));
 }
 
 /** An activity that a noun names is an infinitive: mi pasatiempo es nadando. */

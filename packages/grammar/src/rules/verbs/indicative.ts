@@ -7,6 +7,7 @@ import {
   findSubject,
   getFiniteReading,
   getTense,
+  hasNextToken,
   hasPerson,
   hasPreviousToken,
   hasTense,
@@ -52,7 +53,8 @@ function requireIndicative(verb: Token): Finding | undefined {
   const reading = getFiniteReading(verb);
   const tenses = reading && INDICATIVE_TENSES[reading.tense];
   if (!reading || !tenses || hasTense(verb, 'present') || isIn(verb, VERBS.independentSubjunctive)) return undefined;
-  if (isAnyOf(verb.next, MARKERS.afterIndependentSubjunctive, 'cual')) return undefined;
+  // A repeated subjunctive is a concession: tengas la edad que tengas.
+  if (isIn(verb.next, MARKERS.afterIndependentSubjunctive) || hasNextToken(verb, verb.word, 4)) return undefined;
 
   const listForms = (formTenses: Tense[]): string[] =>
     listPersons(verb, reading).flatMap((person) =>
@@ -94,12 +96,10 @@ function checkMainClauseSubjunctive(verb: Token): Finding | undefined {
   return !isLicensed && opensMainClause(subject.firstToken) ? requireIndicative(verb) : undefined;
 }
 
-/** After an effort or a feeling, or before its main clause, "porque" may take the subjunctive. */
+/** After an effort, a feeling or a doubt, or before its main clause, "porque" may take the subjunctive. */
 function statesCause(conjunction: Token): boolean {
-  return (
-    hasPreviousToken(conjunction, isFiniteVerb) &&
-    !hasPreviousToken(conjunction, anyOf(VERBS.striving, ADJECTIVES.emotion))
-  );
+  const allowsSubjunctive = anyOf(VERBS.striving, ADJECTIVES.emotion, MARKERS.conjecture);
+  return hasPreviousToken(conjunction, isFiniteVerb) && !hasPreviousToken(conjunction, allowsSubjunctive);
 }
 
 /** Whether conjunction opens a belief, a certainty or a cause that nothing earlier denies or questions. */

@@ -46,12 +46,24 @@ function requireInfinitive(verb: Token, triggerStart = verb.previous): Finding |
   return createFinding('infinitive', replaceToken(verb, getInfinitiveForm(verb)), { trigger });
 }
 
+/** Whether preposition may stand for the English "by", where Spanish has a gerund alone: aprendo por leyendo. */
+function mayTranslateBy(preposition: Token): boolean {
+  return preposition.word === 'por' && isVerb(skipBackward(preposition, isAdverb));
+}
+
+function offerBareGerund(gerund: Token): Finding | undefined {
+  const trigger = gerund.previous;
+  const edit = replaceTokens(trigger, gerund, `${trigger.word} ${getInfinitiveForm(gerund)}`, [gerund.word]);
+  return createFinding('infinitive', edit, { trigger });
+}
+
 /** A verb after a preposition is an infinitive: para comiendo, voy a duermo. */
 function checkVerbAfterPreposition(verb: Token): Finding | undefined {
   const followsPreposition =
     isIn(verb.previous, PREPOSITIONS.beforeInfinitive) && !isAnyOf(verb.previous, isVerb, isNoun, isName);
   if (!followsPreposition || isIn(verb, VERBS.elapsedTime)) return undefined;
-  return isGerund(verb) || isUnambiguousFiniteVerb(verb) ? requireInfinitive(verb) : undefined;
+  if (!isGerund(verb)) return isUnambiguousFiniteVerb(verb) ? requireInfinitive(verb) : undefined;
+  return mayTranslateBy(verb.previous) ? offerBareGerund(verb) : requireInfinitive(verb);
 }
 
 /** The "que" after auxiliary may be a relative: el amigo que tengo que vive allí, los hay que cantan. */
@@ -71,7 +83,8 @@ function checkVerbAfterObligation(verb: Token): Finding | undefined {
 /** In a transcript, only a verb that copies the person of modal is certainly in its sentence: quiero voy. */
 function mayOpenSentence(verb: Token, modal: Token): boolean {
   const copiesModal = verb.entry.verbs.some(({ person, tense }) => person === getPerson(modal) && tense === 'present');
-  return !copiesModal || isIn(modal.previous, ADVERBS.answer);
+  const givesReason = isIn(modal, VERBS.liking) && isAnyOf(verb, VERBS.stative, 'estar');
+  return !copiesModal || givesReason || isIn(modal.previous, ADVERBS.answer);
 }
 
 /** A main verb may follow modal (lo que quiero es leer), but not in a question (¿dónde puedo compro?). */

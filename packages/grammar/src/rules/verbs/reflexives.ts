@@ -34,6 +34,7 @@ import {
   matchBefore,
   matchPhrase,
   noneOf,
+  opensPersonPhrase,
   skipForward,
   type Token,
 } from '../../analysis';
@@ -57,6 +58,8 @@ function findAgentPerson(verb: Token): PersonOrVos | undefined {
 function mayHaveDistantObject(verb: Token, preposition: Token): boolean {
   if (!isIn(verb, VERBS.optionallyPronominal)) return false;
   if (preposition.next.word === 'el' || matchPhrase(preposition, PHRASES.adverbialWithDe)) return true;
+  // A person after "a" may be the object: la música acerca a la gente.
+  if (preposition.word === 'a' && opensPersonPhrase(preposition.next)) return true;
   const objectStart = findNextToken(preposition.next, anyOf(isDeterminer, 'que', 'a', isDelimiter));
   const hasLaterObject = !isDelimiter(objectStart) && !isPreposition(objectStart.previous);
   return hasLaterObject || hasPreviousToken(verb, PRONOUNS.formsOfQue, 5);
@@ -105,7 +108,9 @@ function checkMissingPronoun(verb: Token): Finding | undefined {
   const infinitive = isFormOf(verb, 'sentir') ? 'sentir' : reading.infinitive;
   if (!requiresPronoun(verb, infinitive) || hasPreviousToken(verb, 'lo', 3)) return undefined;
   const pronoun = REFLEXIVE_PRONOUNS[findAgentPerson(verb) ?? reading.person];
-  return createFinding('pronominalVerb', prependWord(pronoun, verb), { infinitive });
+  // The name may instead be the object: llamo a Pedro.
+  const alternatives = infinitive === 'llamar' ? [`${verb.word} a`] : [];
+  return createFinding('pronominalVerb', { ...prependWord(pronoun, verb), alternatives }, { infinitive });
 }
 
 /** The infinitive of a pronominal verb needs its pronoun: voy a mudar a Lima. */

@@ -4,6 +4,7 @@ import {
   BOUNDARY,
   canBeParticiple,
   findCopulaComplement,
+  findFollowingNoun,
   findHeadNoun,
   findNextToken,
   findPreverbalToken,
@@ -56,7 +57,7 @@ import {
   PRONOUNS,
 } from '../../data/wordClasses';
 import { removeContractedArticle } from '../../lexicon/functionWords';
-import { replaceVerb } from '../edits';
+import { getPhraseText, replaceVerb } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
 
 const STATE_PREPOSITIONS = readMap('tables/state-prepositions.tsv', 'adjective', 'preposition');
@@ -136,7 +137,8 @@ function findLocation(firstToken: Token): Token | undefined {
   if (matchPhrase(firstToken, PHRASES.location) || matchSequence(firstToken, ['a', isNumeral, NOUNS.distanceUnit]))
     return firstToken;
   if (isFollowedBy(firstToken, ANY_TOKEN, isNumeral)) return undefined;
-  if (isAnyOf(firstToken, ADVERBS.place, opensCompany)) return firstToken;
+  if (isIn(firstToken, ADVERBS.place)) return firstToken;
+  if (opensCompany(firstToken)) return findHeadNoun(next) ?? next;
 
   if (word !== 'en' || isAnyOf(next, MARKERS.adverbialAfterEn, NOUNS.adverbialAfterEn)) return undefined;
   const [, adverbialNoun] = matchAfter(firstToken, DETERMINERS.definiteSingular, NOUNS.adverbialAfterEn);
@@ -175,7 +177,9 @@ function checkSerWithLocation(verb: Token): Finding | undefined {
   const precedesAdjective = isAnyOf(location, isAdverb, isName) && isAdjective(location.next);
   const precedesPredicate = precedesAdjective || (!isPreposition(location) && opensPredicate(location.next));
   if (precedesPredicate || mayBeCleft(verb) || hasFrontedPredicate(verb)) return undefined;
-  return createFinding('location', replaceVerb(verb, 'estar'), { complement });
+  const lastToken =
+    matchPhrase(complement, PHRASES.location)?.lastToken ?? findFollowingNoun(location, isNumeral) ?? location;
+  return createFinding('location', replaceVerb(verb, 'estar'), { complement: getPhraseText(complement, lastToken) });
 }
 
 /** A question about the location of a person or a thing takes estar: ¿dónde es mi libro? */

@@ -20,8 +20,8 @@ import {
   isFollowedBy,
   isFormOf,
   isIn,
-  isInfinitive,
   isPastTense,
+  isPerfectAuxiliary,
   isPlural,
   isVerb,
   matchPhrase,
@@ -87,11 +87,11 @@ function deniesObject(verb: Token, { firstToken, head }: NounPhrase): boolean {
   return isNonspecific && isIn(verb, VERBS.existence) && isIn(verb.previous, ADVERBS.negative);
 }
 
-/** Whether the object of verb is only wished for: me gustaría un trabajo, quiero tener un piso. */
+/** Whether the object of verb is only wished for: quiero tener un piso. */
 function wishesForObject(verb: Token, { firstToken }: NounPhrase): boolean {
-  if (!isIn(firstToken, DETERMINERS.indefinite)) return false;
-  if (!isInfinitive(verb)) return isIn(verb, VERBS.liking) && getTense(verb) === 'conditional';
-  return verb.word === 'tener' && isIn(skipBackward(verb, 'a'), VERBS.wishing);
+  return (
+    verb.word === 'tener' && isIn(firstToken, DETERMINERS.indefinite) && isIn(skipBackward(verb, 'a'), VERBS.wishing)
+  );
 }
 
 /** A relative clause about something denied or wished for takes the subjunctive: no hay nadie que sabe. */
@@ -101,7 +101,7 @@ function checkUnrealAntecedent(relative: Token): Finding | undefined {
   if (!antecedent || !governor || !(deniesObject(governor, antecedent) || wishesForObject(governor, antecedent)))
     return undefined;
   const verb = isIn(antecedent.head, NOUNS.clauseTaking) ? undefined : findNextClauseVerb(relative);
-  if (!verb || getTense(verb) === 'preterite') return undefined;
+  if (!verb || getTense(verb) === 'preterite' || isPerfectAuxiliary(verb)) return undefined;
   const edit = conjugateSubjunctive(verb, findPreviousToken(relative, isFiniteVerb));
   return createFinding('unrealAntecedent', edit, { antecedent: antecedent.head });
 }

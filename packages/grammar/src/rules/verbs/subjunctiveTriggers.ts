@@ -1,8 +1,11 @@
 import {
   anyOf,
+  findAntecedent,
   findHeadNoun,
+  findPreverbalToken,
   findPreviousToken,
   findSubject,
+  getTense,
   hasNextToken,
   hasObjectPronoun,
   hasPreviousToken,
@@ -17,6 +20,7 @@ import {
   isInfinitive,
   isLikelySubjunctive,
   isPrecededBy,
+  isVerb,
   matchAfter,
   matchBefore,
   matchPhrase,
@@ -52,8 +56,8 @@ function findConjunctionTrigger(token: Token): Trigger | undefined {
   const mayBeQuestion =
     token.previous.word === ',' ? mayOpenQuestion(token) : isAnyOf(token.previous, isDelimiter, 'saber');
   const isLeadingQuestion = token.word === 'no' && hasNextToken(token, '?');
-  const endsRelativeClause = token.word === 'puede' && isPrecededBy(token, 'lo', 'que');
-  if ((token.word === 'para' && mayBeQuestion) || isLeadingQuestion || endsRelativeClause) return undefined;
+
+  if ((token.word === 'para' && mayBeQuestion) || isLeadingQuestion || endsRelativeClause(token)) return undefined;
   return { firstToken: token, lastToken: conjunction.lastToken, mainVerb: findPreviousToken(token, isFiniteVerb) };
 }
 
@@ -72,35 +76,47 @@ function isCausativeHacer(verb: Token): boolean {
   return !hasPreviousToken(verb, anyOf(PRONOUNS.interrogative, MARKERS.comparative, NOUNS.time, 'que'), 4);
 }
 
+/** Whether "que" after verb may open a reason (no molestes que estudio) or a result (tanto la quiero que lloro). */
+function mayPrecedeReasonOrResult(verb: Token): boolean {
+  const isCommand = getTense(verb) === 'presentSubjunctive' && isDelimiter(findPreverbalToken(verb));
+  return isCommand || isIn(verb, VERBS.waitCommand) || hasPreviousToken(verb, 'tanto', 2);
+}
+
+/** A second relative may follow the verb of a first one: una canción que me gusta que se llama así. */
+function endsRelativeClause(verb: Token): boolean {
+  const relative = findPreverbalToken(verb);
+  return relative.word === 'que' && (relative.previous.word === 'lo' || findAntecedent(verb) !== undefined);
+}
+
 function findVerbTrigger(verb: Token): Trigger | undefined {
   const lastToken = findClauseOpener(verb);
-  if (lastToken.word !== 'que') return undefined;
+  if (lastToken.word !== 'que' || mayPrecedeReasonOrResult(verb) || endsRelativeClause(verb)) return undefined;
   if (isIn(verb, VERBS.ownBelief) && isPrecededBy(verb, noneOf('¿'), 'no'))
     return { firstToken: verb.previous, lastToken, mainVerb: verb };
 
   const isDeniedDoubt = isFormOf(verb, 'dudar') && hasPreviousToken(verb, anyOf('no', MARKERS.negative, 'quién'), 5);
-  const isTrigger =
-    isAnyOf(verb, VERBS.subjunctiveTrigger, isCausativeHacer) && !isDeniedDoubt && !isIn(verb, VERBS.waitCommand);
+  const isTrigger = isAnyOf(verb, VERBS.subjunctiveTrigger, isCausativeHacer) && !isDeniedDoubt;
   return isTrigger ? { firstToken: verb, lastToken, mainVerb: verb } : undefined;
 }
 
-function opensComparison(adjective: Token): boolean {
-  const { word, previous } = adjective;
-  if (isAnyOf(previous, ADVERBS.comparative, 'tan')) return true;
-  return word === 'mejor' && (isFollowedBy(adjective, 'que', isDeterminer) || findSubject(previous) !== undefined);
+function opensComparison(adjective: Token, copula: Token): boolean {
+  if (isAnyOf(adjective.previous, ADVERBS.comparative, 'tan')) return true;
+  const precedesSecondTerm =
+    isFollowedBy(adjective, 'que', isDeterminer) || isFollowedBy(adjective, 'que', noneOf(isVerb), 'y');
+  return adjective.word === 'mejor' && (precedesSecondTerm || findSubject(copula) !== undefined);
 }
 
 function findAdjectiveTrigger(adjective: Token): Trigger | undefined {
   if (adjective.next.word !== 'que' || !isIn(adjective, ADJECTIVES.subjunctiveTrigger)) return undefined;
   const copula = skipBackward(adjective, isAdverb);
-  if (!isFormOf(copula, 'ser') || opensComparison(adjective)) return undefined;
+  if (!isFormOf(copula, 'ser') || opensComparison(adjective, copula)) return undefined;
   return { firstToken: copula, lastToken: adjective.next, mainVerb: copula };
 }
 
-/** Whether a bare "que" after emotion gives its cause, unlike in "el miedo que tengo" and "tan feliz que lloro". */
+/** Whether a bare "que" after emotion gives its cause, unlike in "un miedo que paraliza" and "tan feliz que lloro". */
 function isFeltEmotion(emotion: Token): boolean {
   const verb = skipBackward(emotion, 'muy', 'mucho', 'un', 'poco', 'de');
-  return isAnyOf(verb, 'estar', 'sentir', 'tener') && !isLikelySubjunctive(verb);
+  return emotion.previous.word !== 'un' && isAnyOf(verb, 'estar', 'sentir', 'tener') && !isLikelySubjunctive(verb);
 }
 
 function findEmotionTrigger(emotion: Token): Trigger | undefined {

@@ -18,6 +18,7 @@ import {
   isDeterminer,
   isFiniteReading,
   isFirstToken,
+  isFollowedBy,
   isFormOf,
   isIn,
   isNoun,
@@ -56,11 +57,20 @@ function findModifiedVerb(firstToken: Token, lastToken: Token): Token | undefine
   return isIn(verb, VERBS.timeObjectTaking) ? undefined : verb;
 }
 
-function requireTense(verb: Token, tense: Tense, phrase: string): Finding | undefined {
+/** Offers verb in each of tenses, the likeliest first. */
+function requireTense(verb: Token, tenses: Tense[], phrase: string): Finding | undefined {
   const reading = getFiniteReading(verb);
   if (!reading || isPerfectAuxiliary(verb)) return undefined;
-  const edit = replaceToken(verb, reconjugateVerb(reading, { tense }));
-  return createFinding(tense === 'future' ? 'futureTime' : 'pastTime', edit, { phrase });
+  const [form, ...alternatives] = tenses.flatMap((tense) => reconjugateVerb(reading, { tense }) ?? []);
+  return createFinding(tenses.includes('future') ? 'futureTime' : 'pastTime', replaceToken(verb, form, alternatives), {
+    phrase,
+  });
+}
+
+/** An intention to go takes the imperfect (iba a ir), and a state either past tense. */
+function listPastTenses(verb: Token): Tense[] {
+  if (isFormOf(verb, 'ir') && isFollowedBy(verb, 'a', 'ir')) return ['imperfect'];
+  return isAnyOf(verb, 'estar', 'haber', 'tener') ? ['preterite', 'imperfect'] : ['preterite'];
 }
 
 /** A past time phrase takes a past tense: ayer voy al cine. */
@@ -68,8 +78,10 @@ function checkPastTimePhrase(token: Token): Finding | undefined {
   const phrase = matchPhrase(token, PHRASES.pastTime);
   const verb = phrase && findModifiedVerb(token, phrase.lastToken);
   if (!phrase || !verb || hasTense(verb, 'preterite') || verb.next.word === 'haber') return undefined;
+  // The phrase may date a later verb: ayer creo que llovió.
+  if (isIn(verb, VERBS.framing) && hasNextToken(verb, isPastTense)) return undefined;
   const tense = getTense(verb);
-  return tense === 'present' || tense === 'future' ? requireTense(verb, 'preterite', phrase.text) : undefined;
+  return tense === 'present' || tense === 'future' ? requireTense(verb, listPastTenses(verb), phrase.text) : undefined;
 }
 
 /** A future time phrase takes no preterite: mañana fui al cine. */
@@ -77,7 +89,7 @@ function checkFutureTimePhrase(token: Token): Finding | undefined {
   const phrase = matchPhrase(token, PHRASES.futureTime);
   const verb = phrase && findModifiedVerb(token, phrase.lastToken);
   if (!phrase || !verb || getTense(verb) !== 'preterite' || hasTense(verb, 'present')) return undefined;
-  return requireTense(verb, 'future', phrase.text);
+  return isIn(verb, VERBS.planning) ? undefined : requireTense(verb, ['future'], phrase.text);
 }
 
 /** A clause set in a past age of life takes the imperfect: Cuando era niño, juego mucho. */
@@ -92,7 +104,7 @@ function checkPresentAfterPastPeriod(conjunction: Token): Finding | undefined {
     return undefined;
   // The present may comment on the memory: cuando era niño, recuerdo que…
   if (isIn(verb, VERBS.framing) || hasNextToken(verb, isPastTense)) return undefined;
-  return requireTense(verb, 'imperfect', `cuando ${copula.word} ${age.word}`);
+  return requireTense(verb, ['imperfect'], `cuando ${copula.word} ${age.word}`);
 }
 
 /** An age of life is the background of a story, and takes the imperfect: cuando fui niño. */

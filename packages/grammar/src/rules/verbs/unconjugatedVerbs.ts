@@ -29,6 +29,7 @@ import {
   isPastTense,
   isVerb,
   mayOpenQuestion,
+  precedesOwnVerb,
   reconjugateVerb,
   skipBackward,
   substituteVerb,
@@ -56,7 +57,8 @@ function checkUnconjugatedVerb(verb: Token): Finding | undefined {
   const subject = isInfinitive(verb) && !hasAttachedPronoun(verb) ? findSubject(verb) : undefined;
   const isAgent = subject?.isHuman || (subject && isIn(subject.head, NOUNS.sentient) && !subject.mayBeCoordinated);
   if (!reading || !subject || !isAgent) return undefined;
-  if (isNoun(subject.firstToken) || isFiniteVerb(verb.next)) return undefined;
+  // The infinitive may be the topic of a later verb: yo cocinar no sé.
+  if (isNoun(subject.firstToken) || precedesOwnVerb(verb)) return undefined;
   const opener = subject.firstToken.previous;
   if (isIn(opener, PUNCTUATION.inverted) || mayOmitAuxiliary(subject)) return undefined;
 

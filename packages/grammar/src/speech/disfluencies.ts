@@ -1,0 +1,30 @@
+import type { MistakePattern } from '@coach/domain';
+import { anyOf, hasPreviousToken, isAdjective, isAnyOf, isFiniteVerb, isIn, isNoun, type Token } from '../analysis';
+import { ADJECTIVES, DETERMINERS } from '../data/wordClasses';
+import { isMisreadList } from './lists';
+
+/** A speaker who starts again repeats at most this many words. */
+const MAX_RESTART_WORD_COUNT = 2;
+
+/** Whether token is a verb or an article that the speaker has just said: voy a voy a salir. */
+function repeatsEarlierWord(token: Token): boolean {
+  return (
+    token.previous.word === token.word ||
+    (isFiniteVerb(token) && hasPreviousToken(token, token.word, MAX_RESTART_WORD_COUNT))
+  );
+}
+
+/** Whether token is an interjection in the middle of a clause: mi madre bueno es profesora. */
+function isFiller(token: Token): boolean {
+  const followsPhrase = isAnyOf(token.previous, isNoun, isFiniteVerb);
+  return (
+    isIn(token, ADJECTIVES.interjection) &&
+    followsPhrase &&
+    isAnyOf(token.next, isFiniteVerb, isAdjective, DETERMINERS.indefinite)
+  );
+}
+
+/** Whether a finding on tokens comes only from a pause that the transcript does not show. */
+export function isMisreadPause(pattern: MistakePattern, tokens: Token[]): boolean {
+  return isMisreadList(pattern, tokens) || tokens.some(anyOf(repeatsEarlierWord, isFiller));
+}
