@@ -1,7 +1,17 @@
-import { CONJUNCTIONS, MARKERS, PRONOUNS, VERBS } from '../data/wordClasses';
+import { ADVERBS, CONJUNCTIONS, DETERMINERS, MARKERS, NOUNS, PRONOUNS, VERBS } from '../data/wordClasses';
 import { isClauseBoundary, isDelimiter } from './boundaries';
-import { anyOf, findNextToken, findPreviousToken, hasNextToken, hasPreviousToken, isIn, skipForward } from './patterns';
-import { isClitic, isConjunction, isPunctuation, isUnknown, isVerb } from './tags';
+import {
+  anyOf,
+  findNextToken,
+  findPreviousToken,
+  hasNextToken,
+  hasPreviousToken,
+  isAnyOf,
+  isFollowedBy,
+  isIn,
+  skipForward,
+} from './patterns';
+import { isClitic, isConjunction, isNumeral, isPunctuation, isUnknown, isVerb } from './tags';
 import type { Token } from './token';
 import { isFiniteVerb } from './verbs';
 
@@ -21,6 +31,18 @@ export function followsClauseVerb(token: Token): boolean {
 /** Whether only pronouns and "no" separate token from a conjugated verb, so that it may belong to that verb. */
 export function precedesOwnVerb(token: Token): boolean {
   return isFiniteVerb(skipForward(token, isClitic, 'no'));
+}
+
+/** Whether token may be part of an amount before its unit: más de dos, un par de, casi tres. */
+export function isPartOfAmount(token: Token): boolean {
+  return isAnyOf(token, isNumeral, ADVERBS.approximation, DETERMINERS.amount, ADVERBS.comparative, 'par', 'de', 'o');
+}
+
+/** Whether verb gives the time that has passed, and so is not the verb of its clause: hace dos años, hace poco. */
+export function opensElapsedTime(verb: Token): boolean {
+  if (!isIn(verb, VERBS.elapsedTime)) return false;
+  const precedesClause = isFollowedBy(verb, DETERMINERS.adverbial, anyOf('que', 'no', isClitic, isFiniteVerb));
+  return precedesClause || isAnyOf(skipForward(verb, 'ya', isPartOfAmount), NOUNS.timeUnit, 'tiempo');
 }
 
 /** Returns the first conjugated verb after origin, unless another clause may begin first. */

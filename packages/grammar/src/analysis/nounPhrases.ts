@@ -18,6 +18,7 @@ import {
   findNextToken,
   findRunStart,
   hasNextToken,
+  hasPreviousToken,
   isAnyOf,
   isFollowedBy,
   isIn,
@@ -60,6 +61,11 @@ export function isJoinedToSpeaker(head: Token): boolean {
 /** Whether the sentence is about noun as a word, so that it takes no article and has no gender: mesa es femenino. */
 export function isMentionedWord(noun: Token): boolean {
   return isNoun(noun) && !isDeterminer(noun.previous) && hasNextToken(noun, MARKERS.metalinguistic, 3);
+}
+
+/** Whether the sentence is about verb as a word: el infinitivo de fui, una frase con tenía. */
+export function isMentionedForm(verb: Token): boolean {
+  return hasPreviousToken(verb, (token) => isIn(token, NOUNS.grammarTerm) && isAnyOf(token.next, 'de', 'con'), 4);
 }
 
 /** Whether "todos" may be the subject of the verb before it, and the noun after it the object: tienen todos coches. */

@@ -15,9 +15,9 @@ import { getGivenNameGender } from '../lexicon/names';
 import { getThirdPerson, isFirstPerson, isThirdPerson, SUBJECT_PRONOUNS } from '../lexicon/pronouns';
 import { isClauseBoundary, isDelimiter, isFirstToken } from './boundaries';
 import { followsMainClause, startsClause, startsRunOnClause } from './clauseStarts';
+import { opensElapsedTime } from './clauses';
 import { getPhraseFeatures } from './nounFeatures';
 import {
-  findHeadNoun,
   findOutermostPhrase,
   findPhraseEndingAt,
   findPreposition,
@@ -32,7 +32,6 @@ import {
   findPreviousToken,
   hasPreviousToken,
   isAnyOf,
-  isFollowedBy,
   isFormOf,
   isIn,
   isPrecededBy,
@@ -46,6 +45,7 @@ import {
   canBeThirdPerson,
   hasPerson,
   isFiniteReading,
+  isInflectionOf,
   isLikelySubjunctive,
   isSubjectPronoun,
 } from './readings';
@@ -222,14 +222,16 @@ function isDescribedPeriod(subject: Subject, verb: Token): boolean {
   return (hasAgreeingAdjective && isThirdPerson(getPerson(verb))) || hasPerson(verb, subject.person);
 }
 
-function isPartitive({ firstToken, head }: Subject): boolean {
-  return isIn(head, NOUNS.partitive) && head.word !== 'clase' && !isIn(firstToken, DETERMINERS.possessive);
+/** The phrase may say when, how long (todo el viaje) or why (gracias a ti). */
+function mayBeAdverbial(subject: Subject, verb: Token): boolean {
+  const { firstToken, head } = subject;
+  if (isIn(head, NOUNS.time)) return !isDescribedPeriod(subject, verb);
+  const isDuration = isInflectionOf(firstToken, 'todo') && isIn(head, NOUNS.period) && !isFormOf(verb, 'ser');
+  return isDuration || head.word === 'gracias';
 }
 
-/** Whether verb gives the time that has passed: hace dos años, hace mucho que. */
-function opensElapsedTime(verb: Token): boolean {
-  if (!isIn(verb, VERBS.elapsedTime) || isAnyOf(verb.next, DETERMINERS.specific, DETERMINERS.universal)) return false;
-  return isFollowedBy(verb, DETERMINERS.adverbial, 'que') || isIn(findHeadNoun(verb.next) ?? BOUNDARY, NOUNS.time);
+function isPartitive({ firstToken, head }: Subject): boolean {
+  return isIn(head, NOUNS.partitive) && head.word !== 'clase' && !isIn(firstToken, DETERMINERS.possessive);
 }
 
 /** Whether verb has no subject, so that a phrase before it belongs to a later verb: yo hace años que no voy. */
@@ -243,11 +245,9 @@ export function findSubject(verb: Token): Subject | undefined {
   if (!subject || isSubjectPronoun(subject.head)) return subject;
 
   const mayBeFrontedObject = !subject.isHuman && isClitic(verb.previous) && isIn(verb.previous, PRONOUNS.accusative);
-  const mayBeAdverbial =
-    subject.head.word === 'gracias' || (isIn(subject.head, NOUNS.time) && !isDescribedPeriod(subject, verb));
-  return mayBeFrontedObject || mayBeAdverbial || isPartitive(subject) || isMentionedWord(subject.head)
-    ? undefined
-    : subject;
+
+  if (mayBeFrontedObject || mayBeAdverbial(subject, verb)) return undefined;
+  return isPartitive(subject) || isMentionedWord(subject.head) ? undefined : subject;
 }
 
 export function hasHumanSubject(verbForm: Token): boolean {

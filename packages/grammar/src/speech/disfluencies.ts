@@ -6,7 +6,7 @@ import { isMisreadList } from './lists';
 /** A speaker who starts again repeats at most this many words. */
 const MAX_RESTART_WORD_COUNT = 2;
 
-/** Whether token is a verb or an article that the speaker has just said: voy a voy a salir. */
+/** Whether the speaker has just said token: la la casa, voy a voy a salir. */
 function repeatsEarlierWord(token: Token): boolean {
   return (
     token.previous.word === token.word ||

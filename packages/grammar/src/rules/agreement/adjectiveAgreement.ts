@@ -44,7 +44,7 @@ import {
 import { ADJECTIVES, ADVERBS, DETERMINERS, NOUNS } from '../../data/wordClasses';
 import { agreesWith, differsInGender } from '../../lexicon/inflection';
 import type { Finding, Rule, RuleContext } from '../rule';
-import { mayModifyClause, mayModifyOuterNoun } from './adjectiveAttachment';
+import { mayModifyClause, mayModifyEarlierObject, mayModifyOuterNoun } from './adjectiveAttachment';
 import { createNounController, requireAgreement } from './findings';
 
 function isCoordinatedPhrase({ firstToken }: NounPhrase): boolean {
@@ -128,6 +128,7 @@ const AGREEMENT_EXCEPTIONS = [
   mayModifyCoordination,
   mayContinuePredicate,
   mayModifyOuterNoun,
+  mayModifyEarlierObject,
   mayModifyClause,
 ];
 

@@ -4,6 +4,7 @@ import {
   BOUNDARY,
   canBeParticiple,
   findController,
+  findPhraseEndingAt,
   findPreposition,
   findPreviousToken,
   getFeatures,
@@ -32,7 +33,7 @@ import {
   type NounPhrase,
   type Token,
 } from '../../analysis';
-import { ADJECTIVES, DETERMINERS, NOUNS, PREPOSITIONS, VERBS } from '../../data/wordClasses';
+import { ADJECTIVES, ADVERBS, DETERMINERS, NOUNS, PREPOSITIONS, VERBS } from '../../data/wordClasses';
 import { agreesWith } from '../../lexicon/inflection';
 
 // An adjective after a noun may modify something else, and then need not agree with that noun.
@@ -107,6 +108,19 @@ export function mayModifyClause(adjective: Token, phrase: NounPhrase): boolean {
     outerPhrase !== phrase ||
     !isStativeComplement(phrase) ||
     isAnyOf(adjective.next, PREPOSITIONS.formsOfA, 'de', 'que')
+  );
+}
+
+/** An adverbial may separate a new thing from its adjective: leí un libro la semana pasada muy bueno. */
+export function mayModifyEarlierObject(adjective: Token, phrase: NounPhrase): boolean {
+  if (isAnyOf(adjective, ADJECTIVES.classifying, ADJECTIVES.nationality, ADJECTIVES.dating)) return false;
+  const preposition = findPreposition(phrase);
+  const isAdverbial = preposition ? isIn(phrase.head, NOUNS.enclosure) : isIn(phrase.head, NOUNS.time);
+  if (!isAdverbial || !isAnyOf(phrase.firstToken, DETERMINERS.specific, DETERMINERS.contracted)) return false;
+
+  const object = findPhraseEndingAt(skipBackward(preposition ?? phrase.firstToken, ADVERBS.relativePlace));
+  return (
+    object !== undefined && isIn(object.firstToken, DETERMINERS.indefinite) && areInAgreement(adjective, object.head)
   );
 }
 

@@ -20,11 +20,10 @@ import {
   isFiniteVerb,
   isIn,
   isInfinitive,
+  isListSeparator,
   isName,
-  isNoun,
   isPersonNoun,
   isPlural,
-  isPrecededBy,
   isPreposition,
   isPronoun,
   isSubjectPronoun,
@@ -32,7 +31,6 @@ import {
   isVerb,
   listAttachedPronouns,
   listTokens,
-  noneOf,
   reconjugateVerb,
   skipBackward,
   skipForward,
@@ -100,6 +98,13 @@ function mayFollowTheme(verb: Token): boolean {
   return phrase !== undefined && !phrase.isHuman && phrase.person === getPerson(verb);
 }
 
+/** Whether a singular theme may take a plural verb, as the first of a list or as a kind: todo tipo de películas. */
+function mayBePluralTheme({ head }: Theme): boolean {
+  const link = findNextToken(head, isClauseBoundary);
+  const opensList = isListSeparator(link) || (link.word === 'como' && hasPreviousToken(head, 'tanto', 2));
+  return !isInfinitive(head) && ((opensList && link.word !== 'pero') || head.word === 'tipo');
+}
+
 /** The verb agrees with its theme: me gusta los perros, me gustan bailar. */
 function checkThemeAgreement(verb: Token): Finding | undefined {
   if (!isIn(verb, VERBS.experiencer) || !isIn(verb.previous, PRONOUNS.dative)) return undefined;
@@ -107,12 +112,10 @@ function checkThemeAgreement(verb: Token): Finding | undefined {
   const theme = findThemeAfter(verb);
   if (!reading || !theme || conjugateForTheme(reading, theme) === verb.word) return undefined;
 
-  const opensList =
-    !isInfinitive(theme.head) && isAnyOf(findNextToken(theme.head, isClauseBoundary), ',', CONJUNCTIONS.additive);
   const precedesMeasure = reading.infinitive === 'importar' && verb.next.word === 'un';
   const isTransitiveUse = !isThirdPerson(reading.person) && !VERBS.liking.has(reading.infinitive);
-  if ((reading.person === '3p' && opensList) || precedesMeasure || isTransitiveUse || mayFollowTheme(verb))
-    return undefined;
+  if (precedesMeasure || isTransitiveUse || mayFollowTheme(verb)) return undefined;
+  if (reading.person === '3p' && mayBePluralTheme(theme)) return undefined;
   const edit = replaceToken(verb, conjugateForTheme(reading, theme));
   return createFinding('themeAgreement', edit, { verb: reading.infinitive, theme: theme.head });
 }
@@ -174,6 +177,11 @@ function markCoordinatedExperiencer({ firstToken, head }: Subject): Edit {
   return replaceTokens(firstToken, head, words.join(' '));
 }
 
+/** Whether pronoun may end a question of its own: ¿Y tú? ¿Te gusta el cine? */
+function mayBeEchoQuestion(pronoun: Token): boolean {
+  return isAnyOf(pronoun, 'tú', 'usted') && pronoun.previous.word === 'y';
+}
+
 /** An experiencer before the verb takes "a": yo me gusta, mi hermano le gusta. */
 function checkExperiencerPreposition(verb: Token, { mode }: RuleContext): Finding | undefined {
   const reading = isIn(verb, VERBS.experiencer) ? getFiniteReading(verb) : undefined;
@@ -183,9 +191,7 @@ function checkExperiencerPreposition(verb: Token, { mode }: RuleContext): Findin
   const { firstToken, head } = phrase;
   const maySharePreposition = phrase.mayBeCoordinated && hasPreviousToken(firstToken, PREPOSITIONS.formsOfA, 6);
   if (maySharePreposition && !isPronoun(head)) return undefined;
-  // In a transcript, the pronoun may be a question of its own: ¿y tú? ¿Te gusta el cine?
-  if (mode === 'speech' && isPronoun(head) && isPrecededBy(head, noneOf(isNoun, isName), 'y') && head.word !== 'yo')
-    return undefined;
+  if (mode === 'speech' && mayBeEchoQuestion(head)) return undefined;
   const edit =
     isPronoun(head) && phrase.isCoordinated ? markCoordinatedExperiencer(phrase) : markExperiencer(firstToken);
   return createFinding('gustarConstruction', edit, { verb: reading.infinitive });

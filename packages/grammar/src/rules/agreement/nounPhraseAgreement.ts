@@ -24,6 +24,7 @@ import {
   isListedNoun,
   isNoun,
   isNumeral,
+  isPersonNoun,
   isPlural,
   isPrecededBy,
   isSingular,
@@ -81,13 +82,14 @@ function isIndependentTodo(quantifier: Token, head: Token): boolean {
   return mayReferToPeople || isIn(next, DETERMINERS.indefiniteSingular) || mayQuantifySubject(quantifier);
 }
 
-/** Whether token only seems to modify head: me gusta mucho gente así, tanto hombres como mujeres. */
+/** Whether token only seems to modify head: te quiero mucho abuela, tanto hombres como mujeres. */
 function isIndependentQuantifier(token: Token, head: Token): boolean {
   const { word, previous } = token;
   if (head.word === 'gracias' && getLemma(token) !== 'mucho') return true;
   if (word === 'tanto') return hasNextToken(head, 'como') || endsPhraseOf(token, PHRASES.connector);
   if (word === 'medio') return getLemma(head) === 'hermano';
-  if (word === 'mucho') return isIn(previous, VERBS.experiencer);
+  if (word === 'mucho')
+    return isIn(previous, VERBS.experiencer) || (isPrecededBy(token, 'te', isVerb) && isPersonNoun(head));
   if (getLemma(token) === 'uno') return isPrecededBy(token, isNumeral, 'y') || previous.word === 'cada';
   return getLemma(token) === 'todo' && isIndependentTodo(token, head);
 }
@@ -102,9 +104,11 @@ function mayModifyNumeral(token: Token, noun: Features): boolean {
   return isNumeral(token.next) && (noun.number === 'singular' || (isDigits(token.next) && isSingular(token)));
 }
 
-/** A plural modifier may cover coordinated nouns: los mismos padre y madre. */
+/** A plural modifier may cover coordinated nouns: los mismos padre y madre, queridos mamá y papá. */
 function mayModifyCoordination(token: Token, noun: Controller): boolean {
-  return isPlural(token) && !differsInGender(getFeatures(token), noun) && isFollowedBy(noun.head, 'y', isNoun);
+  const coversBothSexes = !isFeminine(token) && isPersonNoun(noun.head) && noun.number === 'singular';
+  const fitsGender = coversBothSexes || !differsInGender(getFeatures(token), noun);
+  return isPlural(token) && fitsGender && isFollowedBy(noun.head, 'y', isNoun);
 }
 
 /** Learners use the masculine singular by default, so after a marked modifier the noun is usually the wrong word. */

@@ -80,9 +80,10 @@ function mayBeNoun(token: Token, copula: Token, subject: Controller): boolean {
   const { entry, previous, next } = token;
   const isProfession = canBePersonNoun(token) && !entry.noun?.gender && getFeatures(token).number === subject.number;
   if (isProfession) return true;
+  if (isIn(token, ADJECTIVES.language)) return isIn(subject.head, NOUNS.course);
+  if (isIn(token, ADJECTIVES.color) && getLemma(subject.head) === 'color') return true;
   if (previous !== copula) return false;
   if (!isFormOf(copula, 'ser')) return isFormOf(copula, 'poner') && isIn(token, NOUNS.cosmeticHomograph);
-  if (isIn(token, ADJECTIVES.language)) return isIn(subject.head, NOUNS.course);
   if (isIn(token, NOUNS.dishHomograph)) return true;
   if (isIn(token, NOUNS.abstractHomograph)) return isAnyOf(next, PREPOSITIONS.formsOfDe, canBeAdjective);
   const isFeminineNoun =
@@ -91,7 +92,8 @@ function mayBeNoun(token: Token, copula: Token, subject: Controller): boolean {
 }
 
 function mayBeAdverb(token: Token, copula: Token): boolean {
-  if (isIn(token, ADJECTIVES.mannerOfMotion)) return !isSerOrEstar(copula);
+  if (isIn(token, ADJECTIVES.wellBeing)) return !isFormOf(copula, 'ser');
+  if (isIn(token, ADJECTIVES.manner) && !isAnyOf(copula, isSerOrEstar, 'parecer')) return true;
   return (
     isIn(token, ADJECTIVES.invariablePredicate) || (isIn(token, ADJECTIVES.interjection) && token.previous.word === ',')
   );

@@ -83,6 +83,10 @@ function cannotBeObject(verb: Token, { firstToken, head }: Subject): boolean {
   return !hasPronoun && !isIn(head, NOUNS.endearment);
 }
 
+function isDated(noun: Token): boolean {
+  return [noun.previous, noun.next].some(anyOf(ADJECTIVES.dating));
+}
+
 /** Before a verb in the first or second person, a phrase may be a topic (la gente creo que exagera) or an object. */
 function mayBeTopicOrObject(verb: Token, subject: Subject): boolean {
   const { head, isHuman } = subject;
@@ -92,8 +96,7 @@ function mayBeTopicOrObject(verb: Token, subject: Subject): boolean {
   if (!isHuman && !isNoun(head)) return !(isIn(head, PRONOUNS.neuter) && verb.next.word === 'ser');
   const isAgent = isHuman || (isIn(head, NOUNS.sentient) && head.word !== 'gente' && verb.next.word !== 'que');
   if (isAgent) return mayRepeatPhrase(verb.previous, head);
-  const mayBeAdverbial =
-    isIn(head, NOUNS.openingAdverbial) || [head.previous, head.next].some(anyOf(ADJECTIVES.dating));
+  const mayBeAdverbial = isIn(head, NOUNS.openingAdverbial) || isDated(head);
   return mayBeAdverbial || !(cannotBeObject(verb, subject) || isIn(verb, VERBS.intransitive));
 }
 
@@ -110,6 +113,8 @@ function mayHaveOtherRole(verb: Token, { person, tense }: FiniteReading, subject
   if (person === '1p' || person === '2p' || tense === 'imperativeAffirmative') return true;
   if (!isThirdPerson(person)) return mayBeTopicOrObject(verb, subject);
   if (isHuman) return false;
+  // A dated event may say when: el último partido jugaron mal.
+  if (isIn(head, NOUNS.period) && isDated(head) && !isIn(verb, VERBS.copula)) return true;
   return (
     precedesHumanSubject(verb) ||
     (subject.isCoordinated ? !isName(head) : isPronoun(head) && number === 'singular' && head.next.word !== 'de')

@@ -33,6 +33,7 @@ import { ADJECTIVES, CONJUNCTIONS, DETERMINERS, NOUNS, VERBS } from '../../data/
 import { removeContractedArticle } from '../../lexicon/functionWords';
 import { deleteLeadingToken, deleteToken, replaceToken, replaceTokens } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
+import { getWeekdayArticle } from './findings';
 
 /** With a clause as the predicate, or "de todo" after it, adjective stands for no masculine noun. */
 function namesIdea(adjective: Token): boolean {
@@ -60,9 +61,9 @@ function checkWeekday(preposition: Token): Finding | undefined {
     return word === 'en' ? createFinding('weekday', deleteLeadingToken(preposition), { weekday }) : undefined;
 
   // Inside a sentence, a singular "en domingo" is correct in the generic sense of "on a Sunday".
-  const isPluralDay = weekday.word.endsWith('os');
-  if (!isSentenceInitial(preposition) && !(word === 'en' && isPluralDay)) return undefined;
-  return createFinding('weekday', replaceToken(preposition, isPluralDay ? 'los' : 'el'), { weekday });
+  const article = getWeekdayArticle(weekday);
+  if (!isSentenceInitial(preposition) && !(word === 'en' && article === 'los')) return undefined;
+  return createFinding('weekday', replaceToken(preposition, article), { weekday });
 }
 
 /** A date takes "el" and no preposition: nací en 5 de mayo. A capitalized month may name a street. */

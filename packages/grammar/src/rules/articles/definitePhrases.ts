@@ -35,7 +35,7 @@ import { inflectNominal } from '../../lexicon/inflection';
 import { isFirstPerson } from '../../lexicon/pronouns';
 import { getPhraseText, prependWord, replaceToken } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
-import { insertArticle } from './findings';
+import { getWeekdayArticle, insertArticle } from './findings';
 
 function opensMainClause({ previous }: Token): boolean {
   return isAnyOf(previous, isBoundary, CONJUNCTIONS.contrastOrCause);
@@ -107,7 +107,7 @@ function checkBareWeekday(weekday: Token): Finding | undefined {
     isFiniteVerb(verb) &&
     !isFormOf(verb, 'ser');
   if (!opensClause && !endsClause) return undefined;
-  return createFinding('weekday', prependWord(weekday.word.endsWith('os') ? 'los' : 'el', weekday), { weekday });
+  return createFinding('weekday', prependWord(getWeekdayArticle(weekday), weekday), { weekday });
 }
 
 export const definitePhraseRules: Rule[] = [

@@ -26,6 +26,11 @@ export function insertArticle(noun: Token, firstToken = noun): Edit {
   return contraction ? replaceToken(firstToken.previous, contraction) : prependWord(article, firstToken);
 }
 
+/** Only "sábado" and "domingo" show their number. Any other day is taken as singular. */
+export function getWeekdayArticle({ word }: Token): string {
+  return word.endsWith('os') ? 'los' : 'el';
+}
+
 export function requireArticle(noun: Token): Finding | undefined {
   return createFinding('requiredArticle', insertArticle(noun), { noun, previousWord: noun.previous });
 }

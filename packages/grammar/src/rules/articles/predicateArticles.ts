@@ -21,7 +21,7 @@ import {
   skipForward,
   type Token,
 } from '../../analysis';
-import { ADJECTIVES, ADVERBS, NOUNS } from '../../data/wordClasses';
+import { ADJECTIVES, ADVERBS, NOUNS, PREPOSITIONS } from '../../data/wordClasses';
 import { GENDERS, inflectNominal } from '../../lexicon/inflection';
 import { getPhraseText, prependWord, replaceToken } from '../edits';
 import { createFinding, type Finding, type Rule, type RuleContext } from '../rule';
@@ -58,19 +58,20 @@ function checkSuperlativeArticle(adjective: Token): Finding | undefined {
   return createFinding('definitePhrase', insertArticle(noun, adjective), { phrase: getPhraseText(adjective, noun) });
 }
 
-/** A superlative with no noun takes an article too: soy menor de mi familia, fue primera en llegar. */
-function checkBareSuperlative(adjective: Token): Finding | undefined {
-  const copula = skipBackward(adjective, ADVERBS.preverbal);
+/** Whether adjective ranks the subject of copula in a group (menor de mi familia) or a sequence (primera en llegar). */
+function isBareSuperlative(adjective: Token, copula: Token): boolean {
+  if (isIn(adjective, ADJECTIVES.ordinal)) return isFollowedBy(adjective, 'en', isInfinitive);
   // With "en", a comparative that gives no age compares two settings: el ruido es mayor en la ciudad.
   const givesAge = isIn(adjective, ADJECTIVES.sizeComparative) && hasHumanSubject(copula);
   const isRanked = adjective.next.word === 'en' ? givesAge : isIn(adjective, ADJECTIVES.irregularComparative);
-  const isOrdinal = isIn(adjective, ADJECTIVES.ordinal) && isFollowedBy(adjective, 'en', isInfinitive);
-  if (
-    !isFormOf(copula, 'ser') ||
-    !isSingular(adjective) ||
-    !(isOrdinal || (isRanked && precedesRankedGroup(adjective)))
-  )
-    return undefined;
+  return isRanked && precedesRankedGroup(adjective);
+}
+
+/** A superlative with no noun takes an article too: soy menor de mi familia, fue primera en llegar. */
+function checkBareSuperlative(adjective: Token): Finding | undefined {
+  const copula = skipBackward(adjective, ADVERBS.preverbal);
+  if (!isFormOf(copula, 'ser') || !isSingular(adjective) || !isBareSuperlative(adjective, copula)) return undefined;
+
   const gender = getFeatures(adjective).gender ?? findController(copula)?.gender;
   const [phrase, ...alternatives] = (gender ? [gender] : GENDERS).map(
     (value) => `${value === 'feminine' ? 'la' : 'el'} ${adjective.word}`,
@@ -83,13 +84,8 @@ function checkBareSuperlative(adjective: Token): Finding | undefined {
 /** A superlative with "más" takes an article: es más alto de la clase, es chico más alto de la clase. */
 function checkSuperlativeWithMas(adverb: Token, { lexicon }: RuleContext): Finding | undefined {
   const { previous, next: adjective } = adverb;
-  if (
-    adverb.word !== 'más' ||
-    !isAdjective(adjective) ||
-    adjective.next.word === 'en' ||
-    !precedesRankedGroup(adjective)
-  )
-    return undefined;
+  if (adverb.word !== 'más' || !isFollowedBy(adverb, isAdjective, PREPOSITIONS.formsOfDe)) return undefined;
+  if (!precedesRankedGroup(adjective)) return undefined;
   const firstToken = isNoun(previous) ? previous : adverb;
   const { gender, number } = getFeatures(isNoun(previous) ? previous : adjective);
   if (!gender || !isFormOf(firstToken.previous, 'ser') || isIn(adjective, ADJECTIVES.takingDeComplement))

@@ -319,6 +319,14 @@ describe('a classifying adjective follows its noun, and a pronoun adjoins its ve
 
 describe('a set phrase has its own article, preposition and copula', () => {
   it.each([
+    ['Trato a estudiar.', 'Trato de estudiar.', 'preposition'],
+    ['No tengo nada dinero.', 'No tengo nada de dinero.', 'preposition'],
+    ['Soy acuerdo contigo.', 'Estoy de acuerdo contigo.', 'ser_estar'],
+    ['Los linces son en peligro.', 'Los linces están en peligro.', 'ser_estar'],
+    ['Estoy parte de un coro.', 'Soy parte de un coro.', 'ser_estar'],
+    ['Mi tía ha hecho mucho para mí.', 'Mi tía ha hecho mucho por mí.', 'por_para'],
+    ['Vivo en el centro de ciudad.', 'Vivo en el centro de la ciudad.', 'article'],
+    ['Tengo dos otros primos.', 'Tengo otros dos primos.', 'word_order'],
     ['Vivo cerca de playa.', 'Vivo cerca de la playa.', 'article'],
     ['Yo odio tomates.', 'Yo odio los tomates.', 'article'],
     ['Trabajo durante verano.', 'Trabajo durante el verano.', 'article'],

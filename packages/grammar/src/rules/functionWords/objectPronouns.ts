@@ -69,17 +69,12 @@ function checkPronounOnStatement(verb: Token): Finding | undefined {
 /** The speaker as an object is "me" before the verb, and not "mi" after it: ella ayuda mi con todo. */
 function checkMiAsObject(verb: Token): Finding | undefined {
   const [pronoun] = matchAfter(verb, anyOf('mi', 'mí'), anyOf(isClauseBoundary, isPreposition, 'mucho', 'siempre'));
-  if (
-    !pronoun ||
-    !isIn(verb, VERBS.oftenWithPersonObject) ||
-    hasObjectPronoun(verb) ||
-    isIn(pronoun.next, PUNCTUATION.dialogue)
-  )
-    return undefined;
+  if (!pronoun || !isIn(verb, VERBS.oftenWithPersonObject)) return undefined;
+  // A quotation mark or a bracket may separate the possessive from its noun.
+  const mayBePossessive = isAnyOf(pronoun.next, PUNCTUATION.dialogue, '(');
+  if (mayBePossessive || isAnyOf(verb, hasObjectPronoun, isPerfectParticiple)) return undefined;
   const replacement = isFiniteVerb(verb) ? `me ${verb.word}` : attachPronouns(verb.word, ['me']);
-  return isPerfectParticiple(verb) || pronoun.next.word === '('
-    ? undefined
-    : createFinding('subjectPronounAsObject', replaceTokens(verb, pronoun, replacement), { pronoun, clitic: 'me' });
+  return createFinding('subjectPronounAsObject', replaceTokens(verb, pronoun, replacement), { pronoun, clitic: 'me' });
 }
 
 /** What is liked is the subject, and so no object pronoun stands for it: me lo gusta. */

@@ -18,7 +18,7 @@ import {
   isInfinitive,
   isInflectionOf,
   isNoun,
-  isNumeral,
+  isPartOfAmount,
   isPersonNoun,
   isPlural,
   isPrecededBy,
@@ -52,10 +52,6 @@ function opensCauseOfEmotion(preposition: Token): boolean {
   if (!isPrecededBy(preposition, noneOf('demasiado'), emotions) || isAnyOf(preposition.next, 'siempre', 'lo'))
     return false;
   return isFiniteVerb(findPreviousToken(preposition, anyOf('estar', 'sentir'), 4));
-}
-
-function isPartOfAmount(token: Token): boolean {
-  return isAnyOf(token, isNumeral, ADVERBS.approximation, DETERMINERS.amount, ADVERBS.comparative, 'de', 'o');
 }
 
 function opensDuration(preposition: Token): boolean {
@@ -92,12 +88,9 @@ function followsResource(preposition: Token): boolean {
 
 /** The person whom a thing is for takes "para": compré flores por mi madre, es fácil por ellos. */
 function checkPorBeforeRecipient(preposition: Token): Finding | undefined {
-  if (
-    preposition.word !== 'por' ||
-    !opensPersonPhrase(preposition.next) ||
-    hasNextToken(preposition, (token) => isInflectionOf(token, 'mismo'), 2)
-  )
-    return undefined;
+  if (preposition.word !== 'por' || !opensPersonPhrase(preposition.next)) return undefined;
+  // "Por mí mismo" means "unaided".
+  if (hasNextToken(preposition, (token) => isInflectionOf(token, 'mismo'), 2)) return undefined;
   const object = findPhraseEndingAt(preposition.previous);
   const isNewObject =
     object &&

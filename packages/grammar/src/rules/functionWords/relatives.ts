@@ -74,12 +74,9 @@ function checkExperiencerRelative(relative: Token): Finding | undefined {
   const antecedent = verb && findThemeAfter(verb) ? findPhraseEndingAt(relative.previous) : undefined;
   if (!verb || !antecedent || !isAnyOf(antecedent.head, isPersonNoun, NOUNS.humanGroup)) return undefined;
   const article = getDefiniteArticle(antecedent.head);
-  if (
-    !article ||
-    hasPreposition(antecedent, PREPOSITIONS.formsOfA) ||
-    !isIn(findPreviousToken(relative, isVerb), VERBS.presentative)
-  )
-    return undefined;
+  // After a recipient or another verb, "que" may open a statement: dice a su madre que le gusta leer.
+  const isIntroduced = isIn(findPreviousToken(relative, isVerb), VERBS.presentative);
+  if (!article || !isIntroduced || hasPreposition(antecedent, PREPOSITIONS.formsOfA)) return undefined;
   const words = [
     article === 'el' ? 'al' : `a ${article}`,
     ...listTokens(relative, clitic.previous).map(getInlineText),
@@ -92,13 +89,9 @@ function checkExperiencerRelative(relative: Token): Finding | undefined {
 
 /** A relative cannot be omitted, as it is in English: el libro leí es bueno. */
 function checkMissingRelative(verb: Token, { mode }: RuleContext): Finding | undefined {
-  if (
-    mode === 'speech' ||
-    !isFirstPerson(getPerson(verb)) ||
-    !isUnambiguousFiniteVerb(verb) ||
-    isIn(verb, VERBS.belief)
-  )
-    return undefined;
+  if (mode === 'speech' || !isUnambiguousFiniteVerb(verb) || !isFirstPerson(getPerson(verb))) return undefined;
+  // A verb of belief may be an aside: el libro creo es bueno.
+  if (isIn(verb, VERBS.belief)) return undefined;
   const antecedent = findPhraseEndingAt(skipBackward(verb, 'yo', 'nosotros'));
   const mainVerb = skipForward(verb, isAdverb);
   if (!antecedent || !isNoun(antecedent.head) || !isFirstToken(antecedent.firstToken)) return undefined;

@@ -49,18 +49,18 @@ function mustFollowNoun(adjective: Token, noun: Token): boolean {
   return isDeterminer(previous) && !isAnyOf(noun, isPersonNoun, canBeFinite);
 }
 
+/** "Favorito" is never the noun, so the word after it is, even where that may be an adjective: mi favorito amigo. */
+function precedesCertainNoun(adjective: Token): boolean {
+  const noun = adjective.next;
+  const mayBeModifier = canBeAdjective(noun) && !isInflectionOf(adjective, 'favorito');
+  return isNoun(noun) && isListed(noun) && !mayBeModifier && !canBeCoreVerb(noun);
+}
+
 /** A classifying adjective follows its noun: mi favorito libro, un rojo coche. */
 function checkAdjectivePosition(token: Token): Finding | undefined {
   const { adjective } = token.entry;
   const noun = token.next;
-  if (
-    !adjective ||
-    !isNoun(noun) ||
-    !isListed(noun) ||
-    (canBeAdjective(noun) && !isInflectionOf(token, 'favorito')) ||
-    canBeCoreVerb(noun)
-  )
-    return undefined;
+  if (!adjective || !precedesCertainNoun(token)) return undefined;
   if (!isAnyOf(token.previous, isDeterminer, isVerb, 'y') || !mustFollowNoun(token, noun)) return undefined;
   const namesSchoolSubject = ADJECTIVES.language.has(adjective.lemma) && isIn(noun, NOUNS.coursework);
   const modifier = namesSchoolSubject ? `de ${adjective.lemma}` : inflectNominal(adjective, getFeatures(noun));

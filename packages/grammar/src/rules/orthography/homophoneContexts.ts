@@ -64,7 +64,7 @@ function isDemonstrative({ previous, next: noun }: Token): boolean {
 }
 
 /** Whether the word after "el" is its verb, although it may also be a noun: el habla inglés, el cocina bien. */
-function precedesOwnVerb(token: Token): boolean {
+function precedesThirdPersonVerb(token: Token): boolean {
   const { previous, next: verb } = token;
   if (isAnyOf(previous, canBePreposition, canBeInfinitive) || isName(verb)) return false;
   if (!hasIndicativePerson(verb, '3s'))
@@ -82,7 +82,7 @@ function isElPronoun(token: Token): boolean {
   // "Te", "porque" and "bebe" may be the nouns té, porqué and bebé without their accents.
   if (next.word === 'bebe') return isFollowedBy(token, 'bebe', isPlausibleNoun);
   if (isAnyOf(next, 'te', 'porque', ADVERBS.aspectual)) return isFollowedBy(token, ANY_TOKEN, opensVerbGroup);
-  return lacksNoun(token) || next.word === 'esta' || precedesOwnVerb(token);
+  return lacksNoun(token) || next.word === 'esta' || precedesThirdPersonVerb(token);
 }
 
 function isElArticle({ next: noun }: Token): boolean {

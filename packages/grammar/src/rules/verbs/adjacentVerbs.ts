@@ -15,6 +15,7 @@ import {
   isFiniteVerb,
   isFormOf,
   isIn,
+  isMentionedForm,
   isName,
   isUnambiguousFiniteVerb,
   isUnambiguousSer,
@@ -60,7 +61,7 @@ function checkRedundantSer(copula: Token, { mode }: RuleContext): Finding | unde
   const verb = copula.next;
   if (mode === 'speech' || !isUnambiguousFiniteVerb(verb) || !canBeCoreVerb(verb) || !isMainVerb(verb))
     return undefined;
-  const mayBePredicate = canBeNoun(verb) && !isFormOf(verb, 'ser');
+  const mayBePredicate = isMentionedForm(verb) || (canBeNoun(verb) && !isFormOf(verb, 'ser'));
   if (mayBePredicate || !isUnambiguousSer(copula) || !isMainVerb(copula) || copula.word === 'sea') return undefined;
   return createFinding('redundantSer', replaceTokens(copula, verb, mergeVerbs(copula, verb)), { copula, verb });
 }

@@ -1,5 +1,4 @@
 import {
-  BOUNDARY,
   findPreviousClauseVerb,
   findPreviousToken,
   findVerbAfterAdverbial,
@@ -40,13 +39,9 @@ function checkVerbOfElapsedTime(verb: Token): Finding | undefined {
 function checkPasadoForAgo(amount: Token): Finding | undefined {
   if (!isFirstToken(amount) || !isAmount(amount)) return undefined;
   const [unit, participle] = matchAfter(amount, NOUNS.timeUnit, (token) => getLemma(token) === 'pasado');
-  if (
-    !unit ||
-    !participle ||
-    isPreposition(participle.next) ||
-    !isPastTense(findVerbAfterAdverbial(participle) ?? BOUNDARY)
-  )
-    return undefined;
+  if (!unit || !participle || isPreposition(participle.next)) return undefined;
+  const verb = findVerbAfterAdverbial(participle);
+  if (!verb || !isPastTense(verb)) return undefined;
   return createFinding('elapsedTime', replaceTokens(amount, participle, `hace ${amount.word} ${unit.word}`));
 }
 

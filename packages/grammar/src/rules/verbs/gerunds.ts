@@ -25,7 +25,7 @@ import {
   skipForward,
   type Token,
 } from '../../analysis';
-import { ADVERBS, CONJUNCTIONS, NOUNS, PHRASES, PRONOUNS, VERBS } from '../../data/wordClasses';
+import { ADJECTIVES, ADVERBS, CONJUNCTIONS, NOUNS, PHRASES, PRONOUNS, VERBS } from '../../data/wordClasses';
 import { SUBJECT_PRONOUNS } from '../../lexicon/pronouns';
 import { prependWord, replaceToken } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
@@ -43,7 +43,8 @@ function checkGerundSubject(gerund: Token): Finding | undefined {
 /** A progressive auxiliary takes a gerund: estoy estudiar. */
 function checkProgressive(verb: Token): Finding | undefined {
   const auxiliary = verb.previous;
-  if (!isInfinitive(verb) || !isIn(auxiliary, VERBS.progressive) || isGerund(auxiliary)) return undefined;
+  if (!isInfinitive(verb) || isIn(verb, ADJECTIVES.wellBeing)) return undefined;
+  if (!isIn(auxiliary, VERBS.progressive) || isGerund(auxiliary)) return undefined;
   // The infinitive may be the subject: ahora sigue pintar, entre sus planes está viajar.
   if (auxiliary.word === 'sigue' || hasPreviousToken(auxiliary, 'entre')) return undefined;
   // A state has no progressive, so the wrong word is the auxiliary: estoy tener quince años.

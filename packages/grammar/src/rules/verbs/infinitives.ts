@@ -22,6 +22,7 @@ import {
   isGerund,
   isIn,
   isInfinitive,
+  isMentionedForm,
   isName,
   isNoun,
   isPlainDeterminer,
@@ -61,7 +62,7 @@ function offerBareGerund(gerund: Token): Finding | undefined {
 function checkVerbAfterPreposition(verb: Token): Finding | undefined {
   const followsPreposition =
     isIn(verb.previous, PREPOSITIONS.beforeInfinitive) && !isAnyOf(verb.previous, isVerb, isNoun, isName);
-  if (!followsPreposition || isIn(verb, VERBS.elapsedTime)) return undefined;
+  if (!followsPreposition || isAnyOf(verb, VERBS.elapsedTime, isMentionedForm)) return undefined;
   if (!isGerund(verb)) return isUnambiguousFiniteVerb(verb) ? requireInfinitive(verb) : undefined;
   return mayTranslateBy(verb.previous) ? offerBareGerund(verb) : requireInfinitive(verb);
 }

@@ -79,7 +79,9 @@ function isStateAdjective(adjective: Token, verb: Token): boolean {
   const lemma = getLemma(adjective);
   const isPassive = next.word === 'por' && canBeParticiple(adjective) && !hasTense(verb, 'present');
   if (!isAdjective(adjective) || isPassive) return false;
-  if (isIn(adjective, ADJECTIVES.state)) return true;
+  // A graded adjective may name a trait: es muy listo para su edad, la casa es muy abierta.
+  if (isIn(adjective, ADJECTIVES.traitWhenGraded) && isIn(adjective.previous, ADVERBS.degree)) return false;
+  if (isIn(adjective, ADJECTIVES.state)) return !isIn(next, ADJECTIVES.classifying);
   if (isIn(adjective, ADJECTIVES.personalState)) return hasHumanSubject(verb);
   if (isIn(adjective, ADJECTIVES.physicalState)) {
     const subjectHead = findSubject(verb)?.head ?? BOUNDARY;
@@ -160,7 +162,8 @@ function hasLocatableSubject(verb: Token, location: Token): boolean {
     verb.word === 'era' && isPrecededBy(verb, isBoundary, 'cuando') && isIn(location, NOUNS.school);
   if (isTimeAtSchool || hasHumanSubject(verb)) return true;
   const subject = findSubject(verb) ?? findTopic(verb);
-  if (!subject) return false;
+  // A place may stand for what is held there: el colegio es en inglés, el campamento es en julio.
+  if (!subject || isAnyOf(location, NOUNS.time, ADJECTIVES.language, 'línea')) return false;
   const isPlaceName =
     isName(subject.head) &&
     subject.firstToken === subject.head &&

@@ -26,6 +26,7 @@ import {
   isVerb,
   matchPhrase,
   mayOpenQuestion,
+  opensElapsedTime,
   reconjugateVerb,
   skipBackward,
   type FiniteReading,
@@ -55,6 +56,8 @@ function conjugateSubjunctive(verb: Token, mainVerb: Token): Edit {
 
 /** Returns the verb of the clause after conjunction, which an adverbial with a comma may open: que, algún día, … */
 function findDependentVerb(conjunction: Token): Token | undefined {
+  // "Sí" or "no" may stand for the whole clause: puede que sí.
+  if (isFollowedBy(conjunction, ADVERBS.answer, isClauseBoundary)) return undefined;
   const adverbialEnd = findNextToken(conjunction.next, anyOf(isFiniteVerb, isClauseBoundary), 6);
   const hasAdverbial = adverbialEnd.word === ',' && !isVerb(conjunction.next);
   return findNextClauseVerb(conjunction) ?? (hasAdverbial ? findNextClauseVerb(adverbialEnd) : undefined);
@@ -75,7 +78,7 @@ function checkTrigger(token: Token): Finding | undefined {
   const trigger = findTrigger(token);
   const verb = trigger && findDependentVerb(trigger.lastToken);
 
-  if (!trigger || !verb || mayTakeIndicative(token, verb)) return undefined;
+  if (!trigger || !verb || opensElapsedTime(verb) || mayTakeIndicative(token, verb)) return undefined;
 
   const edit = conjugateSubjunctive(verb, trigger.mainVerb);
   return createFinding('subjunctiveTrigger', edit, { trigger: getPhraseText(trigger.firstToken, trigger.lastToken) });

@@ -61,13 +61,21 @@ function findConjunctionTrigger(token: Token): Trigger | undefined {
   return { firstToken: token, lastToken: conjunction.lastToken, mainVerb: findPreviousToken(token, isFiniteVerb) };
 }
 
+/** When verb may have another object, "que" may describe addressee: lo recomiendo a los jóvenes que viajan. */
+function mayHaveRelativeClause(addressee: Token, verb: Token): boolean {
+  const hasOtherObject =
+    isIn(verb.previous, PRONOUNS.accusative) || hasNextToken(addressee.next, anyOf('que', isInfinitive));
+  return hasOtherObject || isIn(addressee, NOUNS.genericPeople);
+}
+
 /** Returns the token that may open the clause of verb, after its preposition or the person that it addresses. */
 function findClauseOpener(verb: Token): Token {
   if (isFormOf(verb, 'alegrar')) return skipForward(verb, 'de');
   const isAddressed = isIn(verb, VERBS.influence) && isIn(verb.next, PREPOSITIONS.formsOfA);
   const addressee = isAddressed ? findHeadNoun(skipForward(verb, 'a')) : undefined;
-  const isOnlyClause = addressee && !hasNextToken(addressee.next, anyOf('que', isInfinitive));
-  return isOnlyClause ? addressee.next : skipForward(verb, ADVERBS.largeQuantity);
+  return addressee && !mayHaveRelativeClause(addressee, verb)
+    ? addressee.next
+    : skipForward(verb, ADVERBS.largeQuantity);
 }
 
 /** "Que" after hacer may instead follow a time or a comparison: ¿cuánto hace que vives aquí? */

@@ -1,7 +1,6 @@
 import type { Tense } from '@coach/spanish';
 import {
   anyOf,
-  BOUNDARY,
   findPreverbalToken,
   findSubject,
   findSubordinator,
@@ -80,16 +79,14 @@ function checkWeather(verb: Token): Finding | undefined {
 
 /** A state that is an adjective takes estar: tengo cansado. With an object pronoun, tener is correct: me tiene harto. */
 function checkTenerWithState(verb: Token): Finding | undefined {
-  const adjective = isFormOf(verb, 'tener') && !hasObjectPronoun(verb) ? skipForward(verb, ADVERBS.degree) : BOUNDARY;
-  if (
-    !isAdjective(adjective) ||
-    !isAnyOf(adjective, ADJECTIVES.mood, ADJECTIVES.emotion) ||
-    !isClauseBoundary(adjective.next)
-  )
-    return undefined;
-  return findSubordinator(verb)?.word === 'que' || hasNextToken(adjective, 'a', 3)
-    ? undefined
-    : createFinding('state', replaceVerb(verb, 'estar'), { state: adjective });
+  if (!isFormOf(verb, 'tener') || hasObjectPronoun(verb)) return undefined;
+  const adjective = skipForward(verb, ADVERBS.degree);
+  const isState = isAdjective(adjective) && isAnyOf(adjective, ADJECTIVES.mood, ADJECTIVES.emotion);
+  if (!isState || !isClauseBoundary(adjective.next)) return undefined;
+
+  // The object may be a relative (el pie que tengo mojado), or follow a second adjective.
+  const mayHaveObject = findSubordinator(verb)?.word === 'que' || hasNextToken(adjective, 'a', 3);
+  return mayHaveObject ? undefined : createFinding('state', replaceVerb(verb, 'estar'), { state: adjective });
 }
 
 export const tenerHacerRules: Rule[] = [

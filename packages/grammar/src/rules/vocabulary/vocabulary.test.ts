@@ -3,6 +3,9 @@ import { correctText, findMatches } from '../../../test/correctText';
 
 describe('a literal translation is replaced with the Spanish idiom', () => {
   it.each([
+    ['¿Qué es tu nombre?', '¿Cuál es tu nombre?'],
+    ['Hoy es hace calor.', 'Hoy hace calor.'],
+    ['Soy vivo en un pueblo.', 'Vivo en un pueblo.'],
     ['Ayer hice una decisión.', 'Ayer tomé una decisión.'],
     ['Eso no hace sentido.', 'Eso no tiene sentido.'],
     ['Mi hija juega el piano.', 'Mi hija toca el piano.'],
