@@ -55,6 +55,6 @@ module.exports = {
   globalTeardown: '<rootDir>/test/globalTeardown.js',
   // Jest's default leaves one core idle.
   maxWorkers: Math.min(availableParallelism(), 4),
-  // On a cold cache, a worker's first test also compiles the app.
+  // The longest tests play a whole lesson or mock exam, and a busy machine is several times slower.
   testTimeout: 240_000,
 };

@@ -7,10 +7,12 @@ setFlagsFromString('--retain-maps-for-n-gc=0');
 setFlagsFromString('--expose-gc');
 const collectGarbage = runInNewContext('gc');
 
+const COLLECTION_THRESHOLD_BYTES = 300 * 1024 * 1024;
+
 module.exports = class extends ReactNativeEnvironment {
   async setup() {
     // The realm of a finished test file is unreachable, but it survives V8's incremental collections.
-    collectGarbage();
+    if (process.memoryUsage().heapUsed > COLLECTION_THRESHOLD_BYTES) collectGarbage();
     await super.setup();
     // jest-expo replaces the network globals with native stubs. Tests reach the real server through Node's own.
     this.global.nodeFetch = fetch;

@@ -1,5 +1,7 @@
 // Cloning and dropping a database costs more than most tests, so each worker empties its clones and reuses them.
 import { randomBytes } from 'node:crypto';
+import { memoize } from '@coach/domain';
+import pg from 'pg';
 import { createDatabase, dropDatabase, getDatabaseUrl, runStatement } from '../dev/databases';
 
 const DELETE_ALL_ROWS = `
@@ -14,6 +16,13 @@ const DELETE_ALL_ROWS = `
 
 const idleDatabaseNames: string[] = [];
 
+/** The connection stays open between tests, because a new one reads the catalog of every table again. */
+const getCleanupPool = memoize((databaseName: string) => {
+  const pool = new pg.Pool({ connectionString: getDatabaseUrl(databaseName), allowExitOnIdle: true });
+  // Dropping the database closes the idle connection.
+  return pool.on('error', () => undefined);
+});
+
 /** Returns the name of an empty clone of templateName that nothing else uses until it is released. */
 export async function acquireDatabase(templateName: string) {
   if (idleDatabaseNames.length > 0) return idleDatabaseNames.pop();
@@ -24,7 +33,7 @@ export async function acquireDatabase(templateName: string) {
 }
 
 export async function releaseDatabase(databaseName: string) {
-  await runStatement(getDatabaseUrl(databaseName), DELETE_ALL_ROWS);
+  await getCleanupPool(databaseName).query(DELETE_ALL_ROWS);
   idleDatabaseNames.push(databaseName);
 }
 

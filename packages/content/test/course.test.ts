@@ -155,34 +155,43 @@ it('has a gloss for every word of every story', () => {
   expect([...words].filter((word) => course.findGlosses(word).length === 0)).toEqual([]);
 });
 
-it('has only Spanish that passes the grammar checker', async () => {
-  const texts = [
-    ...listSpanish([...items, ...TENSES.map(course.getTenseNote)].map(({ example }) => example)),
-    ...listSpanish([...wordPacks, ...stories, ...chapters, ...dialogues, ...skillTasks].map(({ title }) => title)),
-    ...listSpanish(notes.flatMap(({ examples }) => examples)),
-    ...listSpanish(chapters.flatMap(({ paragraphs }) => paragraphs)),
-    ...listSpanish(dialogues.flatMap(({ setting, lines }) => [setting, ...lines])),
-    ...skillTasks.flatMap((task) => task.sentences ?? listSpanish([task.instructions, ...task.usefulPhrases])),
-    ...scenarios.flatMap(({ opening, setting, goals }) => [
-      opening,
-      setting.es,
-      ...goals.map(({ example }) => example.es),
-    ]),
-    ...examQuestions.flatMap((question) => [
-      question.rephrasing,
-      question.sampleAnswer,
-      ...listSpanish([question, ...question.followUps, ...question.usefulPhrases]),
-    ]),
-    ...rolePlays.flatMap(({ turns, unseenQuestions }) => [
-      ...unseenQuestions,
-      ...turns.flatMap(({ examiner, sampleAnswer }) => [examiner, sampleAnswer]),
-    ]),
-    ...listSpanish(listSongs().map(({ listenFor }) => listenFor)),
-    ...items.map(course.getSpokenHeadword),
-    ...gapQuestions.map(({ prompt, answer }) => course.fillGap(prompt, answer)),
-    ...comprehensionQuestions.flatMap(({ prompt, answer, distractors }) => [prompt, answer, ...distractors]),
-  ];
+const SPANISH_TEXTS = {
+  headwords: items.map(course.getSpokenHeadword),
+  examples: items.map(({ example }) => example.es),
+  titles: listSpanish([...wordPacks, ...stories, ...chapters, ...dialogues, ...skillTasks].map(({ title }) => title)),
+  notes: listSpanish([
+    ...notes.flatMap(({ examples }) => examples),
+    ...TENSES.map(course.getTenseNote).map(({ example }) => example),
+  ]),
+  stories: listSpanish(chapters.flatMap(({ paragraphs }) => paragraphs)),
+  dialogues: listSpanish(dialogues.flatMap(({ setting, lines }) => [setting, ...lines])),
+  'skill tasks': skillTasks.flatMap(
+    (task) => task.sentences ?? listSpanish([task.instructions, ...task.usefulPhrases]),
+  ),
+  scenarios: scenarios.flatMap(({ opening, setting, goals }) => [
+    opening,
+    setting.es,
+    ...goals.map(({ example }) => example.es),
+  ]),
+  'exam questions': examQuestions.flatMap((question) => [
+    question.rephrasing,
+    question.sampleAnswer,
+    ...listSpanish([question, ...question.followUps, ...question.usefulPhrases]),
+  ]),
+  'role-plays': rolePlays.flatMap(({ turns, unseenQuestions }) => [
+    ...unseenQuestions,
+    ...turns.flatMap(({ examiner, sampleAnswer }) => [examiner, sampleAnswer]),
+  ]),
+  songs: listSpanish(listSongs().map(({ listenFor }) => listenFor)),
+  'gap questions': gapQuestions.map(({ prompt, answer }) => course.fillGap(prompt, answer)),
+  'comprehension questions': comprehensionQuestions.flatMap(({ prompt, answer, distractors }) => [
+    prompt,
+    answer,
+    ...distractors,
+  ]),
+};
 
+it.each(Object.entries(SPANISH_TEXTS))('has %s that pass the grammar checker', async (_, texts) => {
   const results = await Promise.all(texts.map((text) => checker.checkText(text, { uiLang: 'en', mode: 'writing' })));
 
   expect(
