@@ -175,6 +175,11 @@ describe('a correct sentence that resembles an error', () => {
     ['a singular theme with a plural verb', 'Me gustan todo tipo de películas.'],
     ['a singular theme with a plural verb', 'Me gustan tanto el cine como el teatro.'],
     ['a singular theme with a plural verb', 'No me gustan el té ni el café.'],
+    ['an adverb that orders a list', 'Tengo clase y después entrenar.'],
+    ['the topic of hearsay', 'El examen dicen que es fácil.'],
+    ['an adjective for people after a destination', 'Mi hermana fue al baile muy guapa.'],
+    ['a predicate before ser', 'Así soy en clase.'],
+    ['"ser casado", which is usual in America', 'Es casado con una chilena.'],
   ])('accepts %s: %s', async (_, text) => {
     expect(await findMatches(text)).toEqual([]);
   });

@@ -29,6 +29,7 @@ import {
   isUnknown,
   isVerb,
   listPhraseChain,
+  opensPersonPhrase,
   skipBackward,
   type NounPhrase,
   type Token,
@@ -83,7 +84,13 @@ function mayBeAdverb(adjective: Token, phrase: NounPhrase): boolean {
 
 /** An adjective after the complements of verb may give the state of its subject: llegó a casa contento. */
 function mayDescribeSubject(adjective: Token, phrase: NounPhrase, verb: Token): boolean {
+  // An adjective for people cannot describe a place or an event: fue al baile muy guapa.
+  const isPersonal =
+    isIn(adjective, ADJECTIVES.personal) &&
+    hasPreposition(phrase, PREPOSITIONS.formsOfA) &&
+    !opensPersonPhrase(phrase.head);
   const isState =
+    isPersonal ||
     isIn(adjective, ADJECTIVES.depictive) ||
     (canBeParticiple(adjective) && !isAttributiveParticiple(adjective, phrase));
   const isDescription =

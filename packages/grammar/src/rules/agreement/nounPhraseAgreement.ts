@@ -86,10 +86,10 @@ function isIndependentTodo(quantifier: Token, head: Token): boolean {
 function isIndependentQuantifier(token: Token, head: Token): boolean {
   const { word, previous } = token;
   if (head.word === 'gracias' && getLemma(token) !== 'mucho') return true;
+  if (isIn(token, DETERMINERS.adverbial) && isPrecededBy(token, 'te', isVerb) && isPersonNoun(head)) return true;
   if (word === 'tanto') return hasNextToken(head, 'como') || endsPhraseOf(token, PHRASES.connector);
   if (word === 'medio') return getLemma(head) === 'hermano';
-  if (word === 'mucho')
-    return isIn(previous, VERBS.experiencer) || (isPrecededBy(token, 'te', isVerb) && isPersonNoun(head));
+  if (word === 'mucho') return isIn(previous, VERBS.experiencer);
   if (getLemma(token) === 'uno') return isPrecededBy(token, isNumeral, 'y') || previous.word === 'cada';
   return getLemma(token) === 'todo' && isIndependentTodo(token, head);
 }

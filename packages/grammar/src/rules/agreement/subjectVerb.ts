@@ -27,6 +27,7 @@ import {
   isSingular,
   isSubjectPronoun,
   isThirdPersonClitic,
+  matchSequence,
   precedesSubjectClause,
   reconjugateVerb,
   skipForward,
@@ -113,6 +114,8 @@ function mayHaveOtherRole(verb: Token, { person, tense }: FiniteReading, subject
   if (person === '1p' || person === '2p' || tense === 'imperativeAffirmative') return true;
   if (!isThirdPerson(person)) return mayBeTopicOrObject(verb, subject);
   if (isHuman) return false;
+  // A thing may be the topic of hearsay: el examen dicen que es fácil.
+  if (matchSequence(verb, ['dicen', 'que']) && !isIn(head, NOUNS.collective)) return true;
   // A dated event may say when: el último partido jugaron mal.
   if (isIn(head, NOUNS.period) && isDated(head) && !isIn(verb, VERBS.copula)) return true;
   return (

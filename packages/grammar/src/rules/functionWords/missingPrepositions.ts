@@ -7,10 +7,13 @@ import {
   getLemma,
   getPerson,
   hasHumanSubject,
+  hasNextToken,
   hasPreviousToken,
   isAdjective,
   isAdverb,
   isAnyOf,
+  isCoordinator,
+  isFiniteVerb,
   isFormOf,
   isIn,
   isInfinitive,
@@ -79,11 +82,17 @@ function opensAdverbialWithNoun(adverb: Token): boolean {
   return comma.word === ',' && findNextClauseVerb(comma) !== undefined;
 }
 
+/** Whether adverb may only order the items of a list: tengo clase y después entrenar. */
+function mayContinueList(adverb: Token): boolean {
+  const opensLastItem = isCoordinator(adverb.previous) && !hasNextToken(adverb, isFiniteVerb);
+  return opensLastItem || hasPreviousToken(adverb, isInfinitive) || isAnyOf(adverb.previous, isPreposition, isVerb);
+}
+
 /** "Antes" and "después" take "de" before their complement: después comer, Después la cena, salimos. */
 function checkTimeAdverb(adverb: Token): Finding | undefined {
   if (!isIn(adverb, ADVERBS.relativeTime)) return undefined;
-  const mayContinueList = hasPreviousToken(adverb, isInfinitive) || isAnyOf(adverb.previous, isPreposition, isVerb);
-  const hasComplement = opensAdverbialWithNoun(adverb) || (isInfinitive(adverb.next) && !mayContinueList);
+
+  const hasComplement = opensAdverbialWithNoun(adverb) || (isInfinitive(adverb.next) && !mayContinueList(adverb));
   return hasComplement ? requirePreposition(adverb, 'de') : undefined;
 }
 

@@ -118,8 +118,9 @@ function checkSerWithState(verb: Token): Finding | undefined {
   return state ? createFinding('state', replaceVerb(verb, 'estar'), { state }) : undefined;
 }
 
-/** A question word before verb may be its predicate: ¿cómo eres en clase? */
+/** "Así" or a question word before verb may be its predicate: ¿cómo eres en clase? */
 function hasFrontedPredicate(verb: Token): boolean {
+  if (verb.previous.word === 'así') return true;
   const questionWord = findPreviousToken(verb, PRONOUNS.predicateInterrogative, 3);
   return !isBoundary(questionWord) && !isPreposition(questionWord.previous);
 }
