@@ -53,7 +53,7 @@ export function scoreCues(span: Span, question: Question, cueClasses: CueClass[]
 }
 
 /**
- * From 0 to 1, how clearly the message wants span put into Spanish. "In Spanish" counts half, because of
+ * From 0 to 1, how clearly the message requests the Spanish for span. "In Spanish" counts half, because of
  * "what does red mean in Spanish".
  */
 export function rateTranslationRequest(span: Span, question: Question): number {

@@ -6,6 +6,8 @@ import { overlapsRange, SPANISH_CUE_CLASSES, type WordClass } from './wordClasse
 /** About what one weak cue gives the span right beside it. */
 const MIN_POINTING_SCORE = 2.5;
 
+const FUNCTION_WORD_CLASSES: WordClass[] = ['functionWords', 'articles', 'verbMarkers'];
+
 const EVIDENCE_WEIGHTS: [(span: Span, question: Question) => boolean, number][] = [
   [isQuoted, 3],
   [fillsQuotation, 4],
@@ -27,7 +29,7 @@ const EVIDENCE_WEIGHTS: [(span: Span, question: Question) => boolean, number][] 
 ];
 
 function isPlainFunctionWord({ classes }: Token): boolean {
-  return classes.length > 0 && classes.every((wordClass) => wordClass === 'functionWords' || wordClass === 'articles');
+  return classes.length > 0 && classes.every((wordClass) => FUNCTION_WORD_CLASSES.includes(wordClass));
 }
 
 /** Skips articles. */
@@ -55,7 +57,7 @@ function endsClause({ endIndex }: Span, { tokens }: Question): boolean {
 }
 
 /** A mentioned noun stands bare where a used one has an article: "vi zanahoria" against "vi la zanahoria". */
-function lacksArticle({ startIndex }: Span, { tokens }: Question): boolean {
+export function lacksArticle({ startIndex }: Span, { tokens }: Question): boolean {
   return ![tokens[startIndex - 1], tokens[startIndex]].some((token) => hasClass(token, 'articles'));
 }
 
@@ -116,6 +118,10 @@ function isUnmarkedFraming(span: Span, question: Question): boolean {
 
 function consistsOf(span: Span, ...wordClasses: WordClass[]): boolean {
   return !isQuoted(span) && span.tokens.every((token) => hasClass(token, ...wordClasses));
+}
+
+export function followsVerbMarker({ startIndex, tokens: [firstToken] }: Span, { tokens }: Question): boolean {
+  return !firstToken?.startsClause && hasClass(tokens[startIndex - 1], 'verbMarkers');
 }
 
 /** Whether the wording sets span apart from its sentence, so that it may be Spanish although it looks English. */

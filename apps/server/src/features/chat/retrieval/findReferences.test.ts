@@ -43,6 +43,9 @@ describe('the subject of a question', () => {
     ['a small-talk word that is reported', 'mi vecina siempre dice vale, qué es eso', 'vale'],
     ['a framing word between cues', 'How do you say word in Spanish?', 'palabra'],
     ['a framing verb whose form is asked for', 'el imperfecto de ver cómo es', 'ver'],
+    ['a verb after its subject, and not the noun', 'how do you say "we dance"?', 'bailar'],
+    ['a verb after an auxiliary, and not the adjective', 'How do I say "I have been living here"?', 'vivir'],
+    ['a phrase whose first word is inflected', 'How do I say "I am looking forward to it"?', 'tener ganas de'],
     ['a noun that is tried with two articles', 'es el puente o la puente?', 'puente'],
     ['a false friend that is also quoted in Spanish', 'o que é polvo? li "hay mucho polvo"', 'polvo'],
     ['the general translation, and not a regional one', 'como se diz preguiça?', 'pereza'],
@@ -84,4 +87,40 @@ it.each([
   'Can my son come once a week?',
 ])('finds no word in "%s"', (message) => {
   expect(findReferences(message, [])).toMatchObject({ headwords: [], itemIds: [], infinitives: [] });
+});
+
+describe('a verb table', () => {
+  it.each([
+    "what's the difference between por and para",
+    'what does embarazada mean',
+    'what does la cuenta mean',
+    'what does entre mean',
+    'Why is it el agua?',
+  ])('is not given for the homograph in "%s"', (question) => {
+    expect(findReferences(question, []).infinitives).toEqual([]);
+  });
+
+  it('is given for a word that is also a common verb form', () => {
+    expect(findReferences('what does vino mean', []).infinitives).toEqual(['venir']);
+  });
+});
+
+describe('a grammar note', () => {
+  it.each([
+    '¿Cómo se dice "spoon" en español?',
+    'como se diz cachorro em espanhol?',
+    'what does la cuenta mean',
+    'how do you say "I miss you"',
+  ])('is not given for the wording of "%s"', (question) => {
+    expect(findReferences(question, []).noteIds).toEqual([]);
+  });
+
+  it.each([
+    ['muy vs mucho', 'note-muy-mucho'],
+    ['qual a diferença entre muy e mucho?', 'note-muy-mucho'],
+    ['¿cuándo se usa muy y cuándo mucho?', 'note-muy-mucho'],
+    ['what does embarazada mean', 'note-false-friends'],
+  ])('is found for "%s"', (question, noteId) => {
+    expect(findReferences(question, []).noteIds[0]).toBe(noteId);
+  });
 });

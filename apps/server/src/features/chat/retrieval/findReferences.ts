@@ -1,17 +1,37 @@
 import { listPatternNotes } from '@coach/content';
 import type { Correction } from '@coach/contract';
 import type { UiLang } from '@coach/domain';
-import { analyzeVerbForm, findRegularizedForms, getVerb, normalizeForSearch, TENSES, type Tense } from '@coach/spanish';
+import {
+  analyzeVerbForm,
+  findRegularizedForms,
+  getVerb,
+  normalizeForSearch,
+  TENSES,
+  type Tense,
+  type VerbReading,
+} from '@coach/spanish';
 import type { References } from '../../prompts/referenceFacts';
+import { lacksArticle } from './evidence';
 import { findNoteIds } from './noteSearch';
-import { parseQuestion } from './question';
-import { findSubjects } from './subjects';
+import { isContentWord, parseQuestion } from './question';
+import { findSubjects, type Subject } from './subjects';
 import { findNamedTenses } from './tenseNames';
 
 const MAX_QUESTION_LENGTH = 300;
+const HOMOGRAPH_TENSES: VerbReading['tense'][] = ['present', 'preterite', 'imperfect'];
 
 function takeDistinct<Value>(values: Value[], count: number): Value[] {
   return [...new Set(values)].slice(0, count);
+}
+
+/** A word that is likelier something else counts only as an indicative form of a verb of the course: "vino". */
+function listVerbReadings({ span, words }: Subject): Pick<VerbReading, 'infinitive' | 'tense'>[] {
+  const isVerb = words[0]?.partOfSpeech === 'verb';
+  const infinitives = words.filter((word) => isVerb || 'id' in word).map(({ es }) => getVerb(es)?.infinitive);
+  const readings = analyzeVerbForm(span.text).filter(
+    ({ isExact, tense }) => isVerb || (isExact && HOMOGRAPH_TENSES.includes(tense)),
+  );
+  return [...readings, ...findRegularizedForms(span.text)].filter(({ infinitive }) => infinitives.includes(infinitive));
 }
 
 /** What the course says about a question on the language. Plain conversation gets only the notes for its mistakes. */
@@ -24,10 +44,14 @@ export function findReferences(message: string, corrections: Correction[], uiLan
   const mainWords = subjects.flatMap(({ words }) => words.slice(0, 1));
   const allWords = [...mainWords, ...subjects.flatMap(({ words }) => words)];
   const readings = subjects
-    .flatMap(({ span }) => [...analyzeVerbForm(span.text), ...findRegularizedForms(span.text)])
-    .filter(({ infinitive }) => allWords.some(({ es }) => getVerb(es)?.infinitive === infinitive));
+    .filter(
+      ({ span, words }) => words[0]?.partOfSpeech === 'verb' || (subjects.length === 1 && lacksArticle(span, question)),
+    )
+    .flatMap(listVerbReadings);
   const mainVerbs = mainWords.flatMap(({ es, partOfSpeech }) => (partOfSpeech === 'verb' && getVerb(es)) || []);
-  const subjectTokens = subjects.flatMap(({ span }) => span.tokens);
+  const subjectTokens = subjects.flatMap(({ span: { tokens } }) =>
+    tokens.length > 1 ? tokens.filter(isContentWord) : tokens,
+  );
   // Conversation practice is in Spanish, so any question in another language may be about grammar.
   const mayAskAboutGrammar = question.asksAboutLanguage || (question.isInterrogative && question.lang !== 'es');
   const noteIds = mayAskAboutGrammar ? findNoteIds(question, subjectTokens) : [];

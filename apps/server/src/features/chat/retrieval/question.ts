@@ -84,8 +84,9 @@ function getLangWeight(token: Token, lang: UiLang): number {
 function scoreLang(words: WrittenWord[], lang: UiLang): number {
   const matches = findClassMatches(words, lang);
   const phraseCount = matches.filter(({ startIndex, endIndex }) => endIndex - startIndex > 1).length;
+  const cueCount = matches.filter(({ wordClass }) => wordClass === 'doubtCues').length;
   const unquotedTokens = classifyWords(words, matches).filter(({ quotationIndex }) => quotationIndex < 0);
-  return unquotedTokens.reduce((score, token) => score + getLangWeight(token, lang), phraseCount);
+  return unquotedTokens.reduce((score, token) => score + getLangWeight(token, lang), phraseCount + cueCount);
 }
 
 /** Spanish wins a tie. */

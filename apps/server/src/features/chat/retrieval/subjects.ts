@@ -2,7 +2,7 @@ import { censorWord, getFrequencyBand, type MeaningLang, type Word } from '@coac
 import type { UiLang } from '@coach/domain';
 import { normalizeForSearch } from '@coach/spanish';
 import { rateTranslationRequest } from './cues';
-import { areCoordinated, hasAlternativeArticles, isSetApart, scoreContext } from './evidence';
+import { areCoordinated, followsVerbMarker, hasAlternativeArticles, isSetApart, scoreContext } from './evidence';
 import { isContentWord, isWordOf, type Question, type Span } from './question';
 import { findSpanishWords, findTranslations, isInDictionary, listRespellings } from './wordSearch';
 
@@ -54,9 +54,10 @@ function readAsSpanish(text: string, languageScore: number): Reading {
   return { words, score: languageScore + phraseScore + headwordScore };
 }
 
-function readAsMeaning(text: string, languageScore: number, firstLang: UiLang): Reading {
+function readAsMeaning(text: string, languageScore: number, firstLang: UiLang, isVerb: boolean): Reading {
   const langs: MeaningLang[] = firstLang === 'pt' ? ['pt', 'en'] : ['en', 'pt'];
   const words = langs.flatMap((lang) => findTranslations(text, lang));
+  if (isVerb) words.sort((left, right) => Number(right.en.startsWith('to ')) - Number(left.en.startsWith('to ')));
   return { words, score: languageScore + (text.includes(' ') ? PHRASE_SCORE : 0) };
 }
 
@@ -74,18 +75,21 @@ function readText(text: string, span: Span, question: Question, uiLang: UiLang):
   const isForeign = span.tokens.some((token) => !isWordOf(token, lang)) || recursInForeignQuotation(span, question);
   const spanish = readAsSpanish(text, isForeign && lang !== 'es' ? LANGUAGE_SCORE : 0);
   const translationRequest = hasAlternativeArticles(span, question) ? 0 : rateTranslationRequest(span, question);
-  const wantsTranslation = translationRequest > 0;
+  const requestsTranslation = translationRequest > 0;
   const unrequestedScore = lang === 'es' && isForeign ? 0 : UNREQUESTED_TRANSLATION_SCORE;
   const meaning = readAsMeaning(
     text,
-    wantsTranslation ? LANGUAGE_SCORE * translationRequest : unrequestedScore,
+    requestsTranslation ? LANGUAGE_SCORE * translationRequest : unrequestedScore,
     lang === 'es' ? uiLang : lang,
+    followsVerbMarker(span, question),
   );
 
   const looksSpanish = lang === 'es' || isForeign;
-  const prefersMeaning = wantsTranslation && meaning.words.length > 0 && (lang === 'es' || !isForeign);
+  const prefersMeaning = requestsTranslation && meaning.words.length > 0 && (lang === 'es' || !isForeign);
   const isSpanish =
-    spanish.words.length > 0 && !prefersMeaning && (looksSpanish || (!wantsTranslation && isSetApart(span, question)));
+    spanish.words.length > 0 &&
+    !prefersMeaning &&
+    (looksSpanish || (!requestsTranslation && isSetApart(span, question)));
   return isSpanish ? spanish : meaning;
 }
 

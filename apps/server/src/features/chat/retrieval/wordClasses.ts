@@ -31,6 +31,8 @@ export type WordClass =
   | CueClass
   | 'articles'
   | 'functionWords'
+  /** Function words that precede a verb: "I miss you", "to play". */
+  | 'verbMarkers'
   /** Content words that are common in any request to a coach. */
   | 'chatWords'
   /** Greetings and thanks, which learners write in any language. They count only where they open a clause. */

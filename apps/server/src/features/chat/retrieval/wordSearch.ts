@@ -16,7 +16,7 @@ import {
   normalizeForSearch,
   normalizeWords,
 } from '@coach/spanish';
-import regionalWords from './regionalWords.json';
+import regionalWords from './data/regionalWords.json';
 
 /** Maps American English and European Portuguese to the dictionary's British English and Brazilian Portuguese. */
 const DICTIONARY_TERMS_BY_REGIONAL_WORD: Record<MeaningLang, Map<string, string>> = {
@@ -104,7 +104,7 @@ export function findSpanishWords(text: string): Word[] {
   return [...findLemmaCandidates(head), ...infinitives].flatMap((lemma) => findByHeadword([lemma, ...tail].join(' ')));
 }
 
-/** The Spanish for text, which is in lang and may be inflected. */
+/** The Spanish for text, which is in lang. Its first or last word may be inflected. */
 export function findTranslations(text: string, lang: MeaningLang): Word[] {
   const findByTerm = (term: string): Word[] => {
     const words = [DICTIONARY_TERMS_BY_REGIONAL_WORD[lang].get(term) ?? term, term, `to ${term}`].flatMap(
@@ -112,7 +112,12 @@ export function findTranslations(text: string, lang: MeaningLang): Word[] {
     );
     return [...words.filter((word) => 'id' in word), ...words];
   };
-  const lemmas = listMeaningLemmas(normalizeForSearch(text)).sort((left, right) => right.length - left.length);
+  const key = normalizeForSearch(text);
+  const [head = '', ...tail] = key.split(' ');
+  const headLemmas = listMeaningLemmas(head).map((lemma) => [lemma, ...tail].join(' '));
+  const lemmas = [...new Set([...listMeaningLemmas(key), ...headLemmas])].sort(
+    (left, right) => right.length - left.length,
+  );
   return [text, ...lemmas, `${text}s`].flatMap(findByTerm);
 }
 
