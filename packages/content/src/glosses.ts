@@ -64,6 +64,8 @@ function findVerbGlossGroups(form: string): Gloss[][] {
 
 /** Lower is likelier. */
 function rankGloss({ entry, readings }: Gloss): number {
+  // A name is a gloss only of a capitalized word.
+  if (entry.partOfSpeech === 'name') return 0;
   const band = getFrequencyBand(entry);
   if (readings.every(({ tense }) => tense === 'infinitive')) return band;
   const isInfrequent = readings.every(({ tense, person }) => INFREQUENT_TENSES.includes(tense) || person === 'vos');

@@ -1,7 +1,10 @@
+import type { TextSpan } from '@coach/domain';
 import { getVerbForms, PERSONS, TENSES } from '@coach/spanish';
 import type { LessonSentence } from '../courseSchemas';
+import { findWordSpans } from '../glosses';
 import { getRegionalText } from '../judging/regionalText';
-import { listFiniteReadings, splitWords, type SentenceKey } from '../judging/words';
+import { splitWords, type SentenceKey } from '../judging/words';
+import { findTextGlosses } from '../lookup/textGlosses';
 import { shuffleList } from '../random';
 import decoyWords from '../../data/language/decoys.json';
 import {
@@ -125,14 +128,20 @@ export function createSentenceGap(sentence: LessonSentence, context: ExerciseCon
   return isGuessable(choice, translatedPrompt) ? typedGap : choice;
 }
 
+/** The singular persons of the word at span, when the sentence uses it as a finite verb. */
+function listSingularForms(sentence: string, span: TextSpan): string[] {
+  const gloss = findTextGlosses(sentence, span).glosses.find(({ entry }) => !entry.es.includes(' '));
+  const [reading] = gloss?.readings ?? [];
+  const tense = TENSES.find((candidate) => candidate === reading?.tense);
+  if (!reading || !tense) return [];
+  return PERSONS.slice(0, 3).flatMap((person) => getVerbForms(reading.infinitive, tense, person));
+}
+
 /** Other persons of the sentence's verbs, and the usual confusions of its grammar words. */
-function listDecoys(words: string[]): string[] {
-  return words.flatMap((word, index) => {
-    const [reading] = listFiniteReadings(words, index);
-    const tense = TENSES.find((candidate) => candidate === reading?.tense);
-    const verbForms =
-      reading && tense ? PERSONS.slice(0, 3).flatMap((person) => getVerbForms(reading.infinitive, tense, person)) : [];
-    return decoyWords.find((group) => group.includes(word)) ?? verbForms;
+function listDecoys(sentence: string): string[] {
+  return findWordSpans(sentence).flatMap((span) => {
+    const word = sentence.slice(span.start, span.end).toLowerCase();
+    return decoyWords.find((group) => group.includes(word)) ?? listSingularForms(sentence, span).flatMap(splitWords);
   });
 }
 
@@ -140,8 +149,8 @@ function listDecoys(words: string[]): string[] {
 export function createTileExercise(sentence: LessonSentence, context: ExerciseContext): BuildExercise {
   const { translatedPrompt, address, sentenceKey, solution } = createTranslation(sentence, context);
   const words = splitWords(solution.es);
-  const candidates = [(sentence.gap ?? []).flatMap(splitWords), listDecoys(words), decoyWords.flat()].flatMap((group) =>
-    shuffleList(group, context.random),
+  const candidates = [(sentence.gap ?? []).flatMap(splitWords), listDecoys(solution.es), decoyWords.flat()].flatMap(
+    (group) => shuffleList(group, context.random),
   );
   const decoys = [...new Set(candidates)].filter((word) => !words.includes(word)).slice(0, DECOY_COUNT);
   const tiles = shuffleList([...words, ...decoys], context.random);

@@ -43,6 +43,9 @@ it.each([
   ['Se [despide] de Ana.', 'despedirse', 'verb'],
   ['Te [llamo] luego.', 'llamar', 'verb'],
   ['Vive en [Chile].', 'Chile', 'name'],
+  ['[París] es grande.', 'París', 'name'],
+  ['Mucho gusto, [Lucía].', 'Lucía', 'name'],
+  ['El sol [lucía].', 'lucir', 'verb'],
 ])('reads "%s" as %s, a %s', (markedText, es, partOfSpeech) => {
   expect(glossMarkedWord(markedText).glosses[0].entry).toMatchObject({ es, partOfSpeech });
 });

@@ -110,16 +110,14 @@ function findVerbPhraseGlosses(previousForms: string[], word: string): Gloss[] {
 function findGlossesAfter(previousForms: string[], word: string): Gloss[] {
   const glosses = findGlosses(word);
   const previousForm = previousForms.at(-1);
-  if (previousForm === undefined) return glosses;
+  if (previousForm === undefined || glosses[0]?.entry.partOfSpeech === 'name') return glosses;
 
   const verbGlosses = findVerbPhraseGlosses(previousForms, word);
   if (verbGlosses.length > 0) return [...verbGlosses, ...glosses.filter(({ readings }) => readings.length === 0)];
 
   const previousWord = findGlosses(previousForm)[0]?.entry;
-  // A name is a gloss only of a capitalized word, and this word does not start a sentence.
-  const names = glosses.filter(({ entry }) => entry.partOfSpeech === 'name');
   const fittingGlosses = glosses.filter((gloss) => canFollow(gloss, previousForm, previousWord));
-  return [...new Set([...names, ...fittingGlosses, ...glosses])];
+  return [...new Set([...fittingGlosses, ...glosses])];
 }
 
 /** The glosses of the word at span: its set phrase, then its own readings, the likeliest in this sentence first. */
