@@ -21,7 +21,7 @@ export * from './lookup/schoolMode';
 export * from './lookup/textGlosses';
 export * from './lookup/vocabulary';
 export * from './lookup/words';
-export { listMeaningLemmas, searchItems } from './lookup/wordSearch';
+export { isMeaningQuery, listMeaningLemmas, searchItems } from './lookup/wordSearch';
 export * from './items';
 export * from './lessonScripts';
 export * from './meanings';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { searchNotes } from './notes';
-import { searchItems } from './lookup/wordSearch';
+import { isMeaningQuery, searchItems } from './lookup/wordSearch';
 import { searchLibrary } from './search';
 
 const searchSpanish = (query) => searchItems(query, 3).map(({ es }) => es);
@@ -41,41 +41,55 @@ it('returns at most limit items for any query', () => {
   );
 });
 
+it('finds no noun for a verb form whose infinitive is also a noun', () => {
+  expect(searchItems('fui', 3).map(({ partOfSpeech }) => partOfSpeech)).toEqual(['verb', 'verb', 'verb']);
+});
+
+it.each([
+  ['i miss you', true],
+  ['eu não sei', true],
+  ['zarandaja', false],
+  ['el pan', false],
+  ['musica rapida', false],
+])('tells whether "%s" is a meaning: %s', (query, expected) => {
+  expect(isMeaningQuery(query)).toBe(expected);
+});
+
 it('finds a grammar note by the start of its words', () => {
   expect(searchNotes('SER est')[0].id).toBe('note-ser-estar');
 });
 
-const search = (query, schoolMode = false) => searchLibrary(query, { schoolMode });
+const runSearch = (query, schoolMode = false) => searchLibrary(query, { schoolMode });
 
 it('puts the pronominal verb first for a reflexive form', () => {
-  expect(search('me llamo').words[0].es).toBe('llamarse');
+  expect(runSearch('me llamo').words[0].es).toBe('llamarse');
 });
 
 it.each(["I don't understand", 'i don’t understand'])('finds the phrase for %s', (query) => {
-  expect(search(query).words[0].es).toMatch(/no entiendo/i);
+  expect(runSearch(query).words[0].es).toMatch(/no entiendo/i);
 });
 
 it.each(['I need an ambulance', 'need ambulance', 'necesito una ambulancia'])('finds a line for "%s"', (query) => {
-  expect(search(query).lines[0].line.es).toContain('ambulancia');
+  expect(runSearch(query).lines[0].line.es).toContain('ambulancia');
 });
 
 it.each(['ser and estar', 'ser vs estar', 'diferença entre ser e estar'])('finds the note for "%s"', (query) => {
-  expect(search(query).notes[0].id).toBe('note-ser-estar');
+  expect(runSearch(query).notes[0].id).toBe('note-ser-estar');
 });
 
 it('names the tense of a verb form', () => {
-  expect(search('supiste').verbs).toMatchObject([{ headword: 'saber', readings: [{ tense: 'preterite' }] }]);
+  expect(runSearch('supiste').verbs).toMatchObject([{ headword: 'saber', readings: [{ tense: 'preterite' }] }]);
 });
 
 it.each([
   ['desaucio', 'desahucio'],
   ['viblioteca', 'biblioteca'],
 ])('offers for %s the spelling %s', (query, expected) => {
-  expect(search(query).spellings[0]).toBe(expected);
+  expect(runSearch(query).spellings[0]).toBe(expected);
 });
 
 it('does not list the vulgar sense of a word that was found by another sense', () => {
-  expect(search('egg').words.filter(({ en }) => en.includes('vulgar'))).toEqual([]);
+  expect(runSearch('egg').words.filter(({ en }) => en.includes('vulgar'))).toEqual([]);
 });
 
 it.each([
@@ -84,12 +98,12 @@ it.each([
   ['shit', true, false],
   ['mierd', false, false],
 ])('for %s with schoolMode %s, shows the vulgar word: %s', (query, schoolMode, expected) => {
-  expect(JSON.stringify(search(query, schoolMode)).includes('mierda')).toBe(expected);
+  expect(JSON.stringify(runSearch(query, schoolMode)).includes('mierda')).toBe(expected);
 });
 
 it('answers any query', () => {
   fc.assert(
-    fc.property(fc.string({ unit: 'binary' }), (query) => search(query).words.length <= 30),
+    fc.property(fc.string({ unit: 'binary' }), (query) => runSearch(query).words.length <= 30),
     { seed: 1 },
   );
 });

@@ -5,6 +5,7 @@ import {
   getFirstTerm,
   hasFragment,
   normalizeTerm,
+  normalizeWords,
   createLazyGetter,
   findLemmaCandidates,
   findVerbsByForm,
@@ -53,9 +54,8 @@ function findIndexedWords(indexName: 'spanish' | 'meanings', fragment: string, l
 }
 
 /** Without regard to accents, which people leave out. */
-function listSpanishLemmas(term: string): string[] {
-  const lemmas = [...findVerbsByForm(term).map(({ headword }) => headword), ...findLemmaCandidates(term).slice(1)];
-  return lemmas.map(normalizeTerm);
+function listInfinitives(term: string): string[] {
+  return findVerbsByForm(term).map(({ headword }) => normalizeTerm(headword));
 }
 
 /** What term would be without an English or Portuguese inflection. Most are not words, and match nothing. */
@@ -66,6 +66,11 @@ export function listMeaningLemmas(term: string): string[] {
     .filter(([ending = '']) => term.endsWith(ending) && term.length - ending.length >= MIN_STEM_LENGTH)
     .map(([ending = '', lemmaEnding]) => term.slice(0, -ending.length) + lemmaEnding);
   return [...new Set(lemmas.flatMap((lemma) => [lemma, lemma.replace(DOUBLED_CONSONANT_PATTERN, '$1')]))];
+}
+
+function isSpanishWord(word: string): boolean {
+  const term = normalizeTerm(word);
+  return [findGlosses(word), listInfinitives(term), findIndexedWords('spanish', `;${term};`, 1)].flat().length > 0;
 }
 
 /** The words that a rule derives text from, or the set phrase that text ends in: "me di cuenta". */
@@ -94,7 +99,8 @@ export function searchItems(query: string, limit: number): Word[] {
       const words = [...findWords(typedText), ...findWhole('spanish', [term]), ...findWhole('meanings', [term])];
       return [...words.filter((word) => 'id' in word), ...words];
     },
-    () => findWhole('spanish', listSpanishLemmas(term)),
+    () => findWhole('spanish', listInfinitives(term)).filter(({ partOfSpeech }) => partOfSpeech === 'verb'),
+    () => findWhole('spanish', findLemmaCandidates(term).slice(1).map(normalizeTerm)),
     () => findDerivedWords(typedText),
     () => findWhole('meanings', listMeaningLemmas(term)),
     () => findPartial('spanish', `;${term}`),
@@ -109,6 +115,13 @@ export function searchItems(query: string, limit: number): Word[] {
     for (const word of findMatches()) wordsByKey.set(`${word.es}|${word.en}`, word);
   }
   return [...wordsByKey.values()].slice(0, limit);
+}
+
+/** Whether query is English or Portuguese: one of its words is a meaning, and is not Spanish. */
+export function isMeaningQuery(query: string): boolean {
+  return normalizeWords(query.slice(0, MAX_QUERY_LENGTH))
+    .split(' ')
+    .some((word) => findIndexedWords('meanings', `;${normalizeTerm(word)};`, 1).length > 0 && !isSpanishWord(word));
 }
 
 /** The Spanish headwords nearest to a misspelled query. They share its first two letters or its last three. */

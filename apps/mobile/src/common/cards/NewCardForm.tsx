@@ -8,11 +8,11 @@ import { Sheet } from '@/ui/Sheet';
 import { useShowToast } from '@/ui/Toast';
 import { OwnCardForm } from './OwnCardForm';
 
-interface NewCardFormProps extends Pick<OwnCard, 'es' | 'note'> {
+interface NewCardFormProps extends Partial<Pick<OwnCard, 'es' | 'prompt' | 'note'>> {
   onAdded: () => void;
 }
 
-export function NewCardForm({ es, note, onAdded }: NewCardFormProps): ReactElement {
+export function NewCardForm({ es = '', prompt = '', note, onAdded }: NewCardFormProps): ReactElement {
   const { t } = useTranslation();
   const store = useLearnerStore();
   const recordEvents = useRecordEvents();
@@ -24,14 +24,21 @@ export function NewCardForm({ es, note, onAdded }: NewCardFormProps): ReactEleme
     onAdded();
   }
 
-  return <OwnCardForm ownCard={{ source: 'word', es, prompt: '', note }} onSave={addCard} />;
+  return <OwnCardForm ownCard={{ source: 'word', es, prompt, note }} onSave={addCard} />;
 }
 
-export function NewCardSheet({ es, onClose }: { es: string; onClose: () => void }): ReactElement {
+export function NewCardSheet({
+  onClose,
+  ...fields
+}: {
+  es?: string;
+  prompt?: string;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <Sheet title={t('cards.newCard')} onClose={onClose}>
-      <NewCardForm es={es} onAdded={onClose} />
+      <NewCardForm {...fields} onAdded={onClose} />
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { isMeaningQuery } from '@coach/content';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NewCardSheet } from '@/common/cards/NewCardForm';
@@ -10,6 +11,8 @@ export function MissActions({ query }: { query: string }): ReactElement {
   const { t } = useTranslation();
   const askCoach = useAskCoach();
   const [isAdding, setIsAdding] = useState(false);
+  const isMeaning = isMeaningQuery(query);
+  const question = t(isMeaning ? 'library.translationQuestion' : 'library.coachQuestion', { query });
   return (
     <>
       <SectionHeader title={t('library.notFound')} />
@@ -17,10 +20,12 @@ export function MissActions({ query }: { query: string }): ReactElement {
       <Row
         icon="chat-question-outline"
         title={t('library.askCoach')}
-        subtitle={t('library.coachQuestion', { query })}
-        onPress={() => askCoach(t('library.coachQuestion', { query }))}
+        subtitle={question}
+        onPress={() => askCoach(question)}
       />
-      {isAdding && <NewCardSheet es={query} onClose={() => setIsAdding(false)} />}
+      {isAdding && (
+        <NewCardSheet {...(isMeaning ? { prompt: query } : { es: query })} onClose={() => setIsAdding(false)} />
+      )}
     </>
   );
 }

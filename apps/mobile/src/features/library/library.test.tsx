@@ -30,13 +30,13 @@ it('sends a report of a mistake to the server', async () => {
   );
 });
 
-async function search(query) {
+async function searchLibrary(query) {
   await openScreen('/library');
   await typeText('Search in any language', query);
 }
 
 it('adds a dictionary word to review', async () => {
-  await search('eviction');
+  await searchLibrary('eviction');
 
   await pressControl(/el desahucio/);
   await pressControl('Add to review');
@@ -45,7 +45,7 @@ it('adds a dictionary word to review', async () => {
 });
 
 it('opens the table of a verb form', async () => {
-  await search('me despedí');
+  await searchLibrary('me despedí');
 
   await pressControl(/me despedí: preterite/);
 
@@ -53,7 +53,7 @@ it('opens the table of a verb form', async () => {
 });
 
 it('searches for a near spelling', async () => {
-  await search('desaucio');
+  await searchLibrary('desaucio');
 
   await pressControl('desahucio');
 
@@ -61,7 +61,7 @@ it('searches for a near spelling', async () => {
 });
 
 it('starts a card from a miss', async () => {
-  await search('zarandaja');
+  await searchLibrary('zarandaja');
 
   await pressControl('Add my own card');
 
@@ -69,9 +69,23 @@ it('starts a card from a miss', async () => {
 });
 
 it('types a question for the coach from a miss', async () => {
-  await search('zarandaja');
+  await searchLibrary('zarandaja');
 
   await pressControl(/What does “zarandaja” mean/);
 
   expect(await screen.findByDisplayValue('What does “zarandaja” mean?')).toBeOnTheScreen();
+});
+
+it('asks the coach for the Spanish of an English miss', async () => {
+  await searchLibrary('i miss you');
+
+  expect(await screen.findByText('How do you say “i miss you” in Spanish?')).toBeOnTheScreen();
+});
+
+it('leaves the Spanish of a card from an English miss empty', async () => {
+  await searchLibrary('i miss you');
+
+  await pressControl('Add my own card');
+
+  expect(screen.getByLabelText('Spanish')).toHaveDisplayValue('');
 });

@@ -20,6 +20,11 @@ export const library = {
     es: '¿Qué significa «{{query}}»?',
     pt: 'O que significa “{{query}}”?',
   },
+  translationQuestion: {
+    en: 'How do you say “{{query}}” in Spanish?',
+    es: '¿Cómo se dice «{{query}}» en español?',
+    pt: 'Como se diz “{{query}}” em espanhol?',
+  },
   adverbOf: { en: 'The adverb (“-ly”) from', es: 'Adverbio formado con', pt: 'Advérbio formado de' },
   superlativeOf: { en: 'The superlative (“very”) of', es: 'Superlativo («muy») de', pt: 'Superlativo (“muito”) de' },
   diminutiveOf: { en: 'The diminutive (“little”) of', es: 'Diminutivo de', pt: 'Diminutivo de' },
