@@ -1,5 +1,5 @@
 import { getSchedule, type Card, type OwnCard } from '@coach/domain';
-import { ItemFlashcard } from './ItemFlashcard';
+import { ItemFlashcard, type AnswerProps } from './ItemFlashcard';
 import { PlayButtons } from '@/common/audio/PlayButtons';
 import { Icon } from '@/ui/Icon';
 import { Block } from '@/ui/Layout';
@@ -33,7 +33,11 @@ function OwnFlashcard({ ownCard, isRevealed }: { ownCard: OwnCard; isRevealed: b
   );
 }
 
-export function Flashcard({ card, isRevealed }: { card: Card; isRevealed: boolean }): ReactElement {
+export function Flashcard({
+  card,
+  isRevealed,
+  ...answerProps
+}: { card: Card; isRevealed: boolean } & AnswerProps): ReactElement {
   const { t } = useTranslation();
   const ownCard = card.added?.ownCard;
   if (ownCard) return <OwnFlashcard ownCard={ownCard} isRevealed={isRevealed} />;
@@ -42,7 +46,12 @@ export function Flashcard({ card, isRevealed }: { card: Card; isRevealed: boolea
   if (!item) return <Notice tone="accent" title={t('review.needsUpdate')} />;
   return (
     <>
-      <ItemFlashcard item={item} intervalDays={getSchedule(card).intervalDays} isRevealed={isRevealed} />
+      <ItemFlashcard
+        item={item}
+        intervalDays={getSchedule(card).intervalDays}
+        isRevealed={isRevealed}
+        {...answerProps}
+      />
       {isRevealed && card.added?.sentence && (
         <Block gap="xs">
           <Text variant="caption" color="muted">

@@ -10,7 +10,7 @@ import {
   type Item,
 } from '@coach/content';
 import { KNOWN_INTERVAL_DAYS } from '@coach/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListeningPrompt } from '@/common/audio/ListeningPrompt';
 import { AnswerFeedback } from '@/common/exercises/AnswerFeedback';
@@ -27,14 +27,21 @@ import { SpanishText, Text } from '@/ui/Text';
 /** The interval after a first grade of Good. */
 const SPANISH_RECALL_INTERVAL_DAYS = 3;
 
-interface ItemFlashcardProps {
+export interface AnswerProps {
+  /** What was typed into the gap. */
+  answer: string;
+  onChangeAnswer: (answer: string) => void;
+  onSubmit: () => void;
+}
+
+interface ItemFlashcardProps extends AnswerProps {
   item: Item;
   intervalDays: number;
   isRevealed: boolean;
 }
 
 /** A word that is spelled as its meaning is tested by ear. */
-function RecallPrompt({ item, intervalDays }: Omit<ItemFlashcardProps, 'isRevealed'>): ReactElement {
+function RecallPrompt({ item, intervalDays }: Pick<ItemFlashcardProps, 'item' | 'intervalDays'>): ReactElement {
   const { t } = useTranslation();
   const lang = useMeaningLang();
   const regionalItem = useRegionalItem(item);
@@ -57,12 +64,18 @@ function RecallPrompt({ item, intervalDays }: Omit<ItemFlashcardProps, 'isReveal
 }
 
 /** A new card asks for the meaning. As it matures it asks for the Spanish, and then for a typed gap in a sentence. */
-export function ItemFlashcard({ item, intervalDays, isRevealed }: ItemFlashcardProps): ReactElement {
+export function ItemFlashcard({
+  item,
+  intervalDays,
+  isRevealed,
+  answer,
+  onChangeAnswer,
+  onSubmit,
+}: ItemFlashcardProps): ReactElement {
   const uiLang = useUiLang();
   const context = useExerciseContext();
-  const [answer, setAnswer] = useState('');
   const exercise = createTypedGap(item.example, item.exampleForm, context);
-  const hasAnswer = answer.trim() !== '';
+  const hasAnswer = answer !== '';
 
   if (isRevealed) {
     return (
@@ -77,7 +90,7 @@ export function ItemFlashcard({ item, intervalDays, isRevealed }: ItemFlashcardP
     <>
       <IllustratedPrompt exercise={exercise} />
       <Block>
-        <TypedAnswerField onChange={setAnswer} />
+        <TypedAnswerField onChange={onChangeAnswer} onSubmit={onSubmit} />
       </Block>
     </>
   );

@@ -16,6 +16,7 @@ export function ReviewScreen(): ReactElement {
   const { currentEntry, entryIndex, entryCount, gradeCard, undoGrade, editCard, removeCard, ...summary } =
     useReviewQueue();
   const [revealedEntry, setRevealedEntry] = useState<typeof currentEntry>();
+  const [draft, setDraft] = useState<{ entry: typeof currentEntry; answer: string }>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const undoButton = (
     <IconButton icon="undo" label={t('review.undo')} isDisabled={!undoGrade} onPress={() => undoGrade?.()} />
@@ -34,6 +35,8 @@ export function ReviewScreen(): ReactElement {
   }
 
   const isRevealed = revealedEntry === currentEntry;
+  const answer = draft?.entry === currentEntry ? draft.answer.trim() : '';
+  const revealCard = (): void => setRevealedEntry(currentEntry);
   return (
     <Screen
       coachContext={getCardCoachContext(currentEntry.card)}
@@ -51,11 +54,18 @@ export function ReviewScreen(): ReactElement {
         isRevealed ? (
           <GradeButtons {...currentEntry} onGrade={gradeCard} />
         ) : (
-          <Button label={t('review.showAnswer')} onPress={() => setRevealedEntry(currentEntry)} />
+          <Button label={t(answer ? 'exercises.check' : 'review.showAnswer')} onPress={revealCard} />
         )
       }
     >
-      <Flashcard key={`${entryIndex} ${currentEntry.card.id}`} card={currentEntry.card} isRevealed={isRevealed} />
+      <Flashcard
+        key={`${entryIndex} ${currentEntry.card.id}`}
+        card={currentEntry.card}
+        isRevealed={isRevealed}
+        answer={answer}
+        onChangeAnswer={(text) => setDraft({ entry: currentEntry, answer: text })}
+        onSubmit={revealCard}
+      />
       {isSheetOpen && (
         <CardSheet
           card={currentEntry.card}

@@ -144,6 +144,19 @@ it('removes a card', async () => {
   expect(screen.getByText('No cards due')).toBeOnTheScreen();
 });
 
+it('checks what was typed into the gap of a mature card', async () => {
+  await startReview([
+    { type: 'cardAdded', cardId: 'perro', localDate: '2020-01-01' },
+    { type: 'cardGraded', cardId: 'perro', grade: 'good', localDate: '2020-01-01' },
+    { type: 'cardGraded', cardId: 'perro', grade: 'good', localDate: '2020-01-04' },
+  ]);
+
+  await typeText('Your answer', 'perro');
+  await pressControl('Check');
+
+  expect(screen.getByText('Correct')).toBeOnTheScreen();
+});
+
 it('edits an own card', async () => {
   await startReview([BANK_CARD]);
 
