@@ -10,8 +10,8 @@ import { Split } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
 import { HighlightedText, Text } from '@/ui/Text';
 
-function describeResult({ isCorrect, explanation, fixes = [], faults = [] }: Judgement, t: TFunction): string {
-  if (!isCorrect) return t(faults.length > 0 ? 'exercises.nearly' : 'exercises.incorrect');
+function describeResult({ isCorrect, explanation, fixes = [] }: Judgement, hasCause: boolean, t: TFunction): string {
+  if (!isCorrect) return t(hasCause ? 'exercises.nearly' : 'exercises.incorrect');
   if (fixes.length > 0) return t('exercises.slip');
   return t(explanation?.result === 'accentError' ? 'exercises.accentError' : 'exercises.correct');
 }
@@ -50,14 +50,17 @@ export function AnswerFeedback({ exercise, judgement, onDispute }: AnswerFeedbac
   const { accentIndexes = [], expected = '' } = explanation ?? {};
   const solution = accentIndexes.length > 0 ? expected : exercise.solution.es;
   const showsFixes = fixes.length > 0 && (isCorrect || faults.length > 0);
+  const causes = listCauses(exercise, judgement, t).filter(Boolean);
   return (
     <Notice
       tone={isCorrect ? 'success' : 'error'}
       icon={isCorrect ? 'check-bold' : 'close-thick'}
-      title={describeResult(judgement, t)}
+      title={describeResult(judgement, causes.length > 0 || showsFixes, t)}
     >
       {showsFixes && <CorrectedText text={answer} fixes={fixes} />}
-      {listCauses(exercise, judgement, t).map((cause, index) => cause && <Text key={index}>{cause}</Text>)}
+      {causes.map((cause, index) => (
+        <Text key={index}>{cause}</Text>
+      ))}
       {solution !== '' && (
         <Split trailing={<PlayButtons source={solution} playsOnMount={!exercise.audioPrompt} />}>
           <HighlightedText text={solution} spans={accentIndexes.map((index) => ({ start: index, end: index + 1 }))} />

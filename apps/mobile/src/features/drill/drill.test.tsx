@@ -13,4 +13,5 @@ it('diagnoses a drill answer that was typed with the accent row', async () => {
   await pressControl('Check');
 
   expect(screen.getByText('That is the preterite; you need the present.')).toBeOnTheScreen();
+  expect(screen.getByText('Nearly')).toBeOnTheScreen();
 });
