@@ -33,7 +33,8 @@ export function Touchable({ style, isRepeatable, onPress, ...props }: TouchableP
 export interface ButtonProps {
   label: string;
   onPress: () => void;
-  variant?: 'primary' | 'secondary' | 'link';
+  /** A chip is one of several minor actions under a text. */
+  variant?: 'primary' | 'secondary' | 'link' | 'chip';
   icon?: IconName;
   isDisabled?: boolean;
   isBusy?: boolean;
@@ -42,22 +43,28 @@ export interface ButtonProps {
 export function Button({ label, onPress, variant = 'primary', icon, isDisabled, isBusy }: ButtonProps): ReactElement {
   const colors = useColors();
   const contentColor = variant === 'primary' ? 'page' : 'accent';
+  const variantStyles = {
+    primary: [styles.box, { borderColor: colors.accent, backgroundColor: colors.accent }],
+    secondary: [styles.box, { borderColor: colors.accent }],
+    link: styles.link,
+    chip: [styles.chip, { borderColor: colors.rule, backgroundColor: colors.page }],
+  };
+  const isCentered = variant === 'primary' || variant === 'secondary';
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={[
-        styles.button,
-        variant === 'link' ? styles.link : [styles.box, { borderColor: colors.accent }],
-        variant === 'primary' && { backgroundColor: colors.accent },
-        isDisabled && styles.disabled,
-      ]}
+      style={[styles.button, variantStyles[variant], isDisabled && styles.disabled]}
     >
       {isBusy && <ActivityIndicator color={colors[contentColor]} />}
       {icon && !isBusy && <Icon name={icon} color={contentColor} size={20} />}
-      <Text variant="label" color={contentColor} style={[styles.label, variant !== 'link' && styles.centered]}>
+      <Text
+        variant={variant === 'chip' ? 'caption' : 'label'}
+        color={contentColor}
+        style={[styles.label, isCentered && styles.centered]}
+      >
         {label}
       </Text>
     </Touchable>
@@ -116,6 +123,14 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   link: { alignSelf: 'flex-start', justifyContent: 'flex-start', gap: spacing.xs },
+  chip: {
+    alignSelf: 'flex-start',
+    borderWidth: 1,
+    borderRadius: CORNER_RADIUS,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   label: { flexShrink: 1 },
   centered: { textAlign: 'center' },
   iconButton: { alignItems: 'center' },

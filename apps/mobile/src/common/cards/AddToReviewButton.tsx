@@ -1,6 +1,7 @@
 import { getContentKey, type CardSource } from '@coach/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDevice } from '@/device/useDevice';
 import { buildAdditionDrafts, findCardIds } from '@/store/cards';
 import { useLearnerStore } from '@/store/useDocument';
@@ -46,11 +47,16 @@ export function AddToReviewButton({
       />
     );
   return (
-    <Inline gap="xs" style={{ minHeight: MIN_TARGET_SIZE }}>
+    <Inline gap="xs" style={styles.confirmation}>
       <Icon name="check" color="success" size={20} />
-      <Text variant="label" color="success">
+      <Text variant={variant === 'chip' ? 'caption' : 'label'} color="success" style={styles.label}>
         {name ? t('chat.addedNamed', { name }) : t('review.added')}
       </Text>
     </Inline>
   );
 }
+
+const styles = StyleSheet.create({
+  confirmation: { minHeight: MIN_TARGET_SIZE, maxWidth: '100%', flexWrap: 'nowrap' },
+  label: { flexShrink: 1 },
+});

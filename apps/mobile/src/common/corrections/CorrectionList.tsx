@@ -2,6 +2,7 @@ import type { Correction } from '@coach/contract';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { NoteLink } from '@/common/notes/NoteLink';
 import { AddToReviewButton } from '@/common/cards/AddToReviewButton';
+import { Inline } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { CorrectedText } from './CorrectedText';
 import { listCorrectionCardSources } from './correctionCards';
@@ -23,7 +24,7 @@ export function CorrectionList({
   renderCorrectionAction,
 }: CorrectionListProps): ReactElement {
   const patterns = [...new Set(corrections.map(({ pattern }) => pattern))];
-  const cardSources = hasActions ? listCorrectionCardSources(text, corrections) : [];
+  const cardSources = listCorrectionCardSources(text, corrections);
   return (
     <>
       <CorrectedText text={text} fixes={corrections} />
@@ -35,8 +36,14 @@ export function CorrectionList({
           {renderCorrectionAction?.(correction)}
         </Fragment>
       ))}
-      {hasActions && patterns.map((pattern) => <NoteLink key={pattern} pattern={pattern} />)}
-      {cardSources.length > 0 && <AddToReviewButton variant="link" sources={cardSources} />}
+      {hasActions && corrections.length > 0 && (
+        <Inline>
+          {cardSources.length > 0 && <AddToReviewButton variant="chip" sources={cardSources} />}
+          {patterns.map((pattern) => (
+            <NoteLink key={pattern} pattern={pattern} />
+          ))}
+        </Inline>
+      )}
     </>
   );
 }

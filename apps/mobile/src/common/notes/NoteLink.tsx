@@ -15,5 +15,5 @@ export function NoteLink({ pattern, onOpen }: { pattern: MistakePattern; onOpen?
     onOpen?.();
     router.navigate(`/notes/${note.id}`);
   };
-  return <Button variant="link" icon="book-open-outline" label={note.title[uiLang]} onPress={openNote} />;
+  return <Button variant="chip" icon="book-open-outline" label={note.title[uiLang]} onPress={openNote} />;
 }

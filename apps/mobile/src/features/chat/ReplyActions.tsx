@@ -15,7 +15,7 @@ import type { CardSource } from '@coach/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PlayButtons } from '@/common/audio/PlayButtons';
 import { listCorrectionCardSources } from '@/common/corrections/correctionCards';
 import { useStartQuiz } from '@/common/exercises/useStartQuiz';
@@ -24,6 +24,7 @@ import { getWordCardSource } from '@/common/cards/wordCards';
 import { useMeaningLang, useUiLang } from '@/i18n/LanguageProvider';
 import { Button } from '@/ui/Button';
 import { Inline } from '@/ui/Layout';
+import { spacing } from '@/ui/theme';
 
 const QUESTION_COUNT = 3;
 const MAX_ITEM_CARD_COUNT = 2;
@@ -60,12 +61,15 @@ export function ReplyActions({ exchange }: { exchange: ChatExchange }): ReactEle
   const cardSourcesByName = mapCardSources(exchange, useMeaningLang());
   const notes = exchange.sources.noteIds.flatMap((id) => findNote(id) ?? []);
   return (
-    <View>
-      <Inline gap="lg">
+    <View style={styles.actions}>
+      <Inline>
+        {[...cardSourcesByName].map(([name, source]) => (
+          <AddToReviewButton key={name} variant="chip" name={name} sources={[source]} />
+        ))}
         {notes.map(({ id, title }) => (
           <Button
             key={id}
-            variant="link"
+            variant="chip"
             icon="book-open-outline"
             label={title[uiLang]}
             onPress={() => router.navigate(`/notes/${id}`)}
@@ -74,7 +78,7 @@ export function ReplyActions({ exchange }: { exchange: ChatExchange }): ReactEle
         {exchange.sources.infinitives.map((infinitive) => (
           <Button
             key={infinitive}
-            variant="link"
+            variant="chip"
             icon="table"
             label={infinitive}
             onPress={() => router.navigate(`/verb/${infinitive}`)}
@@ -82,9 +86,6 @@ export function ReplyActions({ exchange }: { exchange: ChatExchange }): ReactEle
         ))}
       </Inline>
       <Inline gap="lg">
-        {[...cardSourcesByName].map(([name, source]) => (
-          <AddToReviewButton key={name} variant="link" name={name} sources={[source]} />
-        ))}
         <Button
           variant="link"
           icon="pencil-outline"
@@ -97,3 +98,5 @@ export function ReplyActions({ exchange }: { exchange: ChatExchange }): ReactEle
     </View>
   );
 }
+
+const styles = StyleSheet.create({ actions: { gap: spacing.xs, paddingTop: spacing.xs } });
