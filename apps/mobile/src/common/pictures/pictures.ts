@@ -2,6 +2,7 @@ import type { Unit } from '@coach/content';
 import pictureNames from './pictureNames.json';
 
 export const AREA_PICTURES = pictureNames.areas;
+export const GOAL_PICTURES = pictureNames.goals;
 
 export function findPictureName(group: keyof typeof pictureNames, id: string): string | undefined {
   const names: Record<string, string> = pictureNames[group];

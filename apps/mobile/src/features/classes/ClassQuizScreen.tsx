@@ -39,6 +39,7 @@ export function ClassQuizScreen(): ReactElement {
     <Screen
       key={questionIndex}
       title={title}
+      isFullWidth
       progress={questionIndex / questions.length}
       feedback={answerNotice ?? (error && <RequestError error={error} />)}
       footer={result && <Button label={t('common.continue')} onPress={showNextQuestion} />}

@@ -3,10 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineNotice, RequestError } from '@/api/RequestStatus';
 import { useIsOnline } from '@/api/useApi';
+import { AREA_PICTURES } from '@/common/pictures/pictures';
 import { Button } from '@/ui/Button';
 import { EmptyState, LoadingState } from '@/ui/EmptyState';
 import { goBack } from '@/ui/goBack';
 import { Notice } from '@/ui/Notice';
+import { Picture } from '@/ui/Picture';
+import { ILLUSTRATION_SIZE } from '@/ui/PromptArea';
 import { Screen } from '@/ui/Screen';
 import { GameQuestion } from './GameQuestion';
 import { GameStandings } from './GameStandings';
@@ -18,7 +21,7 @@ function GameLobby({ view: { player } }: { view: GameView }): ReactElement {
   const teamText = player?.teamName ? `${t('classes.yourTeam', { team: player.teamName })} ` : '';
   return (
     <EmptyState
-      icon="presentation-play"
+      icon={<Picture name={AREA_PICTURES.arcade} size={ILLUSTRATION_SIZE} />}
       title={t('classes.lobbyTitle', { name: player?.name })}
       body={teamText + t('classes.lobbyBody')}
     />
@@ -44,6 +47,7 @@ export function LiveGameScreen(): ReactElement {
     <Screen
       key={view?.questionIndex}
       title={view?.title ?? t('classes.liveGame')}
+      isFullWidth={!isFinished}
       footer={isFinished && <Button label={t('common.finish')} onPress={goBack} />}
     >
       <ConnectionNotice error={error} />

@@ -1,7 +1,10 @@
 import type { QuestionPrompt } from '@coach/contract';
 import type { ReactElement } from 'react';
+import { AREA_PICTURES } from '@/common/pictures/pictures';
 import { Choice, type ChoiceState } from '@/ui/Choice';
 import { Block } from '@/ui/Layout';
+import { Picture } from '@/ui/Picture';
+import { ILLUSTRATION_SIZE, PromptArea } from '@/ui/PromptArea';
 import { SpanishText, Text } from '@/ui/Text';
 
 interface QuestionViewProps {
@@ -33,13 +36,15 @@ export function QuestionView({
 
   return (
     <>
-      <Block gap="sm">
-        <Text role="heading" variant="label" color="accent">
-          {label}
-        </Text>
-        <PromptText variant="heading">{prompt}</PromptText>
-        {hint && <Text color="muted">{hint}</Text>}
-      </Block>
+      <PromptArea illustration={<Picture name={AREA_PICTURES.classes} size={ILLUSTRATION_SIZE} />}>
+        <Block gap="sm">
+          <Text role="heading" variant="label" color="accent">
+            {label}
+          </Text>
+          <PromptText variant="heading">{prompt}</PromptText>
+          {hint && <Text color="muted">{hint}</Text>}
+        </Block>
+      </PromptArea>
       <Block gap="sm">
         {options.map((option, index) => (
           <Choice

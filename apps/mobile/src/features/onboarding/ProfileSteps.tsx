@@ -1,18 +1,32 @@
 import { Button } from '@/ui/Button';
-import type { Goal, Level } from '@coach/domain';
+import { GOALS, type Goal, type Level } from '@coach/domain';
 import { DateRow, type DateField } from '@/common/profile/DateRow';
 import { Row } from '@/ui/Row';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GoalOptions, LevelOptions } from '@/common/profile/ProfileOptions';
-import { Block } from '@/ui/Layout';
+import { GOAL_PICTURES } from '@/common/pictures/pictures';
+import { LevelOptions } from '@/common/profile/ProfileOptions';
+import { Block, Split } from '@/ui/Layout';
+import { Picture } from '@/ui/Picture';
+import { Portrait } from '@/ui/Portrait';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { getTileBackground, Tile, TileGrid } from '@/ui/Tile';
 import { useOnboarding } from './onboardingDraft';
 import { PlacementQuiz } from './PlacementQuiz';
 import { startPlacement } from './placementState';
 
 const GOAL_DATE_FIELDS: Partial<Record<Goal, DateField>> = { travel: 'tripDate', exam: 'examDate' };
+
+function CoachHint({ text }: { text: string }): ReactElement {
+  return (
+    <Block hasRule>
+      <Split trailing={<Portrait id="coach" size={72} />}>
+        <Text>{text}</Text>
+      </Split>
+    </Block>
+  );
+}
 
 /** Goal, its date, self-rated level and the placement quiz. Back on the first step calls onLeave. */
 export function ProfileSteps({ onLeave }: { onLeave: () => void }): ReactElement {
@@ -23,6 +37,10 @@ export function ProfileSteps({ onLeave }: { onLeave: () => void }): ReactElement
   function openPlacement(startLevel: Level): void {
     const placement = draft.placement?.startLevel === startLevel ? draft.placement : startPlacement(startLevel);
     goToStep('placement', { placement, level: undefined });
+  }
+
+  function selectGoal(goal: Goal): void {
+    goToStep(GOAL_DATE_FIELDS[goal] ? 'date' : 'level', { goal, dates: goal === draft.goal ? draft.dates : {} });
   }
 
   if (step === 'placement' && draft.placement) {
@@ -51,9 +69,7 @@ export function ProfileSteps({ onLeave }: { onLeave: () => void }): ReactElement
           />
         }
       >
-        <Block hasRule>
-          <Text color="muted">{t('onboarding.dateBody')}</Text>
-        </Block>
+        <CoachHint text={t('onboarding.dateBody')} />
         <DateRow
           field={dateField}
           date={date}
@@ -66,9 +82,7 @@ export function ProfileSteps({ onLeave }: { onLeave: () => void }): ReactElement
   if (step === 'level') {
     return (
       <Screen title={t('onboarding.levelTitle')} onBack={goToPreviousStep}>
-        <Block hasRule>
-          <Text color="muted">{t('onboarding.levelBody')}</Text>
-        </Block>
+        <CoachHint text={t('onboarding.levelBody')} />
         <Row
           icon="sprout-outline"
           title={t('onboarding.fromZero')}
@@ -81,16 +95,20 @@ export function ProfileSteps({ onLeave }: { onLeave: () => void }): ReactElement
   }
 
   return (
-    <Screen title={t('onboarding.goalTitle')} onBack={onLeave}>
-      <Block hasRule>
-        <Text color="muted">{t('onboarding.goalBody')}</Text>
-      </Block>
-      <GoalOptions
-        selectedValue={draft.goal}
-        onSelect={(goal) =>
-          goToStep(GOAL_DATE_FIELDS[goal] ? 'date' : 'level', { goal, dates: goal === draft.goal ? draft.dates : {} })
-        }
-      />
+    <Screen title={t('onboarding.goalTitle')} isFullWidth onBack={onLeave}>
+      <CoachHint text={t('onboarding.goalBody')} />
+      <TileGrid>
+        {GOALS.map((goal, index) => (
+          <Tile
+            key={goal}
+            picture={<Picture name={GOAL_PICTURES[goal]} size={96} />}
+            title={t(`learner.${goal}`)}
+            subtitle={t(`learner.${goal}Detail`)}
+            background={getTileBackground(index)}
+            onPress={() => selectGoal(goal)}
+          />
+        ))}
+      </TileGrid>
     </Screen>
   );
 }
