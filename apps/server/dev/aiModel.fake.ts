@@ -34,7 +34,9 @@ function describeReferences({ notes = [], verbs = [], words = [] }: Facts): stri
     ...verbs
       .slice(0, 1)
       .flatMap(({ infinitive, tenses }) =>
-        Object.entries(tenses).map(([tense, forms]) => `${infinitive}, ${tense}: ${forms}.`),
+        Object.entries(tenses).map(
+          ([tense, forms]) => `${infinitive}, ${tense.replace(/[A-Z]/g, ' $&').toLowerCase()}: ${forms}.`,
+        ),
       ),
     ...notes.slice(0, 1).map(({ text }) => text),
   ].join('\n');
@@ -54,15 +56,15 @@ function shortenStory(story: string, { level = 'A1' }: Facts): string {
 /** Puts a connector before the second and third sentences, or an opinion before a lone one. */
 function suggestOpeners(answer: string): string {
   const [firstSentence = '', ...sentences] = answer.split(/(?<=[.!?])\s+/);
-  const suggest = (sentence: string, opener: string, kind: string): object => {
+  const buildSuggestion = (sentence: string, opener: string, kind: string): object => {
     const original = sentence.split(' ', 2).join(' ');
     return { original, replacement: `${opener} ${original.charAt(0).toLowerCase()}${original.slice(1)}`, kind };
   };
   const suggestions = sentences
     .slice(0, 2)
-    .map((sentence, index) => suggest(sentence, index === 0 ? 'Además,' : 'Por otro lado,', 'connector'));
+    .map((sentence, index) => buildSuggestion(sentence, index === 0 ? 'Además,' : 'Por otro lado,', 'connector'));
   return JSON.stringify({
-    suggestions: suggestions.length > 0 ? suggestions : [suggest(firstSentence, 'La verdad es que', 'opinion')],
+    suggestions: suggestions.length > 0 ? suggestions : [buildSuggestion(firstSentence, 'La verdad es que', 'opinion')],
   });
 }
 
