@@ -13,8 +13,8 @@ export const conjugator = {
   suggestions: { en: 'Did you mean', es: 'Quizá buscabas', pt: 'Você quis dizer' },
   regular: {
     en: 'Regular. Any spelling change is highlighted.',
-    es: 'Regular. Los cambios ortográficos están resaltados.',
-    pt: 'Regular. As mudanças de grafia estão destacadas.',
+    es: 'Regular. Si hay cambios ortográficos, están resaltados.',
+    pt: 'Regular. As mudanças de grafia, se houver, estão destacadas.',
   },
   irregular: {
     en: 'Irregular. The letters that break the pattern are highlighted.',

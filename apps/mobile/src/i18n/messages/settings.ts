@@ -119,7 +119,7 @@ export const settings = {
   deleted: { en: 'Your account has been deleted.', es: 'Tu cuenta se ha eliminado.', pt: 'Sua conta foi excluída.' },
   tripDate: { en: 'Trip date', es: 'Fecha del viaje', pt: 'Data da viagem' },
   removeTripDate: { en: 'Remove the trip date', es: 'Quitar la fecha del viaje', pt: 'Remover a data da viagem' },
-  variety: { en: 'Which Spanish', es: 'Qué español', pt: 'Qual espanhol' },
+  variety: { en: 'Which Spanish', es: 'Variedad de español', pt: 'Variante do espanhol' },
   soundEffects: { en: 'Sound effects', es: 'Efectos de sonido', pt: 'Efeitos sonoros' },
   pictureCredits: {
     en: 'Pictures: OpenMoji (openmoji.org, CC BY-SA 4.0), recoloured. Portraits: Open Peeps by Pablo Stanley (CC0).',

@@ -29,7 +29,7 @@ export async function reserveQuotaInTransaction(
 
   const entitlements = await getEntitlements(transaction, key.userId, now);
   if (getRemainingQuota(entitlements.quotas[key.kind]) === 0) {
-    throw new ApiError('quota_exceeded', `The ${key.kind} quota is used up`);
+    throw new ApiError('quota_exceeded', `The ${key.kind} quota is exhausted`);
   }
   await upsertReservation(transaction, key, now, addSeconds(now, reservationSeconds));
   return entitlements;

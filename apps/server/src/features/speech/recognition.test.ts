@@ -11,8 +11,9 @@ async function setUpLearner(transcriber = createScriptedTranscriber(['quiero un 
   const server = await createTestServer({ transcriber });
   const client = await signIn(server);
   await Promise.all(Array.from({ length: usedCount }, () => recordUse(server, UTTERANCES_PER_USER, client.userId)));
-  const connect = () => openSocket(server, client.token, recognitionSocket, { expectedText: 'Quiero un café.' });
-  return { server, client, connect };
+  const openRecognition = () =>
+    openSocket(server, client.token, recognitionSocket, { expectedText: 'Quiero un café.' });
+  return { server, client, openRecognition };
 }
 
 const waitUntilReady = (socket) => vi.waitUntil(() => socket.messages.length > 0, { timeout: 20_000 });
@@ -27,53 +28,55 @@ async function sendUtterance(socket, frames = Array(5).fill(SPEECH_FRAME)) {
 const createStream = () => ({ sendAudio: vi.fn(), flush: async () => undefined, close: vi.fn() });
 
 it('transcribes an utterance', async () => {
-  const { connect } = await setUpLearner();
+  const { openRecognition } = await setUpLearner();
 
-  expect(await sendUtterance(connect())).toEqual({ transcript: 'quiero un café' });
+  expect(await sendUtterance(openRecognition())).toEqual({ transcript: 'quiero un café' });
 });
 
 it('uses no quota', async () => {
-  const { client, connect } = await setUpLearner();
+  const { client, openRecognition } = await setUpLearner();
   const { quotas } = await client.getEntitlements();
 
-  await sendUtterance(connect());
+  await sendUtterance(openRecognition());
 
   expect((await client.getEntitlements()).quotas).toEqual(quotas);
 });
 
 it('refuses the 201st utterance of a day', async () => {
-  const { connect } = await setUpLearner(undefined, 199);
-  await sendUtterance(connect());
+  const { openRecognition } = await setUpLearner(undefined, 199);
+  await sendUtterance(openRecognition());
 
-  expect(await connect().closePromise).toMatchObject({ code: 'rate_limited' });
+  expect(await openRecognition().closePromise).toMatchObject({ code: 'rate_limited' });
 });
 
 it('transcribes again a day after the limit', async () => {
-  const { server, connect } = await setUpLearner(undefined, 200);
+  const { server, openRecognition } = await setUpLearner(undefined, 200);
 
   server.clock.advanceDays(1);
 
-  expect(await sendUtterance(connect())).toEqual({ transcript: 'quiero un café' });
+  expect(await sendUtterance(openRecognition())).toEqual({ transcript: 'quiero un café' });
 });
 
 it('drops audio after 20 s', async () => {
   const stream = createStream();
-  const { connect } = await setUpLearner({ openStream: () => stream });
+  const { openRecognition } = await setUpLearner({ openStream: () => stream });
 
-  await sendUtterance(connect(), Array(210).fill(SPEECH_FRAME));
+  await sendUtterance(openRecognition(), Array(210).fill(SPEECH_FRAME));
 
   expect(Buffer.concat(stream.sendAudio.mock.calls.flat())).toHaveLength(20_000 * PCM_BYTES_PER_MS);
 });
 
 it('refuses a frame with half a sample', async () => {
-  const { connect } = await setUpLearner();
+  const { openRecognition } = await setUpLearner();
 
-  expect(await sendUtterance(connect(), [Buffer.alloc(3)])).toMatchObject({ error: { code: 'invalid_request' } });
+  expect(await sendUtterance(openRecognition(), [Buffer.alloc(3)])).toMatchObject({
+    error: { code: 'invalid_request' },
+  });
 });
 
 it("closes the recognizer's stream when the client leaves", async () => {
   const stream = createStream();
-  const socket = (await setUpLearner({ openStream: () => stream })).connect();
+  const socket = (await setUpLearner({ openStream: () => stream })).openRecognition();
   await waitUntilReady(socket);
 
   socket.close();
@@ -83,9 +86,9 @@ it("closes the recognizer's stream when the client leaves", async () => {
 
 it('does not count an utterance on which the recognizer failed', async () => {
   const openStream = ({ onError }) => ({ ...createStream(), sendAudio: () => onError(new Error('closed')) });
-  const { server, client, connect } = await setUpLearner({ openStream }, 199);
+  const { server, client, openRecognition } = await setUpLearner({ openStream }, 199);
 
-  await sendUtterance(connect());
+  await sendUtterance(openRecognition());
 
   await expect.poll(() => isLimitReached(server, UTTERANCES_PER_USER, client.userId), { timeout: 10_000 }).toBe(false);
 });
@@ -93,23 +96,23 @@ it('does not count an utterance on which the recognizer failed', async () => {
 describe('a learner with the most streams open', () => {
   async function openAllStreams() {
     const learner = await setUpLearner();
-    const sockets = Array.from({ length: MAX_STREAMS_PER_USER }, learner.connect);
+    const sockets = Array.from({ length: MAX_STREAMS_PER_USER }, learner.openRecognition);
     await Promise.all(sockets.map(waitUntilReady));
     return { ...learner, sockets };
   }
 
   it('is refused another', async () => {
-    const { connect } = await openAllStreams();
+    const { openRecognition } = await openAllStreams();
 
-    expect(await connect().closePromise).toMatchObject({ code: 'request_in_progress' });
+    expect(await openRecognition().closePromise).toMatchObject({ code: 'request_in_progress' });
   });
 
   it('opens another when one has ended', async () => {
-    const { connect, sockets } = await openAllStreams();
+    const { openRecognition, sockets } = await openAllStreams();
 
     await sendUtterance(sockets[0]);
 
-    expect((await sendUtterance(connect())).error).toBeUndefined();
+    expect((await sendUtterance(openRecognition())).error).toBeUndefined();
   });
 
   it('does not block another learner', async () => {
