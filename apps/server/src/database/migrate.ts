@@ -18,7 +18,10 @@ async function getMigrations(): Promise<Record<string, Migration>> {
   return Object.fromEntries(fileNames.map((fileName) => [fileName, createMigration(fileName)]));
 }
 
-/** Kysely holds an advisory lock while it migrates, so processes can start together. */
+/**
+ * One lock covers both migrators, so processes can start together. Kysely's own lock is not enough: before taking it,
+ * Kysely lists the columns of every table, which fails while another process migrates the job queue.
+ */
 export async function migrateDatabase({
   database,
   databaseUrl,
@@ -26,7 +29,10 @@ export async function migrateDatabase({
   database: Database;
   databaseUrl: string;
 }): Promise<void> {
-  const { error } = await new Migrator({ db: database, provider: { getMigrations } }).migrateToLatest();
-  if (error) throw error;
-  await runMigrations({ connectionString: databaseUrl });
+  await database.transaction().execute(async (transaction) => {
+    await sql`select pg_advisory_xact_lock(hashtextextended('migrations', 0))`.execute(transaction);
+    const { error } = await new Migrator({ db: database, provider: { getMigrations } }).migrateToLatest();
+    if (error) throw error;
+    await runMigrations({ connectionString: databaseUrl });
+  });
 }
