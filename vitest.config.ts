@@ -9,9 +9,8 @@ export default defineConfig({
     globalSetup: ['apps/server/test/globalSetup.ts', 'apps/studio/test/buildStudio.ts'],
     // Test files share modules, so each worker loads the grammar checker once.
     isolate: false,
-    // The default leaves one core unused, and these tests often wait for PostgreSQL.
-    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 20_000 } },
   },
 });

@@ -53,8 +53,8 @@ module.exports = {
   ],
   globalSetup: '<rootDir>/test/globalSetup.js',
   globalTeardown: '<rootDir>/test/globalTeardown.js',
-  // Jest's default leaves one core idle.
-  maxWorkers: Math.min(availableParallelism(), 4),
+  // npm test runs Vitest at the same time, and the two share the cores and PostgreSQL's connections.
+  maxWorkers: Math.min(availableParallelism(), 3),
   // The longest tests play a whole lesson or mock exam, and a busy machine is several times slower.
   testTimeout: 240_000,
 };

@@ -1,4 +1,3 @@
-import { describeConnectionError } from '../dev/databases';
 import { dropTemplateAndClones } from './databasePool';
 import { createMigratedDatabase } from './migratedDatabase';
 
@@ -7,9 +6,7 @@ export default async function createTemplateDatabase(project) {
   // The tests of packages need no PostgreSQL.
   if (state.getPaths().every((path) => path.startsWith(`${config.root}/packages/`))) return;
 
-  const templateName = await createMigratedDatabase().catch((cause) => {
-    throw new Error(describeConnectionError(cause), { cause });
-  });
+  const templateName = await createMigratedDatabase();
   project.provide('templateName', templateName);
   return () => dropTemplateAndClones(templateName);
 }

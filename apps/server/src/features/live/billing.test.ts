@@ -76,7 +76,7 @@ it('refunds a turn whose recognizer failed', async () => {
   socket.sendAudio(3000, 1200);
 
   expect(await socket.closePromise).toMatchObject({ code: 'coach_unavailable' });
-  await expect.poll(getSession, { timeout: 20_000 }).toMatchObject({ state: 'failed', seconds: 0 });
+  await expect.poll(getSession).toMatchObject({ state: 'failed', seconds: 0 });
 });
 
 it('keeps two connections to one session within the allowance', async () => {

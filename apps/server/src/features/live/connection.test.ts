@@ -23,7 +23,7 @@ it('saves the seconds and the transcript of a failed connection', async () => {
 it('fails a session whose server stopped saving, and keeps its saved seconds', async () => {
   const { server, socket, getSession } = await startSession(['ayer fui al']);
   socket.sendAudio(1000, 1000);
-  await expect.poll(getSession, { timeout: 20_000 }).toMatchObject({ seconds: 2 });
+  await expect.poll(getSession).toMatchObject({ seconds: 2 });
 
   server.clock.advanceMinutes(8);
   await failAbandonedSessionsJob.run(server);

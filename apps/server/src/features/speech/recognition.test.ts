@@ -81,7 +81,7 @@ it("closes the recognizer's stream when the client leaves", async () => {
 
   socket.close();
 
-  await expect.poll(() => stream.close.mock.calls, { timeout: 10_000 }).toHaveLength(1);
+  await expect.poll(() => stream.close.mock.calls).toHaveLength(1);
 });
 
 it('does not count an utterance on which the recognizer failed', async () => {
@@ -90,7 +90,7 @@ it('does not count an utterance on which the recognizer failed', async () => {
 
   await sendUtterance(openRecognition());
 
-  await expect.poll(() => isLimitReached(server, UTTERANCES_PER_USER, client.userId), { timeout: 10_000 }).toBe(false);
+  await expect.poll(() => isLimitReached(server, UTTERANCES_PER_USER, client.userId)).toBe(false);
 });
 
 describe('a learner with the most streams open', () => {

@@ -15,7 +15,7 @@ it('drops a queued clip when its client disconnects', async () => {
 
   controller.abort();
 
-  await expect.poll(() => server.clipQueue.hasBacklog(), { timeout: 10_000 }).toBe(false);
+  await expect.poll(() => server.clipQueue.hasBacklog()).toBe(false);
 });
 
 it('synthesizes a live reply while the clip queue is busy', async () => {
