@@ -9,6 +9,7 @@ import {
 import { LEVELS } from '@coach/domain';
 import { createLazyGetter, getVerb, listVerbs, normalizeWords } from '@coach/spanish';
 import { listAllItems } from '../items';
+import type { MeaningLang } from '../meanings';
 import type { Item } from '../schemas';
 
 /** A word or phrase of the course, which has an id, or of the dictionary. */
@@ -42,10 +43,20 @@ function omitSenses(meaning: string, omittedMeaning: string): string {
     .join(SENSE_SEPARATOR);
 }
 
+function findTaughtItem(entry: Word): Item | undefined {
+  const items = getItemIndex().get(entry.es) ?? [];
+  return items.find(({ partOfSpeech }) => partOfSpeech === entry.partOfSpeech || entry.es.includes(' '));
+}
+
+/** Whether an item among words has all of word's senses in lang. An entry can add a sense in English alone. */
+export function repeatsItem(word: Word, words: Word[], lang: MeaningLang): boolean {
+  const item = 'id' in word ? undefined : findTaughtItem(word);
+  return item !== undefined && words.includes(item) && omitSenses(word[lang], item[lang]) === '';
+}
+
 /** What entry adds to the course's item for the same word. Undefined when it adds no sense. */
 export function omitTaughtSenses(entry: DictionaryEntry): DictionaryEntry | undefined {
-  const items = getItemIndex().get(entry.es) ?? [];
-  const item = items.find(({ partOfSpeech }) => partOfSpeech === entry.partOfSpeech || entry.es.includes(' '));
+  const item = findTaughtItem(entry);
   if (!item) return entry;
   const en = omitSenses(entry.en, item.en);
   return en ? { ...entry, en, pt: omitSenses(entry.pt, item.pt) || entry.pt } : undefined;

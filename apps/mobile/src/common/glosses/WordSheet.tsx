@@ -1,8 +1,9 @@
-import { censorWord, type Gloss } from '@coach/content';
+import { censorWord, repeatsItem, type Gloss } from '@coach/content';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NewCardForm } from '@/common/cards/NewCardForm';
 import { useHidesVulgarWords } from '@/common/entitlements/useHidesVulgarWords';
+import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { Block } from '@/ui/Layout';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
@@ -19,9 +20,11 @@ interface WordSheetProps {
 export function WordSheet({ word, glosses, sentence, footer, onClose }: WordSheetProps): ReactElement {
   const { t } = useTranslation();
   const hidesVulgarWords = useHidesVulgarWords();
+  const lang = useMeaningLang();
+  const entries = glosses.map(({ entry }) => entry);
   const visibleGlosses = glosses.flatMap((gloss) => {
     const entry = hidesVulgarWords ? censorWord(gloss.entry) : gloss.entry;
-    return entry ? { ...gloss, entry } : [];
+    return entry && !repeatsItem(entry, entries, lang) ? { ...gloss, entry } : [];
   });
   return (
     <Sheet title={word} footer={footer} onClose={onClose}>

@@ -1,4 +1,4 @@
-import { getHeadword, searchLibrary, type Word } from '@coach/content';
+import { getHeadword, repeatsItem, searchLibrary, type Word } from '@coach/content';
 import { getVerb } from '@coach/spanish';
 import { router } from 'expo-router';
 import { memo, useMemo, useState, type ReactElement } from 'react';
@@ -63,9 +63,15 @@ export const SearchResults = memo(function SearchResults({ query, onSearch }: Se
     [query, schoolMode],
   );
 
-  const wordRows = words.map((word) =>
-    'id' in word ? <ItemRow key={word.id} item={word} /> : <DictionaryRow key={`${word.es}|${word.en}`} entry={word} />,
-  );
+  const wordRows = words
+    .filter((word) => !repeatsItem(word, words, lang))
+    .map((word) =>
+      'id' in word ? (
+        <ItemRow key={word.id} item={word} />
+      ) : (
+        <DictionaryRow key={`${word.es}|${word.en}`} entry={word} />
+      ),
+    );
   const verbRows = verbs.map(({ headword, readings }) => (
     <Row
       key={`verb:${headword}`}
