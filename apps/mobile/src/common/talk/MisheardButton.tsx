@@ -12,7 +12,7 @@ export function MisheardButton({ retractCorrection }: { retractCorrection: () =>
   return (
     <>
       <Button
-        variant="link"
+        variant="chip"
         icon="ear-hearing-off"
         label={t('live.misheard')}
         isBusy={retraction.isPending}

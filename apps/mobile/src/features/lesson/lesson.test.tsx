@@ -89,7 +89,7 @@ it('resumes a lesson after a restart', async () => {
   await pressControl('Continue');
 
   restartApp(device);
-  await pressControl('Start lesson');
+  await pressControl('Resume lesson');
 
   expect(screen.getByText('Who opens the door?')).toBeOnTheScreen();
 });
@@ -100,7 +100,7 @@ it('does not ask a marked exercise again after a restart', async () => {
   await pressControl("I don't know");
 
   restartApp(device);
-  await pressControl('Start lesson');
+  await pressControl('Resume lesson');
 
   expect(screen.getByText('New word')).toBeOnTheScreen();
 });

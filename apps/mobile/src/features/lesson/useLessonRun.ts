@@ -8,7 +8,7 @@ import {
   type MeaningLang,
   type Run,
 } from '@coach/content';
-import { useState } from 'react';
+import { useCallback, useState, useSyncExternalStore } from 'react';
 import { useExerciseContext } from '@/common/exercises/useExerciseContext';
 import { buildAdditionDrafts, listWeakestCards } from '@/store/cards';
 import { readDocument, writeDocument, type StoredDocument } from '@/store/documents';
@@ -23,6 +23,21 @@ const WEAK_CARD_COUNT = 3;
 /** lang is the language of the translations in run. */
 function getRunDocument({ id }: Lesson): StoredDocument<{ lang: MeaningLang; run: Run } | null> {
   return { key: `lessonRun.${id}`, defaultValue: null };
+}
+
+/** Whether lesson was left midway. Its later steps do not render the caller again. */
+export function useHasSavedRun(lesson: Lesson | undefined): boolean {
+  const store = useLearnerStore();
+  const subscribeToDocuments = useCallback(
+    (onChange: () => void) => {
+      const listenerId = store.tables.addValuesListener(onChange);
+      return () => void store.tables.delListener(listenerId);
+    },
+    [store],
+  );
+  return useSyncExternalStore(subscribeToDocuments, () =>
+    Boolean(lesson && readDocument(store, getRunDocument(lesson))),
+  );
 }
 
 /** The run is saved after every step, so a lesson that was left, or an app that was closed, resumes there. */

@@ -9,6 +9,7 @@ export const home = {
   story: { en: 'Story', es: 'Historia', pt: 'História' },
   reviewAction: { en: 'Start review', es: 'Empezar el repaso', pt: 'Começar a revisão' },
   lessonAction: { en: 'Start lesson', es: 'Empezar la lección', pt: 'Começar a lição' },
+  resumeLessonAction: { en: 'Resume lesson', es: 'Retomar la lección', pt: 'Retomar a lição' },
   storyAction: { en: "Read today's chapter", es: 'Leer el capítulo de hoy', pt: 'Ler o capítulo de hoje' },
   planDone: {
     en: "That's today done. ¡Hasta mañana!",

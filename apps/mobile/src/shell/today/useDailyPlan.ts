@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/device/useToday';
 import { describePathEntry } from '@/features/lesson/describePathEntry';
+import { useHasSavedRun } from '@/features/lesson/useLessonRun';
 import { useDueCardCount, useProfile, useProgress, useTodaysActivity } from '@/store/useProgress';
 import type { PlanEntry } from './planEntry';
 import { useExamPlanEntry } from './useExamPlanEntry';
@@ -38,11 +39,12 @@ function useLessonEntry(completions: Completions): PlanEntry {
   const { t } = useTranslation();
   const profile = useProfile();
   const [nextEntry] = useMemo(() => listNextEntries(profile, completions, 1), [profile, completions]);
+  const hasSavedRun = useHasSavedRun(nextEntry?.lesson);
   const finishedId = findNewContentId(completions, 'lesson', useToday());
   const finishedTitle = finishedId && (findUnit(finishedId) ?? findLesson(finishedId))?.title[profile.uiLang];
   const entry = {
     label: t('home.lesson'),
-    actionLabel: t('home.lessonAction'),
+    actionLabel: t(hasSavedRun ? 'home.resumeLessonAction' : 'home.lessonAction'),
     picture: AREA_PICTURES.notes,
     href: '/path',
   } as const;
