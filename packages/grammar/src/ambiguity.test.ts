@@ -3,6 +3,8 @@ import { correctText, findMatches } from '../test/correctText';
 
 describe('a correct sentence that resembles an error', () => {
   it.each([
+    ['a question with an infinitive', 'Habla sobre sus viajes y cómo tener éxito.'],
+    ['an American construction', 'Acostumbro leer por la noche.'],
     ['a subject after the predicate', '¡Qué alegría que esté sano el niño!'],
     ['a subject after the predicate', 'Es una vergüenza que esté tan sucio el río.'],
     ['a subject after the predicate', 'Avisó la vecina que está roto el ascensor.'],
@@ -188,6 +190,10 @@ describe('a correct sentence that resembles an error', () => {
 describe('an error whose nearest fix is wrong', () => {
   it.each([
     ['Quiero viajar el mundo.', 'Quiero viajar por el mundo.'],
+    ['Hablo con el mi hermano.', 'Hablo con mi hermano.'],
+    ['Compré una cenoura.', 'Compré una zanahoria.'],
+    ['Ayer él fue embora.', 'Ayer él se fue.'],
+    ['Tengo ideas solidas.', 'Tengo ideas sólidas.'],
     ['Soy llamo Ana.', 'Me llamo Ana.'],
     ['Ayer yo comiendo pizza.', 'Ayer yo estaba comiendo pizza.'],
     ['Ayer voy a ir al cine.', 'Ayer iba a ir al cine.'],

@@ -8,7 +8,7 @@ import { removeDiacritics } from '../text/orthography';
 import { CONJUGATION_FLAGS, deriveReadings, guessArInfinitive, guessReadings, isConjugatedForm } from './guessing';
 import { parseDictionary, type Derivation } from './hunspell';
 import { createNominal, createParadigm } from './inflection';
-import { loadListedWords, loadUncommonWords, type Readings } from './listedWords';
+import { loadListedWords, loadPortugueseWords, loadUncommonWords, type Readings } from './listedWords';
 
 /** Core lemmas are in core-words.txt, common ones in the other data files, and rare ones only in the dictionary. */
 export type Frequency = 'core' | 'common' | 'rare' | 'unknown';
@@ -33,6 +33,8 @@ export interface Lexicon {
   /** Includes the forms that differ from word in their accents. */
   findVerbReadings(word: string): VerbReading[];
   isEnglishWord(word: string): boolean;
+  /** Returns the common Spanish noun or adjective that the Portuguese word means. */
+  translatePortuguese(word: string): string | undefined;
   /** Whether either dictionary lists text with its capital letter. */
   isProperName(text: string): boolean;
   /** Returns the name that word spells without its capital letter or diacritics. */
@@ -74,6 +76,7 @@ export function createLexicon(): Lexicon {
   const namesByPlainForm = new Map(names.map((name) => [removeDiacritics(name.toLowerCase()), name]));
   const listedWords = loadListedWords();
   const uncommonWords = loadUncommonWords();
+  const portugueseWords = loadPortugueseWords();
   const coreLemmas = new Set(readLines('lexicon/core-words.txt'));
   const acceptedWords = new Set(readLines('lexicon/accepted-words.txt'));
   const obscureWords = new Set(readLines('lexicon/obscure-words.txt'));
@@ -167,6 +170,7 @@ export function createLexicon(): Lexicon {
     getEntry: (word) => (word.length > MAX_WORD_LENGTH ? UNKNOWN_ENTRY : getCachedEntry(word)),
     findVerbReadings,
     isEnglishWord: (word) => word.length <= MAX_WORD_LENGTH && findEnglishDerivations(word).length > 0,
+    translatePortuguese: (word) => portugueseWords.get(word),
     isProperName: (text) => spanish.flagsByStem.has(text) || english.flagsByStem.has(text),
     findSpanishName: (word) => namesByPlainForm.get(removeDiacritics(word)),
     listDictionaryStems: () => [...spanish.flagsByStem.keys(), ...uncommonWords.keys()],

@@ -1,4 +1,5 @@
 import { listEntries, type DictionaryEntry } from '@coach/dictionary';
+import { groupBy } from '../collections';
 import { parseField, readTable } from '../data/tables';
 import type { PartOfSpeech } from '../types';
 import { SHORT_FORMS } from './functionWords';
@@ -102,4 +103,15 @@ export function loadUncommonWords(): ReadingsByForm {
   entries.forEach(({ es }) => addReadings(readingsByForm, es, {}));
   addNominals(readingsByForm, entries);
   return readingsByForm;
+}
+
+/** Maps the main Portuguese sense of each common entry to its headword, unless two entries share that sense. */
+export function loadPortugueseWords(): Map<string, string> {
+  const commonEntries = listEntries().filter(({ tags }) => tags.includes('common'));
+  const entriesBySense = groupBy(commonEntries, ({ pt }) => pt.split(';')[0] ?? '');
+  return new Map(
+    [...entriesBySense].flatMap(([sense, [entry, ...synonyms]]) =>
+      entry && synonyms.every(({ es }) => es === entry.es) ? [[sense, entry.es] as const] : [],
+    ),
+  );
 }

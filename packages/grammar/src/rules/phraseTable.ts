@@ -53,6 +53,7 @@ const NAMED_PATTERNS: Record<string, TokenPattern> = {
   '<past>': isPastTense,
   '<person>': canBePersonNoun,
   '<place>': NOUNS.place,
+  '<placeName>': NOUNS.placeName,
   '<transport>': NOUNS.transport,
   '<weekday>': NOUNS.weekday,
 };

@@ -6,12 +6,14 @@ import {
   findSubject,
   getLemma,
   getPerson,
+  hasAttachedPronoun,
   hasHumanSubject,
   hasNextToken,
   hasPreviousToken,
   isAdjective,
   isAdverb,
   isAnyOf,
+  isClitic,
   isCoordinator,
   isFiniteVerb,
   isFormOf,
@@ -61,7 +63,9 @@ function checkVerbBeforeInfinitive(verb: Token): Finding | undefined {
   if (!isVerb(verb) || !isInfinitive(verb.next)) return undefined;
   const reading = verb.entry.verbs.find(({ infinitive }) => PREPOSITIONS_BEFORE_INFINITIVE.has(infinitive));
   const preposition = reading && PREPOSITIONS_BEFORE_INFINITIVE.get(reading.infinitive);
-  if (!preposition || mayTakeBareInfinitive(verb)) return undefined;
+  // In America, acostumbrar takes its preposition only when it is pronominal: acostumbro leer.
+  const isHabitual = isFormOf(verb, 'acostumbrar') && !hasPreviousToken(verb, isClitic, 3) && !hasAttachedPronoun(verb);
+  if (!preposition || isHabitual || mayTakeBareInfinitive(verb)) return undefined;
   return createFinding('government', appendWord(verb, preposition), { governor: reading.infinitive, preposition });
 }
 

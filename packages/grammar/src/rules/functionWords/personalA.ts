@@ -27,6 +27,7 @@ import {
   isPrecededBy,
   isPronoun,
   isVerb,
+  matchSequence,
   opensPersonPhrase,
   precedesOwnVerb,
   skipBackward,
@@ -41,7 +42,7 @@ import { createFinding, type Finding, type Rule } from '../rule';
 
 /** An infinitive may precede its subject after "al", or when its object comes first as a pronoun or a question word. */
 function mayInvertInfinitive(verb: Token): boolean {
-  const followsObjectPronoun = !isIn(verb.previous, VERBS.liking) && hasPreviousToken(verb, isClitic, 4);
+  const followsObjectPronoun = !isAnyOf(verb.previous, VERBS.liking, 'ser') && hasPreviousToken(verb, isClitic, 4);
   const isInQuestion = hasPreviousToken(verb, anyOf(PRONOUNS.interrogative, '¿'), 4);
   return (
     isPrecededBy(verb, 'al') || followsObjectPronoun || isInQuestion || isPrecededBy(verb, 'que', canBeThirdPerson)
@@ -68,9 +69,16 @@ function mayBeSubject(head: Token, verb: Token): boolean {
   return hasPerson(conjugatedVerb, getThirdPerson(getFeatures(head).number)) && !findSubject(conjugatedVerb)?.isHuman;
 }
 
+/** Skips the adverbs after verb, and the rest of "echar de menos". */
+function findObjectStart(verb: Token): Token {
+  const token = skipForward(verb, ADVERBS.largeQuantity, ADVERBS.preverbal);
+  const idiomEnd = isFormOf(verb, 'echar') ? matchSequence(token, ['de', 'menos'])?.at(-1) : undefined;
+  return idiomEnd?.next ?? token;
+}
+
 /** Returns the phrase after verb that has no preposition and can only be its object. */
 function findDirectObject(verb: Token): NounPhrase | undefined {
-  const firstToken = skipForward(verb, ADVERBS.largeQuantity, ADVERBS.preverbal);
+  const firstToken = findObjectStart(verb);
   const head = isAnyOf(firstToken, isPronoun, isName) ? firstToken : findHeadNoun(firstToken);
   if (!head || isIn(firstToken, DETERMINERS.contracted) || hasObjectPronoun(verb)) return undefined;
   return mayBeSubject(head, verb) ? undefined : { firstToken, head };
@@ -99,7 +107,7 @@ function isSpecificPerson({ firstToken, head }: NounPhrase, verb: Token): boolea
   if (isIn(verb, VERBS.seeking) && isIn(firstToken, DETERMINERS.definiteSingular)) return false;
   if (isIn(head, NOUNS.pet)) return isIn(firstToken, DETERMINERS.possessive) && isIn(verb, VERBS.affection);
   if (isIn(head, NOUNS.humanGroup)) return takesOnlyPeople || isIn(firstToken, DETERMINERS.possessive);
-  return isPersonNoun(head) && !isAnyOf(head, NOUNS.personOrThing, canBeAdjective);
+  return isPersonNoun(head) && (isFormOf(verb, 'ayudar') || !isAnyOf(head, NOUNS.personOrThing, canBeAdjective));
 }
 
 /** A direct object that is a specific person takes "a": visito mi abuela. */

@@ -8,8 +8,11 @@ import {
   canBeNationality,
   canBeNoun,
   canBeParticiple,
+  canBePerfectParticiple,
   findPreviousToken,
+  findRunStart,
   getFeatures,
+  getTense,
   hasPreviousToken,
   isAdjective,
   isAnyOf,
@@ -23,6 +26,7 @@ import {
   isInflectionOf,
   isListed,
   isNoun,
+  isPerfectAuxiliary,
   isPersonNoun,
   isPreposition,
   isSingular,
@@ -30,9 +34,9 @@ import {
   matchBefore,
   type Token,
 } from '../../analysis';
-import { ADJECTIVES, DETERMINERS, NOUNS, VERBS } from '../../data/wordClasses';
+import { ADJECTIVES, ADVERBS, DETERMINERS, NOUNS, VERBS } from '../../data/wordClasses';
 import { inflectNominal } from '../../lexicon/inflection';
-import { replaceTokens } from '../edits';
+import { getPhraseText, replaceTokens } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
 
 function mustFollowNoun(adjective: Token, noun: Token): boolean {
@@ -111,10 +115,26 @@ function checkAdverbAfterPronoun({ word, previous: pronoun, next: verb }: Token)
   return finding && word === 'no' ? { ...finding, pattern: 'negation' } : finding;
 }
 
+/** No adverb separates a present form of haber from its participle: he siempre querido. */
+function checkAdverbInsidePerfect(adverb: Token): Finding | undefined {
+  const { word, previous: auxiliary, next: participle } = adverb;
+  if (!isPerfectAuxiliary(auxiliary) || getTense(auxiliary) !== 'present' || !canBePerfectParticiple(participle))
+    return undefined;
+  if (!isIn(adverb, ADVERBS.preverbal) || word === 'no') return undefined;
+  const firstToken = findRunStart(auxiliary, isClitic);
+  const verbGroup = `${getPhraseText(firstToken, auxiliary)} ${participle.word}`;
+  const replacement = firstToken.previous.word === 'no' ? `${verbGroup} ${word}` : `${word} ${verbGroup}`;
+  return createFinding('adverbInsidePerfect', replaceTokens(firstToken, participle, replacement), {
+    auxiliary,
+    participle,
+  });
+}
+
 export const wordOrderRules: Rule[] = [
   { check: checkAdjectivePosition, tags: ['adjective', 'noun'] },
   { check: checkMejorPosition, tags: ['adjective'] },
   { check: checkDeterminerAfterNoun, tags: ['pronoun', 'adverb'] },
 
   { check: checkAdverbAfterPronoun, tags: ['adverb'] },
+  { check: checkAdverbInsidePerfect, tags: ['adverb'] },
 ];

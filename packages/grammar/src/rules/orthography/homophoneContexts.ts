@@ -79,6 +79,12 @@ function precedesThirdPersonVerb(token: Token): boolean {
 
 function isElPronoun(token: Token): boolean {
   const { next } = token;
+  // After a preposition, it may be the Portuguese article before a possessive: con el mi hermano.
+  if (
+    canBePreposition(token.previous) &&
+    isFollowedBy(token, DETERMINERS.shortPossessive, canBePersonNoun, isDelimiter)
+  )
+    return false;
   // "Te", "porque" and "bebe" may be the nouns té, porqué and bebé without their accents.
   if (next.word === 'bebe') return isFollowedBy(token, 'bebe', isPlausibleNoun);
   if (isAnyOf(next, 'te', 'porque', ADVERBS.aspectual)) return isFollowedBy(token, ANY_TOKEN, opensVerbGroup);

@@ -41,6 +41,8 @@ const BASE_COST = 9;
 /** A word that may be a name or a deliberate English word is corrected only to a very close Spanish one. */
 const MAX_NAME_COST = 10;
 const MAX_ENGLISH_COST = 15;
+/** A word this close to a Spanish one is a misspelling of it, even when it is also Portuguese. */
+const MAX_SLIP_COST = 8;
 const MIN_AMBIGUOUS_WORD_LENGTH = 5;
 const GENDER_NEUTRAL_SUFFIX = /[^aeiou]xs?$/;
 /** A stem that ends in "g" adds a "u" before the suffix. */
@@ -100,6 +102,16 @@ function chooseUnmarkedForm(token: Token, words: string[], lexicon: Lexicon): st
   if (!paradigm || lexicon.isEnglishWord(token.word) || !words.every((word) => paradigm.includes(word)))
     return undefined;
   return paradigm.find((form) => words.includes(form) && form.endsWith('s') === token.word.endsWith('s'));
+}
+
+/** A Portuguese word is no slip for whichever Spanish word is nearest: banheiro is "baño", and not "bañero". */
+function checkPortugueseNominal(token: Token, { lexicon, speller }: RuleContext): Finding | undefined {
+  const translation =
+    isMisspelled(token) && token.text === token.word ? lexicon.translatePortuguese(token.word) : undefined;
+  if (!translation || lexicon.isEnglishWord(token.word)) return undefined;
+  const [suggestion] = speller.findSuggestions(token.word);
+  const isSlip = suggestion !== undefined && (suggestion.word === translation || suggestion.cost <= MAX_SLIP_COST);
+  return isSlip ? undefined : createFinding('portugueseWord', replaceToken(token, translation));
 }
 
 /** An unknown word close to a known one is a misspelling of it: professor. */
@@ -179,6 +191,7 @@ function checkVerbAfterDeterminer(token: Token, { lexicon, speller, mode }: Rule
 export const spellingRules: Rule[] = [
   { check: checkFusedWords },
   { check: checkSplitWord },
+  { check: checkPortugueseNominal },
   { check: checkSpelling },
   { check: checkMissingSpace },
 ];

@@ -68,9 +68,18 @@ function checkUnconjugatedVerb(verb: Token): Finding | undefined {
   return createVerbAgreementFinding(replaceToken(verb, form), subject);
 }
 
-/** Whether an infinitive after token may continue a list of activities that token opens or belongs to. */
+/** Whether an infinitive after token may belong to a question or a list of activities that token opens. */
 function mayGovernInfinitive(token: Token): boolean {
-  return isAnyOf(token, isInfinitive, ':', 'como', PREPOSITIONS.infinitiveListing, VERBS.modal, VERBS.experiencer);
+  return isAnyOf(
+    token,
+    isInfinitive,
+    ':',
+    'como',
+    PRONOUNS.interrogative,
+    PREPOSITIONS.infinitiveListing,
+    VERBS.modal,
+    VERBS.experiencer,
+  );
 }
 
 /** Returns the verb of infinitive in the form of model, which is conjugated or a gerund. */

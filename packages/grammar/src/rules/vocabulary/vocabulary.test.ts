@@ -91,3 +91,23 @@ describe('a verb takes "bien", and a noun "bueno"', () => {
     expect(await findMatches(text)).toEqual([]);
   });
 });
+
+describe('a construction copied from English or Portuguese', () => {
+  it.each([
+    ['Fui nacido en Cork.', 'Nací en Cork.'],
+    ['Toco el fútbol.', 'Juego al fútbol.'],
+    ['Tengo no dinero.', 'No tengo dinero.'],
+    ['Moví a Dublín.', 'Me mudé a Dublín.'],
+    ['Voy al colegio por pie.', 'Voy al colegio a pie.'],
+    ['Estudio mucho por el examen.', 'Estudio mucho para el examen.'],
+    ['Echo mucho de menos mis amigos.', 'Echo mucho de menos a mis amigos.'],
+    ['Quiero ayudar los jóvenes.', 'Quiero ayudar a los jóvenes.'],
+    ['Me ha siempre gustado.', 'Siempre me ha gustado.'],
+    ['No he nunca viajado.', 'No he viajado nunca.'],
+    ['Estoy con veinte años.', 'Tengo veinte años.'],
+    ['No entiendo el que dices.', 'No entiendo lo que dices.'],
+    ['Es tan alto cuanto yo.', 'Es tan alto como yo.'],
+  ])('is corrected in %s', async (text, expected) => {
+    expect((await correctText(text)).corrected).toBe(expected);
+  });
+});
