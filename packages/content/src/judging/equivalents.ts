@@ -125,11 +125,19 @@ function isPronominal(headword: string): boolean {
   return /^\S+rse( |$)/.test(headword);
 }
 
-/** A pronoun's variant, such as vos, changes the verb, a determiner's is a short form, and a pronominal verb's can need a preposition. */
+function isPlural(headword: string): boolean {
+  return isInClass(headword.split(' ')[0], 'pluralOpeners');
+}
+
+/**
+ * A pronoun's variant, such as vos, changes the verb, and so does one in another number. A determiner's is a short form,
+ * and a pronominal verb's can need a preposition.
+ */
 function listItemPairs(item: Item): [string, string][] {
   if (item.partOfSpeech === 'pronoun' || item.partOfSpeech === 'determiner') return [];
   return [...(item.variants ?? []), ...(item.synonyms ?? [])]
     .filter((equivalent) => isPronominal(equivalent) === isPronominal(item.es) || item.kind !== 'verb')
+    .filter((equivalent) => isPlural(equivalent) === isPlural(getHeadword(item)))
     .map((equivalent) => [getHeadword(item), equivalent]);
 }
 
