@@ -17,6 +17,11 @@ it.each([
   ['ministras', 'ministro'],
   ['era', 'ser'],
   ['casa', 'casa'],
+  ['ya', 'ya'],
+  ['mes', 'mes'],
+  ['algas', 'alga'],
+  ['cera', 'cera'],
+  ['mías', 'mío'],
   ['desahuciadas', 'desahuciar'],
   ['despedirse', 'despedirse'],
 ])('glosses %s first as %s', (form, expected) => {

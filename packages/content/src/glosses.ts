@@ -7,6 +7,7 @@ import {
   listInflections,
   type VerbReading,
 } from '@coach/spanish';
+import invariableWords from '../data/lookup/invariableWords.json';
 import { listBaseCandidates, type Derivation } from './lookup/derivations';
 import { findWords, getFrequencyBand, type Word } from './lookup/words';
 
@@ -34,7 +35,7 @@ function hasTag({ es }: Word, tag: EntryTag): boolean {
 
 /** Only a paired noun has a feminine: "casa" is not a form of "caso". */
 function hasInflection(word: Word, form: string): boolean {
-  if (!INFLECTED_PARTS_OF_SPEECH.includes(word.partOfSpeech)) return false;
+  if (!INFLECTED_PARTS_OF_SPEECH.includes(word.partOfSpeech) || invariableWords.includes(word.es)) return false;
   const hasFeminine = word.partOfSpeech !== 'noun' || hasTag(word, 'paired');
   return listInflections(word.es, { hasFeminine }).includes(form);
 }

@@ -8,6 +8,7 @@ import { findWords, getPhraseTails, type Word } from './words';
 const MAX_PHRASE_WORD_COUNT = 7;
 const CONTEXT_LENGTH = 80;
 const ARTICLE_GENDERS = new Map(Object.entries(contexts.articleClitics));
+const VERBS_BY_NEXT_WORD = new Map(Object.entries(contexts.verbsByNextWord));
 const FINAL_CONTRACTION_PATTERN = / (a|de)l$/;
 
 interface Token extends TextSpan {
@@ -76,6 +77,7 @@ function isFiniteVerb({ readings }: Gloss): boolean {
 /** Whether a word can be gloss when it follows previousForm, whose likeliest reading is previousWord. */
 function canFollow(gloss: Gloss, previousForm: string, previousWord: Word | undefined): boolean {
   const { partOfSpeech, gender } = gloss.entry;
+  if (partOfSpeech === 'number') return true;
   const articleGender = ARTICLE_GENDERS.get(previousForm);
   if (articleGender) return partOfSpeech === 'adjective' || gender?.includes(articleGender) === true;
   if (contexts.degreeWords.includes(previousForm)) return !isFiniteVerb(gloss);
@@ -107,6 +109,12 @@ function findVerbPhraseGlosses(previousForms: string[], word: string): Gloss[] {
   return mayBeArticle ? [] : findGlosses([...leadingForms, word].join(' ')).filter(isFiniteVerb);
 }
 
+/** The last word, unless it is an adjective after a determiner, which still awaits its noun: "un cordial saludo". */
+function findGoverningWord(previousForms: string[]): Word | undefined {
+  const [earlierWord, lastWord] = [-2, -1].map((index) => findGlosses(previousForms.at(index) ?? '')[0]?.entry);
+  return earlierWord?.partOfSpeech === 'determiner' && lastWord?.partOfSpeech === 'adjective' ? earlierWord : lastWord;
+}
+
 function findGlossesAfter(previousForms: string[], word: string): Gloss[] {
   const glosses = findGlosses(word);
   const previousForm = previousForms.at(-1);
@@ -115,16 +123,24 @@ function findGlossesAfter(previousForms: string[], word: string): Gloss[] {
   const verbGlosses = findVerbPhraseGlosses(previousForms, word);
   if (verbGlosses.length > 0) return [...verbGlosses, ...glosses.filter(({ readings }) => readings.length === 0)];
 
-  const previousWord = findGlosses(previousForm)[0]?.entry;
+  const previousWord = findGoverningWord(previousForms);
   const fittingGlosses = glosses.filter((gloss) => canFollow(gloss, previousForm, previousWord));
   return [...new Set([...fittingGlosses, ...glosses])];
+}
+
+/** The next word tells two verbs with one form apart: "fue al cine" is ir, and not ser. */
+function sortByNextWord(glosses: Gloss[], nextForm: string): Gloss[] {
+  const infinitive = VERBS_BY_NEXT_WORD.get(nextForm);
+  const verbGlosses = glosses.filter(({ readings }) => readings.some((reading) => reading.infinitive === infinitive));
+  return [...new Set([...verbGlosses, ...glosses])];
 }
 
 /** The glosses of the word at span: its set phrase, then its own readings, the likeliest in this sentence first. */
 export function findTextGlosses(text: string, span: TextSpan): TextGlosses {
   const tokens = listAdjacentTokens(text, span);
   const previousForms = tokens.filter(({ start }) => start < span.start).map(({ form }) => form);
-  const glosses = findGlossesAfter(previousForms, text.slice(span.start, span.end));
+  const nextForm = tokens[previousForms.length + 1]?.form ?? '';
+  const glosses = sortByNextWord(findGlossesAfter(previousForms, text.slice(span.start, span.end)), nextForm);
   const phrase = findPhrase(tokens, previousForms.length);
   return phrase ? { span: phrase.span, glosses: [...phrase.glosses, ...glosses] } : { span, glosses };
 }
