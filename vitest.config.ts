@@ -9,8 +9,9 @@ export default defineConfig({
     globalSetup: ['apps/server/test/globalSetup.ts', 'apps/studio/test/buildStudio.ts'],
     // Test files share modules, so each worker loads the grammar checker once.
     isolate: false,
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    // These only end a hang. The fault simulation takes over a minute on a busy machine.
+    testTimeout: 240_000,
+    hookTimeout: 240_000,
     expect: { poll: { timeout: 20_000 } },
   },
 });
