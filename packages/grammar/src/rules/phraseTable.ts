@@ -49,6 +49,7 @@ const NAMED_PATTERNS: Record<string, TokenPattern> = {
   '<delimiter>': isDelimiter,
   '<determiner>': canBeDeterminer,
   '<infinitive>': (token) => isInfinitive(token) && !matchPhrase(token, PHRASES.setInfinitive),
+  '<name>': isName,
   '<number>': isNumeral,
   '<past>': isPastTense,
   '<person>': canBePersonNoun,

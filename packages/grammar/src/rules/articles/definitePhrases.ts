@@ -30,7 +30,7 @@ import {
   skipForward,
   type Token,
 } from '../../analysis';
-import { CONJUNCTIONS, NOUNS, PHRASES, PREPOSITIONS, VERBS } from '../../data/wordClasses';
+import { ADVERBS, CONJUNCTIONS, NOUNS, PHRASES, PREPOSITIONS, VERBS } from '../../data/wordClasses';
 import { inflectNominal } from '../../lexicon/inflection';
 import { isFirstPerson } from '../../lexicon/pronouns';
 import { getPhraseText, prependWord, replaceToken } from '../edits';
@@ -73,9 +73,10 @@ function checkDefinitePhrase(token: Token): Finding | undefined {
 
 /** An hour takes an article: salgo a ocho y media. */
 function checkBareHour(hour: Token): Finding | undefined {
-  const suffix = isAnyOf(hour.previous, 'a', VERBS.serThirdPlural)
-    ? matchPhrase(hour.next, PHRASES.hourSuffix)
-    : undefined;
+  const suffix =
+    isAnyOf(hour.previous, 'a', VERBS.serThirdPlural) || isPrecededBy(hour, ADVERBS.relativeTime, 'de')
+      ? matchPhrase(hour.next, PHRASES.hourSuffix)
+      : undefined;
   // The number may end a range (de ocho a diez y media), or count a noun.
   const isScheduled = isPrecededBy(hour, VERBS.scheduled, 'a') && isSentenceEnd(hour.next) && hour.word !== 'cero';
   if (!(suffix || isScheduled) || hasPreviousToken(hour, isNumeral, 4) || isNoun(suffix?.lastToken.next ?? BOUNDARY))

@@ -100,7 +100,8 @@ function wishesForObject(verb: Token, { firstToken }: NounPhrase): boolean {
 /** A relative clause about something denied or wished for takes the subjunctive: no hay nadie que sabe. */
 function checkUnrealAntecedent(relative: Token): Finding | undefined {
   const antecedent = relative.word === 'que' ? findPhraseEndingAt(relative.previous) : undefined;
-  const governor = antecedent?.firstToken.previous;
+  const governor =
+    antecedent && skipBackward(antecedent.firstToken, (token) => token.word === 'a' && token.next.word === 'nadie');
   if (!antecedent || !governor || !(deniesObject(governor, antecedent) || wishesForObject(governor, antecedent)))
     return undefined;
   const verb = isIn(antecedent.head, NOUNS.clauseTaking) ? undefined : findNextClauseVerb(relative);

@@ -95,6 +95,11 @@ describe('a verb takes "bien", and a noun "bueno"', () => {
 describe('a construction copied from English or Portuguese', () => {
   it.each([
     ['Fui nacido en Cork.', 'Nací en Cork.'],
+    ['Hola, me llama Sean.', 'Hola, me llamo Sean.'],
+    ['Mi móvil es roto.', 'Mi móvil está roto.'],
+    ['Cambio climático es grave.', 'El cambio climático es grave.'],
+    ['No conozco a nadie que habla chino.', 'No conozco a nadie que hable chino.'],
+    ['Duermo después de diez de la noche.', 'Duermo después de las diez de la noche.'],
     ['Toco el fútbol.', 'Juego al fútbol.'],
     ['Tengo no dinero.', 'No tengo dinero.'],
     ['Moví a Dublín.', 'Me mudé a Dublín.'],
