@@ -40,6 +40,14 @@ it('brings the latest text of a written answer back in review', async () => {
   expect(screen.getByText('Tengo una hermana.')).toBeOnTheScreen();
 });
 
+it('offers the fixes of an answer that was saved unchecked', async () => {
+  await saveAnswer('Tengo un hermana.');
+
+  await pressControl('Apply the fixes');
+
+  expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('Tengo una hermana.');
+});
+
 describe('an error with two plausible fixes', () => {
   async function checkAnswer(text) {
     await openScreen(`/exam/answers/${question.id}`);

@@ -35,6 +35,11 @@ export const exam = {
   },
   saveAnswer: { en: 'Save and rehearse', es: 'Guardar y ensayar', pt: 'Salvar e ensaiar' },
   editAnswer: { en: 'Edit', es: 'Editar', pt: 'Editar' },
+  fixFirst: {
+    en: 'Check this before you learn it',
+    es: 'Revisa esto antes de aprenderlo',
+    pt: 'Confira isto antes de decorar',
+  },
   applyFixes: { en: 'Apply the fixes', es: 'Aplicar las correcciones', pt: 'Aplicar as correções' },
   rehearse: {
     en: 'Say it with fewer and fewer words showing',

@@ -2,12 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMutation } from '@tanstack/react-query';
 import { listExamQuestions } from '@coach/content';
-import { endpoints, listCertainCorrections } from '@coach/contract';
-import { applyFixes, MAX_EVENT_TEXT_LENGTH } from '@coach/domain';
+import { endpoints } from '@coach/contract';
+import { MAX_EVENT_TEXT_LENGTH } from '@coach/domain';
 import { RequestError } from '@/api/RequestStatus';
 import { useApi } from '@/api/useApi';
-import { CorrectionList } from '@/common/corrections/CorrectionList';
-import { SupportReply } from '@/common/support/SupportReply';
 import { useLocale } from '@/common/support/useLocale';
 import { useMeaningLang } from '@/i18n/LanguageProvider';
 import { Button, IconButton } from '@/ui/Button';
@@ -19,6 +17,7 @@ import { SpanishText, Text } from '@/ui/Text';
 import { useShowToast } from '@/ui/Toast';
 import { SampleAnswers } from '@/features/exam/AnswerTexts';
 import { AnswerChecklist } from './AnswerChecklist';
+import { CheckFindings } from './CheckFindings';
 import type { EditorProps } from './editorProps';
 import { Improvement } from './Improvement';
 
@@ -28,7 +27,6 @@ function WritingCheck({ text, isValid, onChange }: EditorProps): ReactElement {
   const locale = useLocale();
   const checkMutation = useMutation({ mutationFn: () => api.call(endpoints.checkExamAnswer, { text, ...locale }) });
   const result = checkMutation.data?.text === text.trim() ? checkMutation.data : undefined;
-  const certainCorrections = result ? listCertainCorrections(result.text, result.corrections) : [];
 
   return (
     <>
@@ -42,23 +40,10 @@ function WritingCheck({ text, isValid, onChange }: EditorProps): ReactElement {
         />
       </Block>
       {checkMutation.error && <RequestError error={checkMutation.error} />}
-      {result?.supportReply && <SupportReply text={result.supportReply} />}
       {result?.corrections.length === 0 && !result.supportReply && (
         <Notice tone="accent" title={t('skills.correctionCount', { count: 0 })} />
       )}
-      {result && result.corrections.length > 0 && (
-        <Block hasRule gap="xs">
-          <CorrectionList {...result} />
-          {certainCorrections.length > 0 && (
-            <Button
-              variant="link"
-              icon="auto-fix"
-              label={t('exam.applyFixes')}
-              onPress={() => onChange(applyFixes(result.text, certainCorrections))}
-            />
-          )}
-        </Block>
-      )}
+      {result && <CheckFindings result={result} onFix={onChange} />}
     </>
   );
 }

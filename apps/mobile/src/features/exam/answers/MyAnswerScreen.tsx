@@ -11,6 +11,7 @@ import { NotFoundScreen } from '@/ui/NotFoundScreen';
 import { Screen } from '@/ui/Screen';
 import { useSpeakHref } from '@/features/exam/useSpeakHref';
 import { AnswerEditor } from './AnswerEditor';
+import { SavedAnswerCheck } from './CheckFindings';
 import { RehearsalScreen } from './RehearsalScreen';
 import { createAnswerDraft, useSavedAnswer } from './savedAnswers';
 
@@ -37,6 +38,7 @@ export function MyAnswerScreen(): ReactElement {
             onPress={() => setDraft({ text: savedText })}
           />
         }
+        findings={<SavedAnswerCheck text={savedText} onFix={(text) => setDraft({ text })} />}
         onLearned={from === 'question' ? goBack : () => router.replace(getSpeakHref(id))}
       />
     );

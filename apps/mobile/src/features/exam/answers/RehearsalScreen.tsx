@@ -31,6 +31,8 @@ interface RehearsalScreenProps {
   contentId: string;
   exchanges: { question: string; instruction?: string; answer: string }[];
   headerAction?: ReactNode;
+  /** Shown under the answers while none of their words is hidden. */
+  findings?: ReactNode;
   onLearned: () => void;
 }
 
@@ -40,6 +42,7 @@ export function RehearsalScreen({
   contentId,
   exchanges,
   headerAction,
+  findings,
   onLearned,
 }: RehearsalScreenProps): ReactElement {
   const { t } = useTranslation();
@@ -87,6 +90,7 @@ export function RehearsalScreen({
           <PlayButtons source={answer} />
         </Block>
       ))}
+      {stage === STAGES[0] && findings}
       <Row
         icon="microphone"
         title={t('speaking.readAloud')}
