@@ -190,6 +190,7 @@ describe('a correct sentence that resembles an error', () => {
 describe('an error whose nearest fix is wrong', () => {
   it.each([
     ['Quiero viajar el mundo.', 'Quiero viajar por el mundo.'],
+    ['Soy un de las mayores.', 'Soy una de las mayores.'],
     ['Hablo con el mi hermano.', 'Hablo con mi hermano.'],
     ['Compré una cenoura.', 'Compré una zanahoria.'],
     ['Ayer él fue embora.', 'Ayer él se fue.'],

@@ -7,6 +7,7 @@ describe('a pause that a transcript does not show', () => {
     ['a restart', 'voy a voy a ir al cine'],
     ['a restart', 'soy de soy de irlanda'],
     ['a restart', 'la la casa es grande'],
+    ['a new sentence', 'echaría de menos la música y los mensajes por otro lado dormiría mejor'],
     ['a filler', 'mi madre bueno es profesora'],
     ['a filler', 'mi casa es bueno pequeña'],
     ['a second sentence', 'me gusta es divertido'],

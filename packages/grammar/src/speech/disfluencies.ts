@@ -1,6 +1,18 @@
 import type { MistakePattern } from '@coach/domain';
-import { anyOf, hasPreviousToken, isAdjective, isAnyOf, isFiniteVerb, isIn, isNoun, type Token } from '../analysis';
-import { ADJECTIVES, DETERMINERS } from '../data/wordClasses';
+import {
+  anyOf,
+  endsPhraseOf,
+  hasPreviousToken,
+  isAdjective,
+  isAnyOf,
+  isClitic,
+  isFiniteVerb,
+  isIn,
+  isNoun,
+  skipBackward,
+  type Token,
+} from '../analysis';
+import { ADJECTIVES, DETERMINERS, PHRASES } from '../data/wordClasses';
 import { isMisreadList } from './lists';
 
 /** A speaker who starts again repeats at most this many words. */
@@ -24,7 +36,13 @@ function isFiller(token: Token): boolean {
   );
 }
 
+/** A connector before verb may open a sentence, so the phrase before it is no subject: …los mensajes por otro lado dormiría. */
+function followsOpeningConnector(verb: Token): boolean {
+  return endsPhraseOf(skipBackward(verb, isClitic, 'no'), PHRASES.openingConnector);
+}
+
 /** Whether a finding on tokens comes only from a pause that the transcript does not show. */
 export function isMisreadPause(pattern: MistakePattern, tokens: Token[]): boolean {
+  if (pattern === 'agreement.subject_verb' && tokens.some(followsOpeningConnector)) return true;
   return isMisreadList(pattern, tokens) || tokens.some(anyOf(repeatsEarlierWord, isFiller));
 }

@@ -3,7 +3,6 @@ import {
   canBeAdjective,
   canBeCoreVerb,
   findHeadNoun,
-  getFeatures,
   isAdjective,
   isAnyOf,
   isDelimiter,
@@ -75,7 +74,8 @@ function checkShortFormBeforeDe(token: Token): Finding | undefined {
   if (!determiner || !isIn(token, DETERMINERS.shortened)) return undefined;
   const [, group] = matchAfter(token, 'de', anyOf(isDeterminer, isPronoun));
   if (!group) return undefined;
-  const { gender } = SUBJECT_PRONOUNS.get(group.word) ?? getFeatures(findHeadNoun(group) ?? group);
+  const { gender = getFeatures(group).gender } =
+    SUBJECT_PRONOUNS.get(group.word) ?? getFeatures(findHeadNoun(group) ?? group);
   return createFinding('fullForm', replaceToken(token, inflectNominal(determiner, { gender })));
 }
 
