@@ -3,6 +3,7 @@ import {
   canBeAdjective,
   canBeCoreVerb,
   findHeadNoun,
+  getFeatures,
   isAdjective,
   isAnyOf,
   isDelimiter,
@@ -74,8 +75,8 @@ function checkShortFormBeforeDe(token: Token): Finding | undefined {
   if (!determiner || !isIn(token, DETERMINERS.shortened)) return undefined;
   const [, group] = matchAfter(token, 'de', anyOf(isDeterminer, isPronoun));
   if (!group) return undefined;
-  const { gender = getFeatures(group).gender } =
-    SUBJECT_PRONOUNS.get(group.word) ?? getFeatures(findHeadNoun(group) ?? group);
+  const features = SUBJECT_PRONOUNS.get(group.word) ?? getFeatures(findHeadNoun(group) ?? group);
+  const gender = features.gender ?? getFeatures(group).gender;
   return createFinding('fullForm', replaceToken(token, inflectNominal(determiner, { gender })));
 }
 
