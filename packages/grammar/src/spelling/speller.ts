@@ -146,7 +146,7 @@ export function createSpeller(lexicon: Lexicon): Speller {
     const cognateMatches =
       cognate === word ? [] : [{ word: cognate, cost: 0 }, ...index.findMatches(cognate, NEAR_COST)];
     const otherGender = word.replace(GENDER_VOWEL, (vowel) => (vowel === 'o' ? 'a' : 'o'));
-    const genderMatches = lexicon.getEntry(otherGender).isListed
+    const genderMatches = frequentWords.has(otherGender) && lexicon.getEntry(otherGender).isListed
       ? [{ word: otherGender, cost: GENDER_VOWEL_COST }]
       : [];
     const homophones = frequentWordsBySound.get(transcribeSounds(word)) ?? [];
