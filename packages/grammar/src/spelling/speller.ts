@@ -146,9 +146,10 @@ export function createSpeller(lexicon: Lexicon): Speller {
     const cognateMatches =
       cognate === word ? [] : [{ word: cognate, cost: 0 }, ...index.findMatches(cognate, NEAR_COST)];
     const otherGender = word.replace(GENDER_VOWEL, (vowel) => (vowel === 'o' ? 'a' : 'o'));
-    const genderMatches = frequentWords.has(otherGender) && lexicon.getEntry(otherGender).isListed
-      ? [{ word: otherGender, cost: GENDER_VOWEL_COST }]
-      : [];
+    const genderMatches =
+      frequentWords.has(otherGender) && lexicon.getEntry(otherGender).isListed
+        ? [{ word: otherGender, cost: GENDER_VOWEL_COST }]
+        : [];
     const homophones = frequentWordsBySound.get(transcribeSounds(word)) ?? [];
     const extraMatches = [
       ...homophones.map((homophone) => ({ word: homophone, cost: SAME_SOUND_COST })),
