@@ -1,10 +1,12 @@
 import { getVerb, removeAccents } from '@coach/spanish';
+import complements from '../../data/language/complements.json';
 import equivalentGroups from '../../data/language/equivalents.json';
 import grammarWords from '../../data/language/grammarWords.json';
 import senseGroups from '../../data/language/senseEquivalents.json';
 import { getHeadword, listAllItems } from '../items';
 import type { Item } from '../schemas';
 import { findContextGender, findGender, flipAgreement, flipObjectPronouns } from './agreement';
+import { splitsFixedExpression } from './fixedExpressions';
 import { inflectAsPronominal, inflectLike } from './inflection';
 import {
   findCliticStart,
@@ -82,6 +84,17 @@ function followsSer(words: string[], index: number): boolean {
   return words.slice(Math.max(index - 2, 0), index).some((word) => listLemmas(word).includes(grammarWords.be));
 }
 
+const COMPLEMENT_PATTERNS = new Map(
+  complements.flatMap(({ headwords, pattern }) =>
+    headwords.map((headword) => [headword, new RegExp(`^(?:${pattern})(?: |$)`)]),
+  ),
+);
+
+/** Some headwords restrict what follows them: "tratar de" needs an infinitive, which "intentar" does not. */
+function acceptsComplement({ words }: Headword, followingWords: string[]): boolean {
+  return COMPLEMENT_PATTERNS.get(words.join(' '))?.test(followingWords.join(' ')) ?? true;
+}
+
 /** Each way to replace the headword that starts at startIndex, with agreement. Results have the indexes of words. */
 export function listReplacements(
   words: string[],
@@ -98,7 +111,10 @@ export function listReplacements(
       const [targetLemma = '', ...targetTail] = target.words;
       if (sourceTail.some((tailWord, offset) => words[startIndex + 1 + offset] !== tailWord)) return [];
       if (isInClass(targetLemma, 'estarAdjectives') && followsSer(words, startIndex)) return [];
-      if (source.isQuestion && startIndex + source.words.length < words.length) return [];
+      const endIndex = startIndex + source.words.length;
+      if (source.isQuestion && endIndex < words.length) return [];
+      if (splitsFixedExpression(words, startIndex, endIndex) || !acceptsComplement(target, words.slice(endIndex)))
+        return [];
       if ([sourceLemma, targetLemma].some(isSetPhrase) && !canBeSetPhrase(words, startIndex, sourceLemma)) return [];
       if (!getVerb(sourceLemma) && !keepsSubject(words, startIndex, targetLemma)) return [];
       const isAdjective = !source.gender && (word !== sourceLemma || listPartsOfSpeech(word).includes('adjective'));
@@ -163,11 +179,18 @@ function getSenseIndex(key: SentenceKey): ReplacementIndex {
   return index;
 }
 
+/** A pair that a sense group lists holds only in that sense, even when an item gives it as a synonym. */
+function listUnconditionalPairs(): [string, string][] {
+  const getPairKey = (pair: string[]): string => pair.map((text) => parseHeadword(text).words.join(' ')).join('|');
+  const sensePairKeys = new Set(senseGroups.flatMap(({ spanish }) => listGroupPairs(spanish)).map(getPairKey));
+  const itemPairs = listAllItems()
+    .flatMap(listItemPairs)
+    .filter((pair) => !sensePairKeys.has(getPairKey(pair)));
+  return [...itemPairs, ...equivalentGroups.flatMap(listGroupPairs)];
+}
+
 export function loadEquivalents(): ReplacementIndex {
-  return (equivalentIndex ??= buildReplacementIndex([
-    ...listAllItems().flatMap(listItemPairs),
-    ...equivalentGroups.flatMap(listGroupPairs),
-  ]));
+  return (equivalentIndex ??= buildReplacementIndex(listUnconditionalPairs()));
 }
 
 /** A regional variant or a synonym can replace a word, in the same form. */

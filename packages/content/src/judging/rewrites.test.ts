@@ -1,9 +1,5 @@
 import { expect, it } from 'vitest';
-import { judgeAnswer } from '../exercises/judge';
-import { createTranslation } from '../exercises/sentenceExercises';
-
-const isAccepted = (en, es, answer) =>
-  judgeAnswer(createTranslation({ en, es, pt: '' }, { lang: 'en', random: Math.random }), answer).isCorrect;
+import { isAccepted } from '../../test/isAccepted';
 
 it.each([
   ['The trip was a disaster.', 'El viaje fue un desastre.', 'El viaje ha sido un desastre.'],
@@ -16,7 +12,7 @@ it.each([
   ['I bought bread and milk at the market.', 'Compré pan y leche en el mercado.', 'En el mercado compré pan y leche.'],
   ['Is your son hungry?', '¿Tu hijo tiene hambre?', '¿Tiene tu hijo hambre?'],
 ])('accepts for "%s" (%s) the answer "%s"', (en, es, answer) => {
-  expect(isAccepted(en, es, answer)).toBe(true);
+  expect(isAccepted({ en, es }, answer)).toBe(true);
 });
 
 it.each([
@@ -32,7 +28,7 @@ it.each([
   ["I'd like a juice.", 'Quisiera un zumo.', 'Quisiese un zumo.'],
   ["I can't get used to it.", 'No me acostumbro.', 'Antes no me acostumbro.'],
 ])('rejects for "%s" (%s) the tense of "%s"', (en, es, answer) => {
-  expect(isAccepted(en, es, answer)).toBe(false);
+  expect(isAccepted({ en, es }, answer)).toBe(false);
 });
 
 it.each([
@@ -56,5 +52,5 @@ it.each([
   ['I never thought he would come.', 'Nunca pensé que vendría.', 'No pensé que nunca vendría.'],
   ['I hardly ever eat meat.', 'Casi nunca como carne.', 'Casi no como nunca carne.'],
 ])('rejects for "%s" (%s) the order of "%s"', (en, es, answer) => {
-  expect(isAccepted(en, es, answer)).toBe(false);
+  expect(isAccepted({ en, es }, answer)).toBe(false);
 });

@@ -1,0 +1,48 @@
+import { describe, expect, it } from 'vitest';
+import { isAccepted } from '../../test/isAccepted';
+
+describe.each(['en', 'pt'])('with a prompt in %s', (lang) => {
+  it.each([
+    ['I only want two kilos.', 'Solo quiero dos kilos.', 'Solamente quiero dos kilos.'],
+    ['I got a job.', 'Conseguí trabajo.', 'Conseguí empleo.'],
+    ['How much is the bread?', '¿Cuánto cuesta el pan?', '¿Cuánto vale el pan?'],
+    ["I haven't finished.", 'No he terminado.', 'No he acabado.'],
+    ['It happened at three.', 'Ocurrió a las tres.', 'Sucedió a las tres.'],
+    ['It happened at three.', 'Ocurrió a las tres.', 'Pasó a las tres.'],
+  ])('accepts for "%s" (%s) the synonym in "%s"', (en, es, answer) => {
+    expect(isAccepted({ en, es }, answer, lang)).toBe(true);
+  });
+
+  it.each([
+    ['My aunt lives alone.', 'Mi tía vive sola.', 'Mi tía vive solamente.'],
+    ['I have a lot of work.', 'Tengo mucho trabajo.', 'Tengo mucho empleo.'],
+    ["It's worth it.", 'Vale la pena.', 'Cuesta la pena.'],
+    ["I've just had a shower.", 'Acabo de ducharme.', 'Termino de ducharme.'],
+  ])('rejects for "%s" (%s) the synonym of another sense in "%s"', (en, es, answer) => {
+    expect(isAccepted({ en, es }, answer, lang)).toBe(false);
+  });
+});
+
+it.each([
+  ['Carry straight on.', 'Sigue todo recto.', 'Sigue todo todo recto.'],
+  ['Happy birthday, Ana!', '¡Feliz cumpleaños, Ana!', '¡Alegre cumpleaños, Ana!'],
+  ['I found out the next day.', 'Me enteré al día siguiente.', 'Me enteré al día próximo.'],
+  ['It rained and so I left.', 'Llovió y por eso salí.', 'Llovió y así que salí.'],
+])('rejects for "%s" (%s) the partly replaced expression in "%s"', (en, es, answer) => {
+  expect(isAccepted({ en, es }, answer)).toBe(false);
+});
+
+it('accepts a replacement of a whole fixed expression', () => {
+  expect(isAccepted({ en: 'Carry straight on.', es: 'Sigue todo recto.' }, 'Sigue derecho.')).toBe(true);
+});
+
+it.each([
+  ['I tried to call you.', 'Intenté llamarte.', 'Traté de llamarte.', true],
+  ['Try it again.', 'Inténtalo otra vez.', 'Trátalo de otra vez.', false],
+  ['I ate the fish.', 'Comí el pescado.', 'Me comí el pescado.', true],
+  ['I ate fish.', 'Comí pescado.', 'Me comí pescado.', false],
+  ["She's going to the beach.", 'Va a la playa.', 'Se va a la playa.', true],
+  ["It's going to rain.", 'Va a llover.', 'Se va a llover.', false],
+])('judges for "%s" (%s) the complement in "%s" as %s', (en, es, answer, expected) => {
+  expect(isAccepted({ en, es }, answer)).toBe(expected);
+});
