@@ -192,6 +192,24 @@ describe.each(LEVELS)('level %s', (level) => {
     expect(listSpanish(sentences.filter((sentence) => sentence.gap && !hasOneAnswer(sentence)))).toEqual([]);
   });
 
+  describe.each([
+    ['en', 'spain'],
+    ['pt', 'latinAmerica'],
+  ])('each sentence to change, in %s for %s,', (lang, variety) => {
+    const exercises = sentences
+      .filter(({ source }) => source)
+      .map((sentence) => course.createProduction(sentence, { lang, variety }));
+    const isAccepted = (exercise, answer) => course.judgeAnswer(exercise, answer).isCorrect;
+
+    it('is rejected unchanged', () => {
+      expect(exercises.filter((exercise) => isAccepted(exercise, exercise.spanishPrompt))).toEqual([]);
+    });
+
+    it('is accepted as its solution', () => {
+      expect(exercises.filter((exercise) => !isAccepted(exercise, exercise.solution.es))).toEqual([]);
+    });
+  });
+
   it('leads the example of each scene branch into that branch', () => {
     const strayBranches = turns.flatMap((turn) =>
       turn.branches.filter((branch) => course.findBranch(turn, branch.example.es) !== branch),

@@ -1,6 +1,7 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createContext } from '../../test/random';
-import { createTileExercise } from './sentenceExercises';
+import { judgeAnswer } from './judge';
+import { createProduction, createTileExercise, createTranslation } from './sentenceExercises';
 
 function listPossibleTiles(es) {
   const createTiles = (seed) => createTileExercise({ es, en: '', pt: '' }, createContext('en', seed)).tiles;
@@ -18,4 +19,16 @@ it.each([
   ['Es la tienda.', 'tiendas'],
 ])('conjugates only the verbs of "%s"', (sentence, form) => {
   expect(listPossibleTiles(sentence)).not.toContain(form);
+});
+
+describe('a source that also translates the prompt', () => {
+  const sentence = { es: 'Quisiera un té.', en: "I'd like a tea.", pt: '', source: 'Quiero un té.' };
+
+  it.each(['Quiero un té.', 'Yo quiero un té.'])('is rejected as its own transformation: "%s"', (answer) => {
+    expect(judgeAnswer(createProduction(sentence, createContext()), answer).isCorrect).toBe(false);
+  });
+
+  it('is accepted as a translation', () => {
+    expect(judgeAnswer(createTranslation(sentence, createContext()), 'Quiero un té.').isCorrect).toBe(true);
+  });
 });

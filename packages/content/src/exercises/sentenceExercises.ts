@@ -52,13 +52,17 @@ export function createTranslation(sentence: LessonSentence, context: ExerciseCon
 /** The sentence as the answer to its question, as a change to its source, or else as a translation. */
 export function createProduction(sentence: LessonSentence, context: ExerciseContext): TypedExercise {
   const exercise = createTranslation(sentence, context);
-  const prompt = sentence.question ?? sentence.source;
-  if (!prompt) return exercise;
-  return {
-    ...exercise,
-    instruction: sentence.question ? 'answerQuestion' : 'transform',
-    spanishPrompt: getRegionalText(prompt, context.variety),
-  };
+  if (sentence.question)
+    return {
+      ...exercise,
+      instruction: 'answerQuestion',
+      spanishPrompt: getRegionalText(sentence.question, context.variety),
+    };
+  if (!sentence.source) return exercise;
+
+  const source = getRegionalText(sentence.source, context.variety);
+  const sentenceKey = { ...createSentenceKey(sentence, context), source };
+  return { ...exercise, instruction: 'transform', spanishPrompt: source, sentenceKey };
 }
 
 export function createDictation(sentence: LessonSentence, context: ExerciseContext): TypedExercise {

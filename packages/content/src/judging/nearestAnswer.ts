@@ -79,7 +79,9 @@ function createDistanceFunction(answer: string): (sentence: string) => number {
 }
 
 const listContentLemmas = memoize((word: string) =>
-  isInClass(word, 'nominalHeads', 'prepositions', 'articles', 'clitics') ? [] : listLemmas(word).map(removeAccents),
+  isInClass(word, 'subjectPronouns', 'nominalHeads', 'prepositions', 'articles', 'clitics')
+    ? []
+    : listLemmas(word).map(removeAccents),
 );
 
 /** A replaced word cannot return, since a round trip through an ambiguous form can change its inflection. */
@@ -87,6 +89,14 @@ function listTargetLemmas({ sentence, origin }: Candidate, answerLemmas: Set<str
   const presentLemmas = sentence.split(' ').flatMap(listContentLemmas);
   const originLemmas = origin.split(' ').flatMap(listContentLemmas);
   return new Set([...answerLemmas].filter((lemma) => presentLemmas.includes(lemma) || !originLemmas.includes(lemma)));
+}
+
+/** Adding a subject pronoun does not change the source. */
+function isUnchangedSource(sentence: string, { source }: SentenceKey): boolean {
+  if (!source) return false;
+  const sourceWords = splitWords(source);
+  const words = sentence.split(' ').filter((word) => sourceWords.includes(word) || !isInClass(word, 'subjectPronouns'));
+  return words.join(' ') === sourceWords.join(' ');
 }
 
 /**
@@ -102,7 +112,7 @@ export function findNearestAnswer(key: SentenceKey, answer: string): string {
   const candidates = new Map<string, Candidate>();
   function addCandidates(sentences: string[][], origin?: string): void {
     for (const sentence of sentences.map(joinWords)) {
-      if (!candidates.has(sentence))
+      if (!candidates.has(sentence) && !isUnchangedSource(sentence, key))
         candidates.set(sentence, {
           sentence,
           origin: origin ?? sentence,

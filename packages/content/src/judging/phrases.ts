@@ -25,7 +25,9 @@ function classifyWord(word: string): Phrase['kind'] {
   if (isInClass(word, 'questionWords')) return 'question';
   if (isInClass(word, 'genitiveMarkers')) return 'complement';
   if (isInClass(word, 'prepositions', 'adjunctHeads')) return 'adjunct';
-  const isNominal = isInClass(word, 'articles', 'determiners', 'nominalHeads') || listPartsOfSpeech(word).length === 0;
+  const isNominal =
+    isInClass(word, 'articles', 'determiners', 'subjectPronouns', 'nominalHeads') ||
+    listPartsOfSpeech(word).length === 0;
   return isNominal ? 'nominal' : 'complement';
 }
 

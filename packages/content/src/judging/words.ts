@@ -16,6 +16,8 @@ export interface SentenceKey {
   /** False for a Portuguese prompt, which shows the gender of other people. */
   isGenderOpen: boolean;
   isAddressOpen: boolean;
+  /** The sentence that the learner must change. It is not an answer, even when it translates the prompt. */
+  source?: string;
 }
 
 /**
