@@ -15,8 +15,7 @@ export function ReviewScreen(): ReactElement {
   const { t } = useTranslation();
   const { currentEntry, entryIndex, entryCount, gradeCard, undoGrade, editCard, removeCard, ...summary } =
     useReviewQueue();
-  const [revealedEntry, setRevealedEntry] = useState<typeof currentEntry>();
-  const [draft, setDraft] = useState<{ entry: typeof currentEntry; answer: string }>();
+  const [cardState, setCardState] = useState<{ entry: typeof currentEntry; answer: string; isRevealed: boolean }>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const undoButton = (
     <IconButton icon="undo" label={t('review.undo')} isDisabled={!undoGrade} onPress={() => undoGrade?.()} />
@@ -34,9 +33,8 @@ export function ReviewScreen(): ReactElement {
     );
   }
 
-  const isRevealed = revealedEntry === currentEntry;
-  const answer = draft?.entry === currentEntry ? draft.answer.trim() : '';
-  const revealCard = (): void => setRevealedEntry(currentEntry);
+  const { answer, isRevealed } = cardState?.entry === currentEntry ? cardState : { answer: '', isRevealed: false };
+  const revealCard = (): void => setCardState({ entry: currentEntry, answer, isRevealed: true });
   return (
     <Screen
       coachContext={getCardCoachContext(currentEntry.card)}
@@ -63,7 +61,7 @@ export function ReviewScreen(): ReactElement {
         card={currentEntry.card}
         isRevealed={isRevealed}
         answer={answer}
-        onChangeAnswer={(text) => setDraft({ entry: currentEntry, answer: text })}
+        onChangeAnswer={(text) => setCardState({ entry: currentEntry, answer: text.trim(), isRevealed })}
         onSubmit={revealCard}
       />
       {isSheetOpen && (

@@ -22,6 +22,11 @@ const BANK_CARD = {
   ownCard: { source: 'word', es: 'el banco', prompt: 'bank' },
 };
 
+const MATURE_CARD_DRAFTS = [
+  { type: 'cardAdded', cardId: 'perro', localDate: '2020-01-01' },
+  { type: 'cardGraded', cardId: 'perro', grade: 'good', localDate: '2020-01-01' },
+  { type: 'cardGraded', cardId: 'perro', grade: 'good', localDate: '2020-01-04' },
+];
 const createCardDrafts = (count) =>
   listItems('A1')
     .slice(0, count)
@@ -145,16 +150,24 @@ it('removes a card', async () => {
 });
 
 it('checks what was typed into the gap of a mature card', async () => {
-  await startReview([
-    { type: 'cardAdded', cardId: 'perro', localDate: '2020-01-01' },
-    { type: 'cardGraded', cardId: 'perro', grade: 'good', localDate: '2020-01-01' },
-    { type: 'cardGraded', cardId: 'perro', grade: 'good', localDate: '2020-01-04' },
-  ]);
+  await startReview(MATURE_CARD_DRAFTS);
 
   await typeText('Your answer', 'perro');
   await pressControl('Check');
 
   expect(screen.getByText('Correct')).toBeOnTheScreen();
+});
+
+it('discards the typed answer when an undo returns to an empty gap', async () => {
+  await startReview([...MATURE_CARD_DRAFTS, BANK_CARD]);
+  await typeText('Your answer', 'perro');
+  await pressControl('Check');
+  await pressControl(/^Good/);
+  await pressControl('Show answer');
+
+  await pressControl('Undo last grade');
+
+  expect(screen.getByRole('button', { name: 'Show answer' })).toBeOnTheScreen();
 });
 
 it('edits an own card', async () => {
