@@ -52,7 +52,7 @@ it('pauses a session when the learner starts another session', async () => {
 
 it("keeps the coach's last turn when its repetition is interrupted", async () => {
   const { server, client, id, socket, getSession } = await startSession([]);
-  server.speech.synthesizeSpeech = async (_text, signal) => void (await once(signal, 'abort'));
+  server.speech.synthesizeSpeech = async (_text, { signal }) => void (await once(signal, 'abort'));
   const resumedSocket = await openReadySocket(server, client, liveSocket, { sessionId: id, uiLang: 'en' });
 
   resumedSocket.sendMessage({ type: 'end' });
