@@ -1,8 +1,10 @@
+import type { Session } from '@coach/contract';
 import { screen, waitFor } from 'expo-router/testing-library';
 import { openRoute, pressControl, renderSignedInApp } from './app';
+import type { TestDevice } from './createTestDevice';
 import { server } from './server';
 
-export async function startScenario(session, testDevice?) {
+export async function startScenario(session: Session, testDevice?: TestDevice) {
   const device = await renderSignedInApp(session, testDevice);
   await openRoute('/live/scenario/scenario-restaurant-order');
   await pressControl('Start talking');
@@ -15,14 +17,14 @@ export async function takeTurn() {
   await screen.findByText('Your turn');
 }
 
-export async function speakTurn(device, seconds: number, silenceSeconds = 1) {
+export async function speakTurn(device: TestDevice, seconds: number, silenceSeconds = 1) {
   await takeTurn();
   await device.microphone.emitSpeech(seconds);
   await device.microphone.emitSilence(silenceSeconds);
 }
 
 /** Lets each of the examiner's clips end, and answers each question, until the session is over. */
-export async function answerExaminer(device) {
+export async function answerExaminer(device: TestDevice) {
   for (;;) {
     await waitFor(() => {
       device.player.playbacks.forEach(({ finish }) => finish());
@@ -39,7 +41,7 @@ export async function answerExaminer(device) {
 }
 
 /** Says one utterance into the speaking control. The server recognizes it as transcript. */
-export async function speakUtterance({ microphone }, transcript: string, buttonLabel = 'Tap and speak') {
+export async function speakUtterance({ microphone }: TestDevice, transcript: string, buttonLabel = 'Tap and speak') {
   await screen.findByText(buttonLabel);
   await server.commands.setTranscript(transcript);
   await pressControl(buttonLabel);

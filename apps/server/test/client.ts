@@ -4,15 +4,24 @@ import {
   connectSocket,
   endpoints,
   type Chunk,
+  type ClientMessage,
+  type Endpoints,
   type JsonEndpoint,
   type Output,
   type RequestInput,
+  type ServerMessage,
+  type SocketConnection,
+  type SocketEndpoint,
   type StreamEndpoint,
 } from '@coach/contract';
 import { getPurchaseKind } from '@coach/domain';
 import * as v from 'valibot';
-import { WebSocket } from 'ws';
+import { WebSocket as NodeWebSocket } from 'ws';
 import { TEST_CARD_STORE } from '../dev/payments.fake';
+import type { TestServer } from './startTestServer';
+
+// ws implements the part of the standard WebSocket that connectSocket uses.
+const WebSocket = NodeWebSocket as unknown as typeof globalThis.WebSocket;
 
 interface ServerAddress {
   url: string;
@@ -29,8 +38,8 @@ export type TestClient = {
 async function callEndpoint(
   { url, fetch = globalThis.fetch }: ServerAddress,
   token: string | undefined,
-  endpoint,
-  input,
+  endpoint: Endpoints[string],
+  input: Record<string, string>,
 ) {
   const isGet = endpoint.method === 'GET';
   const response = await fetch(`${url}${endpoint.path}${isGet ? `?${new URLSearchParams(input)}` : ''}`, {
@@ -39,9 +48,9 @@ async function callEndpoint(
     body: isGet ? undefined : JSON.stringify(input),
   });
   if (!response.ok) throw new ApiError((await response.json()).error.code);
-  if (endpoint.contentType === 'application/json') return response.json();
-  if (endpoint.contentType) return Buffer.from(await response.arrayBuffer());
-  if (endpoint.output) return v.parse(endpoint.output, await response.json());
+  if ('contentType' in endpoint)
+    return endpoint.contentType === 'application/json' ? response.json() : Buffer.from(await response.arrayBuffer());
+  if ('output' in endpoint) return v.parse(endpoint.output, await response.json());
   const lines = (await response.text()).trim().split('\n');
   return lines.map((line) => JSON.parse(line));
 }
@@ -56,15 +65,15 @@ export function createClient(server: ServerAddress, token?: string): TestClient 
   ) as TestClient;
 }
 
-export async function signIn(server, email = 'learner@example.com') {
+export async function signIn(server: TestServer, email = 'learner@example.com') {
   await createClient(server).requestSignInCode({ email });
-  const session = await createClient(server).verifySignInCode({ email, code: server.mailer.getLastCode(email) });
+  const session = await createClient(server).verifySignInCode({ email, code: server.mailer.getLastCode(email) ?? '' });
   return { ...createClient(server, session.token), ...session };
 }
 
 /** Runs request in parallel and counts the outcomes by error code, with "ok" for success. */
 export async function countOutcomes(requestCount: number, request: (index: number) => Promise<unknown>) {
-  const counts = {};
+  const counts: Record<string, number> = {};
   for (const result of await Promise.allSettled(Array.from({ length: requestCount }, (_, index) => request(index)))) {
     const outcome = result.status === 'fulfilled' ? 'ok' : result.reason.code;
     counts[outcome] = (counts[outcome] ?? 0) + 1;
@@ -82,14 +91,19 @@ export function createTestCardReceipt(accountId: string, productId: string, paid
 }
 
 /** Connects as the app does. messages and binaries fill as frames arrive, and closePromise resolves to the error, if any. */
-export function openSocket({ url }, token: string, endpoint, input = {}) {
-  const messages = [];
-  const binaries = [];
-  let connection;
-  const closePromise = new Promise((onClose) => {
+export function openSocket<E extends SocketEndpoint>(
+  { url }: ServerAddress,
+  token: string,
+  endpoint: E,
+  input: v.InferInput<E['input']> = {},
+) {
+  const messages: ServerMessage<E>[] = [];
+  const binaries: Uint8Array[] = [];
+  let connection!: SocketConnection<ClientMessage<E>>;
+  const closePromise = new Promise<Error | undefined>((onClose) => {
     const listeners = {
-      onMessage: (message) => messages.push(message),
-      onBinary: (bytes) => binaries.push(bytes),
+      onMessage: (message: ServerMessage<E>) => messages.push(message),
+      onBinary: (bytes: Uint8Array) => binaries.push(bytes),
       onClose,
     };
     connection = connectSocket({ apiUrl: url, WebSocket, token }, endpoint, input, listeners);

@@ -1,5 +1,11 @@
-import { inject, onTestFinished } from 'vitest';
-import { startServerOnPooledDatabase } from './startTestServer';
+import { afterAll, beforeAll, inject, onTestFinished } from 'vitest';
+import { startServerOnPooledDatabase, type TestServer } from './startTestServer';
+
+declare module 'vitest' {
+  interface ProvidedContext {
+    templateName: string;
+  }
+}
 
 export function startPooledServer(overrides = {}) {
   return startServerOnPooledDatabase(inject('templateName'), overrides);
@@ -9,5 +15,13 @@ export function startPooledServer(overrides = {}) {
 export async function createTestServer(overrides = {}) {
   const server = await startPooledServer(overrides);
   onTestFinished(server.stop);
+  return server;
+}
+
+/** One server for the tests of a file. Each test makes its own class and accounts. */
+export function setUpSharedServer(): TestServer {
+  const server = {} as TestServer;
+  beforeAll(async () => void Object.assign(server, await startPooledServer()));
+  afterAll(() => server.stop());
   return server;
 }

@@ -25,7 +25,8 @@ const getCleanupPool = memoize((databaseName: string) => {
 
 /** Returns the name of an empty clone of templateName that nothing else uses until it is released. */
 export async function acquireDatabase(templateName: string) {
-  if (idleDatabaseNames.length > 0) return idleDatabaseNames.pop();
+  const idleDatabaseName = idleDatabaseNames.pop();
+  if (idleDatabaseName) return idleDatabaseName;
 
   const databaseName = `${templateName}_${randomBytes(6).toString('hex')}`;
   await createDatabase(databaseName, templateName);

@@ -1,5 +1,9 @@
 import { ApiError } from '@coach/contract';
 import sharp from 'sharp';
+import type { ModelRequest } from '../src/adapters/aiModel/aiModel';
+import type { MailMessage } from '../src/adapters/mailer/mailer';
+import type { PushMessage } from '../src/adapters/notifier/notifier';
+import type { WorkQueue } from '../src/workQueue';
 
 /** With no startTime it follows the system clock, offset by what was advanced. */
 export function createFakeClock(startTime?: string) {
@@ -12,20 +16,20 @@ export function createFakeClock(startTime?: string) {
 }
 
 export function createFakeMailer() {
-  const sentMessages = [];
+  const sentMessages: MailMessage[] = [];
   return {
     sentMessages,
-    sendMail: async (message) => void sentMessages.push(message),
-    getLastCode: (email: string) => sentMessages.findLast(({ to }) => to === email)?.text.match(/\d{6,}/)[0],
+    sendMail: async (message: MailMessage) => void sentMessages.push(message),
+    getLastCode: (email: string) => sentMessages.findLast(({ to }) => to === email)?.text.match(/\d{6,}/)?.[0],
   };
 }
 
 /** jsonReplies holds the structured reply for each task. */
-export function createFakeModel(reply = '¡Muy bien! ¿Y tú?', jsonReplies = {}) {
+export function createFakeModel(reply = '¡Muy bien! ¿Y tú?', jsonReplies: Record<string, object> = {}) {
   const model = {
-    requests: [],
+    requests: [] as ModelRequest[],
     isFailing: false,
-    async *streamText(request) {
+    async *streamText(request: ModelRequest) {
       model.requests.push(request);
       if (model.isFailing) throw new ApiError('coach_unavailable');
       yield* request.jsonSchema ? [JSON.stringify(jsonReplies[request.task] ?? {})] : reply.split(/(?= )/);
@@ -51,10 +55,10 @@ export function createFakeImageGen() {
 }
 
 export function createFakeNotifier() {
-  const sentMessages = [];
+  const sentMessages: PushMessage[] = [];
   return {
     sentMessages,
-    async sendMessages(messages) {
+    async sendMessages(messages: PushMessage[]) {
       sentMessages.push(...messages);
       return [];
     },
@@ -63,8 +67,8 @@ export function createFakeNotifier() {
 }
 
 /** Starts a task that holds one slot of queue until the returned function is called. */
-export function occupySlot(queue, options = {}) {
-  let releaseSlot;
-  void queue.runTask(() => new Promise((resolve) => (releaseSlot = resolve)), { kind: 'task', ...options });
+export function occupySlot(queue: WorkQueue, options: { userId?: string } = {}) {
+  let releaseSlot: () => void;
+  void queue.runTask(() => new Promise<void>((resolve) => (releaseSlot = resolve)), { kind: 'task', ...options });
   return () => releaseSlot();
 }

@@ -36,7 +36,10 @@ export async function startServerWithCommands(templateName: string) {
     listUserRows: (userId: string) => json(writeExportDocument(server.database, userId)),
     advanceDays: (dayCount: number) => server.clock.advanceDays(dayCount),
     publishSampleNews: () =>
-      refreshNewsJob.run({ ...server, clock: systemClock, newsFeeds: [sampleNewsFeed], aiModel: createStandInModel() }),
+      refreshNewsJob.run(
+        { ...server, clock: systemClock, newsFeeds: [sampleNewsFeed], aiModel: createStandInModel() },
+        {},
+      ),
     setTranscript: (line: string) => void Object.assign(server.transcriber, createScriptedTranscriber([line])),
     switchToStandInModel: () => void Object.assign(server.aiModel, createStandInModel()),
     setModelFailing: (isFailing: boolean) => (server.aiModel.isFailing = isFailing),

@@ -27,7 +27,7 @@ const DEFAULT_SCRIPT = [
 
 /** Starts the real server on loopback, with fakes for outside services. */
 export async function startServerOnDatabase(databaseUrl: string, overrides = {}) {
-  const logLines = [];
+  const logLines: string[] = [];
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
   const dependencies = {
     database: connectDatabase(databaseUrl, logger),
@@ -66,7 +66,9 @@ export async function startServerOnDatabase(databaseUrl: string, overrides = {})
   return { ...dependencies, url, logLines, stop, inject: server.inject.bind(server) };
 }
 
-async function startServerOwningDatabase(databaseName: string, overrides) {
+export type TestServer = Awaited<ReturnType<typeof startServerOnDatabase>>;
+
+async function startServerOwningDatabase(databaseName: string, overrides: object) {
   const server = await startServerOnDatabase(getDatabaseUrl(databaseName), overrides);
   return { ...server, stop: () => server.stop().then(() => dropDatabase(databaseName)) };
 }

@@ -2,7 +2,8 @@ import type { Endpoint, Session } from '@coach/contract';
 import axe from 'axe-core';
 import { chromium, type Browser, type BrowserContextOptions, type Page } from 'playwright-core';
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
-import { createClassWithStudent, QUESTIONS, setUpSharedServer } from '../../server/test/classes';
+import { createClassWithStudent, QUESTIONS } from '../../server/test/classes';
+import { setUpSharedServer } from '../../server/test/createTestServer';
 import { findChromium } from '../../server/test/findChromium';
 import { createStudent } from '../../server/test/fixtures';
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
-import { waitUntil } from '../../test/classes';
 import { createTestServer } from '../../test/createTestServer';
+import { waitUntil } from '../../test/polling';
 import { migrateDatabase } from './migrate';
 
 async function listAwaitedLockTypes({ database }) {

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { createClassWithStudent, setUpSharedServer } from '../../../test/classes';
-import { createTestServer } from '../../../test/createTestServer';
+import { createClassWithStudent } from '../../../test/classes';
+import { createTestServer, setUpSharedServer } from '../../../test/createTestServer';
 import { createLearner, insertSubscription } from '../../../test/fixtures';
 import defaultAds from './defaultAds.json';
 import { insertAd } from './queries';

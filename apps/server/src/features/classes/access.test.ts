@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { classEndpoints, classSocket, gameSocket } from '@coach/contract';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { createClassWithStudent, openReadySocket, QUESTIONS, setUpSharedServer } from '../../../test/classes';
+import { createClassWithStudent, QUESTIONS } from '../../../test/classes';
 import { createClient, openSocket } from '../../../test/client';
+import { setUpSharedServer } from '../../../test/createTestServer';
 import { createTestImage } from '../../../test/fakes';
 import { createLearner, createStudent } from '../../../test/fixtures';
+import { openReadySocket } from '../../../test/polling';
 import { ROLE_PLAY_CARD } from '../../../test/rolePlayCard';
 
 const ROUTES_WITHOUT_CLASS = ['listAds', 'getMyClass', 'joinClass', 'getCourseCatalog', 'listClasses', 'createClass'];

@@ -1,7 +1,8 @@
 // A create request that repeats a stored id, as the studio sends after a lost response and an edit.
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
-import { createClassWithStudent, QUESTIONS, setUpSharedServer } from '../../../test/classes';
+import { createClassWithStudent, QUESTIONS } from '../../../test/classes';
+import { setUpSharedServer } from '../../../test/createTestServer';
 import { createSchoolClass } from '../../../test/fixtures';
 
 const server = setUpSharedServer();

@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import { liveSocket } from '@coach/contract';
 import { expect, it } from 'vitest';
 import { createScriptedTranscriber } from '../../../dev/transcriber.fake';
-import { openReadySocket } from '../../../test/classes';
 import { openSocket, signIn } from '../../../test/client';
 import { connectToSession, startSession } from '../../../test/liveClient';
+import { openReadySocket } from '../../../test/polling';
 import { startServerOnDatabase } from '../../../test/startTestServer';
 import { failAbandonedSessionsJob } from './job';
 

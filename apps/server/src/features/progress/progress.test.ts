@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import { createEvent } from '../../../../../packages/domain/test/events';
-import { setUpSharedServer, waitUntil } from '../../../test/classes';
+import { setUpSharedServer } from '../../../test/createTestServer';
 import { createLearner } from '../../../test/fixtures';
+import { waitUntil } from '../../../test/polling';
 import { lockUser } from '../../database/lockUser';
 import { loadProgress, loadProgressByUserId, recordEvents } from './service';
 

@@ -1,7 +1,7 @@
 import { gameSocket } from '@coach/contract';
 import { describe, expect, it } from 'vitest';
-import { openReadySocket, waitUntil } from '../../../../server/test/classes';
 import { createStudent } from '../../../../server/test/fixtures';
+import { openReadySocket, waitUntil } from '../../../../server/test/polling';
 import { clickButton, listAccessibilityViolations, setUpStudio } from '../../../test/browser';
 
 const { server, openClass, openClassWithResults } = setUpStudio();

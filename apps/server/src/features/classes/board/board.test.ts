@@ -2,8 +2,10 @@ import { classSocket, createApiClient, MAX_POST_LENGTH, subscribeToSocket } from
 import { sql } from 'kysely';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
-import { createClassWithStudent, openReadySocket, setUpSharedServer, waitUntil } from '../../../../test/classes';
+import { createClassWithStudent } from '../../../../test/classes';
+import { setUpSharedServer } from '../../../../test/createTestServer';
 import { createTestImage } from '../../../../test/fakes';
+import { openReadySocket, waitUntil } from '../../../../test/polling';
 
 const server = setUpSharedServer();
 

@@ -2,14 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { gameSocket } from '@coach/contract';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import {
-  createClassWithStudent,
-  openReadySocket,
-  QUESTIONS,
-  setUpSharedServer,
-  waitUntil,
-} from '../../../../test/classes';
+import { createClassWithStudent, QUESTIONS } from '../../../../test/classes';
+import { setUpSharedServer } from '../../../../test/createTestServer';
 import { createStudent } from '../../../../test/fixtures';
+import { openReadySocket, waitUntil } from '../../../../test/polling';
 import { computePoints, rankByPoints } from './rules';
 
 const server = setUpSharedServer();

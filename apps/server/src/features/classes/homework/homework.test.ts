@@ -2,9 +2,11 @@ import { listExamQuestions, listExamTopics, listUnits } from '@coach/content';
 import { classSocket, isHandedInLate, MAX_HOMEWORK_ANSWER_COUNT } from '@coach/contract';
 import { describe, expect, it } from 'vitest';
 import { createEvent } from '../../../../../../packages/domain/test/events';
-import { createClassWithStudent, openReadySocket, setUpSharedServer, waitUntil } from '../../../../test/classes';
+import { createClassWithStudent } from '../../../../test/classes';
+import { setUpSharedServer } from '../../../../test/createTestServer';
 import { answerExamQuestion, typeExamAnswers } from '../../../../test/examAnswers';
 import { createLearner, createSchoolClass, createStudent } from '../../../../test/fixtures';
+import { openReadySocket, waitUntil } from '../../../../test/polling';
 
 const server = setUpSharedServer();
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { createClassWithStudent, setUpSharedServer } from '../../../../test/classes';
+import { createClassWithStudent } from '../../../../test/classes';
 import { countOutcomes } from '../../../../test/client';
-import { createTestServer } from '../../../../test/createTestServer';
+import { createTestServer, setUpSharedServer } from '../../../../test/createTestServer';
 import {
   createLearner,
   createSchoolClass,

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
-import { createClassWithStudent, setUpSharedServer } from '../../../../test/classes';
+import { createClassWithStudent } from '../../../../test/classes';
+import { setUpSharedServer } from '../../../../test/createTestServer';
 import { createSchoolClass, createStudent } from '../../../../test/fixtures';
 
 const server = setUpSharedServer();

@@ -1,7 +1,8 @@
 import { listTopics } from '@coach/content';
 import { getVerbForms, PERSONS } from '@coach/spanish';
 import { describe, expect, it } from 'vitest';
-import { createClassWithStudent, QUESTIONS, setUpSharedServer } from '../../../../test/classes';
+import { createClassWithStudent, QUESTIONS } from '../../../../test/classes';
+import { setUpSharedServer } from '../../../../test/createTestServer';
 import { loadProgress } from '../../progress/service';
 
 const server = setUpSharedServer();

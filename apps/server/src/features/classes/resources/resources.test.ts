@@ -1,6 +1,7 @@
 import { MAX_UPLOAD_BYTES } from '@coach/contract';
 import { expect, it } from 'vitest';
-import { createClassWithStudent, setUpSharedServer } from '../../../../test/classes';
+import { createClassWithStudent } from '../../../../test/classes';
+import { setUpSharedServer } from '../../../../test/createTestServer';
 
 const server = setUpSharedServer();
 const createWords = (length) =>

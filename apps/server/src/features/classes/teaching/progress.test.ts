@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
 import { createEvent } from '../../../../../../packages/domain/test/events';
-import { createClassWithStudent, setUpSharedServer } from '../../../../test/classes';
+import { createClassWithStudent } from '../../../../test/classes';
 import { createChatMessage } from '../../../../test/client';
+import { setUpSharedServer } from '../../../../test/createTestServer';
 
 const server = setUpSharedServer();
 const createActivity = (localDate) => createEvent(localDate, { type: 'activityFinished', kind: 'review' });
