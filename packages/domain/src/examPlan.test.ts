@@ -42,11 +42,11 @@ it("keeps today's task once it is done", () => {
   expect(listTodaysIds(createPlan(70, { 0: [TODAY] }))).toEqual(['part-0']);
 });
 
-it('moves on the day after', () => {
+it('plans the next part on the day after a visit', () => {
   expect(listTodaysIds(createPlan(69, { 0: ['2027-01-10'] }))).toEqual(['part-1']);
 });
 
-it('makes up for missed days with more tasks', () => {
+it('plans more tasks after missed days', () => {
   expect(listTodaysIds(createPlan(65, { 0: ['2027-01-06'] }))).toEqual(['part-1', 'part-2']);
 });
 

@@ -2,6 +2,7 @@ import { endpoints, createApiClient } from '@coach/contract';
 import { computeStreak } from '@coach/domain';
 import fc from 'fast-check';
 import { eventDraftArbitrary } from '../../../../packages/domain/test/events';
+import { createEmail } from '@test/accounts';
 import { createTestDevice } from '@test/createTestDevice';
 import { server, setUpServer } from '@test/server';
 import { findCards } from './cards';
@@ -13,7 +14,7 @@ import { syncStore } from './sync';
 
 setUpServer();
 
-const createSession = () => server.commands.signIn(`${createTestDevice().createId()}@example.com`);
+const createSession = () => server.commands.signIn(createEmail());
 const readState = ({ store }) => ({
   progress: readProgress(store),
   cards: new Set(findCards(store, ['perro', 'casa'])),

@@ -8,7 +8,7 @@ import { setUpServer } from '@test/server';
 
 setUpServer();
 
-it('stops when another clip starts', async () => {
+it('stops a clip when another starts', async () => {
   const device = await openScreen('/item/perro');
 
   await pressControl('Play');
@@ -17,7 +17,7 @@ it('stops when another clip starts', async () => {
   expect(device.player.playbacks.map(({ signal }) => signal.aborted)).toEqual([true, false]);
 });
 
-it('stops when the screen is left', async () => {
+it('stops a clip when its screen is left', async () => {
   const device = await openScreen('/item/perro');
   await pressControl('Play slowly');
 

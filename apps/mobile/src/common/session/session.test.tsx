@@ -58,7 +58,7 @@ describe('a deleted account', () => {
 });
 
 describe('an account made after the backup that the server restores', () => {
-  async function loseAccount() {
+  async function restoreEarlierBackup() {
     await server.commands.backUpDatabase();
     const session = await createAccount([CARD]);
     const device = await renderSignedInApp(session);
@@ -69,13 +69,13 @@ describe('an account made after the backup that the server restores', () => {
   }
 
   it('stays on the phone', async () => {
-    const { session, device } = await loseAccount();
+    const { session, device } = await restoreEarlierBackup();
 
     expect([...device.databases.keys()]).toContain(`learner-${session.userId}.db`);
   });
 
   it('returns to the server under its new user id', async () => {
-    const { session } = await loseAccount();
+    const { session } = await restoreEarlierBackup();
 
     await signInWithCode(session.email);
 

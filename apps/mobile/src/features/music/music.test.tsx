@@ -13,6 +13,7 @@ it("adds a song's words to review", async () => {
   await pressControl('Add to review');
   await openRoute('/item/primavera');
 
+  expect(screen.getByText('In your review')).toBeOnTheScreen();
   expect(screen.queryByText('Add to review')).toBeNull();
 });
 

@@ -7,7 +7,7 @@ import { createFakeModel } from '../../../test/fakes';
 
 const TEXT = 'Vivo en Cork con mis dos hermanos. Me gusta mi casa. Tengo un bicicleta.';
 
-async function setUp(original = 'Me gusta', replacement = 'Además, me encanta') {
+async function setUpImprovement(original = 'Me gusta', replacement = 'Además, me encanta') {
   const reply = { suggestions: [{ original, replacement, kind: 'connector' }] };
   const client = await signIn(await createTestServer({ aiModel: createFakeModel('', { examImprovement: reply }) }));
   const request = { id: randomUUID(), questionId: 'exam-home-01', uiLang: 'en' };
@@ -18,7 +18,7 @@ async function setUp(original = 'Me gusta', replacement = 'Además, me encanta')
 }
 
 it("offers the model's change and the checker's correction", async () => {
-  const { improveAnswer } = await setUp();
+  const { improveAnswer } = await setUpImprovement();
 
   const { text, changes } = await improveAnswer();
 
@@ -28,13 +28,13 @@ it("offers the model's change and the checker's correction", async () => {
 });
 
 it('offers no fix that is a guess', async () => {
-  const { improveAnswer } = await setUp();
+  const { improveAnswer } = await setUpImprovement();
 
   expect((await improveAnswer('Me gusta mi casa. Los libro.')).changes).toMatchObject([{ kind: 'connector' }]);
 });
 
 it('finds the quoted words after a longer word that holds them', async () => {
-  const { improveAnswer } = await setUp('casa', 'casa nueva');
+  const { improveAnswer } = await setUpImprovement('casa', 'casa nueva');
 
   const { text, changes } = await improveAnswer('Me gustan las casas y vivo en una casa.');
 
@@ -42,7 +42,7 @@ it('finds the quoted words after a longer word that holds them', async () => {
 });
 
 it('charges a repeated request once', async () => {
-  const { improveAnswer, countInteractions } = await setUp();
+  const { improveAnswer, countInteractions } = await setUpImprovement();
 
   await improveAnswer();
   await improveAnswer();
@@ -60,13 +60,13 @@ it.each([
   ['quotes other text', 'mi piso', 'mi casa'],
   ['splits a word', 'cas', 'mes'],
 ])('refuses a change that %s', async (_, original, replacement) => {
-  const { improveAnswer } = await setUp(original, replacement);
+  const { improveAnswer } = await setUpImprovement(original, replacement);
 
   await expect(improveAnswer()).rejects.toMatchObject({ code: 'coach_unavailable' });
 });
 
 it('charges nothing when no change is valid', async () => {
-  const { improveAnswer, countInteractions } = await setUp('en Cork', 'en Madrid');
+  const { improveAnswer, countInteractions } = await setUpImprovement('en Cork', 'en Madrid');
 
   await Promise.allSettled([improveAnswer()]);
 
@@ -74,7 +74,7 @@ it('charges nothing when no change is valid', async () => {
 });
 
 it('answers a disclosure with the support reply', async () => {
-  const { improveAnswer } = await setUp();
+  const { improveAnswer } = await setUpImprovement();
 
   expect(await improveAnswer('A veces quiero morirme.')).toMatchObject({
     changes: [],

@@ -15,7 +15,7 @@ it('keeps a thinking pause of 2 s inside one turn', async () => {
   ]);
 });
 
-it('cancels a reply that was started when the learner goes on', async () => {
+it('aborts a started reply when the learner resumes speaking', async () => {
   const { server, socket } = await startSession(['quiero sopa', 'y pan']);
 
   socket.sendAudio(600, 700, 600, 1200);
@@ -51,7 +51,7 @@ it.each([
   expect(server.aiModel.requests).toEqual([]);
 });
 
-it('keeps a breath of 800 ms between two sentences inside one turn', async () => {
+it('keeps a pause of 800 ms between two sentences inside one turn', async () => {
   const { socket } = await startSession(['quiero sopa', 'tengo mucha hambre']);
 
   socket.sendAudio(600, 800, 900, 1200);

@@ -43,7 +43,7 @@ it('publishes a retelling with its source, date and link', async () => {
   ]);
 });
 
-it("publishes the newspaper's own wording unchanged when the checker doubts it", async () => {
+it("publishes the newspaper's own wording unchanged when the checker flags it", async () => {
   const newsFeeds = [{ name: 'sport', fetchStories: async () => [{ ...STORY, summary: 'Marca el punta.' }] }];
 
   const { listStories } = await setUpNews({ newsFeeds, aiModel: createModel('Hoy juega el punta.') });

@@ -29,7 +29,7 @@ describe('writing', () => {
     ).toBeGreaterThanOrEqual(90);
   });
 
-  it('shows that only its length holds a faultless short text back', async () => {
+  it('scores a correct short text at 100 on every part but length', async () => {
     const client = await signIn(await createTestServer());
 
     const [{ result }] = await client.submitWriting(createWriting(SHORT_TEXT));

@@ -79,13 +79,13 @@ describe('the button that advances a game', () => {
 
 it('asks before a new lobby ends a running game', async () => {
   const page = await openClassWithResults('play');
-  const questions = [];
-  page.on('dialog', (dialog) => questions.push(dialog.message()) && dialog.dismiss());
+  const dialogMessages = [];
+  page.on('dialog', (dialog) => dialogMessages.push(dialog.message()) && dialog.dismiss());
   await page.getByRole('combobox', { name: 'Ask about' }).selectOption('Presente');
 
   await clickButton(page, 'Open lobby');
 
-  expect(questions).toEqual([expect.stringContaining('“Week 1” is still running')]);
+  expect(dialogMessages).toEqual([expect.stringContaining('“Week 1” is still running')]);
 });
 
 it('passes axe on Play in the light theme', async () => {

@@ -74,7 +74,7 @@ it('discards the recording in progress when the mock starts from the beginning',
   expect(screen.getByText('Tap and speak')).toBeOnTheScreen();
 });
 
-it('stops recording when the clock runs out', async () => {
+it('stops recording at the time limit', async () => {
   const device = await openScreen('/exam/practice?kind=rolePlay&id=role-play-accommodation');
   await pressControl('Tap and speak');
   await screen.findByText('Listening. Tap to stop');
@@ -90,7 +90,7 @@ it('asks again after a recording of under 1.5 seconds', async () => {
   expect(await screen.findByText(/too short/)).toBeOnTheScreen();
 });
 
-it('acts a card that the learner typed in', async () => {
+it('runs a role-play from a card that the learner typed in', async () => {
   const device = await openScreen('/exam/card');
   await typeText('Title', 'Airport');
   fireEvent.changeText(screen.getAllByLabelText('The examiner says')[0], TURN.examiner);

@@ -4,7 +4,7 @@ import { hasClass, isContentWord, type Question, type Span, type Token } from '.
 import { overlapsRange, SPANISH_CUE_CLASSES, type WordClass } from './wordClasses';
 
 /** About what one weak cue gives the span right beside it. */
-const MIN_POINTING_SCORE = 2.5;
+const MIN_MENTION_CUE_SCORE = 2.5;
 
 const FUNCTION_WORD_CLASSES: WordClass[] = ['functionWords', 'articles', 'verbMarkers'];
 
@@ -124,11 +124,11 @@ export function followsVerbMarker({ startIndex, tokens: [firstToken] }: Span, { 
   return !firstToken?.startsClause && hasClass(tokens[startIndex - 1], 'verbMarkers');
 }
 
-/** Whether the wording sets span apart from its sentence, so that it may be Spanish although it looks English. */
-export function isSetApart(span: Span, question: Question): boolean {
+/** Whether the wording marks span as mentioned, not used, so that it may be Spanish although it looks English. */
+export function isMarkedAsMention(span: Span, question: Question): boolean {
   const cueScore = scoreCues(span, question, [...SPANISH_CUE_CLASSES, 'namingCues', 'reportCues']);
   const completesCue = endsClause(span, question) && hasClass(findPreviousToken(span, question), ...CUE_CLASSES);
-  return isQuoted(span) || hasAlternativeArticles(span, question) || completesCue || cueScore >= MIN_POINTING_SCORE;
+  return isQuoted(span) || hasAlternativeArticles(span, question) || completesCue || cueScore >= MIN_MENTION_CUE_SCORE;
 }
 
 /** Whether two spans are asked about together: both are quoted, or a conjunction joins them. */

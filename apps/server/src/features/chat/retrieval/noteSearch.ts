@@ -60,8 +60,8 @@ function listUsedKeywords({ phrases }: SearchResult, { text }: NoteQuery): strin
 }
 
 /**
- * A note must match by title or keyword. A question of framing words alone needs two keywords: "muy o mucho". One for a
- * meaning needs a whole keyword, since "cuenta" is not "darse cuenta de que".
+ * A note must match by title or keyword. A question of framing words alone needs two keywords: "muy o mucho".
+ * A question about a meaning needs a whole keyword, since "cuenta" is not "darse cuenta de que".
  */
 function isRelevant(result: SearchResult, query: NoteQuery): boolean {
   const keywords = listUsedKeywords(result, query);

@@ -2,7 +2,7 @@ import { censorWord, getFrequencyBand, type MeaningLang, type Word } from '@coac
 import type { UiLang } from '@coach/domain';
 import { normalizeForSearch } from '@coach/spanish';
 import { rateTranslationRequest } from './cues';
-import { areCoordinated, followsVerbMarker, hasAlternativeArticles, isSetApart, scoreContext } from './evidence';
+import { areCoordinated, followsVerbMarker, hasAlternativeArticles, isMarkedAsMention, scoreContext } from './evidence';
 import { isContentWord, isWordOf, type Question, type Span } from './question';
 import { findSpanishWords, findTranslations, isInDictionary, listRespellings } from './wordSearch';
 
@@ -89,7 +89,7 @@ function readText(text: string, span: Span, question: Question, uiLang: UiLang):
   const isSpanish =
     spanish.words.length > 0 &&
     !prefersMeaning &&
-    (looksSpanish || (!requestsTranslation && isSetApart(span, question)));
+    (looksSpanish || (!requestsTranslation && isMarkedAsMention(span, question)));
   return isSpanish ? spanish : meaning;
 }
 
