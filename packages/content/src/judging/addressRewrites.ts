@@ -1,11 +1,15 @@
 import { attachPronouns, type PersonOrVos, type VerbReading } from '@coach/spanish';
 import addressForms from '../../data/language/addressForms.json';
 import grammarWords from '../../data/language/grammarWords.json';
+import { startsAdverbial } from './adverbials';
+import { findGender, findOppositeGender, isCopula } from './agreement';
 import { getBareForm } from './inflection';
 import {
   findInPrompt,
+  findMainVerbIndex,
   isFormOfClass,
   isInClass,
+  isOnlyVerb,
   listFiniteReadings,
   listPartsOfSpeech,
   listVerbReadings,
@@ -30,8 +34,7 @@ function canBeImperative(words: string[], index: number, key: SentenceKey): bool
 }
 
 function isOnlyImperative(word: string | undefined): boolean {
-  const isOnlyVerb = listPartsOfSpeech(word).every((partOfSpeech) => partOfSpeech === 'verb');
-  return isOnlyVerb && listVerbReadings(word).every(({ tense }) => tense === 'imperativeAffirmative');
+  return isOnlyVerb(word) && listVerbReadings(word).every(({ tense }) => tense === 'imperativeAffirmative');
 }
 
 /** Many plurals are also tú forms: casas, notas. Such a word is a verb only after a word that introduces one. */
@@ -57,6 +60,48 @@ function findTuReading(words: string[], index: number, key: SentenceKey): VerbRe
   );
 }
 
+function refersToListener(word: string): boolean {
+  return (
+    isInClass(word, 'informalPronouns') ||
+    listVerbReadings(word).some(({ pronouns }) => pronouns.includes(grammarWords.youClitic))
+  );
+}
+
+function startsObject(words: string[], index: number): boolean {
+  const isAdverb = words[index] === grammarWords.much || startsAdverbial(words, index);
+  return isInClass(words[index], 'articles', 'determiners') && !isAdverb;
+}
+
+/** Whether te, at index or attached to the verb at index, is a direct object. */
+function isDirectObject(words: string[], index: number): boolean {
+  const verbIndex = findMainVerbIndex(words, words[index] === grammarWords.youClitic ? index + 1 : index);
+  return isFormOfClass(words[verbIndex], 'accusativeVerbs') && !startsObject(words, verbIndex + 1);
+}
+
+/** The pronoun or possessive at index in the form of address. Vuestro agrees with its noun, which tu does not show. */
+function convertPronoun(words: string[], index: number, address: AddressForm): string {
+  const [word = '', ...laterWords] = words.slice(index, index + 3);
+  const newWord = (address.words as Record<string, string>)[word];
+  if (!newWord) return word;
+  const gender = laterWords.map(findGender).find(Boolean) ?? (/as?$/.test(laterWords[0] ?? '') ? 'f' : 'm');
+  const isFeminine = isInClass(word, 'determiners') && gender === 'f';
+  return (isFeminine && findOppositeGender(newWord)) || newWord;
+}
+
+/** Whether the verb at index links its subject to an adjective or a noun, which then shows its number. */
+function hasPredicate(words: string[], index: number): boolean {
+  const verbIndex = findMainVerbIndex(words, index);
+  const precedesAdjunct = isInClass(words[verbIndex + 1], 'prepositions') || startsAdverbial(words, verbIndex + 1);
+  if (!isCopula(words[verbIndex]) || precedesAdjunct) return false;
+  const isAdjective = (word: string): boolean => listPartsOfSpeech(word).includes('adjective');
+  if (verbIndex === words.length - 1) return words.slice(-3, -1).some(isAdjective);
+
+  const laterWords = words.slice(verbIndex + 1, verbIndex + 3);
+  return isFormOfClass(words[verbIndex], 'linkingVerbs')
+    ? laterWords.some((word) => isAdjective(word) || listPartsOfSpeech(word)[0] === 'noun')
+    : laterWords.some(isAdjective) && !startsObject(words, verbIndex + 1);
+}
+
 function convertAddress(
   words: string[],
   tuReadings: (VerbReading | undefined)[],
@@ -64,18 +109,26 @@ function convertAddress(
   objectPronoun: string,
 ): string[] {
   const person = address.person as PersonOrVos;
-  const convertClitic = (clitic: string, isReflexive: boolean): string =>
-    clitic === grammarWords.youClitic ? (isReflexive ? address.reflexivePronoun : objectPronoun) : clitic;
+  function convertClitic(clitic: string, index: number, isReflexive: boolean): string {
+    if (clitic !== grammarWords.youClitic) return clitic;
+    if (isReflexive) return address.reflexivePronoun;
+    // The first object pronoun is the dative.
+    return isDirectObject(words, index) ? objectPronoun : (address.objectPronouns[0] ?? clitic);
+  }
 
   return words.map((word, index) => {
     if (word === grammarWords.youClitic)
-      return convertClitic(word, Boolean(tuReadings[isInClass(words[index + 1], 'clitics') ? index + 2 : index + 1]));
+      return convertClitic(
+        word,
+        index,
+        Boolean(tuReadings[isInClass(words[index + 1], 'clitics') ? index + 2 : index + 1]),
+      );
 
     const tuReading = tuReadings[index];
     const reading = tuReading
       ? { ...tuReading, person }
       : listVerbReadings(word).find(({ pronouns }) => pronouns.includes(grammarWords.youClitic));
-    if (!reading) return (address.words as Record<string, string>)[word] ?? word;
+    if (!reading || isInClass(word, 'nonVerbs')) return convertPronoun(words, index, address);
 
     const hasNoFiniteVerb = words.every((_, wordIndex) => listFiniteReadings(words, wordIndex).length === 0);
     const hasTuSubject =
@@ -83,7 +136,7 @@ function convertAddress(
       (hasNoFiniteVerb && !isInClass(reading.infinitive, 'accusativeVerbs'));
     // Before a second pronoun, le becomes se, which is also the reflexive.
     const clitics = reading.pronouns.map((clitic) =>
-      convertClitic(clitic, hasTuSubject || reading.pronouns.length > 1),
+      convertClitic(clitic, index, hasTuSubject || reading.pronouns.length > 1),
     );
     return attachPronouns(getBareForm(reading) || word, clitics, reading.person);
   });
@@ -93,20 +146,11 @@ function convertAddress(
 export function rewriteAddress(words: string[], key: SentenceKey): string[][] {
   if (!key.isAddressOpen) return [];
   const tuReadings = words.map((_, index) => findTuReading(words, index, key));
-  const hasPredicate = words.some(
-    (_, index) =>
-      isInClass(tuReadings[index]?.infinitive, 'copulas') &&
-      !isInClass(words[index + 1], 'prepositions') &&
-      words
-        .slice(index + 1, index + 3)
-        .some((word) => ['adjective', 'noun'].includes(listPartsOfSpeech(word)[0] ?? '')),
-  );
-  // The first object pronoun is the dative. The others replace te only where it is the direct object.
-  const hasDirectObjectTe = words.some(
-    (word, index) => isFormOfClass(word, 'accusativeVerbs') && !isInClass(words[index + 1], 'articles', 'determiners'),
-  );
+  if (!tuReadings.some(Boolean) && !words.some(refersToListener)) return [];
+  const isSingular = tuReadings.some((reading, index) => reading && hasPredicate(words, index));
+  const hasDirectObjectTe = words.some((word, index) => refersToListener(word) && isDirectObject(words, index));
   return addressForms
-    .filter(({ isPlural }) => !(isPlural && hasPredicate))
+    .filter(({ isPlural }) => !(isPlural && isSingular))
     .flatMap((address) =>
       address.objectPronouns
         .slice(0, hasDirectObjectTe ? undefined : 1)

@@ -48,11 +48,13 @@ export function findOppositeGender(word: string): string | undefined {
   return findOppositeForm(word, DETERMINER_PAIRS) ?? findOppositePersonNoun(word) ?? findOppositeAdjective(word);
 }
 
-/** The gender of a determiner, or of a noun that has only one. */
+/** The gender of a determiner, or of a noun that shows one. */
 export function findGender(word = ''): 'm' | 'f' | undefined {
   const pair = DETERMINER_PAIRS.find((forms) => forms.includes(word));
   if (pair) return pair[0] === word ? 'm' : 'f';
-  const gender = listGlosses(word)[0]?.entry.gender;
+  const { gender, es = '' } = listGlosses(word).find(({ entry }) => entry.partOfSpeech !== 'phrase')?.entry ?? {};
+  if (gender && listGenderPairs(es).some(([masculine, feminine]) => word === feminine && word !== masculine))
+    return 'f';
   return gender === 'mf' ? undefined : gender;
 }
 
@@ -78,11 +80,16 @@ function isInvariable(words: string[], index: number): boolean {
   );
 }
 
+function isFixedGenderNoun(word = ''): boolean {
+  return findGender(word) !== undefined && !findOppositeGender(word);
+}
+
 /** Whether the word at index looks like a modifier, but starts a noun phrase, a prepositional phrase or a clause. */
 function startsOtherPhrase(words: string[], index: number): boolean {
   const [word = '', nextWord] = words.slice(index);
   if (nextWord === undefined) return false;
-  if (findOppositeForm(word, DETERMINER_PAIRS)) return !findOppositeGender(nextWord);
+  if (findOppositeForm(word, DETERMINER_PAIRS))
+    return isInClass(word, 'prepositions') || !findOppositeGender(nextWord) || isFixedGenderNoun(words[index + 2]);
   const isCoordinatedVerb = words[index - 1] === grammarWords.and && listFiniteReadings(words, index).length > 0;
   return (isCoordinatedVerb || isInClass(word, 'prepositionHeads')) && isInClass(nextWord, 'prepositions', 'articles');
 }

@@ -1,4 +1,5 @@
 import { memoize, type TextSpan } from '@coach/domain';
+import grammarWords from '../../data/language/grammarWords.json';
 import { isInClass, listVerbIndexes, type SentenceKey } from './words';
 
 const listWordsBeforePunctuation = memoize(
@@ -14,7 +15,7 @@ export function precedesPunctuation(word: string | undefined, { wordings }: Sent
 function startsClause(words: string[], index: number, key: SentenceKey): boolean {
   const previousWord = words[index - 1];
   const followsConjunction = isInClass(previousWord, 'conjunctions');
-  if (!followsConjunction && !precedesPunctuation(previousWord, key)) return false;
+  if (!followsConjunction && !precedesPunctuation(previousWord?.split(' ').at(-1), key)) return false;
 
   const verbIndexes = listVerbIndexes(words);
   const nextVerbIndex = verbIndexes.find((verbIndex) => verbIndex >= index);
@@ -36,4 +37,15 @@ export function findClauseSpan(words: string[], gapIndex: number, key: SentenceK
 
 export function startsQuestion(words: string[], index: number): boolean {
   return isInClass(words[isInClass(words[index], 'prepositions') ? index + 1 : index], 'questionWords');
+}
+
+/** Nothing separates a question phrase from its verb, except after "por qué". */
+export function followsQuestionPhrase(words: string[], verbIndex: number): boolean {
+  const questionIndex = words
+    .slice(0, verbIndex)
+    .findLastIndex((word) => isInClass(word, 'questionWords', 'conjunctions'));
+  return (
+    isInClass(words[questionIndex], 'questionWords') &&
+    `${words[questionIndex - 1]} ${words[questionIndex]}` !== grammarWords.why
+  );
 }

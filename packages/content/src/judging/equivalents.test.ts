@@ -16,6 +16,9 @@ describe.each(['en', 'pt'])('with a prompt in %s', (lang) => {
   it.each([
     ['My aunt lives alone.', 'Mi tía vive sola.', 'Mi tía vive solamente.'],
     ['I have a lot of work.', 'Tengo mucho trabajo.', 'Tengo mucho empleo.'],
+    ['Put the oil on the table.', 'Pon el aceite en la mesa.', 'Mete el aceite en la mesa.'],
+    ["I'm staying at home.", 'Me quedo en casa.', 'Me alojo en casa.'],
+    ['What do you think of my plan?', '¿Qué piensas de mi plan?', '¿Qué crees de mi plan?'],
     ["It's worth it.", 'Vale la pena.', 'Cuesta la pena.'],
     ["I've just had a shower.", 'Acabo de ducharme.', 'Termino de ducharme.'],
   ])('rejects for "%s" (%s) the synonym of another sense in "%s"', (en, es, answer) => {
@@ -45,4 +48,38 @@ it.each([
   ["It's going to rain.", 'Va a llover.', 'Se va a llover.', false],
 ])('judges for "%s" (%s) the complement in "%s" as %s', (en, es, answer, expected) => {
   expect(isAccepted({ en, es }, answer)).toBe(expected);
+});
+
+it.each([
+  ['I chose the coat.', 'Elegí el abrigo.', 'Escogí el abrigo.', 'Escogé el abrigo.'],
+  ['This girl works here.', 'Esta chica trabaja aquí.', 'Esta muchacha trabaja aquí.', 'Este muchacha trabaja aquí.'],
+  ['They are in a hurry.', 'Tienen prisa.', 'Están apurados.', 'Están apurado.'],
+  ['I buy postcards.', 'Compro postales.', 'Compro tarjetas postales.', 'Compro tarjetas postal.'],
+  [
+    'My school was far.',
+    'Mi escuela estaba lejos.',
+    'Mi escuela se encontraba lejos.',
+    'Mi escuela me encontraba lejos.',
+  ],
+  [
+    'Add the vegetables last.',
+    'Añade las verduras al final.',
+    'Añade los vegetales al final.',
+    'Añade los vegetales a la final.',
+  ],
+])('inflects the synonym for "%s" (%s) as "%s", not as "%s"', (en, es, validAnswer, invalidAnswer) => {
+  expect(isAccepted({ en, es }, validAnswer)).toBe(true);
+  expect(isAccepted({ en, es }, invalidAnswer)).toBe(false);
+});
+
+it.each([
+  ['The metro is faster.', 'El metro es más rápido.', 'El metro es más rápidamente.'],
+  ['I had a happy childhood.', 'Tuve una infancia feliz.', 'Tuve una infancia contenta.'],
+  ["Maybe I'm wrong.", 'Quizá me equivoque.', 'A lo mejor me equivoque.'],
+  ["It's necessary to sign.", 'Es preciso firmar.', 'Es necesito firmar.'],
+  ['I need two eggs.', 'Me hacen falta dos huevos.', 'Me son necesario dos huevos.'],
+  ["I can't sleep.", 'No puedo dormir.', 'No puedo quedar dormido.'],
+  ['The party was a success.', 'La fiesta fue un éxito.', 'La fiesta marchó un éxito.'],
+])('rejects for "%s" (%s) the synonym with another syntax in "%s"', (en, es, answer) => {
+  expect(isAccepted({ en, es }, answer)).toBe(false);
 });

@@ -1,15 +1,10 @@
 import { memoize, type TextSpan } from '@coach/domain';
 import fixedExpressions from '../../data/language/fixedExpressions.json';
+import { createPhrasePattern, listPhraseSpans } from './words';
 
-const EXPRESSION_PATTERN = new RegExp(`(?<=^| )(?:${fixedExpressions.join('|')})(?= |$)`, 'g');
+const EXPRESSION_PATTERN = createPhrasePattern(fixedExpressions.join('|'));
 
-/** The spans are of word indexes. */
-const listExpressionSpans = memoize((text: string): TextSpan[] =>
-  [...text.matchAll(EXPRESSION_PATTERN)].map(({ 0: expression, index }) => {
-    const start = text.slice(0, index).split(' ').length - 1;
-    return { start, end: start + expression.split(' ').length };
-  }),
-);
+const listExpressionSpans = memoize((text: string): TextSpan[] => listPhraseSpans(text, EXPRESSION_PATTERN));
 
 /** Whether the words from startIndex to endIndex hold only a part of a fixed expression, as "feliz" in "feliz cumpleaños". */
 export function splitsFixedExpression(words: string[], startIndex: number, endIndex: number): boolean {

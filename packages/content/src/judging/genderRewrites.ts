@@ -1,6 +1,14 @@
 import grammarWords from '../../data/language/grammarWords.json';
 import { findOppositePersonNoun, flipAgreement, flipFollowingWords, isCopula, startsNounPhrase } from './agreement';
-import { hasEnglishWord, isInClass, listFiniteReadings, listLemmas, listVerbReadings, type SentenceKey } from './words';
+import {
+  findInPrompt,
+  hasEnglishWord,
+  isInClass,
+  listFiniteReadings,
+  listLemmas,
+  listVerbReadings,
+  type SentenceKey,
+} from './words';
 
 /** Whether the subject of the copula at index is the speaker or the listener. */
 function describesParticipant(words: string[], index: number, key: SentenceKey): boolean {
@@ -19,7 +27,7 @@ function describesParticipant(words: string[], index: number, key: SentenceKey):
 
 /** The speaker and the listener can have either gender. So can a third person whose gender the prompt does not show. */
 export function rewriteGender(words: string[], key: SentenceKey): string[][] {
-  const isThirdPersonOpen = key.isGenderOpen && !hasEnglishWord(key, 'he|him|his|she|her|man|woman|lady');
+  const isThirdPersonOpen = key.isGenderOpen && !findInPrompt(key, 'genderedPerson');
 
   return words.flatMap((word, index) => {
     if (isCopula(word)) {

@@ -8,6 +8,7 @@ import {
   REFLEXIVE_PRONOUNS,
   type VerbReading,
 } from '@coach/spanish';
+import { followsNounSubject } from './subjects';
 import { isInClass, listFiniteReadings, listVerbReadings } from './words';
 
 type VerbCell = Pick<VerbReading, 'infinitive' | 'tense' | 'person'>;
@@ -33,8 +34,12 @@ export function getBareForm({ infinitive, tense, person }: VerbCell): string {
 /** Decides between the readings of an ambiguous form. */
 interface InflectionContext {
   gender?: keyof typeof NOMINAL_INFLECTIONS;
-  /** A verb is then read as an imperative where it can be one. */
+  /** A verb is then read as a tú imperative where it can be one. */
   isClauseInitial?: boolean;
+}
+
+function isTuImperative({ tense, person }: VerbReading): boolean {
+  return tense === 'imperativeAffirmative' && person === '2s';
 }
 
 /** The form of targetLemma that corresponds to word as a form of sourceLemma. Undefined when it is not one. */
@@ -50,7 +55,7 @@ export function inflectLike(
   }
 
   const readings = listVerbReadings(word).filter(({ infinitive }) => infinitive === sourceVerb.infinitive);
-  const reading = (isClauseInitial && readings.find(({ tense }) => tense === 'imperativeAffirmative')) || readings[0];
+  const reading = (isClauseInitial && readings.find(isTuImperative)) || readings[0];
   // A participle that agrees with a noun is an adjective.
   if (reading?.tense === 'pastParticiple' && !word.endsWith('o')) return undefined;
   if (!reading || sourceLemma.endsWith('se') !== targetLemma.endsWith('se')) return undefined;
@@ -66,7 +71,9 @@ export function inflectAsPronominal(
   targetLemma: string,
 ): string | undefined {
   const infinitive = targetLemma.endsWith('se') && getVerb(targetLemma)?.infinitive;
-  const reading = listVerbReadings(words[index]).find((candidate) => candidate.infinitive === sourceLemma);
+  const readings = listVerbReadings(words[index]).filter((candidate) => candidate.infinitive === sourceLemma);
+  // "Estaba" is of yo, unless a noun is its subject.
+  const reading = readings.find(({ person }) => person === '3s' && followsNounSubject(words, index)) ?? readings[0];
   const hasPronoun = isInClass(words[index - 1], 'clitics') || Boolean(reading?.pronouns.length);
   if (!infinitive || !reading || hasPronoun || reading.tense === 'pastParticiple') return undefined;
 
@@ -77,4 +84,12 @@ export function inflectAsPronominal(
     .slice(0, index + 1)
     .flatMap((_, wordIndex) => listFiniteReadings(words, wordIndex).slice(0, 1));
   return attachPronouns(form, [REFLEXIVE_PRONOUNS[subjectReadings.at(-1)?.person ?? '3s']], reading.person);
+}
+
+/** The words of a headword after form, its inflected first word. An adjective takes its number: "están apurados". */
+export function inflectTail(form: string, [firstWord = '', ...tailWords]: string[]): string[] {
+  const isPlural = getVerb(firstWord)
+    ? listVerbReadings(form.split(' ').at(-1))[0]?.person?.endsWith('p')
+    : form !== firstWord && form === getPlural(firstWord);
+  return tailWords.map((word) => (isPlural && isInClass(word, 'headwordAdjectives') ? getPlural(word) : word));
 }

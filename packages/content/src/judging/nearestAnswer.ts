@@ -45,6 +45,7 @@ function listCommaOrders(wording: string): string[] {
   const isReversible =
     secondPart &&
     !thirdPart &&
+    !/[.;:?!] /.test(wording) &&
     !wordClasses.clauseContinuations.some((phrase) => secondPart.startsWith(` ${phrase} `)) &&
     !isInClass(firstPart?.toLowerCase(), 'shortAnswers');
   return isReversible ? [wording, `${secondPart} ${firstPart}`] : [wording];

@@ -5,8 +5,8 @@ import { splitPhrases, type Phrase } from './phrases';
 import {
   isFormOfClass,
   isInClass,
+  isOnlyVerb,
   isPermutation,
-  listPartsOfSpeech,
   listVerbIndexes,
   listVerbReadings,
   type SentenceKey,
@@ -57,9 +57,7 @@ function listMainVerbs({ words }: Phrase): string[] {
 /** The parse has then missed the start of a clause. */
 function hasSecondVerb(clause: Phrase[]): boolean {
   return clause.some(
-    ({ kind, words }) =>
-      kind !== 'verb' &&
-      listVerbIndexes(words).some((index) => listPartsOfSpeech(words[index]).every((part) => part === 'verb')),
+    ({ kind, words }) => kind !== 'verb' && listVerbIndexes(words).some((index) => isOnlyVerb(words[index])),
   );
 }
 
@@ -95,6 +93,7 @@ function isValidOrder(clause: Phrase[], order: Phrase[], isQuestion: boolean): b
     order.at(-1) === verbPhrase && !verbPhrase.words.some((word) => isInClass(word, 'questionWords'));
   if (endsWithVerb && isFormOfClass(verbPhrase.words.at(-1), 'linkingVerbs')) return false;
   const endsWithBareVerb = endsWithVerb && verbPhrase.words.filter((word) => !isInClass(word, 'clitics')).length === 1;
+  if (endsWithBareVerb && order.at(-2)?.kind === 'adjunct' && order.at(-3)?.kind === 'nominal') return false;
   return clause
     .filter((phrase) => precedesVerb(clause, phrase) !== precedesVerb(order, phrase))
     .every((phrase) =>

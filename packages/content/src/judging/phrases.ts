@@ -35,6 +35,7 @@ function classifyWord(word: string): Phrase['kind'] {
 function continuesPhrase({ kind }: Phrase, words: string[], index: number, wordKind: Phrase['kind']): boolean {
   const [previousWord = '', word = '', nextWord = ''] = words.slice(index - 1);
   if (kind === 'verb' || kind === 'conjunction') return false;
+  if (kind === 'adjunct' && isInClass(previousWord, 'adjunctHeads') && isNonFiniteVerb(word)) return false;
   if (kind === 'question' || wordKind === 'complement') return true;
   if (isInClass(word, 'accompanimentMarkers')) return classifyWord(nextWord) === 'complement';
   const isObjectOfInfinitive = wordKind === 'nominal' && listVerbReadings(previousWord)[0]?.tense === 'infinitive';

@@ -1,15 +1,17 @@
 import { attachPronouns, removeAccents } from '@coach/spanish';
 import grammarWords from '../../data/language/grammarWords.json';
 import pronouns from '../../data/language/pronouns.json';
-import { startsQuestion } from './clauses';
+import { followsQuestionPhrase, precedesPunctuation, startsQuestion } from './clauses';
 import { getBareForm } from './inflection';
+import { followsNounSubject } from './subjects';
 import {
   findCliticStart,
+  findInfinitiveOrGerund,
   hasEnglishWord,
+  isFormOfClass,
   isInClass,
   listFiniteReadings,
   listPreverbalIndexes,
-  listVerbReadings,
   spliceWords,
   type SentenceKey,
 } from './words';
@@ -25,12 +27,46 @@ function togglePhrase(words: string[], indexes: number[], phrase: string[]): str
   });
 }
 
+/** Whether the verb at verbIndex has no subject yet, and can have a personal one. */
+function lacksSubject(part: string[], verbIndex: number): boolean {
+  const adjacentIndexes = [...listPreverbalIndexes(part, verbIndex).map((index) => index - 1), verbIndex + 1];
+  const hasPronoun = adjacentIndexes.some(
+    (index) => isInClass(part[index], 'subjectPronouns') && !isInClass(part[index - 1], 'prepositions'),
+  );
+  const isThirdPerson = listFiniteReadings(part, verbIndex).some(({ person }) => person?.startsWith('3'));
+  return (
+    !hasPronoun &&
+    !isInClass(part[verbIndex], 'impersonalForms') &&
+    !(isThirdPerson && followsNounSubject(part, verbIndex))
+  );
+}
+
+/** Adds pronoun as the subject of the verb at verbIndex, or removes it. It cannot follow a question phrase: "¿dónde tú vives?". */
+function toggleSubject(
+  words: string[],
+  verbIndex: number,
+  indexes: number[],
+  pronoun: string,
+  key: SentenceKey,
+): string[][] {
+  const partIndex = words.slice(0, verbIndex).findLastIndex((word) => precedesPunctuation(word, key)) + 1;
+  const part = words.slice(partIndex);
+  const canAdd = lacksSubject(part, verbIndex - partIndex);
+  const isQuestion = followsQuestionPhrase(part, verbIndex - partIndex);
+  const addedIndexes = indexes.filter((index) => canAdd && (!isQuestion || index === 0 || index > verbIndex));
+  return [
+    ...togglePhrase(words, indexes, [pronoun]).filter(({ length }) => length < words.length),
+    ...addedIndexes.map((index) => spliceWords(words, index, 0, pronoun)),
+  ];
+}
+
 /** A subject pronoun is optional, and so is the "a mí" of a verb like gustar. */
 export function rewriteOptionalPronouns(words: string[], key: SentenceKey, answerLemmas: Set<string>): string[][] {
   const isInUse = (word: string): boolean => words.includes(word) || answerLemmas.has(removeAccents(word));
-  const promptPronouns = pronouns.filter(
-    ({ word, stressed, english }) => [word, stressed].some(isInUse) && hasEnglishWord(key, english),
-  );
+  const isInformal = words.some((word) => isInClass(word, 'informalPronouns'));
+  const promptPronouns = pronouns
+    .filter(({ word, stressed, english }) => [word, stressed].some(isInUse) && hasEnglishWord(key, english))
+    .filter(({ word }) => !(isInformal && isInClass(word, 'formalPronouns')));
   if (promptPronouns.length === 0) return [];
   return words.flatMap((_, verbIndex) => {
     const readings = listFiniteReadings(words, verbIndex);
@@ -40,7 +76,7 @@ export function rewriteOptionalPronouns(words: string[], key: SentenceKey, answe
     const indexes = [...listPreverbalIndexes(words, verbIndex), ...(startsQuestion(words, 0) ? [0] : [])];
     if (
       clitics.some((clitic) => clitic !== grammarWords.reflexiveClitic) &&
-      readings.some(({ infinitive }) => isInClass(infinitive, 'dativeVerbs'))
+      readings.some(({ infinitive, person }) => isInClass(infinitive, 'dativeVerbs') && person?.startsWith('3'))
     ) {
       return promptPronouns
         .filter(({ dative }) => clitics.includes(dative))
@@ -54,7 +90,7 @@ export function rewriteOptionalPronouns(words: string[], key: SentenceKey, answe
       )
       .flatMap(({ word }) => {
         const postverbalIndex = words[verbIndex + 1] === word ? verbIndex + 2 : verbIndex + 1;
-        return togglePhrase(words, isAuxiliary ? indexes : [...indexes, postverbalIndex], [word]);
+        return toggleSubject(words, verbIndex, isAuxiliary ? indexes : [...indexes, postverbalIndex], word, key);
       });
   });
 }
@@ -65,8 +101,10 @@ export function rewriteCliticPosition(words: string[]): string[][] {
     if (!listFiniteReadings(words, verbIndex).some(({ infinitive }) => isInClass(infinitive, 'cliticClimbingVerbs')))
       return [];
     const hostIndex = isInClass(words[verbIndex + 1], 'verbLinks') ? verbIndex + 2 : verbIndex + 1;
-    const host = listVerbReadings(words[hostIndex]).find(({ tense }) => tense === 'infinitive' || tense === 'gerund');
-    if (!host) return [];
+    const host = findInfinitiveOrGerund(words[hostIndex]);
+    // In "nos dejaron dormir", the pronoun is the object of the first verb.
+    const isCausative = hostIndex === verbIndex + 1 && isFormOfClass(words[verbIndex], 'causativeVerbs');
+    if (!host || isCausative) return [];
     if (host.pronouns.length > 0)
       return [spliceWords(spliceWords(words, hostIndex, 1, getBareForm(host)), verbIndex, 0, ...host.pronouns)];
 

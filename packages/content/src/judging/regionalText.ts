@@ -2,7 +2,7 @@ import { applyFixes, type Variety } from '@coach/domain';
 import latinAmerica from '../../data/language/latinAmerica.json';
 import { findWordSpans } from '../glosses';
 import { findItem, getHeadword } from '../items';
-import { buildReplacementIndex, listReplacements, type ReplacementIndex } from './equivalents';
+import { buildReplacementIndex, listReplacements, type ReplacementIndex } from './replacements';
 
 let replacementIndex: ReplacementIndex | undefined;
 

@@ -26,6 +26,9 @@ it.each([
   ['I will make the list.', 'Haré la lista.', 'Haré la listará.'],
   ['It must be ten.', 'Serán las diez.', 'Van a ser las diez.'],
   ["I'd like a juice.", 'Quisiera un zumo.', 'Quisiese un zumo.'],
+  ["I'm wearing a hat.", 'Llevo un sombrero.', 'Estoy llevando un sombrero.'],
+  ["I'm sorry for shouting.", 'Siento haber gritado.', 'Estoy sintiendo haber gritado.'],
+  ['I found out the next day.', 'Me enteré al día siguiente.', 'Me he enterado al día siguiente.'],
   ["I can't get used to it.", 'No me acostumbro.', 'Antes no me acostumbro.'],
 ])('rejects for "%s" (%s) the tense of "%s"', (en, es, answer) => {
   expect(isAccepted({ en, es }, answer)).toBe(false);
@@ -50,7 +53,47 @@ it.each([
   ['He spends as if he were rich.', 'Gasta como si fuera rico.', 'Si fuera rico gasta como.'],
   ['He asked me if I was cold.', 'Me preguntó si tenía frío.', 'Si tenía frío me preguntó.'],
   ['I never thought he would come.', 'Nunca pensé que vendría.', 'No pensé que nunca vendría.'],
+  ['Can I sit here?', '¿Puedo sentarme aquí?', '¿Puedo aquí sentarme?'],
+  ['I like living here.', 'Me gusta vivir aquí.', 'Me gusta aquí vivir.'],
+  ['The class starts at four.', 'La clase empieza a las cuatro.', 'La clase a las cuatro empieza.'],
+  ["It isn't always easy.", 'No siempre es fácil.', 'Siempre no es fácil.'],
+  ['I used to have long hair.', 'Antes tenía el pelo largo.', 'Tenía el pelo antes largo.'],
+  ['If I lived here, I would walk.', 'Si viviera aquí, caminaría.', 'Si viviera, caminaría aquí.'],
   ['I hardly ever eat meat.', 'Casi nunca como carne.', 'Casi no como nunca carne.'],
 ])('rejects for "%s" (%s) the order of "%s"', (en, es, answer) => {
   expect(isAccepted({ en, es }, answer)).toBe(false);
+});
+
+it.each([
+  ["I'm glad to see you.", 'Me alegro de verte.', 'Yo me alegro de verte.', true],
+  ['Why are you crying?', '¿Por qué lloras?', '¿Por qué tú lloras?', true],
+  ['On Monday she works.', 'El lunes trabaja.', 'El lunes ella trabaja.', true],
+  ['The eggs? They sell them here.', '¿Los huevos? Los venden aquí.', '¿Los huevos? Ellos los venden aquí.', true],
+  ["I'm glad to see you.", 'Me alegro de verte.', 'A mí me alegro de verte.', false],
+  ['Where do you live?', '¿Dónde vives?', '¿Dónde tú vives?', false],
+  ['I want a tea.', 'Quiero un té.', 'Yo quiero yo un té.', false],
+  ['My brother lost his key.', 'Mi hermano perdió su llave.', 'Mi hermano él perdió su llave.', false],
+  ["It isn't your fault.", 'No es tu culpa.', 'Usted no es tu culpa.', false],
+  ["I'll go even if it rains.", 'Iré aunque llueva.', 'Iré aunque yo llueva.', false],
+  ['They let us sleep.', 'Nos dejaron dormir.', 'Dejaron dormirnos.', false],
+])('judges for "%s" (%s) the pronoun in "%s" as %s', (en, es, answer, expected) => {
+  expect(isAccepted({ en, es }, answer)).toBe(expected);
+});
+
+it.each([
+  ['I have your keys.', 'Tengo tus llaves.', 'Tengo vuestras llaves.', true],
+  ['Make an omelette.', 'Haz una tortilla.', 'Hagan una tortilla.', true],
+  ["I'm going to call you.", 'Te voy a llamar.', 'Lo voy a llamar.', true],
+  ['I have your keys.', 'Tengo tus llaves.', 'Tengo vuestros llaves.', false],
+  ['I want to ask you for advice.', 'Quiero pedirte un consejo.', 'Quiero pedirlo un consejo.', false],
+  ['Would you like to visit Lima?', '¿Te gustaría visitar Lima?', '¿Lo gustaría visitar Lima?', false],
+  ['Have you gone mad?', '¿Te has vuelto loco?', '¿Se han vuelto loco?', false],
+])('judges for "%s" (%s) the form of address in "%s" as %s', (en, es, answer, expected) => {
+  expect(isAccepted({ en, es }, answer)).toBe(expected);
+});
+
+it('keeps the gender that a noun of the prompt shows', () => {
+  expect(isAccepted({ en: 'That girl works here.', es: 'Esa chica trabaja aquí.' }, 'Ese niño trabaja aquí.')).toBe(
+    false,
+  );
 });

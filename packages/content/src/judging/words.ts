@@ -1,4 +1,4 @@
-import { memoize } from '@coach/domain';
+import { memoize, type TextSpan } from '@coach/domain';
 import { analyzeVerbForm, findLemmaCandidates, normalizeWords, removeAccents, type VerbReading } from '@coach/spanish';
 import grammarWords from '../../data/language/grammarWords.json';
 import promptPatterns from '../../data/language/promptPatterns.json';
@@ -30,6 +30,20 @@ export function splitWords(text: string): string[] {
   return normalizeWords(text).split(' ').filter(Boolean);
 }
 
+/** A regular expression that matches source as whole words. */
+export function createPhrasePattern(source: string): RegExp {
+  return new RegExp(`(?<=^| )(?:${source})(?= |$)`, 'g');
+}
+
+/** The word indexes of each match of pattern in text, whose words are separated by single spaces. */
+export function listPhraseSpans(text: string, pattern: RegExp): TextSpan[] {
+  if (text.search(pattern) < 0) return [];
+  return [...text.matchAll(pattern)].map(({ 0: phrase, index }) => {
+    const start = text.slice(0, index).split(' ').length - 1;
+    return { start, end: start + phrase.split(' ').length };
+  });
+}
+
 export function isInClass(word: string | undefined, ...classNames: (keyof typeof wordClasses)[]): boolean {
   return word !== undefined && classNames.some((className) => wordClasses[className].includes(word));
 }
@@ -43,6 +57,10 @@ export const listGlosses = memoize((word: string) => findGlosses(word));
 export const listPartsOfSpeech = memoize((word: string | undefined) =>
   listGlosses(word ?? '').map(({ entry }) => entry.partOfSpeech),
 );
+
+export function isOnlyVerb(word: string | undefined): boolean {
+  return listPartsOfSpeech(word).every((partOfSpeech) => partOfSpeech === 'verb');
+}
 
 export const listLemmas = memoize((word: string) => [
   ...new Set([...findLemmaCandidates(word), ...listVerbReadings(word).map(({ infinitive }) => infinitive)]),
@@ -58,6 +76,8 @@ export function listFiniteReadings(words: string[], index: number): VerbReading[
   if (isInClass(words[index - 1], 'articles') && isInClass(words[index - 2], 'prepositions')) return [];
   const followsVerb = listPartsOfSpeech(words[index - 1])[0] === 'verb';
   if (followsVerb && listPartsOfSpeech(words[index]).includes('noun')) return [];
+  if (isFormOfClass(words[index - 1], 'linkingVerbs') && listPartsOfSpeech(words[index]).includes('adjective'))
+    return [];
   return listVerbReadings(words[index]).filter(({ person }) => person);
 }
 
@@ -81,6 +101,19 @@ export function isParticipleOfPerfect(words: string[], index: number): boolean {
 
 export function isFormOfClass(word: string | undefined, className: keyof typeof wordClasses): boolean {
   return listVerbReadings(word).some(({ infinitive }) => isInClass(infinitive, className));
+}
+
+export function findInfinitiveOrGerund(word: string | undefined): VerbReading | undefined {
+  return listVerbReadings(word).find(({ tense }) => tense === 'infinitive' || tense === 'gerund');
+}
+
+/** The index of the last verb of the periphrasis that starts at verbIndex, such as "llamar" in "voy a llamar". */
+export function findMainVerbIndex(words: string[], verbIndex: number): number {
+  const nextIndex = verbIndex + (isInClass(words[verbIndex + 1], 'verbLinks') ? 2 : 1);
+  const isAuxiliary =
+    isParticipleOfPerfect(words, nextIndex) ||
+    (isFormOfClass(words[verbIndex], 'cliticClimbingVerbs') && findInfinitiveOrGerund(words[nextIndex]));
+  return isAuxiliary ? findMainVerbIndex(words, nextIndex) : verbIndex;
 }
 
 /** The index of the first of the object pronouns before the verb at verbIndex. */
