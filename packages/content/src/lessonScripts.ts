@@ -19,8 +19,9 @@ export const { listByLevel: listLessonScripts, findById: findLessonScript } = cr
 export function findItemSentence(lessonId: string, item: Item): LessonSentence | undefined {
   const sentences = findLessonScript(lessonId)?.sentences ?? [];
   const lemmas = splitWords(item.es);
+  const sentenceWords = sentences.map(({ es }) => splitWords(es));
   const findSentence = (isFormOf: (word: string, lemma: string) => boolean): LessonSentence | undefined =>
-    sentences.find(({ es }) => lemmas.every((lemma) => splitWords(es).some((word) => isFormOf(word, lemma))));
+    sentences.find((_, index) => lemmas.every((lemma) => sentenceWords[index]?.some((word) => isFormOf(word, lemma))));
   const isInflection = (word: string, lemma: string): boolean => inflectLike(word, lemma, lemma) !== undefined;
   // Analyzing a word is slow, so the likelier words are tried first.
   return (

@@ -49,8 +49,7 @@ function isNominal(words: string[], index: number): boolean {
 }
 
 function findTuReading(words: string[], index: number, key: SentenceKey): VerbReading | undefined {
-  if (isNominal(words, index) && !followsComma(words[index], key)) return undefined;
-  return listFiniteReadings(words, index).find(
+  const reading = listFiniteReadings(words, index).find(
     ({ person, tense, pronouns }) =>
       person === '2s' &&
       (tense !== 'imperativeAffirmative' ||
@@ -58,6 +57,7 @@ function findTuReading(words: string[], index: number, key: SentenceKey): VerbRe
         isOnlyImperative(words[index]) ||
         canBeImperative(words, index, key)),
   );
+  return reading && (!isNominal(words, index) || followsComma(words[index], key)) ? reading : undefined;
 }
 
 function refersToListener(word: string): boolean {

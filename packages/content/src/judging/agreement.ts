@@ -1,3 +1,4 @@
+import { memoize } from '@coach/domain';
 import { getFeminine, getPlural } from '@coach/spanish';
 import feminineForms from '../../data/language/feminineForms.json';
 import grammarWords from '../../data/language/grammarWords.json';
@@ -29,9 +30,7 @@ function findOppositeForm(word: string, pairs: GenderPair[]): string | undefined
 const DETERMINER_PAIRS: GenderPair[] = Object.entries(feminineForms);
 const PERSON_NOUN_PAIRS = wordClasses.personNouns.flatMap(listGenderPairs);
 
-export function findOppositePersonNoun(word: string): string | undefined {
-  return findOppositeForm(word, PERSON_NOUN_PAIRS);
-}
+export const findOppositePersonNoun = memoize((word: string) => findOppositeForm(word, PERSON_NOUN_PAIRS));
 
 function findOppositeAdjective(word: string): string | undefined {
   const lemmas = listGlosses(word).flatMap(({ entry }) => (entry.partOfSpeech === 'adjective' ? entry.es : []));

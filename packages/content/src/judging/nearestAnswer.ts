@@ -63,11 +63,12 @@ function joinWords(words: string[]): string {
 /** The edit distance from answer in words, plus the words that only one of the two has. The distance in letters breaks ties. */
 function createDistanceFunction(answer: string): (sentence: string) => number {
   const symbols = new Map<string, string>();
-  function getSymbol(word: string): string {
-    if (!symbols.has(word)) symbols.set(word, String.fromCharCode(symbols.size + 1));
-    return symbols.get(word) ?? '';
-  }
-  const encodeWords = (text: string): string => removeAccents(text).split(' ').map(getSymbol).join('');
+  const getSymbol = memoize((word: string): string => {
+    const plainWord = removeAccents(word);
+    if (!symbols.has(plainWord)) symbols.set(plainWord, String.fromCharCode(symbols.size + 1));
+    return symbols.get(plainWord) ?? '';
+  });
+  const encodeWords = (text: string): string => text.split(' ').map(getSymbol).join('');
   const encodedAnswer = encodeWords(answer);
   return (sentence) => {
     const encodedSentence = encodeWords(sentence);
@@ -87,9 +88,15 @@ const listContentLemmas = memoize((word: string) =>
 
 /** A replaced word cannot return, since a round trip through an ambiguous form can change its inflection. */
 function listTargetLemmas({ sentence, origin }: Candidate, answerLemmas: Set<string>): Set<string> {
-  const presentLemmas = sentence.split(' ').flatMap(listContentLemmas);
-  const originLemmas = origin.split(' ').flatMap(listContentLemmas);
-  return new Set([...answerLemmas].filter((lemma) => presentLemmas.includes(lemma) || !originLemmas.includes(lemma)));
+  const words = sentence.split(' ');
+  const replacedLemmas = origin
+    .split(' ')
+    .filter((word) => !words.includes(word))
+    .flatMap(listContentLemmas)
+    .filter((lemma) => !words.some((word) => listContentLemmas(word).includes(lemma)));
+  return replacedLemmas.length > 0
+    ? new Set([...answerLemmas].filter((lemma) => !replacedLemmas.includes(lemma)))
+    : answerLemmas;
 }
 
 /** Adding a subject pronoun does not change the source. */

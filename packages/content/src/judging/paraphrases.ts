@@ -8,10 +8,20 @@ const PARAPHRASES = paraphrases.map(({ english, portuguese, pattern, replacement
   replacements,
 }));
 
+const paraphrasesByKey = new WeakMap<SentenceKey, typeof PARAPHRASES>();
+
+function listPromptParaphrases(key: SentenceKey): typeof PARAPHRASES {
+  const promptParaphrases =
+    paraphrasesByKey.get(key) ??
+    PARAPHRASES.filter(({ promptField, promptWords }) => hasPromptWord(key[promptField] ?? '', promptWords));
+  paraphrasesByKey.set(key, promptParaphrases);
+  return promptParaphrases;
+}
+
 /** A construction can replace another in the context that pattern names, where the prompt has one of promptWords. */
 export function rewriteParaphrases(words: string[], key: SentenceKey): string[][] {
   const text = words.join(' ');
-  return PARAPHRASES.filter(
-    ({ promptField, promptWords, pattern }) => pattern.test(text) && hasPromptWord(key[promptField] ?? '', promptWords),
-  ).flatMap(({ pattern, replacements }) => replacements.map((replacement) => [text.replace(pattern, replacement)]));
+  return listPromptParaphrases(key)
+    .filter(({ pattern }) => pattern.test(text))
+    .flatMap(({ pattern, replacements }) => replacements.map((replacement) => [text.replace(pattern, replacement)]));
 }

@@ -44,8 +44,10 @@ export function listPhraseSpans(text: string, pattern: RegExp): TextSpan[] {
   });
 }
 
+const getWordClass = memoize((className: keyof typeof wordClasses) => new Set(wordClasses[className]));
+
 export function isInClass(word: string | undefined, ...classNames: (keyof typeof wordClasses)[]): boolean {
-  return word !== undefined && classNames.some((className) => wordClasses[className].includes(word));
+  return word !== undefined && classNames.some((className) => getWordClass(className).has(word));
 }
 
 export const listVerbReadings = memoize((text: string | undefined) =>
@@ -70,15 +72,21 @@ const normalizePrompt = memoize((text: string) => ` ${text.toLowerCase().replace
 
 const createWordPattern = memoize((alternatives: string) => new RegExp(` (?:${alternatives}) `));
 
+const listPersonalReadings = memoize((word: string | undefined) =>
+  listVerbReadings(word).filter(({ person }) => person),
+);
+
 /** The finite readings of the word at index, unless its position shows that it is not a verb. */
 export function listFiniteReadings(words: string[], index: number): VerbReading[] {
+  const readings = listPersonalReadings(words[index]);
+  if (readings.length === 0) return readings;
   if (isInClass(words[index], 'nonVerbs') || isInClass(words[index - 1], 'determiners', 'prepositions')) return [];
   if (isInClass(words[index - 1], 'articles') && isInClass(words[index - 2], 'prepositions')) return [];
   const followsVerb = listPartsOfSpeech(words[index - 1])[0] === 'verb';
   if (followsVerb && listPartsOfSpeech(words[index]).includes('noun')) return [];
   if (isFormOfClass(words[index - 1], 'linkingVerbs') && listPartsOfSpeech(words[index]).includes('adjective'))
     return [];
-  return listVerbReadings(words[index]).filter(({ person }) => person);
+  return readings;
 }
 
 /** Stricter than listFiniteReadings: after la, los or las, a word that can be a noun is one. */
