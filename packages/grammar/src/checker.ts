@@ -1,8 +1,9 @@
 import type { UiLang } from '@coach/domain';
-import { parseSentences, summarizeSentences, tagTokens } from './analysis';
+import { parseSentences, summarizeSentences, tagTokens, type Sentence } from './analysis';
 import { formatMessage } from './data/reasons';
-import { findCorrections, preparePassage, type Correction } from './engine';
+import { findCorrections, preparePassages, type Correction } from './engine';
 import { createLexicon } from './lexicon/lexicon';
+import type { RuleContext } from './rules/rule';
 import { isUnfinishedUtterance } from './speech/completeness';
 import { createSpeller } from './spelling/speller';
 import type { CheckOptions, GrammarChecker, GrammarMatch, TextAnalysis } from './types';
@@ -24,13 +25,17 @@ export async function createGrammarChecker(): Promise<GrammarChecker> {
   const lexicon = createLexicon();
   const speller = createSpeller(lexicon);
 
-  async function checkText(text: string, { uiLang, mode }: CheckOptions): Promise<{ matches: GrammarMatch[] }> {
-    const matches = parseSentences(text, lexicon)
+  function createContexts(sentences: Sentence[], mode: CheckOptions['mode']): RuleContext[] {
+    return sentences
       .flatMap((sentence) => sentence.passages)
-      .flatMap((passage, index, passages) => {
+      .map((passage, index, passages) => {
         const earlierPassages = passages.slice(Math.max(index - EARLIER_PASSAGE_COUNT, 0), index);
-        return findCorrections({ lexicon, speller, passage, earlierPassages, mode });
-      })
+        return { lexicon, speller, passage, earlierPassages, mode };
+      });
+  }
+
+  async function checkText(text: string, { uiLang, mode }: CheckOptions): Promise<{ matches: GrammarMatch[] }> {
+    const matches = findCorrections(createContexts(parseSentences(text, lexicon), mode))
       // A later rule may have undone an earlier one.
       .filter(({ start, end, replacements }) => text.slice(start, end).normalize('NFC') !== replacements[0])
       .map((correction) => createMatch(text, correction, uiLang));
@@ -39,9 +44,7 @@ export async function createGrammarChecker(): Promise<GrammarChecker> {
 
   function analyzeText(text: string): TextAnalysis {
     const sentences = parseSentences(text, lexicon);
-    for (const passage of sentences.flatMap((sentence) => sentence.passages)) {
-      preparePassage({ lexicon, speller, passage, earlierPassages: [], mode: 'writing' });
-    }
+    preparePassages(createContexts(sentences, 'writing'));
     return summarizeSentences(text, sentences);
   }
 

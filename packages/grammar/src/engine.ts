@@ -30,6 +30,12 @@ export interface Correction {
 
 type CorrectionsByToken = Map<Token, Correction>;
 
+/** The arguments of one call of a rule. */
+interface RuleTarget {
+  token: Token;
+  context: RuleContext;
+}
+
 const SINGLE_WORD = /^\p{L}+$/u;
 
 function createCorrection({
@@ -114,39 +120,40 @@ function recordFinding(finding: Finding, context: RuleContext, corrections: Corr
   applyCorrection(correction, context);
 }
 
-function runCheck(check: Rule['check'], tokens: Token[], context: RuleContext, corrections: CorrectionsByToken): void {
-  for (const token of tokens) {
+function listTargets(contexts: RuleContext[]): RuleTarget[] {
+  return contexts.flatMap((context) =>
+    context.passage.tokens.filter((token) => !isForeign(token)).map((token) => ({ token, context })),
+  );
+}
+
+function runCheck(check: Rule['check'], targets: RuleTarget[], corrections: CorrectionsByToken): void {
+  for (const { token, context } of targets) {
     const finding = check(token, context);
     if (finding) recordFinding(finding, context, corrections);
   }
 }
 
-function runRules(rules: Rule[], context: RuleContext, corrections: CorrectionsByToken): void {
-  const tokens = context.passage.tokens.filter((token) => !isForeign(token));
-  const tokensByTag = groupBy(tokens, (token) => token.tag);
+/** Each rule runs over every passage before the next rule, which keeps its code and word classes in the CPU cache. */
+function runRules(rules: Rule[], contexts: RuleContext[], corrections: CorrectionsByToken): void {
+  const targets = listTargets(contexts);
+  const targetsByTag = groupBy(targets, ({ token }) => token.tag);
   for (const { check, tags } of rules) {
-    if (!tags) {
-      runCheck(check, tokens, context, corrections);
-      continue;
-    }
-    for (const tag of tags) {
-      const taggedTokens = tokensByTag.get(tag);
-      if (taggedTokens) runCheck(check, taggedTokens, context, corrections);
-    }
+    if (!tags) runCheck(check, targets, corrections);
+    else for (const tag of tags) runCheck(check, targetsByTag.get(tag) ?? [], corrections);
   }
 }
 
-/** Corrects single words, then tags the passage. The tagger needs correctly spelled words to work on. */
-export function preparePassage(context: RuleContext): CorrectionsByToken {
+/** Corrects single words, then tags the passages. The tagger needs correctly spelled words to work on. */
+export function preparePassages(contexts: RuleContext[]): CorrectionsByToken {
   const corrections: CorrectionsByToken = new Map();
-  runRules(WORD_RULES, context, corrections);
-  tagTokens(context.passage.tokens);
+  runRules(WORD_RULES, contexts, corrections);
+  for (const { passage } of contexts) tagTokens(passage.tokens);
   return corrections;
 }
 
-/** Returns the corrections of a passage, sorted and without overlaps. */
-export function findCorrections(context: RuleContext): Correction[] {
-  const corrections = preparePassage(context);
-  runRules(GRAMMAR_RULES, context, corrections);
+/** Returns the corrections of the passages, sorted and without overlaps. */
+export function findCorrections(contexts: RuleContext[]): Correction[] {
+  const corrections = preparePassages(contexts);
+  runRules(GRAMMAR_RULES, contexts, corrections);
   return [...new Set(corrections.values())].sort((left, right) => left.start - right.start);
 }
