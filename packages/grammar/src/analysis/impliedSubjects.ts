@@ -19,7 +19,7 @@ export function findLikedTheme(clauseEnd: Token): Subject | undefined {
 }
 
 /** Whether token may stand for a third person. The name of the subject is no other one: se llama Ana. */
-function mayBeThirdPerson(token: Token): boolean {
+export function mayBeThirdPerson(token: Token): boolean {
   if (isName(token)) return !isPrecededBy(token, 'se', 'llamar') && !isIn(token, NOUNS.placeName);
   const isParticipant = isAnyOf(token, PRONOUNS.stressedOnly, PRONOUNS.singularParticipant, 'conmigo');
   return (

@@ -3,6 +3,7 @@ export * from './boundaries';
 export * from './clauseStarts';
 export * from './clauses';
 export * from './copulas';
+export * from './impliedSubjects';
 export * from './lists';
 export * from './nounFeatures';
 export * from './nounPhrases';

@@ -2,6 +2,7 @@ import { ADJECTIVES, NOUNS, PREPOSITIONS } from '../data/wordClasses';
 import { agreesWith, type Features, type Gender } from '../lexicon/inflection';
 import { findPhraseStart } from './nounPhrases';
 import { isAnyOf, isFollowedBy, isIn, isPrecededBy, noneOf } from './patterns';
+import { canBeAdjective, canBePersonNoun, isListed } from './readings';
 import { isName, isNoun } from './tags';
 import { getFeatures, getLemma, isPersonNoun, isSingular, type Token } from './token';
 
@@ -21,13 +22,18 @@ function meansFuture(noun: Token): boolean {
   return noun.word === 'mañana' && (isPrecededBy(noun, 'del') || isPrecededBy(noun, noneOf('por'), 'el'));
 }
 
+/** "El azúcar" takes adjectives of either gender, and the modifier of a rare thing may itself be the error. */
+function hasUncertainGender(noun: Token): boolean {
+  return noun.word === 'azúcar' || (!isListed(noun) && canBeAdjective(noun) && !canBePersonNoun(noun));
+}
+
 /** The features of a noun phrase. Where the noun has either gender or number, the modifier next to it decides. */
 export function getPhraseFeatures(head: Token): Features {
   if (meansFuture(head)) return { number: 'singular' };
   const noun = getFeatures(head);
-  // "El azúcar" takes adjectives of either gender.
-  const modifier = findPhraseStart(head) === head || head.word === 'azúcar' ? {} : getFeatures(head.previous);
-  return { gender: noun.gender ?? getUsualGender(head) ?? modifier.gender, number: noun.number ?? modifier.number };
+  const modifier = findPhraseStart(head) === head ? {} : getFeatures(head.previous);
+  const modifierGender = hasUncertainGender(head) ? undefined : modifier.gender;
+  return { gender: noun.gender ?? getUsualGender(head) ?? modifierGender, number: noun.number ?? modifier.number };
 }
 
 /** Returns undefined when token is not a noun of known gender. */

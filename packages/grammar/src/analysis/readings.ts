@@ -68,6 +68,10 @@ export function hasPerson({ entry }: Token, person: PersonOrVos): boolean {
   return entry.verbs.some((reading) => reading.person === person);
 }
 
+export function hasIndicativePerson({ entry }: Token, person: PersonOrVos): boolean {
+  return entry.verbs.some((reading) => reading.person === person && !isCommandReading(reading));
+}
+
 /** Whether token is a form of the adjective or determiner whose masculine singular is lemma. */
 export function isInflectionOf({ entry }: Token, lemma: string): boolean {
   return entry.adjective?.lemma === lemma || entry.determiner?.lemma === lemma;

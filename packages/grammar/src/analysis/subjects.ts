@@ -14,8 +14,8 @@ import { MASCULINE_SINGULAR, type Features } from '../lexicon/inflection';
 import { getGivenNameGender } from '../lexicon/names';
 import { getThirdPerson, isFirstPerson, isThirdPerson, SUBJECT_PRONOUNS } from '../lexicon/pronouns';
 import { isClauseBoundary, isDelimiter, isFirstToken } from './boundaries';
+import { findSubordinator, opensElapsedTime } from './clauses';
 import { followsMainClause, startsClause, startsRunOnClause } from './clauseStarts';
-import { opensElapsedTime } from './clauses';
 import { getPhraseFeatures } from './nounFeatures';
 import {
   findOutermostPhrase,
@@ -37,6 +37,7 @@ import {
   isPrecededBy,
   matchBefore,
   matchPhrase,
+  noneOf,
   skipBackward,
   skipForward,
 } from './patterns';
@@ -62,7 +63,7 @@ import {
   isVerb,
 } from './tags';
 import { BOUNDARY, getFeatures, getLemma, getNominal, isPersonNoun, listTokens, type Token } from './token';
-import { findConjugatedVerb, findPreverbalToken, getPerson, isFiniteVerb, isInfinitive } from './verbs';
+import { findConjugatedVerb, findPreverbalToken, getPerson, isFiniteVerb, isInfinitive, isSerOrEstar } from './verbs';
 
 export interface Subject extends NounPhrase, Features {
   person: PersonOrVos;
@@ -112,8 +113,19 @@ function coordinateSubjects(leftSubject: Subject, rightSubject: Subject): Subjec
   };
 }
 
+/** Whether comma closes an opening clause with a copula, which has no list of objects: Cuando era niño, … */
+function endsOpeningClause(comma: Token): boolean {
+  const subordinator = findSubordinator(comma);
+  return (
+    subordinator !== undefined &&
+    isFirstToken(subordinator) &&
+    isPrecededBy(comma, isSerOrEstar, noneOf(isName, isPronoun))
+  );
+}
+
 function opensCoordinatedSubject({ firstToken, head }: Subject): boolean {
-  const mayEndObjectList = firstToken.previous.word === ',' && hasPreviousToken(firstToken, isVerb);
+  const mayEndObjectList =
+    firstToken.previous.word === ',' && hasPreviousToken(firstToken, isVerb) && !endsOpeningClause(firstToken.previous);
   return startsClause(firstToken) && !mayEndObjectList && !isIn(head, NOUNS.time);
 }
 
@@ -231,7 +243,10 @@ function mayBeAdverbial(subject: Subject, verb: Token): boolean {
 }
 
 function isPartitive({ firstToken, head }: Subject): boolean {
-  return isIn(head, NOUNS.partitive) && head.word !== 'clase' && !isIn(firstToken, DETERMINERS.possessive);
+  const isStatistic = firstToken.word === 'el' && isAnyOf(head, 'número', 'porcentaje');
+  return (
+    isIn(head, NOUNS.partitive) && !isStatistic && head.word !== 'clase' && !isIn(firstToken, DETERMINERS.possessive)
+  );
 }
 
 /** Whether verb has no subject, so that a phrase before it belongs to a later verb: yo hace años que no voy. */
@@ -251,7 +266,9 @@ export function findSubject(verb: Token): Subject | undefined {
 }
 
 export function hasHumanSubject(verbForm: Token): boolean {
-  if (isInfinitive(verbForm) && isAnyOf(verbForm.previous, VERBS.liking, 'querer', 'preferir')) return true;
+  const followsFeeling =
+    isAnyOf(verbForm.previous, VERBS.liking, 'querer', 'preferir') || isPrecededBy(verbForm, ADJECTIVES.emotion, 'de');
+  if (isInfinitive(verbForm) && followsFeeling) return true;
   const verb = findConjugatedVerb(verbForm);
   if (!verb) return false;
   const subject = findSubject(verb);

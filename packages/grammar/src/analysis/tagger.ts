@@ -1,4 +1,4 @@
-import { ADVERBS, NOUNS, PHRASES, PREPOSITIONS, PRONOUNS, PUNCTUATION } from '../data/wordClasses';
+import { ADJECTIVES, ADVERBS, NOUNS, PHRASES, PREPOSITIONS, PRONOUNS, PUNCTUATION } from '../data/wordClasses';
 import { agreesWith, type Nominal } from '../lexicon/inflection';
 import { isDelimiter, isListSeparator } from './boundaries';
 import { tagDeterminer } from './determinerTagging';
@@ -15,6 +15,7 @@ import {
 } from './patterns';
 import {
   canBeAdjective,
+  canBeAdjectiveOf,
   canBeCoreVerb,
   canBeDeterminer,
   canBeFinite,
@@ -26,6 +27,7 @@ import {
   canBeParticiple,
   canBePersonNoun,
   canBeVerb,
+  hasKnownFeatures,
   isLikelyNoun,
   isListed,
 } from './readings';
@@ -96,6 +98,13 @@ function modifiesNextWord(token: Token, adjective: Nominal): boolean {
   return isListed(token) || canBeParticiple(token) || agreesWithNominal(getNominal(previous) ?? adjective, next);
 }
 
+/** Whether token is a noun that the next word describes, unlike a colour before its shade: y calzado cerrado. */
+function hasOwnAdjective(token: Token): boolean {
+  const { entry, next } = token;
+  const isDescribed = entry.noun && next.entry.adjective && agreesWith(entry.noun, next.entry.adjective);
+  return hasKnownFeatures(token) && isDescribed === true && !canBeAdjectiveOf(token, ADJECTIVES.color);
+}
+
 function tagNominal(token: Token): Tag {
   const { entry, previous } = token;
   if (!entry.adjective) return 'noun';
@@ -104,6 +113,7 @@ function tagNominal(token: Token): Tag {
   if (isInsideOpenPhrase(token)) return modifiesNextWord(token, entry.adjective) ? 'adjective' : 'noun';
   if (!entry.noun || isAnyOf(previous, ADVERBS.degree, isNoun, 'lo') || followsCopula(token)) return 'adjective';
   if (isAdjective(previous)) return isPrecededBy(token, isNoun, isAdjective) ? 'adjective' : 'noun';
+  if (hasOwnAdjective(token)) return 'noun';
   const isCoordinated = isPrecededBy(token, anyOf(isAdjective, ','), isListSeparator);
   return isCoordinated || (!isListed(token) && canBeParticiple(token)) ? 'adjective' : 'noun';
 }

@@ -4,6 +4,7 @@ import {
   areInAgreement,
   canBeCoreVerb,
   canBeFinite,
+  canBeNoun,
   canBeParticiple,
   findController,
   findHeadNoun,
@@ -24,6 +25,7 @@ import {
   isFollowedBy,
   isFormOf,
   isIn,
+  isInflectionOf,
   isListed,
   isListSeparator,
   isName,
@@ -88,9 +90,10 @@ export function opensCompoundColor(token: Token): boolean {
 }
 
 /** The noun may measure the adjective (dos años mayor), or open an absolute clause (una vez terminado). */
-function followsAdverbialNoun(adjective: Token, { head }: NounPhrase): boolean {
+function followsAdverbialNoun(adjective: Token, { firstToken, head }: NounPhrase): boolean {
   const isComparative = isIn(adjective, ADJECTIVES.sizeComparative) || isIn(adjective.previous, ADVERBS.comparative);
-  const isMeasured = isIn(head, NOUNS.measure) && (isComparative || isPrecededBy(head, 'y', ANY_TOKEN));
+  const isAmount = isIn(head, NOUNS.measure) && !isIn(firstToken, DETERMINERS.possessive);
+  const isMeasured = isAmount && (isComparative || isPrecededBy(head, 'y', ANY_TOKEN));
   return isMeasured || (getLemma(head) === 'vez' && head.previous.word !== 'la');
 }
 
@@ -119,11 +122,19 @@ function mayContinuePredicate(adjective: Token, phrase: NounPhrase): boolean {
   return hasPreviousToken(phrase.firstToken, anyOf(isAdjective, 'ser', 'estar'));
 }
 
+/** The word may be the subject of an idiom (hacen falta voluntarios) or an exception (todas las clases menos física). */
+function mayOpenNounPhrase(adjective: Token, { firstToken, head }: NounPhrase): boolean {
+  const followsIdiom = isPrecededBy(adjective, isVerb, NOUNS.idiomObject);
+  const followsExcept = isPrecededBy(adjective, head.word, 'menos') && isInflectionOf(firstToken, 'todo');
+  return canBeNoun(adjective) && (followsIdiom || followsExcept);
+}
+
 const AGREEMENT_EXCEPTIONS = [
   isInInvariablePhrase,
   followsAdverbialNoun,
   isDistributive,
   mayModifyNextNoun,
+  mayOpenNounPhrase,
   opensAbsoluteClause,
   mayModifyCoordination,
   mayContinuePredicate,

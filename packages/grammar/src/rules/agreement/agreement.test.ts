@@ -83,6 +83,10 @@ describe('a modifier takes the gender of its noun', () => {
     'Dejé la oficina cansado.',
     'Mañana le dan el alta.',
     'Prefiero la azul.',
+    'Hacen falta enfermeros en el barrio.',
+    'Les deseo a todos unas buenas vacaciones.',
+    'Trae ropa vieja y calzado cómodo.',
+    'Me gustan todas las clases menos química.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -111,6 +115,9 @@ describe('a noun and its modifiers share their number', () => {
     ['Tengo mucho libro.', 'Tengo muchos libros.'],
     ['Uno de mi amigo vive aquí.', 'Uno de mis amigos vive aquí.'],
     ['Es una de las ciudad más grandes.', 'Es una de las ciudades más grandes.'],
+    ['Es uno de sus más famoso cuadro.', 'Es uno de sus más famosos cuadros.'],
+    ['Son mis días más tranquilo.', 'Son mis días más tranquilos.'],
+    ['Mi deporte favorito es el tenis y el golf.', 'Mis deportes favoritos son el tenis y el golf.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.number'] });
   });
@@ -133,6 +140,8 @@ describe('a noun and its modifiers share their number', () => {
     'Hacemos las cosas diferente.',
     'Es mucho coche para ti.',
     'Tengo dos fotos, una de mi madre.',
+    'Mi animal favorito es grande y peludo.',
+    'Mi deporte favorito es el tenis y el tuyo el golf.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -232,6 +241,8 @@ describe('a predicate takes the gender of its subject', () => {
     'Mi hermana llegó y está contento mi padre.',
     'Mi madre habló con el médico y está tranquilo.',
     'Mi especialización es inglés.',
+    'El único testigo era una turista.',
+    'El culpable es una niña.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -313,6 +324,11 @@ describe('a verb agrees with its subject', () => {
     ['Hay muchas personas que vive aquí.', 'Hay muchas personas que viven aquí.'],
     ['Ninguno de los alumnos vinieron.', 'Ninguno de los alumnos vino.'],
     ['Tengo amigos que trabajar en Lima.', 'Tengo amigos que trabajan en Lima.'],
+    ['El arroz y la carne es buenos.', 'El arroz y la carne son buenos.'],
+    ['Me parece bonitas las fotos.', 'Me parecen bonitas las fotos.'],
+    ['¿Dónde vive tú?', '¿Dónde vives tú?'],
+    ['El número de coches han bajado.', 'El número de coches ha bajado.'],
+    ['Cuando era joven, mi primo y yo pescaba.', 'Cuando era joven, mi primo y yo pescábamos.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.subject_verb'] });
   });
@@ -341,6 +357,8 @@ describe('a verb agrees with its subject', () => {
     'Mi amor tienes razón.',
     'Hay libros que lee mucha gente.',
     'Los kilómetros que camina son muchos.',
+    'El trabajo y la familia es lo primero.',
+    '¿Qué significa nosotros?',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });

@@ -34,6 +34,7 @@ function getHourArticle(hour: Token): string {
 
 function isClockTime(verb: Token, hour: Token): boolean {
   if (isFollowedBy(hour, MARKERS.minutesLink, MARKERS.minutes)) return isSerOrEstar(verb);
+  if (matchPhrase(hour.next, PHRASES.hourSuffix) && hour.word !== 'dos') return isSerOrEstar(verb);
   // Without minutes, "están las dos" may count people, and "es la dos" may name an option.
   return isUnambiguousSer(verb) && isDelimiter(hour.next) && (hour.previous.word === 'las' || hour.word === 'una');
 }

@@ -199,7 +199,7 @@ function checkExperiencerPreposition(verb: Token, { mode }: RuleContext): Findin
 
 /** With the theme after verb, a phrase before it is the experiencer even without "a": mis padres le gusta viajar. */
 function findCliticOfBarePhrase(verb: Token): string | undefined {
-  if (!isIn(verb.previous, PRONOUNS.thirdPersonDative) || !findThemeAfter(verb)) return undefined;
+  if (!isAnyOf(verb.previous, PRONOUNS.thirdPersonDative, 'se') || !findThemeAfter(verb)) return undefined;
   const phrase = findPreverbalPhrase(verb);
   if (!phrase || phrase.mayBeCoordinated) return undefined;
   return phrase.isHuman || isIn(phrase.head, NOUNS.collective) ? DATIVES_BY_PERSON.get(phrase.person) : undefined;

@@ -2,8 +2,13 @@ import {
   ANY_TOKEN,
   anyOf,
   canBeAdjective,
+  continuesList,
+  findHeadNoun,
+  findListStart,
+  findNextToken,
   findPhraseStart,
   getFeatures,
+  getFiniteReading,
   getLemma,
   getNominal,
   getPerson,
@@ -26,18 +31,21 @@ import {
   isPlural,
   isPrecededBy,
   isPronoun,
+  isSentenceEnd,
   isSingular,
   listTokens,
+  matchAfter,
   matchBefore,
   noneOf,
+  reconjugateVerb,
   skipForward,
   type Token,
 } from '../../analysis';
 import { readMap } from '../../data/tables';
-import { DETERMINERS, NOUNS, VERBS } from '../../data/wordClasses';
+import { ADJECTIVES, CONJUNCTIONS, DETERMINERS, NOUNS, VERBS } from '../../data/wordClasses';
 import { differsInGender, inflectNominal, type Features } from '../../lexicon/inflection';
 import { isPluralPerson } from '../../lexicon/pronouns';
-import { replaceToken, replaceTokens, type Edit } from '../edits';
+import { getPhraseText, replaceToken, replaceTokens, type Edit } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
 import { requireAgreement } from './findings';
 
@@ -65,11 +73,12 @@ function opensGroup(determiner: Token): boolean {
 function findPluralEvidence(head: Token): Token | undefined {
   const modifiers = listTokens(findPhraseStart(head), head).slice(0, -1);
   const [firstModifier] = modifiers;
+  if (firstModifier && opensGroup(firstModifier) && isPlural(firstModifier)) return firstModifier;
   if (!firstModifier || !modifiers.every(anyOf(isPluralNumeral, isPlural))) return undefined;
   if (isIn(head, NOUNS.mass) && !isAnyOf(firstModifier, isNumeral, DETERMINERS.pluralOnly)) return undefined;
 
   const precedesPlural = isPluralPerson(getPerson(head.next)) || (isAdjective(head.next) && isPlural(head.next));
-  const isQuantified = isAnyOf(firstModifier, isNumeral, DETERMINERS.quantifier, opensGroup);
+  const isQuantified = isAnyOf(firstModifier, isNumeral, DETERMINERS.quantifier);
   return isQuantified || precedesPlural || modifiers.length > 1 ? firstModifier : undefined;
 }
 
@@ -109,13 +118,15 @@ function checkCompoundComplement(noun: Token): Finding | undefined {
   return createFinding('compoundComplement', replaceToken(noun, singular), { head });
 }
 
+/** Returns the plural of each of tokens, in the gender of noun. */
+function pluralizeTokens(tokens: Token[], noun: Token): string[] {
+  const features: Features = { gender: getPhraseFeatures(noun).gender, number: 'plural' };
+  return tokens.flatMap((token) => getNominal(token) ?? []).map((nominal) => inflectNominal(nominal, features));
+}
+
 /** Returns the edit that puts noun and the determiner before it in the plural. */
 function pluralizePhrase(noun: Token): Edit {
-  const features: Features = { gender: getPhraseFeatures(noun).gender, number: 'plural' };
-  const words = [noun.previous, noun]
-    .flatMap((token) => getNominal(token) ?? [])
-    .map((nominal) => inflectNominal(nominal, features));
-  return replaceTokens(noun.previous, noun, words.join(' '));
+  return replaceTokens(noun.previous, noun, pluralizeTokens([noun.previous, noun], noun).join(' '));
 }
 
 /** A thing that is counted is plural after a word for a large amount: tengo mucho libro. */
@@ -139,10 +150,33 @@ function checkSingularGroup(noun: Token): Finding | undefined {
     : createFinding('agreement.plural', pluralizePhrase(noun), { controller: `${pronoun.word} de` });
 }
 
+/** Whether firstToken opens a member of category, and not a description of one: es grande y bonito. */
+function opensMember(firstToken: Token, category: Token): boolean {
+  return (
+    isIn(firstToken, DETERMINERS.definite) || (getLemma(category) === 'color' && isIn(firstToken, ADJECTIVES.color))
+  );
+}
+
+/** A favourite that is a list of things is plural: mi deporte favorito es el tenis y el golf. */
+function checkListOfFavorites(noun: Token): Finding | undefined {
+  const [favorite, copula] = isIn(noun, NOUNS.discreteCategory) ? matchAfter(noun, ADJECTIVES.favorite, 'ser') : [];
+  const reading = copula && getFiniteReading(copula);
+  if (!favorite || !reading || !isSingular(noun) || !isIn(noun.previous, DETERMINERS.possessive)) return undefined;
+  const lastItem = findNextToken(copula, CONJUNCTIONS.additive).next;
+  const endsList = isAnyOf(skipForward(lastItem, isNoun, isAdjective), isSentenceEnd, CONJUNCTIONS.contrastOrCause);
+  const isList = endsList && continuesList(lastItem) && findListStart(lastItem) === copula.next;
+  if (!isList || !opensMember(copula.next, noun) || !opensMember(lastItem, noun)) return undefined;
+  const words = [...pluralizeTokens([noun.previous, noun, favorite], noun), reconjugateVerb(reading, { person: '3p' })];
+  return createFinding('agreement.plural', replaceTokens(noun.previous, copula, words.join(' ')), {
+    controller: getPhraseText(copula.next, findHeadNoun(lastItem) ?? lastItem),
+  });
+}
+
 /** Runs before noun phrase agreement, so that the modifiers of a corrected noun follow it. */
 export const nounNumberRules: Rule[] = [
   { check: checkNounNumber, tags: ['noun'] },
   { check: checkCountNoun, tags: ['noun'] },
   { check: checkCompoundComplement, tags: ['noun'] },
   { check: checkSingularGroup, tags: ['noun'] },
+  { check: checkListOfFavorites, tags: ['noun'] },
 ];

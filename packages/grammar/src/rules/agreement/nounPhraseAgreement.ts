@@ -79,7 +79,7 @@ function isIndependentTodo(quantifier: Token, head: Token): boolean {
   if (word === 'toda' && next === head && isAnyOf(previous, ',', 'ser')) return true;
   const mayReferToPeople =
     isSingular(head) && (previous.word === 'a' || isPluralPerson(getPerson(findConjugatedVerb(previous) ?? previous)));
-  return mayReferToPeople || isIn(next, DETERMINERS.indefiniteSingular) || mayQuantifySubject(quantifier);
+  return mayReferToPeople || isIn(next, DETERMINERS.indefinite) || mayQuantifySubject(quantifier);
 }
 
 /** Whether token only seems to modify head: te quiero mucho abuela, tanto hombres como mujeres. */

@@ -1,5 +1,6 @@
 import {
   anyOf,
+  areInAgreement,
   canBeAdjective,
   findController,
   findHeadNoun,
@@ -14,6 +15,7 @@ import {
   isAnyOf,
   isCoordinator,
   isCourseName,
+  isDeterminer,
   isFeminine,
   isFollowedBy,
   isFormOf,
@@ -72,11 +74,20 @@ function findPersonSubject(verb: Token | undefined): Controller | undefined {
   return showsOwnGender ? subject : { ...subject, gender: undefined };
 }
 
+/** A masculine role may cover both sexes until a feminine phrase identifies its holder: el ganador fue una turista. */
+function identifiesWoman(noun: Token, { head }: Controller): boolean {
+  const determiner = findPhraseStart(noun);
+  const isGenericRole = isNoun(head) && !isIn(head, NOUNS.sexSpecific);
+  return (
+    isGenericRole && isDeterminer(determiner) && [determiner, noun].some(isFeminine) && areInAgreement(determiner, noun)
+  );
+}
+
 /** A noun for a role agrees with the subject: mi hermana es abogado, ellos son estudiante. */
 function checkPredicateNoun(token: Token): Finding | undefined {
   const noun = isPersonNoun(token) && token.word !== 'pareja' ? token.entry.noun : undefined;
   const subject = noun && findPersonSubject(findRoleVerb(token));
-  if (!noun || !subject) return undefined;
+  if (!noun || !subject || identifiesWoman(token, subject)) return undefined;
 
   // Each item of a list may describe one member of a plural subject: son madre e hijo.
   const hasPluralSubject = subject.number === 'plural';
@@ -98,8 +109,8 @@ function checkPredicateModifier(modifier: Token): Finding | undefined {
   // The masculine of a superlative may cover both sexes: ella es el mejor piloto.
   if ((head.previous.word === 'mejor' && head.word.endsWith('o')) || precedesGroup(head)) return undefined;
   const subject = findPersonSubject(findRoleVerb(head));
-  const finding =
-    subject && requireAgreement(modifier, getNominal(modifier), { head: subject.head, gender: subject.gender });
+  if (!subject || identifiesWoman(head, subject)) return undefined;
+  const finding = requireAgreement(modifier, getNominal(modifier), { head: subject.head, gender: subject.gender });
   return finding && { ...finding, replacement: SHORT_FORMS.get(finding.replacement) ?? finding.replacement };
 }
 

@@ -2,20 +2,28 @@ import { REFLEXIVE_PRONOUNS, type PersonOrVos } from '@coach/spanish';
 import {
   analyzeSubject,
   anyOf,
+  findCopulaComplement,
   findFollowingNoun,
+  findPhraseStart,
   findPreverbalToken,
+  findPreviousToken,
   findSubject,
   getFeatures,
   getFiniteReading,
   getPerson,
+  getTense,
   hasAttachedPronoun,
   hasNextToken,
+  hasObjectPronoun,
+  hasPerson,
   isAdjective,
   isAdverb,
+  isAnyOf,
   isClitic,
   isDeterminer,
   isFiniteVerb,
   isFormOf,
+  isGerund,
   isIn,
   isInfinitive,
   isListSeparator,
@@ -23,11 +31,15 @@ import {
   isNoun,
   isNumeral,
   isOnlyFinite,
+  isPlural,
   isPronoun,
+  isSerOrEstar,
   isSingular,
   isSubjectPronoun,
   isThirdPersonClitic,
+  listTokens,
   matchSequence,
+  mayBeThirdPerson,
   precedesSubjectClause,
   reconjugateVerb,
   skipForward,
@@ -40,7 +52,7 @@ import { agreesWith, createNominal } from '../../lexicon/inflection';
 import { ACCUSATIVE_PARADIGM, isFirstPerson, isPluralPerson, isThirdPerson } from '../../lexicon/pronouns';
 import { hasSameLetters } from '../../text/orthography';
 import { replaceToken, replaceTokens, type Edit } from '../edits';
-import type { Finding, Rule, RuleContext } from '../rule';
+import { createFinding, type Finding, type Rule, type RuleContext } from '../rule';
 import { createVerbAgreementFinding } from './findings';
 
 /** Ser may agree with the noun or the clause after it: el problema son los precios, el jefe soy yo. */
@@ -58,6 +70,17 @@ function mayAgreeWithPredicate(verb: Token, subject: Subject): boolean {
   const isSingularPredicate = isDeterminer(predicate) && isSingular(predicate) && !hasNextToken(predicate, 'y');
   const isOrigin = predicate.word === 'de';
   return getPerson(verb) !== '3p' || !(isSingularPredicate || isOrigin);
+}
+
+/** Two things with a determiner each are not one idea, so a copula that describes them is plural. */
+function describesTwoThings(verb: Token, { firstToken, head, isCoordinated }: Subject): boolean {
+  const hasTwoDeterminers = isCoordinated && [firstToken, findPhraseStart(head)].every(anyOf(DETERMINERS.identifying));
+  return (
+    hasTwoDeterminers &&
+    isSerOrEstar(verb) &&
+    isAnyOf(findCopulaComplement(verb), isAdjective, isPlural) &&
+    !precedesSubjectClause(verb)
+  );
 }
 
 /** With an agreeing person after verb, the phrase before it is its object: la misma opinión tienen mis padres. */
@@ -93,7 +116,7 @@ function mayBeTopicOrObject(verb: Token, subject: Subject): boolean {
   const { head, isHuman } = subject;
   if (isIn(verb, VERBS.parenthetical) && isIn(verb.next, CONJUNCTIONS.subordinators)) return true;
   // Before the main verb, verb belongs to a relative clause that lacks its "que".
-  if (isFiniteVerb(skipForward(verb, isAdverb))) return true;
+  if (isFiniteVerb(skipForward(verb, isAdverb, isGerund, isInfinitive))) return true;
   if (!isHuman && !isNoun(head)) return !(isIn(head, PRONOUNS.neuter) && verb.next.word === 'ser');
   const isAgent = isHuman || (isIn(head, NOUNS.sentient) && head.word !== 'gente' && verb.next.word !== 'que');
   if (isAgent) return mayRepeatPhrase(verb.previous, head);
@@ -165,7 +188,8 @@ function checkSubjectVerb(verb: Token, { mode }: RuleContext): Finding | undefin
     mode === 'speech' && isSubjectPronoun(subject.head) && findPreverbalToken(verb) !== subject.head;
   const isExperiencer = isIn(verb, VERBS.experiencer) && (subject.isHuman || isName(subject.head));
   if (mayEndEarlierSentence || isExperiencer) return undefined;
-  if (mayHaveOtherRole(verb, reading, subject) || mayAgreeWithPredicate(verb, subject)) return undefined;
+  const mayDisagree = mayHaveOtherRole(verb, reading, subject) || mayAgreeWithPredicate(verb, subject);
+  if (mayDisagree && !describesTwoThings(verb, subject)) return undefined;
   // A plural verb shows that "yo" ends a coordination: Ana, Luis y yo fueron.
   const endsCoordination = subject.person === '1s' && subject.mayBeCoordinated && isPluralPerson(reading.person);
   return createVerbAgreementFinding(
@@ -174,4 +198,25 @@ function checkSubjectVerb(verb: Token, { mode }: RuleContext): Finding | undefin
   );
 }
 
-export const subjectVerbRules: Rule[] = [{ check: checkSubjectVerb, tags: ['verb'] }];
+/** In a sentence that names no one else, a verb joined to the speaker's has the same person: toco el piano y canta. */
+function checkCoordinatedVerb(verb: Token, { passage }: RuleContext): Finding | undefined {
+  const reading = isIn(verb, VERBS.withHumanSubject) && !hasObjectPronoun(verb) ? getFiniteReading(verb) : undefined;
+  if (reading?.person !== '3s' || hasPerson(verb, '1s')) return undefined;
+  const conjunction = findPreverbalToken(verb);
+  const firstVerb = findPreviousToken(conjunction, isFiniteVerb);
+  const isSpeakerVerb = getPerson(firstVerb) === '1s' && getTense(firstVerb) === reading.tense;
+  if (conjunction.word !== 'y' || !isSpeakerVerb || isSubjectPronoun(verb.next)) return undefined;
+  // A thing that the first clause introduces may act too: tengo un loro y canta.
+  const introducesReferent = listTokens(firstVerb, conjunction).some(
+    anyOf(DETERMINERS.indefinite, DETERMINERS.possessive),
+  );
+  if (introducesReferent || passage.tokens.some(mayBeThirdPerson)) return undefined;
+  return createFinding('coordinatedVerb', replaceToken(verb, reconjugateVerb(reading, { person: '1s' })), {
+    verb: firstVerb,
+  });
+}
+
+export const subjectVerbRules: Rule[] = [
+  { check: checkSubjectVerb, tags: ['verb'] },
+  { check: checkCoordinatedVerb, tags: ['verb'] },
+];

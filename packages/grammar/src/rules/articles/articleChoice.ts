@@ -3,6 +3,7 @@ import {
   BOUNDARY,
   findFollowingNoun,
   findHeadNoun,
+  findSubject,
   getDefiniteArticle,
   getLemma,
   hasHumanSubject,
@@ -43,7 +44,8 @@ function namesIdea(adjective: Token): boolean {
 
 /** An adjective that names an idea takes the neuter article: el importante es participar. */
 function checkNeuterArticle(article: Token): Finding | undefined {
-  const { word, previous, next: adjective } = article;
+  const { word, previous } = article;
+  const adjective = skipForward(article, 'más');
   if (word !== 'el' || !isIn(adjective, ADJECTIVES.neuterCompatible) || isPreposition(previous)) return undefined;
   // The article may stand for an earlier noun: hay varios problemas, y el peor es que llueve.
   const hasReferent = hasPreviousToken(article, (token) => getDefiniteArticle(token) === 'los');
@@ -117,6 +119,11 @@ function isUnmodified(noun: Token): boolean {
   );
 }
 
+/** A subject with a definite article may be a role whose holder is still unknown: el ganador fue un médico. */
+function hasKnownSubject(verb: Token): boolean {
+  return hasHumanSubject(verb) && !isIn(findSubject(verb)?.firstToken ?? BOUNDARY, DETERMINERS.definite);
+}
+
 /** A profession or an affiliation with no modifier takes no article: mi madre es una enfermera. */
 function checkArticleBeforeProfession(article: Token): Finding | undefined {
   const { previous: governor, next: noun } = article;
@@ -125,7 +132,7 @@ function checkArticleBeforeProfession(article: Token): Finding | undefined {
   // The phrase may identify a stranger (¿quién llama? Es un médico), deny an identity, or praise the listener.
   const statesRole =
     isFormOf(governor, 'ser') &&
-    hasHumanSubject(governor) &&
+    hasKnownSubject(governor) &&
     governor.previous.word !== 'no' &&
     governor.word !== 'eres';
   if (noun.next.word === '!' || !(statesRole || isPrecededBy(article, 'trabajar', 'como'))) return undefined;

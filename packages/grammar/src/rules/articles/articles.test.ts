@@ -70,6 +70,8 @@ describe('each item of a list that is liked takes an article', () => {
     'Me gusta el orden y limpieza de esta casa.',
     'Me gusta leer, especialmente novelas.',
     'Me gustan deportes como el remo.',
+    'El café me gusta negro.',
+    'Me gusta mayo.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -99,6 +101,7 @@ describe('a subject before its verb takes an article', () => {
     ['Niños juegan en el patio.', 'Los niños juegan en el patio.'],
     ['Creo que música cambia la vida.', 'Creo que la música cambia la vida.'],
     ['Hoy, gente viaja más.', 'Hoy, la gente viaja más.'],
+    ['Fútbol es el juego más popular.', 'El fútbol es el juego más popular.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['article'] });
   });
@@ -195,6 +198,7 @@ describe('a profession with no modifier takes no article', () => {
     'Soy un profesor, no un policía.',
     '¿Quién llama? Es un periodista.',
     'Eres un actor.',
+    'El ganador fue un médico.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });

@@ -10,6 +10,7 @@ import {
   findListStart,
   findOutermostPhrase,
   findPreposition,
+  findPreverbalPhrase,
   findSubordinator,
   getDefiniteArticle,
   getFeatures,
@@ -33,6 +34,7 @@ import {
   isListed,
   isMentionedWord,
   isName,
+  isNoun,
   isPersonNoun,
   isPrecededBy,
   isSingular,
@@ -67,7 +69,9 @@ function findLikingVerb(noun: Token): Token | undefined {
 /** The subject of gustar takes an article: me gusta música, me gustan el cine y música. */
 function checkArticleAfterGustar(noun: Token, { mode }: RuleContext): Finding | undefined {
   const verb = findLikingVerb(noun);
-  if (!verb || isAnyOf(noun, namesSomeOfKind, NOUNS.extent, 'gracias')) return undefined;
+  if (!verb || isAnyOf(noun, namesSomeOfKind, NOUNS.extent, NOUNS.month, 'gracias')) return undefined;
+  // After a subject, the word says how that is liked: el café me gusta negro.
+  if (canBeAdjective(noun) && findPreverbalPhrase(verb)?.isHuman === false) return undefined;
 
   // The noun may be the verb of the next clause: lo que me gusta cuesta poco.
   const mayBeVerb = canBeCoreVerb(noun) && (mode === 'speech' || findSubordinator(verb) !== undefined);
@@ -94,7 +98,10 @@ function isUsedAsName(noun: Token): boolean {
 /** A term that is being defined takes no article: felicidad es tener amigos. */
 function opensDefinition(verb: Token): boolean {
   const opensDescription = isAnyOf(verb.next, isAdjective, isAdverb, DETERMINERS.predicateOpening);
-  return isFormOf(verb, 'ser') && !opensDescription && !isFollowedBy(verb, ANY_TOKEN, ADVERBS.irregularComparative);
+  const opensSuperlative =
+    isFollowedBy(verb, ANY_TOKEN, ADVERBS.irregularComparative) ||
+    isFollowedBy(verb, DETERMINERS.definite, isNoun, 'más');
+  return isFormOf(verb, 'ser') && !opensDescription && !opensSuperlative;
 }
 
 function opensSubordinateClause(noun: Token): boolean {

@@ -9,9 +9,11 @@ import {
   isDeterminer,
   isFiniteVerb,
   isFollowedBy,
+  isFormOf,
   isIn,
   isName,
   isNumeral,
+  isPersonNoun,
   isPrecededBy,
   isPreposition,
   isPronoun,
@@ -31,12 +33,20 @@ function checkDoubleComparative(adverb: Token): Finding | undefined {
   return createFinding('doubleComparative', deleteLeadingToken(adverb), { comparative });
 }
 
+/** After ser, a person that "de" introduces is no complement of a trait, but the second term: es más alta de mi madre. */
+function comparesTwoPeople(degree: Token, link: Token): boolean {
+  const isTrait = isFormOf(degree.previous, 'ser') && isAnyOf(degree.next, ADJECTIVES.trait, ADJECTIVES.appearance);
+  return isTrait && link.word === 'de' && isFollowedBy(link, 'mi', isPersonNoun);
+}
+
 function findRequiredLink(degree: Token, link: Token): string | undefined {
   if (degree.word === 'tan')
     return link.word === 'que' && isAnyOf(link.next, isPronoun, isDeterminer, isName) ? 'como' : undefined;
   const precedesSecondTerm =
     isAnyOf(link, 'de', 'como') && isFollowedBy(link, PRONOUNS.singularParticipant, isDelimiter);
-  return isIn(degree, ADVERBS.comparative) && precedesSecondTerm ? 'que' : undefined;
+  return isIn(degree, ADVERBS.comparative) && (precedesSecondTerm || comparesTwoPeople(degree, link))
+    ? 'que'
+    : undefined;
 }
 
 /** Equality takes "como", and inequality takes "que": tan alto que yo, más alto como yo. */

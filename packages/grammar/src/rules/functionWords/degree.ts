@@ -1,4 +1,5 @@
 import {
+  ANY_TOKEN,
   anyOf,
   canBeAdjective,
   canBeAdjectiveOf,
@@ -15,6 +16,7 @@ import {
   isAnyOf,
   isClauseBoundary,
   isDeterminer,
+  isFollowedBy,
   isIn,
   isInflectionOf,
   isListed,
@@ -63,15 +65,16 @@ function precedesObjectNoun({ previous: verb, next: noun }: Token): boolean {
   return isCertainNoun && isAnyOf(verb, 'tener', 'haber');
 }
 
+function inflectQuantifier(lemma: string, noun: Token): string {
+  return inflectNominal(createNominal(lemma, createParadigm(lemma)), noun.entry.noun ?? {});
+}
+
 /** A noun, a verb or a comparative takes "mucho": tengo muy hambre, me gusta muy, muy mejor. */
 function checkMuyWithoutAdjective(token: Token): Finding | undefined {
   const { word, previous, next } = token;
   if (word !== 'muy') return undefined;
   if (isInflectionOf(next, 'mucho')) return createFinding('mucho', deleteLeadingToken(token));
-  if (precedesObjectNoun(token)) {
-    const quantifier = createNominal('mucho', createParadigm('mucho'));
-    return createFinding('mucho', replaceToken(token, inflectNominal(quantifier, next.entry.noun ?? {})));
-  }
+  if (precedesObjectNoun(token)) return createFinding('mucho', replaceToken(token, inflectQuantifier('mucho', next)));
   const gradesVerb = isVerb(previous) && isAnyOf(next, isSentenceEnd, DETERMINERS.definite);
   if (!gradesVerb && !isIn(next, ADVERBS.irregularComparative)) return undefined;
   return createFinding('mucho', replaceToken(token, 'mucho'));
@@ -121,9 +124,28 @@ function checkInflectedMucho(token: Token): Finding | undefined {
   return verb && createFinding('invariableAfterVerb', replaceToken(token, adverb), { verb });
 }
 
+/** An adjective takes "tan", unless a "como" pairs it with another: era tanto aburrida que me dormí. */
+function checkTantoBeforeAdjective(token: Token): Finding | undefined {
+  if (
+    token.word !== 'tanto' ||
+    !gradesAdjective(token) ||
+    isFollowedBy(token, ANY_TOKEN, anyOf('como', 'cuanto'), canBeAdjective)
+  )
+    return undefined;
+  return createFinding('tan', replaceToken(token, 'tan'), { nextWord: token.next });
+}
+
+/** A noun takes "tanto": no tengo tan dinero. */
+function checkTanBeforeNoun(token: Token): Finding | undefined {
+  if (token.word !== 'tan' || !precedesObjectNoun(token)) return undefined;
+  return createFinding('tanto', replaceToken(token, inflectQuantifier('tanto', token.next)), { noun: token.next });
+}
+
 export const degreeRules: Rule[] = [
   { check: checkMuchoBeforeAdjective, tags: ['adverb', 'determiner', 'pronoun'] },
   { check: checkMuyWithoutAdjective, tags: ['adverb'] },
+  { check: checkTanBeforeNoun, tags: ['adverb'] },
   { check: checkInflectedAdverb, tags: ['determiner'] },
   { check: checkInflectedMucho, tags: ['pronoun', 'determiner', 'adjective', 'noun'] },
+  { check: checkTantoBeforeAdjective, tags: ['adverb', 'determiner', 'pronoun'] },
 ];

@@ -28,6 +28,7 @@ describe('only a direct object that is a specific person takes "a"', () => {
     'Ayudamos mi hermana y yo en casa.',
     'Elegimos el presidente.',
     'Le dijo mi madre la verdad.',
+    'Mi prima está esperando su primer hijo.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -72,6 +73,8 @@ describe('a word selects the preposition of its complement', () => {
     ['Vivimos cerca a mi tía.', 'Vivimos cerca de mi tía.'],
     ['Lo explicó en una manera clara.', 'Lo explicó de una manera clara.'],
     ['Salgo a las tres en la tarde.', 'Salgo a las tres de la tarde.'],
+    ['Quiero ir una playa tranquila.', 'Quiero ir a una playa tranquila.'],
+    ['Acabo a cenar.', 'Acabo de cenar.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['preposition'] });
   });
@@ -254,6 +257,7 @@ describe('the function of a pronoun selects its form', () => {
     ['Quiero visitar ella.', 'Quiero visitarla.'],
     ['Mi tía ayuda mi con los deberes.', 'Mi tía me ayuda con los deberes.'],
     ['Para me es fácil.', 'Para mí es fácil.'],
+    ['Ella padre es alto.', 'Su padre es alto.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['pronoun.choice'] });
   });
@@ -266,6 +270,7 @@ describe('the function of a pronoun selects its form', () => {
     'Con los nuestros vivimos mejor.',
     'Quiero demostrar mi valía.',
     'Ayer llamó ella.',
+    'Ella profesora no es.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -361,4 +366,20 @@ describe('a cause with no verb takes "por"', () => {
   it.each(['No salimos porque la lluvia seguía.'])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
+});
+
+describe('"tan" grades adjectives, and "tanto" nouns', () => {
+  it.each([
+    ['Es tanto caro que no lo compro.', 'Es tan caro que no lo compro.'],
+    ['No tengo tan suerte.', 'No tengo tanta suerte.'],
+  ])('corrects %s', async (text, expected) => {
+    expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['comparison'] });
+  });
+
+  it.each(['Es tanto útil como bonito.', 'Está un tanto cansado.', 'Tiene tan buen humor.'])(
+    'accepts %s',
+    async (text) => {
+      expect(await findMatches(text)).toEqual([]);
+    },
+  );
 });

@@ -1,4 +1,5 @@
 import {
+  anyOf,
   canBeAdjective,
   findConjugatedVerb,
   findFollowingNoun,
@@ -16,6 +17,7 @@ import {
   isClitic,
   isCoordinator,
   isFiniteVerb,
+  isFollowedBy,
   isFormOf,
   isIn,
   isInfinitive,
@@ -113,8 +115,13 @@ function isDestination(noun: Token, verb: Token): boolean {
 
 /** A destination takes "a": voy la playa, asisto la clase. */
 function checkDestination(verb: Token): Finding | undefined {
-  const noun = isAnyOf(verb, 'asistir', VERBS.irWithoutNounSubject) ? findDefiniteComplement(verb) : undefined;
-  return noun && isDestination(noun, verb) ? requirePreposition(verb, 'a') : undefined;
+  if (!isAnyOf(verb, 'asistir', VERBS.irWithoutNounSubject)) return undefined;
+  const noun = findDefiniteComplement(verb);
+  const precedesNewPlace =
+    isFollowedBy(verb, DETERMINERS.indefiniteSingular, anyOf(NOUNS.place, NOUNS.event)) &&
+    !isFormOf(verb, 'ser') &&
+    hasHumanSubject(verb);
+  return precedesNewPlace || (noun && isDestination(noun, verb)) ? requirePreposition(verb, 'a') : undefined;
 }
 
 /** Some expressions take "de" before a clause: me di cuenta que. */
@@ -141,7 +148,7 @@ function checkVerbBeforeNoun(verb: Token): Finding | undefined {
   if (!preposition || !noun || precedesOwnVerb(noun)) return undefined;
   const isComplement = isFormOf(verb, 'convertir')
     ? listAttachedPronouns(verb).includes('me') && isPersonNoun(noun)
-    : isIn(noun, NOUNS.enclosure) && hasHumanSubject(verb);
+    : NOUNS.enclosure.has(getLemma(noun)) && hasHumanSubject(verb);
   return isComplement ? requirePreposition(verb, preposition) : undefined;
 }
 

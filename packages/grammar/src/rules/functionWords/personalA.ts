@@ -105,6 +105,8 @@ function isSpecificPerson({ firstToken, head }: NounPhrase, verb: Token): boolea
   if (!isSpecific && !isFormOf(verb, 'ayudar')) return false;
   // What is sought may be anyone who fits a description: busco la persona adecuada.
   if (isIn(verb, VERBS.seeking) && isIn(firstToken, DETERMINERS.definiteSingular)) return false;
+  // A child may be unborn: espera su segundo hijo.
+  if (isFormOf(verb, 'esperar') && isIn(head, NOUNS.offspring)) return false;
   if (isIn(head, NOUNS.pet)) return isIn(firstToken, DETERMINERS.possessive) && isIn(verb, VERBS.affection);
   if (isIn(head, NOUNS.humanGroup)) return takesOnlyPeople || isIn(firstToken, DETERMINERS.possessive);
   return isPersonNoun(head) && (isFormOf(verb, 'ayudar') || !isAnyOf(head, NOUNS.personOrThing, canBeAdjective));

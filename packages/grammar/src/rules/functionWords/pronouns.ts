@@ -1,4 +1,5 @@
 import {
+  anyOf,
   canBeAdjective,
   canBeCoreVerb,
   canBeFormOf,
@@ -11,19 +12,26 @@ import {
   isClauseBoundary,
   isClitic,
   isFollowedBy,
+  isGerund,
   isIn,
   isInfinitive,
   isInvariable,
   isListed,
+  isListedNoun,
   isName,
+  isNoun,
   isOnlyFinite,
+  isPlural,
   isPreposition,
+  isSerOrEstar,
+  matchAfter,
+  noneOf,
   type Token,
 } from '../../analysis';
-import { DETERMINERS, PREPOSITIONS, PRONOUNS, PUNCTUATION, VERBS } from '../../data/wordClasses';
+import { ADJECTIVES, DETERMINERS, NOUNS, PREPOSITIONS, PRONOUNS, PUNCTUATION, VERBS } from '../../data/wordClasses';
 import { findSpecialForms } from '../../lexicon/pronouns';
 import { replaceToken, replaceTokens } from '../edits';
-import { createFinding, type Finding, type Rule } from '../rule';
+import { createFinding, type Finding, type Rule, type RuleContext } from '../rule';
 
 /** "Le" and "les" become "se" before a direct object pronoun: le lo di. */
 function checkDativeBeforeAccusative(dative: Token): Finding | undefined {
@@ -90,6 +98,20 @@ function checkNuestrosForNosotros(possessive: Token): Finding | undefined {
   return createFinding('nosotros', replaceToken(possessive, word.replace('nuestr', 'nosotr')), { possessive, verb });
 }
 
+/** An owner is a possessive, and not the personal pronoun that English "her" suggests: ella madre es alta. */
+function checkPronounForPossessive(pronoun: Token, { mode }: RuleContext): Finding | undefined {
+  if (mode === 'speech' || !isAnyOf(pronoun, 'ella', 'ellos', 'ellas') || !isClauseBoundary(pronoun.previous))
+    return undefined;
+  const [noun] = matchAfter(
+    pronoun,
+    isListedNoun,
+    anyOf(isSerOrEstar, ADJECTIVES.favorite),
+    noneOf(isClauseBoundary, isGerund),
+  );
+  if (!noun || !isNoun(noun) || isAnyOf(noun, NOUNS.time, canBeAdjective)) return undefined;
+  return createFinding('possessiveForOwner', replaceToken(pronoun, isPlural(noun) ? 'sus' : 'su'), { pronoun, noun });
+}
+
 /** These run before tagging, which the wrong word would mislead. */
 export const pronounSpellingRules: Rule[] = [
   { check: checkMeBeforeNoun, tags: ['unknown'] },
@@ -101,4 +123,5 @@ export const pronounRules: Rule[] = [
   { check: checkDativeBeforeAccusative, tags: ['clitic'] },
   { check: checkPronounAfterPreposition, tags: ['clitic', 'determiner', 'pronoun'] },
   { check: checkPronounAfterConjunction, tags: ['pronoun', 'determiner'] },
+  { check: checkPronounForPossessive, tags: ['pronoun'] },
 ];

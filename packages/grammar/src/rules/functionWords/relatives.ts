@@ -16,7 +16,9 @@ import {
   isFiniteVerb,
   isFirstToken,
   isFollowedBy,
+  isGerund,
   isIn,
+  isInfinitive,
   isNoun,
   isPersonNoun,
   isPlural,
@@ -93,7 +95,7 @@ function checkMissingRelative(verb: Token, { mode }: RuleContext): Finding | und
   // A verb of belief may be an aside: el libro creo es bueno.
   if (isIn(verb, VERBS.belief)) return undefined;
   const antecedent = findPhraseEndingAt(skipBackward(verb, 'yo', 'nosotros'));
-  const mainVerb = skipForward(verb, isAdverb);
+  const mainVerb = skipForward(verb, isAdverb, isGerund, isInfinitive);
   if (!antecedent || !isNoun(antecedent.head) || !isFirstToken(antecedent.firstToken)) return undefined;
   if (isIn(antecedent.head, NOUNS.time) || !isSerOrEstar(mainVerb) || !isThirdPerson(getPerson(mainVerb)))
     return undefined;

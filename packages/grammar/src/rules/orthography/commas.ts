@@ -22,6 +22,7 @@ import {
   isPrecededBy,
   isPreposition,
   isUnknown,
+  isVerb,
   isVerbOrClauseBoundary,
   matchPhrase,
   skipForward,
@@ -117,11 +118,13 @@ function checkSerialComma(comma: Token): Finding | undefined {
   return createFinding('serialComma', replaceTokens(comma, conjunction, ` ${conjunction.word}`), { conjunction });
 }
 
-/** No comma follows "pero", unless it opens an aside or a question: Pero, era tarde. */
-function checkCommaAfterPero(comma: Token): Finding | undefined {
-  if (comma.word !== ',' || comma.previous.word !== 'pero') return undefined;
+/** No comma follows a conjunction, unless it opens an aside or a question: Pero, era tarde. */
+function checkCommaAfterConjunction(comma: Token): Finding | undefined {
+  const conjunction = comma.previous;
+  if (comma.word !== ',' || !isIn(conjunction, CONJUNCTIONS.withoutComma) || !hasNextToken(comma, isVerb))
+    return undefined;
   if (hasNextToken(comma, (token) => isDelimiter(token) && token.word !== '.')) return undefined;
-  return createFinding('commaAfterPero', deleteToken(comma));
+  return createFinding('commaAfterConjunction', deleteToken(comma), { conjunction });
 }
 
 export const commaRules: Rule[] = [
@@ -129,5 +132,5 @@ export const commaRules: Rule[] = [
   { check: checkCommaBeforePero, tags: ['conjunction'] },
   { check: checkCommaBeforeConnector, tags: ['preposition', 'pronoun', 'adverb', 'conjunction'] },
   { check: checkSerialComma, tags: ['punctuation'] },
-  { check: checkCommaAfterPero, tags: ['punctuation'] },
+  { check: checkCommaAfterConjunction, tags: ['punctuation'] },
 ];

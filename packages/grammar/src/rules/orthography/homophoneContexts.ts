@@ -1,4 +1,3 @@
-import type { PersonOrVos } from '@coach/spanish';
 import {
   ANY_TOKEN,
   anyOf,
@@ -14,12 +13,12 @@ import {
   canBePreposition,
   canBeSingularNoun,
   findPreviousToken,
+  hasIndicativePerson,
   hasKnownFeatures,
   hasPerson,
   hasTense,
   isAnyOf,
   isBoundary,
-  isCommandReading,
   isDelimiter,
   isFollowedBy,
   isIn,
@@ -51,10 +50,6 @@ import {
 } from '../../data/wordClasses';
 import { isOnlyNoun, isPlausibleNoun, lacksNoun, opensVerbGroup } from './homophoneCues';
 import { VERB_CONTEXTS } from './verbHomophones';
-
-function hasIndicativePerson({ entry }: Token, person: PersonOrVos): boolean {
-  return entry.verbs.some((reading) => reading.person === person && !isCommandReading(reading));
-}
 
 function isDemonstrative({ previous, next: noun }: Token): boolean {
   if (canBePreposition(previous)) return isOnlyNoun(noun);

@@ -1,11 +1,16 @@
 import {
   canBeClitic,
+  canBeDeterminer,
   canBePerfectParticiple,
   hasPreviousToken,
   isAnyOf,
+  isBoundary,
   isDelimiter,
   isIn,
+  isLikelyNoun,
+  isListedNoun,
   isName,
+  isPrecededBy,
   type Token,
 } from '../../analysis';
 import { readTable, resolveField } from '../../data/tables';
@@ -42,7 +47,8 @@ function checkAuxiliarySpelling(token: Token): Finding | undefined {
   if (!canBePerfectParticiple(participle) || !isIn(token, VERBS.haberWithoutH) || isName(participle)) return undefined;
   const auxiliary = `h${word}`;
   const continuesPerfect = previous.word === 'y' && hasPreviousToken(token, auxiliary);
-  const isVerbPosition = continuesPerfect || isAnyOf(previous, canBeClitic, MARKERS.beforeAuxiliary);
+  const followsSubject = isPrecededBy(token, isBoundary, canBeDeterminer, isLikelyNoun) && !isListedNoun(participle);
+  const isVerbPosition = continuesPerfect || followsSubject || isAnyOf(previous, canBeClitic, MARKERS.beforeAuxiliary);
   if (!isVerbPosition && !isIn(participle, VERBS.perfectOnlyParticiple)) return undefined;
   return createFinding('auxiliarySpelling', replaceToken(token, auxiliary), { participle });
 }

@@ -2,6 +2,7 @@ import {
   ANY_TOKEN,
   anyOf,
   canBeAdjective,
+  canBeAdverb,
   canBeClitic,
   canBeCoreVerb,
   canBeDeterminer,
@@ -10,6 +11,7 @@ import {
   canBeInfinitive,
   canBeNoun,
   canBePreposition,
+  canBeSubjunctive,
   findNextToken,
   hasNextToken,
   hasPreviousToken,
@@ -83,6 +85,8 @@ function opensExclamation(token: Token): boolean {
   const opensSentence =
     isAnyOf(opener, isBoundary, '¡') || (opener.word === ',' && isFollowedBy(token, ANY_TOKEN, '!'));
   if (!opensSentence || !isListed(next) || isAnyOf(next, canBeCoreVerb, isName, VERBS.cheer)) return false;
+  // A subjunctive that is also an adjective grades nothing unless its noun follows: ¡Que mejores pronto!
+  if (canBeSubjunctive(next) && isFollowedBy(next, canBeAdverb)) return false;
   return isAnyOf(next, 'bien', canBeAdjective) || (canBeNoun(next) && !canBeFinite(next));
 }
 

@@ -43,6 +43,7 @@ describe('a word has the diacritics of its meaning in context', () => {
     'El hasta ahora presidente dimitió.',
     'Sus papas rellenas son famosas.',
     'Esta en particular me gusta.',
+    '¡Que mejores pronto!',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -119,6 +120,7 @@ describe('marks open questions, and commas separate clauses', () => {
     ['Quería ir a la playa contigo pero llovía.', 'Quería ir a la playa contigo, pero llovía.'],
     ['Perdí el tren por eso llegué tarde.', 'Perdí el tren, por eso llegué tarde.'],
     ['Perdí el tren así que llegué tarde.', 'Perdí el tren, así que llegué tarde.'],
+    ['Así que, volvimos a casa.', 'Así que volvimos a casa.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['punctuation'] });
   });
@@ -129,6 +131,7 @@ describe('marks open questions, and commas separate clauses', () => {
     'Vino Ana, mi prima, y su novio.',
     'El que sufre por eso lo sabe.',
     'Demostró el juez así que era inocente.',
+    'Dijo que, sin embargo, vendría.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });

@@ -3,6 +3,7 @@ import {
   canBeCoreVerb,
   canBeNoun,
   endsPhraseOf,
+  findOutermostPhrase,
   findPhraseEndingAt,
   findPreverbalToken,
   findPreviousClauseVerb,
@@ -43,7 +44,7 @@ function checkMissingQue(secondVerb: Token, { mode }: RuleContext): Finding | un
   if (mode === 'speech' || !isUnambiguousFiniteVerb(secondVerb) || !hasPreviousToken(secondVerb, VERBS.belief, 6))
     return undefined;
   const preverbalToken = findPreverbalToken(secondVerb);
-  const verb = findPhraseEndingAt(preverbalToken)?.firstToken.previous ?? preverbalToken;
+  const verb = findOutermostPhrase(preverbalToken)?.firstToken.previous ?? preverbalToken;
   if (!isIn(verb, VERBS.belief) || hasOwnObject(verb) || !isMainVerb(verb) || !isMainVerb(secondVerb)) return undefined;
   return createFinding('missingQue', appendWord(verb, 'que'), { verb });
 }

@@ -23,6 +23,7 @@ import {
   isNumeral,
   isPersonNoun,
   isPlainDeterminer,
+  isPrecededBy,
   matchAfter,
   noneOf,
   skipForward,
@@ -82,7 +83,8 @@ function isSubjectlessInfinitive(verb: Token): boolean {
 function findCategoryNoun(firstToken: Token, verb: Token): Token | undefined {
   const head = isPlainDeterminer(firstToken) || isAdjective(firstToken) ? findHeadNoun(firstToken) : undefined;
   if (!head || isAnyOf(head, NOUNS.time, NOUNS.distance, NOUNS.partitive, isJoinedToSpeaker)) return undefined;
-  if (isPersonNoun(head) && isSubjectlessInfinitive(verb)) return head;
+  if (isPersonNoun(head) && (isSubjectlessInfinitive(verb) || isPrecededBy(head, 'estar', 'muy', isAdjective)))
+    return head;
   if (!isIn(firstToken, DETERMINERS.predicateOpening) && !(isAdjective(firstToken) && isPersonNoun(head)))
     return undefined;
   // An evaluation describes what is already known, and so introduces nothing: estuvo un buen día.

@@ -2,6 +2,7 @@ import {
   anyOf,
   canBePerfectParticiple,
   findHeadNoun,
+  findNextToken,
   findPhraseEndingAt,
   findPreverbalToken,
   getFiniteReading,
@@ -10,6 +11,7 @@ import {
   hasNextToken,
   hasPreviousToken,
   isAnyOf,
+  isBoundary,
   isClitic,
   isDelimiter,
   isFirstToken,
@@ -23,10 +25,11 @@ import {
   isUnambiguousSer,
   matchAfter,
   matchBefore,
+  matchPhrase,
   reconjugateVerb,
   type Token,
 } from '../../analysis';
-import { ADVERBS, DETERMINERS, NOUNS, PREPOSITIONS, PRONOUNS, VERBS } from '../../data/wordClasses';
+import { ADVERBS, DETERMINERS, NOUNS, PHRASES, PREPOSITIONS, PRONOUNS, VERBS } from '../../data/wordClasses';
 import { replaceToken } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
 
@@ -82,9 +85,22 @@ function checkPluralHaber(verb: Token): Finding | undefined {
   return createFinding('pluralHaber', replaceToken(verb, form), { noun });
 }
 
+/** A specific place before "hay" is located with estar too: el banco hay cerca. */
+function checkHayAfterDefinite(verb: Token): Finding | undefined {
+  const [, determiner, noun] =
+    verb.word === 'hay' ? matchBefore(verb, isBoundary, DETERMINERS.identifying, NOUNS.place) : [];
+  if (!determiner || !noun) return undefined;
+  // A later indefinite phrase is what exists, and then the place lacks its "en".
+  const complementEnd = findNextToken(verb, anyOf(isSentenceEnd, DETERMINERS.indefinite, DETERMINERS.amount, isPlural));
+  const isLocated = isAnyOf(verb.next, 'en', ADVERBS.place) || matchPhrase(verb.next, PHRASES.location);
+  if (!isLocated || !isSentenceEnd(complementEnd)) return undefined;
+  return createFinding('hayWithDefinite', replaceToken(verb, isPlural(noun) ? 'están' : 'está'), { determiner, noun });
+}
+
 export const existentialRules: Rule[] = [
   { check: checkHayWithDefinite, tags: ['verb'] },
   { check: checkCopulaWithIndefinite, tags: ['verb'] },
   { check: checkExistentialTener, tags: ['verb'] },
   { check: checkPluralHaber, tags: ['verb'] },
+  { check: checkHayAfterDefinite, tags: ['verb'] },
 ];

@@ -1,8 +1,10 @@
 import { attachPronouns, conjugateVerb, getVerbForms } from '@coach/spanish';
 import {
   anyOf,
+  BOUNDARY,
   findNextToken,
   findPreverbalPhrase,
+  findSubject,
   getInfinitiveForm,
   getLemma,
   hasNextToken,
@@ -27,7 +29,7 @@ import {
 } from '../../analysis';
 import { ADJECTIVES, ADVERBS, CONJUNCTIONS, NOUNS, PHRASES, PRONOUNS, VERBS } from '../../data/wordClasses';
 import { SUBJECT_PRONOUNS } from '../../lexicon/pronouns';
-import { prependWord, replaceToken } from '../edits';
+import { prependWord, replaceToken, replaceVerb } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
 
 /** A verb as the subject of ser is an infinitive: nadando es divertido. */
@@ -49,6 +51,9 @@ function checkProgressive(verb: Token): Finding | undefined {
   if (auxiliary.word === 'sigue' || hasPreviousToken(auxiliary, 'entre')) return undefined;
   // A state has no progressive, so the wrong word is the auxiliary: estoy tener quince años.
   if (isIn(verb, VERBS.stative) && isFormOf(auxiliary, 'estar')) return undefined;
+  // An aim is identified with ser: mi sueño está viajar.
+  if (isIn(findSubject(auxiliary)?.head ?? BOUNDARY, NOUNS.pursuit))
+    return createFinding('identity', replaceVerb(auxiliary, 'ser'), { identity: verb });
 
   const gerund = conjugateVerb(getLemma(verb))?.gerund[0];
   const edit = replaceToken(verb, gerund && attachPronouns(gerund, listAttachedPronouns(verb)));

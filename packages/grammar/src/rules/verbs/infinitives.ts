@@ -155,7 +155,8 @@ function checkQueBeforeInfinitive(conjunction: Token): Finding | undefined {
 
   // The infinitive may be a term of comparison, or the subject of a later verb: quiero que leer sea fácil.
   const mayBeComparison = hasPreviousToken(conjunction, anyOf(ADVERBS.comparative, 'antes'));
-  if (mayBeComparison || canBeSubjunctive(findNextToken(verb, isFiniteVerb))) return undefined;
+  if (mayBeComparison || canBeSubjunctive(findNextToken(verb, anyOf(isFiniteVerb, CONJUNCTIONS.temporal))))
+    return undefined;
   return createFinding('infinitive', deleteToken(conjunction), { trigger });
 }
 

@@ -2,8 +2,10 @@ import type { Tense } from '@coach/spanish';
 import {
   anyOf,
   BOUNDARY,
+  canBeFormOf,
   canBeSubjunctive,
   findConjugatedVerb,
+  findCopulaComplement,
   findHeadNoun,
   findMainVerb,
   findNextClauseVerb,
@@ -20,11 +22,14 @@ import {
   isFollowedBy,
   isFormOf,
   isIn,
+  isInfinitive,
+  isLikelySubjunctive,
   isPastTense,
   isPerfectAuxiliary,
   isPlural,
   isVerb,
   matchPhrase,
+  matchSequence,
   mayOpenQuestion,
   opensElapsedTime,
   reconjugateVerb,
@@ -33,7 +38,7 @@ import {
   type NounPhrase,
   type Token,
 } from '../../analysis';
-import { ADVERBS, DETERMINERS, MARKERS, NOUNS, PHRASES, PREPOSITIONS, VERBS } from '../../data/wordClasses';
+import { ADJECTIVES, ADVERBS, DETERMINERS, MARKERS, NOUNS, PHRASES, PREPOSITIONS, VERBS } from '../../data/wordClasses';
 import { getPhraseText, replaceToken, type Edit } from '../edits';
 import { createFinding, type Finding, type Rule } from '../rule';
 import { findTrigger } from './subjunctiveTriggers';
@@ -42,7 +47,8 @@ import { findTrigger } from './subjunctiveTriggers';
 const PAST_TENSES = new Set<Tense | undefined>(['preterite', 'imperfect', 'conditional', 'imperfectSubjunctive']);
 
 function getIndicativeReading(verb: Token): FiniteReading | undefined {
-  return canBeSubjunctive(verb) ? undefined : getFiniteReading(verb);
+  const mayBeSubjunctive = canBeSubjunctive(verb) && !canBeFormOf(verb, VERBS.rareSubjunctiveHomograph);
+  return mayBeSubjunctive || isLikelySubjunctive(verb) ? undefined : getFiniteReading(verb);
 }
 
 function conjugateSubjunctive(verb: Token, mainVerb: Token): Edit {
@@ -110,11 +116,18 @@ function checkUnrealAntecedent(relative: Token): Finding | undefined {
   return createFinding('unrealAntecedent', edit, { antecedent: antecedent.head });
 }
 
+function statesWish(verb: Token): boolean {
+  return isIn(verb, VERBS.wishing) || (isIn(verb, VERBS.liking) && getTense(verb) === 'conditional');
+}
+
 /** Whether mainVerb states a plan, and verb an event that happens once, so that the two describe no habit. */
 function plansAfterMilestone(mainVerb: Token, verb: Token): boolean {
-  const isPlan = isIn(mainVerb, VERBS.wishing) && getPerson(verb) === '1s';
-  const endsSchool = isIn(verb, VERBS.schooling) && isIn(findHeadNoun(verb.next) ?? BOUNDARY, NOUNS.school);
-  return isPlan && !isPastTense(mainVerb) && (endsSchool || isIn(verb, VERBS.milestone) || isFollowedBy(verb, 'mayor'));
+  if (getPerson(verb) !== '1s' || isPastTense(mainVerb)) return false;
+  // School also ends each day, so "ir a" may be a habit: voy a nadar cuando termino la escuela.
+  const endsSchool = isIn(verb, VERBS.schooling) && isIn(findHeadNoun(verb.next) ?? BOUNDARY, NOUNS.education);
+  if (endsSchool) return statesWish(mainVerb);
+  const isPlan = statesWish(mainVerb) || matchSequence(mainVerb, ['ir', 'a', isInfinitive]) !== undefined;
+  return isPlan && (isIn(verb, VERBS.milestone) || isIn(findCopulaComplement(verb), ADJECTIVES.grownUp));
 }
 
 /** A time clause about the future takes the present subjunctive: cuando tengo tiempo viajaré. */

@@ -31,7 +31,7 @@ import {
   skipBackward,
   type Token,
 } from '../../analysis';
-import { CONJUNCTIONS, DETERMINERS, VERBS } from '../../data/wordClasses';
+import { ADJECTIVES, CONJUNCTIONS, DETERMINERS, VERBS } from '../../data/wordClasses';
 import { getContextPenalty, isMisspelled } from '../../spelling/context';
 import { hasDiacritics, isCapitalized } from '../../text/orthography';
 import { prependWord, replaceToken } from '../edits';
@@ -81,7 +81,8 @@ function checkRegularizedForm(token: Token, { lexicon, speller, mode }: RuleCont
 
 /** An infinitive takes no person ending, as it does in Portuguese: para aprendermos. */
 function checkPersonalInfinitive(token: Token, { lexicon }: RuleContext): Finding | undefined {
-  if (!isMisspelled(token) || !hasPreviousToken(token, canBePreposition, 2)) return undefined;
+  if (!isMisspelled(token) || !hasPreviousToken(token, anyOf(canBePreposition, ADJECTIVES.evaluative), 2))
+    return undefined;
   const [, infinitive] = PORTUGUESE_PERSONAL_INFINITIVE.exec(token.word) ?? [];
   if (!infinitive || lexicon.getEntry(infinitive).verbs[0]?.tense !== 'infinitive') return undefined;
   return createFinding('personalInfinitive', replaceToken(token, infinitive));

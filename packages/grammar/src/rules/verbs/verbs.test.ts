@@ -27,6 +27,9 @@ describe('identity takes ser, and a state or a location estar', () => {
     ['La mesa está de madera.', 'La mesa es de madera.'],
     ['Hoy está martes.', 'Hoy es martes.'],
     ['Ya está muy tarde.', 'Ya es muy tarde.'],
+    ['Mi plan está viajar.', 'Mi plan es viajar.'],
+    ['Estoy feliz de ser aquí.', 'Estoy feliz de estar aquí.'],
+    ['Soy todavía enfadado.', 'Estoy todavía enfadado.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['ser_estar'] });
   });
@@ -88,6 +91,7 @@ describe('existence takes a singular haber and an indefinite noun', () => {
     ['Habían muchos turistas.', 'Había muchos turistas.'],
     ['En mi barrio están muchos bares.', 'En mi barrio hay muchos bares.'],
     ['En mi ciudad tiene muchos parques.', 'En mi ciudad hay muchos parques.'],
+    ['El museo hay al lado del río.', 'El museo está al lado del río.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['hay_estar'] });
   });
@@ -219,6 +223,7 @@ describe('a main verb has the indicative ending of its conjugation', () => {
     ['Mis tíos llegaran mañana.', 'Mis tíos llegarán mañana.'],
     ['Escucho música mientras cocinar.', 'Escucho música mientras cocino.'],
     ['Me gustar el mar.', 'Me gusta el mar.'],
+    ['Toco la flauta y baila.', 'Toco la flauta y bailo.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['verb.ending'] });
   });
@@ -231,6 +236,7 @@ describe('a main verb has the indicative ending of its conjugation', () => {
     'Estoy feliz porque hayas venido.',
     'Solo porque seas mayor no mandas.',
     'Cuando viajar era caro, nadie salía.',
+    'Tengo un loro y canta muy bien.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -277,6 +283,8 @@ describe('a clause of wish, doubt, evaluation or purpose takes the subjunctive',
     ['Espero que, algún día, vienes.', 'Espero que, algún día, vengas.'],
     ['Es una pena que llueve.', 'Es una pena que llueva.'],
     ['El ruido hace que los niños lloran.', 'El ruido hace que los niños lloren.'],
+    ['Ahorra para que podemos viajar.', 'Ahorra para que podamos viajar.'],
+    ['Voy a ser piloto cuando soy mayor.', 'Voy a ser piloto cuando sea mayor.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['subjunctive'] });
   });
@@ -291,6 +299,7 @@ describe('a clause of wish, doubt, evaluation or purpose takes the subjunctive',
     'Hace que no me ve.',
     'Cuando crecen, los niños quieren ser libres.',
     'En cuanto a eso, iré mañana.',
+    'Voy a nadar cuando termino la escuela.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });
