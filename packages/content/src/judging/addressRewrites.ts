@@ -2,7 +2,7 @@ import { attachPronouns, type PersonOrVos, type VerbReading } from '@coach/spani
 import addressForms from '../../data/language/addressForms.json';
 import grammarWords from '../../data/language/grammarWords.json';
 import { startsAdverbial } from './adverbials';
-import { findGender, findOppositeGender, isCopula } from './agreement';
+import { findGender, findOppositeGender, guessGender, isCopula } from './agreement';
 import { getBareForm } from './inflection';
 import {
   findInPrompt,
@@ -22,6 +22,13 @@ function followsComma(word: string | undefined, key: SentenceKey): boolean {
   return key.wordings.some((wording) => wording.replace(/[(¿]/g, '').includes(`, ${word}`));
 }
 
+/** "Por favor" introduces a verb only at the start: "agua" is a noun in "quisiera por favor agua". */
+function followsImperativeOpener(words: string[], index: number): boolean {
+  return (
+    isInClass(words[index - 1], 'imperativeOpeners') || isInClass(words.slice(0, index).join(' '), 'parentheticals')
+  );
+}
+
 /** The verb of a third-person subject has the form of a tú imperative. */
 function canBeImperative(words: string[], index: number, key: SentenceKey): boolean {
   if (
@@ -30,7 +37,7 @@ function canBeImperative(words: string[], index: number, key: SentenceKey): bool
     findInPrompt(key, 'thirdPersonSubject')
   )
     return false;
-  return index === 0 || followsComma(words[index], key) || isInClass(words[index - 1], 'imperativeOpeners');
+  return index === 0 || followsComma(words[index], key) || followsImperativeOpener(words, index);
 }
 
 function isOnlyImperative(word: string | undefined): boolean {
@@ -44,7 +51,8 @@ function isNominal(words: string[], index: number): boolean {
   const previousWord = words[index - 1];
   const introducesVerb =
     previousWord === grammarWords.you ||
-    isInClass(previousWord, 'clitics', 'preverbalAdverbs', 'conjunctions', 'questionWords', 'imperativeOpeners');
+    isInClass(previousWord, 'clitics', 'preverbalAdverbs', 'conjunctions', 'questionWords') ||
+    followsImperativeOpener(words, index);
   return !introducesVerb || isInClass(previousWord, 'articles');
 }
 
@@ -83,7 +91,7 @@ function convertPronoun(words: string[], index: number, address: AddressForm): s
   const [word = '', ...laterWords] = words.slice(index, index + 3);
   const newWord = (address.words as Record<string, string>)[word];
   if (!newWord) return word;
-  const gender = laterWords.map(findGender).find(Boolean) ?? (/as?$/.test(laterWords[0] ?? '') ? 'f' : 'm');
+  const gender = laterWords.map(findGender).find(Boolean) ?? guessGender(laterWords[0] ?? '');
   const isFeminine = isInClass(word, 'determiners') && gender === 'f';
   return (isFeminine && findOppositeGender(newWord)) || newWord;
 }

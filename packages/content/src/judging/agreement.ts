@@ -57,6 +57,11 @@ export function findGender(word = ''): 'm' | 'f' | undefined {
   return gender === 'mf' ? undefined : gender;
 }
 
+/** The gender of a word that inflects for it. */
+export function guessGender(word: string): 'm' | 'f' {
+  return /as?$/.test(word) ? 'f' : 'm';
+}
+
 /** The gender that an adjective at index is likely to have: that of an adjacent noun, or the last one shown before it. */
 export function findContextGender(words: string[], index: number): 'm' | 'f' {
   const nextWord = isInClass(words[index + 1], 'articles', 'determiners') ? undefined : words[index + 1];
@@ -138,6 +143,13 @@ export function flipAgreement(words: string[], nounIndex: number, nounLength = 1
   return result;
 }
 
+/** The gender that the modifiers or the predicate of the noun at nounIndex show. */
+export function findAgreementGender(words: string[], nounIndex: number, nounLength: number): 'm' | 'f' | undefined {
+  const flippedWords = flipAgreement(words, nounIndex, nounLength);
+  const agreeingWord = words.find((word, index) => word !== flippedWords[index]);
+  return agreeingWord === undefined ? undefined : guessGender(agreeingWord);
+}
+
 /** Changes the gender of the later object pronouns that have the number of the noun at nounIndex. */
 export function flipObjectPronouns(words: string[], nounIndex: number): string[] {
   const { m, f } = words[nounIndex - 1]?.endsWith('s')
@@ -146,7 +158,8 @@ export function flipObjectPronouns(words: string[], nounIndex: number): string[]
   const pair: GenderPair = [m, f];
   return words.map((word, index) => {
     const nextWord = words[index + 1] ?? '';
-    const precedesVerb = listVerbReadings(nextWord).length > 0 && !listPartsOfSpeech(nextWord).includes('noun');
+    const canBeArticle = listPartsOfSpeech(nextWord).includes('noun') && !isInClass(words[index - 1], 'clitics');
+    const precedesVerb = listVerbReadings(nextWord).length > 0 && !canBeArticle;
     const pronoun = precedesVerb && pair.includes(word) ? word : listVerbReadings(word)[0]?.pronouns.at(-1);
     const oppositePronoun = index > nounIndex && pronoun && findOppositeForm(pronoun, [pair]);
     return oppositePronoun ? word.slice(0, -pronoun.length) + oppositePronoun : word;

@@ -83,3 +83,12 @@ it.each([
 ])('rejects for "%s" (%s) the synonym with another syntax in "%s"', (en, es, answer) => {
   expect(isAccepted({ en, es }, answer)).toBe(false);
 });
+
+it.each([
+  ['My colleagues are busy.', 'Mis colegas están ocupados.', 'Mis compañeras están ocupados.'],
+  ['She has a lot of books.', 'Tiene un montón de libros.', 'Tiene muchas libros.'],
+  ['The dark-haired girl sings.', 'La chica de pelo oscuro canta.', 'La chica moreno canta.'],
+  ['None of them came.', 'Ninguno de ellos vino.', 'Ninguno de ellas vino.'],
+])('rejects for "%s" (%s) the lost agreement in "%s"', (en, es, answer) => {
+  expect(isAccepted({ en, es }, answer)).toBe(false);
+});

@@ -3,6 +3,7 @@ import { findOppositePersonNoun, flipAgreement, flipFollowingWords, isCopula, st
 import {
   findInPrompt,
   hasEnglishWord,
+  isFormOfClass,
   isInClass,
   listFiniteReadings,
   listLemmas,
@@ -25,6 +26,13 @@ function describesParticipant(words: string[], index: number, key: SentenceKey):
   );
 }
 
+/** Whether the noun at index is the role of a third person, as in "mi hermana trabaja como ingeniera". */
+function isThirdPersonRole(words: string[], index: number): boolean {
+  if (!isInClass(words[index - 1], 'roleMarkers') || !words.some((word) => isFormOfClass(word, 'roleVerbs')))
+    return false;
+  return words.some((_, verbIndex) => listFiniteReadings(words, verbIndex)[0]?.person?.startsWith('3'));
+}
+
 /** The speaker and the listener can have either gender. So can a third person whose gender the prompt does not show. */
 export function rewriteGender(words: string[], key: SentenceKey): string[][] {
   const isThirdPersonOpen = key.isGenderOpen && !findInPrompt(key, 'genderedPerson');
@@ -40,7 +48,7 @@ export function rewriteGender(words: string[], key: SentenceKey): string[][] {
     const isPredicate = words
       .slice(Math.max(index - 3, 0), index)
       .some((earlierWord) => isInClass(listVerbReadings(earlierWord)[0]?.infinitive, 'predicateNounVerbs'));
-    if (!oppositeNoun || !isThirdPersonOpen || isPredicate) return [];
+    if (!oppositeNoun || !isThirdPersonOpen || isPredicate || isThirdPersonRole(words, index)) return [];
     return [
       flipAgreement(words, index).map((agreeingWord, wordIndex) => (wordIndex === index ? oppositeNoun : agreeingWord)),
     ];

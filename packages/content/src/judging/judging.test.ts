@@ -184,6 +184,7 @@ it('expands nested and optional choices', () => {
 it.each([
   ['El ordenador nuevo está en el coche.', 'La computadora nueva está en el carro.'],
   ['¿El ordenador? Enciéndelo.', '¿La computadora? Enciéndela.'],
+  ['Tengo una copia de seguridad y se la envío.', 'Tengo un respaldo y se lo envío.'],
   ['Cojo el autobús y te echo de menos.', 'Tomo el autobús y te extraño.'],
 ])('writes "%s" for Latin America as "%s"', (text, expected) => {
   expect(getRegionalText(text, 'latinAmerica')).toBe(expected);

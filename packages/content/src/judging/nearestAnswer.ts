@@ -99,6 +99,19 @@ function listTargetLemmas({ sentence, origin }: Candidate, answerLemmas: Set<str
     : answerLemmas;
 }
 
+/**
+ * The wordings that are expanded even after the descendants of a nearer one have displaced them from the beam.
+ * Those whose content words are all in the answer come first, since they can differ from it in inflection alone.
+ */
+function selectInitialCandidates(rankedCandidates: Candidate[], answerLemmas: Set<string>): Candidate[] {
+  const isInAnswer = (lemmas: string[]): boolean =>
+    lemmas.length === 0 || lemmas.some((lemma) => answerLemmas.has(lemma));
+  const inflectedCandidates = rankedCandidates.filter(({ sentence }) =>
+    sentence.split(' ').map(listContentLemmas).every(isInAnswer),
+  );
+  return [...new Set([...inflectedCandidates, ...rankedCandidates])].slice(0, BEAM_WIDTH);
+}
+
 /** Adding a subject pronoun does not change the source. */
 function isUnchangedSource(sentence: string, { source }: SentenceKey): boolean {
   if (!source) return false;
@@ -132,8 +145,7 @@ export function findNearestAnswer(key: SentenceKey, answer: string): string {
   const rankCandidates = (): Candidate[] => [...candidates.values()].sort((a, b) => a.distance - b.distance);
 
   addCandidates(key.wordings.flatMap(expandWording).flatMap(listCommaOrders).map(splitWords));
-  // A further wording can need fewer rewrites than the nearest, whose descendants would displace it from the beam.
-  const initialCandidates = rankCandidates().slice(0, BEAM_WIDTH);
+  const initialCandidates = selectInitialCandidates(rankCandidates(), answerLemmas);
   for (let stepIndex = 0; stepIndex < MAX_STEP_COUNT; stepIndex++) {
     const nearestCandidates = rankCandidates().slice(0, BEAM_WIDTH);
     const candidate = [...nearestCandidates, ...initialCandidates].find(({ isExpanded }) => !isExpanded);

@@ -89,6 +89,12 @@ function isValidOrder(clause: Phrase[], order: Phrase[], isQuestion: boolean): b
   // Only the two sides of ser can be exchanged.
   if (!verbs.includes(grammarWords.be) && findFirstNominal(clause) !== findFirstNominal(order)) return false;
 
+  // A bare noun would become part of a noun phrase that moved before it: "un poco español".
+  const absorbsComplement = order.some(
+    ({ kind }, index) => kind === 'complement' && order[index - 1]?.kind === 'nominal',
+  );
+  if (absorbsComplement && !isQuestion) return false;
+
   const endsWithVerb =
     order.at(-1) === verbPhrase && !verbPhrase.words.some((word) => isInClass(word, 'questionWords'));
   if (endsWithVerb && isFormOfClass(verbPhrase.words.at(-1), 'linkingVerbs')) return false;

@@ -1,4 +1,4 @@
-import { attachPronouns, removeAccents } from '@coach/spanish';
+import { attachPronouns, REFLEXIVE_PRONOUNS, removeAccents } from '@coach/spanish';
 import grammarWords from '../../data/language/grammarWords.json';
 import pronouns from '../../data/language/pronouns.json';
 import { followsQuestionPhrase, precedesPunctuation, startsQuestion } from './clauses';
@@ -7,92 +7,115 @@ import { followsNounSubject } from './subjects';
 import {
   findCliticStart,
   findInfinitiveOrGerund,
+  findMainVerbIndex,
   hasEnglishWord,
   isFormOfClass,
   isInClass,
+  isParticipleOfPerfect,
   listFiniteReadings,
   listPreverbalIndexes,
   spliceWords,
   type SentenceKey,
 } from './words';
 
-/** Adds phrase at each of indexes, or removes it when it ends there. */
-function togglePhrase(words: string[], indexes: number[], phrase: string[]): string[][] {
-  return indexes.map((index) => {
-    const startIndex = index - phrase.length;
-    const isPresent =
-      phrase.every((word, offset) => words[startIndex + offset] === word) &&
-      !isInClass(words[startIndex - 1], 'prepositions');
-    return isPresent ? spliceWords(words, startIndex, phrase.length) : spliceWords(words, index, 0, ...phrase);
-  });
-}
+type Pronoun = (typeof pronouns)[number];
 
-/** Whether the verb at verbIndex has no subject yet, and can have a personal one. */
-function lacksSubject(part: string[], verbIndex: number): boolean {
-  const adjacentIndexes = [...listPreverbalIndexes(part, verbIndex).map((index) => index - 1), verbIndex + 1];
-  const hasPronoun = adjacentIndexes.some(
-    (index) => isInClass(part[index], 'subjectPronouns') && !isInClass(part[index - 1], 'prepositions'),
-  );
-  const isThirdPerson = listFiniteReadings(part, verbIndex).some(({ person }) => person?.startsWith('3'));
+/** Whether the verb at verbIndex is used like gustar, whose subject is not the person. */
+function hasDativeSyntax(words: string[], verbIndex: number): boolean {
+  const clitics = words.slice(findCliticStart(words, verbIndex), verbIndex);
   return (
-    !hasPronoun &&
-    !isInClass(part[verbIndex], 'impersonalForms') &&
-    !(isThirdPerson && followsNounSubject(part, verbIndex))
+    clitics.some((clitic) => clitic !== grammarWords.reflexiveClitic) &&
+    listFiniteReadings(words, verbIndex).some(
+      ({ infinitive, person }) => isInClass(infinitive, 'dativeVerbs') && person?.startsWith('3'),
+    )
   );
 }
 
-/** Adds pronoun as the subject of the verb at verbIndex, or removes it. It cannot follow a question phrase: "¿dónde tú vives?". */
-function toggleSubject(
-  words: string[],
-  verbIndex: number,
-  indexes: number[],
-  pronoun: string,
-  key: SentenceKey,
-): string[][] {
-  const partIndex = words.slice(0, verbIndex).findLastIndex((word) => precedesPunctuation(word, key)) + 1;
-  const part = words.slice(partIndex);
-  const canAdd = lacksSubject(part, verbIndex - partIndex);
-  const isQuestion = followsQuestionPhrase(part, verbIndex - partIndex);
-  const addedIndexes = indexes.filter((index) => canAdd && (!isQuestion || index === 0 || index > verbIndex));
+/** The words from the last punctuation before the verb at verbIndex up to that verb, inclusive. */
+function sliceToVerb(words: string[], verbIndex: number, key: SentenceKey): string[] {
+  const startIndex = words.slice(0, verbIndex).findLastIndex((word) => precedesPunctuation(word, key)) + 1;
+  return words.slice(startIndex, verbIndex + 1);
+}
+
+/** The indexes at which a pronoun of the verb at verbIndex can stand. It cannot follow a question phrase: "¿dónde tú vives?". */
+function listPronounIndexes(words: string[], verbIndex: number, key: SentenceKey): number[] {
+  const part = sliceToVerb(words, verbIndex, key);
+  const isQuestionVerb = startsQuestion(words, 0) && !part.some((word) => isInClass(word, 'conjunctions'));
   return [
-    ...togglePhrase(words, indexes, [pronoun]).filter(({ length }) => length < words.length),
-    ...addedIndexes.map((index) => spliceWords(words, index, 0, pronoun)),
+    ...(isQuestionVerb ? [0] : []),
+    ...(followsQuestionPhrase(part, part.length - 1) ? [] : listPreverbalIndexes(words, verbIndex)),
+    findMainVerbIndex(words, verbIndex) + 1,
   ];
 }
 
-/** A subject pronoun is optional, and so is the "a mí" of a verb like gustar. */
+/** Removes phrase where it starts or ends at one of indexes. Otherwise adds it at each of them, when canAdd is true. */
+function togglePhrase(words: string[], indexes: number[], phrase: string[], canAdd: boolean): string[][] {
+  const startIndex = indexes
+    .flatMap((index) => [index - phrase.length, index])
+    .find(
+      (index) =>
+        phrase.every((word, offset) => words[index + offset] === word) && !isInClass(words[index - 1], 'prepositions'),
+    );
+  if (startIndex !== undefined) return [spliceWords(words, startIndex, phrase.length)];
+  return canAdd ? indexes.map((index) => spliceWords(words, index, 0, ...phrase)) : [];
+}
+
+/** Adds or removes pronoun as the subject of the verb at verbIndex, unless the verb is impersonal or has another subject. */
+function toggleSubject(words: string[], verbIndex: number, pronoun: Pronoun, key: SentenceKey): string[][] {
+  const readings = listFiniteReadings(words, verbIndex);
+  const agrees = readings.some(({ person, tense }) => person === pronoun.person && tense !== 'imperativeAffirmative');
+  if (!agrees || hasDativeSyntax(words, verbIndex) || isInClass(words[verbIndex], 'impersonalForms')) return [];
+
+  const indexes = [...new Set([...listPronounIndexes(words, verbIndex, key), verbIndex + 1])].filter(
+    (index) => !isParticipleOfPerfect(words, index),
+  );
+  const hasPronoun = indexes
+    .filter((index) => !precedesPunctuation(words[index - 1], key))
+    .flatMap((index) => [index - 1, index])
+    .some((index) => isInClass(words[index], 'subjectPronouns') && !isInClass(words[index - 1], 'prepositions'));
+  const part = sliceToVerb(words, verbIndex, key);
+  const hasNoun = readings.some(({ person }) => person?.startsWith('3')) && followsNounSubject(part, part.length - 1);
+  return togglePhrase(words, indexes, [pronoun.word], !hasPronoun && !hasNoun);
+}
+
+/** A stressed pronoun can repeat an object pronoun that is not reflexive: "a mí me gusta", "le dije a él". */
+function toggleStressedObject(
+  words: string[],
+  verbIndex: number,
+  { dative, stressed }: Pronoun,
+  key: SentenceKey,
+): string[][] {
+  if (!words.slice(findCliticStart(words, verbIndex), verbIndex).includes(dative)) return [];
+  const isReflexive = listFiniteReadings(words, verbIndex).some(
+    ({ person = '3s', tense }) => tense !== 'imperativeAffirmative' && REFLEXIVE_PRONOUNS[person] === dative,
+  );
+  if (isReflexive && !hasDativeSyntax(words, verbIndex)) return [];
+
+  // The object can be named already, as in "le dije a Ana".
+  const hasObject = words.some(
+    (word, index) => isInClass(word, 'objectMarkers') && !findInfinitiveOrGerund(words[index + 1]),
+  );
+  const canAdd = !words.includes(stressed) && !(hasObject && isInClass(dative, 'thirdPersonDatives'));
+  return togglePhrase(words, listPronounIndexes(words, verbIndex, key), [grammarWords.to, stressed], canAdd);
+}
+
+/** A subject pronoun is optional, and so is a stressed object pronoun. */
 export function rewriteOptionalPronouns(words: string[], key: SentenceKey, answerLemmas: Set<string>): string[][] {
   const isInUse = (word: string): boolean => words.includes(word) || answerLemmas.has(removeAccents(word));
   const isInformal = words.some((word) => isInClass(word, 'informalPronouns'));
-  const promptPronouns = pronouns
+  return pronouns
     .filter(({ word, stressed, english }) => [word, stressed].some(isInUse) && hasEnglishWord(key, english))
-    .filter(({ word }) => !(isInformal && isInClass(word, 'formalPronouns')));
-  if (promptPronouns.length === 0) return [];
-  return words.flatMap((_, verbIndex) => {
-    const readings = listFiniteReadings(words, verbIndex);
-    if (readings.length === 0) return [];
-
-    const clitics = words.slice(findCliticStart(words, verbIndex), verbIndex);
-    const indexes = [...listPreverbalIndexes(words, verbIndex), ...(startsQuestion(words, 0) ? [0] : [])];
-    if (
-      clitics.some((clitic) => clitic !== grammarWords.reflexiveClitic) &&
-      readings.some(({ infinitive, person }) => isInClass(infinitive, 'dativeVerbs') && person?.startsWith('3'))
-    ) {
-      return promptPronouns
-        .filter(({ dative }) => clitics.includes(dative))
-        .flatMap(({ stressed }) => togglePhrase(words, indexes, ['a', stressed]));
-    }
-
-    const isAuxiliary = readings.some(({ infinitive }) => infinitive === grammarWords.perfectAuxiliary);
-    return promptPronouns
-      .filter((pronoun) =>
-        readings.some(({ person, tense }) => person === pronoun.person && tense !== 'imperativeAffirmative'),
-      )
-      .flatMap(({ word }) => {
-        const postverbalIndex = words[verbIndex + 1] === word ? verbIndex + 2 : verbIndex + 1;
-        return toggleSubject(words, verbIndex, isAuxiliary ? indexes : [...indexes, postverbalIndex], word, key);
-      });
-  });
+    .filter(({ word }) => !(isInformal && isInClass(word, 'formalPronouns')))
+    .flatMap((pronoun) =>
+      [...words.keys()]
+        .filter((index) => listFiniteReadings(words, index).length > 0)
+        .flatMap((index) => [
+          ...(isInUse(pronoun.word) ? toggleSubject(words, index, pronoun, key) : []),
+          ...([grammarWords.to, pronoun.stressed].every(isInUse)
+            ? toggleStressedObject(words, index, pronoun, key)
+            : []),
+        ]),
+    );
 }
 
 /** The pronouns of an infinitive or a gerund can stand before the verb that governs it: "lo quiero ver", "quiero verlo". */

@@ -1,7 +1,14 @@
 import { getVerb, REFLEXIVE_PRONOUNS, removeAccents } from '@coach/spanish';
 import complements from '../../data/language/complements.json';
 import grammarWords from '../../data/language/grammarWords.json';
-import { findContextGender, findGender, flipAgreement, flipObjectPronouns, isCopula } from './agreement';
+import {
+  findAgreementGender,
+  findContextGender,
+  findGender,
+  flipAgreement,
+  flipObjectPronouns,
+  isCopula,
+} from './agreement';
 import { splitsFixedExpression } from './fixedExpressions';
 import { inflectAsPronominal, inflectLike, inflectTail } from './inflection';
 import {
@@ -69,9 +76,15 @@ function canBeSetPhrase(words: string[], index: number, lemma: string): boolean 
   return words[index] === lemma && !isInClass(words[findCliticStart(words, index) - 1], 'conjunctions', 'negators');
 }
 
-/** A synonym can be listed without its article, and "el área" is feminine, so the dictionary is asked first. */
-function hasOppositeGender(source: Headword, target: Headword): boolean {
-  const genders = [source, target].map(({ lemma, gender }) => findGender(lemma) ?? gender);
+/**
+ * A synonym can be listed without its article, and "el área" is feminine, so the dictionary is asked first.
+ * A noun of either gender, such as "colega", has that of the words that agree with it.
+ */
+function hasOppositeGender(words: string[], startIndex: number, source: Headword, target: Headword): boolean {
+  const genders = [
+    findGender(source.lemma) ?? findAgreementGender(words, startIndex, source.words.length) ?? source.gender,
+    findGender(target.lemma) ?? target.gender,
+  ];
   return genders.includes('m') && genders.includes('f');
 }
 
@@ -151,7 +164,8 @@ export function listReplacements(
     )
     .flatMap(({ source, target }) => {
       const [sourceLemma = '', targetLemma = ''] = [source.words[0], target.words[0]];
-      const isAdjective = !source.gender && (word !== sourceLemma || listPartsOfSpeech(word).includes('adjective'));
+      const isAdjective =
+        !(source.gender ?? target.gender) && (word !== sourceLemma || listPartsOfSpeech(word).includes('adjective'));
       const context = {
         gender: isAdjective ? findContextGender(words, startIndex) : 'fixed',
         isClauseInitial: startIndex === 0 || words[startIndex - 1] === grammarWords.and,
@@ -162,7 +176,7 @@ export function listReplacements(
       if (!form) return [];
 
       const isNoun = Boolean(source.gender ?? target.gender) || isInClass(words[startIndex - 1], 'articles');
-      const changesGender = isNoun && hasOppositeGender(source, target);
+      const changesGender = isNoun && hasOppositeGender(words, startIndex, source, target);
       const result = changesGender
         ? flipObjectPronouns(flipAgreement(words, startIndex, source.words.length), startIndex)
         : [...words];

@@ -26,6 +26,8 @@ it.each([
   ['I will make the list.', 'Haré la lista.', 'Haré la listará.'],
   ['It must be ten.', 'Serán las diez.', 'Van a ser las diez.'],
   ["I'd like a juice.", 'Quisiera un zumo.', 'Quisiese un zumo.'],
+  ['Take a coat if you go out.', 'Lleva un abrigo si vas a salir.', 'Lleva un abrigo si saldrás.'],
+  ['I visited my aunt.', 'Fui a ver a mi tía.', 'He sido a ver a mi tía.'],
   ["I'm wearing a hat.", 'Llevo un sombrero.', 'Estoy llevando un sombrero.'],
   ["I'm sorry for shouting.", 'Siento haber gritado.', 'Estoy sintiendo haber gritado.'],
   ['I found out the next day.', 'Me enteré al día siguiente.', 'Me he enterado al día siguiente.'],
@@ -59,6 +61,7 @@ it.each([
   ["It isn't always easy.", 'No siempre es fácil.', 'Siempre no es fácil.'],
   ['I used to have long hair.', 'Antes tenía el pelo largo.', 'Tenía el pelo antes largo.'],
   ['If I lived here, I would walk.', 'Si viviera aquí, caminaría.', 'Si viviera, caminaría aquí.'],
+  ['I speak a little Spanish.', 'Hablo español un poco.', 'Hablo un poco español.'],
   ['I hardly ever eat meat.', 'Casi nunca como carne.', 'Casi no como nunca carne.'],
 ])('rejects for "%s" (%s) the order of "%s"', (en, es, answer) => {
   expect(isAccepted({ en, es }, answer)).toBe(false);
@@ -66,6 +69,11 @@ it.each([
 
 it.each([
   ["I'm glad to see you.", 'Me alegro de verte.', 'Yo me alegro de verte.', true],
+  ['Nothing occurs to me.', 'No se me ocurre nada.', 'A mí no se me ocurre nada.', true],
+  ['I told him the truth.', 'Le dije la verdad.', 'Le dije a él la verdad.', true],
+  ['Have you seen my key?', '¿Has visto mi llave?', '¿Ha visto usted mi llave?', true],
+  ['I get up at seven.', 'Me levanto a las siete.', 'A mí me levanto a las siete.', false],
+  ['What do you like?', '¿Qué te gusta?', '¿Qué a ti te gusta?', false],
   ['Why are you crying?', '¿Por qué lloras?', '¿Por qué tú lloras?', true],
   ['On Monday she works.', 'El lunes trabaja.', 'El lunes ella trabaja.', true],
   ['The eggs? They sell them here.', '¿Los huevos? Los venden aquí.', '¿Los huevos? Ellos los venden aquí.', true],
@@ -87,13 +95,39 @@ it.each([
   ['I have your keys.', 'Tengo tus llaves.', 'Tengo vuestros llaves.', false],
   ['I want to ask you for advice.', 'Quiero pedirte un consejo.', 'Quiero pedirlo un consejo.', false],
   ['Would you like to visit Lima?', '¿Te gustaría visitar Lima?', '¿Lo gustaría visitar Lima?', false],
+  ["I'd like water, please.", 'Quisiera agua, por favor.', 'Quisiera ague, por favor.', false],
   ['Have you gone mad?', '¿Te has vuelto loco?', '¿Se han vuelto loco?', false],
 ])('judges for "%s" (%s) the form of address in "%s" as %s', (en, es, answer, expected) => {
   expect(isAccepted({ en, es }, answer)).toBe(expected);
 });
 
-it('keeps the gender that a noun of the prompt shows', () => {
-  expect(isAccepted({ en: 'That girl works here.', es: 'Esa chica trabaja aquí.' }, 'Ese niño trabaja aquí.')).toBe(
-    false,
-  );
+it.each([
+  ['That girl works here.', 'Esa chica trabaja aquí.', 'Ese niño trabaja aquí.', false],
+  ['My sister is an engineer.', 'Mi hermana trabaja como ingeniera.', 'Mi hermana trabaja como ingeniero.', false],
+  ["I'm a waiter.", 'Trabajo de camarero.', 'Trabajo de camarera.', true],
+])('judges for "%s" (%s) the gender in "%s" as %s', (en, es, answer, expected) => {
+  expect(isAccepted({ en, es }, answer)).toBe(expected);
+});
+
+it.each([
+  ["It isn't always easy.", 'No siempre es fácil.', 'No es siempre fácil.', true],
+  ['What does this word mean?', '¿Qué significa esta palabra?', '¿Esta palabra qué significa?', true],
+  ["It's a surprise.", 'Es una sorpresa.', 'Se trata de una sorpresa.', true],
+  ["It isn't so urgent.", 'No es tan urgente.', 'Esto no es tan urgente.', true],
+  ['Some day I will live here.', 'Algún día viviré aquí.', 'Viviré aquí algún día.', true],
+  ['Where did you buy that bag?', '¿Dónde compraste esa bolsa?', '¿Esa bolsa dónde compraste?', false],
+  ["It's important to sleep.", 'Es importante dormir.', 'Esto es importante dormir.', false],
+  ["It's very late.", 'Es muy tarde.', 'Esto es muy tarde.', false],
+])('judges for "%s" (%s) the paraphrase "%s" as %s', (en, es, answer, expected) => {
+  expect(isAccepted({ en, es }, answer)).toBe(expected);
+});
+
+it('rewrites a wording that many nearer ones would hide', () => {
+  const sentence = {
+    en: 'I suggest that you book a table.',
+    es: 'Te sugiero que pidas una mesa.',
+    alternatives: ['Sugiero que (pidas|reserves|solicites|busques|consigas|encargues|apartes|elijas) una mesa.'],
+  };
+
+  expect(isAccepted(sentence, 'Le sugiero que pida una mesa.')).toBe(true);
 });

@@ -3,7 +3,9 @@ import grammarWords from '../../data/language/grammarWords.json';
 import { getBareForm } from './inflection';
 import {
   findCliticStart,
+  findInfinitiveOrGerund,
   findInPrompt,
+  isFormOfClass,
   isInClass,
   listFiniteReadings,
   listGlosses,
@@ -16,6 +18,16 @@ import {
 
 /** The stem of the verb in an English meaning such as "to make". */
 const ENGLISH_VERB_STEM_PATTERN = /(?<=\bto )\w{2,}?(?=e?\b)/g;
+
+/** The verb of a condition is never in the future, unlike that of an indirect question: "no sé si irá". */
+function isInCondition(words: string[], index: number): boolean {
+  const conjunctionIndex = words.slice(0, index).findLastIndex((word) => isInClass(word, 'conjunctions'));
+  return (
+    words[conjunctionIndex] === grammarWords.if &&
+    !isFormOfClass(words[conjunctionIndex - 1], 'indirectQuestionVerbs') &&
+    listVerbIndexes(words).find((verbIndex) => verbIndex > conjunctionIndex) === index
+  );
+}
 
 /** The simple form that can replace the periphrasis at index: ir a or acabar de + infinitive, estar + gerund, or haber + participle. */
 function rewritePeriphrasis(
@@ -34,7 +46,7 @@ function rewritePeriphrasis(
   if (infinitive === grammarWords.progressiveAuxiliary) return replaceWith(2, 'gerund', auxiliaryTense);
   if (auxiliaryTense !== 'present') return [];
   if (infinitive === grammarWords.go && words[index + 1] === grammarWords.to && !findInPrompt(key, 'suggestion'))
-    return replaceWith(3, 'infinitive', 'future');
+    return isInCondition(words, index) ? [] : replaceWith(3, 'infinitive', 'future');
   if (infinitive === grammarWords.recentPastAuxiliary && words[index + 1] === grammarWords.of)
     return replaceWith(3, 'infinitive', 'preterite').map((sentence) =>
       spliceWords(sentence, findCliticStart(words, index), 0, grammarWords.recently),
@@ -93,7 +105,7 @@ function listEquivalentForms(
         : getVerbForms(infinitive, 'presentPerfect', person);
     case 'present': {
       const hasFuture = words.some((word) => listVerbReadings(word)[0]?.tense === 'future');
-      if (!hasFuture && translatesPhrase(words, index, findInPrompt(key, 'willFuture')))
+      if (!hasFuture && translatesPhrase(words, index, findInPrompt(key, 'willFuture')) && !isInCondition(words, index))
         return getVerbForms(infinitive, 'future', person);
       return words.some((word) => isInClass(word, 'futureTimeWords'))
         ? []
@@ -104,18 +116,27 @@ function listEquivalentForms(
   }
 }
 
-/** The prompt decides whether "fue" is of ir or ser, and whether "decidimos" is a present or a preterite. */
-function selectReading(readings: VerbReading[], key: SentenceKey): VerbReading | undefined {
+/** The prompt and nextWord decide whether "fue" is of ir or ser, and whether "decidimos" is a present or a preterite. */
+function selectReading(
+  readings: VerbReading[],
+  nextWord: string | undefined,
+  key: SentenceKey,
+): VerbReading | undefined {
   if (readings[0]?.tense === 'present' && !findInPrompt(key, 'firstPluralPast')) return readings[0];
   const preterites = readings.filter(({ tense }) => tense === 'preterite');
-  const promptedVerb = findInPrompt(key, 'motion') ? grammarWords.go : grammarWords.be;
+  const isMotion =
+    findInPrompt(key, 'motion') ||
+    isInClass(nextWord, 'objectMarkers') ||
+    findInfinitiveOrGerund(nextWord)?.tense === 'gerund';
+  const promptedVerb = isMotion ? grammarWords.go : grammarWords.be;
   return preterites.find(({ infinitive }) => infinitive === promptedVerb) ?? preterites[0] ?? readings[0];
 }
 
 /** Verb forms that translate the same prompt, such as "iré" and "voy a ir", or "fuera" and "fuese". */
 export function rewriteTenses(words: string[], key: SentenceKey): string[][] {
   const sentences = listVerbIndexes(words).flatMap((index) => {
-    const reading = selectReading(listFiniteReadings(words, index), key);
+    const nextWord = words.slice(index + 1).find((word) => !isInClass(word, 'subjectPronouns'));
+    const reading = selectReading(listFiniteReadings(words, index), nextWord, key);
     if (!reading) return [];
     const simpleSentences = rewritePeriphrasis(words, key, index, reading);
     if (simpleSentences.length > 0 && reading.tense === 'present') return simpleSentences;

@@ -83,7 +83,8 @@ export function listFiniteReadings(words: string[], index: number): VerbReading[
   if (isInClass(words[index], 'nonVerbs') || isInClass(words[index - 1], 'determiners', 'prepositions')) return [];
   if (isInClass(words[index - 1], 'articles') && isInClass(words[index - 2], 'prepositions')) return [];
   const followsVerb = listPartsOfSpeech(words[index - 1])[0] === 'verb';
-  if (followsVerb && listPartsOfSpeech(words[index]).includes('noun')) return [];
+  if (followsVerb && (listPartsOfSpeech(words[index]).includes('noun') || isInClass(words[index], 'comparisonMarkers')))
+    return [];
   if (isFormOfClass(words[index - 1], 'linkingVerbs') && listPartsOfSpeech(words[index]).includes('adjective'))
     return [];
   return readings;
