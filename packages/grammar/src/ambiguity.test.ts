@@ -182,6 +182,20 @@ describe('a correct sentence that resembles an error', () => {
     ['an adjective for people after a destination', 'Mi hermana fue al baile muy guapa.'],
     ['a predicate before ser', 'Así soy en clase.'],
     ['"ser casado", which is usual in America', 'Es casado con una chilena.'],
+    ['a noun with a stressed "a" before an adjective', 'Cantó el aria final.'],
+    ['a noun with a stressed "a" before an adjective', 'Ya tiene el alta médica.'],
+    ['a noun with a stressed "a" before an adjective', 'El habla canaria es dulce.'],
+    ['a phrase that takes the gender of a person', 'El cabeza de familia no trabaja.'],
+    ['a phrase that takes the gender of a person', 'La número uno perdió ayer.'],
+    ['a noun that names a shade', 'La pared es de un gris perla.'],
+    ['a noun that serves as an adjective', 'Lleva medias violeta.'],
+    ['a hyphenated adjective', 'Son clases teórico-prácticas.'],
+    ['an adverb before a participle', 'Son las obras mejor conservadas.'],
+    ['an idiom', 'Lo creo a pies juntillas.'],
+    ['two roles of one person', 'Mi socio y amigo llega hoy.'],
+    ['a fronted amount', 'Poca gracia me hacen tus chistes.'],
+    ['"por" before a clause', 'Luchamos por que se cumpla la ley.'],
+    ['a noun that is spelled like a preposition', 'El sobre está vacío.'],
   ])('accepts %s: %s', async (_, text) => {
     expect(await findMatches(text)).toEqual([]);
   });
@@ -198,6 +212,10 @@ describe('an error whose nearest fix is wrong', () => {
     ['Soy llamo Ana.', 'Me llamo Ana.'],
     ['Ayer yo comiendo pizza.', 'Ayer yo estaba comiendo pizza.'],
     ['Ayer voy a ir al cine.', 'Ayer iba a ir al cine.'],
+    ['Que te valla bien.', 'Que te vaya bien.'],
+    ['Ojalá halla pan.', 'Ojalá haya pan.'],
+    ['Mi tía hera muy lista.', 'Mi tía era muy lista.'],
+    ['El mes que viene teneré coche.', 'El mes que viene tendré coche.'],
   ])('corrects %s', async (text, expected) => {
     expect((await correctText(text)).corrected).toBe(expected);
   });
@@ -212,6 +230,7 @@ describe('an error with two plausible fixes', () => {
     ['Llamo Pedro.', ['Me llamo', 'Llamo a']],
     ['Aprendo por leyendo.', ['por leer', 'leyendo']],
     ['El año pasado tengo quince años.', ['tuve', 'tenía']],
+    ['No encontro las llaves.', ['encontró', 'encuentro']],
   ])('offers both in %s', async (text, replacements) => {
     expect(await findMatches(text)).toMatchObject([{ replacements }]);
   });

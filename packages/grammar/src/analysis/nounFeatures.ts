@@ -1,7 +1,7 @@
-import { ADJECTIVES, NOUNS, PREPOSITIONS } from '../data/wordClasses';
+import { ADJECTIVES, NOUNS, PHRASES, PREPOSITIONS } from '../data/wordClasses';
 import { agreesWith, type Features, type Gender } from '../lexicon/inflection';
 import { findPhraseStart } from './nounPhrases';
-import { isAnyOf, isFollowedBy, isIn, isPrecededBy, noneOf } from './patterns';
+import { isAnyOf, isFollowedBy, isIn, isPrecededBy, matchPhrase, noneOf } from './patterns';
 import { canBeAdjective, canBePersonNoun, isListed } from './readings';
 import { isName, isNoun } from './tags';
 import { getFeatures, getLemma, isPersonNoun, isSingular, type Token } from './token';
@@ -30,7 +30,9 @@ function hasUncertainGender(noun: Token): boolean {
 /** The features of a noun phrase. Where the noun has either gender or number, the modifier next to it decides. */
 export function getPhraseFeatures(head: Token): Features {
   if (meansFuture(head)) return { number: 'singular' };
-  const noun = getFeatures(head);
+  const noun: Features = matchPhrase(head, PHRASES.eitherGender)
+    ? { number: getFeatures(head).number }
+    : getFeatures(head);
   const modifier = findPhraseStart(head) === head ? {} : getFeatures(head.previous);
   const modifierGender = hasUncertainGender(head) ? undefined : modifier.gender;
   return { gender: noun.gender ?? getUsualGender(head) ?? modifierGender, number: noun.number ?? modifier.number };

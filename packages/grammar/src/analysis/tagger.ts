@@ -1,4 +1,13 @@
-import { ADJECTIVES, ADVERBS, NOUNS, PHRASES, PREPOSITIONS, PRONOUNS, PUNCTUATION } from '../data/wordClasses';
+import {
+  ADJECTIVES,
+  ADVERBS,
+  DETERMINERS,
+  NOUNS,
+  PHRASES,
+  PREPOSITIONS,
+  PRONOUNS,
+  PUNCTUATION,
+} from '../data/wordClasses';
 import { agreesWith, type Nominal } from '../lexicon/inflection';
 import { isDelimiter, isListSeparator } from './boundaries';
 import { tagDeterminer } from './determinerTagging';
@@ -83,6 +92,11 @@ function isRecipient(token: Token, adjective: Nominal): boolean {
   return agreesWith(adjective, getFeatures(token.previous)) && hasPreviousToken(token, PRONOUNS.thirdPersonDative, 5);
 }
 
+/** A noun after a colour may name its shade: un gris perla. */
+function opensShade(token: Token): boolean {
+  return isIn(token, ADJECTIVES.color) && isIn(token.next, NOUNS.shade);
+}
+
 /** Distinguishes the adjective in "la vieja casa" from the nouns in "la vieja canta" and "el azul combina". */
 function modifiesNextWord(token: Token, adjective: Nominal): boolean {
   const { previous, next } = token;
@@ -90,7 +104,9 @@ function modifiesNextWord(token: Token, adjective: Nominal): boolean {
   if (!isLikelyNoun(next) || (canBeAdjective(next) && isLikelyNoun(token))) return false;
 
   const disagrees = !agreesWithNominal(adjective, next);
-  if (isIn(token, NOUNS.direction) || (disagrees && isRecipient(token, adjective))) return false;
+  const isNounWithEl = isIn(token, NOUNS.stressedA) && isAnyOf(previous, 'el', DETERMINERS.contracted);
+  if (isNounWithEl || isIn(token, NOUNS.direction) || opensShade(token) || (disagrees && isRecipient(token, adjective)))
+    return false;
 
   const hasObject = isFollowedBy(token, canBeFinite, canBeDeterminer);
   const precedesVerb = canBeCoreVerb(next) ? isLikelyNoun(token) || disagrees || hasObject : disagrees && hasObject;

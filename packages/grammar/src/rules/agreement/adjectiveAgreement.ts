@@ -2,10 +2,12 @@ import {
   ANY_TOKEN,
   anyOf,
   areInAgreement,
+  canBeAdjective,
   canBeCoreVerb,
   canBeFinite,
   canBeNoun,
   canBeParticiple,
+  endsPhraseOf,
   findController,
   findHeadNoun,
   findPhraseEndingAt,
@@ -43,7 +45,7 @@ import {
   type NounPhrase,
   type Token,
 } from '../../analysis';
-import { ADJECTIVES, ADVERBS, DETERMINERS, NOUNS } from '../../data/wordClasses';
+import { ADJECTIVES, ADVERBS, DETERMINERS, NOUNS, PHRASES } from '../../data/wordClasses';
 import { agreesWith, differsInGender } from '../../lexicon/inflection';
 import type { Finding, Rule, RuleContext } from '../rule';
 import { mayModifyClause, mayModifyEarlierObject, mayModifyOuterNoun } from './adjectiveAttachment';
@@ -97,13 +99,21 @@ function followsAdverbialNoun(adjective: Token, { firstToken, head }: NounPhrase
   return isMeasured || (getLemma(head) === 'vez' && head.previous.word !== 'la');
 }
 
-/** A compound colour and a reduplication (cara a cara) do not inflect. */
+/** A compound (teórico-práctico, azul claro), an idiom and a reduplication (cara a cara) do not inflect. */
 function isInInvariablePhrase(adjective: Token): boolean {
   return (
     isIn(adjective.previous, ADJECTIVES.color) ||
     opensCompoundColor(adjective) ||
+    isFollowedBy(adjective, '-', canBeAdjective) ||
+    endsPhraseOf(adjective, PHRASES.frozenAgreement) ||
     isFollowedBy(adjective, 'a', adjective.word)
   );
+}
+
+/** A noun that serves as an adjective (gafas violeta) and an adverb before a participle (mejor pagadas) keep their form. */
+function isInvariableHere(adjective: Token): boolean {
+  const gradesParticiple = isAnyOf(adjective, 'mejor', 'peor') && canBeParticiple(adjective.next);
+  return gradesParticiple || isIn(adjective, ADJECTIVES.invariable);
 }
 
 function mayModifyNextNoun(adjective: Token): boolean {
@@ -130,6 +140,7 @@ function mayOpenNounPhrase(adjective: Token, { firstToken, head }: NounPhrase): 
 }
 
 const AGREEMENT_EXCEPTIONS = [
+  isInvariableHere,
   isInInvariablePhrase,
   followsAdverbialNoun,
   isDistributive,

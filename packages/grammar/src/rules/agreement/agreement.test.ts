@@ -329,6 +329,9 @@ describe('a verb agrees with its subject', () => {
     ['¿Dónde vive tú?', '¿Dónde vives tú?'],
     ['El número de coches han bajado.', 'El número de coches ha bajado.'],
     ['Cuando era joven, mi primo y yo pescaba.', 'Cuando era joven, mi primo y yo pescábamos.'],
+    ['¿Tú quiere café?', '¿Tú quieres café?'],
+    ['Se me olvidó los libros.', 'Se me olvidaron los libros.'],
+    ['Aquí vive muchos estudiantes.', 'Aquí viven muchos estudiantes.'],
   ])('corrects %s', async (text, expected) => {
     expect(await correctText(text)).toEqual({ corrected: expected, patterns: ['agreement.subject_verb'] });
   });
@@ -359,6 +362,7 @@ describe('a verb agrees with its subject', () => {
     'Los kilómetros que camina son muchos.',
     'El trabajo y la familia es lo primero.',
     '¿Qué significa nosotros?',
+    'Tú calla y come.',
   ])('accepts %s', async (text) => {
     expect(await findMatches(text)).toEqual([]);
   });

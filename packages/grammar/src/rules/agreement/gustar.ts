@@ -102,7 +102,7 @@ function mayFollowTheme(verb: Token): boolean {
 function mayBePluralTheme({ head }: Theme): boolean {
   const link = findNextToken(head, isClauseBoundary);
   const opensList = isListSeparator(link) || (link.word === 'como' && hasPreviousToken(head, 'tanto', 2));
-  return !isInfinitive(head) && ((opensList && link.word !== 'pero') || head.word === 'tipo');
+  return !isInfinitive(head) && ((opensList && !isIn(link.next, CONJUNCTIONS.contrastOrCause)) || head.word === 'tipo');
 }
 
 /** The verb agrees with its theme: me gusta los perros, me gustan bailar. */

@@ -20,6 +20,7 @@ import {
   isListSeparator,
   isPersonNoun,
   isPlural,
+  isPrecededBy,
   isPreposition,
   isSubjectPronoun,
   isUnambiguousSer,
@@ -49,10 +50,19 @@ function precedesOwnSubject(verb: Token, head: Token): boolean {
       return previous.word === 'cómo';
     case 'costar':
       return previous.word === 'cuánto';
+    case 'olvidar':
+      return isPrecededBy(verb, 'se', PRONOUNS.dative);
+    case 'vivir':
+      return isAnyOf(head, isPersonNoun, NOUNS.humanGroup);
     case 'faltar':
+    case 'preocupar':
       return isIn(previous, PRONOUNS.dative);
     default:
-      return VERBS.arrival.has(getLemma(verb)) && isPersonNoun(head) && isDelimiter(findPreverbalToken(verb));
+      return (
+        VERBS.arrival.has(getLemma(verb)) &&
+        isPersonNoun(head) &&
+        isAnyOf(findPreverbalToken(verb), isDelimiter, 'cuando')
+      );
   }
 }
 

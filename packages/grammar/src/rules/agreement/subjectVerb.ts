@@ -20,6 +20,7 @@ import {
   isAdverb,
   isAnyOf,
   isClitic,
+  isCoordinator,
   isDeterminer,
   isFiniteVerb,
   isFormOf,
@@ -31,6 +32,7 @@ import {
   isNoun,
   isNumeral,
   isOnlyFinite,
+  isPersonNoun,
   isPlural,
   isPronoun,
   isSerOrEstar,
@@ -83,11 +85,12 @@ function describesTwoThings(verb: Token, { firstToken, head, isCoordinated }: Su
   );
 }
 
-/** With an agreeing person after verb, the phrase before it is its object: la misma opinión tienen mis padres. */
-function precedesHumanSubject(verb: Token): boolean {
-  const head = isFormOf(verb, 'ser') ? undefined : findFollowingNoun(verb, DETERMINERS.identifying);
+/** With an agreeing subject after verb, a thing or an amount before it is its object: poca gracia hacen esas bromas. */
+function precedesOtherSubject(verb: Token, { firstToken }: Subject): boolean {
+  const head = isFormOf(verb, 'ser') ? undefined : findFollowingNoun(verb, DETERMINERS.specific);
   const phrase = head && analyzeSubject({ firstToken: verb.next, head });
-  return phrase?.isHuman === true && phrase.person === getPerson(verb);
+  if (!phrase || phrase.person !== getPerson(verb)) return false;
+  return phrase.isHuman || (isClitic(verb.previous) && isIn(firstToken, DETERMINERS.quantifier));
 }
 
 /** Whether clitic may stand for head: mi madre la veo poco. */
@@ -142,7 +145,7 @@ function mayHaveOtherRole(verb: Token, { person, tense }: FiniteReading, subject
   // A dated event may say when: el último partido jugaron mal.
   if (isIn(head, NOUNS.period) && isDated(head) && !isIn(verb, VERBS.copula)) return true;
   return (
-    precedesHumanSubject(verb) ||
+    precedesOtherSubject(verb, subject) ||
     (subject.isCoordinated ? !isName(head) : isPronoun(head) && number === 'singular' && head.next.word !== 'de')
   );
 }
@@ -154,15 +157,28 @@ function mayEndList(subject: Subject, { person }: FiniteReading): boolean {
   return isFirstPerson(subject.person) ? person === '1p' : isPluralPerson(person);
 }
 
+/** Two roles that share a determiner may be one person: mi amigo y compañero se jubila. */
+function mayNameOnePerson({ head, isCoordinated }: Subject): boolean {
+  return (
+    isCoordinated && isPersonNoun(head) && isSingular(head) && isCoordinator(head.previous) && !isIn(head, NOUNS.kin)
+  );
+}
+
 function agreesWithSubject(verb: Token, reading: FiniteReading, subject: Subject): boolean {
-  const allowsCommand = isPronoun(verb.previous);
+  const allowsCommand = isPronoun(verb.previous) && !isAnyOf(subject.firstToken.previous, '¿', 'si', 'cuando');
   const hasSamePerson = verb.entry.verbs.some(
     ({ person, tense }) => person === subject.person && (allowsCommand || tense !== 'imperativeAffirmative'),
   );
   const mixesTuAndVos = [subject.person, reading.person].every((person) => person === 'vos' || person === '2s');
   const includesListener = subject.isCoordinated && reading.person === '2p';
 
-  return hasSamePerson || mixesTuAndVos || includesListener || mayEndList(subject, reading);
+  return (
+    hasSamePerson ||
+    (reading.person === '3s' && mayNameOnePerson(subject)) ||
+    mixesTuAndVos ||
+    includesListener ||
+    mayEndList(subject, reading)
+  );
 }
 
 function conjugateForPerson(verb: Token, reading: FiniteReading, person: PersonOrVos): Edit {

@@ -58,13 +58,20 @@ function isDemonstrative({ previous, next: noun }: Token): boolean {
   return isAnyOf(previous, isBoundary, '¡') && isSingularNoun && precedesClauseVerb(noun);
 }
 
+function canBeFeminineAdjective({ entry }: Token): boolean {
+  return entry.adjective?.gender === 'feminine';
+}
+
 /** Whether the word after "el" is its verb, although it may also be a noun: el habla inglés, el cocina bien. */
 function precedesThirdPersonVerb(token: Token): boolean {
   const { previous, next: verb } = token;
   if (isAnyOf(previous, canBePreposition, canBeInfinitive) || isName(verb)) return false;
   if (!hasIndicativePerson(verb, '3s'))
     return hasIndicativePerson(verb, '3p') && isOnlyFinite(verb) && canBeCoreVerb(verb);
-  if (isFollowedBy(token, NOUNS.stressedA, opensVerbGroup) || isFollowedBy(token, 'habla', PREPOSITIONS.formsOfDe))
+  if (
+    isFollowedBy(token, NOUNS.stressedA, opensVerbGroup) ||
+    isFollowedBy(token, 'habla', anyOf(PREPOSITIONS.formsOfDe, canBeFeminineAdjective))
+  )
     return false;
   if (isOnlyFinite(verb)) return !isRare(verb);
 
@@ -156,7 +163,7 @@ function meansMother(token: Token): boolean {
 
 /** With a feminine adjective, "papa" is a potato. */
 function meansFather(token: Token): boolean {
-  return meansParent(token) && (token.next.entry.adjective?.gender !== 'feminine' || canBeCoreVerb(token.next));
+  return meansParent(token) && (!canBeFeminineAdjective(token.next) || canBeCoreVerb(token.next));
 }
 
 function meansBaby({ previous, next }: Token): boolean {

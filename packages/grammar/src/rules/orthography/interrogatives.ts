@@ -30,8 +30,8 @@ import {
   isSubjectPronoun,
   listAttachedPronouns,
   mayOpenClause,
-  noneOf,
   skipBackward,
+  skipForward,
   type Token,
 } from '../../analysis';
 import { DETERMINERS, MARKERS, NOUNS, PREPOSITIONS, PRONOUNS, VERBS } from '../../data/wordClasses';
@@ -148,7 +148,9 @@ function checkInterrogativeAccent(token: Token): Finding | undefined {
 /** The conjunction of cause is one word: no fui por que llovía. */
 function checkSplitPorque(token: Token): Finding | undefined {
   if (token.word !== 'por' || isFirstToken(token)) return undefined;
-  const opensStatement = isFollowedBy(token, 'que', noneOf(canBeInfinitive, isLikelySubjunctive, isDelimiter));
+  const opensStatement =
+    token.next.word === 'que' &&
+    !isAnyOf(skipForward(token.next, canBeClitic, 'no'), canBeInfinitive, isLikelySubjunctive, isDelimiter);
   const mayBeRelative = hasPreviousToken(token, anyOf(NOUNS.cause, MARKERS.beforeSplitPorQue), 2);
   if (!opensStatement || mayBeRelative || hasNextToken(token, '?')) return undefined;
   return createFinding('splitPorque', replaceTokens(token, token.next, 'porque'));

@@ -34,6 +34,8 @@ import { createFinding, type Finding, type Rule, type RuleContext } from '../rul
 const MIN_COST_LEAD = 3;
 /** A word farther from every known one is more likely a regional word or a loanword than a misspelling. */
 const MAX_COST = 17.5;
+/** A distant word whose part of speech does not fit its context is no correction. */
+const MAX_COST_IN_CONTEXT = 20;
 /** A learner seldom aims at a rare word, so one is suggested only for a small slip. */
 const MAX_RARE_WORD_COST = 13;
 /** The limit for a word is this plus its length, up to MAX_COST. */
@@ -130,7 +132,7 @@ function checkSpelling(token: Token, { lexicon, speller, mode }: RuleContext): F
     }))
     .sort((left, right) => left.cost - right.cost);
   const [bestSuggestion] = suggestions;
-  if (!bestSuggestion?.isNear) return undefined;
+  if (!bestSuggestion?.isNear || bestSuggestion.cost > MAX_COST_IN_CONTEXT) return undefined;
   const closeWords = suggestions
     .filter(({ cost }) => cost - bestSuggestion.cost < MIN_COST_LEAD)
     .map(({ word }) => word);

@@ -1,4 +1,4 @@
-import { conjugateVerb, findRegularizedForms, getVerbForms, type RegularizedForm } from '@coach/spanish';
+import { conjugateVerb, findRegularizedForms, getVerbForms, isHomophone, type RegularizedForm } from '@coach/spanish';
 import {
   ANY_TOKEN,
   anyOf,
@@ -68,15 +68,27 @@ function checkRegularizedForm(token: Token, { lexicon, speller, mode }: RuleCont
     const isLikely = mayBeName
       ? isCore(correctForm) && !isCommandReading({ tense })
       : lexicon.getEntry(correctForm).frequency !== 'rare';
-    return isLikely && (fitsContext(correctForm) || isPrecededBy(token, 'no', ANY_TOKEN));
+    // No noun or infinitive resembles a regularized future, so it needs no context.
+    const hasFutureStem = tense === 'future' || tense === 'conditional';
+    return isLikely && (hasFutureStem || fitsContext(correctForm) || isPrecededBy(token, 'no', ANY_TOKEN));
   });
   if (!form) return undefined;
 
   // A missing accent is the simpler explanation: encontro for encontró, not for encuentro.
   const isLikelyAlternative = (variant: string): boolean =>
     hasDiacritics(variant) && fitsContext(variant) && (isCore(variant) || !isCore(form.correctForm));
-  if (speller.findAccentVariants(word).some(isLikelyAlternative)) return undefined;
-  return createIrregularityFinding(token, form);
+  const accentedForm = speller.findAccentVariants(word).find(isLikelyAlternative);
+  if (accentedForm) {
+    const lacksSubject = isBoundary(skipBackward(token, 'no')) && lexicon.getEntry(accentedForm).hasCoreVerb;
+    return lacksSubject
+      ? createFinding('misspelling', replaceToken(token, accentedForm, [form.correctForm]))
+      : undefined;
+  }
+  // So is a frequent word that sounds the same: hera for era, not for hiere.
+  const soundsLikeCoreWord = speller
+    .findSuggestions(word)
+    .some((match) => isCore(match.word) && isHomophone(match.word, word));
+  return soundsLikeCoreWord && !isCore(form.correctForm) ? undefined : createIrregularityFinding(token, form);
 }
 
 /** An infinitive takes no person ending, as it does in Portuguese: para aprendermos. */

@@ -6,6 +6,10 @@ const CALQUE_ROWS = readTable('tables/calques.tsv', [...PHRASE_COLUMNS]).map((ro
   ...row,
   reason: { id: 'calque' as const, values: {} },
 }));
+const CONFUSED_WORD_ROWS = readTable('tables/confused-words.tsv', [...PHRASE_COLUMNS]).map((row) => ({
+  ...row,
+  reason: { id: 'confusedWord' as const, values: {} },
+}));
 const FALSE_FRIEND_ROWS = readTable('tables/false-friends.tsv', [...PHRASE_COLUMNS, 'word', 'en', 'es', 'pt']).map(
   ({ word, en, es, pt, ...row }) => ({
     ...row,
@@ -13,5 +17,5 @@ const FALSE_FRIEND_ROWS = readTable('tables/false-friends.tsv', [...PHRASE_COLUM
   }),
 );
 
-/** A listed literal translation or false friend is replaced with its Spanish equivalent: hacer una decisión. */
-export const calqueRules: Rule[] = [createPhraseRule([...CALQUE_ROWS, ...FALSE_FRIEND_ROWS])];
+/** A listed literal translation, false friend or look-alike is replaced with the word meant: hacer una decisión. */
+export const calqueRules: Rule[] = [createPhraseRule([...CALQUE_ROWS, ...FALSE_FRIEND_ROWS, ...CONFUSED_WORD_ROWS])];
