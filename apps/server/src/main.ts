@@ -9,6 +9,7 @@ import { parseConfig } from './config';
 import { connectDatabase } from './database/connect';
 import { migrateDatabase } from './database/migrate';
 import type { Dependencies } from './dependencies';
+import { prepareRetrieval } from './features/chat/retrieval/findReferences';
 import { startJobRunner } from './jobRunner';
 import { createLogger } from './logger';
 import { withTimeout } from './withTimeout';
@@ -44,6 +45,7 @@ const dependencies: Dependencies = {
 };
 keepModelsLoaded(dependencies, config);
 await migrateDatabase(dependencies);
+prepareRetrieval();
 collectDefaultMetrics();
 
 const jobRunner = await startJobRunner(dependencies);

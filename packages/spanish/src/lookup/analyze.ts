@@ -31,14 +31,20 @@ function matchSimpleTense({ isNegated, leadingPronouns, mainWord }: VerbPhrase):
   });
 }
 
+/** Each cell of a compound tense, with its auxiliaries written without accents. */
+const COMPOUND_CELLS = TENSES.filter(isCompoundTense).flatMap((tense) =>
+  PERSONS.map((person, cellIndex) => ({
+    tense,
+    person,
+    auxiliaries: AUXILIARIES[tense][cellIndex]?.map(removeAccents),
+  })),
+);
+
 function matchCompoundTense({ auxiliary, mainWord }: VerbPhrase): VerbMatch[] {
   const typedAuxiliary = removeAccents(auxiliary);
   const typedForm = `${typedAuxiliary} ${removeAccents(mainWord)}`;
-  const cells = TENSES.filter(isCompoundTense).flatMap((tense) =>
-    PERSONS.filter((_, cellIndex) => AUXILIARIES[tense][cellIndex]?.map(removeAccents).includes(typedAuxiliary)).map(
-      (person) => ({ tense, person }),
-    ),
-  );
+  const cells = COMPOUND_CELLS.filter(({ auxiliaries }) => auxiliaries?.includes(typedAuxiliary));
+  if (cells.length === 0) return [];
 
   const participles = analyzeWord(mainWord).filter((match) => match.tense === 'pastParticiple');
   return participles.flatMap(({ entry }) =>

@@ -1,3 +1,4 @@
+import { groupByKeys } from '../../groupByKeys';
 import { CLAUSE_END, tokenizeText } from './normalize';
 
 const GAP = '…';
@@ -14,12 +15,6 @@ type Phrase = (Alternatives | typeof GAP | typeof SHORT_GAP)[];
 interface Match {
   start: number;
   end: number;
-}
-
-function groupByKeys<Value>(values: Value[], listKeys: (value: Value) => Iterable<string>): Map<string, Value[]> {
-  const groups = new Map<string, Value[]>();
-  for (const value of values) for (const key of listKeys(value)) groups.set(key, [...(groups.get(key) ?? []), value]);
-  return groups;
 }
 
 function createAlternatives(entries: string[]): Alternatives {

@@ -71,3 +71,8 @@ export function findReferences(message: string, corrections: Correction[], uiLan
     headwords: [...new Set(mainWords.map(({ es }) => es))],
   };
 }
+
+/** Builds the indexes that the first question would otherwise wait for. */
+export function prepareRetrieval(): void {
+  findReferences('What does this word mean?', []);
+}

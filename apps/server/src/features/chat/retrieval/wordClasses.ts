@@ -1,5 +1,6 @@
 import type { UiLang } from '@coach/domain';
 import { normalizeForSearch, normalizeWords } from '@coach/spanish';
+import { groupByKeys } from '../../../groupByKeys';
 import { readSections } from '../../../readLines';
 
 export type CueClass =
@@ -91,7 +92,17 @@ function readEntries(lang: UiLang): Entry[] {
   );
 }
 
-const ENTRIES: Record<UiLang, Entry[]> = { en: readEntries('en'), es: readEntries('es'), pt: readEntries('pt') };
+function indexEntries(lang: UiLang): Map<string, Entry[]> {
+  return groupByKeys(readEntries(lang), ({ words }) => words.slice(0, 1).map(({ key }) => key));
+}
+
+const ENTRIES_BY_FIRST_KEY = { en: indexEntries('en'), es: indexEntries('es'), pt: indexEntries('pt') };
+
+function listCandidateEntries({ key, lemma = key }: WrittenWord, lang: UiLang): Entry[] {
+  return [...new Set([key, normalizeForSearch(lemma)])].flatMap(
+    (firstKey) => ENTRIES_BY_FIRST_KEY[lang].get(firstKey) ?? [],
+  );
+}
 
 export function overlapsRange(left: TokenRange, right: TokenRange): boolean {
   return left.startIndex < right.endIndex && right.startIndex < left.endIndex;
@@ -120,8 +131,8 @@ function endsLongerCue(match: ClassMatch, matches: ClassMatch[]): boolean {
 
 /** Every occurrence of an entry of lang within one clause. */
 export function findClassMatches(words: WrittenWord[], lang: UiLang): ClassMatch[] {
-  const matches = words.flatMap((_, startIndex) =>
-    ENTRIES[lang]
+  const matches = words.flatMap((word, startIndex) =>
+    listCandidateEntries(word, lang)
       .filter((entry) => matchesEntry(entry, words, startIndex))
       .map((entry) => ({ wordClass: entry.wordClass, startIndex, endIndex: startIndex + entry.words.length })),
   );

@@ -32,6 +32,8 @@ const MAX_MISSPELLING_LENGTH = 20;
 const MINOR_SENSE_PENALTY = 0.5;
 
 const UNCOMMON_BAND = 6;
+/** As in "me he levantado". A longer text is looked up only as a listed phrase, which is much faster. */
+const MAX_FORM_WORD_COUNT = 3;
 
 const getAllWords = createLazyGetter(listAllWords);
 
@@ -86,6 +88,12 @@ export function isInVocabulary(word: string, lang: MeaningLang): boolean {
   return VOCABULARY_GETTERS[lang]().has(word);
 }
 
+function findInflectedWords(text: string): Word[] {
+  // With its article, a noun would be read as a pronoun and a verb: la cuenta.
+  const form = removeArticle(text);
+  return form.split(' ').length > MAX_FORM_WORD_COUNT ? [] : findGlosses(form).map(({ entry }) => entry);
+}
+
 /** Reads text as a Spanish word or phrase, whose first word may be inflected. */
 export function findSpanishWords(text: string): Word[] {
   const [head = '', ...tail] = text.split(' ');
@@ -94,8 +102,7 @@ export function findSpanishWords(text: string): Word[] {
   const words = [
     ...exactMatches.filter((word) => getFrequencyBand(word) < UNCOMMON_BAND),
     ...(tail.length > 0 ? findByHeadword(`${text} de`) : []),
-    // With its article, a noun would be read as a pronoun and a verb: la cuenta.
-    ...findGlosses(removeArticle(text)).map(({ entry }) => entry),
+    ...findInflectedWords(text),
     ...headwordMatches,
   ];
   if (words.length > 0) return words;
