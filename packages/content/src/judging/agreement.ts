@@ -6,6 +6,7 @@ import wordClasses from '../../data/language/wordClasses.json';
 import {
   isFormOfClass,
   isInClass,
+  isReflexiveVerb,
   listFiniteReadings,
   listGlosses,
   listPartsOfSpeech,
@@ -72,6 +73,11 @@ export function isCopula(word: string | undefined): boolean {
   return isFormOfClass(word, 'copulas');
 }
 
+/** Some copulas have a predicate only with a reflexive pronoun. Without one they have an object, as in "siento frío". */
+export function takesPredicate(words: string[], index: number): boolean {
+  return isFormOfClass(words[index], 'pronominalCopulas') ? isReflexiveVerb(words, index) : isCopula(words[index]);
+}
+
 /** Whether the word at index is the adverb "solo", part of "un poco", or part of "de" and a bare noun before a copula. */
 function isInvariable(words: string[], index: number): boolean {
   if (words[index] === grammarWords.only && findOppositeGender(words[index + 1] ?? '')) return true;
@@ -111,7 +117,7 @@ export function flipFollowingWords(words: string[], startIndex: number, includes
     // A final adjective has its full form: "bueno", not "buen".
     const oppositeWord = (index === words.length - 1 && findOppositeAdjective(word)) || findOppositeGender(word);
     const leadsToPredicate =
-      isCopula(word) || (isInClass(word, 'copulaLinks', 'clitics') && isCopula(words[index + 1]));
+      takesPredicate(words, index) || (isInClass(word, 'copulaLinks', 'clitics') && isCopula(words[index + 1]));
     const isLink =
       word === grammarWords.and ||
       (includesPredicate && leadsToPredicate) ||

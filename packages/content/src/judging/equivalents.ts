@@ -4,6 +4,7 @@ import grammarWords from '../../data/language/grammarWords.json';
 import senseGroups from '../../data/language/senseEquivalents.json';
 import { getHeadword, listAllItems } from '../items';
 import type { Item } from '../schemas';
+import { keepsReferentGender } from './referents';
 import {
   buildReplacementIndex,
   isPronominal,
@@ -68,7 +69,11 @@ export function loadEquivalents(): ReplacementIndex {
 /** A regional variant or a synonym can replace a word, in the same form. */
 export function rewriteEquivalents(words: string[], key: SentenceKey, answerLemmas: Set<string>): string[][] {
   return [loadEquivalents(), getSenseIndex(key)].flatMap((index) =>
-    words.flatMap((_, startIndex) => listReplacements(words, startIndex, index, answerLemmas)),
+    words.flatMap((word, startIndex) =>
+      listReplacements(words, startIndex, index, answerLemmas).filter((result) =>
+        keepsReferentGender(word, result[startIndex] ?? '', key),
+      ),
+    ),
   );
 }
 

@@ -1,12 +1,17 @@
-import grammarWords from '../../data/language/grammarWords.json';
-import { findOppositePersonNoun, flipAgreement, flipFollowingWords, isCopula, startsNounPhrase } from './agreement';
+import {
+  findOppositePersonNoun,
+  flipAgreement,
+  flipFollowingWords,
+  startsNounPhrase,
+  takesPredicate,
+} from './agreement';
+import { findReferentGender } from './referents';
 import {
   findInPrompt,
   hasEnglishWord,
   isFormOfClass,
   isInClass,
   listFiniteReadings,
-  listLemmas,
   listVerbReadings,
   type SentenceKey,
 } from './words';
@@ -35,12 +40,11 @@ function isThirdPersonRole(words: string[], index: number): boolean {
 
 /** The speaker and the listener can have either gender. So can a third person whose gender the prompt does not show. */
 export function rewriteGender(words: string[], key: SentenceKey): string[][] {
-  const isThirdPersonOpen = key.isGenderOpen && !findInPrompt(key, 'genderedPerson');
+  const isThirdPersonOpen = key.isGenderOpen && !findInPrompt(key, 'genderedPerson') && !findReferentGender(key);
 
   return words.flatMap((word, index) => {
-    if (isCopula(word)) {
-      const isPlainHacer = listLemmas(word).includes(grammarWords.make) && !isInClass(words[index - 1], 'clitics');
-      const hasObject = isPlainHacer || startsNounPhrase(words, index + 1);
+    if (takesPredicate(words, index)) {
+      const hasObject = startsNounPhrase(words, index + 1);
       return !hasObject && describesParticipant(words, index, key) ? [flipFollowingWords(words, index + 1, false)] : [];
     }
 

@@ -100,13 +100,15 @@ function isValidOrder(clause: Phrase[], order: Phrase[], isQuestion: boolean): b
   if (endsWithVerb && isFormOfClass(verbPhrase.words.at(-1), 'linkingVerbs')) return false;
   const endsWithBareVerb = endsWithVerb && verbPhrase.words.filter((word) => !isInClass(word, 'clitics')).length === 1;
   if (endsWithBareVerb && order.at(-2)?.kind === 'adjunct' && order.at(-3)?.kind === 'nominal') return false;
-  return clause
-    .filter((phrase) => precedesVerb(clause, phrase) !== precedesVerb(order, phrase))
-    .every((phrase) =>
-      precedesVerb(order, phrase)
-        ? canPrecedeVerb(phrase, verbs, endsWithBareVerb)
-        : canFollowVerb(phrase, verbs, order, isQuestion),
-    );
+
+  const movedPhrases = clause.filter((phrase) => precedesVerb(clause, phrase) !== precedesVerb(order, phrase));
+  // "Nadie" needs "no" when it follows the verb, and excludes it when it precedes the verb.
+  if (movedPhrases.some(({ words }) => isInClass(words[0], 'negativeQuantifiers'))) return false;
+  return movedPhrases.every((phrase) =>
+    precedesVerb(order, phrase)
+      ? canPrecedeVerb(phrase, verbs, endsWithBareVerb)
+      : canFollowVerb(phrase, verbs, order, isQuestion),
+  );
 }
 
 /** words in the order of answerWords, when that order only moves subjects and adjuncts within their clauses. */

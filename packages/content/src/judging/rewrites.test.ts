@@ -63,6 +63,8 @@ it.each([
   ['If I lived here, I would walk.', 'Si viviera aquí, caminaría.', 'Si viviera, caminaría aquí.'],
   ['I speak a little Spanish.', 'Hablo español un poco.', 'Hablo un poco español.'],
   ['I hardly ever eat meat.', 'Casi nunca como carne.', 'Casi no como nunca carne.'],
+  ['Nobody arrived.', 'Nadie llegó.', 'Llegó nadie.'],
+  ['Nobody arrived.', 'No llegó nadie.', 'Nadie no llegó.'],
 ])('rejects for "%s" (%s) the order of "%s"', (en, es, answer) => {
   expect(isAccepted({ en, es }, answer)).toBe(false);
 });
@@ -105,6 +107,19 @@ it.each([
   ['That girl works here.', 'Esa chica trabaja aquí.', 'Ese niño trabaja aquí.', false],
   ['My sister is an engineer.', 'Mi hermana trabaja como ingeniera.', 'Mi hermana trabaja como ingeniero.', false],
   ["I'm a waiter.", 'Trabajo de camarero.', 'Trabajo de camarera.', true],
+  ['I live with my friend Bia.', 'Vivo con mi amiga Bia.', 'Vivo con mi amigo Bia.', false],
+  ['I live with Sam, my friend.', 'Vivo con Sam, mi amigo.', 'Vivo con Sam, mi amiga.', false],
+  ['I called my flatmate Bia.', 'Llamé a mi compañera de piso Bia.', 'Llamé a mi compañero de piso Bia.', false],
+  ['I called my colleague Bia.', 'Llamé a mi colega Bia.', 'Llamé a mi compañero Bia.', false],
+  ['I called my colleague Bia.', 'Llamé a mi colega Bia.', 'Llamé a mi compañera Bia.', true],
+  ['She is my colleague.', 'Ella es mi colega.', 'Ella es mi compañero.', false],
+  ["I called Bia's friend.", 'Llamé a la amiga de Bia.', 'Llamé al amigo de Bia.', true],
+  ['I was cold.', 'Sentía frío.', 'Sentía fría.', false],
+  ['She asked me if I was cold.', 'Me preguntó si sentía frío.', 'Me preguntó si sentía fría.', false],
+  ['My friend feels cold.', 'Mi amigo siente frío.', 'Mi amiga siente fría.', false],
+  ['My friend feels cold.', 'Mi amigo siente frío.', 'Mi amiga siente frío.', true],
+  ["I've felt tired.", 'Me he sentido cansado.', 'Me he sentido cansada.', true],
+  ["I don't want to feel tired.", 'No quiero sentirme cansado.', 'No quiero sentirme cansada.', true],
 ])('judges for "%s" (%s) the gender in "%s" as %s', (en, es, answer, expected) => {
   expect(isAccepted({ en, es }, answer)).toBe(expected);
 });

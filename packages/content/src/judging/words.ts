@@ -1,5 +1,12 @@
 import { memoize, type TextSpan } from '@coach/domain';
-import { analyzeVerbForm, findLemmaCandidates, normalizeWords, removeAccents, type VerbReading } from '@coach/spanish';
+import {
+  analyzeVerbForm,
+  findLemmaCandidates,
+  normalizeWords,
+  REFLEXIVE_PRONOUNS,
+  removeAccents,
+  type VerbReading,
+} from '@coach/spanish';
 import grammarWords from '../../data/language/grammarWords.json';
 import promptPatterns from '../../data/language/promptPatterns.json';
 import wordClasses from '../../data/language/wordClasses.json';
@@ -128,6 +135,18 @@ export function findMainVerbIndex(words: string[], verbIndex: number): number {
 /** The index of the first of the object pronouns before the verb at verbIndex. */
 export function findCliticStart(words: string[], verbIndex: number): number {
   return isInClass(words[verbIndex - 1], 'clitics') ? findCliticStart(words, verbIndex - 1) : verbIndex;
+}
+
+/** Whether the verb at verbIndex has a reflexive pronoun, attached to it or placed before its periphrasis. */
+export function isReflexiveVerb(words: string[], verbIndex: number): boolean {
+  const startIndex = words.findIndex(
+    (_, index) => index === verbIndex || findMainVerbIndex(words, index) === verbIndex,
+  );
+  const pronouns = [
+    ...words.slice(findCliticStart(words, startIndex), startIndex),
+    ...words.slice(startIndex, verbIndex + 1).flatMap((word) => listVerbReadings(word)[0]?.pronouns ?? []),
+  ];
+  return Object.values(REFLEXIVE_PRONOUNS).some((pronoun) => pronouns.includes(pronoun));
 }
 
 /** The indexes before a verb at which a subject or an adverbial can stand. Nothing separates "no" from its verb. */
