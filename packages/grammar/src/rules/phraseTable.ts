@@ -31,7 +31,7 @@ import { createFinding, type Finding, type Rule } from './rule';
 
 /** data/tables/calques.tsv describes the columns. */
 export const PHRASE_COLUMNS = ['before', 'phrase', 'after', 'replacement'] as const;
-type PhraseRow = Record<(typeof PHRASE_COLUMNS)[number], string> & { reason: Reason };
+export type PhraseRow = Record<(typeof PHRASE_COLUMNS)[number], string> & { reason: Reason };
 
 interface PhraseEntry {
   /** The word or lemma under which the entry is indexed. */

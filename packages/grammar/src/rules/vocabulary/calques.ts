@@ -1,15 +1,14 @@
+import type { ReasonId } from '../../data/reasons';
 import { readTable } from '../../data/tables';
-import { createPhraseRule, PHRASE_COLUMNS } from '../phraseTable';
+import { createPhraseRule, PHRASE_COLUMNS, type PhraseRow } from '../phraseTable';
 import type { Rule } from '../rule';
 
-const CALQUE_ROWS = readTable('tables/calques.tsv', [...PHRASE_COLUMNS]).map((row) => ({
-  ...row,
-  reason: { id: 'calque' as const, values: {} },
-}));
-const CONFUSED_WORD_ROWS = readTable('tables/confused-words.tsv', [...PHRASE_COLUMNS]).map((row) => ({
-  ...row,
-  reason: { id: 'confusedWord' as const, values: {} },
-}));
+function readPhraseRows(fileName: string, reasonId: ReasonId): PhraseRow[] {
+  return readTable(fileName, [...PHRASE_COLUMNS]).map((row) => ({ ...row, reason: { id: reasonId, values: {} } }));
+}
+
+const CALQUE_ROWS = readPhraseRows('tables/calques.tsv', 'calque');
+const CONFUSED_WORD_ROWS = readPhraseRows('tables/confused-words.tsv', 'confusedWord');
 const FALSE_FRIEND_ROWS = readTable('tables/false-friends.tsv', [...PHRASE_COLUMNS, 'word', 'en', 'es', 'pt']).map(
   ({ word, en, es, pt, ...row }) => ({
     ...row,
