@@ -1,7 +1,7 @@
 import feminineForms from '../data/language/feminineForms.json';
 import grammarWords from '../data/language/grammarWords.json';
 import wordClasses from '../data/language/wordClasses.json';
-import type { UiLang } from '@coach/domain';
+import { memoizeWeakly, type UiLang } from '@coach/domain';
 import { getFeminine, normalizeForSearch } from '@coach/spanish';
 import { listAllItems } from './items';
 import type { Item } from './schemas';
@@ -33,16 +33,10 @@ function listEquivalents(item: Item): string[] {
   return [item.es, ...(item.variants ?? []), ...(item.synonyms ?? [])];
 }
 
-const meaningKeysByItem = new WeakMap<Item, string[]>();
-
-function listMeaningKeys(item: Item): string[] {
-  const keys = meaningKeysByItem.get(item) ?? [
-    ...listEquivalents(item).map((word) => `es:${removeArticle(word)}`),
-    ...MEANING_LANGS.flatMap((lang) => listSenses(item[lang]).map((sense) => `${lang}:${sense}`)),
-  ];
-  meaningKeysByItem.set(item, keys);
-  return keys;
-}
+const listMeaningKeys = memoizeWeakly((item: Item): string[] => [
+  ...listEquivalents(item).map((word) => `es:${removeArticle(word)}`),
+  ...MEANING_LANGS.flatMap((lang) => listSenses(item[lang]).map((sense) => `${lang}:${sense}`)),
+]);
 
 /** True when either item could be taken as a translation of the other's meaning. */
 export function hasSharedMeaning(a: Item, b: Item): boolean {

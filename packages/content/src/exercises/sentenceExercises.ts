@@ -3,7 +3,7 @@ import { getVerbForms, PERSONS, TENSES } from '@coach/spanish';
 import type { LessonSentence } from '../courseSchemas';
 import { findWordSpans } from '../glosses';
 import { getRegionalText } from '../judging/regionalText';
-import { listVerbReadings, splitWords, type SentenceKey } from '../judging/words';
+import { listPersonalReadings, splitWords, type SentenceKey } from '../judging/words';
 import { findTextGlosses } from '../lookup/textGlosses';
 import { shuffleList } from '../random';
 import decoyWords from '../../data/language/decoys.json';
@@ -134,7 +134,7 @@ export function createSentenceGap(sentence: LessonSentence, context: ExerciseCon
 
 /** The singular persons of the word at span, when the sentence uses it as a finite verb. */
 function listSingularForms(sentence: string, span: TextSpan): string[] {
-  if (!listVerbReadings(sentence.slice(span.start, span.end).toLowerCase()).some(({ person }) => person)) return [];
+  if (listPersonalReadings(sentence.slice(span.start, span.end).toLowerCase()).length === 0) return [];
   const gloss = findTextGlosses(sentence, span).glosses.find(({ entry }) => !entry.es.includes(' '));
   const [reading] = gloss?.readings ?? [];
   const tense = TENSES.find((candidate) => candidate === reading?.tense);

@@ -1,3 +1,4 @@
+import { memoizeWeakly } from '@coach/domain';
 import { removeAccents } from '@coach/spanish';
 import equivalentGroups from '../../data/language/equivalents.json';
 import grammarWords from '../../data/language/grammarWords.json';
@@ -37,20 +38,13 @@ function listGroupPairs(group: string[]): [string, string][] {
 }
 
 let equivalentIndex: ReplacementIndex | undefined;
-const senseIndexes = new WeakMap<SentenceKey, ReplacementIndex>();
 
 /** The words of a sense group are synonyms only in the sense that one of its English words gives them in the prompt. */
-function getSenseIndex(key: SentenceKey): ReplacementIndex {
-  const index =
-    senseIndexes.get(key) ??
-    buildReplacementIndex(
-      senseGroups
-        .filter(({ english }) => hasEnglishWord(key, english))
-        .flatMap(({ spanish }) => listGroupPairs(spanish)),
-    );
-  senseIndexes.set(key, index);
-  return index;
-}
+const getSenseIndex = memoizeWeakly((key: SentenceKey): ReplacementIndex =>
+  buildReplacementIndex(
+    senseGroups.filter(({ english }) => hasEnglishWord(key, english)).flatMap(({ spanish }) => listGroupPairs(spanish)),
+  ),
+);
 
 /** A pair that a sense group lists holds only in that sense, even when an item gives it as a synonym. */
 function listUnconditionalPairs(): [string, string][] {

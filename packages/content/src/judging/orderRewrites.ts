@@ -8,6 +8,7 @@ import { followsNounSubject } from './subjects';
 import {
   isFormOfClass,
   isInClass,
+  isNonFiniteVerb,
   isOnlyVerb,
   isParticipleOfPerfect,
   listPartsOfSpeech,
@@ -38,7 +39,7 @@ function splitsPhrase(words: string[], index: number): boolean {
 
 /** An infinitive, a gerund, or a participle that is not also an adjective or a noun. */
 function isVerbComplement(word: string | undefined): boolean {
-  return listVerbReadings(word).some(({ person }) => !person) && isOnlyVerb(word);
+  return isNonFiniteVerb(word) && isOnlyVerb(word);
 }
 
 /**

@@ -1,3 +1,4 @@
+import { memoizeWeakly } from '@coach/domain';
 import paraphrases from '../../data/language/paraphrases.json';
 import { hasPromptWord, type SentenceKey } from './words';
 
@@ -8,15 +9,9 @@ const PARAPHRASES = paraphrases.map(({ english, portuguese, pattern, replacement
   replacements,
 }));
 
-const paraphrasesByKey = new WeakMap<SentenceKey, typeof PARAPHRASES>();
-
-function listPromptParaphrases(key: SentenceKey): typeof PARAPHRASES {
-  const promptParaphrases =
-    paraphrasesByKey.get(key) ??
-    PARAPHRASES.filter(({ promptField, promptWords }) => hasPromptWord(key[promptField] ?? '', promptWords));
-  paraphrasesByKey.set(key, promptParaphrases);
-  return promptParaphrases;
-}
+const listPromptParaphrases = memoizeWeakly((key: SentenceKey) =>
+  PARAPHRASES.filter(({ promptField, promptWords }) => hasPromptWord(key[promptField] ?? '', promptWords)),
+);
 
 /** A construction can replace another in the context that pattern names, where the prompt has one of promptWords. */
 export function rewriteParaphrases(words: string[], key: SentenceKey): string[][] {

@@ -1,13 +1,16 @@
-import { isFiniteVerb, isInClass, listPartsOfSpeech, listVerbIndexes, listVerbReadings } from './words';
+import {
+  isFiniteVerb,
+  isInClass,
+  isNonFiniteVerb,
+  listPartsOfSpeech,
+  listVerbIndexes,
+  listVerbReadings,
+} from './words';
 
 /** A verb phrase holds the verb with its negation, pronouns and infinitives, and any question phrase before it. */
 export interface Phrase {
   kind: 'conjunction' | 'question' | 'verb' | 'nominal' | 'adjunct' | 'complement';
   words: string[];
-}
-
-function isNonFiniteVerb(word: string | undefined): boolean {
-  return listVerbReadings(word).some(({ person }) => !person);
 }
 
 /** The number of words in the verb phrase that starts at startIndex, or 0. */

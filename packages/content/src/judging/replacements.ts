@@ -14,10 +14,12 @@ import { inflectAsPronominal, inflectLike, inflectTail } from './inflection';
 import {
   findCliticStart,
   isInClass,
+  isNonFiniteVerb,
   isOnlyVerb,
   listFiniteReadings,
   listLemmas,
   listPartsOfSpeech,
+  listPersonalReadings,
   listVerbReadings,
   splitWords,
 } from './words';
@@ -67,7 +69,7 @@ function keepsSubject(words: string[], startIndex: number, replacement: string):
 
 /** A set phrase such as "quisiera" or "perdone" is a finite verb form. */
 function isSetPhrase(lemma: string): boolean {
-  const isVerbForm = listVerbReadings(lemma).some(({ person }) => person);
+  const isVerbForm = listPersonalReadings(lemma).length > 0;
   return isVerbForm && !listPartsOfSpeech(lemma).some((partOfSpeech) => NONVERBAL_PARTS.includes(partOfSpeech));
 }
 
@@ -131,8 +133,8 @@ function isHeadwordAt(words: string[], startIndex: number, headword: Headword): 
     return false;
   if (headword.gender || !getVerb(headword.lemma)) return true;
 
-  const isNonFinite = listVerbReadings(words[startIndex]).some(({ person }) => !person);
-  const isVerb = isNonFinite || isOnlyVerb(words[startIndex]) || listFiniteReadings(words, startIndex).length > 0;
+  const word = words[startIndex];
+  const isVerb = isNonFiniteVerb(word) || isOnlyVerb(word) || listFiniteReadings(words, startIndex).length > 0;
   return isVerb && !lacksReflexivePronoun(words, startIndex, headword);
 }
 

@@ -79,9 +79,13 @@ const normalizePrompt = memoize((text: string) => ` ${text.toLowerCase().replace
 
 const createWordPattern = memoize((alternatives: string) => new RegExp(` (?:${alternatives}) `));
 
-const listPersonalReadings = memoize((word: string | undefined) =>
+export const listPersonalReadings = memoize((word: string | undefined) =>
   listVerbReadings(word).filter(({ person }) => person),
 );
+
+export function isNonFiniteVerb(word: string | undefined): boolean {
+  return listVerbReadings(word).some(({ person }) => !person);
+}
 
 /** The finite readings of the word at index, unless its position shows that it is not a verb. */
 export function listFiniteReadings(words: string[], index: number): VerbReading[] {
