@@ -1,3 +1,4 @@
+import { memoizeWeakly } from '@coach/domain';
 import { REFLEXIVE_PRONOUNS, type PersonOrVos } from '@coach/spanish';
 import {
   analyzeSubject,
@@ -46,6 +47,7 @@ import {
   reconjugateVerb,
   skipForward,
   type FiniteReading,
+  type Passage,
   type Subject,
   type Token,
 } from '../../analysis';
@@ -214,6 +216,9 @@ function checkSubjectVerb(verb: Token, { mode }: RuleContext): Finding | undefin
   );
 }
 
+/** Cached, since a scan of the passage for each of its verbs takes quadratic time. */
+const mayNameThirdPerson = memoizeWeakly(({ tokens }: Passage): boolean => tokens.some(mayBeThirdPerson));
+
 /** In a sentence that names no one else, a verb joined to the speaker's has the same person: toco el piano y canta. */
 function checkCoordinatedVerb(verb: Token, { passage }: RuleContext): Finding | undefined {
   const reading = isIn(verb, VERBS.withHumanSubject) && !hasObjectPronoun(verb) ? getFiniteReading(verb) : undefined;
@@ -226,7 +231,7 @@ function checkCoordinatedVerb(verb: Token, { passage }: RuleContext): Finding | 
   const introducesReferent = listTokens(firstVerb, conjunction).some(
     anyOf(DETERMINERS.indefinite, DETERMINERS.possessive),
   );
-  if (introducesReferent || passage.tokens.some(mayBeThirdPerson)) return undefined;
+  if (introducesReferent || mayNameThirdPerson(passage)) return undefined;
   return createFinding('coordinatedVerb', replaceToken(verb, reconjugateVerb(reading, { person: '1s' })), {
     verb: firstVerb,
   });

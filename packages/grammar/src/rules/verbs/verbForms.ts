@@ -84,11 +84,11 @@ function checkRegularizedForm(token: Token, { lexicon, speller, mode }: RuleCont
       ? createFinding('misspelling', replaceToken(token, accentedForm, [form.correctForm]))
       : undefined;
   }
-  // So is a frequent word that sounds the same: hera for era, not for hiere.
-  const soundsLikeCoreWord = speller
-    .findSuggestions(word)
-    .some((match) => isCore(match.word) && isHomophone(match.word, word));
-  return soundsLikeCoreWord && !isCore(form.correctForm) ? undefined : createIrregularityFinding(token, form);
+  // A frequent word that sounds the same is likelier than an infrequent verb: hera for era, not for hiere.
+  const isLikelierHomophone =
+    !isCore(form.correctForm) &&
+    speller.findSuggestions(word).some((match) => isCore(match.word) && isHomophone(match.word, word));
+  return isLikelierHomophone ? undefined : createIrregularityFinding(token, form);
 }
 
 /** An infinitive takes no person ending, as it does in Portuguese: para aprendermos. */
